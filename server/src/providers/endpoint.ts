@@ -1,0 +1,6 @@
+/** An OpenAI-compatible endpoint that the operator configured. */
+export interface ProviderEndpoint {
+  baseUrl: string;
+  modelName: string;
+  apiKey: string | undefined;
+}
