@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+import { readContentFile } from '../../../content-files';
+import { phraseListSchema } from '../structure/phrase-list';
+
+const wordSetSchema = phraseListSchema.transform((phrases) => new Set(phrases.flat()));
+
+export const SCORE_WORDS = readContentFile(
+  'checker/scores/words.yaml',
+  z.strictObject({
+    complexGrammar: phraseListSchema,
+    vagueWords: phraseListSchema,
+    courtesy: phraseListSchema,
+    wordClasses: z.record(z.string(), wordSetSchema),
+    unlikelySuccessors: z.record(z.string(), z.array(z.string())),
+    functionWords: wordSetSchema,
+  }),
+);
