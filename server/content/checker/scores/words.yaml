@@ -11,6 +11,8 @@ vagueWords: >-
   good, bad, nice, big, very, really, thing, things, stuff, a lot, lots, happy, sad, important,
   interesting, beautiful, fun, many, i like, i want, i think
 
+secondPerson: you, your, you're, you've, you'll
+
 courtesy: >-
   please, thanks, thank you, could, would, i'd, we'd, appreciate, grateful, sorry, apologise,
   apologize, apologies, hope, let me know, let us know, happy to, glad, pleased, delighted,

@@ -54,7 +54,8 @@ export const SCORE_FACTORS: ScoreFactor[] = [
       scaleBetween(meanSentenceLength, { from: 12, to: 6 }) *
       scaleBetween(complexGrammarRatio, { from: 0.07, to: 0.02 }),
     weights: { grammar: 0.35, wordChoice: 0.1, tone: 0.25, structure: 0.25 },
-    reason: 'Most sentences are short and simple. Try linking ideas with “if”, “which” or “because”.',
+    reason:
+      'Most sentences are short and simple. Try linking ideas with “if”, “which” or “because”.',
   },
   {
     measureSeverity: ({ meanSentenceLength }) =>
@@ -80,8 +81,8 @@ export const SCORE_FACTORS: ScoreFactor[] = [
     reason: 'Nearly all your words are everyday ones. A few more specific ones would show range.',
   },
   {
-    measureSeverity: ({ type, audience, hasCourtesy }) =>
-      Number(type === 'email' && audience !== 'friend' && !hasCourtesy),
+    measureSeverity: ({ type, audience, addressesReader, hasCourtesy }) =>
+      Number(type === 'email' && audience !== 'friend' && addressesReader && !hasCourtesy),
     weights: { tone: 0.15 },
     reason: 'Nothing softens the message. A “thanks” or a “could you” would warm it up.',
   },
@@ -115,7 +116,7 @@ export const SCORE_FACTORS: ScoreFactor[] = [
   },
   {
     measureSeverity: ({ wordCount, connectorRatio, type }) =>
-      type === 'email' || wordCount < MIN_WORDS_FOR_COHESION
+      type !== 'essay' || wordCount < MIN_WORDS_FOR_COHESION
         ? 0
         : scaleBetween(connectorRatio, { from: 0.015, to: 0 }),
     weights: { structure: 0.15 },

@@ -10,6 +10,7 @@ export const SCORE_WORDS = readContentFile(
   z.strictObject({
     complexGrammar: phraseListSchema,
     vagueWords: phraseListSchema,
+    secondPerson: phraseListSchema,
     courtesy: phraseListSchema,
     wordClasses: z.record(z.string(), wordSetSchema),
     unlikelySuccessors: z.record(z.string(), z.array(z.string())),

@@ -31,6 +31,7 @@ export interface TextFeatures {
   uppercaseWordRatio: number;
   /** Per sentence. */
   exclamationRatio: number;
+  addressesReader: boolean;
   hasCourtesy: boolean;
 }
 
@@ -62,6 +63,7 @@ export function measureTextFeatures(draft: DraftText): TextFeatures {
     complexGrammarRatio: divide(countPhrases(words, SCORE_WORDS.complexGrammar), words.length),
     connectorRatio: divide(countPhrases(words, STRUCTURE_MARKERS.connectors), words.length),
     uppercaseWordRatio: measureRatio(writtenWords, (word) => UPPERCASE_WORD.test(word)),
+    addressesReader: containsPhrase(words, SCORE_WORDS.secondPerson),
     hasCourtesy: containsPhrase(words, SCORE_WORDS.courtesy),
   };
 }

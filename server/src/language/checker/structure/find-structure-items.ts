@@ -14,7 +14,10 @@ type Highlight = Pick<CheckerItem, 'start' | 'end' | 'suggestion'>;
  * Returns the structure items of `draft` in text order. Each highlights one word, and overlaps
  * neither another structure item nor any of `occupiedSpans`.
  */
-export function findStructureItems(draft: DraftText, occupiedSpans: TextSpan[] = []): CheckerItem[] {
+export function findStructureItems(
+  draft: DraftText,
+  occupiedSpans: TextSpan[] = [],
+): CheckerItem[] {
   const items: CheckerItem[] = [];
   for (const finding of inspectDraft(outlineDraft(draft))) {
     const unavailableSpans = [...occupiedSpans, ...items];

@@ -42,7 +42,9 @@ function inspectParagraphLength(paragraph: OutlineSentence[], type: DraftType): 
 // A colon or a semicolon gives the reader a pause, so each part is measured alone.
 function inspectSentenceLengths(paragraph: OutlineSentence[], type: DraftType): StructureFinding[] {
   return paragraph
-    .filter(({ text }) => text.split(/[;:]\s/).some((part) => countWords(part) > MAX_SENTENCE_WORDS[type]))
+    .filter(({ text }) =>
+      text.split(/[;:]\s/).some((part) => countWords(part) > MAX_SENTENCE_WORDS[type]),
+    )
     .map((sentence) => ({ adviceId: 'long-sentence', sentence }));
 }
 
