@@ -1,0 +1,51 @@
+import { describe, expect, it } from 'vitest';
+
+import { normalizeLine, splitParagraphs } from './split-paragraphs';
+
+describe('splitParagraphs', () => {
+  it.each([
+    ['splits at blank lines', 'One.\n\n \n\nTwo.', ['One.', 'Two.']],
+    ['reads CRLF and a byte order mark', '\uFEFFOne.\r\n\r\nTwo.\r\n', ['One.', 'Two.']],
+    ['joins a wrapped sentence', 'We will meet\non Monday.', ['We will meet on Monday.']],
+    [
+      'joins a full line to a capitalized word',
+      'The whole team agreed to meet again on\nMonday, and nobody was happy about it.\nIt rained.',
+      ['The whole team agreed to meet again on Monday, and nobody was happy about it. It rained.'],
+    ],
+    [
+      'ends a wrapped paragraph at a short line',
+      'The whole team agreed to meet again on\nMonday.\nNobody was very happy about the plan.',
+      ['The whole team agreed to meet again on Monday.', 'Nobody was very happy about the plan.'],
+    ],
+    [
+      'keeps a heading apart',
+      'Next steps\nThe whole team agreed to meet again.',
+      ['Next steps', 'The whole team agreed to meet again.'],
+    ],
+    [
+      'keeps list items apart',
+      'Please bring the following things with you:\n- a pen\n2. a notebook',
+      ['Please bring the following things with you:', '- a pen', '2. a notebook'],
+    ],
+    ['removes a hyphen that a wrap added', 'an inter-\nnational team', ['an international team']],
+    ['keeps the hyphen of a compound', 'a well-\nknown team', ['a well-known team']],
+  ])('%s', (_title, text, expectedParagraphs) => {
+    expect(splitParagraphs(text)).toEqual(expectedParagraphs);
+  });
+
+  it('takes long lines as paragraphs', () => {
+    const paragraph = 'The whole team agreed to meet again. '.repeat(5).trim();
+
+    expect(splitParagraphs(`${paragraph}\n${paragraph}`)).toEqual([paragraph, paragraph]);
+  });
+});
+
+describe('normalizeLine', () => {
+  it('removes control characters and expands ligatures', () => {
+    expect(normalizeLine(' the\u0000 ﬁrst\u00A0 of\u00ADfer\t')).toBe('the first offer');
+  });
+
+  it('keeps an emoji whole', () => {
+    expect(normalizeLine('Great news 🎉')).toBe('Great news 🎉');
+  });
+});

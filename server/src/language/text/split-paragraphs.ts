@@ -1,0 +1,67 @@
+import { getZipfFrequency } from './word-frequency';
+
+/** A longer line was not wrapped by an email client, an editor or a PDF page. */
+const MAX_WRAP_WIDTH = 130;
+const MIN_WRAP_WIDTH = 30;
+/** Proportional fonts make wrapped lines uneven, so a line counts as full a little early. */
+const FULL_LINE_RATIO = 0.85;
+const MIN_UNHYPHENATED_ZIPF = 2;
+
+const LINE_BREAK = /\r\n?|[\n\v\f\u0085\u2028\u2029]/;
+const INVISIBLE_CHARACTERS = /[\p{Cc}\p{Cs}\u00AD\u200B\u2060\uFEFF]/gu;
+const LIGATURES = /[\uFB00-\uFB06]/g;
+const LIST_MARKER = /^(?:[-–•*]|\d{1,2}[.)]|[a-z]\)) /;
+const FINAL_PUNCTUATION = /[.!?…:]["”’')\]]*$/;
+
+/** Returns `text` on one line, in NFC, without control characters, ligatures or extra spaces. */
+export function normalizeLine(text: string): string {
+  return text
+    .replace(/\p{White_Space}/gu, ' ')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(LIGATURES, (ligature) => ligature.normalize('NFKC'))
+    .replace(/ {2,}/g, ' ')
+    .trim()
+    .normalize('NFC');
+}
+
+export function hasFinalPunctuation(text: string): boolean {
+  return FINAL_PUNCTUATION.test(text);
+}
+
+/** Returns the normalized paragraphs of plain `text`, with hard line wraps repaired. */
+export function splitParagraphs(text: string): string[] {
+  const lines = text.split(LINE_BREAK).map(normalizeLine);
+  const wrapWidth = getWrapWidth(lines);
+  const paragraphs: string[][] = [];
+  let previousLine = '';
+  for (const line of lines) {
+    if (isContinuation(previousLine, line, wrapWidth)) paragraphs.at(-1)?.push(line);
+    else if (line !== '') paragraphs.push([line]);
+    previousLine = line;
+  }
+  return paragraphs.map(joinLines);
+}
+
+/** Returns Infinity for a text that is not hard-wrapped. A line without spaces may be a URL. */
+function getWrapWidth(lines: string[]): number {
+  const width = lines
+    .filter((line) => line.includes(' '))
+    .reduce((maxLength, line) => Math.max(maxLength, line.length), 0);
+  return width >= MIN_WRAP_WIDTH && width <= MAX_WRAP_WIDTH ? width : Infinity;
+}
+
+function isContinuation(previousLine: string, line: string, wrapWidth: number): boolean {
+  if (previousLine === '' || line === '' || LIST_MARKER.test(line)) return false;
+  if (/^\p{Ll}/u.test(line) && !hasFinalPunctuation(previousLine)) return true;
+  const [firstWord = ''] = line.split(' ', 1);
+  return `${previousLine} ${firstWord}`.length > wrapWidth * FULL_LINE_RATIO;
+}
+
+function joinLines(lines: string[]): string {
+  return lines
+    .join('\n')
+    .replace(/(?<!\p{L})(\p{L}+)-\n(?=(\p{L}+))/gu, (_match, prefix: string, suffix: string) =>
+      getZipfFrequency(prefix + suffix) >= MIN_UNHYPHENATED_ZIPF ? prefix : `${prefix}-`,
+    )
+    .replaceAll('\n', ' ');
+}
