@@ -1,4 +1,5 @@
 export * from './coins';
+export * from './email';
 export * from './enums';
 export * from './limits';
 export * from './localDate';

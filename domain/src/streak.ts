@@ -17,3 +17,11 @@ export function calculateStreak(practiceDates: readonly LocalDate[], today: Loca
   }
   return streakDays;
 }
+
+/** Returns the streak that a stored run, ending on `lastActiveDate`, still has on `today`. */
+export function getCurrentStreak(
+  { streakDays, lastActiveDate }: { streakDays: number; lastActiveDate: LocalDate | null },
+  today: LocalDate,
+): number {
+  return lastActiveDate !== null && calculateStreak([lastActiveDate], today) > 0 ? streakDays : 0;
+}

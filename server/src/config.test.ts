@@ -1,0 +1,25 @@
+import { describe, expect, it } from 'vitest';
+
+import { parseConfig } from './config';
+
+const ENVIRONMENT = { DATABASE_URL: 'postgres://localhost/offcuff', JWT_SECRET: 's'.repeat(32) };
+
+describe('parseConfig', () => {
+  it.each(['DATABASE_URL', 'JWT_SECRET'])('names %s when it is missing', (variableName) => {
+    expect(() => parseConfig({ ...ENVIRONMENT, [variableName]: undefined })).toThrow(variableName);
+  });
+
+  it('refuses a short JWT_SECRET', () => {
+    expect(() => parseConfig({ ...ENVIRONMENT, JWT_SECRET: 'short' })).toThrow('JWT_SECRET');
+  });
+
+  it('treats an empty provider URL as no provider', () => {
+    expect(parseConfig({ ...ENVIRONMENT, LANGUAGE_MODEL_URL: '' }).languageModel).toBeNull();
+  });
+
+  it('requires a model name with a provider URL', () => {
+    const environment = { ...ENVIRONMENT, LANGUAGE_MODEL_URL: 'http://127.0.0.1:8080/v1' };
+
+    expect(() => parseConfig(environment)).toThrow('LANGUAGE_MODEL_NAME');
+  });
+});

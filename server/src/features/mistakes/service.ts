@@ -1,0 +1,72 @@
+import { and, eq, inArray } from 'drizzle-orm';
+
+import type { CheckerItem } from '../../language/checker/checker-item';
+import { splitSentences } from '../../language/text/split-sentences';
+import type { UserTransaction } from '../accounts/user-transaction';
+import { mistakes } from './tables';
+
+type MistakeSource = Pick<typeof mistakes.$inferSelect, 'sourceType' | 'sourceId'>;
+
+interface MistakeOccurrence extends CheckerItem {
+  /** Unique within the source and at most 200 characters. Recording a key again adds nothing. */
+  occurrenceKey: string;
+}
+
+/** Adds `occurrences`, whose spans are offsets into `text`, to the user's mistake history. */
+export async function recordMistakes(
+  { database, userId, now }: UserTransaction,
+  source: MistakeSource,
+  text: string,
+  occurrences: MistakeOccurrence[],
+): Promise<void> {
+  if (occurrences.length === 0) {
+    return;
+  }
+  const sentences = splitSentences(text);
+  const rows = occurrences.map((occurrence) => {
+    const sentenceStart = sentences.findLast(({ start }) => start <= occurrence.start)?.start ?? 0;
+    const sentenceEnd = sentences.find(({ end }) => end >= occurrence.end)?.end ?? text.length;
+    return {
+      ...source,
+      userId,
+      occurrenceKey: occurrence.occurrenceKey,
+      patternId: occurrence.patternId,
+      ruleId: occurrence.ruleId,
+      category: occurrence.category,
+      sentence: text.slice(sentenceStart, sentenceEnd),
+      start: occurrence.start - sentenceStart,
+      end: occurrence.end - sentenceStart,
+      suggestion: occurrence.suggestion,
+      message: occurrence.message,
+      createdAt: now,
+    };
+  });
+  await database.insert(mistakes).values(rows).onConflictDoNothing();
+}
+
+/** An ignored mistake stays stored, so that Undo can restore it, but is left out of the history. */
+export async function setMistakesIgnored(
+  { database, userId }: UserTransaction,
+  { sourceId, occurrenceKeys }: { sourceId: string; occurrenceKeys: string[] },
+  isIgnored: boolean,
+): Promise<void> {
+  await database
+    .update(mistakes)
+    .set({ isIgnored })
+    .where(
+      and(
+        eq(mistakes.userId, userId),
+        eq(mistakes.sourceId, sourceId),
+        inArray(mistakes.occurrenceKey, occurrenceKeys),
+      ),
+    );
+}
+
+export async function deleteMistakes(
+  { database, userId }: UserTransaction,
+  sourceId: string,
+): Promise<void> {
+  await database
+    .delete(mistakes)
+    .where(and(eq(mistakes.userId, userId), eq(mistakes.sourceId, sourceId)));
+}

@@ -1,0 +1,25 @@
+import type { Config } from '../config';
+import type { LanguageModel } from './language-model';
+import type { Mailer } from './mailer';
+import { createOpenAiLanguageModel } from './openai-language-model';
+import type { Speaker } from './speaker';
+import type { Transcriber } from './transcriber';
+
+/** A provider is null when the operator has not configured it. */
+export interface Providers {
+  languageModel: LanguageModel | null;
+  transcriber: Transcriber | null;
+  speaker: Speaker | null;
+  mailer: Mailer | null;
+}
+
+export function createProviders(config: Config): Providers {
+  return {
+    languageModel:
+      config.languageModel &&
+      createOpenAiLanguageModel(config.languageModel, config.languageModelConcurrency),
+    transcriber: null,
+    speaker: null,
+    mailer: null,
+  };
+}

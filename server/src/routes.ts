@@ -1,0 +1,12 @@
+import { accountRoutes } from './features/accounts/routes';
+import { meRoutes } from './features/me/routes';
+import { statusRoutes } from './features/status/routes';
+import { writingPromptRoutes } from './features/writing-prompts/routes';
+import type { Route } from './http/define-route';
+
+export const ROUTES: Route[] = [
+  ...statusRoutes,
+  ...accountRoutes,
+  ...meRoutes,
+  ...writingPromptRoutes,
+];

@@ -1,0 +1,1 @@
+export { splitSentences } from '../language/text/split-sentences';

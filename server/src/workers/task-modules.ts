@@ -1,0 +1,9 @@
+/**
+ * One thread pool per module, so that a slow task delays only tasks of its own kind. Each exported
+ * function of a module is a task with one structured-cloneable argument.
+ */
+export const TASK_MODULES = {
+  checker: () => import('./checker'),
+};
+
+export type PoolName = keyof typeof TASK_MODULES;
