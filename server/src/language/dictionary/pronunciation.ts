@@ -1,0 +1,67 @@
+import { getTermKey } from '@offcuff/domain';
+import { dictionary as cmuDictionary } from 'cmu-pronouncing-dictionary';
+
+import type { SensePartOfSpeech } from './sense';
+import { listSpellings } from './spellings';
+
+// prettier-ignore
+const IPA_BY_PHONEME: Record<string, string> = {
+  AA: 'ɑ', AE: 'æ', AH: 'ʌ', AH0: 'ə', AO: 'ɔ', AW: 'aʊ', AY: 'aɪ', EH: 'ɛ', ER: 'ɝ', ER0: 'ɚ',
+  EY: 'eɪ', IH: 'ɪ', IY: 'i', OW: 'oʊ', OY: 'ɔɪ', UH: 'ʊ', UW: 'u',
+  CH: 'tʃ', DH: 'ð', G: 'ɡ', HH: 'h', JH: 'dʒ', NG: 'ŋ', SH: 'ʃ', TH: 'θ', Y: 'j', ZH: 'ʒ',
+};
+const STRESS_MARKS: Record<string, string> = { 1: 'ˈ', 2: 'ˌ' };
+/** The longest consonant cluster at the end of a string that can begin an English syllable. */
+const SYLLABLE_ONSET = /(?:s?[pkbɡf][lrj]|s?[tdθʃ]r|s?[tkɡ]w|[mvh]j|s[ptkmnlw]|tʃ|dʒ|[^ŋ])?$/;
+
+/** Returns the American pronunciation of `term` in IPA, or null if CMUdict lacks one of its words. */
+export function getPronunciation(term: string, partOfSpeech: SensePartOfSpeech): string | null {
+  const words = getTermKey(term).split(/[ ,-]+/);
+  const transcriptions = words.flatMap((word) => findTranscription(word, partOfSpeech) ?? []);
+  return transcriptions.length === words.length ? transcriptions.map(convertToIpa).join(' ') : null;
+}
+
+/** Where variants differ in stress, a verb takes the later one: `a REcord`, `to reCORD`. */
+function findTranscription(word: string, partOfSpeech: SensePartOfSpeech): string | undefined {
+  const spelling = listSpellings(word).find((candidate) => Object.hasOwn(cmuDictionary, candidate));
+  if (spelling === undefined) {
+    return undefined;
+  }
+  const variants = [spelling, `${spelling}(1)`, `${spelling}(2)`].flatMap(
+    (key) => cmuDictionary[key] ?? [],
+  );
+  const isStressedFirst = (variant: string): boolean => /^\D*1/.test(variant);
+  const preferredVariant = variants.find((variant) =>
+    partOfSpeech === 'verb' ? /^\D*[02].*1/.test(variant) : isStressedFirst(variant),
+  );
+  return ['noun', 'verb'].includes(partOfSpeech) ? (preferredVariant ?? variants[0]) : variants[0];
+}
+
+function convertToIpa(transcription: string): string {
+  const phonemes = transcription.replace(/ #.*/, '').split(' ');
+  const hasSeveralSyllables = phonemes.filter(isVowel).length > 1;
+
+  let ipa = '';
+  let consonants = '';
+  for (const phoneme of phonemes) {
+    if (isVowel(phoneme)) {
+      const stressMark = hasSeveralSyllables ? (STRESS_MARKS[phoneme.slice(-1)] ?? '') : '';
+      const onsetIndex = ipa === '' ? 0 : consonants.search(SYLLABLE_ONSET);
+      ipa += consonants.slice(0, onsetIndex) + stressMark + consonants.slice(onsetIndex);
+      ipa += convertPhoneme(phoneme);
+      consonants = '';
+    } else {
+      consonants += convertPhoneme(phoneme);
+    }
+  }
+  return ipa + consonants;
+}
+
+function isVowel(phoneme: string): boolean {
+  return /\d$/.test(phoneme);
+}
+
+function convertPhoneme(phoneme: string): string {
+  const unstressedPhoneme = phoneme.replace(/\d$/, '');
+  return IPA_BY_PHONEME[phoneme] ?? IPA_BY_PHONEME[unstressedPhoneme] ?? phoneme.toLowerCase();
+}

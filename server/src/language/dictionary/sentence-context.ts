@@ -1,0 +1,58 @@
+import { findWords, getTermKey, type WordSpan } from '@offcuff/domain';
+
+import { tokenizeText, type PartOfSpeech, type Token } from '../text/tokenize';
+import { listBaseForms } from './base-forms';
+import type { SensePartOfSpeech } from './sense';
+
+/** What a sentence reveals about the term that is being defined. */
+export interface TermContext {
+  /** Lemmas of the other content words. */
+  keywords: string[];
+  /** Set for a noun, verb, adjective or adverb. */
+  partOfSpeech?: SensePartOfSpeech;
+  /** Unset at the start of a sentence, where case reveals nothing. */
+  letterCase?: 'lowercase' | 'capitalized';
+  /** Whether an object stands inside the phrase: `push it back`. */
+  isSplit?: boolean;
+}
+
+const PARTS_OF_SPEECH_BY_TAG: Partial<Record<PartOfSpeech, SensePartOfSpeech>> = {
+  NOUN: 'noun',
+  PROPN: 'noun',
+  VERB: 'verb',
+  ADJ: 'adjective',
+  ADV: 'adverb',
+};
+
+/** Returns the first word of `sentence` that is `term`, or else an inflection of it. */
+export function findTermWord(sentence: string, term: string): WordSpan | undefined {
+  const key = getTermKey(term);
+  const words = findWords(sentence);
+  return (
+    words.find(({ text }) => getTermKey(text) === key) ??
+    words.find(({ text }) => listBaseForms(getTermKey(text)).some(({ lemma }) => lemma === key))
+  );
+}
+
+export function createWordContext(sentenceTokens: Token[], word: WordSpan): TermContext {
+  const token = sentenceTokens.find(({ start, end }) => start === word.start && end === word.end);
+  const isFirstWord = !sentenceTokens.some(
+    ({ start, partOfSpeech }) => start < word.start && partOfSpeech !== 'PUNCT',
+  );
+  const capitalizedCase = isFirstWord ? undefined : 'capitalized';
+  return {
+    keywords: listKeywords(sentenceTokens, word.text),
+    partOfSpeech: token && PARTS_OF_SPEECH_BY_TAG[token.partOfSpeech],
+    letterCase: /^\p{Lu}/u.test(word.text) ? capitalizedCase : 'lowercase',
+  };
+}
+
+/** Returns the distinct lemmas of the content words in `sentenceTokens`, without those of `term`. */
+export function listKeywords(sentenceTokens: Token[], term: string): string[] {
+  const termWords = new Set(tokenizeText(term).flatMap(({ normal, lemma }) => [normal, lemma]));
+  const keywords = sentenceTokens
+    .filter(({ partOfSpeech }) => partOfSpeech in PARTS_OF_SPEECH_BY_TAG)
+    .filter(({ normal, lemma }) => !termWords.has(normal) && !termWords.has(lemma))
+    .map(({ lemma }) => lemma);
+  return [...new Set(keywords)];
+}
