@@ -14,3 +14,7 @@ export function getZipfFrequency(word: string): number {
 export function isRareWord(word: string): boolean {
   return getZipfFrequency(word) < MIN_COMMON_ZIPF;
 }
+
+export function listCorpusWords(): string[] {
+  return [...countsByWord.keys()];
+}

@@ -1,0 +1,50 @@
+# Nouns that take neither "a" nor a plural ending in everyday English.
+uncountable: >-
+  advice information feedback equipment furniture luggage baggage homework housework software
+  hardware evidence research progress knowledge news machinery jewelry
+  traffic money guidance garbage rubbish scenery stuff weather slang clothing coursework paperwork
+  teamwork
+massNoun: >-
+  @uncountable time work help water pollution pressure stress attention experience effort support
+  fun energy space documentation patience
+# Singular in form, but often used with a plural verb or a plural quantifier.
+collective: >-
+  team staff police family government committee company management board audience crew group
+  public class couple majority minority number lot rest half percent data media personnel youth
+  council department faculty jury panel band club army population community variety range series
+  total pair set bunch handful dozen hundred thousand million billion plenty part kind type sort
+  third quarter portion proportion percentage host fish sheep deer aircraft cattle folk poor rich
+  young elderly following former latter other one none english french british chinese japanese
+  offspring generation party leadership crowd most many few more
+singularInS: >-
+  news series species means economics mathematics physics politics statistics ethics analytics
+  logistics electronics linguistics athletics diabetes headquarters thanks data media sales
+  savings sports is was has does its his us as
+profession: >-
+  engineer developer programmer designer teacher student doctor nurse lawyer accountant architect
+  analyst consultant researcher scientist journalist dentist pilot writer translator economist
+  intern freelancer employee expert beginner specialist tester pharmacist artist musician
+  photographer waiter mechanic marketer recruiter
+# Countable in nearly every use, so the singular needs a determiner.
+countable: >-
+  @profession problem question idea job car meeting report mistake decision solution suggestion
+  proposal project plan example reason opportunity chance computer laptop phone book house
+  apartment company person friend colleague customer client manager product task issue email
+  message letter document presentation appointment interview answer result role factor advantage
+  disadvantage method tool way thing country city team deadline contract invoice meal ticket
+  discount refund copy list link bug feature goal topic article essay survey degree
+  conference workshop candidate option update request complaint summary draft session device
+  website challenge strategy system decision-maker habit skill child error reminder extension
+  scholarship salary budget schedule subject career hobby ad advertisement
+  citizen participant member user supplier vendor
+personNoun: >-
+  @profession person people man men woman women child children colleague~ manager~ boss friend~
+  client~ customer~ student~ teacher~ employee~ professor~ candidate~ user~ worker~ engineer~
+  developer~ researcher~ participant~ supervisor~ parent~ team someone anyone everyone
+language: >-
+  english spanish french german italian portuguese russian chinese japanese korean arabic hindi
+  dutch turkish ukrainian vietnamese thai greek swedish mandarin
+country: >-
+  germany france spain italy china japan korea india brazil mexico canada russia poland england
+  britain australia portugal turkey egypt vietnam thailand europe asia africa america london paris
+  berlin madrid tokyo

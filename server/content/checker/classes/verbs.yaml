@@ -1,0 +1,19 @@
+reportingVerb: >-
+  think~ believe~ say~ know~ feel~ hope~ show~ mean~ notice~ realize~ agree~ confirm~ find~
+  indicate~ argue~ claim~ seem~ understand~ see~ note~ reveal~ prove~ conclude~
+# A verb after these, and after their object, keeps its base form.
+bareInfinitiveVerb: >-
+  let~ make~ help~ see~ watch~ hear~ suggest~ recommend~ insist~ demand~ request~ require~ propose~
+  ask~ essential important vital necessary imperative crucial
+takesGerund: >-
+  avoid~ enjoy~ finish~ risk~ deny~ postpone~ delay~ practice~ practise~ quit~ miss~ imagine~
+  dislike~ appreciate~ mind
+takesInfinitive: >-
+  want~ decide~ hope~ agree~ promise~ refuse~ afford manage~ fail~ expect~ tend~ intend~ pretend~
+  hesitate~ plan~ aim~ wish~
+takesObjectAndInfinitive: >-
+  allow~ enable~ encourage~ force~ persuade~ advise~ ask~ want~ tell~ invite~ convince~ remind~
+  permit~ urge~ expect~
+intransitiveParticiple: >-
+  happened occurred appeared disappeared arrived existed died belonged consisted depended remained
+  emerged arisen seemed

@@ -1,0 +1,177 @@
+- id: third-person-pronoun
+  patternId: subjectVerbAgreement
+  match:
+    - 'he|she @midAdverb* [(:base&!:past&!@modal&!be)]'
+    - '<clauseStart> it|this @midAdverb* [(:base&!:past&!@modal&!be&:mostlyVerb)] !@auxiliary&!VERB&!of|:participle|:gerund'
+    - '<clauseStart> it @midAdverb* [(:base&!:past&!@modal&!be)]'
+    - 'and|that|so|, it @midAdverb* [(:base&!:past&!@modal&!be&VERB|have|do)]'
+  suggestion: '$1.thirdPerson'
+  unless:
+    - '@modal|do~|to not? he|she|it|this _'
+    - 'and|or|nor he|she _'
+    - '@bareInfinitiveVerb that? he|she|it _'
+  unlessSentenceHas: '<pastTime>'
+  message: After “he”, “she” or “it”, a present-tense verb ends in -s.
+  example: She always check the figures twice.
+  corrected: She always checks the figures twice.
+  counterExample:
+    - Does she check the figures?
+    - I suggest that he check the figures.
+    - This work is important.
+
+- id: plural-pronoun-verb
+  patternId: subjectVerbAgreement
+  match:
+    - 'i|we|they @midAdverb* [(:thirdPerson&!is)]'
+    - '<clauseStart> you @midAdverb* [(:thirdPerson&!is&!:canBeNoun|has|does)]'
+  suggestion: '$1.base'
+  unless: 'NOUN|PROPN i'
+  message: After “I”, “you”, “we” or “they”, the verb has no -s.
+  example: We has a date.
+  corrected: We have a date.
+  counterExample: What I want is a date.
+
+- id: pronoun-with-be
+  patternId: subjectVerbAgreement
+  rewrites:
+    'we|they @midAdverb? [is|am]': are
+    'we|they @midAdverb? [was]': were
+    '<clauseStart> you [is|am]': are
+    '<clauseStart> you [was]': were
+    '<clauseStart> he|she|it|this [are|am]': is
+    '^ he|she|it|i [were]': was
+    '<clauseStart> i [is|are]': am
+    '<clauseStart> these|those [is]': are
+  message: 'The form of “be” has to match its subject: I am, it is, they are; it was, they were.'
+  example: They was late again.
+  corrected: They were late again.
+  counterExample: If it were cheaper, we would buy it.
+
+- id: plural-subject
+  patternId: subjectVerbAgreement
+  rewrites:
+    '<clauseStart> <pluralSubject> <prepositionalPhrase>* @midAdverb? [is]': are
+    '<clauseStart> <pluralSubject> <prepositionalPhrase>* @midAdverb? [was]': were
+    '<clauseStart> <pluralSubject> <prepositionalPhrase>* @midAdverb? [(has|does)]': '$1.base'
+    '<clauseStart> <pluralSubject> @midAdverb? [(:thirdPerson&:mostlyVerb&!is)] !@auxiliary': '$1.base'
+    '<clauseStart> <pluralSubject> <prepositionalPhrase>* @midAdverb? [(:thirdPerson&!is)] @determiner|@objectPronoun|to&PART': '$1.base'
+    '<clauseStart> many|most|some|all|both|several of the|these|those|@possessive <modifiers> :plural&!@singularInS [is]': are
+    'people|children|women|men @midAdverb? [(:thirdPerson&VERB&!is|has|does)]': '$1.base'
+  unless:
+    - '^ :gerund'
+    - 'ADP|:gerund|to @determiner? ADJ* people|children|women|men'
+    - 'NUM dollars|euros|pounds|miles|kilometers'
+    - 'how|what|why|whether <pluralSubject> <prepositionalPhrase>+'
+  message: The subject is plural, so the verb needs its plural form.
+  example: The results of the survey is clear.
+  corrected: The results of the survey are clear.
+  counterExample:
+    - The list of results is long.
+    - Managing people is hard.
+
+- id: singular-subject
+  patternId: subjectVerbAgreement
+  rewrites:
+    '<clauseStart> <singularSubject> <prepositionalPhrase>* @midAdverb? [are]': is
+    '^ <singularSubject> <prepositionalPhrase>* @midAdverb? [were]': was
+    '<clauseStart> <singularSubject> <prepositionalPhrase>* @midAdverb? [(have|do)]': '$1.thirdPerson'
+    '<clauseStart> <singularSubject> @midAdverb? [(:base&!:past&!:participle&:mostlyVerb&!be&!like&!@modal)] @determiner|@objectPronoun|to|ADJ|ADV|@preposition&!of|:gerund': '$1.thirdPerson'
+    '<clauseStart> <singularSubject> @midAdverb? [(:base&!:past&!be&!like&!@modal&VERB)] a|an|the|@possessive|me|us|him|them|that': '$1.thirdPerson'
+    '<clauseStart> <singularSubject> <prepositionalPhrase>+ @midAdverb? [(:base&!:past&!:canBeNoun&VERB&!@modal)]': '$1.thirdPerson'
+  unless:
+    - '@bareInfinitiveVerb that'
+    - 'how|why|where|when <singularSubject> do|are <subject>'
+    - 'a lot|number|few|couple'
+  unlessSentenceHas: '<pastTime>'
+  message: The subject is singular, so the verb needs its singular form.
+  example: The quality of the photos are poor.
+  corrected: The quality of the photos is poor.
+  counterExample:
+    - A number of photos are missing.
+    - The team are working late.
+
+- id: number-of-subject
+  patternId: subjectVerbAgreement
+  rewrites:
+    '<clauseStart> the number|percentage|amount of <nounPhrase> <prepositionalPhrase>? [are]': is
+    '<clauseStart> the number|amount of <nounPhrase> <prepositionalPhrase>? [have]': has
+    '<clauseStart> the number|amount of <nounPhrase> <prepositionalPhrase>? [were]': was
+    '<clauseStart> one|each of <object> [are]': is
+    '<clauseStart> one|each of <object> [were]': was
+    '<clauseStart> one|each of <object> [(have|do|:base&!:past&!:canBeNoun&VERB)]': '$1.thirdPerson'
+  message: The subject is the singular word before “of”, so the verb is singular too.
+  example: The number of complaints have fallen.
+  corrected: The number of complaints has fallen.
+  counterExample: A number of complaints have arrived.
+
+- id: everyone-singular
+  patternId: subjectVerbAgreement
+  rewrites:
+    '<clauseStart> @indefinitePronoun else? <prepositionalPhrase>? @midAdverb? [(:base&!:past&!be&!@modal&VERB|have|do)]': '$1.thirdPerson'
+    'everyone|everybody|nobody|everything [are]': is
+    'everyone|everybody|nobody|everything [were]': was
+  unless:
+    - 'if everyone|everybody|nobody|everything were'
+    - 'and everyone|everybody|everything'
+  message: Words such as “everyone” and “nobody” take a singular verb.
+  example: Everyone know the deadline.
+  corrected: Everyone knows the deadline.
+  counterExample: Does everyone know the deadline?
+
+- id: gerund-subject
+  patternId: subjectVerbAgreement
+  rewrites:
+    '^ :gerund&VERB&!following&!remaining&!existing&!missing&!using @determiner <nounPhrase> [are]': is
+    '^ learning|having|using|getting|taking|making|doing|studying <nounPhrase> [(help|make|give|allow|require|take|mean|improve)] @objectPronoun|@determiner': '$1.thirdPerson'
+  message: An -ing phrase names one activity, so its verb is singular.
+  example: Learning new languages help you at work.
+  corrected: Learning new languages helps you at work.
+  counterExample: Rising prices are a problem.
+
+- id: there-is-plural
+  patternId: subjectVerbAgreement
+  rewrites:
+    'there [is&!:contracted] @midAdverb? so|too? many|several|few|numerous|@pluralNumber !@timePlural': are
+    "there [is] @midAdverb? some|no|any? ADJ* NOUN&:plural&!@singularInS !NOUN&!'s": are
+    'there [is&!:contracted] a lot|few|couple of? ADJ* NOUN&:plural&!@singularInS !NOUN': are
+    'there [was] @midAdverb? so|too? many|several|few|numerous|@pluralNumber': were
+    "there [was] @midAdverb? some|no|any? ADJ* NOUN&:plural&!@singularInS !NOUN&!'s": were
+    'there [was] a lot|few|couple of? ADJ* NOUN&:plural&!@singularInS !NOUN': were
+    'there [has] been many|several|@pluralNumber': have
+    'there [has] been some|no? ADJ* NOUN&:plural&!@singularInS !NOUN': have
+    'there [are] a|an ADJ&!few&!good&!great* @countable&!@collective !NOUN&!and&!,': is
+    'there [are] some|no|much? @uncountable !NOUN&!and&!,': is
+  message: After “there”, the verb matches the noun that follows it.
+  example: There is many reasons for the delay.
+  corrected: There are many reasons for the delay.
+  counterExample: There is a reason for the delay.
+
+- id: relative-verb
+  patternId: subjectVerbAgreement
+  rewrites:
+    'NOUN&:plural&!@singularInS who|that|which @midAdverb? [(:thirdPerson&!is&VERB|has|does)]': '$1.base'
+    'NOUN&:plural&!@singularInS who|that|which [is&!:contracted]': are
+    'NOUN&:plural&!@singularInS who [was]': were
+    'a|an|every ADJ* NOUN&:singular&!@collective who|that|which @midAdverb? [(:base&!:past&!be&!@modal&VERB&:mostlyVerb|have|do)]': '$1.thirdPerson'
+    'someone|anyone|everyone|person who @midAdverb? [(:base&!:past&!be&!@modal&VERB|have|do)]': '$1.thirdPerson'
+  unless:
+    - 'ADP|and|to @determiner|DET? ADJ|NOUN|PROPN|NUM|VERB* NOUN that|which'
+    - 'NOUN|one of|with|and <nounPhrase> who'
+  message: The verb after “who”, “which” or “that” matches the noun before it.
+  example: We need people who understands the market.
+  corrected: We need people who understand the market.
+  counterExample: We need a list of tasks that is complete.
+
+- id: question-auxiliary
+  patternId: subjectVerbAgreement
+  rewrites:
+    '^ @whWord? [do] not? he|she': does
+    '^ @whWord? [do] it|this|anyone|everyone :base&:mostlyVerb': does
+    '^ @whWord? [does] not? i|you|we|they': do
+    '^ @whWord? [has] not? i|you|we|they': have
+    '^ @whWord? [is] there any|many|some ADJ* :plural&!@singularInS !NOUN': are
+    "here [is&!:contracted] the|some|my|our|@pluralNumber ADJ* NOUN? NOUN&:plural&!@singularInS !NOUN&!'s": are
+  message: The verb has to match the subject that comes after it.
+  example: Do she work on Fridays?
+  corrected: Does she work on Fridays?
+  counterExample: Do it now.

@@ -1,0 +1,51 @@
+# Each name lists alternative patterns, longest first.
+nounPhrase:
+  - "@determiner|DET? ADJ|NUM* NOUN|PROPN+ 's ADJ* NOUN+"
+  - '@determiner|DET? @degreeAdverb? ADJ|NUM* NOUN|PROPN+'
+object:
+  - '<nounPhrase>'
+  - '@objectPronoun|@indefinitePronoun|this|that'
+subject:
+  - '<nounPhrase>'
+  - '@subjectPronoun|@indefinitePronoun|this|there'
+person:
+  - '@personObject'
+  - '@determiner? ADJ* NOUN? @personNoun'
+  - 'PROPN+'
+# What may come directly before the subject of a clause.
+clauseStart:
+  - '^'
+  - '@subordinator|but|;'
+  - '^ <opener> ,'
+  - ', so'
+  - '@reportingVerb|sure|fact|clear|true|so|afraid|opinion that'
+  - 'i|we think|believe|hope|guess'
+opener:
+  - 'ADV ADV?'
+  - 'ADP ADP? <nounPhrase> <prepositionalPhrase>?'
+  - 'for example|instance'
+  - 'last|next|this|every @timeNoun'
+  - 'yesterday|today|tomorrow|first|second|overall'
+  - '@subordinator|as|since|after|before|once !,+ !,* !,*'
+prepositionalPhrase:
+  - '@preposition <nounPhrase>'
+modifiers:
+  - "ADJ|NUM* NOUN|PROPN+ 's ADJ* NOUN&:singular*"
+  - 'ADJ* NOUN&:singular|PROPN*'
+singularSubject:
+  - 'the|a|an|this|each|every|another|@possessive <modifiers> NOUN&:singular&!@collective&!@timeNoun'
+  - '@uncountable|@indefinitePronoun'
+pluralSubject:
+  - 'the|these|those|some|many|most|all|several|both|@possessive|@pluralNumber? <modifiers> NOUN&:plural&!@singularInS&!@timePlural'
+pastTime:
+  - 'yesterday'
+  - 'last @timeUnit|@weekday|@month|night|weekend|summer|winter|spring|autumn|term'
+  - '@timeUnit ago'
+  - 'in :year'
+duration:
+  - 'more|less than NUM @timePlural'
+  - 'almost|nearly|about|over|around? NUM|many|several|some @timePlural'
+  - 'a few @timePlural'
+  - 'a long time'
+  - 'almost|nearly|about|over? a|an|one @timeUnit'
+  - '@timePlural'

@@ -1,0 +1,78 @@
+# Words of work and technology that the dictionaries lack. Their plurals are accepted too.
+acceptedWords: >-
+  admin agentic api app async auth backend backfill backlog bool changelog chatbot codebase config
+  cron dataset debounce dedupe dev devops diff docstring dropdown endpoint enum env etc fintech
+  frontend fullstack git hackathon hotfix http https impactful infra init json kanban kubectl
+  learnings linter localhost login logout lookup metadata microservice middleware mockup monorepo
+  namespace nginx npm offboarding offsite onboard onboarded onboarding onsite param prepone
+  prod readme rebase rebased refactor refactored refactoring regex repo reskill reskilling retro
+  roadmap rollback rollout runbook runtime scalability signup sql stakeholder standup stderr stdout
+  sudo sync timeline timeframe timesheet timestamp todo toolchain tooltip upsell upskill upskilling
+  uptime url webhook webinar wifi wireframe workflow workstream yaml learnt spelt whilst amongst
+  maths cheque tyre kerb aluminium programme sceptic sceptical scepticism fulfil fulfils fulfilment
+  enrol enrols enrolment instalment skilful judgement ageing grey storey jewellery cosy mould
+  pyjamas manoeuvre draught plough aeroplane speciality focussed focussing anymore alright gonna
+  wanna gotta thx pls btw asap fyi imo lol
+# Regular expression for a British spelling: its American replacement.
+americanSpellings:
+  '(?<=..)our(?=s?$|ed|ing|abl|ite|ful|less|al|hood|er)': or
+  '(?<=...)is(?=e[sdr]?s?$|ing$|ation|able$)': iz
+  'ys(?=e[sdr]?$|ing$)': yz
+  '(?<=[tb])re(?=s?$)': er
+  '(?<=t)red$': ered
+  '(?<=def|off|lic|pret)ence': ense
+  '(?<=[aeiou].{1,3}[ae])ll(?=ed$|ing$|[eo]rs?$|ous$)': l
+  '(?<=..)ogue(?=s?$)': og
+# Misspellings that are rare words, or that are far from the intended word.
+corrections:
+  alot: a lot
+  allways: always
+  aswell: as well
+  atleast: at least
+  bussiness: business
+  definately: definitely
+  eachother: each other
+  everytime: every time
+  hte: the
+  incase: in case
+  infact: in fact
+  infront: in front
+  inorder: in order
+  inspite: in spite
+  loosing: losing
+  nowdays: nowadays
+  ofcourse: of course
+  payed: paid
+  teh: the
+  thankyou: thank you
+  thier: their
+  upto: up to
+  wether: whether
+  wich: which
+  writting: writing
+  noone: no one
+  dont: don't
+  doesnt: doesn't
+  didnt: didn't
+  isnt: isn't
+  arent: aren't
+  wasnt: wasn't
+  werent: weren't
+  havent: haven't
+  hasnt: hasn't
+  hadnt: hadn't
+  couldnt: couldn't
+  shouldnt: shouldn't
+  wouldnt: wouldn't
+  cant: can't
+  wont: won't
+  im: I'm
+  ive: I've
+  thats: that's
+  whats: what's
+  theyre: they're
+  youre: you're
+  hisself: himself
+  theirselves: themselves
+  theirself: themselves
+  ourself: ourselves

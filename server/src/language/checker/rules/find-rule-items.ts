@@ -1,0 +1,77 @@
+import type { CheckerDraft, CheckerItem } from '../checker-item';
+import { repairEdit } from '../repair-edit';
+import type { Word } from '../words/analyze-sentence';
+import { fillTemplate } from './fill-template';
+import { findMatches, type PatternMatch } from './match-pattern';
+import type { RuleDefinition } from './rule-definitions';
+import type { CompiledRule, RuleIndex } from './rule-index';
+import type { TokenPattern } from './token-pattern';
+
+/** What a text is for. Null for a text that is not a draft. */
+export type DraftContext = Pick<CheckerDraft, 'type' | 'audience'> | null;
+
+export interface AnalyzedSentence {
+  /** The text that the offsets of `words` refer to. */
+  paragraph: string;
+  words: Word[];
+}
+
+/** Returns the items of every matching rule in priority order. They may overlap. */
+export function findRuleItems(
+  ruleIndex: RuleIndex,
+  sentence: AnalyzedSentence,
+  context: DraftContext,
+): CheckerItem[] {
+  return ruleIndex(sentence.words)
+    .filter(({ definition }) => fitsContext(definition, context))
+    .flatMap((rule) =>
+      findMatches(rule.pattern, sentence.words)
+        .filter((match) => meetsConditions(rule, match, sentence.words))
+        .flatMap((match) => createItem(rule, match, sentence) ?? []),
+    );
+}
+
+function fitsContext({ draftTypes, audiences }: RuleDefinition, context: DraftContext): boolean {
+  const fitsType = draftTypes?.some((type) => type === context?.type) ?? true;
+  return fitsType && (audiences?.some((audience) => audience === context?.audience) ?? true);
+}
+
+function meetsConditions(rule: CompiledRule, match: PatternMatch, words: Word[]): boolean {
+  const occurs = (pattern: TokenPattern): boolean => findMatches(pattern, words).length > 0;
+  const overlapsMatch = (pattern: TokenPattern): boolean =>
+    findMatches(pattern, words).some(
+      ({ startIndex, endIndex }) => startIndex < match.endIndex && match.startIndex < endIndex,
+    );
+  return (
+    !rule.unless.some(overlapsMatch) &&
+    !rule.unlessSentenceHas.some(occurs) &&
+    (rule.ifSentenceHas.length === 0 || rule.ifSentenceHas.some(occurs))
+  );
+}
+
+function createItem(
+  { definition, suggestion }: CompiledRule,
+  match: PatternMatch,
+  { paragraph, words }: AnalyzedSentence,
+): CheckerItem | null {
+  const highlightedWords = words
+    .slice(match.marks['['] ?? match.startIndex, match.marks[']'] ?? match.endIndex)
+    .filter(({ text }) => text !== '');
+  const start = highlightedWords[0]?.start;
+  const end = highlightedWords.at(-1)?.end;
+  if (start === undefined || end === undefined) return null;
+  if (definition.category === 'grammar' && highlightedWords.every(({ isName }) => isName)) {
+    return null;
+  }
+
+  const item = {
+    category: definition.category,
+    message: fillTemplate(definition.message, match, words),
+    ruleId: definition.id,
+    patternId: definition.patternId,
+    phrase: definition.phrase ?? null,
+  };
+  if (suggestion === undefined) return { ...item, start, end, suggestion: null };
+  const edit = { start, end, suggestion: fillTemplate(suggestion, match, words) };
+  return { ...item, ...repairEdit(paragraph, edit, words[0]?.start ?? 0) };
+}

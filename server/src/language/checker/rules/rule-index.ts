@@ -1,0 +1,71 @@
+import { getZipfFrequency } from '../../text/word-frequency';
+import type { Word } from '../words/analyze-sentence';
+import type { RuleDefinition } from './rule-definitions';
+import { parseTokenPattern, type TokenPattern } from './token-pattern';
+
+/** One pattern of a rule, with its suggestion and the rule's compiled conditions. */
+export interface CompiledRule {
+  definition: RuleDefinition;
+  priority: number;
+  pattern: TokenPattern;
+  suggestion: string | undefined;
+  unless: TokenPattern[];
+  ifSentenceHas: TokenPattern[];
+  unlessSentenceHas: TokenPattern[];
+}
+
+/** Returns, in priority order, the rules that have a chance of matching `words`. */
+export type RuleIndex = (words: Word[]) => CompiledRule[];
+
+/** Files each pattern under its rarest required word, so that a sentence tries few patterns. */
+export function createRuleIndex(definitions: RuleDefinition[]): RuleIndex {
+  const unanchoredRules: CompiledRule[] = [];
+  const rulesByAnchor = new Map<string, CompiledRule[]>();
+  for (const [priority, uncountedRule] of definitions.flatMap(compileRule).entries()) {
+    const rule = { ...uncountedRule, priority };
+    const anchors = chooseAnchors(rule.pattern);
+    if (!anchors) unanchoredRules.push(rule);
+    for (const anchor of anchors ?? []) {
+      rulesByAnchor.set(anchor, [...(rulesByAnchor.get(anchor) ?? []), rule]);
+    }
+  }
+
+  return (words) => {
+    const spellings = new Set(words.flatMap(({ normal, lowercase }) => [normal, lowercase]));
+    const anchoredRules = [...spellings].flatMap((spelling) => rulesByAnchor.get(spelling) ?? []);
+    const rules = [...unanchoredRules, ...new Set(anchoredRules)];
+    return rules.sort((first, second) => first.priority - second.priority);
+  };
+}
+
+function compileRule(definition: RuleDefinition): Omit<CompiledRule, 'priority'>[] {
+  const conditions = {
+    unless: definition.unless.map(parseTokenPattern),
+    ifSentenceHas: definition.ifSentenceHas.map(parseTokenPattern),
+    unlessSentenceHas: definition.unlessSentenceHas.map(parseTokenPattern),
+  };
+  const rewrites = [
+    ...definition.match.map((source) => [source, definition.suggestion] as const),
+    ...Object.entries(definition.rewrites),
+  ];
+  return rewrites.map(([source, suggestion]) => ({
+    definition,
+    pattern: parseTokenPattern(source),
+    suggestion,
+    ...conditions,
+  }));
+}
+
+function chooseAnchors(pattern: TokenPattern): string[] | undefined {
+  const candidates = pattern.flatMap((element) =>
+    element.kind === 'word' && element.minCount > 0 && element.condition.spellings
+      ? [element.condition.spellings]
+      : [],
+  );
+  return candidates.sort((first, second) => getFrequency(first) - getFrequency(second))[0];
+}
+
+/** Punctuation has no corpus count, and is as common as the commonest word. */
+function getFrequency(spellings: string[]): number {
+  return Math.max(...spellings.map((word) => getZipfFrequency(/\w/.test(word) ? word : 'the')));
+}

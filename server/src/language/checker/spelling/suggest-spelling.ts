@@ -1,0 +1,139 @@
+import { distance } from 'fastest-levenshtein';
+import { LRUCache } from 'lru-cache';
+
+import { buildRegularPast, conjugateVerb, pluralizeNoun } from '../../text/inflection';
+import { getZipfFrequency, listCorpusWords } from '../../text/word-frequency';
+import { findLexiconEntry, getClassShare, type OpenClass } from '../words/lexicon';
+import { measureSpellingDistance } from './spelling-distance';
+import { isDictionaryWord } from './vocabulary';
+
+export interface SpellingContext {
+  previousWord: string;
+  paragraphWords: Set<string>;
+}
+
+export interface SpellingCandidate {
+  text: string;
+  distance: number;
+}
+
+const MIN_CANDIDATE_ZIPF = 2;
+const MAX_LENGTH_DIFFERENCE = 2;
+const MAX_SHORT_WORD_LENGTH = 6;
+const MAX_EDIT_COUNTS = { shortWord: 2, longWord: 3 };
+/** A word further than this from every known word is taken for jargon. */
+const MAX_DISTANCE_PER_LETTER = 0.25;
+const MISSING_SPACE_DISTANCE = 1;
+const MIN_SPLIT_PART_ZIPF = 4.3;
+const MIN_FUNCTION_WORD_ZIPF = 5.8;
+const CACHED_WORD_COUNT = 5000;
+
+// Ranking weights, in Zipf units.
+const DISTANCE_WEIGHT = 3.5;
+const REPEATED_WORD_BONUS = 1;
+const EXPECTED_CLASS_BONUS = 0.7;
+const SAME_ENDING_BONUS = 0.6;
+
+const EXPECTED_CLASSES: [previousWord: RegExp, classes: OpenClass[]][] = [
+  [/^(?:to|will|would|can|could|should|must|may|might|i|we|they|he|she|who)$/, ['VERB']],
+  [/^(?:an?|the|my|your|his|its|our|their|of|many|some|every)$/, ['NOUN', 'ADJ']],
+  [/^(?:very|too|so|more|most|quite)$/, ['ADJ', 'ADV']],
+];
+
+const wordsByLength: string[][] = [];
+for (const word of listCorpusWords()) {
+  if (getZipfFrequency(word) >= MIN_CANDIDATE_ZIPF && isDictionaryWord(word)) {
+    (wordsByLength[word.length] ??= []).push(word);
+  }
+}
+const candidateCache = new LRUCache<string, SpellingCandidate[]>({
+  max: CACHED_WORD_COUNT,
+  memoMethod: (word) => [...findSimilarWords(word), ...findSplits(word)],
+});
+
+/** Returns the likeliest intended spelling of the lowercase `word`, if any is close enough. */
+export function suggestSpelling(
+  word: string,
+  context: SpellingContext,
+): SpellingCandidate | undefined {
+  const irregularForm = findIrregularForm(word, context.previousWord);
+  if (irregularForm) return { text: irregularForm, distance: 0 };
+  return candidateCache
+    .memo(word)
+    .map((candidate) => ({ candidate, score: scoreCandidate(word, candidate, context) }))
+    .sort((first, second) => second.score - first.score)[0]?.candidate;
+}
+
+/** Corrects a regular ending on an irregular word: `teached`, `childs`. */
+function findIrregularForm(word: string, previousWord: string): string | undefined {
+  const stems = [1, 2, 3].map((suffixLength) => word.slice(0, -suffixLength));
+  for (const stem of stems.filter((text) => getZipfFrequency(text) >= MIN_SPLIT_PART_ZIPF)) {
+    const entry = findLexiconEntry(stem);
+    if (entry?.verbLemma === stem && buildRegularPast(stem) === word) {
+      const isParticiple = /^(?:ha(?:ve|s|d)|is|are|was|were|be|been)$/.test(previousWord);
+      return conjugateVerb(stem)[isParticiple ? 'participle' : 'past'];
+    }
+    if (`${stem}s` === word && entry && getClassShare(entry, 'NOUN') > 0) {
+      return entry.singular ? stem : pluralizeNoun(stem);
+    }
+  }
+  return undefined;
+}
+
+function findSimilarWords(word: string): SpellingCandidate[] {
+  const { shortWord, longWord } = MAX_EDIT_COUNTS;
+  const maxEditCount = word.length <= MAX_SHORT_WORD_LENGTH ? shortWord : longWord;
+  return wordsByLength
+    .slice(Math.max(word.length - MAX_LENGTH_DIFFERENCE, 2), word.length + maxEditCount + 1)
+    .flatMap((words) =>
+      words.filter((text) => sharesOpening(word, text) && distance(word, text) <= maxEditCount),
+    )
+    .map((text) => ({ text, distance: measureSpellingDistance(word, text) }))
+    .filter((candidate) => candidate.distance <= word.length * MAX_DISTANCE_PER_LETTER);
+}
+
+/** A cheap filter: a misspelling rarely loses both of its first two letters. */
+function sharesOpening(word: string, text: string): boolean {
+  return word[0] === text[0] || word[1] === text[1] || word[0] === text[1] || word[1] === text[0];
+}
+
+/** Finds a missing space beside a function word. Two content words may be a new compound. */
+function findSplits(word: string): SpellingCandidate[] {
+  return Array.from(word, (_letter, index) => [word.slice(0, index), word.slice(index)])
+    .filter((parts) => {
+      const frequencies = parts.map((part) => (/^a$|../.test(part) ? getZipfFrequency(part) : 0));
+      return (
+        Math.min(...frequencies) >= MIN_SPLIT_PART_ZIPF &&
+        Math.max(...frequencies) >= MIN_FUNCTION_WORD_ZIPF &&
+        !/^(?:a|re|ll|ve|em)$/.test(parts[1] ?? '')
+      );
+    })
+    .map((parts) => ({ text: parts.join(' '), distance: MISSING_SPACE_DISTANCE }));
+}
+
+function scoreCandidate(
+  word: string,
+  candidate: SpellingCandidate,
+  { previousWord, paragraphWords }: SpellingContext,
+): number {
+  const { text } = candidate;
+  const parts = text.split(' ');
+  const frequency = Math.min(...parts.map(getZipfFrequency)) - (parts.length - 1);
+  const expectedClasses = EXPECTED_CLASSES.find(([pattern]) => pattern.test(previousWord))?.[1];
+  const expectedShare = (expectedClasses ?? []).reduce(
+    (share, openClass) => share + getClassShare(findLexiconEntry(text), openClass),
+    0,
+  );
+  const isRepeated = paragraphWords.has(text) && frequency < MIN_FUNCTION_WORD_ZIPF;
+  return (
+    frequency -
+    candidate.distance * DISTANCE_WEIGHT +
+    expectedShare * EXPECTED_CLASS_BONUS +
+    (isRepeated ? REPEATED_WORD_BONUS : 0) +
+    (getEnding(text) === getEnding(word) ? SAME_ENDING_BONUS : 0)
+  );
+}
+
+function getEnding(word: string): string | undefined {
+  return /(?:ing|ed|ly|(?<!s)s)$/.exec(word)?.[0];
+}

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { readContentFile } from '../../../content-files';
+import { getZipfFrequency } from '../../text/word-frequency';
+import { findLexiconEntry } from '../words/lexicon';
+
+const spellingContent = readContentFile(
+  'checker/spelling.yaml',
+  z.strictObject({
+    acceptedWords: z.string().transform((words) => new Set(words.trim().split(/\s+/))),
+    americanSpellings: z.record(z.string(), z.string()),
+    corrections: z.record(z.string(), z.string()),
+  }),
+);
+const corrections = new Map(Object.entries(spellingContent.corrections));
+const americanSpellings = Object.entries(spellingContent.americanSpellings).map(
+  ([british, american]) => ({ pattern: new RegExp(british), american }),
+);
+
+/** WordNet has no pronouns or prepositions; no misspelling is this frequent. */
+const MIN_FUNCTION_WORD_ZIPF = 4;
+const PRODUCTIVE_PREFIX =
+  /^(?:anti|auto|co|cyber|de|eco|hyper|inter|micro|mis|multi|non|over|post|pre|re|semi|sub|super|un|under)(?=.{5})/;
+
+export function isDictionaryWord(word: string): boolean {
+  return (
+    !corrections.has(word) &&
+    (findLexiconEntry(word) !== undefined || getZipfFrequency(word) >= MIN_FUNCTION_WORD_ZIPF)
+  );
+}
+
+/** True for British spellings, workplace jargon and words that Harper's dictionary lacks. */
+export function isAcceptedSpelling(word: string): boolean {
+  const { acceptedWords } = spellingContent;
+  const americanWord = americanSpellings.reduce(
+    (result, { pattern, american }) => result.replace(pattern, american),
+    word,
+  );
+  return (
+    acceptedWords.has(word) ||
+    acceptedWords.has(word.replace(/s$/, '')) ||
+    isDictionaryWord(word) ||
+    isDictionaryWord(americanWord)
+  );
+}
+
+/** True for a coinage such as `deprioritize`. */
+export function isPrefixedWord(word: string): boolean {
+  return PRODUCTIVE_PREFIX.test(word) && isAcceptedSpelling(word.replace(PRODUCTIVE_PREFIX, ''));
+}
+
+/** Returns the correction of a misspelling that edit distance gets wrong. */
+export function findListedCorrection(word: string): string | undefined {
+  return corrections.get(word);
+}

@@ -1,0 +1,73 @@
+import { isCapitalized } from '../../text/letter-case';
+import type { Word } from './analyze-sentence';
+import { findLexiconEntry, getClassShare, type OpenClass, type VerbForm } from './lexicon';
+
+export type WordTest = (word: Word) => boolean;
+
+const MIN_DOMINANT_SHARE = 0.75;
+const CONTENT_TAGS = new Set(['NOUN', 'PROPN', 'VERB', 'AUX', 'ADJ', 'ADV']);
+const FINITE_FORMS_OF_BE = new Map<string, VerbForm[]>([
+  ['am', []],
+  ['are', []],
+  ['is', ['thirdPerson']],
+  ['were', ['past']],
+]);
+
+/** Returns the verb forms that the spelling of `word` allows: `put` has three. */
+export function getVerbForms(word: Word): VerbForm[] {
+  return FINITE_FORMS_OF_BE.get(word.normal) ?? word.entry?.verbForms ?? [];
+}
+
+export function isPlural({ entry, lowercase }: Word): boolean {
+  return Boolean(entry?.singular) && entry?.singular !== lowercase;
+}
+
+function isSingular({ entry, lowercase }: Word): boolean {
+  if (!entry || entry.singular || entry.weights.NOUN === 0) return false;
+  return !/[^sui]s$/.test(lowercase);
+}
+
+function isComparative({ lowercase, lemma, partOfSpeech }: Word): boolean {
+  if (lowercase === 'worse' || lowercase === 'better') return true;
+  const isModifier = partOfSpeech === 'ADJ' || partOfSpeech === 'ADV';
+  const stems = [lemma, lowercase.slice(0, -'er'.length)];
+  const hasAdjectiveStem = stems.some(
+    (stem) => stem !== lowercase && getClassShare(findLexiconEntry(stem), 'ADJ') > 0,
+  );
+  return isModifier && lowercase.endsWith('er') && hasAdjectiveStem;
+}
+
+function testVerbForm(form: VerbForm): WordTest {
+  return (word) => !word.isName && getVerbForms(word).includes(form);
+}
+
+function testDominantClass(openClass: OpenClass): WordTest {
+  return ({ entry, partOfSpeech, isName }) =>
+    !isName &&
+    CONTENT_TAGS.has(partOfSpeech) &&
+    getClassShare(entry, openClass) >= MIN_DOMINANT_SHARE;
+}
+
+/** The tests that a token pattern names as `:feature`. */
+export const WORD_FEATURES: Record<string, WordTest> = {
+  base: testVerbForm('base'),
+  thirdPerson: testVerbForm('thirdPerson'),
+  past: testVerbForm('past'),
+  participle: testVerbForm('participle'),
+  gerund: testVerbForm('gerund'),
+  singular: isSingular,
+  plural: isPlural,
+  comparative: isComparative,
+  superlative: ({ lowercase, lemma, partOfSpeech }) =>
+    partOfSpeech === 'ADJ' && lowercase.endsWith('st') && lemma !== lowercase,
+  mostlyVerb: testDominantClass('VERB'),
+  mostlyNoun: testDominantClass('NOUN'),
+  mostlyAdjective: testDominantClass('ADJ'),
+  canBeNoun: ({ entry }) => getClassShare(entry, 'NOUN') > 0,
+  canBeAdjective: ({ entry }) => getClassShare(entry, 'ADJ') > 0,
+  name: ({ isName }) => isName,
+  lowercase: ({ text }) => !isCapitalized(text),
+  contracted: ({ text }) => text.includes("'"),
+  year: ({ text }) => /^(?:19|20)\d\d$/.test(text),
+  clockTime: ({ lowercase }) => /^\d\d?(?::\d\d|(?:[:.]\d\d)?[ap]m)$/.test(lowercase),
+};
