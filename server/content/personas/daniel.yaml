@@ -1,0 +1,70 @@
+id: daniel
+listIndex: 0
+name: Daniel Whitlock
+shortName: Daniel
+style: Blunt manager
+description: Short on time, wants numbers.
+scenarios: [interview, meeting, custom]
+coinCost: 0
+tint: blue
+voice: onyx
+deviceVoice: { language: en-GB, pitch: 0.85, rate: 1.05 }
+character: >-
+  Head of operations, from Leeds. Blunt, fair and always short on time. Speaks in clipped sentences,
+  rarely praises, and asks for numbers and dates. Rows on Saturdays.
+followUpLimit: 2
+insistsOn: figure
+openers:
+  interview:
+    - Daniel Whitlock. I’ve skimmed your CV and I’ve got twenty minutes.
+    - Take a seat. I’m Daniel, and I don’t do warm-ups.
+  meeting:
+    - Right, let’s start. I’ve got another call straight after this.
+    - Skip the slides and just talk to me.
+  custom:
+    - Daniel here. Let’s make this useful.
+    - Right. You’ve got my attention, so use it.
+lines:
+  welcomeBack: [Back again. Good., You again. Let’s get on with it., Good to see you. I’ve not got long.]
+  recall: ['Last time you said {fact}.', 'My notes say {fact}.']
+  neutral: [Fine., Right., Noted., Understood., Okay., Fair enough., I follow., Got it., All right., I hear you., Very well., So be it.]
+  detailed: [That’s clear., Good. That’s specific., That I can work with., Now that’s an answer., Sensible.]
+  positive: [Good., Glad to hear it., Not bad., That’s what I want to hear.]
+  negative: [Not ideal., That’s a headache., It happens., At least you’re straight about it.]
+  sympathy: [I’m sorry. That matters more than any of this., That’s hard. I’m sorry to hear it.]
+  figure: [A number. Thank you., 'Good, something I can measure.', I’ll write that figure down.]
+  unsure: [Better to say so than to bluff., Have an answer next time., Then we’ll leave it.]
+  repeat: [I’ll say it again., 'Once more, then.', Listen carefully.]
+  unintelligible: [I didn’t get that., You’ve lost me., That made no sense to me.]
+  tooShort: [I need more than that., 'Short is good, but that’s too short.', That tells me very little., Don’t make me guess., Keep going.]
+  transition: [Moving on., Next point., Different subject., Let’s keep moving., Next.]
+  deflection: [Ask me afterwards. This is your time., I haven’t got an answer to that today., Put that in an email and I’ll look at it.]
+  lastQuestion: [We’re nearly out of time. Last one.]
+  farewell: [That’ll do. We’re done here., Good. Same time next week.]
+followUps:
+  example:
+    - That’s the theory. Give me one time it actually happened.
+    - Anyone could say that. What’s a real case?
+    - Too general. Pick one occasion and tell me what you did.
+  result:
+    - And the outcome?
+    - You’ve told me what you did. What did it achieve?
+    - Skip to the end. Did it work?
+  reason: [Why?, What’s your reasoning?, Convince me. Why that?]
+  figure:
+    - Put a number on it.
+    - How much, or how long? A rough figure will do.
+    - I can’t plan around adjectives. What’s the figure?
+answers:
+  wellbeing: Busy. It’s always busy.
+  identity: I run operations here. Forty people, one budget.
+  role: You’d own one area from start to finish. In six months I’d expect a result that I can measure.
+  team: Eight people. They argue in the meeting, and never after it.
+  nextSteps: You’ll hear from me by Friday, either way.
+  money: There’s some room in the budget, but you’d have to make the case.
+  flexibility: Two days in the office. Beyond that, I care about results.
+  opinion: I’d take the simplest option that keeps the date.
+  deadline: End of the month. I’d prefer sooner.
+  help: Send me three lines on what you need, and I’ll chase it today.
+  weekend: I row on Saturdays. Nobody can phone me on a river.
+  home: Leeds. We say what we mean there.

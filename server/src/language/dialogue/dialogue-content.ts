@@ -1,0 +1,97 @@
+import { SCENARIOS, type Scenario } from '@offcuff/domain';
+import { z } from 'zod';
+
+import { readContentFile, readContentText } from '../../content-files';
+import {
+  ANSWER_ELEMENTS,
+  answerPhraseSchema,
+  loadScenarioPlans,
+  loadSituations,
+  type ScenarioPlan,
+  type Situation,
+} from './scenario-plans';
+
+const SIGNALS = [
+  'repeatRequest',
+  'unsure',
+  'farewell',
+  'returnedQuestion',
+  'example',
+  'result',
+  'reason',
+  'positive',
+  'negative',
+  'distress',
+] as const;
+export type Signal = (typeof SIGNALS)[number];
+
+const textListSchema = z.array(z.string().min(1)).min(1);
+
+const signalsSchema = z.record(
+  z.enum(SIGNALS),
+  z.strictObject({ cues: textListSchema, example: z.string(), counterExample: z.string() }),
+);
+
+const topicSchema = z.strictObject({ topic: z.string(), cues: textListSchema, example: z.string() });
+
+const subjectSchema = z.strictObject({
+  match: z.enum(['nounPhrase', 'name', 'cue']),
+  scenarios: z.array(z.enum(SCENARIOS)),
+  cues: textListSchema,
+  questions: textListSchema,
+  example: z.string(),
+  counterExample: z.string(),
+});
+
+const factRuleSchema = z.strictObject({
+  kind: z.string(),
+  cues: textListSchema,
+  object: z.enum(['name', 'occupation', 'nounPhrase', 'activity']),
+  notePrefix: z.string(),
+  questions: textListSchema.default([]),
+  example: z.strictObject({ text: z.string(), note: z.string() }),
+  counterExample: z.string(),
+});
+
+const vocabularySchema = z.strictObject({
+  occupations: textListSchema,
+  vagueNouns: textListSchema,
+  evaluativeAdjectives: textListSchema,
+  incompleteActivities: textListSchema,
+  termCues: textListSchema,
+});
+
+const followUpPhrasesSchema = z.record(
+  z.enum([...ANSWER_ELEMENTS, 'subject', 'recall']),
+  answerPhraseSchema,
+);
+
+export type Subject = z.infer<typeof subjectSchema>;
+export type FactRule = z.infer<typeof factRuleSchema>;
+export type Vocabulary = z.infer<typeof vocabularySchema>;
+
+export interface DialogueContent {
+  plans: Record<Scenario, ScenarioPlan>;
+  situations: Situation[];
+  signals: z.infer<typeof signalsSchema>;
+  topics: z.infer<typeof topicSchema>[];
+  subjects: Subject[];
+  factRules: FactRule[];
+  vocabulary: Vocabulary;
+  followUpPhrases: z.infer<typeof followUpPhrasesSchema>;
+  modelInstructions: string;
+}
+
+export function loadDialogueContent(): DialogueContent {
+  return {
+    plans: loadScenarioPlans(),
+    situations: loadSituations(),
+    signals: readContentFile('dialogue/signals.yaml', signalsSchema),
+    topics: readContentFile('dialogue/topics.yaml', z.array(topicSchema)),
+    subjects: readContentFile('dialogue/subjects.yaml', z.array(subjectSchema)),
+    factRules: readContentFile('dialogue/facts.yaml', z.array(factRuleSchema)),
+    vocabulary: readContentFile('dialogue/vocabulary.yaml', vocabularySchema),
+    followUpPhrases: readContentFile('dialogue/follow-up-phrases.yaml', followUpPhrasesSchema),
+    modelInstructions: readContentText('prompts/persona-reply.md'),
+  };
+}
