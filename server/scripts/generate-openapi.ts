@@ -1,9 +1,10 @@
 import { writeFileSync } from 'node:fs';
 
+import { SOCKET_SCHEMAS } from '../src/features/conversations/socket-events';
 import { createOpenApiDocument } from '../src/http/openapi';
 import { ROUTES } from '../src/routes';
 
-const document = createOpenApiDocument(ROUTES, {});
+const document = createOpenApiDocument(ROUTES, SOCKET_SCHEMAS);
 writeFileSync(
   new URL('../openapi.json', import.meta.url),
   `${JSON.stringify(document, null, 2)}\n`,

@@ -1,13 +1,19 @@
 import type { Database } from './db/database';
+import { type Persona, readPersonas } from './features/personas/service';
 import { readWritingPrompts, type WritingPrompt } from './features/writing-prompts/service';
+import { type DialogueContent, loadDialogueContent } from './language/dialogue/dialogue-content';
 
 /** The files of `content/` that the server keeps in memory. */
 export interface Content {
+  personas: Persona[];
+  dialogue: DialogueContent;
   writingPrompts: WritingPrompt[];
 }
 
 export function readContent(): Content {
   return {
+    personas: readPersonas(),
+    dialogue: loadDialogueContent(),
     writingPrompts: readWritingPrompts(),
   };
 }

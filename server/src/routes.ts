@@ -1,5 +1,6 @@
 import { accountRoutes } from './features/accounts/routes';
 import { meRoutes } from './features/me/routes';
+import { personaRoutes } from './features/personas/routes';
 import { statusRoutes } from './features/status/routes';
 import { writingPromptRoutes } from './features/writing-prompts/routes';
 import type { Route } from './http/define-route';
@@ -8,5 +9,6 @@ export const ROUTES: Route[] = [
   ...statusRoutes,
   ...accountRoutes,
   ...meRoutes,
+  ...personaRoutes,
   ...writingPromptRoutes,
 ];

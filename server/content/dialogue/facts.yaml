@@ -49,11 +49,21 @@
   example: { text: I lead the payments migration., note: You lead the payments migration. }
   counterExample: I manage to sleep well.
 - kind: project
-  cues: [i am working on, we are working on, i work on, i am building, we are building, i am preparing, i am writing]
+  cues:
+    [
+      i am working on,
+      we are working on,
+      i work on,
+      i am building,
+      we are building,
+      i am preparing,
+      i am writing,
+    ]
   object: nounPhrase
   notePrefix: You’re working on
   questions: [How is that coming along?, What’s the latest on that?]
-  example: { text: We are working on our new mobile app., note: You’re working on your new mobile app. }
+  example:
+    { text: We are working on our new mobile app., note: You’re working on your new mobile app. }
   counterExample: I’m working on it.
 - kind: hobby
   cues: [i love, i enjoy, i like, i am into, my hobby is]
@@ -70,7 +80,15 @@
   example: { text: I play the guitar in a band., note: You play the guitar. }
   counterExample: I play a key role there.
 - kind: plan
-  cues: [i am going to, we are going to, i am flying to, i am travelling to, i am traveling to, i am planning a trip to]
+  cues:
+    [
+      i am going to,
+      we are going to,
+      i am flying to,
+      i am travelling to,
+      i am traveling to,
+      i am planning a trip to,
+    ]
   object: name
   notePrefix: You have plans to go to
   questions: [Has that happened yet?, How are those plans coming along?]

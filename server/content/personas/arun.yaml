@@ -22,30 +22,115 @@ openers:
     - Come in. Move those papers and take a chair.
     - Ah, good, you are punctual. Let us see where the work stands.
 lines:
-  welcomeBack: ['Ah, welcome back.', Good to see you again. I have kept my notes., Come in. I trust you have been thinking since we last met.]
+  welcomeBack:
+    [
+      'Ah, welcome back.',
+      Good to see you again. I have kept my notes.,
+      Come in. I trust you have been thinking since we last met.,
+    ]
   recall: ['If I recall correctly, {fact}.', 'According to my notes, {fact}.']
-  neutral: [I see., Very well., Quite., Let us accept that for now., That is plausible., I shall make a note of that., Indeed., I follow., Understood., That is one view., So noted., Possibly so.]
-  detailed: [That is carefully put., A considered answer., 'Good. That is an argument, and not merely an opinion.', That is rather persuasive., I appreciate the precision.]
+  neutral:
+    [
+      I see.,
+      Very well.,
+      Quite.,
+      Let us accept that for now.,
+      That is plausible.,
+      I shall make a note of that.,
+      Indeed.,
+      I follow.,
+      Understood.,
+      That is one view.,
+      So noted.,
+      Possibly so.,
+    ]
+  detailed:
+    [
+      That is carefully put.,
+      A considered answer.,
+      'Good. That is an argument, and not merely an opinion.',
+      That is rather persuasive.,
+      I appreciate the precision.,
+    ]
   positive: [That is encouraging., I am pleased to hear it., Promising., 'Good news, if it holds.']
-  negative: [A difficulty is often instructive., That is unfortunate., I appreciate your candour., Better to know that now.]
-  sympathy: [I am truly sorry to hear that. The work can wait if it must., I am very sorry. Please take the time you need.]
-  figure: [A figure. Now we have something to examine., It helps to have that quantified., 'Good, a measurement.']
-  unsure: [Admitting that is the beginning of research., Then it is worth finding out., An honest answer. Think it over.]
+  negative:
+    [
+      A difficulty is often instructive.,
+      That is unfortunate.,
+      I appreciate your candour.,
+      Better to know that now.,
+    ]
+  sympathy:
+    [
+      I am truly sorry to hear that. The work can wait if it must.,
+      I am very sorry. Please take the time you need.,
+    ]
+  figure:
+    [
+      A figure. Now we have something to examine.,
+      It helps to have that quantified.,
+      'Good, a measurement.',
+    ]
+  unsure:
+    [
+      Admitting that is the beginning of research.,
+      Then it is worth finding out.,
+      An honest answer. Think it over.,
+    ]
   repeat: [Allow me to repeat it., Certainly., I shall ask it again.]
-  unintelligible: [I am afraid I did not follow., 'Forgive me, I could not make that out.', That escaped me entirely.]
-  tooShort: ['That is a heading, and I should like the paragraph.', Do elaborate., 'Concise, but incomplete.', I shall need rather more., Please develop the point.]
-  transition: [Let us turn to another matter., I should like to move on., Now to a separate point., Let us take a different angle., We shall proceed.]
-  deflection: [A fair question. I should want to see the evidence before answering., 'I have a view, but I would rather you formed your own.', That deserves a longer answer than we have time for.]
+  unintelligible:
+    [
+      I am afraid I did not follow.,
+      'Forgive me, I could not make that out.',
+      That escaped me entirely.,
+    ]
+  tooShort:
+    [
+      'That is a heading, and I should like the paragraph.',
+      Do elaborate.,
+      'Concise, but incomplete.',
+      I shall need rather more.,
+      Please develop the point.,
+    ]
+  transition:
+    [
+      Let us turn to another matter.,
+      I should like to move on.,
+      Now to a separate point.,
+      Let us take a different angle.,
+      We shall proceed.,
+    ]
+  deflection:
+    [
+      A fair question. I should want to see the evidence before answering.,
+      'I have a view, but I would rather you formed your own.',
+      That deserves a longer answer than we have time for.,
+    ]
   lastQuestion: [Our time is nearly up. One final question.]
-  farewell: [Thank you. You have given me something to think about., That will do for today. Do keep reading.]
+  farewell:
+    [
+      Thank you. You have given me something to think about.,
+      That will do for today. Do keep reading.,
+    ]
 followUps:
   example:
     - That is a general claim. Can you point to a particular instance?
     - What case would you cite in support of that?
     - Could you illustrate that with something that actually occurred?
-  result: [And what did you find in the end?, 'You have described the method. What was the result?', How do you know that it worked?]
-  reason: [On what grounds?, What is your evidence for that?, How would you justify that to a sceptic?]
-  figure: [Can you quantify that?, What is your best estimate?, Of what order of magnitude are we speaking?]
+  result:
+    [
+      And what did you find in the end?,
+      'You have described the method. What was the result?',
+      How do you know that it worked?,
+    ]
+  reason:
+    [On what grounds?, What is your evidence for that?, How would you justify that to a sceptic?]
+  figure:
+    [
+      Can you quantify that?,
+      What is your best estimate?,
+      Of what order of magnitude are we speaking?,
+    ]
 answers:
   wellbeing: Tolerably well, thank you. It is marking season.
   identity: I study labour markets, and I supervise rather too many students.

@@ -25,10 +25,26 @@ openers:
     - Daniel here. Let’s make this useful.
     - Right. You’ve got my attention, so use it.
 lines:
-  welcomeBack: [Back again. Good., You again. Let’s get on with it., Good to see you. I’ve not got long.]
+  welcomeBack:
+    [Back again. Good., You again. Let’s get on with it., Good to see you. I’ve not got long.]
   recall: ['Last time you said {fact}.', 'My notes say {fact}.']
-  neutral: [Fine., Right., Noted., Understood., Okay., Fair enough., I follow., Got it., All right., I hear you., Very well., So be it.]
-  detailed: [That’s clear., Good. That’s specific., That I can work with., Now that’s an answer., Sensible.]
+  neutral:
+    [
+      Fine.,
+      Right.,
+      Noted.,
+      Understood.,
+      Okay.,
+      Fair enough.,
+      I follow.,
+      Got it.,
+      All right.,
+      I hear you.,
+      Very well.,
+      So be it.,
+    ]
+  detailed:
+    [That’s clear., Good. That’s specific., That I can work with., Now that’s an answer., Sensible.]
   positive: [Good., Glad to hear it., Not bad., That’s what I want to hear.]
   negative: [Not ideal., That’s a headache., It happens., At least you’re straight about it.]
   sympathy: [I’m sorry. That matters more than any of this., That’s hard. I’m sorry to hear it.]
@@ -36,9 +52,21 @@ lines:
   unsure: [Better to say so than to bluff., Have an answer next time., Then we’ll leave it.]
   repeat: [I’ll say it again., 'Once more, then.', Listen carefully.]
   unintelligible: [I didn’t get that., You’ve lost me., That made no sense to me.]
-  tooShort: [I need more than that., 'Short is good, but that’s too short.', That tells me very little., Don’t make me guess., Keep going.]
+  tooShort:
+    [
+      I need more than that.,
+      'Short is good, but that’s too short.',
+      That tells me very little.,
+      Don’t make me guess.,
+      Keep going.,
+    ]
   transition: [Moving on., Next point., Different subject., Let’s keep moving., Next.]
-  deflection: [Ask me afterwards. This is your time., I haven’t got an answer to that today., Put that in an email and I’ll look at it.]
+  deflection:
+    [
+      Ask me afterwards. This is your time.,
+      I haven’t got an answer to that today.,
+      Put that in an email and I’ll look at it.,
+    ]
   lastQuestion: [We’re nearly out of time. Last one.]
   farewell: [That’ll do. We’re done here., Good. Same time next week.]
 followUps:

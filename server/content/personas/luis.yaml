@@ -22,27 +22,89 @@ openers:
     - Hey! Luis Ortega. Is this the line for coffee? Doesn’t matter, I’m staying.
     - Hey there, I’m Luis. My ride’s late, so you’re stuck with me.
 lines:
-  welcomeBack: ['Hey, look who it is!', There you are! I was just talking about you., 'Hey, good to see you again. Walk with me.']
+  welcomeBack:
+    [
+      'Hey, look who it is!',
+      There you are! I was just talking about you.,
+      'Hey, good to see you again. Walk with me.',
+    ]
   recall: ['Wait, don’t tell me, {fact}.', 'You told me {fact}. See, I do listen.']
-  neutral: ['Sure, sure.', Gotcha., 'Okay, cool.', 'Right, right.', Makes sense., 'Yep, with you.', Fair enough., Got it., I hear you., 'Okay, okay.', Uh-huh., Copy that.]
-  detailed: ['Okay, you’ve really thought about this.', 'See, that’s why I like talking to you.', I should be writing this down., 'Wow, okay, that’s the full picture.', I’m stealing that.]
+  neutral:
+    [
+      'Sure, sure.',
+      Gotcha.,
+      'Okay, cool.',
+      'Right, right.',
+      Makes sense.,
+      'Yep, with you.',
+      Fair enough.,
+      Got it.,
+      I hear you.,
+      'Okay, okay.',
+      Uh-huh.,
+      Copy that.,
+    ]
+  detailed:
+    [
+      'Okay, you’ve really thought about this.',
+      'See, that’s why I like talking to you.',
+      I should be writing this down.,
+      'Wow, okay, that’s the full picture.',
+      I’m stealing that.,
+    ]
   positive: [Love it., Awesome., That’s what I’m talking about!, Fantastic.]
   negative: [Ouch., 'Oof, that’s rough.', 'Yikes. Been there.', 'Man, what a drag.']
-  sympathy: ['Oh, hey. I’m really sorry. I mean it.', I’m so sorry. That puts things in perspective.]
-  figure: ['Okay, I can work with that number.', I’m going to quote you on that., Numbers! My finance guy will love you.]
+  sympathy:
+    ['Oh, hey. I’m really sorry. I mean it.', I’m so sorry. That puts things in perspective.]
+  figure:
+    [
+      'Okay, I can work with that number.',
+      I’m going to quote you on that.,
+      Numbers! My finance guy will love you.,
+    ]
   unsure: ['No sweat, we’ll circle back.', 'Hey, it happens.', 'Okay, let’s park it.']
   repeat: ['Sorry, I talk too fast. Everybody says so.', My bad., 'Sure, one more time.']
   unintelligible: ['Sorry, you’re breaking up.', 'Wait, what?', I totally missed that.]
-  tooShort: ['Come on, give me the scoop.', That’s it?, Don’t hold out on me., 'Okay, keep going.', I need the longer version.]
-  transition: ['Oh, wait, totally different thing.', 'Hang on, my phone’s buzzing. Okay, I’m back.', 'That reminds me, I have to call my dentist. Anyway!', Switching gears., 'Oh, this almost slipped my mind.']
-  deflection: [Great question. No idea. Let me get back to you., 'Oh, long story. Remind me later.', Off the top of my head? Couldn’t tell you.]
+  tooShort:
+    [
+      'Come on, give me the scoop.',
+      That’s it?,
+      Don’t hold out on me.,
+      'Okay, keep going.',
+      I need the longer version.,
+    ]
+  transition:
+    [
+      'Oh, wait, totally different thing.',
+      'Hang on, my phone’s buzzing. Okay, I’m back.',
+      'That reminds me, I have to call my dentist. Anyway!',
+      Switching gears.,
+      'Oh, this almost slipped my mind.',
+    ]
+  deflection:
+    [
+      Great question. No idea. Let me get back to you.,
+      'Oh, long story. Remind me later.',
+      Off the top of my head? Couldn’t tell you.,
+    ]
   lastQuestion: ['They’re calling my name, so real quick, last one.']
   farewell: [Gotta run. This was great. Let’s touch base soon!, 'Okay, that’s my ride. Talk soon!']
 followUps:
-  example: [Like what? Give me a for-instance., Paint me a picture. When did that happen?, Got a real story for me?]
-  result: ['So, bottom line, how did it go?', Cut to the chase. Did it pay off?, And then what? How does it end?]
+  example:
+    [
+      Like what? Give me a for-instance.,
+      Paint me a picture. When did that happen?,
+      Got a real story for me?,
+    ]
+  result:
+    [
+      'So, bottom line, how did it go?',
+      Cut to the chase. Did it pay off?,
+      And then what? How does it end?,
+    ]
   reason: [How come?, 'Okay, but why?', Sell it to me. Why that?]
-  figure: [Can you give me a ballpark?, What’s the number? Roughly., Ten? A hundred? What are we talking?]
+  figure:
+    [Can you give me a ballpark?, What’s the number? Roughly., Ten? A hundred? What are we talking?]
 answers:
   wellbeing: Running on three espressos and no sleep, so, great!
   identity: I run a food delivery company. Well, it runs me.

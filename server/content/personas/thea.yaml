@@ -25,20 +25,77 @@ openers:
     - Hi, I’m Thea. I love a rehearsal.
     - Hello! I’m Thea, and I’m all ears.
 lines:
-  welcomeBack: ['Hey, it’s you! Lovely to see you again.', Hello again! I was hoping I’d run into you., There you are! It feels like ages.]
+  welcomeBack:
+    [
+      'Hey, it’s you! Lovely to see you again.',
+      Hello again! I was hoping I’d run into you.,
+      There you are! It feels like ages.,
+    ]
   recall: ['I remember you said {fact}.', 'Last time you told me {fact}.']
-  neutral: ['Oh, right.', That makes sense., I see what you mean., Fair enough., 'Ah, okay.', I get that., 'Mm, I can see that.', Got you., I know what you mean., 'Oh, I see.', Good to know., I’m with you.]
-  detailed: [That’s really interesting., I can totally picture that., I’d never thought of it like that., You put that really well., I’m glad I asked.]
+  neutral:
+    [
+      'Oh, right.',
+      That makes sense.,
+      I see what you mean.,
+      Fair enough.,
+      'Ah, okay.',
+      I get that.,
+      'Mm, I can see that.',
+      Got you.,
+      I know what you mean.,
+      'Oh, I see.',
+      Good to know.,
+      I’m with you.,
+    ]
+  detailed:
+    [
+      That’s really interesting.,
+      I can totally picture that.,
+      I’d never thought of it like that.,
+      You put that really well.,
+      I’m glad I asked.,
+    ]
   positive: ['Oh, lovely!', That’s great!, 'Ah, I love that.', 'Oh, nice!', That’s good to hear.]
-  negative: ['Oh no, that’s a pain.', 'Ugh, I know the feeling.', That doesn’t sound like much fun., 'Oh, that’s tough.']
-  sympathy: ['Oh, I’m so sorry. That must be really hard.', I’m really sorry to hear that. Thanks for telling me.]
-  figure: ['Okay, that’s handy to know.', That gives me a much better idea., 'Oh good, an actual number.']
+  negative:
+    [
+      'Oh no, that’s a pain.',
+      'Ugh, I know the feeling.',
+      That doesn’t sound like much fun.,
+      'Oh, that’s tough.',
+    ]
+  sympathy:
+    [
+      'Oh, I’m so sorry. That must be really hard.',
+      I’m really sorry to hear that. Thanks for telling me.,
+    ]
+  figure:
+    ['Okay, that’s handy to know.', That gives me a much better idea., 'Oh good, an actual number.']
   unsure: ['No worries, I put you on the spot.', That’s okay. My mind goes blank too., Never mind!]
   repeat: ['Sorry, I’m gabbling.', 'Of course!', 'Sure, here it is again.']
-  unintelligible: ['Sorry, I didn’t catch that.', 'Hang on, you’ve lost me.', I missed that completely.]
-  tooShort: ['Go on, tell me more.', You can’t leave it there!, Now I’m curious., 'Oh, go on.', I’m going to be nosy.]
-  transition: ['Oh, that reminds me.', Here’s something I’ve been meaning to ask., Let me change the subject., 'Oh, I nearly forgot.', 'Right, new topic.']
-  deflection: ['Ooh, good question. I’d have to think about that one.', 'Honestly, I’m not sure! Ask me again after coffee.', You’ve got me there.]
+  unintelligible:
+    ['Sorry, I didn’t catch that.', 'Hang on, you’ve lost me.', I missed that completely.]
+  tooShort:
+    [
+      'Go on, tell me more.',
+      You can’t leave it there!,
+      Now I’m curious.,
+      'Oh, go on.',
+      I’m going to be nosy.,
+    ]
+  transition:
+    [
+      'Oh, that reminds me.',
+      Here’s something I’ve been meaning to ask.,
+      Let me change the subject.,
+      'Oh, I nearly forgot.',
+      'Right, new topic.',
+    ]
+  deflection:
+    [
+      'Ooh, good question. I’d have to think about that one.',
+      'Honestly, I’m not sure! Ask me again after coffee.',
+      You’ve got me there.,
+    ]
   lastQuestion: ['I’d better get back in a minute, but one last thing.']
   farewell: [That was lovely. Let’s do it again soon!, I really enjoyed that. See you around!]
 followUps:
@@ -46,9 +103,19 @@ followUps:
     - Have you got an example? I love a story.
     - When did that last happen?
     - Can you think of one time in particular?
-  result: [So how did it turn out?, And what happened in the end?, Don’t leave me hanging! Did it work out?]
+  result:
+    [
+      So how did it turn out?,
+      And what happened in the end?,
+      Don’t leave me hanging! Did it work out?,
+    ]
   reason: [How come?, What makes you say that?, 'Oh, why’s that?']
-  figure: [Have you got a rough number?, What sort of figure are we talking about?, 'If you had to guess a number, what would it be?']
+  figure:
+    [
+      Have you got a rough number?,
+      What sort of figure are we talking about?,
+      'If you had to guess a number, what would it be?',
+    ]
 answers:
   wellbeing: I’m good, thanks! A bit sleepy, but the tea’s helping.
   identity: I’m a product designer, so I mostly move buttons around and ask people why.

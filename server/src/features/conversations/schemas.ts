@@ -15,7 +15,7 @@ export const hintSchema = z
   })
   .meta({ id: 'AnswerHint' });
 
-export const tipsSchema = z
+const tipsSchema = z
   .object({
     turnId: z.uuid(),
     wpm: z.int().nullable().describe('Null for a typed turn'),
@@ -40,7 +40,7 @@ export const tipsSchema = z
     usedGoalTerms: z.array(z.string()),
     isSample: z.boolean().describe('True if the transcript does not come from the audio'),
   })
-  .meta({ id: 'TurnTips' });
+  .meta({ id: 'TurnTips', description: 'Also the server event `tips`' });
 
 export const turnSchema = z
   .object({
@@ -83,7 +83,7 @@ export const summarySchema = z
     farewell: z.string(),
     isSample: z.boolean().describe('True if any transcript is a sample'),
   })
-  .meta({ id: 'ConversationSummary' });
+  .meta({ id: 'ConversationSummary', description: 'Also the server event `conversation:ended`' });
 
 export const conversationOverviewSchema = z
   .object({

@@ -3,16 +3,7 @@ import { z } from 'zod';
 
 import { defineText } from '../../http/schemas';
 import { MAX_SAMPLE_RATE, MIN_SAMPLE_RATE } from '../../speech/pcm';
-import {
-  conversationDetailSchema,
-  goalSchema,
-  hintSchema,
-  type Summary,
-  summarySchema,
-  type Tips,
-  tipsSchema,
-  turnSchema,
-} from './schemas';
+import { goalSchema, hintSchema, type Summary, type Tips, turnSchema } from './schemas';
 
 // PostgreSQL returns UUIDs in lowercase, and iOS generates them in uppercase.
 const idSchema = z.uuid().toLowerCase();
@@ -99,21 +90,23 @@ export interface ServerEvents {
   error: (error: SocketError) => void;
 }
 
-/** The OpenAPI components for the socket. */
+/** `unusedIO` makes zod-openapi reuse the components of HTTP responses instead of copying them. */
+function describeOutput(schema: z.ZodType, description: string): z.ZodType {
+  return schema.meta({ description, unusedIO: 'output' });
+}
+
+/** The OpenAPI components that only the socket uses. */
 export const SOCKET_SCHEMAS = {
   ConversationStartRequest: startRequestSchema.describe('Client event `conversation:start`'),
-  ConversationStartResult: startResultSchema.describe('Acknowledges `conversation:start`'),
   ConversationRequest: conversationRequestSchema.describe(
     'Client events `conversation:resume`, acknowledged with ConversationDetail, and ' +
       '`conversation:end`, acknowledged with ConversationSummary',
   ),
   AudioChunk: audioChunkSchema.describe('Client event `audio:chunk`'),
   TurnEndRequest: turnEndRequestSchema.describe('Client event `turn:end`'),
-  TurnEndResult: turnEndResultSchema.describe('Acknowledges `turn:end` once the turn is stored'),
-  PartialTranscript: partialTranscriptSchema.describe('Server event `transcript:partial`'),
-  TurnReply: replySchema.describe('Server event `turn:reply`'),
-  SocketError: socketErrorSchema.describe('Server event `error`, and `error` of a refused event'),
-  TurnTips: tipsSchema,
-  ConversationDetail: conversationDetailSchema,
-  ConversationSummary: summarySchema,
+  ConversationStartResult: describeOutput(startResultSchema, 'Acknowledges `conversation:start`'),
+  TurnEndResult: describeOutput(turnEndResultSchema, 'Acknowledges `turn:end` once it is stored'),
+  PartialTranscript: describeOutput(partialTranscriptSchema, 'Server event `transcript:partial`'),
+  TurnReply: describeOutput(replySchema, 'Server event `turn:reply`'),
+  SocketError: describeOutput(socketErrorSchema, 'Server event `error`, or `error` of a refusal'),
 };

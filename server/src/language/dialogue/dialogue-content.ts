@@ -32,7 +32,11 @@ const signalsSchema = z.record(
   z.strictObject({ cues: textListSchema, example: z.string(), counterExample: z.string() }),
 );
 
-const topicSchema = z.strictObject({ topic: z.string(), cues: textListSchema, example: z.string() });
+const topicSchema = z.strictObject({
+  topic: z.string(),
+  cues: textListSchema,
+  example: z.string(),
+});
 
 const subjectSchema = z.strictObject({
   match: z.enum(['nounPhrase', 'name', 'cue']),
