@@ -1,5 +1,6 @@
 import type { Config } from '../src/config';
 import { createProviders, type Providers } from '../src/providers/create-providers';
+import { FakeTranscriber } from '../test/fake-transcriber';
 
 interface DevelopmentProviders {
   providers: Providers;
@@ -9,5 +10,13 @@ interface DevelopmentProviders {
 
 /** Uses the real provider where one is configured, and otherwise a fake where the app needs one. */
 export function createDevelopmentProviders(config: Config): DevelopmentProviders {
-  return { providers: createProviders(config), fakeDescriptions: [] };
+  const providers = createProviders(config);
+  const fakeDescriptions: string[] = [];
+  if (providers.transcriber === null) {
+    providers.transcriber = new FakeTranscriber();
+    fakeDescriptions.push(
+      'Transcriber: returns sample text. Set TRANSCRIBER_URL to recognize speech.',
+    );
+  }
+  return { providers, fakeDescriptions };
 }

@@ -22,4 +22,14 @@ describe('parseConfig', () => {
 
     expect(() => parseConfig(environment)).toThrow('LANGUAGE_MODEL_NAME');
   });
+
+  it('reads SPEAKER_VOICES as a map', () => {
+    const { speakerVoices } = parseConfig({ ...ENVIRONMENT, SPEAKER_VOICES: 'onyx=a, nova=b' });
+
+    expect(Object.fromEntries(speakerVoices)).toEqual({ onyx: 'a', nova: 'b' });
+  });
+
+  it('refuses a SPEAKER_VOICES entry with no server voice', () => {
+    expect(() => parseConfig({ ...ENVIRONMENT, SPEAKER_VOICES: 'onyx' })).toThrow('SPEAKER_VOICES');
+  });
 });

@@ -7,6 +7,13 @@ const MIN_JWT_SECRET_LENGTH = 32;
 const optionalHttpUrl = z.url({ protocol: /^https?$/ }).optional();
 const optionalString = z.string().optional();
 const positiveInteger = z.coerce.number().int().positive();
+const voiceMap = z
+  .string()
+  .regex(
+    /^[^=,]+=[^=,]+(,[^=,]+=[^=,]+)*$/,
+    'expected personaVoice=serverVoice pairs, separated by commas',
+  )
+  .transform((pairs) => new Map(pairs.split(',').map(parseVoicePair)));
 
 const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'expected a postgres:// URL' }),
@@ -34,6 +41,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   SPEAKER_URL: optionalHttpUrl,
   SPEAKER_MODEL_NAME: optionalString,
   SPEAKER_API_KEY: optionalString,
+  SPEAKER_VOICES: voiceMap.optional(),
 });
 
 export type Environment = Record<string, string | undefined>;
@@ -52,6 +60,7 @@ export interface Config {
   languageModelConcurrency: number;
   transcriber: ProviderEndpoint | null;
   speaker: ProviderEndpoint | null;
+  speakerVoices: ReadonlyMap<string, string>;
 }
 
 /** A start-up failure that the operator can fix. Its message is printed without a stack trace. */
@@ -78,6 +87,7 @@ export function parseConfig(environment: Environment): Config {
     languageModelConcurrency: variables.LANGUAGE_MODEL_CONCURRENCY,
     transcriber: parseEndpoint(variables, 'TRANSCRIBER', 'TRANSCRIBER_MODEL_NAME'),
     speaker: parseEndpoint(variables, 'SPEAKER', 'SPEAKER_MODEL_NAME'),
+    speakerVoices: variables.SPEAKER_VOICES ?? new Map(),
   };
 }
 
@@ -114,4 +124,9 @@ function parseEndpoint(
     throw new ConfigError(`${modelNameVariable}: required when ${prefix}_URL is set`);
   }
   return { baseUrl, modelName, apiKey: variables[`${prefix}_API_KEY`] };
+}
+
+function parseVoicePair(pair: string): [personaVoice: string, serverVoice: string] {
+  const [personaVoice = '', serverVoice = ''] = pair.split('=');
+  return [personaVoice.trim(), serverVoice.trim()];
 }

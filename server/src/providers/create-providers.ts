@@ -2,6 +2,8 @@ import type { Config } from '../config';
 import type { LanguageModel } from './language-model';
 import type { Mailer } from './mailer';
 import { createOpenAiLanguageModel } from './openai-language-model';
+import { createOpenAiSpeaker } from './openai-speaker';
+import { createOpenAiTranscriber } from './openai-transcriber';
 import type { Speaker } from './speaker';
 import type { Transcriber } from './transcriber';
 
@@ -18,8 +20,8 @@ export function createProviders(config: Config): Providers {
     languageModel:
       config.languageModel &&
       createOpenAiLanguageModel(config.languageModel, config.languageModelConcurrency),
-    transcriber: null,
-    speaker: null,
+    transcriber: config.transcriber && createOpenAiTranscriber(config.transcriber),
+    speaker: config.speaker && createOpenAiSpeaker(config.speaker, config.speakerVoices),
     mailer: null,
   };
 }

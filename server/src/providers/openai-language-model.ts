@@ -4,8 +4,7 @@ import { z } from 'zod';
 import { replaceInvalidCharacters } from '../language/text/invalid-characters';
 import type { ProviderEndpoint } from './endpoint';
 import type { GenerationRequest, LanguageModel } from './language-model';
-import { createOpenAiClient, getFailureReason, raceDeadline } from './openai-client';
-import { ProviderError } from './provider-error';
+import { callProvider, createOpenAiClient } from './openai-client';
 
 const TEMPERATURE = 0.3;
 
@@ -49,19 +48,10 @@ export function createOpenAiLanguageModel(
   }
 
   return {
-    async generateObject(request) {
-      const deadline = AbortSignal.timeout(request.timeoutMilliseconds);
-      try {
-        return await raceDeadline(
-          runLimited(() => requestOutput(request, deadline)),
-          deadline,
-        );
-      } catch (error) {
-        const isInvalid = error instanceof z.ZodError;
-        const reason = isInvalid ? 'invalidOutput' : getFailureReason(error, deadline);
-        throw new ProviderError('languageModel', reason);
-      }
-    },
+    generateObject: (request) =>
+      callProvider('languageModel', request.timeoutMilliseconds, (deadline) =>
+        runLimited(() => requestOutput(request, deadline)),
+      ),
   };
 }
 
