@@ -1,12 +1,15 @@
 import type { Database } from './db/database';
+import { readPhraseCatalog } from './features/dictionary/phrase-catalog';
 import { type Persona, readPersonas } from './features/personas/service';
 import { readWritingPrompts, type WritingPrompt } from './features/writing-prompts/service';
 import { type DialogueContent, loadDialogueContent } from './language/dialogue/dialogue-content';
+import type { Phrase } from './language/phrases/phrase-entries';
 
 /** The files of `content/` that the server keeps in memory. */
 export interface Content {
   personas: Persona[];
   dialogue: DialogueContent;
+  phraseCatalog: Phrase[];
   writingPrompts: WritingPrompt[];
 }
 
@@ -14,6 +17,7 @@ export function readContent(): Content {
   return {
     personas: readPersonas(),
     dialogue: loadDialogueContent(),
+    phraseCatalog: readPhraseCatalog(),
     writingPrompts: readWritingPrompts(),
   };
 }

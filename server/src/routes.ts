@@ -1,4 +1,5 @@
 import { accountRoutes } from './features/accounts/routes';
+import { dictionaryRoutes } from './features/dictionary/routes';
 import { meRoutes } from './features/me/routes';
 import { personaRoutes } from './features/personas/routes';
 import { statusRoutes } from './features/status/routes';
@@ -11,4 +12,5 @@ export const ROUTES: Route[] = [
   ...meRoutes,
   ...personaRoutes,
   ...writingPromptRoutes,
+  ...dictionaryRoutes,
 ];

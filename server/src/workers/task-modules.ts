@@ -4,6 +4,7 @@
  */
 export const TASK_MODULES = {
   checker: () => import('./checker'),
+  dictionary: () => import('./dictionary'),
 };
 
 export type PoolName = keyof typeof TASK_MODULES;

@@ -24,7 +24,7 @@ interface Occurrence {
 }
 
 /** Returns the phrases in `text`, and the best sense of each phrase and harder word at first use. */
-export function annotateText(dictionary: Dictionary, text: string): TextAnnotations {
+export function createTextAnnotations(dictionary: Dictionary, text: string): TextAnnotations {
   const phrases = dictionary.lexicon.findPhrases(text);
   const contextsByKey = new Map<string, TermContext>();
   for (const sentence of splitSentences(text)) {

@@ -16,6 +16,10 @@ const SYLLABLE_ONSET = /(?:s?[pkbɡf][lrj]|s?[tdθʃ]r|s?[tkɡ]w|[mvh]j|s[ptkmnl
 
 /** Returns the American pronunciation of `term` in IPA, or null if CMUdict lacks one of its words. */
 export function getPronunciation(term: string, partOfSpeech: SensePartOfSpeech): string | null {
+  // CMUdict reads a dotted abbreviation such as `U.S.` as one word.
+  if (term.includes('.')) {
+    return null;
+  }
   const words = getTermKey(term).split(/[ ,-]+/);
   const transcriptions = words.flatMap((word) => findTranscription(word, partOfSpeech) ?? []);
   return transcriptions.length === words.length ? transcriptions.map(convertToIpa).join(' ') : null;

@@ -45,7 +45,9 @@ const PARTS_OF_SPEECH_BY_CODE: Record<string, WordNetPartOfSpeech> = {
 const POINTER_SYMBOLS = { hypernym: '@', instance: '@i', similar: '&', topic: ';c', usage: ';u' };
 const RELATED_SYMBOLS = [POINTER_SYMBOLS.hypernym, POINTER_SYMBOLS.similar, POINTER_SYMBOLS.topic];
 const OFFENSIVE_USAGES = ['obscenity', 'ethnic slur', 'disparagement'];
-const OFFENSIVE_GLOSS = /\b(?:offensive (?:term|name|word)|obscene|vulgar slang|derogatory|slur)/;
+/** WordNet leaves some obscene synsets unlabeled. */
+const OFFENSIVE_SYNONYM = /^(?:cunt|fuck|asshole|whore)/;
+const OFFENSIVE_GLOSS = /\b(?:offensive (?:term|name|word)|obscene|vulgar slang|derogatory|slur\b)/;
 
 /** WordNet 3.1, held in memory as raw files and parsed per look-up, so that it starts at once. */
 export class WordNet {
@@ -83,6 +85,7 @@ export class WordNet {
       isInstance: synset.pointers.some(({ symbol }) => symbol === POINTER_SYMBOLS.instance),
       isOffensive:
         usages.some((usage) => OFFENSIVE_USAGES.includes(usage)) ||
+        synset.words.some((word) => OFFENSIVE_SYNONYM.test(word)) ||
         OFFENSIVE_GLOSS.test(synset.gloss),
     };
   }
