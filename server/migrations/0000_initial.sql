@@ -14,6 +14,24 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "articles" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"source" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"paragraphs" jsonb NOT NULL,
+	"annotations" jsonb,
+	"cefr" text NOT NULL,
+	"minutes" integer NOT NULL,
+	"is_explainer" boolean DEFAULT false NOT NULL,
+	"author" text,
+	"publisher" text,
+	"url" text,
+	"license" text,
+	"published_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "coin_txns" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "coin_txns_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid NOT NULL,
@@ -85,6 +103,7 @@ CREATE TABLE "unlocks" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "articles" ADD CONSTRAINT "articles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coin_txns" ADD CONSTRAINT "coin_txns_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mistakes" ADD CONSTRAINT "mistakes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "persona_memories" ADD CONSTRAINT "persona_memories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -93,6 +112,11 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_auth_user_id_users_id_fk" FOREIG
 ALTER TABLE "unlocks" ADD CONSTRAINT "unlocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "articles_published_at_id_index" ON "articles" USING btree ("published_at","id") WHERE "articles"."user_id" is null;--> statement-breakpoint
+CREATE INDEX "articles_source_published_at_id_index" ON "articles" USING btree ("source","published_at","id") WHERE "articles"."user_id" is null;--> statement-breakpoint
+CREATE INDEX "articles_cefr_published_at_id_index" ON "articles" USING btree ("cefr","published_at","id") WHERE "articles"."user_id" is null;--> statement-breakpoint
+CREATE INDEX "articles_cefr_id_index" ON "articles" USING btree ("cefr","id") WHERE "articles"."user_id" is null;--> statement-breakpoint
+CREATE INDEX "articles_user_id_published_at_id_index" ON "articles" USING btree ("user_id","published_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "coin_txns_user_id_reason_idempotency_key_index" ON "coin_txns" USING btree ("user_id","reason","idempotency_key");--> statement-breakpoint
 CREATE INDEX "coin_txns_user_id_id_index" ON "coin_txns" USING btree ("user_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "mistakes_user_id_source_id_occurrence_key_index" ON "mistakes" USING btree ("user_id","source_id","occurrence_key");--> statement-breakpoint

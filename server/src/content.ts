@@ -1,4 +1,5 @@
 import type { Database } from './db/database';
+import { clearArticleAnnotations, loadSeedArticles } from './features/articles/seed-articles';
 import { readPhraseCatalog } from './features/dictionary/phrase-catalog';
 import { type Persona, readPersonas } from './features/personas/service';
 import { readWritingPrompts, type WritingPrompt } from './features/writing-prompts/service';
@@ -22,7 +23,10 @@ export function readContent(): Content {
   };
 }
 
-const CONTENT_LOADERS: ((database: Database) => Promise<void>)[] = [];
+const CONTENT_LOADERS: ((database: Database) => Promise<void>)[] = [
+  loadSeedArticles,
+  clearArticleAnnotations,
+];
 
 /** Writes the files of `content/` that have a table into `database`. Safe to repeat. */
 export async function loadContent(database: Database): Promise<void> {

@@ -37,7 +37,7 @@ export function createOpenAiTranscriber(
     const wav = encodeWav({ samples, sampleRate: ANALYSIS_SAMPLE_RATE });
     const transcription = await client.audio.transcriptions.create(
       {
-        file: new File([wav], 'speech.wav', { type: 'audio/wav' }),
+        file: new File([new Uint8Array(wav)], 'speech.wav', { type: 'audio/wav' }),
         model: endpoint.modelName,
         language: 'en',
         temperature: 0,

@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 import { getZipfFrequency } from './word-frequency';
 
 /** A longer line was not wrapped by an email client, an editor or a PDF page. */
@@ -15,7 +17,7 @@ const FINAL_PUNCTUATION = /[.!?…:]["”’')\]]*$/;
 
 /** Returns `text` on one line, in NFC, without control characters, ligatures or extra spaces. */
 export function normalizeLine(text: string): string {
-  return text
+  return stripVTControlCharacters(text)
     .replace(/\p{White_Space}/gu, ' ')
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(LIGATURES, (ligature) => ligature.normalize('NFKC'))

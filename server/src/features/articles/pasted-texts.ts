@@ -1,0 +1,73 @@
+import { countWords, READING_LIMITS } from '@offcuff/domain';
+import { and, eq, ne } from 'drizzle-orm';
+
+import type { ServerContext } from '../../context';
+import { requireFirstRow } from '../../db/rows';
+import { ApiError } from '../../http/api-error';
+import { isEnglishText } from '../../language/checker/detect-english';
+import { normalizeLine, splitParagraphs } from '../../language/text/split-paragraphs';
+import { truncateText } from '../../language/text/truncate-text';
+import { runUserTransaction } from '../accounts/user-transaction';
+import { analyzeText } from './analyze-text';
+import { createArticleId } from './library-writer';
+import type { ArticleSummary } from './schemas';
+import { createSummary } from './summaries';
+import { articles } from './tables';
+
+export const MAX_PASTED_TEXT_COUNT = 100;
+const MAX_DERIVED_TITLE_LENGTH = 60;
+
+export interface PastedTextInput {
+  title?: string;
+  body: string;
+}
+
+/** Saves a private text. Pasting the same text again renames it instead of adding a copy. */
+export async function savePastedText(
+  context: ServerContext,
+  userId: string,
+  input: PastedTextInput,
+): Promise<ArticleSummary> {
+  const paragraphs = splitParagraphs(input.body);
+  assertReadableText(paragraphs.join('\n'));
+  const text = analyzeText(paragraphs);
+  const id = createArticleId(userId, text.body);
+  const title =
+    normalizeLine(input.title ?? '') || truncateText(paragraphs[0] ?? '', MAX_DERIVED_TITLE_LENGTH);
+
+  return runUserTransaction(context, userId, async ({ database, now }) => {
+    const otherTexts = and(eq(articles.userId, userId), ne(articles.id, id));
+    if ((await database.$count(articles, otherTexts)) >= MAX_PASTED_TEXT_COUNT) {
+      const message = `You can keep ${MAX_PASTED_TEXT_COUNT} texts. Delete one to add another.`;
+      throw new ApiError(409, 'tooManyTexts', message);
+    }
+    const rows = await database
+      .insert(articles)
+      .values({ ...text, id, userId, source: 'pasted', title, publishedAt: now })
+      .onConflictDoUpdate({ target: articles.id, set: { title, publishedAt: now } })
+      .returning();
+    return createSummary(requireFirstRow(rows));
+  });
+}
+
+/** Does nothing unless `articleId` is one of this user's texts, so a repeated request succeeds. */
+export async function deletePastedText(
+  context: ServerContext,
+  userId: string,
+  articleId: string,
+): Promise<void> {
+  await runUserTransaction(context, userId, ({ database }) =>
+    database.delete(articles).where(and(eq(articles.id, articleId), eq(articles.userId, userId))),
+  );
+}
+
+function assertReadableText(text: string): void {
+  const wordCount = countWords(text);
+  if (wordCount === 0 || wordCount > READING_LIMITS.maxPastedWordCount) {
+    const maxWordCount = READING_LIMITS.maxPastedWordCount.toLocaleString('en-GB');
+    throw new ApiError(400, 'invalidInput', `Paste between 1 and ${maxWordCount} words.`);
+  }
+  if (!isEnglishText(text)) {
+    throw new ApiError(422, 'notEnglish', 'This doesn’t look like English. Try another text.');
+  }
+}

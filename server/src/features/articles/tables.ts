@@ -1,0 +1,37 @@
+import { LEVELS } from '@offcuff/domain';
+import { isNull } from 'drizzle-orm';
+import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { defineInstant } from '../../db/columns';
+import { users } from '../accounts/tables';
+import { type Annotations, type Paragraph, TEXT_SOURCES } from './schemas';
+
+export const articles = pgTable(
+  'articles',
+  {
+    id: uuid().primaryKey(),
+    /** The owner of a pasted text. Null for a library article. */
+    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    source: text({ enum: TEXT_SOURCES }).notNull(),
+    title: text().notNull(),
+    body: text().notNull(),
+    paragraphs: jsonb().$type<Paragraph[]>().notNull(),
+    /** Null until the article is first opened, and again once its body or the lexicon changes. */
+    annotations: jsonb().$type<Annotations>(),
+    cefr: text({ enum: LEVELS }).notNull(),
+    minutes: integer().notNull(),
+    isExplainer: boolean().notNull().default(false),
+    author: text(),
+    publisher: text(),
+    url: text(),
+    license: text(),
+    publishedAt: defineInstant().notNull(),
+  },
+  (table) => [
+    index().on(table.publishedAt, table.id).where(isNull(table.userId)),
+    index().on(table.source, table.publishedAt, table.id).where(isNull(table.userId)),
+    index().on(table.cefr, table.publishedAt, table.id).where(isNull(table.userId)),
+    index().on(table.cefr, table.id).where(isNull(table.userId)),
+    index().on(table.userId, table.publishedAt, table.id),
+  ],
+);
