@@ -1,4 +1,9 @@
 # Words and senses that are newer than WordNet 3.1 or that it defines poorly.
+- term: bank
+  partOfSpeech: noun
+  definition: a business that keeps, lends and pays interest on money
+  example: The bank approved our loan.
+
 - term: app
   partOfSpeech: noun
   definition: a program for a phone or computer

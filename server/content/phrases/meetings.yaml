@@ -3,10 +3,10 @@
   partOfSpeech: verb
   isSeparable: true
   definition: to disagree with or resist a plan or request
-  example: The designers pushed back on the new deadline.
+  example: The designers pushed back on the idea.
   otherSenses:
     - definition: to move something to a later time
-      example: Can we push the meeting back to Thursday?
+      example: Can we push the meeting back, given the new deadline?
   register: neutral
   level: B2
   goals: [work]
@@ -131,6 +131,7 @@
 - term: weigh in
   kind: phrasalVerb
   partOfSpeech: verb
+  isIntransitive: true
   definition: to give your opinion in a discussion
   example: Priya, would you like to weigh in?
   register: neutral
@@ -140,6 +141,7 @@
 - term: chime in
   kind: phrasalVerb
   partOfSpeech: verb
+  isIntransitive: true
   definition: to join a conversation with a comment
   example: Feel free to chime in if I miss anything.
   register: informal
@@ -149,6 +151,7 @@
 - term: jump in
   kind: phrasalVerb
   partOfSpeech: verb
+  isIntransitive: true
   definition: to interrupt or join in quickly
   example: Sorry, can I jump in here?
   literalUse:
@@ -190,6 +193,7 @@
 - term: move on
   kind: phrasalVerb
   partOfSpeech: verb
+  isIntransitive: true
   definition: to go to the next topic or stage
   example: Shall we move on to the next item?
   register: neutral
@@ -220,7 +224,6 @@
   goals: [work, study, dailyLife]
 
 - term: bring forward
-  variants: [move up]
   kind: phrasalVerb
   partOfSpeech: verb
   isSeparable: true
@@ -253,6 +256,7 @@
 - term: dial in
   kind: phrasalVerb
   partOfSpeech: verb
+  isIntransitive: true
   definition: to join a meeting by phone or online
   example: Two colleagues are dialling in from Lisbon.
   register: neutral

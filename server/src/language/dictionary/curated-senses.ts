@@ -12,6 +12,8 @@ import { listSpellings } from './spellings';
 const LEADING_PRIOR = 30;
 /** Lets the sentence choose between our sense of a word such as `pipeline` and WordNet's. */
 const COMPETING_PRIOR = 2;
+/** As likely as a WordNet sense that was tagged about 30 times. */
+const MODERN_WORD_PRIOR = 3.5;
 const SENSE_ORDER_PENALTY = 0.4;
 const SPLIT_USAGE_BONUS = 0.8;
 
@@ -43,13 +45,19 @@ export function listPhraseSenses(
 
   const { term, partOfSpeech } = phrase;
   const basePrior = context && !/[ -]/.test(key) ? COMPETING_PRIOR : LEADING_PRIOR;
-  const isSplitIn = (example: string): boolean =>
-    lexicon.findTermUsages(example, [term]).some(({ spans }) => spans.length > 1);
 
   return [phrase, ...phrase.otherSenses].map(({ definition, example }, index) => {
-    const bonus = context?.isSplit && isSplitIn(example) ? SPLIT_USAGE_BONUS : 0;
-    const prior = basePrior + bonus - index * SENSE_ORDER_PENALTY;
-    return { term, partOfSpeech, definition, example, prior, relatedText: '' };
+    const [usage] = lexicon.findTermUsages(example, [term]);
+    const bonus = context?.isSplit && usage && usage.spans.length > 1 ? SPLIT_USAGE_BONUS : 0;
+    return {
+      term,
+      partOfSpeech,
+      definition,
+      // A variant's example has the other wording, so the learner's sentence serves better.
+      example: context && !usage ? '' : example,
+      prior: basePrior + bonus - index * SENSE_ORDER_PENALTY,
+      relatedText: example,
+    };
   });
 }
 
@@ -69,5 +77,5 @@ export function listModernWordSenses(entries: WordEntryIndex, key: string): Cand
     .flatMap((spelling) => [spelling, ...listBaseForms(spelling).map(({ lemma }) => lemma)])
     .map((lemma) => entries.get(lemma))
     .find((candidate) => candidate !== undefined);
-  return entry ? [{ ...entry, prior: COMPETING_PRIOR, relatedText: '' }] : [];
+  return entry ? [{ ...entry, prior: MODERN_WORD_PRIOR, relatedText: '' }] : [];
 }

@@ -1,7 +1,7 @@
 import { fillsSlot, isDeterminer, MAX_SLOT_TOKEN_COUNT, startsNounPhrase } from './match-slot';
 import type { PatternElement, PhrasePattern, WordElement } from './phrase-pattern';
 import type { PhraseToken } from './phrase-tokens';
-import { ARTICLES, PREPOSITIONAL_PARTICLES, TIME_WORDS } from './word-classes';
+import { ARTICLES, PREPOSITIONAL_PARTICLES, ADVERBIAL_OPENERS } from './word-classes';
 
 /**
  * Returns the indexes of the tokens that make up `pattern` from `startIndex` on, without those of
@@ -20,10 +20,11 @@ export function matchPattern(
 
   const cutsCompound = tokens[startIndex]?.isHyphenated || tokens[lastIndex + 1]?.isHyphenated;
   const isSplit = lastIndex - startIndex >= indexes.length;
+  const needsBareParticle = pattern.isIntransitive || (isSplit && isParticleVerb(pattern));
   const isLookAlike =
     cutsCompound ||
     (pattern.isVerb && isUsedAsNoun(tokens, startIndex)) ||
-    (isSplit && isParticleVerb(pattern) && isPreposition(tokens, lastIndex));
+    (needsBareParticle && isPreposition(tokens, lastIndex));
   return isLookAlike ? undefined : indexes;
 }
 
@@ -64,10 +65,10 @@ function matchesWord(element: WordElement, token: PhraseToken | undefined): bool
 function isUsedAsNoun(tokens: PhraseToken[], verbIndex: number): boolean {
   const previous = tokens[verbIndex - 1];
   const isTaggedAsNoun = tokens[verbIndex]?.partOfSpeech === 'NOUN';
-  const followsModifier = isDeterminer(previous) || previous?.partOfSpeech === 'ADJ';
+  const followsDeterminer = isDeterminer(tokens[verbIndex - (previous?.partOfSpeech === 'ADJ' ? 2 : 1)]);
   return (
     ARTICLES.has(previous?.normal ?? '') ||
-    (isTaggedAsNoun && followsModifier) ||
+    (isTaggedAsNoun && followsDeterminer) ||
     tokens[verbIndex + 1]?.isHyphenated === true
   );
 }
@@ -83,6 +84,6 @@ function isPreposition(tokens: PhraseToken[], index: number): boolean {
     PREPOSITIONAL_PARTICLES.has(tokens[index]?.normal ?? '') &&
     next !== undefined &&
     startsNounPhrase(next) &&
-    !TIME_WORDS.has(next.normal)
+    !ADVERBIAL_OPENERS.has(next.normal)
   );
 }

@@ -25,7 +25,7 @@ export function fillsSlot(slot: SlotElement, tokens: PhraseToken[]): boolean {
     case 'reflexive':
       return tokens.length === 1 && tokens.every((token) => REFLEXIVES.has(token.normal));
     case 'modifiers':
-      return tokens.every(isModifier);
+      return tokens.every(isNounModifier);
   }
 }
 
@@ -39,6 +39,14 @@ export function startsNounPhrase(token: PhraseToken): boolean {
 
 function isModifier(token: PhraseToken): boolean {
   return MODIFIER_TAGS.has(token.partOfSpeech) || isDeterminer(token);
+}
+
+/** Also accepts the `very` of `very good progress` and the `project` of `project deadlines`. */
+function isNounModifier(token: PhraseToken, index: number, tokens: PhraseToken[]): boolean {
+  if (isDeterminer(token)) {
+    return index === 0 || tokens[index - 1]?.normal === 'all';
+  }
+  return isModifier(token) || token.partOfSpeech === 'NOUN' || token.partOfSpeech === 'ADV';
 }
 
 function isNominal(token: PhraseToken): boolean {

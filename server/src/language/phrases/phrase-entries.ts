@@ -26,6 +26,9 @@ const phraseSchema = senseSchema.extend({
   goals: z.array(z.enum(GOALS)).min(1),
   /** Whether an object may follow the verb directly: `push it back`. */
   isSeparable: z.boolean().default(false),
+  /** Whether the particle never takes an object: `settle in`, but not `settle in Houston`. */
+  isIntransitive: z.boolean().default(false),
+  /** Other wordings with the same meaning. Each is found and defined under its own wording. */
   variants: z.array(textSchema).default([]),
   otherSenses: z.array(senseSchema).default([]),
   /** A sentence that holds one of the lemmas in `cues` uses the words literally. */

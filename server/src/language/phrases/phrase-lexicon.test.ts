@@ -16,6 +16,7 @@ describe('findPhrases', () => {
     ['I’ve made up my mind.', 'make up your mind', ['made up my mind']],
     ['I picked Tom’s brain.', 'pick someone’s brain', ['picked Tom’s brain']],
     ['He raised two serious concerns.', 'raise a concern', ['raised', 'concerns']],
+    ['It depends on you.', 'depend on', ['depends on']],
     ['Send me the ACTION ITEMS.', 'action item', ['ACTION ITEMS']],
     ['It was an off-the-cuff remark.', 'off the cuff', ['off-the-cuff']],
     ['We can set it up next week.', 'set up', ['set', 'up']],
@@ -36,6 +37,7 @@ describe('findPhrases', () => {
   it.each([
     ['a preposition after the object', 'She brought the boxes up the stairs.'],
     ['a noun that looks like the verb', 'The point out there is dangerous.'],
+    ['a preposition after an intransitive verb', 'They settled in Houston.'],
     ['words in two sentences', 'They had to push. Back then it was normal.'],
     ['words in two clauses', 'If you push, back problems can follow.'],
     ['part of a hyphenated word', 'They bring up-to-the-minute news.'],
@@ -54,7 +56,7 @@ describe('lookUpPhrase', () => {
     ['keep in the loop', 'keep someone in the loop'],
     ['to be on the same page', 'on the same page'],
     ['back to back', 'back-to-back'],
-    ['beat about the bush', 'beat around the bush'],
+    ['beating about the bush', 'beat about the bush'],
   ])('reads “%s” as “%s”', (input, term) => {
     expect(lexicon.lookUpPhrase(input)?.term).toBe(term);
   });

@@ -16,16 +16,13 @@ export type { Phrase, TermMatch };
 export class PhraseLexicon {
   private readonly phrasesByKey = new Map<string, Phrase>();
   private readonly phrasesByLooseKey = new Map<string, Phrase>();
-  private readonly patternsByPhrase: ReadonlyMap<Phrase, TermPattern[]>;
   private readonly patternIndex: PatternIndex;
 
   constructor(readonly phrases: readonly Phrase[]) {
-    phrases.forEach((phrase) => this.indexPhrase(phrase));
-    this.patternsByPhrase = new Map(phrases.map((phrase) => [phrase, compilePatterns(phrase)]));
+    const wordings = phrases.flatMap(listWordings);
+    wordings.forEach((wording) => this.indexPhrase(wording));
     this.patternIndex = createPatternIndex(
-      [...this.patternsByPhrase.values()]
-        .flat()
-        .filter(({ pattern }) => listPatternWords(pattern).length > 1),
+      wordings.map(createTermPattern).filter(({ pattern }) => listPatternWords(pattern).length > 1),
     );
   }
 
@@ -45,28 +42,25 @@ export class PhraseLexicon {
 
   /** Returns every use of `terms` in `text`, inflected or split. `term` is echoed as given. */
   findTermUsages(text: string, terms: readonly string[]): TermMatch[] {
-    const patternIndex = createPatternIndex(terms.flatMap((term) => this.getTermPatterns(term)));
-    return findMatchesBySentence(text, patternIndex).flatMap(removeRepeatedMatches);
+    const patternIndex = createPatternIndex(terms.map((term) => this.compileTerm(term)));
+    return findMatchesBySentence(text, patternIndex).flat();
   }
 
-  private getTermPatterns(term: string): TermPattern[] {
+  private compileTerm(term: string): TermPattern {
     const phrase = this.lookUpPhrase(term);
-    const patterns = (phrase && this.patternsByPhrase.get(phrase)) ?? [
-      { pattern: compileTermPattern(getTermKey(term)), literalCues: [] },
-    ];
-    return patterns.map((termPattern) => ({ ...termPattern, term }));
+    return phrase
+      ? { ...createTermPattern(phrase), term }
+      : { term, pattern: compileTermPattern(getTermKey(term)), literalCues: [] };
   }
 
   private indexPhrase(phrase: Phrase): void {
-    for (const term of [phrase.term, ...phrase.variants]) {
-      this.phrasesByKey.set(getTermKey(term), phrase);
+    this.phrasesByKey.set(getTermKey(phrase.term), phrase);
 
-      // A one-word key would turn `the point` or `make it` into a match for unrelated input.
-      const looseKey = getLooseKey(term);
-      const isPreferred = !this.phrasesByLooseKey.has(looseKey) || phrase.partOfSpeech === 'verb';
-      if (looseKey.includes(' ') && isPreferred) {
-        this.phrasesByLooseKey.set(looseKey, phrase);
-      }
+    // A one-word key would turn `the point` or `make it` into a match for unrelated input.
+    const looseKey = getLooseKey(phrase.term);
+    const isPreferred = !this.phrasesByLooseKey.has(looseKey) || phrase.partOfSpeech === 'verb';
+    if (looseKey.includes(' ') && isPreferred) {
+      this.phrasesByLooseKey.set(looseKey, phrase);
     }
   }
 }
@@ -76,12 +70,22 @@ export function loadPhraseLexicon(): PhraseLexicon {
   return new PhraseLexicon(readPhrases());
 }
 
-function compilePatterns(phrase: Phrase): TermPattern[] {
-  return [phrase.term, ...phrase.variants].map((term) => ({
-    term: phrase.term,
-    pattern: compilePhrasePattern(term, phrase),
-    literalCues: phrase.literalUse?.cues ?? [],
+/** `check in with` extends `check in` and keeps its other senses; a synonym has only the first. */
+function listWordings(phrase: Phrase): Phrase[] {
+  const variants = phrase.variants.map((term) => ({
+    ...phrase,
+    term,
+    otherSenses: term.startsWith(phrase.term) ? phrase.otherSenses : [],
   }));
+  return [phrase, ...variants];
+}
+
+function createTermPattern(phrase: Phrase): TermPattern {
+  return {
+    term: phrase.term,
+    pattern: compilePhrasePattern(phrase),
+    literalCues: phrase.literalUse?.cues ?? [],
+  };
 }
 
 function findByKey(phrasesByKey: ReadonlyMap<string, Phrase>, key: string): Phrase | undefined {
@@ -91,24 +95,9 @@ function findByKey(phrasesByKey: ReadonlyMap<string, Phrase>, key: string): Phra
 }
 
 function removeOverlaps(matches: TermMatch[]): TermMatch[] {
-  return keepLongestMatches(matches, doMatchesOverlap);
-}
-
-/** A phrase and one of its variants can match the same words. */
-function removeRepeatedMatches(matches: TermMatch[]): TermMatch[] {
-  return keepLongestMatches(
-    matches,
-    (first, second) => first.term === second.term && doMatchesOverlap(first, second),
-  );
-}
-
-function keepLongestMatches(
-  matches: TermMatch[],
-  areInConflict: (first: TermMatch, second: TermMatch) => boolean,
-): TermMatch[] {
   const keptMatches: TermMatch[] = [];
   for (const match of matches.toSorted((a, b) => getMatchLength(b) - getMatchLength(a))) {
-    if (!keptMatches.some((keptMatch) => areInConflict(keptMatch, match))) {
+    if (!keptMatches.some((keptMatch) => doMatchesOverlap(keptMatch, match))) {
       keptMatches.push(match);
     }
   }

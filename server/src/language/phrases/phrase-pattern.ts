@@ -25,32 +25,31 @@ export interface PhrasePattern {
   elements: PatternElement[];
   /** A verb is not matched after an article or across a hyphen: `a follow-up` is a noun. */
   isVerb: boolean;
+  isIntransitive: boolean;
 }
-
-type PhraseGrammar = Pick<Phrase, 'kind' | 'partOfSpeech' | 'isSeparable'>;
 
 /** With fewer words, a missing object makes a different phrase: `run it by me`, `run by me`. */
 const MIN_WORD_COUNT_FOR_OPTIONAL_OBJECT = 3;
 
-/** Compiles `term`, which is the base form or a variant of a lexicon phrase. */
-export function compilePhrasePattern(term: string, grammar: PhraseGrammar): PhrasePattern {
-  const isVerb = grammar.partOfSpeech === 'verb';
-  const isVerbCollocation = isVerb && grammar.kind === 'collocation';
-  const inflectsEveryWord = isVerbCollocation || grammar.partOfSpeech === 'noun';
+export function compilePhrasePattern(phrase: Phrase): PhrasePattern {
+  const isVerb = phrase.partOfSpeech === 'verb';
+  const isVerbCollocation = isVerb && phrase.kind === 'collocation';
+  const inflectsEveryWord = isVerbCollocation || phrase.partOfSpeech === 'noun';
   const isInflectable = (index: number): boolean => inflectsEveryWord || (isVerb && index === 0);
-  const elements = parseElements(term, isInflectable);
+  const elements = parseElements(phrase.term, isInflectable);
+  const { isIntransitive } = phrase;
 
-  if (grammar.isSeparable) {
-    return { elements: insertOptionalObject(elements), isVerb };
+  if (phrase.isSeparable) {
+    return { elements: insertOptionalObject(elements), isVerb, isIntransitive };
   }
-  return { elements: isVerbCollocation ? insertModifiers(elements) : elements, isVerb };
+  return { elements: isVerbCollocation ? insertModifiers(elements) : elements, isVerb, isIntransitive };
 }
 
 /** Compiles a term of unknown grammar: every word inflects, and a verb and particle may split. */
 export function compileTermPattern(term: string): PhrasePattern {
   const elements = parseElements(term.replace(/^to (?=\S+ )/, ''), () => true);
   const isSeparable = elements.length === 2 && isParticle(elements[1]);
-  return { elements: isSeparable ? insertOptionalObject(elements) : elements, isVerb: false };
+  return { elements: isSeparable ? insertOptionalObject(elements) : elements, isVerb: false, isIntransitive: false };
 }
 
 export function listPatternWords({ elements }: PhrasePattern): string[] {

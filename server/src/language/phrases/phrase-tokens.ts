@@ -12,7 +12,7 @@ const HYPHEN = /^[-‐‑]$/;
 
 /** Returns the tokens of `text` without the hyphens inside words, so `long-term` is `long term`. */
 export function tokenizePhraseText(text: string): PhraseToken[] {
-  const tokens = tokenizeText(text.replace(/[’ʼ´]/g, "'"));
+  const tokens = tokenizeText(normalizePunctuation(text));
   const isInnerHyphen = (index: number): boolean =>
     HYPHEN.test(tokens[index]?.text ?? '') &&
     tokens[index - 1]?.end === tokens[index]?.start &&
@@ -23,6 +23,11 @@ export function tokenizePhraseText(text: string): PhraseToken[] {
       ? []
       : { ...token, forms: listForms(token.normal), isHyphenated: isInnerHyphen(index - 1) },
   );
+}
+
+/** Keeps every offset. The tagger would read the end of `to fit in.` as an abbreviation. */
+function normalizePunctuation(text: string): string {
+  return text.replace(/[’ʼ´]/g, "'").replace(/\.(?=["'”)]*$)/, '!');
 }
 
 function listForms(word: string): string[] {

@@ -19,7 +19,7 @@ export const PREPOSITIONAL_PARTICLES = createWordSet(
 );
 export const ADVERBIAL_PARTICLES = createWordSet('out back away forward aside together apart');
 
-/** Words that begin a time expression, which is no object: `set it up next week`. */
-export const TIME_WORDS = createWordSet(
-  'today tomorrow yesterday tonight next last this every each first',
+/** Words that begin an adverbial, which is no object: `set it up next week`. */
+export const ADVERBIAL_OPENERS = createWordSet(
+  'today tomorrow yesterday tonight next last this every each first online',
 );

@@ -1,0 +1,20 @@
+import { describe, expect, it } from 'vitest';
+
+import { getPronunciation } from './pronunciation';
+
+describe('getPronunciation', () => {
+  it.each([
+    ['mitigate', 'verb', 'ˈmɪtəˌɡeɪt'],
+    ['explain', 'verb', 'ɪkˈspleɪn'],
+    ['record', 'noun', 'ˈrɛkɚd'],
+    ['record', 'verb', 'rəˈkɔrd'],
+    ['push back', 'verb', 'pʊʃ bæk'],
+    ['prioritise', 'verb', 'praɪˈɔrəˌtaɪz'],
+  ] as const)('transcribes “%s” as a %s', (term, partOfSpeech, ipa) => {
+    expect(getPronunciation(term, partOfSpeech)).toBe(ipa);
+  });
+
+  it('returns null if one word is unknown', () => {
+    expect(getPronunciation('push zzyzzx', 'verb')).toBeNull();
+  });
+});
