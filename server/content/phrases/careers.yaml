@@ -487,7 +487,7 @@
   kind: expression
   partOfSpeech: verb
   definition: to end someone’s job because it is no longer needed
-  example: She was made redundant in May.
+  example: The bank made her redundant in May.
   register: neutral
   level: B2
   goals: [work]

@@ -539,7 +539,7 @@
   kind: idiom
   partOfSpeech: adjective
   definition: caught up in small details
-  example: We’re getting into the weeds, so let’s step back.
+  example: We’re in the weeds now, so let’s step back.
   register: informal
   level: C1
   goals: [work]

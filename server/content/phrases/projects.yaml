@@ -789,7 +789,7 @@
   kind: idiom
   partOfSpeech: verb
   definition: to start successfully
-  example: It took a year to get the business off the ground.
+  example: The business took a year to get off the ground.
   register: neutral
   level: C1
   goals: [work]

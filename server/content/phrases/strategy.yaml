@@ -803,8 +803,8 @@
   level: C1
   goals: [work, study]
 
-- term: change gears
-  variants: [shift gears, switch gears]
+- term: switch gears
+  variants: [shift gears, change gears]
   kind: idiom
   partOfSpeech: verb
   definition: to change topic or way of working
@@ -897,7 +897,7 @@
   kind: idiom
   partOfSpeech: phrase
   definition: there are clear signs that something will fail
-  example: Staff could see the writing on the wall.
+  example: With sales this low, the writing is on the wall.
   register: neutral
   level: C1
   goals: [work]

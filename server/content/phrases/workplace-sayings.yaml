@@ -31,7 +31,7 @@
   kind: idiom
   partOfSpeech: adjective
   definition: already included as a basic part
-  example: The discount is baked into the price.
+  example: The discount is already baked in.
   register: informal
   level: C1
   goals: [work]

@@ -12,23 +12,25 @@ describe('POST /ai/define with no provider', async () => {
   const { api } = await builtInServer.createLearner();
 
   it('returns the base form with its pronunciation and senses', async () => {
-    const { body } = await api.post('/ai/define').send({ term: 'Touched base' });
+    const { body } = await api.post('/ai/define').send({ term: 'Circled back' });
 
     expect(body).toEqual({
-      term: 'touch base',
-      pronunciation: 'tʌtʃ beɪs',
+      term: 'circle back',
+      pronunciation: 'ˈsɝkəl bæk',
       senses: [
         {
           partOfSpeech: 'verb',
-          definition: 'to talk briefly with someone to share news',
-          example: 'I’ll touch base with you after the client call.',
+          definition: 'to return to a topic or person later',
+          example: 'Let’s circle back to pricing once we have the numbers.',
         },
       ],
     });
   });
 
   it('ranks the senses by the sentence', async () => {
-    const { body } = await api.post('/ai/define').send({ term: 'book', sentence: 'We book a room.' });
+    const { body } = await api
+      .post('/ai/define')
+      .send({ term: 'book', sentence: 'We book a room.' });
 
     expect(body.senses[0].partOfSpeech).toBe('verb');
   });

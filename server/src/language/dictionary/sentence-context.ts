@@ -1,5 +1,6 @@
 import { findWords, getTermKey, type WordSpan } from '@offcuff/domain';
 
+import { SUBJECT_PRONOUNS } from '../phrases/word-classes';
 import { tokenizeText, type PartOfSpeech, type Token } from '../text/tokenize';
 import { listBaseForms } from './base-forms';
 import type { SensePartOfSpeech } from './sense';
@@ -35,14 +36,13 @@ export function findTermWord(sentence: string, term: string): WordSpan | undefin
 }
 
 export function createWordContext(sentenceTokens: Token[], word: WordSpan): TermContext {
-  const token = sentenceTokens.find(({ start, end }) => start === word.start && end === word.end);
   const isFirstWord = !sentenceTokens.some(
     ({ start, partOfSpeech }) => start < word.start && partOfSpeech !== 'PUNCT',
   );
   const capitalizedCase = isFirstWord ? undefined : 'capitalized';
   return {
     keywords: listKeywords(sentenceTokens, word.text),
-    partOfSpeech: token && PARTS_OF_SPEECH_BY_TAG[token.partOfSpeech],
+    partOfSpeech: findPartOfSpeech(sentenceTokens, word),
     letterCase: /^\p{Lu}/u.test(word.text) ? capitalizedCase : 'lowercase',
   };
 }
@@ -55,4 +55,15 @@ export function listKeywords(sentenceTokens: Token[], term: string): string[] {
     .filter(({ normal, lemma }) => !termWords.has(normal) && !termWords.has(lemma))
     .map(({ lemma }) => lemma);
   return [...new Set(keywords)];
+}
+
+function findPartOfSpeech(tokens: Token[], word: WordSpan): SensePartOfSpeech | undefined {
+  const index = tokens.findIndex(({ start, end }) => start === word.start && end === word.end);
+  const tag = tokens[index]?.partOfSpeech;
+  // The tagger often takes a rare verb for an adjective: `we mitigated`.
+  const followsSubject = SUBJECT_PRONOUNS.has(tokens[index - 1]?.normal ?? '');
+  if (tag === 'ADJ' && followsSubject && word.text.endsWith('ed')) {
+    return 'verb';
+  }
+  return tag && PARTS_OF_SPEECH_BY_TAG[tag];
 }

@@ -65,7 +65,9 @@ function matchesWord(element: WordElement, token: PhraseToken | undefined): bool
 function isUsedAsNoun(tokens: PhraseToken[], verbIndex: number): boolean {
   const previous = tokens[verbIndex - 1];
   const isTaggedAsNoun = tokens[verbIndex]?.partOfSpeech === 'NOUN';
-  const followsDeterminer = isDeterminer(tokens[verbIndex - (previous?.partOfSpeech === 'ADJ' ? 2 : 1)]);
+  const followsDeterminer = isDeterminer(
+    tokens[verbIndex - (previous?.partOfSpeech === 'ADJ' ? 2 : 1)],
+  );
   return (
     ARTICLES.has(previous?.normal ?? '') ||
     (isTaggedAsNoun && followsDeterminer) ||

@@ -42,14 +42,22 @@ export function compilePhrasePattern(phrase: Phrase): PhrasePattern {
   if (phrase.isSeparable) {
     return { elements: insertOptionalObject(elements), isVerb, isIntransitive };
   }
-  return { elements: isVerbCollocation ? insertModifiers(elements) : elements, isVerb, isIntransitive };
+  return {
+    elements: isVerbCollocation ? insertModifiers(elements) : elements,
+    isVerb,
+    isIntransitive,
+  };
 }
 
 /** Compiles a term of unknown grammar: every word inflects, and a verb and particle may split. */
 export function compileTermPattern(term: string): PhrasePattern {
   const elements = parseElements(term.replace(/^to (?=\S+ )/, ''), () => true);
   const isSeparable = elements.length === 2 && isParticle(elements[1]);
-  return { elements: isSeparable ? insertOptionalObject(elements) : elements, isVerb: false, isIntransitive: false };
+  return {
+    elements: isSeparable ? insertOptionalObject(elements) : elements,
+    isVerb: false,
+    isIntransitive: false,
+  };
 }
 
 export function listPatternWords({ elements }: PhrasePattern): string[] {
