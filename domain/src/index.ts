@@ -5,5 +5,6 @@ export * from './limits';
 export * from './localDate';
 export * from './reviewSchedule';
 export * from './streak';
+export * from './sync';
 export * from './termKey';
 export * from './words';

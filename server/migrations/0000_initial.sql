@@ -41,6 +41,18 @@ CREATE TABLE "coin_txns" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "writing_drafts" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"prompt" text,
+	"audience" text,
+	"body" text NOT NULL,
+	"word_count" integer NOT NULL,
+	CONSTRAINT "writing_drafts_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "mistakes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -94,6 +106,17 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "record_versions" (
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"id" text NOT NULL,
+	"version" bigint NOT NULL,
+	"updated_at" bigint DEFAULT 0 NOT NULL,
+	"device_id" text DEFAULT '' NOT NULL,
+	"receipts" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	CONSTRAINT "record_versions_user_id_type_id_pk" PRIMARY KEY("user_id","type","id")
+);
+--> statement-breakpoint
 CREATE TABLE "unlocks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -102,14 +125,54 @@ CREATE TABLE "unlocks" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "review_schedules" (
+	"user_id" uuid NOT NULL,
+	"word_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"ease" double precision NOT NULL,
+	"interval_days" integer NOT NULL,
+	"next_review" date NOT NULL,
+	CONSTRAINT "review_schedules_user_id_word_id_pk" PRIMARY KEY("user_id","word_id")
+);
+--> statement-breakpoint
+CREATE TABLE "term_usages" (
+	"user_id" uuid NOT NULL,
+	"word_id" uuid NOT NULL,
+	"source_type" text NOT NULL,
+	"source_id" text NOT NULL,
+	"sentence" text NOT NULL,
+	"used_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "term_usages_user_id_word_id_source_type_source_id_pk" PRIMARY KEY("user_id","word_id","source_type","source_id")
+);
+--> statement-breakpoint
+CREATE TABLE "word_entries" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"term" text NOT NULL,
+	"definition" text NOT NULL,
+	"example" text NOT NULL,
+	"source_type" text NOT NULL,
+	"source_id" text,
+	"source_title" text,
+	"added_date" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "word_entries_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "articles" ADD CONSTRAINT "articles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coin_txns" ADD CONSTRAINT "coin_txns_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "writing_drafts" ADD CONSTRAINT "writing_drafts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mistakes" ADD CONSTRAINT "mistakes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "persona_memories" ADD CONSTRAINT "persona_memories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "practice_days" ADD CONSTRAINT "practice_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_auth_user_id_users_id_fk" FOREIGN KEY ("auth_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_versions" ADD CONSTRAINT "record_versions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unlocks" ADD CONSTRAINT "unlocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_schedules" ADD CONSTRAINT "review_schedules_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "term_usages" ADD CONSTRAINT "term_usages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "term_usages" ADD CONSTRAINT "term_usages_user_id_word_id_word_entries_user_id_id_fk" FOREIGN KEY ("user_id","word_id") REFERENCES "public"."word_entries"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "word_entries" ADD CONSTRAINT "word_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "articles_published_at_id_index" ON "articles" USING btree ("published_at","id") WHERE "articles"."user_id" is null;--> statement-breakpoint
@@ -122,4 +185,6 @@ CREATE INDEX "coin_txns_user_id_id_index" ON "coin_txns" USING btree ("user_id",
 CREATE UNIQUE INDEX "mistakes_user_id_source_id_occurrence_key_index" ON "mistakes" USING btree ("user_id","source_id","occurrence_key");--> statement-breakpoint
 CREATE INDEX "mistakes_user_id_created_at_index" ON "mistakes" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "rate_limits_expire_index" ON "rate_limits" USING btree ("expire");--> statement-breakpoint
-CREATE UNIQUE INDEX "unlocks_user_id_item_type_item_id_index" ON "unlocks" USING btree ("user_id","item_type","item_id");
+CREATE INDEX "record_versions_user_id_version_index" ON "record_versions" USING btree ("user_id","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "unlocks_user_id_item_type_item_id_index" ON "unlocks" USING btree ("user_id","item_type","item_id");--> statement-breakpoint
+CREATE INDEX "word_entries_user_id_created_at_index" ON "word_entries" USING btree ("user_id","created_at");

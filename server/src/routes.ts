@@ -3,6 +3,7 @@ import { dictionaryRoutes } from './features/dictionary/routes';
 import { meRoutes } from './features/me/routes';
 import { personaRoutes } from './features/personas/routes';
 import { statusRoutes } from './features/status/routes';
+import { syncRoutes } from './features/sync/routes';
 import { writingPromptRoutes } from './features/writing-prompts/routes';
 import type { Route } from './http/define-route';
 
@@ -10,6 +11,7 @@ export const ROUTES: Route[] = [
   ...statusRoutes,
   ...accountRoutes,
   ...meRoutes,
+  ...syncRoutes,
   ...personaRoutes,
   ...writingPromptRoutes,
   ...dictionaryRoutes,

@@ -1,4 +1,10 @@
-import { addDaysToDate, getCurrentStreak, getLocalDate, type LocalDate } from '@offcuff/domain';
+import {
+  addDaysToDate,
+  getCurrentStreak,
+  getLocalDate,
+  type LocalDate,
+  SETTINGS_RECORD_ID,
+} from '@offcuff/domain';
 
 import type { ServerContext } from '../../context';
 import { runUserTransaction } from '../accounts/user-transaction';
@@ -10,6 +16,7 @@ import {
   requireProfile,
   saveProfileSettings,
 } from '../profiles/service';
+import { markRecordsChanged } from '../sync/record-versions';
 
 const RECENT_PRACTICE_DAY_COUNT = 14;
 
@@ -25,6 +32,7 @@ export function completeOnboarding(
 ): Promise<Profile> {
   return runUserTransaction(context, userId, async (transaction) => {
     await saveProfileSettings(transaction, settings);
+    await markRecordsChanged(transaction, 'settings', [SETTINGS_RECORD_ID]);
     await awardCoins(transaction, 'welcome', 'welcome');
     return requireProfile(transaction.database, userId);
   });

@@ -1,0 +1,39 @@
+import { countWords } from '@offcuff/domain';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+
+import { selectExcludedColumns } from '../../db/upsert';
+import { recordUuidSchema } from '../sync/field-schemas';
+import { defineRecordHandler } from '../sync/record-handler';
+import { resolveDraftMutation } from './draft-conflicts';
+import { draftSchema } from './schemas';
+import { writingDrafts } from './tables';
+
+export const draftHandler = defineRecordHandler({
+  type: 'draft',
+  idSchema: recordUuidSchema,
+  dataSchema: draftSchema,
+  maxPullCount: 25,
+  async readRecords(database, userId, ids) {
+    const rows = await database.select().from(writingDrafts).where(matchDrafts(userId, ids));
+    return new Map(rows.map((row) => [row.id, row]));
+  },
+  resolveMutation: resolveDraftMutation,
+  async saveRecords({ database, userId }, records) {
+    await database
+      .insert(writingDrafts)
+      .values(
+        records.map(({ id, data }) => ({ ...data, userId, id, wordCount: countWords(data.body) })),
+      )
+      .onConflictDoUpdate({
+        target: [writingDrafts.userId, writingDrafts.id],
+        set: selectExcludedColumns(writingDrafts),
+      });
+  },
+  async deleteRecords(transaction, ids) {
+    await transaction.database.delete(writingDrafts).where(matchDrafts(transaction.userId, ids));
+  },
+});
+
+function matchDrafts(userId: string, ids: string[]): SQL | undefined {
+  return and(eq(writingDrafts.userId, userId), inArray(writingDrafts.id, ids));
+}

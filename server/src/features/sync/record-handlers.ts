@@ -1,0 +1,22 @@
+import { draftHandler } from '../drafts/draft-records';
+import { scheduleHandler } from '../words/schedule-records';
+import { usageHandler } from '../words/usage-records';
+import { wordHandler } from '../words/word-records';
+import { practiceHandler } from './practice-records';
+import type { RecordHandler } from './record-handler';
+import { settingsHandler, timeZoneHandler } from './settings-records';
+
+/** A push applies its mutations in this order of types. */
+export const RECORD_HANDLERS: RecordHandler[] = [
+  settingsHandler,
+  timeZoneHandler,
+  wordHandler,
+  scheduleHandler,
+  usageHandler,
+  draftHandler,
+  practiceHandler,
+];
+
+export function findRecordHandler(type: string): RecordHandler | undefined {
+  return RECORD_HANDLERS.find((handler) => handler.type === type);
+}

@@ -1,0 +1,41 @@
+import { EASE, MAX_INTERVAL_DAYS, WORD_STATUSES } from '@offcuff/domain';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+
+import { selectExcludedColumns } from '../../db/upsert';
+import { recordDateSchema, recordUuidSchema } from '../sync/field-schemas';
+import { defineRecordHandler } from '../sync/record-handler';
+import { reviewSchedules } from './tables';
+
+/** The id of a schedule is the id of its word. */
+export const scheduleHandler = defineRecordHandler({
+  type: 'reviewSchedule',
+  idSchema: recordUuidSchema,
+  dataSchema: z.object({
+    status: z.enum(WORD_STATUSES),
+    ease: z.number().min(EASE.min).max(EASE.max),
+    intervalDays: z.int().min(0).max(MAX_INTERVAL_DAYS),
+    nextReview: recordDateSchema,
+  }),
+  maxPullCount: 2000,
+  async readRecords(database, userId, ids) {
+    const rows = await database.select().from(reviewSchedules).where(matchSchedules(userId, ids));
+    return new Map(rows.map((row) => [row.wordId, row]));
+  },
+  async saveRecords({ database, userId }, records) {
+    await database
+      .insert(reviewSchedules)
+      .values(records.map(({ id, data }) => ({ ...data, userId, wordId: id })))
+      .onConflictDoUpdate({
+        target: [reviewSchedules.userId, reviewSchedules.wordId],
+        set: selectExcludedColumns(reviewSchedules),
+      });
+  },
+  async deleteRecords({ database, userId }, ids) {
+    await database.delete(reviewSchedules).where(matchSchedules(userId, ids));
+  },
+});
+
+function matchSchedules(userId: string, wordIds: string[]): SQL | undefined {
+  return and(eq(reviewSchedules.userId, userId), inArray(reviewSchedules.wordId, wordIds));
+}

@@ -1,0 +1,78 @@
+import { WORD_LIMITS } from '@offcuff/domain';
+import { and, eq, inArray } from 'drizzle-orm';
+
+import { replaceInvalidCharacters } from '../../language/text/invalid-characters';
+import type { UserTransaction } from '../accounts/user-transaction';
+import { markRecordsChanged } from '../sync/record-versions';
+import { termUsages, wordEntries } from './tables';
+import { usageHandler } from './usage-records';
+import { getWordId } from './word-id';
+
+interface TermUsages {
+  sourceType: (typeof termUsages.$inferSelect)['sourceType'];
+  /** The id of the draft or conversation. */
+  sourceId: string;
+  usages: { term: string; sentence: string }[];
+}
+
+/**
+ * Records that the user used saved terms, once per term and source. Terms that are not in the
+ * wordbook are skipped. No entry or review schedule changes.
+ */
+export async function recordTermUsages(
+  transaction: UserTransaction,
+  { sourceType, sourceId, usages }: TermUsages,
+): Promise<void> {
+  const { database, userId, now } = transaction;
+  const rows = usages.map(({ term, sentence }) => ({
+    userId,
+    wordId: getWordId(userId, term),
+    sourceType,
+    sourceId,
+    sentence: replaceInvalidCharacters(sentence.slice(0, WORD_LIMITS.maxExampleLength)),
+    usedAt: now,
+  }));
+  const savedIds = await findSavedIds(
+    transaction,
+    rows.map(({ wordId }) => wordId),
+  );
+  if (savedIds.size === 0) {
+    return;
+  }
+  const insertedRows = await database
+    .insert(termUsages)
+    .values(rows.filter(({ wordId }) => savedIds.has(wordId)))
+    .onConflictDoNothing()
+    .returning({ wordId: termUsages.wordId });
+  await markUsagesChanged(transaction, insertedRows);
+}
+
+export async function deleteTermUsages(
+  transaction: UserTransaction,
+  wordIds: string[],
+): Promise<void> {
+  const deletedRows = await transaction.database
+    .delete(termUsages)
+    .where(and(eq(termUsages.userId, transaction.userId), inArray(termUsages.wordId, wordIds)))
+    .returning({ wordId: termUsages.wordId });
+  await markUsagesChanged(transaction, deletedRows);
+}
+
+async function findSavedIds(
+  { database, userId }: UserTransaction,
+  wordIds: string[],
+): Promise<Set<string>> {
+  const rows = await database
+    .select({ id: wordEntries.id })
+    .from(wordEntries)
+    .where(and(eq(wordEntries.userId, userId), inArray(wordEntries.id, wordIds)));
+  return new Set(rows.map(({ id }) => id));
+}
+
+function markUsagesChanged(
+  transaction: UserTransaction,
+  rows: { wordId: string }[],
+): Promise<void> {
+  const wordIds = rows.map(({ wordId }) => wordId);
+  return markRecordsChanged(transaction, usageHandler.type, wordIds);
+}
