@@ -1,4 +1,5 @@
 import { accountRoutes } from './features/accounts/routes';
+import { articleRoutes } from './features/articles/routes';
 import { dictionaryRoutes } from './features/dictionary/routes';
 import { meRoutes } from './features/me/routes';
 import { personaRoutes } from './features/personas/routes';
@@ -11,6 +12,7 @@ export const ROUTES: Route[] = [
   ...statusRoutes,
   ...accountRoutes,
   ...meRoutes,
+  ...articleRoutes,
   ...syncRoutes,
   ...personaRoutes,
   ...writingPromptRoutes,

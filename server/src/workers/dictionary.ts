@@ -3,6 +3,8 @@ import { createTextAnnotations, type TextAnnotations } from '../language/diction
 import type { TermDefinition, TermLookup, TermQuery } from '../language/dictionary/term-definition';
 import { loadPhraseLexicon, type TermMatch } from '../language/phrases/phrase-lexicon';
 
+export { listInflections } from '../language/text/list-inflections';
+
 const dictionary = new Dictionary(loadPhraseLexicon());
 
 export function defineTerm(query: TermQuery): TermDefinition {
