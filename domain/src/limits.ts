@@ -42,6 +42,12 @@ export const CONVERSATION_LIMITS = {
   minRewardedUserTurnCount: 6,
 } as const;
 
+export const PRONUNCIATION_LIMITS = {
+  maxRecordingSeconds: 30,
+  maxWordCount: 60,
+  maxTextLength: 1000,
+} as const;
+
 export const TARGET_WPM = { min: 120, max: 170 } as const;
 
 export const GAME_LIMITS = { roundItemCount: 5, maxAnswerLength: 500 } as const;

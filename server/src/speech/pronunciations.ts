@@ -5,7 +5,7 @@ const STRESS_DIGIT_PATTERN = /\d$/;
 /** Returns the CMUdict variants of a lowercase `word`, as ARPAbet phones with stress digits. */
 export function getPronunciations(word: string): string[][] {
   const variants: string[][] = [];
-  for (let key = word; Object.hasOwn(dictionary, key); key = `${word}(${variants.length})`) {
+  for (let key = word; Object.hasOwn(dictionary, key); key = `${word}(${variants.length + 1})`) {
     const [phones = ''] = dictionary[key]?.split(' #') ?? [];
     variants.push(phones.split(' '));
   }

@@ -23,7 +23,8 @@ const ONSET_PATTERN =
   /^(?:(?:S )?[PKTBDGF] R|(?:S )?[PKBGF] L|(?:S )?K W|TH R|S [PTK]|(?!NG)\w+)(?: Y)?$/;
 /** Vowels that cannot end a stressed syllable. */
 const CHECKED_VOWEL_PATTERN = /^(AA|AE|AH|EH|IH|UH)[12]$/;
-const DOUBLED_CONSONANT_PATTERN = /·([b-df-hj-np-tv-z])\1/g;
+/** A doubled consonant is one phone, but is written on both sides of the boundary. */
+const DOUBLED_CONSONANT_PATTERN = /·([^aeiou·])\1|([^aeiou·])\2·(?=[aeiouy]|le)/g;
 const SYLLABLE_SEPARATOR = '·';
 
 /** Returns a form such as `de·VEL·op`, or null if the lowercase `word` has no fixed stress. */
@@ -41,12 +42,12 @@ export function formatStress(word: string): string | null {
 }
 
 function splitSyllables(word: string, phones: readonly string[]): string[] {
+  const spellings = matchSpellings(word, phones);
   const syllableStarts = findSyllableStarts(phones);
-  return matchSpellings(word, phones)
+  return spellings
     .map((letters, index) => (syllableStarts.has(index) ? SYLLABLE_SEPARATOR + letters : letters))
     .join('')
-    .replace(DOUBLED_CONSONANT_PATTERN, `$1${SYLLABLE_SEPARATOR}$1`)
-    .replace(/([b-df-hj-np-tv-z])\1·(?=[aeiouy])/g, `$1${SYLLABLE_SEPARATOR}$1`)
+    .replace(DOUBLED_CONSONANT_PATTERN, `$1$2${SYLLABLE_SEPARATOR}$1$2`)
     .split(SYLLABLE_SEPARATOR);
 }
 

@@ -5,6 +5,7 @@
 export const TASK_MODULES = {
   checker: () => import('./checker'),
   dictionary: () => import('./dictionary'),
+  speech: () => import('./speech'),
 };
 
 export type PoolName = keyof typeof TASK_MODULES;
