@@ -3,6 +3,7 @@ import { articleRoutes } from './features/articles/routes';
 import { dictionaryRoutes } from './features/dictionary/routes';
 import { meRoutes } from './features/me/routes';
 import { personaRoutes } from './features/personas/routes';
+import { pronunciationRoutes } from './features/pronunciation/routes';
 import { statusRoutes } from './features/status/routes';
 import { syncRoutes } from './features/sync/routes';
 import { writingPromptRoutes } from './features/writing-prompts/routes';
@@ -17,4 +18,5 @@ export const ROUTES: Route[] = [
   ...personaRoutes,
   ...writingPromptRoutes,
   ...dictionaryRoutes,
+  ...pronunciationRoutes,
 ];
