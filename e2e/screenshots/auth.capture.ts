@@ -1,0 +1,33 @@
+import {
+  expect,
+  generateCredentials,
+  getButton,
+  getText,
+  submitCredentials,
+  test,
+} from '../fixtures';
+import { captureScreen } from './captureScreen';
+
+test('sign-up and onboarding', async ({ page }) => {
+  await page.goto('/');
+  await expect(getText(page, 'You know English.')).toBeVisible();
+  await captureScreen(page, 'auth-welcome');
+
+  await getButton(page, 'Create account').click();
+  await captureScreen(page, 'auth-sign-up');
+  await getButton(page, 'Create account').click();
+  await captureScreen(page, 'auth-sign-up-invalid');
+
+  await getButton(page, 'Back').click();
+  await submitCredentials(page, 'Create account', generateCredentials());
+  await page.getByRole('radio', { name: 'C1' }).click();
+  await page.getByRole('checkbox', { name: 'Work' }).click();
+  await captureScreen(page, 'auth-onboarding');
+});
+
+test('refused sign-in', async ({ page }) => {
+  await page.goto('/');
+  await submitCredentials(page, 'Sign in', generateCredentials());
+  await expect(getText(page, 'That email or password isn’t right.')).toBeVisible();
+  await captureScreen(page, 'auth-sign-in-refused');
+});

@@ -1,0 +1,84 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook } from '@/theme/theme';
+import { DURATIONS, RADII, SHADOWS, SPACING } from '@/theme/tokens';
+
+const ENTRY_OFFSET = 320;
+const DISMISS_DISTANCE = 70;
+
+interface DockedPanelProps {
+  /** Called when the user drags the handle down. Without it, the panel has no handle. */
+  onDismiss?(): void;
+  /** Buttons that stay visible while `children` scroll. */
+  footer?: ReactNode;
+  /** The largest share of the window's height that the panel takes. */
+  maxHeightRatio?: number;
+  children: ReactNode;
+}
+
+/** A sheet that slides up and leaves the screen above it usable. Pass it as a screen's `panel`. */
+export function DockedPanel({
+  onDismiss,
+  footer,
+  maxHeightRatio = 0.55,
+  children,
+}: DockedPanelProps): ReactElement {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.section;
+  const maxHeight = useWindowDimensions().height * maxHeightRatio;
+  const offset = useSharedValue(ENTRY_OFFSET);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => {
+    offset.set(withTiming(0, { duration: DURATIONS.reveal }));
+  }, [offset]);
+
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      offset.set(withTiming(0, { duration: DURATIONS.reveal }));
+      if (translationY > DISMISS_DISTANCE) {
+        onDismiss?.();
+      }
+    });
+
+  return (
+    <Animated.View
+      onAccessibilityEscape={onDismiss}
+      style={[styles.panel, { maxHeight, paddingBottom }, slideStyle]}
+    >
+      <GestureDetector gesture={dragGesture.enabled(onDismiss !== undefined)}>
+        <View collapsable={false} style={styles.handleArea}>
+          {onDismiss && <View style={styles.handle} />}
+        </View>
+      </GestureDetector>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </Animated.View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+    backgroundColor: colors.card,
+    boxShadow: SHADOWS.sheet,
+  },
+  handleArea: { height: 24, alignItems: 'center', justifyContent: 'center' },
+  handle: { width: 38, height: 4, borderRadius: 2, backgroundColor: colors.border },
+  content: { gap: SPACING.sibling, paddingHorizontal: SPACING.card, paddingBottom: SPACING.small },
+  footer: { gap: SPACING.sibling, paddingHorizontal: SPACING.card, paddingTop: SPACING.small },
+}));

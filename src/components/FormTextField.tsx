@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+export interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+}
+
+export function FormTextField<Values extends FieldValues>({
+  control,
+  name,
+  ...textFieldProps
+}: FormTextFieldProps<Values>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+
+  return (
+    <TextField
+      {...textFieldProps}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      errorMessage={fieldState.error?.message}
+    />
+  );
+}

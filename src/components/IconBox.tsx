@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { TintName } from '@/theme/colors';
+import { useTheme } from '@/theme/theme';
+
+import { Icon, type IconName } from './Icon';
+
+interface IconBoxProps {
+  icon: IconName;
+  tint: TintName;
+  size?: number;
+}
+
+export function IconBox({ icon, tint, size = 40 }: IconBoxProps): ReactElement {
+  const backgroundColor = useTheme().tints[tint].background;
+
+  return (
+    <View
+      style={[
+        styles.box,
+        { width: size, height: size, borderRadius: size * 0.35, backgroundColor },
+      ]}
+    >
+      <Icon name={icon} size={size / 2} color={tint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { alignItems: 'center', justifyContent: 'center' },
+});

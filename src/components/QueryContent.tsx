@@ -1,0 +1,26 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { ErrorState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+
+interface QueryContentProps<Data> {
+  query: UseQueryResult<Data>;
+  skeletonHeights: readonly number[];
+  children(data: Data): ReactNode;
+}
+
+/** Shows a query's data, even stale. Until there is any, it shows a skeleton or the error. */
+export function QueryContent<Data>({
+  query,
+  skeletonHeights,
+  children,
+}: QueryContentProps<Data>): ReactNode {
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
+  if (query.isError && !query.isFetching) {
+    return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  }
+  return <Skeleton heights={skeletonHeights} />;
+}

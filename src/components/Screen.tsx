@@ -1,0 +1,77 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactElement, type ReactNode, use } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook } from '@/theme/theme';
+import { SPACING } from '@/theme/tokens';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** The primary action, which stays above the keyboard. */
+  footer?: ReactNode;
+  /** A `DockedPanel`, which reaches the screen's edges. */
+  panel?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen whose child does its own scrolling, such as a list with `LIST_CONTENT_STYLE`. */
+export function Screen({ header, footer, panel, children }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar || panel ? 0 : insets.bottom;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, so that padding is not added twice.
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
+      {header && <View style={styles.header}>{header}</View>}
+      <View style={styles.body}>{children}</View>
+      {footer && <View style={styles.footer}>{footer}</View>}
+      {panel}
+      <View style={{ height: bottomInset }} />
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A screen whose children are a scrolling column. */
+export function ScrollScreen({ children, ...screenProps }: ScreenProps): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <Screen {...screenProps}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+export const LIST_CONTENT_STYLE = {
+  paddingHorizontal: SPACING.screen,
+  paddingTop: SPACING.tight,
+  paddingBottom: SPACING.large,
+} as const;
+
+const useStyles = createStylesHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    gap: SPACING.sibling,
+    paddingHorizontal: SPACING.screen,
+    paddingTop: SPACING.sibling,
+    paddingBottom: SPACING.sibling,
+  },
+  body: { flex: 1 },
+  scrollContent: { ...LIST_CONTENT_STYLE, flexGrow: 1, gap: SPACING.section },
+  footer: {
+    gap: SPACING.sibling,
+    paddingHorizontal: SPACING.screen,
+    paddingTop: SPACING.sibling,
+    paddingBottom: SPACING.section,
+  },
+}));

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_SIZE } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+
+interface HeaderProps {
+  title?: string;
+  /** Trailing badges and buttons. */
+  children?: ReactNode;
+}
+
+interface ScreenHeaderProps extends HeaderProps {
+  /** `close` is for a flow that is left rather than stepped back through. */
+  leadingAction?: 'back' | 'close';
+  /** Replaces the default, which goes back. */
+  onLeadingPress?(): void;
+}
+
+/** The header of a pushed screen. With no `title`, `children` fill the row. */
+export function ScreenHeader({
+  title,
+  leadingAction = 'back',
+  onLeadingPress,
+  children,
+}: ScreenHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const isBack = leadingAction === 'back';
+
+  return (
+    <Row>
+      <IconButton
+        icon={isBack ? 'chevron-back' : 'close'}
+        label={isBack ? 'Back' : 'Close'}
+        onPress={onLeadingPress ?? navigation.goBack}
+      />
+      {title !== undefined && (
+        <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+          {title}
+        </AppText>
+      )}
+      {children}
+    </Row>
+  );
+}
+
+/** The header of a tab's root screen. */
+export function TabHeader({ title, children }: HeaderProps): ReactElement {
+  return (
+    <Row gap="small" isWrapping style={styles.tabHeader}>
+      <AppText role="heading" variant="title" style={styles.tabTitle}>
+        {title}
+      </AppText>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1, marginLeft: 2 },
+  tabHeader: { minHeight: MIN_TOUCH_SIZE },
+  tabTitle: { flexGrow: 1 },
+});

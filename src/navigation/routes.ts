@@ -1,0 +1,50 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { DraftType, Game, Scenario } from '@offcuff/domain';
+
+export type TabParamList = {
+  Home: undefined;
+  Coach: undefined;
+  Wordbook: undefined;
+  Profile: undefined;
+};
+
+export type StackParamList = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  WritingTasks: undefined;
+  /** Opens `draftId`, or else a new draft of `type` or for `promptId`. */
+  Editor: { draftId?: string; type?: DraftType; promptId?: string };
+  Feedback: { draftId: string };
+
+  Library: undefined;
+  Reader: { articleId: string };
+
+  Personas: undefined;
+  ScenarioPicker: { personaId: string; scenario?: Scenario };
+  PronunciationDrill: { text: string };
+
+  Games: undefined;
+  GameRound: { game: Game; packId?: string; patternId?: string };
+
+  Review: undefined;
+  Shop: undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<RouteName extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  RouteName
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Types `useNavigation`.
+    interface RootParamList extends StackParamList {}
+  }
+}

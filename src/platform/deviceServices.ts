@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { appLifecycle } from './appLifecycle';
+import { createConnectivity } from './connectivity';
+import { haptics } from './haptics';
+import { secureTokenStore } from './secureTokenStore';
+import type { Services } from './services';
+import { sharing } from './sharing';
+import { speechSynthesizer } from './speechSynthesizer';
+
+/** Returns the phone's real adapters. The entry point adds the server and the crash reporter. */
+export function createDeviceServices(): Omit<Services, 'apiUrl' | 'crashReporter'> {
+  return {
+    fetch: (request, init) => fetch(request, init),
+    storage: AsyncStorage,
+    tokenStore: secureTokenStore,
+    clock: {
+      getNow: () => new Date(),
+      getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    },
+    connectivity: createConnectivity(),
+    appLifecycle,
+    haptics,
+    speechSynthesizer,
+    sharing,
+  };
+}

@@ -1,0 +1,22 @@
+import * as Speech from 'expo-speech';
+
+import type { SpeechSynthesizer } from './services';
+
+export const speechSynthesizer: SpeechSynthesizer = {
+  async speakText(text, options) {
+    await Speech.stop();
+    return new Promise((resolve) => {
+      const finishSpeech = (): void => resolve();
+      Speech.speak(text, {
+        language: 'en-US',
+        ...options,
+        onDone: finishSpeech,
+        onStopped: finishSpeech,
+        onError: finishSpeech,
+      });
+    });
+  },
+  stopSpeaking() {
+    void Speech.stop();
+  },
+};

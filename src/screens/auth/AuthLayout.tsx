@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { ScrollScreen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Column } from '@/components/Stack';
+
+interface AuthLayoutProps {
+  title: string;
+  subtitle: string;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+export function AuthLayout({ title, subtitle, footer, children }: AuthLayoutProps): ReactElement {
+  return (
+    <ScrollScreen header={<ScreenHeader />} footer={footer}>
+      <Column gap="large">
+        <Column gap="tight">
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          <AppText color="textSecondary">{subtitle}</AppText>
+        </Column>
+        <Column gap="section">{children}</Column>
+      </Column>
+    </ScrollScreen>
+  );
+}

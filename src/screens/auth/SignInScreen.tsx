@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { logIn } from '@/api/auth';
+import { Button } from '@/components/Button';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { AuthLayout } from './AuthLayout';
+import { CredentialInputs } from './CredentialInputs';
+import { signInSchema } from './credentialSchemas';
+import { useCredentialsForm } from './useCredentialsForm';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const credentialsForm = useCredentialsForm(signInSchema, logIn);
+  const { submitForm, isSubmitting } = credentialsForm;
+
+  return (
+    <AuthLayout
+      title="Welcome back"
+      subtitle="Your drafts, words and streak are waiting."
+      footer={<Button label="Sign in" isLoading={isSubmitting} onPress={submitForm} />}
+    >
+      <CredentialInputs credentialsForm={credentialsForm} />
+      <Button
+        variant="text"
+        label="New here? Create an account"
+        onPress={() => navigation.replace('SignUp')}
+      />
+    </AuthLayout>
+  );
+}

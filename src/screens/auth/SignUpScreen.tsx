@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { signUp } from '@/api/auth';
+import { Button } from '@/components/Button';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { AuthLayout } from './AuthLayout';
+import { CredentialInputs } from './CredentialInputs';
+import { signUpSchema } from './credentialSchemas';
+import { useCredentialsForm } from './useCredentialsForm';
+
+export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
+  const credentialsForm = useCredentialsForm(signUpSchema, signUp);
+  const { submitForm, isSubmitting } = credentialsForm;
+
+  return (
+    <AuthLayout
+      title="Create your account"
+      subtitle="It’s free, and you can delete it with all your data at any time."
+      footer={<Button label="Create account" isLoading={isSubmitting} onPress={submitForm} />}
+    >
+      <CredentialInputs credentialsForm={credentialsForm} isNewPassword />
+      <Button
+        variant="text"
+        label="Have an account? Sign in"
+        onPress={() => navigation.replace('SignIn')}
+      />
+    </AuthLayout>
+  );
+}

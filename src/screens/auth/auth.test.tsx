@@ -1,0 +1,116 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createErrorResponse } from '@test/fakeBackend';
+import { createProfile } from '@test/fixtures';
+import { createSignedInDevice, createSignedOutDevice, renderApp } from '@test/renderApp';
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function submitCredentials(action, email, password) {
+  await pressButton(action);
+  await userEvent.paste(await screen.findByLabelText('Email'), email);
+  await userEvent.paste(screen.getByLabelText('Password'), password);
+  await pressButton(action);
+}
+
+async function openOnboarding() {
+  const device = await createSignedInDevice();
+  device.backend.account.profile = null;
+  device.backend.setHandler('POST', '/me/profile', ({ body }) => createProfile(body));
+  await renderApp(device);
+  return device;
+}
+
+describe('sign-up', () => {
+  it('leads to onboarding', async () => {
+    const device = createSignedOutDevice();
+    device.backend.account.profile = null;
+    await renderApp(device);
+
+    await submitCredentials('Create account', 'ana@example.com', 'long enough');
+
+    expect(await screen.findByText('Make it yours')).toBeOnTheScreen();
+  });
+
+  it('explains a short password beside its field', async () => {
+    await renderApp(createSignedOutDevice());
+
+    await submitCredentials('Create account', 'ana@example.com', 'short');
+
+    expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
+  });
+
+  it('shows a duplicate email on the form', async () => {
+    const device = createSignedOutDevice();
+    device.backend.setHandler('POST', '/auth/signup', () =>
+      createErrorResponse(409, 'emailTaken', 'This email already has an account.'),
+    );
+    await renderApp(device);
+
+    await submitCredentials('Create account', 'ana@example.com', 'long enough');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'This email already has an account.',
+    );
+  });
+});
+
+describe('sign-in', () => {
+  it('takes a returning user to Home', async () => {
+    await renderApp(createSignedOutDevice());
+
+    await submitCredentials('Sign in', ' ana@example.com ', 'long enough');
+
+    expect(await screen.findByLabelText('Home tab')).toBeOnTheScreen();
+  });
+
+  it('shows "Needs connection" offline', async () => {
+    const device = createSignedOutDevice();
+    device.services.setOnline(false);
+    await renderApp(device);
+
+    await submitCredentials('Sign in', 'ana@example.com', 'long enough');
+
+    expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  });
+});
+
+describe('onboarding', () => {
+  it('creates the profile with the level, the goals and the time zone', async () => {
+    const { backend } = await openOnboarding();
+
+    await userEvent.press(screen.getByRole('radio', { name: /C1/ }));
+    await userEvent.press(screen.getByRole('checkbox', { name: /Work/ }));
+    await userEvent.press(screen.getByRole('checkbox', { name: /Exams/ }));
+    await pressButton('Start with 50 coins');
+    await screen.findByLabelText('Home tab');
+
+    expect(backend.findRequests('POST', '/me/profile')).toMatchObject([
+      { body: { level: 'C1', goals: ['work', 'exams'], timeZone: 'UTC' } },
+    ]);
+  });
+
+  it('asks for a goal when none is chosen', async () => {
+    await openOnboarding();
+
+    await userEvent.press(screen.getByRole('radio', { name: /B2/ }));
+    await pressButton('Start with 50 coins');
+
+    expect(await screen.findByText('Choose at least one goal.')).toBeOnTheScreen();
+  });
+});
+
+describe('launch', () => {
+  it('opens Home offline with the stored session', async () => {
+    const device = await createSignedInDevice();
+    await renderApp(device);
+    screen.unmount();
+    device.services.setOnline(false);
+
+    await renderApp(device);
+
+    expect(screen.getByLabelText('Home tab')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { ACCOUNT_LIMITS, EMAIL_PATTERN } from '@offcuff/domain';
+
+const { maxEmailLength, minPasswordLength, maxPasswordLength } = ACCOUNT_LIMITS;
+
+const emailSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter your email.')
+  .max(maxEmailLength, 'That email is too long.')
+  .regex(EMAIL_PATTERN, 'That doesn’t look like an email. Check it for typos.');
+
+const passwordSchema = z
+  .string()
+  .max(maxPasswordLength, `Use at most ${maxPasswordLength} characters.`);
+
+export const signInSchema = z.object({
+  email: emailSchema,
+  password: passwordSchema.min(1, 'Enter your password.'),
+});
+
+export const signUpSchema = z.object({
+  email: emailSchema,
+  password: passwordSchema.min(minPasswordLength, `Use at least ${minPasswordLength} characters.`),
+});

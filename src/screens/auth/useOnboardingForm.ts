@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { type Control, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { type Account, ACCOUNT_QUERY_KEY, createProfile } from '@/api/account';
+import { useServices } from '@/hooks/useServices';
+import { useUserScope } from '@/hooks/useUserScope';
+import { GOALS, LEVELS } from '@offcuff/domain';
+
+const onboardingSchema = z.object({
+  level: z.enum(LEVELS, 'Choose your level.'),
+  goals: z.array(z.enum(GOALS)).min(1, 'Choose at least one goal.'),
+});
+
+type OnboardingValues = z.output<typeof onboardingSchema>;
+
+interface OnboardingForm {
+  control: Control<OnboardingValues>;
+  submitForm(): void;
+  isSubmitting: boolean;
+  validationMessage: string | undefined;
+  submitError: Error | null;
+}
+
+export function useOnboardingForm(): OnboardingForm {
+  const { clock } = useServices();
+  const { api, queryClient } = useUserScope();
+  const {
+    control,
+    handleSubmit,
+    formState: { errors },
+  } = useForm({ resolver: zodResolver(onboardingSchema), defaultValues: { goals: [] } });
+
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (values: OnboardingValues) =>
+      createProfile(api, { ...values, timeZone: clock.getTimeZone() }),
+    onSuccess(profile) {
+      queryClient.setQueryData<Account>(
+        ACCOUNT_QUERY_KEY,
+        (account) => account && { ...account, profile },
+      );
+    },
+  });
+
+  return {
+    control,
+    submitForm: () => void handleSubmit((values) => mutate(values))(),
+    isSubmitting: isPending,
+    validationMessage: errors.level?.message ?? errors.goals?.message,
+    submitError: error,
+  };
+}

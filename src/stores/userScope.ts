@@ -1,0 +1,43 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { type AuthSession, authorizeRequests } from '@/api/authSession';
+import { type ApiClient, createApiClient, createRequestSender } from '@/api/client';
+import type { Services } from '@/platform/services';
+import { createUserStorage, type UserStorage } from '@/sync/userStorage';
+
+import { createQueryClient, persistQueries } from './queryCache';
+
+/** Everything that lives for one sign-in. Nothing in it is reachable from another account. */
+export interface UserScope {
+  userId: string;
+  authSession: AuthSession;
+  api: ApiClient;
+  storage: UserStorage;
+  queryClient: QueryClient;
+  dispose(): void;
+}
+
+/** Loads the user's stored data. It does not wait for the network. */
+export async function createUserScope(
+  services: Services,
+  authSession: AuthSession,
+): Promise<UserScope> {
+  const { userId } = authSession;
+  const sendRequest = authorizeRequests(createRequestSender(services.fetch), authSession);
+  const api = createApiClient(services.apiUrl, sendRequest);
+  const storage = createUserStorage(services.storage, userId);
+  const queryClient = createQueryClient();
+  const stopPersistingQueries = await persistQueries(queryClient, storage, userId);
+
+  return {
+    userId,
+    authSession,
+    api,
+    storage,
+    queryClient,
+    dispose() {
+      stopPersistingQueries();
+      queryClient.clear();
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import type { IconName } from '@/components/Icon';
+import type { FeedbackCategory, PracticeType, WordStatus } from '@offcuff/domain';
+
+import type { TintName } from './colors';
+
+export const CATEGORY_TINTS: Record<FeedbackCategory, TintName> = {
+  grammar: 'red',
+  wordChoice: 'blue',
+  tone: 'plum',
+  structure: 'green',
+};
+
+export const WORD_STATUS_TINTS: Record<WordStatus, TintName> = {
+  struggling: 'red',
+  halfKnown: 'gold',
+  known: 'green',
+};
+
+export const PRACTICE_ICONS: Record<PracticeType, { icon: IconName; tint: TintName }> = {
+  writing: { icon: 'create-outline', tint: 'blue' },
+  speaking: { icon: 'mic-outline', tint: 'red' },
+  reading: { icon: 'newspaper-outline', tint: 'green' },
+  game: { icon: 'game-controller-outline', tint: 'plum' },
+  review: { icon: 'bookmark-outline', tint: 'gold' },
+};

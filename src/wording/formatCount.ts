@@ -1,0 +1,8 @@
+/** Returns `1 word` or `3,000 words`. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-GB');
+}
