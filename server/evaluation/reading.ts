@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { findWords } from '@offcuff/domain';
 import { z } from 'zod';
@@ -30,7 +31,7 @@ if (articlesPath === undefined) {
 }
 
 const dictionary = new Dictionary(loadPhraseLexicon());
-const definitions = readFileSync(articlesPath, 'utf8')
+const definitions = readFileSync(path.resolve(process.env.INIT_CWD ?? '', articlesPath), 'utf8')
   .trim()
   .split('\n')
   .flatMap((line) => splitSentences(articleSchema.parse(JSON.parse(line)).body))

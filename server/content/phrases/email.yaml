@@ -303,7 +303,7 @@
   goals: [work]
 
 - term: end of day
-  variants: [EOD, close of business, COB, close of play, end of play]
+  variants: [by the end of the day, EOD, close of business, COB, close of play, end of play]
   kind: jargon
   partOfSpeech: phrase
   definition: the end of the working day

@@ -442,7 +442,7 @@
   goals: [work, study]
 
 - term: think outside the box
-  variants: [think out of the box]
+  variants: [think outside of the box, think out of the box]
   kind: idiom
   partOfSpeech: verb
   definition: to think in a new and creative way
@@ -930,6 +930,7 @@
   goals: [work]
 
 - term: level-set
+  variants: [level set]
   kind: jargon
   partOfSpeech: phrase
   definition: to make sure everyone starts with the same facts and expectations

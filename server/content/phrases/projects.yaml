@@ -898,7 +898,7 @@
   goals: [work]
 
 - term: the ball is in your court
-  variants: [ball is in your court]
+  variants: [the ball’s in your court, ball is in your court]
   kind: idiom
   partOfSpeech: phrase
   definition: it is your turn to act or decide

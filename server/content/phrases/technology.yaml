@@ -462,12 +462,3 @@
   register: neutral
   level: B1
   goals: [work, dailyLife]
-
-- term: not rocket science
-  kind: idiom
-  partOfSpeech: phrase
-  definition: not difficult to understand
-  example: Booking a room is not rocket science.
-  register: informal
-  level: B2
-  goals: [work, dailyLife]

@@ -987,3 +987,502 @@
   register: neutral
   level: B2
   goals: [work]
+
+- term: table this
+  variants: [table it, table that]
+  kind: expression
+  partOfSpeech: verb
+  definition: in the US, to leave a topic for later; in the UK, to bring it up for discussion
+  example: Let’s table this until next week.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: park it
+  variants: [park that]
+  kind: expression
+  partOfSpeech: verb
+  definition: to leave a topic for later
+  example: Good point, but let’s park it for now.
+  literalUse:
+    cues: [car, van, bike, garage, street]
+    example: I’ll park it in the garage.
+  register: informal
+  level: C1
+  goals: [work]
+
+- term: call a meeting
+  kind: collocation
+  partOfSpeech: verb
+  definition: to ask people to come to a meeting
+  example: The director called an urgent meeting.
+  register: neutral
+  level: B2
+  goals: [work]
+
+- term: take the floor
+  kind: idiom
+  partOfSpeech: verb
+  definition: to start speaking in a meeting
+  example: Our guest will now take the floor.
+  register: formal
+  level: C1
+  goals: [work]
+
+- term: put something on hold
+  kind: idiom
+  partOfSpeech: verb
+  definition: to pause something until later
+  example: We’ve put hiring on hold.
+  register: neutral
+  level: B2
+  goals: [work]
+
+- term: put something on the back burner
+  kind: idiom
+  partOfSpeech: verb
+  definition: to leave something until later because it is less urgent
+  example: Let’s put the redesign on the back burner.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: take a deep dive
+  variants: [do a deep dive]
+  kind: idiom
+  partOfSpeech: verb
+  definition: to look at a subject in great detail
+  example: Today we’ll take a deep dive into pricing.
+  register: neutral
+  level: B2
+  goals: [work, study]
+
+- term: get down to brass tacks
+  kind: idiom
+  partOfSpeech: verb
+  definition: to start discussing the basic practical facts
+  example: 'Let’s get down to brass tacks: what will it cost?'
+  register: informal
+  level: C1
+  goals: [work]
+
+- term: take point
+  kind: idiom
+  partOfSpeech: verb
+  definition: to lead a task
+  example: Jo will take point on the audit.
+  register: informal
+  level: C1
+  goals: [work]
+
+- term: hands are tied
+  kind: idiom
+  partOfSpeech: phrase
+  definition: someone cannot act because of rules or orders
+  example: I’d like to help, but my hands are tied.
+  register: neutral
+  level: B2
+  goals: [work]
+
+- term: devil’s advocate
+  kind: idiom
+  partOfSpeech: noun
+  definition: someone who argues the opposite view to test an idea
+  example: Every team needs a devil’s advocate.
+  register: neutral
+  level: C1
+  goals: [work, study]
+
+- term: water under the bridge
+  kind: idiom
+  partOfSpeech: phrase
+  definition: a past problem that no longer matters
+  example: That argument is water under the bridge.
+  register: neutral
+  level: C1
+  goals: [work, dailyLife]
+
+- term: at a crossroads
+  kind: idiom
+  partOfSpeech: adjective
+  definition: at the point where a big decision must be made
+  example: The company is at a crossroads.
+  register: neutral
+  level: C1
+  goals: [work, dailyLife]
+
+- term: go the distance
+  kind: idiom
+  partOfSpeech: verb
+  definition: to continue until the very end
+  example: We need a partner who will go the distance.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: ahead of the pack
+  kind: idiom
+  partOfSpeech: adjective
+  definition: more successful than your rivals
+  example: Innovation keeps us ahead of the pack.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: behind the curve
+  kind: idiom
+  partOfSpeech: adjective
+  definition: slower than others to change
+  example: We’re behind the curve on automation.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: strike while the iron is hot
+  kind: idiom
+  partOfSpeech: verb
+  definition: to act while you have a good chance
+  example: They’re keen, so strike while the iron is hot.
+  register: neutral
+  level: C1
+  goals: [work, dailyLife]
+
+- term: sit tight
+  kind: idiom
+  partOfSpeech: verb
+  definition: to wait and take no action
+  example: Sit tight until we hear from legal.
+  register: informal
+  level: C1
+  goals: [work, dailyLife]
+
+- term: stand by
+  kind: phrasalVerb
+  partOfSpeech: verb
+  definition: to be ready, or to keep supporting a person or decision
+  example: I stand by my decision.
+  literalUse:
+    cues: [door, window, wall]
+    example: He stood by the door.
+  register: neutral
+  level: B2
+  goals: [work]
+
+- term: break the news
+  kind: idiom
+  partOfSpeech: verb
+  definition: to tell someone something important, often bad
+  example: Who’s going to break the news to the team?
+  register: neutral
+  level: B2
+  goals: [work, dailyLife]
+
+- term: go down the drain
+  kind: idiom
+  partOfSpeech: verb
+  definition: to be wasted
+  example: Months of work went down the drain.
+  literalUse:
+    cues: [water, sink]
+    example: The water went down the drain.
+  register: informal
+  level: C1
+  goals: [work]
+
+- term: up in arms
+  kind: idiom
+  partOfSpeech: adjective
+  definition: angry and protesting
+  example: Staff are up in arms about the new rota.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: in full swing
+  kind: idiom
+  partOfSpeech: adjective
+  definition: at the busiest stage
+  example: The campaign is in full swing.
+  register: neutral
+  level: C1
+  goals: [work, dailyLife]
+
+- term: on the back foot
+  kind: idiom
+  partOfSpeech: adjective
+  definition: at a disadvantage and having to defend yourself
+  example: Their price cut put us on the back foot.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: go off the rails
+  kind: idiom
+  partOfSpeech: verb
+  definition: to go badly out of control
+  example: The meeting went off the rails.
+  register: informal
+  level: C1
+  goals: [work]
+
+- term: sweep something under the rug
+  variants: [sweep something under the carpet]
+  kind: idiom
+  partOfSpeech: verb
+  definition: to hide a problem instead of solving it
+  example: We can’t sweep these complaints under the rug.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: keep your ear to the ground
+  kind: idiom
+  partOfSpeech: verb
+  definition: to stay informed about what is happening
+  example: I’ll keep my ear to the ground for openings.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: keep your finger on the pulse
+  variants: [have your finger on the pulse]
+  kind: idiom
+  partOfSpeech: verb
+  definition: to know the latest developments
+  example: She keeps her finger on the pulse of the market.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: ride out
+  kind: phrasalVerb
+  partOfSpeech: verb
+  isSeparable: true
+  definition: to survive a hard period
+  example: We have enough cash to ride out the slump.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: pass up
+  kind: phrasalVerb
+  partOfSpeech: verb
+  isSeparable: true
+  definition: to not take a chance
+  example: The offer was too good to pass up.
+  register: neutral
+  level: C1
+  goals: [work, dailyLife]
+
+- term: on the spot
+  kind: idiom
+  partOfSpeech: adverb
+  definition: immediately, in that place
+  example: They hired her on the spot.
+  register: neutral
+  level: B2
+  goals: [work]
+
+- term: circle up
+  kind: phrasalVerb
+  partOfSpeech: verb
+  definition: to gather for a quick talk
+  example: Let’s circle up after the demo.
+  register: informal
+  level: C1
+  goals: [work]
+
+- term: double-click on
+  kind: jargon
+  partOfSpeech: phrase
+  definition: to look at one point more closely; also to press a mouse button twice
+  example: Can we double-click on that number?
+  register: informal
+  level: C1
+  goals: [work]
+
+- term: get the wrong end of the stick
+  kind: idiom
+  partOfSpeech: verb
+  definition: to misunderstand completely
+  example: I think you got the wrong end of the stick.
+  register: informal
+  level: C1
+  goals: [work, dailyLife]
+
+- term: think big
+  kind: expression
+  partOfSpeech: verb
+  definition: to have ambitious plans
+  example: Our founder tells us to think big.
+  register: informal
+  level: B2
+  goals: [work]
+
+- term: above and beyond
+  kind: idiom
+  partOfSpeech: adverb
+  definition: more than is expected
+  example: Her help was above and beyond.
+  register: neutral
+  level: B2
+  goals: [work]
+
+- term: rocket science
+  kind: idiom
+  partOfSpeech: noun
+  definition: something very hard to understand
+  example: Filing expenses isn’t rocket science.
+  literalUse:
+    cues: [nasa, engineer, space]
+    example: NASA funds rocket science.
+  register: informal
+  level: B2
+  goals: [work, dailyLife]
+
+- term: burnout
+  kind: jargon
+  partOfSpeech: noun
+  definition: exhaustion caused by too much work for too long
+  example: Long hours often end in burnout.
+  register: neutral
+  level: B2
+  goals: [work]
+
+- term: upskill
+  kind: jargon
+  partOfSpeech: verb
+  definition: to learn or teach new work skills
+  example: We’re upskilling the support team.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: offsite
+  variants: [away day]
+  kind: jargon
+  partOfSpeech: noun
+  definition: a team meeting held away from the office
+  example: We’ll plan the year at the offsite.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: cc
+  kind: jargon
+  partOfSpeech: phrase
+  definition: to send someone a copy of an email
+  example: Please cc me on your reply.
+  register: neutral
+  level: B1
+  goals: [work]
+
+- term: shelve
+  kind: jargon
+  partOfSpeech: verb
+  definition: to decide not to continue with a plan for now
+  example: The board shelved the project.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: unpack
+  kind: jargon
+  partOfSpeech: verb
+  definition: to explain an idea by looking at its parts
+  example: Let’s unpack that argument.
+  register: neutral
+  level: C1
+  goals: [work, study]
+
+- term: huddle
+  kind: jargon
+  partOfSpeech: noun
+  definition: a short informal team meeting
+  example: We have a team huddle every morning.
+  register: informal
+  level: C1
+  goals: [work]
+
+- term: sync
+  kind: jargon
+  partOfSpeech: noun
+  definition: a short meeting to share updates
+  example: Let’s have a quick sync tomorrow.
+  register: informal
+  level: C1
+  goals: [work]
+
+- term: check-in
+  kind: jargon
+  partOfSpeech: noun
+  definition: a short talk about how things are going
+  example: We have a weekly check-in.
+  register: neutral
+  level: B2
+  goals: [work]
+
+- term: follow-up
+  kind: jargon
+  partOfSpeech: noun
+  definition: a later message or action that continues an earlier one
+  example: I’ll send a follow-up after the call.
+  register: neutral
+  level: B1
+  goals: [work]
+
+- term: catch-up
+  kind: jargon
+  partOfSpeech: noun
+  definition: an informal meeting to share news
+  example: Are you free for a catch-up on Friday?
+  register: informal
+  level: B2
+  goals: [work, dailyLife]
+
+- term: wrap-up
+  kind: jargon
+  partOfSpeech: noun
+  definition: a short summary at the end
+  example: Here’s a wrap-up of today’s session.
+  register: neutral
+  level: B2
+  goals: [work]
+
+- term: ramp-up
+  kind: jargon
+  partOfSpeech: noun
+  definition: a period of increasing activity or learning
+  example: Expect a ramp-up of three months.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: walkthrough
+  variants: [walk-through]
+  kind: jargon
+  partOfSpeech: noun
+  definition: a step-by-step explanation
+  example: I’ll give you a walkthrough of the tool.
+  register: neutral
+  level: B2
+  goals: [work]
+
+- term: take its toll
+  variants: [take a toll]
+  kind: idiom
+  partOfSpeech: verb
+  definition: to cause harm over time
+  example: Night shifts take their toll.
+  register: neutral
+  level: C1
+  goals: [work, dailyLife, exams]
+
+- term: per se
+  kind: expression
+  partOfSpeech: adverb
+  definition: in itself
+  example: The idea isn’t bad per se.
+  register: formal
+  level: C1
+  goals: [work, study]

@@ -22,6 +22,7 @@ describe('base form', () => {
     ['meeting', 'meeting'],
     ['well-known', 'well-known'],
     ["DON'T", 'don’t'],
+    ['let’s circle back', 'circle back'],
     ['depended on', 'depend on'],
   ])('of “%s” is “%s”', (term, baseForm) => {
     expect(dictionary.defineTerm({ term }).term).toBe(baseForm);

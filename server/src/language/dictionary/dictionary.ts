@@ -1,4 +1,4 @@
-import { getTermKey, trimTerm, WORD_LIMITS } from '@offcuff/domain';
+import { countWords, getTermKey, trimTerm, WORD_LIMITS } from '@offcuff/domain';
 
 import type { PhraseLexicon } from '../phrases/phrase-lexicon';
 import { tokenizeText } from '../text/tokenize';
@@ -29,6 +29,7 @@ import { WordNet } from './wordnet';
 import { listWordNetSenses } from './wordnet-senses';
 
 const MAX_RANKED_SENSE_COUNT = 15;
+const MIN_MAIN_PHRASE_SHARE = 0.5;
 
 /** Our phrases and words, then WordNet. It holds about 30 MB, so create one per thread. */
 export class Dictionary {
@@ -56,10 +57,7 @@ export class Dictionary {
   /** Returns the senses of the term `key`, best first. */
   listSenses(key: string, context?: TermContext): RankedSense[] {
     const listedSenses = this.rankListedSenses(key, context);
-    const senses =
-      listedSenses.length > 0
-        ? listedSenses
-        : listCompoundSenses(key, (part) => this.rankListedSenses(part)[0]);
+    const senses = listedSenses.length > 0 ? listedSenses : this.listPartSenses(key);
 
     return senses
       .slice(0, MAX_RANKED_SENSE_COUNT)
@@ -80,6 +78,16 @@ export class Dictionary {
       ...listWordNetSenses(this.wordNet, key, context),
     ];
     return rankSenses(candidates, context);
+  }
+
+  /** Explains an unlisted term by the phrase that is most of it, or else by its word parts. */
+  private listPartSenses(key: string): CandidateSense[] {
+    const mainPhrase = this.lexicon
+      .findPhrases(key)
+      .find(({ term }) => countWords(term) >= countWords(key) * MIN_MAIN_PHRASE_SHARE);
+    return mainPhrase
+      ? listPhraseSenses(this.lexicon, mainPhrase.term)
+      : listCompoundSenses(key, (part) => this.rankListedSenses(part)[0]);
   }
 
   /** Returns undefined if `sentence` does not use the term `key`. */
