@@ -1,0 +1,117 @@
+import { countFiniteVerbs, isPastForm, parseClause } from './clauses';
+import { GRAMMAR } from './grammar';
+import { findPreviousIndex, hasTag, isComma, isOneOf, type Word } from './words';
+
+/** The surroundings of the words that a lexicon entry matches. */
+export interface Match {
+  before: Word[];
+  first: Word;
+  after: Word[];
+  plainText: string;
+}
+
+const DEGREE_WORDS = ['more', 'most'];
+/** Shorter adjectives take `-er` and `-est`, so `more` cannot precede them. */
+const MIN_LONG_ADJECTIVE_LENGTH = 7;
+
+const CONTEXT_TESTS = {
+  verb: isVerb,
+  transitiveVerb: (match) => isVerb(match) && (hasObject(match) || isPassive(match)),
+  activeVerb: (match) => isVerb(match) && hasObject(match) && !isPassive(match),
+  passiveVerb: (match) => isVerb(match) && isPassive(match),
+  intransitiveVerb: (match) => isVerb(match) && !hasObject(match) && !isPassive(match) && !isOneOf(match.after[0], ['to']),
+  infinitiveVerb: (match) => isVerb(match) && !isPassive(match) && hasTag(match.after[0], 'VERB', 'AUX'),
+  countNoun: isHeadNoun,
+  fixedNoun: isHeadNoun,
+  adjective: (match) => isAdjective(match) && !hasTag(match.after[0], 'ADP', 'PART'),
+  attributiveAdjective: (match) => isAdjective(match) && hasTag(match.after[0], 'NOUN', 'ADJ', 'PROPN'),
+  predicativeAdjective: (match) => isAdjective(match) && followsBe(match) && !hasTag(match.after[0], 'NOUN', 'ADJ'),
+  quantifier: ({ before, after }) =>
+    hasTag(after[0], 'NOUN', 'ADJ', 'PROPN') && !hasTag(before.at(-1), 'DET', 'ADJ', 'ADV', 'NUM', 'PRON') && !isOneOf(before.at(-1), ["'s", '’s']),
+  adverb: (match) => acceptsDegree(match) && !hasTag(match.after[0], 'CCONJ') && !hasTag(match.before.at(-1), 'DET'),
+  degreeAdverb: (match) =>
+    acceptsDegree(match) && hasTag(match.after[0], 'ADJ') && !/(?:er|^more|^less)$/.test(match.after[0]?.normal ?? ''),
+  comparativeAdverb: ({ after }) => hasTag(after[0], 'ADJ', 'ADV') && /(?:er|^more|^less|^worse)$/.test(after[0]?.normal ?? ''),
+  beforeNumber: ({ after }) => hasTag(after[0], 'NUM', 'SYM') || isOneOf(after[0], ['half']),
+  afterBe: followsBe,
+  opener: ({ before }) => before.length === 0,
+  conjunction: ({ after }) => parseClause(after)?.opener.length === 0 && countFiniteVerbs(after.slice(0, findComma(after))) > 0,
+  preposition: (match) => hasObject(match) && !followsBe(match) && !hasTag(match.before.at(-1), 'DET'),
+  phrase: () => true,
+} satisfies Record<string, (match: Match) => boolean>;
+
+export type ContextName = keyof typeof CONTEXT_TESTS;
+
+export const CONTEXT_NAMES = Object.keys(CONTEXT_TESTS) as ContextName[];
+export const VERB_CONTEXTS = CONTEXT_NAMES.filter((name) => /verb$/i.test(name) && !/adverb$/i.test(name));
+export const NOUN_CONTEXTS: ContextName[] = ['countNoun'];
+
+export function fitsContext(context: ContextName, match: Match): boolean {
+  return CONTEXT_TESTS[context](match);
+}
+
+function findComma(words: Word[]): number {
+  return words.some(isComma) ? words.findIndex(isComma) : words.length;
+}
+
+function getPreviousWord({ before }: Match): Word | undefined {
+  return before[findPreviousIndex(before, before.length)];
+}
+
+function isVerb(match: Match): boolean {
+  const { first, after, plainText } = match;
+  const previous = getPreviousWord(match);
+  const isParticiple = isPastForm(first) || first.normal.endsWith('ing');
+  const isModifier =
+    isOneOf(previous, ['a', 'an', 'the', "'s", '’s', ...GRAMMAR.possessives]) ||
+    (isParticiple && hasTag(previous, 'ADJ')) ||
+    (isPastForm(first) && hasTag(previous, 'ADP', 'VERB') && hasTag(after[0], 'NOUN', 'ADJ'));
+  // `set up it` is ungrammatical: a pronoun has to precede the particle.
+  const strandsPronoun =
+    GRAMMAR.separableParticles.some((particle) => plainText.endsWith(` ${particle}`)) &&
+    isOneOf(after[0], GRAMMAR.objectPronouns);
+  return hasTag(first, 'VERB') && !isModifier && !strandsPronoun;
+}
+
+function hasObject({ after: [next] }: Match): boolean {
+  return hasTag(next, 'DET', 'NOUN', 'PROPN', 'PRON', 'ADJ', 'NUM', 'SYM') && !isOneOf(next, ['that', 'which', 'who']);
+}
+
+function followsBe(match: Match): boolean {
+  return isOneOf(getPreviousWord(match), ['am', 'is', 'are', 'was', 'were', 'be', 'been', 'being']);
+}
+
+function isPassive(match: Match): boolean {
+  return isPastForm(match.first) && (followsBe(match) || isOneOf(match.after[0], ['by']));
+}
+
+/** A noun inside a compound is often half of a technical term. */
+function isHeadNoun({ before, first, after }: Match): boolean {
+  return hasTag(first, 'NOUN') && !hasTag(after[0], 'NOUN', 'PROPN') && !hasTag(before.at(-1), 'NOUN');
+}
+
+function isAdjective(match: Match): boolean {
+  return hasTag(match.first, 'ADJ') && acceptsDegree(match);
+}
+
+function acceptsDegree({ before, plainText }: Match): boolean {
+  const previous = before.at(-1);
+  if (plainText.includes(' ')) {
+    return !hasTag(previous, 'ADV') && !isOneOf(previous, [...DEGREE_WORDS, 'less', 'least', 'as', 'so']);
+  }
+  const isGraded = isOneOf(previous, [...DEGREE_WORDS, 'highly']);
+  return !isGraded || (plainText.length >= MIN_LONG_ADJECTIVE_LENGTH && plainText !== 'strange');
+}
+
+/** Returns whether an `-ed` verb is a participle or a past tense, or null if that is unclear. */
+export function classifyPastForm(match: Match): 'past' | 'participle' | null {
+  const previous = getPreviousWord(match);
+  if (isPassive(match) || isOneOf(previous, ['has', 'have', 'had', 'having']) || hasTag(previous, 'AUX')) {
+    return 'participle';
+  }
+  const isInverted = hasTag(match.before[0], 'AUX');
+  const followsSubject =
+    isOneOf(previous, [...GRAMMAR.subjectPronouns, 'who', 'which', 'that', 'this']) ||
+    (hasTag(previous, 'NOUN', 'PROPN') && (hasObject(match) || parseClause([...match.before, match.first, ...match.after])?.verb === match.first));
+  return followsSubject && !isInverted ? 'past' : null;
+}

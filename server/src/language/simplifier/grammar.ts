@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { readContentFile } from '../../content-files';
+
+const wordListSchema = z.array(z.string().min(1)).min(1);
+const rewritesSchema = z.record(z.string(), z.string());
+
+/** The closed word classes that the rules consult. `grammar.yaml` explains each. */
+export const GRAMMAR = readContentFile(
+  'simplifier/grammar.yaml',
+  z.strictObject({
+    subjectPronouns: wordListSchema,
+    objectPronouns: wordListSchema,
+    possessives: wordListSchema,
+    modals: wordListSchema,
+    presentAuxiliaries: wordListSchema,
+    pastAuxiliaries: wordListSchema,
+    pluralAuxiliaries: wordListSchema,
+    subordinators: wordListSchema,
+    negations: wordListSchema,
+    hedges: wordListSchema,
+    conditions: wordListSchema,
+    nonReferringWords: wordListSchema,
+    reportingVerbs: wordListSchema,
+    resultVerbs: wordListSchema,
+    subjectVerbs: wordListSchema,
+    stateParticiples: wordListSchema,
+    eventParticiples: wordListSchema,
+    irregularPlurals: wordListSchema,
+    partitiveNouns: wordListSchema,
+    summaryNouns: wordListSchema,
+    separableParticles: wordListSchema,
+    clauseLinks: rewritesSchema,
+    leadingClauseLinks: rewritesSchema,
+  }),
+);

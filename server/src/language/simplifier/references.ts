@@ -1,0 +1,86 @@
+import { GRAMMAR } from './grammar';
+import { containsAny, hasTag, isCapitalized, isComma, isOneOf, joinWords, type Word } from './words';
+
+/** The words by which a new sentence refers to something in the previous one. */
+export interface Reference {
+  text: string;
+  isPlural: boolean;
+}
+
+const MAX_REPEATED_WORD_COUNT = 4;
+const PLURAL_REFERENCE: Reference = { text: 'they', isPlural: true };
+
+/** Returns a reference to `subject`, or null if it has none, as `nobody` and `each tree` have not. */
+export function referToSubject(subject: Word[]): Reference | null {
+  const [first] = subject;
+  if (first === undefined || containsAny(subject, GRAMMAR.nonReferringWords)) {
+    return null;
+  }
+  if (subject.length === 1 && isOneOf(first, [...GRAMMAR.subjectPronouns, 'this', 'these'])) {
+    return { text: first.text, isPlural: isOneOf(first, ['i', 'we', 'you', 'they', 'these']) };
+  }
+  const headPhrase = getHeadPhrase(subject);
+  const head = headPhrase.at(-1);
+  if (!hasTag(head, 'NOUN', 'PROPN') || isOneOf(head, GRAMMAR.partitiveNouns)) {
+    return null;
+  }
+  if (isPluralNoun(head)) {
+    return PLURAL_REFERENCE;
+  }
+  if (subject.some((word) => hasTag(word, 'CCONJ') || isComma(word))) {
+    return null;
+  }
+  const text = repeatSubject(subject, headPhrase);
+  return text === null ? null : { text, isPlural: false };
+}
+
+/** Returns `subject` up to its first postmodifier: `the old bridge` in `the old bridge at Avon`. */
+function getHeadPhrase(subject: Word[]): Word[] {
+  const endIndex = subject.findIndex(
+    (word, index) =>
+      index > 0 &&
+      (hasTag(word, 'ADP', 'PUNCT', 'PRON', 'SCONJ') ||
+        word.normal === 'to' ||
+        (hasTag(word, 'VERB') && hasTag(subject[index - 1], 'NOUN', 'PROPN'))),
+  );
+  return endIndex === -1 ? subject : subject.slice(0, endIndex);
+}
+
+function repeatSubject(subject: Word[], headPhrase: Word[]): string | null {
+  const isIndefinite = isOneOf(subject[0], ['a', 'an', 'one', 'another']);
+  const outerWords = subject.filter((word) => !word.isNested || word.isQuoted);
+  if (!isIndefinite && outerWords.length <= MAX_REPEATED_WORD_COUNT) {
+    return joinWords(outerWords);
+  }
+  const head = headPhrase.at(-1);
+  return hasTag(head, 'NOUN') && !isCapitalized(head) ? `the ${head?.text}` : null;
+}
+
+export function isPluralNoun(word: Word | undefined): boolean {
+  return (
+    isOneOf(word, GRAMMAR.irregularPlurals) ||
+    (hasTag(word, 'NOUN') && word?.normal !== word?.lemma && /[^su]s$/.test(word?.normal ?? ''))
+  );
+}
+
+/**
+ * Returns the name that ends `words`, or null if a following aside could describe something else:
+ * in `the mayor of Leeds, who…` it describes the mayor.
+ */
+export function findFinalName(words: Word[]): string | null {
+  const beforeIndex = words.findLastIndex((word) => !isCapitalized(word) || word.isNested);
+  const name = words.slice(beforeIndex + 1);
+  const before = words[beforeIndex];
+  const isVerbComplement =
+    hasTag(before, 'VERB') ||
+    (hasTag(before, 'ADP') && hasTag(words[beforeIndex - 1], 'VERB')) ||
+    isOneOf(before, ['by']);
+  return name.length > 0 && isVerbComplement ? joinWords(name) : null;
+}
+
+export function conjugateBe(isPlural: boolean, isPast: boolean): string {
+  if (isPast) {
+    return isPlural ? 'were' : 'was';
+  }
+  return isPlural ? 'are' : 'is';
+}

@@ -1,0 +1,83 @@
+import { classifyPastForm, fitsContext, type Match } from './contexts';
+import { findReplacements, isProtected, type Replacement } from './lexicon';
+import { capitalizeText, hasTag, isCapitalized, isOneOf, joinWords, parseWords, type Word } from './words';
+
+interface Edit {
+  wordCount: number;
+  text: string;
+}
+
+const VOWEL_SOUND = /^(?:[aeio]|u(?!s[eu]|ni)|hour|honest)/i;
+const CONSONANT_SOUND = /^(?:one|once|eu)/i;
+const MIN_DISTINCTIVE_WORD_LENGTH = 4;
+
+/** Replaces the hard words and phrases of one sentence from the lexicon. */
+export function replaceWords(sentence: string): string {
+  const words = parseWords(sentence);
+  const output: Word[] = [];
+  let nextIndex = 0;
+  for (const [index, word] of words.entries()) {
+    if (index < nextIndex) {
+      continue;
+    }
+    const edit = findEdit(words, index, word);
+    nextIndex = index + (edit?.wordCount ?? 1);
+    if (edit === null) {
+      output.push(word);
+    } else {
+      repairArticle(output.at(-1), edit.text || (words[nextIndex]?.text ?? ''));
+      output.push({ ...word, text: edit.text, hasSpaceBefore: word.hasSpaceBefore && edit.text !== '' });
+    }
+  }
+  return isCapitalized(words[0]) ? capitalizeText(joinWords(output)) : joinWords(output);
+}
+
+function findEdit(words: Word[], index: number, first: Word): Edit | null {
+  for (const replacement of findReplacements(words, index)) {
+    const wordCount = replacement.keys.length;
+    const match = { before: words.slice(0, index), first, after: words.slice(index + wordCount), plainText: replacement.text };
+    const isFixed = replacement.keys.some((_, offset) => isFixedWord(words, index + offset));
+    if (isFixed || !fitsContext(replacement.context, match) || repeatsNeighbor(match)) {
+      continue;
+    }
+    const text = selectForm(replacement, match);
+    if (text !== null) {
+      return { wordCount, text };
+    }
+  }
+  return null;
+}
+
+/** Names, titles, quoted words and fixed terms are never replaced. */
+function isFixedWord(words: Word[], index: number): boolean {
+  const word = words[index];
+  const startsName = hasTag(word, 'PROPN') && isCapitalized(words[index + 1]);
+  const isName = isCapitalized(word) && (index > 0 || startsName);
+  return isName || word?.isQuoted === true || isProtected(words, index);
+}
+
+/** Prevents `help and help` from `help and assist`: the writer meant two different things. */
+function repeatsNeighbor({ before, after, plainText }: Match): boolean {
+  const stem = plainText.slice(0, MIN_DISTINCTIVE_WORD_LENGTH);
+  return [...before.slice(-2), ...after.slice(0, 2)].some(
+    (word) => word.normal === plainText || (stem.length === MIN_DISTINCTIVE_WORD_LENGTH && word.normal.startsWith(stem)),
+  );
+}
+
+function selectForm({ text, participleText }: Replacement, match: Match): string | null {
+  if (participleText === undefined) {
+    return text;
+  }
+  const form = classifyPastForm(match);
+  if (form === null) {
+    return null;
+  }
+  return form === 'past' ? text : participleText;
+}
+
+function repairArticle(word: Word | undefined, nextText: string): void {
+  if (word !== undefined && isOneOf(word, ['a', 'an']) && hasTag(word, 'DET')) {
+    const needsAn = VOWEL_SOUND.test(nextText) && !CONSONANT_SOUND.test(nextText);
+    word.text = word.text.charAt(0) + (needsAn ? 'n' : '');
+  }
+}

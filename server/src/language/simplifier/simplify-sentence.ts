@@ -1,0 +1,36 @@
+import { countWords } from '@offcuff/domain';
+
+import { keepsNumbersAndNegation } from './fidelity';
+import { replaceWords } from './replace-words';
+import { splitClauses } from './split-clauses';
+
+/** A quotation that starts with a capital. A mark may be missing, since it can span sentences. */
+const QUOTED_SENTENCE = /^((?:[^"“”]*[\s:])?["“]|)(\p{Lu}[^"“”]*)((?:["”](?!\w)[^"“”]*)?)$/u;
+const MIN_QUOTED_SENTENCE_WORD_COUNT = 10;
+const FINAL_PUNCTUATION = /[.,;:!?…]*$/;
+
+/** Returns a plainer version of one sentence, or `sentence` itself if no rule is sure to apply. */
+export function simplifySentence(sentence: string): string {
+  const text = sentence.trim().replace(/\s+/g, ' ');
+  const simplified = simplifyQuotation(text) ?? simplifyStatement(text);
+  return simplified !== text && keepsNumbersAndNegation(text, simplified) ? simplified : sentence;
+}
+
+/** Simplifies inside the quotation marks, so that every part stays attributed to its speaker. */
+function simplifyQuotation(text: string): string | null {
+  const [, before = '', quotation = '', after = ''] = QUOTED_SENTENCE.exec(text) ?? [];
+  return countWords(quotation) < MIN_QUOTED_SENTENCE_WORD_COUNT
+    ? null
+    : before + simplifyStatement(quotation) + after;
+}
+
+function simplifyStatement(text: string): string {
+  const statement = text.replace(FINAL_PUNCTUATION, '');
+  const punctuation = text.slice(statement.length);
+  const parts = punctuation.includes('?') ? [statement] : splitClauses(statement);
+  return parts.map(replaceWords).map((part, index) => (index < parts.length - 1 ? endSentence(part) : part)).join(' ') + punctuation;
+}
+
+function endSentence(statement: string): string {
+  return statement.endsWith('.') ? statement : `${statement}.`;
+}

@@ -1,0 +1,68 @@
+import { type Clause, parseClause } from '../clauses';
+import { isComma, isDash, joinWords, type Word } from '../words';
+
+/** A point at which a sentence may divide: an independent clause, and the words after it. */
+export interface Boundary {
+  separator: 'comma' | 'dash' | 'semicolon' | 'colon' | 'none';
+  left: Word[];
+  leftClause: Clause;
+  right: Word[];
+}
+
+/** Returns the text of the sentence that replaces `boundary.right`, or null to leave it attached. */
+export type BoundaryRule = (boundary: Boundary) => string | null;
+
+/** Returns the texts of the sentences that replace `words`, or null to leave them as they are. */
+export type SplitRule = (words: Word[]) => string[] | null;
+
+const MIN_PART_WORD_COUNT = 4;
+const UNPUNCTUATED_LINKS = ['and', 'but', 'because', 'although', 'whereas'];
+
+/** Divides `words` at the boundary nearest to the middle that one of `rules` accepts. */
+export function splitAtBoundary(words: Word[], rules: BoundaryRule[]): string[] | null {
+  const measureImbalance = ({ left, right }: Boundary): number => Math.abs(left.length - right.length);
+  const boundaries = words
+    .flatMap((_, index) => findBoundary(words, index) ?? [])
+    .sort((first, second) => measureImbalance(first) - measureImbalance(second));
+  for (const boundary of boundaries) {
+    for (const rule of rules) {
+      const secondSentence = rule(boundary);
+      if (secondSentence !== null) {
+        return [joinWords(boundary.left), secondSentence];
+      }
+    }
+  }
+  return null;
+}
+
+function findBoundary(words: Word[], index: number): Boundary | null {
+  const separator = getSeparator(words, index);
+  const left = words.slice(0, index);
+  const right = words.slice(separator === 'none' ? index : index + 1);
+  if (separator === null || Math.min(left.length, right.length) < MIN_PART_WORD_COUNT) {
+    return null;
+  }
+  const leftClause = parseClause(left);
+  const hasUnclosedAside = left.filter(isDash).length % 2 === 1 && right.some(isDash);
+  const hasCompletePredicate = leftClause !== null && leftClause.predicate.length > 1;
+  return hasCompletePredicate && !hasUnclosedAside ? { separator, left, leftClause, right } : null;
+}
+
+function getSeparator(words: Word[], index: number): Boundary['separator'] | null {
+  const word = words[index];
+  const previous = words[index - 1];
+  if (word === undefined || word.isNested) {
+    return null;
+  }
+  if (isComma(word)) {
+    return 'comma';
+  }
+  if (isDash(word)) {
+    return 'dash';
+  }
+  if (word.text === ';' || word.text === ':') {
+    return word.text === ';' ? 'semicolon' : 'colon';
+  }
+  const followsPunctuation = previous?.partOfSpeech === 'PUNCT' && !previous.isNested;
+  return UNPUNCTUATED_LINKS.includes(word.text) && !followsPunctuation ? 'none' : null;
+}

@@ -1,0 +1,109 @@
+import { type PartOfSpeech, type Token, tokenizeText } from '../text/tokenize';
+
+/** A token, or a whole hyphenated compound, with what is needed to rebuild the sentence. */
+export interface Word {
+  text: string;
+  normal: string;
+  lemma: string;
+  partOfSpeech: PartOfSpeech;
+  hasSpaceBefore: boolean;
+  isQuoted: boolean;
+  /** Inside brackets or quotation marks, the marks included. */
+  isNested: boolean;
+}
+
+const OPENING_BRACKETS = ['(', '['];
+const CLOSING_BRACKETS = [')', ']'];
+const QUOTATION_MARK = /^["“”'‘’]$/;
+const DASH = /^(?:[—–]|--?)$/;
+
+export function parseWords(text: string): Word[] {
+  let bracketDepth = 0;
+  let quotationDepth = 0;
+  return mergeCompounds(tokenizeText(text), text).map((token) => {
+    const isQuotationMark = QUOTATION_MARK.test(token.text);
+    const opensQuotation = isQuotationMark && /^[\s(—]?$/.test(text.charAt(token.start - 1));
+    quotationDepth += Number(opensQuotation);
+    bracketDepth += Number(OPENING_BRACKETS.includes(token.text));
+    const word: Word = {
+      text: token.text,
+      normal: token.normal,
+      lemma: token.lemma,
+      partOfSpeech: token.partOfSpeech,
+      hasSpaceBefore: /\s/.test(text.charAt(token.start - 1)),
+      isQuoted: quotationDepth > 0,
+      isNested: quotationDepth > 0 || bracketDepth > 0,
+    };
+    quotationDepth -= Number(quotationDepth > 0 && isQuotationMark && !opensQuotation);
+    bracketDepth -= Number(bracketDepth > 0 && CLOSING_BRACKETS.includes(token.text));
+    return word;
+  });
+}
+
+/** Merges `well-known` and `and/or` into one token each, so that no rule edits a part of them. */
+function mergeCompounds(tokens: Token[], text: string): Token[] {
+  const mergedTokens: Token[] = [];
+  for (const token of tokens) {
+    const previous = mergedTokens.at(-1);
+    const seam = text.slice(Math.max(0, token.start - 2), token.start + 2);
+    if (previous?.end === token.start && /[\p{L}\d][-–/][\p{L}\d]/u.test(seam)) {
+      const compound = text.slice(previous.start, token.end);
+      const normal = compound.toLowerCase();
+      const partOfSpeech = hasTag(token, 'NOUN', 'PROPN', 'NUM') ? token.partOfSpeech : 'ADJ';
+      mergedTokens.pop();
+      mergedTokens.push({ ...previous, text: compound, end: token.end, normal, lemma: normal, partOfSpeech });
+    } else {
+      mergedTokens.push(token);
+    }
+  }
+  return mergedTokens;
+}
+
+export function joinWords(words: Word[]): string {
+  return words
+    .map((word) => (word.hasSpaceBefore ? ` ${word.text}` : word.text))
+    .join('')
+    .trim();
+}
+
+export function hasTag(word: Pick<Word, 'partOfSpeech'> | undefined, ...tags: PartOfSpeech[]): boolean {
+  return word !== undefined && tags.includes(word.partOfSpeech);
+}
+
+export function isOneOf(word: Word | undefined, normals: readonly string[]): boolean {
+  return word !== undefined && normals.includes(word.normal);
+}
+
+export function containsAny(words: Word[], normals: readonly string[]): boolean {
+  return words.some((word) => isOneOf(word, normals));
+}
+
+export function startsWithPhrase(words: Word[], phrase: string): boolean {
+  return phrase.split(' ').every((normal, index) => words[index]?.normal === normal);
+}
+
+export function isComma(word: Word | undefined): boolean {
+  return word?.text === ',' && !word.isNested;
+}
+
+export function isDash(word: Word | undefined): boolean {
+  return word !== undefined && DASH.test(word.text) && !word.isNested;
+}
+
+export function isCapitalized(word: Word | undefined): boolean {
+  return word !== undefined && /^\p{Lu}/u.test(word.text);
+}
+
+/** Returns the index of the nearest word before `index` that is not an adverb or `not`, or -1. */
+export function findPreviousIndex(words: Word[], index: number): number {
+  return words.slice(0, index).findLastIndex((word) => !isAdverbial(word));
+}
+
+export function isAdverbial(word: Word): boolean {
+  return hasTag(word, 'ADV') || word.normal === 'not';
+}
+
+/** Upper-cases the first letter, unless the word has its own capitals, as `mRNA` does. */
+export function capitalizeText(text: string): string {
+  return text.replace(/^\p{Ll}(?!\p{Ll}*\p{Lu})/u, (letter) => letter.toUpperCase());
+}
