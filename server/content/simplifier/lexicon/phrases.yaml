@@ -1,0 +1,354 @@
+- context: afterBe
+  example:
+    input: The mill is situated in Kent.
+    output: The mill is in Kent.
+  counterExample: A mill situated in Kent closed.
+  replacements:
+    also known as: also called
+    capable of being: able to be
+    commonly known as: often called
+    considered to be: seen as
+    deemed to be: seen as
+    formerly known as: once called
+    headquartered in: based in
+    in a position to: able to
+    in attendance: present
+    in close proximity to: close to
+    in operation: running
+    in opposition to: against
+    in the vicinity of: near
+    located about: about
+    located along: along
+    located approximately: about
+    located at: at
+    located between: between
+    located in: in
+    located inside: inside
+    located near: near
+    located next to: next to
+    located on: 'on'
+    located outside: outside
+    located within: in
+    now known as: now called
+    of assistance: helpful
+    of benefit: helpful
+    of great importance: very important
+    of importance: important
+    of significance: important
+    opposed to: against
+    otherwise known as: also called
+    situated about: about
+    situated along: along
+    situated at: at
+    situated between: between
+    situated in: in
+    situated near: near
+    situated on: 'on'
+    situated within: in
+    sometimes known as: sometimes called
+    under construction: being built
+
+- context: opener
+  example:
+    input: However, prices fell.
+    output: But prices fell.
+  counterExample: It may, however, fall.
+  replacements:
+    accordingly ,: so
+    additionally ,: also,
+    alas ,: sadly,
+    alternatively ,: or
+    as a consequence ,: so
+    as a result ,: so
+    at present ,: now,
+    be that as it may ,: even so,
+    by the same token ,: in the same way,
+    concurrently ,: at the same time,
+    consequently ,: so
+    conversely ,: on the other hand,
+    crucially ,: importantly,
+    despite this ,: even so,
+    eventually ,: in the end,
+    firstly ,: first,
+    for this reason ,: so
+    formerly ,: in the past,
+    fortunately ,: luckily,
+    furthermore ,: also,
+    generally ,: in general,
+    having said that ,: even so,
+    hence ,: so
+    henceforth ,: from now on,
+    historically ,: in the past,
+    hitherto ,: until now,
+    however ,: but
+    in actual fact ,: in fact,
+    in addition ,: also,
+    in conclusion ,: to sum up,
+    in essence ,: basically,
+    in order to: to
+    in spite of this ,: even so,
+    in summary ,: in short,
+    in the interim ,: meanwhile,
+    initially: at first
+    initially ,: at first,
+    it is important to note that: note that
+    it is worth noting that: note that
+    it should be noted that: note that
+    lastly ,: finally,
+    likewise ,: in the same way,
+    moreover ,: also,
+    nevertheless ,: still,
+    nonetheless ,: still,
+    normally ,: usually,
+    notwithstanding ,: even so,
+    nowadays ,: today,
+    originally ,: at first,
+    previously ,: before that,
+    regrettably ,: sadly,
+    secondly ,: second,
+    simultaneously ,: at the same time,
+    subsequently ,: later,
+    that being said ,: even so,
+    thereafter ,: after that,
+    therefore ,: so
+    thirdly ,: third,
+    thus ,: so
+    thus far ,: so far,
+    to date ,: so far,
+    ultimately ,: in the end,
+    unfortunately ,: sadly,
+
+- context: conjunction
+  example:
+    input: We left due to the fact that it rained.
+    output: We left because it rained.
+  counterExample: It sold well in the event.
+  replacements:
+    at such time as: when
+    by virtue of the fact that: because
+    despite the fact that: although
+    due to the fact that: because
+    during the time that: while
+    for the reason that: because
+    in light of the fact that: because
+    in order that: so that
+    in spite of the fact that: although
+    in the event that: if
+    in view of the fact that: because
+    inasmuch as: since
+    insofar as: as far as
+    notwithstanding the fact that: although
+    on condition that: if
+    on the condition that: if
+    on the grounds that: because
+    owing to the fact that: because
+    until such time as: until
+    whereas: while
+    whereupon: and then
+
+- context: preposition
+  example:
+    input: We met prior to the vote.
+    output: We met before the vote.
+  counterExample: The delay was due to the vote.
+  replacements:
+    a majority of: most of
+    adjacent to: next to
+    akin to: like
+    amidst: amid
+    amongst: among
+    as a consequence of: because of
+    as a result of: because of
+    as opposed to: rather than
+    at the behest of: at the request of
+    at the commencement of: at the start of
+    at the conclusion of: at the end of
+    at the outset of: at the start of
+    atop: on top of
+    beneath: under
+    by means of: using
+    by reason of: because of
+    by virtue of: because of
+    due to: because of
+    during the course of: during
+    for the duration of: throughout
+    for the purposes of: for
+    in accordance with: in line with
+    in addition to: besides
+    in advance of: before
+    in close proximity to: close to
+    in collaboration with: together with
+    in comparison to: compared to
+    in comparison with: compared with
+    in compliance with: in line with
+    in conjunction with: along with
+    in cooperation with: together with
+    in lieu of: instead of
+    in light of: because of
+    in place of: instead of
+    in proximity to: near
+    in spite of: despite
+    in tandem with: along with
+    in the absence of: without
+    in the aftermath of: after
+    in the course of: during
+    in the direction of: towards
+    in the light of: because of
+    in the midst of: in the middle of
+    in the vicinity of: near
+    in the wake of: after
+    irrespective of: regardless of
+    notwithstanding: despite
+    on account of: because of
+    on the outskirts of: on the edge of
+    on the subject of: about
+    over the course of: over
+    owing to: because of
+    pertaining to: about
+    previous to: before
+    prior to: before
+    pursuant to: under
+    subsequent to: after
+    the bulk of: most of
+    the entirety of: all of
+    the majority of: most of
+    the remainder of: the rest of
+    the vast majority of: almost all of
+    under the auspices of: with the support of
+    underneath: under
+    upon: 'on'
+    vis-à-vis: in relation to
+    with the aid of: with the help of
+    with the exception of: except for
+    within the confines of: inside
+
+- context: phrase
+  example:
+    input: We meet on a daily basis.
+    output: We meet every day.
+  counterExample: They read On a Daily Basis.
+  replacements:
+    across the globe: around the world
+    ad infinitum: forever
+    albeit: though
+    all of a sudden: suddenly
+    all of the: all the
+    also known as: also called
+    also referred to as: also called
+    amongst: among
+    any and all: all
+    are able to: can
+    are unable to: cannot
+    around the globe: around the world
+    as yet: so far
+    at that point in time: then
+    at the present moment: now
+    at the present time: now
+    at this moment in time: now
+    at this point in time: now
+    both of the: both
+    by and large: mostly
+    commonly known as: often called
+    commonly referred to as: often called
+    consisting of: made up of
+    consists of: is made up of
+    each and every: every
+    en masse: all together
+    en route to: on the way to
+    end result: result
+    first and foremost: above all
+    for instance: for example
+    for the most part: mostly
+    for the time being: for now
+    forthwith: at once
+    has the ability to: can
+    has the capacity to: can
+    has the potential to: could
+    heretofore: until now
+    in a bid to: to try to
+    in a similar fashion: in a similar way
+    in a similar manner: in a similar way
+    in a timely fashion: on time
+    in a timely manner: on time
+    in all likelihood: very probably
+    in all probability: very probably
+    in an attempt to: to try to
+    in an effort to: to try to
+    in due course: in time
+    in its entirety: in full
+    in many instances: in many cases
+    in most instances: in most cases
+    in order for: for
+    in order to: to
+    in perpetuity: forever
+    in some instances: in some cases
+    in such a manner: in such a way
+    in the final analysis: in the end
+    in the majority of cases: usually
+    in the meantime: meanwhile
+    in the near future: soon
+    in the not too distant future: soon
+    in the same manner: in the same way
+    in their entirety: in full
+    in this manner: in this way
+    inside of: inside
+    inter alia: among other things
+    is able to: can
+    is dependent on: depends on
+    is dependent upon: depends on
+    is in need of: needs
+    is indicative of: shows
+    is unable to: cannot
+    members of the public: people
+    null and void: invalid
+    off of: 'off'
+    often referred to as: often called
+    on a daily basis: every day
+    on a monthly basis: every month
+    on a number of occasions: several times
+    on a permanent basis: permanently
+    on a regular basis: regularly
+    on a temporary basis: temporarily
+    on a weekly basis: every week
+    on a yearly basis: every year
+    on an annual basis: every year
+    on many occasions: many times
+    on numerous occasions: many times
+    on several occasions: several times
+    on two occasions: twice
+    outside of: outside
+    past history: history
+    per annum: a year
+    per capita: per person
+    per diem: per day
+    period of time: period
+    periods of time: periods
+    persons: people
+    point in time: point
+    so as to: to
+    sometimes referred to as: sometimes called
+    the degree to which: how far
+    the extent to which: how far
+    the following day: the next day
+    the following month: the next month
+    the following morning: the next morning
+    the following season: the next season
+    the following week: the next week
+    the following year: the next year
+    the manner in which: how
+    throughout the country: across the country
+    throughout the world: around the world
+    throughout the year: all year
+    thus far: so far
+    to a certain extent: partly
+    to a great extent: largely
+    to a large extent: largely
+    to all intents and purposes: in effect
+    to some extent: partly
+    took place: happened
+    up until: until
+    was unable to: could not
+    were unable to: could not
+    whereby: by which
+    wherein: where
+    whilst: while

@@ -1,0 +1,99 @@
+# Fixed terms and idioms. No word inside one is replaced, in any inflection.
+- adverse event
+- adverse weather
+- annual general meeting
+- annual report
+- attend to
+- birds migrate
+- brief moment
+- brief period
+- complete with
+- compulsory purchase
+- concept album
+- concept art
+- concept car
+- conduct an orchestra
+- conduct electricity
+- conduct heat
+- conduct herself
+- conduct himself
+- conduct the orchestra
+- conduct themselves
+- constitutional amendment
+- construct validity
+- defeat the purpose
+- due to be
+- entirely new
+- equal opportunity
+- escape velocity
+- establish a link
+- establish contact
+- establish herself
+- establish himself
+- establish itself
+- establish that
+- establish themselves
+- establish whether
+- external affairs
+- first amendment
+- first nation
+- frequently asked
+- fundamental frequency
+- generate electricity
+- generate power
+- genuine article
+- graphic novel
+- hazard light
+- highly unlikely
+- in consequence
+- in residence
+- indigenous people
+- indigenous peoples
+- initial public offering
+- linear transformation
+- massive black hole
+- massive star
+- mitigating circumstances
+- mitigating factor
+- moral hazard
+- more massive
+- most massive
+- multiple choice
+- multiple sclerosis
+- nation state
+- not entirely
+- not particularly
+- null hypothesis
+- of consequence
+- on location
+- once upon
+- optimal control
+- partially ordered
+- permit holder
+- primary care
+- primary color
+- primary colour
+- primary education
+- primary election
+- primary key
+- primary school
+- primary source
+- principal component
+- principal investigator
+- private individual
+- proof of concept
+- pull request
+- purchasing power
+- rapid transit
+- receive attention
+- receive communion
+- robust standard
+- select committee
+- severe weather
+- statute of limitations
+- take up residence
+- terminal velocity
+- the individual
+- thousands upon
+- upon arrival
+- well established
