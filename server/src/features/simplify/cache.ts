@@ -1,0 +1,42 @@
+import { createHash } from 'node:crypto';
+
+import { eq } from 'drizzle-orm';
+
+import type { ServerContext } from '../../context';
+import type { Database } from '../../db/database';
+import { runUserTransaction } from '../accounts/user-transaction';
+import { simplifications } from './tables';
+
+export interface CacheEntry {
+  engineVersion: string;
+  /** Null for a shared entry. */
+  ownerId: string | null;
+  sentence: string;
+}
+
+export async function findCachedSimplification(database: Database, entry: CacheEntry): Promise<string | null> {
+  const [row] = await database
+    .select({ simplifiedSentence: simplifications.simplifiedSentence })
+    .from(simplifications)
+    .where(eq(simplifications.cacheKey, computeCacheKey(entry)));
+  return row?.simplifiedSentence ?? null;
+}
+
+export async function cacheSimplification(context: ServerContext, entry: CacheEntry, simplifiedSentence: string): Promise<void> {
+  async function insertRow(database: Database): Promise<void> {
+    await database
+      .insert(simplifications)
+      .values({ cacheKey: computeCacheKey(entry), userId: entry.ownerId, simplifiedSentence, createdAt: context.clock.getNow() })
+      .onConflictDoNothing();
+  }
+
+  if (entry.ownerId === null) {
+    await insertRow(context.database);
+  } else {
+    await runUserTransaction(context, entry.ownerId, ({ database }) => insertRow(database));
+  }
+}
+
+function computeCacheKey({ engineVersion, ownerId, sentence }: CacheEntry): string {
+  return createHash('sha256').update(JSON.stringify([engineVersion, ownerId, sentence])).digest('hex');
+}

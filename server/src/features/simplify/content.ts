@@ -1,0 +1,21 @@
+import { createHash } from 'node:crypto';
+
+import { z } from 'zod';
+
+import { readContentDirectory, readContentText } from '../../content-files';
+
+export interface SimplifyContent {
+  prompt: string;
+  /** Changes with the prompt, the lexicon and `RULES_VERSION`, so that an upgrade misses the cache. */
+  version: string;
+}
+
+/** Increment when a change under `src/language/simplifier/` alters the output. */
+const RULES_VERSION = 1;
+
+export function readSimplifyContent(): SimplifyContent {
+  const prompt = readContentText('prompts/simplify.md');
+  const files = ['simplifier', 'simplifier/lexicon'].map((directory) => readContentDirectory(directory, z.unknown()));
+  const version = createHash('sha256').update(JSON.stringify([RULES_VERSION, prompt, files])).digest('hex');
+  return { prompt, version };
+}

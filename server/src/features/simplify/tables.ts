@@ -1,0 +1,17 @@
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { defineInstant } from '../../db/columns';
+import { users } from '../accounts/tables';
+
+export const simplifications = pgTable(
+  'simplifications',
+  {
+    /** A hash of the engine version, the owner and the original sentence. */
+    cacheKey: text().primaryKey(),
+    /** Null for a sentence of a library article, which all users share. */
+    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    simplifiedSentence: text().notNull(),
+    createdAt: defineInstant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);

@@ -1,0 +1,1 @@
+export { simplifySentence } from '../language/simplifier/simplify-sentence';
