@@ -36,9 +36,19 @@ partitiveNouns: [number, lot, majority, minority, range, variety, couple, total,
 # As an appositive, one of these sums up the whole clause: “, a move that…”.
 summaryNouns: [move, decision, step, increase, rise, drop, fall, decrease, change, process, trend, fact, result, figure, record, feat, practice, phenomenon, achievement, event, finding, approach]
 
+# A subject with one of these heads can be called “it”.
+inanimateNouns: [act, agency, agreement, airport, album, analysis, approach, area, article, attack, award, bank, battle, bill, book, brand, bridge, building, business, campaign, castle, cell, center, channel, church, city, college, company, country, dam, design, device, disease, district, document, drug, economy, engine, event, experiment, factory, festival, film, fire, firm, fund, game, genus, group, hospital, hotel, house, hurricane, idea, industry, island, lake, language, law, letter, library, line, list, machine, magazine, market, method, mission, model, mountain, movie, municipality, museum, name, network, newspaper, novel, organization, paper, park, place, plan, planet, plant, poem, policy, process, product, program, project, protein, province, region, report, research, river, road, route, rule, satellite, scheme, school, service, ship, show, site, software, song, spacecraft, state, station, storm, story, strategy, street, structure, study, survey, system, technique, technology, term, test, theory, tool, tournament, tower, town, treaty, university, valley, version, village, virus, war, website, word, work]
+
+timeUnits: [second, seconds, minute, minutes, hour, hours, day, days, week, weeks, month, months, year, years, decade, decades, century, centuries]
+
+# “to” and one of these states a purpose, unless a word of infinitiveHeads precedes it.
+purposeVerbs: [avoid, boost, celebrate, encourage, ensure, help, improve, prevent, promote, protect, provide, raise, reduce, support, test, allow, enable, increase, create, make, give, show, study, measure, find, investigate, determine, tackle, address, keep, stop, mark, build]
+infinitiveHeads: [ability, able, agreement, aim, allow, ask, attempt, be, call, capacity, cause, chance, commitment, decision, duty, effort, enable, encourage, enough, expect, failure, first, force, get, goal, have, help, invite, lead, need, obligation, opportunity, order, permission, permit, persuade, plan, potential, power, pressure, promise, prompt, proposal, require, responsibility, right, take, teach, tell, time, too, urge, want, way]
+
 separableParticles: [up, out, off, down, back, away, together, in, on, over]
 
 # The link after a clause, and the opener of the new sentence. The first match wins.
+# BE stands for “is” or “was”.
 clauseLinks:
   and so: so
   and yet: but
@@ -47,6 +57,7 @@ clauseLinks:
   and: ""
   but: but
   yet: but
+  so that: that way,
   so: so
   even though: but
   although: but
@@ -55,11 +66,15 @@ clauseLinks:
   however ,: but
   while: meanwhile,
   whilst: meanwhile,
-  because: this is because
+  because: this BE because
+  after: this BE after
   after which: after that,
   at which point: at that point,
   where: there,
   when: at that time,
+
+# These open a phrase that can stand after “This is” or “This was”.
+phraseLinks: [because of, due to, owing to, thanks to, despite, in spite of, as a result of, in response to, as part of, after]
 
 # The link before the first clause, and the opener of the second sentence.
 leadingClauseLinks:

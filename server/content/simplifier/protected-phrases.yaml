@@ -1,9 +1,13 @@
 # Fixed terms and idioms. No word inside one is replaced, in any inflection.
 - adverse event
 - adverse weather
+- all of the sudden
 - annual general meeting
 - annual report
 - attend to
+- begin with
+- best known
+- better known
 - birds migrate
 - brief moment
 - brief period
@@ -21,11 +25,18 @@
 - conduct themselves
 - constitutional amendment
 - construct validity
+- consumer surplus
+- contain the fire
+- contain the outbreak
+- contain the spread
+- contain the virus
+- cross section
 - defeat the purpose
 - due to be
 - entirely new
 - equal opportunity
 - escape velocity
+- essential oil
 - establish a link
 - establish contact
 - establish herself
@@ -45,6 +56,8 @@
 - graphic novel
 - hazard light
 - highly unlikely
+- identify as
+- identify with
 - in consequence
 - in residence
 - indigenous people
@@ -70,6 +83,13 @@
 - optimal control
 - partially ordered
 - permit holder
+- potential energy
+- previous day
+- previous month
+- previous night
+- previous season
+- previous week
+- previous year
 - primary care
 - primary color
 - primary colour
@@ -82,6 +102,8 @@
 - principal investigator
 - private individual
 - proof of concept
+- provide for
+- provide that
 - pull request
 - purchasing power
 - rapid transit
@@ -90,10 +112,21 @@
 - robust standard
 - select committee
 - severe weather
+- significant other
+- statistically significant
 - statute of limitations
+- take for granted
 - take up residence
 - terminal velocity
 - the individual
 - thousands upon
 - upon arrival
+- vital organ
+- vital sign
 - well established
+- well known
+- widely known
+- within the hour
+- within the law
+- within the limit
+- within the range

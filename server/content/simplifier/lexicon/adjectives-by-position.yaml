@@ -5,17 +5,20 @@
   counterExample: The reaction was only initial.
   replacements:
     additional: extra
+    adjacent: nearby
     aforementioned: above
     annual: yearly
     approximate: rough
     burgeoning: growing
     colloquial: informal
     concurrent: parallel
+    considerable: great
     customary: usual
     cutting-edge: very modern
+    distinct: separate
     distinguished: respected
     dwindling: shrinking
-    elevated: raised
+    elderly: old
     enduring: lasting
     ensuing: following
     entire: whole
@@ -24,7 +27,6 @@
     esteemed: respected
     eventual: final
     exterior: outer
-    external: outside
     far-reaching: broad
     fledgling: new
     foremost: leading
@@ -49,12 +51,14 @@
     ostensible: apparent
     overarching: overall
     pecuniary: financial
+    potential: possible
     pre-eminent: leading
     preceding: previous
     predominant: main
     preeminent: leading
     preliminary: early
     pressing: urgent
+    previous: earlier
     primary: main
     principal: main
     prior: earlier
@@ -63,11 +67,15 @@
     provisional: temporary
     purported: supposed
     putative: supposed
+    renowned: famous
     requisite: necessary
     residual: remaining
     salutary: helpful
+    significant: major
+    sole: only
     state-of-the-art: very modern
     subsequent: later
+    substantial: large
     supplemental: extra
     supplementary: extra
     sweeping: broad
@@ -104,8 +112,8 @@
     contiguous with: next to
     contingent on: dependent on
     contingent upon: dependent on
-    crucial for: vital for
-    crucial to: vital to
+    crucial for: very important for
+    crucial to: very important to
     deceased: dead
     deleterious to: bad for
     detrimental to: bad for
@@ -114,8 +122,11 @@
     difficult to: hard to
     dissimilar to: different from
     distinct from: different from
+    eligible to: allowed to
     equivalent to: equal to
+    essential: very important
     essential for: needed for
+    essential to: very important to
     evident from: clear from
     evident in: clear in
     exempt from: free from
@@ -123,6 +134,7 @@
     fortunate to: lucky to
     fraught with: full of
     identical to: the same as
+    imperative: very important
     imperative to: vital to
     inadequate: not good enough
     indicative of: a sign of
@@ -149,6 +161,10 @@
     superior to: better than
     susceptible to: easily affected by
     tantamount to: the same as
+    toxic to: poisonous to
+    unaware: not aware
+    vital for: very important for
+    vital to: very important to
 
 - context: quantifier
   example:

@@ -65,7 +65,7 @@
     courteous: polite
     covert: secret
     credible: believable
-    crucial: vital
+    crucial: very important
     cumbersome: awkward
     cursory: quick
     daunting: scary
@@ -113,6 +113,7 @@
     extraneous: unnecessary
     exuberant: lively
     fallacious: 'false'
+    fatal: deadly
     feasible: possible
     feeble: weak
     ferocious: fierce
@@ -165,6 +166,7 @@
     industrious: hard-working
     inept: clumsy
     inexpensive: cheap
+    influential: important
     infrequent: rare
     ingenious: clever
     innocuous: harmless
@@ -208,6 +210,7 @@
     nefarious: wicked
     negligent: careless
     negligible: tiny
+    notable: important
     noxious: harmful
     obligatory: required
     obsolete: outdated
@@ -245,6 +248,7 @@
     prodigious: huge
     proficient: skilled
     profound: deep
+    prominent: important
     prosperous: wealthy
     protracted: long
     prudent: wise
@@ -262,7 +266,6 @@
     rudimentary: basic
     sagacious: wise
     salient: important
-    scarce: rare
     scrupulous: careful
     sedentary: inactive
     serene: calm
@@ -292,6 +295,7 @@
     tenuous: weak
     tepid: lukewarm
     timid: shy
+    toxic: poisonous
     tranquil: calm
     transient: short-lived
     transitory: short-lived
@@ -313,6 +317,7 @@
     verbose: wordy
     versatile: flexible
     vigilant: watchful
+    vital: very important
     vociferous: loud
     voluminous: large
     voracious: greedy

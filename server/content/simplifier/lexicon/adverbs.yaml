@@ -22,6 +22,7 @@
     conceivably: possibly
     concisely: briefly
     consequently: therefore
+    considerably: greatly
     conventionally: usually
     courageously: bravely
     courteously: politely
@@ -34,10 +35,10 @@
     entirely: fully
     erroneously: wrongly
     essentially: basically
+    eventually: finally
     evidently: clearly
     expeditiously: quickly
     explicitly: clearly
-    extensively: widely
     fervently: passionately
     formerly: once
     fortuitously: luckily
@@ -79,6 +80,7 @@
     predominantly: mostly
     predominately: mostly
     presently: now
+    previously: earlier
     primarily: mainly
     principally: mainly
     profoundly: deeply
@@ -105,6 +107,7 @@
     thoroughly: fully
     thrice: three times
     typically: usually
+    ultimately: finally
     undoubtedly: certainly
     unequivocally: clearly
     unintentionally: accidentally
@@ -181,4 +184,25 @@
     on the order of: about
     roughly: about
     upwards of: more than
+    virtually: almost
+
+- context: beforeMainWord
+  example:
+    input: It was originally built in May.
+    output: It was first built in May.
+  counterExample: It was blue originally.
+  replacements:
+    exclusively: only
+    extensively: widely
+    generally: usually
+    gravely: badly
+    initially: first
+    nevertheless: still
+    nonetheless: still
+    normally: usually
+    originally: first
+    presently: now
+    severely: badly
+    significantly: greatly
+    substantially: greatly
     virtually: almost

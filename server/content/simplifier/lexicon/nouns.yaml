@@ -20,10 +20,12 @@
     anomaly: oddity
     aperture: opening
     appellation: name
+    aspect: part
     aspiration: hope
     assailant: attacker
     assertion: claim
     attribute: quality
+    author: writer
     automobile: car
     aviator: pilot
     benefactor: donor
@@ -37,6 +39,7 @@
     clergyman: priest
     cohort: group
     collision: crash
+    combination: mix
     commencement: start
     compendium: collection
     component: part
@@ -51,6 +54,7 @@
     corporation: company
     correspondent: reporter
     counterfeit: fake
+    deity: god
     delineation: outline
     deluge: flood
     detractor: critic
@@ -68,17 +72,17 @@
     dwelling: home
     edifice: building
     educator: teacher
+    elevation: height
     emblem: symbol
     employee: worker
     emporium: shop
     encampment: camp
-    endeavor: effort
-    endeavour: effort
     enhancement: improvement
     enigma: mystery
     enthusiast: fan
     epoch: era
     excursion: trip
+    exhibition: show
     exterior: outside
     facet: side
     facsimile: copy
@@ -109,6 +113,7 @@
     infant: baby
     infraction: offence
     inhabitant: resident
+    innovation: new idea
     instructor: teacher
     insurgent: rebel
     insurrection: revolt
@@ -126,6 +131,7 @@
     locomotive: engine
     luminary: star
     malady: illness
+    manufacturer: maker
     mariner: sailor
     medication: medicine
     methodology: method
@@ -134,7 +140,9 @@
     misconception: wrong idea
     misgiving: doubt
     mishap: accident
+    mixture: mix
     modification: change
+    monarch: ruler
     moniker: name
     motif: theme
     motion picture: film
@@ -160,6 +168,7 @@
     peril: danger
     perimeter: edge
     periphery: edge
+    phase: stage
     photograph: photo
     physician: doctor
     pinnacle: peak
@@ -167,6 +176,8 @@
     predicament: problem
     prerequisite: requirement
     proponent: supporter
+    proportion: share
+    proposal: plan
     proposition: idea
     proprietor: owner
     protagonist: main character
@@ -174,12 +185,14 @@
     purchaser: buyer
     purveyor: seller
     quandary: problem
+    quantity: amount
     ramification: effect
     rationale: reason
     receptacle: container
     recollection: memory
     recommendation: suggestion
     refrigerator: fridge
+    region: area
     remainder: rest
     remnant: trace
     rendezvous: meeting
@@ -187,23 +200,30 @@
     replica: copy
     residence: home
     restriction: limit
+    revenue: income
     reverie: daydream
+    scenario: situation
+    section: part
     segment: part
     shortcoming: weakness
     signatory: signer
     skirmish: fight
     sojourn: stay
+    sovereign: ruler
     spouse: partner
     statute: law
     stipulation: condition
     stratagem: trick
+    strategy: plan
     subsidy: grant
+    tale: story
     technique: method
     telephone: phone
     tenet: belief
     terminus: end
     thoroughfare: road
     tome: book
+    trait: feature
     trajectory: path
     transformation: change
     upheaval: disruption
@@ -244,27 +264,36 @@
     cessation: end
     commerce: trade
     comprehension: understanding
+    concerns: worries
     consensus: agreement
     consternation: alarm
     dearth: lack
     deception: trickery
     deterioration: decline
     devastation: destruction
+    difficulties: problems
     disdain: dislike
     dissemination: spread
     efficacy: effectiveness
     elation: joy
+    employment: work
     enmity: hatred
+    expansion: growth
     expenditure: spending
     expertise: skill
     fatigue: tiredness
     fervour: passion
+    findings: results
     fortitude: courage
+    funding: money
+    guidance: advice
     hubris: pride
     impetus: push
+    implications: effects
     incarceration: imprisonment
     indignation: anger
     ingenuity: cleverness
+    inhabitants: people
     jubilation: joy
     largesse: generosity
     lethargy: tiredness
@@ -294,6 +323,7 @@
     scarcity: shortage
     scrutiny: examination
     serenity: calm
+    significance: importance
     slumber: sleep
     solace: comfort
     sustenance: food

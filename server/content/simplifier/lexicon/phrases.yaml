@@ -7,9 +7,15 @@
     also known as: also called
     capable of being: able to be
     commonly known as: often called
+    comprised of: made up of
+    considered a: seen as a
+    considered an: seen as an
+    considered one: seen as one
+    considered the: seen as the
     considered to be: seen as
     deemed to be: seen as
     formerly known as: once called
+    founded in: started in
     headquartered in: based in
     in a position to: able to
     in attendance: present
@@ -17,6 +23,7 @@
     in operation: running
     in opposition to: against
     in the vicinity of: near
+    known as: called
     located about: about
     located along: along
     located approximately: about
@@ -37,6 +44,9 @@
     of significance: important
     opposed to: against
     otherwise known as: also called
+    regarded as: seen as
+    required for: needed for
+    similar to: like
     situated about: about
     situated along: along
     situated at: at
@@ -228,6 +238,9 @@
     output: We meet every day.
   counterExample: They read On a Daily Basis.
   replacements:
+    a portion of: part of
+    a total of: ''
+    a wide variety of: many different
     across the globe: around the world
     ad infinitum: forever
     albeit: though
@@ -236,6 +249,10 @@
     also known as: also called
     also referred to as: also called
     amongst: among
+    and consequently: and so
+    and hence: and so
+    and therefore: and so
+    and thus: and so
     any and all: all
     are able to: can
     are unable to: cannot
@@ -248,6 +265,7 @@
     at this point in time: now
     both of the: both
     by and large: mostly
+    by the use of: by using
     commonly known as: often called
     commonly referred to as: often called
     consisting of: made up of
@@ -258,13 +276,33 @@
     end result: result
     first and foremost: above all
     for instance: for example
+    for the construction of: for building
+    for the creation of: for creating
+    for the detection of: for finding
+    for the development of: for developing
+    for the establishment of: for setting up
+    for the manufacture of: for making
     for the most part: mostly
+    for the preparation of: for preparing
+    for the prevention of: for preventing
+    for the production of: for making
+    for the promotion of: for promoting
+    for the protection of: for protecting
+    for the provision of: for providing
+    for the purchase of: for buying
+    for the purpose of: for
+    for the removal of: for removing
+    for the storage of: for storing
     for the time being: for now
+    for the transportation of: for carrying
+    for the treatment of: for treating
     forthwith: at once
     has the ability to: can
     has the capacity to: can
     has the potential to: could
     heretofore: until now
+    impact on: effect on
+    impacts on: effects on
     in a bid to: to try to
     in a similar fashion: in a similar way
     in a similar manner: in a similar way
@@ -300,6 +338,8 @@
     is indicative of: shows
     is unable to: cannot
     members of the public: people
+    method of: way of
+    methods of: ways of
     null and void: invalid
     off of: 'off'
     often referred to as: often called
@@ -316,15 +356,21 @@
     on numerous occasions: many times
     on several occasions: several times
     on two occasions: twice
+    one another: each other
     outside of: outside
     past history: history
     per annum: a year
     per capita: per person
+    per day: a day
     per diem: per day
+    per month: a month
+    per week: a week
+    per year: a year
     period of time: period
     periods of time: periods
     persons: people
     point in time: point
+    resulting in: leading to
     so as to: to
     sometimes referred to as: sometimes called
     the degree to which: how far
@@ -335,7 +381,12 @@
     the following season: the next season
     the following week: the next week
     the following year: the next year
+    the majority of the: most of the
     the manner in which: how
+    through the use of: by using
+    throughout her life: all her life
+    throughout his life: all his life
+    throughout history: through history
     throughout the country: across the country
     throughout the world: around the world
     throughout the year: all year
@@ -345,10 +396,81 @@
     to a large extent: largely
     to all intents and purposes: in effect
     to some extent: partly
-    took place: happened
+    toward the end of: near the end of
+    towards the end of: near the end of
     up until: until
     was unable to: could not
     were unable to: could not
     whereby: by which
     wherein: where
     whilst: while
+    with the result that: so
+    with the use of: using
+    within its: in its
+    within the: in the
+    within their: in their
+    within these: in these
+    within this: in this
+
+- context: beforeName
+  example:
+    input: They read a book entitled Emma.
+    output: They read a book called Emma.
+  counterExample: They felt entitled to more.
+  replacements:
+    dubbed: called
+    entitled: called
+    known as: called
+    referred to as: called
+    termed: called
+    titled: called
+
+- context: afterSubject
+  example:
+    input: The bank remains open.
+    output: The bank is still open.
+  counterExample: It remains to be seen.
+  replacements:
+    commented: said
+    contained: had
+    features: has
+    founded: started
+    lacked: did not have
+    lacks: does not have
+    occurred: happened
+    remains: is still
+    remarked: said
+    serves as: is
+    stated: said
+    takes place: happens
+    took place: happened
+
+- context: betweenNouns
+  example:
+    input: We grow crops such as rice.
+    output: We grow crops like rice.
+  counterExample: The noise was such as to wake us.
+  replacements:
+    composed of: made of
+    comprised of: made up of
+    comprising: made up of
+    concerning: about
+    containing: with
+    featuring: with
+    located at: at
+    located in: in
+    located near: near
+    located on: 'on'
+    regarding: about
+    residing in: living in
+    situated in: in
+    situated on: 'on'
+    such as: like
+
+- context: inObjectList
+  example:
+    input: We sell tea as well as coffee.
+    output: We sell tea and coffee.
+  counterExample: She sings as well as her sister.
+  replacements:
+    as well as: and

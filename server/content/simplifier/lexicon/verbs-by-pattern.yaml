@@ -8,12 +8,15 @@
     adjust: change
     advocate: support
     aid: help
+    allocate: assign
     analyze: study
     anticipate: expect
     apprehend: arrest
     assemble: put together
+    assess: judge
     assist: help
     attain: reach
+    author: write
     authorize: approve
     cease: stop
     combat: fight
@@ -23,6 +26,7 @@
     confine: limit
     conserve: save
     constrain: limit
+    contradict: go against
     contravene: break
     convert: change
     curb: limit
@@ -36,13 +40,16 @@
     display: show
     dub: call
     elicit: draw out
+    eliminate: remove
     emit: give off
     enact: pass
     endorse: support
     engender: cause
+    erode: wear away
     establish: set up
     evade: avoid
     evaluate: assess
+    examine: look at
     exhibit: show
     expel: force out
     facilitate: support
@@ -51,11 +58,14 @@
     foster: encourage
     fracture: break
     generate: create
+    halt: stop
     hamper: slow
     harness: use
     hinder: slow
     impede: slow
+    implement: carry out
     improvise: make up
+    incorporate: include
     indicate: show
     inhibit: limit
     initiate: start
@@ -64,6 +74,7 @@
     investigate: look into
     lessen: reduce
     leverage: use
+    mandate: require
     monitor: track
     notify: inform
     nurture: care for
@@ -73,6 +84,7 @@
     perceive: see
     permit: allow
     pinpoint: find
+    preserve: protect
     proclaim: declare
     prohibit: ban
     propel: push
@@ -84,27 +96,36 @@
     reinforce: strengthen
     reinstate: bring back
     remedy: fix
+    renovate: fix up
     repair: fix
     repeal: cancel
     replicate: copy
     request: ask for
+    resolve: settle
     restrict: limit
     resume: restart
     retain: keep
     retrieve: get back
+    revise: update
+    scrap: drop
     seize: take
     showcase: show
+    slash: cut
     spearhead: lead
     streamline: simplify
     surpass: beat
+    tackle: deal with
     term: call
+    transfer: move
     transform: change
     transport: carry
     trigger: set off
     undermine: weaken
     underscore: highlight
     undertake: carry out
+    unveil: show
     uphold: support
+    vow: promise
     withhold: hold back
     withstand: resist
 
@@ -122,6 +143,7 @@
     attempt: try
     attend: go to
     await: wait for
+    comprise: include
     confront: face
     crave: long for
     denote: mean
@@ -134,10 +156,13 @@
     endure: go through
     entail: involve
     exit: leave
+    feature: include
     frequent: visit
     garner: get
+    impact: affect
     incur: face
     induce: cause
+    influence: affect
     inhabit: live in
     merit: deserve
     obtain: get
@@ -147,6 +172,8 @@
     presage: predict
     procure: get
     receive: get
+    resemble: look like
+    reveal: show
     signify: mean
     undergo: go through
     underpin: support
@@ -164,23 +191,32 @@
     adjourn: pause
     affix to: attach to
     anticipate to: expect to
+    appoint: name
+    appoint as: name as
     authorize to: allow to
+    award: give
     believe to: think to
     bestow on: give to
     bestow upon: give to
     categorize: group
+    characterize by: mark by
     christen: name
     classify as: class as
     compel to: force to
     compose of: make up of
     comprise of: make up of
     confer on: give to
+    consider to: think to
     convict of: find guilty of
     derive from: take from
+    designate: name
     endow with: give
     equip with: fit with
     fabricate from: make from
+    found by: start by
     grant: give
+    hospitalize: take to hospital
+    injure: hurt
     intend as: mean as
     intend for: mean for
     intend to: mean to
@@ -198,33 +234,46 @@
     refer to as: call
     regard as: see as
     require for: need for
+    succeed by: follow by
+    utilize: use
     view as: see as
 
 - context: intransitiveVerb
   example:
-    input: The crash occurred at night.
-    output: The crash happened at night.
-  counterExample: It occurred to me later.
+    input: The noise ceased at night.
+    output: The noise stopped at night.
+  counterExample: It never ceases to amaze me.
   replacements:
     abscond: run away
     acquiesce: give in
     capitulate: give in
     cease: stop
     collaborate: work together
+    commence: start
+    conclude in: end in
+    conclude with: end with
     convene: meet
     converse: talk
     cooperate: work together
+    decline: fall
+    decrease: fall
+    depart: leave
+    derive from: come from
     disband: break up
     dissipate: fade
     elapse: pass
     ensue: follow
     escalate: grow
+    evolve: develop
+    expand: grow
     falter: weaken
     function: work
     hasten: hurry
+    improve: get better
+    increase: grow
+    intensify: get stronger
     materialize: appear
     migrate: move
-    occur: happen
     participate: take part
     persevere: keep going
     persist: continue
@@ -235,11 +284,22 @@
     recede: move back
     reconvene: meet again
     recur: happen again
+    relocate: move
+    remain at: stay at
+    remain in: stay in
+    remain on: stay on
+    remain there: stay there
+    remain with: stay with
+    resign: step down
     resurface: reappear
     retreat: move back
+    return from: come back from
+    return to: go back to
     skyrocket: rise sharply
     stagnate: stall
+    strengthen: get stronger
     vacillate: hesitate
+    weaken: get weaker
     worsen: get worse
 
 - context: infinitiveVerb
@@ -280,3 +340,26 @@
     vow to: promise to
     wish to: want to
     yearn to: long to
+
+- context: simpleObjectVerb
+  example:
+    input: The job requires a degree.
+    output: The job needs a degree.
+  counterExample: The job requires us to travel.
+  replacements:
+    compose: write
+    constitute: make up
+    contain: have
+    decrease: lower
+    demand: ask for
+    display: show
+    identify: find
+    increase: raise
+    indicate: show
+    maintain: keep
+    provide: give
+    reduce: cut
+    request: ask for
+    require: need
+    retain: keep
+    undertake: do

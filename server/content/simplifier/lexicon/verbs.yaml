@@ -35,6 +35,7 @@
     augment: increase
     baffle: confuse
     befuddle: confuse
+    begin: start
     belittle: put down
     bemoan: complain about
     bequeath: leave
@@ -84,6 +85,7 @@
     depict: show
     deplete: use up
     deride: mock
+    designate as: name as
     despise: hate
     deteriorate: get worse
     detest: hate
@@ -96,7 +98,6 @@
     discontinue: stop
     disintegrate: fall apart
     dismantle: take apart
-    disparage: criticise
     dispatch: send
     disregard: ignore
     disseminate: spread
@@ -106,6 +107,7 @@
     dwindle: shrink
     elucidate: explain
     emulate: copy
+    enable: allow
     encircle: surround
     endanger: threaten
     enhance: improve
@@ -175,6 +177,12 @@
     obfuscate: obscure
     obliterate: destroy
     obstruct: block
+    occur after: happen after
+    occur because: happen because
+    occur before: happen before
+    occur during: happen during
+    occur if: happen if
+    occur when: happen when
     orchestrate: organise
     originate: start
     oscillate: swing
@@ -191,6 +199,7 @@
     ponder: consider
     postpone: delay
     postulate: suggest
+    prevent: stop
     proliferate: spread
     prolong: extend
     promulgate: announce
@@ -199,6 +208,7 @@
     quantify: measure
     quell: stop
     ratify: approve
+    reassign: move
     rebuff: reject
     rebuke: criticise
     recollect: remember
@@ -207,6 +217,7 @@
     recuperate: recover
     redeploy: move
     refurbish: do up
+    regulate: control
     reimburse: repay
     reiterate: repeat
     rejuvenate: refresh
@@ -223,6 +234,7 @@
     revere: admire
     revitalize: revive
     revoke: cancel
+    revolutionize: transform
     ridicule: mock
     safeguard: protect
     salvage: save

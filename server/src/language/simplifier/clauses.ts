@@ -1,5 +1,6 @@
+import { conjugateVerb } from '../text/inflection';
 import { GRAMMAR } from './grammar';
-import { containsAny, findPreviousIndex, hasTag, isAdverbial, isComma, isOneOf, type Word } from './words';
+import { findPreviousIndex, hasTag, isAdverbial, isComma, isOneOf, isVerbal, type Word } from './words';
 
 /** An independent clause, in three consecutive parts. */
 export interface Clause {
@@ -39,25 +40,35 @@ function findSubjectIndex(words: Word[], startIndex = 0): number {
   if (isOneOf(first, ['but', 'and', 'so', 'yet', 'then']) && !isComma(second)) {
     return findSubjectIndex(words, startIndex + 1);
   }
-  if (hasTag(first, 'ADP') && /^\d{4}$/.test(second?.text ?? '') && !isComma(third)) {
-    return startIndex + 2;
+  const yearOffset = [second, third].findIndex(isYear) + 1;
+  if (hasTag(first, 'ADP') && yearOffset > 0 && canStartSubject(words[startIndex + yearOffset + 1])) {
+    return startIndex + yearOffset + 1;
   }
   const commaIndex = words.findIndex((word, index) => index > startIndex && isComma(word));
-  const isDatePart = /^\d{4}$/.test(first?.text ?? '') && isComma(second);
-  const hasOpener = commaIndex > 0 && (isDatePart || canStartOpener(first));
-  return hasOpener ? findSubjectIndex(words, commaIndex + 1) : startIndex;
+  const isDatePart = isYear(first) && isComma(second);
+  const isTimePhrase = commaIndex === startIndex + 2 && isOneOf(second, ['year', 'month', 'week']);
+  const hasOpener = commaIndex > 0 && (isDatePart || isTimePhrase || canStartOpener(first));
+  if (hasTag(first, 'ADV') && !isComma(second) && !isOneOf(first, ['there']) && canStartSubject(second)) {
+    return startIndex + 1;
+  }
+  return hasOpener && !isOneOf(first, ['there']) ? findSubjectIndex(words, commaIndex + 1) : startIndex;
+}
+
+function isYear(word: Word | undefined): boolean {
+  return /^\d{4}$/.test(word?.text ?? '');
 }
 
 function canStartOpener(word: Word | undefined): boolean {
   return (
     hasTag(word, 'ADP', 'SCONJ', 'ADV', 'PART', 'CCONJ') ||
+    isOneOf(word, ['due', 'prior', 'today', 'yesterday']) ||
     (hasTag(word, 'VERB') && OPENER_PARTICIPLE.test(word?.normal ?? ''))
   );
 }
 
 function canStartSubject(word: Word | undefined): boolean {
   return (
-    hasTag(word, 'DET', 'PRON', 'NOUN', 'PROPN', 'ADJ', 'NUM') &&
+    (hasTag(word, 'DET', 'PRON', 'NOUN', 'PROPN', 'ADJ', 'NUM') || isOneOf(word, ['there'])) &&
     !isOneOf(word, [...GRAMMAR.subordinators, 'such', 'due'])
   );
 }
@@ -95,7 +106,7 @@ export function isFiniteVerb(words: Word[], index: number): boolean {
   }
   const followsSubject =
     hasTag(previous, 'NOUN', 'PROPN', 'PRON', 'NUM', 'SYM', 'PUNCT') ||
-    isOneOf(previous, ['this', 'these', 'that', 'which', 'some', 'many', 'most', 'all', 'both']);
+    isOneOf(previous, ['this', 'these', 'that', 'which', 'some', 'many', 'most', 'all', 'both', 'there']);
   if (isAuxiliary(word)) {
     return followsSubject || hasTag(previous, 'ADJ') || previous?.normal.endsWith('ing') === true;
   }
@@ -110,7 +121,9 @@ function isReducedRelative(words: Word[], index: number): boolean {
     return false;
   }
   const next = words[index + 1];
-  if (isOneOf(next, ['by']) || isOneOf(word, GRAMMAR.stateParticiples)) {
+  const { past, participle } = conjugateVerb(word.lemma);
+  const isParticipleOnly = word.normal === participle && participle !== past;
+  if (isParticipleOnly || isOneOf(next, ['by']) || isOneOf(word, GRAMMAR.stateParticiples)) {
     return true;
   }
   const rest = words.slice(index);
@@ -137,21 +150,6 @@ export function isPastForm(verb: Word): boolean {
 /** Returns the verb that `words` start with, after any adverbs. */
 export function findLeadingVerb(words: Word[]): Word | undefined {
   const word = words.find((candidate) => !isAdverbial(candidate));
-  return hasTag(word, 'VERB', 'AUX') ? word : undefined;
+  return isVerbal(word) ? word : undefined;
 }
 
-/** True if what follows `words` may still be reported, conditional or part of a subordinate clause. */
-export function hasOpenScope(words: Word[]): boolean {
-  const outerWords = words.filter((word) => !word.isNested);
-  const reportIndex = outerWords.findIndex((word) => GRAMMAR.reportingVerbs.includes(word.lemma));
-  const hasReport = reportIndex >= 0 && countFiniteVerbs(outerWords.slice(reportIndex + 1)) > 0;
-  const hasComplement = outerWords.some(
-    (word, index) => word.normal === 'that' && !hasTag(outerWords[index + 1], 'VERB', 'AUX', 'ADV'),
-  );
-  return hasReport || hasComplement || containsAny(outerWords, GRAMMAR.conditions);
-}
-
-/** True if `words` state a fact with no negation, hedge or modal that a later phrase depends on. */
-export function isPlainStatement(words: Word[]): boolean {
-  return !hasOpenScope(words) && !containsAny(words, [...GRAMMAR.negations, ...GRAMMAR.hedges, ...GRAMMAR.modals]);
-}

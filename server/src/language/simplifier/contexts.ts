@@ -1,6 +1,6 @@
 import { countFiniteVerbs, isPastForm, parseClause } from './clauses';
 import { GRAMMAR } from './grammar';
-import { findPreviousIndex, hasTag, isComma, isOneOf, type Word } from './words';
+import { containsAny, findPreviousIndex, hasCapital, hasTag, isComma, isGerund, isOneOf, type Word } from './words';
 
 /** The surroundings of the words that a lexicon entry matches. */
 export interface Match {
@@ -10,6 +10,7 @@ export interface Match {
   plainText: string;
 }
 
+const MAX_OBJECT_WORD_COUNT = 7;
 const DEGREE_WORDS = ['more', 'most'];
 /** Shorter adjectives take `-er` and `-est`, so `more` cannot precede them. */
 const MIN_LONG_ADJECTIVE_LENGTH = 7;
@@ -18,6 +19,7 @@ const CONTEXT_TESTS = {
   verb: isVerb,
   transitiveVerb: (match) => isVerb(match) && (hasObject(match) || isPassive(match)),
   activeVerb: (match) => isVerb(match) && hasObject(match) && !isPassive(match),
+  simpleObjectVerb: (match) => isVerb(match) && hasObject(match) && !isPassive(match) && !containsAny(match.after.slice(0, MAX_OBJECT_WORD_COUNT), ['to', 'with', 'into', 'from']),
   passiveVerb: (match) => isVerb(match) && isPassive(match),
   intransitiveVerb: (match) => isVerb(match) && !hasObject(match) && !isPassive(match) && !isOneOf(match.after[0], ['to']),
   infinitiveVerb: (match) => isVerb(match) && !isPassive(match) && hasTag(match.after[0], 'VERB', 'AUX'),
@@ -33,6 +35,11 @@ const CONTEXT_TESTS = {
     acceptsDegree(match) && hasTag(match.after[0], 'ADJ') && !/(?:er|^more|^less)$/.test(match.after[0]?.normal ?? ''),
   comparativeAdverb: ({ after }) => hasTag(after[0], 'ADJ', 'ADV') && /(?:er|^more|^less|^worse)$/.test(after[0]?.normal ?? ''),
   beforeNumber: ({ after }) => hasTag(after[0], 'NUM', 'SYM') || isOneOf(after[0], ['half']),
+  beforeName: ({ after }) => after.slice(0, 2).some((word) => hasCapital(word) || word.isQuoted),
+  beforeMainWord: (match) => hasTag(match.after[0], 'VERB') && acceptsDegree(match) && !hasTag(match.before.at(-1), 'DET'),
+  afterSubject: (match) => hasTag(getPreviousWord(match), 'NOUN', 'PROPN', 'PRON') && parseClause([...match.before, match.first, ...match.after])?.verb === match.first && !isOneOf(match.after[0], ['to']),
+  betweenNouns: (match) => (hasTag(match.before.at(-1), 'NOUN', 'PROPN') || isComma(match.before.at(-1))) && hasObject(match) && !isGerund(match.after[0]),
+  inObjectList: (match) => hasTag(match.before.at(-1), 'NOUN', 'PROPN', 'PUNCT') && hasObject(match) && parseClause(match.before) !== null && countFiniteVerbs(match.after) === 0 && !containsAny(match.before, GRAMMAR.negations),
   afterBe: followsBe,
   opener: ({ before }) => before.length === 0,
   conjunction: ({ after }) => parseClause(after)?.opener.length === 0 && countFiniteVerbs(after.slice(0, findComma(after))) > 0,
@@ -43,7 +50,7 @@ const CONTEXT_TESTS = {
 export type ContextName = keyof typeof CONTEXT_TESTS;
 
 export const CONTEXT_NAMES = Object.keys(CONTEXT_TESTS) as ContextName[];
-export const VERB_CONTEXTS = CONTEXT_NAMES.filter((name) => /verb$/i.test(name) && !/adverb$/i.test(name));
+export const VERB_CONTEXTS: ContextName[] = ['verb', 'transitiveVerb', 'activeVerb', 'simpleObjectVerb', 'passiveVerb', 'intransitiveVerb', 'infinitiveVerb'];
 export const NOUN_CONTEXTS: ContextName[] = ['countNoun'];
 
 export function fitsContext(context: ContextName, match: Match): boolean {

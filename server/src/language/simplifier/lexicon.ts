@@ -8,6 +8,7 @@ import type { Word } from './words';
 const lexiconFileSchema = z.array(
   z.strictObject({
     context: z.enum(CONTEXT_NAMES),
+    collocates: z.array(z.string()).optional(),
     example: z.strictObject({ input: z.string(), output: z.string() }),
     counterExample: z.string(),
     replacements: z.record(z.string(), z.string()),
@@ -17,6 +18,8 @@ const lexiconFileSchema = z.array(
 /** One inflected form of a lexicon entry. */
 export interface Replacement {
   context: ContextName;
+  /** If set, one of these lemmas must follow closely. */
+  collocates?: string[];
   /** The match keys of the words to replace. */
   keys: string[];
   text: string;
@@ -55,8 +58,8 @@ function getMatchKey(text: string): string {
 }
 
 function indexReplacements(): Map<string, Replacement[]> {
-  const replacements = LEXICON_GROUPS.flatMap(({ context, replacements: entries }) =>
-    Object.entries(entries).flatMap(([hard, plain]) => inflectEntry(context, hard, plain)),
+  const replacements = LEXICON_GROUPS.flatMap(({ context, collocates, replacements: entries }) =>
+    Object.entries(entries).flatMap(([hard, plain]) => inflectEntry(context, hard, plain)).map((replacement) => ({ ...replacement, collocates })),
   ).sort((first, second) => second.keys.length - first.keys.length);
   const index = new Map<string, Replacement[]>();
   for (const replacement of replacements) {

@@ -1,5 +1,6 @@
+import type { Clause } from './clauses';
 import { GRAMMAR } from './grammar';
-import { containsAny, hasTag, isCapitalized, isComma, isOneOf, joinWords, type Word } from './words';
+import { containsAny, hasTag, hasCapital, isComma, isOneOf, joinWords, embedWords, type Word } from './words';
 
 /** The words by which a new sentence refers to something in the previous one. */
 export interface Reference {
@@ -17,7 +18,7 @@ export function referToSubject(subject: Word[]): Reference | null {
     return null;
   }
   if (subject.length === 1 && isOneOf(first, [...GRAMMAR.subjectPronouns, 'this', 'these'])) {
-    return { text: first.text, isPlural: isOneOf(first, ['i', 'we', 'you', 'they', 'these']) };
+    return { text: embedWords(subject), isPlural: isOneOf(first, ['i', 'we', 'you', 'they', 'these']) };
   }
   const headPhrase = getHeadPhrase(subject);
   const head = headPhrase.at(-1);
@@ -30,8 +31,23 @@ export function referToSubject(subject: Word[]): Reference | null {
   if (subject.some((word) => hasTag(word, 'CCONJ') || isComma(word))) {
     return null;
   }
-  const text = repeatSubject(subject, headPhrase);
+  const text = isOneOf(head, GRAMMAR.inanimateNouns) ? 'it' : repeatSubject(subject, headPhrase);
   return text === null ? null : { text, isPlural: false };
+}
+
+/** Like `referToSubject`, but `Avon is a river` also shows that its subject is an `it`. */
+export function referToClauseSubject(clause: Clause): Reference | null {
+  const reference = referToSubject(clause.subject);
+  const isThing = isOneOf(findComplementHead(clause), GRAMMAR.inanimateNouns);
+  return reference?.isPlural === false && isThing ? { text: 'it', isPlural: false } : reference;
+}
+
+/** Returns `river` for `Avon is a long river in Wales`, and undefined for any other kind of clause. */
+export function findComplementHead({ predicate, verb }: Clause): Word | undefined {
+  const complement = predicate.slice(predicate.indexOf(verb) + 1);
+  const isClassifying = isOneOf(verb, ['is', 'was']) && isOneOf(complement[0], ['a', 'an']);
+  const head = getHeadPhrase(complement).at(-1);
+  return isClassifying && hasTag(head, 'NOUN') ? head : undefined;
 }
 
 /** Returns `subject` up to its first postmodifier: `the old bridge` in `the old bridge at Avon`. */
@@ -40,7 +56,7 @@ function getHeadPhrase(subject: Word[]): Word[] {
     (word, index) =>
       index > 0 &&
       (hasTag(word, 'ADP', 'PUNCT', 'PRON', 'SCONJ') ||
-        word.normal === 'to' ||
+        isOneOf(word, ['to', 'that', 'which']) ||
         (hasTag(word, 'VERB') && hasTag(subject[index - 1], 'NOUN', 'PROPN'))),
   );
   return endIndex === -1 ? subject : subject.slice(0, endIndex);
@@ -50,10 +66,10 @@ function repeatSubject(subject: Word[], headPhrase: Word[]): string | null {
   const isIndefinite = isOneOf(subject[0], ['a', 'an', 'one', 'another']);
   const outerWords = subject.filter((word) => !word.isNested || word.isQuoted);
   if (!isIndefinite && outerWords.length <= MAX_REPEATED_WORD_COUNT) {
-    return joinWords(outerWords);
+    return embedWords(outerWords);
   }
   const head = headPhrase.at(-1);
-  return hasTag(head, 'NOUN') && !isCapitalized(head) ? `the ${head?.text}` : null;
+  return hasTag(head, 'NOUN') && !hasCapital(head) ? `the ${head?.text}` : null;
 }
 
 export function isPluralNoun(word: Word | undefined): boolean {
@@ -68,7 +84,7 @@ export function isPluralNoun(word: Word | undefined): boolean {
  * in `the mayor of Leeds, who…` it describes the mayor.
  */
 export function findFinalName(words: Word[]): string | null {
-  const beforeIndex = words.findLastIndex((word) => !isCapitalized(word) || word.isNested);
+  const beforeIndex = words.findLastIndex((word) => !hasCapital(word) || word.isNested);
   const name = words.slice(beforeIndex + 1);
   const before = words[beforeIndex];
   const isVerbComplement =

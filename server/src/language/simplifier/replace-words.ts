@@ -1,14 +1,15 @@
+import { chooseIndefiniteArticle } from '../text/indefinite-article';
+import { matchLetterCase } from '../text/letter-case';
 import { classifyPastForm, fitsContext, type Match } from './contexts';
 import { findReplacements, isProtected, type Replacement } from './lexicon';
-import { capitalizeText, hasTag, isCapitalized, isOneOf, joinWords, parseWords, type Word } from './words';
+import { startSentence, hasTag, hasCapital, isOneOf, joinWords, parseWords, type Word } from './words';
 
 interface Edit {
   wordCount: number;
   text: string;
 }
 
-const VOWEL_SOUND = /^(?:[aeio]|u(?!s[eu]|ni)|hour|honest)/i;
-const CONSONANT_SOUND = /^(?:one|once|eu)/i;
+const COLLOCATE_WINDOW = 4;
 const MIN_DISTINCTIVE_WORD_LENGTH = 4;
 
 /** Replaces the hard words and phrases of one sentence from the lexicon. */
@@ -29,7 +30,7 @@ export function replaceWords(sentence: string): string {
       output.push({ ...word, text: edit.text, hasSpaceBefore: word.hasSpaceBefore && edit.text !== '' });
     }
   }
-  return isCapitalized(words[0]) ? capitalizeText(joinWords(output)) : joinWords(output);
+  return hasCapital(words[0]) ? startSentence(joinWords(output)) : joinWords(output);
 }
 
 function findEdit(words: Word[], index: number, first: Word): Edit | null {
@@ -37,7 +38,7 @@ function findEdit(words: Word[], index: number, first: Word): Edit | null {
     const wordCount = replacement.keys.length;
     const match = { before: words.slice(0, index), first, after: words.slice(index + wordCount), plainText: replacement.text };
     const isFixed = replacement.keys.some((_, offset) => isFixedWord(words, index + offset));
-    if (isFixed || !fitsContext(replacement.context, match) || repeatsNeighbor(match)) {
+    if (isFixed || !fitsContext(replacement.context, match) || !hasCollocate(replacement, match) || repeatsNeighbor(match)) {
       continue;
     }
     const text = selectForm(replacement, match);
@@ -51,9 +52,13 @@ function findEdit(words: Word[], index: number, first: Word): Edit | null {
 /** Names, titles, quoted words and fixed terms are never replaced. */
 function isFixedWord(words: Word[], index: number): boolean {
   const word = words[index];
-  const startsName = hasTag(word, 'PROPN') && isCapitalized(words[index + 1]);
-  const isName = isCapitalized(word) && (index > 0 || startsName);
+  const startsName = hasTag(word, 'PROPN') && hasCapital(words[index + 1]);
+  const isName = hasCapital(word) && (index > 0 || startsName);
   return isName || word?.isQuoted === true || isProtected(words, index);
+}
+
+function hasCollocate({ collocates }: Replacement, { after }: Match): boolean {
+  return collocates === undefined || after.slice(0, COLLOCATE_WINDOW).some((word) => collocates.includes(word.lemma));
 }
 
 /** Prevents `help and help` from `help and assist`: the writer meant two different things. */
@@ -77,7 +82,6 @@ function selectForm({ text, participleText }: Replacement, match: Match): string
 
 function repairArticle(word: Word | undefined, nextText: string): void {
   if (word !== undefined && isOneOf(word, ['a', 'an']) && hasTag(word, 'DET')) {
-    const needsAn = VOWEL_SOUND.test(nextText) && !CONSONANT_SOUND.test(nextText);
-    word.text = word.text.charAt(0) + (needsAn ? 'n' : '');
+    word.text = matchLetterCase(chooseIndefiniteArticle(nextText), word.text);
   }
 }

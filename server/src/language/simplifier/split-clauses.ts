@@ -1,12 +1,15 @@
 import { countWords } from '@offcuff/domain';
 
+import { hasFinalAttribution } from './scope';
+import { splitFinalCircumstance, splitFinalMeans, splitFinalPurpose, splitLeadingPurpose } from './splits/adverbials';
 import { type BoundaryRule, splitAtBoundary, type SplitRule } from './splits/boundaries';
-import { splitFinalAppositive, splitFinalExamples, splitFinalParticiple, splitFinalRelative } from './splits/final-modifiers';
 import { splitJuxtaposedClause, splitLeadingClause, splitLinkedClause } from './splits/linked-clauses';
-import { hasFinalAttribution, splitSecondReport } from './splits/reported-speech';
+import { splitClassification, splitFinalAppositive, splitFinalExamples, splitFinalRelative, splitIndefiniteRelative } from './splits/noun-modifiers';
+import { splitAbsolutePhrase, splitFinalParticiple, splitLaterAction, splitLeadingParticiple } from './splits/participles';
+import { splitSecondReport } from './splits/reported-speech';
 import { splitSecondPredicate } from './splits/shared-subject';
-import { splitLeadingParticiple, splitSubjectAside } from './splits/subject-asides';
-import { capitalizeText, parseWords } from './words';
+import { splitSubjectAside } from './splits/subject-asides';
+import { startSentence, parseWords } from './words';
 
 const MIN_SPLIT_WORD_COUNT = 12;
 
@@ -17,7 +20,12 @@ const PHRASE_RULES: BoundaryRule[] = [
   splitFinalParticiple,
   splitFinalExamples,
   splitFinalAppositive,
+  splitAbsolutePhrase,
+  splitLaterAction,
+  splitClassification,
+  splitIndefiniteRelative,
 ];
+const ADVERBIAL_RULES: BoundaryRule[] = [splitFinalCircumstance, splitFinalMeans, splitFinalPurpose];
 
 /** In order of precedence: a rule may assume that the larger structures above it are absent. */
 const SPLIT_RULES: SplitRule[] = [
@@ -26,6 +34,8 @@ const SPLIT_RULES: SplitRule[] = [
   splitSubjectAside,
   splitLeadingParticiple,
   (words) => splitAtBoundary(words, PHRASE_RULES),
+  splitLeadingPurpose,
+  (words) => splitAtBoundary(words, ADVERBIAL_RULES),
 ];
 
 /** Divides `statement` into shorter ones. Neither it nor the results have final punctuation. */
@@ -38,7 +48,7 @@ export function splitClauses(statement: string): string[] {
   for (const rule of SPLIT_RULES) {
     const parts = rule(words);
     if (parts?.every((part) => countWords(part) < wordCount)) {
-      return parts.flatMap((part) => splitClauses(capitalizeText(part.trim())));
+      return parts.flatMap((part) => splitClauses(startSentence(part.trim())));
     }
   }
   return [statement];

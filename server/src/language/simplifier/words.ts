@@ -1,3 +1,4 @@
+import { capitalizeText, isCapitalized } from '../text/letter-case';
 import { type PartOfSpeech, type Token, tokenizeText } from '../text/tokenize';
 
 /** A token, or a whole hyphenated compound, with what is needed to rebuild the sentence. */
@@ -90,8 +91,8 @@ export function isDash(word: Word | undefined): boolean {
   return word !== undefined && DASH.test(word.text) && !word.isNested;
 }
 
-export function isCapitalized(word: Word | undefined): boolean {
-  return word !== undefined && /^\p{Lu}/u.test(word.text);
+export function hasCapital(word: Word | undefined): boolean {
+  return word !== undefined && isCapitalized(word.text);
 }
 
 /** Returns the index of the nearest word before `index` that is not an adverb or `not`, or -1. */
@@ -103,7 +104,22 @@ export function isAdverbial(word: Word): boolean {
   return hasTag(word, 'ADV') || word.normal === 'not';
 }
 
-/** Upper-cases the first letter, unless the word has its own capitals, as `mRNA` does. */
-export function capitalizeText(text: string): string {
-  return text.replace(/^\p{Ll}(?!\p{Ll}*\p{Lu})/u, (letter) => letter.toUpperCase());
+/** Upper-cases the first letter, unless the word has capitals of its own, as `mRNA` has. */
+export function startSentence(text: string): string {
+  return /^\p{Ll}+\p{Lu}/u.test(text) ? text : capitalizeText(text);
+}
+
+/** Joins `words` for use inside a sentence: only a name or `I` keeps its initial capital. */
+export function embedWords(words: Word[]): string {
+  const text = joinWords(words);
+  const keepsCapital = hasTag(words[0], 'PROPN') || !/^(?:A\b|\p{Lu}\p{Ll})/u.test(text);
+  return keepsCapital ? text : text.charAt(0).toLowerCase() + text.slice(1);
+}
+
+export function isVerbal(word: Word | undefined): boolean {
+  return hasTag(word, 'VERB', 'AUX');
+}
+
+export function isGerund(word: Word | undefined): boolean {
+  return isVerbal(word) && word?.normal.endsWith('ing') === true && word.normal !== word.lemma;
 }

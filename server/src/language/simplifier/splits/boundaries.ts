@@ -1,5 +1,5 @@
-import { type Clause, parseClause } from '../clauses';
-import { isComma, isDash, joinWords, type Word } from '../words';
+import { type Clause, countFiniteVerbs, parseClause } from '../clauses';
+import { hasTag, isComma, isDash, isOneOf, isVerbal, joinWords, type Word } from '../words';
 
 /** A point at which a sentence may divide: an independent clause, and the words after it. */
 export interface Boundary {
@@ -16,7 +16,6 @@ export type BoundaryRule = (boundary: Boundary) => string | null;
 export type SplitRule = (words: Word[]) => string[] | null;
 
 const MIN_PART_WORD_COUNT = 4;
-const UNPUNCTUATED_LINKS = ['and', 'but', 'because', 'although', 'whereas'];
 
 /** Divides `words` at the boundary nearest to the middle that one of `rules` accepts. */
 export function splitAtBoundary(words: Word[], rules: BoundaryRule[]): string[] | null {
@@ -44,7 +43,7 @@ function findBoundary(words: Word[], index: number): Boundary | null {
   }
   const leftClause = parseClause(left);
   const hasUnclosedAside = left.filter(isDash).length % 2 === 1 && right.some(isDash);
-  const hasCompletePredicate = leftClause !== null && leftClause.predicate.length > 1;
+  const hasCompletePredicate = leftClause !== null && leftClause.predicate.length > 1 && !hasTag(left.at(-1), 'AUX', 'DET', 'CCONJ', 'SCONJ', 'PART');
   return hasCompletePredicate && !hasUnclosedAside ? { separator, left, leftClause, right } : null;
 }
 
@@ -64,5 +63,29 @@ function getSeparator(words: Word[], index: number): Boundary['separator'] | nul
     return word.text === ';' ? 'semicolon' : 'colon';
   }
   const followsPunctuation = previous?.partOfSpeech === 'PUNCT' && !previous.isNested;
-  return UNPUNCTUATED_LINKS.includes(word.text) && !followsPunctuation ? 'none' : null;
+  return followsPunctuation || !word.hasSpaceBefore ? null : 'none';
+}
+
+/** True if `words` are one phrase to the end, so that no part of the main clause resumes in them. */
+export function runsToEnd(words: Word[]): boolean {
+  return words.every((word, index) => {
+    if (isComma(word)) {
+      return continuesPhrase(words.slice(0, index), words.slice(index + 1));
+    }
+    return !isDash(word) && word.text !== ';';
+  });
+}
+
+/** After a comma, a list item, a year, a place or a further modifier continues the phrase. */
+function continuesPhrase(before: Word[], after: Word[]): boolean {
+  if (isOneOf(after[0], ['and', 'or'])) {
+    return before.some(isComma) && !after.some(isVerbal);
+  }
+  const isListItem = hasTag(after[0], 'NOUN', 'PROPN', 'ADJ', 'NUM', 'DET') && countFiniteVerbs(after) === 0;
+  return isListItem || isOneOf(after[0], ['which', 'who', 'including', 'such']);
+}
+
+/** True if punctuation sets `right` off, and it runs to the end of the sentence. */
+export function isFinalAside({ separator, right }: Boundary): boolean {
+  return (separator === 'comma' || separator === 'dash') && runsToEnd(right);
 }

@@ -1,54 +1,82 @@
-import { countFiniteVerbs, hasOpenScope, isAuxiliary, isPlainStatement, parseClause } from '../clauses';
+import { type Clause, countFiniteVerbs, isAuxiliary, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
+import { conjugateBe } from '../references';
+import { hasOpenScope, hasReport, hasSingleVerbGroup, isAssertion, isFact, isReportingVerb } from '../scope';
 import { containsAny, hasTag, isComma, isOneOf, joinWords, startsWithPhrase, type Word } from '../words';
 import type { Boundary } from './boundaries';
 
 /** `A; B` and `A: B` become `A. B.` */
 export function splitJuxtaposedClause({ separator, left, right }: Boundary): string | null {
-  if (separator === 'comma' || separator === 'none' || hasOpenScope(left)) {
+  if (separator === 'comma' || separator === 'none' || containsAny(left, GRAMMAR.conditions)) {
     return null;
   }
-  const isList = separator === 'semicolon' && left.some((word) => word.text === ':');
-  const startsWithLink = hasTag(right[0], 'CCONJ', 'SCONJ', 'ADP');
+  const introducesList = hasTag(left.at(-1), 'VERB', 'ADP') || left.some((word) => word.text === ':');
   const clause = parseClause(right);
-  return clause === null || clause.subject.some(isComma) || isList || startsWithLink ? null : joinWords(right);
+  return clause === null || clause.subject.some(isComma) || introducesList || hasTag(right[0], 'CCONJ', 'SCONJ')
+    ? null
+    : joinWords(right);
 }
 
 /** `A, but B` becomes `A. But B.`, and likewise for every entry of `clauseLinks`. */
 export function splitLinkedClause(boundary: Boundary): string | null {
-  const { left, right } = boundary;
-  const link = Object.entries(GRAMMAR.clauseLinks).find(([phrase]) => startsWithPhrase(right, phrase));
-  if (link === undefined || hasOpenScope(left)) {
+  const link = Object.entries(GRAMMAR.clauseLinks).find(([phrase]) => startsWithPhrase(boundary.right, phrase));
+  if (link === undefined) {
     return null;
   }
   const [phrase, opener] = link;
-  const rest = right.slice(phrase.split(' ').length);
+  const rest = boundary.right.slice(phrase.split(' ').length);
   const clause = parseClause(rest);
-  if (clause === null || clause.subject.some(isComma) || isComma(rest[0])) {
+  if (clause === null || clause.subject.some(isComma) || isComma(rest[0]) || continuesScope(boundary, clause)) {
     return null;
   }
-  return isLinkDetachable(phrase, boundary, clause.subject, clause.verb) ? `${opener} ${joinWords(rest)}` : null;
+  const be = conjugateBe(false, boundary.leftClause.isPast);
+  return isLinkDetachable(phrase, boundary, clause) ? `${opener.replace('BE', be)} ${joinWords(rest)}` : null;
 }
 
-function isLinkDetachable(phrase: string, { separator, left, right }: Boundary, subject: Word[], verb: Word): boolean {
+/** A writer who opens a report with `that` repeats it to continue, so a comma alone closes it. */
+function continuesScope({ separator, left, right }: Boundary, clause: Clause): boolean {
+  const closesReport =
+    separator !== 'none' && hasTag(right[0], 'CCONJ') && (containsAny(left, ['that']) || isReportingVerb(clause.verb));
+  return containsAny(left, GRAMMAR.conditions) || (hasReport(left) && !closesReport);
+}
+
+function isLinkDetachable(phrase: string, boundary: Boundary, clause: Clause): boolean {
+  const { separator, left, leftClause, right } = boundary;
+  const hasComma = separator !== 'none';
+  // An adverb before the link modifies it: `partly because`, `shortly after`.
+  const modifiesMainVerb = hasSingleVerbGroup(leftClause) && !hasTag(left.at(-1), 'ADV');
   switch (phrase) {
-    case 'and': {
-      // Without a comma, `and` may join two nouns, and the verb may belong to a clause around both.
-      const hasClearSubject =
-        isOneOf(subject[0], GRAMMAR.subjectPronouns) ||
-        (isOneOf(subject[0], ['the', 'this', 'there', ...GRAMMAR.possessives]) && isAuxiliary(verb));
-      return separator !== 'none' || (hasClearSubject && countFiniteVerbs(left) === 1);
-    }
+    case 'and':
+      return isClauseCoordination(boundary, clause);
     case 'but':
-      return !containsAny(left, ['only', 'just']) && !containsAny(right.slice(0, 2), ['also', 'rather']);
-    case 'because':
-      return isPlainStatement(left) && countFiniteVerbs(left) === 1 && !hasTag(left.at(-1), 'ADV', 'AUX', 'CCONJ');
-    case 'where':
-    case 'when':
-      return isPlainStatement(left) && hasTag(left.at(-1), phrase === 'where' ? 'PROPN' : 'NUM') && !right.some(isComma);
-    default:
+      return !containsAny(left, ['only', 'just']) || !containsAny(left, ['not']);
+    case 'although':
+    case 'whereas':
+    case 'even though':
       return true;
+    case 'because':
+    case 'so that':
+      return isAssertion(left) && (hasComma || modifiesMainVerb) && !containsAny(right, ['may', 'might']);
+    case 'after':
+      return isFact(left) && modifiesMainVerb && leftClause.isPast && !containsAny(left.slice(-1), GRAMMAR.timeUnits);
+    case 'where':
+      return isFact(left) && hasComma && !right.some(isComma);
+    case 'when':
+      return isFact(left) && leftClause.isPast && left.slice(-2).some((word) => /^\d+$/.test(word.text));
+    default:
+      return hasComma;
   }
+}
+
+/** `and` may instead join two nouns, so without a comma or inside a list the evidence must be strong. */
+function isClauseCoordination({ separator, left, leftClause }: Boundary, { subject, verb, opener }: Clause): boolean {
+  if (isOneOf(subject[0], [...GRAMMAR.subjectPronouns, 'there', 'this']) && opener.length === 0) {
+    return separator !== 'none' || countFiniteVerbs(left) === 1;
+  }
+  if (separator === 'none') {
+    return countFiniteVerbs(left) === 1 && isAuxiliary(verb) && !hasOpenScope(left) && !subject.some((word) => hasTag(word, 'PRON') && !isOneOf(word, GRAMMAR.possessives));
+  }
+  return isAuxiliary(verb) || !leftClause.predicate.some(isComma);
 }
 
 /** `Although A, B` becomes `A. But B.`, and likewise for every entry of `leadingClauseLinks`. */

@@ -1,45 +1,66 @@
-import { type Clause, countFiniteVerbs, findLeadingVerb, hasOpenScope, isAuxiliary, isPastForm } from '../clauses';
+import { type Clause, countFiniteVerbs, findLeadingVerb, isAuxiliary, isPastForm } from '../clauses';
 import { GRAMMAR } from '../grammar';
-import { referToSubject } from '../references';
-import { containsAny, hasTag, isComma, isOneOf, joinWords, type Word } from '../words';
+import { referToClauseSubject } from '../references';
+import { hasOpenScope, hasSingleVerbGroup } from '../scope';
+import { containsAny, hasTag, isComma, isOneOf, isVerbal, joinWords, type Word } from '../words';
 import type { Boundary } from './boundaries';
 
-const MIN_FIRST_PREDICATE_WORD_COUNT = 4;
+const MIN_FIRST_PREDICATE_WORD_COUNT = 3;
 
-/** `The firm cut prices and hired staff` becomes `The firm cut prices. The firm hired staff.` */
-export function splitSecondPredicate({ left, leftClause, right }: Boundary): string | null {
-  const [link, ...predicate] = right;
+/** `The staff cut prices and hired help` becomes `The staff cut prices. They hired help.` */
+export function splitSecondPredicate(boundary: Boundary): string | null {
+  const [link, ...predicate] = boundary.right;
   const verb = findLeadingVerb(predicate);
-  const reference = referToSubject(leftClause.subject);
-  if (!isOneOf(link, ['and', 'but']) || verb === undefined || reference === null) {
+  if (!isOneOf(link, ['and', 'but']) || verb === undefined || !endsOnlyPredicate(boundary)) {
     return null;
   }
-  const isOnlyPredicate = countFiniteVerbs(leftClause.predicate.slice(leftClause.predicate.indexOf(leftClause.verb))) === 0;
-  const isFirstComplete =
-    leftClause.predicate.length >= MIN_FIRST_PREDICATE_WORD_COUNT &&
-    !hasTag(left.at(-1), 'VERB', 'ADP', 'AUX', 'PART');
-  const isCorrelative = containsAny(left, ['both', 'only', 'either', ...GRAMMAR.subordinators]);
-  if (!isOnlyPredicate || !isFirstComplete || isCorrelative || hasOpenScope(left)) {
+  const reference = referToClauseSubject(boundary.leftClause);
+  const auxiliary = findSharedAuxiliary(verb, predicate, boundary.leftClause);
+  if (reference === null || auxiliary === null) {
     return null;
   }
-  if (!isParallelVerb(verb, leftClause, predicate)) {
-    return null;
-  }
-  return `${link?.normal === 'but' ? 'but ' : ''}${reference.text} ${joinWords(predicate)}`;
+  const opener = link?.normal === 'but' ? 'but' : '';
+  return [opener, reference.text, auxiliary, joinWords(predicate)].filter(Boolean).join(' ');
 }
 
-/** True if `verb` is finite like the first verb, and depends on none of its auxiliaries. */
-function isParallelVerb(verb: Word, firstClause: Clause, predicate: Word[]): boolean {
+function endsOnlyPredicate({ left, leftClause: { predicate, verb } }: Boundary): boolean {
+  return (
+    predicate.length >= MIN_FIRST_PREDICATE_WORD_COUNT &&
+    !hasTag(left.at(-1), 'VERB', 'ADP') &&
+    countFiniteVerbs(predicate.slice(predicate.indexOf(verb))) === 0 &&
+    !containsAny(predicate, ['both', 'only', ...GRAMMAR.subordinators]) &&
+    !hasOpenScope(left)
+  );
+}
+
+/**
+ * Returns the auxiliary of the first verb that `verb` depends on, '' if `verb` is finite by itself,
+ * or null if that is unclear.
+ */
+function findSharedAuxiliary(verb: Word, predicate: Word[], firstClause: Clause): string | null {
   if (isAuxiliary(verb)) {
-    return !(isOneOf(verb, ['have', 'do']) && containsAny(firstClause.predicate, ['to', ...GRAMMAR.modals]));
+    const mayBeInfinitive = isOneOf(verb, ['have', 'do']) && containsAny(firstClause.predicate, ['to', ...GRAMMAR.modals]);
+    return mayBeInfinitive ? null : '';
   }
-  const [, secondVerb] = firstClause.predicate.filter((word) => hasTag(word, 'VERB', 'AUX'));
+  const next = predicate[predicate.indexOf(verb) + 1];
   if (isPastForm(verb)) {
-    const hasParticiple = secondVerb !== undefined && isPastForm(secondVerb);
-    const modifiesNoun = hasTag(predicate[predicate.indexOf(verb) + 1], 'NOUN', 'ADJ');
-    return firstClause.isPast && !hasParticiple && !modifiesNoun && !containsAny(predicate.slice(0, 2), ['by']);
+    return isFinitePast(next, firstClause) ? '' : null;
+  }
+  if (verb.normal === verb.lemma) {
+    const sharesModal = isOneOf(firstClause.verb, GRAMMAR.modals) && hasSingleVerbGroup(firstClause);
+    const isSafe = hasTag(next, 'DET', 'PRON') && !containsAny(firstClause.predicate, GRAMMAR.negations) && !firstClause.predicate.some(isComma);
+    return sharesModal && isSafe ? firstClause.verb.normal : null;
   }
   const isThirdPerson = (word: Word): boolean => word.normal.endsWith('s') && !isPastForm(word);
-  const mayBePluralNoun = firstClause.predicate.some(isComma) && !hasTag(predicate[1], 'DET');
-  return isThirdPerson(verb) && isThirdPerson(firstClause.verb) && !mayBePluralNoun;
+  const mayBePluralNoun = firstClause.predicate.some(isComma) && !hasTag(next, 'DET');
+  return isThirdPerson(verb) && isThirdPerson(firstClause.verb) && !mayBePluralNoun ? '' : null;
+}
+
+/** After a passive, an `-ed` verb is a second participle unless it has an object. */
+function isFinitePast(next: Word | undefined, { isPast, predicate, verb }: Clause): boolean {
+  const hasParticiple = predicate.some((word) => word !== verb && isVerbal(word) && isPastForm(word));
+  if (!isPast || isOneOf(verb, ['had', 'did']) || isOneOf(next, ['by'])) {
+    return false;
+  }
+  return hasTag(next, 'DET', 'PRON') || (!hasParticiple && !hasTag(next, 'NOUN', 'ADJ'));
 }

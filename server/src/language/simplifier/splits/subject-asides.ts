@@ -1,11 +1,11 @@
 import { type Clause, countFiniteVerbs, findLeadingVerb, parseClause } from '../clauses';
-import { GRAMMAR } from '../grammar';
 import { conjugateBe, type Reference, referToSubject } from '../references';
-import { containsAny, hasTag, isCapitalized, isComma, isDash, isOneOf, joinWords, type Word } from '../words';
+import { containsAny, hasTag, hasCapital, isComma, isDash, isOneOf, joinWords, type Word } from '../words';
+import { describeWithParticiple } from './participles';
 
 const MIN_ASIDE_WORD_COUNT = 3;
 
-/** `The bridge, which opened in May, is closed` becomes `The bridge opened in May. The bridge is closed.` */
+/** `The bridge, which opened in May, is closed` becomes `The bridge opened in May. It is closed.` */
 export function splitSubjectAside(words: Word[]): string[] | null {
   for (const [startIndex, endIndex] of findAsides(words)) {
     const aside = words.slice(startIndex + 1, endIndex);
@@ -51,50 +51,21 @@ function isDelimiterPair(opening: Word, closing: Word): boolean {
 function describeSubject(aside: Word[], clause: Clause, reference: Reference): string | null {
   const [first, ...rest] = aside;
   // In `the head of the bank, which…` the aside may describe either noun.
-  const hasOneNoun = !clause.subject.some((word) => hasTag(word, 'ADP', 'VERB') && !isCapitalized(word));
+  const hasOneNoun = !clause.subject.some((word) => hasTag(word, 'ADP', 'VERB') && !hasCapital(word));
   if (!hasOneNoun || hasTag(clause.subject[0], 'PRON') && clause.subject.length === 1 || aside.some((word) => word.text === ';')) {
     return null;
   }
   if (isOneOf(first, ['which', 'who'])) {
     return findLeadingVerb(rest) === undefined ? null : joinWords(rest);
   }
-  const participle = findLeadingVerb(aside);
-  if (participle !== undefined) {
-    return describeWithParticiple(aside, participle, clause, reference);
+  if (findLeadingVerb(aside) !== undefined) {
+    return describeWithParticiple(aside, clause, reference);
   }
-  const isRole = hasTag(first, 'NOUN') && isOneOf(aside[1], ['of']) && clause.subject.every(isCapitalized);
-  const isAppositive = isRole || isOneOf(first, ['a', 'an', 'the']) || joinWords(aside).startsWith('one of ');
+  const isRole = hasTag(first, 'NOUN', 'PROPN') && isOneOf(aside[1], ['of', 'for', 'at']) && clause.subject.every(hasCapital);
+  const isAppositive = isRole || isOneOf(first, ['a', 'an', 'the', 'its', 'their', 'his', 'her']) || joinWords(aside).startsWith('one of ');
   const hasOwnVerb = countFiniteVerbs(aside) > 0 && !containsAny(aside, ['who', 'that', 'which']);
   if (!isAppositive || hasOwnVerb || aside.some(isComma) || reference.isPlural) {
     return null;
   }
   return `${conjugateBe(false, clause.isPast)} ${joinWords(aside)}`;
-}
-
-function describeWithParticiple(phrase: Word[], participle: Word, clause: Clause, reference: Reference): string | null {
-  const isEvent = isOneOf(participle, GRAMMAR.eventParticiples);
-  if (!isEvent && !isOneOf(participle, GRAMMAR.stateParticiples)) {
-    return null;
-  }
-  const isPast = isEvent || clause.isPast || isOneOf(phrase[0], ['formerly', 'originally', 'previously', 'once', 'then']);
-  return `${conjugateBe(reference.isPlural, isPast && !containsAny(phrase, ['now', 'today']))} ${joinWords(phrase)}`;
-}
-
-/** `Founded in 1990, the firm makes toys` becomes `The firm was founded in 1990. The firm makes toys.` */
-export function splitLeadingParticiple(words: Word[]): string[] | null {
-  const clause = parseClause(words);
-  const [first, ...rest] = clause?.opener.slice(0, -1) ?? [];
-  if (clause === null || first === undefined || rest.some(isComma)) {
-    return null;
-  }
-  const phrase = [{ ...first, text: first.text.toLowerCase() }, ...rest];
-  const participle = findLeadingVerb(phrase);
-  const reference = referToSubject(clause.subject);
-  if (participle === undefined || reference === null || isOneOf(participle, ['based']) || isOneOf(clause.subject[0], ['i', ...GRAMMAR.possessives])) {
-    return null;
-  }
-  const description = describeWithParticiple(phrase, participle, clause, reference);
-  return description === null
-    ? null
-    : [`${joinWords(clause.subject)} ${description}`, `${reference.text} ${joinWords(clause.predicate)}`];
 }

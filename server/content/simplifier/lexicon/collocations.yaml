@@ -1,0 +1,132 @@
+- context: transitiveVerb
+  collocates: [problem, issue, concern, challenge, gap, question, need, risk, shortage, crisis]
+  example:
+    input: We must address the problem.
+    output: We must deal with the problem.
+  counterExample: She addressed the crowd.
+  replacements:
+    address: deal with
+    confront: face
+    encounter: run into
+    resolve: solve
+
+- context: transitiveVerb
+  collocates: [goal, target, aim, objective, level, speed, height, agreement, position, peak]
+  example:
+    input: They achieved their goal.
+    output: They reached their goal.
+  counterExample: They achieved very little.
+  replacements:
+    accomplish: reach
+    achieve: reach
+    fulfil: meet
+    fulfill: meet
+
+- context: transitiveVerb
+  collocates: [method, technique, strategy, approach, tool, technology, tactic, mechanism, system, term, model, device]
+  example:
+    input: They employ a new method.
+    output: They use a new method.
+  counterExample: They employ ten nurses.
+  replacements:
+    adopt: take up
+    deploy: use
+    employ: use
+    exploit: use
+
+- context: transitiveVerb
+  collocates: [fuel, energy, power, electricity, resource, oxygen, memory]
+  example:
+    input: Cars consume fuel.
+    output: Cars use fuel.
+  counterExample: Fire consumed the barn.
+  replacements:
+    consume: use
+    generate: produce
+
+- context: transitiveVerb
+  collocates: [food, meat, fish, plant, fruit, vegetable, insect, meal, calorie, sugar, salt]
+  example:
+    input: Pandas consume plants.
+    output: Pandas eat plants.
+  counterExample: Pandas consume our attention.
+  replacements:
+    consume: eat
+
+- context: transitiveVerb
+  collocates: [crop, rice, wheat, plant, vegetable, fruit, coffee, tea, cotton, grape, maize, corn]
+  example:
+    input: They cultivate rice.
+    output: They grow rice.
+  counterExample: They cultivate an image.
+  replacements:
+    cultivate: grow
+
+- context: activeVerb
+  collocates: [car, good, product, protein, chemical, enzyme, hormone, wine, cheese, oil, steel, sound, copy, model, part, device, toy, molecule, version, film, video, map]
+  example:
+    input: The plant produces cars.
+    output: The plant makes cars.
+  counterExample: The change produced results.
+  replacements:
+    create: make
+    fabricate: make
+    produce: make
+    synthesize: make
+
+- context: transitiveVerb
+  collocates: [task, test, experiment, analysis, check, calculation, work, job, operation, search, study]
+  example:
+    input: We performed a test.
+    output: We did a test.
+  counterExample: We performed a song.
+  replacements:
+    conduct: do
+    execute: do
+    perform: do
+    undertake: do
+
+- context: transitiveVerb
+  collocates: [data, information, evidence]
+  example:
+    input: We collected data.
+    output: We gathered data.
+  counterExample: We collected the children.
+  replacements:
+    collect: gather
+    compile: gather
+
+- context: activeVerb
+  collocates: [cause, age, source, identity, origin, reason, answer]
+  example:
+    input: We determined the cause.
+    output: We found the cause.
+  counterExample: Price determines demand.
+  replacements:
+    determine: find
+    establish: find
+    pinpoint: find
+
+- context: preposition
+  collocates: [death, war, release, election, defeat, success, attack, meeting, collapse, end, announcement, resignation, retirement, departure, accident, crash, victory, loss, review, decision, launch, investigation, vote, introduction, completion, publication, arrival, outbreak]
+  example:
+    input: He left following the war.
+    output: He left after the war.
+  counterExample: He left following the river.
+  replacements:
+    following: after
+    upon: after
+
+- context: attributiveAdjective
+  collocates: [role, part, factor, step, component, element]
+  example:
+    input: It played a critical role.
+    output: It played a key role.
+  counterExample: It got a critical review.
+  replacements:
+    central: key
+    critical: key
+    essential: key
+    instrumental: key
+    integral: key
+    significant: big

@@ -1,0 +1,48 @@
+import { type Clause, countFiniteVerbs } from './clauses';
+import { GRAMMAR } from './grammar';
+import { containsAny, hasTag, isAdverbial, isComma, isVerbal, type Word } from './words';
+
+const MAX_ATTRIBUTION_WORD_COUNT = 8;
+
+export function isReportingVerb(word: Word | undefined): boolean {
+  return word !== undefined && hasTag(word, 'VERB') && GRAMMAR.reportingVerbs.includes(word.lemma);
+}
+
+/** True if `words` hold a claim that may go on after them: `she said A`, `the idea that A`. */
+export function hasReport(words: Word[]): boolean {
+  const outerWords = words.filter((word) => !word.isNested);
+  return outerWords.some((word, index) => {
+    const rest = outerWords.slice(index + 1);
+    const opensComplement = word.normal === 'that' && !hasTag(rest[0], 'VERB', 'AUX', 'ADV');
+    return (opensComplement || isReportingVerb(word)) && countFiniteVerbs(rest) > 0;
+  });
+}
+
+/** True if `words` end in `, she said` or `, according to…`, which covers every clause before it. */
+export function hasFinalAttribution(words: Word[]): boolean {
+  const commaIndex = words.findLastIndex(isComma);
+  const ending = words.slice(commaIndex + 1);
+  const isTag = ending.length <= MAX_ATTRIBUTION_WORD_COUNT && [ending[0], ending.at(-1)].some(isReportingVerb);
+  return commaIndex > 0 && (isTag || ending[0]?.normal === 'according');
+}
+
+/** True if what follows `words` may still be reported or conditional. */
+export function hasOpenScope(words: Word[]): boolean {
+  return hasReport(words) || containsAny(words, GRAMMAR.conditions);
+}
+
+/** True if `words` have no report, condition, negation or hedge that could cover what follows. */
+export function isAssertion(words: Word[]): boolean {
+  return !hasOpenScope(words) && !containsAny(words, [...GRAMMAR.negations, ...GRAMMAR.hedges]);
+}
+
+/** True if `words` are an assertion about what is or was, not about what may or will be. */
+export function isFact(words: Word[]): boolean {
+  return isAssertion(words) && !containsAny(words, GRAMMAR.modals);
+}
+
+/** True if the predicate has one verb group, so that a phrase after it can modify no other. */
+export function hasSingleVerbGroup({ predicate }: Clause): boolean {
+  const endIndex = predicate.findIndex((word) => !isVerbal(word) && !isAdverbial(word));
+  return endIndex === -1 || !predicate.slice(endIndex).some((word) => isVerbal(word) && !word.isNested);
+}
