@@ -39,6 +39,16 @@ summaryNouns: [move, decision, step, increase, rise, drop, fall, decrease, chang
 # A subject with one of these heads can be called “it”.
 inanimateNouns: [act, agency, agreement, airport, album, analysis, approach, area, article, attack, award, bank, battle, bill, book, brand, bridge, building, business, campaign, castle, cell, center, channel, church, city, college, company, country, dam, design, device, disease, district, document, drug, economy, engine, event, experiment, factory, festival, film, fire, firm, fund, game, genus, group, hospital, hotel, house, hurricane, idea, industry, island, lake, language, law, letter, library, line, list, machine, magazine, market, method, mission, model, mountain, movie, municipality, museum, name, network, newspaper, novel, organization, paper, park, place, plan, planet, plant, poem, policy, process, product, program, project, protein, province, region, report, research, river, road, route, rule, satellite, scheme, school, service, ship, show, site, software, song, spacecraft, state, station, storm, story, strategy, street, structure, study, survey, system, technique, technology, term, test, theory, tool, tournament, tower, town, treaty, university, valley, version, village, virus, war, website, word, work]
 
+# These open a clause as well as a phrase.
+clausePrepositions: [after, before, as, since, until, once]
+
+# Base forms. An object of one of these may not exist, or may stand for a whole kind.
+intensionalWords: [need, want, seek, require, look, search, prefer, like, avoid, ban, target, affect, favor, reject, prevent, exclude, than, more, most, only, to, all, any, as]
+
+# Base forms. The passive of one of these, with its agent, can be made active.
+actionVerbs: [adopt, approve, attack, build, buy, capture, carry, choose, commission, complete, compose, conduct, construct, create, defeat, describe, design, destroy, develop, direct, discover, draw, edit, establish, film, find, form, found, fund, govern, head, host, introduce, invent, kill, launch, lead, make, manage, manufacture, name, occupy, open, operate, organize, own, paint, perform, play, present, produce, propose, publish, purchase, record, release, replace, rule, run, sell, sign, sponsor, succeed, sing, use, win, write]
+
+monthsAndDays: [january, february, march, april, may, june, july, august, september, october, november, december, monday, tuesday, wednesday, thursday, friday, saturday, sunday, christmas]
 timeUnits: [second, seconds, minute, minutes, hour, hours, day, days, week, weeks, month, months, year, years, decade, decades, century, centuries]
 
 # “to” and one of these states a purpose, unless a word of infinitiveHeads precedes it.
@@ -66,6 +76,7 @@ clauseLinks:
   however ,: but
   while: meanwhile,
   whilst: meanwhile,
+  since: this BE because
   because: this BE because
   after: this BE after
   after which: after that,
@@ -83,3 +94,6 @@ leadingClauseLinks:
   though: but
   whereas: but
   because: so
+  while: at the same time,
+  whilst: at the same time,
+  after: then

@@ -4,6 +4,7 @@
 - all of the sudden
 - annual general meeting
 - annual report
+- as appropriate
 - attend to
 - begin with
 - best known
@@ -11,6 +12,7 @@
 - birds migrate
 - brief moment
 - brief period
+- complete a form
 - complete with
 - compulsory purchase
 - concept album
@@ -50,6 +52,7 @@
 - first nation
 - frequently asked
 - fundamental frequency
+- generally considered to
 - generate electricity
 - generate power
 - genuine article
@@ -64,6 +67,7 @@
 - indigenous peoples
 - initial public offering
 - linear transformation
+- location of
 - massive black hole
 - massive star
 - mitigating circumstances
@@ -78,6 +82,7 @@
 - not particularly
 - null hypothesis
 - of consequence
+- often considered to
 - on location
 - once upon
 - optimal control
@@ -115,6 +120,7 @@
 - significant other
 - statistically significant
 - statute of limitations
+- suffer the consequence
 - take for granted
 - take up residence
 - terminal velocity
@@ -125,6 +131,7 @@
 - vital sign
 - well established
 - well known
+- widely considered to
 - widely known
 - within the hour
 - within the law

@@ -130,3 +130,67 @@
     instrumental: key
     integral: key
     significant: big
+
+- context: simpleObjectVerb
+  collocates: [evidence, information, support, advice, detail, example, access, help, data, explanation, answer, insight, protection, guidance, feedback, reason, clue, value, care, training, description, overview, account, estimate, opportunity, chance, money, funding, assistance, warning, proof]
+  example:
+    input: They provide advice.
+    output: They give advice.
+  counterExample: They provide tents.
+  replacements:
+    provide: give
+    supply: give
+
+- context: activeVerb
+  collocates: [degree, study, course, work, project, task, race, book, novel, training, education, construction, mission, journey]
+  example:
+    input: She completed her degree.
+    output: She finished her degree.
+  counterExample: She completed the form.
+  replacements:
+    complete: finish
+
+- context: activeVerb
+  collocates: [control, power, office, command, responsibility, role, position, title, throne, leadership]
+  example:
+    input: He assumed control.
+    output: He took control.
+  counterExample: He assumed the worst.
+  replacements:
+    assume: take
+
+- context: activeVerb
+  collocates: [injury, damage, loss, wound]
+  example:
+    input: She sustained injuries.
+    output: She had injuries.
+  counterExample: She sustained the pace.
+  replacements:
+    experience: have
+    incur: have
+    sustain: have
+
+- context: activeVerb
+  collocates: [attention, support, access, approval, recognition, experience, permission]
+  example:
+    input: It gained attention.
+    output: It got attention.
+  counterExample: It gained weight.
+  replacements:
+    attract: get
+    gain: get
+    secure: get
+
+- context: attributiveAdjective
+  collocates: [change, difference, increase, adjustment, decrease, effect, amount, improvement, rise]
+  example:
+    input: They made a slight adjustment.
+    output: They made a small change.
+  counterExample: They made a slight mess.
+  replacements:
+    dramatic: big
+    marginal: small
+    marked: clear
+    modest: small
+    radical: big
+    slight: small

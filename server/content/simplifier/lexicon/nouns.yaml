@@ -46,7 +46,7 @@
     concept: idea
     conflagration: fire
     confrontation: clash
-    consequence: result
+    consequence: effect
     constraint: limit
     contraption: device
     contusion: bruise
@@ -101,7 +101,7 @@
     hiatus: break
     hindrance: obstacle
     hue: colour
-    hypothesis: theory
+    hypothesis: idea
     imitation: copy
     impediment: barrier
     imperfection: flaw
@@ -109,7 +109,6 @@
     incision: cut
     incursion: raid
     indication: sign
-    individual: person
     infant: baby
     infraction: offence
     inhabitant: resident
@@ -214,7 +213,6 @@
     statute: law
     stipulation: condition
     stratagem: trick
-    strategy: plan
     subsidy: grant
     tale: story
     technique: method
@@ -276,7 +274,6 @@
     dissemination: spread
     efficacy: effectiveness
     elation: joy
-    employment: work
     enmity: hatred
     expansion: growth
     expenditure: spending

@@ -5,6 +5,7 @@
   counterExample: A mill situated in Kent closed.
   replacements:
     also known as: also called
+    associated with: linked to
     capable of being: able to be
     commonly known as: often called
     comprised of: made up of
@@ -13,9 +14,11 @@
     considered one: seen as one
     considered the: seen as the
     considered to be: seen as
+    currently: now
     deemed to be: seen as
     formerly known as: once called
     founded in: started in
+    generally considered: usually seen as
     headquartered in: based in
     in a position to: able to
     in attendance: present
@@ -42,8 +45,10 @@
     of great importance: very important
     of importance: important
     of significance: important
+    often considered: often seen as
     opposed to: against
     otherwise known as: also called
+    referred to as: called
     regarded as: seen as
     required for: needed for
     similar to: like
@@ -57,6 +62,8 @@
     situated within: in
     sometimes known as: sometimes called
     under construction: being built
+    widely considered: often seen as
+    widely regarded as: often seen as
 
 - context: opener
   example:
@@ -386,7 +393,6 @@
     through the use of: by using
     throughout her life: all her life
     throughout his life: all his life
-    throughout history: through history
     throughout the country: across the country
     throughout the world: around the world
     throughout the year: all year
@@ -431,19 +437,37 @@
     output: The bank is still open.
   counterExample: It remains to be seen.
   replacements:
+    are derived from: come from
+    ceased to exist: ended
     commented: said
+    comprises: includes
+    concluded with: ended with
+    constitutes: is
     contained: had
+    denotes: means
+    emerged: appeared
+    encompasses: covers
     features: has
     founded: started
+    is composed of: is made of
+    is derived from: comes from
+    is situated: lies
     lacked: did not have
     lacks: does not have
     occurred: happened
+    occurs when: happens when
+    originates from: comes from
+    remained: stayed
     remains: is still
     remarked: said
+    resided: lived
+    resides: lives
+    served as: was
     serves as: is
     stated: said
     takes place: happens
     took place: happened
+    was derived from: came from
 
 - context: betweenNouns
   example:

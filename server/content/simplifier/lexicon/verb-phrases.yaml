@@ -66,7 +66,6 @@
     embark on: start
     embark upon: start
     emerge from: come out of
-    emerge that: turn out that
     emigrate to: move to
     engage in: take part in
     ensure that: make sure that

@@ -21,7 +21,6 @@
     cease: stop
     combat: fight
     commemorate: honour
-    complete: finish
     conduct: carry out
     confine: limit
     conserve: save
@@ -71,7 +70,6 @@
     initiate: start
     inspect: check
     instigate: start
-    investigate: look into
     lessen: reduce
     leverage: use
     mandate: require
@@ -164,6 +162,7 @@
     induce: cause
     influence: affect
     inhabit: live in
+    investigate: look into
     merit: deserve
     obtain: get
     outstrip: overtake
@@ -193,6 +192,7 @@
     anticipate to: expect to
     appoint: name
     appoint as: name as
+    associate with: link with
     authorize to: allow to
     award: give
     believe to: think to
@@ -203,26 +203,40 @@
     christen: name
     classify as: class as
     compel to: force to
+    complete: finish
     compose of: make up of
     comprise of: make up of
     confer on: give to
     consider to: think to
+    construct: build
+    convert into: turn into
+    convert to: change to
     convict of: find guilty of
+    cultivate: grow
     derive from: take from
     designate: name
+    designate as: name as
+    divide into: split into
+    employ to: use to
     endow with: give
     equip with: fit with
+    examine: study
+    exclude from: leave out of
+    expel from: throw out of
     fabricate from: make from
     found by: start by
     grant: give
     hospitalize: take to hospital
+    incorporate into: add to
     injure: hurt
     intend as: mean as
     intend for: mean for
     intend to: mean to
     inter: bury
+    investigate: study
     obligate to: force to
     oblige to: force to
+    observe: see
     observe by: see by
     observe in: see in
     obtain from: take from
@@ -230,11 +244,14 @@
     permit to: allow to
     portray as: show as
     portray by: play by
+    position: place
     project to: expect to
     refer to as: call
     regard as: see as
     require for: need for
+    separate into: split into
     succeed by: follow by
+    transform into: turn into
     utilize: use
     view as: see as
 
@@ -357,7 +374,6 @@
     increase: raise
     indicate: show
     maintain: keep
-    provide: give
     reduce: cut
     request: ask for
     require: need

@@ -109,7 +109,6 @@
     emulate: copy
     enable: allow
     encircle: surround
-    endanger: threaten
     enhance: improve
     enlarge: expand
     enquire: ask

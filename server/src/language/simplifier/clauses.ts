@@ -35,23 +35,29 @@ export function parseClause(words: Word[]): Clause | null {
 }
 
 /** Skips the introductory phrases: `However, in 1990, the…`, and `In 1990 the…`. */
-function findSubjectIndex(words: Word[], startIndex = 0): number {
-  const [first, second, third] = words.slice(startIndex);
-  if (isOneOf(first, ['but', 'and', 'so', 'yet', 'then']) && !isComma(second)) {
-    return findSubjectIndex(words, startIndex + 1);
+function findSubjectIndex(words: Word[]): number {
+  const openerLength = measureOpener(words);
+  return openerLength === 0 ? 0 : openerLength + findSubjectIndex(words.slice(openerLength));
+}
+
+function measureOpener(words: Word[]): number {
+  const [first, second] = words;
+  const isAdverb = hasTag(first, 'ADV', 'CCONJ') && !isOneOf(first, [...GRAMMAR.subordinators, 'there']);
+  if (isAdverb && (hasTag(first, 'CCONJ') || hasTag(second, 'ADP', 'SCONJ') || canStartSubject(second)) && !isComma(second)) {
+    return 1;
   }
-  const yearOffset = [second, third].findIndex(isYear) + 1;
-  if (hasTag(first, 'ADP') && yearOffset > 0 && canStartSubject(words[startIndex + yearOffset + 1])) {
-    return startIndex + yearOffset + 1;
+  const commaIndex = words.findIndex(isComma);
+  const firstPhrase = commaIndex === -1 ? words : words.slice(0, commaIndex);
+  if (hasTag(first, 'ADP') && !isOneOf(first, GRAMMAR.clausePrepositions) && countFiniteVerbs(firstPhrase) > 0) {
+    return Math.max(0, firstPhrase.findIndex((word, index) => startsSecondNounPhrase(word, firstPhrase[index - 1])));
   }
-  const commaIndex = words.findIndex((word, index) => index > startIndex && isComma(word));
-  const isDatePart = isYear(first) && isComma(second);
-  const isTimePhrase = commaIndex === startIndex + 2 && isOneOf(second, ['year', 'month', 'week']);
-  const hasOpener = commaIndex > 0 && (isDatePart || isTimePhrase || canStartOpener(first));
-  if (hasTag(first, 'ADV') && !isComma(second) && !isOneOf(first, ['there']) && canStartSubject(second)) {
-    return startIndex + 1;
-  }
-  return hasOpener && !isOneOf(first, ['there']) ? findSubjectIndex(words, commaIndex + 1) : startIndex;
+  const isTimePhrase = isYear(first) ? commaIndex === 1 : commaIndex === 2 && isOneOf(second, GRAMMAR.timeUnits);
+  return isTimePhrase || canStartOpener(first) ? commaIndex + 1 : 0;
+}
+
+function startsSecondNounPhrase(word: Word, previous: Word | undefined): boolean {
+  const isPronounOrArticle = isOneOf(word, [...GRAMMAR.subjectPronouns, 'the', 'a', 'this', 'these', 'there']);
+  return (isPronounOrArticle && hasTag(previous, 'NOUN', 'PROPN')) || (isYear(previous) && canStartSubject(word));
 }
 
 function isYear(word: Word | undefined): boolean {
@@ -60,7 +66,7 @@ function isYear(word: Word | undefined): boolean {
 
 function canStartOpener(word: Word | undefined): boolean {
   return (
-    hasTag(word, 'ADP', 'SCONJ', 'ADV', 'PART', 'CCONJ') ||
+    (hasTag(word, 'ADP', 'SCONJ', 'ADV', 'PART', 'CCONJ') && !isOneOf(word, ['there', 'how', 'why', 'that'])) ||
     isOneOf(word, ['due', 'prior', 'today', 'yesterday']) ||
     (hasTag(word, 'VERB') && OPENER_PARTICIPLE.test(word?.normal ?? ''))
   );
@@ -153,3 +159,8 @@ export function findLeadingVerb(words: Word[]): Word | undefined {
   return isVerbal(word) ? word : undefined;
 }
 
+/** True if a subordinate clause in `words` still lacks its verb: `They know that cats`. */
+export function hasUnfinishedClause(words: Word[]): boolean {
+  const index = words.findLastIndex((word) => !word.isNested && isOneOf(word, GRAMMAR.subordinators));
+  return index >= 0 && !hasTag(words[index], 'DET') && !words.slice(index).some(isVerbal);
+}

@@ -30,14 +30,14 @@ const CONTEXT_TESTS = {
   predicativeAdjective: (match) => isAdjective(match) && followsBe(match) && !hasTag(match.after[0], 'NOUN', 'ADJ'),
   quantifier: ({ before, after }) =>
     hasTag(after[0], 'NOUN', 'ADJ', 'PROPN') && !hasTag(before.at(-1), 'DET', 'ADJ', 'ADV', 'NUM', 'PRON') && !isOneOf(before.at(-1), ["'s", '’s']),
-  adverb: (match) => acceptsDegree(match) && !hasTag(match.after[0], 'CCONJ') && !hasTag(match.before.at(-1), 'DET'),
+  adverb: (match) => acceptsDegree(match) && !hasTag(match.after[0], 'CCONJ') && !hasTag(match.before.at(-1), 'DET', 'ADP') && !isOneOf(match.before.at(-1), ['than']),
   degreeAdverb: (match) =>
     acceptsDegree(match) && hasTag(match.after[0], 'ADJ') && !/(?:er|^more|^less)$/.test(match.after[0]?.normal ?? ''),
   comparativeAdverb: ({ after }) => hasTag(after[0], 'ADJ', 'ADV') && /(?:er|^more|^less|^worse)$/.test(after[0]?.normal ?? ''),
   beforeNumber: ({ after }) => hasTag(after[0], 'NUM', 'SYM') || isOneOf(after[0], ['half']),
   beforeName: ({ after }) => after.slice(0, 2).some((word) => hasCapital(word) || word.isQuoted),
   beforeMainWord: (match) => hasTag(match.after[0], 'VERB') && acceptsDegree(match) && !hasTag(match.before.at(-1), 'DET'),
-  afterSubject: (match) => hasTag(getPreviousWord(match), 'NOUN', 'PROPN', 'PRON') && parseClause([...match.before, match.first, ...match.after])?.verb === match.first && !isOneOf(match.after[0], ['to']),
+  afterSubject: (match) => hasTag(getPreviousWord(match), 'NOUN', 'PROPN', 'PRON') && parseClause([...match.before, match.first, ...match.after])?.verb === match.first && match.after.length > 0 && !isOneOf(match.after[0], ['to']),
   betweenNouns: (match) => (hasTag(match.before.at(-1), 'NOUN', 'PROPN') || isComma(match.before.at(-1))) && hasObject(match) && !isGerund(match.after[0]),
   inObjectList: (match) => hasTag(match.before.at(-1), 'NOUN', 'PROPN', 'PUNCT') && hasObject(match) && parseClause(match.before) !== null && countFiniteVerbs(match.after) === 0 && !containsAny(match.before, GRAMMAR.negations),
   afterBe: followsBe,

@@ -1,6 +1,7 @@
 import { countWords } from '@offcuff/domain';
 
 import { keepsNumbersAndNegation } from './fidelity';
+import { reorderWords } from './reorder-words';
 import { replaceWords } from './replace-words';
 import { splitClauses } from './split-clauses';
 
@@ -27,7 +28,7 @@ function simplifyQuotation(text: string): string | null {
 function simplifyStatement(text: string): string {
   const statement = text.replace(FINAL_PUNCTUATION, '');
   const punctuation = text.slice(statement.length);
-  const parts = punctuation.includes('?') ? [statement] : splitClauses(statement);
+  const parts = punctuation.includes('?') ? [statement] : splitClauses(statement).map(reorderWords);
   return parts.map(replaceWords).map((part, index) => (index < parts.length - 1 ? endSentence(part) : part)).join(' ') + punctuation;
 }
 

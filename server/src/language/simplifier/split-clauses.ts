@@ -4,14 +4,14 @@ import { hasFinalAttribution } from './scope';
 import { splitFinalCircumstance, splitFinalMeans, splitFinalPurpose, splitLeadingPurpose } from './splits/adverbials';
 import { type BoundaryRule, splitAtBoundary, type SplitRule } from './splits/boundaries';
 import { splitJuxtaposedClause, splitLeadingClause, splitLinkedClause } from './splits/linked-clauses';
-import { splitClassification, splitFinalAppositive, splitFinalExamples, splitFinalRelative, splitIndefiniteRelative } from './splits/noun-modifiers';
-import { splitAbsolutePhrase, splitFinalParticiple, splitLaterAction, splitLeadingParticiple } from './splits/participles';
+import { splitClassification, splitFinalAppositive, splitFinalExamples, splitFinalRelative, splitIndefiniteModifier } from './splits/noun-modifiers';
+import { splitAbsolutePhrase, splitEarlierAction, splitFinalParticiple, splitLaterAction, splitLeadingParticiple } from './splits/participles';
 import { splitSecondReport } from './splits/reported-speech';
 import { splitSecondPredicate } from './splits/shared-subject';
-import { splitSubjectAside } from './splits/subject-asides';
+import { splitNameAside, splitSubjectAside } from './splits/subject-asides';
 import { startSentence, parseWords } from './words';
 
-const MIN_SPLIT_WORD_COUNT = 12;
+const MIN_SPLIT_WORD_COUNT = 11;
 
 const CLAUSE_RULES: BoundaryRule[] = [splitJuxtaposedClause, splitLinkedClause, splitSecondReport];
 const PHRASE_RULES: BoundaryRule[] = [
@@ -23,7 +23,7 @@ const PHRASE_RULES: BoundaryRule[] = [
   splitAbsolutePhrase,
   splitLaterAction,
   splitClassification,
-  splitIndefiniteRelative,
+  splitIndefiniteModifier,
 ];
 const ADVERBIAL_RULES: BoundaryRule[] = [splitFinalCircumstance, splitFinalMeans, splitFinalPurpose];
 
@@ -33,6 +33,8 @@ const SPLIT_RULES: SplitRule[] = [
   (words) => splitAtBoundary(words, CLAUSE_RULES),
   splitSubjectAside,
   splitLeadingParticiple,
+  splitEarlierAction,
+  splitNameAside,
   (words) => splitAtBoundary(words, PHRASE_RULES),
   splitLeadingPurpose,
   (words) => splitAtBoundary(words, ADVERBIAL_RULES),

@@ -24,7 +24,8 @@ function modifiesMainVerb({ separator, left, leftClause, right }: Boundary): boo
 export function splitFinalCircumstance(boundary: Boundary): string | null {
   const { left, leftClause, right } = boundary;
   const isLinked = GRAMMAR.phraseLinks.some((phrase) => startsWithPhrase(right, phrase));
-  return isLinked && modifiesMainVerb(boundary) && isFact(left) && !isOneOf(left.at(-1), GRAMMAR.timeUnits)
+  const isPerfect = isOneOf(leftClause.verb, ['has', 'have']);
+  return isLinked && !isPerfect && modifiesMainVerb(boundary) && isFact(left) && !isOneOf(left.at(-1), GRAMMAR.timeUnits)
     ? `this ${conjugateBe(false, leftClause.isPast)} ${joinWords(right)}`
     : null;
 }

@@ -1,4 +1,4 @@
-import { type Clause, countFiniteVerbs, parseClause } from '../clauses';
+import { type Clause, countFiniteVerbs, hasUnfinishedClause, parseClause } from '../clauses';
 import { hasTag, isComma, isDash, isOneOf, isVerbal, joinWords, type Word } from '../words';
 
 /** A point at which a sentence may divide: an independent clause, and the words after it. */
@@ -15,7 +15,7 @@ export type BoundaryRule = (boundary: Boundary) => string | null;
 /** Returns the texts of the sentences that replace `words`, or null to leave them as they are. */
 export type SplitRule = (words: Word[]) => string[] | null;
 
-const MIN_PART_WORD_COUNT = 4;
+const MIN_PART_WORD_COUNT = 3;
 
 /** Divides `words` at the boundary nearest to the middle that one of `rules` accepts. */
 export function splitAtBoundary(words: Word[], rules: BoundaryRule[]): string[] | null {
@@ -44,7 +44,7 @@ function findBoundary(words: Word[], index: number): Boundary | null {
   const leftClause = parseClause(left);
   const hasUnclosedAside = left.filter(isDash).length % 2 === 1 && right.some(isDash);
   const hasCompletePredicate = leftClause !== null && leftClause.predicate.length > 1 && !hasTag(left.at(-1), 'AUX', 'DET', 'CCONJ', 'SCONJ', 'PART');
-  return hasCompletePredicate && !hasUnclosedAside ? { separator, left, leftClause, right } : null;
+  return hasCompletePredicate && !hasUnclosedAside && !hasUnfinishedClause(left) ? { separator, left, leftClause, right } : null;
 }
 
 function getSeparator(words: Word[], index: number): Boundary['separator'] | null {

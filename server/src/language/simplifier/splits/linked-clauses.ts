@@ -1,7 +1,7 @@
 import { type Clause, countFiniteVerbs, isAuxiliary, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { conjugateBe } from '../references';
-import { hasOpenScope, hasReport, hasSingleVerbGroup, isAssertion, isFact, isReportingVerb } from '../scope';
+import { hasReport, hasSingleVerbGroup, isAssertion, isFact, isReportingVerb } from '../scope';
 import { containsAny, hasTag, isComma, isOneOf, joinWords, startsWithPhrase, type Word } from '../words';
 import type { Boundary } from './boundaries';
 
@@ -59,6 +59,10 @@ function isLinkDetachable(phrase: string, boundary: Boundary, clause: Clause): b
       return isAssertion(left) && (hasComma || modifiesMainVerb) && !containsAny(right, ['may', 'might']);
     case 'after':
       return isFact(left) && modifiesMainVerb && leftClause.isPast && !containsAny(left.slice(-1), GRAMMAR.timeUnits);
+    case 'since':
+      return hasComma && isAssertion(left) && !containsAny(leftClause.predicate, ['has', 'have', 'had']);
+    case 'while':
+      return hasComma || (isFact(left) && !hasTag(clause.subject[0], 'PRON'));
     case 'where':
       return isFact(left) && hasComma && !right.some(isComma);
     case 'when':
@@ -69,12 +73,15 @@ function isLinkDetachable(phrase: string, boundary: Boundary, clause: Clause): b
 }
 
 /** `and` may instead join two nouns, so without a comma or inside a list the evidence must be strong. */
-function isClauseCoordination({ separator, left, leftClause }: Boundary, { subject, verb, opener }: Clause): boolean {
+function isClauseCoordination({ separator, left, leftClause, right }: Boundary, { subject, verb, opener }: Clause): boolean {
+  if (hasTag(left.at(-1), 'VERB') && right.some(isComma)) {
+    return false;
+  }
   if (isOneOf(subject[0], [...GRAMMAR.subjectPronouns, 'there', 'this']) && opener.length === 0) {
     return separator !== 'none' || countFiniteVerbs(left) === 1;
   }
   if (separator === 'none') {
-    return countFiniteVerbs(left) === 1 && isAuxiliary(verb) && !hasOpenScope(left) && !subject.some((word) => hasTag(word, 'PRON') && !isOneOf(word, GRAMMAR.possessives));
+    return countFiniteVerbs(left) === 1 && isAuxiliary(verb) && isOneOf(subject[0], ['the', 'these', ...GRAMMAR.possessives]) && !left.some(isReportingVerb) && !containsAny(subject, GRAMMAR.subjectPronouns);
   }
   return isAuxiliary(verb) || !leftClause.predicate.some(isComma);
 }
@@ -98,5 +105,6 @@ export function splitLeadingClause(words: Word[]): string[] | null {
   const isCommaAmbiguous = [...secondClause.opener, ...secondClause.subject].some(isComma);
   const pointsForward =
     isOneOf(firstClause.subject[0], ['he', 'she', 'they']) && !hasTag(secondClause.subject[0], 'PRON');
-  return isCommaAmbiguous || pointsForward ? null : [joinWords(first), `${opener} ${joinWords(second)}`];
+  const isHypothetical = phrase === 'after' && !firstClause.isPast;
+  return isCommaAmbiguous || pointsForward || isHypothetical ? null : [joinWords(first), `${opener} ${joinWords(second)}`];
 }

@@ -32,9 +32,12 @@ function referToPerson(left: Word[], verb: Word): string | null {
   return isPlural ? 'they' : findFinalName(left);
 }
 
+function showsNumber(verb: Word): boolean {
+  return !isOneOf(verb, [...GRAMMAR.modals, 'had', 'did']) && (isAuxiliary(verb) || !isPastForm(verb));
+}
+
 function referToThing({ left, leftClause }: Boundary, verb: Word): string | null {
-  const showsNumber = !isOneOf(verb, [...GRAMMAR.modals, 'had', 'did']) && (isAuxiliary(verb) || !isPastForm(verb));
-  if (showsNumber) {
+  if (showsNumber(verb)) {
     return verb.normal.endsWith('s') ? 'this' : 'these';
   }
   if (!isPluralNoun(left.at(-1)) || GRAMMAR.resultVerbs.includes(verb.lemma)) {
@@ -66,23 +69,43 @@ function isSubjectRelative(words: Word[]): boolean {
 }
 
 /** `They built a dam that holds…` becomes `They built a dam. This dam holds…` */
-export function splitIndefiniteRelative({ separator, left, leftClause, right }: Boundary): string | null {
-  const articleIndex = left.findLastIndex((word) => !hasTag(word, 'NOUN', 'ADJ', 'PROPN'));
+export function splitIndefiniteModifier({ separator, left, leftClause, right }: Boundary): string | null {
   const head = left.at(-1);
-  const isIndefiniteObject = isOneOf(left[articleIndex], ['a', 'an']) && hasTag(left[articleIndex - 1], 'VERB') && hasTag(head, 'NOUN');
-  // `They need a tool that…` names no particular tool, so the sentence must report a past event.
-  const isPastEvent = (leftClause.isPast || isOneOf(leftClause.verb, ['has', 'have'])) && !containsAny(left, ['to', 'needed', 'wanted', 'sought', 'required']);
-  if (separator !== 'none' || !isIndefiniteObject || !isPastEvent || !isSubjectRelative(right) || right.length <= MIN_RELATIVE_WORD_COUNT) {
+  if (separator !== 'none' || head === undefined || !endsWithNewReferent(left) || !isFact(left) || !runsToEnd(right)) {
     return null;
   }
-  return isFact(left) && runsToEnd(right) ? `this ${head?.text} ${joinWords(right.slice(1))}` : null;
+  const isPlural = isPluralNoun(head);
+  const subject = { text: `${isPlural ? 'these' : 'this'} ${head.text}`, isPlural };
+  if (isOneOf(right[0], ['called', 'known', 'named'])) {
+    const description = right.some(isAuxiliary) || containsAny(right, GRAMMAR.subordinators) ? null : describeWithParticiple(right, leftClause, subject);
+    return description && `${subject.text} ${description}`;
+  }
+  const verb = findLeadingVerb(right.slice(1));
+  if (verb === undefined || !isOneOf(right[0], ['that', 'which']) || right.length <= MIN_RELATIVE_WORD_COUNT) {
+    return null;
+  }
+  // Where the verb shows no number, only a direct object is sure to be the antecedent.
+  const isAntecedent = showsNumber(verb)
+    ? verb.normal.endsWith('s') !== isPlural
+    : !leftClause.predicate.some((word) => hasTag(word, 'ADP'));
+  return isAntecedent ? `${subject.text} ${joinWords(right.slice(1))}` : null;
+}
+
+/** True if `words` end in `a … noun` or in a bare plural that names particular things. */
+function endsWithNewReferent(words: Word[]): boolean {
+  const beforeIndex = words.findLastIndex((word) => !hasTag(word, 'NOUN', 'ADJ', 'PROPN'));
+  const head = words.at(-1);
+  const isIndefinite = isPluralNoun(head) ? hasTag(words[beforeIndex], 'VERB') || isOneOf(words[beforeIndex], ['of', 'with', 'into']) : isOneOf(words[beforeIndex], ['a', 'an']);
+  const isIntensional = words.some((word) => GRAMMAR.intensionalWords.includes(word.lemma) || isOneOf(word, GRAMMAR.intensionalWords));
+  return hasTag(head, 'NOUN') && isIndefinite && !isIntensional && !hasTag(words[beforeIndex - 1], 'AUX') && !isOneOf(head, [...GRAMMAR.summaryNouns, 'way', 'manner', 'ways']);
 }
 
 /** `A, including B and C` becomes `A. These include B and C.` */
 export function splitFinalExamples(boundary: Boundary): string | null {
   const { left, leftClause, right } = boundary;
   const marker = ['including', 'such as'].find((phrase) => startsWithPhrase(right, phrase));
-  if (marker === undefined || !isFinalAside(boundary) || hasOpenScope(left) || containsAny(left, GRAMMAR.negations)) {
+  const isAside = isFinalAside(boundary) || (marker === 'including' && runsToEnd(right) && countFiniteVerbs(right) === 0 && isPluralNoun(left.at(-1)));
+  if (marker === undefined || !isAside || hasOpenScope(left) || containsAny(left, GRAMMAR.negations)) {
     return null;
   }
   const examples = right.slice(marker.split(' ').length);

@@ -110,3 +110,18 @@ export function splitLeadingParticiple(words: Word[]): string[] | null {
     ? null
     : [`${joinWords(clause.subject)} ${description}`, `${reference.text} ${joinWords(clause.predicate)}`];
 }
+
+/** `After leaving school, he sold cars` becomes `He left school. Then he sold cars.` */
+export function splitEarlierAction(words: Word[]): string[] | null {
+  const clause = parseClause(words);
+  const [link, ...phrase] = clause?.opener.slice(0, -1) ?? [];
+  if (clause === null || !isOneOf(link, ['after']) || !isGerund(phrase[0]) || phrase.some(isComma)) {
+    return null;
+  }
+  const reference = referToSubject(clause.subject);
+  if (reference === null || !clause.isPast || isOneOf(phrase[0], ['having']) || isOneOf(clause.subject[0], GRAMMAR.possessives)) {
+    return null;
+  }
+  const firstSentence = makeFinite({ ...reference, text: joinWords(clause.subject) }, phrase, clause);
+  return firstSentence === null ? null : [firstSentence, `then ${reference.text} ${joinWords(clause.predicate)}`];
+}

@@ -1,5 +1,6 @@
+import { isCapitalized } from '../../text/letter-case';
 import { type Clause, countFiniteVerbs, findLeadingVerb, parseClause } from '../clauses';
-import { conjugateBe, type Reference, referToSubject } from '../references';
+import { conjugateBe, findFinalName, type Reference, referToSubject } from '../references';
 import { containsAny, hasTag, hasCapital, isComma, isDash, isOneOf, joinWords, type Word } from '../words';
 import { describeWithParticiple } from './participles';
 
@@ -7,14 +8,14 @@ const MIN_ASIDE_WORD_COUNT = 3;
 
 /** `The bridge, which opened in May, is closed` becomes `The bridge opened in May. It is closed.` */
 export function splitSubjectAside(words: Word[]): string[] | null {
-  for (const [startIndex, endIndex] of findAsides(words)) {
+  for (const [startIndex, endIndex] of findAsides(words, (after) => findLeadingVerb(after) !== undefined)) {
     const aside = words.slice(startIndex + 1, endIndex);
     const clause = parseClause([...words.slice(0, startIndex), ...words.slice(endIndex + 1)]);
     if (clause === null || clause.opener.length + clause.subject.length !== startIndex) {
       continue;
     }
     const reference = referToSubject(clause.subject);
-    const description = reference && describeSubject(aside, clause, reference);
+    const description = reference && hasOneNoun(clause.subject) && describeAside(aside, clause, reference);
     if (reference && description) {
       const predicate = joinWords(clause.predicate);
       // An opener belongs to the main verb, so the main clause then comes first.
@@ -26,14 +27,14 @@ export function splitSubjectAside(words: Word[]): string[] | null {
   return null;
 }
 
-/** Returns the indexes of each pair of commas, dashes or parentheses that a verb follows. */
-function findAsides(words: Word[]): [number, number][] {
+/** Returns the indexes of each pair of commas, dashes or parentheses that `canResume` accepts. */
+function findAsides(words: Word[], canResume: (after: Word[]) => boolean): [number, number][] {
   return words.flatMap((opening, startIndex): [number, number][] => {
     const endIndex = words.findIndex(
       (closing, index) =>
         index > startIndex &&
         isDelimiterPair(opening, closing) &&
-        (opening.text === '(' || findLeadingVerb(words.slice(index + 1)) !== undefined),
+        (opening.text === '(' || canResume(words.slice(index + 1))),
     );
     return endIndex - startIndex > MIN_ASIDE_WORD_COUNT ? [[startIndex, endIndex]] : [];
   });
@@ -47,12 +48,16 @@ function isDelimiterPair(opening: Word, closing: Word): boolean {
   );
 }
 
-/** Returns `aside` as a predicate of the subject. */
-function describeSubject(aside: Word[], clause: Clause, reference: Reference): string | null {
+/** In `the head of the bank, which…` the aside may describe either noun. */
+function hasOneNoun(subject: Word[]): boolean {
+  const isName = hasCapital(subject.at(-1)) && subject.every((word) => hasCapital(word) || hasTag(word, 'ADP', 'DET', 'PUNCT'));
+  return isName || (hasTag(subject.at(-1), 'NOUN', 'PROPN', 'PUNCT') && !subject.some((word) => hasTag(word, 'ADP', 'VERB')));
+}
+
+/** Returns `aside` as a predicate of `reference`. */
+function describeAside(aside: Word[], clause: Clause, reference: Reference): string | null {
   const [first, ...rest] = aside;
-  // In `the head of the bank, which…` the aside may describe either noun.
-  const hasOneNoun = !clause.subject.some((word) => hasTag(word, 'ADP', 'VERB') && !hasCapital(word));
-  if (!hasOneNoun || hasTag(clause.subject[0], 'PRON') && clause.subject.length === 1 || aside.some((word) => word.text === ';')) {
+  if (aside.some((word) => word.text === ';')) {
     return null;
   }
   if (isOneOf(first, ['which', 'who'])) {
@@ -61,11 +66,30 @@ function describeSubject(aside: Word[], clause: Clause, reference: Reference): s
   if (findLeadingVerb(aside) !== undefined) {
     return describeWithParticiple(aside, clause, reference);
   }
-  const isRole = hasTag(first, 'NOUN', 'PROPN') && isOneOf(aside[1], ['of', 'for', 'at']) && clause.subject.every(hasCapital);
+  const isRole = hasTag(first, 'NOUN', 'PROPN') && isOneOf(aside[1], ['of', 'for', 'at']) && isCapitalized(reference.text);
   const isAppositive = isRole || isOneOf(first, ['a', 'an', 'the', 'its', 'their', 'his', 'her']) || joinWords(aside).startsWith('one of ');
   const hasOwnVerb = countFiniteVerbs(aside) > 0 && !containsAny(aside, ['who', 'that', 'which']);
   if (!isAppositive || hasOwnVerb || aside.some(isComma) || reference.isPlural) {
     return null;
   }
   return `${conjugateBe(false, clause.isPast)} ${joinWords(aside)}`;
+}
+
+/** `They met Ada Ray, a chemist, in May` becomes `They met Ada Ray in May. Ada Ray was a chemist.` */
+export function splitNameAside(words: Word[]): string[] | null {
+  for (const [startIndex, endIndex] of findAsides(words, () => true)) {
+    const before = words.slice(0, startIndex);
+    const aside = words.slice(startIndex + 1, endIndex);
+    const after = words.slice(endIndex + 1);
+    const name = findFinalName(before);
+    const clause = parseClause([...before, ...after]);
+    const continuesClause = hasTag(after[0], 'ADP', 'PART') && !isOneOf(after[0], ['including', 'such']);
+    if (name !== null && clause !== null && continuesClause) {
+      const description = describeAside(aside, clause, { text: name, isPlural: false });
+      if (description !== null) {
+        return [`${joinWords(before)} ${joinWords(after)}`, `${name} ${description}`];
+      }
+    }
+  }
+  return null;
 }
