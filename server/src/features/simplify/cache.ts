@@ -14,7 +14,10 @@ export interface CacheEntry {
   sentence: string;
 }
 
-export async function findCachedSimplification(database: Database, entry: CacheEntry): Promise<string | null> {
+export async function findCachedSimplification(
+  database: Database,
+  entry: CacheEntry,
+): Promise<string | null> {
   const [row] = await database
     .select({ simplifiedSentence: simplifications.simplifiedSentence })
     .from(simplifications)
@@ -22,11 +25,20 @@ export async function findCachedSimplification(database: Database, entry: CacheE
   return row?.simplifiedSentence ?? null;
 }
 
-export async function cacheSimplification(context: ServerContext, entry: CacheEntry, simplifiedSentence: string): Promise<void> {
+export async function cacheSimplification(
+  context: ServerContext,
+  entry: CacheEntry,
+  simplifiedSentence: string,
+): Promise<void> {
   async function insertRow(database: Database): Promise<void> {
     await database
       .insert(simplifications)
-      .values({ cacheKey: computeCacheKey(entry), userId: entry.ownerId, simplifiedSentence, createdAt: context.clock.getNow() })
+      .values({
+        cacheKey: computeCacheKey(entry),
+        userId: entry.ownerId,
+        simplifiedSentence,
+        createdAt: context.clock.getNow(),
+      })
       .onConflictDoNothing();
   }
 
@@ -38,5 +50,7 @@ export async function cacheSimplification(context: ServerContext, entry: CacheEn
 }
 
 function computeCacheKey({ engineVersion, ownerId, sentence }: CacheEntry): string {
-  return createHash('sha256').update(JSON.stringify([engineVersion, ownerId, sentence])).digest('hex');
+  return createHash('sha256')
+    .update(JSON.stringify([engineVersion, ownerId, sentence]))
+    .digest('hex');
 }

@@ -5,7 +5,9 @@ import { diffWordsWithSpace } from 'diff';
 export function findChanges(original: string, simplified: string): TextSpan[] {
   const spans: TextSpan[] = [];
   let offset = 0;
-  for (const { value, added, removed } of diffWordsWithSpace(original, simplified, { ignoreCase: true })) {
+  for (const { value, added, removed } of diffWordsWithSpace(original, simplified, {
+    ignoreCase: true,
+  })) {
     if (added && /[\p{L}\p{N}]/u.test(value)) {
       const start = offset + value.search(/[\p{L}\p{N}]/u);
       const end = offset + value.trimEnd().length;

@@ -15,7 +15,11 @@ const RULES_VERSION = 1;
 
 export function readSimplifyContent(): SimplifyContent {
   const prompt = readContentText('prompts/simplify.md');
-  const files = ['simplifier', 'simplifier/lexicon'].map((directory) => readContentDirectory(directory, z.unknown()));
-  const version = createHash('sha256').update(JSON.stringify([RULES_VERSION, prompt, files])).digest('hex');
+  const files = ['simplifier', 'simplifier/lexicon'].map((directory) =>
+    readContentDirectory(directory, z.unknown()),
+  );
+  const version = createHash('sha256')
+    .update(JSON.stringify([RULES_VERSION, prompt, files]))
+    .digest('hex');
   return { prompt, version };
 }

@@ -18,7 +18,12 @@ const TIMEOUT_MILLISECONDS = 12_000;
 const rewriteSchema = z.object({ simplifiedSentence: z.string().min(1).max(MAX_REWRITE_LENGTH) });
 
 /** Returns the language model's engine if one is configured, and otherwise the built-in one. */
-export function selectEngine({ providers, config, content, workers }: ServerContext): SimplifyEngine {
+export function selectEngine({
+  providers,
+  config,
+  content,
+  workers,
+}: ServerContext): SimplifyEngine {
   const { languageModel } = providers;
   const { prompt, version } = content.simplify;
   if (languageModel === null) {
@@ -33,7 +38,11 @@ export function selectEngine({ providers, config, content, workers }: ServerCont
   };
 }
 
-async function rewriteSentence(languageModel: LanguageModel, instructions: string, sentence: string): Promise<string> {
+async function rewriteSentence(
+  languageModel: LanguageModel,
+  instructions: string,
+  sentence: string,
+): Promise<string> {
   const { simplifiedSentence } = await languageModel.generateObject({
     taskName: 'simplify_sentence',
     instructions,

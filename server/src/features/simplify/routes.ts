@@ -7,9 +7,15 @@ import { simplifySentence } from './service';
 
 const simplificationSchema = z
   .object({
-    simplifiedSentence: z.string().describe('Equal to the request’s sentence if nothing could be made simpler'),
-    changes: z.array(z.object({ start: z.int(), end: z.int() })).describe('The new words, as UTF-16 spans of simplifiedSentence'),
-    hardWords: z.array(z.object({ term: z.string(), definition: z.string() })).describe('Empty unless nothing could be made simpler'),
+    simplifiedSentence: z
+      .string()
+      .describe('Equal to the request’s sentence if nothing could be made simpler'),
+    changes: z
+      .array(z.object({ start: z.int(), end: z.int() }))
+      .describe('The new words, as UTF-16 spans of simplifiedSentence'),
+    hardWords: z
+      .array(z.object({ term: z.string(), definition: z.string() }))
+      .describe('Empty unless nothing could be made simpler'),
   })
   .meta({ id: 'Simplification' });
 
@@ -21,7 +27,10 @@ const simplifySentenceRoute = defineRoute(
     path: '/ai/simplify',
     access: 'user',
     rateLimit: 'ai',
-    body: z.object({ sentence: defineText(READING_LIMITS.maxSentenceLength), articleId: z.uuid().optional() }),
+    body: z.object({
+      sentence: defineText(READING_LIMITS.maxSentenceLength),
+      articleId: z.uuid().optional(),
+    }),
     response: simplificationSchema,
   },
   ({ context, user, body }) => simplifySentence(context, user.id, body),

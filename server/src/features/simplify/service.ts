@@ -27,7 +27,11 @@ interface Simplification {
 
 const MAX_HARD_WORD_COUNT = 3;
 
-export async function simplifySentence(context: ServerContext, userId: string, request: SimplifyRequest): Promise<Simplification> {
+export async function simplifySentence(
+  context: ServerContext,
+  userId: string,
+  request: SimplifyRequest,
+): Promise<Simplification> {
   const { sentence } = request;
   assertSimplifiable(sentence);
   const simplifiedSentence = await getSimplifiedSentence(context, userId, request);
@@ -53,9 +57,14 @@ function assertSimplifiable(sentence: string): void {
   }
 }
 
-async function getSimplifiedSentence(context: ServerContext, userId: string, { sentence, articleId }: SimplifyRequest): Promise<string> {
+async function getSimplifiedSentence(
+  context: ServerContext,
+  userId: string,
+  { sentence, articleId }: SimplifyRequest,
+): Promise<string> {
   const engine = selectEngine(context);
-  const isShared = articleId !== undefined && (await isLibrarySentence(context.database, articleId, sentence));
+  const isShared =
+    articleId !== undefined && (await isLibrarySentence(context.database, articleId, sentence));
   const entry = { engineVersion: engine.version, ownerId: isShared ? null : userId, sentence };
   const cachedSentence = await findCachedSimplification(context.database, entry);
   if (cachedSentence !== null) {

@@ -1,6 +1,14 @@
 import { conjugateVerb } from '../text/inflection';
 import { GRAMMAR } from './grammar';
-import { findPreviousIndex, hasTag, isAdverbial, isComma, isOneOf, isVerbal, type Word } from './words';
+import {
+  findPreviousIndex,
+  hasTag,
+  isAdverbial,
+  isComma,
+  isOneOf,
+  isVerbal,
+  type Word,
+} from './words';
 
 /** An independent clause, in three consecutive parts. */
 export interface Clause {
@@ -42,22 +50,46 @@ function findSubjectIndex(words: Word[]): number {
 
 function measureOpener(words: Word[]): number {
   const [first, second] = words;
-  const isAdverb = hasTag(first, 'ADV', 'CCONJ') && !isOneOf(first, [...GRAMMAR.subordinators, 'there']);
-  if (isAdverb && (hasTag(first, 'CCONJ') || hasTag(second, 'ADP', 'SCONJ') || canStartSubject(second)) && !isComma(second)) {
+  const isAdverb =
+    hasTag(first, 'ADV', 'CCONJ') && !isOneOf(first, [...GRAMMAR.subordinators, 'there']);
+  if (
+    isAdverb &&
+    (hasTag(first, 'CCONJ') || hasTag(second, 'ADP', 'SCONJ') || canStartSubject(second)) &&
+    !isComma(second)
+  ) {
     return 1;
   }
   const commaIndex = words.findIndex(isComma);
   const firstPhrase = commaIndex === -1 ? words : words.slice(0, commaIndex);
-  if (hasTag(first, 'ADP') && !isOneOf(first, GRAMMAR.clausePrepositions) && countFiniteVerbs(firstPhrase) > 0) {
-    return Math.max(0, firstPhrase.findIndex((word, index) => startsSecondNounPhrase(word, firstPhrase[index - 1])));
+  if (
+    hasTag(first, 'ADP') &&
+    !isOneOf(first, GRAMMAR.clausePrepositions) &&
+    countFiniteVerbs(firstPhrase) > 0
+  ) {
+    return Math.max(
+      0,
+      firstPhrase.findIndex((word, index) => startsSecondNounPhrase(word, firstPhrase[index - 1])),
+    );
   }
-  const isTimePhrase = isYear(first) ? commaIndex === 1 : commaIndex === 2 && isOneOf(second, GRAMMAR.timeUnits);
+  const isTimePhrase = isYear(first)
+    ? commaIndex === 1
+    : commaIndex === 2 && isOneOf(second, GRAMMAR.timeUnits);
   return isTimePhrase || canStartOpener(first) ? commaIndex + 1 : 0;
 }
 
 function startsSecondNounPhrase(word: Word, previous: Word | undefined): boolean {
-  const isPronounOrArticle = isOneOf(word, [...GRAMMAR.subjectPronouns, 'the', 'a', 'this', 'these', 'there']);
-  return (isPronounOrArticle && hasTag(previous, 'NOUN', 'PROPN')) || (isYear(previous) && canStartSubject(word));
+  const isPronounOrArticle = isOneOf(word, [
+    ...GRAMMAR.subjectPronouns,
+    'the',
+    'a',
+    'this',
+    'these',
+    'there',
+  ]);
+  return (
+    (isPronounOrArticle && hasTag(previous, 'NOUN', 'PROPN')) ||
+    (isYear(previous) && canStartSubject(word))
+  );
 }
 
 function isYear(word: Word | undefined): boolean {
@@ -66,7 +98,8 @@ function isYear(word: Word | undefined): boolean {
 
 function canStartOpener(word: Word | undefined): boolean {
   return (
-    (hasTag(word, 'ADP', 'SCONJ', 'ADV', 'PART', 'CCONJ') && !isOneOf(word, ['there', 'how', 'why', 'that'])) ||
+    (hasTag(word, 'ADP', 'SCONJ', 'ADV', 'PART', 'CCONJ') &&
+      !isOneOf(word, ['there', 'how', 'why', 'that'])) ||
     isOneOf(word, ['due', 'prior', 'today', 'yesterday']) ||
     (hasTag(word, 'VERB') && OPENER_PARTICIPLE.test(word?.normal ?? ''))
   );
@@ -100,7 +133,8 @@ function opensSubordinateClause(words: Word[], index: number): boolean {
   const followsNoun = hasTag(words[index - 1], 'NOUN', 'PROPN');
   return (
     word?.isNested === false &&
-    (isOneOf(word, GRAMMAR.subordinators) || (followsNoun && isOneOf(word, GRAMMAR.subjectPronouns)))
+    (isOneOf(word, GRAMMAR.subordinators) ||
+      (followsNoun && isOneOf(word, GRAMMAR.subjectPronouns)))
   );
 }
 
@@ -112,7 +146,18 @@ export function isFiniteVerb(words: Word[], index: number): boolean {
   }
   const followsSubject =
     hasTag(previous, 'NOUN', 'PROPN', 'PRON', 'NUM', 'SYM', 'PUNCT') ||
-    isOneOf(previous, ['this', 'these', 'that', 'which', 'some', 'many', 'most', 'all', 'both', 'there']);
+    isOneOf(previous, [
+      'this',
+      'these',
+      'that',
+      'which',
+      'some',
+      'many',
+      'most',
+      'all',
+      'both',
+      'there',
+    ]);
   if (isAuxiliary(word)) {
     return followsSubject || hasTag(previous, 'ADJ') || previous?.normal.endsWith('ing') === true;
   }
@@ -133,13 +178,16 @@ function isReducedRelative(words: Word[], index: number): boolean {
     return true;
   }
   const rest = words.slice(index);
-  const endIndex = rest.findIndex((_, offset) => isComma(rest[offset]) || opensSubordinateClause(rest, offset));
+  const endIndex = rest.findIndex(
+    (_, offset) => isComma(rest[offset]) || opensSubordinateClause(rest, offset),
+  );
   const phrase = endIndex === -1 ? rest : rest.slice(0, endIndex);
   return hasTag(next, 'ADP', 'PART') && countFiniteVerbs(phrase) > 0;
 }
 
 export function countFiniteVerbs(words: Word[]): number {
-  return words.filter((_, index) => isFiniteVerb(words, index) && !isReducedRelative(words, index)).length;
+  return words.filter((_, index) => isFiniteVerb(words, index) && !isReducedRelative(words, index))
+    .length;
 }
 
 export function isAuxiliary(word: Word | undefined): boolean {
@@ -150,7 +198,9 @@ export function isPastForm(verb: Word): boolean {
   if (isAuxiliary(verb)) {
     return isOneOf(verb, GRAMMAR.pastAuxiliaries);
   }
-  return verb.normal.endsWith('ed') || (verb.normal !== verb.lemma && !/(?:s|ing)$/.test(verb.normal));
+  return (
+    verb.normal.endsWith('ed') || (verb.normal !== verb.lemma && !/(?:s|ing)$/.test(verb.normal))
+  );
 }
 
 /** Returns the verb that `words` start with, after any adverbs. */
@@ -161,6 +211,8 @@ export function findLeadingVerb(words: Word[]): Word | undefined {
 
 /** True if a subordinate clause in `words` still lacks its verb: `They know that cats`. */
 export function hasUnfinishedClause(words: Word[]): boolean {
-  const index = words.findLastIndex((word) => !word.isNested && isOneOf(word, GRAMMAR.subordinators));
+  const index = words.findLastIndex(
+    (word) => !word.isNested && isOneOf(word, GRAMMAR.subordinators),
+  );
   return index >= 0 && !hasTag(words[index], 'DET') && !words.slice(index).some(isVerbal);
 }

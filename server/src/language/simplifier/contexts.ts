@@ -1,6 +1,15 @@
 import { countFiniteVerbs, isPastForm, parseClause } from './clauses';
 import { GRAMMAR } from './grammar';
-import { containsAny, findPreviousIndex, hasCapital, hasTag, isComma, isGerund, isOneOf, type Word } from './words';
+import {
+  containsAny,
+  findPreviousIndex,
+  hasCapital,
+  hasTag,
+  isComma,
+  isGerund,
+  isOneOf,
+  type Word,
+} from './words';
 
 /** The surroundings of the words that a lexicon entry matches. */
 export interface Match {
@@ -19,38 +28,79 @@ const CONTEXT_TESTS = {
   verb: isVerb,
   transitiveVerb: (match) => isVerb(match) && (hasObject(match) || isPassive(match)),
   activeVerb: (match) => isVerb(match) && hasObject(match) && !isPassive(match),
-  simpleObjectVerb: (match) => isVerb(match) && hasObject(match) && !isPassive(match) && !containsAny(match.after.slice(0, MAX_OBJECT_WORD_COUNT), ['to', 'with', 'into', 'from']),
+  simpleObjectVerb: (match) =>
+    isVerb(match) &&
+    hasObject(match) &&
+    !isPassive(match) &&
+    !containsAny(match.after.slice(0, MAX_OBJECT_WORD_COUNT), ['to', 'with', 'into', 'from']),
   passiveVerb: (match) => isVerb(match) && isPassive(match),
-  intransitiveVerb: (match) => isVerb(match) && !hasObject(match) && !isPassive(match) && !isOneOf(match.after[0], ['to']),
-  infinitiveVerb: (match) => isVerb(match) && !isPassive(match) && hasTag(match.after[0], 'VERB', 'AUX'),
+  intransitiveVerb: (match) =>
+    isVerb(match) && !hasObject(match) && !isPassive(match) && !isOneOf(match.after[0], ['to']),
+  infinitiveVerb: (match) =>
+    isVerb(match) && !isPassive(match) && hasTag(match.after[0], 'VERB', 'AUX'),
   countNoun: isHeadNoun,
   fixedNoun: isHeadNoun,
   adjective: (match) => isAdjective(match) && !hasTag(match.after[0], 'ADP', 'PART'),
-  attributiveAdjective: (match) => isAdjective(match) && hasTag(match.after[0], 'NOUN', 'ADJ', 'PROPN'),
-  predicativeAdjective: (match) => isAdjective(match) && followsBe(match) && !hasTag(match.after[0], 'NOUN', 'ADJ'),
+  attributiveAdjective: (match) =>
+    isAdjective(match) && hasTag(match.after[0], 'NOUN', 'ADJ', 'PROPN'),
+  predicativeAdjective: (match) =>
+    isAdjective(match) && followsBe(match) && !hasTag(match.after[0], 'NOUN', 'ADJ'),
   quantifier: ({ before, after }) =>
-    hasTag(after[0], 'NOUN', 'ADJ', 'PROPN') && !hasTag(before.at(-1), 'DET', 'ADJ', 'ADV', 'NUM', 'PRON') && !isOneOf(before.at(-1), ["'s", '’s']),
-  adverb: (match) => acceptsDegree(match) && !hasTag(match.after[0], 'CCONJ') && !hasTag(match.before.at(-1), 'DET', 'ADP') && !isOneOf(match.before.at(-1), ['than']),
+    hasTag(after[0], 'NOUN', 'ADJ', 'PROPN') &&
+    !hasTag(before.at(-1), 'DET', 'ADJ', 'ADV', 'NUM', 'PRON') &&
+    !isOneOf(before.at(-1), ["'s", '’s']),
+  adverb: (match) =>
+    acceptsDegree(match) &&
+    !hasTag(match.after[0], 'CCONJ') &&
+    !hasTag(match.before.at(-1), 'DET', 'ADP') &&
+    !isOneOf(match.before.at(-1), ['than']),
   degreeAdverb: (match) =>
-    acceptsDegree(match) && hasTag(match.after[0], 'ADJ') && !/(?:er|^more|^less)$/.test(match.after[0]?.normal ?? ''),
-  comparativeAdverb: ({ after }) => hasTag(after[0], 'ADJ', 'ADV') && /(?:er|^more|^less|^worse)$/.test(after[0]?.normal ?? ''),
+    acceptsDegree(match) &&
+    hasTag(match.after[0], 'ADJ') &&
+    !/(?:er|^more|^less)$/.test(match.after[0]?.normal ?? ''),
+  comparativeAdverb: ({ after }) =>
+    hasTag(after[0], 'ADJ', 'ADV') && /(?:er|^more|^less|^worse)$/.test(after[0]?.normal ?? ''),
   beforeNumber: ({ after }) => hasTag(after[0], 'NUM', 'SYM') || isOneOf(after[0], ['half']),
   beforeName: ({ after }) => after.slice(0, 2).some((word) => hasCapital(word) || word.isQuoted),
-  beforeMainWord: (match) => hasTag(match.after[0], 'VERB') && acceptsDegree(match) && !hasTag(match.before.at(-1), 'DET'),
-  afterSubject: (match) => hasTag(getPreviousWord(match), 'NOUN', 'PROPN', 'PRON') && parseClause([...match.before, match.first, ...match.after])?.verb === match.first && match.after.length > 0 && !isOneOf(match.after[0], ['to']),
-  betweenNouns: (match) => (hasTag(match.before.at(-1), 'NOUN', 'PROPN') || isComma(match.before.at(-1))) && hasObject(match) && !isGerund(match.after[0]),
-  inObjectList: (match) => hasTag(match.before.at(-1), 'NOUN', 'PROPN', 'PUNCT') && hasObject(match) && parseClause(match.before) !== null && countFiniteVerbs(match.after) === 0 && !containsAny(match.before, GRAMMAR.negations),
+  beforeMainWord: (match) =>
+    hasTag(match.after[0], 'VERB') && acceptsDegree(match) && !hasTag(match.before.at(-1), 'DET'),
+  afterSubject: (match) =>
+    hasTag(getPreviousWord(match), 'NOUN', 'PROPN', 'PRON') &&
+    parseClause([...match.before, match.first, ...match.after])?.verb === match.first &&
+    match.after.length > 0 &&
+    !isOneOf(match.after[0], ['to']),
+  betweenNouns: (match) =>
+    (hasTag(match.before.at(-1), 'NOUN', 'PROPN') || isComma(match.before.at(-1))) &&
+    hasObject(match) &&
+    !isGerund(match.after[0]),
+  inObjectList: (match) =>
+    hasTag(match.before.at(-1), 'NOUN', 'PROPN', 'PUNCT') &&
+    hasObject(match) &&
+    parseClause(match.before) !== null &&
+    countFiniteVerbs(match.after) === 0 &&
+    !containsAny(match.before, GRAMMAR.negations),
   afterBe: followsBe,
   opener: ({ before }) => before.length === 0,
-  conjunction: ({ after }) => parseClause(after)?.opener.length === 0 && countFiniteVerbs(after.slice(0, findComma(after))) > 0,
-  preposition: (match) => hasObject(match) && !followsBe(match) && !hasTag(match.before.at(-1), 'DET'),
+  conjunction: ({ after }) =>
+    parseClause(after)?.opener.length === 0 &&
+    countFiniteVerbs(after.slice(0, findComma(after))) > 0,
+  preposition: (match) =>
+    hasObject(match) && !followsBe(match) && !hasTag(match.before.at(-1), 'DET'),
   phrase: () => true,
 } satisfies Record<string, (match: Match) => boolean>;
 
 export type ContextName = keyof typeof CONTEXT_TESTS;
 
 export const CONTEXT_NAMES = Object.keys(CONTEXT_TESTS) as ContextName[];
-export const VERB_CONTEXTS: ContextName[] = ['verb', 'transitiveVerb', 'activeVerb', 'simpleObjectVerb', 'passiveVerb', 'intransitiveVerb', 'infinitiveVerb'];
+export const VERB_CONTEXTS: ContextName[] = [
+  'verb',
+  'transitiveVerb',
+  'activeVerb',
+  'simpleObjectVerb',
+  'passiveVerb',
+  'intransitiveVerb',
+  'infinitiveVerb',
+];
 export const NOUN_CONTEXTS: ContextName[] = ['countNoun'];
 
 export function fitsContext(context: ContextName, match: Match): boolean {
@@ -81,7 +131,10 @@ function isVerb(match: Match): boolean {
 }
 
 function hasObject({ after: [next] }: Match): boolean {
-  return hasTag(next, 'DET', 'NOUN', 'PROPN', 'PRON', 'ADJ', 'NUM', 'SYM') && !isOneOf(next, ['that', 'which', 'who']);
+  return (
+    hasTag(next, 'DET', 'NOUN', 'PROPN', 'PRON', 'ADJ', 'NUM', 'SYM') &&
+    !isOneOf(next, ['that', 'which', 'who'])
+  );
 }
 
 function followsBe(match: Match): boolean {
@@ -94,7 +147,9 @@ function isPassive(match: Match): boolean {
 
 /** A noun inside a compound is often half of a technical term. */
 function isHeadNoun({ before, first, after }: Match): boolean {
-  return hasTag(first, 'NOUN') && !hasTag(after[0], 'NOUN', 'PROPN') && !hasTag(before.at(-1), 'NOUN');
+  return (
+    hasTag(first, 'NOUN') && !hasTag(after[0], 'NOUN', 'PROPN') && !hasTag(before.at(-1), 'NOUN')
+  );
 }
 
 function isAdjective(match: Match): boolean {
@@ -104,7 +159,9 @@ function isAdjective(match: Match): boolean {
 function acceptsDegree({ before, plainText }: Match): boolean {
   const previous = before.at(-1);
   if (plainText.includes(' ')) {
-    return !hasTag(previous, 'ADV') && !isOneOf(previous, [...DEGREE_WORDS, 'less', 'least', 'as', 'so']);
+    return (
+      !hasTag(previous, 'ADV') && !isOneOf(previous, [...DEGREE_WORDS, 'less', 'least', 'as', 'so'])
+    );
   }
   const isGraded = isOneOf(previous, [...DEGREE_WORDS, 'highly']);
   return !isGraded || (plainText.length >= MIN_LONG_ADJECTIVE_LENGTH && plainText !== 'strange');
@@ -113,12 +170,18 @@ function acceptsDegree({ before, plainText }: Match): boolean {
 /** Returns whether an `-ed` verb is a participle or a past tense, or null if that is unclear. */
 export function classifyPastForm(match: Match): 'past' | 'participle' | null {
   const previous = getPreviousWord(match);
-  if (isPassive(match) || isOneOf(previous, ['has', 'have', 'had', 'having']) || hasTag(previous, 'AUX')) {
+  if (
+    isPassive(match) ||
+    isOneOf(previous, ['has', 'have', 'had', 'having']) ||
+    hasTag(previous, 'AUX')
+  ) {
     return 'participle';
   }
   const isInverted = hasTag(match.before[0], 'AUX');
   const followsSubject =
     isOneOf(previous, [...GRAMMAR.subjectPronouns, 'who', 'which', 'that', 'this']) ||
-    (hasTag(previous, 'NOUN', 'PROPN') && (hasObject(match) || parseClause([...match.before, match.first, ...match.after])?.verb === match.first));
+    (hasTag(previous, 'NOUN', 'PROPN') &&
+      (hasObject(match) ||
+        parseClause([...match.before, match.first, ...match.after])?.verb === match.first));
   return followsSubject && !isInverted ? 'past' : null;
 }

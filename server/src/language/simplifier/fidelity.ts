@@ -1,5 +1,6 @@
 const NUMBER = /\d+(?:[.,]\d+)*/g;
-const NEGATION = /\b(?:not|no|never|none|nobody|nothing|nowhere|neither|nor|cannot|without)\b|n['’]t\b/i;
+const NEGATION =
+  /\b(?:not|no|never|none|nobody|nothing|nowhere|neither|nor|cannot|without)\b|n['’]t\b/i;
 
 /** True if both texts hold the same numbers, and a negated `original` is still negated. */
 export function keepsNumbersAndNegation(original: string, simplified: string): boolean {

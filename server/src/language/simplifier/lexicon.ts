@@ -29,9 +29,10 @@ export interface Replacement {
 
 export const LEXICON_GROUPS = readContentDirectory('simplifier/lexicon', lexiconFileSchema).flat();
 
-const PROTECTED_PHRASES = readContentFile('simplifier/protected-phrases.yaml', z.array(z.string())).map(
-  (phrase) => phrase.split(' ').map(getMatchKey),
-);
+const PROTECTED_PHRASES = readContentFile(
+  'simplifier/protected-phrases.yaml',
+  z.array(z.string()),
+).map((phrase) => phrase.split(' ').map(getMatchKey));
 
 const replacementsByFirstKey = indexReplacements();
 
@@ -48,7 +49,9 @@ export function isProtected(words: Word[], index: number): boolean {
   const matchesKey = (word: Word | undefined, key: string): boolean =>
     word !== undefined && (getMatchKey(word.text) === key || getMatchKey(word.lemma) === key);
   return PROTECTED_PHRASES.some((keys) =>
-    keys.some((_, position) => keys.every((key, offset) => matchesKey(words[index - position + offset], key))),
+    keys.some((_, position) =>
+      keys.every((key, offset) => matchesKey(words[index - position + offset], key)),
+    ),
   );
 }
 
@@ -59,7 +62,9 @@ function getMatchKey(text: string): string {
 
 function indexReplacements(): Map<string, Replacement[]> {
   const replacements = LEXICON_GROUPS.flatMap(({ context, collocates, replacements: entries }) =>
-    Object.entries(entries).flatMap(([hard, plain]) => inflectEntry(context, hard, plain)).map((replacement) => ({ ...replacement, collocates })),
+    Object.entries(entries)
+      .flatMap(([hard, plain]) => inflectEntry(context, hard, plain))
+      .map((replacement) => ({ ...replacement, collocates })),
   ).sort((first, second) => second.keys.length - first.keys.length);
   const index = new Map<string, Replacement[]>();
   for (const replacement of replacements) {
@@ -76,14 +81,18 @@ function inflectEntry(context: ContextName, hard: string, plain: string): Replac
     text,
   });
   if (NOUN_CONTEXTS.includes(context)) {
-    return [createReplacement(hard, plain), createReplacement(pluralizePhrase(hard), pluralizePhrase(plain))];
+    return [
+      createReplacement(hard, plain),
+      createReplacement(pluralizePhrase(hard), pluralizePhrase(plain)),
+    ];
   }
   if (!VERB_CONTEXTS.includes(context)) {
     return [createReplacement(hard, plain)];
   }
   const hardForms = conjugatePhrase(hard);
   const plainForms = conjugatePhrase(plain);
-  const inflect = (form: keyof VerbForms): Replacement => createReplacement(hardForms[form], plainForms[form]);
+  const inflect = (form: keyof VerbForms): Replacement =>
+    createReplacement(hardForms[form], plainForms[form]);
   const presentForms = [inflect('base'), inflect('thirdPerson'), inflect('gerund')];
   return hardForms.past === hardForms.participle && plainForms.past !== plainForms.participle
     ? [...presentForms, { ...inflect('past'), participleText: plainForms.participle }]

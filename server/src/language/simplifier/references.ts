@@ -1,6 +1,15 @@
 import type { Clause } from './clauses';
 import { GRAMMAR } from './grammar';
-import { containsAny, hasTag, hasCapital, isComma, isOneOf, joinWords, embedWords, type Word } from './words';
+import {
+  containsAny,
+  hasTag,
+  hasCapital,
+  isComma,
+  isOneOf,
+  joinWords,
+  embedWords,
+  type Word,
+} from './words';
 
 /** The words by which a new sentence refers to something in the previous one. */
 export interface Reference {
@@ -18,7 +27,10 @@ export function referToSubject(subject: Word[]): Reference | null {
     return null;
   }
   if (subject.length === 1 && isOneOf(first, [...GRAMMAR.subjectPronouns, 'this', 'these'])) {
-    return { text: embedWords(subject), isPlural: isOneOf(first, ['i', 'we', 'you', 'they', 'these']) };
+    return {
+      text: embedWords(subject),
+      isPlural: isOneOf(first, ['i', 'we', 'you', 'they', 'these']),
+    };
   }
   const headPhrase = getHeadPhrase(subject);
   const head = headPhrase.at(-1);

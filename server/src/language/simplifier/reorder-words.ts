@@ -2,7 +2,19 @@ import { conjugateVerb } from '../text/inflection';
 import { parseClause } from './clauses';
 import { GRAMMAR } from './grammar';
 import { isAssertion } from './scope';
-import { containsAny, embedWords, hasCapital, hasTag, isComma, isOneOf, isVerbal, joinWords, parseWords, startSentence, type Word } from './words';
+import {
+  containsAny,
+  embedWords,
+  hasCapital,
+  hasTag,
+  isComma,
+  isOneOf,
+  isVerbal,
+  joinWords,
+  parseWords,
+  startSentence,
+  type Word,
+} from './words';
 
 const MAX_MOVED_SUBJECT_WORD_COUNT = 6;
 const AGENT_FOLLOWERS = ['in', 'on', 'during', 'between', 'as', 'to'];
@@ -25,7 +37,13 @@ function moveHowever(words: Word[]): string | null {
   const index = words.findIndex((word) => word.text === 'however');
   const before = words.slice(0, index - 1);
   const after = words.slice(index + 2);
-  if (index < 2 || !isComma(words[index - 1]) || !isComma(words[index + 1]) || before.some(isComma) || hasTag(words[0], 'CCONJ')) {
+  if (
+    index < 2 ||
+    !isComma(words[index - 1]) ||
+    !isComma(words[index + 1]) ||
+    before.some(isComma) ||
+    hasTag(words[0], 'CCONJ')
+  ) {
     return null;
   }
   const clause = parseClause([...before, ...after]);
@@ -44,17 +62,34 @@ function makeActive(words: Word[]): string | null {
     return null;
   }
   const [auxiliary, participle, ...rest] = clause.predicate;
-  const isPassive = isOneOf(auxiliary, ['was', 'were']) && participle !== undefined && GRAMMAR.actionVerbs.includes(participle.lemma) && !participle.normal.endsWith('ing');
+  const isPassive =
+    isOneOf(auxiliary, ['was', 'were']) &&
+    participle !== undefined &&
+    GRAMMAR.actionVerbs.includes(participle.lemma) &&
+    !participle.normal.endsWith('ing');
   const byIndex = rest.findIndex((word) => word.text === 'by');
   const circumstance = rest.slice(0, byIndex);
   const agent = findAgent(rest.slice(byIndex + 1));
   const tail = rest.slice(byIndex + 1 + agent.length);
-  if (!isPassive || byIndex === -1 || agent.length === 0 || !isMovable(clause.subject) || ![circumstance, tail].every(isCircumstance)) {
+  if (
+    !isPassive ||
+    byIndex === -1 ||
+    agent.length === 0 ||
+    !isMovable(clause.subject) ||
+    ![circumstance, tail].every(isCircumstance)
+  ) {
     return null;
   }
   const subject = embedWords(clause.subject);
   const object = OBJECT_FORMS.get(subject.toLowerCase()) ?? subject;
-  const parts = [joinWords(clause.opener), joinWords(agent), conjugateVerb(participle.lemma).past, object, joinWords(circumstance), joinWords(tail)];
+  const parts = [
+    joinWords(clause.opener),
+    joinWords(agent),
+    conjugateVerb(participle.lemma).past,
+    object,
+    joinWords(circumstance),
+    joinWords(tail),
+  ];
   return startSentence(parts.filter(Boolean).join(' '));
 }
 
@@ -62,15 +97,27 @@ function makeActive(words: Word[]): string | null {
 function findAgent(words: Word[]): Word[] {
   const endIndex = words.findIndex((word) => isOneOf(word, AGENT_FOLLOWERS));
   const agent = endIndex === -1 ? words : words.slice(0, endIndex);
-  const isNounPhrase = !agent.some((word) => isVerbal(word) || isComma(word) || /\d/.test(word.text));
-  return isNounPhrase && agent.some(hasCapital) && !containsAny(agent, GRAMMAR.monthsAndDays) ? agent : [];
+  const isNounPhrase = !agent.some(
+    (word) => isVerbal(word) || isComma(word) || /\d/.test(word.text),
+  );
+  return isNounPhrase && agent.some(hasCapital) && !containsAny(agent, GRAMMAR.monthsAndDays)
+    ? agent
+    : [];
 }
 
 function isMovable(subject: Word[]): boolean {
-  return subject.length <= MAX_MOVED_SUBJECT_WORD_COUNT && !subject.some((word) => isComma(word) || isVerbal(word));
+  return (
+    subject.length <= MAX_MOVED_SUBJECT_WORD_COUNT &&
+    !subject.some((word) => isComma(word) || isVerbal(word))
+  );
 }
 
 /** True if `words` are empty, or a phrase with no second verb that depends on the passive. */
 function isCircumstance(words: Word[]): boolean {
-  return words.length === 0 || (hasTag(words[0], 'ADP', 'PART') && !words.some((word) => hasTag(word, 'CCONJ', 'AUX')) && !words.some((word, index) => isComma(word) && !hasTag(words[index + 1], 'NUM', 'PROPN')));
+  return (
+    words.length === 0 ||
+    (hasTag(words[0], 'ADP', 'PART') &&
+      !words.some((word) => hasTag(word, 'CCONJ', 'AUX')) &&
+      !words.some((word, index) => isComma(word) && !hasTag(words[index + 1], 'NUM', 'PROPN')))
+  );
 }

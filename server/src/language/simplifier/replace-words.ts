@@ -2,7 +2,15 @@ import { chooseIndefiniteArticle } from '../text/indefinite-article';
 import { matchLetterCase } from '../text/letter-case';
 import { classifyPastForm, fitsContext, type Match } from './contexts';
 import { findReplacements, isProtected, type Replacement } from './lexicon';
-import { startSentence, hasTag, hasCapital, isOneOf, joinWords, parseWords, type Word } from './words';
+import {
+  startSentence,
+  hasTag,
+  hasCapital,
+  isOneOf,
+  joinWords,
+  parseWords,
+  type Word,
+} from './words';
 
 interface Edit {
   wordCount: number;
@@ -27,7 +35,11 @@ export function replaceWords(sentence: string): string {
       output.push(word);
     } else {
       repairArticle(output.at(-1), edit.text || (words[nextIndex]?.text ?? ''));
-      output.push({ ...word, text: edit.text, hasSpaceBefore: word.hasSpaceBefore && edit.text !== '' });
+      output.push({
+        ...word,
+        text: edit.text,
+        hasSpaceBefore: word.hasSpaceBefore && edit.text !== '',
+      });
     }
   }
   return hasCapital(words[0]) ? startSentence(joinWords(output)) : joinWords(output);
@@ -36,9 +48,19 @@ export function replaceWords(sentence: string): string {
 function findEdit(words: Word[], index: number, first: Word): Edit | null {
   for (const replacement of findReplacements(words, index)) {
     const wordCount = replacement.keys.length;
-    const match = { before: words.slice(0, index), first, after: words.slice(index + wordCount), plainText: replacement.text };
+    const match = {
+      before: words.slice(0, index),
+      first,
+      after: words.slice(index + wordCount),
+      plainText: replacement.text,
+    };
     const isFixed = replacement.keys.some((_, offset) => isFixedWord(words, index + offset));
-    if (isFixed || !fitsContext(replacement.context, match) || !hasCollocate(replacement, match) || repeatsNeighbor(match)) {
+    if (
+      isFixed ||
+      !fitsContext(replacement.context, match) ||
+      !hasCollocate(replacement, match) ||
+      repeatsNeighbor(match)
+    ) {
       continue;
     }
     const text = selectForm(replacement, match);
@@ -58,14 +80,19 @@ function isFixedWord(words: Word[], index: number): boolean {
 }
 
 function hasCollocate({ collocates }: Replacement, { after }: Match): boolean {
-  return collocates === undefined || after.slice(0, COLLOCATE_WINDOW).some((word) => collocates.includes(word.lemma));
+  return (
+    collocates === undefined ||
+    after.slice(0, COLLOCATE_WINDOW).some((word) => collocates.includes(word.lemma))
+  );
 }
 
 /** Prevents `help and help` from `help and assist`: the writer meant two different things. */
 function repeatsNeighbor({ before, after, plainText }: Match): boolean {
   const stem = plainText.slice(0, MIN_DISTINCTIVE_WORD_LENGTH);
   return [...before.slice(-2), ...after.slice(0, 2)].some(
-    (word) => word.normal === plainText || (stem.length === MIN_DISTINCTIVE_WORD_LENGTH && word.normal.startsWith(stem)),
+    (word) =>
+      word.normal === plainText ||
+      (stem.length === MIN_DISTINCTIVE_WORD_LENGTH && word.normal.startsWith(stem)),
   );
 }
 

@@ -22,7 +22,8 @@ export function hasReport(words: Word[]): boolean {
 export function hasFinalAttribution(words: Word[]): boolean {
   const commaIndex = words.findLastIndex(isComma);
   const ending = words.slice(commaIndex + 1);
-  const isTag = ending.length <= MAX_ATTRIBUTION_WORD_COUNT && [ending[0], ending.at(-1)].some(isReportingVerb);
+  const isTag =
+    ending.length <= MAX_ATTRIBUTION_WORD_COUNT && [ending[0], ending.at(-1)].some(isReportingVerb);
   return commaIndex > 0 && (isTag || ending[0]?.normal === 'according');
 }
 
@@ -44,5 +45,7 @@ export function isFact(words: Word[]): boolean {
 /** True if the predicate has one verb group, so that a phrase after it can modify no other. */
 export function hasSingleVerbGroup({ predicate }: Clause): boolean {
   const endIndex = predicate.findIndex((word) => !isVerbal(word) && !isAdverbial(word));
-  return endIndex === -1 || !predicate.slice(endIndex).some((word) => isVerbal(word) && !word.isNested);
+  return (
+    endIndex === -1 || !predicate.slice(endIndex).some((word) => isVerbal(word) && !word.isNested)
+  );
 }

@@ -29,7 +29,12 @@ function simplifyStatement(text: string): string {
   const statement = text.replace(FINAL_PUNCTUATION, '');
   const punctuation = text.slice(statement.length);
   const parts = punctuation.includes('?') ? [statement] : splitClauses(statement).map(reorderWords);
-  return parts.map(replaceWords).map((part, index) => (index < parts.length - 1 ? endSentence(part) : part)).join(' ') + punctuation;
+  return (
+    parts
+      .map(replaceWords)
+      .map((part, index) => (index < parts.length - 1 ? endSentence(part) : part))
+      .join(' ') + punctuation
+  );
 }
 
 function endSentence(statement: string): string {

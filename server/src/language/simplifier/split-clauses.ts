@@ -1,11 +1,32 @@
 import { countWords } from '@offcuff/domain';
 
 import { hasFinalAttribution } from './scope';
-import { splitFinalCircumstance, splitFinalMeans, splitFinalPurpose, splitLeadingPurpose } from './splits/adverbials';
+import {
+  splitFinalCircumstance,
+  splitFinalMeans,
+  splitFinalPurpose,
+  splitLeadingPurpose,
+} from './splits/adverbials';
 import { type BoundaryRule, splitAtBoundary, type SplitRule } from './splits/boundaries';
-import { splitJuxtaposedClause, splitLeadingClause, splitLinkedClause } from './splits/linked-clauses';
-import { splitClassification, splitFinalAppositive, splitFinalExamples, splitFinalRelative, splitIndefiniteModifier } from './splits/noun-modifiers';
-import { splitAbsolutePhrase, splitEarlierAction, splitFinalParticiple, splitLaterAction, splitLeadingParticiple } from './splits/participles';
+import {
+  splitJuxtaposedClause,
+  splitLeadingClause,
+  splitLinkedClause,
+} from './splits/linked-clauses';
+import {
+  splitClassification,
+  splitFinalAppositive,
+  splitFinalExamples,
+  splitFinalRelative,
+  splitIndefiniteModifier,
+} from './splits/noun-modifiers';
+import {
+  splitAbsolutePhrase,
+  splitEarlierAction,
+  splitFinalParticiple,
+  splitLaterAction,
+  splitLeadingParticiple,
+} from './splits/participles';
 import { splitSecondReport } from './splits/reported-speech';
 import { splitSecondPredicate } from './splits/shared-subject';
 import { splitNameAside, splitSubjectAside } from './splits/subject-asides';
@@ -25,7 +46,11 @@ const PHRASE_RULES: BoundaryRule[] = [
   splitClassification,
   splitIndefiniteModifier,
 ];
-const ADVERBIAL_RULES: BoundaryRule[] = [splitFinalCircumstance, splitFinalMeans, splitFinalPurpose];
+const ADVERBIAL_RULES: BoundaryRule[] = [
+  splitFinalCircumstance,
+  splitFinalMeans,
+  splitFinalPurpose,
+];
 
 /** In order of precedence: a rule may assume that the larger structures above it are absent. */
 const SPLIT_RULES: SplitRule[] = [

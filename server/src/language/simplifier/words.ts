@@ -52,7 +52,14 @@ function mergeCompounds(tokens: Token[], text: string): Token[] {
       const normal = compound.toLowerCase();
       const partOfSpeech = hasTag(token, 'NOUN', 'PROPN', 'NUM') ? token.partOfSpeech : 'ADJ';
       mergedTokens.pop();
-      mergedTokens.push({ ...previous, text: compound, end: token.end, normal, lemma: normal, partOfSpeech });
+      mergedTokens.push({
+        ...previous,
+        text: compound,
+        end: token.end,
+        normal,
+        lemma: normal,
+        partOfSpeech,
+      });
     } else {
       mergedTokens.push(token);
     }
@@ -67,7 +74,10 @@ export function joinWords(words: Word[]): string {
     .trim();
 }
 
-export function hasTag(word: Pick<Word, 'partOfSpeech'> | undefined, ...tags: PartOfSpeech[]): boolean {
+export function hasTag(
+  word: Pick<Word, 'partOfSpeech'> | undefined,
+  ...tags: PartOfSpeech[]
+): boolean {
   return word !== undefined && tags.includes(word.partOfSpeech);
 }
 

@@ -2,7 +2,17 @@ import { countFiniteVerbs, isAuxiliary, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { conjugateBe, referToSubject } from '../references';
 import { hasSingleVerbGroup, isAssertion, isFact } from '../scope';
-import { containsAny, embedWords, hasTag, isComma, isGerund, isOneOf, joinWords, startsWithPhrase, type Word } from '../words';
+import {
+  containsAny,
+  embedWords,
+  hasTag,
+  isComma,
+  isGerund,
+  isOneOf,
+  joinWords,
+  startsWithPhrase,
+  type Word,
+} from '../words';
 import { type Boundary, runsToEnd } from './boundaries';
 
 const MIN_ADVERBIAL_WORD_COUNT = 6;
@@ -25,7 +35,11 @@ export function splitFinalCircumstance(boundary: Boundary): string | null {
   const { left, leftClause, right } = boundary;
   const isLinked = GRAMMAR.phraseLinks.some((phrase) => startsWithPhrase(right, phrase));
   const isPerfect = isOneOf(leftClause.verb, ['has', 'have']);
-  return isLinked && !isPerfect && modifiesMainVerb(boundary) && isFact(left) && !isOneOf(left.at(-1), GRAMMAR.timeUnits)
+  return isLinked &&
+    !isPerfect &&
+    modifiesMainVerb(boundary) &&
+    isFact(left) &&
+    !isOneOf(left.at(-1), GRAMMAR.timeUnits)
     ? `this ${conjugateBe(false, leftClause.isPast)} ${joinWords(right)}`
     : null;
 }
@@ -50,20 +64,47 @@ export function splitFinalMeans(boundary: Boundary): string | null {
 /** `A in order to help…` becomes `A. The aim is to help…` */
 export function splitFinalPurpose(boundary: Boundary): string | null {
   const { left, leftClause, right } = boundary;
-  const marker = ['in order to', 'in an effort to', 'in an attempt to', 'in a bid to', 'so as to'].find((phrase) => startsWithPhrase(right, phrase));
+  const marker = [
+    'in order to',
+    'in an effort to',
+    'in an attempt to',
+    'in a bid to',
+    'so as to',
+  ].find((phrase) => startsWithPhrase(right, phrase));
   const infinitive = marker === undefined ? right : right.slice(marker.split(' ').length - 1);
   // A bare infinitive after a verb or noun that takes one (`asked them to`) is not a purpose.
-  const isPurpose = marker !== undefined || (isOneOf(right[0], ['to']) && isOneOf(right[1], GRAMMAR.purposeVerbs) && !left.some((word) => GRAMMAR.infinitiveHeads.includes(word.lemma)) && hasTag(left.at(-1), 'NOUN', 'PROPN', 'NUM'));
-  const isRequirement = containsAny(leftClause.predicate, ['must', 'need', 'needs', 'should', 'can']);
-  return isPurpose && !isRequirement && modifiesMainVerb(boundary) ? stateAim(infinitive, leftClause.isPast) : null;
+  const isPurpose =
+    marker !== undefined ||
+    (isOneOf(right[0], ['to']) &&
+      isOneOf(right[1], GRAMMAR.purposeVerbs) &&
+      !left.some((word) => GRAMMAR.infinitiveHeads.includes(word.lemma)) &&
+      hasTag(left.at(-1), 'NOUN', 'PROPN', 'NUM'));
+  const isRequirement = containsAny(leftClause.predicate, [
+    'must',
+    'need',
+    'needs',
+    'should',
+    'can',
+  ]);
+  return isPurpose && !isRequirement && modifiesMainVerb(boundary)
+    ? stateAim(infinitive, leftClause.isPast)
+    : null;
 }
 
 /** `To help…, A` becomes `A. The aim is to help…` */
 export function splitLeadingPurpose(words: Word[]): string[] | null {
   const clause = parseClause(words);
   const infinitive = clause?.opener.slice(0, -1) ?? [];
-  const isPurpose = isOneOf(infinitive[0], ['to']) && isOneOf(infinitive[1], GRAMMAR.purposeVerbs) && !infinitive.some(isComma);
-  if (clause === null || !isPurpose || infinitive.length < MIN_ADVERBIAL_WORD_COUNT || !isFact(words)) {
+  const isPurpose =
+    isOneOf(infinitive[0], ['to']) &&
+    isOneOf(infinitive[1], GRAMMAR.purposeVerbs) &&
+    !infinitive.some(isComma);
+  if (
+    clause === null ||
+    !isPurpose ||
+    infinitive.length < MIN_ADVERBIAL_WORD_COUNT ||
+    !isFact(words)
+  ) {
     return null;
   }
   return [joinWords([...clause.subject, ...clause.predicate]), stateAim(infinitive, clause.isPast)];

@@ -19,7 +19,8 @@ const MIN_PART_WORD_COUNT = 3;
 
 /** Divides `words` at the boundary nearest to the middle that one of `rules` accepts. */
 export function splitAtBoundary(words: Word[], rules: BoundaryRule[]): string[] | null {
-  const measureImbalance = ({ left, right }: Boundary): number => Math.abs(left.length - right.length);
+  const measureImbalance = ({ left, right }: Boundary): number =>
+    Math.abs(left.length - right.length);
   const boundaries = words
     .flatMap((_, index) => findBoundary(words, index) ?? [])
     .sort((first, second) => measureImbalance(first) - measureImbalance(second));
@@ -43,8 +44,13 @@ function findBoundary(words: Word[], index: number): Boundary | null {
   }
   const leftClause = parseClause(left);
   const hasUnclosedAside = left.filter(isDash).length % 2 === 1 && right.some(isDash);
-  const hasCompletePredicate = leftClause !== null && leftClause.predicate.length > 1 && !hasTag(left.at(-1), 'AUX', 'DET', 'CCONJ', 'SCONJ', 'PART');
-  return hasCompletePredicate && !hasUnclosedAside && !hasUnfinishedClause(left) ? { separator, left, leftClause, right } : null;
+  const hasCompletePredicate =
+    leftClause !== null &&
+    leftClause.predicate.length > 1 &&
+    !hasTag(left.at(-1), 'AUX', 'DET', 'CCONJ', 'SCONJ', 'PART');
+  return hasCompletePredicate && !hasUnclosedAside && !hasUnfinishedClause(left)
+    ? { separator, left, leftClause, right }
+    : null;
 }
 
 function getSeparator(words: Word[], index: number): Boundary['separator'] | null {
@@ -81,7 +87,8 @@ function continuesPhrase(before: Word[], after: Word[]): boolean {
   if (isOneOf(after[0], ['and', 'or'])) {
     return before.some(isComma) && !after.some(isVerbal);
   }
-  const isListItem = hasTag(after[0], 'NOUN', 'PROPN', 'ADJ', 'NUM', 'DET') && countFiniteVerbs(after) === 0;
+  const isListItem =
+    hasTag(after[0], 'NOUN', 'PROPN', 'ADJ', 'NUM', 'DET') && countFiniteVerbs(after) === 0;
   return isListItem || isOneOf(after[0], ['which', 'who', 'including', 'such']);
 }
 

@@ -3,7 +3,17 @@ import { type Clause, countFiniteVerbs, findLeadingVerb, parseClause } from '../
 import { GRAMMAR } from '../grammar';
 import { conjugateBe, isPluralNoun, type Reference, referToSubject } from '../references';
 import { isAssertion, isFact } from '../scope';
-import { containsAny, embedWords, hasTag, isComma, isGerund, isOneOf, isVerbal, joinWords, type Word } from '../words';
+import {
+  containsAny,
+  embedWords,
+  hasTag,
+  isComma,
+  isGerund,
+  isOneOf,
+  isVerbal,
+  joinWords,
+  type Word,
+} from '../words';
 import { type Boundary, isFinalAside, runsToEnd } from './boundaries';
 
 const CLAUSE_REFERENCE: Reference = { text: 'this', isPlural: false };
@@ -13,13 +23,20 @@ const PAST_ADVERBS = ['formerly', 'originally', 'previously', 'initially', 'once
 export function splitFinalParticiple(boundary: Boundary): string | null {
   const { left, leftClause, right } = boundary;
   const participle = findLeadingVerb(right);
-  if (participle === undefined || !isGerund(participle) || !isFinalAside(boundary) || !isAssertion(left)) {
+  if (
+    participle === undefined ||
+    !isGerund(participle) ||
+    !isFinalAside(boundary) ||
+    !isAssertion(left)
+  ) {
     return null;
   }
   if (GRAMMAR.resultVerbs.includes(participle.lemma)) {
     return makeFinite(CLAUSE_REFERENCE, right, leftClause);
   }
-  const reference = GRAMMAR.subjectVerbs.includes(participle.lemma) ? referToSubject(leftClause.subject) : null;
+  const reference = GRAMMAR.subjectVerbs.includes(participle.lemma)
+    ? referToSubject(leftClause.subject)
+    : null;
   return reference && makeFinite(reference, right, leftClause);
 }
 
@@ -31,19 +48,31 @@ export function splitAbsolutePhrase(boundary: Boundary): string | null {
   }
   const verbIndex = right.findIndex(isVerbal);
   const subject = right.slice(1, verbIndex);
-  const isSimpleSubject = subject.length > 0 && hasTag(subject.at(-1), 'NOUN', 'PROPN') && !subject.some((word) => hasTag(word, 'ADP', 'CCONJ', 'PUNCT'));
+  const isSimpleSubject =
+    subject.length > 0 &&
+    hasTag(subject.at(-1), 'NOUN', 'PROPN') &&
+    !subject.some((word) => hasTag(word, 'ADP', 'CCONJ', 'PUNCT'));
   // `the gold going to Peru and the silver to Chile` leaves out a second verb.
   if (!isGerund(right[verbIndex]) || !isSimpleSubject || containsAny(right, ['and', 'being'])) {
     return null;
   }
-  return makeFinite({ text: joinWords(subject), isPlural: isPluralNoun(subject.at(-1)) }, right.slice(verbIndex), leftClause);
+  return makeFinite(
+    { text: joinWords(subject), isPlural: isPluralNoun(subject.at(-1)) },
+    right.slice(verbIndex),
+    leftClause,
+  );
 }
 
 /** `She left before finding work` becomes `She left. Then she found work.` */
 export function splitLaterAction({ left, leftClause, right }: Boundary): string | null {
   const [link, ...phrase] = right;
   const reference = referToSubject(leftClause.subject);
-  const isSequence = isOneOf(link, ['before']) && isGerund(phrase[0]) && leftClause.isPast && !hasTag(left.at(-1), 'ADV') && !isOneOf(left.at(-1), GRAMMAR.timeUnits);
+  const isSequence =
+    isOneOf(link, ['before']) &&
+    isGerund(phrase[0]) &&
+    leftClause.isPast &&
+    !hasTag(left.at(-1), 'ADV') &&
+    !isOneOf(left.at(-1), GRAMMAR.timeUnits);
   if (!isSequence || reference === null || !isFact(left) || !runsToEnd(right)) {
     return null;
   }
@@ -57,17 +86,34 @@ function makeFinite(subject: Reference, phrase: Word[], mainClause: Clause): str
   const participle = phrase[index];
   const rest = phrase.slice(index + 1);
   const hasSecondParticiple = rest.some(
-    (word, restIndex) => word.normal.endsWith('ing') && (hasTag(rest[restIndex - 1], 'CCONJ', 'ADV') || isComma(rest[restIndex - 1])),
+    (word, restIndex) =>
+      word.normal.endsWith('ing') &&
+      (hasTag(rest[restIndex - 1], 'CCONJ', 'ADV') || isComma(rest[restIndex - 1])),
   );
-  const hasOtherVerb = countFiniteVerbs(mainClause.predicate) > 0 || mainClause.predicate.some((word, wordIndex) => word.normal === 'to' && isVerbal(mainClause.predicate[wordIndex + 1]));
-  if (participle === undefined || hasSecondParticiple || hasOtherVerb || containsAny(phrase.slice(0, index), ['not', 'thereby'])) {
+  const hasOtherVerb =
+    countFiniteVerbs(mainClause.predicate) > 0 ||
+    mainClause.predicate.some(
+      (word, wordIndex) => word.normal === 'to' && isVerbal(mainClause.predicate[wordIndex + 1]),
+    );
+  if (
+    participle === undefined ||
+    hasSecondParticiple ||
+    hasOtherVerb ||
+    containsAny(phrase.slice(0, index), ['not', 'thereby'])
+  ) {
     return null;
   }
   const verb = conjugateLike(participle.lemma, subject.isPlural, mainClause);
-  return [subject.text, joinWords(phrase.slice(0, index)), verb, joinWords(rest)].filter(Boolean).join(' ');
+  return [subject.text, joinWords(phrase.slice(0, index)), verb, joinWords(rest)]
+    .filter(Boolean)
+    .join(' ');
 }
 
-function conjugateLike(lemma: string, isPlural: boolean, { verb, isPast, predicate }: Clause): string {
+function conjugateLike(
+  lemma: string,
+  isPlural: boolean,
+  { verb, isPast, predicate }: Clause,
+): string {
   if (isOneOf(verb, GRAMMAR.modals)) {
     return `${verb.normal} ${lemma}`;
   }
@@ -75,7 +121,10 @@ function conjugateLike(lemma: string, isPlural: boolean, { verb, isPast, predica
     return conjugateBe(isPlural, isPast);
   }
   const forms = conjugateVerb(lemma);
-  if (isOneOf(verb, ['has', 'have']) && findLeadingVerb(predicate.slice(predicate.indexOf(verb) + 1))) {
+  if (
+    isOneOf(verb, ['has', 'have']) &&
+    findLeadingVerb(predicate.slice(predicate.indexOf(verb) + 1))
+  ) {
     return `${isPlural ? 'have' : 'has'} ${forms.participle}`;
   }
   if (isPast) {
@@ -85,13 +134,19 @@ function conjugateLike(lemma: string, isPlural: boolean, { verb, isPast, predica
 }
 
 /** Returns `built in May` as `was built in May`, or null unless the participle's tense is known. */
-export function describeWithParticiple(phrase: Word[], clause: Clause, subject: Reference): string | null {
+export function describeWithParticiple(
+  phrase: Word[],
+  clause: Clause,
+  subject: Reference,
+): string | null {
   const participle = findLeadingVerb(phrase);
   const isEvent = isOneOf(participle, GRAMMAR.eventParticiples);
   if (!isEvent && !isOneOf(participle, GRAMMAR.stateParticiples)) {
     return null;
   }
-  const isPast = (isEvent || clause.isPast || isOneOf(phrase[0], PAST_ADVERBS)) && !containsAny(phrase, ['now', 'today']);
+  const isPast =
+    (isEvent || clause.isPast || isOneOf(phrase[0], PAST_ADVERBS)) &&
+    !containsAny(phrase, ['now', 'today']);
   return `${conjugateBe(subject.isPlural, isPast)} ${embedWords(phrase)}`;
 }
 
@@ -101,27 +156,47 @@ export function splitLeadingParticiple(words: Word[]): string[] | null {
   const phrase = clause?.opener.slice(0, -1) ?? [];
   const reference = clause && referToSubject(clause.subject);
   // These often dangle: in `Born in Rome, her career began…` the career was not born.
-  const mayDangle = isOneOf(phrase[0], ['based']) || isOneOf(clause?.subject[0], ['i', ...GRAMMAR.possessives]);
+  const mayDangle =
+    isOneOf(phrase[0], ['based']) || isOneOf(clause?.subject[0], ['i', ...GRAMMAR.possessives]);
   if (clause === null || reference === null || mayDangle || phrase.some(isComma)) {
     return null;
   }
   const description = describeWithParticiple(phrase, clause, reference);
   return description === null
     ? null
-    : [`${joinWords(clause.subject)} ${description}`, `${reference.text} ${joinWords(clause.predicate)}`];
+    : [
+        `${joinWords(clause.subject)} ${description}`,
+        `${reference.text} ${joinWords(clause.predicate)}`,
+      ];
 }
 
 /** `After leaving school, he sold cars` becomes `He left school. Then he sold cars.` */
 export function splitEarlierAction(words: Word[]): string[] | null {
   const clause = parseClause(words);
   const [link, ...phrase] = clause?.opener.slice(0, -1) ?? [];
-  if (clause === null || !isOneOf(link, ['after']) || !isGerund(phrase[0]) || phrase.some(isComma)) {
+  if (
+    clause === null ||
+    !isOneOf(link, ['after']) ||
+    !isGerund(phrase[0]) ||
+    phrase.some(isComma)
+  ) {
     return null;
   }
   const reference = referToSubject(clause.subject);
-  if (reference === null || !clause.isPast || isOneOf(phrase[0], ['having']) || isOneOf(clause.subject[0], GRAMMAR.possessives)) {
+  if (
+    reference === null ||
+    !clause.isPast ||
+    isOneOf(phrase[0], ['having']) ||
+    isOneOf(clause.subject[0], GRAMMAR.possessives)
+  ) {
     return null;
   }
-  const firstSentence = makeFinite({ ...reference, text: joinWords(clause.subject) }, phrase, clause);
-  return firstSentence === null ? null : [firstSentence, `then ${reference.text} ${joinWords(clause.predicate)}`];
+  const firstSentence = makeFinite(
+    { ...reference, text: joinWords(clause.subject) },
+    phrase,
+    clause,
+  );
+  return firstSentence === null
+    ? null
+    : [firstSentence, `then ${reference.text} ${joinWords(clause.predicate)}`];
 }

@@ -1,4 +1,10 @@
-import { type Clause, countFiniteVerbs, findLeadingVerb, isAuxiliary, isPastForm } from '../clauses';
+import {
+  type Clause,
+  countFiniteVerbs,
+  findLeadingVerb,
+  isAuxiliary,
+  isPastForm,
+} from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { referToClauseSubject } from '../references';
 import { hasOpenScope, hasSingleVerbGroup } from '../scope';
@@ -39,7 +45,9 @@ function endsOnlyPredicate({ left, leftClause: { predicate, verb } }: Boundary):
  */
 function findSharedAuxiliary(verb: Word, predicate: Word[], firstClause: Clause): string | null {
   if (isAuxiliary(verb)) {
-    const mayBeInfinitive = isOneOf(verb, ['have', 'do']) && containsAny(firstClause.predicate, ['to', ...GRAMMAR.modals]);
+    const mayBeInfinitive =
+      isOneOf(verb, ['have', 'do']) &&
+      containsAny(firstClause.predicate, ['to', ...GRAMMAR.modals]);
     return mayBeInfinitive ? null : '';
   }
   const next = predicate[predicate.indexOf(verb) + 1];
@@ -47,8 +55,12 @@ function findSharedAuxiliary(verb: Word, predicate: Word[], firstClause: Clause)
     return isFinitePast(next, firstClause) ? '' : null;
   }
   if (verb.normal === verb.lemma) {
-    const sharesModal = isOneOf(firstClause.verb, GRAMMAR.modals) && hasSingleVerbGroup(firstClause);
-    const isSafe = hasTag(next, 'DET', 'PRON') && !containsAny(firstClause.predicate, GRAMMAR.negations) && !firstClause.predicate.some(isComma);
+    const sharesModal =
+      isOneOf(firstClause.verb, GRAMMAR.modals) && hasSingleVerbGroup(firstClause);
+    const isSafe =
+      hasTag(next, 'DET', 'PRON') &&
+      !containsAny(firstClause.predicate, GRAMMAR.negations) &&
+      !firstClause.predicate.some(isComma);
     return sharesModal && isSafe ? firstClause.verb.normal : null;
   }
   const isThirdPerson = (word: Word): boolean => word.normal.endsWith('s') && !isPastForm(word);
@@ -58,7 +70,9 @@ function findSharedAuxiliary(verb: Word, predicate: Word[], firstClause: Clause)
 
 /** After a passive, an `-ed` verb is a second participle unless it has an object. */
 function isFinitePast(next: Word | undefined, { isPast, predicate, verb }: Clause): boolean {
-  const hasParticiple = predicate.some((word) => word !== verb && isVerbal(word) && isPastForm(word));
+  const hasParticiple = predicate.some(
+    (word) => word !== verb && isVerbal(word) && isPastForm(word),
+  );
   if (!isPast || isOneOf(verb, ['had', 'did']) || isOneOf(next, ['by'])) {
     return false;
   }

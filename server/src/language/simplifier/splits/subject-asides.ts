@@ -1,26 +1,42 @@
 import { isCapitalized } from '../../text/letter-case';
 import { type Clause, countFiniteVerbs, findLeadingVerb, parseClause } from '../clauses';
 import { conjugateBe, findFinalName, type Reference, referToSubject } from '../references';
-import { containsAny, hasTag, hasCapital, isComma, isDash, isOneOf, joinWords, type Word } from '../words';
+import {
+  containsAny,
+  hasTag,
+  hasCapital,
+  isComma,
+  isDash,
+  isOneOf,
+  joinWords,
+  type Word,
+} from '../words';
 import { describeWithParticiple } from './participles';
 
 const MIN_ASIDE_WORD_COUNT = 3;
 
 /** `The bridge, which opened in May, is closed` becomes `The bridge opened in May. It is closed.` */
 export function splitSubjectAside(words: Word[]): string[] | null {
-  for (const [startIndex, endIndex] of findAsides(words, (after) => findLeadingVerb(after) !== undefined)) {
+  for (const [startIndex, endIndex] of findAsides(
+    words,
+    (after) => findLeadingVerb(after) !== undefined,
+  )) {
     const aside = words.slice(startIndex + 1, endIndex);
     const clause = parseClause([...words.slice(0, startIndex), ...words.slice(endIndex + 1)]);
     if (clause === null || clause.opener.length + clause.subject.length !== startIndex) {
       continue;
     }
     const reference = referToSubject(clause.subject);
-    const description = reference && hasOneNoun(clause.subject) && describeAside(aside, clause, reference);
+    const description =
+      reference && hasOneNoun(clause.subject) && describeAside(aside, clause, reference);
     if (reference && description) {
       const predicate = joinWords(clause.predicate);
       // An opener belongs to the main verb, so the main clause then comes first.
       return clause.opener.length > 0
-        ? [`${joinWords(words.slice(0, startIndex))} ${predicate}`, `${reference.text} ${description}`]
+        ? [
+            `${joinWords(words.slice(0, startIndex))} ${predicate}`,
+            `${reference.text} ${description}`,
+          ]
         : [`${joinWords(clause.subject)} ${description}`, `${reference.text} ${predicate}`];
     }
   }
@@ -50,8 +66,14 @@ function isDelimiterPair(opening: Word, closing: Word): boolean {
 
 /** In `the head of the bank, which…` the aside may describe either noun. */
 function hasOneNoun(subject: Word[]): boolean {
-  const isName = hasCapital(subject.at(-1)) && subject.every((word) => hasCapital(word) || hasTag(word, 'ADP', 'DET', 'PUNCT'));
-  return isName || (hasTag(subject.at(-1), 'NOUN', 'PROPN', 'PUNCT') && !subject.some((word) => hasTag(word, 'ADP', 'VERB')));
+  const isName =
+    hasCapital(subject.at(-1)) &&
+    subject.every((word) => hasCapital(word) || hasTag(word, 'ADP', 'DET', 'PUNCT'));
+  return (
+    isName ||
+    (hasTag(subject.at(-1), 'NOUN', 'PROPN', 'PUNCT') &&
+      !subject.some((word) => hasTag(word, 'ADP', 'VERB')))
+  );
 }
 
 /** Returns `aside` as a predicate of `reference`. */
@@ -66,8 +88,14 @@ function describeAside(aside: Word[], clause: Clause, reference: Reference): str
   if (findLeadingVerb(aside) !== undefined) {
     return describeWithParticiple(aside, clause, reference);
   }
-  const isRole = hasTag(first, 'NOUN', 'PROPN') && isOneOf(aside[1], ['of', 'for', 'at']) && isCapitalized(reference.text);
-  const isAppositive = isRole || isOneOf(first, ['a', 'an', 'the', 'its', 'their', 'his', 'her']) || joinWords(aside).startsWith('one of ');
+  const isRole =
+    hasTag(first, 'NOUN', 'PROPN') &&
+    isOneOf(aside[1], ['of', 'for', 'at']) &&
+    isCapitalized(reference.text);
+  const isAppositive =
+    isRole ||
+    isOneOf(first, ['a', 'an', 'the', 'its', 'their', 'his', 'her']) ||
+    joinWords(aside).startsWith('one of ');
   const hasOwnVerb = countFiniteVerbs(aside) > 0 && !containsAny(aside, ['who', 'that', 'which']);
   if (!isAppositive || hasOwnVerb || aside.some(isComma) || reference.isPlural) {
     return null;
@@ -83,7 +111,8 @@ export function splitNameAside(words: Word[]): string[] | null {
     const after = words.slice(endIndex + 1);
     const name = findFinalName(before);
     const clause = parseClause([...before, ...after]);
-    const continuesClause = hasTag(after[0], 'ADP', 'PART') && !isOneOf(after[0], ['including', 'such']);
+    const continuesClause =
+      hasTag(after[0], 'ADP', 'PART') && !isOneOf(after[0], ['including', 'such']);
     if (name !== null && clause !== null && continuesClause) {
       const description = describeAside(aside, clause, { text: name, isPlural: false });
       if (description !== null) {
