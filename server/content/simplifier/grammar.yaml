@@ -10,7 +10,7 @@ negations: [not, "no", never, neither, nor, none, nobody, nothing, without, hard
 hedges: [perhaps, possibly, probably, likely, unlikely, apparently, allegedly, reportedly, supposedly, seems, seem, seemed, appears, appear, thought, believed, expected, said]
 
 # What follows one of these may be hypothetical, so it cannot stand as a fact of its own.
-conditions: [if, unless, whether, provided, suppose, assuming, either, whenever]
+conditions: [if, unless, whether, provided, suppose, assuming, whenever]
 
 # A subject with one of these names nothing that a later sentence could refer to.
 nonReferringWords: ["no", not, none, nobody, nothing, neither, few, each, every, any, anyone, everyone, only, there, what, or]
@@ -49,6 +49,10 @@ intensionalWords: [need, want, seek, require, look, search, prefer, like, avoid,
 actionVerbs: [adopt, approve, attack, build, buy, capture, carry, choose, commission, complete, compose, conduct, construct, create, defeat, describe, design, destroy, develop, direct, discover, draw, edit, establish, film, find, form, found, fund, govern, head, host, introduce, invent, kill, launch, lead, make, manage, manufacture, name, occupy, open, operate, organize, own, paint, perform, play, present, produce, propose, publish, purchase, record, release, replace, rule, run, sell, sign, sponsor, succeed, sing, use, win, write]
 
 monthsAndDays: [january, february, march, april, may, june, july, august, september, october, november, december, monday, tuesday, wednesday, thursday, friday, saturday, sunday, christmas]
+# The tagger often misreads these conjunctions, and takes these verbs for nouns.
+clauseOpeners: [although, though, whereas, while, whilst, unless]
+infinitiveVerbs: [aim, aims, hope, hopes, need, needs, plan, plans]
+
 timeUnits: [second, seconds, minute, minutes, hour, hours, day, days, week, weeks, month, months, year, years, decade, decades, century, centuries]
 
 # “to” and one of these states a purpose, unless a word of infinitiveHeads precedes it.
@@ -78,8 +82,8 @@ clauseLinks:
   whilst: meanwhile,
   since: this BE because
   because: this BE because
-  after: this BE after
   after which: after that,
+  after: this BE after
   at which point: at that point,
   where: there,
   when: at that time,

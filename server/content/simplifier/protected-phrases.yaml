@@ -1,10 +1,12 @@
 # Fixed terms and idioms. No word inside one is replaced, in any inflection.
 - adverse event
 - adverse weather
+- all manner of
 - all of the sudden
 - annual general meeting
 - annual report
 - as appropriate
+- at large
 - attend to
 - begin with
 - best known
@@ -12,6 +14,8 @@
 - birds migrate
 - brief moment
 - brief period
+- by and large
+- call option
 - complete a form
 - complete with
 - compulsory purchase
@@ -55,17 +59,27 @@
 - generally considered to
 - generate electricity
 - generate power
+- genetic modification
 - genuine article
 - graphic novel
 - hazard light
 - highly unlikely
+- humble beginning
 - identify as
 - identify with
+- in a manner
 - in consequence
 - in residence
+- in the beginning
 - indigenous people
 - indigenous peoples
 - initial public offering
+- large amount
+- large extent
+- large intestine
+- large number
+- large part
+- large scale
 - linear transformation
 - location of
 - massive black hole
@@ -78,6 +92,7 @@
 - multiple choice
 - multiple sclerosis
 - nation state
+- new beginning
 - not entirely
 - not particularly
 - null hypothesis
@@ -105,12 +120,15 @@
 - primary source
 - principal component
 - principal investigator
+- principal payment
 - private individual
 - proof of concept
 - provide for
 - provide that
 - pull request
 - purchasing power
+- put option
+- pyrrhic victory
 - rapid transit
 - receive attention
 - receive communion
@@ -120,17 +138,20 @@
 - significant other
 - statistically significant
 - statute of limitations
+- stock option
 - suffer the consequence
 - take for granted
 - take up residence
 - terminal velocity
 - the individual
+- the manner of
 - thousands upon
 - upon arrival
 - vital organ
 - vital sign
 - well established
 - well known
+- well known that
 - widely considered to
 - widely known
 - within the hour

@@ -9,6 +9,7 @@
     aforementioned: above
     annual: yearly
     approximate: rough
+    best-known: most famous
     burgeoning: growing
     colloquial: informal
     concurrent: parallel
@@ -28,6 +29,8 @@
     eventual: final
     exterior: outer
     far-reaching: broad
+    fictional: made-up
+    finest: best
     fledgling: new
     foremost: leading
     forthcoming: coming
@@ -38,15 +41,20 @@
     initial: first
     integral: essential
     interim: temporary
+    large: big
+    largest: biggest
     lofty: high
     mammoth: huge
     miniature: tiny
+    modern-day: modern
     monumental: huge
     mounting: growing
     nascent: new
     neighboring: nearby
     neighbouring: nearby
+    notable: important
     novel: new
+    numerous: many
     ongoing: continuing
     ostensible: apparent
     overarching: overall
@@ -57,6 +65,7 @@
     predominant: main
     preeminent: leading
     preliminary: early
+    present-day: modern
     pressing: urgent
     previous: earlier
     primary: main
@@ -72,6 +81,7 @@
     residual: remaining
     salutary: helpful
     significant: major
+    sizable: big
     sole: only
     state-of-the-art: very modern
     subsequent: later
@@ -80,6 +90,8 @@
     supplementary: extra
     sweeping: broad
     upcoming: coming
+    wealthiest: richest
+    well-known: famous
     youthful: young
 
 - context: predicativeAdjective
@@ -88,6 +100,7 @@
     output: The food was enough.
   counterExample: They had a sufficient reason.
   replacements:
+    absent from: missing from
     accustomed to: used to
     adept at: good at
     adequate: good enough
@@ -118,6 +131,7 @@
     deleterious to: bad for
     detrimental to: bad for
     devoid of: without
+    difficult: hard
     difficult for: hard for
     difficult to: hard to
     dissimilar to: different from
@@ -140,11 +154,16 @@
     indicative of: a sign of
     inferior to: worse than
     insufficient: not enough
+    large: big
+    larger than: bigger than
     mindful of: aware of
+    more difficult: harder
+    most difficult: hardest
     necessary for: needed for
     oblivious to: unaware of
     permissible: allowed
     pertinent to: relevant to
+    present in: found in
     prevalent among: common among
     prevalent in: common in
     probable: likely
@@ -161,10 +180,12 @@
     superior to: better than
     susceptible to: easily affected by
     tantamount to: the same as
+    the largest: the biggest
     toxic to: poisonous to
     unaware: not aware
     vital for: very important for
     vital to: very important to
+    well-known: famous
 
 - context: quantifier
   example:
@@ -172,7 +193,6 @@
     output: Many firms closed.
   counterExample: The numerous firms closed.
   replacements:
-    a broad range of: many kinds of
     a considerable amount of: a lot of
     a considerable number of: many
     a great deal of: a lot of
@@ -194,7 +214,6 @@
     a substantial amount of: a lot of
     a substantial number of: many
     a wide array of: many kinds of
-    a wide range of: many kinds of
     a wide variety of: many kinds of
     additional: more
     ample: plenty of

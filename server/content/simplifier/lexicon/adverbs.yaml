@@ -32,7 +32,7 @@
     diligently: carefully
     discreetly: quietly
     effortlessly: easily
-    entirely: fully
+    entirely: completely
     erroneously: wrongly
     essentially: basically
     eventually: finally

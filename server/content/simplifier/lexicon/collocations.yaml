@@ -194,3 +194,30 @@
     modest: small
     radical: big
     slight: small
+
+- context: preposition
+  collocates: [world, country, region, europe, asia, africa, america, city, state, empire, island, area, body, nation, continent, land]
+  example:
+    input: It spread throughout the region.
+    output: It spread all over the area.
+  counterExample: It rained throughout the match.
+  replacements:
+    throughout: all over
+
+- context: preposition
+  collocates: [day, night, summer, winter, century, decade, season, war, career, period]
+  example:
+    input: It rained throughout the summer.
+    output: It rained all through the summer.
+  counterExample: It spread throughout the house.
+  replacements:
+    throughout: all through
+
+- context: activeVerb
+  collocates: [company, school, system, committee, office, base, fund, program, network, government, business, colony, center, institute, headquarters, organization, commission, court, university, college, camp]
+  example:
+    input: They established a company.
+    output: They set up a company.
+  counterExample: They established the facts.
+  replacements:
+    establish: set up

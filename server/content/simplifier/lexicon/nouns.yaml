@@ -6,6 +6,7 @@
   replacements:
     abode: home
     accolade: award
+    accomplishment: success
     adherent: follower
     adjustment: change
     adolescent: teenager
@@ -28,6 +29,7 @@
     author: writer
     automobile: car
     aviator: pilot
+    beginning: start
     benefactor: donor
     beverage: drink
     cadaver: body
@@ -67,7 +69,6 @@
     dispute: argument
     domicile: home
     drawback: downside
-    duplicate: copy
     duration: length
     dwelling: home
     edifice: building
@@ -106,6 +107,7 @@
     impediment: barrier
     imperfection: flaw
     inception: start
+    incident: event
     incision: cut
     incursion: raid
     indication: sign
@@ -118,6 +120,7 @@
     insurrection: revolt
     intermission: break
     itinerary: travel plan
+    journey: trip
     juncture: point
     laboratory: lab
     laceration: cut
@@ -130,6 +133,7 @@
     locomotive: engine
     luminary: star
     malady: illness
+    manner: way
     manufacturer: maker
     mariner: sailor
     medication: medicine
@@ -158,6 +162,7 @@
     omen: sign
     onset: start
     opportunity: chance
+    option: choice
     orator: speaker
     ordinance: law
     outcome: result
@@ -226,8 +231,10 @@
     transformation: change
     upheaval: disruption
     utterance: remark
+    variant: version
     vendor: seller
     vestige: trace
+    victory: win
     viewpoint: view
     vocalist: singer
     vocation: calling

@@ -6,6 +6,7 @@
   replacements:
     also known as: also called
     associated with: linked to
+    best known for: most famous for
     capable of being: able to be
     commonly known as: often called
     comprised of: made up of
@@ -39,6 +40,8 @@
     located on: 'on'
     located outside: outside
     located within: in
+    notable for: known for
+    noted for: known for
     now known as: now called
     of assistance: helpful
     of benefit: helpful
@@ -62,6 +65,9 @@
     situated within: in
     sometimes known as: sometimes called
     under construction: being built
+    used for the purpose of: used for
+    used to refer to: used to mean
+    well known for: famous for
     widely considered: often seen as
     widely regarded as: often seen as
 
@@ -245,17 +251,23 @@
     output: We meet every day.
   counterExample: They read On a Daily Basis.
   replacements:
+    a large part of: much of
+    a large portion of: much of
     a portion of: part of
+    a significant portion of: much of
     a total of: ''
     a wide variety of: many different
     across the globe: around the world
     ad infinitum: forever
+    afterward: later
+    afterwards: later
     albeit: though
     all of a sudden: suddenly
     all of the: all the
     also known as: also called
     also referred to as: also called
     amongst: among
+    and also: and
     and consequently: and so
     and hence: and so
     and therefore: and so
@@ -266,11 +278,14 @@
     around the globe: around the world
     as yet: so far
     at that point in time: then
+    at the beginning of: at the start of
     at the present moment: now
     at the present time: now
     at this moment in time: now
     at this point in time: now
+    at times: sometimes
     both of the: both
+    but rather: but
     by and large: mostly
     by the use of: by using
     commonly known as: often called
@@ -282,6 +297,10 @@
     en route to: on the way to
     end result: result
     first and foremost: above all
+    for a long period: for a long time
+    for a number of years: for years
+    for a period of time: for a while
+    for a short period: for a short time
     for instance: for example
     for the construction of: for building
     for the creation of: for creating
@@ -308,6 +327,9 @@
     has the capacity to: can
     has the potential to: could
     heretofore: until now
+    immediately after: right after
+    immediately before: just before
+    immediately following: right after
     impact on: effect on
     impacts on: effects on
     in a bid to: to try to
@@ -321,13 +343,17 @@
     in an effort to: to try to
     in due course: in time
     in its entirety: in full
+    in many cases: often
     in many instances: in many cases
+    in most cases: usually
     in most instances: in most cases
     in order for: for
     in order to: to
     in perpetuity: forever
+    in some cases: sometimes
     in some instances: in some cases
     in such a manner: in such a way
+    in the beginning of: at the start of
     in the final analysis: in the end
     in the majority of cases: usually
     in the meantime: meanwhile
@@ -343,10 +369,25 @@
     is dependent upon: depends on
     is in need of: needs
     is indicative of: shows
+    is not able to: cannot
     is unable to: cannot
     members of the public: people
     method of: way of
     methods of: ways of
+    more commonly: more often
+    more difficult: harder
+    more frequently: more often
+    more numerous: more common
+    more quickly: faster
+    more rapid: faster
+    more rapidly: faster
+    more severe: worse
+    more wealthy: richer
+    most commonly: most often
+    most difficult: hardest
+    most frequently: most often
+    most notably: especially
+    most severe: worst
     null and void: invalid
     off of: 'off'
     often referred to as: often called
@@ -378,9 +419,16 @@
     persons: people
     point in time: point
     resulting in: leading to
+    shortly after: soon after
+    shortly afterwards: soon after
+    shortly before: just before
+    shortly thereafter: soon after
     so as to: to
     sometimes referred to as: sometimes called
+    soon thereafter: soon after
+    the beginning of: the start of
     the degree to which: how far
+    the entire: the whole
     the extent to which: how far
     the following day: the next day
     the following month: the next month
@@ -388,6 +436,7 @@
     the following season: the next season
     the following week: the next week
     the following year: the next year
+    the general public: the public
     the majority of the: most of the
     the manner in which: how
     through the use of: by using
@@ -404,7 +453,9 @@
     to some extent: partly
     toward the end of: near the end of
     towards the end of: near the end of
+    under the name of: under the name
     up until: until
+    was not able to: could not
     was unable to: could not
     were unable to: could not
     whereby: by which
@@ -424,8 +475,10 @@
     output: They read a book called Emma.
   counterExample: They felt entitled to more.
   replacements:
+    are named: are called
     dubbed: called
     entitled: called
+    is named: is called
     known as: called
     referred to as: called
     termed: called
@@ -437,9 +490,16 @@
     output: The bank is still open.
   counterExample: It remains to be seen.
   replacements:
+    acts as: works as
+    announced that: said that
+    appeared to be: seemed to be
     are derived from: come from
+    argued that: said that
+    became involved in: got involved in
+    boasts: has
     ceased to exist: ended
     commented: said
+    commented that: said that
     comprises: includes
     concluded with: ended with
     constitutes: is
@@ -447,6 +507,7 @@
     denotes: means
     emerged: appeared
     encompasses: covers
+    explained that: said that
     features: has
     founded: started
     is composed of: is made of
@@ -454,12 +515,22 @@
     is situated: lies
     lacked: did not have
     lacks: does not have
+    lies at: is at
+    lies between: is between
+    lies in: is in
+    lies near: is near
+    lies on: is on
     occurred: happened
     occurs when: happens when
     originates from: comes from
+    possesses: has
     remained: stayed
     remains: is still
     remarked: said
+    reported that: said that
+    represents a: is a
+    represents an: is an
+    represents one: is one
     resided: lived
     resides: lives
     served as: was
@@ -468,6 +539,7 @@
     takes place: happens
     took place: happened
     was derived from: came from
+    was established: was set up
 
 - context: betweenNouns
   example:

@@ -147,3 +147,33 @@
     vie for: compete for
     withdraw from: pull out of
     yearn for: long for
+
+- context: prepositionalVerb
+  example:
+    input: She returned to Leeds.
+    output: She went back to Leeds.
+  counterExample: The book was returned to her.
+  replacements:
+    advance to: move on to
+    conclude in: end in
+    conclude with: end with
+    decrease to: fall to
+    derive from: come from
+    emerge in: appear in
+    expand to: grow to
+    flee from: run from
+    flee to: escape to
+    focus upon: focus on
+    increase from: rise from
+    increase to: rise to
+    merge with: join with
+    proceed with: go ahead with
+    progress to: move on to
+    remain at: stay at
+    remain in: stay in
+    remain on: stay on
+    remain there: stay there
+    remain with: stay with
+    return from: come back from
+    return to: go back to
+    travel to: go to

@@ -45,7 +45,6 @@
     endorse: support
     engender: cause
     erode: wear away
-    establish: set up
     evade: avoid
     evaluate: assess
     examine: look at
@@ -97,9 +96,7 @@
     renovate: fix up
     repair: fix
     repeal: cancel
-    replicate: copy
     request: ask for
-    resolve: settle
     restrict: limit
     resume: restart
     retain: keep
@@ -189,6 +186,7 @@
     acquit of: clear of
     adjourn: pause
     affix to: attach to
+    allocate to: give to
     anticipate to: expect to
     appoint: name
     appoint as: name as
@@ -212,21 +210,30 @@
     convert into: turn into
     convert to: change to
     convict of: find guilty of
+    create by: make by
+    create for: make for
+    create from: make from
     cultivate: grow
     derive from: take from
-    designate: name
+    describe as: call
     designate as: name as
     divide into: split into
     employ to: use to
     endow with: give
     equip with: fit with
+    establish by: set up by
+    establish in: set up in
+    establish on: set up on
+    establish to: set up to
     examine: study
     exclude from: leave out of
     expel from: throw out of
     fabricate from: make from
+    form from: make from
     found by: start by
     grant: give
     hospitalize: take to hospital
+    imprison: jail
     incorporate into: add to
     injure: hurt
     intend as: mean as
@@ -234,6 +241,7 @@
     intend to: mean to
     inter: bury
     investigate: study
+    issue to: give to
     obligate to: force to
     oblige to: force to
     observe: see
@@ -242,16 +250,29 @@
     obtain from: take from
     perceive as: see as
     permit to: allow to
+    place in: put in
+    place into: put into
+    place on: put on
     portray as: show as
     portray by: play by
     position: place
+    produce by: make by
+    produce for: make for
+    produce from: make from
+    produce in: make in
     project to: expect to
+    provide with: give
+    recognize as: see as
     refer to as: call
     regard as: see as
     require for: need for
+    restrict to: limit to
+    select as: choose as
     separate into: split into
     succeed by: follow by
+    transfer to: move to
     transform into: turn into
+    transport to: take to
     utilize: use
     view as: see as
 
@@ -267,21 +288,17 @@
     cease: stop
     collaborate: work together
     commence: start
-    conclude in: end in
-    conclude with: end with
     convene: meet
     converse: talk
     cooperate: work together
     decline: fall
     decrease: fall
     depart: leave
-    derive from: come from
     disband: break up
     dissipate: fade
     elapse: pass
     ensue: follow
     escalate: grow
-    evolve: develop
     expand: grow
     falter: weaken
     function: work
@@ -302,16 +319,9 @@
     reconvene: meet again
     recur: happen again
     relocate: move
-    remain at: stay at
-    remain in: stay in
-    remain on: stay on
-    remain there: stay there
-    remain with: stay with
     resign: step down
     resurface: reappear
     retreat: move back
-    return from: come back from
-    return to: go back to
     skyrocket: rise sharply
     stagnate: stall
     strengthen: get stronger

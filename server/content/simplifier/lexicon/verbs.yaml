@@ -103,7 +103,6 @@
     disseminate: spread
     divulge: reveal
     dupe: trick
-    duplicate: copy
     dwindle: shrink
     elucidate: explain
     emulate: copy

@@ -29,7 +29,11 @@ export function parseClause(words: Word[]): Clause | null {
   const subjectIndex = findSubjectIndex(words);
   const verbIndex = findMainVerbIndex(words, subjectIndex);
   const verb = words[verbIndex];
-  if (verb === undefined || !canStartSubject(words[subjectIndex])) {
+  if (
+    verb === undefined ||
+    !(canStartSubject(words[subjectIndex]) || startsWithThat(words.slice(subjectIndex))) ||
+    hasStrongPunctuation(words.slice(0, verbIndex))
+  ) {
     return null;
   }
   const predicateIndex = findPreviousIndex(words, verbIndex) + 1;
@@ -53,7 +57,7 @@ function measureOpener(words: Word[]): number {
   const isAdverb =
     hasTag(first, 'ADV', 'CCONJ') && !isOneOf(first, [...GRAMMAR.subordinators, 'there']);
   if (
-    isAdverb &&
+    (isAdverb || isOneOf(first, ['today'])) &&
     (hasTag(first, 'CCONJ') || hasTag(second, 'ADP', 'SCONJ') || canStartSubject(second)) &&
     !isComma(second)
   ) {
@@ -90,6 +94,14 @@ function startsSecondNounPhrase(word: Word, previous: Word | undefined): boolean
     (isPronounOrArticle && hasTag(previous, 'NOUN', 'PROPN')) ||
     (isYear(previous) && canStartSubject(word))
   );
+}
+
+function startsWithThat([first, second]: Word[]): boolean {
+  return isOneOf(first, ['that']) && isVerbal(second);
+}
+
+function hasStrongPunctuation(words: Word[]): boolean {
+  return words.some((word) => !word.isNested && (word.text === ';' || word.text === ':'));
 }
 
 function isYear(word: Word | undefined): boolean {
@@ -214,5 +226,10 @@ export function hasUnfinishedClause(words: Word[]): boolean {
   const index = words.findLastIndex(
     (word) => !word.isNested && isOneOf(word, GRAMMAR.subordinators),
   );
-  return index >= 0 && !hasTag(words[index], 'DET') && !words.slice(index).some(isVerbal);
+  return (
+    index >= 0 &&
+    !hasTag(words[index], 'DET') &&
+    !isOneOf(words[index + 1], ['of']) &&
+    !words.slice(index).some(isVerbal)
+  );
 }

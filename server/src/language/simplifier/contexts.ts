@@ -33,6 +33,8 @@ const CONTEXT_TESTS = {
     hasObject(match) &&
     !isPassive(match) &&
     !containsAny(match.after.slice(0, MAX_OBJECT_WORD_COUNT), ['to', 'with', 'into', 'from']),
+  prepositionalVerb: (match) =>
+    isVerb(match) && !isPassive(match) && !hasTag(match.after[0], 'VERB'),
   passiveVerb: (match) => isVerb(match) && isPassive(match),
   intransitiveVerb: (match) =>
     isVerb(match) && !hasObject(match) && !isPassive(match) && !isOneOf(match.after[0], ['to']),
@@ -53,7 +55,7 @@ const CONTEXT_TESTS = {
     acceptsDegree(match) &&
     !hasTag(match.after[0], 'CCONJ') &&
     !hasTag(match.before.at(-1), 'DET', 'ADP') &&
-    !isOneOf(match.before.at(-1), ['than']),
+    !isOneOf(match.before.at(-1), ['than', ...GRAMMAR.possessives]),
   degreeAdverb: (match) =>
     acceptsDegree(match) &&
     hasTag(match.after[0], 'ADJ') &&
@@ -97,6 +99,7 @@ export const VERB_CONTEXTS: ContextName[] = [
   'transitiveVerb',
   'activeVerb',
   'simpleObjectVerb',
+  'prepositionalVerb',
   'passiveVerb',
   'intransitiveVerb',
   'infinitiveVerb',

@@ -36,6 +36,8 @@ export const GRAMMAR = readContentFile(
     intensionalWords: wordListSchema,
     actionVerbs: wordListSchema,
     monthsAndDays: wordListSchema,
+    clauseOpeners: wordListSchema,
+    infinitiveVerbs: wordListSchema,
     summaryNouns: wordListSchema,
     separableParticles: wordListSchema,
     clauseLinks: rewritesSchema,

@@ -3,7 +3,6 @@ import { parseClause } from './clauses';
 import { GRAMMAR } from './grammar';
 import { isAssertion } from './scope';
 import {
-  containsAny,
   embedWords,
   hasCapital,
   hasTag,
@@ -100,7 +99,7 @@ function findAgent(words: Word[]): Word[] {
   const isNounPhrase = !agent.some(
     (word) => isVerbal(word) || isComma(word) || /\d/.test(word.text),
   );
-  return isNounPhrase && agent.some(hasCapital) && !containsAny(agent, GRAMMAR.monthsAndDays)
+  return isNounPhrase && agent.some(hasCapital) && !isOneOf(agent.at(-1), GRAMMAR.monthsAndDays)
     ? agent
     : [];
 }

@@ -13,7 +13,8 @@ export function hasReport(words: Word[]): boolean {
   const outerWords = words.filter((word) => !word.isNested);
   return outerWords.some((word, index) => {
     const rest = outerWords.slice(index + 1);
-    const opensComplement = word.normal === 'that' && !hasTag(rest[0], 'VERB', 'AUX', 'ADV');
+    const opensComplement =
+      word.normal === 'that' && !hasTag(rest[0], 'VERB', 'AUX', 'ADV') && rest[0]?.normal !== 'of';
     return (opensComplement || isReportingVerb(word)) && countFiniteVerbs(rest) > 0;
   });
 }

@@ -1,6 +1,8 @@
 import { capitalizeText, isCapitalized } from '../text/letter-case';
 import { type PartOfSpeech, type Token, tokenizeText } from '../text/tokenize';
 
+import { correctTags } from './correct-tags';
+
 /** A token, or a whole hyphenated compound, with what is needed to rebuild the sentence. */
 export interface Word {
   text: string;
@@ -21,7 +23,7 @@ const DASH = /^(?:[—–]|--?)$/;
 export function parseWords(text: string): Word[] {
   let bracketDepth = 0;
   let quotationDepth = 0;
-  return mergeCompounds(tokenizeText(text), text).map((token) => {
+  return correctTags(mergeCompounds(tokenizeText(text), text)).map((token) => {
     const isQuotationMark = QUOTATION_MARK.test(token.text);
     const opensQuotation = isQuotationMark && /^[\s(—]?$/.test(text.charAt(token.start - 1));
     quotationDepth += Number(opensQuotation);

@@ -63,7 +63,8 @@ function getSeparator(words: Word[], index: number): Boundary['separator'] | nul
     return 'comma';
   }
   if (isDash(word)) {
-    return 'dash';
+    const isRange = hasTag(previous, 'NUM') && hasTag(words[index + 1], 'NUM');
+    return isRange ? null : 'dash';
   }
   if (word.text === ';' || word.text === ':') {
     return word.text === ';' ? 'semicolon' : 'colon';
@@ -85,7 +86,7 @@ export function runsToEnd(words: Word[]): boolean {
 /** After a comma, a list item, a year, a place or a further modifier continues the phrase. */
 function continuesPhrase(before: Word[], after: Word[]): boolean {
   if (isOneOf(after[0], ['and', 'or'])) {
-    return before.some(isComma) && !after.some(isVerbal);
+    return before.some(isComma) && countFiniteVerbs(after.slice(1)) === 0 && !isVerbal(after[1]);
   }
   const isListItem =
     hasTag(after[0], 'NOUN', 'PROPN', 'ADJ', 'NUM', 'DET') && countFiniteVerbs(after) === 0;

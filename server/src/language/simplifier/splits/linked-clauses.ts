@@ -72,7 +72,11 @@ function isLinkDetachable(phrase: string, boundary: Boundary, clause: Clause): b
     case 'and':
       return isClauseCoordination(boundary, clause);
     case 'but':
-      return !containsAny(left, ['only', 'just']) || !containsAny(left, ['not']);
+      // `not A but B` and `not only A but B` are one statement.
+      return (
+        !containsAny(left, ['not']) ||
+        (!containsAny(left, ['only', 'just']) && clause.opener.length === 0)
+      );
     case 'although':
     case 'whereas':
     case 'even though':

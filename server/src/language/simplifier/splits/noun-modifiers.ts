@@ -18,6 +18,7 @@ import {
   containsAny,
   hasTag,
   isComma,
+  isGerund,
   isOneOf,
   joinWords,
   startsWithPhrase,
@@ -77,6 +78,11 @@ function showsNumber(verb: Word): boolean {
 }
 
 function referToThing({ left, leftClause }: Boundary, verb: Word): string | null {
+  const name =
+    GRAMMAR.resultVerbs.includes(verb.lemma) || isAuxiliary(verb) ? null : findFinalName(left);
+  if (name !== null) {
+    return name;
+  }
   if (showsNumber(verb)) {
     return verb.normal.endsWith('s') ? 'this' : 'these';
   }
@@ -136,14 +142,7 @@ export function splitIndefiniteModifier({
     return null;
   }
   const isPlural = isPluralNoun(head);
-  const subject = { text: `${isPlural ? 'these' : 'this'} ${head.text}`, isPlural };
-  if (isOneOf(right[0], ['called', 'known', 'named'])) {
-    const description =
-      right.some(isAuxiliary) || containsAny(right, GRAMMAR.subordinators)
-        ? null
-        : describeWithParticiple(right, leftClause, subject);
-    return description && `${subject.text} ${description}`;
-  }
+
   const verb = findLeadingVerb(right.slice(1));
   if (
     verb === undefined ||
@@ -156,7 +155,9 @@ export function splitIndefiniteModifier({
   const isAntecedent = showsNumber(verb)
     ? verb.normal.endsWith('s') !== isPlural
     : !leftClause.predicate.some((word) => hasTag(word, 'ADP'));
-  return isAntecedent ? `${subject.text} ${joinWords(right.slice(1))}` : null;
+  return isAntecedent
+    ? `${isPlural ? 'these' : 'this'} ${head.text} ${joinWords(right.slice(1))}`
+    : null;
 }
 
 /** True if `words` end in `a … noun` or in a bare plural that names particular things. */
@@ -164,7 +165,8 @@ function endsWithNewReferent(words: Word[]): boolean {
   const beforeIndex = words.findLastIndex((word) => !hasTag(word, 'NOUN', 'ADJ', 'PROPN'));
   const head = words.at(-1);
   const isIndefinite = isPluralNoun(head)
-    ? hasTag(words[beforeIndex], 'VERB') || isOneOf(words[beforeIndex], ['of', 'with', 'into'])
+    ? (hasTag(words[beforeIndex], 'VERB') && !isGerund(words[beforeIndex])) ||
+      isOneOf(words[beforeIndex], ['of', 'with', 'into'])
     : isOneOf(words[beforeIndex], ['a', 'an']);
   const isIntensional = words.some(
     (word) =>

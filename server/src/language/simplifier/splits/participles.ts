@@ -141,7 +141,10 @@ export function describeWithParticiple(
 ): string | null {
   const participle = findLeadingVerb(phrase);
   const isEvent = isOneOf(participle, GRAMMAR.eventParticiples);
-  if (!isEvent && !isOneOf(participle, GRAMMAR.stateParticiples)) {
+  if (
+    (!isEvent && !isOneOf(participle, GRAMMAR.stateParticiples)) ||
+    containsAny(phrase, ['since'])
+  ) {
     return null;
   }
   const isPast =

@@ -34,7 +34,7 @@ function endsOnlyPredicate({ left, leftClause: { predicate, verb } }: Boundary):
     predicate.length >= MIN_FIRST_PREDICATE_WORD_COUNT &&
     !hasTag(left.at(-1), 'VERB', 'ADP') &&
     countFiniteVerbs(predicate.slice(predicate.indexOf(verb))) === 0 &&
-    !containsAny(predicate, ['both', 'only', ...GRAMMAR.subordinators]) &&
+    !containsAny(predicate, ['both', 'either', 'only', ...GRAMMAR.subordinators]) &&
     !hasOpenScope(left)
   );
 }

@@ -1,5 +1,12 @@
 import { isCapitalized } from '../../text/letter-case';
-import { type Clause, countFiniteVerbs, findLeadingVerb, parseClause } from '../clauses';
+import {
+  type Clause,
+  countFiniteVerbs,
+  findLeadingVerb,
+  isFiniteVerb,
+  isPastForm,
+  parseClause,
+} from '../clauses';
 import { conjugateBe, findFinalName, type Reference, referToSubject } from '../references';
 import {
   containsAny,
@@ -100,7 +107,10 @@ function describeAside(aside: Word[], clause: Clause, reference: Reference): str
   if (!isAppositive || hasOwnVerb || aside.some(isComma) || reference.isPlural) {
     return null;
   }
-  return `${conjugateBe(false, clause.isPast)} ${joinWords(aside)}`;
+  const hasPresentVerb = aside.some(
+    (word, index) => isFiniteVerb(aside, index) && !isPastForm(word),
+  );
+  return `${conjugateBe(false, clause.isPast && !hasPresentVerb)} ${joinWords(aside)}`;
 }
 
 /** `They met Ada Ray, a chemist, in May` becomes `They met Ada Ray in May. Ada Ray was a chemist.` */

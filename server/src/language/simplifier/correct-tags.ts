@@ -1,0 +1,58 @@
+import { isCapitalized } from '../text/letter-case';
+import type { PartOfSpeech, Token } from '../text/tokenize';
+import { GRAMMAR } from './grammar';
+
+const ARTICLES = ['the', 'a', 'an'];
+const RELATIVE_PRONOUNS = ['who', 'which'];
+
+/** Corrects the tagger's frequent errors that would hide a clause's verb or invent one. */
+export function correctTags(tokens: Token[]): Token[] {
+  return tokens.map((token, index) => ({
+    ...token,
+    partOfSpeech:
+      findCorrectTag(tokens[index - 1], token, tokens.slice(index + 1)) ?? token.partOfSpeech,
+  }));
+}
+
+function findCorrectTag(
+  previous: Token | undefined,
+  token: Token,
+  following: Token[],
+): PartOfSpeech | null {
+  if (previous === undefined) {
+    return GRAMMAR.clauseOpeners.includes(token.normal) ? 'SCONJ' : null;
+  }
+  if (isCapitalized(token.text)) {
+    const isOpenClass = ['NOUN', 'VERB', 'ADJ'].includes(token.partOfSpeech);
+    return isOpenClass && isCapitalized(previous.text) && previous.start > 0 ? 'PROPN' : null;
+  }
+  if (token.partOfSpeech === 'VERB') {
+    return token.normal.endsWith('s') && following[0]?.normal === 'of' && token.lemma !== 'consist'
+      ? 'NOUN'
+      : null;
+  }
+  return isHiddenVerb(previous, token, following) ? 'VERB' : null;
+}
+
+function isHiddenVerb(previous: Token, token: Token, [next, afterNext]: Token[]): boolean {
+  const followsRelative = RELATIVE_PRONOUNS.includes(previous.normal);
+  const followsNoun = previous.partOfSpeech === 'NOUN' || previous.partOfSpeech === 'PROPN';
+  if (token.partOfSpeech === 'ADJ') {
+    return (
+      token.normal.endsWith('ed') &&
+      (followsRelative || followsNoun) &&
+      next?.partOfSpeech !== 'NOUN'
+    );
+  }
+  const takesObject =
+    ARTICLES.includes(next?.normal ?? '') && !GRAMMAR.timeUnits.includes(token.normal);
+  const takesInfinitive =
+    GRAMMAR.infinitiveVerbs.includes(token.normal) &&
+    next?.normal === 'to' &&
+    afterNext?.partOfSpeech === 'VERB';
+  const agrees = token.normal.endsWith('s') !== previous.normal.endsWith('s');
+  return (
+    token.partOfSpeech === 'NOUN' &&
+    (followsRelative ? takesObject : followsNoun && agrees && (takesObject || takesInfinitive))
+  );
+}
