@@ -2,6 +2,7 @@ import type { Database } from './db/database';
 import { clearArticleAnnotations, loadSeedArticles } from './features/articles/seed-articles';
 import { readPhraseCatalog } from './features/dictionary/phrase-catalog';
 import { type Persona, readPersonas } from './features/personas/service';
+import { readSimplifyContent, type SimplifyContent } from './features/simplify/content';
 import { readWritingPrompts, type WritingPrompt } from './features/writing-prompts/service';
 import { type DialogueContent, loadDialogueContent } from './language/dialogue/dialogue-content';
 import type { Phrase } from './language/phrases/phrase-entries';
@@ -11,6 +12,7 @@ export interface Content {
   personas: Persona[];
   dialogue: DialogueContent;
   phraseCatalog: Phrase[];
+  simplify: SimplifyContent;
   writingPrompts: WritingPrompt[];
 }
 
@@ -19,6 +21,7 @@ export function readContent(): Content {
     personas: readPersonas(),
     dialogue: loadDialogueContent(),
     phraseCatalog: readPhraseCatalog(),
+    simplify: readSimplifyContent(),
     writingPrompts: readWritingPrompts(),
   };
 }

@@ -4,6 +4,7 @@ import { dictionaryRoutes } from './features/dictionary/routes';
 import { meRoutes } from './features/me/routes';
 import { personaRoutes } from './features/personas/routes';
 import { pronunciationRoutes } from './features/pronunciation/routes';
+import { simplifyRoutes } from './features/simplify/routes';
 import { statusRoutes } from './features/status/routes';
 import { syncRoutes } from './features/sync/routes';
 import { writingPromptRoutes } from './features/writing-prompts/routes';
@@ -19,4 +20,5 @@ export const ROUTES: Route[] = [
   ...writingPromptRoutes,
   ...dictionaryRoutes,
   ...pronunciationRoutes,
+  ...simplifyRoutes,
 ];

@@ -6,6 +6,7 @@ export const TASK_MODULES = {
   checker: () => import('./checker'),
   dictionary: () => import('./dictionary'),
   speech: () => import('./speech'),
+  simplifier: () => import('./simplifier'),
 };
 
 export type PoolName = keyof typeof TASK_MODULES;
