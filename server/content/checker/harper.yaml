@@ -16,16 +16,16 @@
     AllIntentsAndPurposes AllOfASudden AsFarBackAs AsFollows AsOpposedTo AtAllCosts AtFaceValue
     AtTheExpenseOf BareInMind BehindTheScenes BesideThePoint ByAccident CaseInPoint DayAndAge
     DoubleEdgedSword DueDiligence EachAndEveryOne ForTheMostPart FreeRein GetRidOf HalfAnHour
-    InAHurry InDetail InDueCourse InHindsight InTheSameVein LastButNotLeast LetAlone MakeDoWith
+    InAHurry InDueCourse InHindsight InTheSameVein LastButNotLeast LetAlone MakeDoWith
     MootPoint MostOfTheTimes OnceInAWhile OneAndTheSame PeaceOfMind PerSe PiqueInterest
     PluralWrongWordOfPhrase PointsOfView RulesOfThumb SneakPeekPreview SoonerOrLater TrialAndError
     ViceVersa WorstCaseScenario
 - patternId: soundAlikeWord
   message: These words sound alike, but this sentence needs the other one.
-  example: I think your right about that.
-  corrected: I think you're right about that.
+  example: Their is a better way.
+  corrected: There is a better way.
   rules: >-
-    YourPredicateAdjective TheirToThere TheirToTheyre TheyreToTheir ThereOwn ModalOf
+    TheirToThere TheirToTheyre TheyreToTheir ThereOwn ModalOf
     ToLoseTooLoose WasAloud SeamToSeem WaistWaste TheWhetherWeather PrincipleToPrincipalRoleNoun
     DoToDueTo ExtendOrExtent
 - patternId: confusedWord

@@ -49,3 +49,21 @@ duration:
   - 'a long time'
   - 'almost|nearly|about|over? a|an|one @timeUnit'
   - '@timePlural'
+startTime:
+  - ':year|@month|@weekday|yesterday|then|childhood|:clockTime'
+  - 'last|this @timeNoun|@month'
+  - 'the beginning|start'
+  - 'i|we was|were|joined|graduated|moved|started'
+# What turns the following question into an indirect one.
+asking:
+  - 'tell~|ask~|show~|remind~ me|us|him|her|them|you'
+  - 'know~|wonder~|understand~|explain~|sure|idea|remember~|clarify|confirm|asked|check|see|decide~'
+  - 'explain~ to me|us'
+  - 'find~|figure~ out'
+questionWord:
+  - 'how much|many|long|often|far NOUN?'
+  - 'what|which NOUN?'
+  - 'where|when|why|how|who'
+# The words of a clause after its verb, up to anything that could start another clause.
+clauseRest:
+  - '@clauseWord* @clauseWord*'

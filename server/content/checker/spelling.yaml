@@ -1,6 +1,6 @@
 # Words of work and technology that the dictionaries lack. Their plurals are accepted too.
 acceptedWords: >-
-  admin agentic api app async auth backend backfill backlog bool changelog chatbot codebase config
+  admin agentic anonymize anonymized api app async auth backend backfill backlog bool changelog chatbot codebase config
   cron dataset debounce dedupe dev devops diff docstring dropdown endpoint enum env etc fintech
   frontend fullstack git hackathon hotfix http https impactful infra init json kanban kubectl
   learnings linter localhost login logout lookup metadata microservice middleware mockup monorepo

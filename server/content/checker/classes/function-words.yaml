@@ -36,3 +36,4 @@ timePlural: seconds minutes hours days weeks months years decades centuries ages
 timeNoun: >-
   @timeUnit @weekday time~ morning~ afternoon~ evening~ night~ weekend~ today tomorrow yesterday
   tonight summer winter spring autumn term century
+clauseWord: '!PUNCT&!SCONJ&!i&!we&!he&!she&!they&!@whWord&!CCONJ that&DET'

@@ -48,3 +48,14 @@ country: >-
   germany france spain italy china japan korea india brazil mexico canada russia poland england
   britain australia portugal turkey egypt vietnam thailand europe asia africa america london paris
   berlin madrid tokyo
+uncountablePlural: >-
+  advices informations feedbacks equipments furnitures luggages homeworks softwares evidences
+  knowledges researches stuffs
+# Never uncountable, and rarely the first word of a compound noun.
+alwaysCountable: >-
+  problem question idea job car meeting mistake decision solution suggestion proposal example
+  opportunity chance laptop house apartment person friend colleague task issue letter presentation
+  appointment interview factor advantage disadvantage method tool way thing country city deadline
+  invoice meal ticket discount refund list link bug goal topic article essay degree conference
+  workshop option request complaint summary challenge habit reminder extension scholarship report
+  plan project reason computer company place

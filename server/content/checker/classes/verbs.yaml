@@ -4,7 +4,7 @@ reportingVerb: >-
 # A verb after these, and after their object, keeps its base form.
 bareInfinitiveVerb: >-
   let~ make~ help~ see~ watch~ hear~ suggest~ recommend~ insist~ demand~ request~ require~ propose~
-  ask~ essential important vital necessary imperative crucial
+  ask~ suggestion recommendation requirement essential important vital necessary imperative crucial
 takesGerund: >-
   avoid~ enjoy~ finish~ risk~ deny~ postpone~ delay~ practice~ practise~ quit~ miss~ imagine~
   dislike~ appreciate~ mind

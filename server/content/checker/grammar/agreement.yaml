@@ -61,7 +61,10 @@
     - '^ :gerund'
     - 'ADP|:gerund|to @determiner? ADJ* people|children|women|men'
     - 'NUM dollars|euros|pounds|miles|kilometers'
+    - 'how many'
     - 'how|what|why|whether <pluralSubject> <prepositionalPhrase>+'
+    - 'quarters|thirds|fifths|lots|loads|tons of'
+    - 'ADP|NUM NOUN|ADJ|PROPN* people|children|women|men'
   message: The subject is plural, so the verb needs its plural form.
   example: The results of the survey is clear.
   corrected: The results of the survey are clear.

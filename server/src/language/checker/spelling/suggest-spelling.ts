@@ -5,7 +5,7 @@ import { buildRegularPast, conjugateVerb, pluralizeNoun } from '../../text/infle
 import { getZipfFrequency, listCorpusWords } from '../../text/word-frequency';
 import { findLexiconEntry, getClassShare, type OpenClass } from '../words/lexicon';
 import { measureSpellingDistance } from './spelling-distance';
-import { isDictionaryWord } from './vocabulary';
+import { estimateWrittenFrequency, isDictionaryWord } from './vocabulary';
 
 export interface SpellingContext {
   previousWord: string;
@@ -21,8 +21,9 @@ const MIN_CANDIDATE_ZIPF = 2;
 const MAX_LENGTH_DIFFERENCE = 2;
 const MAX_SHORT_WORD_LENGTH = 6;
 const MAX_EDIT_COUNTS = { shortWord: 2, longWord: 3 };
-/** A word further than this from every known word is taken for jargon. */
-const MAX_DISTANCE_PER_LETTER = 0.25;
+const MIN_COMMON_ZIPF = 3.6;
+const MAX_DISTANCE_PER_LETTER = 0.26;
+const MAX_RARE_WORD_DISTANCE = 0.8;
 const MISSING_SPACE_DISTANCE = 1;
 const MIN_SPLIT_PART_ZIPF = 4.3;
 const MIN_FUNCTION_WORD_ZIPF = 5.8;
@@ -42,7 +43,7 @@ const EXPECTED_CLASSES: [previousWord: RegExp, classes: OpenClass[]][] = [
 
 const wordsByLength: string[][] = [];
 for (const word of listCorpusWords()) {
-  if (getZipfFrequency(word) >= MIN_CANDIDATE_ZIPF && isDictionaryWord(word)) {
+  if (isDictionaryWord(word) && estimateWrittenFrequency(word) >= MIN_CANDIDATE_ZIPF) {
     (wordsByLength[word.length] ??= []).push(word);
   }
 }
@@ -89,7 +90,13 @@ function findSimilarWords(word: string): SpellingCandidate[] {
       words.filter((text) => sharesOpening(word, text) && distance(word, text) <= maxEditCount),
     )
     .map((text) => ({ text, distance: measureSpellingDistance(word, text) }))
-    .filter((candidate) => candidate.distance <= word.length * MAX_DISTANCE_PER_LETTER);
+    .filter((candidate) => candidate.distance <= getMaxDistance(word, candidate.text));
+}
+
+/** A word that is far from a common word, or not very near a rare one, is taken for jargon. */
+function getMaxDistance(word: string, intendedWord: string): number {
+  const isCommon = estimateWrittenFrequency(intendedWord) >= MIN_COMMON_ZIPF;
+  return isCommon ? word.length * MAX_DISTANCE_PER_LETTER : MAX_RARE_WORD_DISTANCE;
 }
 
 /** A cheap filter: a misspelling rarely loses both of its first two letters. */
@@ -118,7 +125,7 @@ function scoreCandidate(
 ): number {
   const { text } = candidate;
   const parts = text.split(' ');
-  const frequency = Math.min(...parts.map(getZipfFrequency)) - (parts.length - 1);
+  const frequency = Math.min(...parts.map(estimateWrittenFrequency)) - (parts.length - 1);
   const expectedClasses = EXPECTED_CLASSES.find(([pattern]) => pattern.test(previousWord))?.[1];
   const expectedShare = (expectedClasses ?? []).reduce(
     (share, openClass) => share + getClassShare(findLexiconEntry(text), openClass),

@@ -18,15 +18,30 @@ const americanSpellings = Object.entries(spellingContent.americanSpellings).map(
 );
 
 /** WordNet has no pronouns or prepositions; no misspelling is this frequent. */
-const MIN_FUNCTION_WORD_ZIPF = 4;
+const MIN_UNLISTED_WORD_ZIPF = 4;
+const MIN_GRAMMAR_WORD_ZIPF = 5.5;
+/** Converts a log count in WordNet's tagged corpus to the Zipf scale. */
+const PROSE_CORPUS_ZIPF_OFFSET = 3.4;
 const PRODUCTIVE_PREFIX =
   /^(?:anti|auto|co|cyber|de|eco|hyper|inter|micro|mis|multi|non|over|post|pre|re|semi|sub|super|un|under)(?=.{5})/;
 
 export function isDictionaryWord(word: string): boolean {
   return (
     !corrections.has(word) &&
-    (findLexiconEntry(word) !== undefined || getZipfFrequency(word) >= MIN_FUNCTION_WORD_ZIPF)
+    (findLexiconEntry(word) !== undefined || getZipfFrequency(word) >= MIN_UNLISTED_WORD_ZIPF)
   );
+}
+
+/**
+ * Returns a Zipf frequency for written English. Film subtitles alone would rank `infraction`
+ * beside `inflation`, so the count in WordNet's corpus of prose is averaged in.
+ */
+export function estimateWrittenFrequency(word: string): number {
+  const spokenZipf = getZipfFrequency(word);
+  const weights = findLexiconEntry(word)?.weights;
+  if (!weights || spokenZipf >= MIN_GRAMMAR_WORD_ZIPF) return spokenZipf;
+  const proseCount = weights.NOUN + weights.VERB + weights.ADJ + weights.ADV;
+  return (spokenZipf + Math.log10(proseCount) + PROSE_CORPUS_ZIPF_OFFSET) / 2;
 }
 
 /** True for British spellings, workplace jargon and words that Harper's dictionary lacks. */
@@ -38,7 +53,7 @@ export function isAcceptedSpelling(word: string): boolean {
   );
   return (
     acceptedWords.has(word) ||
-    acceptedWords.has(word.replace(/s$/, '')) ||
+    acceptedWords.has(americanWord.replace(/s$/, '')) ||
     isDictionaryWord(word) ||
     isDictionaryWord(americanWord)
   );

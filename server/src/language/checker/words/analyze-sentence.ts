@@ -1,7 +1,7 @@
 import { isCapitalized } from '../../text/letter-case';
 import type { Sentence } from '../../text/split-sentences';
 import { type PartOfSpeech, type Token, tokenizeText } from '../../text/tokenize';
-import { findLexiconEntry, getClassShare, type LexiconEntry, type OpenClass } from './lexicon';
+import { findLexiconEntry, isPlausibleAs, type LexiconEntry, type OpenClass } from './lexicon';
 
 export interface Word extends Token {
   lowercase: string;
@@ -14,8 +14,6 @@ export const SENTENCE_START = '^';
 export const SENTENCE_END = '$';
 
 const OPEN_CLASSES: OpenClass[] = ['NOUN', 'VERB', 'ADJ', 'ADV'];
-/** Below this share of a word's uses, the tagger's choice is more often wrong than right. */
-const MIN_PLAUSIBLE_SHARE = 0.03;
 /** Rarer words at the start of a sentence are left as names. */
 const MIN_COMMON_WORD_WEIGHT = 3;
 
@@ -101,7 +99,7 @@ function correctTag(word: Word, nextToken: Token | undefined): PartOfSpeech {
     return isCommonWord ? commonestClass : partOfSpeech;
   }
   const isImplausible =
-    (partOfSpeech === 'VERB' && getClassShare(entry, 'VERB') < MIN_PLAUSIBLE_SHARE) ||
+    (partOfSpeech === 'VERB' && !isPlausibleAs(entry, 'VERB')) ||
     (partOfSpeech === 'NOUN' && entry.weights.NOUN === 0 && !word.lowercase.endsWith('ing'));
   return isImplausible ? commonestClass : partOfSpeech;
 }

@@ -25,6 +25,7 @@ const CLASSES_BY_SYNSET_TYPE: Record<string, OpenClass> = {
   5: 'ADJ',
 };
 const UNATTESTED_SENSE_WEIGHT = 0.3;
+const MIN_PLAUSIBLE_SHARE = 0.03;
 const MIN_INFLECTED_LEMMA_LENGTH = 2;
 
 function createEntry(): LexiconEntry {
@@ -96,4 +97,9 @@ export function getClassShare(entry: LexiconEntry | undefined, openClass: OpenCl
   if (!entry) return 0;
   const { NOUN, VERB, ADJ, ADV } = entry.weights;
   return entry.weights[openClass] / (NOUN + VERB + ADJ + ADV);
+}
+
+/** False for readings too rare to be meant, such as `people` or `still` as a verb. */
+export function isPlausibleAs(entry: LexiconEntry | undefined, openClass: OpenClass): boolean {
+  return getClassShare(entry, openClass) >= MIN_PLAUSIBLE_SHARE;
 }

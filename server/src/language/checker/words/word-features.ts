@@ -1,6 +1,13 @@
+import { chooseIndefiniteArticle } from '../../text/indefinite-article';
 import { isCapitalized } from '../../text/letter-case';
 import type { Word } from './analyze-sentence';
-import { findLexiconEntry, getClassShare, type OpenClass, type VerbForm } from './lexicon';
+import {
+  findLexiconEntry,
+  getClassShare,
+  isPlausibleAs,
+  type OpenClass,
+  type VerbForm,
+} from './lexicon';
 
 export type WordTest = (word: Word) => boolean;
 
@@ -38,7 +45,8 @@ function isComparative({ lowercase, lemma, partOfSpeech }: Word): boolean {
 }
 
 function testVerbForm(form: VerbForm): WordTest {
-  return (word) => !word.isName && getVerbForms(word).includes(form);
+  return (word) =>
+    !word.isName && getVerbForms(word).includes(form) && isPlausibleAs(word.entry, 'VERB');
 }
 
 function testDominantClass(openClass: OpenClass): WordTest {
@@ -68,6 +76,8 @@ export const WORD_FEATURES: Record<string, WordTest> = {
   name: ({ isName }) => isName,
   lowercase: ({ text }) => !isCapitalized(text),
   contracted: ({ text }) => text.includes("'"),
+  vowelSound: ({ text }) => chooseIndefiniteArticle(text) === 'an',
+  ordinal: ({ text }) => /^\d+(?:st|nd|rd|th)$/.test(text),
   year: ({ text }) => /^(?:19|20)\d\d$/.test(text),
-  clockTime: ({ lowercase }) => /^\d\d?(?::\d\d|(?:[:.]\d\d)?[ap]m)$/.test(lowercase),
+  clockTime: ({ lowercase }) => /^\d\d?(?::\d\d|(?:[:.]\d\d)?[ap]m\.?)$/.test(lowercase),
 };

@@ -27,6 +27,14 @@ function buildAdverb(adjective: string): string {
   return IRREGULAR_ADVERBS.get(adjective) ?? regularAdverb;
 }
 
+function buildAdjective(adverb: string): string {
+  return adverb
+    .replace(/ically$/, 'ic')
+    .replace(/ily$/, 'y')
+    .replace(/bly$/, 'ble')
+    .replace(/ly$/, '');
+}
+
 function buildComparative(adjective: string): string {
   const stem = adjective
     .replace(/(?<=^[^aeiou]+[aeiou])[dgmnt]$/, '$&$&')
@@ -58,6 +66,8 @@ export const WORD_CONVERSIONS: Record<string, (word: Word) => string> = {
   plural: (word) => (isPlural(word) ? word.lowercase : pluralizeNoun(word.lowercase)),
   singular: (word) => word.entry?.singular ?? word.lowercase,
   adverb: (word) => buildAdverb(word.lowercase),
+  adjective: (word) => buildAdjective(word.lowercase),
+  possessive: (word) => word.lowercase.replace(/s$/, "'s"),
   comparative: (word) => buildComparative(word.lowercase),
   superlative: (word) => buildSuperlative(word.lowercase),
   capitalized: (word) => capitalizeText(word.text),

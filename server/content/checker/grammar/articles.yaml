@@ -1,0 +1,159 @@
+- id: article-before-profession
+  patternId: missingArticle
+  match:
+    - "i|he|she|you am|is|was|are|were|became @midAdverb|not? [(ADJ* NOUN? @profession)] !NOUN&!'s&!PROPN"
+    - 'work~|job|career|position|role|experience as [(ADJ* NOUN? @profession|manager|assistant)] !NOUN&!of'
+    - 'become~|be [(ADJ* @profession&!expert)] $|,|and|in|at'
+  suggestion: a $1
+  unless:
+    - ':name'
+    - 'expert in|at'
+  message: In English, a job or a role needs “a” or “an”.
+  example: She is engineer at a bank.
+  corrected: She is an engineer at a bank.
+  counterExample: They are engineers at a bank.
+
+- id: article-before-countable
+  patternId: missingArticle
+  match:
+    - 'have~|need~|want~|got|find~|found|buy~|make~|send~|write~|book~|schedule~|arrange~|get~|attend~|create~|receive~|prepare~ [(@degreeAdverb? ADJ* @alwaysCountable)] $|,|ADP|to|that|because|tomorrow|today|yesterday'
+    - '@finiteBe|be|been @midAdverb|not? [(very? ADJ+ @alwaysCountable)] $|,|ADP|to|that|because|and'
+    - 'there is|was [(ADJ* @alwaysCountable)] $|,|ADP'
+    - 'such [(ADJ* @alwaysCountable)] $|,|ADP|that|AUX'
+    - 'give~|send~|offer~ @personObject [(ADJ* @alwaysCountable|call|hand)] $|,|ADP|to'
+  suggestion: a $1
+  unless:
+    - 'same|first|last|next|only|:superlative|main|other|most|more|enough|less|little|much|own|second|following|many|few|several _? @alwaysCountable'
+    - '@determiner ADJ* NOUN? need|find|book|schedule|meeting'
+    - 'no|any|one _? @alwaysCountable'
+    - 'good reason'
+    - '@determiner ADJ? :participle'
+    - 'take~|keep~|make~ company|place|way'
+    - 'have~ reason'
+    - ':name'
+    - 'are|were @midAdverb? very? ADJ+'
+  message: A singular countable noun needs a word such as “a” or “the” before it.
+  example: I have question about the contract.
+  corrected: I have a question about the contract.
+  counterExample: I have questions about the contract.
+
+- id: the-before-unique-word
+  patternId: missingArticle
+  match:
+    - 'ADP|VERB|AUX|^ [(same)] !$&!here&!to&!for&!goes'
+    - '@finiteBe|be|been|ADP [(best|worst|biggest|largest|highest|lowest|fastest|easiest|main|only&ADJ)] NOUN&:singular&!practice&!friend&!interest&!case'
+    - 'is|was|be [(most)] ADJ NOUN&:singular'
+    - 'one of [(most|best|biggest|largest|main|:superlative)] ADJ|NOUN'
+    - 'is|was|for [(first|second|last)] time !NOUN'
+    - 'in|to|from|of|across [(us&:name|usa|uk|eu|uae|netherlands|philippines)] !NOUN&!PROPN&!ADJ'
+    - 'on|over|use~|to|from|through [(internet)] !NOUN'
+    - '^ [(main|only&ADJ|biggest|best)] reason|problem|issue|goal|purpose|advantage|thing|way is|for|why|to|of'
+    - '^ [(most)] important thing|reason|factor|point'
+    - '^ [(majority|number|purpose|aim|rest|goal)] of'
+    - 'in|around|over|across [(world)] $|,|ADP|AUX'
+    - 'protect~|for|harm~|damage~|on [(environment)] $|,|ADP|AUX|and'
+  suggestion: the $1
+  unless:
+    - 'at|with best|worst|highest|lowest'
+    - '@finiteBe only'
+  message: 'Use “the” when there is only one: the same, the best, the first, the internet.'
+  example: We had same problem last year.
+  corrected: We had the same problem last year.
+  counterExample: We had that same problem last year.
+
+- id: article-in-set-phrase
+  patternId: missingArticle
+  rewrites:
+    'in [(near|long|short)] future|run|term $|,|@subjectPronoun': the $1
+    'in [(past|meantime|morning|afternoon|evening)] $|,|@subjectPronoun': the $1
+    'at|by|until|before [(end|beginning|start)] of !day&!business&!play': the $1
+    'at [(moment)] $|,': the $1
+    'on [(other)] hand': the $1
+    'on [(contrary|whole)] ,': the $1
+    'as [(result|consequence)] ,|of': a $1
+    'as [(matter)] of fact': a $1
+    'for [(long)] time !NOUN': a $1
+    'for [(while)] $|,': a $1
+    'take~|have~ [(look)] at': a $1
+    'in [(hurry)]': a $1
+    '!a&!the&!@determiner&!ADJ&!NOUN [(lot)] of': a $1
+    '!a&!the&!@determiner&!ADJ&!NOUN [(couple)] of': a $1
+    'play~ [(important|key|crucial|vital|major|significant|big)] role|part': a $1
+    'have~ [(ADJ)] impact|effect|influence on': a $1
+    'in|for|after|within [(few)] @timePlural': a $1
+    '^|VERB [(few)] @timePlural ago': a $1
+    'have~ [(few)] questions|comments|suggestions about|on|for|regarding': a $1
+    'half [(hour)] ago|$|late': an $1
+  unless:
+    - 'have~ little|no|much|more|less|some|any|such|enough|greater|minimal|limited impact|effect|influence'
+    - 'a|an|the|first|next|last half'
+  message: This expression needs its article.
+  example: I will send it by end of the week.
+  corrected: I will send it by the end of the week.
+  counterExample: I will send it by Friday.
+
+- id: no-article-in-set-phrase
+  patternId: extraArticle
+  rewrites:
+    'by [the|a] email|car|bus|train|plane|taxi|mistake|chance|hand $|,': ''
+    'at [the] home|work $|,': ''
+    'go~|come~|get~ back? [to the?] home $|,|ADP&!of|early|late': home
+    'have~ [the|a] breakfast|lunch|dinner $|,|with|at|together': ''
+    'in [the] general|particular|addition|fact|conclusion ,': ''
+    'speak~|learn~|study~|teach~ [the] @language !NOUN&!PROPN&!ADJ': ''
+    "in|to|from|visit~ [the] @country !NOUN&!PROPN&!ADJ&!'s&!of&!NUM&!that&!:name": ''
+    'see~|meet~|start~|finish~|launch~|you|it|meeting|talk [the] next week|month|year $': ''
+    'in|see [the] figure|table|chapter|section|room|appendix NUM': ''
+    'on [the] page|line|slide NUM': ''
+    '[the] most of the? people|students AUX|VERB': ''
+    '[the|a] @possessive ADJ* NOUN': ''
+    '[the] both ADP|NOUN&:plural': ''
+  unless:
+    - 'hit|struck|run|over by'
+    - 'the both of'
+    - 'make~ the most'
+    - '^ the :name'
+  unlessSentenceHas: ':past _* the next'
+  message: English uses no article here.
+  example: The results are in the Table 2.
+  corrected: The results are in Table 2.
+  counterExample: The results are in the table.
+
+- id: no-article-for-general-ideas
+  patternId: extraArticle
+  match:
+    - '^ [the] life|nature|society|happiness|love|education|technology|pollution|unemployment|poverty|globalization|health is|plays|has|can not? very|an|a|become|changed|be|important|essential|hard|short|expensive|one'
+    - "in [the] today 's"
+    - 'in [the] modern? society $|,'
+    - 'in [the] real|everyday|daily life $|,'
+  suggestion: ''
+  unless: 'the technology|love is|has|can'
+  message: When you mean something in general, leave out “the”.
+  example: The education is very important for every child.
+  corrected: Education is very important for every child.
+  counterExample: The education that I received was excellent.
+
+- id: a-or-an
+  patternId: articleChoice
+  rewrites:
+    '[a&:lowercase] :vowelSound&:lowercase&!and&!or&!is&!in&!of&!on&!are&!as&!at&!if': an
+    '^ [a] :vowelSound&:lowercase&!and&!or&!is': an
+    '[an] :lowercase&!:vowelSound&NOUN|:lowercase&!:vowelSound&ADJ|:lowercase&!:vowelSound&ADV': a
+    '[a&:lowercase] mba|mvp|sla|hr|it&:name|api|ai|nda|english|american|italian|indian|asian|african|excel': an
+    '[an] european|ux|ui|uk|us&:name': a
+  unless: 'an historic|historical|herb|herbal|hotel'
+  message: 'Use “an” before a vowel sound and “a” before a consonant sound: an hour, a user.'
+  example: It took a hour to fix.
+  corrected: It took an hour to fix.
+  counterExample: It was a useful hour.
+
+- id: the-with-superlative
+  patternId: articleChoice
+  match:
+    - '[a|an] best|worst|biggest|largest|highest|same NOUN&!friend&!practice&!seller&!man&!case&!day'
+    - '[a|an] most important|popular|common|difficult NOUN'
+  suggestion: the
+  message: Only one thing can be the best or the same, so use “the”.
+  example: It was a best decision of the year.
+  corrected: It was the best decision of the year.
+  counterExample: She is a best friend of mine.

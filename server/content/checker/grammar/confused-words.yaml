@@ -1,0 +1,125 @@
+- id: its-and-it-is
+  patternId: soundAlikeWord
+  rewrites:
+    '[its] a|an|the|not|been|going|because|too|my|your|our': it's
+    '<clauseStart> [its] @degreeAdverb? ADJ to|that|for|$|,': it's
+    'ADP&!as&!like&!because&!since&!than&!if&!before&!after&!until [it is&:contracted] ADJ* NOUN': its
+    '[it is&:contracted] own': its
+    'VERB&!@reportingVerb&!guess&!suppose [it is&:contracted] NOUN&:mostlyNoun&!time&!@timeNoun&!fun $|,|ADP': its
+  message: “It’s” means “it is”. “Its” means “belonging to it”.
+  example: I think its a good plan.
+  corrected: I think it's a good plan.
+  counterExample: The plan has its risks.
+
+- id: their-and-there
+  patternId: soundAlikeWord
+  rewrites:
+    '[their] is|are|was|were|will|has': there
+    'ADP&!from&!in&!over&!out&!up&!down&!on&!around [there] ADJ? NOUN&:mostlyNoun&!@timeNoun': their
+    'in|on|from|VERB&!go~&!get~&!be~&!work~&!live~&!stay~ [there] own|lives|life|jobs|children|ideas|opinions|families|products': their
+    '[your] a|an|the|not|going': you're
+    '^ [your] welcome|right $|,': you're
+    'for|of|about|with [you are&:contracted] NOUN': your
+    'for|of|about|with|in|on [you] help|time|email|reply|message|patience|support|feedback|response|understanding|attention|opinion $|,|and|ADP': your
+    '[whose] going|been|coming': who's
+  unless: 'as|than there'
+  message: 'These words sound alike but mean different things: there, their; your, you’re.'
+  example: Thank you for you patience.
+  corrected: Thank you for your patience.
+  counterExample: There is a room for you.
+
+- id: affect-and-effect
+  patternId: soundAlikeWord
+  rewrites:
+    '@modal|not|negatively|directly|seriously|to [effect] @possessive|the|us|me|them|people|you': affect
+    'it|this|which [effects] @possessive|the|us|me|them|people': affects
+    'be~ ADV? [effected] by': affected
+    'an|the|no|positive|negative|significant|side|big [affect] on|of|$|,': effect
+    'the|positive|negative|side [affects] on|of|$|,': effects
+  unless: 'effect the? change~|transfer|transition'
+  message: “Affect” is usually the verb, and “effect” is the noun.
+  phrase:
+    term: affect
+    definition: to cause a change in something
+  example: The delay will effect our launch.
+  corrected: The delay will affect our launch.
+  counterExample: The delay had no effect on our launch.
+
+- id: look-alike-words
+  patternId: confusedWord
+  rewrites:
+    '@modal|to|not|we|i|they [loose] @determiner|money|time|weight|customers|clients|it|them|interest': lose
+    'be~ [to] late|expensive|difficult|busy|early|big|small|high|hard|slow $|,|to|for': too
+    '[to] much|many NOUN|$': too
+    '@takesInfinitive|need~|have~|able|going [too] :base&:mostlyVerb': to
+    'everyone|everything|all|day [accept] for|me|@weekday': except
+    '@modal|to|please [except] @determiner': accept
+    'be~ [quiet] a|good|sure|difficult|interesting|expensive|different|easy|hard|high': quite
+    'know|sure|decide|ask|check [weather] @subjectPronoun|to|or|the': whether
+    'i|we [thing] that|it|we|you|this|so': think
+    'i|we [though] that|it|you': thought
+    'i|we|not [now] that|how|if': know
+    'even [thought|tough] @subjectPronoun|the': though
+    'go~|went|read~|look~ [trough|threw] the|it|@possessive': through
+    'come~|came|email|message|hear~|heard|different|far [form] @personObject|the|@possessive|:name': from
+    'fill~ in|out the|this [from]': form
+    'to [by] a|an|some|new ADJ? car|house|ticket~|product~|things|laptop': buy
+    'know|place|city [were] i|you|we|he|she|it VERB|AUX': where
+    'we|they [where] :gerund|not|able|:participle&VERB': were
+    '@modal|to|please [sent] @determiner|@objectPronoun': send
+    '^ [lets] :base': let's
+    '[everyday] $|,|at|for': every day
+    '[every day] life|tasks|activities|language|problems $|,|AUX': everyday
+    'it|this|that [maybe] ADJ|a|an|the|:participle': may be
+    '^ [may be] @subjectPronoun': maybe
+    '@subjectPronoun|NOUN [some times] VERB|AUX': sometimes
+    '[(my|your|him|her|it) (self)] !NOUN&!ADJ': '$1$2'
+    '[(them|our|your) (selves)]': '$1$2'
+    'to|please|@modal [setup] @determiner': set up
+    'to|please|@modal [login] to|with|$': log in
+    'to|will|please [follow-up] on|with': follow up
+  unless:
+    - '!@finiteBe&!have~&!VERB to much|many'
+    - 'lead~|led|due|access|apply~|go~|went|talk~|speak~|send~|sent|listen~|close|similar|open|exposed|according|thanks|appeal~|come~|came|give~|gave|happen~|amount~|relate~|refer~|contribute~|belong~|subject|available|known|important|used|seem~ to much|many'
+    - ':participle|:past|:gerund|:thirdPerson to much|many'
+    - 'the everyday'
+    - 'i|we now that'
+  message: These words look or sound alike, but this sentence needs the other one.
+  example: We don't want to loose this client.
+  corrected: We don't want to lose this client.
+  counterExample: The cable is loose.
+
+- id: rise-and-raise
+  patternId: confusedWord
+  rewrites:
+    '@modal|to|we|they|have~ [rise~] @determiner|prices|awareness|money|taxes|questions|salaries !@timeNoun&!NUM&!few&!little&!bit&!lot&!further&!ADJ': raise~
+    'prices|costs|sales|temperatures|unemployment|demand|inflation|rate~ have|has|will? [raise~] by|sharply|significantly|dramatically|$|again': rise~
+    '[borrow~] me|us|him|them @determiner': lend~
+    'can|could|may i [lend] your': borrow
+    '[learn~] me|us|him|them how|to|@determiner|@language': teach~
+    '[remember~] me|us|him|them to|that|about': remind~
+  unless: ':plural raised by'
+  message: 'These verbs are easy to swap: you raise, lend, teach or remind; things rise, and you borrow, learn or remember.'
+  example: Could you borrow me your charger?
+  corrected: Could you lend me your charger?
+  counterExample: Could I borrow your charger?
+
+- id: repeated-word
+  patternId: repeatedWord
+  match:
+    - '[(the) the]'
+    - '[(a|an) a|an] :lowercase'
+    - '[(to) to] !:base'
+    - '[(and) and]'
+    - '[(of) of]'
+    - '[(i) i]'
+    - '[(we) we]'
+    - '[(are) are] !ADJ&!the'
+    - '[(will) will] :base'
+    - '[(be) be]'
+    - '[(with) with]'
+  suggestion: '$1'
+  message: This word appears twice.
+  example: Please read the the summary.
+  corrected: Please read the summary.
+  counterExample: I know that that is true.

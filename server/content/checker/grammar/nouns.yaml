@@ -1,0 +1,200 @@
+- id: uncountable-plural
+  patternId: uncountableNoun
+  match:
+    - '[(advices|informations|feedbacks|equipments|furnitures|luggages|baggages|homeworks|houseworks|softwares|hardwares|evidences|knowledges|machineries|guidances|stuffs|slangs|traffics|courseworks|paperworks|pollutions|sceneries|garbages|jewelries|clothings|documentations)] !@finiteBe&!have'
+    - '@determiner|ADJ|of|many|do~|make~ [(researches|progresses|staffs)] !@finiteBe&!have&!@determiner'
+  suggestion: '$1.singular'
+  message: This noun is uncountable in English, so it has no plural form.
+  example: Thanks for the feedbacks.
+  corrected: Thanks for the feedback.
+  counterExample: Thanks for the comments.
+
+- id: uncountable-with-plural-words
+  patternId: uncountableNoun
+  rewrites:
+    '[many (ADJ*) (@uncountablePlural)] !@finiteBe': a lot of $1 $2.singular
+    '[several|few (ADJ*) (@uncountablePlural)] !@finiteBe': some $1 $2.singular
+    '[these (ADJ*) (@uncountablePlural|@uncountable) are]': this $1 $2.singular is
+    '[these (ADJ*) (@uncountablePlural|@uncountable)] !NOUN': this $1 $2.singular
+    '[those (ADJ*) (@uncountablePlural|@uncountable)] !NOUN': that $1 $2.singular
+    '[(@uncountablePlural) are]': '$1.singular is'
+    '[(@uncountablePlural) were]': '$1.singular was'
+    '[(@uncountablePlural) have]': '$1.singular has'
+  message: This noun is uncountable, so the words around it are singular too.
+  example: These informations are confidential.
+  corrected: This information is confidential.
+  counterExample: These research projects are confidential.
+
+- id: uncountable-with-a
+  patternId: uncountableNoun
+  rewrites:
+    '[a|an] advice|information|feedback|equipment|evidence|research|homework|luggage|furniture|software|guidance|progress|news !NOUN&!PROPN&!ADJ&!and&!or&!:gerund&!:mostlyNoun': some
+    '[a|an] ADJ+ advice|information|feedback|equipment|evidence|research|homework|luggage|furniture|software|guidance|progress|news|weather|traffic !NOUN&!PROPN&!ADJ&!and&!or&!:gerund&!:mostlyNoun': ''
+  unless:
+    - 'a little|few'
+    - 'weather|news|research|software|traffic|progress|information update|report|release'
+  message: This noun is uncountable, so it does not take “a” or “an”.
+  example: Can you give me an advice?
+  corrected: Can you give me some advice?
+  counterExample: We hired a research assistant.
+
+- id: much-and-many
+  patternId: quantifier
+  rewrites:
+    'how|too|so|as [many] ADJ? @massNoun !NOUN&!ADJ&!:gerund&!and': much
+    '!how&!too&!so&!as&!not [many] ADJ? @uncountable !NOUN&!ADJ&!:gerund&!and&!VERB': a lot of
+    'how|too|so [much] ADJ? NOUN&:plural&!@singularInS&!@uncountablePlural !AUX&!VERB|do~|@finiteBe': many
+    'have~|be~|not [much] NOUN&:plural&!@singularInS&!@uncountablePlural': many
+    '[fewer] @massNoun !NOUN': less
+    'a [few] @uncountable|time !NOUN&!ADJ': little
+    '[less] NOUN&:plural&!@singularInS&!@uncountablePlural': fewer
+    '[amount] of ADJ? people|students|employees|users|customers|errors|mistakes|complaints|participants|emails|cars': number
+  unless:
+    - 'thank~ you? so much'
+    - 'so many @massNoun @determiner'
+  message: Use “many”, “few” and “fewer” with plural nouns, and “much”, “little” and “less” with uncountable ones.
+  example: We had less errors this month.
+  corrected: We had fewer errors this month.
+  counterExample: We had less time this month.
+
+- id: plural-after-quantifier
+  patternId: nounNumber
+  rewrites:
+    "many|several|various|numerous|few|multiple|these|those|@pluralNumber ADJ* [(@countable|@timeUnit&:singular&!second&!quarter|type|kind|point|place|area|dollar|euro)] !NOUN&!PROPN&!ADJ&!'s&!:gerund&!:plural&!and&!or&!:mostlyNoun&!-": '$1.plural'
+    'many|several|various|numerous|few ADJ* [(NOUN&:singular&:mostlyNoun&!@collective&!@massNoun)] $|,|ADP|AUX|that|which|who': '$1.plural'
+    'many|several|few|three|four|five [time] !NOUN&!ADJ': times
+    'a lot|couple|number|variety of ADJ* [(@countable)] $|,|ADP|to|that|which|who|AUX': '$1.plural'
+  unless:
+    - 'ADP|a|an|the @pluralNumber :singular VERB|:participle'
+    - 'NOUN|PROPN|:name|NUM NUM'
+    - 'a|an @pluralNumber'
+    - 'many|those|these|several|few :mostlyVerb'
+    - 'these|those report|plan|result|answer|request|list|link|feature|update|challenge|issue|document|copy|project|contract'
+    - '@pluralNumber @timeUnit old|long'
+    - 'so|too|how many time'
+    - 'a lot of company'
+    - 'NUM in NUM'
+  message: After this word, the noun is plural.
+  example: We tested several option before choosing.
+  corrected: We tested several options before choosing.
+  counterExample: We tested several design options.
+
+- id: one-of-plural
+  patternId: nounNumber
+  match: 'one|each|some|many of the|@possessive|these|those most? ADJ* [(NOUN&:singular&!@collective&!@massNoun&:mostlyNoun|@countable&!@collective)] $|,|ADP|AUX|that|which|who|@subjectPronoun'
+  suggestion: '$1.plural'
+  unless:
+    - 'some of'
+    - 'NOUN , NOUN|ADJ'
+  message: After “one of”, the noun is plural, because you choose from several.
+  example: This is one of our biggest client.
+  corrected: This is one of our biggest clients.
+  counterExample: This is one of our client projects.
+
+- id: singular-after-determiner
+  patternId: nounNumber
+  rewrites:
+    "every|each|another ADJ* [(NOUN&:plural&!@singularInS&!people)] !NOUN&!'s": '$1.singular'
+    'a|an ADJ+ [(NOUN&:plural&!@singularInS&!people&!@uncountablePlural&:mostlyNoun)] $|,|ADP|AUX|that|to': '$1.singular'
+    'a|an [(NOUN&:plural&!@singularInS&!people&!@uncountablePlural&:mostlyNoun)] $|,|AUX|ADP': '$1.singular'
+    'every|each [people]': person
+  unless:
+    - 'few|many|couple|dozen|hundred|thousand|million _? :plural'
+    - ':plural|they|we each'
+    - 'each other'
+    - 'another @pluralNumber|NUM'
+  message: After “a”, “each”, “every” or “another”, the noun is singular.
+  example: Every students has a mentor.
+  corrected: Every student has a mentor.
+  counterExample: We meet every few weeks.
+
+- id: this-and-these
+  patternId: nounNumber
+  rewrites:
+    "ADP|^ [this] ADJ* NOUN&:plural&:mostlyNoun&!@singularInS&!@uncountablePlural !NOUN&!'s&!is&!was&!has": these
+    'VERB [this] ADJ* NOUN&:plural&:mostlyNoun&!@singularInS&!@uncountablePlural $|,|ADP|to': these
+    '[this] kinds|types|sorts of': these
+    '[these] kind|type|sort of ADJ? :singular': this
+    'these [(kind|type|sort)] of ADJ? :plural': '$1.plural'
+    'all|many|different|various|several|two|three [(kind|type|sort)] of': '$1.plural'
+  unless:
+    - 'this @timePlural ago|earlier|later'
+    - 'a|an ADV? different'
+  message: “This” goes with a singular noun, and “these” with a plural one.
+  example: We must deal with this problems first.
+  corrected: We must deal with these problems first.
+  counterExample: This causes problems.
+
+- id: number-word-plural
+  patternId: nounNumber
+  rewrites:
+    'NUM|few|several [(hundreds|thousands|millions|billions) of?] ADJ? NOUN': '$1.singular'
+    'NUM [percents]': percent
+    'a|an [(NUM) (@timePlural)] NOUN&:singular&!@timeNoun': '$1-$2.singular'
+    'a|an [(NUM) (@timeUnit) old] NOUN': '$1-$2.singular-old'
+  unless: 'tens|hundreds of'
+  message: A number word or a measure before a noun has no plural -s.
+  example: We have two millions of users.
+  corrected: We have two million users.
+  counterExample: We have millions of users.
+
+- id: people-plural
+  patternId: nounNumber
+  match:
+    - 'many|some|young|old|most [peoples] !of'
+    - 'many|some|few|several|most|@pluralNumber [persons]'
+  suggestion: people
+  message: The usual plural of “person” is “people”, with no -s.
+  example: Many peoples work from home.
+  corrected: Many people work from home.
+  counterExample: The peoples of Europe speak many languages.
+
+- id: most-of
+  patternId: quantifier
+  rewrites:
+    'most|some|many|all|few|several [of] NOUN&:plural&:lowercase|people': ''
+    '<clauseStart> [the most of] the|@possessive|these|us|them': most of
+    '<clauseStart> [the most of] NOUN': most
+    '<clauseStart> [the most] people|students|employees|companies|users VERB|AUX': most
+    '[almost] people|students|employees|companies|users|customers': most
+    '[almost of] the|@possessive|us|them': most of
+    '[almost of] NOUN': most
+    'most|many|none|several|each [(the|@possessive)] ADJ* NOUN+ AUX': of $1
+    'a lot|couple [(NOUN&:plural&:mostlyNoun&!@timePlural&!things)]': of $1
+  unless:
+    - 'make~ the most of'
+    - 'VERB|ADV|the most the|@possessive'
+    - 'of all of'
+  message: Say “most people” in general, and “most of the people” for a particular group.
+  example: Most of people prefer short meetings.
+  corrected: Most people prefer short meetings.
+  counterExample: Most of the people left early.
+
+- id: other-and-another
+  patternId: quantifier
+  rewrites:
+    "[another] ADJ* NOUN&:plural&!@singularInS&!@timePlural&:mostlyNoun !NOUN&!'s": other
+    '[others] NOUN&:plural&:mostlyNoun': other
+    '[the another]': the other
+    '[an other]': another
+    '[each others] !NOUN': each other
+    'ADP|have~|is|need~ [other] problem|question|reason|example|option|idea|company|country|person|job|way !NOUN': another
+  unless: 'give~|tell~|offer~|show~|teach~|help~ others'
+  message: Use “another” with one thing and “other” with several. “Others” stands alone.
+  example: We should ask others teams.
+  corrected: We should ask other teams.
+  counterExample: We should ask the others.
+
+- id: possessive-apostrophe
+  patternId: apostrophe
+  rewrites:
+    '[(todays|yesterdays|tomorrows)] ADJ? NOUN': '$1.possessive'
+    'last|next|this [(weeks|months|years)] ADJ? NOUN&!@timeNoun&:mostlyNoun': '$1.possessive'
+    '[(peoples|childrens|womens|mens|someones|everyones|anyones)] ADJ? NOUN&:mostlyNoun': '$1.possessive'
+    '[(companys|countrys)] NOUN': '$1.possessive'
+    'in|of [today] world|society': today's
+  unless: 'the last|next'
+  message: Use an apostrophe to show that something belongs to a person, a group or a time.
+  example: Thanks for joining todays call.
+  corrected: Thanks for joining today's call.
+  counterExample: Thanks for joining today.

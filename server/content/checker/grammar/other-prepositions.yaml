@@ -1,0 +1,279 @@
+- id: adjective-takes-of
+  patternId: adjectivePreposition
+  match:
+    - 'afraid|proud|aware|unaware|capable|jealous|fond [from|about|for|on|with] !me&!now&!a&!@timeNoun'
+    - 'be~ @degreeAdverb? full [with]'
+    - 'be~ @degreeAdverb? typical [for]'
+    - 'independent [on]'
+    - 'in charge [for|on] the|:gerund|@possessive|this'
+  suggestion: of
+  unless: 'afraid for'
+  message: 'This adjective takes “of”: proud of, aware of, capable of.'
+  example: We are aware about the problem.
+  corrected: We are aware of the problem.
+  counterExample: We are worried about the problem.
+
+- id: adjective-takes-in-or-at
+  patternId: adjectivePreposition
+  rewrites:
+    'interested [on|for|about|at|of|with|by] !@weekday&!all&!first&!the|the': in
+    'be~ @degreeAdverb|not? good|bad|better|excellent|terrible [in|on] :gerund|math~|@language|sports|numbers': at
+    'experienced|fluent|proficient [on|of] !@weekday': in
+  unless: 'experienced on|of DET|NUM'
+  message: 'This adjective takes a different preposition: interested in, good at, fluent in.'
+  example: I am interested on the analyst role.
+  corrected: I am interested in the analyst role.
+  counterExample: I was interested at first.
+
+- id: adjective-takes-for
+  patternId: adjectivePreposition
+  match:
+    - 'responsible [of|about|on|in] !@weekday&!part'
+    - 'famous [by|of|with] its|his|her|their'
+    - 'suitable|eligible [of|with]'
+    - 'grateful|thankful [of|about]'
+    - 'be~ @degreeAdverb? late [at|on] the|@possessive|work|class ADJ? meeting|class|interview|$'
+    - 'ready [to] the|@possessive|a ADJ* NOUN'
+    - 'sorry [of]'
+  suggestion: for
+  unless: 'responsible of @personObject'
+  message: 'This adjective takes “for”: responsible for, famous for, ready for.'
+  example: She is responsible of hiring.
+  corrected: She is responsible for hiring.
+  counterExample: That was responsible of you.
+
+- id: adjective-takes-to-or-with
+  patternId: adjectivePreposition
+  rewrites:
+    'be~ @degreeAdverb|not? similar|identical [with|as|than|like] !@subjectPronoun': to
+    'related|addicted|accustomed|allergic [with|of|at]': to
+    'superior|inferior [than]': to
+    'according [with|of]': to
+    'due [of]': to
+    'be~ @degreeAdverb? kind|polite|rude|nice [with] @personObject|customers|clients': to
+    'satisfied|dissatisfied|familiar|unfamiliar [of|about|from]': with
+    'i|we|you|they|he|she be~ not? @degreeAdverb? familiar [to] the|this|these|it': with
+    'associated|compatible|consistent [to] NOUN|DET|ADJ|PRON': with
+    'be~ @degreeAdverb? angry|annoyed|upset [on|to|against] @personObject': with
+    'disappointed [of|from]': with
+    'fed up [from|about]': with
+    'different [of] the|@possessive|what|that|those|mine|ours': from
+    'dependent [of|from|to]': on
+    'keen [of|in|at] :gerund': on
+    'worried|concerned|excited|curious|enthusiastic|passionate [of|on] !@weekday&!behalf': about
+  unless:
+    - 'similar with respect|regard'
+    - 'no|not|any related'
+  message: 'This adjective takes a different preposition: similar to, satisfied with, different from.'
+  example: Our approach is similar with yours.
+  corrected: Our approach is similar to yours.
+  counterExample: Our approach is the same as yours.
+
+- id: noun-preposition
+  patternId: nounPreposition
+  rewrites:
+    'reason~ [of] the|this|that|@possessive|:gerund': for
+    'an|the|a ADJ* increase|decrease|rise|drop|decline|fall|reduction [of] the? ADJ? sales|prices|price|costs|demand|revenue|productivity|unemployment|number|temperature|profits|traffic|complaints': in
+    'solution~ [of] the|this|that|these|@possessive ADJ* problem~|issue~': to
+    'the|an|@possessive answer~ [of|for|on] the|this|that|@possessive ADJ* question~': to
+    'impact|effect~|influence [in|to|for] the|@possessive|people|society|children ADJ* NOUN|$': on
+    'the|a|growing|high demand|need [of] more|new|better|skilled|change': for
+    'have~ ADJ? access [of|on|at] the|@possessive|this': to
+    'interest [for] @possessive|this|our|the ADJ* product~|position|role|job|company|service~|course': in
+    'have~ ADJ* experience [on|about] !@weekday&!the&!a': in
+    'have~ @determiner? ADJ* knowledge [on|in]': of
+    'lack [in] NOUN': of
+    'advantage~|disadvantage~ [from] :gerund': of
+    'difference~ [among|of] <nounPhrase> and': between
+    'the cause [for] the|this ADJ* problem|outage|delay|error|accident': of
+    'an|the invitation [for|at] the|a|your ADJ* meeting|conference|party|event': to
+    'attitude~ [for|against] work|life|@possessive': towards
+    'a|an|the ADJ? example [for] this|a|an|how|that': of
+    'question~ [of|for] the|@possessive|this invoice|contract|report|order|schedule|assignment': about
+    'in response|reply|addition [of|for|on|with]': to
+    'with regard|respect|reference [of|for|on]': to
+  unless:
+    - '!have~&!ADJ&!an&!a&!no&!much _ impact|effect~|influence in|to|for'
+    - 'in|into|take~|took effect'
+    - 'by|for reason~'
+    - 'effect~|impact|influence in|for the ADJ? @timeNoun|future|past|area|region|world|country'
+    - 'in need of'
+    - 'VERB|@subjectPronoun|@modal|not|to lack in'
+  message: 'This noun takes a different preposition: reason for, increase in, solution to, impact on.'
+  example: What is the reason of the delay?
+  corrected: What is the reason for the delay?
+  counterExample: We saw an increase of 5%.
+
+- id: on-with-days
+  patternId: timePreposition
+  rewrites:
+    "[in|at] @weekday !'s&!NOUN|morning|afternoon|evening|night": on
+    '[in|at] @month NUM&!:year': on
+    '[in|at] the? NUM&!:year|:ordinal of? @month': on
+    '[in] the weekend $|,': at
+    '[in] weekends|weekdays': on
+    '[in|at] that|this day $|,': on
+  unless: 'look~|hand~|send~|come~|check~|log~|turn~|get~|fill~ _? in|at'
+  message: Use “on” with days and dates.
+  example: The workshop is in Monday.
+  corrected: The workshop is on Monday.
+  counterExample: The workshop is in March.
+
+- id: in-with-months
+  patternId: timePreposition
+  match:
+    - "[on|at] @month !NUM&!:ordinal&!'s&!the&!NOUN&!PROPN"
+    - '[on|at] @month :year'
+    - '[on] :year $|,'
+    - '[at] the morning|afternoon|evening !NOUN'
+    - '[on] the morning|afternoon|evening $|,'
+    - '[at|on] the past|future $|,'
+    - '[on|at] summer|winter|spring|autumn $|,'
+  suggestion: in
+  unless: 'look~|focus~|agree~|decide~|based|depend~|impact|effect~|report~|reflect~|bet~|eye|data|information|view~|perspective~ _? on|at'
+  message: Use “in” with months, years, seasons and parts of the day.
+  example: We launched on March.
+  corrected: We launched in March.
+  counterExample: We launched on March 3.
+
+- id: at-with-times
+  patternId: timePreposition
+  match:
+    - '[in|on] :clockTime|noon|midnight !NOUN'
+    - "[in|on] NUM o'clock|am|pm|a.m.|p.m."
+    - '[in|on] night $|,'
+    - '[in] the same time'
+    - '[in] the moment ,'
+    - '[in] the end of the|this|next|last|@month|each|every'
+    - '[in] the beginning of the|this|next|last|@month|each|every'
+    - '[in|on] the age of NUM'
+  suggestion: at
+  unless:
+    - 'agree~|decide~ on'
+    - 'in the same time zone|frame|period|slot'
+  message: Use “at” with clock times and points in time.
+  example: Let's meet in 3pm.
+  corrected: Let's meet at 3pm.
+  counterExample: Let's meet in three hours.
+
+- id: no-preposition-before-next
+  patternId: timePreposition
+  match:
+    - "[in|on|at] next|last @timeUnit&:singular|@weekday|weekend !'s&!NOUN&!of"
+    - "[in|on|at] tomorrow|yesterday|today !'s&!NOUN|morning|afternoon|evening"
+    - '[in|on|at] every day|week|month|year|morning|@weekday $|,'
+    - '[in|at] this morning|afternoon|evening|week|month|year $|,'
+    - '[in] nowadays'
+  suggestion: ''
+  unless: 'look~|focus~|agree~|decide~|based|depend~|work~|hand~|come~|check~|go~|move~|turn~|log~|carry~|up|down|% _? in|on|at'
+  message: Use no preposition before “next”, “last”, “every”, “today” or “tomorrow”.
+  example: I will send it on next Monday.
+  corrected: I will send it next Monday.
+  counterExample: I will send it on Monday.
+
+- id: by-for-deadlines
+  patternId: timePreposition
+  match: 'send~|submit~|finish~|complete~|deliver~|return~|reply|confirm|pay|ready|done|finished|completed|submitted !ADP&!not&!VERB&!AUX&!,&!CCONJ|to* [until|till] next|this|the? @weekday|tomorrow|noon|end|:clockTime|NUM|@month|tonight'
+  suggestion: by
+  unlessSentenceHas: 'not|never|no|keep~|continue~|wait~'
+  message: Use “by” for a deadline. “Until” says how long something continues.
+  phrase:
+    term: by Friday
+    definition: no later than Friday
+  example: Please send the report until Friday.
+  corrected: Please send the report by Friday.
+  counterExample: We will not send the report until Friday.
+
+- id: ago-and-in
+  patternId: timePreposition
+  rewrites:
+    ':past !VERB* [before (NUM @timePlural)] $|,': '$1 ago'
+    'will :base !VERB&!ADP* [after] NUM @timePlural from now': in
+  message: Count back from now with “ago”, and forward with “in”.
+  example: I joined the company before two years.
+  corrected: I joined the company two years ago.
+  counterExample: I joined the company before the merger.
+
+- id: preposition-in-set-phrase
+  patternId: phrasePreposition
+  rewrites:
+    '[in|at|by|from] the other hand': on
+    '[in] the one hand': on
+    '[in|at|by] the contrary': on
+    '[on|at|for|to|by|from] my opinion ,': in
+    '^ [on|at|for|to|by|from] my opinion': in
+    '[according to] my opinion': in
+    '[in|on|for|to] my point of view': from
+    '[in] behalf of': on
+    '[in] purpose $|,': on
+    '[in] average !NOUN&!ADJ': on
+    '[in] the internet|phone|radio|website|agenda|web !NOUN': on
+    '[in] our|your|their|my website|homepage !NOUN': on
+    '[in] tv|television|facebook|linkedin|instagram|youtube|slack&:name|zoom&:name $|,|and': on
+    '[in] social media $|,': on
+    '[in] vacation|holiday $|,|until|next|from|this': on
+    '[in] a business trip': on
+    '[in] sick|maternity|parental|annual leave': on
+    '[in] page|slide NUM': on
+    '[in|at] the first|second|third|ground|top floor': on
+    '[by] foot': on
+    '[on] the picture|photo !NOUN': in
+    '[on] the meeting $|,|yesterday|today|tomorrow|last': at
+    '[at] the other side of the? argument|debate': on
+    '[by] @possessive own $|,': on
+    '[with] other words ,': in
+    '[by] other words ,': in
+    '[on|at] conclusion|addition|general|summary ,': in
+    '[in] the first sight|glance': at
+    '[at the] first sight|glance': at
+    '[by] the phone $': on
+    '[per|with] email $|,|ADP': by
+    '[in|on] my expense|disposal': at
+    '[in] pressure $|,': under
+    'work~ [in] pressure': under
+    '[by] example ,': for
+    '[in] a ADJ? daily|regular|weekly|monthly basis': on
+    '[in] a large|small|global scale': on
+    '[in] some|a large? extent': to
+    '[until] a|some certain? extent': to
+    '[in] risk of': at
+    '[in] least NUM': at
+    '[on|at] the long|short run|term $|,': in
+    '[in] home $|,': at
+  unless:
+    - 'increase~|rise~|change~|drop|interest~|invest~|involved|believe~|difference~|role|work~|career|job|degree in'
+    - 'comment~|feedback|report~|notes|update~|decide~|agree~|focus~|based|depend~|click~|thoughts|word|up|work~|impact|effect|rely~ on|at'
+    - 'lead~|led|learn~|teach~ by example'
+    - 'cost|price|NUM|:plural per email'
+    - 'sit~|wait~|stand~|stay~ by the phone'
+    - 'by the? own'
+  message: This set phrase takes a different preposition.
+  example: In the other hand, it costs more.
+  corrected: On the other hand, it costs more.
+  counterExample: We saw a rise in average costs.
+
+- id: despite-of
+  patternId: linkingWord
+  rewrites:
+    'despite [of]': ''
+    'in spite [(the|this|@possessive|:gerund)]': of $1
+    '[despite|despite of? that] @subjectPronoun|there AUX|VERB': although
+    '[despite of?] i|we|he|she|they|there AUX|VERB': although
+    '[in spite of] i|we|he|she|they AUX|VERB': although
+    '[despite] it is|was|has|had': although
+    '[despite] the|@possessive ADJ* NOUN+ is|was|are|were|has|have|had !,': although
+    '[because of] i|we|he|she|they|there AUX|VERB': because
+    '[due to] i|we|he|she|they|there AUX|VERB': because
+    '[because] the|@possessive ADJ* NOUN&:mostlyNoun $': because of
+    '^ [although] the|@possessive ADJ* NOUN&:mostlyNoun , <subject> AUX|VERB': despite
+    '[during] i|we|he|she|they AUX|VERB': while
+  unless:
+    - 'despite that @subjectPronoun'
+    - '!^ despite the|@possessive'
+  message: “Despite”, “because of” and “during” go before a noun. “Although”, “because” and “while” go before a clause.
+  phrase:
+    term: despite
+    definition: without being stopped by something
+  example: Despite of the delay, we finished on time.
+  corrected: Despite the delay, we finished on time.
+  counterExample: In spite of the delay, we finished on time.

@@ -1,0 +1,246 @@
+- id: perfect-with-past-time
+  patternId: tenseChoice
+  rewrites:
+    '[have|has (@midAdverb?) (:participle&!been&!got)] !,&!since&!CCONJ&!SCONJ&!that&!which&!who&!VERB&!AUX&!from&!for&!than&!of* <pastTime>': '$1 $2.past'
+    '^ NUM|a? few? <pastTime> ,? <subject> [have|has (@midAdverb?) (:participle&!been&!got)]': '$1 $2.past'
+    '[have|has not (:participle&!been&!got)] !,&!since&!CCONJ&!SCONJ&!that&!VERB&!AUX&!from&!for&!of* <pastTime>': did not $1.base
+  unless:
+    - '@modal not? have'
+    - 'to have'
+    - 'the|this|since|until|over last'
+    - "yesterday|@timeUnit|@weekday 's"
+    - '<nounPhrase> @subjectPronoun _ yesterday|last'
+  unlessSentenceHas: 'since'
+  message: With a finished time such as “yesterday” or “last week”, use the past simple.
+  example: I have sent the invoice yesterday.
+  corrected: I sent the invoice yesterday.
+  counterExample: I have sent three invoices in the last week.
+
+- id: been-with-past-time
+  patternId: tenseChoice
+  rewrites:
+    'i|he|she|it|NOUN&:singular [have|has been] !,&!since&!CCONJ&!SCONJ&!that&!AUX&!from&!for&!of&!:gerund* <pastTime>': was
+    'we|they|you|NOUN&:plural [have been] !,&!since&!CCONJ&!SCONJ&!that&!AUX&!from&!for&!of&!:gerund* <pastTime>': were
+  unless:
+    - 'the|this|since|until|over last'
+    - "yesterday|@timeUnit|@weekday 's"
+    - 'been to'
+  unlessSentenceHas: 'since'
+  message: With a finished time such as “last week” or “in 2019”, use “was” or “were”.
+  example: The company has been founded in 2012.
+  corrected: The company was founded in 2012.
+  counterExample: The company has been growing since 2012.
+
+- id: present-with-past-time
+  patternId: tenseChoice
+  match:
+    - '^ NUM|a? few? <pastTime> ,? i|we|he|she|they [(:base&!:past&VERB|:thirdPerson&VERB)]'
+    - '^ i|we|he|she|they [(:base&!:past&VERB&!@reportingVerb&!remember&!need&!want&!guess&!apologize&!regret&!appreciate&!miss&!like&!love|:thirdPerson&VERB&!@reportingVerb)] !,&!since&!CCONJ&!SCONJ&!that&!which&!who&!VERB&!AUX&!from&!for&!of&!than&!about&!PRON|@personObject|@possessive* <pastTime> $|,|and|but'
+  suggestion: '$1.past'
+  unless: 'the|since|until last'
+  message: The time is in the past, so the verb should be too.
+  example: Last week we launch the new site.
+  corrected: Last week we launched the new site.
+  counterExample: I remember last week.
+
+- id: perfect-with-since
+  patternId: tenseChoice
+  rewrites:
+    'i|we|you|they [am|are (:gerund)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': have been $1
+    'he|she|it|NOUN [is (:gerund)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': has been $1
+    'i|we|you|they|:plural [am|are] !,&!CCONJ&!SCONJ&!VERB&!AUX|:gerund* since <startTime>': have been
+    '<clauseStart> he|she|it|this [is] !,&!CCONJ&!SCONJ&!VERB&!AUX&!@timeUnit&!time* since <startTime>': has been
+    '^ <singularSubject> [is] !,&!CCONJ&!SCONJ&!VERB&!AUX&!@timeUnit&!time&!:superlative&!first&!most* since <startTime>': has been
+    '<clauseStart> i|we|they [(work|live|know|study|have|use|teach|own|wait|manage|lead|run|play)] !,&!CCONJ&!SCONJ&!VERB&!AUX&!:participle* since <startTime>': have $1.participle
+    '<clauseStart> he|she [(works|lives|knows|studies|uses|teaches|owns|manages|leads|runs)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': has $1.participle
+    'i|we|they [do|did not (:base)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': have not $1.participle
+    '^ since <startTime> ,? i|we|they [am|are]': have been
+    '^ since <startTime> ,? i|we|they [(:base&VERB&!:participle)]': have $1.participle
+  unless: 'first|:superlative|most _* since'
+  message: For something that began in the past and is still true, use the present perfect with “since”.
+  example: I am working here since 2021.
+  corrected: I have been working here since 2021.
+  counterExample: I am leaving since it is late.
+
+- id: since-with-duration
+  patternId: timePreposition
+  rewrites:
+    'i|we|they|you [am|are (:gerund) (!,&!CCONJ&!SCONJ&!VERB&!AUX*) since|from (<duration>)] !ago': have been $1 $2 for $3
+    'he|she|it [is (:gerund) (!,&!CCONJ&!SCONJ&!VERB&!AUX*) since (<duration>)] !ago': has been $1 $2 for $3
+    'i|we|they [(work|live|know|study|use|teach) (!,&!CCONJ&!SCONJ&!VERB&!AUX*) since (<duration>)] !ago': have $1.participle $2 for $3
+    'i|we|they [am|are (!,&!CCONJ&!SCONJ&!VERB&!AUX*) since (<duration>)] !ago': have been $1 for $2
+    '[since] <duration> !ago&!before&!after&!AUX&!VERB&!of': for
+    'have~ been? :participle|:gerund _? _? _? [from] <duration> $': for
+    '[during] NUM|many|several @timePlural !of': for
+    '[during] a long time': for
+  message: Use “for” with a length of time, and “since” with the moment when it began.
+  example: We have worked together since three years.
+  corrected: We have worked together for three years.
+  counterExample: We have worked together since 2019.
+
+- id: perfect-with-for
+  patternId: tenseChoice
+  rewrites:
+    'i|we|they [am|are (working|living|waiting|studying|learning|trying|using)] !,&!CCONJ&!SCONJ&!VERB&!AUX* for <duration> now|already': have been $1
+    'i|we|they [am|are (waiting|trying|learning|studying|working|living)] !,&!CCONJ&!SCONJ&!VERB&!AUX* for almost|nearly|over|more|many|several': have been $1
+    'i|we|they [am|are (waiting|learning|working|living)] !,&!CCONJ&!SCONJ&!VERB&!AUX* for NUM years|weeks|months|hours $|,|and|but': have been $1
+    'i|we|they [(know)] <object> for <duration>': have known
+    '<clauseStart> i|we|they [(work|live)] !,&!CCONJ&!SCONJ&!VERB&!AUX* for more? than|over? NUM|many years': have $1.participle
+  unlessSentenceHas: 'next|tomorrow'
+  message: For something that began in the past and is still true, use the present perfect.
+  example: I know her for ten years.
+  corrected: I have known her for ten years.
+  counterExample: I am staying for two weeks.
+
+- id: perfect-with-yet
+  patternId: tenseChoice
+  rewrites:
+    'i|we|they|you [did not (receive|hear|finish|decide|get|have|see)] !,&!CCONJ&!SCONJ&!VERB&!AUX* so far': have not $1.participle
+    '^ so far ,? i|we|they [(:base&VERB&!:participle&!@reportingVerb&!like&!love)]': have $1.participle
+    'first|second time that? i|we [am|are? (:base&VERB&!:past|:gerund)]': have $1.participle
+  unless:
+    - '!this&!it _ the|my first|second time'
+    - '^ the first|second time'
+    - 'for the first time'
+  message: For the time up to now, use the present perfect.
+  example: This is the first time I present to the board.
+  corrected: This is the first time I have presented to the board.
+  counterExample: The first time I present, I will bring notes.
+
+- id: present-after-time-word
+  patternId: tenseChoice
+  rewrites:
+    'as soon as <subject> [will be]': be~
+    'when|once|after|before|until|unless i|we|you|they [will (:base&!be)]': '$1'
+    'when|once|after|before|until|unless he|she|it [will (:base)]': '$1.thirdPerson'
+    'as soon as i|we|you|they [will (:base&!be)]': '$1'
+    'as soon as he|she|it [will (:base)]': '$1.thirdPerson'
+    'when|once|after|before|until|unless|as i [will be]': am
+    'when|once|after|before|until|unless we|you|they [will be]': are
+    'once|after|before|until|unless <singularSubject> [will (:base)]': '$1.thirdPerson'
+    '^ when <singularSubject> [will (:base)]': '$1.thirdPerson'
+    'as soon as <singularSubject> [will (:base)]': '$1.thirdPerson'
+  unless:
+    - 'know~|ask~|tell~|wonder~|confirm~|sure|say~|decide~|idea|about|time|day|@timeNoun|,|see|check|clear|of me|us? when'
+    - '!soon as i will'
+  message: After “when”, “until” or “as soon as”, English uses the present tense for the future.
+  example: I will call you when I will arrive.
+  corrected: I will call you when I arrive.
+  counterExample: Do you know when you will arrive?
+
+- id: will-after-if
+  patternId: conditional
+  rewrites:
+    '^|,|and|but if i|we|you|they [will (:base&!be&!excuse&!allow&!forgive)]': '$1'
+    '^|,|and|but if he|she|it [will (:base&!help)]': '$1.thirdPerson'
+    '^ if <singularSubject> [will (:base)]': '$1.thirdPerson'
+    '^ if <pluralSubject> [will (:base&!be)]': '$1'
+    '^ if i|we|you|they [will not] :base&!be': do not
+    '^ if he|she|it [will not] :base&!be': does not
+    '^ if there [will be] a|an|any|no ADJ* :singular': is
+    '^ if there [will be] any|no|some? ADJ* :plural': are
+    '^ if we|you|they [will be]': are
+    '@modal :base !know&!ask&!see&!check&!tell&!wonder&!sure&!confirm&!decide* if i|we|you|they [will (have|get|need|find|finish)]': '$1'
+  unless: 'know|ask|see|check|tell|wonder|confirm|decide _? if'
+  message: In the “if” part of a real condition, use the present tense, not “will”.
+  example: If it will rain, we will move indoors.
+  corrected: If it rains, we will move indoors.
+  counterExample: I don't know if it will rain.
+
+- id: would-have-after-if
+  patternId: conditional
+  rewrites:
+    'if <subject> [would have] :participle': had
+    'if <subject> [would not have] :participle': had not
+    'wish~ <subject> [would have] :participle': had
+  unless: 'know~|ask~|wonder~|sure|see|doubt me|us? if'
+  message: To imagine a different past, use “had” and the past participle after “if” or “wish”.
+  example: If we would have known, we would have waited.
+  corrected: If we had known, we would have waited.
+  counterExample: I wonder if she would have waited.
+
+- id: would-after-if
+  patternId: conditional
+  rewrites:
+    'if i|we|they|he|she|it [would be]': were
+    'if i|we|they|he|she|you [would (have)] !:participle&!been&!not': had
+    'if i|we|they|he|she [would (:base&!like&!have&!be&!prefer&!rather&!mind&!only&!just)]': '$1.past'
+  unless: 'know~|ask~|wonder~|sure|see|doubt|grateful|appreciate|as me|us|him|her|them|it? if'
+  ifSentenceHas: 'would|could|might _* _* would|could|might'
+  message: In the “if” part of an imagined situation, use the past tense, not “would”.
+  example: If I would have more time, I would learn Japanese.
+  corrected: If I had more time, I would learn Japanese.
+  counterExample: I asked if they would help.
+
+- id: third-conditional-result
+  patternId: conditional
+  rewrites:
+    'if <subject> had not? :participle !,* !,* , <subject> would|could|might not? [(:base&!have&!be&!need&!like&!know&!still)]': have $1.participle
+    '^ if <subject> had not? :participle !,* !,* , <subject> [had] not? :participle': would have
+    '^ if <subject> had not? :participle !,* !,* , <subject> [will] not? have': would
+  unlessSentenceHas: 'now|today|still'
+  message: When the “if” part imagines a different past, the result is “would have” and the past participle.
+  example: If we had tested it, we would find the bug.
+  corrected: If we had tested it, we would have found the bug.
+  counterExample: If we had tested it, we would be live now.
+
+- id: second-conditional-result
+  patternId: conditional
+  rewrites:
+    '^ if i were|was you ,? i [will]': would
+    '^ if i|we had !:participle&!not&!,+ , i|we [will]': would
+    '^ if i [am] you': were
+  message: An imagined situation takes the past tense after “if”, and “would” in the result.
+  example: If I were you, I will ask for more time.
+  corrected: If I were you, I would ask for more time.
+  counterExample: If I have time, I will call.
+
+- id: wish-with-past
+  patternId: conditional
+  rewrites:
+    'i|we wish i|we [can]': could
+    'i|we wish i|we [have] !:participle': had
+    'i|we wish i|we|it [am|are|is]': were
+    'i|we wish i|we [(know|live|speak)]': '$1.past'
+    'i|we [wish] you|it|they|everything will|can|are|is': hope
+    'it is high|about time <subject> [(:base&!:past&VERB)]': '$1.past'
+  message: “Wish” takes a past form for something that is not true. For something possible, use “hope”.
+  example: I wish I can join you.
+  corrected: I wish I could join you.
+  counterExample: I wish you a good trip.
+
+- id: stative-continuous
+  patternId: stativeVerb
+  rewrites:
+    'i|we|you|they [am|are (@midAdverb?) (knowing|understanding|believing|wanting|needing|preferring|belonging|owning|agreeing|disagreeing|seeming)] !NOUN&!$|:name': '$1 $2.base'
+    'i|we|you|they [am|are not (knowing|understanding|believing|wanting|needing|agreeing|remembering)]': do not $1.base
+    '[is (knowing|believing|wanting|needing|preferring|belonging|owning|containing|consisting|seeming|depending)] !that&!how&!what&!when': '$1.thirdPerson'
+    ':plural [are (belonging|containing|consisting)]': '$1.base'
+    'i|we|they [am|are having] a|an|some|NUM ADJ* question~|doubt~|car|brother~|sister~|years|degree|experience|idea~|children': have
+  unless:
+    - 'key|part|thing|point|challenge|trick|problem|secret is'
+    - 'he|she is depending'
+  message: This verb describes a state, so it is not normally used in the continuous form.
+  example: I am not understanding the second point.
+  corrected: I do not understand the second point.
+  counterExample: I am having lunch.
+
+- id: habit-present-simple
+  patternId: tenseChoice
+  rewrites:
+    '^ every day|morning|week|@weekday ,? i|we|they [am|are (:gerund)]': '$1.base'
+    '^ i|we [am|are (usually|normally) (:gerund&VERB)]': '$1 $2.base'
+  message: For a routine, use the present simple.
+  example: Every morning I am checking the dashboard.
+  corrected: Every morning I check the dashboard.
+  counterExample: This morning I am checking the dashboard.
+
+- id: reported-future
+  patternId: tenseChoice
+  rewrites:
+    'by the time <subject> :past !,* , <subject> [has|have] already? :participle': had
+    'by next|tomorrow _? , i|we [have] :participle': will have
+  message: 'The verb should match the time after “by”: “had done” for the past, “will have done” for the future.'
+  example: By the time we arrived, the meeting has ended.
+  corrected: By the time we arrived, the meeting had ended.
+  counterExample: By the time we arrive, the meeting will have ended.

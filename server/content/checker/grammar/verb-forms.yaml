@@ -1,0 +1,214 @@
+- id: base-after-modal
+  patternId: verbForm
+  match:
+    - '@modal&AUX not? @midAdverb? [(:thirdPerson|:past|:participle|:gerund)]'
+    - '^ @whWord? @modal @subjectPronoun please|@midAdverb? [(:thirdPerson&VERB|:past|:gerund&VERB)]'
+  suggestion: '$1.base'
+  unless:
+    - '@modal not? @midAdverb? :base|@modal'
+    - '@modal not? @midAdverb? @subjectPronoun please|@midAdverb? :base|@modal'
+    - '@determiner ADJ? can|will|might|must'
+    - '@whWord @modal :gerund'
+    - '^ @modal :gerund|:thirdPerson'
+    - 'can|could|may|will|should is|was|has|depends'
+    - 'would&:contracted not? ADV? :participle'
+    - '@modal not? ADV? lay|found|ground|wound|saw|bore|fell'
+    - '@modal not? @midAdverb? been|done|known|gone|seen|taken|given|written|located|based|used|allowed|required|needed|interested|held|shown'
+  message: After a modal verb such as “can”, “will” or “should”, use the base form of the verb.
+  example: The new version will includes dark mode.
+  corrected: The new version will include dark mode.
+  counterExample: We will put it on the agenda.
+
+- id: be-after-modal
+  patternId: verbForm
+  rewrites:
+    '@modal&AUX not? @midAdverb? [(done|known|seen|taken|given|written|located|based|allowed|required|needed|interested|held|shown)]': be $1
+    '@modal&AUX not? @midAdverb? [(able|available|ready|happy|possible|useful|helpful|difficult|easy|late|aware|responsible|careful|glad|grateful|necessary|successful|important|interesting)] !NOUN': be $1
+    '@modal&AUX not? [been]': be
+  unless:
+    - '@determiner ADJ? can|will|might|must'
+    - '^ @modal'
+  message: This sentence needs “be” after the modal verb.
+  example: I will available after three.
+  corrected: I will be available after three.
+  counterExample: Will available staff please reply?
+
+- id: no-to-after-modal
+  patternId: verbForm
+  match:
+    - 'can|could|may|might|must|shall|should|will|would not? @midAdverb? [to] :base'
+    - '^ can|could|would|should|will @subjectPronoun please? [to] :base'
+    - 'had|would better not? [to] :base'
+    - 'would rather not? [to] :base'
+  suggestion: ''
+  unless:
+    - '@determiner|free|political ADJ? can|will|might|must'
+    - 'all|everything|what|best|whatever|anything|as _? _? can|could to'
+    - ':name to'
+  message: Modal verbs such as “must”, “can” and “should” are followed by the base verb, with no “to”.
+  example: We must to finish this today.
+  corrected: We must finish this today.
+  counterExample: We do all we can to help.
+
+- id: double-modal
+  patternId: verbForm
+  rewrites:
+    'will|would|might|may|should [can] :base': be able to
+    'will|would [must] :base': have to
+    'to [can] :base&VERB': be able to
+  message: English does not put two modal verbs together. Use “be able to” or “have to” for the second.
+  example: We will can ship on Friday.
+  corrected: We will be able to ship on Friday.
+  counterExample: We can ship on Friday.
+
+- id: base-after-do
+  patternId: verbForm
+  match:
+    - 'do~ not @midAdverb? [(:thirdPerson&!is|:past|:participle)]'
+    - 'did|does not? @subjectPronoun [(:thirdPerson&VERB|:past|has)]'
+    - '^ @whWord? did|does not? <nounPhrase> [(:past&VERB|:thirdPerson&:mostlyVerb&!is)] @determiner|@objectPronoun|?'
+    - '@subjectPronoun did [(:past&:mostlyVerb)] @determiner|@objectPronoun'
+  suggestion: '$1.base'
+  unless:
+    - 'do~ not? @subjectPronoun? @midAdverb? :base'
+    - '@subjectPronoun did|does @subjectPronoun'
+    - 'what|who|those _? did'
+    - 'who|that|which|what _? do~ not is|was|are|were'
+  message: “Do”, “does” and “did” already show the tense, so the main verb keeps its base form.
+  example: We didn't received your invoice.
+  corrected: We didn't receive your invoice.
+  counterExample: We didn't put it in writing.
+
+- id: participle-after-have
+  patternId: verbForm
+  match:
+    - 'have~ not? @midAdverb* [(:past&!:participle&!was&!were&!proved)]'
+    - '@subjectPronoun|@modal have~ not? @midAdverb* [(:base&!:participle&!:canBeNoun&!@modal&!like&VERB|be)]'
+    - 'have~ not? @midAdverb* [(:base&!:participle&:mostlyVerb&!@modal&!like&!have)] a|an|the|@possessive|@objectPronoun|that|to&PART|some|all'
+    - 'have~ not? already|just|never|recently [(:base&!:participle&VERB&!@modal)]'
+    - '^ have|has not? @subjectPronoun @midAdverb? [(:base&!:participle&:mostlyVerb&!@modal|:past&!:participle)]'
+    - 'have~ not? [(attach|finish|complete|review|update|change|work|discuss|check|schedule)] a|an|the|@possessive|it|them|here'
+  suggestion: '$1.participle'
+  unless:
+    - 'do~ not? @subjectPronoun? have~ :canBeNoun'
+    - 'what|that|all|NOUN @subjectPronoun have~ :past'
+  message: 'After “have”, “has” or “had”, use the past participle: have gone, has written.'
+  example: I have already send the file.
+  corrected: I have already sent the file.
+  counterExample: I have work to do.
+
+- id: be-with-base-verb
+  patternId: verbForm
+  rewrites:
+    'i|you|we|they [am|are (@midAdverb?) (agree|disagree|think|believe|need|want|know|have|belong|depend|understand|hope|prefer)]': '$1 $2'
+    'he|she|it [is&!:contracted (@midAdverb?) (agree~|disagree|depend|depends|belong|belongs|means|seems|consist|consists|need|needs|want|wants)] !that&!to|to&PART': '$1 $2.thirdPerson'
+    'i|you|we|they [am|are not (agree|disagree|understand|know|think|believe|have)]': do not $1
+    'he|she [is not (agree|understand|know)]': does not $1
+    '[are] you agree': do
+    '[was|were (agree|disagree)]': '$1.past'
+  unless: 'is @midAdverb? agreed|agreeing'
+  message: This word is already a verb, so it does not need “be” before it.
+  example: I am agree with your plan.
+  corrected: I agree with your plan.
+  counterExample: It is agreed that we start in May.
+
+- id: participle-after-be
+  patternId: passiveVoice
+  match:
+    - 'be|been|being @midAdverb? [(:base&!:participle&!:canBeAdjective&:mostlyVerb&!@modal&!be&!like&!have)] ADP|$|to|,|ADV'
+    - '@finiteBe not? @midAdverb? [(:base&!:participle&!:canBeAdjective&:mostlyVerb&!@modal&!be&!like&!have)] by'
+    - 'be~ not? @midAdverb? [(base|locate|suppose|allow|require|involve|attach|schedule|design|use|concern|relate|expect|include|satisfy|confuse|consider|call|delay|cancel|finish|publish|invite|interest|surprise|disappoint|excite)] on|in|to|for|with|by|about|as|$'
+    - 'be|been|being [(:past&!:participle&!was&!were)]'
+    - 'is|are|was|were not? [(wrote|took|gave|chose|broke|drove|forgot|spoke|stole|began|knew|threw|grew|drew)]'
+  suggestion: '$1.participle'
+  unless:
+    - 'there _? be~'
+    - 'do|did|does|done|to _? is|was'
+    - 'what <subject> _? _? is|was'
+  message: 'The passive needs “be” and the past participle: is based, was written.'
+  example: The report will be send on Monday.
+  corrected: The report will be sent on Monday.
+  counterExample: All we can do is call for help.
+
+- id: gerund-after-be
+  patternId: verbForm
+  match:
+    - 'i|we|they|you am|are not? @midAdverb? [(write|look|work|try|go|wait|plan|do|get|make|study|live|take|send|contact|apply|face|prepare|reach|follow|ask|wonder)]'
+    - 'he|she is|was not? @midAdverb? [(write|look|work|try|go|wait|plan|study|live)]'
+    - 'have~ been [(work|wait|try|live|study|look)]'
+  suggestion: '$1.gerund'
+  message: After “am”, “is” or “are”, a continuing action takes the -ing form.
+  example: I am write to ask about the role.
+  corrected: I am writing to ask about the role.
+  counterExample: I write to clients every day.
+
+- id: intransitive-passive
+  patternId: passiveVoice
+  rewrites:
+    '[was|were (@intransitiveParticiple)]': '$1'
+    '[is (happened|occurred|arrived|died|disappeared|appeared|emerged|arisen)]': has $1
+    '[are (happened|occurred|arrived|died|disappeared|appeared|emerged|arisen)]': have $1
+    '[is (belonged|consisted|depended|existed|seemed|remained)]': '$1.thirdPerson'
+    '[are (belonged|consisted|depended|existed|seemed|remained)]': '$1.base'
+    'have~ [been (@intransitiveParticiple|risen|fallen)]': '$1'
+    '@modal [be (@intransitiveParticiple)]': '$1.base'
+    'i|we|he|she [was|were (graduated)]': '$1'
+  unless:
+    - 'is&:contracted'
+    - 'arrived at|by'
+    - 'depended on|upon by|to|$'
+  message: This verb has no object, so it cannot be passive.
+  example: The outage was happened at midnight.
+  corrected: The outage happened at midnight.
+  counterExample: The outage was caused by a typo.
+
+- id: was-born
+  patternId: passiveVoice
+  match:
+    - 'i|he|she [born]'
+    - 'i|he|she [am|is born] in :year|PROPN'
+  suggestion: was born
+  message: English says “was born” or “were born”.
+  example: I born in Lima.
+  corrected: I was born in Lima.
+  counterExample: I was born in Lima.
+
+- id: base-after-to
+  patternId: verbForm
+  match:
+    - '@takesInfinitive|need~|try~|like|going|able|have~|order|how|used|supposed|ought to [(:past&VERB|:thirdPerson&:mostlyVerb)] @determiner|@objectPronoun|ADP|$|ADV'
+    - 'want~|need~|decide~|try~|able|have~|refuse~|hope~|manage~|fail~|plan~|like|ought|supposed|order|tend~ to [(:gerund&VERB)]'
+  suggestion: '$1.base'
+  unless:
+    - 'to :base'
+    - '@determiner ADJ? need~|plan~|hope~|order'
+  message: After this “to”, use the base form of the verb.
+  example: We need to discussing the budget.
+  corrected: We need to discuss the budget.
+  counterExample: We are used to working late.
+
+- id: irregular-verb-confusion
+  patternId: irregularForm
+  rewrites:
+    'have~ [(fallen|felt) down]': fallen down
+    '[felt] down|asleep|behind|apart !about': fell
+    '[lead] to <nounPhrase> <pastTime>': led
+    'have~ [lead] to': led
+    'have~ [loss|loose|losed] @determiner': lost
+  unless: 'have~ fallen'
+  message: 'Check this irregular verb: fall, fell, fallen; lead, led, led; lose, lost, lost.'
+  example: The delay has lead to complaints.
+  corrected: The delay has led to complaints.
+  counterExample: Delays lead to complaints.
+
+- id: please-base-form
+  patternId: verbForm
+  rewrites:
+    '^|, please [(:gerund&VERB|:past&!:base|:thirdPerson&:mostlyVerb)]': '$1.base'
+    '^|, please [to] :base': ''
+    'let us [to] :base': ''
+    'let us [(:gerund&VERB)]': '$1.base'
+  message: A request or a suggestion uses the base form of the verb.
+  example: Please to confirm your address.
+  corrected: Please confirm your address.
+  counterExample: Please confirm your address.

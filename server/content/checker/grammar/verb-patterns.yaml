@@ -1,0 +1,353 @@
+- id: look-forward-to-gerund
+  patternId: gerundOrInfinitive
+  rewrites:
+    'look~ forward to [(:base&:mostlyVerb|hear|meet|work|see|talk|speak|discuss|start|welcome)] !$&!of': '$1.gerund'
+    'look~ forward [(:gerund)]': to $1
+    'look~ forward [for]': to
+    'look~ forward [(@possessive)]': to $1
+  message: In “look forward to”, “to” is a preposition, so a noun or an -ing form follows it.
+  phrase:
+    term: look forward to
+    definition: to feel pleased about something that is going to happen
+  example: I look forward to hear from you.
+  corrected: I look forward to hearing from you.
+  counterExample: I look forward to the launch.
+
+- id: gerund-after-prepositional-to
+  patternId: gerundOrInfinitive
+  match:
+    - 'i|we|he|she|they|you am|is|are|was|were not? @midAdverb? used|accustomed to [(work|live|speak|deal|get|drive|have|be|wake|travel|present|write|manage|eat)]'
+    - 'get~ used to [(:base&VERB&!work|work)] !$'
+    - 'be~ @midAdverb? committed|dedicated|devoted|opposed|addicted to [(:base&:mostlyVerb|improve|reduce|deliver)]'
+    - 'object~|contribute~ to [(:base&:mostlyVerb)] @determiner|NOUN|ADJ'
+    - 'in addition to [(:base&:mostlyVerb)]'
+    - 'when it comes to [(:base&:mostlyVerb)]'
+    - 'with a view to [(:base&VERB)]'
+    - 'approach|key|alternative to [(solve|improve|learn|teach|achieve|build|manage)]'
+    - 'prior to [(:base&:mostlyVerb)]'
+  suggestion: '$1.gerund'
+  unless: 'they are used to manage|write|get|drive|present|deal'
+  message: Here “to” is a preposition, so the verb after it takes the -ing form.
+  example: I am used to work under pressure.
+  corrected: I am used to working under pressure.
+  counterExample: I used to work in sales.
+
+- id: gerund-after-preposition
+  patternId: gerundOrInfinitive
+  match:
+    - 'of|in|for|by|about|without|from|at|on|with|before|after [(:base&!:participle&!:canBeNoun&!:canBeAdjective&VERB&!@modal|be|do|have)] !@auxiliary|been'
+    - 'of|for|by|about|without|from|before|after|in [(:base&:mostlyVerb&!@modal&!like&!:canBeAdjective)] a|an|the|@possessive|me|us|them|him|it|this|these'
+    - 'without|before|after|by|about|of [(check|use|test|review|change|share|answer|update|work|study|travel|start|finish|contact|sign)] a|an|the|@possessive|me|us|them|him'
+    - 'instead of [(:base&VERB)]'
+    - 'thank~ you? for [(:base&:mostlyVerb|help|contact|share|reply|answer|reach)] @determiner|@objectPronoun|out'
+    - 'without|before|after|of [to (:base&VERB)]'
+  suggestion: '$1.gerund'
+  unless:
+    - 'VERB in|on|about|by|before|after have|do'
+    - '@subjectPronoun VERB+ ADP :base'
+    - 'ADP :base @determiner ADJ* NOUN+ AUX'
+    - 'to :base ADP be|do|have'
+    - 'in turn'
+  message: After a preposition, a verb takes the -ing form.
+  example: Please check the figures before send the report.
+  corrected: Please check the figures before sending the report.
+  counterExample: The people we work with have left.
+
+- id: gerund-after-verb
+  patternId: gerundOrInfinitive
+  match:
+    - '@takesGerund [to (:base)]'
+    - 'suggest~|recommend~|consider~ [to (:base)]'
+    - 'keep~ on? [to (:base&VERB&:mostlyVerb)]'
+    - 'give~ up [to (:base&:mostlyVerb)]'
+    - 'would|do you mind [(:base&VERB)]'
+    - 'avoid~|enjoy~ [(:base&:mostlyVerb&!:participle)] @determiner|@objectPronoun|ADP'
+    - 'can not help|stand [to (:base)]'
+  suggestion: '$1.gerund'
+  unless:
+    - 'be~ not? ADV? recommended|suggested|considered|delayed|postponed|finished|denied|imagined|missed to'
+    - 'NOUN|PRON&!@subjectPronoun|ADV considered|recommended to be|have'
+    - '@determiner|ADJ|of|in|at|best NOUN? risk~|delay~|practice~|mind|finish|miss'
+    - 'considered to be|have'
+    - 'NOUN @subjectPronoun recommend~|suggest~|consider~|enjoy~'
+  message: This verb is followed by the -ing form, not by “to”.
+  example: We should avoid to make the same mistake.
+  corrected: We should avoid making the same mistake.
+  counterExample: It is recommended to restart the server.
+
+- id: gerund-after-expression
+  patternId: gerundOrInfinitive
+  rewrites:
+    'worth [to (:base)]': '$1.gerund'
+    'be~ no use|point [to (:base)]': in $1.gerund
+    'have~ @determiner? difficulty|difficulties|trouble|problems [to (:base&!solve&!fix)]': '$1.gerund'
+    'have~ a hard time [to (:base)]': '$1.gerund'
+    'spend~ @determiner|much|more|too|NUM? ADJ|much|lot? of? time|@timePlural [to|for (:base&VERB|:gerund)]': '$1.gerund'
+    'waste~ @possessive? time [to (:base)]': '$1.gerund'
+    'be~ busy [to (:base)]': '$1.gerund'
+    'feel~ like [to (:base)]': '$1.gerund'
+  unless: 'no use to'
+  message: This expression is followed by the -ing form.
+  example: It is worth to check the logs first.
+  corrected: It is worth checking the logs first.
+  counterExample: I am too busy to join.
+
+- id: preposition-and-gerund
+  patternId: gerundOrInfinitive
+  rewrites:
+    'interested [to (:base&!know&!hear&!see&!learn&!find&!read&!note)]': in $1.gerund
+    'succeed~|persist~|specialize~ [to (:base&VERB)]': in $1.gerund
+    'insist~ [to (:base)]': on $1.gerund
+    'capable|incapable [to (:base)]': of $1.gerund
+    'responsible [to (:base&VERB)]': for $1.gerund
+    'in charge [to (:base)]': of $1.gerund
+    'apologize~ [to (:base&:mostlyVerb)]': for $1.gerund
+    'be~ thinking [to (:base)]': of $1.gerund
+    'dream~&VERB [to (:base)]': of $1.gerund
+    'prevent~|prohibit~|discourage~ <object> [to (:base)]': from $1.gerund
+    'prevented|prohibited|discouraged|banned [to (:base)]': from $1.gerund
+    'possibility [to (:base)]': of $1.gerund
+    'have~ @determiner? ADJ? experience [to (:base&!share&!do&!handle)]': in $1.gerund
+    'the purpose|idea|habit|risk [to (:base&:mostlyVerb)]': of $1.gerund
+    'be~ good|bad [to (solve|explain|manage|organize|write|speak)] ADJ? :plural': at $1.gerund
+    'thank~ you [to (:base&VERB)]': for $1.gerund
+    '^ thanks [to (:base&:mostlyVerb)]': for $1.gerund
+    'instead [to (:base&VERB)]': of $1.gerund
+    'focus~|concentrate~ [to (:base&:mostlyVerb)]': on $1.gerund
+  unless:
+    - 'it be~ good|bad|responsible'
+    - 'the experience to'
+    - 'VERB instead to'
+  message: This word takes a preposition and an -ing form, not “to” and a verb.
+  example: I am interested to join your team.
+  corrected: I am interested in joining your team.
+  counterExample: I was interested to hear your news.
+
+- id: infinitive-after-verb
+  patternId: gerundOrInfinitive
+  match:
+    - 'decide~|refuse~|promise~|agree~|hope~|manage~|afford|fail~|expect~|pretend~|hesitate~|intend~|want~|plan~|offer~ [(:gerund&VERB&:mostlyVerb)] @determiner|@objectPronoun|ADP|$|ADV'
+    - 'would like|love|prefer [(:gerund&VERB)]'
+  suggestion: to $1.base
+  unless:
+    - '@determiner|ADJ|of plan~|promise~|hope~|offer~'
+    - 'would like :gerund&:canBeNoun ADP|$'
+    - 'would love|prefer'
+  message: This verb is followed by “to” and the base form.
+  example: We decided postponing the launch.
+  corrected: We decided to postpone the launch.
+  counterExample: We enjoyed planning the launch.
+
+- id: missing-to
+  patternId: gerundOrInfinitive
+  match:
+    - 'want~|decide~|try~|refuse~|forget~|tend~ [(:base&:mostlyVerb&!:participle&!@modal&!like&!have&!do|be|go)] !of'
+    - '@subjectPronoun|not need~|hope~|plan~|wish~ [(:base&:mostlyVerb&!:participle&!@modal&!like&!help)] @determiner|@objectPronoun|with|about'
+    - 'would like [(:base&:mostlyVerb&!:participle&!@modal&!like|know|ask|discuss|thank|request|schedule|share)] !of'
+    - 'able|unable|ought|supposed [(:base&VERB)]'
+    - 'in order [(:base&:mostlyVerb)]'
+    - '@takesObjectAndInfinitive&!expect&!tell me|us|him|them [(:base&VERB&!@modal&!like&!please)]'
+    - 'do not hesitate [(:base)]'
+    - 'feel free [(:base&VERB)]'
+  suggestion: to $1
+  unless: 'what|whatever|all|NOUN @subjectPronoun want~|need~|try~|decide~'
+  message: Put “to” before the second verb.
+  example: I would like know the price.
+  corrected: I would like to know the price.
+  counterExample: I need help with the price.
+
+- id: no-to-after-make
+  patternId: verbPattern
+  match:
+    - 'let~ <object> [to] :base'
+    - 'make~ <person> [to] :base&!be|be'
+  suggestion: ''
+  unless:
+    - 'made <person> to'
+    - 'make~ friends|@determiner ADJ* NOUN&!@personNoun'
+  message: After “make” or “let” and a person, use the base verb with no “to”.
+  example: My manager let me to leave early.
+  corrected: My manager let me leave early.
+  counterExample: We were made to wait.
+
+- id: made-to
+  patternId: verbPattern
+  rewrites:
+    'made me|us|him|them [to] :base': ''
+    'make~|let~ me|us|him|them [(:thirdPerson&VERB|felt|thought|knew|realized)]': '$1.base'
+  message: After “make” or “let” and a person, use the base form of the verb.
+  example: The feedback made me to rethink the design.
+  corrected: The feedback made me rethink the design.
+  counterExample: The feedback made me tired.
+
+- id: suggest-someone-to
+  patternId: verbPattern
+  rewrites:
+    'suggest~|recommend~|propose~ [me to] :base': that I
+    'suggest~|recommend~|propose~ [us to] :base': that we
+    'suggest~|recommend~|propose~ [them to] :base': that they
+    'suggest~|propose~ [him to] :base': that he
+    'suggest~|propose~ [her to] :base': that she
+    'suggest~|recommend~|propose~ [you to] :base': that you
+    'hope~ [you to] :base': you will
+    'suggest~|recommend~|propose~ that <subject> [to] :base&VERB': ''
+  message: This verb is followed by a “that” clause, not by a person and “to”.
+  phrase:
+    term: suggest that
+    definition: to put forward an idea for someone to consider
+  example: I suggest you to call them first.
+  corrected: I suggest that you call them first.
+  counterExample: I advise you to call them first.
+
+- id: want-that
+  patternId: verbPattern
+  rewrites:
+    'want~|like [that you] :base': you to
+    'want~ [that we] :base': us to
+    'want~ [that they] :base': them to
+    'want~ [that i] :base': me to
+    'want~ [that he (:base|:thirdPerson)]': him to $1.base
+    'want~ [that she (:base|:thirdPerson)]': her to $1.base
+    'want~ [that (<nounPhrase>) (:base&VERB|:thirdPerson&VERB|is)]': '$1 to $2.base'
+  unless:
+    - 'that _ @modal'
+    - '!would like that'
+    - 'want~ that NOUN'
+  message: English says “want someone to do” something, not “want that”.
+  example: I want that you review the draft.
+  corrected: I want you to review the draft.
+  counterExample: I like that you ask questions.
+
+- id: allow-without-object
+  patternId: verbPattern
+  match: 'allows|enables|permits|allow|enable [to] :base'
+  suggestion: you to
+  unless:
+    - 'be~ allow~|enable~'
+    - '@determiner ADJ? NOUN? permit~'
+  message: 'Say who is able to do it: “allows you to…” or “allows us to…”.'
+  example: This tool allows to track every change.
+  corrected: This tool allows you to track every change.
+  counterExample: We are allowed to work from home.
+
+- id: explain-me
+  patternId: verbPattern
+  rewrites:
+    'explain~|describe~ [(@personObject)] @whWord|that|about|whether|if': to $1
+    'explain~|describe~|suggest~|propose~|recommend~ [(me|us|him|them) (@determiner ADJ* NOUN+)]': '$2 to $1'
+    'explain~|describe~ [(you) (@determiner ADJ* NOUN+)]': '$2 to $1'
+    'explain~ [(me|us|him|you) (this|it|that|everything)] $|again|,|ADP': '$2 to $1'
+    'explain~ [(me|us|you)]': to $1
+    'reply~|respond~|listen~|apologize~|complain~ [(me|us|him|them|you)] !@auxiliary&!VERB': to $1
+  unless: '@determiner reply|response'
+  message: 'With this verb, the person comes after “to”: explain something to someone.'
+  phrase:
+    term: explain something to someone
+    definition: to make something clear to a person
+  example: Could you explain me how it works?
+  corrected: Could you explain to me how it works?
+  counterExample: Could you tell me how it works?
+
+- id: say-and-tell
+  patternId: confusedWord
+  rewrites:
+    '[say~] me|us|him|them': tell~
+    '[say~ to] me|us|him|her|them to :base': tell~
+    '[tell~] that @subjectPronoun|the|there': say~
+    'tell~ [to] @personObject': ''
+  unless:
+    - 'be~|get~ not? ADV? told'
+    - 'can|could not? tell that'
+    - 'to tell that'
+    - 'NOUN|it|that|this told to'
+  message: You “tell someone” something, but you “say” something, or “say to someone”.
+  example: She said me that the client was happy.
+  corrected: She told me that the client was happy.
+  counterExample: I was told that the client was happy.
+
+- id: provide-someone-with
+  patternId: verbPattern
+  rewrites:
+    'provide~|supply~ me|us|him|them|you [(a|an|the|some|more|any|further|all|@possessive|@uncountable)]': with $1
+    'inform~|notify~|remind~ me|us|him|them [(the|@possessive)] ADJ* NOUN+ $|ADP': of $1
+  message: 'This verb needs a preposition before the thing: provide someone with, inform someone of.'
+  phrase:
+    term: provide someone with
+    definition: to give someone something that they need
+  example: Could you provide us the details?
+  corrected: Could you provide us with the details?
+  counterExample: Could you send us the details?
+
+- id: inform-without-object
+  patternId: verbPattern
+  match: 'to|@modal|@subjectPronoun inform~|assure~|notify~|remind~ [that] @subjectPronoun|the|there|@possessive'
+  suggestion: you that
+  unless: 'be~ informed|assured|notified|reminded'
+  message: 'This verb needs a person after it: inform you that, assure you that.'
+  example: I am writing to inform that we have moved.
+  corrected: I am writing to inform you that we have moved.
+  counterExample: We were informed that they had moved.
+
+- id: appreciate-it-if
+  patternId: verbPattern
+  match: 'would @midAdverb|greatly|much? appreciate [if]'
+  suggestion: it if
+  message: “Appreciate” needs an object, so say “appreciate it if”.
+  phrase:
+    term: I would appreciate it if
+    definition: a polite way to ask someone to do something
+  example: I would appreciate if you could reply today.
+  corrected: I would appreciate it if you could reply today.
+  counterExample: I would be grateful if you could reply today.
+
+- id: purpose-infinitive
+  patternId: gerundOrInfinitive
+  rewrites:
+    '[for to] :base': to
+    'write~|call~|come~|go~|came|went here|there|you? [for (ask~|inform~|see~|buy~|tell~|discuss~|learn~|study~|get~|confirm~|request~|apply~|meet~)] !$&!of': to $1.base
+    '[for (:base&!:participle&!:canBeNoun&VERB&!@modal)] @determiner|@objectPronoun': to $1
+    'it is ADJ for @objectPronoun [(:gerund&VERB)]': to $1.base
+  unless:
+    - 'thank~|sorry|apologize~|responsible|grateful|reason _? _? _? for'
+    - 'for calls|requests|studies|study|request'
+    - 'wait~|look~|ask~|hope~ for to'
+  message: To give the purpose of an action, use “to” and the base verb.
+  example: I am writing for asking about the course.
+  corrected: I am writing to ask about the course.
+  counterExample: Thank you for asking about the course.
+
+- id: used-to
+  patternId: verbForm
+  rewrites:
+    '@subjectPronoun [use] to :base&VERB': used
+    'did not [used] to': use
+    'be~|get~ [use] to': used
+  unless: 'NOUN|what|that|which @subjectPronoun use to'
+  message: A past habit is “used to”, but after “did” it is “use to”.
+  phrase:
+    term: used to
+    definition: did regularly in the past, but not now
+  example: I use to work in sales.
+  corrected: I used to work in sales.
+  counterExample: This is the tool we use to track bugs.
+
+- id: stop-to
+  patternId: gerundOrInfinitive
+  match: 'should|must|to|please stop [to (use|send|complain|worry|waste|blame|ignore|add|make)]'
+  suggestion: '$1.gerund'
+  message: “Stop doing” ends an activity. “Stop to do” means pausing in order to do it.
+  example: We should stop to use the old system.
+  corrected: We should stop using the old system.
+  counterExample: We should stop to rest.
+
+- id: parallel-gerunds
+  patternId: verbForm
+  match:
+    - 'for|of|in|by|about|enjoy~ :gerund&VERB <nounPhrase>? and|or [to (:base&VERB)] @determiner'
+    - 'responsible for :gerund <nounPhrase>? and [(:base&:mostlyVerb)] @determiner|:plural'
+  suggestion: '$1.gerund'
+  unless: 'to :base _* _? for|of|in|by|about :gerund'
+  message: Verbs in one list keep the same form.
+  example: I am responsible for planning events and manage the budget.
+  corrected: I am responsible for planning events and managing the budget.
+  counterExample: I want to start by planning events and to manage the budget.

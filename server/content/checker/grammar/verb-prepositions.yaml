@@ -1,0 +1,236 @@
+- id: depend-on
+  patternId: verbPreposition
+  rewrites:
+    'depend~ ADV? [of|from|in|to|at]': on
+    'depend~ [(the|@possessive)]': on $1
+  unless:
+    - 'depend~ in part|large'
+    - 'depend~ to a|some'
+  message: The verb “depend” takes “on”.
+  phrase:
+    term: depend on
+    definition: to be decided or affected by something
+  example: The price depends of the volume.
+  corrected: The price depends on the volume.
+  counterExample: It depends in part on the volume.
+
+- id: verb-takes-on
+  patternId: verbPreposition
+  match:
+    - 'rely~|insist~|concentrate~&!concentrated ADV? [in|of|to|at] !:base&VERB|NOUN|DET|PRON|:gerund'
+    - 'focus~&VERB more|mainly|only? [in|to|at] NOUN|DET|PRON|:gerund|ADJ'
+    - 'be~ based [in|of|from] the|a|an|@possessive|this|these ADJ* data|results|research|evidence|feedback|experience|fact~|assumption~|idea~|survey|analysis|findings|information|story|theory'
+    - 'be~ based [in|of] data|results|research|evidence|feedback|experience|facts'
+    - 'spend~ @determiner|much|more|less|too|so? much|lot? of? money [for|in] !:name&!the&!a'
+    - 'congratulate~ <object> [for|with]'
+    - 'congratulations [for|with]'
+    - 'comment~&VERB [about]'
+    - 'count~&VERB [with] @personObject|@possessive'
+    - 'work~&VERB [in] a|the|this|that ADJ* report|presentation|task|fix|solution|proposal|problem $|,|ADP'
+  suggestion: on
+  unless:
+    - 'in particular|part|general|turn|fact'
+    - 'to a|some ADJ? extent|degree'
+  message: 'This word takes “on”: rely on, focus on, based on, spend money on.'
+  example: We should focus in the main risk.
+  corrected: We should focus on the main risk.
+  counterExample: The team is based in Lisbon.
+
+- id: verb-takes-in
+  patternId: verbPreposition
+  rewrites:
+    'participate~ ADV? [to|at|on|of] DET|NOUN|ADJ|@possessive&!@timeNoun': in
+    'take~ part [to|at|on|of] DET|@possessive': in
+    'participate~ [(the|this|a|an|@possessive)] ADJ* NOUN&!@timeNoun': in $1
+    'invest~ money|heavily|more|time? [on|to|at] NOUN|DET|ADJ': in
+    'succeed~ [on|with] :gerund': in
+    'specialize~ [on|at]': in
+    'believe~ [on|at] @possessive|this|that|@reflexive|god': in
+    'major~&VERB [on|at]': in
+    'involved [on|at] the|this|a|@possessive ADJ* project|process|decision|discussion': in
+    'result~&VERB [to|into|on]': in
+    'arrive~ [to] @country|:name': in
+  unless:
+    - 'take~ part of'
+    - 'on @weekday|time|average'
+    - 'the|a|this|ADJ|NOUN result~'
+    - 'invest~ on behalf'
+  message: 'This verb takes “in”: participate in, invest in, result in.'
+  example: Ten teams participated to the workshop.
+  corrected: Ten teams participated in the workshop.
+  counterExample: Ten teams participated on Monday.
+
+- id: verb-takes-at
+  patternId: verbPreposition
+  match:
+    - 'arrive~ late|early? [to] the|@possessive|a|work|school'
+    - 'look~ [to|on] the|this|these|my|our ADJ* data|figure~|chart~|table|graph|report|numbers|results|picture|screen|document|code|slide~'
+    - 'have~|take~ a ADJ? look [to|on|in] the|this|these|it|@possessive'
+    - 'laugh~|smile~&VERB [of|on] @personObject'
+  suggestion: at
+  unless:
+    - 'look~ to the _+ for'
+    - 'look in the mirror|fridge|box|folder|drawer'
+  message: 'This verb takes “at”: arrive at, look at, laugh at.'
+  example: We arrived to the office late.
+  corrected: We arrived at the office late.
+  counterExample: We came to the office late.
+
+- id: verb-takes-for
+  patternId: verbPreposition
+  rewrites:
+    'wait~ [(@personObject|@possessive|the|a|an)] !ADJ&!@timeNoun&!NUM&!few&!couple&!while&!bit&!moment&!little&!turn&!tables&!rest&!generation&!lifetime&!decade': for $1
+    'wait~ [to] @possessive|@personObject': for
+    'apply~ [to|on|at] the|this|a|an|that ADJ* NOUN|PROPN* job|position|role|visa|scholarship|internship|vacancy|grant|loan !NOUN': for
+    'apologize~ [about|of|on]': for
+    'apologize~ [(the|any|@possessive)]': for $1
+    'pay~ [(the|@possessive|a)] ticket~|meal|dinner|lunch|course|hotel|trip|service|product~|software !NOUN': for $1
+    'search~ [(a|an)] ADJ* job|solution|way|answer|apartment|flat|alternative': for $1
+    'be~ looking [(a|an)] ADJ* NOUN? job|solution|way|role|position|opportunity|@profession': for $1
+    'ask~ [(help|advice|feedback|information|money)] $|,|from|about|when|if': for $1
+    'ask~ @personObject? [(a|an|more)] ADJ? refund|extension|raise|discount|time|information|day': for $1
+    'prepare~ [to] the|an|a|@possessive ADJ* exam~|interview~|meeting|presentation|test': for
+    'thank~ you [about|of|by]': for
+    'blame~ <person> [of|about|on]': for
+    'account~&VERB [of] NUM': for
+  unless:
+    - '@determiner|ADJ wait|search'
+    - '@modal|that|which|rules|this|it also? apply~ to'
+    - 'applies to'
+  message: 'This verb needs “for”: wait for, apply for, pay for, ask for.'
+  example: I am still waiting your reply.
+  corrected: I am still waiting for your reply.
+  counterExample: Please wait a few minutes.
+
+- id: verb-takes-to
+  patternId: verbPreposition
+  rewrites:
+    'listen~ [(the|@possessive|music|this|a|it|podcasts|what|them|her|people|others)] !@timeNoun': to $1
+    'listen~ [at] the|@possessive|@personObject': to
+    'reply~|respond~ [(the|@possessive|this|all)] ADJ* email~|message~|question~|request~|letter~|comment~|complaint~': to $1
+    'reply~|respond~ [on|at|for] the|@possessive|this ADJ* email~|message~|question~|request~|letter~': to
+    'belong~ [at|of|for] @personObject|@possessive|the': to
+    'refer~&VERB [at|on]': to
+    'contribute~ ADV? [in|for|on] the|@possessive|this|society': to
+    'lead~ [in|at] a|an ADJ* increase|decrease|loss|rise': to
+    'adapt~ [with|at|in] the|a|new|@possessive': to
+    'pay~ ADJ|more? attention [on|in|at|for]': to
+    'be~|get~ married [with] !NUM&!children&!kids': to
+    'go~|went|come~|travel~|move~ [in|at] @country': to
+    'go~|went [in|at] the? office|university|school|work|cinema|gym|conference|meeting|bed $|,|ADP|by': to
+    'happen~ [with] @personObject': to
+    'prefer~ <nounPhrase> [than] <nounPhrase> $|,': to
+    'prefer~ :gerund <nounPhrase>? ADP? NOUN? [than] :gerund': to
+    'compared [than]': to
+    'welcome [in|at] the|our|@country': to
+  unless:
+    - '@determiner|ADJ reply|listen'
+    - 'be~ not? ADV? welcome'
+    - 'travel~|move~ in'
+    - 'attention in|for|on|at class|school|meetings|lectures|a|NUM'
+  message: 'This verb needs “to”: listen to, reply to, pay attention to.'
+  example: Sorry that I didn't reply your email.
+  corrected: Sorry that I didn't reply to your email.
+  counterExample: Sorry that I didn't answer your email.
+
+- id: verb-takes-with
+  patternId: verbPreposition
+  rewrites:
+    'agree~|disagree~ [to] @personObject': with
+    'agree~|disagree~ [(you|him|them|me)] $|,|on|about|that': with $1
+    'agree~|disagree~ [(this|the|your|that)] opinion|statement|idea|view|point': with $1
+    'disagree~ [to] @determiner': with
+    'deal~|cope~ [(the|this|these|@possessive)] ADJ* problem~|issue~|situation~|stress|pressure|complaint~|customer~': with $1
+    'comply~ [to]': with
+    'cope~ [up] with': ''
+    'collaborate~|cooperate~ [to] @personObject|@determiner': with
+    'share~ <object> [to] @personObject|the|@possessive': with
+    'provide~ @personObject [of]': with
+    'help~ @personObject [in|for] @possessive|this ADJ? homework|task|problem|issue|report': with
+    'keep~|stay~|get~ in touch [to] @personObject': with
+  unless:
+    - '@determiner|ADJ deal~|share~'
+    - 'share~ <object> to the|@possessive ADJ? story|feed|page|channel'
+  message: 'This verb needs “with”: agree with, comply with, share with.'
+  example: All suppliers must comply to the rules.
+  corrected: All suppliers must comply with the rules.
+  counterExample: They agreed to the terms.
+
+- id: verb-takes-of-or-from
+  patternId: verbPreposition
+  rewrites:
+    'consist~ [in|on|from|with] NUM|several|many|a|an|the': of
+    'be~ composed [by|from] NUM|several|many': of
+    'take~ ADJ? care [about|for]': of
+    'take~ ADJ? advantage [from|on]': of
+    'accuse~ <object> [for|with|about]': of
+    'approve~ [about]': of
+    'remind~ @personObject [to] @possessive|the|a': of
+    'think~ [in|on] :gerund|it|you': about
+    'dream~&VERB [with]': of
+    'suffer~ [of]': from
+    'benefit~&VERB [of]': from
+    'graduate~&VERB [at|of|in] the? university|college|:name': from
+    'differ~ [of|than|to] NOUN|DET|PRON': from
+    'borrow~ <object> [to|of] @personObject': from
+    'protect~|prevent~ <object> [of] :gerund': from
+    'recover~ [of]': from
+    'worry~ [of|on]': about
+    'complain~ [for|on] the|@possessive|this': about
+  unless:
+    - 'the|a|ADJ|DET|NOUN|of|@possessive benefit~|graduate~|worry~|dream~'
+    - 'graduate~ in @month'
+    - 'differ~ to a|some'
+    - 'composed by several|many|NUM composers|musicians'
+  message: 'This verb takes a different preposition: consist of, suffer from, worry about.'
+  example: The course consists in six modules.
+  corrected: The course consists of six modules.
+  counterExample: The benefit of the course is clear.
+
+- id: verb-takes-into
+  patternId: verbPreposition
+  match:
+    - 'divide~|split~ <object>? [in] NUM|several|smaller|small ADJ? :plural'
+    - 'translate~ <object>? [in|on] @language'
+    - 'take~ <object>? [in] account|consideration'
+  suggestion: into
+  message: 'Use “into” when something changes form: divide into, translate into, take into account.'
+  example: The report is divided in three parts.
+  corrected: The report is divided into three parts.
+  counterExample: The report is written in English.
+
+- id: verb-without-preposition
+  patternId: extraPreposition
+  match:
+    - 'discuss~ [about|regarding] !NUM'
+    - 'mention~|emphasize~|stress~|describe~|consider~|explain~ [about] !NUM&!half'
+    - 'emphasize~|stress~&VERB [on] !@weekday'
+    - 'contact~&VERB [with|to] @personObject|@determiner|:name'
+    - 'call~|phone~|email~|ask~|answer~|thank~|text~ [to] @personObject'
+    - 'ask~|answer~|call~ [to] @possessive|the ADJ? @personNoun|question~|email~'
+    - 'enter~ [in|into|to] the|a|@possessive ADJ? room|building|office|market|university|country|house|classroom'
+    - 'attend~ [to|at|in] the|a|an|this|@possessive ADJ* NOUN? meeting~|conference|class~|lecture~|workshop|event|course|seminar|webinar|training|session'
+    - 'affect~|influence~|impact~ [on|to|in] @determiner|@objectPronoun|NOUN|ADJ'
+    - 'approach~|reach~|join~|resemble~|obey~|oppose~ [to] the|@possessive|a|an|our|us|this'
+    - 'marry~&!married [with|to]'
+    - 'lack~&VERB [of]'
+    - 'request~|order~|seek~|demand~|await~ [for] @determiner|NOUN|ADJ'
+    - 'comprises|comprise [of]'
+    - 'access~&VERB [to] the|@possessive|this'
+    - 'return~|revert~ [back] to'
+    - 'go~|went|travel~|move~|study~|work~|live~ [to|in] abroad|downstairs|upstairs !NOUN'
+    - 'visit~&VERB [to] :name|the|@possessive'
+    - 'investigate~|research~&VERB [about|on] !@weekday&!NUM'
+  suggestion: ''
+  unless:
+    - '!@subjectPronoun&!@modal&!to&!not&!please&!@midAdverb&!negatively&!directly&!also contact|contacts|call|calls|phone|email|emails|answer|answers|text|texts|influence|influences|impact|impacts|approach|approaches|reach|lack|request|requests|order|orders|demand|demands|access|visit|visits|research|stress|mention|thanks'
+    - 'be~ not? ADV? :participle ADP'
+    - 'NOUN|as|@objectPronoun|what :participle ADP'
+    - '^ thanks'
+    - 'impact~ on'
+    - 'to? access|contact|influence|demand|request|order|approach|lack|research|stress to|with|on|for $'
+    - 'due|lead~|led|attention|response to _'
+  message: In English this verb is followed directly by its object, with no preposition.
+  example: Let's discuss about the budget.
+  corrected: Let's discuss the budget.
+  counterExample: We had a discussion about the budget.
