@@ -66,8 +66,12 @@ function isNounPhrase(tokens: PhraseToken[]): boolean {
     return false;
   }
   if (rest.length === 0) {
+    const isGerund = first.partOfSpeech === 'VERB' && first.normal.endsWith('ing');
     return (
-      isNominal(first) || OBJECT_PRONOUNS.has(first.normal) || OBJECT_PLACEHOLDERS.has(first.normal)
+      isGerund ||
+      isNominal(first) ||
+      OBJECT_PRONOUNS.has(first.normal) ||
+      OBJECT_PLACEHOLDERS.has(first.normal)
     );
   }
   return (
