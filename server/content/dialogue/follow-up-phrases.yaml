@@ -2,15 +2,15 @@
 example:
   term: come to mind
   definition: be the first thing that you think of
-  example: One example that comes to mind is from last year, when…
+  example: One example that comes to mind is a project from last year.
 result:
   term: turn out
   definition: end in a particular way
-  example: It turned out well. In the end, we…
+  example: It turned out well in the end.
 reason:
   term: come down to
   definition: have as its main cause
-  example: It really comes down to…
+  example: It really comes down to time and money.
 figure:
   term: give or take
   definition: a little more or a little less
@@ -18,8 +18,8 @@ figure:
 subject:
   term: come to think of it
   definition: used when you have just realised something
-  example: Come to think of it, I’d say…
+  example: Come to think of it, I’ve never been asked that before.
 recall:
   term: funny you should ask
   definition: used when a question comes at just the right time
-  example: Funny you should ask. Since we last spoke, I’ve…
+  example: Funny you should ask. A lot has happened since we last spoke.

@@ -181,7 +181,7 @@ negative:
       not going well,
       overwhelmed,
       lonely,
-      homesick,
+      homesick, lost my job, laid off, made redundant,
       i hate,
     ]
   example: It’s been a stressful week.
@@ -202,9 +202,9 @@ distress:
       cat died,
       is in hospital,
       is in the hospital,
-      lost my job,
-      laid off,
-      made redundant,
+      
+      
+      
       seriously ill,
       very ill,
       very sick,

@@ -190,10 +190,12 @@ termCues:
     proficient in,
     understanding of,
     background in,
-    responsible for,
+    responsible for, work with,
     such as,
     including,
     using,
     about,
     discuss,
   ]
+# People in a scenario context, who take part in the conversation and are not its subject.
+personNouns: [boss, client, colleague, company, coworker, customer, friend, landlord, neighbor, partner, professor, stakeholder, supervisor, team]

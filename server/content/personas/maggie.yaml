@@ -62,8 +62,8 @@ lines:
     ]
   sympathy:
     [
-      'Ah, I’m so sorry. You know where I am if you need anything.',
-      I’m sorry to hear that. Go easy on yourself.,
+      'Ah, I’m so sorry. You know where I am if you need anything. We’ll talk of something else.',
+      I’m sorry to hear that. Let me take your mind off it.,
     ]
   figure:
     [You’ve done your sums., 'Well, you can’t argue with the numbers.', You’ve it down to a tee.]

@@ -65,8 +65,8 @@ lines:
     ]
   sympathy:
     [
-      'Oh, I’m so sorry. That must be really hard.',
-      I’m really sorry to hear that. Thanks for telling me.,
+      'Oh, I’m so sorry. That must be really hard. Let’s talk about something lighter.',
+      I’m really sorry to hear that. Let me take your mind off it.,
     ]
   figure:
     ['Okay, that’s handy to know.', That gives me a much better idea., 'Oh good, an actual number.']

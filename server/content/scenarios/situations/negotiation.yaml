@@ -5,7 +5,9 @@ cues:
   - negotiating
   - a raise
   - pay rise
-  - salary
+  - my salary
+  - higher salary
+  - salary increase
   - promotion
   - discount
   - extension

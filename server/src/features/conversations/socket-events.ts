@@ -82,17 +82,12 @@ export type PartialTranscript = z.infer<typeof partialTranscriptSchema>;
 export type Reply = z.infer<typeof replySchema>;
 export type SocketError = z.infer<typeof socketErrorSchema>;
 
-export interface ServerEvents {
+export interface ServerToClientEvents {
   'transcript:partial': (partialTranscript: PartialTranscript) => void;
   'turn:reply': (reply: Reply) => void;
   tips: (tips: Tips) => void;
   'conversation:ended': (summary: Summary) => void;
   error: (error: SocketError) => void;
-}
-
-/** `unusedIO` makes zod-openapi reuse the components of HTTP responses instead of copying them. */
-function describeOutput(schema: z.ZodType, description: string): z.ZodType {
-  return schema.meta({ description, unusedIO: 'output' });
 }
 
 /** The OpenAPI components that only the socket uses. */
@@ -104,9 +99,9 @@ export const SOCKET_SCHEMAS = {
   ),
   AudioChunk: audioChunkSchema.describe('Client event `audio:chunk`'),
   TurnEndRequest: turnEndRequestSchema.describe('Client event `turn:end`'),
-  ConversationStartResult: describeOutput(startResultSchema, 'Acknowledges `conversation:start`'),
-  TurnEndResult: describeOutput(turnEndResultSchema, 'Acknowledges `turn:end` once it is stored'),
-  PartialTranscript: describeOutput(partialTranscriptSchema, 'Server event `transcript:partial`'),
-  TurnReply: describeOutput(replySchema, 'Server event `turn:reply`'),
-  SocketError: describeOutput(socketErrorSchema, 'Server event `error`, or `error` of a refusal'),
+  ConversationStartResult: startResultSchema.describe('Acknowledges `conversation:start`'),
+  TurnEndResult: turnEndResultSchema.describe('Acknowledges `turn:end` once it is stored'),
+  PartialTranscript: partialTranscriptSchema.describe('Server event `transcript:partial`'),
+  TurnReply: replySchema.describe('Server event `turn:reply`'),
+  SocketError: socketErrorSchema.describe('Server event `error`, or `error` of a refusal'),
 };

@@ -63,6 +63,7 @@ const vocabularySchema = z.strictObject({
   evaluativeAdjectives: textListSchema,
   incompleteActivities: textListSchema,
   termCues: textListSchema,
+  personNouns: textListSchema,
 });
 
 const followUpPhrasesSchema = z.record(

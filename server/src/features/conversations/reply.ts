@@ -1,0 +1,71 @@
+import type { ServerContext } from '../../context';
+import type {
+  DialogueReply,
+  DialogueSetting,
+  DialogueState,
+} from '../../language/dialogue/dialogue-state';
+import { createGuidedOpening } from '../../language/dialogue/guided-opening';
+import { createGuidedReply } from '../../language/dialogue/guided-reply';
+import { createImprovisedReply } from '../../language/dialogue/improvised-reply';
+import { recordAnswer } from '../../language/dialogue/record-answer';
+import { removeFillers } from '../../speech/fillers';
+import { getMemoryNotes } from '../personas/memory';
+import { requirePersona } from '../personas/service';
+import { requireProfile } from '../profiles/service';
+import {
+  appendTurn,
+  type Conversation,
+  countRemainingTurns,
+  findTurnByIndex,
+  listTurns,
+  type Turn,
+} from './store';
+
+/**
+ * Stores and returns the reply to `answeredTurn`, or the opening if that is null. If another
+ * process stored one first, returns that one. Returns undefined if the conversation ended first.
+ */
+export async function replyToTurn(
+  context: ServerContext,
+  conversation: Conversation,
+  answeredTurn: Turn | null,
+): Promise<Turn | undefined> {
+  const { text, hint, state } = await composeReply(context, conversation, answeredTurn);
+  const appended = await appendTurn(context, conversation, { speaker: 'persona', text, hint }, state);
+  return appended?.turn ?? findTurnByIndex(context.database, conversation.id, conversation.turnCount);
+}
+
+/** Returns the dialogue state with what the learner said in `turn`. */
+export function getStateAfterAnswer(
+  { content }: ServerContext,
+  { dialogueState }: Conversation,
+  turn: Turn,
+): DialogueState {
+  return recordAnswer(content.dialogue, dialogueState, removeFillers(turn.text));
+}
+
+async function composeReply(
+  context: ServerContext,
+  conversation: Conversation,
+  answeredTurn: Turn | null,
+): Promise<DialogueReply> {
+  const { database, content, providers } = context;
+  const { id, userId, personaId, scenario, scenarioContext, dialogueState } = conversation;
+  const persona = requirePersona(context, personaId);
+  const setting: DialogueSetting = { content: content.dialogue, persona, scenario };
+  const state = answeredTurn ? getStateAfterAnswer(context, conversation, answeredTurn) : dialogueState;
+  const remainingReplyCount = countRemainingTurns(conversation) / 2;
+
+  if (providers.languageModel) {
+    const [{ level }, memoryNotes, transcript] = await Promise.all([
+      requireProfile(database, userId),
+      getMemoryNotes(database, userId, personaId),
+      listTurns(database, id),
+    ]);
+    const input = { level, scenarioContext, memoryNotes, transcript, remainingReplyCount };
+    return createImprovisedReply(providers.languageModel, setting, state, input);
+  }
+  return answeredTurn
+    ? createGuidedReply(setting, state, removeFillers(answeredTurn.text), remainingReplyCount)
+    : createGuidedOpening(setting, state, await getMemoryNotes(database, userId, personaId));
+}

@@ -1,0 +1,44 @@
+import type { Token } from '../text/tokenize';
+
+export interface CueMatch {
+  /** Token index, inclusive. */
+  startIndex: number;
+  /** Token index, exclusive. */
+  endIndex: number;
+}
+
+const NEGATIONS = new Set(['not', 'no', 'never', 'without']);
+const CLAUSE_SEPARATORS = new Set(['.', ',', ';', ':', '!', '?', '—', 'and', 'but', 'so', 'because']);
+
+/** Returns every run of `tokens` that equals a cue, comparing each word as written or as a lemma. */
+export function findCues(tokens: Token[], cues: string[]): CueMatch[] {
+  return cues.flatMap((cue) => {
+    const words = cue.split(' ');
+    const matches: CueMatch[] = [];
+    for (let startIndex = 0; startIndex + words.length <= tokens.length; startIndex += 1) {
+      if (words.every((word, offset) => isWord(tokens[startIndex + offset], word))) {
+        matches.push({ startIndex, endIndex: startIndex + words.length });
+      }
+    }
+    return matches;
+  });
+}
+
+/** Like `findCues`, without matches that follow a negation in their clause. */
+export function findAffirmedCues(tokens: Token[], cues: string[]): CueMatch[] {
+  return findCues(tokens, cues).filter(
+    ({ startIndex }) =>
+      !getClauseBefore(tokens, startIndex).some(({ normal }) => NEGATIONS.has(normal)),
+  );
+}
+
+/** Returns the tokens from the start of the clause to `index`, exclusive. */
+export function getClauseBefore(tokens: Token[], index: number): Token[] {
+  const earlierTokens = tokens.slice(0, index);
+  const separatorIndex = earlierTokens.findLastIndex(({ normal }) => CLAUSE_SEPARATORS.has(normal));
+  return earlierTokens.slice(separatorIndex + 1);
+}
+
+function isWord(token: Token | undefined, word: string): boolean {
+  return token?.normal === word || token?.lemma === word || token?.text === word;
+}

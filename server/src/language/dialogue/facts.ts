@@ -1,0 +1,74 @@
+import { chooseIndefiniteArticle } from '../text/indefinite-article';
+import type { Token } from '../text/tokenize';
+import { findCues, getClauseBefore } from './cues';
+import type { DialogueContent, FactRule, Vocabulary } from './dialogue-content';
+import { formatForListener, isDeterminer, readName, readNounPhrase} from './noun-phrases';
+
+const SKIPPED_ADVERBS = new Set(['really', 'currently', 'originally', 'also', 'actually', 'mostly', 'now', 'still']);
+/** In a clause with one of these words before the cue, the statement is not a fact. */
+const NON_FACTUAL_WORDS = new Set(['if', 'when', 'wish', 'imagine', 'suppose', 'pretend', 'maybe', 'not', 'do', 'should', 'can']);
+
+type ObjectReader = (tokens: Token[], startIndex: number, vocabulary: Vocabulary) => string | null;
+
+const OBJECT_READERS: Record<FactRule['object'], ObjectReader> = {
+  name: (tokens, startIndex) => formatForListener(readName(tokens, startIndex)) || null,
+  nounPhrase: readSpecificNounPhrase,
+  occupation: readOccupation,
+  activity: readActivity,
+};
+
+/** Returns what the learner said about themselves, as notes that address them as `you`. */
+export function extractMemoryNotes(content: DialogueContent, answerTokens: Token[]): string[] {
+  const tokens = answerTokens.filter(({ normal }) => !SKIPPED_ADVERBS.has(normal));
+  return content.factRules.flatMap((rule) =>
+    findCues(tokens, rule.cues)
+      .filter(({ startIndex }) => isStatedAsFact(tokens, startIndex))
+      .map(({ endIndex }) => OBJECT_READERS[rule.object](tokens, endIndex, content.vocabulary))
+      .filter((object) => object !== null)
+      .slice(0, 1)
+      .map((object) => `${rule.notePrefix} ${object}.`),
+  );
+}
+
+export function findFactRule(content: DialogueContent, note: string): FactRule | undefined {
+  return content.factRules.find(({ notePrefix }) => note.startsWith(`${notePrefix} `));
+}
+
+function isStatedAsFact(tokens: Token[], cueIndex: number): boolean {
+  return !getClauseBefore(tokens, cueIndex).some(({ lemma }) => NON_FACTUAL_WORDS.has(lemma));
+}
+
+function readSpecificNounPhrase(
+  tokens: Token[],
+  startIndex: number,
+  { vagueNouns }: Vocabulary,
+): string | null {
+  const phrase = readNounPhrase(tokens, startIndex);
+  const head = phrase.at(-1);
+  return head && !vagueNouns.includes(head.lemma) ? formatForListener(phrase) : null;
+}
+
+/** Supplies the article, which learners often leave out before an occupation. */
+function readOccupation(
+  tokens: Token[],
+  startIndex: number,
+  { occupations, evaluativeAdjectives }: Vocabulary,
+): string | null {
+  const words = readNounPhrase(tokens, startIndex).filter((token) => !isDeterminer(token));
+  const isOccupation = occupations.includes(words.at(-1)?.normal ?? '');
+  if (!isOccupation || evaluativeAdjectives.includes(words[0]?.normal ?? '')) return null;
+  const occupation = formatForListener(words);
+  return `${chooseIndefiniteArticle(occupation)} ${occupation}`;
+}
+
+function readActivity(tokens: Token[], startIndex: number, vocabulary: Vocabulary): string | null {
+  const gerund = tokens[startIndex]?.normal;
+  const isGerund = gerund?.endsWith('ing') && !gerund.endsWith('thing');
+  if (!gerund || !isGerund || vocabulary.incompleteActivities.includes(gerund)) return null;
+
+  const object = readSpecificNounPhrase(tokens, startIndex + 1, vocabulary);
+  if (object) return `${gerund} ${object}`;
+  const nextTag = tokens[startIndex + 1]?.partOfSpeech ?? 'PUNCT';
+  const isComplete = ['PUNCT', 'CCONJ', 'SCONJ', 'ADP'].includes(nextTag);
+  return isComplete ? gerund : null;
+}

@@ -1,0 +1,78 @@
+import type { Level } from '@offcuff/domain';
+import { z } from 'zod';
+
+import type { LanguageModel } from '../../providers/language-model';
+import { replaceInvalidCharacters } from '../text/invalid-characters';
+import { findNextQuestion, markQuestionAsked } from './agenda';
+import { createHint, type DialogueReply, type DialogueSetting, type DialogueState } from './dialogue-state';
+import { mergeMemoryNotes } from './memory-notes';
+
+const MAX_OUTPUT_TOKENS = 400;
+const TIMEOUT_MILLISECONDS = 25_000;
+// With the context and the memory, these limits keep a request inside a 4,000-token window.
+const MAX_TRANSCRIPT_TURN_COUNT = 8;
+const MAX_TRANSCRIPT_TURN_LENGTH = 700;
+const MAX_CONTEXT_LENGTH = 3000;
+
+const outputSchema = z.object({
+  reply: z.string().trim().min(1).max(600),
+  asksPlannedQuestion: z.boolean(),
+  exampleAnswer: z.string().max(300),
+  learnerFact: z.string().max(160).nullable(),
+});
+
+interface ImprovisationInput {
+  level: Level;
+  scenarioContext: string | null;
+  memoryNotes: string[];
+  transcript: { speaker: string; text: string }[];
+  /** Includes this reply. */
+  remainingReplyCount: number;
+}
+
+/** Asks `languageModel` for the next turn along the plan. Rejects with a `ProviderError`. */
+export async function createImprovisedReply(
+  languageModel: LanguageModel,
+  setting: DialogueSetting,
+  state: DialogueState,
+  input: ImprovisationInput,
+): Promise<DialogueReply> {
+  const { content, persona, scenario } = setting;
+  const question = findNextQuestion(setting, state, input.remainingReplyCount);
+  const output = await languageModel.generateObject({
+    taskName: 'persona_reply',
+    instructions: content.modelInstructions,
+    input: {
+      persona: { name: persona.name, character: persona.character },
+      scenario,
+      scenarioContext: input.scenarioContext?.slice(0, MAX_CONTEXT_LENGTH) ?? null,
+      level: input.level,
+      memoryNotes: mergeMemoryNotes(content, input.memoryNotes, state.newNotes),
+      transcript: input.transcript
+        .slice(-MAX_TRANSCRIPT_TURN_COUNT)
+        .map(({ speaker, text }) => ({ speaker, text: text.slice(0, MAX_TRANSCRIPT_TURN_LENGTH) })),
+      plannedQuestion: question.text,
+      isLastReply: input.remainingReplyCount === 1,
+    },
+    outputSchema,
+    maxOutputTokens: MAX_OUTPUT_TOKENS,
+    timeoutMilliseconds: TIMEOUT_MILLISECONDS,
+  });
+
+  const example = normalizeOutput(output.exampleAnswer);
+  const improvisedHint = example ? { example, phrase: null } : null;
+  const fact = normalizeOutput(output.learnerFact ?? '');
+  const facts = input.transcript.length > 0 && /^Your?\b/.test(fact) ? [fact] : [];
+  return {
+    text: normalizeOutput(output.reply),
+    hint: output.asksPlannedQuestion ? createHint(question.phrase) : improvisedHint,
+    state: {
+      ...(output.asksPlannedQuestion ? markQuestionAsked(state, question) : state),
+      newNotes: mergeMemoryNotes(content, state.newNotes, facts),
+    },
+  };
+}
+
+function normalizeOutput(text: string): string {
+  return replaceInvalidCharacters(text).replaceAll(/\s+/g, ' ').trim();
+}
