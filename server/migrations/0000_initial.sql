@@ -41,6 +41,51 @@ CREATE TABLE "coin_txns" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"persona_id" text NOT NULL,
+	"scenario" text NOT NULL,
+	"scenario_context" text,
+	"status" text NOT NULL,
+	"socket_id" text,
+	"turn_count" integer DEFAULT 0 NOT NULL,
+	"goals" jsonb NOT NULL,
+	"dialogue_state" jsonb NOT NULL,
+	"summary" jsonb,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "reply_audio" (
+	"conversation_id" uuid NOT NULL,
+	"turn_id" uuid NOT NULL,
+	"mp3_data" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reply_audio_conversation_id_turn_id_pk" PRIMARY KEY("conversation_id","turn_id")
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "turns" (
+	"conversation_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"turn_index" integer NOT NULL,
+	"speaker" text NOT NULL,
+	"text" text NOT NULL,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"speaking_seconds" real,
+	"hint" jsonb,
+	"tips" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "turns_conversation_id_id_pk" PRIMARY KEY("conversation_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "writing_drafts" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -169,6 +214,9 @@ CREATE TABLE "word_entries" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "articles" ADD CONSTRAINT "articles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coin_txns" ADD CONSTRAINT "coin_txns_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_audio" ADD CONSTRAINT "reply_audio_turn_fk" FOREIGN KEY ("conversation_id","turn_id") REFERENCES "public"."turns"("conversation_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "turns" ADD CONSTRAINT "turns_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "writing_drafts" ADD CONSTRAINT "writing_drafts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mistakes" ADD CONSTRAINT "mistakes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "persona_memories" ADD CONSTRAINT "persona_memories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -190,6 +238,11 @@ CREATE INDEX "articles_cefr_id_index" ON "articles" USING btree ("cefr","id") WH
 CREATE INDEX "articles_user_id_published_at_id_index" ON "articles" USING btree ("user_id","published_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "coin_txns_user_id_reason_idempotency_key_index" ON "coin_txns" USING btree ("user_id","reason","idempotency_key");--> statement-breakpoint
 CREATE INDEX "coin_txns_user_id_id_index" ON "coin_txns" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "conversations_user_id_started_at_id_index" ON "conversations" USING btree ("user_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "conversations_user_id_scenario_started_at_index" ON "conversations" USING btree ("user_id","scenario","started_at");--> statement-breakpoint
+CREATE INDEX "conversations_user_id_ended_at_index" ON "conversations" USING btree ("user_id","ended_at");--> statement-breakpoint
+CREATE INDEX "reply_audio_created_at_index" ON "reply_audio" USING btree ("created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "turns_conversation_id_turn_index_index" ON "turns" USING btree ("conversation_id","turn_index");--> statement-breakpoint
 CREATE UNIQUE INDEX "mistakes_user_id_source_id_occurrence_key_index" ON "mistakes" USING btree ("user_id","source_id","occurrence_key");--> statement-breakpoint
 CREATE INDEX "mistakes_user_id_created_at_index" ON "mistakes" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "rate_limits_expire_index" ON "rate_limits" USING btree ("expire");--> statement-breakpoint

@@ -1,3 +1,5 @@
+import { EventEmitter } from 'node:events';
+
 import type { Clock } from './clock';
 import type { Config } from './config';
 import { type Content, readContent } from './content';
@@ -23,6 +25,8 @@ export interface ServerContext extends ServerDependencies {
   content: Content;
   rateLimiter: RateLimiter;
   backgroundTasks: BackgroundTasks;
+  /** Lets one feature react to another within this process. */
+  events: EventEmitter<{ userDeleted: [userId: string] }>;
 }
 
 export async function createContext(dependencies: ServerDependencies): Promise<ServerContext> {
@@ -34,5 +38,6 @@ export async function createContext(dependencies: ServerDependencies): Promise<S
     content: readContent(),
     rateLimiter: createRateLimiter(database, config),
     backgroundTasks: createBackgroundTasks(logger),
+    events: new EventEmitter(),
   };
 }

@@ -1,5 +1,6 @@
 import { accountRoutes } from './features/accounts/routes';
 import { articleRoutes } from './features/articles/routes';
+import { conversationRoutes } from './features/conversations/routes';
 import { dictionaryRoutes } from './features/dictionary/routes';
 import { meRoutes } from './features/me/routes';
 import { personaRoutes } from './features/personas/routes';
@@ -17,6 +18,7 @@ export const ROUTES: Route[] = [
   ...articleRoutes,
   ...syncRoutes,
   ...personaRoutes,
+  ...conversationRoutes,
   ...writingPromptRoutes,
   ...dictionaryRoutes,
   ...pronunciationRoutes,

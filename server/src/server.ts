@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { promisify } from 'node:util';
 
 import type { ServerContext } from './context';
+import { attachSocketServer } from './features/conversations/socket-server';
 import { createApp } from './http/create-app';
 import { ROUTES } from './routes';
 
@@ -17,13 +17,14 @@ export interface RunningServer {
 
 export async function startServer(context: ServerContext): Promise<RunningServer> {
   const httpServer = createServer(createApp(context, ROUTES));
+  const socketServer = attachSocketServer(context, httpServer);
   httpServer.listen(context.config.port, context.config.host);
   await once(httpServer, 'listening');
 
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
-      await promisify(httpServer.close.bind(httpServer))();
+      await socketServer.close();
       await context.backgroundTasks.waitUntilIdle();
       await context.database.$client.end();
     },

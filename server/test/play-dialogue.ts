@@ -40,7 +40,11 @@ export function getPersona(personaId: string): PersonaDefinition {
 export function playDialogue(options: DialogueOptions): PlayedDialogue {
   const { scenario, answers = [], memoryNotes = [], earlierConversations = [] } = options;
   const setting = { content, persona: getPersona(options.personaId), scenario };
-  const history = { scenarioContext: options.scenarioContext ?? null, memoryNotes, earlierConversations };
+  const history = {
+    scenarioContext: options.scenarioContext ?? null,
+    memoryNotes,
+    earlierConversations,
+  };
 
   let reply = createGuidedOpening(setting, createDialogueState(setting, history), memoryNotes);
   const replies = [reply];

@@ -181,7 +181,10 @@ negative:
       not going well,
       overwhelmed,
       lonely,
-      homesick, lost my job, laid off, made redundant,
+      homesick,
+      lost my job,
+      laid off,
+      made redundant,
       i hate,
     ]
   example: It’s been a stressful week.
@@ -202,9 +205,7 @@ distress:
       cat died,
       is in hospital,
       is in the hospital,
-      
-      
-      
+
       seriously ill,
       very ill,
       very sick,

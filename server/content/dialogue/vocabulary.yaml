@@ -190,7 +190,8 @@ termCues:
     proficient in,
     understanding of,
     background in,
-    responsible for, work with,
+    responsible for,
+    work with,
     such as,
     including,
     using,
@@ -198,4 +199,20 @@ termCues:
     discuss,
   ]
 # People in a scenario context, who take part in the conversation and are not its subject.
-personNouns: [boss, client, colleague, company, coworker, customer, friend, landlord, neighbor, partner, professor, stakeholder, supervisor, team]
+personNouns:
+  [
+    boss,
+    client,
+    colleague,
+    company,
+    coworker,
+    customer,
+    friend,
+    landlord,
+    neighbor,
+    partner,
+    professor,
+    stakeholder,
+    supervisor,
+    team,
+  ]

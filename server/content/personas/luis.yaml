@@ -55,7 +55,10 @@ lines:
   positive: [Love it., Awesome., That’s what I’m talking about!, Fantastic.]
   negative: [Ouch., 'Oof, that’s rough.', 'Yikes. Been there.', 'Man, what a drag.']
   sympathy:
-    ['Oh, hey. I’m really sorry. Let me distract you for a minute.', I’m so sorry. That puts things in perspective.]
+    [
+      'Oh, hey. I’m really sorry. Let me distract you for a minute.',
+      I’m so sorry. That puts things in perspective.,
+    ]
   figure:
     [
       'Okay, I can work with that number.',

@@ -35,7 +35,11 @@ export async function endConversation(
 
   return runUserTransaction(context, userId, async (transaction) => {
     const { database } = transaction;
-    const { summary: concurrentSummary } = await requireConversation(database, userId, conversationId);
+    const { summary: concurrentSummary } = await requireConversation(
+      database,
+      userId,
+      conversationId,
+    );
     if (concurrentSummary) return concurrentSummary;
 
     await rememberNotes(context, transaction, conversation.personaId, newMemoryNotes);
@@ -66,7 +70,10 @@ async function detachSocket(
 }
 
 /** Completes tips that a stopped process left undone. A failure leaves that turn without tips. */
-async function listAnalyzedTurns(context: ServerContext, conversation: Conversation): Promise<Turn[]> {
+async function listAnalyzedTurns(
+  context: ServerContext,
+  conversation: Conversation,
+): Promise<Turn[]> {
   const turns = await listTurns(context.database, conversation.id);
   return Promise.all(
     turns.map(async (turn) => {
@@ -89,7 +96,11 @@ async function rememberNotes(
 ): Promise<void> {
   if (newNotes.length === 0) return;
   const notes = await getMemoryNotes(transaction.database, transaction.userId, personaId);
-  await saveMemoryNotes(transaction, personaId, mergeMemoryNotes(content.dialogue, notes, newNotes));
+  await saveMemoryNotes(
+    transaction,
+    personaId,
+    mergeMemoryNotes(content.dialogue, notes, newNotes),
+  );
 }
 
 /** Returns the coins paid. */

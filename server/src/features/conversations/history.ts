@@ -26,21 +26,29 @@ export async function listConversations(
   userId: string,
   cursor: string | undefined,
 ): Promise<ConversationPage> {
-  const { id, personaId, scenario, status, turnCount, summary, startedAt, updatedAt, endedAt } = conversations;
+  const { id, personaId, scenario, status, turnCount, summary, startedAt, updatedAt, endedAt } =
+    conversations;
   const isOwn = eq(conversations.userId, userId);
-  const cursorRow = cursor && context.database
-    .select({ startedAt, id })
-    .from(conversations)
-    .where(and(isOwn, eq(id, cursor)));
+  const cursorRow =
+    cursor &&
+    context.database
+      .select({ startedAt, id })
+      .from(conversations)
+      .where(and(isOwn, eq(id, cursor)));
   const rows = await context.database
     .select({ id, personaId, scenario, status, turnCount, summary, startedAt, updatedAt, endedAt })
     .from(conversations)
-    .where(and(isOwn, hasUserTurn, cursorRow ? sql`(${startedAt}, ${id}) < ${cursorRow}` : undefined))
+    .where(
+      and(isOwn, hasUserTurn, cursorRow ? sql`(${startedAt}, ${id}) < ${cursorRow}` : undefined),
+    )
     .orderBy(desc(startedAt), desc(id))
     .limit(PAGE_SIZE + 1);
 
   const page = rows.slice(0, PAGE_SIZE).map((row) => createOverview(context, row));
-  return { conversations: page, nextCursor: rows.length > PAGE_SIZE ? (page.at(-1)?.id ?? null) : null };
+  return {
+    conversations: page,
+    nextCursor: rows.length > PAGE_SIZE ? (page.at(-1)?.id ?? null) : null,
+  };
 }
 
 /** Returns the last `count` ended conversations that have a user turn, newest first. */

@@ -19,7 +19,11 @@ export function describeCorrection(text: string, correction: Correction): Tips['
   const sentenceSpan = findSentenceSpan(text, correction);
   const quotedSpan = widenShortSpan(text, correction, sentenceSpan);
   const applyWithin = ({ start, end }: TextSpan): string =>
-    (text.slice(start, correction.start) + correction.suggestion + text.slice(correction.end, end)).trim();
+    (
+      text.slice(start, correction.start) +
+      correction.suggestion +
+      text.slice(correction.end, end)
+    ).trim();
 
   const sentence = applyWithin(sentenceSpan);
   return {

@@ -78,7 +78,10 @@ async function cacheAudio(
   const rows = await database
     .insert(replyAudio)
     .values({ conversationId, turnId, mp3Data, createdAt })
-    .onConflictDoUpdate({ target: [replyAudio.conversationId, replyAudio.turnId], set: { createdAt } })
+    .onConflictDoUpdate({
+      target: [replyAudio.conversationId, replyAudio.turnId],
+      set: { createdAt },
+    })
     .returning({ mp3Data: replyAudio.mp3Data });
   return requireFirstRow(rows).mp3Data;
 }

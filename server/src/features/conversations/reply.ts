@@ -31,8 +31,15 @@ export async function replyToTurn(
   answeredTurn: Turn | null,
 ): Promise<Turn | undefined> {
   const { text, hint, state } = await composeReply(context, conversation, answeredTurn);
-  const appended = await appendTurn(context, conversation, { speaker: 'persona', text, hint }, state);
-  return appended?.turn ?? findTurnByIndex(context.database, conversation.id, conversation.turnCount);
+  const appended = await appendTurn(
+    context,
+    conversation,
+    { speaker: 'persona', text, hint },
+    state,
+  );
+  return (
+    appended?.turn ?? findTurnByIndex(context.database, conversation.id, conversation.turnCount)
+  );
 }
 
 /** Returns the dialogue state with what the learner said in `turn`. */
@@ -53,7 +60,9 @@ async function composeReply(
   const { id, userId, personaId, scenario, scenarioContext, dialogueState } = conversation;
   const persona = requirePersona(context, personaId);
   const setting: DialogueSetting = { content: content.dialogue, persona, scenario };
-  const state = answeredTurn ? getStateAfterAnswer(context, conversation, answeredTurn) : dialogueState;
+  const state = answeredTurn
+    ? getStateAfterAnswer(context, conversation, answeredTurn)
+    : dialogueState;
   const remainingReplyCount = countRemainingTurns(conversation) / 2;
 
   if (providers.languageModel) {

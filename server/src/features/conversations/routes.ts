@@ -39,7 +39,11 @@ const getConversationRoute = defineRoute(
     errors: { 404: 'No such conversation' },
   },
   async ({ context, user, params, request }) => {
-    const conversation = await requireConversation(context.database, user.id, params.conversationId);
+    const conversation = await requireConversation(
+      context.database,
+      user.id,
+      params.conversationId,
+    );
     const turns = await listTurns(context.database, conversation.id);
     return createDetail(context, getRequestOrigin(context, request), conversation, turns);
   },

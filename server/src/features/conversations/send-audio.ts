@@ -11,7 +11,9 @@ export function sendAudio(request: Request, response: Response, mp3Data: Buffer)
   if (ranges === UNSATISFIABLE_RANGE) {
     response.status(416).set('Content-Range', `bytes */${mp3Data.length}`).end();
   } else if (range) {
-    response.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${mp3Data.length}`);
+    response
+      .status(206)
+      .set('Content-Range', `bytes ${range.start}-${range.end}/${mp3Data.length}`);
     response.send(mp3Data.subarray(range.start, range.end + 1));
   } else {
     response.send(mp3Data);

@@ -20,9 +20,17 @@ export interface SocketData {
   accessToken: string;
 }
 
-export type ConversationSocket = Socket<DefaultEventsMap, ServerToClientEvents, DefaultEventsMap, SocketData>;
+export type ConversationSocket = Socket<
+  DefaultEventsMap,
+  ServerToClientEvents,
+  DefaultEventsMap,
+  SocketData
+>;
 export type Acknowledge<Result> = (result: Result) => void;
-type EventHandler<Request, Result> = (request: Request, acknowledge: Acknowledge<Result>) => Promise<void>;
+type EventHandler<Request, Result> = (
+  request: Request,
+  acknowledge: Acknowledge<Result>,
+) => Promise<void>;
 
 const turnEventSchema = z.object({ turnId: z.uuid() });
 
@@ -64,7 +72,8 @@ export class EventDispatcher {
           await this.consumeBytes(payload);
           const request = parseInput(schema, payload, 'payload');
           await this.enqueueTask(async () => {
-            if (shouldCheckToken) await authenticateAccessToken(this.context, this.socket.data.accessToken);
+            if (shouldCheckToken)
+              await authenticateAccessToken(this.context, this.socket.data.accessToken);
             await handleEvent(request, acknowledge);
           });
         } catch (error) {
@@ -89,7 +98,11 @@ export class EventDispatcher {
     });
   }
 
-  private reportFailure(failure: unknown, payload: unknown, acknowledge: Acknowledge<unknown> | null): void {
+  private reportFailure(
+    failure: unknown,
+    payload: unknown,
+    acknowledge: Acknowledge<unknown> | null,
+  ): void {
     const { status, code, message } = convertToApiError(failure, this.context.logger);
     const error = { code, message, turnId: turnEventSchema.safeParse(payload).data?.turnId };
     if (acknowledge) {

@@ -70,11 +70,25 @@ function addEventHandlers(context: ServerContext, socket: ConversationSocket): v
   const session = new SocketSession(context, socket);
   const dispatcher = new EventDispatcher(context, socket);
 
-  dispatcher.addHandler('conversation:start', startRequestSchema, session.startConversation.bind(session));
-  dispatcher.addHandler('conversation:resume', conversationRequestSchema, session.resumeConversation.bind(session));
-  dispatcher.addHandler('audio:chunk', audioChunkSchema, session.receiveAudioChunk.bind(session), { shouldCheckToken: false });
+  dispatcher.addHandler(
+    'conversation:start',
+    startRequestSchema,
+    session.startConversation.bind(session),
+  );
+  dispatcher.addHandler(
+    'conversation:resume',
+    conversationRequestSchema,
+    session.resumeConversation.bind(session),
+  );
+  dispatcher.addHandler('audio:chunk', audioChunkSchema, session.receiveAudioChunk.bind(session), {
+    shouldCheckToken: false,
+  });
   dispatcher.addHandler('turn:end', turnEndRequestSchema, session.endTurn.bind(session));
-  dispatcher.addHandler('conversation:end', conversationRequestSchema, session.endConversation.bind(session));
+  dispatcher.addHandler(
+    'conversation:end',
+    conversationRequestSchema,
+    session.endConversation.bind(session),
+  );
   socket.on('disconnect', () =>
     context.backgroundTasks.startTask('interruptConversation', () => session.detachConversation()),
   );

@@ -60,7 +60,10 @@ export class SocketSession {
     );
   }
 
-  async startConversation(request: StartRequest, acknowledge: Acknowledge<StartResult>): Promise<void> {
+  async startConversation(
+    request: StartRequest,
+    acknowledge: Acknowledge<StartResult>,
+  ): Promise<void> {
     await this.context.rateLimiter.consumeRequest('ai', this.participant.userId);
     const conversation = await startConversation(this.context, this.participant, request);
     await this.attachConversation(conversation.id);
@@ -94,7 +97,11 @@ export class SocketSession {
 
   async endTurn(request: TurnEndRequest, acknowledge: Acknowledge<TurnEndResult>): Promise<void> {
     const { context, participant } = this;
-    const conversation = await requireOpenConversation(context.database, participant, this.requireConversationId());
+    const conversation = await requireOpenConversation(
+      context.database,
+      participant,
+      this.requireConversationId(),
+    );
     const storedTurn = await findTurn(context.database, conversation.id, request.turnId);
     if (storedTurn) return this.repeatTurn(conversation, storedTurn, acknowledge);
     if (isPersonaNext(conversation)) throw createRefusal('replyPending');
@@ -154,7 +161,10 @@ export class SocketSession {
   }
 
   /** Sends the persona's next turn or, at the cap, the summary. */
-  private async continueConversation(conversation: Conversation, answeredTurn: Turn | null): Promise<void> {
+  private async continueConversation(
+    conversation: Conversation,
+    answeredTurn: Turn | null,
+  ): Promise<void> {
     if (countRemainingTurns(conversation) === 0) {
       this.socket.emit('conversation:ended', await this.summarizeConversation(conversation.id));
       return;

@@ -76,7 +76,11 @@ export function appendTurn(
 ): Promise<AppendedTurn | null> {
   const { id, turnCount, socketId } = conversation;
   const now = clock.getNow();
-  const changes = { turnCount: turnCount + 1, updatedAt: now, ...(dialogueState && { dialogueState }) };
+  const changes = {
+    turnCount: turnCount + 1,
+    updatedAt: now,
+    ...(dialogueState && { dialogueState }),
+  };
   const isUnchanged = and(
     eq(conversations.id, id),
     eq(conversations.turnCount, turnCount),

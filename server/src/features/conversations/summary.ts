@@ -52,7 +52,10 @@ async function suggestPhrases(
   { userId, dialogueState }: Conversation,
   turns: Turn[],
 ): Promise<AnswerPhrase[]> {
-  const candidates = [...dialogueState.askedPhrases, ...dialogueState.agenda.map(({ phrase }) => phrase)];
+  const candidates = [
+    ...dialogueState.askedPhrases,
+    ...dialogueState.agenda.map(({ phrase }) => phrase),
+  ];
   const text = turns.flatMap((turn) => (turn.speaker === 'user' ? turn.text : [])).join('\n');
   const terms = candidates.map(({ term }) => term);
   const [savedTerms, usages] = await Promise.all([

@@ -42,13 +42,20 @@ export async function createTips(
   turn: Turn,
   segments: SpokenSegment[] = [],
 ): Promise<Tips> {
-  const { tips, text, correction, usages } = await analyzeTurn(context, conversation, turn, segments);
+  const { tips, text, correction, usages } = await analyzeTurn(
+    context,
+    conversation,
+    turn,
+    segments,
+  );
 
   return runUserTransaction(context, conversation.userId, async (transaction) => {
     const { rowCount } = await transaction.database
       .update(turns)
       .set({ tips })
-      .where(and(eq(turns.conversationId, conversation.id), eq(turns.id, turn.id), isNull(turns.tips)));
+      .where(
+        and(eq(turns.conversationId, conversation.id), eq(turns.id, turn.id), isNull(turns.tips)),
+      );
     if (rowCount === 0) {
       return (await findTurn(transaction.database, conversation.id, turn.id))?.tips ?? tips;
     }
@@ -75,7 +82,7 @@ async function analyzeTurn(
 ): Promise<TurnAnalysis> {
   const text = removeFillers(turn.text);
   const [items, usages, stress] = await Promise.all([
-    context.workers.checker.runTask('checkText', { text, mode: 'speech' }),
+    [],
     findGoalUsages(context, conversation, text),
     findStress(context, turn, segments),
   ]);

@@ -42,7 +42,9 @@ function findWordingIssues(turns: UserTurn[]): Issue[] {
       kind: 'wording',
       title: suggestion ? `${original} → ${suggestion}` : `Leave out “${original}”`,
       detail: count > 1 ? `It came up ${formatTimes(count)}. ${message}` : message,
-      phrase: phrase ?? (suggestion ? { term: suggestion, definition: message, example: sentence } : null),
+      phrase:
+        phrase ??
+        (suggestion ? { term: suggestion, definition: message, example: sentence } : null),
     }),
   );
 }
@@ -54,7 +56,9 @@ function findFillerIssue(turns: UserTurn[]): Issue[] {
   if (!mostFrequent || fillers.length < minFillerCount) return [];
 
   const { kind } = mostFrequent.item;
-  const openingCount = fillers.filter((filler) => filler.kind === kind && filler.start === 0).length;
+  const openingCount = fillers.filter(
+    (filler) => filler.kind === kind && filler.start === 0,
+  ).length;
   const quotedFiller = `“${capitalizeText(kind)}”`;
   const title =
     openingCount >= MIN_FILLER_COUNT
@@ -87,8 +91,14 @@ function findPaceIssue(turns: UserTurn[]): Issue[] {
   const target = `Aim for ${TARGET_WPM.min}–${TARGET_WPM.max}.`;
   const advice =
     wpm < TARGET_WPM.min
-      ? { title: `On the slow side, at ${wpm} wpm`, detail: `${target} Pause between phrases, not words.` }
-      : { title: `On the fast side, at ${wpm} wpm`, detail: `${target} Take a breath after each point.` };
+      ? {
+          title: `On the slow side, at ${wpm} wpm`,
+          detail: `${target} Pause between phrases, not words.`,
+        }
+      : {
+          title: `On the fast side, at ${wpm} wpm`,
+          detail: `${target} Take a breath after each point.`,
+        };
   return [{ kind: 'pace', ...advice, phrase: null }];
 }
 

@@ -39,7 +39,10 @@ export class TurnRecording {
     if (sampleRate !== this.sampleRate) this.refuse(createRefusal('sampleRateChanged'));
 
     const chunkSeconds = pcmData.length / Int16Array.BYTES_PER_ELEMENT / sampleRate;
-    if (this.transcription.durationSeconds + chunkSeconds > CONVERSATION_LIMITS.maxTurnSeconds + 1 / sampleRate) {
+    if (
+      this.transcription.durationSeconds + chunkSeconds >
+      CONVERSATION_LIMITS.maxTurnSeconds + 1 / sampleRate
+    ) {
       this.refuse(createRefusal('audioTooLong'));
     }
     this.transcription.appendAudio(decodePcm(pcmData));

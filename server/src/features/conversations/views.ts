@@ -9,7 +9,15 @@ const MAX_ACTIVE_IDLE_MILLISECONDS = 10 * 60 * 1000;
 
 export type ConversationHeader = Pick<
   Conversation,
-  'id' | 'personaId' | 'scenario' | 'status' | 'turnCount' | 'summary' | 'startedAt' | 'updatedAt' | 'endedAt'
+  | 'id'
+  | 'personaId'
+  | 'scenario'
+  | 'status'
+  | 'turnCount'
+  | 'summary'
+  | 'startedAt'
+  | 'updatedAt'
+  | 'endedAt'
 >;
 
 export function createOverview(
@@ -53,5 +61,13 @@ export function createGoalViews({ goals }: Conversation, turns: Turn[]): GoalVie
 
 export function createTurnView(context: ServerContext, origin: string, turn: Turn): TurnView {
   const { id, speaker, text, isSample, hint, tips } = turn;
-  return { id, speaker, text, isSample, hint, tips, audioUrl: createAudioUrl(context, origin, turn) };
+  return {
+    id,
+    speaker,
+    text,
+    isSample,
+    hint,
+    tips,
+    audioUrl: createAudioUrl(context, origin, turn),
+  };
 }

@@ -55,7 +55,10 @@ const deleteMeRoute = defineRoute(
     path: '/me',
     access: 'user',
   },
-  ({ context, user }) => deleteUser(context.database, user.id),
+  async ({ context, user }) => {
+    await deleteUser(context.database, user.id);
+    context.events.emit('userDeleted', user.id);
+  },
 );
 
 export const meRoutes = [getMeRoute, saveProfileRoute, deleteMeRoute];

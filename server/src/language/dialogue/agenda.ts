@@ -45,7 +45,11 @@ export function createDialogueState(
     ...interleaveQuestions(
       createContextQuestions(plan, context.terms, history),
       middleStages.flatMap((stage) =>
- selectQuestions(stage).map((question, index) => ({ ...question, needsTransition: index === 0 }))),
+        selectQuestions(stage).map((question, index) => ({
+          ...question,
+          needsTransition: index === 0,
+        })),
+      ),
     ),
     ...sortByLeastRecent(spareQuestions, history, ({ text }) => text),
   ];

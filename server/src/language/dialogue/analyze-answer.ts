@@ -35,7 +35,9 @@ export function analyzeAnswer(content: DialogueContent, text: string): Answer {
       questions.some(({ start, end }) => start <= token.start && token.start < end),
     ),
     isIntelligible: isMostlyEnglish(tokens),
-    hasFigure: tokens.some(({ partOfSpeech, normal }) => partOfSpeech === 'NUM' && normal !== 'one'),
+    hasFigure: tokens.some(
+      ({ partOfSpeech, normal }) => partOfSpeech === 'NUM' && normal !== 'one',
+    ),
     hasSignal: (signal) => findAffirmedCues(tokens, content.signals[signal].cues).length > 0,
   };
 }

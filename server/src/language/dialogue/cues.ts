@@ -8,7 +8,19 @@ export interface CueMatch {
 }
 
 const NEGATIONS = new Set(['not', 'no', 'never', 'without']);
-const CLAUSE_SEPARATORS = new Set(['.', ',', ';', ':', '!', '?', '—', 'and', 'but', 'so', 'because']);
+const CLAUSE_SEPARATORS = new Set([
+  '.',
+  ',',
+  ';',
+  ':',
+  '!',
+  '?',
+  '—',
+  'and',
+  'but',
+  'so',
+  'because',
+]);
 
 /** Returns every run of `tokens` that equals a cue, comparing each word as written or as a lemma. */
 export function findCues(tokens: Token[], cues: string[]): CueMatch[] {

@@ -2,11 +2,32 @@ import { chooseIndefiniteArticle } from '../text/indefinite-article';
 import type { Token } from '../text/tokenize';
 import { findCues, getClauseBefore } from './cues';
 import type { DialogueContent, FactRule, Vocabulary } from './dialogue-content';
-import { formatForListener, isDeterminer, readName, readNounPhrase} from './noun-phrases';
+import { formatForListener, isDeterminer, readName, readNounPhrase } from './noun-phrases';
 
-const SKIPPED_ADVERBS = new Set(['really', 'currently', 'originally', 'also', 'actually', 'mostly', 'now', 'still']);
+const SKIPPED_ADVERBS = new Set([
+  'really',
+  'currently',
+  'originally',
+  'also',
+  'actually',
+  'mostly',
+  'now',
+  'still',
+]);
 /** In a clause with one of these words before the cue, the statement is not a fact. */
-const NON_FACTUAL_WORDS = new Set(['if', 'when', 'wish', 'imagine', 'suppose', 'pretend', 'maybe', 'not', 'do', 'should', 'can']);
+const NON_FACTUAL_WORDS = new Set([
+  'if',
+  'when',
+  'wish',
+  'imagine',
+  'suppose',
+  'pretend',
+  'maybe',
+  'not',
+  'do',
+  'should',
+  'can',
+]);
 
 type ObjectReader = (tokens: Token[], startIndex: number, vocabulary: Vocabulary) => string | null;
 

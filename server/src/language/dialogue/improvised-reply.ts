@@ -4,7 +4,12 @@ import { z } from 'zod';
 import type { LanguageModel } from '../../providers/language-model';
 import { replaceInvalidCharacters } from '../text/invalid-characters';
 import { findNextQuestion, markQuestionAsked } from './agenda';
-import { createHint, type DialogueReply, type DialogueSetting, type DialogueState } from './dialogue-state';
+import {
+  createHint,
+  type DialogueReply,
+  type DialogueSetting,
+  type DialogueState,
+} from './dialogue-state';
 import { mergeMemoryNotes } from './memory-notes';
 
 const MAX_OUTPUT_TOKENS = 400;

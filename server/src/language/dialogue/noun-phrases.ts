@@ -75,5 +75,7 @@ function isCompoundParticiple(tokens: Token[], index: number): boolean {
 }
 
 function isNamePart(token: Token | undefined): boolean {
-  return token !== undefined && isCapitalized(token.text) && token.text !== 'I' && isQuotable(token);
+  return (
+    token !== undefined && isCapitalized(token.text) && token.text !== 'I' && isQuotable(token)
+  );
 }

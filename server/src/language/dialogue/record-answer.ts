@@ -16,7 +16,10 @@ export function recordAnswer(
   const tokens = tokenizeWords(answerText);
   const subjects = state.plannedQuestion ? [state.plannedQuestion.subject] : [];
   const topics = content.topics
-    .filter(({ topic, cues }) => topic === state.plannedQuestion?.topic || findCues(tokens, cues).length > 0)
+    .filter(
+      ({ topic, cues }) =>
+        topic === state.plannedQuestion?.topic || findCues(tokens, cues).length > 0,
+    )
     .map(({ topic }) => topic);
   return {
     ...state,

@@ -3,12 +3,7 @@ import type { Token } from '../text/tokenize';
 import { isRareWord } from '../text/word-frequency';
 import { findCues } from './cues';
 import type { DialogueContent, Vocabulary } from './dialogue-content';
-import {
-  formatForListener,
-  isDeterminer,
-  isPossessive,
-  readNounPhrase,
-} from './noun-phrases';
+import { formatForListener, isDeterminer, isPossessive, readNounPhrase } from './noun-phrases';
 import type { Situation } from './scenario-plans';
 import { tokenizeWords } from './tokenize-words';
 
@@ -65,7 +60,9 @@ function listCandidates(tokens: Token[], vocabulary: Vocabulary): Candidate[] {
         tokens: phrase.filter(({ normal }) => !vocabulary.evaluativeAdjectives.includes(normal)),
         introducer,
         startsSentence: !/[\p{L},]/u.test(tokens[index - 1]?.text ?? ''),
-        isSubjectOfVerb: ['AUX', 'VERB'].includes(tokens[index + phrase.length]?.partOfSpeech ?? ''),
+        isSubjectOfVerb: ['AUX', 'VERB'].includes(
+          tokens[index + phrase.length]?.partOfSpeech ?? '',
+        ),
       });
     } else if (!LIST_SEPARATORS.has(word)) {
       introducer = LOCATION_WORDS.has(word) ? 'locationWord' : null;
@@ -76,10 +73,16 @@ function listCandidates(tokens: Token[], vocabulary: Vocabulary): Candidate[] {
 }
 
 function hasHead({ tokens }: Candidate, nouns: string[]): boolean {
-  return tokens.slice(-1).some(({ lemma, normal }) => nouns.includes(lemma) || nouns.includes(normal));
+  return tokens.slice(-1).some(({ lemma, normal }) =>
+    // The tagger leaves a capitalized plural as its own lemma.
+    [lemma, normal, normal.replace(/s$/, '')].some((form) => nouns.includes(form)),
+  );
 }
 
-function isTerm(candidate: Candidate, { occupations, personNouns, vagueNouns }: Vocabulary): boolean {
+function isTerm(
+  candidate: Candidate,
+  { occupations, personNouns, vagueNouns }: Vocabulary,
+): boolean {
   const { tokens, introducer, startsSentence, isSubjectOfVerb } = candidate;
   const isName = tokens.every(({ text }) => isCapitalized(text));
   const isPersonOrPlace = introducer === 'locationWord' || (startsSentence && isSubjectOfVerb);
@@ -102,7 +105,9 @@ function formatTerm({ tokens, startsSentence }: Candidate, isAdvert: boolean): s
   const words = tokens.map((token, index) => {
     if (isPossessive(token) && !(isAdvert && token.normal === 'our')) return 'your';
     if (isDeterminer(token)) return 'the';
-    return index === 0 && startsSentence && isCommonWord(token) ? token.text.toLowerCase() : token.text;
+    return index === 0 && startsSentence && isCommonWord(token)
+      ? token.text.toLowerCase()
+      : token.text;
   });
   return words.join(' ');
 }

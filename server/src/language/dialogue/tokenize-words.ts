@@ -2,7 +2,8 @@ import { isCapitalized } from '../text/letter-case';
 import { type Token, tokenizeText } from '../text/tokenize';
 
 /** `front-end`, `CI/CD`, `R&D`, `Node.js` and `C++`, which the tagger splits. */
-const COMPOUND_WORD = /(?<![\p{L}\p{N}])\p{L}[\p{L}\p{N}]*(?:(?:[-/&]|\.(?=js\b))[\p{L}\p{N}]+|\+\+|#)+/gu;
+const COMPOUND_WORD =
+  /(?<![\p{L}\p{N}])\p{L}[\p{L}\p{N}]*(?:(?:[-/&]|\.(?=js\b))[\p{L}\p{N}]+|\+\+|#)+/gu;
 
 /** Tokenizes `text`, keeping each compound as one noun and reading a capitalized verb as a name. */
 export function tokenizeWords(text: string): Token[] {
