@@ -1,0 +1,20 @@
+# What can stand between a verb and the noun that it collocates with.
+premodifier: >-
+  a an the this these those another some any no many much more several few lot lots couple of
+  very too so such really quite my your his her its our their own ADJ NUM
+
+# What follows a noun that ends its phrase. It excludes “research easier” and “decision tree”.
+phraseEnd: >-
+  $ , ; : ADP CCONJ SCONJ to that which when where i we yesterday today tomorrow tonight last next
+  every this each first again now later soon together here there twice
+
+# After these, “do” is an auxiliary and not a main verb.
+questionOpener: ^ , what how why when where so as than nor neither only
+
+personNoun: >-
+  manager~ boss~ colleague~ client~ customer~ team~ student~ teacher~ professor~ supervisor~
+  friend~ employee~ staff parent~ everyone everybody people
+
+requestVerb: >-
+  send give tell call check confirm fix finish review sign approve pay reply answer explain provide
+  update correct change submit forward return extend prepare complete write do make help
