@@ -11,10 +11,12 @@ phraseEnd: >-
 # After these, “do” is an auxiliary and not a main verb.
 questionOpener: ^ , what how why when where so as than nor neither only
 
-personNoun: >-
-  manager~ boss~ colleague~ client~ customer~ team~ student~ teacher~ professor~ supervisor~
-  friend~ employee~ staff parent~ everyone everybody people
-
 requestVerb: >-
   send give tell call check confirm fix finish review sign approve pay reply answer explain provide
   update correct change submit forward return extend prepare complete write do make help
+
+# The result in “makes research in medicine possible”, where “make” is the right verb.
+resultAdjective: >-
+  possible impossible easy easier hard harder difficult simple simpler cheap cheaper expensive
+  quicker faster slower safer better worse available accessible necessary unnecessary useful
+  useless enjoyable fun worthwhile
