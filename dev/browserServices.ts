@@ -1,5 +1,7 @@
 import type { Connectivity, Services, TokenStore } from '@/platform/services';
 
+import { createBrowserMicrophone } from './browserMicrophone';
+
 const TOKENS_KEY = 'previewTokens';
 
 const browserTokenStore: TokenStore = {
@@ -25,6 +27,7 @@ export function createBrowserServices(): Partial<Services> {
   return {
     tokenStore: browserTokenStore,
     connectivity: browserConnectivity,
+    microphone: createBrowserMicrophone(),
     haptics: { playEffect: () => undefined },
   };
 }

@@ -1,10 +1,11 @@
 import * as Speech from 'expo-speech';
 
+import { enablePlaybackMode } from './audioMode';
 import type { SpeechSynthesizer } from './services';
 
 export const speechSynthesizer: SpeechSynthesizer = {
   async speakText(text, options) {
-    await Speech.stop();
+    await Promise.all([Speech.stop(), enablePlaybackMode()]);
     return new Promise((resolve) => {
       const finishSpeech = (): void => resolve();
       Speech.speak(text, {

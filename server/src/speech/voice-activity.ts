@@ -10,7 +10,8 @@ export const FRAMES_PER_SECOND = 100;
 
 // Levels are whole decibels relative to full scale.
 const MIN_LEVEL = -100;
-const MIN_SPEECH_LEVEL = -60;
+// Low, because iOS records with no automatic gain.
+const MIN_SPEECH_LEVEL = -65;
 const MIN_LEVEL_ABOVE_NOISE = 10;
 const MAX_LEVEL_BELOW_PEAK = 30;
 const MIN_SPEECH_LEVEL_SPREAD = 6;
