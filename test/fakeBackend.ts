@@ -1,6 +1,7 @@
 import type { Account } from '@/api/account';
 import type { paths } from '@/api/generated/schema';
 
+import { createFakeSyncServer, type FakeSyncServer } from './fakeSyncServer';
 import { createAccount, createTokenPair } from './fixtures';
 
 type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
@@ -22,6 +23,7 @@ export interface FakeBackend {
   /** What `GET /me` returns. */
   account: Account;
   requests: FakeRequest[];
+  sync: FakeSyncServer;
   /** Sets the handler of an operation, in place of any earlier one. */
   setHandler(method: Method, path: keyof paths, handler: Handler): void;
   findRequests(method: Method, path: keyof paths): FakeRequest[];
@@ -35,7 +37,7 @@ export function createErrorResponse(status: number, code: string, message = code
 export function createFakeBackend(): FakeBackend {
   const routes: { method: Method; path: string; handler: Handler }[] = [];
 
-  const backend: FakeBackend = {
+  const backend: Omit<FakeBackend, 'sync'> = {
     account: createAccount(),
     requests: [],
     setHandler: (method, path, handler) => routes.unshift({ method, path, handler }),
@@ -69,7 +71,7 @@ export function createFakeBackend(): FakeBackend {
     hasSpeaker: false,
     hasMailer: false,
   }));
-  return backend;
+  return Object.assign(backend, { sync: createFakeSyncServer(backend) });
 }
 
 async function parseRequest(request: Request): Promise<FakeRequest> {

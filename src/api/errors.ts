@@ -16,6 +16,15 @@ export class ConnectionError extends Error {
   override readonly name = 'ConnectionError';
 }
 
+/** The device could not read or write its storage. */
+export class StorageError extends Error {
+  override readonly name = 'StorageError';
+
+  constructor() {
+    super('That wasn’t saved. Free up some space on your phone and try again.');
+  }
+}
+
 export interface ErrorDescription {
   title: string;
   message: string;
@@ -28,16 +37,20 @@ export function describeError(error: unknown): ErrorDescription {
   }
   return {
     title: 'That didn’t work',
-    message: error instanceof ApiError ? error.message : 'Please try again.',
+    message: hasUserMessage(error) ? error.message : 'Please try again.',
   };
 }
 
 /** Returns `describeError` as one line, for a toast or a form. */
 export function formatError(error: unknown): string {
   const { title, message } = describeError(error);
-  return error instanceof ApiError ? message : `${title}. ${message}`;
+  return hasUserMessage(error) ? message : `${title}. ${message}`;
 }
 
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
+}
+
+function hasUserMessage(error: unknown): error is Error {
+  return error instanceof ApiError || error instanceof StorageError;
 }

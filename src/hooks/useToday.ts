@@ -1,11 +1,8 @@
-import type { Clock } from '@/platform/services';
-import { getLocalDate, type LocalDate } from '@offcuff/domain';
+import type { LocalDate } from '@offcuff/domain';
+
+import { getToday } from '@/stores/getToday';
 
 import { useClockValue } from './useClockValue';
-
-function getToday(clock: Clock): LocalDate {
-  return getLocalDate(clock.getNow(), clock.getTimeZone());
-}
 
 export function useToday(): LocalDate {
   return useClockValue(getToday);

@@ -1,14 +1,16 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { ACCOUNT_QUERY_KEY } from '@/api/account';
 import { type AuthSession, authorizeRequests } from '@/api/authSession';
 import { type ApiClient, createApiClient, createRequestSender } from '@/api/client';
 import type { Services } from '@/platform/services';
 import { createUserStorage, type UserStorage } from '@/sync/userStorage';
 
 import { createQueryClient, persistQueries } from './queryCache';
+import { loadSyncedStores, type SyncedStores } from './syncedStores';
 
 /** Everything that lives for one sign-in. Nothing in it is reachable from another account. */
-export interface UserScope {
+export interface UserScope extends SyncedStores {
   userId: string;
   authSession: AuthSession;
   api: ApiClient;
@@ -28,14 +30,25 @@ export async function createUserScope(
   const storage = createUserStorage(services.storage, userId);
   const queryClient = createQueryClient();
   const stopPersistingQueries = await persistQueries(queryClient, storage, userId);
+  const syncedStores = await loadSyncedStores({
+    ...services,
+    userId,
+    api,
+    storage,
+    // Synced practice changes the coins and the streak.
+    onRecordsChanged: () => void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY }),
+  });
+  syncedStores.sync.start();
 
   return {
+    ...syncedStores,
     userId,
     authSession,
     api,
     storage,
     queryClient,
     dispose() {
+      syncedStores.sync.stop();
       stopPersistingQueries();
       queryClient.clear();
     },

@@ -33,6 +33,7 @@ export function completeOnboarding(
   return runUserTransaction(context, userId, async (transaction) => {
     await saveProfileSettings(transaction, settings);
     await markRecordsChanged(transaction, 'settings', [SETTINGS_RECORD_ID]);
+    await markRecordsChanged(transaction, 'timeZone', [SETTINGS_RECORD_ID]);
     await awardCoins(transaction, 'welcome', 'welcome');
     return requireProfile(transaction.database, userId);
   });

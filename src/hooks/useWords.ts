@@ -1,0 +1,18 @@
+import type { WordEntry } from '@/stores/wordEntry';
+
+import { useRecordState } from './useRecords';
+import { useUserScope } from './useUserScope';
+
+/** Returns the wordbook, newest first. */
+export function useWords(): WordEntry[] {
+  return useRecordState(useUserScope().words.selectIndex).entries;
+}
+
+export function useWord(id: string): WordEntry | undefined {
+  const { words } = useUserScope();
+  return useRecordState((state) => words.selectIndex(state).entriesById.get(id));
+}
+
+export function useWordsByTermKey(): ReadonlyMap<string, WordEntry> {
+  return useRecordState(useUserScope().words.selectIndex).entriesByTermKey;
+}
