@@ -211,6 +211,55 @@ CREATE TABLE "word_entries" (
 	CONSTRAINT "word_entries_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "draft_checks" (
+	"user_id" uuid NOT NULL,
+	"draft_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"status" text NOT NULL,
+	"is_full_review" boolean NOT NULL,
+	"body" text NOT NULL,
+	"input_digest" text NOT NULL,
+	"coins_earned" integer DEFAULT 0 NOT NULL,
+	"lease_expires_at" timestamp (3) with time zone NOT NULL,
+	"first_word_count" integer NOT NULL,
+	"first_item_count" integer NOT NULL,
+	"first_checked_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "draft_checks_user_id_draft_id_pk" PRIMARY KEY("user_id","draft_id")
+);
+--> statement-breakpoint
+CREATE TABLE "draft_scores" (
+	"user_id" uuid NOT NULL,
+	"draft_id" uuid NOT NULL,
+	"grammar" integer NOT NULL,
+	"word_choice" integer NOT NULL,
+	"tone" integer NOT NULL,
+	"structure" integer NOT NULL,
+	"reasons" jsonb NOT NULL,
+	CONSTRAINT "draft_scores_user_id_draft_id_pk" PRIMARY KEY("user_id","draft_id")
+);
+--> statement-breakpoint
+CREATE TABLE "feedback_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"draft_id" uuid NOT NULL,
+	"start" integer NOT NULL,
+	"end" integer NOT NULL,
+	"category" text NOT NULL,
+	"message" text NOT NULL,
+	"suggestion" text,
+	"state" text NOT NULL,
+	"rule_id" text NOT NULL,
+	"pattern_id" text NOT NULL,
+	"phrase" jsonb,
+	"occurrence_key" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rewarded_bodies" (
+	"user_id" uuid NOT NULL,
+	"body_digest" text NOT NULL,
+	CONSTRAINT "rewarded_bodies_user_id_body_digest_pk" PRIMARY KEY("user_id","body_digest")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "articles" ADD CONSTRAINT "articles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coin_txns" ADD CONSTRAINT "coin_txns_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -229,6 +278,10 @@ ALTER TABLE "review_schedules" ADD CONSTRAINT "review_schedules_user_id_users_id
 ALTER TABLE "term_usages" ADD CONSTRAINT "term_usages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "term_usages" ADD CONSTRAINT "term_usages_user_id_word_id_word_entries_user_id_id_fk" FOREIGN KEY ("user_id","word_id") REFERENCES "public"."word_entries"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "word_entries" ADD CONSTRAINT "word_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "draft_checks" ADD CONSTRAINT "draft_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "draft_scores" ADD CONSTRAINT "draft_scores_check_fk" FOREIGN KEY ("user_id","draft_id") REFERENCES "public"."draft_checks"("user_id","draft_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback_items" ADD CONSTRAINT "feedback_items_check_fk" FOREIGN KEY ("user_id","draft_id") REFERENCES "public"."draft_checks"("user_id","draft_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rewarded_bodies" ADD CONSTRAINT "rewarded_bodies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "articles_published_at_id_index" ON "articles" USING btree ("published_at","id") WHERE "articles"."user_id" is null;--> statement-breakpoint
@@ -249,4 +302,6 @@ CREATE INDEX "rate_limits_expire_index" ON "rate_limits" USING btree ("expire");
 CREATE INDEX "simplifications_user_id_index" ON "simplifications" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "record_versions_user_id_version_index" ON "record_versions" USING btree ("user_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "unlocks_user_id_item_type_item_id_index" ON "unlocks" USING btree ("user_id","item_type","item_id");--> statement-breakpoint
-CREATE INDEX "word_entries_user_id_created_at_index" ON "word_entries" USING btree ("user_id","created_at");
+CREATE INDEX "word_entries_user_id_created_at_index" ON "word_entries" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "draft_checks_user_id_first_checked_at_index" ON "draft_checks" USING btree ("user_id","first_checked_at");--> statement-breakpoint
+CREATE INDEX "feedback_items_user_id_draft_id_start_index" ON "feedback_items" USING btree ("user_id","draft_id","start");

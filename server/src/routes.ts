@@ -8,6 +8,7 @@ import { pronunciationRoutes } from './features/pronunciation/routes';
 import { simplifyRoutes } from './features/simplify/routes';
 import { statusRoutes } from './features/status/routes';
 import { syncRoutes } from './features/sync/routes';
+import { writingRoutes } from './features/writing/routes';
 import { writingPromptRoutes } from './features/writing-prompts/routes';
 import type { Route } from './http/define-route';
 
@@ -20,6 +21,7 @@ export const ROUTES: Route[] = [
   ...personaRoutes,
   ...conversationRoutes,
   ...writingPromptRoutes,
+  ...writingRoutes,
   ...dictionaryRoutes,
   ...pronunciationRoutes,
   ...simplifyRoutes,

@@ -1,1 +1,3 @@
-export { splitSentences } from '../language/text/split-sentences';
+import { createChecker } from '../language/checker/checker';
+
+export const { checkDraft, checkText } = await createChecker();

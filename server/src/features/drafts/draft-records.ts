@@ -4,6 +4,7 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { selectExcludedColumns } from '../../db/upsert';
 import { recordUuidSchema } from '../sync/field-schemas';
 import { defineRecordHandler } from '../sync/record-handler';
+import { deleteFeedback } from '../writing/feedback-store';
 import { resolveDraftMutation } from './draft-conflicts';
 import { draftSchema } from './schemas';
 import { writingDrafts } from './tables';
@@ -31,6 +32,7 @@ export const draftHandler = defineRecordHandler({
   },
   async deleteRecords(transaction, ids) {
     await transaction.database.delete(writingDrafts).where(matchDrafts(transaction.userId, ids));
+    await deleteFeedback(transaction, ids);
   },
 });
 

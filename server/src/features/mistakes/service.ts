@@ -70,3 +70,14 @@ export async function deleteMistakes(
     .delete(mistakes)
     .where(and(eq(mistakes.userId, userId), eq(mistakes.sourceId, sourceId)));
 }
+
+export async function listIgnoredOccurrenceKeys(
+  { database, userId }: UserTransaction,
+  sourceId: string,
+): Promise<Set<string>> {
+  const rows = await database
+    .select({ occurrenceKey: mistakes.occurrenceKey })
+    .from(mistakes)
+    .where(and(eq(mistakes.userId, userId), eq(mistakes.sourceId, sourceId), mistakes.isIgnored));
+  return new Set(rows.map(({ occurrenceKey }) => occurrenceKey));
+}

@@ -2,6 +2,7 @@ import { draftHandler } from '../drafts/draft-records';
 import { scheduleHandler } from '../words/schedule-records';
 import { usageHandler } from '../words/usage-records';
 import { wordHandler } from '../words/word-records';
+import { feedbackHandler, itemStateHandler } from '../writing/feedback-records';
 import { practiceHandler } from './practice-records';
 import type { RecordHandler } from './record-handler';
 import { settingsHandler, timeZoneHandler } from './settings-records';
@@ -14,6 +15,8 @@ export const RECORD_HANDLERS: RecordHandler[] = [
   scheduleHandler,
   usageHandler,
   draftHandler,
+  feedbackHandler,
+  itemStateHandler,
   practiceHandler,
 ];
 
