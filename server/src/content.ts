@@ -1,6 +1,7 @@
 import type { Database } from './db/database';
 import { clearArticleAnnotations, loadSeedArticles } from './features/articles/seed-articles';
 import { readPhraseCatalog } from './features/dictionary/phrase-catalog';
+import { type GamePack, readGamePacks } from './features/games/packs';
 import { type Persona, readPersonas } from './features/personas/service';
 import { readSimplifyContent, type SimplifyContent } from './features/simplify/content';
 import { readWritingPrompts, type WritingPrompt } from './features/writing-prompts/service';
@@ -11,6 +12,7 @@ import type { Phrase } from './language/phrases/phrase-entries';
 export interface Content {
   personas: Persona[];
   dialogue: DialogueContent;
+  gamePacks: GamePack[];
   phraseCatalog: Phrase[];
   simplify: SimplifyContent;
   writingPrompts: WritingPrompt[];
@@ -20,6 +22,7 @@ export function readContent(): Content {
   return {
     personas: readPersonas(),
     dialogue: loadDialogueContent(),
+    gamePacks: readGamePacks(),
     phraseCatalog: readPhraseCatalog(),
     simplify: readSimplifyContent(),
     writingPrompts: readWritingPrompts(),
