@@ -16,8 +16,9 @@
 
 - id: do-homework
   patternId: verbCollocation
-  match: '[make~|write~] @premodifier* homework|housework|coursework @phraseEnd'
-  suggestion: do~
+  rewrites:
+    '[make~|write~] @premodifier* homework|housework|coursework @phraseEnd': do~
+    '[make~ (@possessive|the) homeworks]': do~ $1 homework
   unless: 'make~ _+ @resultAdjective @phraseEnd'
   message: Homework and housework go with “do”.
   example: I made my homework on the train.
@@ -138,7 +139,7 @@
   patternId: verbCollocation
   match:
     - '[make~|realize~] a|an|@possessive ADJ? internship|phd|doctorate|apprenticeship|mba @phraseEnd'
-    - "[make~] a|@possessive master 's"
+    - '[make~] a|@possessive master ''s'
   suggestion: do~
   unless: 'make~ _+ @resultAdjective @phraseEnd'
   message: You “do” an internship or a degree.

@@ -1,7 +1,7 @@
 - id: actual-current
   patternId: falseFriend
   match:
-    - 'my|our [actual] job|position|employer|boss|role|address|company @phraseEnd|AUX'
+    - 'my|our [actual] job|position|employer|boss|role|address|company|provider|supplier|contract @phraseEnd|AUX'
     - 'the [actual] economic|political situation|crisis'
   suggestion: current
   message: “Actual” means real. For what exists now, say “current”.
@@ -260,6 +260,7 @@
   rewrites:
     'have~ a|one|another quick|small|little? [doubt] about|regarding|on|$|:|,': question
     'if you have any [doubt~] ,|$|please': questions
+    'have~ a? few|two|three [doubts] about|regarding|on|:|$': questions
   unless: 'doubt about whether'
   region: Indian English
   message: A “doubt” suggests you don’t believe something. If you want information, you have a “question”.

@@ -45,8 +45,8 @@ export const SCORE_FACTORS: ScoreFactor[] = [
     reason: 'A short text gives less to judge, so top marks need a little more.',
   },
   {
-    measureSeverity: ({ errorRatio }) => scaleBetween(errorRatio, { from: 0.02, to: 0.12 }),
-    weights: { wordChoice: 0.25, tone: 0.2, structure: 0.2 },
+    measureSeverity: ({ errorRatio }) => scaleBetween(errorRatio, { from: 0.01, to: 0.08 }),
+    weights: { wordChoice: 0.3, tone: 0.25, structure: 0.25 },
     reason: 'Frequent slips distract the reader from what you mean.',
   },
   {
