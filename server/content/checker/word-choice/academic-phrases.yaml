@@ -84,16 +84,6 @@
   corrected: The plan has two drawbacks.
   counterExample: The time is inconvenient.
 
-- id: permits-to
-  patternId: literalTranslation
-  match: 'it|this|that|which|method|tool|system|approach [permit~|allow~|enable~ to] :base'
-  suggestion: make~ it possible to
-  unless: 'it|that|which|method|tool|system|approach permitted|allowed|enabled'
-  message: This verb needs a person after it. Without one, say “makes it possible to”.
-  example: This permits to reduce costs.
-  corrected: This makes it possible to reduce costs.
-  counterExample: This permits us to reduce costs.
-
 - id: table-resumes
   patternId: falseFriend
   match: 'table|figure|section|chapter|report|paper NUM? [resumes] the'

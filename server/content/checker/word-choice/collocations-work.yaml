@@ -25,15 +25,6 @@
     - I lost my train of thought.
     - I lost my bus pass.
 
-- id: loose-lose
-  patternId: confusedWords
-  match: 'to|will|could|can|might|may|not|would|we|i|they|you [loose] @premodifier* chance~|opportunity~|time|money|job~|customer~|client~|weight|data|control|interest @phraseEnd'
-  suggestion: lose
-  message: The verb is “lose”, with one o. “Loose” means not tight.
-  example: We could loose customers.
-  corrected: We could lose customers.
-  counterExample: The cable is loose.
-
 - id: meet-needs
   patternId: verbCollocation
   match: '[attend~|answer~|accomplish~] the|@possessive|customer ADJ? expectations|requirements of|$'

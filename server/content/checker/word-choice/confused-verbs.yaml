@@ -236,48 +236,6 @@
   corrected: This prevents users from losing data.
   counterExample: This avoids data loss.
 
-- id: affect-effect-verb
-  patternId: confusedWords
-  rewrites:
-    'will|can|could|may|might|would|not|to|negatively|directly|badly [effect] the|our|your|my|their|us|you|me|them|people': affect
-    'be~ ADV? [effected] by': affected
-  unless: 'effect the change~|transfer|payment'
-  message: The verb is “affect”. “Effect” is the noun.
-  example: The delay will effect our launch.
-  corrected: The delay will affect our launch.
-  counterExample: We hope to effect change.
-
-- id: effect-affect-noun
-  patternId: confusedWords
-  rewrites:
-    'a|an|the|no|any|side|positive|negative|big|significant [affect] on|of': effect
-    'the|side|positive|negative [affects] on|of': effects
-  message: The noun is “effect”. “Affect” is the verb.
-  example: It had a big affect on sales.
-  corrected: It had a big effect on sales.
-  counterExample: It will affect sales.
-
-- id: advice-advise
-  patternId: confusedWords
-  match: 'please|to|would|i|we|you|kindly|strongly [advice] me|us|you|on|him|her|them|if|whether|$'
-  suggestion: advise
-  unless:
-    - 'give~|offer~|listen~|send~ _ advice'
-    - 'to advice on|$'
-  message: The verb is “advise”. “Advice” is the noun.
-  example: Could you advice me on this?
-  corrected: Could you advise me on this?
-  counterExample: Thanks for the advice.
-
-- id: advise-advice
-  patternId: confusedWords
-  match: 'your|some|any|the|my|good|for|of [advise]'
-  suggestion: advice
-  message: The noun is “advice”. “Advise” is the verb.
-  example: Thanks for your advise.
-  corrected: Thanks for your advice.
-  counterExample: I advise caution.
-
 - id: assure-ensure
   patternId: confusedWords
   match: 'to|will|must|please|should [assure] that|quality|safety'

@@ -36,16 +36,6 @@
   corrected: I worked there for three years.
   counterExample: I worked there during the summer.
 
-- id: before-ago
-  patternId: confusedWords
-  match: '[before (NUM @timePlural)] $|,'
-  suggestion: '$1 ago'
-  unlessSentenceHas: '@modal|not'
-  message: To count back from now, put “ago” after the time.
-  example: I moved here before two years.
-  corrected: I moved here two years ago.
-  counterExample: It will break before two years have passed.
-
 - id: after-in
   patternId: confusedWords
   match: 'will :base <object>? back? [after] NUM @timePlural $'
@@ -205,33 +195,6 @@
   corrected: I was bored during the lecture.
   counterExample: The lecture was boring.
 
-- id: interested-interesting
-  patternId: confusedWords
-  match: 'i|we|you|they|he|she be~ not? ADV? [interesting] in'
-  suggestion: interested
-  message: You are “interested” in something that is “interesting”.
-  example: I am very interesting in this role.
-  corrected: I am very interested in this role.
-  counterExample: It is interesting in many ways.
-
-- id: excited-exciting
-  patternId: confusedWords
-  match: 'i|we be~ ADV? [exciting] to|about|for|that'
-  suggestion: excited
-  message: You feel “excited”. The event is “exciting”.
-  example: I am so exciting about the trip.
-  corrected: I am so excited about the trip.
-  counterExample: The trip is exciting.
-
-- id: confused-confusing
-  patternId: confusedWords
-  match: 'i|we be~ a? bit|little? ADV? [confusing] about|by|$'
-  suggestion: confused
-  message: You feel “confused”. The thing is “confusing”.
-  example: I am a bit confusing about the dates.
-  corrected: I am a bit confused about the dates.
-  counterExample: I am confusing the two dates.
-
 - id: stressed-stressful
   patternId: confusedWords
   rewrites:
@@ -250,24 +213,6 @@
   example: It was a very tired day.
   corrected: It was a very tiring day.
   counterExample: He is a tired man.
-
-- id: surprised-surprising
-  patternId: confusedWords
-  match: 'i|we be~ ADV? [surprising] that|to|by|at|when'
-  suggestion: surprised
-  message: You are “surprised” by something “surprising”.
-  example: I was surprising to hear that.
-  corrected: I was surprised to hear that.
-  counterExample: It was surprising to hear that.
-
-- id: satisfied-satisfying
-  patternId: confusedWords
-  match: 'i|we|customers|clients|they be~ not? ADV? [satisfying|satisfactory] with'
-  suggestion: satisfied
-  message: People are “satisfied” with a result.
-  example: We are not satisfying with the service.
-  corrected: We are not satisfied with the service.
-  counterExample: The work is satisfying.
 
 - id: alone-lonely
   patternId: confusedWords
@@ -517,35 +462,6 @@
   corrected: Fasten your seat belt.
   counterExample: Show your security pass.
 
-- id: success-succeed
-  patternId: confusedWords
-  match: 'to|will|can|not [success] in|at|$'
-  suggestion: succeed
-  unless: 'NOUN|VERB|ADJ to success'
-  message: “Success” is the noun. The verb is “succeed”.
-  example: We will success in this market.
-  corrected: We will succeed in this market.
-  counterExample: It is the key to success in this market.
-
-- id: response-respond
-  patternId: confusedWords
-  match: 'please|will|not|can|could [response]'
-  suggestion: respond
-  unless: 'response NOUN'
-  message: “Response” is the noun. The verb is “respond”.
-  example: Please response by Monday.
-  corrected: Please respond by Monday.
-  counterExample: Thanks for your response.
-
-- id: complain-complaint
-  patternId: confusedWords
-  match: 'a|your|this|formal [complain] about|from|to|$|was|is'
-  suggestion: complaint
-  message: “Complain” is the verb. The noun is “complaint”.
-  example: We received a complain about noise.
-  corrected: We received a complaint about noise.
-  counterExample: They complain about noise.
-
 - id: apology-apologize
   patternId: confusedWords
   rewrites:
@@ -558,44 +474,6 @@
   example: Please accept my apologize.
   corrected: Please accept my apologies.
   counterExample: I apologise for the delay.
-
-- id: choice-choose
-  patternId: confusedWords
-  match: 'will|can|should|must [choice]'
-  suggestion: choose
-  unless: '^ will|can|should|must'
-  message: “Choice” is the noun. The verb is “choose”.
-  example: You can choice any date.
-  corrected: You can choose any date.
-  counterExample: It is your choice.
-
-- id: proof-prove
-  patternId: confusedWords
-  match: 'to|will|can [proof] that'
-  suggestion: prove
-  unless: 'NOUN|ADJ to proof'
-  message: “Proof” is the noun. The verb is “prove”.
-  example: We can proof that it works.
-  corrected: We can prove that it works.
-  counterExample: We have proof that it works.
-
-- id: analysis-analyze
-  patternId: confusedWords
-  match: 'will|must|should|can|we [analysis] the|this|these|our|data'
-  suggestion: analyse
-  message: “Analysis” is the noun. The verb is “analyse”.
-  example: We will analysis the results.
-  corrected: We will analyse the results.
-  counterExample: The analysis is ready.
-
-- id: emphasis-emphasize
-  patternId: confusedWords
-  match: 'to|will|must|should [emphasis] that|the|how'
-  suggestion: emphasise
-  message: “Emphasis” is the noun. The verb is “emphasise”.
-  example: I want to emphasis that it is free.
-  corrected: I want to emphasise that it is free.
-  counterExample: The emphasis is on speed.
 
 - id: safe-safety
   patternId: confusedWords
@@ -615,18 +493,6 @@
   example: I am confidence that it will work.
   corrected: I am confident that it will work.
   counterExample: I have confidence in you.
-
-- id: everyday-every-day
-  patternId: confusedWords
-  match: '[everyday] $|,|at|after|before|for'
-  suggestion: every day
-  unless:
-    - 'the|an|and|be~ everyday'
-    - 'everyday , ADJ'
-  message: “Everyday” means ordinary. For each day, write two words.
-  example: I check my email everyday.
-  corrected: I check my email every day.
-  counterExample: It is an everyday task.
 
 - id: sometime-sometimes
   patternId: confusedWords

@@ -353,15 +353,6 @@
   corrected: Please keep me in the loop.
   counterExample: Please keep me in the loop.
 
-- id: in-charge-to
-  patternId: fixedExpression
-  match: 'be~ in charge [to (:base)]'
-  suggestion: of $1.gerund
-  message: You are “in charge of doing” something.
-  example: She is in charge to train new staff.
-  corrected: She is in charge of training new staff.
-  counterExample: She was put in charge to save the firm.
-
 - id: many-works
   patternId: literalTranslation
   match: 'have~ [many|several works] to'

@@ -118,16 +118,6 @@
   corrected: What do you call this in English?
   counterExample: How do you say this in English?
 
-- id: how-does-it-look-like
-  patternId: literalTranslation
-  match: '[how] do~|will|would? <subject> will|would? look~ like'
-  suggestion: what
-  unless: 'look~ like DET|@subjectPronoun|NOUN|ADJ|PROPN|@possessive'
-  message: Say “what it looks like” or “how it looks”, but not both.
-  example: Show me how it looks like.
-  corrected: Show me what it looks like.
-  counterExample: Show me how it looks.
-
 - id: how-do-you-think
   patternId: literalTranslation
   match: '[how] do|did you think about|of'
@@ -657,15 +647,6 @@
   corrected: Let’s wait for the time being.
   counterExample: Let’s wait for the moment.
 
-- id: of-course-that
-  patternId: literalTranslation
-  match: '^ [of course that] i|we|you|he|she|they'
-  suggestion: of course,
-  message: “Of course” needs no “that”.
-  example: Of course that I will help.
-  corrected: Of course, I will help.
-  counterExample: Of course that is true.
-
 - id: all-the-world
   patternId: literalTranslation
   match: '^|,|and|but|so [all the world] know~|want~|like~|use~'
@@ -675,16 +656,6 @@
   corrected: Everyone knows the rule.
   counterExample: She travelled all over the world.
 
-- id: all-what
-  patternId: literalTranslation
-  match: 'all|everything [what] @subjectPronoun'
-  suggestion: that
-  unless: 'at|after|above|of|you|them|us all'
-  message: After “all” or “everything”, use “that” or nothing.
-  example: Thanks for everything what you did.
-  corrected: Thanks for everything that you did.
-  counterExample: That is what you did.
-
 - id: people-persons
   patternId: literalTranslation
   match: 'many|some|several|few|most|these|other|young [persons]'
@@ -693,25 +664,6 @@
   example: Many persons work from home.
   corrected: Many people work from home.
   counterExample: Police traced the missing persons.
-
-- id: feel-myself
-  patternId: literalTranslation
-  match: '[feel~ myself|ourselves|himself|herself|themselves] ADV? good|bad|tired|comfortable|confident|happy|better|uncomfortable|sick|well'
-  suggestion: feel~
-  message: “Feel” doesn’t need “myself” before an adjective.
-  example: I feel myself more confident now.
-  corrected: I feel more confident now.
-  counterExample: I felt myself falling.
-
-- id: relax-myself
-  patternId: literalTranslation
-  rewrites:
-    '[relax~ myself|ourselves|yourself|themselves]': relax~
-    '[concentrate~ myself|ourselves|yourself|themselves]': concentrate~
-  message: In English this verb needs no “myself”.
-  example: I can’t concentrate myself when it is noisy.
-  corrected: I can’t concentrate when it is noisy.
-  counterExample: I enjoyed myself at home.
 
 - id: we-with-friend
   patternId: literalTranslation

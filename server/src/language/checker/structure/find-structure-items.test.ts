@@ -2,8 +2,10 @@ import { describe, expect, it } from 'vitest';
 
 import { GOOD_DRAFTS, WEAK_DRAFTS } from '../../../../test/sample-drafts';
 import type { CheckerItem } from '../checker-item';
+import { loadPatterns } from '../patterns';
 import type { DraftText } from './draft-outline';
 import { findStructureItems } from './find-structure-items';
+import { STRUCTURE_ADVICE } from './structure-content';
 
 const BARE_EMAIL: DraftText = {
   type: 'email',
@@ -82,5 +84,13 @@ describe('findStructureItems', () => {
     ],
   ])('reports %s', (ruleId, draft) => {
     expect(listRuleIds(draft)).toContain(ruleId);
+  });
+});
+
+describe('STRUCTURE_ADVICE', () => {
+  const patterns = loadPatterns();
+
+  it.each(Object.entries(STRUCTURE_ADVICE))('links %s to a structure pattern', (_, advice) => {
+    expect(patterns.get(advice.patternId)?.category).toBe('structure');
   });
 });
