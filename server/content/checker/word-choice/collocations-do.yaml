@@ -139,7 +139,7 @@
   patternId: verbCollocation
   match:
     - '[make~|realize~] a|an|@possessive ADJ? internship|phd|doctorate|apprenticeship|mba @phraseEnd'
-    - '[make~] a|@possessive master ''s'
+    - "[make~] a|@possessive master 's"
   suggestion: do~
   unless: 'make~ _+ @resultAdjective @phraseEnd'
   message: You “do” an internship or a degree.

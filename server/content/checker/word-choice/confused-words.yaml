@@ -269,7 +269,7 @@
   patternId: confusedWords
   match: 'the|a ADJ? [amount] of people|students|employees|users|customers|cars|errors|participants|visitors|applications'
   suggestion: number
-  unless: 'people|students|users|customers ''s'
+  unless: "people|students|users|customers 's"
   message: For things you can count, use “number”.
   example: The amount of users has doubled.
   corrected: The number of users has doubled.

@@ -255,7 +255,7 @@
 
 - id: cabinet-office
   patternId: falseFriend
-  match: 'in|to the|my|his|her director|manager|doctor|professor ''s [cabinet]'
+  match: "in|to the|my|his|her director|manager|doctor|professor 's [cabinet]"
   suggestion: office
   ifSentenceHas: 'meet~|go~|come~|wait~|sit~'
   message: A “cabinet” is a cupboard. The room is an “office”.
