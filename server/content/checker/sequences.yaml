@@ -67,3 +67,7 @@ questionWord:
 # The words of a clause after its verb, up to anything that could start another clause.
 clauseRest:
   - '@clauseWord* @clauseWord*'
+clauseOpener:
+  - 'even though|if'
+  - 'as soon|long as'
+  - 'if|when|although|though|because|while|unless|once|whenever|since|after|before|as'

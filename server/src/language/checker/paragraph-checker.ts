@@ -2,6 +2,7 @@ import { doSpansOverlap } from '@offcuff/domain';
 
 import { splitSentences } from '../text/split-sentences';
 import type { CheckerItem } from './checker-item';
+import { applyItems, mapToOriginalText } from './corrected-text';
 import { findTypographyItems } from './find-typography-items';
 import { createHarperItems } from './harper/create-harper-items';
 import { createHarperLinter } from './harper/harper-linter';
@@ -10,6 +11,7 @@ import { maskLiterals } from './literal-spans';
 import { type DraftContext, findRuleItems } from './rules/find-rule-items';
 import { loadRuleDefinitions } from './rules/rule-definitions';
 import { createRuleIndex } from './rules/rule-index';
+import { selectDisjointItems } from './select-items';
 import { findSpellingItems, HARPER_SPELLING_RULE } from './spelling/find-spelling-items';
 import { analyzeSentence } from './words/analyze-sentence';
 
@@ -24,24 +26,48 @@ export async function createParagraphChecker(): Promise<ParagraphChecker> {
     ...harperGroups.flatMap(({ rules }) => rules),
   ]);
 
-  return async (text, context) => {
-    const { maskedText: paragraph, literalSpans } = maskLiterals(text);
-    const sentences = splitSentences(paragraph);
+  async function findSurfaceItems(paragraph: string): Promise<CheckerItem[]> {
     const lints = await lintWithHarper(paragraph);
-    const ruleItems = sentences.flatMap((sentence) =>
-      findRuleItems(ruleIndex, { paragraph, words: analyzeSentence(sentence) }, context),
-    );
-    const items = [
-      ...ruleItems.filter(({ suggestion }) => suggestion !== null),
+    const wordItems = selectDisjointItems([
       ...createHarperItems(paragraph, lints, harperGroups),
-      ...findSpellingItems(paragraph, lints, new Set(sentences.map(({ start }) => start))),
-      ...findTypographyItems(paragraph),
+      ...findSpellingItems(paragraph, lints),
+    ]);
+    const typographyItems = findAfterCorrections(paragraph, wordItems, findTypographyItems);
+    const itemsAtWords = typographyItems.map((item) => keepWordExplanation(item, wordItems));
+    return selectDisjointItems([...itemsAtWords, ...wordItems]);
+  }
+
+  return async (text, context) => {
+    const { maskedText, literalSpans } = maskLiterals(text);
+    const isEditable = (item: CheckerItem): boolean =>
+      !literalSpans.some((span) => doSpansOverlap(span, item));
+
+    const surfaceItems = (await findSurfaceItems(maskedText)).filter(isEditable);
+    const ruleItems = findAfterCorrections(maskedText, surfaceItems, (paragraph) =>
+      splitSentences(paragraph).flatMap((sentence) =>
+        findRuleItems(ruleIndex, { paragraph, words: analyzeSentence(sentence) }, context),
+      ),
+    ).filter(isEditable);
+    return [
+      ...ruleItems.filter(({ suggestion }) => suggestion !== null),
+      ...surfaceItems,
       ...ruleItems.filter(({ suggestion }) => suggestion === null),
     ];
-    return items.filter(
-      (item) =>
-        item.suggestion !== paragraph.slice(item.start, item.end) &&
-        !literalSpans.some((span) => doSpansOverlap(span, item)),
-    );
   };
+}
+
+/** Runs `findItems` on the text as the writer meant it, so that a typo hides no other fault. */
+function findAfterCorrections(
+  text: string,
+  corrections: CheckerItem[],
+  findItems: (correctedText: string) => CheckerItem[],
+): CheckerItem[] {
+  const correctedText = applyItems(text, corrections);
+  return findItems(correctedText).map((item) => mapToOriginalText(item, correctedText, corrections));
+}
+
+/** A word that needs both a capital and a new spelling is explained as a spelling mistake. */
+function keepWordExplanation(item: CheckerItem, wordItems: CheckerItem[]): CheckerItem {
+  const wordItem = wordItems.find((candidate) => doSpansOverlap(candidate, item));
+  return { ...(wordItem ?? item), start: item.start, end: item.end, suggestion: item.suggestion };
 }

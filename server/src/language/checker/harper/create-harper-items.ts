@@ -12,6 +12,7 @@ export function createHarperItems(
   return lints.flatMap(({ ruleName, start, end, suggestions: [suggestion] }): CheckerItem[] => {
     const group = groups.find(({ rules }) => rules.includes(ruleName));
     if (!group || suggestion === undefined || start === end) return [];
+    if (suggestion === paragraph.slice(start, end)) return [];
     const isInsideName =
       isCapitalized(paragraph.slice(start)) && /\p{L} $/u.test(paragraph.slice(0, start));
     if (isInsideName) return [];

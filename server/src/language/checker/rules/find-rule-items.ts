@@ -73,5 +73,8 @@ function createItem(
   };
   if (suggestion === undefined) return { ...item, start, end, suggestion: null };
   const edit = { start, end, suggestion: fillTemplate(suggestion, match, words) };
-  return { ...item, ...repairEdit(paragraph, edit, words[0]?.start ?? 0) };
+  const repairedEdit = repairEdit(paragraph, edit, words[0]?.start ?? 0);
+  const changesText =
+    repairedEdit.suggestion !== paragraph.slice(repairedEdit.start, repairedEdit.end);
+  return changesText ? { ...item, ...repairedEdit } : null;
 }

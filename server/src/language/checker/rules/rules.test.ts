@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { applyItems } from '../../../../test/apply-items';
 import { splitSentences } from '../../text/split-sentences';
 import { normalizeTypography } from '../../text/tokenize';
 import type { CheckerItem } from '../checker-item';
+import { applyItems } from '../corrected-text';
 import { selectDisjointItems } from '../select-items';
 import { analyzeSentence } from '../words/analyze-sentence';
 import { findRuleItems } from './find-rule-items';

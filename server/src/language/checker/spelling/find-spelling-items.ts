@@ -1,9 +1,9 @@
 import { findWords, type WordSpan } from '@offcuff/domain';
 
 import { isCapitalized, matchLetterCase } from '../../text/letter-case';
+import { splitSentences } from '../../text/split-sentences';
 import type { CheckerItem } from '../checker-item';
 import type { HarperLint } from '../harper/harper-linter';
-import { repairEdit } from '../repair-edit';
 import { type SpellingCandidate, suggestSpelling } from './suggest-spelling';
 import { findListedCorrection, isAcceptedSpelling, isPrefixedWord } from './vocabulary';
 
@@ -18,11 +18,11 @@ const MIN_DOUBTFUL_WORD_LENGTH = 7;
 export function findSpellingItems(
   paragraph: string,
   lints: HarperLint[],
-  sentenceStarts: Set<number>,
 ): CheckerItem[] {
   const rejectedStarts = new Set(
     lints.filter(({ ruleName }) => ruleName === HARPER_SPELLING_RULE).map(({ start }) => start),
   );
+  const sentenceStarts = new Set(splitSentences(paragraph).map(({ start }) => start));
   const words = findWords(paragraph);
   const paragraphWords = new Set(words.map(({ text }) => text.toLowerCase()));
 
@@ -30,14 +30,14 @@ export function findSpellingItems(
     const lowercase = word.text.toLowerCase();
     if (isCapitalized(word.text) && !sentenceStarts.has(word.start)) return [];
     const listedCorrection = findListedCorrection(lowercase);
-    if (listedCorrection) return [createItem(paragraph, word, listedCorrection)];
+    if (listedCorrection) return [createItem(word, listedCorrection)];
     if (!rejectedStarts.has(word.start) || !CHECKED_WORD.test(word.text)) return [];
     if (isAcceptedSpelling(lowercase)) return [];
 
     const previousWord = words[index - 1]?.text.toLowerCase() ?? '';
     const candidate = suggestSpelling(lowercase, { previousWord, paragraphWords });
     return candidate && isConvincing(candidate, word, words[index + 1])
-      ? [createItem(paragraph, word, candidate.text)]
+      ? [createItem(word, candidate.text)]
       : [];
   });
 }
@@ -53,10 +53,12 @@ function isConvincing(
   return isSmallSlip && continuesAsProse && text.length >= MIN_DOUBTFUL_WORD_LENGTH;
 }
 
-function createItem(paragraph: string, word: WordSpan, correction: string): CheckerItem {
+function createItem(word: WordSpan, correction: string): CheckerItem {
   const suggestion = matchLetterCase(correction, word.text);
   return {
-    ...repairEdit(paragraph, { start: word.start, end: word.end, suggestion }, 0),
+    start: word.start,
+    end: word.end,
+    suggestion,
     category: 'grammar',
     message: `Check the spelling. Did you mean “${suggestion}”?`,
     ruleId: 'spelling',
