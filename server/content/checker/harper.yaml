@@ -1,8 +1,8 @@
 # The Harper rules that are on, besides its dictionary. Every other rule is off.
 - patternId: wordBoundary
   message: Check the spaces. English writes this as a different number of words.
-  example: We found it, there fore we fixed it.
-  corrected: We found it, therefore we fixed it.
+  example: We should there fore wait.
+  corrected: We should therefore wait.
   rules: >-
     AllThough Alongside Anybody Anywhere Beforehand Everybody Everywhere Furthermore Instead Itself
     Laptop Meanwhile Misunderstand Misunderstood Myself Nonetheless Nowadays Nowhere OpenCompounds

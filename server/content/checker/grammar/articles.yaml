@@ -157,3 +157,41 @@
   example: It was a best decision of the year.
   corrected: It was the best decision of the year.
   counterExample: She is a best friend of mine.
+
+- id: article-before-subject
+  patternId: missingArticle
+  match: '<clauseStart> [(ADJ* @alwaysCountable|@personNoun&:singular&!people&!someone&!anyone&!everyone&!man&!woman|government|author|lecturer)] is|was|has|will|should|can|said|says|told|asked|needs|wants'
+  suggestion: the $1
+  unless:
+    - 'same|next|last|other|many|few|several|such|more|most|one _? NOUN'
+    - ':name'
+    - 'that :singular'
+    - '^ ADJ&!:mostlyAdjective'
+  message: A singular countable noun needs a word such as “the” or “a” before it.
+  example: Client asked for a new date.
+  corrected: The client asked for a new date.
+  counterExample: Clients asked for a new date.
+
+- id: article-after-preposition
+  patternId: missingArticle
+  match:
+    - 'as|with|for|like|without|into|in|on|at [(very? ADJ+ @alwaysCountable&!place&!reason&!company&!way)] $|,|ADP|that|which|where'
+    - 'in [(ADJ)] way|manner $|,'
+    - 'when i|he|she was [(child|student|teenager|kid)]'
+  suggestion: a $1
+  unless:
+    - 'same|first|last|next|only|:superlative|main|other|most|more|enough|less|little|much|own|second|following|many|few|several|such|above|previous|attached|whole|final|current _? NOUN'
+    - ':name'
+  message: A singular countable noun needs a word such as “a” or “the” before it.
+  example: We are looking for simple solution.
+  corrected: We are looking for a simple solution.
+  counterExample: We are looking for simple solutions.
+
+- id: cannot-as-one-word
+  patternId: wordBoundary
+  match: '[can not&!:contracted] !only&!just'
+  suggestion: cannot
+  message: “Cannot” is normally written as one word.
+  example: We can not meet on Friday.
+  corrected: We cannot meet on Friday.
+  counterExample: We can not only meet but also decide.

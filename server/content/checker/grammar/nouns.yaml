@@ -71,9 +71,10 @@
     - 'many|those|these|several|few :mostlyVerb'
     - 'these|those report|plan|result|answer|request|list|link|feature|update|challenge|issue|document|copy|project|contract'
     - '@pluralNumber @timeUnit old|long'
-    - 'so|too|how many time'
+    - 'many time'
     - 'a lot of company'
     - 'NUM in NUM'
+    - 'many music|work|time'
   message: After this word, the noun is plural.
   example: We tested several option before choosing.
   corrected: We tested several options before choosing.

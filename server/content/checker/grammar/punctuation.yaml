@@ -37,19 +37,22 @@
 - id: comma-after-opening-clause
   patternId: missingComma
   match:
-    - '^ and|but|so? if|when|although|because|while|unless|once|whenever|since|after|before|as|even though|if? <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN|PROPN|ADJ|ADV|VERB&:participle|it|them|me|us|him|NUM)] i|we|he|she|they|please|there&PRON @midAdverb? AUX|VERB'
-    - '^ and|but|so? if|when|although|because|while|unless|once|whenever <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN|PROPN|ADJ|ADV|them|me|us|him)] you|it @modal|@finiteBe|have~|do~'
-    - '^ if|when|although|unless|once|whenever|as|before|after <subject> @modal|have~? [(VERB)] i|we|he|she|they|please AUX|VERB'
-    - '^ if|when|although|unless|once <subject> AUX|VERB <clauseRest> [(NOUN|ADJ)] the|@possessive ADJ* NOUN+ will|would'
+    - '^ and|but|so? <clauseOpener> <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN|PROPN|ADJ|ADV|VERB&:participle|VERB&:gerund|it|them|me|us|him|NUM|this|@indefinitePronoun)] i|we|he|she|they|please|there&PRON @midAdverb? AUX|VERB'
+    - '^ and|but|so? <clauseOpener> <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN|PROPN|ADJ|ADV|them|me|us|him|@indefinitePronoun)] you|it @modal|@finiteBe|have~|do~|need~'
+    - '^ <clauseOpener> <subject> @modal|have~? [(VERB)] i|we|he|she|they|please AUX|VERB'
+    - '^ <clauseOpener> <subject> AUX|VERB <clauseRest> [(NOUN&!@personNoun|ADJ|ADV)] the|@possessive ADJ* NOUN+ <prepositionalPhrase>? @modal|@finiteBe'
+    - '^ <clauseOpener> <subject> AUX|VERB <clauseRest> [(NOUN|ADJ)] then <subject> AUX|VERB'
   suggestion: '$1,'
   unless:
-    - '@reportingVerb&!know|sure|wish~|thing~|way|time|reason|what|everything|something|all|how|so|when|where|because i|we|he|she|they|you|it|there'
-    - 'if|when|although|because|while|unless|once _ _? know _'
-  unlessSentenceHas: ','
+    - '@reportingVerb|sure|wish~|thing~|way|time|reason|what|everything|something|all|how|so|then|when|where|because|moment|day i|we|he|she|they|you|it|there'
+    - '^ if|when|because|although !,+ !,* !,* , <subject> AUX|VERB'
+    - '^ when|while AUX'
   message: Put a comma after an opening clause with “if”, “when” or “although”.
   example: If you have any questions please let me know.
   corrected: If you have any questions, please let me know.
-  counterExample: If you think we should wait, tell me.
+  counterExample:
+    - If you think we should wait, tell me.
+    - If you like the plan we made, we can start.
 
 - id: comma-after-opening-phrase
   patternId: missingComma

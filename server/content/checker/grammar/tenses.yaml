@@ -218,7 +218,7 @@
     ':plural [are (belonging|containing|consisting)]': '$1.base'
     'i|we|they [am|are having] a|an|some|NUM ADJ* question~|doubt~|car|brother~|sister~|years|degree|experience|idea~|children': have
   unless:
-    - 'key|part|thing|point|challenge|trick|problem|secret is'
+    - 'key|part|thing|point|challenge|trick|problem|secret|purpose|goal _? _? is'
     - 'he|she is depending'
   message: This verb describes a state, so it is not normally used in the continuous form.
   example: I am not understanding the second point.

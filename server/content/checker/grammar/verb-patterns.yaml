@@ -130,7 +130,7 @@
     - 'would like|love|prefer [(:gerund&VERB)]'
   suggestion: to $1.base
   unless:
-    - '@determiner|ADJ|of plan~|promise~|hope~|offer~'
+    - '@determiner|ADJ|of|:name plan~|promise~|hope~|offer~'
     - 'would like :gerund&:canBeNoun ADP|$'
     - 'would love|prefer'
   message: This verb is followed by “to” and the base form.

@@ -210,7 +210,7 @@
     - 'ask~|answer~|call~ [to] @possessive|the ADJ? @personNoun|question~|email~'
     - 'enter~ [in|into|to] the|a|@possessive ADJ? room|building|office|market|university|country|house|classroom'
     - 'attend~ [to|at|in] the|a|an|this|@possessive ADJ* NOUN? meeting~|conference|class~|lecture~|workshop|event|course|seminar|webinar|training|session'
-    - 'affect~|influence~|impact~ [on|to|in] @determiner|@objectPronoun|NOUN|ADJ'
+    - 'affect~|influence~|impact~ [on|to] @determiner|@objectPronoun|NOUN|ADJ'
     - 'approach~|reach~|join~|resemble~|obey~|oppose~ [to] the|@possessive|a|an|our|us|this'
     - 'marry~&!married [with|to]'
     - 'lack~&VERB [of]'
@@ -228,6 +228,7 @@
     - 'NOUN|as|@objectPronoun|what :participle ADP'
     - '^ thanks'
     - 'impact~ on'
+    - 'ADJ|DET affect'
     - 'to? access|contact|influence|demand|request|order|approach|lack|research|stress to|with|on|for $'
     - 'due|lead~|led|attention|response to _'
   message: In English this verb is followed directly by its object, with no preposition.

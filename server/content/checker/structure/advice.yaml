@@ -3,7 +3,7 @@ missing-greeting:
   message: Open with a greeting, and add the reader’s name if you know it. Without one, a first email can feel abrupt.
 
 missing-sign-off:
-  patternId: emailSign-off
+  patternId: emailSignOff
   message: The email stops suddenly. End with a short sign-off, then your name.
 
 missing-purpose:

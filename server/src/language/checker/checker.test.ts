@@ -68,7 +68,9 @@ describe('spans', () => {
   });
 
   it('returns ordered, non-empty, disjoint spans for any mix of words', async () => {
-    const pieces = "i he don't has a an the teh informations of depend alot , . ? 🎉 \n `".split(' ');
+    const pieces = "i he don't has a an the teh informations of depend alot , . ? 🎉 \n `".split(
+      ' ',
+    );
     const texts = fastCheck.array(fastCheck.constantFrom(...pieces), { maxLength: 20 });
 
     await fastCheck.assert(
@@ -124,7 +126,8 @@ describe('checkDraft', () => {
   });
 
   it('gives every item a declared pattern of its category', async () => {
-    const body = 'i need the informations , and he dont has it. Send it until friday becuase of this.';
+    const body =
+      'i need the informations , and he dont has it. Send it until friday becuase of this.';
 
     const { items } = await checker.checkDraft({ body, type: 'email', audience: 'manager' });
 

@@ -1,8 +1,10 @@
 import { findWords } from '@offcuff/domain';
 import { franc } from 'franc-min';
 
+import { isCapitalized } from '../text/letter-case';
 import { getZipfFrequency } from '../text/word-frequency';
 import { maskLiterals } from './literal-spans';
+import { isAcceptedSpelling } from './spelling/vocabulary';
 
 const MIN_KNOWN_ZIPF = 3;
 /** Shorter words are English by accident in many languages. */
@@ -16,9 +18,15 @@ export function isEnglishText(text: string): boolean {
   const { maskedText } = maskLiterals(text);
   const words = findWords(maskedText)
     .map((word) => word.text.split(/['’-]/)[0] ?? '')
-    .filter((word) => word.length >= MIN_TELLING_WORD_LENGTH && !/^Xx+$|\d/.test(word));
-  const knownCount = words.filter((word) => getZipfFrequency(word) >= MIN_KNOWN_ZIPF).length;
-  const knownShare = knownCount / Math.max(words.length, 1);
+    .filter((word) => word.length >= MIN_TELLING_WORD_LENGTH && !/\d/.test(word));
+  const knownCount = words.filter(isKnownWord).length;
+  // An unknown word with a capital may be a name, which counts for neither side.
+  const unknownCount = words.filter((word) => !isKnownWord(word) && !isCapitalized(word)).length;
+  const knownShare = knownCount / Math.max(knownCount + unknownCount, 1);
   if (knownShare >= MIN_KNOWN_SHARE) return true;
   return knownShare >= MIN_KNOWN_SHARE_WITH_ENGLISH_TRIGRAMS && franc(maskedText) === 'eng';
+}
+
+function isKnownWord(word: string): boolean {
+  return getZipfFrequency(word) >= MIN_KNOWN_ZIPF || isAcceptedSpelling(word.toLowerCase());
 }

@@ -5,14 +5,14 @@ import type { CheckerItem } from './checker-item';
 import { applyItems, mapToOriginalText } from './corrected-text';
 import { findTypographyItems } from './find-typography-items';
 import { createHarperItems } from './harper/create-harper-items';
-import { createHarperLinter } from './harper/harper-linter';
+import { createHarperDictionary, createHarperLinter } from './harper/harper-linter';
 import { loadHarperRuleGroups } from './harper/harper-rules';
 import { maskLiterals } from './literal-spans';
 import { type DraftContext, findRuleItems } from './rules/find-rule-items';
 import { loadRuleDefinitions } from './rules/rule-definitions';
 import { createRuleIndex } from './rules/rule-index';
 import { selectDisjointItems } from './select-items';
-import { findSpellingItems, HARPER_SPELLING_RULE } from './spelling/find-spelling-items';
+import { findSpellingItems } from './spelling/find-spelling-items';
 import { analyzeSentence } from './words/analyze-sentence';
 
 /** Returns the candidate items of one normalized line, in priority order. They may overlap. */
@@ -21,16 +21,14 @@ export type ParagraphChecker = (text: string, context: DraftContext) => Promise<
 export async function createParagraphChecker(): Promise<ParagraphChecker> {
   const ruleIndex = createRuleIndex(loadRuleDefinitions());
   const harperGroups = loadHarperRuleGroups();
-  const lintWithHarper = await createHarperLinter([
-    HARPER_SPELLING_RULE,
-    ...harperGroups.flatMap(({ rules }) => rules),
-  ]);
+  const lintWithHarper = await createHarperLinter(harperGroups.flatMap(({ rules }) => rules));
+  const isHarperWord = await createHarperDictionary();
 
   async function findSurfaceItems(paragraph: string): Promise<CheckerItem[]> {
     const lints = await lintWithHarper(paragraph);
     const wordItems = selectDisjointItems([
       ...createHarperItems(paragraph, lints, harperGroups),
-      ...findSpellingItems(paragraph, lints),
+      ...(await findSpellingItems(paragraph, isHarperWord)),
     ]);
     const typographyItems = findAfterCorrections(paragraph, wordItems, findTypographyItems);
     const itemsAtWords = typographyItems.map((item) => keepWordExplanation(item, wordItems));
@@ -63,7 +61,9 @@ function findAfterCorrections(
   findItems: (correctedText: string) => CheckerItem[],
 ): CheckerItem[] {
   const correctedText = applyItems(text, corrections);
-  return findItems(correctedText).map((item) => mapToOriginalText(item, correctedText, corrections));
+  return findItems(correctedText).map((item) =>
+    mapToOriginalText(item, correctedText, corrections),
+  );
 }
 
 /** A word that needs both a capital and a new spelling is explained as a spelling mistake. */

@@ -12,9 +12,19 @@ function applyRepairedEdit(markedText: string, suggestion: string): string {
 
 describe('repairEdit', () => {
   it.each([
-    ['changes the article before the edit', 'It is a [big] issue.', 'urgent', 'It is an urgent issue.'],
+    [
+      'changes the article before the edit',
+      'It is a [big] issue.',
+      'urgent',
+      'It is an urgent issue.',
+    ],
     ['changes the article before a deletion', 'It is a [big] issue.', '', 'It is an issue.'],
-    ['chooses the article in a suggestion', 'She is [engineer].', 'a engineer', 'She is an engineer.'],
+    [
+      'chooses the article in a suggestion',
+      'She is [engineer].',
+      'a engineer',
+      'She is an engineer.',
+    ],
     ['keeps the opening capital', '[Despite] it rained.', 'although', 'Although it rained.'],
     ['moves the capital after a deletion', '[Well], we agree.', '', 'We agree.'],
     ['leaves one space after a deletion', 'We discuss [about] it.', '', 'We discuss it.'],

@@ -9,12 +9,12 @@ export function createHarperItems(
   lints: HarperLint[],
   groups: HarperRuleGroup[],
 ): CheckerItem[] {
-  return lints.flatMap(({ ruleName, start, end, suggestions: [suggestion] }): CheckerItem[] => {
+  return lints.flatMap(({ ruleName, start, end, suggestion }): CheckerItem[] => {
     const group = groups.find(({ rules }) => rules.includes(ruleName));
     if (!group || suggestion === undefined || start === end) return [];
     if (suggestion === paragraph.slice(start, end)) return [];
     const isInsideName =
-      isCapitalized(paragraph.slice(start)) && /\p{L} $/u.test(paragraph.slice(0, start));
+      isCapitalized(paragraph.slice(start)) && /\p{L}/u.test(paragraph.charAt(start - 2));
     if (isInsideName) return [];
     return [
       {

@@ -4,8 +4,8 @@ import { binary } from 'harper.js/binary';
 
 export interface HarperLint extends TextSpan {
   ruleName: string;
-  /** Replacements for the span, best first. */
-  suggestions: string[];
+  /** Harper's first replacement for the span. */
+  suggestion: string | undefined;
 }
 
 export type HarperLinter = (text: string) => Promise<HarperLint[]>;
@@ -29,17 +29,26 @@ export async function createHarperLinter(ruleNames: string[]): Promise<HarperLin
   };
 }
 
+/**
+ * Returns a lookup in Harper's dictionary. It is separate from the rules because Harper searches
+ * for corrections to every unknown word, names included, which takes most of its running time.
+ */
+export async function createHarperDictionary(): Promise<(word: string) => Promise<boolean>> {
+  const lintSpelling = await createHarperLinter(['SpellCheck']);
+  return async (word) => (await lintSpelling(word)).length === 0;
+}
+
 /** Copies `lint` out of WebAssembly memory and frees it. */
 function consumeLint(lint: Lint, text: string): Omit<HarperLint, 'ruleName'> {
   const span = lint.span();
   const { start, end } = span;
-  const suggestions = lint.suggestions().map((suggestion) => {
-    const prefix = suggestion.kind() === SuggestionKind.InsertAfter ? text.slice(start, end) : '';
-    const replacement = prefix + suggestion.get_replacement_text();
-    suggestion.free();
+  const [suggestion] = lint.suggestions().map((edit) => {
+    const prefix = edit.kind() === SuggestionKind.InsertAfter ? text.slice(start, end) : '';
+    const replacement = prefix + edit.get_replacement_text();
+    edit.free();
     return replacement;
   });
   span.free();
   lint.free();
-  return { start, end, suggestions };
+  return { start, end, suggestion };
 }

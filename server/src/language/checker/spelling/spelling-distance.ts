@@ -48,6 +48,12 @@ export function measureSpellingDistance(typed: string, intended: string): number
   return getCost(typed.length, intended.length) + penalty;
 }
 
+export function listSimilarLetters(letter: string): string[] {
+  return SIMILAR_SOUNDS.filter((letters) => letters.includes(letter)).flatMap((letters) => [
+    ...letters,
+  ]);
+}
+
 function getExtraLetterCost(typed: string, index: number): number {
   if (typed[index] === typed[index - 1]) return DOUBLED_LETTER_COST;
   return VOWELS.includes(typed.charAt(index)) ? EXTRA_VOWEL_COST : FULL_COST;

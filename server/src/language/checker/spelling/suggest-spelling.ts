@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { buildRegularPast, conjugateVerb, pluralizeNoun } from '../../text/inflection';
 import { getZipfFrequency, listCorpusWords } from '../../text/word-frequency';
 import { findLexiconEntry, getClassShare, type OpenClass } from '../words/lexicon';
-import { measureSpellingDistance } from './spelling-distance';
+import { listSimilarLetters, measureSpellingDistance } from './spelling-distance';
 import { estimateWrittenFrequency, isDictionaryWord } from './vocabulary';
 
 export interface SpellingContext {
@@ -14,6 +14,7 @@ export interface SpellingContext {
 
 export interface SpellingCandidate {
   text: string;
+  /** 0 for a listed correction. */
   distance: number;
 }
 
@@ -24,6 +25,7 @@ const MAX_EDIT_COUNTS = { shortWord: 2, longWord: 3 };
 const MIN_COMMON_ZIPF = 3.6;
 const MAX_DISTANCE_PER_LETTER = 0.26;
 const MAX_RARE_WORD_DISTANCE = 0.8;
+const WRONG_ENDING_DISTANCE = 0.5;
 const MISSING_SPACE_DISTANCE = 1;
 const MIN_SPLIT_PART_ZIPF = 4.3;
 const MIN_FUNCTION_WORD_ZIPF = 5.8;
@@ -41,10 +43,13 @@ const EXPECTED_CLASSES: [previousWord: RegExp, classes: OpenClass[]][] = [
   [/^(?:very|too|so|more|most|quite)$/, ['ADJ', 'ADV']],
 ];
 
-const wordsByLength: string[][] = [];
+/** Each value is indexed by word length. */
+const wordsByOpeningLetter = new Map<string, string[][]>();
 for (const word of listCorpusWords()) {
   if (isDictionaryWord(word) && estimateWrittenFrequency(word) >= MIN_CANDIDATE_ZIPF) {
+    const wordsByLength = wordsByOpeningLetter.get(word.charAt(0)) ?? [];
     (wordsByLength[word.length] ??= []).push(word);
+    wordsByOpeningLetter.set(word.charAt(0), wordsByLength);
   }
 }
 const candidateCache = new LRUCache<string, SpellingCandidate[]>({
@@ -58,7 +63,7 @@ export function suggestSpelling(
   context: SpellingContext,
 ): SpellingCandidate | undefined {
   const irregularForm = findIrregularForm(word, context.previousWord);
-  if (irregularForm) return { text: irregularForm, distance: 0 };
+  if (irregularForm) return { text: irregularForm, distance: WRONG_ENDING_DISTANCE };
   return candidateCache
     .memo(word)
     .map((candidate) => ({ candidate, score: scoreCandidate(word, candidate, context) }))
@@ -84,11 +89,12 @@ function findIrregularForm(word: string, previousWord: string): string | undefin
 function findSimilarWords(word: string): SpellingCandidate[] {
   const { shortWord, longWord } = MAX_EDIT_COUNTS;
   const maxEditCount = word.length <= MAX_SHORT_WORD_LENGTH ? shortWord : longWord;
-  return wordsByLength
-    .slice(Math.max(word.length - MAX_LENGTH_DIFFERENCE, 2), word.length + maxEditCount + 1)
-    .flatMap((words) =>
-      words.filter((text) => sharesOpening(word, text) && distance(word, text) <= maxEditCount),
-    )
+  const nearbyWords = listOpeningLetters(word).flatMap((letter) =>
+    (wordsByOpeningLetter.get(letter) ?? [])
+      .slice(Math.max(word.length - MAX_LENGTH_DIFFERENCE, 2), word.length + maxEditCount + 1)
+      .flatMap((words) => words.filter((text) => distance(word, text) <= maxEditCount)),
+  );
+  return nearbyWords
     .map((text) => ({ text, distance: measureSpellingDistance(word, text) }))
     .filter((candidate) => candidate.distance <= getMaxDistance(word, candidate.text));
 }
@@ -99,9 +105,9 @@ function getMaxDistance(word: string, intendedWord: string): number {
   return isCommon ? word.length * MAX_DISTANCE_PER_LETTER : MAX_RARE_WORD_DISTANCE;
 }
 
-/** A cheap filter: a misspelling rarely loses both of its first two letters. */
-function sharesOpening(word: string, text: string): boolean {
-  return word[0] === text[0] || word[1] === text[1] || word[0] === text[1] || word[1] === text[0];
+/** The intended word starts with the first or second letter typed, or with one that sounds alike. */
+function listOpeningLetters(word: string): string[] {
+  return [...new Set([word.charAt(0), word.charAt(1), ...listSimilarLetters(word.charAt(0))])];
 }
 
 /** Finds a missing space beside a function word. Two content words may be a new compound. */
