@@ -23,6 +23,7 @@ export type StackParamList = {
   Feedback: { draftId: string };
 
   Library: undefined;
+  PasteText: undefined;
   Reader: { articleId: string };
 
   Personas: undefined;

@@ -5,6 +5,9 @@ import { OnboardingScreen } from '@/screens/auth/OnboardingScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { SignUpScreen } from '@/screens/auth/SignUpScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
+import { LibraryScreen } from '@/screens/read/library/LibraryScreen';
+import { PasteTextScreen } from '@/screens/read/paste/PasteTextScreen';
+import { ReaderScreen } from '@/screens/read/reader/ReaderScreen';
 
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -35,6 +38,9 @@ export function MainStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Library" component={LibraryScreen} />
+      <Stack.Screen name="PasteText" component={PasteTextScreen} />
+      <Stack.Screen name="Reader" component={ReaderScreen} />
     </Stack.Navigator>
   );
 }

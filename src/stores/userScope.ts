@@ -4,9 +4,11 @@ import { ACCOUNT_QUERY_KEY } from '@/api/account';
 import { type AuthSession, authorizeRequests } from '@/api/authSession';
 import { type ApiClient, createApiClient, createRequestSender } from '@/api/client';
 import type { Services } from '@/platform/services';
-import { createUserStorage, type UserStorage } from '@/sync/userStorage';
+import { createUserStorage, getUserKeyPrefix, type UserStorage } from '@/sync/userStorage';
 
+import { type ArticleCache, loadArticleCache } from './articleCache';
 import { createQueryClient, persistQueries } from './queryCache';
+import { loadReadingStore, type ReadingStore } from './readingStore';
 import { loadSyncedStores, type SyncedStores } from './syncedStores';
 
 /** Everything that lives for one sign-in. Nothing in it is reachable from another account. */
@@ -16,6 +18,8 @@ export interface UserScope extends SyncedStores {
   api: ApiClient;
   storage: UserStorage;
   queryClient: QueryClient;
+  articleCache: ArticleCache;
+  reading: ReadingStore;
   dispose(): void;
 }
 
@@ -47,6 +51,8 @@ export async function createUserScope(
     api,
     storage,
     queryClient,
+    articleCache: await loadArticleCache(storage, getUserKeyPrefix(userId)),
+    reading: await loadReadingStore(storage, getUserKeyPrefix(userId)),
     dispose() {
       syncedStores.sync.stop();
       stopPersistingQueries();

@@ -1,0 +1,16 @@
+import type { TextSource } from '@/api/reading';
+import type { Level } from '@offcuff/domain';
+
+export const SOURCE_LABELS: Record<TextSource, string> = {
+  news: 'News',
+  business: 'Business',
+  academic: 'Academic',
+  pasted: 'Your text',
+};
+
+export const LEVEL_LABELS: Record<Level, string> = { B1: 'B1 · Foundation', B2: 'B2', C1: 'C1' };
+
+/** Joins the labels that are present with a middle dot. */
+export function joinLabels(labels: (string | false | null | undefined)[]): string {
+  return labels.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { ArticleSummary } from '@/api/reading';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { PressableCard } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Stack';
+import { useUserScope } from '@/hooks/useUserScope';
+import { findPosition } from '@/stores/readingStore';
+import type { TintName } from '@/theme/colors';
+import type { Level } from '@offcuff/domain';
+
+import { joinLabels, LEVEL_LABELS, SOURCE_LABELS } from '../articleLabels';
+
+const LEVEL_TINTS: Record<Level, TintName> = { B1: 'green', B2: 'blue', C1: 'plum' };
+
+export function ArticleCard({ article }: { article: ArticleSummary }): ReactElement {
+  const navigation = useNavigation();
+  const { reading, articleCache } = useUserScope();
+  const isFinished = useStore(
+    reading.state,
+    (state) => findPosition(state, article.id)?.isFinished,
+  );
+  const isSavedOffline = useStore(articleCache.index, ({ entries }) =>
+    entries.some(({ summary }) => summary.id === article.id),
+  );
+
+  const origin = article.isExplainer ? 'Explainer' : article.publisher;
+  const overline = joinLabels([SOURCE_LABELS[article.source], origin]);
+  const level = LEVEL_LABELS[article.cefr];
+  const duration = joinLabels([`${article.minutes} min read`, isFinished && 'Finished']);
+
+  return (
+    <PressableCard
+      aria-label={joinLabels([
+        article.title,
+        overline,
+        level,
+        duration,
+        isSavedOffline && 'Saved offline',
+      ])}
+      onPress={() => navigation.navigate('Reader', { articleId: article.id })}
+    >
+      <Column gap="tight">
+        <AppText variant="overline" color="textMuted" numberOfLines={1}>
+          {overline}
+        </AppText>
+        <AppText variant="proseTitle" numberOfLines={4} style={styles.title}>
+          {article.title}
+        </AppText>
+      </Column>
+      <Row>
+        <Row isFlexible isWrapping>
+          <Badge label={level} tint={LEVEL_TINTS[article.cefr]} />
+          <AppText variant="caption" color="textSecondary">
+            {duration}
+          </AppText>
+        </Row>
+        {isSavedOffline && <Icon name="cloud-done-outline" size={18} color="textMuted" />}
+      </Row>
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { fontSize: 19, lineHeight: 25 },
+});

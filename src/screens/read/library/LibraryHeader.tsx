@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ConnectionError } from '@/api/errors';
+import type { TextSource } from '@/api/reading';
+import { ErrorNotice, Notice } from '@/components/Notice';
+import { Column } from '@/components/Stack';
+import { useUserScope } from '@/hooks/useUserScope';
+import { SPACING } from '@/theme/tokens';
+
+import { ContinueReadingCard } from './ContinueReadingCard';
+import type { Library } from './useLibrary';
+
+interface LibraryHeaderProps {
+  library: Library;
+  source: TextSource | undefined;
+}
+
+export function LibraryHeader({ library, source }: LibraryHeaderProps): ReactElement | null {
+  const lastPosition = useStore(useUserScope().reading.state, ({ positions }) =>
+    positions.find((position) => !position.isFinished),
+  );
+  const position = source === undefined ? lastPosition : undefined;
+  // With no articles, the placeholder shows the error instead.
+  const error = library.articles.length > 0 ? library.error : null;
+  if (!position && !error) {
+    return null;
+  }
+
+  return (
+    <Column gap="section" style={styles.header}>
+      {error && <ListErrorNotice error={error} onRetry={library.refreshList} />}
+      {position && <ContinueReadingCard position={position} />}
+    </Column>
+  );
+}
+
+function ListErrorNotice({ error, onRetry }: { error: Error; onRetry(): void }): ReactElement {
+  return error instanceof ConnectionError ? (
+    <Notice
+      tint="gold"
+      icon="cloud-offline-outline"
+      title="Offline"
+      message="These are saved on your phone."
+    />
+  ) : (
+    <ErrorNotice error={error} onRetry={onRetry} />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.section },
+});

@@ -1,0 +1,87 @@
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { FormTextField } from '@/components/FormTextField';
+import { ErrorNotice, Notice } from '@/components/Notice';
+import { ScrollScreen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import type { ScreenProps } from '@/navigation/routes';
+import { FONTS } from '@/theme/tokens';
+import { formatCount, formatNumber } from '@/wording/formatCount';
+import { READING_LIMITS } from '@offcuff/domain';
+
+import { usePasteForm } from './usePasteForm';
+
+/** The field scrolls inside this share of the window, which keeps its counter in view. */
+const BODY_HEIGHT_RATIO = 0.36;
+
+export function PasteTextScreen({ navigation }: ScreenProps<'PasteText'>): ReactElement {
+  const form = usePasteForm((articleId) => navigation.replace('Reader', { articleId }));
+  const height = useWindowDimensions().height * BODY_HEIGHT_RATIO;
+  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(form.wordCount > 0, ({ data: { action } }) => {
+    if (action.type === 'REPLACE') {
+      navigation.dispatch(action);
+    } else {
+      setLeaveAction(action);
+    }
+  });
+
+  const footer = (
+    <>
+      {form.submitError && <ErrorNotice error={form.submitError} />}
+      <Button label="Start reading" isLoading={form.isSubmitting} onPress={form.submitForm} />
+    </>
+  );
+
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title="Paste a text" leadingAction="close" />}
+      footer={footer}
+    >
+      <FormTextField
+        control={form.control}
+        name="body"
+        label="Text"
+        placeholder="Paste a report, a paper or a long email"
+        hint={`${formatNumber(form.wordCount)} of ${formatCount(READING_LIMITS.maxPastedWordCount, 'word')}`}
+        multiline
+        autoCorrect={false}
+        style={[styles.body, { height }]}
+      />
+      <FormTextField
+        control={form.control}
+        name="title"
+        label="Title (optional)"
+        placeholder="We’ll use the first line"
+        maxLength={READING_LIMITS.maxTitleLength}
+        returnKeyType="done"
+      />
+      <Notice
+        tint="blue"
+        icon="lock-closed-outline"
+        title="Private"
+        message="Only you can see it, and you can delete it any time."
+      />
+      {leaveAction && (
+        <ConfirmSheet
+          title="Discard this text?"
+          message="It hasn’t been saved yet."
+          confirmLabel="Discard"
+          cancelLabel="Keep it"
+          isDestructive
+          onConfirm={() => navigation.dispatch(leaveAction)}
+          onCancel={() => setLeaveAction(null)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { fontFamily: FONTS.serif, lineHeight: 25 },
+});

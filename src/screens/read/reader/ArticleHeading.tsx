@@ -1,0 +1,91 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactElement } from 'react';
+import { Linking, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { Article } from '@/api/reading';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
+import { PressableSurface } from '@/components/PressableSurface';
+import { Column } from '@/components/Stack';
+import { useToast } from '@/hooks/useToast';
+import { useUserScope } from '@/hooks/useUserScope';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
+
+import { joinLabels, SOURCE_LABELS } from '../articleLabels';
+
+/** The title and the credit, which some licences require at the top. */
+export function ArticleHeading({ article }: { article: Article }): ReactElement {
+  const hasFinishedAnArticle = useStore(useUserScope().reading.state, ({ positions }) =>
+    positions.some((position) => position.isFinished),
+  );
+
+  return (
+    <Column gap="small" style={styles.heading}>
+      <AppText variant="overline" color="textMuted">
+        {joinLabels([SOURCE_LABELS[article.source], article.cefr, `${article.minutes} min`])}
+      </AppText>
+      <AppText role="heading" variant="proseTitle">
+        {article.title}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {formatCredit(article)}
+      </AppText>
+      {article.url && <OriginalLink url={article.url} />}
+      {!hasFinishedAnArticle && (
+        <Notice
+          tint="blue"
+          icon="hand-left-outline"
+          message="Tap a word for its meaning. Press and hold a sentence to simplify it."
+        />
+      )}
+    </Column>
+  );
+}
+
+function OriginalLink({ url }: { url: string }): ReactElement {
+  const showToast = useToast();
+  const openUrl = (): void =>
+    void Linking.openURL(url).catch(() => showToast({ message: 'That link wouldn’t open.' }));
+
+  return (
+    <PressableSurface isFlat role="link" onPress={openUrl} style={styles.link}>
+      <AppText variant="label" color="blue">
+        Read the original
+      </AppText>
+      <Icon name="open-outline" size={15} color="blue" />
+    </PressableSurface>
+  );
+}
+
+function formatCredit({
+  source,
+  isExplainer,
+  author,
+  publisher,
+  publishedAt,
+  license,
+}: Article): string {
+  if (source === 'pasted') {
+    return 'Only you can see this text.';
+  }
+  if (isExplainer) {
+    return 'An explainer written for Offcuff, not a news report.';
+  }
+  const date = format(parseISO(publishedAt), 'd MMM yyyy');
+  return joinLabels([author && `By ${author}`, publisher, date, license && `Licence: ${license}`]);
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingBottom: SPACING.section },
+  link: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.tight,
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -SPACING.sibling,
+  },
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import type { Article } from '@/api/reading';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { IconBox } from '@/components/IconBox';
+import { Column, Row } from '@/components/Stack';
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
+import { useUserScope } from '@/hooks/useUserScope';
+import { useWords } from '@/hooks/useWords';
+import { formatCount } from '@/wording/formatCount';
+
+import { LEAVE_READER_ACTION } from './useReaderPanel';
+
+export function FinishCard({ article }: { article: Article }): ReactElement {
+  const navigation = useNavigation();
+  const { practice, reading } = useUserScope();
+  const { haptics } = useServices();
+  const showToast = useToast();
+  const savedWordCount = useWords().filter(({ sourceId }) => sourceId === article.id).length;
+
+  const finishing = useMutation({
+    mutationFn: () => practice.completePractice('reading'),
+    onSuccess() {
+      reading.savePosition(article, { isFinished: true });
+      haptics.playEffect('success');
+      showToast({ message: 'Finished. Today counts towards your streak.' });
+      navigation.dispatch(LEAVE_READER_ACTION);
+    },
+    onError: ({ message }) => showToast({ message }),
+  });
+
+  return (
+    <Card>
+      <Row>
+        <IconBox icon="checkmark-done" tint="green" />
+        <Column gap="none" isFlexible>
+          <AppText variant="rowTitle">You’ve reached the end</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {savedWordCount > 0
+              ? `You saved ${formatCount(savedWordCount, 'word')} along the way.`
+              : 'Finishing counts towards your streak.'}
+          </AppText>
+        </Column>
+      </Row>
+      <Button label="Finish" isLoading={finishing.isPending} onPress={finishing.mutate} />
+    </Card>
+  );
+}

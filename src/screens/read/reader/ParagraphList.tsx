@@ -1,0 +1,110 @@
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ArticleParagraph } from '@/api/reading';
+import { LIST_CONTENT_STYLE } from '@/components/Screen';
+import { useServices } from '@/hooks/useServices';
+import { useUserScope } from '@/hooks/useUserScope';
+import { findPosition } from '@/stores/readingStore';
+import { SPACING } from '@/theme/tokens';
+
+import { ArticleHeading } from './ArticleHeading';
+import type { ArticleIndex } from './articleIndex';
+import { FinishCard } from './FinishCard';
+import { ParagraphRow } from './ParagraphRow';
+import type { Selection } from './selection';
+import type { Simplifications } from './useSimplifications';
+
+/** The space that stays visible between a touch and the panel that it opens. */
+const TOUCH_CLEARANCE = 48;
+
+interface ParagraphListProps {
+  index: ArticleIndex;
+  selection: Selection | undefined;
+  simplifications: Simplifications;
+  onSelect(selection: Selection): void;
+}
+
+/** Mounts only the paragraphs near the screen, and saves the position as they scroll past. */
+export function ParagraphList({
+  index,
+  selection,
+  simplifications,
+  onSelect,
+}: ParagraphListProps): ReactElement {
+  const { article } = index;
+  const { reading } = useUserScope();
+  const { haptics } = useServices();
+  const frameRef = useRef<View>(null);
+  const listRef = useRef<FlashListRef<ArticleParagraph>>(null);
+  /** The last touch's `pageY` plus the scroll offset at that time. */
+  const touchOffsetRef = useRef<number>(undefined);
+  const [initialIndex] = useState(() => {
+    const position = findPosition(reading.state.getState(), article.id);
+    const paragraphIndex = position && !position.isFinished ? position.paragraphIndex : 0;
+    // Scrolling to the first paragraph would hide the title.
+    return Math.min(paragraphIndex, article.paragraphs.length - 1) || undefined;
+  });
+
+  function savePosition({ viewableItems }: { viewableItems: ViewToken<ArticleParagraph>[] }): void {
+    const paragraphIndex = viewableItems[0]?.index;
+    if (typeof paragraphIndex === 'number') {
+      const offset = article.paragraphs[paragraphIndex]?.sentences[0]?.start ?? 0;
+      reading.savePosition(article, { paragraphIndex, progress: offset / article.body.length });
+    }
+  }
+
+  function selectText(newSelection: Selection, pageY?: number): void {
+    const scrollOffset = listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
+    touchOffsetRef.current = pageY === undefined ? undefined : pageY + scrollOffset;
+    if (newSelection.type === 'sentence') {
+      haptics.playEffect('selection');
+    }
+    onSelect(newSelection);
+  }
+
+  /** A panel shortens the list as it opens or grows, which could hide the touched word. */
+  function revealTouch(): void {
+    const touchOffset = touchOffsetRef.current;
+    if (!selection || touchOffset === undefined) {
+      return;
+    }
+    frameRef.current?.measureInWindow((_x, top, _width, height) => {
+      const offset = touchOffset + TOUCH_CLEARANCE - (top + height);
+      if (listRef.current && offset > listRef.current.getAbsoluteLastScrollOffset()) {
+        listRef.current.scrollToOffset({ offset, animated: true });
+      }
+    });
+  }
+
+  return (
+    <View ref={frameRef} onLayout={revealTouch} style={styles.frame}>
+      <FlashList
+        ref={listRef}
+        data={article.paragraphs}
+        initialScrollIndex={initialIndex}
+        renderItem={({ item }) => (
+          <ParagraphRow
+            index={index}
+            paragraph={item}
+            selection={
+              selection && item.sentences.includes(selection.sentence) ? selection : undefined
+            }
+            simplifications={simplifications}
+            onSelect={selectText}
+          />
+        )}
+        ListHeaderComponent={<ArticleHeading article={article} />}
+        ListFooterComponent={<FinishCard article={article} />}
+        onViewableItemsChanged={savePosition}
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  content: { ...LIST_CONTENT_STYLE, paddingHorizontal: SPACING.screen + SPACING.tight },
+});

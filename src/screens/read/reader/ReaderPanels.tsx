@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { type ArticleIndex, getSpanText, type TapTarget } from './articleIndex';
+import { DeleteTextSheet } from './DeleteTextSheet';
+import { SentencePanel } from './SentencePanel';
+import { TermPanel } from './TermPanel';
+import { TextSizePanel } from './TextSizePanel';
+import type { ReaderPanel } from './useReaderPanel';
+
+interface ReaderPanelsProps {
+  index: ArticleIndex;
+  panel: ReaderPanel;
+  onOpen(panel: ReaderPanel): void;
+  onSimplify(sentence: string): void;
+  onClose(): void;
+}
+
+export function ReaderPanels({
+  index,
+  panel,
+  onOpen,
+  onSimplify,
+  onClose,
+}: ReaderPanelsProps): ReactElement {
+  if (panel.type === 'textSize') {
+    return <TextSizePanel onClose={onClose} />;
+  }
+  if (panel.type === 'deletion') {
+    return <DeleteTextSheet articleId={index.article.id} onCancel={onClose} />;
+  }
+
+  const sharedProps = {
+    index,
+    onClose,
+    onSelectTarget: (target: TapTarget) => onOpen({ ...target, type: 'term' }),
+    onSimplify() {
+      onSimplify(getSpanText(index.article, panel.sentence));
+      onClose();
+    },
+  };
+  return panel.type === 'term' ? (
+    <TermPanel {...sharedProps} target={panel} />
+  ) : (
+    <SentencePanel
+      {...sharedProps}
+      sentence={panel.sentence}
+      onSelectSentence={(sentence) => onOpen({ type: 'sentence', sentence })}
+    />
+  );
+}

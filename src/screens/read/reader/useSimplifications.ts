@@ -1,0 +1,72 @@
+import { useState } from 'react';
+
+import { type Simplification, simplifySentence } from '@/api/reading';
+import { useUserScope } from '@/hooks/useUserScope';
+import type { CachedArticle } from '@/stores/articleCache';
+import { countWords, READING_LIMITS } from '@offcuff/domain';
+
+export type SimplifyState = { isHidden: boolean } & (
+  | { status: 'loading' }
+  | { status: 'tooLong' }
+  | { status: 'failed'; error: unknown }
+  | { status: 'ready'; result: Simplification }
+);
+
+export interface Simplifications {
+  statesBySentence: ReadonlyMap<string, SimplifyState>;
+  showSimplification(sentence: string): void;
+  hideSimplification(sentence: string): void;
+}
+
+/** Results are saved with the article's offline copy, so each sentence is requested once. */
+export function useSimplifications({ article, simplifications }: CachedArticle): Simplifications {
+  const { api, articleCache } = useUserScope();
+  const [statesBySentence, setStatesBySentence] = useState(
+    () =>
+      new Map<string, SimplifyState>(
+        simplifications.map(({ sentence, isHidden, ...result }) => [
+          sentence,
+          { status: 'ready', result, isHidden },
+        ]),
+      ),
+  );
+
+  function setState(sentence: string, state: SimplifyState): void {
+    setStatesBySentence((states) => new Map(states).set(sentence, state));
+    if (state.status === 'ready') {
+      void articleCache.saveSimplification(article, {
+        ...state.result,
+        sentence,
+        isHidden: state.isHidden,
+      });
+    }
+  }
+
+  function requestSimplification(sentence: string): void {
+    setState(sentence, { status: 'loading', isHidden: false });
+    simplifySentence(api, { sentence, articleId: article.id }).then(
+      (result) => setState(sentence, { status: 'ready', result, isHidden: false }),
+      (error: unknown) => setState(sentence, { status: 'failed', error, isHidden: false }),
+    );
+  }
+
+  return {
+    statesBySentence,
+    showSimplification(sentence) {
+      const state = statesBySentence.get(sentence);
+      if (state && state.status !== 'failed') {
+        setState(sentence, { ...state, isHidden: false });
+      } else if (countWords(sentence) > READING_LIMITS.maxSimplifyWordCount) {
+        setState(sentence, { status: 'tooLong', isHidden: false });
+      } else {
+        requestSimplification(sentence);
+      }
+    },
+    hideSimplification(sentence) {
+      const state = statesBySentence.get(sentence);
+      if (state) {
+        setState(sentence, { ...state, isHidden: true });
+      }
+    },
+  };
+}
