@@ -137,8 +137,11 @@
 
 - id: make-an-appointment
   patternId: verbCollocation
-  match: '[take~|do~] a|an appointment|reservation|booking with|at|for|to|$'
+  match:
+    - '[take~|do~] a|an appointment with|for|to|$'
+    - '[do~] a reservation|booking with|at|for|$'
   suggestion: make~
+  unless: '@questionOpener do|does|did'
   message: When you arrange a time, you “make” an appointment or a reservation.
   phrase:
     term: make an appointment

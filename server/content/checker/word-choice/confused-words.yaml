@@ -57,7 +57,9 @@
 
 - id: at-first-first
   patternId: confusedWords
-  match: '^ [at first] , i|we|let would|want|will|me|need'
+  match:
+    - '^ [at first] , i|we would like'
+    - '^ [at first] , i|we|let want|will|me|need'
   suggestion: first
   message: “At first” means things changed later. For step one, say “first”.
   example: At first, I would like to thank you.

@@ -332,7 +332,7 @@
 
 - id: clear-doubts
   patternId: falseFriend
-  match: '[clarify~|clear~|solve~ (@possessive|some|these|any|the) doubts] @phraseEnd'
+  match: '[clarify~|solve~ (@possessive|some|these|any|the) doubts] @phraseEnd'
   suggestion: answer~ $1 questions
   message: A “doubt” is a lack of belief. When people want information, you “answer their questions”.
   example: Thank you for solving my doubts.

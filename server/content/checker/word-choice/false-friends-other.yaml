@@ -312,7 +312,7 @@
 - id: hand-phone
   patternId: falseFriend
   match:
-    - 'hand phone'
+    - '@possessive|a [hand phone]'
     - 'handphone'
   suggestion: mobile phone
   region: Singapore and Malaysia

@@ -260,7 +260,7 @@
   rewrites:
     'have~ a|one|another quick|small|little? [doubt] about|regarding|on|$|:|,': question
     'if you have any [doubt~] ,|$|please': questions
-    'have~ a? few|two|three [doubts] about|regarding|on|:|$': questions
+    'have~ two|three [doubts] about|regarding|on|:|$': questions
   unless: 'doubt about whether'
   region: Indian English
   message: A “doubt” suggests you don’t believe something. If you want information, you have a “question”.

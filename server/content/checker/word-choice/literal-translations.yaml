@@ -50,9 +50,8 @@
 
 - id: have-success
   patternId: literalTranslation
-  match: '[have~ a big|great success]'
+  match: 'it|event|launch|product|campaign|film|book|party|project [have~ a big|great success]'
   suggestion: be~ a great success
-  unless: '@subjectPronoun&!it have~'
   message: An event or a product “is” a success.
   example: The launch had a big success.
   corrected: The launch was a great success.
@@ -222,10 +221,10 @@
 - id: in-this-moment
   patternId: literalTranslation
   match:
-    - '[in this moment] ,|@subjectPronoun'
-    - 'be~ _ _? _? [in this|the moment] $'
+    - '^ [in this moment] ,|@subjectPronoun'
+    - 'am|is|are _ _? _? [in this moment] $'
   suggestion: at the moment
-  unless: 'live~|stay~|present|be~ in the moment'
+  unless: 'live~|stay~|present in this moment'
   message: For “now”, say “at the moment”.
   phrase:
     term: at the moment
@@ -355,6 +354,7 @@
   patternId: literalTranslation
   match: '^ [thanks|thank you? to] confirm|send|check|fill|reply|let|sign'
   suggestion: please
+  unless: 'to sign|check|reply NOUN'
   message: To make a request, use “please”. “Thanks to” means “because of”.
   example: Thanks to confirm your arrival time.
   corrected: Please confirm your arrival time.
@@ -531,9 +531,8 @@
 
 - id: until-now-so-far
   patternId: literalTranslation
-  match: '^ [until now] ,? i|we have not? VERB'
+  match: '^ [until now] ,? i|we have received|sold|completed|finished|collected'
   suggestion: so far
-  unless: 'have never'
   message: “Until now” suggests that things have just changed. If they haven’t, say “so far”.
   phrase:
     term: so far
