@@ -1,0 +1,29 @@
+import { formatError } from '@/api/errors';
+import type { NewWord } from '@/stores/wordStore';
+
+import { useServices } from './useServices';
+import { useToast } from './useToast';
+import { useUserScope } from './useUserScope';
+
+const OUTCOME_MESSAGES = {
+  added: 'Added to your wordbook',
+  duplicate: 'Already in wordbook',
+  invalid: 'That’s too long to save as a phrase.',
+};
+
+/** Returns a function that adds a word from another screen, and tells the user how it went. */
+export function useSaveWord(): (word: NewWord) => void {
+  const { words } = useUserScope();
+  const { haptics } = useServices();
+  const showToast = useToast();
+
+  return (word) => {
+    words.addWord(word).then(
+      ({ outcome }) => {
+        haptics.playEffect(outcome === 'added' ? 'success' : 'warning');
+        showToast({ message: OUTCOME_MESSAGES[outcome] });
+      },
+      (error: unknown) => showToast({ message: formatError(error) }),
+    );
+  };
+}
