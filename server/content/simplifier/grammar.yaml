@@ -53,6 +53,12 @@ hedges:
 # What follows one of these may be hypothetical, so it cannot stand as a fact of its own.
 conditions: [if, unless, whether, provided, suppose, assuming, whenever]
 
+# Base forms. What one of these reports is true by itself.
+factiveVerbs: [show, find, reveal, demonstrate, discover, confirm]
+
+# A long opener that starts with one of these means the same after the main clause.
+movablePrepositions: [in, on, at, during, after, before, since, until]
+
 # A subject with one of these names nothing that a later sentence could refer to.
 nonReferringWords:
   [
@@ -256,6 +262,9 @@ eventParticiples:
     composed,
   ]
 
+# Those of eventParticiples that describe a person.
+personParticiples: [born, educated, raised, elected, signed]
+
 irregularPlurals: [people, men, women, children, police, mice, teeth, feet, bacteria, criteria]
 
 # The head of “a number of firms” is not what the phrase refers to.
@@ -312,9 +321,12 @@ summaryNouns:
     approach,
   ]
 
+# These say nothing without the clause that follows them.
+emptyNouns: [way, ways, manner, thing, things, person, man, woman, idea, hypothesis, theory, term, word, name, concept, procedure, problem, issue, question, place, time, situation, condition]
+
 # A subject with one of these heads can be called “it”.
-inanimateNouns:
-  [
+organizationNouns: [agency, association, commission, committee, company, council, department, foundation, government, institute, library, ministry, museum, organization, university]
+inanimateNouns: [
     act,
     agency,
     agreement,
@@ -530,7 +542,6 @@ actionVerbs:
     make,
     manage,
     manufacture,
-    name,
     occupy,
     open,
     operate,
@@ -586,9 +597,10 @@ monthsAndDays:
 clauseOpeners: [although, though, whereas, while, whilst, unless]
 infinitiveVerbs: [aim, aims, hope, hopes, need, needs, plan, plans]
 
-timeUnits:
-  [
-    second,
+# “X is a town in Y” can say where in a sentence of its own.
+placeNouns: [town, city, village, district, county, province, region, area, municipality, suburb, island, lake, river, mountain, park, station, airport, school, university, college, museum, church, castle, building, hotel, hospital, stadium, bridge, valley, township, commune, community]
+
+timeUnits: [second,
     seconds,
     minute,
     minutes,
@@ -729,6 +741,8 @@ clauseLinks:
   after which: after that,
   after: this BE after
   at which point: at that point,
+  during which: during this time,
+  as: this BE because
   where: there,
   when: at that time,
 

@@ -1,4 +1,9 @@
 # Fixed terms and idioms. No word inside one is replaced, in any inflection.
+- abandon a plan
+- abandon hope
+- abandon ship
+- abandon the idea
+- abandon the plan
 - adverse event
 - adverse weather
 - all manner of
@@ -9,7 +14,7 @@
 - at large
 - attend to
 - begin with
-- best known
+- best known as
 - better known
 - birds migrate
 - brief moment
@@ -53,6 +58,7 @@
 - establish whether
 - external affairs
 - first amendment
+- first author
 - first nation
 - frequently asked
 - fundamental frequency
@@ -64,9 +70,11 @@
 - graphic novel
 - hazard light
 - highly unlikely
+- human remains
 - humble beginning
 - identify as
 - identify with
+- if appropriate
 - in a manner
 - in consequence
 - in residence
@@ -80,6 +88,7 @@
 - large number
 - large part
 - large scale
+- lead author
 - linear transformation
 - location of
 - massive black hole
@@ -136,6 +145,7 @@
 - select committee
 - severe weather
 - significant other
+- skeletal remains
 - statistically significant
 - statute of limitations
 - stock option
@@ -150,8 +160,10 @@
 - vital organ
 - vital sign
 - well established
-- well known
+- well known as
 - well known that
+- when appropriate
+- where appropriate
 - widely considered to
 - widely known
 - within the hour

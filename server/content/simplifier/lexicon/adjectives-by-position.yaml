@@ -5,7 +5,6 @@
   counterExample: The reaction was only initial.
   replacements:
     additional: extra
-    adjacent: nearby
     aforementioned: above
     annual: yearly
     approximate: rough
@@ -119,6 +118,7 @@
     cognizant of: aware of
     commensurate with: in line with
     comparable to: similar to
+    compulsory: required
     concerned about: worried about
     conducive to: good for
     consistent with: in line with
@@ -156,10 +156,12 @@
     insufficient: not enough
     large: big
     larger than: bigger than
+    mandatory: required
     mindful of: aware of
     more difficult: harder
     most difficult: hardest
     necessary for: needed for
+    obligatory: required
     oblivious to: unaware of
     permissible: allowed
     pertinent to: relevant to

@@ -5,7 +5,6 @@
   counterExample: It was a more arduous climb.
   replacements:
     abrupt: sudden
-    abundant: plentiful
     adept: skilled
     advantageous: helpful
     adverse: harmful
@@ -53,7 +52,6 @@
     competent: capable
     comprehensible: understandable
     comprehensive: thorough
-    compulsory: required
     concise: short
     congenial: pleasant
     conspicuous: noticeable
@@ -195,7 +193,6 @@
     luminous: bright
     magnificent: wonderful
     malevolent: evil
-    mandatory: required
     massive: huge
     meager: small
     meagre: small
@@ -212,7 +209,6 @@
     negligible: tiny
     notable: important
     noxious: harmful
-    obligatory: required
     obsolete: outdated
     obstinate: stubborn
     odious: hateful
@@ -221,7 +217,6 @@
     optimal: ideal
     optimum: ideal
     opulent: luxurious
-    ostentatious: showy
     outlandish: strange
     overt: open
     palpable: obvious

@@ -206,3 +206,18 @@
     significantly: greatly
     substantially: greatly
     virtually: almost
+
+- context: filler
+  example:
+    input: The plan actually worked.
+    output: The plan worked.
+  counterExample: The plan did not actually work.
+  replacements:
+    actually: ''
+    basically: ''
+    duly: ''
+    in actual fact: ''
+    in fact: ''
+    indeed: ''
+    literally: ''
+    truly: ''

@@ -23,21 +23,7 @@
     fulfill: meet
 
 - context: transitiveVerb
-  collocates:
-    [
-      method,
-      technique,
-      strategy,
-      approach,
-      tool,
-      technology,
-      tactic,
-      mechanism,
-      system,
-      term,
-      model,
-      device,
-    ]
+  collocates: [method, technique, strategy, approach, tool, technology, tactic, mechanism, system, term, model, device]
   example:
     input: They employ a new method.
     output: They use a new method.
@@ -77,31 +63,7 @@
     cultivate: grow
 
 - context: activeVerb
-  collocates:
-    [
-      car,
-      good,
-      product,
-      protein,
-      chemical,
-      enzyme,
-      hormone,
-      wine,
-      cheese,
-      oil,
-      steel,
-      sound,
-      copy,
-      model,
-      part,
-      device,
-      toy,
-      molecule,
-      version,
-      film,
-      video,
-      map,
-    ]
+  collocates: [car, good, product, protein, chemical, enzyme, hormone, wine, cheese, oil, steel, sound, copy, model, part, device, toy, molecule, version, film, video, map]
   example:
     input: The plant produces cars.
     output: The plant makes cars.
@@ -113,8 +75,7 @@
     synthesize: make
 
 - context: transitiveVerb
-  collocates:
-    [task, test, experiment, analysis, check, calculation, work, job, operation, search, study]
+  collocates: [task, test, experiment, analysis, check, calculation, work, job, operation, search, study]
   example:
     input: We performed a test.
     output: We did a test.
@@ -147,37 +108,7 @@
     pinpoint: find
 
 - context: preposition
-  collocates:
-    [
-      death,
-      war,
-      release,
-      election,
-      defeat,
-      success,
-      attack,
-      meeting,
-      collapse,
-      end,
-      announcement,
-      resignation,
-      retirement,
-      departure,
-      accident,
-      crash,
-      victory,
-      loss,
-      review,
-      decision,
-      launch,
-      investigation,
-      vote,
-      introduction,
-      completion,
-      publication,
-      arrival,
-      outbreak,
-    ]
+  collocates: [death, war, release, election, defeat, success, attack, meeting, collapse, end, announcement, resignation, retirement, departure, accident, crash, victory, loss, review, decision, launch, investigation, vote, introduction, completion, publication, arrival, outbreak]
   example:
     input: He left following the war.
     output: He left after the war.
@@ -201,40 +132,7 @@
     significant: big
 
 - context: simpleObjectVerb
-  collocates:
-    [
-      evidence,
-      information,
-      support,
-      advice,
-      detail,
-      example,
-      access,
-      help,
-      data,
-      explanation,
-      answer,
-      insight,
-      protection,
-      guidance,
-      feedback,
-      reason,
-      clue,
-      value,
-      care,
-      training,
-      description,
-      overview,
-      account,
-      estimate,
-      opportunity,
-      chance,
-      money,
-      funding,
-      assistance,
-      warning,
-      proof,
-    ]
+  collocates: [evidence, information, support, advice, detail, example, access, help, data, explanation, answer, insight, protection, guidance, feedback, reason, clue, value, care, training, description, overview, account, estimate, opportunity, chance, money, funding, assistance, warning, proof]
   example:
     input: They provide advice.
     output: They give advice.
@@ -244,23 +142,7 @@
     supply: give
 
 - context: activeVerb
-  collocates:
-    [
-      degree,
-      study,
-      course,
-      work,
-      project,
-      task,
-      race,
-      book,
-      novel,
-      training,
-      education,
-      construction,
-      mission,
-      journey,
-    ]
+  collocates: [degree, study, course, work, project, task, race, book, novel, training, education, construction, mission, journey]
   example:
     input: She completed her degree.
     output: She finished her degree.
@@ -269,8 +151,7 @@
     complete: finish
 
 - context: activeVerb
-  collocates:
-    [control, power, office, command, responsibility, role, position, title, throne, leadership]
+  collocates: [control, power, office, command, responsibility, role, position, title, throne, leadership]
   example:
     input: He assumed control.
     output: He took control.
@@ -301,8 +182,7 @@
     secure: get
 
 - context: attributiveAdjective
-  collocates:
-    [change, difference, increase, adjustment, decrease, effect, amount, improvement, rise]
+  collocates: [change, difference, increase, adjustment, decrease, effect, amount, improvement, rise]
   example:
     input: They made a slight adjustment.
     output: They made a small change.
@@ -316,25 +196,7 @@
     slight: small
 
 - context: preposition
-  collocates:
-    [
-      world,
-      country,
-      region,
-      europe,
-      asia,
-      africa,
-      america,
-      city,
-      state,
-      empire,
-      island,
-      area,
-      body,
-      nation,
-      continent,
-      land,
-    ]
+  collocates: [world, country, region, europe, asia, africa, america, city, state, empire, island, area, body, nation, continent, land]
   example:
     input: It spread throughout the region.
     output: It spread all over the area.
@@ -352,33 +214,49 @@
     throughout: all through
 
 - context: activeVerb
-  collocates:
-    [
-      company,
-      school,
-      system,
-      committee,
-      office,
-      base,
-      fund,
-      program,
-      network,
-      government,
-      business,
-      colony,
-      center,
-      institute,
-      headquarters,
-      organization,
-      commission,
-      court,
-      university,
-      college,
-      camp,
-    ]
+  collocates: [company, school, system, committee, office, base, fund, program, network, government, business, colony, center, institute, headquarters, organization, commission, court, university, college, camp]
   example:
     input: They established a company.
     output: They set up a company.
   counterExample: They established the facts.
   replacements:
     establish: set up
+
+- context: preposition
+  collocates: [century, decade, era, period, season, summer, winter, spring, autumn, year]
+  example:
+    input: It grew during the summer.
+    output: It grew in the summer.
+  counterExample: She slept during the film.
+  replacements:
+    during: in
+
+- context: attributiveAdjective
+  collocates: [storm, heat, wind, pressure, feeling, interest, earthquake, competition, light, smell]
+  example:
+    input: They felt intense heat.
+    output: They felt strong heat.
+  counterExample: She is an intense person.
+  replacements:
+    intense: strong
+
+- context: transitiveVerb
+  collocates: [from]
+  example:
+    input: Rain prevented us from playing.
+    output: Rain stopped us from playing.
+  counterExample: Soap prevents disease.
+  replacements:
+    bar: ban
+    dissuade: discourage
+    preclude: stop
+    prevent: stop
+
+- context: filler
+  collocates: [complete, launch, enter, land, deploy, finish, install, pass, win, achieve, establish, reach, develop, create]
+  example:
+    input: They successfully launched it.
+    output: They launched it.
+  counterExample: They successfully argued the case.
+  replacements:
+    successfully: ''

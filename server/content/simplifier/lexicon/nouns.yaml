@@ -6,7 +6,7 @@
   replacements:
     abode: home
     accolade: award
-    accomplishment: success
+    accomplishment: achievement
     adherent: follower
     adjustment: change
     adolescent: teenager
@@ -18,7 +18,6 @@
     altercation: fight
     amendment: change
     anecdote: story
-    anomaly: oddity
     aperture: opening
     appellation: name
     aspect: part
@@ -29,7 +28,6 @@
     author: writer
     automobile: car
     aviator: pilot
-    beginning: start
     benefactor: donor
     beverage: drink
     cadaver: body
@@ -73,7 +71,6 @@
     dwelling: home
     edifice: building
     educator: teacher
-    elevation: height
     emblem: symbol
     employee: worker
     emporium: shop
@@ -129,7 +126,6 @@
     limitation: limit
     locale: place
     locality: area
-    location: place
     locomotive: engine
     luminary: star
     malady: illness
@@ -194,7 +190,6 @@
     rationale: reason
     receptacle: container
     recollection: memory
-    recommendation: suggestion
     refrigerator: fridge
     region: area
     remainder: rest
@@ -269,11 +264,9 @@
     cessation: end
     commerce: trade
     comprehension: understanding
-    concerns: worries
     consensus: agreement
     consternation: alarm
     dearth: lack
-    deception: trickery
     deterioration: decline
     devastation: destruction
     difficulties: problems

@@ -253,12 +253,18 @@
   replacements:
     a large part of: much of
     a large portion of: much of
+    a number of different: several
+    a number of other: several other
     a portion of: part of
+    a range of different: different
     a significant portion of: much of
     a total of: ''
+    a variety of different: different
+    a variety of other: other
     a wide variety of: many different
     across the globe: around the world
     ad infinitum: forever
+    advance planning: planning
     afterward: later
     afterwards: later
     albeit: though
@@ -266,6 +272,8 @@
     all of the: all the
     also known as: also called
     also referred to as: also called
+    also termed: also called
+    alternatively known as: also called
     amongst: among
     and also: and
     and consequently: and so
@@ -277,6 +285,9 @@
     are unable to: cannot
     around the globe: around the world
     as yet: so far
+    at a later date: later
+    at a later stage: later
+    at an earlier date: earlier
     at that point in time: then
     at the beginning of: at the start of
     at the present moment: now
@@ -288,14 +299,18 @@
     but rather: but
     by and large: mostly
     by the use of: by using
+    collectively known as: together called
+    combined together: combined
     commonly known as: often called
     commonly referred to as: often called
+    completely destroyed: destroyed
     consisting of: made up of
     consists of: is made up of
     each and every: every
     en masse: all together
     en route to: on the way to
     end result: result
+    final outcome: result
     first and foremost: above all
     for a long period: for a long time
     for a number of years: for years
@@ -322,7 +337,10 @@
     for the time being: for now
     for the transportation of: for carrying
     for the treatment of: for treating
+    formerly called: once called
+    formerly known as: once called
     forthwith: at once
+    future plans: plans
     has the ability to: can
     has the capacity to: can
     has the potential to: could
@@ -359,9 +377,11 @@
     in the meantime: meanwhile
     in the near future: soon
     in the not too distant future: soon
+    in the process of being: being
     in the same manner: in the same way
     in their entirety: in full
     in this manner: in this way
+    initially known as: first called
     inside of: inside
     inter alia: among other things
     is able to: can
@@ -371,10 +391,16 @@
     is indicative of: shows
     is not able to: cannot
     is unable to: cannot
+    joined together: joined
+    later on: later
+    many different: many
     members of the public: people
+    merged together: merged
     method of: way of
     methods of: ways of
+    mixed together: mixed
     more commonly: more often
+    more commonly known as: more often called
     more difficult: harder
     more frequently: more often
     more numerous: more common
@@ -405,6 +431,8 @@
     on several occasions: several times
     on two occasions: twice
     one another: each other
+    originally called: first called
+    originally known as: first called
     outside of: outside
     past history: history
     per annum: a year
@@ -418,7 +446,10 @@
     periods of time: periods
     persons: people
     point in time: point
+    popularly known as: often called
+    previously known as: once called
     resulting in: leading to
+    several different: several
     shortly after: soon after
     shortly afterwards: soon after
     shortly before: just before
@@ -439,6 +470,7 @@
     the general public: the public
     the majority of the: most of the
     the manner in which: how
+    the same exact: the same
     through the use of: by using
     throughout her life: all her life
     throughout his life: all his life
@@ -455,6 +487,8 @@
     towards the end of: near the end of
     under the name of: under the name
     up until: until
+    various different: different
+    various other: other
     was not able to: could not
     was unable to: could not
     were unable to: could not
@@ -494,24 +528,38 @@
     announced that: said that
     appeared to be: seemed to be
     are derived from: come from
+    are equipped with: have
     argued that: said that
     became involved in: got involved in
     boasts: has
     ceased to exist: ended
+    commenced: started
     commented: said
     commented that: said that
     comprises: includes
     concluded with: ended with
+    consists mainly of: is mostly
+    consists mostly of: is mostly
+    consists primarily of: is mostly
     constitutes: is
-    contained: had
     denotes: means
+    departed: left
+    developed into: became
     emerged: appeared
+    emerged as: became
     encompasses: covers
+    evolved into: became
     explained that: said that
     features: has
     founded: started
+    gave birth to: had
+    has a tendency to: tends to
     is composed of: is made of
     is derived from: comes from
+    is equipped with: has
+    is home to: has
+    is in possession of: has
+    is intended to: is meant to
     is situated: lies
     lacked: did not have
     lacks: does not have
@@ -522,7 +570,9 @@
     lies on: is on
     occurred: happened
     occurs when: happens when
+    originated: started
     originates from: comes from
+    persists: continues
     possesses: has
     remained: stayed
     remains: is still
@@ -536,9 +586,12 @@
     served as: was
     serves as: is
     stated: said
+    suffered from: had
+    suffers from: has
     takes place: happens
     took place: happened
     was derived from: came from
+    was equipped with: had
     was established: was set up
 
 - context: betweenNouns

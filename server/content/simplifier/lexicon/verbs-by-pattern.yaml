@@ -130,11 +130,15 @@
     output: She got a visa.
   counterExample: A visa was obtained.
   replacements:
+    abandon: leave
     abut: border
     accompany: go with
+    accomplish: achieve
+    acknowledge: accept
     acquire: get
     adjoin: border
     afflict: affect
+    assemble: put together
     attempt: try
     attend: go to
     await: wait for
@@ -146,19 +150,24 @@
     derive: get
     descend: go down
     desire: want
+    detect: find
+    eliminate: remove
+    emphasize: stress
     encompass: cover
     encounter: come across
     endure: go through
     entail: involve
+    evoke: bring to mind
     exit: leave
     feature: include
     frequent: visit
     garner: get
-    impact: affect
+    generate: create
     incur: face
     induce: cause
     influence: affect
     inhabit: live in
+    initiate: start
     investigate: look into
     merit: deserve
     obtain: get
@@ -169,10 +178,12 @@
     procure: get
     receive: get
     resemble: look like
+    retain: keep
     reveal: show
     signify: mean
     undergo: go through
     underpin: support
+    utilize: use
     utter: say
     witness: see
     yield: produce
@@ -186,7 +197,6 @@
     acquit of: clear of
     adjourn: pause
     affix to: attach to
-    allocate to: give to
     anticipate to: expect to
     appoint: name
     appoint as: name as
@@ -324,9 +334,7 @@
     retreat: move back
     skyrocket: rise sharply
     stagnate: stall
-    strengthen: get stronger
     vacillate: hesitate
-    weaken: get weaker
     worsen: get worse
 
 - context: infinitiveVerb

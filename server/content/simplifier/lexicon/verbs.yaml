@@ -182,7 +182,6 @@
     occur if: happen if
     occur when: happen when
     orchestrate: organise
-    originate: start
     oscillate: swing
     oust: remove
     outlaw: ban
@@ -197,7 +196,6 @@
     ponder: consider
     postpone: delay
     postulate: suggest
-    prevent: stop
     proliferate: spread
     prolong: extend
     promulgate: announce

@@ -66,8 +66,7 @@ const CONTEXT_TESTS = {
   beforeName: ({ after }) => after.slice(0, 2).some((word) => hasCapital(word) || word.isQuoted),
   beforeMainWord: (match) =>
     hasTag(match.after[0], 'VERB') && acceptsDegree(match) && !hasTag(match.before.at(-1), 'DET'),
-  afterSubject: (match) =>
-    hasTag(getPreviousWord(match), 'NOUN', 'PROPN', 'PRON') &&
+  afterSubject: (match) => hasTag(match.first, 'VERB', 'AUX') && !hasTag(match.after[0], 'ADV', 'NUM') &&
     parseClause([...match.before, match.first, ...match.after])?.verb === match.first &&
     match.after.length > 0 &&
     !isOneOf(match.after[0], ['to']),
@@ -81,6 +80,7 @@ const CONTEXT_TESTS = {
     parseClause(match.before) !== null &&
     countFiniteVerbs(match.after) === 0 &&
     !containsAny(match.before, GRAMMAR.negations),
+  filler: isFiller,
   afterBe: followsBe,
   opener: ({ before }) => before.length === 0,
   conjunction: ({ after }) =>
@@ -125,7 +125,7 @@ function isVerb(match: Match): boolean {
   const isModifier =
     isOneOf(previous, ['a', 'an', 'the', "'s", '’s', ...GRAMMAR.possessives]) ||
     (isParticiple && hasTag(previous, 'ADJ')) ||
-    (isPastForm(first) && hasTag(previous, 'ADP', 'VERB') && hasTag(after[0], 'NOUN', 'ADJ'));
+    (isPastForm(first) && hasTag(previous, 'ADP', 'VERB', 'PART') && hasTag(after[0], 'NOUN', 'ADJ'));
   // `set up it` is ungrammatical: a pronoun has to precede the particle.
   const strandsPronoun =
     GRAMMAR.separableParticles.some((particle) => plainText.endsWith(` ${particle}`)) &&
@@ -155,8 +155,21 @@ function isHeadNoun({ before, first, after }: Match): boolean {
   );
 }
 
+/** A filler can go from before a verb, but `not actually` and `more successfully` need it. */
+function isFiller({ before, after }: Match): boolean {
+  const previous = before.at(-1);
+  return (
+    hasTag(previous, 'AUX', 'NOUN', 'PROPN', 'PRON') &&
+    hasTag(after[0], 'VERB', 'DET', 'ADJ', 'ADP') &&
+    !containsAny(before, [...GRAMMAR.negations, ...GRAMMAR.modals])
+  );
+}
+
 function isAdjective(match: Match): boolean {
-  return hasTag(match.first, 'ADJ') && acceptsDegree(match);
+  // The tagger takes an adjective that starts the sentence for a name.
+  const isMistagged =
+    match.before.length === 0 && hasTag(match.first, 'PROPN') && hasTag(match.after[0], 'NOUN');
+  return (hasTag(match.first, 'ADJ') || isMistagged) && acceptsDegree(match);
 }
 
 function acceptsDegree({ before, plainText }: Match): boolean {

@@ -43,14 +43,21 @@ export function referToSubject(subject: Word[]): Reference | null {
   if (subject.some((word) => hasTag(word, 'CCONJ') || isComma(word))) {
     return null;
   }
-  const text = isOneOf(head, GRAMMAR.inanimateNouns) ? 'it' : repeatSubject(subject, headPhrase);
+  // A capitalized `Park` or `Law` may be a surname.
+  const isThing =
+    isOneOf(head, GRAMMAR.organizationNouns) ||
+    (isOneOf(head, GRAMMAR.inanimateNouns) && !hasCapital(head));
+  const text = isThing ? 'it' : repeatSubject(subject, headPhrase);
   return text === null ? null : { text, isPlural: false };
 }
 
 /** Like `referToSubject`, but `Avon is a river` also shows that its subject is an `it`. */
 export function referToClauseSubject(clause: Clause): Reference | null {
   const reference = referToSubject(clause.subject);
-  const isThing = isOneOf(findComplementHead(clause), GRAMMAR.inanimateNouns);
+  const isThing = isOneOf(findComplementHead(clause), [
+    ...GRAMMAR.inanimateNouns,
+    ...GRAMMAR.placeNouns,
+  ]);
   return reference?.isPlural === false && isThing ? { text: 'it', isPlural: false } : reference;
 }
 

@@ -1,7 +1,8 @@
 import { conjugateVerb } from '../text/inflection';
 import { parseClause } from './clauses';
 import { GRAMMAR } from './grammar';
-import { isAssertion } from './scope';
+import { isPluralNoun, referToSubject } from './references';
+import { hasSingleVerbGroup, isAssertion } from './scope';
 import {
   embedWords,
   hasCapital,
@@ -15,7 +16,8 @@ import {
   type Word,
 } from './words';
 
-const MAX_MOVED_SUBJECT_WORD_COUNT = 6;
+const MAX_MOVED_WORD_COUNT = 8;
+const MIN_MOVED_OPENER_WORD_COUNT = 4;
 const AGENT_FOLLOWERS = ['in', 'on', 'during', 'between', 'as', 'to'];
 const OBJECT_FORMS = new Map([
   ['i', 'me'],
@@ -25,10 +27,11 @@ const OBJECT_FORMS = new Map([
   ['they', 'them'],
 ]);
 
-/** Puts one statement into the order of plain speech: the link first, and the agent before the verb. */
+/** Puts one statement into the order of plain speech: the link, the agent, then the rest. */
 export function reorderWords(statement: string): string {
   const linkedStatement = moveHowever(parseWords(statement)) ?? statement;
-  return makeActive(parseWords(linkedStatement)) ?? linkedStatement;
+  const words = parseWords(linkedStatement);
+  return makeActive(words) ?? moveLongOpener(words) ?? linkedStatement;
 }
 
 /** `Prices, however, fell` becomes `But prices fell`. */
@@ -54,28 +57,50 @@ function moveHowever(words: Word[]): string | null {
   return `But ${embedWords(before)}${endsOpener ? ',' : ''} ${joinWords(after)}`;
 }
 
+/** `During the long winter of 1963, ice closed the port` becomes `Ice closed the port during…` */
+function moveLongOpener(words: Word[]): string | null {
+  const clause = parseClause(words);
+  const opener = clause?.opener.filter((word) => !isComma(word)) ?? [];
+  const isTimePhrase =
+    isOneOf(opener[0], GRAMMAR.movablePrepositions) &&
+    !opener.some(isVerbal) &&
+    opener.some(
+      (word) =>
+        /^\d{4}$/.test(word.text) ||
+        isOneOf(word, [...GRAMMAR.timeUnits, ...GRAMMAR.monthsAndDays]) ||
+        isOneOf(word, ['during', 'after', 'before']),
+    );
+  if (clause === null || !isTimePhrase || opener.length < MIN_MOVED_OPENER_WORD_COUNT) {
+    return null;
+  }
+  const mainWords = [...clause.subject, ...clause.predicate];
+  // A pronoun may refer to a noun of the opener, and must not come before it.
+  const refersToOpener = mainWords.some(
+    (word) => hasTag(word, 'PRON') || isOneOf(word, ['this', 'these']),
+  );
+  const hasOneComma = words.filter(isComma).length <= 1;
+  return hasOneComma && !refersToOpener && hasSingleVerbGroup(clause) && isAssertion(words)
+    ? startSentence(`${joinWords(mainWords)} ${embedWords(opener)}`)
+    : null;
+}
+
 /** `It was built in 1990 by Ada Ray` becomes `Ada Ray built it in 1990`. */
 function makeActive(words: Word[]): string | null {
   const clause = parseClause(words);
-  if (clause === null || !isAssertion(words)) {
+  const [auxiliary, participle, ...rest] = clause?.predicate ?? [];
+  const byIndex = rest.findIndex((word) => word.text === 'by');
+  if (clause === null || auxiliary === undefined || participle === undefined || byIndex === -1) {
     return null;
   }
-  const [auxiliary, participle, ...rest] = clause.predicate;
-  const isPassive =
-    isOneOf(auxiliary, ['was', 'were']) &&
-    participle !== undefined &&
-    GRAMMAR.actionVerbs.includes(participle.lemma) &&
-    !participle.normal.endsWith('ing');
-  const byIndex = rest.findIndex((word) => word.text === 'by');
   const circumstance = rest.slice(0, byIndex);
   const agent = findAgent(rest.slice(byIndex + 1));
   const tail = rest.slice(byIndex + 1 + agent.length);
+  const verb = agent.length === 0 ? null : conjugateActive(auxiliary, participle, agent);
   if (
-    !isPassive ||
-    byIndex === -1 ||
-    agent.length === 0 ||
+    verb === null ||
+    !isAssertion(words) ||
     !isMovable(clause.subject) ||
-    ![circumstance, tail].every(isCircumstance)
+    !isTimeOrPlace(circumstance) || !isCircumstance(tail)
   ) {
     return null;
   }
@@ -84,7 +109,7 @@ function makeActive(words: Word[]): string | null {
   const parts = [
     joinWords(clause.opener),
     joinWords(agent),
-    conjugateVerb(participle.lemma).past,
+    verb,
     object,
     joinWords(circumstance),
     joinWords(tail),
@@ -92,23 +117,41 @@ function makeActive(words: Word[]): string | null {
   return startSentence(parts.filter(Boolean).join(' '));
 }
 
-/** Returns the agent if it has a name, which rules out `by hand`, `by 1990` and `by the river`. */
+function conjugateActive(auxiliary: Word, participle: Word, agent: Word[]): string | null {
+  const forms = conjugateVerb(participle.lemma);
+  if (!GRAMMAR.actionVerbs.includes(participle.lemma) || participle.normal !== forms.participle) {
+    return null;
+  }
+  if (isOneOf(auxiliary, ['was', 'were'])) {
+    return forms.past;
+  }
+  const reference = isOneOf(auxiliary, ['is', 'are']) ? referToSubject(agent) : null;
+  return reference && (reference.isPlural ? forms.base : forms.thirdPerson);
+}
+
+/** Returns the agent if it is a name or a group of people, which rules out `by hand` and `by the river`. */
 function findAgent(words: Word[]): Word[] {
   const endIndex = words.findIndex((word) => isOneOf(word, AGENT_FOLLOWERS));
   const agent = endIndex === -1 ? words : words.slice(0, endIndex);
   const isNounPhrase = !agent.some(
-    (word) => isVerbal(word) || isComma(word) || /\d/.test(word.text),
-  );
-  return isNounPhrase && agent.some(hasCapital) && !isOneOf(agent.at(-1), GRAMMAR.monthsAndDays)
-    ? agent
-    : [];
+    (word) => isVerbal(word) || hasTag(word, 'PUNCT', 'NUM') || (hasTag(word, 'ADP') && word.normal !== 'of'));
+  const isActor =
+    agent.some(hasCapital) ||
+    (isPluralNoun(agent.at(-1)) && /(?:er|or|ist|ian)s$/.test(agent.at(-1)?.normal ?? ''));
+  return isNounPhrase && isActor && !isOneOf(agent.at(-1), GRAMMAR.monthsAndDays) ? agent : [];
 }
 
 function isMovable(subject: Word[]): boolean {
   return (
-    subject.length <= MAX_MOVED_SUBJECT_WORD_COUNT &&
+    subject.length <= MAX_MOVED_WORD_COUNT &&
+    !hasTag(subject[0], 'NUM') &&
     !subject.some((word) => isComma(word) || isVerbal(word))
   );
+}
+
+function isTimeOrPlace(words: Word[]): boolean {
+  const isShortPhrase = isOneOf(words[0], GRAMMAR.movablePrepositions) && words.length <= MAX_MOVED_WORD_COUNT;
+  return words.length === 0 || (isShortPhrase && isCircumstance(words) && !words.some(isVerbal));
 }
 
 /** True if `words` are empty, or a phrase with no second verb that depends on the passive. */

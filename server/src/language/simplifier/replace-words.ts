@@ -29,7 +29,7 @@ export function replaceWords(sentence: string): string {
     if (index < nextIndex) {
       continue;
     }
-    const edit = findEdit(words, index, word);
+    const edit = findEdit(words, index, word, output);
     nextIndex = index + (edit?.wordCount ?? 1);
     if (edit === null) {
       output.push(word);
@@ -45,7 +45,7 @@ export function replaceWords(sentence: string): string {
   return hasCapital(words[0]) ? startSentence(joinWords(output)) : joinWords(output);
 }
 
-function findEdit(words: Word[], index: number, first: Word): Edit | null {
+function findEdit(words: Word[], index: number, first: Word, output: Word[]): Edit | null {
   for (const replacement of findReplacements(words, index)) {
     const wordCount = replacement.keys.length;
     const match = {
@@ -59,7 +59,7 @@ function findEdit(words: Word[], index: number, first: Word): Edit | null {
       isFixed ||
       !fitsContext(replacement.context, match) ||
       !hasCollocate(replacement, match) ||
-      repeatsNeighbor(match)
+      repeatsNeighbor(replacement.text, [...output.slice(-2), ...match.after.slice(0, 2)])
     ) {
       continue;
     }
@@ -87,12 +87,12 @@ function hasCollocate({ collocates }: Replacement, { after }: Match): boolean {
 }
 
 /** Prevents `help and help` from `help and assist`: the writer meant two different things. */
-function repeatsNeighbor({ before, after, plainText }: Match): boolean {
+function repeatsNeighbor(plainText: string, neighbors: Word[]): boolean {
   const stem = plainText.slice(0, MIN_DISTINCTIVE_WORD_LENGTH);
-  return [...before.slice(-2), ...after.slice(0, 2)].some(
+  return neighbors.some(
     (word) =>
-      word.normal === plainText ||
-      (stem.length === MIN_DISTINCTIVE_WORD_LENGTH && word.normal.startsWith(stem)),
+      word.text === plainText ||
+      (stem.length === MIN_DISTINCTIVE_WORD_LENGTH && word.text.startsWith(stem)),
   );
 }
 

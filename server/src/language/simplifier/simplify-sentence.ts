@@ -1,6 +1,7 @@
 import { countWords } from '@offcuff/domain';
 
 import { keepsNumbersAndNegation } from './fidelity';
+import { removeRestatements } from './remove-restatements';
 import { reorderWords } from './reorder-words';
 import { replaceWords } from './replace-words';
 import { splitClauses } from './split-clauses';
@@ -28,7 +29,9 @@ function simplifyQuotation(text: string): string | null {
 function simplifyStatement(text: string): string {
   const statement = text.replace(FINAL_PUNCTUATION, '');
   const punctuation = text.slice(statement.length);
-  const parts = punctuation.includes('?') ? [statement] : splitClauses(statement).map(reorderWords);
+  const parts = punctuation.includes('?')
+    ? [statement]
+    : splitClauses(removeRestatements(statement)).map(reorderWords);
   return (
     parts
       .map(replaceWords)

@@ -24,15 +24,16 @@ import {
   splitAbsolutePhrase,
   splitEarlierAction,
   splitFinalParticiple,
+  splitFinalPastParticiple,
   splitLaterAction,
   splitLeadingParticiple,
 } from './splits/participles';
-import { splitSecondReport } from './splits/reported-speech';
+import { splitFinding, splitSecondReport } from './splits/reported-speech';
 import { splitSecondPredicate } from './splits/shared-subject';
-import { splitNameAside, splitSubjectAside } from './splits/subject-asides';
+import { splitLifeDates, splitNameAside, splitSubjectAside } from './splits/subject-asides';
 import { startSentence, parseWords } from './words';
 
-const MIN_SPLIT_WORD_COUNT = 11;
+const MIN_SPLIT_WORD_COUNT = 10;
 
 const CLAUSE_RULES: BoundaryRule[] = [splitJuxtaposedClause, splitLinkedClause, splitSecondReport];
 const PHRASE_RULES: BoundaryRule[] = [
@@ -44,6 +45,7 @@ const PHRASE_RULES: BoundaryRule[] = [
   splitAbsolutePhrase,
   splitLaterAction,
   splitClassification,
+  splitFinalPastParticiple,
   splitIndefiniteModifier,
 ];
 const ADVERBIAL_RULES: BoundaryRule[] = [
@@ -56,12 +58,14 @@ const ADVERBIAL_RULES: BoundaryRule[] = [
 const SPLIT_RULES: SplitRule[] = [
   splitLeadingClause,
   (words) => splitAtBoundary(words, CLAUSE_RULES),
+  splitLifeDates,
   splitSubjectAside,
   splitLeadingParticiple,
   splitEarlierAction,
   splitNameAside,
   (words) => splitAtBoundary(words, PHRASE_RULES),
   splitLeadingPurpose,
+  splitFinding,
   (words) => splitAtBoundary(words, ADVERBIAL_RULES),
 ];
 

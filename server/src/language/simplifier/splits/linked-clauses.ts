@@ -6,6 +6,7 @@ import {
   containsAny,
   hasTag,
   isComma,
+  isGerund,
   isOneOf,
   joinWords,
   startsWithPhrase,
@@ -92,6 +93,18 @@ function isLinkDetachable(phrase: string, boundary: Boundary, clause: Clause): b
         modifiesMainVerb &&
         leftClause.isPast &&
         !containsAny(left.slice(-1), GRAMMAR.timeUnits)
+      );
+    case 'as':
+      // Before a state, `as` gives a reason. Before an event it may give a time.
+      return (
+        hasComma &&
+        isAssertion(left) &&
+        isAuxiliary(clause.verb) &&
+        clause.opener.length === 0 &&
+        !right.some(isComma) &&
+        hasTag(clause.predicate[1], 'ADJ', 'ADV', 'DET', 'PART') &&
+        !right.some(isReportingVerb) &&
+        !right.some(isGerund)
       );
     case 'since':
       return (

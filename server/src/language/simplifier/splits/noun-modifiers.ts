@@ -16,7 +16,9 @@ import {
 import { hasOpenScope, isFact } from '../scope';
 import {
   containsAny,
+  hasCapital,
   hasTag,
+  isVerbal,
   isComma,
   isGerund,
   isOneOf,
@@ -56,7 +58,9 @@ export function splitFinalRelative(boundary: Boundary): string | null {
     return `${pronoun?.text} of them ${joinWords(right.slice(3))}`;
   }
   const verb = findLeadingVerb(predicate);
-  if (verb === undefined || !isOneOf(pronoun, ['which', 'who'])) {
+  // A prediction at the end of a report is still the speaker's.
+  const isReported = isOneOf(verb, GRAMMAR.modals) && hasOpenScope(left);
+  if (verb === undefined || !isOneOf(pronoun, ['which', 'who']) || isReported) {
     return null;
   }
   const subject =
@@ -99,7 +103,7 @@ export function splitClassification(boundary: Boundary): string | null {
   // The rest of `A kiln is an oven that…` or `It is a problem that…` is the point of the sentence.
   const isDefinition =
     isOneOf(leftClause.subject[0], ['a', 'an', 'this', 'there']) ||
-    isOneOf(head, GRAMMAR.summaryNouns);
+    isOneOf(head, [...GRAMMAR.summaryNouns, ...GRAMMAR.emptyNouns]);
   const modifiesHead =
     head === left.at(-1) ||
     (separator === 'comma' &&
@@ -112,10 +116,22 @@ export function splitClassification(boundary: Boundary): string | null {
   if (reference === null) {
     return null;
   }
+  if (isOneOf(head, GRAMMAR.placeNouns) && isLocation(right) && !leftClause.isPast) {
+    return `${reference.text} is ${joinWords(right)}`;
+  }
   const predicate = isSubjectRelative(right)
     ? joinWords(right.slice(1))
     : describeWithParticiple(right, leftClause, reference);
   return predicate === null ? null : `${reference.text} ${predicate}`;
+}
+
+function isLocation(words: Word[]): boolean {
+  return (
+    isOneOf(words[0], ['in', 'on', 'near']) &&
+    words.length > MIN_RELATIVE_WORD_COUNT &&
+    words.some(hasCapital) &&
+    !words.some(isVerbal)
+  );
 }
 
 function isSubjectRelative(words: Word[]): boolean {
@@ -177,7 +193,7 @@ function endsWithNewReferent(words: Word[]): boolean {
     isIndefinite &&
     !isIntensional &&
     !hasTag(words[beforeIndex - 1], 'AUX') &&
-    !isOneOf(head, [...GRAMMAR.summaryNouns, 'way', 'manner', 'ways'])
+    !isOneOf(head, [...GRAMMAR.summaryNouns, ...GRAMMAR.emptyNouns])
   );
 }
 

@@ -1,5 +1,11 @@
 import { conjugateVerb } from '../../text/inflection';
-import { type Clause, countFiniteVerbs, findLeadingVerb, parseClause } from '../clauses';
+import {
+  type Clause,
+  countFiniteVerbs,
+  findLeadingVerb,
+  isPastForm,
+  parseClause,
+} from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { conjugateBe, isPluralNoun, type Reference, referToSubject } from '../references';
 import { isAssertion, isFact } from '../scope';
@@ -40,6 +46,32 @@ export function splitFinalParticiple(boundary: Boundary): string | null {
   return reference && makeFinite(reference, right, leftClause);
 }
 
+/** `They met at the mill, built in 1820` becomes `They met at the mill. This was built in 1820.` */
+export function splitFinalPastParticiple(boundary: Boundary): string | null {
+  const { left, leftClause, right } = boundary;
+  const participle = findLeadingVerb(right);
+  const describesThing =
+    isOneOf(participle, GRAMMAR.eventParticiples) &&
+    !isOneOf(participle, GRAMMAR.personParticiples);
+  const hasCircumstance =
+    participle !== undefined && isOneOf(right[right.indexOf(participle) + 1], ['in', 'by', 'on']);
+  // After a passive, the participle may be the next item of a list: `built in May, opened in June`.
+  const mayBeList =
+    leftClause.predicate.some((word) => word !== leftClause.verb && isVerbal(word)) ||
+    right.some(isComma);
+  if (
+    !describesThing ||
+    !hasCircumstance ||
+    mayBeList ||
+    !isFinalAside(boundary) ||
+    !isFact(left) ||
+    hasTag(left.at(-1), 'NUM')
+  ) {
+    return null;
+  }
+  return `${isPluralNoun(left.at(-1)) ? 'these were' : 'this was'} ${joinWords(right)}`;
+}
+
 /** `A, with prices rising` becomes `A. Prices rose.` */
 export function splitAbsolutePhrase(boundary: Boundary): string | null {
   const { left, leftClause, right } = boundary;
@@ -48,12 +80,19 @@ export function splitAbsolutePhrase(boundary: Boundary): string | null {
   }
   const verbIndex = right.findIndex(isVerbal);
   const subject = right.slice(1, verbIndex);
+  const hasPastForm = right.some((word) => isVerbal(word) && isPastForm(word));
   const isSimpleSubject =
-    subject.length > 0 &&
+    hasTag(subject[0], 'DET', 'PROPN', 'PRON') &&
     hasTag(subject.at(-1), 'NOUN', 'PROPN') &&
     !subject.some((word) => hasTag(word, 'ADP', 'CCONJ', 'PUNCT'));
   // `the gold going to Peru and the silver to Chile` leaves out a second verb.
-  if (!isGerund(right[verbIndex]) || !isSimpleSubject || containsAny(right, ['and', 'being'])) {
+  if (
+    !isGerund(right[verbIndex]) ||
+    !isSimpleSubject ||
+    containsAny(right, ['and', 'being']) ||
+    hasPastForm ||
+    isOneOf(leftClause.verb, ['has', 'have'])
+  ) {
     return null;
   }
   return makeFinite(

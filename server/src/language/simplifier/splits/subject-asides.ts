@@ -7,7 +7,14 @@ import {
   isPastForm,
   parseClause,
 } from '../clauses';
-import { conjugateBe, findFinalName, type Reference, referToSubject } from '../references';
+import { GRAMMAR } from '../grammar';
+import {
+  conjugateBe,
+  findComplementHead,
+  findFinalName,
+  type Reference,
+  referToSubject,
+} from '../references';
 import {
   containsAny,
   hasTag,
@@ -16,11 +23,17 @@ import {
   isDash,
   isOneOf,
   joinWords,
+  parseWords,
   type Word,
 } from '../words';
 import { describeWithParticiple } from './participles';
 
 const MIN_ASIDE_WORD_COUNT = 3;
+const FULL_DATE = String.raw`(?:\d\d? \p{L}+|\p{L}+ \d\d?,) \d{4}`;
+const LIFE_DATES = new RegExp(
+  String.raw`^([^(]+) \((${FULL_DATE}) ?[–—-]? ?(${FULL_DATE})\)(.+)$`,
+  'u',
+);
 
 /** `The bridge, which opened in May, is closed` becomes `The bridge opened in May. It is closed.` */
 export function splitSubjectAside(words: Word[]): string[] | null {
@@ -93,7 +106,9 @@ function describeAside(aside: Word[], clause: Clause, reference: Reference): str
     return findLeadingVerb(rest) === undefined ? null : joinWords(rest);
   }
   if (findLeadingVerb(aside) !== undefined) {
-    return describeWithParticiple(aside, clause, reference);
+    return containsAny(aside, ['which', 'who'])
+      ? null
+      : describeWithParticiple(aside, clause, reference);
   }
   const isRole =
     hasTag(first, 'NOUN', 'PROPN') &&
@@ -122,7 +137,7 @@ export function splitNameAside(words: Word[]): string[] | null {
     const name = findFinalName(before);
     const clause = parseClause([...before, ...after]);
     const continuesClause =
-      hasTag(after[0], 'ADP', 'PART') && !isOneOf(after[0], ['including', 'such']);
+      hasTag(after[0], 'ADP', 'PART') && !containsAny(after.slice(0, 2), ['including', 'such', 'which', 'whom']) && !hasCapital(aside[0]);
     if (name !== null && clause !== null && continuesClause) {
       const description = describeAside(aside, clause, { text: name, isPlural: false });
       if (description !== null) {
@@ -131,4 +146,21 @@ export function splitNameAside(words: Word[]): string[] | null {
     }
   }
   return null;
+}
+
+/** `Ada Ray (1 May 1901 – 2 June 1980) was a chemist` gets the sentence `Ada Ray lived from… to…` */
+export function splitLifeDates(words: Word[]): string[] | null {
+  const [, name, birthDate, deathDate, rest] = LIFE_DATES.exec(joinWords(words)) ?? [];
+  const clause = name === undefined ? null : parseClause(parseWords(`${name}${rest}`));
+  const head = clause === null ? undefined : findComplementHead(clause);
+  return isPersonNoun(head)
+    ? [`${name}${rest}`, `${name} lived from ${birthDate} to ${deathDate}`]
+    : null;
+}
+
+function isPersonNoun(word: Word | undefined): boolean {
+  return (
+    /(?:[eo]r|ist|ian|ess|man|wright|poet|ect)$/.test(word?.normal ?? '') &&
+    !isOneOf(word, GRAMMAR.inanimateNouns)
+  );
 }
