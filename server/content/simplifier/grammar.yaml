@@ -231,6 +231,11 @@ stateParticiples:
     considered,
     abbreviated,
     spelled,
+    managed,
+    operated,
+    funded,
+    led,
+    headed,
   ]
 eventParticiples:
   [
@@ -260,6 +265,17 @@ eventParticiples:
     raised,
     invented,
     composed,
+    presented,
+    announced,
+    conducted,
+    made,
+    found,
+    painted,
+    filmed,
+    approved,
+    adopted,
+    proposed,
+    commissioned,
   ]
 
 # Those of eventParticiples that describe a person.
@@ -322,11 +338,54 @@ summaryNouns:
   ]
 
 # These say nothing without the clause that follows them.
-emptyNouns: [way, ways, manner, thing, things, person, man, woman, idea, hypothesis, theory, term, word, name, concept, procedure, problem, issue, question, place, time, situation, condition]
+emptyNouns:
+  [
+    way,
+    ways,
+    manner,
+    thing,
+    things,
+    person,
+    man,
+    woman,
+    idea,
+    hypothesis,
+    theory,
+    term,
+    word,
+    name,
+    concept,
+    procedure,
+    problem,
+    issue,
+    question,
+    place,
+    time,
+    situation,
+    condition,
+  ]
 
 # A subject with one of these heads can be called “it”.
-organizationNouns: [agency, association, commission, committee, company, council, department, foundation, government, institute, library, ministry, museum, organization, university]
-inanimateNouns: [
+organizationNouns:
+  [
+    agency,
+    association,
+    commission,
+    committee,
+    company,
+    council,
+    department,
+    foundation,
+    government,
+    institute,
+    library,
+    ministry,
+    museum,
+    organization,
+    university,
+  ]
+inanimateNouns:
+  [
     act,
     agency,
     agreement,
@@ -597,10 +656,108 @@ monthsAndDays:
 clauseOpeners: [although, though, whereas, while, whilst, unless]
 infinitiveVerbs: [aim, aims, hope, hopes, need, needs, plan, plans]
 
-# “X is a town in Y” can say where in a sentence of its own.
-placeNouns: [town, city, village, district, county, province, region, area, municipality, suburb, island, lake, river, mountain, park, station, airport, school, university, college, museum, church, castle, building, hotel, hospital, stadium, bridge, valley, township, commune, community]
+exampleMarkers: [including, such as]
+languages:
+  [
+    Arabic,
+    Chinese,
+    Czech,
+    Danish,
+    Dutch,
+    Finnish,
+    French,
+    Gaelic,
+    German,
+    Greek,
+    Hebrew,
+    Hindi,
+    Hungarian,
+    Irish,
+    Italian,
+    Japanese,
+    Korean,
+    Latin,
+    Norwegian,
+    Persian,
+    Polish,
+    Portuguese,
+    Romanian,
+    Russian,
+    Spanish,
+    Swedish,
+    Turkish,
+    Ukrainian,
+    Welsh,
+  ]
+measureUnits:
+  [
+    km,
+    kilometers,
+    kilometres,
+    m,
+    meters,
+    metres,
+    cm,
+    centimeters,
+    centimetres,
+    mm,
+    mi,
+    mile,
+    miles,
+    ft,
+    feet,
+    in,
+    inches,
+    kg,
+    lb,
+    pounds,
+    mph,
+    km/h,
+    acres,
+    ha,
+    hectares,
+  ]
 
-timeUnits: [second,
+# “X is a town in Y” can say where in a sentence of its own.
+placeNouns:
+  [
+    town,
+    city,
+    village,
+    district,
+    county,
+    province,
+    region,
+    area,
+    municipality,
+    suburb,
+    island,
+    lake,
+    river,
+    mountain,
+    park,
+    station,
+    airport,
+    school,
+    university,
+    college,
+    museum,
+    church,
+    castle,
+    building,
+    hotel,
+    hospital,
+    stadium,
+    bridge,
+    valley,
+    township,
+    commune,
+    community,
+  ]
+
+timeUnits:
+  [
+    second,
     seconds,
     minute,
     minutes,
@@ -757,7 +914,6 @@ phraseLinks:
     in spite of,
     as a result of,
     in response to,
-    as part of,
     after,
   ]
 

@@ -1,9 +1,4 @@
 # Fixed terms and idioms. No word inside one is replaced, in any inflection.
-- abandon a plan
-- abandon hope
-- abandon ship
-- abandon the idea
-- abandon the plan
 - adverse event
 - adverse weather
 - all manner of
@@ -63,6 +58,7 @@
 - frequently asked
 - fundamental frequency
 - generally considered to
+- generally speaking
 - generate electricity
 - generate power
 - genetic modification
@@ -102,7 +98,9 @@
 - multiple sclerosis
 - nation state
 - new beginning
+- normally distributed
 - not entirely
+- not nearly
 - not particularly
 - null hypothesis
 - of consequence

@@ -53,7 +53,6 @@
     neighbouring: nearby
     notable: important
     novel: new
-    numerous: many
     ongoing: continuing
     ostensible: apparent
     overarching: overall

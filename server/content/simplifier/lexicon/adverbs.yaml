@@ -2,7 +2,7 @@
   example:
     input: Prices rose rapidly.
     output: Prices rose quickly.
-  counterExample: Prices rose more swiftly.
+  counterExample: The rapidly rising price fell.
   replacements:
     abruptly: suddenly
     additionally: also
@@ -11,7 +11,6 @@
     amicably: peacefully
     anew: again
     annually: yearly
-    approximately: roughly
     aptly: suitably
     candidly: honestly
     cautiously: carefully
@@ -22,7 +21,6 @@
     conceivably: possibly
     concisely: briefly
     consequently: therefore
-    considerably: greatly
     conventionally: usually
     courageously: bravely
     courteously: politely
@@ -64,6 +62,7 @@
     merely: only
     meticulously: carefully
     mistakenly: wrongly
+    nearly: almost
     occasionally: sometimes
     oftentimes: often
     ordinarily: usually
@@ -168,7 +167,7 @@
   example:
     input: It costs approximately 50 euros.
     output: It costs about 50 euros.
-  counterExample: It lies in the region of Kent.
+  counterExample: It is approximately correct.
   replacements:
     a maximum of: up to
     a minimum of: at least
@@ -192,6 +191,7 @@
     output: It was first built in May.
   counterExample: It was blue originally.
   replacements:
+    considerably: greatly
     exclusively: only
     extensively: widely
     generally: usually

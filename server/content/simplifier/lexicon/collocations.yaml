@@ -23,7 +23,21 @@
     fulfill: meet
 
 - context: transitiveVerb
-  collocates: [method, technique, strategy, approach, tool, technology, tactic, mechanism, system, term, model, device]
+  collocates:
+    [
+      method,
+      technique,
+      strategy,
+      approach,
+      tool,
+      technology,
+      tactic,
+      mechanism,
+      system,
+      term,
+      model,
+      device,
+    ]
   example:
     input: They employ a new method.
     output: They use a new method.
@@ -63,7 +77,31 @@
     cultivate: grow
 
 - context: activeVerb
-  collocates: [car, good, product, protein, chemical, enzyme, hormone, wine, cheese, oil, steel, sound, copy, model, part, device, toy, molecule, version, film, video, map]
+  collocates:
+    [
+      car,
+      good,
+      product,
+      protein,
+      chemical,
+      enzyme,
+      hormone,
+      wine,
+      cheese,
+      oil,
+      steel,
+      sound,
+      copy,
+      model,
+      part,
+      device,
+      toy,
+      molecule,
+      version,
+      film,
+      video,
+      map,
+    ]
   example:
     input: The plant produces cars.
     output: The plant makes cars.
@@ -75,7 +113,8 @@
     synthesize: make
 
 - context: transitiveVerb
-  collocates: [task, test, experiment, analysis, check, calculation, work, job, operation, search, study]
+  collocates:
+    [task, test, experiment, analysis, check, calculation, work, job, operation, search, study]
   example:
     input: We performed a test.
     output: We did a test.
@@ -85,16 +124,6 @@
     execute: do
     perform: do
     undertake: do
-
-- context: transitiveVerb
-  collocates: [data, information, evidence]
-  example:
-    input: We collected data.
-    output: We gathered data.
-  counterExample: We collected the children.
-  replacements:
-    collect: gather
-    compile: gather
 
 - context: activeVerb
   collocates: [cause, age, source, identity, origin, reason, answer]
@@ -108,7 +137,86 @@
     pinpoint: find
 
 - context: preposition
-  collocates: [death, war, release, election, defeat, success, attack, meeting, collapse, end, announcement, resignation, retirement, departure, accident, crash, victory, loss, review, decision, launch, investigation, vote, introduction, completion, publication, arrival, outbreak]
+  collocates:
+    [
+      death,
+      war,
+      release,
+      election,
+      defeat,
+      success,
+      attack,
+      meeting,
+      collapse,
+      end,
+      announcement,
+      resignation,
+      retirement,
+      departure,
+      accident,
+      crash,
+      victory,
+      loss,
+      review,
+      decision,
+      launch,
+      investigation,
+      vote,
+      introduction,
+      completion,
+      publication,
+      arrival,
+      outbreak,
+      breakup,
+      closure,
+      dissolution,
+      invasion,
+      revolution,
+      merger,
+      acquisition,
+      creation,
+      formation,
+      establishment,
+      destruction,
+      construction,
+      discovery,
+      assassination,
+      marriage,
+      divorce,
+      birth,
+      graduation,
+      return,
+      fall,
+      rise,
+      earthquake,
+      fire,
+      flood,
+      storm,
+      disaster,
+      trial,
+      arrest,
+      appointment,
+      approval,
+      withdrawal,
+      surrender,
+      signing,
+      opening,
+      injury,
+      surgery,
+      treatment,
+      battle,
+      strike,
+      protest,
+      referendum,
+      inquiry,
+      consultation,
+      scandal,
+      crisis,
+      failure,
+      removal,
+      expiry,
+      coup,
+    ]
   example:
     input: He left following the war.
     output: He left after the war.
@@ -132,7 +240,40 @@
     significant: big
 
 - context: simpleObjectVerb
-  collocates: [evidence, information, support, advice, detail, example, access, help, data, explanation, answer, insight, protection, guidance, feedback, reason, clue, value, care, training, description, overview, account, estimate, opportunity, chance, money, funding, assistance, warning, proof]
+  collocates:
+    [
+      evidence,
+      information,
+      support,
+      advice,
+      detail,
+      example,
+      access,
+      help,
+      data,
+      explanation,
+      answer,
+      insight,
+      protection,
+      guidance,
+      feedback,
+      reason,
+      clue,
+      value,
+      care,
+      training,
+      description,
+      overview,
+      account,
+      estimate,
+      opportunity,
+      chance,
+      money,
+      funding,
+      assistance,
+      warning,
+      proof,
+    ]
   example:
     input: They provide advice.
     output: They give advice.
@@ -142,7 +283,23 @@
     supply: give
 
 - context: activeVerb
-  collocates: [degree, study, course, work, project, task, race, book, novel, training, education, construction, mission, journey]
+  collocates:
+    [
+      degree,
+      study,
+      course,
+      work,
+      project,
+      task,
+      race,
+      book,
+      novel,
+      training,
+      education,
+      construction,
+      mission,
+      journey,
+    ]
   example:
     input: She completed her degree.
     output: She finished her degree.
@@ -151,7 +308,8 @@
     complete: finish
 
 - context: activeVerb
-  collocates: [control, power, office, command, responsibility, role, position, title, throne, leadership]
+  collocates:
+    [control, power, office, command, responsibility, role, position, title, throne, leadership]
   example:
     input: He assumed control.
     output: He took control.
@@ -182,7 +340,8 @@
     secure: get
 
 - context: attributiveAdjective
-  collocates: [change, difference, increase, adjustment, decrease, effect, amount, improvement, rise]
+  collocates:
+    [change, difference, increase, adjustment, decrease, effect, amount, improvement, rise]
   example:
     input: They made a slight adjustment.
     output: They made a small change.
@@ -196,7 +355,25 @@
     slight: small
 
 - context: preposition
-  collocates: [world, country, region, europe, asia, africa, america, city, state, empire, island, area, body, nation, continent, land]
+  collocates:
+    [
+      world,
+      country,
+      region,
+      europe,
+      asia,
+      africa,
+      america,
+      city,
+      state,
+      empire,
+      island,
+      area,
+      body,
+      nation,
+      continent,
+      land,
+    ]
   example:
     input: It spread throughout the region.
     output: It spread all over the area.
@@ -214,7 +391,30 @@
     throughout: all through
 
 - context: activeVerb
-  collocates: [company, school, system, committee, office, base, fund, program, network, government, business, colony, center, institute, headquarters, organization, commission, court, university, college, camp]
+  collocates:
+    [
+      company,
+      school,
+      system,
+      committee,
+      office,
+      base,
+      fund,
+      program,
+      network,
+      government,
+      business,
+      colony,
+      center,
+      institute,
+      headquarters,
+      organization,
+      commission,
+      court,
+      university,
+      college,
+      camp,
+    ]
   example:
     input: They established a company.
     output: They set up a company.
@@ -232,7 +432,8 @@
     during: in
 
 - context: attributiveAdjective
-  collocates: [storm, heat, wind, pressure, feeling, interest, earthquake, competition, light, smell]
+  collocates:
+    [storm, heat, wind, pressure, feeling, interest, earthquake, competition, light, smell]
   example:
     input: They felt intense heat.
     output: They felt strong heat.
@@ -253,10 +454,77 @@
     prevent: stop
 
 - context: filler
-  collocates: [complete, launch, enter, land, deploy, finish, install, pass, win, achieve, establish, reach, develop, create]
+  collocates:
+    [
+      complete,
+      launch,
+      enter,
+      land,
+      deploy,
+      finish,
+      install,
+      pass,
+      win,
+      achieve,
+      establish,
+      reach,
+      develop,
+      create,
+    ]
   example:
     input: They successfully launched it.
     output: They launched it.
   counterExample: They successfully argued the case.
   replacements:
     successfully: ''
+
+- context: activeVerb
+  collocates: [character, role]
+  example:
+    input: She portrayed the character.
+    output: She played the character.
+  counterExample: She portrayed the town well.
+  replacements:
+    portray: play
+
+- context: activeVerb
+  collocates:
+    [
+      service,
+      business,
+      company,
+      train,
+      bus,
+      flight,
+      route,
+      store,
+      shop,
+      hotel,
+      network,
+      school,
+      station,
+    ]
+  example:
+    input: They operate a service.
+    output: They run a service.
+  counterExample: They operate a crane.
+  replacements:
+    operate: run
+
+- context: activeVerb
+  collocates: [support, interest, concern, sympathy, emotion, anger]
+  example:
+    input: He expressed support.
+    output: He showed support.
+  counterExample: He expressed a gene.
+  replacements:
+    express: show
+
+- context: activeVerb
+  collocates: [plan, idea, project, attempt, effort, hope, policy, practice, career, search]
+  example:
+    input: They abandoned the plan.
+    output: They gave up the plan.
+  counterExample: They abandoned the dog.
+  replacements:
+    abandon: give up

@@ -2,7 +2,7 @@
   example:
     input: The mill is situated in Kent.
     output: The mill is in Kent.
-  counterExample: A mill situated in Kent closed.
+  counterExample: They situated the mill well.
   replacements:
     also known as: also called
     associated with: linked to
@@ -27,7 +27,10 @@
     in operation: running
     in opposition to: against
     in the vicinity of: near
+    initially a: at first a
+    initially an: at first an
     known as: called
+    largely due to: mostly because of
     located about: about
     located along: along
     located approximately: about
@@ -40,6 +43,7 @@
     located on: 'on'
     located outside: outside
     located within: in
+    mainly due to: mainly because of
     notable for: known for
     noted for: known for
     now known as: now called
@@ -50,7 +54,11 @@
     of significance: important
     often considered: often seen as
     opposed to: against
+    originally a: at first a
+    originally an: at first an
     otherwise known as: also called
+    partly due to: partly because of
+    primarily due to: mainly because of
     referred to as: called
     regarded as: seen as
     required for: needed for
@@ -220,11 +228,13 @@
     in the midst of: in the middle of
     in the vicinity of: near
     in the wake of: after
+    inside of: inside
     irrespective of: regardless of
     notwithstanding: despite
     on account of: because of
     on the outskirts of: on the edge of
     on the subject of: about
+    outside of: outside
     over the course of: over
     owing to: because of
     pertaining to: about
@@ -240,6 +250,7 @@
     under the auspices of: with the support of
     underneath: under
     upon: 'on'
+    via: through
     vis-à-vis: in relation to
     with the aid of: with the help of
     with the exception of: except for
@@ -382,7 +393,6 @@
     in their entirety: in full
     in this manner: in this way
     initially known as: first called
-    inside of: inside
     inter alia: among other things
     is able to: can
     is dependent on: depends on
@@ -415,7 +425,6 @@
     most notably: especially
     most severe: worst
     null and void: invalid
-    off of: 'off'
     often referred to as: often called
     on a daily basis: every day
     on a monthly basis: every month
@@ -433,7 +442,6 @@
     one another: each other
     originally called: first called
     originally known as: first called
-    outside of: outside
     past history: history
     per annum: a year
     per capita: per person
@@ -510,6 +518,7 @@
   counterExample: They felt entitled to more.
   replacements:
     are named: are called
+    by the name of: called
     dubbed: called
     entitled: called
     is named: is called
@@ -532,6 +541,7 @@
     argued that: said that
     became involved in: got involved in
     boasts: has
+    came to be known as: became known as
     ceased to exist: ended
     commenced: started
     commented: said
@@ -542,6 +552,7 @@
     consists mostly of: is mostly
     consists primarily of: is mostly
     constitutes: is
+    debuted: first appeared
     denotes: means
     departed: left
     developed into: became
@@ -554,13 +565,13 @@
     founded: started
     gave birth to: had
     has a tendency to: tends to
+    is believed to: is thought to
     is composed of: is made of
     is derived from: comes from
     is equipped with: has
-    is home to: has
     is in possession of: has
     is intended to: is meant to
-    is situated: lies
+    is regarded as: is seen as
     lacked: did not have
     lacks: does not have
     lies at: is at
@@ -568,12 +579,20 @@
     lies in: is in
     lies near: is near
     lies on: is on
+    made her debut: first appeared
+    made his debut: first appeared
+    made its debut: first appeared
     occurred: happened
     occurs when: happens when
     originated: started
     originates from: comes from
+    passed away: died
     persists: continues
+    played a part in: had a part in
+    played a role in: had a part in
     possesses: has
+    proved to be: turned out to be
+    proves to be: turns out to be
     remained: stayed
     remains: is still
     remarked: said
@@ -585,6 +604,7 @@
     resides: lives
     served as: was
     serves as: is
+    sought refuge: looked for safety
     stated: said
     suffered from: had
     suffers from: has
@@ -593,6 +613,7 @@
     was derived from: came from
     was equipped with: had
     was established: was set up
+    went on to become: later became
 
 - context: betweenNouns
   example:
@@ -600,21 +621,41 @@
     output: We grow crops like rice.
   counterExample: The noise was such as to wake us.
   replacements:
+    as opposed to: rather than
+    associated with: linked to
     composed of: made of
     comprised of: made up of
     comprising: made up of
     concerning: about
+    consisting of: made up of
     containing: with
+    derived from: taken from
     featuring: with
+    in conjunction with: with
     located at: at
     located in: in
     located near: near
     located on: 'on'
+    located within: in
+    most notably: especially
+    notably: especially
+    originating from: coming from
+    originating in: from
+    regarded as: seen as
     regarding: about
     residing in: living in
+    situated at: at
     situated in: in
+    situated near: near
     situated on: 'on'
     such as: like
+    that is called: called
+    that is known as: called
+    that is located in: in
+    which is called: called
+    which is known as: called
+    which is located in: in
+    who are aged: aged
 
 - context: inObjectList
   example:

@@ -130,7 +130,6 @@
     output: She got a visa.
   counterExample: A visa was obtained.
   replacements:
-    abandon: leave
     abut: border
     accompany: go with
     accomplish: achieve

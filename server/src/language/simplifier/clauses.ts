@@ -5,6 +5,7 @@ import {
   hasTag,
   isAdverbial,
   isComma,
+  isGerund,
   isOneOf,
   isVerbal,
   type Word,
@@ -22,7 +23,6 @@ export interface Clause {
 }
 
 const AUXILIARIES = [...GRAMMAR.modals, ...GRAMMAR.presentAuxiliaries, ...GRAMMAR.pastAuxiliaries];
-const OPENER_PARTICIPLE = /(?:ed|ing|^born|^known|^given)$/;
 
 /** Returns the parts of `words`, or null unless they clearly form an independent clause. */
 export function parseClause(words: Word[]): Clause | null {
@@ -113,7 +113,7 @@ function canStartOpener(word: Word | undefined): boolean {
     (hasTag(word, 'ADP', 'SCONJ', 'ADV', 'PART', 'CCONJ') &&
       !isOneOf(word, ['there', 'how', 'why', 'that'])) ||
     isOneOf(word, ['due', 'prior', 'today', 'yesterday']) ||
-    (hasTag(word, 'VERB') && OPENER_PARTICIPLE.test(word?.normal ?? ''))
+    (word !== undefined && hasTag(word, 'VERB') && (isGerund(word) || isPastForm(word)))
   );
 }
 

@@ -54,7 +54,8 @@ const CONTEXT_TESTS = {
   adverb: (match) =>
     acceptsDegree(match) &&
     !hasTag(match.after[0], 'CCONJ') &&
-    !hasTag(match.before.at(-1), 'DET', 'ADP') &&
+    !hasTag(match.before.at(-1), 'DET') &&
+    !(hasTag(match.before.at(-1), 'ADP') && hasTag(match.after[0], 'VERB')) &&
     !isOneOf(match.before.at(-1), ['than', ...GRAMMAR.possessives]),
   degreeAdverb: (match) =>
     acceptsDegree(match) &&
@@ -66,7 +67,9 @@ const CONTEXT_TESTS = {
   beforeName: ({ after }) => after.slice(0, 2).some((word) => hasCapital(word) || word.isQuoted),
   beforeMainWord: (match) =>
     hasTag(match.after[0], 'VERB') && acceptsDegree(match) && !hasTag(match.before.at(-1), 'DET'),
-  afterSubject: (match) => hasTag(match.first, 'VERB', 'AUX') && !hasTag(match.after[0], 'ADV', 'NUM') &&
+  afterSubject: (match) =>
+    hasTag(match.first, 'VERB', 'AUX') &&
+    !hasTag(match.before.at(-1), 'ADJ', 'DET') &&
     parseClause([...match.before, match.first, ...match.after])?.verb === match.first &&
     match.after.length > 0 &&
     !isOneOf(match.after[0], ['to']),
@@ -125,7 +128,9 @@ function isVerb(match: Match): boolean {
   const isModifier =
     isOneOf(previous, ['a', 'an', 'the', "'s", '’s', ...GRAMMAR.possessives]) ||
     (isParticiple && hasTag(previous, 'ADJ')) ||
-    (isPastForm(first) && hasTag(previous, 'ADP', 'VERB', 'PART') && hasTag(after[0], 'NOUN', 'ADJ'));
+    (isPastForm(first) &&
+      hasTag(previous, 'ADP', 'VERB', 'PART') &&
+      hasTag(after[0], 'NOUN', 'ADJ'));
   // `set up it` is ungrammatical: a pronoun has to precede the particle.
   const strandsPronoun =
     GRAMMAR.separableParticles.some((particle) => plainText.endsWith(` ${particle}`)) &&
@@ -150,9 +155,12 @@ function isPassive(match: Match): boolean {
 
 /** A noun inside a compound is often half of a technical term. */
 function isHeadNoun({ before, first, after }: Match): boolean {
-  return (
-    hasTag(first, 'NOUN') && !hasTag(after[0], 'NOUN', 'PROPN') && !hasTag(before.at(-1), 'NOUN')
-  );
+  const [next] = after;
+  // A bare verb cannot agree with a singular noun, so it is a mistagged noun: `residence permit`.
+  const precedesNoun =
+    hasTag(next, 'NOUN', 'PROPN') ||
+    (hasTag(next, 'VERB') && next?.normal === next?.lemma && first.normal === first.lemma);
+  return hasTag(first, 'NOUN') && !precedesNoun && !hasTag(before.at(-1), 'NOUN');
 }
 
 /** A filler can go from before a verb, but `not actually` and `more successfully` need it. */

@@ -20,11 +20,14 @@ function findCorrectTag(
   following: Token[],
 ): PartOfSpeech | null {
   if (previous === undefined) {
-    return GRAMMAR.clauseOpeners.includes(token.normal) ? 'SCONJ' : null;
+    return findFirstWordTag(token);
   }
   if (isCapitalized(token.text)) {
     const isOpenClass = ['NOUN', 'VERB', 'ADJ'].includes(token.partOfSpeech);
     return isOpenClass && isCapitalized(previous.text) && previous.start > 0 ? 'PROPN' : null;
+  }
+  if (token.partOfSpeech === 'ADV') {
+    return previous.normal === 'the' && following[0]?.partOfSpeech === 'AUX' ? 'NOUN' : null;
   }
   if (token.partOfSpeech === 'VERB') {
     return token.normal.endsWith('s') && following[0]?.normal === 'of' && token.lemma !== 'consist'
@@ -32,6 +35,16 @@ function findCorrectTag(
       : null;
   }
   return isHiddenVerb(previous, token, following) ? 'VERB' : null;
+}
+
+/** The capital of a first word makes the tagger prefer a proper noun. */
+function findFirstWordTag({ normal }: Token): PartOfSpeech | null {
+  if (GRAMMAR.clauseOpeners.includes(normal)) {
+    return 'SCONJ';
+  }
+  return [...GRAMMAR.eventParticiples, ...GRAMMAR.stateParticiples].includes(normal)
+    ? 'VERB'
+    : null;
 }
 
 function isHiddenVerb(previous: Token, token: Token, [next, afterNext]: Token[]): boolean {

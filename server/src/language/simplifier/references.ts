@@ -32,6 +32,9 @@ export function referToSubject(subject: Word[]): Reference | null {
       isPlural: isOneOf(first, ['i', 'we', 'you', 'they', 'these']),
     };
   }
+  if (/ et al\.?$/.test(joinWords(subject))) {
+    return PLURAL_REFERENCE;
+  }
   const headPhrase = getHeadPhrase(subject);
   const head = headPhrase.at(-1);
   if (!hasTag(head, 'NOUN', 'PROPN') || isOneOf(head, GRAMMAR.partitiveNouns)) {

@@ -100,7 +100,8 @@ function makeActive(words: Word[]): string | null {
     verb === null ||
     !isAssertion(words) ||
     !isMovable(clause.subject) ||
-    !isTimeOrPlace(circumstance) || !isCircumstance(tail)
+    !isTimeOrPlace(circumstance) ||
+    !isCircumstance(tail)
   ) {
     return null;
   }
@@ -134,7 +135,11 @@ function findAgent(words: Word[]): Word[] {
   const endIndex = words.findIndex((word) => isOneOf(word, AGENT_FOLLOWERS));
   const agent = endIndex === -1 ? words : words.slice(0, endIndex);
   const isNounPhrase = !agent.some(
-    (word) => isVerbal(word) || hasTag(word, 'PUNCT', 'NUM') || (hasTag(word, 'ADP') && word.normal !== 'of'));
+    (word) =>
+      isVerbal(word) ||
+      hasTag(word, 'PUNCT', 'NUM') ||
+      (hasTag(word, 'ADP') && word.normal !== 'of'),
+  );
   const isActor =
     agent.some(hasCapital) ||
     (isPluralNoun(agent.at(-1)) && /(?:er|or|ist|ian)s$/.test(agent.at(-1)?.normal ?? ''));
@@ -150,7 +155,8 @@ function isMovable(subject: Word[]): boolean {
 }
 
 function isTimeOrPlace(words: Word[]): boolean {
-  const isShortPhrase = isOneOf(words[0], GRAMMAR.movablePrepositions) && words.length <= MAX_MOVED_WORD_COUNT;
+  const isShortPhrase =
+    isOneOf(words[0], GRAMMAR.movablePrepositions) && words.length <= MAX_MOVED_WORD_COUNT;
   return words.length === 0 || (isShortPhrase && isCircumstance(words) && !words.some(isVerbal));
 }
 

@@ -1,5 +1,6 @@
 import { countWords } from '@offcuff/domain';
 
+import { detachNotes } from './detach-notes';
 import { keepsNumbersAndNegation } from './fidelity';
 import { removeRestatements } from './remove-restatements';
 import { reorderWords } from './reorder-words';
@@ -14,7 +15,13 @@ const FINAL_PUNCTUATION = /[.,;:!?…]*$/;
 /** Returns a plainer version of one sentence, or `sentence` itself if no rule is sure to apply. */
 export function simplifySentence(sentence: string): string {
   const text = sentence.trim().replace(/\s+/g, ' ');
-  const simplified = simplifyQuotation(text) ?? simplifyStatement(text);
+  // A note can only follow a sentence that ends with a full stop.
+  const { mainText, notes } = text.endsWith('.')
+    ? detachNotes(text)
+    : { mainText: text, notes: [] };
+  const simplified = [simplifyQuotation(mainText) ?? simplifyStatement(mainText), ...notes].join(
+    ' ',
+  );
   return simplified !== text && keepsNumbersAndNegation(text, simplified) ? simplified : sentence;
 }
 
@@ -32,14 +39,10 @@ function simplifyStatement(text: string): string {
   const parts = punctuation.includes('?')
     ? [statement]
     : splitClauses(removeRestatements(statement)).map(reorderWords);
-  return (
-    parts
-      .map(replaceWords)
-      .map((part, index) => (index < parts.length - 1 ? endSentence(part) : part))
-      .join(' ') + punctuation
-  );
+  return parts.map(replaceWords).reduce(joinStatements) + punctuation;
 }
 
-function endSentence(statement: string): string {
-  return statement.endsWith('.') ? statement : `${statement}.`;
+function joinStatements(first: string, second: string): string {
+  const endsInAbbreviation = first.endsWith('.');
+  return `${first}${endsInAbbreviation ? '' : '.'} ${second}`;
 }

@@ -30,10 +30,10 @@ import {
 } from './splits/participles';
 import { splitFinding, splitSecondReport } from './splits/reported-speech';
 import { splitSecondPredicate } from './splits/shared-subject';
-import { splitLifeDates, splitNameAside, splitSubjectAside } from './splits/subject-asides';
+import { splitInnerExamples, splitObjectAside, splitSubjectAside } from './splits/inner-asides';
 import { startSentence, parseWords } from './words';
 
-const MIN_SPLIT_WORD_COUNT = 10;
+const MIN_SPLIT_WORD_COUNT = 9;
 
 const CLAUSE_RULES: BoundaryRule[] = [splitJuxtaposedClause, splitLinkedClause, splitSecondReport];
 const PHRASE_RULES: BoundaryRule[] = [
@@ -58,11 +58,11 @@ const ADVERBIAL_RULES: BoundaryRule[] = [
 const SPLIT_RULES: SplitRule[] = [
   splitLeadingClause,
   (words) => splitAtBoundary(words, CLAUSE_RULES),
-  splitLifeDates,
   splitSubjectAside,
   splitLeadingParticiple,
   splitEarlierAction,
-  splitNameAside,
+  splitInnerExamples,
+  splitObjectAside,
   (words) => splitAtBoundary(words, PHRASE_RULES),
   splitLeadingPurpose,
   splitFinding,

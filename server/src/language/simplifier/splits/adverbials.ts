@@ -15,8 +15,8 @@ import {
 } from '../words';
 import { type Boundary, runsToEnd } from './boundaries';
 
-const MIN_ADVERBIAL_WORD_COUNT = 6;
-const MIN_MAIN_WORD_COUNT = 7;
+const MIN_ADVERBIAL_WORD_COUNT = 5;
+const MIN_MAIN_WORD_COUNT = 6;
 
 /** True if `right` is a long last phrase that can only modify the main verb. */
 function modifiesMainVerb({ separator, left, leftClause, right }: Boundary): boolean {

@@ -82,11 +82,14 @@ function isLinkDetachable(phrase: string, boundary: Boundary, clause: Clause): b
     case 'whereas':
     case 'even though':
       return true;
-    case 'because':
     case 'so that':
       return (
-        isAssertion(left) && (hasComma || modifiesMainVerb) && !containsAny(right, ['may', 'might'])
+        isAssertion(left) &&
+        (hasComma || (modifiesMainVerb && leftClause.verb.lemma !== 'be')) &&
+        !containsAny(right, ['may', 'might'])
       );
+    case 'because':
+      return isAssertion(left) && (hasComma || modifiesMainVerb);
     case 'after':
       return (
         isFact(left) &&

@@ -41,7 +41,7 @@ const QUANTIFIERS = [
   'some',
   'two',
 ];
-const MIN_RELATIVE_WORD_COUNT = 5;
+const MIN_RELATIVE_WORD_COUNT = 4;
 
 /** `A, which helps` becomes `A. This helps.` `This` can stand for a noun or for the whole clause. */
 export function splitFinalRelative(boundary: Boundary): string | null {
@@ -82,6 +82,13 @@ function showsNumber(verb: Word): boolean {
 }
 
 function referToThing({ left, leftClause }: Boundary, verb: Word): string | null {
+  // After a negation, `this` would be read as the negated fact, not as the noun.
+  if (
+    containsAny(leftClause.predicate, GRAMMAR.negations) &&
+    !GRAMMAR.resultVerbs.includes(verb.lemma)
+  ) {
+    return null;
+  }
   const name =
     GRAMMAR.resultVerbs.includes(verb.lemma) || isAuxiliary(verb) ? null : findFinalName(left);
   if (name !== null) {
@@ -200,7 +207,7 @@ function endsWithNewReferent(words: Word[]): boolean {
 /** `A, including B and C` becomes `A. These include B and C.` */
 export function splitFinalExamples(boundary: Boundary): string | null {
   const { left, leftClause, right } = boundary;
-  const marker = ['including', 'such as'].find((phrase) => startsWithPhrase(right, phrase));
+  const marker = GRAMMAR.exampleMarkers.find((phrase) => startsWithPhrase(right, phrase));
   const isAside =
     isFinalAside(boundary) ||
     (marker === 'including' &&

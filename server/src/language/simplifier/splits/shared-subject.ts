@@ -1,3 +1,4 @@
+import { conjugateVerb } from '../../text/inflection';
 import {
   type Clause,
   countFiniteVerbs,
@@ -52,7 +53,7 @@ function findSharedAuxiliary(verb: Word, predicate: Word[], firstClause: Clause)
   }
   const next = predicate[predicate.indexOf(verb) + 1];
   if (isPastForm(verb)) {
-    return isFinitePast(next, firstClause) ? '' : null;
+    return isFinitePast(verb, next, firstClause) ? '' : null;
   }
   if (verb.normal === verb.lemma) {
     const sharesModal =
@@ -69,12 +70,20 @@ function findSharedAuxiliary(verb: Word, predicate: Word[], firstClause: Clause)
 }
 
 /** After a passive, an `-ed` verb is a second participle unless it has an object. */
-function isFinitePast(next: Word | undefined, { isPast, predicate, verb }: Clause): boolean {
+function isFinitePast(
+  secondVerb: Word,
+  next: Word | undefined,
+  { isPast, predicate, verb }: Clause,
+): boolean {
   const hasParticiple = predicate.some(
     (word) => word !== verb && isVerbal(word) && isPastForm(word),
   );
   if (!isPast || isOneOf(verb, ['had', 'did']) || isOneOf(next, ['by'])) {
     return false;
   }
-  return hasTag(next, 'DET', 'PRON') || (!hasParticiple && !hasTag(next, 'NOUN', 'ADJ'));
+  const isPastOnly =
+    secondVerb.normal !== conjugateVerb(secondVerb.lemma).participle || secondVerb.lemma === 'die';
+  return (
+    isPastOnly || hasTag(next, 'DET', 'PRON') || (!hasParticiple && !hasTag(next, 'NOUN', 'ADJ'))
+  );
 }

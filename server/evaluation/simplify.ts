@@ -1,0 +1,94 @@
+import { createHash } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { countWords, findWords, READING_LIMITS } from '@offcuff/domain';
+import { z } from 'zod';
+
+import { simplifySentence } from '../src/language/simplifier/simplify-sentence';
+import { splitSentences } from '../src/language/text/split-sentences';
+import { isRareWord } from '../src/language/text/word-frequency';
+
+const USAGE = `Usage: eval:simplify predict SENTENCES_JSONL OUTPUT_JSONL
+       eval:simplify coverage ARTICLES_JSONL
+       eval:simplify sample ARTICLES_JSONL SEED`;
+const MAX_SHORT_WORD_COUNT = 20;
+const SAMPLE_SIZE = 50;
+
+function resolvePath(filePath: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '', filePath);
+}
+
+function readRecords<Item>(filePath: string, schema: z.ZodType<Item>): Item[] {
+  const lines = readFileSync(resolvePath(filePath), 'utf8').trim().split('\n');
+  return lines.map((line) => schema.parse(JSON.parse(line)));
+}
+
+/** Writes one `{id, simplified}` line per sentence, for a SARI scorer. */
+function writePredictions(dataPath: string, outputPath: string): void {
+  const lines = readRecords(dataPath, z.object({ id: z.string(), text: z.string() })).map(
+    ({ id, text }) => JSON.stringify({ id, simplified: simplifySentence(text) }),
+  );
+  writeFileSync(resolvePath(outputPath), `${lines.join('\n')}\n`);
+}
+
+function simplifyLongSentences(dataPath: string): { original: string; simplified: string }[] {
+  return readRecords(dataPath, z.object({ body: z.string() }))
+    .flatMap(({ body }) => splitSentences(body).map(({ text }) => text))
+    .filter(
+      (text) =>
+        countWords(text) > MAX_SHORT_WORD_COUNT &&
+        countWords(text) <= READING_LIMITS.maxSimplifyWordCount,
+    )
+    .map((original) => ({ original, simplified: simplifySentence(original) }));
+}
+
+function countLongestSentenceWords(text: string): number {
+  return Math.max(...splitSentences(text).map((sentence) => countWords(sentence.text)));
+}
+
+function countRareWords(text: string): number {
+  return findWords(text).filter((word) => isRareWord(word.text)).length;
+}
+
+function printCoverage(dataPath: string): void {
+  const results = simplifyLongSentences(dataPath);
+  const simplerResults = results.filter(
+    ({ original, simplified }) =>
+      countLongestSentenceWords(simplified) < countLongestSentenceWords(original) ||
+      countRareWords(simplified) < countRareWords(original),
+  );
+  console.table({
+    sentenceCount: results.length,
+    changedCount: results.filter(({ original, simplified }) => original !== simplified).length,
+    simplerCount: simplerResults.length,
+  });
+}
+
+/** Prints changed sentences for reading. `seed` determines the draw. */
+function printSample(dataPath: string, seed: string): void {
+  const computeRank = (text: string): string =>
+    createHash('sha256')
+      .update(seed + text)
+      .digest('hex');
+  const results = simplifyLongSentences(dataPath)
+    .filter(({ original, simplified }) => original !== simplified)
+    .sort((first, second) =>
+      computeRank(first.original).localeCompare(computeRank(second.original)),
+    );
+  for (const { original, simplified } of results.slice(0, SAMPLE_SIZE)) {
+    console.log(`${original}\n${simplified}\n`);
+  }
+}
+
+const [command, dataPath, option] = process.argv.slice(2);
+if (command === 'predict' && dataPath && option) {
+  writePredictions(dataPath, option);
+} else if (command === 'coverage' && dataPath) {
+  printCoverage(dataPath);
+} else if (command === 'sample' && dataPath && option) {
+  printSample(dataPath, option);
+} else {
+  console.error(USAGE);
+  process.exitCode = 2;
+}

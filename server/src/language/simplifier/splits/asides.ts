@@ -1,0 +1,82 @@
+import { isCapitalized } from '../../text/letter-case';
+import {
+  type Clause,
+  countFiniteVerbs,
+  findLeadingVerb,
+  isFiniteVerb,
+  isPastForm,
+} from '../clauses';
+import { conjugateBe, type Reference } from '../references';
+import { containsAny, hasTag, isComma, isDash, isOneOf, joinWords, type Word } from '../words';
+import { describeWithParticiple } from './participles';
+
+/** The words between a pair of commas, dashes or parentheses, and those around the pair. */
+export interface Aside {
+  before: Word[];
+  content: Word[];
+  after: Word[];
+}
+
+const MIN_ASIDE_WORD_COUNT = 3;
+const DETERMINERS = ['a', 'an', 'the', 'its', 'their', 'his', 'her'];
+
+/** Returns the asides of `words`. A comma or dash closes one only if `canResume` accepts what follows. */
+export function findAsides(words: Word[], canResume: (after: Word[]) => boolean): Aside[] {
+  return words.flatMap((opening, startIndex) => {
+    const endIndex = words.findIndex(
+      (closing, index) =>
+        index > startIndex &&
+        isDelimiterPair(opening, closing) &&
+        (opening.text === '(' || canResume(words.slice(index + 1))),
+    );
+    const content = words.slice(startIndex + 1, endIndex);
+    const isAside =
+      endIndex !== -1 && content.length >= MIN_ASIDE_WORD_COUNT && !containsAny(content, [';']);
+    return isAside
+      ? [{ before: words.slice(0, startIndex), content, after: words.slice(endIndex + 1) }]
+      : [];
+  });
+}
+
+function isDelimiterPair(opening: Word, closing: Word): boolean {
+  return (
+    (isComma(opening) && isComma(closing)) ||
+    (isDash(opening) && isDash(closing)) ||
+    (opening.text === '(' && closing.text === ')')
+  );
+}
+
+/** Returns `content` as a predicate of `reference`, in the tense of `clause`. */
+export function describeAside(
+  content: Word[],
+  clause: Clause,
+  reference: Reference,
+): string | null {
+  const [first, ...rest] = content;
+  if (isOneOf(first, ['which', 'who'])) {
+    return findLeadingVerb(rest) === undefined ? null : joinWords(rest);
+  }
+  if (findLeadingVerb(content) !== undefined) {
+    return containsAny(content, ['which', 'who'])
+      ? null
+      : describeWithParticiple(content, clause, reference);
+  }
+  const hasPresentVerb = content.some(
+    (word, index) => isFiniteVerb(content, index) && !isPastForm(word),
+  );
+  return isAppositive(content, reference)
+    ? `${conjugateBe(false, clause.isPast && !hasPresentVerb)} ${joinWords(content)}`
+    : null;
+}
+
+function isAppositive(content: Word[], reference: Reference): boolean {
+  const [first, second] = content;
+  const isRole =
+    hasTag(first, 'NOUN', 'PROPN') &&
+    isOneOf(second, ['of', 'for', 'at']) &&
+    isCapitalized(reference.text);
+  const isNounPhrase =
+    isRole || isOneOf(first, DETERMINERS) || joinWords(content).startsWith('one of ');
+  const isClause = countFiniteVerbs(content) > 0 && !containsAny(content, ['who', 'that', 'which']);
+  return isNounPhrase && !isClause && !content.some(isComma) && !reference.isPlural;
+}
