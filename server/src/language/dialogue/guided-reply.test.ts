@@ -1,0 +1,117 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { getPersona, personas, playDialogue } from '../../../test/play-dialogue';
+import { splitSentences } from '../text/split-sentences';
+
+const FULL_ANSWER =
+  'For example, last year we changed the way that we plan, because it was slow, and as a result we saved 20 hours.';
+const VAGUE_ANSWER = 'I always try hard to listen to people and to be careful with the details.';
+const MAX_ANSWER_COUNT = 19;
+
+const daniel = getPersona('daniel');
+const thea = getPersona('thea');
+const interview = { personaId: 'daniel', scenario: 'interview' } as const;
+const smallTalk = { personaId: 'thea', scenario: 'smallTalk' } as const;
+const pairings = personas.flatMap(({ id, scenarios }) => scenarios.map((scenario) => ({ personaId: id, scenario })));
+
+function repeatAnswer(answer: string, count: number): string[] {
+  return Array.from({ length: count }, () => answer);
+}
+
+describe('follow-ups', () => {
+  it('asks for more after a short answer, in the persona’s manner', () => {
+    expect(playDialogue({ ...interview, answers: ['Not much.'] }).lastText).toBe(
+      'I need more than that. What do you do at the moment, and how did you get there?',
+    );
+  });
+
+  it.each([
+    { element: 'reason', fullAnswerCount: 1 },
+    { element: 'result', fullAnswerCount: 3 },
+    { element: 'example', fullAnswerCount: 4 },
+  ] as const)('asks for a missing $element', ({ element, fullAnswerCount }) => {
+    const answers = [...repeatAnswer(FULL_ANSWER, fullAnswerCount), VAGUE_ANSWER];
+
+    expect(daniel.followUps[element]).toContain(playDialogue({ ...interview, answers }).lastText);
+  });
+
+  it('asks for a figure if the persona insists on one', () => {
+    const answers = [...repeatAnswer(FULL_ANSWER, 3), 'I rebuilt the search, and in the end it was much faster.'];
+
+    expect(daniel.followUps.figure).toContain(playDialogue({ ...interview, answers }).lastText);
+  });
+
+  it('asks about a subject that the learner named', () => {
+    const { lastText } = playDialogue({ ...interview, answers: ['These days I mostly run our payments migration.'] });
+
+    expect(lastText).toContain('You mentioned your payments migration.');
+  });
+
+  it('moves on after a full answer', () => {
+    expect(playDialogue({ ...interview, answers: [FULL_ANSWER] }).lastText).toContain('Why are you interested in this position?');
+  });
+});
+
+describe('reactions', () => {
+  it.each([
+    { answer: 'Fine, thanks. And you?', expected: thea.answers.wellbeing },
+    { answer: 'Where are you from?', expected: thea.answers.home },
+    { answer: 'Is the moon hollow?', expected: thea.lines.deflection[0] },
+    { answer: 'It has been a really stressful day.', expected: thea.lines.negative[0] },
+    { answer: 'My grandmother passed away on Sunday.', expected: thea.lines.sympathy[0] },
+    { answer: 'I don’t know.', expected: thea.lines.unsure[0] },
+    { answer: 'Sorry, bye!', expected: thea.lines.farewell[0] },
+    { answer: 'Could you say that again?', expected: 'How’s your day going?' },
+    { answer: 'zxq vrtp klmw', expected: thea.lines.unintelligible[0] },
+  ])('responds to $answer', ({ answer, expected }) => {
+    expect(playDialogue({ ...smallTalk, answers: [answer] }).lastText).toContain(expected);
+  });
+
+  it('says when the last question has come', () => {
+    const { lastText } = playDialogue({ ...interview, answers: repeatAnswer(FULL_ANSWER, MAX_ANSWER_COUNT) });
+
+    expect(lastText).toContain(daniel.lines.lastQuestion[0]);
+  });
+
+  it('gives a reply with no unfilled template to any answers', () => {
+    const answers = fc.array(fc.oneof(fc.string({ unit: 'grapheme' }), fc.lorem()), { maxLength: MAX_ANSWER_COUNT });
+
+    fc.assert(
+      fc.property(fc.constantFrom(...pairings), answers, (pairing, someAnswers) => {
+        for (const { text } of playDialogue({ ...pairing, answers: someAnswers }).replies) {
+          expect(text).toMatch(/^[^{}]+$/);
+        }
+      }),
+    );
+  });
+});
+
+describe('variety', () => {
+  it.each(pairings)('$personaId repeats no question in a full $scenario', (pairing) => {
+    for (const answer of ['Yes.', VAGUE_ANSWER, FULL_ANSWER]) {
+      const { replies } = playDialogue({ ...pairing, answers: repeatAnswer(answer, MAX_ANSWER_COUNT) });
+      const questions = replies.map(({ text }) => splitSentences(text).at(-1)?.text);
+
+      expect(questions).toEqual([...new Set(questions)]);
+    }
+  });
+
+  it.each(pairings)('$personaId asks new questions in a second $scenario', (pairing) => {
+    const answers = repeatAnswer(FULL_ANSWER, 8);
+    const first = playDialogue({ ...pairing, answers });
+
+    const second = playDialogue({ ...pairing, answers, earlierConversations: [first.state.usedLines] });
+
+    const firstTerms = first.state.askedPhrases.map(({ term }) => term);
+    expect(second.state.askedPhrases.filter(({ term }) => firstTerms.includes(term))).toEqual([]);
+  });
+
+  it('does not ask for a fact that the persona remembers', () => {
+    const answers = repeatAnswer(FULL_ANSWER, MAX_ANSWER_COUNT);
+
+    const { state } = playDialogue({ ...smallTalk, answers, memoryNotes: ['You work as a nurse.'] });
+
+    expect(state.usedLines).not.toContain('What do you do for a living?');
+  });
+});
