@@ -7,7 +7,7 @@
   example: { text: 'Hi, my name is Mina.', note: Your name is Mina. }
   counterExample: My name is hard to spell.
 - kind: occupation
-  cues: [i am, i work as, i am working as, i have been working as]
+  cues: [i am, i work as, i am working as, i have been working as, i have been]
   object: occupation
   notePrefix: You work as
   questions: [How has work been since then?, What’s been keeping you busy at work?]
@@ -26,7 +26,7 @@
   notePrefix: You live in
   questions: [How’s life there at the moment?, Have you discovered anything new nearby?]
   example: { text: I live in Berlin with my wife., note: You live in Berlin. }
-  counterExample: If I live in Berlin, I’ll cycle.
+  counterExample: I lived in Paris, and if I live in Berlin, I’ll cycle.
 - kind: origin
   cues: [i am from, i come from, i grew up in, i was born in]
   object: name
@@ -35,7 +35,7 @@
   example: { text: I’m originally from São Paulo., note: You’re from São Paulo. }
   counterExample: I am not from Spain.
 - kind: study
-  cues: [i study, i am studying, i am doing a phd in, i am majoring in]
+  cues: [i study, i am studying, i am doing a phd in, i am a phd student in, i am a student of, i am majoring in]
   object: nounPhrase
   notePrefix: You study
   questions: [How are your studies going?, What have you been learning lately?]
@@ -94,3 +94,32 @@
   questions: [Has that happened yet?, How are those plans coming along?]
   example: { text: I’m going to Rome next month., note: You have plans to go to Rome. }
   counterExample: I’m going to sleep.
+- kind: field
+  cues: [i work in, i am working in]
+  object: nounPhrase
+  notePrefix: You work in
+  questions: [How has work been lately?, What’s been going on there?]
+  example: { text: I work in marketing., note: You work in marketing. }
+  counterExample: I work in the morning.
+- kind: learning
+  cues: [i am learning]
+  object: name
+  notePrefix: You’re learning
+  questions: [How are you getting on with it?, What’s the hardest part so far?]
+  example: { text: I’m learning Japanese., note: You’re learning Japanese. }
+  counterExample: I’m learning a lot.
+- kind: training
+  cues: [i am training for, i am preparing for, i am studying for]
+  object: nounPhrase
+  notePrefix: You’re preparing for
+  questions: [How is the preparation going?, How ready do you feel now?]
+  example: { text: I’m training for a marathon., note: You’re preparing for a marathon. }
+  counterExample: I’m preparing for tomorrow.
+- kind: household
+  cues: [i have, i have got, we have]
+  object: nounPhrase
+  headNouns: [dog, cat, puppy, kitten, son, daughter, baby]
+  notePrefix: You have
+  questions: [How is everyone at home?, What’s the latest from home?]
+  example: { text: I have a dog called Max., note: You have a dog. }
+  counterExample: I have a deadline.

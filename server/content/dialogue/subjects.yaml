@@ -142,7 +142,7 @@
   counterExample: I have no brother.
 - match: cue
   scenarios: [smallTalk]
-  cues: [cook, cooking, bake, baking, recipe]
+  cues: [cook, cooking, bake, baked, baking, recipe]
   questions:
     ['What would you make if I came round for dinner?', 'Who taught you your way around a kitchen?']
   example: I baked bread on Sunday.

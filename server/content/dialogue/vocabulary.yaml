@@ -176,7 +176,7 @@ evaluativeAdjectives:
   ]
 # Activities that need an object or a complement to mean anything.
 incompleteActivities:
-  [being, doing, getting, going, having, making, seeing, spending, taking, trying, working]
+  [being, doing, getting, going, having, making, seeing, spending, taking, thinking, trying, working]
 # In a scenario context, these introduce something that is worth a question.
 termCues:
   [
@@ -216,3 +216,5 @@ personNouns:
     supervisor,
     team,
   ]
+# Nouns that name an activity after "I love" or "I enjoy".
+pastimes: [art, basketball, books, chess, cricket, films, football, jazz, movies, music, photography, sport, tennis, theatre, travel, volleyball, yoga]

@@ -43,6 +43,7 @@ export class SocketSession {
   private readonly participant: Participant;
   private readonly origin: string;
   private readonly turnInput: TurnInput;
+  /** Complete while this is the conversation's socket, because no other can add a user turn. */
   private readonly storedTurnIds = new Set<string>();
   private readonly sentReplyIds = new Set<string>();
   private readonly pendingTips = new Set<Promise<void>>();
@@ -102,8 +103,9 @@ export class SocketSession {
       participant,
       this.requireConversationId(),
     );
-    const storedTurn = await findTurn(context.database, conversation.id, request.turnId);
-    if (storedTurn) return this.repeatTurn(conversation, storedTurn, acknowledge);
+    if (this.storedTurnIds.has(request.turnId)) {
+      return this.repeatTurn(conversation, request.turnId, acknowledge);
+    }
     if (isPersonaNext(conversation)) throw createRefusal('replyPending');
 
     const { newTurn, segments } = await this.turnInput.completeTurn(request);
@@ -145,11 +147,9 @@ export class SocketSession {
 
   /** Acknowledges a stored turn again, and sends its reply if this socket has not had it. */
   private async repeatTurn(
-    conversation: Conversation,
-    turn: Turn,
-    acknowledge: Acknowledge<TurnEndResult>,
-  ): Promise<void> {
-    if (turn.speaker !== 'user') throw createRefusal('turnIdTaken');
+    conversation: Conversation, turnId: string, acknowledge: Acknowledge<TurnEndResult>): Promise<void> {
+ const turn = await findTurn(this.context.database, conversation.id, turnId);
+ if (turn?.speaker !== 'user') throw createRefusal('turnIdTaken');
     const reply = await findTurnByIndex(this.context.database, conversation.id, turn.turnIndex + 1);
     if (!reply) await this.context.rateLimiter.consumeRequest('ai', this.participant.userId);
     acknowledge(this.createTurnEndResult(conversation, turn));
@@ -176,6 +176,7 @@ export class SocketSession {
   private sendReply(reply: Turn, answeredTurn: Turn | null): void {
     if (this.sentReplyIds.has(reply.id)) return;
     this.sentReplyIds.add(reply.id);
+ this.storedTurnIds.add(reply.id);
     this.socket.emit('turn:reply', {
       id: reply.id,
       answeredTurnId: answeredTurn?.id ?? null,

@@ -1,16 +1,17 @@
+import { randomUUID } from 'node:crypto';
+
 import { CONVERSATION_LIMITS } from '@offcuff/domain';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
-import { requireFirstRow } from '../../db/rows';
 import type { DialogueState } from '../../language/dialogue/dialogue-state';
 import { createRefusal } from './errors';
 import { conversations, turns } from './tables';
 
 export type Conversation = typeof conversations.$inferSelect;
 export type Turn = typeof turns.$inferSelect;
-export type NewTurn = Omit<typeof turns.$inferInsert, 'conversationId' | 'turnIndex' | 'createdAt'>;
+export type NewTurn = Pick<Turn, 'speaker' | 'text'> & Partial<Pick<Turn, 'id' | 'isSample' | 'speakingSeconds' | 'hint' | 'tips'>>;
 
 export interface AppendedTurn {
   conversation: Conversation;
@@ -65,10 +66,10 @@ export async function findTurnByIndex(
 
 /**
  * Adds the next turn. Returns null if, since `conversation` was read, it has ended, gained a turn
- * or, for a user turn, moved to another socket. The conversation's row lock orders the writers, so
- * the user's row is not locked and a reply cannot wait behind the transaction that saves tips.
+ * or, for a user turn, moved to another socket. The learner is waiting, so this is one statement,
+ * and it locks the conversation's row instead of the user's, which the saving of tips may hold.
  */
-export function appendTurn(
+export async function appendTurn(
   { database, clock }: ServerContext,
   conversation: Conversation,
   newTurn: NewTurn,
@@ -76,27 +77,33 @@ export function appendTurn(
 ): Promise<AppendedTurn | null> {
   const { id, turnCount, socketId } = conversation;
   const now = clock.getNow();
-  const changes = {
-    turnCount: turnCount + 1,
-    updatedAt: now,
-    ...(dialogueState && { dialogueState }),
+  const turn: Turn = {
+    id: randomUUID(),
+    isSample: false,
+    speakingSeconds: null,
+    hint: null,
+    tips: null,
+    ...newTurn,
+    conversationId: id,
+    turnIndex: turnCount,
+    createdAt: now,
   };
+  const changes = { turnCount: turnCount + 1, updatedAt: now, ...(dialogueState && { dialogueState }) };
   const isUnchanged = and(
     eq(conversations.id, id),
     eq(conversations.turnCount, turnCount),
     ne(conversations.status, 'ended'),
-    newTurn.speaker === 'user' ? eq(conversations.socketId, socketId ?? '') : undefined,
+    turn.speaker === 'user' ? sql`${conversations.socketId} = ${socketId}` : undefined,
   );
 
-  return database.transaction(async (transaction) => {
-    const { rowCount } = await transaction.update(conversations).set(changes).where(isUnchanged);
-    if (rowCount === 0) return null;
-    const insertedTurns = await transaction
-      .insert(turns)
-      .values({ ...newTurn, conversationId: id, turnIndex: turnCount, createdAt: now })
-      .returning();
-    return { conversation: { ...conversation, ...changes }, turn: requireFirstRow(insertedTurns) };
-  });
+  const updatedRows = database
+    .$with('updated_rows')
+    .as(database.update(conversations).set(changes).where(isUnchanged).returning({ id: conversations.id }));
+  const { rowCount } = await database
+    .with(updatedRows)
+    .insert(turns)
+    .select(sql`select ${listColumnValues(turn)} from ${updatedRows}`);
+  return rowCount === 0 ? null : { conversation: { ...conversation, ...changes }, turn };
 }
 
 export function countRemainingTurns({ turnCount }: Pick<Conversation, 'turnCount'>): number {
@@ -105,4 +112,11 @@ export function countRemainingTurns({ turnCount }: Pick<Conversation, 'turnCount
 
 export function isPersonaNext({ turnCount }: Conversation): boolean {
   return turnCount % 2 === 0;
+}
+
+function listColumnValues(turn: Turn): SQL {
+  const values = Object.entries(getTableColumns(turns)).map(([name, column]) =>
+    sql.param(turn[name as keyof Turn], column),
+  );
+  return sql.join(values, sql`, `);
 }

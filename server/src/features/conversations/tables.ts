@@ -58,11 +58,11 @@ export const turns = pgTable(
     conversationId: uuid()
       .notNull()
       .references(() => conversations.id, { onDelete: 'cascade' }),
-    id: uuid().notNull().defaultRandom(),
+    id: uuid().notNull(),
     turnIndex: integer().notNull(),
     speaker: text({ enum: SPEAKERS }).notNull(),
     text: text().notNull(),
-    isSample: boolean().notNull().default(false),
+    isSample: boolean().notNull(),
     /** Null for a typed turn and for the persona. */
     speakingSeconds: real(),
     hint: jsonb().$type<Hint>(),

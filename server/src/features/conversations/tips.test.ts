@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import type { ConversationClient } from '../../../test/conversation-client';
 import { beginConversation, connectLearner, getConversation } from '../../../test/conversation-setup';
@@ -32,7 +32,7 @@ async function typeWords(client: ConversationClient, text: string): Promise<Tips
 describe('spoken turns', () => {
   it('acceptance check 8: six spoken turns give a pace, top issues and 15 coins', async () => {
     const { learner, client } = await beginConversation(server);
-    for (let count = 0; count < 6; count += 1) await speakWords(client, SEVEN_WORDS);
+    for (let count = 0; count < 6; count += 1) await speakWords(client, `${SEVEN_WORDS} We should know more by next Friday.`, 6);
 
     const summary = await client.endConversation();
 
@@ -87,6 +87,23 @@ describe('spoken turns', () => {
     await expect(client.request('turn:end', turnEnd)).rejects.toMatchObject({ code: 'providerFailed' });
 
     expect(await client.request('turn:end', turnEnd)).toMatchObject({ turn: { text: 'Here I am.' } });
+  });
+
+  it('stores no part of a turn whose connection drops during transcription', async () => {
+    const { learner, client } = await beginConversation(server);
+    const turnEnd = await client.sendAudio(createSpeech(1));
+    let sendTranscript: (text: string) => void = () => undefined;
+    const transcript = new Promise<string>((resolve) => (sendTranscript = resolve));
+    const transcribeAudio = vi.spyOn(transcriber, 'transcribeAudio').mockReturnValueOnce(transcript);
+    client.socket.emit('turn:end', turnEnd);
+    await expect.poll(() => transcribeAudio.mock.calls).toHaveLength(1);
+
+    client.socket.disconnect();
+    await expect.poll(async () => (await getConversation(learner, client.conversationId)).status).toBe('interrupted');
+    sendTranscript('The first half');
+    await server.context.backgroundTasks.waitUntilIdle();
+
+    expect((await getConversation(learner, client.conversationId)).turns).toHaveLength(1);
   });
 
   it('labels a sample transcript and gives it no stress hint', async () => {

@@ -13,6 +13,7 @@ export class TurnRecording {
   private readonly sampleRate: number;
   private readonly transcription: TurnTranscription;
   private chunkCount = 0;
+  
   /** Once set, every later event of this recording gets the same refusal. */
   private refusal: Error | null = null;
 
@@ -39,10 +40,8 @@ export class TurnRecording {
     if (sampleRate !== this.sampleRate) this.refuse(createRefusal('sampleRateChanged'));
 
     const chunkSeconds = pcmData.length / Int16Array.BYTES_PER_ELEMENT / sampleRate;
-    if (
-      this.transcription.durationSeconds + chunkSeconds >
-      CONVERSATION_LIMITS.maxTurnSeconds + 1 / sampleRate
-    ) {
+    // Whole seconds, because a client that stops at the limit overshoots by part of a chunk.
+    if (Math.floor(this.transcription.durationSeconds + chunkSeconds) > CONVERSATION_LIMITS.maxTurnSeconds) {
       this.refuse(createRefusal('audioTooLong'));
     }
     this.transcription.appendAudio(decodePcm(pcmData));
@@ -54,13 +53,15 @@ export class TurnRecording {
     if (this.refusal) throw this.refusal;
     if (expectedChunkCount !== this.chunkCount) throw createRefusal('chunkOutOfOrder');
     const spokenTurn = await this.transcription.finish();
+    // A canceled transcription resolves with only its first segments, which must not become a turn.
+    if (this.refusal) throw this.refusal;
     if (!spokenTurn) throw createRefusal('noSpeech');
     return spokenTurn;
   }
 
   cancel(): void {
-    this.transcription.cancel();
-  }
+ this.refusal ??= createRefusal('chunkOutOfOrder');
+ this.transcription.cancel(); }
 
   private refuse(refusal: Error): never {
     this.refusal = refusal;

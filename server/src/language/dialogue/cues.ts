@@ -22,18 +22,14 @@ const CLAUSE_SEPARATORS = new Set([
   'because',
 ]);
 
-/** Returns every run of `tokens` that equals a cue, comparing each word as written or as a lemma. */
+/** Returns every run of `tokens` that equals a cue in any inflection. */
 export function findCues(tokens: Token[], cues: string[]): CueMatch[] {
-  return cues.flatMap((cue) => {
-    const words = cue.split(' ');
-    const matches: CueMatch[] = [];
-    for (let startIndex = 0; startIndex + words.length <= tokens.length; startIndex += 1) {
-      if (words.every((word, offset) => isWord(tokens[startIndex + offset], word))) {
-        matches.push({ startIndex, endIndex: startIndex + words.length });
-      }
-    }
-    return matches;
-  });
+  return matchCues(tokens, cues, (token, word) => isExactWord(token, word) || token?.lemma === word);
+}
+
+/** Like `findCues`, but the tense matters: `I lived in` does not match `i live in`. */
+export function findExactCues(tokens: Token[], cues: string[]): CueMatch[] {
+  return matchCues(tokens, cues, isExactWord);
 }
 
 /** Like `findCues`, without matches that follow a negation in their clause. */
@@ -51,6 +47,20 @@ export function getClauseBefore(tokens: Token[], index: number): Token[] {
   return earlierTokens.slice(separatorIndex + 1);
 }
 
-function isWord(token: Token | undefined, word: string): boolean {
-  return token?.normal === word || token?.lemma === word || token?.text === word;
+function matchCues(tokens: Token[], cues: string[], isWord: (token: Token | undefined, word: string) => boolean): CueMatch[] {
+  return cues.flatMap((cue) => {
+    const words = cue.split(' ');
+    const matches: CueMatch[] = [];
+    for (let startIndex = 0; startIndex + words.length <= tokens.length; startIndex += 1) {
+      if (words.every((word, offset) => isWord(tokens[startIndex + offset], word))) {
+        matches.push({ startIndex, endIndex: startIndex + words.length });
+      }
+    }
+    return matches;
+  });
+}
+
+/** `normal` is in American spelling, so a cue in British spelling matches `text`. */
+function isExactWord(token: Token | undefined, word: string): boolean {
+ return token?.normal === word || token?.text === word;
 }

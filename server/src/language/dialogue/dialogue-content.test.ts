@@ -18,7 +18,7 @@ describe('signals', () => {
 });
 
 describe('topics', () => {
-  it.each(content.topics)('“$example” is about $topic', ({ topic, example }) => {
+  it.each(content.topics)('$example is about $topic', ({ topic, example }) => {
     expect(findQuestionTopic(content, tokenizeWords(example))).toBe(topic);
   });
 });

@@ -51,6 +51,8 @@ const factRuleSchema = z.strictObject({
   kind: z.string(),
   cues: textListSchema,
   object: z.enum(['name', 'occupation', 'nounPhrase', 'activity']),
+  /** If present, the object must end in one of these. */
+  headNouns: textListSchema.optional(),
   notePrefix: z.string(),
   questions: textListSchema.default([]),
   example: z.strictObject({ text: z.string(), note: z.string() }),
@@ -62,6 +64,7 @@ const vocabularySchema = z.strictObject({
   vagueNouns: textListSchema,
   evaluativeAdjectives: textListSchema,
   incompleteActivities: textListSchema,
+  pastimes: textListSchema,
   termCues: textListSchema,
   personNouns: textListSchema,
 });

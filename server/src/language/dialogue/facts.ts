@@ -1,6 +1,7 @@
 import { chooseIndefiniteArticle } from '../text/indefinite-article';
+import { conjugateVerb } from '../text/inflection';
 import type { Token } from '../text/tokenize';
-import { findCues, getClauseBefore } from './cues';
+import { findExactCues, getClauseBefore } from './cues';
 import type { DialogueContent, FactRule, Vocabulary } from './dialogue-content';
 import { formatForListener, isDeterminer, readName, readNounPhrase } from './noun-phrases';
 
@@ -29,6 +30,8 @@ const NON_FACTUAL_WORDS = new Set([
   'can',
 ]);
 
+const TAGS_AFTER_PHRASE = ['PUNCT', 'CCONJ', 'SCONJ', 'ADP'];
+
 type ObjectReader = (tokens: Token[], startIndex: number, vocabulary: Vocabulary) => string | null;
 
 const OBJECT_READERS: Record<FactRule['object'], ObjectReader> = {
@@ -42,10 +45,11 @@ const OBJECT_READERS: Record<FactRule['object'], ObjectReader> = {
 export function extractMemoryNotes(content: DialogueContent, answerTokens: Token[]): string[] {
   const tokens = answerTokens.filter(({ normal }) => !SKIPPED_ADVERBS.has(normal));
   return content.factRules.flatMap((rule) =>
-    findCues(tokens, rule.cues)
+    findExactCues(tokens, rule.cues)
       .filter(({ startIndex }) => isStatedAsFact(tokens, startIndex))
       .map(({ endIndex }) => OBJECT_READERS[rule.object](tokens, endIndex, content.vocabulary))
       .filter((object) => object !== null)
+      .filter((object) => rule.headNouns?.some((noun) => object.endsWith(` ${noun}`)) ?? true)
       .slice(0, 1)
       .map((object) => `${rule.notePrefix} ${object}.`),
   );
@@ -82,14 +86,18 @@ function readOccupation(
   return `${chooseIndefiniteArticle(occupation)} ${occupation}`;
 }
 
+/** Reads `tennis`, `hiking`, `playing tennis` or `to play tennis`; a verb becomes a gerund. */
 function readActivity(tokens: Token[], startIndex: number, vocabulary: Vocabulary): string | null {
-  const gerund = tokens[startIndex]?.normal;
-  const isGerund = gerund?.endsWith('ing') && !gerund.endsWith('thing');
-  if (!gerund || !isGerund || vocabulary.incompleteActivities.includes(gerund)) return null;
+  const isInfinitive = tokens[startIndex]?.normal === 'to';
+  const wordIndex = isInfinitive ? startIndex + 1 : startIndex;
+  const word = tokens[wordIndex]?.text.toLowerCase() ?? '';
+  const activity = isInfinitive ? conjugateVerb(word).gerund : word;
+  const isGerund = activity.endsWith('ing') && !activity.endsWith('thing');
+  if (!isGerund && !vocabulary.pastimes.includes(activity)) return null;
+  if (vocabulary.incompleteActivities.includes(activity)) return null;
 
-  const object = readSpecificNounPhrase(tokens, startIndex + 1, vocabulary);
-  if (object) return `${gerund} ${object}`;
-  const nextTag = tokens[startIndex + 1]?.partOfSpeech ?? 'PUNCT';
-  const isComplete = ['PUNCT', 'CCONJ', 'SCONJ', 'ADP'].includes(nextTag);
-  return isComplete ? gerund : null;
+  const object = readSpecificNounPhrase(tokens, wordIndex + 1, vocabulary);
+  if (object) return `${activity} ${object}`;
+  const nextTag = tokens[wordIndex + 1]?.partOfSpeech ?? 'PUNCT';
+  return TAGS_AFTER_PHRASE.includes(nextTag) ? activity : null;
 }
