@@ -74,11 +74,11 @@ CREATE TABLE "socket_io_attachments" (
 --> statement-breakpoint
 CREATE TABLE "turns" (
 	"conversation_id" uuid NOT NULL,
-	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid NOT NULL,
 	"turn_index" integer NOT NULL,
 	"speaker" text NOT NULL,
 	"text" text NOT NULL,
-	"is_sample" boolean DEFAULT false NOT NULL,
+	"is_sample" boolean NOT NULL,
 	"speaking_seconds" real,
 	"hint" jsonb,
 	"tips" jsonb,

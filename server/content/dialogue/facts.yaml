@@ -35,7 +35,15 @@
   example: { text: I’m originally from São Paulo., note: You’re from São Paulo. }
   counterExample: I am not from Spain.
 - kind: study
-  cues: [i study, i am studying, i am doing a phd in, i am a phd student in, i am a student of, i am majoring in]
+  cues:
+    [
+      i study,
+      i am studying,
+      i am doing a phd in,
+      i am a phd student in,
+      i am a student of,
+      i am majoring in,
+    ]
   object: nounPhrase
   notePrefix: You study
   questions: [How are your studies going?, What have you been learning lately?]

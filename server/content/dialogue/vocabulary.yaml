@@ -176,7 +176,20 @@ evaluativeAdjectives:
   ]
 # Activities that need an object or a complement to mean anything.
 incompleteActivities:
-  [being, doing, getting, going, having, making, seeing, spending, taking, thinking, trying, working]
+  [
+    being,
+    doing,
+    getting,
+    going,
+    having,
+    making,
+    seeing,
+    spending,
+    taking,
+    thinking,
+    trying,
+    working,
+  ]
 # In a scenario context, these introduce something that is worth a question.
 termCues:
   [
@@ -217,4 +230,23 @@ personNouns:
     team,
   ]
 # Nouns that name an activity after "I love" or "I enjoy".
-pastimes: [art, basketball, books, chess, cricket, films, football, jazz, movies, music, photography, sport, tennis, theatre, travel, volleyball, yoga]
+pastimes:
+  [
+    art,
+    basketball,
+    books,
+    chess,
+    cricket,
+    films,
+    football,
+    jazz,
+    movies,
+    music,
+    photography,
+    sport,
+    tennis,
+    theatre,
+    travel,
+    volleyball,
+    yoga,
+  ]

@@ -16,7 +16,10 @@ import type { TestUser } from '../../../test/test-user';
 
 const providers = { transcriber: new FakeTranscriber() };
 const server = await setUpTestServer({ providers });
-const sharedDatabase = { providers, environment: { DATABASE_URL: server.context.config.databaseUrl } };
+const sharedDatabase = {
+  providers,
+  environment: { DATABASE_URL: server.context.config.databaseUrl },
+};
 const otherServer = await setUpTestServer(sharedDatabase);
 
 const SPEECH = createSpeech(1);
@@ -27,16 +30,31 @@ type Step = (client: ConversationClient, turnId: string) => unknown;
 /** Each event is emitted in one step and confirmed in the next, so a drop can come between them. */
 const TURN_STEPS: [string, Step][] = [
   ['the opening arrives', () => undefined],
-  ['chunk 0 is sent', (client, turnId) => client.socket.emit('audio:chunk', splitIntoChunks(SPEECH, turnId)[0])],
-  ['chunk 1 is sent', (client, turnId) => client.socket.emit('audio:chunk', splitIntoChunks(SPEECH, turnId)[1])],
-  ['turn:end is sent', (client, turnId) => client.socket.emit('turn:end', { turnId, chunkCount: 2 })],
+  [
+    'chunk 0 is sent',
+    (client, turnId) => client.socket.emit('audio:chunk', splitIntoChunks(SPEECH, turnId)[0]),
+  ],
+  [
+    'chunk 1 is sent',
+    (client, turnId) => client.socket.emit('audio:chunk', splitIntoChunks(SPEECH, turnId)[1]),
+  ],
+  [
+    'turn:end is sent',
+    (client, turnId) => client.socket.emit('turn:end', { turnId, chunkCount: 2 }),
+  ],
   ['transcript:partial arrives', (client) => client.takeEvent('transcript:partial')],
   ['turn:reply arrives', (client) => client.takeEvent('turn:reply')],
   ['tips arrives', (client) => client.takeEvent('tips')],
 ];
 
-async function waitForStatus(learner: TestUser, conversationId: string, status: string): Promise<void> {
-  await vi.waitFor(async () => expect((await getConversation(learner, conversationId)).status).toBe(status));
+async function waitForStatus(
+  learner: TestUser,
+  conversationId: string,
+  status: string,
+): Promise<void> {
+  await vi.waitFor(async () =>
+    expect((await getConversation(learner, conversationId)).status).toBe(status),
+  );
 }
 
 describe.each([
@@ -124,7 +142,9 @@ describe('a dropped connection', () => {
 
 describe('tokens', () => {
   it('refuses to connect with an invalid token', async () => {
-    await expect(connectClient(server.url, 'invalid')).rejects.toMatchObject({ data: { code: 'unauthorized' } });
+    await expect(connectClient(server.url, 'invalid')).rejects.toMatchObject({
+      data: { code: 'unauthorized' },
+    });
   });
 
   it('refuses a turn once the token has expired, and accepts it after a new sign-in', async () => {
@@ -149,6 +169,8 @@ describe('tokens', () => {
 
     await Promise.all([client.takeEvent('disconnect'), remoteClient.takeEvent('disconnect')]);
     expect(bystander.client.socket.connected).toBe(true);
-    await expect(connectClient(server.url, learner.accessToken)).rejects.toMatchObject({ data: { code: 'accountDeleted' } });
+    await expect(connectClient(server.url, learner.accessToken)).rejects.toMatchObject({
+      data: { code: 'accountDeleted' },
+    });
   });
 });

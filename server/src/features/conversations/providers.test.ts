@@ -2,7 +2,11 @@ import supertest from 'supertest';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { connectClient } from '../../../test/conversation-client';
-import { beginConversation, connectLearner, getConversation } from '../../../test/conversation-setup';
+import {
+  beginConversation,
+  connectLearner,
+  getConversation,
+} from '../../../test/conversation-setup';
 import { createFakeLanguageModel } from '../../../test/fake-language-model';
 import { FakeSpeaker, SILENT_MP3 } from '../../../test/fake-speaker';
 import { setUpTestServer } from '../../../test/set-up-test-server';
@@ -54,7 +58,9 @@ describe('with a language model', () => {
 
     await client.typeTurn('I build payment systems.');
 
-    expect(languageModel.requests.at(-1)?.input.plannedQuestion).toBe('Why are you interested in this position?');
+    expect(languageModel.requests.at(-1)?.input.plannedQuestion).toBe(
+      'Why are you interested in this position?',
+    );
   });
 
   it('gives the model a fact that it noted in an earlier conversation', async () => {
@@ -74,7 +80,10 @@ describe('with a language model', () => {
 
     const { turn } = await client.sendText('I build payment systems.');
 
-    expect(await client.takeEvent('error')).toMatchObject({ code: 'providerFailed', turnId: turn.id });
+    expect(await client.takeEvent('error')).toMatchObject({
+      code: 'providerFailed',
+      turnId: turn.id,
+    });
     expect((await getConversation(learner, client.conversationId)).turns.at(-1)?.id).toBe(turn.id);
   });
 
@@ -121,7 +130,10 @@ describe('with a language model', () => {
 
     for (const respond of pendingResponses) respond(OUTPUT);
 
-    const [first, second] = [await client.takeEvent('turn:reply'), await nextClient.takeEvent('turn:reply')];
+    const [first, second] = [
+      await client.takeEvent('turn:reply'),
+      await nextClient.takeEvent('turn:reply'),
+    ];
     expect(second.id).toBe(first.id);
     expect((await getConversation(learner, client.conversationId)).turns).toHaveLength(3);
   });
@@ -138,7 +150,10 @@ describe('reply audio', () => {
     const response = await supertest(audioUrl).get('').expect(200);
 
     expect(audioUrl).toMatch(/\.mp3$/);
-    expect(response.headers).toMatchObject({ 'content-type': 'audio/mpeg', 'content-length': String(SILENT_MP3.length) });
+    expect(response.headers).toMatchObject({
+      'content-type': 'audio/mpeg',
+      'content-length': String(SILENT_MP3.length),
+    });
     expect(speaker.requests.at(-1)).toEqual({ text: OUTPUT.reply, voice: 'onyx' });
   });
 
@@ -155,7 +170,10 @@ describe('reply audio', () => {
   });
 
   it('refuses a range past the end', async () => {
-    await supertest(await createAudioUrl()).get('').set('Range', 'bytes=99999-').expect(416);
+    await supertest(await createAudioUrl())
+      .get('')
+      .set('Range', 'bytes=99999-')
+      .expect(416);
   });
 
   it('refuses an expired URL', async () => {

@@ -3,7 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { connectClient } from '../../../test/conversation-client';
-import { beginConversation, connectLearner, getConversation } from '../../../test/conversation-setup';
+import {
+  beginConversation,
+  connectLearner,
+  getConversation,
+} from '../../../test/conversation-setup';
 import { FakeTranscriber } from '../../../test/fake-transcriber';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import { MAX_SOCKETS_PER_USER } from './socket-server';
@@ -21,8 +25,16 @@ describe('starting', () => {
     { problem: 'a locked persona', request: { personaId: 'arun' }, code: 'personaLocked' },
     { problem: 'an unknown persona', request: { personaId: 'nobody' }, code: 'personaNotFound' },
     { problem: 'an unknown scenario', request: { scenario: 'karaoke' }, code: 'invalidInput' },
-    { problem: 'a scenario that the persona lacks', request: { scenario: 'smallTalk' }, code: 'scenarioUnsupported' },
-    { problem: 'an overlong context', request: { scenarioContext: 'a'.repeat(6001) }, code: 'invalidInput' },
+    {
+      problem: 'a scenario that the persona lacks',
+      request: { scenario: 'smallTalk' },
+      code: 'scenarioUnsupported',
+    },
+    {
+      problem: 'an overlong context',
+      request: { scenarioContext: 'a'.repeat(6001) },
+      code: 'invalidInput',
+    },
   ])('refuses $problem', async ({ request, code }) => {
     const { client } = await connectLearner(server);
 
@@ -38,17 +50,72 @@ describe('starting', () => {
 
 describe('turn events', () => {
   it.each([
-    { problem: 'an impossible sample rate', event: 'audio:chunk', payload: { ...chunk, sampleRate: 1 }, code: 'invalidInput' },
-    { problem: 'half a sample', event: 'audio:chunk', payload: { ...secondChunk, pcmData: Buffer.alloc(3) }, code: 'invalidInput' },
-    { problem: 'audio as text', event: 'audio:chunk', payload: { ...secondChunk, pcmData: 'AAAA' }, code: 'invalidInput' },
-    { problem: 'a changed sample rate', event: 'audio:chunk', payload: { ...secondChunk, sampleRate: 8000 }, code: 'sampleRateChanged' },
-    { problem: 'a skipped chunk', event: 'audio:chunk', payload: { ...chunk, chunkIndex: 2 }, code: 'chunkOutOfOrder' },
-    { problem: 'over 120 seconds', event: 'audio:chunk', payload: { ...secondChunk, pcmData: Buffer.alloc(121 * BYTES_PER_SECOND) }, code: 'audioTooLong' },
-    { problem: 'an end before the last chunk', event: 'turn:end', payload: { turnId, chunkCount: 2 }, code: 'chunkOutOfOrder' },
-    { problem: 'an end of another recording', event: 'turn:end', payload: { turnId: randomUUID(), chunkCount: 1 }, code: 'chunkOutOfOrder' },
-    { problem: 'blank text', event: 'turn:end', payload: { turnId, text: '  ' }, code: 'invalidInput' },
-    { problem: 'overlong text', event: 'turn:end', payload: { turnId, text: 'a'.repeat(2001) }, code: 'invalidInput' },
-    { problem: 'both text and audio', event: 'turn:end', payload: { turnId, text: 'Hi', chunkCount: 1 }, code: 'invalidInput' },
+    {
+      problem: 'an impossible sample rate',
+      event: 'audio:chunk',
+      payload: { ...chunk, sampleRate: 1 },
+      code: 'invalidInput',
+    },
+    {
+      problem: 'half a sample',
+      event: 'audio:chunk',
+      payload: { ...secondChunk, pcmData: Buffer.alloc(3) },
+      code: 'invalidInput',
+    },
+    {
+      problem: 'audio as text',
+      event: 'audio:chunk',
+      payload: { ...secondChunk, pcmData: 'AAAA' },
+      code: 'invalidInput',
+    },
+    {
+      problem: 'a changed sample rate',
+      event: 'audio:chunk',
+      payload: { ...secondChunk, sampleRate: 8000 },
+      code: 'sampleRateChanged',
+    },
+    {
+      problem: 'a skipped chunk',
+      event: 'audio:chunk',
+      payload: { ...chunk, chunkIndex: 2 },
+      code: 'chunkOutOfOrder',
+    },
+    {
+      problem: 'over 120 seconds',
+      event: 'audio:chunk',
+      payload: { ...secondChunk, pcmData: Buffer.alloc(121 * BYTES_PER_SECOND) },
+      code: 'audioTooLong',
+    },
+    {
+      problem: 'an end before the last chunk',
+      event: 'turn:end',
+      payload: { turnId, chunkCount: 2 },
+      code: 'chunkOutOfOrder',
+    },
+    {
+      problem: 'an end of another recording',
+      event: 'turn:end',
+      payload: { turnId: randomUUID(), chunkCount: 1 },
+      code: 'chunkOutOfOrder',
+    },
+    {
+      problem: 'blank text',
+      event: 'turn:end',
+      payload: { turnId, text: '  ' },
+      code: 'invalidInput',
+    },
+    {
+      problem: 'overlong text',
+      event: 'turn:end',
+      payload: { turnId, text: 'a'.repeat(2001) },
+      code: 'invalidInput',
+    },
+    {
+      problem: 'both text and audio',
+      event: 'turn:end',
+      payload: { turnId, text: 'Hi', chunkCount: 1 },
+      code: 'invalidInput',
+    },
     { problem: 'no payload', event: 'turn:end', payload: null, code: 'invalidInput' },
   ])('refuses $problem and lets the conversation go on', async ({ event, payload, code }) => {
     const { learner, client } = await beginConversation(server);
@@ -92,7 +159,9 @@ describe('turn events', () => {
   it('refuses the id of a persona’s turn', async () => {
     const { client, opening } = await beginConversation(server);
 
-    await expect(client.sendText('Hello?', opening.id)).rejects.toMatchObject({ code: 'turnIdTaken' });
+    await expect(client.sendText('Hello?', opening.id)).rejects.toMatchObject({
+      code: 'turnIdTaken',
+    });
   });
 
   it('stores text that holds a null character', async () => {
@@ -104,7 +173,9 @@ describe('turn events', () => {
   it('offers typing when the server has no Transcriber', async () => {
     const { client } = await beginConversation(basicServer);
 
-    await expect(client.request('audio:chunk', chunk)).rejects.toMatchObject({ code: 'transcriberUnavailable' });
+    await expect(client.request('audio:chunk', chunk)).rejects.toMatchObject({
+      code: 'transcriberUnavailable',
+    });
   });
 });
 
@@ -114,7 +185,9 @@ describe('another user’s conversation', () => {
     const { conversationId } = owner.client;
     const { client } = await connectLearner(server);
 
-    await expect(client.request(event, { conversationId })).rejects.toMatchObject({ code: 'conversationNotFound' });
+    await expect(client.request(event, { conversationId })).rejects.toMatchObject({
+      code: 'conversationNotFound',
+    });
     expect((await getConversation(owner.learner, conversationId)).status).toBe('active');
   });
 
@@ -132,7 +205,9 @@ describe('limits', () => {
     const { client } = await beginConversation(basicServer);
     await client.typeTurn('The first answer.');
 
-    await expect(client.sendText('The second answer.')).rejects.toMatchObject({ code: 'rateLimited' });
+    await expect(client.sendText('The second answer.')).rejects.toMatchObject({
+      code: 'rateLimited',
+    });
   });
 
   it('refuses audio that arrives far faster than anyone can speak', async () => {
@@ -147,8 +222,12 @@ describe('limits', () => {
 
   it('limits the sockets of one user', async () => {
     const { accessToken } = await server.createLearner();
-    await Promise.all(Array.from({ length: MAX_SOCKETS_PER_USER }, () => connectClient(server.url, accessToken)));
+    await Promise.all(
+      Array.from({ length: MAX_SOCKETS_PER_USER }, () => connectClient(server.url, accessToken)),
+    );
 
-    await expect(connectClient(server.url, accessToken)).rejects.toMatchObject({ data: { code: 'tooManySockets' } });
+    await expect(connectClient(server.url, accessToken)).rejects.toMatchObject({
+      data: { code: 'tooManySockets' },
+    });
   });
 });

@@ -147,9 +147,12 @@ export class SocketSession {
 
   /** Acknowledges a stored turn again, and sends its reply if this socket has not had it. */
   private async repeatTurn(
-    conversation: Conversation, turnId: string, acknowledge: Acknowledge<TurnEndResult>): Promise<void> {
- const turn = await findTurn(this.context.database, conversation.id, turnId);
- if (turn?.speaker !== 'user') throw createRefusal('turnIdTaken');
+    conversation: Conversation,
+    turnId: string,
+    acknowledge: Acknowledge<TurnEndResult>,
+  ): Promise<void> {
+    const turn = await findTurn(this.context.database, conversation.id, turnId);
+    if (turn?.speaker !== 'user') throw createRefusal('turnIdTaken');
     const reply = await findTurnByIndex(this.context.database, conversation.id, turn.turnIndex + 1);
     if (!reply) await this.context.rateLimiter.consumeRequest('ai', this.participant.userId);
     acknowledge(this.createTurnEndResult(conversation, turn));
@@ -176,7 +179,7 @@ export class SocketSession {
   private sendReply(reply: Turn, answeredTurn: Turn | null): void {
     if (this.sentReplyIds.has(reply.id)) return;
     this.sentReplyIds.add(reply.id);
- this.storedTurnIds.add(reply.id);
+    this.storedTurnIds.add(reply.id);
     this.socket.emit('turn:reply', {
       id: reply.id,
       answeredTurnId: answeredTurn?.id ?? null,

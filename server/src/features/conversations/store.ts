@@ -11,7 +11,8 @@ import { conversations, turns } from './tables';
 
 export type Conversation = typeof conversations.$inferSelect;
 export type Turn = typeof turns.$inferSelect;
-export type NewTurn = Pick<Turn, 'speaker' | 'text'> & Partial<Pick<Turn, 'id' | 'isSample' | 'speakingSeconds' | 'hint' | 'tips'>>;
+export type NewTurn = Pick<Turn, 'speaker' | 'text'> &
+  Partial<Pick<Turn, 'id' | 'isSample' | 'speakingSeconds' | 'hint' | 'tips'>>;
 
 export interface AppendedTurn {
   conversation: Conversation;
@@ -88,7 +89,11 @@ export async function appendTurn(
     turnIndex: turnCount,
     createdAt: now,
   };
-  const changes = { turnCount: turnCount + 1, updatedAt: now, ...(dialogueState && { dialogueState }) };
+  const changes = {
+    turnCount: turnCount + 1,
+    updatedAt: now,
+    ...(dialogueState && { dialogueState }),
+  };
   const isUnchanged = and(
     eq(conversations.id, id),
     eq(conversations.turnCount, turnCount),
@@ -98,7 +103,13 @@ export async function appendTurn(
 
   const updatedRows = database
     .$with('updated_rows')
-    .as(database.update(conversations).set(changes).where(isUnchanged).returning({ id: conversations.id }));
+    .as(
+      database
+        .update(conversations)
+        .set(changes)
+        .where(isUnchanged)
+        .returning({ id: conversations.id }),
+    );
   const { rowCount } = await database
     .with(updatedRows)
     .insert(turns)

@@ -1,7 +1,11 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import type { ConversationClient } from '../../../test/conversation-client';
-import { beginConversation, connectLearner, getConversation } from '../../../test/conversation-setup';
+import {
+  beginConversation,
+  connectLearner,
+  getConversation,
+} from '../../../test/conversation-setup';
 import { FakeTranscriber } from '../../../test/fake-transcriber';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import { createWordMutation, fetchRecords, sendMutations } from '../../../test/sync-mutations';
@@ -20,7 +24,9 @@ const SEVEN_WORDS = 'Um, it depends of the next review.';
 
 async function speakWords(client: ConversationClient, text: string, seconds = 3): Promise<Tips> {
   transcriber.enqueueTranscript(text);
-  await client.speakTurn(concatenateSamples([createSilence(1), createSpeech(seconds), createSilence(1)]));
+  await client.speakTurn(
+    concatenateSamples([createSilence(1), createSpeech(seconds), createSilence(1)]),
+  );
   return client.takeEvent('tips');
 }
 
@@ -32,7 +38,8 @@ async function typeWords(client: ConversationClient, text: string): Promise<Tips
 describe('spoken turns', () => {
   it('acceptance check 8: six spoken turns give a pace, top issues and 15 coins', async () => {
     const { learner, client } = await beginConversation(server);
-    for (let count = 0; count < 6; count += 1) await speakWords(client, `${SEVEN_WORDS} We should know more by next Friday.`, 6);
+    for (let count = 0; count < 6; count += 1)
+      await speakWords(client, `${SEVEN_WORDS} We should know more by next Friday.`, 6);
 
     const summary = await client.endConversation();
 
@@ -53,16 +60,24 @@ describe('spoken turns', () => {
 
     const { averageWpm } = await client.endConversation();
 
-    expect(await listPaceHistory(server.context.database, learner.id, 5)).toMatchObject([{ averageWpm }]);
+    expect(await listPaceHistory(server.context.database, learner.id, 5)).toMatchObject([
+      { averageWpm },
+    ]);
   });
 
   it('sends a partial transcript at a pause, before the turn ends', async () => {
     const { client } = await beginConversation(server);
     transcriber.enqueueTranscript('I think we could drop the export.');
 
-    const { turnId } = await client.sendAudio(concatenateSamples([createSpeech(4), createSilence(1.5)]));
+    const { turnId } = await client.sendAudio(
+      concatenateSamples([createSpeech(4), createSilence(1.5)]),
+    );
 
-    expect(await client.takeEvent('transcript:partial')).toEqual({ turnId, text: 'I think we could drop the export.', isSample: false });
+    expect(await client.takeEvent('transcript:partial')).toEqual({
+      turnId,
+      text: 'I think we could drop the export.',
+      isSample: false,
+    });
   });
 
   it.each([
@@ -84,9 +99,13 @@ describe('spoken turns', () => {
     transcriber.enqueueFailure();
     transcriber.enqueueTranscript('Here I am.');
 
-    await expect(client.request('turn:end', turnEnd)).rejects.toMatchObject({ code: 'providerFailed' });
+    await expect(client.request('turn:end', turnEnd)).rejects.toMatchObject({
+      code: 'providerFailed',
+    });
 
-    expect(await client.request('turn:end', turnEnd)).toMatchObject({ turn: { text: 'Here I am.' } });
+    expect(await client.request('turn:end', turnEnd)).toMatchObject({
+      turn: { text: 'Here I am.' },
+    });
   });
 
   it('stores no part of a turn whose connection drops during transcription', async () => {
@@ -94,12 +113,16 @@ describe('spoken turns', () => {
     const turnEnd = await client.sendAudio(createSpeech(1));
     let sendTranscript: (text: string) => void = () => undefined;
     const transcript = new Promise<string>((resolve) => (sendTranscript = resolve));
-    const transcribeAudio = vi.spyOn(transcriber, 'transcribeAudio').mockReturnValueOnce(transcript);
+    const transcribeAudio = vi
+      .spyOn(transcriber, 'transcribeAudio')
+      .mockReturnValueOnce(transcript);
     client.socket.emit('turn:end', turnEnd);
     await expect.poll(() => transcribeAudio.mock.calls).toHaveLength(1);
 
     client.socket.disconnect();
-    await expect.poll(async () => (await getConversation(learner, client.conversationId)).status).toBe('interrupted');
+    await expect
+      .poll(async () => (await getConversation(learner, client.conversationId)).status)
+      .toBe('interrupted');
     sendTranscript('The first half');
     await server.context.backgroundTasks.waitUntilIdle();
 
@@ -111,7 +134,11 @@ describe('spoken turns', () => {
 
     await client.speakTurn(createSpeech(3));
 
-    expect(await client.takeEvent('tips')).toMatchObject({ isSample: true, stress: null, pronNotes: [] });
+    expect(await client.takeEvent('tips')).toMatchObject({
+      isSample: true,
+      stress: null,
+      pronNotes: [],
+    });
   });
 });
 
@@ -138,13 +165,18 @@ describe('tips', () => {
     await typeWords(client, 'It depends of the review. I am agree with you.');
 
     const rows = await server.context.database.select().from(mistakes);
-    expect(rows.filter(({ sourceId }) => sourceId === client.conversationId)).toMatchObject([{ sourceType: 'speaking' }]);
+    expect(rows.filter(({ sourceId }) => sourceId === client.conversationId)).toMatchObject([
+      { sourceType: 'speaking' },
+    ]);
   });
 
   it('says nothing about punctuation, capitals or spelling', async () => {
     const { client } = await beginConversation(server);
 
-    const { naturalWording } = await typeWords(client, 'i recieve the report on monday , then i read it');
+    const { naturalWording } = await typeWords(
+      client,
+      'i recieve the report on monday , then i read it',
+    );
 
     expect(naturalWording).toBeNull();
   });
@@ -154,7 +186,10 @@ describe('tips', () => {
 
     const tips = await typeWords(client, 'We develop software.');
 
-    expect(tips).toMatchObject({ stress: { display: 'de·VEL·op', isFromAudio: false }, pronNotes: [] });
+    expect(tips).toMatchObject({
+      stress: { display: 'de·VEL·op', isFromAudio: false },
+      pronNotes: [],
+    });
   });
 
   it('does not hold up the reply', async () => {
@@ -174,7 +209,10 @@ describe('tips', () => {
 describe('wordbook goals', () => {
   async function connectWithWords(terms: string[]) {
     const { learner, client } = await connectLearner(server);
-    await sendMutations(learner, terms.map((term) => createWordMutation(learner.id, { term })));
+    await sendMutations(
+      learner,
+      terms.map((term) => createWordMutation(learner.id, { term })),
+    );
     return { learner, client };
   }
 
@@ -191,7 +229,9 @@ describe('wordbook goals', () => {
     const tips = await typeWords(client, 'I pushed back on the date.');
 
     expect(tips.usedGoalTerms).toEqual(['push back']);
-    expect((await getConversation(learner, client.conversationId)).goals).toMatchObject([{ isUsed: true }]);
+    expect((await getConversation(learner, client.conversationId)).goals).toMatchObject([
+      { isUsed: true },
+    ]);
   });
 
   it('records the learner’s sentence on the entry and leaves its schedule alone', async () => {
@@ -200,7 +240,9 @@ describe('wordbook goals', () => {
 
     await typeWords(client, 'It was hard. I pushed back on the date.');
 
-    expect(await fetchRecords(learner, 'wordUsage')).toMatchObject([{ data: { sentence: 'I pushed back on the date.' } }]);
+    expect(await fetchRecords(learner, 'wordUsage')).toMatchObject([
+      { data: { sentence: 'I pushed back on the date.' } },
+    ]);
     expect(await fetchRecords(learner, 'reviewSchedule')).toEqual([]);
   });
 });

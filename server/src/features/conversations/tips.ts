@@ -82,7 +82,7 @@ async function analyzeTurn(
 ): Promise<TurnAnalysis> {
   const text = removeFillers(turn.text);
   const [items, usages, stress] = await Promise.all([
-    [],
+    context.workers.checker.runTask('checkText', { text, mode: 'speech' }),
     findGoalUsages(context, conversation, text),
     findStress(context, turn, segments),
   ]);

@@ -13,14 +13,31 @@ const WORDING = {
 };
 const STRESS = { word: 'develop', display: 'de·VEL·op', isFromAudio: true };
 
-function createTurn(text: string, speakingSeconds: number | null = null, tips: Partial<Tips> = {}): UserTurn {
-  const noTips = { turnId: '', wpm: null, fillerCount: 0, pronNotes: [], stress: null, naturalWording: null, usedGoalTerms: [], isSample: false };
+function createTurn(
+  text: string,
+  speakingSeconds: number | null = null,
+  tips: Partial<Tips> = {},
+): UserTurn {
+  const noTips = {
+    turnId: '',
+    wpm: null,
+    fillerCount: 0,
+    pronNotes: [],
+    stress: null,
+    naturalWording: null,
+    usedGoalTerms: [],
+    isSample: false,
+  };
   return { text, speakingSeconds, tips: { ...noTips, ...tips } };
 }
 
 describe('calculateAverageWpm', () => {
   it('divides total words by total seconds, leaving out typed turns', () => {
-    const turns = [createTurn('word '.repeat(200), 60), createTurn('word '.repeat(10), 30), createTurn(FLUENT_TEXT)];
+    const turns = [
+      createTurn('word '.repeat(200), 60),
+      createTurn('word '.repeat(10), 30),
+      createTurn(FLUENT_TEXT),
+    ];
 
     expect(calculateAverageWpm(turns)).toBe(140);
   });
@@ -35,7 +52,11 @@ describe('findTopIssues', () => {
     const turn = createTurn(FLUENT_TEXT, null, { naturalWording: WORDING });
 
     expect(findTopIssues([turn, turn])).toMatchObject([
-      { title: 'depends of → depends on', detail: expect.stringContaining('twice'), phrase: { term: 'depends on', example: WORDING.sentence } },
+      {
+        title: 'depends of → depends on',
+        detail: expect.stringContaining('twice'),
+        phrase: { term: 'depends on', example: WORDING.sentence },
+      },
     ]);
   });
 

@@ -13,7 +13,7 @@ export class TurnRecording {
   private readonly sampleRate: number;
   private readonly transcription: TurnTranscription;
   private chunkCount = 0;
-  
+
   /** Once set, every later event of this recording gets the same refusal. */
   private refusal: Error | null = null;
 
@@ -41,7 +41,10 @@ export class TurnRecording {
 
     const chunkSeconds = pcmData.length / Int16Array.BYTES_PER_ELEMENT / sampleRate;
     // Whole seconds, because a client that stops at the limit overshoots by part of a chunk.
-    if (Math.floor(this.transcription.durationSeconds + chunkSeconds) > CONVERSATION_LIMITS.maxTurnSeconds) {
+    if (
+      Math.floor(this.transcription.durationSeconds + chunkSeconds) >
+      CONVERSATION_LIMITS.maxTurnSeconds
+    ) {
       this.refuse(createRefusal('audioTooLong'));
     }
     this.transcription.appendAudio(decodePcm(pcmData));
@@ -60,8 +63,9 @@ export class TurnRecording {
   }
 
   cancel(): void {
- this.refusal ??= createRefusal('chunkOutOfOrder');
- this.transcription.cancel(); }
+    this.refusal ??= createRefusal('chunkOutOfOrder');
+    this.transcription.cancel();
+  }
 
   private refuse(refusal: Error): never {
     this.refusal = refusal;

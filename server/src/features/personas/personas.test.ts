@@ -21,7 +21,12 @@ describe('GET /personas', () => {
     const { personas } = (await api.get('/personas').expect(200)).body;
 
     expect(personas).toContainEqual(
-      expect.objectContaining({ id: 'arun', coinCost: 100, isUnlocked: false, portraitSvg: expect.stringMatching(/^<svg/) }),
+      expect.objectContaining({
+        id: 'arun',
+        coinCost: 100,
+        isUnlocked: false,
+        portraitSvg: expect.stringMatching(/^<svg/),
+      }),
     );
   });
 
@@ -30,7 +35,10 @@ describe('GET /personas', () => {
 
     const { personas } = (await learner.api.get('/personas')).body;
 
-    expect(personas[0]).toMatchObject({ id: 'daniel', memoryPreview: 'You lead the payments migration.' });
+    expect(personas[0]).toMatchObject({
+      id: 'daniel',
+      memoryPreview: 'You lead the payments migration.',
+    });
   });
 
   it('lets the learner talk to a persona once it is unlocked', async () => {

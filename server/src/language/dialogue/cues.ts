@@ -24,7 +24,11 @@ const CLAUSE_SEPARATORS = new Set([
 
 /** Returns every run of `tokens` that equals a cue in any inflection. */
 export function findCues(tokens: Token[], cues: string[]): CueMatch[] {
-  return matchCues(tokens, cues, (token, word) => isExactWord(token, word) || token?.lemma === word);
+  return matchCues(
+    tokens,
+    cues,
+    (token, word) => isExactWord(token, word) || token?.lemma === word,
+  );
 }
 
 /** Like `findCues`, but the tense matters: `I lived in` does not match `i live in`. */
@@ -47,7 +51,11 @@ export function getClauseBefore(tokens: Token[], index: number): Token[] {
   return earlierTokens.slice(separatorIndex + 1);
 }
 
-function matchCues(tokens: Token[], cues: string[], isWord: (token: Token | undefined, word: string) => boolean): CueMatch[] {
+function matchCues(
+  tokens: Token[],
+  cues: string[],
+  isWord: (token: Token | undefined, word: string) => boolean,
+): CueMatch[] {
   return cues.flatMap((cue) => {
     const words = cue.split(' ');
     const matches: CueMatch[] = [];
@@ -62,5 +70,5 @@ function matchCues(tokens: Token[], cues: string[], isWord: (token: Token | unde
 
 /** `normal` is in American spelling, so a cue in British spelling matches `text`. */
 function isExactWord(token: Token | undefined, word: string): boolean {
- return token?.normal === word || token?.text === word;
+  return token?.normal === word || token?.text === word;
 }

@@ -11,10 +11,13 @@ import { tokenizeWords } from './tokenize-words';
 const topicNames = content.topics.map(({ topic }) => topic);
 
 describe('signals', () => {
-  it.each(Object.entries(content.signals))('%s matches its example only', (name, { example, counterExample }) => {
-    expect(analyzeAnswer(content, example).hasSignal(name as Signal)).toBe(true);
-    expect(analyzeAnswer(content, counterExample).hasSignal(name as Signal)).toBe(false);
-  });
+  it.each(Object.entries(content.signals))(
+    '%s matches its example only',
+    (name, { example, counterExample }) => {
+      expect(analyzeAnswer(content, example).hasSignal(name as Signal)).toBe(true);
+      expect(analyzeAnswer(content, counterExample).hasSignal(name as Signal)).toBe(false);
+    },
+  );
 });
 
 describe('topics', () => {
@@ -26,7 +29,11 @@ describe('topics', () => {
 describe('subjects', () => {
   it.each(content.subjects)('matches $example but not $counterExample', (subject) => {
     const findQuestions = (text: string) =>
-      findSubjectQuestions({ ...content, subjects: [subject] }, subject.scenarios[0], tokenizeWords(text));
+      findSubjectQuestions(
+        { ...content, subjects: [subject] },
+        subject.scenarios[0],
+        tokenizeWords(text),
+      );
 
     expect(findQuestions(subject.example)).toHaveLength(1);
     expect(findQuestions(subject.counterExample)).toEqual([]);

@@ -13,7 +13,9 @@ const daniel = getPersona('daniel');
 const thea = getPersona('thea');
 const interview = { personaId: 'daniel', scenario: 'interview' } as const;
 const smallTalk = { personaId: 'thea', scenario: 'smallTalk' } as const;
-const pairings = personas.flatMap(({ id, scenarios }) => scenarios.map((scenario) => ({ personaId: id, scenario })));
+const pairings = personas.flatMap(({ id, scenarios }) =>
+  scenarios.map((scenario) => ({ personaId: id, scenario })),
+);
 
 function repeatAnswer(answer: string, count: number): string[] {
   return Array.from({ length: count }, () => answer);
@@ -37,19 +39,27 @@ describe('follow-ups', () => {
   });
 
   it('asks for a figure if the persona insists on one', () => {
-    const answers = [...repeatAnswer(FULL_ANSWER, 3), 'I rebuilt the search, and in the end it was much faster.'];
+    const answers = [
+      ...repeatAnswer(FULL_ANSWER, 3),
+      'I rebuilt the search, and in the end it was much faster.',
+    ];
 
     expect(daniel.followUps.figure).toContain(playDialogue({ ...interview, answers }).lastText);
   });
 
   it('asks about a subject that the learner named', () => {
-    const { lastText } = playDialogue({ ...interview, answers: ['These days I mostly run our payments migration.'] });
+    const { lastText } = playDialogue({
+      ...interview,
+      answers: ['These days I mostly run our payments migration.'],
+    });
 
     expect(lastText).toContain('You mentioned your payments migration.');
   });
 
   it('moves on after a full answer', () => {
-    expect(playDialogue({ ...interview, answers: [FULL_ANSWER] }).lastText).toContain('Why are you interested in this position?');
+    expect(playDialogue({ ...interview, answers: [FULL_ANSWER] }).lastText).toContain(
+      'Why are you interested in this position?',
+    );
   });
 });
 
@@ -69,13 +79,18 @@ describe('reactions', () => {
   });
 
   it('says when the last question has come', () => {
-    const { lastText } = playDialogue({ ...interview, answers: repeatAnswer(FULL_ANSWER, MAX_ANSWER_COUNT) });
+    const { lastText } = playDialogue({
+      ...interview,
+      answers: repeatAnswer(FULL_ANSWER, MAX_ANSWER_COUNT),
+    });
 
     expect(lastText).toContain(daniel.lines.lastQuestion[0]);
   });
 
   it('gives a reply with no unfilled template to any answers', () => {
-    const answers = fc.array(fc.oneof(fc.string({ unit: 'grapheme' }), fc.lorem()), { maxLength: MAX_ANSWER_COUNT });
+    const answers = fc.array(fc.oneof(fc.string({ unit: 'grapheme' }), fc.lorem()), {
+      maxLength: MAX_ANSWER_COUNT,
+    });
 
     fc.assert(
       fc.property(fc.constantFrom(...pairings), answers, (pairing, someAnswers) => {
@@ -90,7 +105,10 @@ describe('reactions', () => {
 describe('variety', () => {
   it.each(pairings)('$personaId repeats no question in a full $scenario', (pairing) => {
     for (const answer of ['Yes.', VAGUE_ANSWER, FULL_ANSWER]) {
-      const { replies } = playDialogue({ ...pairing, answers: repeatAnswer(answer, MAX_ANSWER_COUNT) });
+      const { replies } = playDialogue({
+        ...pairing,
+        answers: repeatAnswer(answer, MAX_ANSWER_COUNT),
+      });
       const questions = replies.map(({ text }) => splitSentences(text).at(-1)?.text);
 
       expect(questions).toEqual([...new Set(questions)]);
@@ -101,7 +119,11 @@ describe('variety', () => {
     const answers = repeatAnswer(FULL_ANSWER, 8);
     const first = playDialogue({ ...pairing, answers });
 
-    const second = playDialogue({ ...pairing, answers, earlierConversations: [first.state.usedLines] });
+    const second = playDialogue({
+      ...pairing,
+      answers,
+      earlierConversations: [first.state.usedLines],
+    });
 
     const firstTerms = first.state.askedPhrases.map(({ term }) => term);
     expect(second.state.askedPhrases.filter(({ term }) => firstTerms.includes(term))).toEqual([]);
@@ -110,7 +132,11 @@ describe('variety', () => {
   it('does not ask for a fact that the persona remembers', () => {
     const answers = repeatAnswer(FULL_ANSWER, MAX_ANSWER_COUNT);
 
-    const { state } = playDialogue({ ...smallTalk, answers, memoryNotes: ['You work as a nurse.'] });
+    const { state } = playDialogue({
+      ...smallTalk,
+      answers,
+      memoryNotes: ['You work as a nurse.'],
+    });
 
     expect(state.usedLines).not.toContain('What do you do for a living?');
   });

@@ -10,13 +10,19 @@ describe('mergeMemoryNotes', () => {
   it('replaces a note of the same kind', () => {
     const notes = ['You live in Porto.', 'You enjoy hiking.'];
 
-    expect(mergeMemoryNotes(content, notes, ['You live in Oslo.'])).toEqual(['You enjoy hiking.', 'You live in Oslo.']);
+    expect(mergeMemoryNotes(content, notes, ['You live in Oslo.'])).toEqual([
+      'You enjoy hiking.',
+      'You live in Oslo.',
+    ]);
   });
 
   it('drops whole oldest notes until 1,500 characters remain', () => {
     const notes = ['a', 'b', 'c'].map((letter) => letter.repeat(499));
 
-    expect(mergeMemoryNotes(content, notes, ['You enjoy hiking.'])).toEqual([...notes.slice(1), 'You enjoy hiking.']);
+    expect(mergeMemoryNotes(content, notes, ['You enjoy hiking.'])).toEqual([
+      ...notes.slice(1),
+      'You enjoy hiking.',
+    ]);
   });
 });
 
@@ -40,7 +46,11 @@ describe('recalling a note', () => {
   it('recalls another fact next time', () => {
     const { state } = playDialogue({ ...smallTalk, memoryNotes });
 
-    const { lastText } = playDialogue({ ...smallTalk, memoryNotes, earlierConversations: [state.usedLines] });
+    const { lastText } = playDialogue({
+      ...smallTalk,
+      memoryNotes,
+      earlierConversations: [state.usedLines],
+    });
 
     expect(lastText).toContain('you live in Porto');
   });

@@ -65,7 +65,9 @@ function isModifier(tokens: Token[], index: number): boolean {
   const isParticiple = token.partOfSpeech === 'VERB' && token.normal.endsWith('ed');
   const followsSubject = TAGS_BEFORE_VERB.has(tokens[index - 1]?.partOfSpeech);
   // The tagger often reads the first of two adjectives as an adverb.
-  const isAdjective = token.partOfSpeech === 'ADJ' || (token.partOfSpeech === 'ADV' && isDeterminer(tokens[index - 1]));
+  const isAdjective =
+    token.partOfSpeech === 'ADJ' ||
+    (token.partOfSpeech === 'ADV' && isDeterminer(tokens[index - 1]));
   return isAdjective || (isParticiple && !followsSubject);
 }
 

@@ -15,19 +15,33 @@ describe('analyzeScenarioContext', () => {
   });
 
   it('finds an advert’s subjects, but not its company, its city or its boilerplate', () => {
-    expect(analyzeScenarioContext(content, ADVERT).terms.toSorted()).toEqual(['CI/CD', 'Kubernetes', 'Node.js', 'the payments API']);
+    expect(analyzeScenarioContext(content, ADVERT).terms.toSorted()).toEqual([
+      'CI/CD',
+      'Kubernetes',
+      'Node.js',
+      'the payments API',
+    ]);
   });
 
   it('turns the learner’s “my” into “your”', () => {
-    expect(analyzeScenarioContext(content, 'I want to discuss my thesis').terms).toEqual(['your thesis']);
+    expect(analyzeScenarioContext(content, 'I want to discuss my thesis').terms).toEqual([
+      'your thesis',
+    ]);
   });
 });
 
 describe('a conversation with a context', () => {
   it('asks about one of its terms second', () => {
-    const answers = ['I have built and run online shops for about ten years, mostly in small teams.'];
+    const answers = [
+      'I have built and run online shops for about ten years, mostly in small teams.',
+    ];
 
-    const { lastText } = playDialogue({ personaId: 'daniel', scenario: 'interview', scenarioContext: ADVERT, answers });
+    const { lastText } = playDialogue({
+      personaId: 'daniel',
+      scenario: 'interview',
+      scenarioContext: ADVERT,
+      answers,
+    });
 
     expect(lastText).toContain('Kubernetes');
   });
@@ -35,14 +49,16 @@ describe('a conversation with a context', () => {
   it('plays the other person in a situation that it recognizes', () => {
     const scenarioContext = 'I need to ask my landlord to fix the heating.';
 
-    expect(playDialogue({ personaId: 'thea', scenario: 'custom', scenarioContext }).lastText).toContain(
-      'I’ll play the person you’re complaining to. What seems to be the problem?',
-    );
+    expect(
+      playDialogue({ personaId: 'thea', scenario: 'custom', scenarioContext }).lastText,
+    ).toContain('I’ll play the person you’re complaining to. What seems to be the problem?');
   });
 
   it('names the subject of any other custom scenario', () => {
     const scenarioContext = 'A chat about the holiday rota';
 
-    expect(playDialogue({ personaId: 'thea', scenario: 'custom', scenarioContext }).lastText).toContain('So this is about the holiday rota.');
+    expect(
+      playDialogue({ personaId: 'thea', scenario: 'custom', scenarioContext }).lastText,
+    ).toContain('So this is about the holiday rota.');
   });
 });
