@@ -16,10 +16,10 @@ import type { TestUser } from './test-user';
 export const FIRST_DEVICE_ID = '00000000-0000-4000-8000-000000000001';
 export const SECOND_DEVICE_ID = '00000000-0000-4000-8000-000000000002';
 
-interface TestMutation {
+interface TestMutation<Data = object> {
   type: string;
   id: string;
-  data: object;
+  data: Data;
   /** In 1970, which no server clock refuses. Override it to order two writes of one record. */
   updatedAt: number;
 }
@@ -27,7 +27,7 @@ interface TestMutation {
 export function createWordMutation(
   userId: string,
   fields: Partial<WordData> & { term: string },
-): TestMutation {
+): TestMutation<WordData> {
   const createdAt = fields.createdAt ?? new Date().toISOString();
   const data: WordData = {
     definition: '',
