@@ -1,8 +1,7 @@
-import { COIN_REWARDS } from '@offcuff/domain';
-
 import type { Mutation, MutationResult, SyncRecord } from '@/api/sync';
 import { getRecordKey } from '@/sync/localRecord';
 import type { RecordData, RecordType } from '@/sync/recordSchemas';
+import { COIN_REWARDS } from '@offcuff/domain';
 
 import type { FakeBackend } from './fakeBackend';
 

@@ -1,6 +1,5 @@
-import type { LocalDate } from '@offcuff/domain';
-
 import { selectPendingCoins } from '@/stores/practiceStore';
+import type { LocalDate } from '@offcuff/domain';
 
 import { useRecords, useRecordState } from './useRecords';
 

@@ -1,6 +1,5 @@
-import type { LocalDate } from '@offcuff/domain';
-
 import { getToday } from '@/stores/getToday';
+import type { LocalDate } from '@offcuff/domain';
 
 import { useClockValue } from './useClockValue';
 

@@ -5,14 +5,14 @@ import { useUserScope } from './useUserScope';
 
 /** Returns the wordbook, newest first. */
 export function useWords(): WordEntry[] {
-  return useRecordState(useUserScope().words.selectIndex).entries;
+  return useRecordState(useUserScope().words.selectEntries);
 }
 
 export function useWord(id: string): WordEntry | undefined {
   const { words } = useUserScope();
-  return useRecordState((state) => words.selectIndex(state).entriesById.get(id));
+  return useRecordState((state) => words.selectEntries(state).find((entry) => entry.id === id));
 }
 
 export function useWordsByTermKey(): ReadonlyMap<string, WordEntry> {
-  return useRecordState(useUserScope().words.selectIndex).entriesByTermKey;
+  return useRecordState(useUserScope().words.selectEntriesByTermKey);
 }

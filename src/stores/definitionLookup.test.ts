@@ -19,7 +19,7 @@ async function loadStoresWithUndefinedWord() {
     id,
     words,
     fillDefinitions: createDefinitionLookup(records, api),
-    listWords: () => words.selectIndex(records.store.getState()).entries,
+    listWords: () => words.selectEntries(records.store.getState()),
   };
 }
 

@@ -1,10 +1,10 @@
-import { countWords } from '@offcuff/domain';
-
 import type { LocalRecord } from '@/sync/localRecord';
 import type { RecordData } from '@/sync/recordSchemas';
 import type { RecordMap, RecordState } from '@/sync/recordState';
 import type { RecordStore } from '@/sync/recordStore';
+import { countWords } from '@offcuff/domain';
 
+import { memoizeLastCall } from './memoizeLastCall';
 import { compareStrings } from './wordEntry';
 import type { UndoAction } from './wordStore';
 
@@ -57,7 +57,6 @@ export function createDraftStore(records: RecordStore): DraftStore {
 /** Caches each draft too, so that a keystroke does not recount the words of every other draft. */
 function createDraftSelector(): DraftStore['selectDrafts'] {
   const cachedDrafts = new WeakMap<LocalRecord<'draft'>, Draft>();
-  let previous: { recordMap: RecordMap<'draft'>; drafts: Draft[] } | undefined;
 
   function findDraft(record: LocalRecord<'draft'>): Draft | undefined {
     const { id, data, version, isPending, rejectionReason } = record;
@@ -77,15 +76,12 @@ function createDraftSelector(): DraftStore['selectDrafts'] {
     return cachedDrafts.get(record);
   }
 
-  return ({ records: { draft: recordMap } }) => {
-    if (previous?.recordMap !== recordMap) {
-      const drafts = [...recordMap.values()]
-        .flatMap((record) => findDraft(record) ?? [])
-        .sort((first, second) => compareStrings(second.updatedAt, first.updatedAt));
-      previous = { recordMap, drafts };
-    }
-    return previous.drafts;
-  };
+  const getDrafts = memoizeLastCall((recordMap: RecordMap<'draft'>) =>
+    [...recordMap.values()]
+      .flatMap((record) => findDraft(record) ?? [])
+      .sort((first, second) => compareStrings(second.updatedAt, first.updatedAt)),
+  );
+  return (state) => getDrafts(state.records.draft);
 }
 
 function hasSameFields(first: DraftFields, second: DraftFields): boolean {

@@ -1,6 +1,5 @@
-import { createInitialSchedule, type ReviewSchedule } from '@offcuff/domain';
-
 import type { RecordData } from '@/sync/recordSchemas';
+import { createInitialSchedule, type ReviewSchedule } from '@offcuff/domain';
 
 import {
   countWordsByStatus,

@@ -1,3 +1,4 @@
+import type { RecordData } from '@/sync/recordSchemas';
 import {
   createInitialSchedule,
   getTermKey,
@@ -7,8 +8,6 @@ import {
   type WordSourceType,
   type WordStatus,
 } from '@offcuff/domain';
-
-import type { RecordData } from '@/sync/recordSchemas';
 
 /** A word with its review schedule and its latest use, which sync as three records. */
 export interface WordEntry extends RecordData<'word'>, ReviewSchedule {

@@ -1,5 +1,5 @@
-import { createSignedInDevice } from '@test/renderApp';
 import { loadTestStores } from '@test/loadTestStores';
+import { createSignedInDevice } from '@test/renderApp';
 import { seedWord } from '@test/seedRecords';
 
 const CONTENT = { term: 'push back', definition: 'To object.', example: '' };
@@ -10,7 +10,7 @@ async function loadStoresWithWord() {
   device.services.setNow('2026-10-01T09:00:00Z');
   const id = await seedWord(device, CONTENT);
   const { words, records } = await loadTestStores(device);
-  const listWords = () => words.selectIndex(records.store.getState()).entries;
+  const listWords = () => words.selectEntries(records.store.getState());
   return { services: device.services, words, id, listWords };
 }
 

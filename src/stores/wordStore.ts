@@ -1,3 +1,8 @@
+import { v5 as createUuidV5 } from 'uuid';
+
+import type { Clock } from '@/platform/services';
+import type { LocalRecord } from '@/sync/localRecord';
+import type { RecordStore, WriteRecord } from '@/sync/recordStore';
 import {
   createInitialSchedule,
   getTermKey,
@@ -5,21 +10,15 @@ import {
   type ReviewAnswer,
   scheduleNextReview,
 } from '@offcuff/domain';
-import { v5 as createUuidV5 } from 'uuid';
-
-import type { Clock } from '@/platform/services';
-import type { LocalRecord } from '@/sync/localRecord';
-import type { RecordState } from '@/sync/recordState';
-import type { RecordStore, WriteRecord } from '@/sync/recordStore';
 
 import { getToday } from './getToday';
-import { createWordIndexSelector, type WordIndex } from './wordIndex';
 import {
   parseWordContent,
   parseWordSource,
   type WordContentInput,
   type WordSourceInput,
 } from './wordInput';
+import { createWordSelectors, type WordSelectors } from './wordSelectors';
 
 export type UndoAction = () => Promise<void>;
 export type NewWord = WordContentInput & WordSourceInput;
@@ -27,8 +26,7 @@ export type AddWordResult = { outcome: 'added' | 'duplicate'; id: string } | { o
 export type EditWordResult =
   { outcome: 'saved' | 'duplicate'; id: string } | { outcome: 'invalid' };
 
-export interface WordStore {
-  selectIndex(state: RecordState): WordIndex;
+export interface WordStore extends WordSelectors {
   /** For a term that is already saved, updates only the source. */
   addWord(input: NewWord): Promise<AddWordResult>;
   /** A different term key gives the entry a new id. Renaming to a saved term changes nothing. */
@@ -46,7 +44,7 @@ interface WordContext {
 
 export function createWordStore(context: WordContext): WordStore {
   return {
-    selectIndex: createWordIndexSelector(),
+    ...createWordSelectors(),
     addWord: (input) => addWord(context, input),
     editWord: (id, input) => editWord(context, id, input),
     deleteWord: (id) => deleteWord(context, id),

@@ -1,6 +1,5 @@
-import { SYNC_LIMITS } from '@offcuff/domain';
-
 import type { Mutation } from '@/api/sync';
+import { SYNC_LIMITS } from '@offcuff/domain';
 
 import type { LocalRecord } from './localRecord';
 

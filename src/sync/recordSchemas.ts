@@ -1,3 +1,6 @@
+import { z } from 'zod';
+
+import type { SyncRecord } from '@/api/sync';
 import {
   AUDIENCES,
   DEVICE_PRACTICE_TYPES,
@@ -7,9 +10,6 @@ import {
   WORD_SOURCE_TYPES,
   WORD_STATUSES,
 } from '@offcuff/domain';
-import { z } from 'zod';
-
-import type { SyncRecord } from '@/api/sync';
 
 type ServerSchemas = { [Record in SyncRecord as Record['type']]?: z.ZodType<Record['data']> };
 

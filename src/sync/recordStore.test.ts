@@ -9,8 +9,8 @@ const NEW_WORD = { term: 'leverage', definition: 'To use.', sourceType: 'manual'
 async function loadTerms(device: TestDevice): Promise<string[]> {
   const { words, records } = await loadTestStores(device);
   return words
-    .selectIndex(records.store.getState())
-    .entries.map(({ term }) => term)
+    .selectEntries(records.store.getState())
+    .map(({ term }) => term)
     .sort();
 }
 

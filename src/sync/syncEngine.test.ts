@@ -121,7 +121,7 @@ it('reports a change only when a sync changed a record', async () => {
 it('counts a new word and its review as one unsynced edit', async () => {
   const { words, records, sync } = await startStores();
   await words.addWord(NEW_WORD);
-  const [entry] = words.selectIndex(records.store.getState()).entries;
+  const [entry] = words.selectEntries(records.store.getState());
 
   await words.answerReview(entry?.id ?? '', 'know');
 

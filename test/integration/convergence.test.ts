@@ -5,9 +5,9 @@ import type { Mutation, MutationResult } from '@/api/sync';
 import { getRecordKey, type LocalRecord } from '@/sync/localRecord';
 import { findRecord } from '@/sync/recordState';
 
-import { setUpTestServer } from '../../server/test/set-up-test-server';
 import { createSyncDevice, type Network, type SyncDevice, syncInOrder } from './syncDevice';
 import { type Action, runAction, scenarioArbitrary } from './syncScenario';
+import { setUpTestServer } from '../../server/test/set-up-test-server';
 
 const server = await setUpTestServer();
 

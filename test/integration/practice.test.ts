@@ -2,8 +2,6 @@ import { expect, it } from 'vitest';
 
 import { selectPendingCoins } from '@/stores/practiceStore';
 
-import { setUpTestServer } from '../../server/test/set-up-test-server';
-import type { TestUser } from '../../server/test/test-user';
 import {
   createSyncDevice,
   deliverRequest,
@@ -11,6 +9,8 @@ import {
   type SyncDevice,
   syncInOrder,
 } from './syncDevice';
+import { setUpTestServer } from '../../server/test/set-up-test-server';
+import type { TestUser } from '../../server/test/test-user';
 
 const server = await setUpTestServer();
 

@@ -85,7 +85,7 @@ export async function createSyncDevice(
       device.sync.stop();
       Object.assign(device, await loadStores());
     },
-    listWords: () => device.words.selectIndex(device.records.store.getState()).entries,
+    listWords: () => device.words.selectEntries(device.records.store.getState()),
     listDrafts: () => device.drafts.selectDrafts(device.records.store.getState()),
     async saveWord(term, fields) {
       const result = await device.words.addWord({

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { LEVELS } from '@offcuff/domain';
 import fc from 'fast-check';
+
+import { LEVELS } from '@offcuff/domain';
 
 import { deliverRequest, dropReply, dropRequest, type SyncDevice } from './syncDevice';
 

@@ -4,7 +4,6 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { listRejectedRecords } from '@/sync/recordState';
 
-import { setUpTestServer } from '../../server/test/set-up-test-server';
 import {
   createSyncDevice,
   deliverRequest,
@@ -12,6 +11,7 @@ import {
   type SyncDevice,
   syncInOrder,
 } from './syncDevice';
+import { setUpTestServer } from '../../server/test/set-up-test-server';
 
 const server = await setUpTestServer();
 
