@@ -96,6 +96,12 @@ export function parseDatabaseUrl(environment: Environment): string {
   return parseVariables(databaseEnvironmentSchema, environment).DATABASE_URL;
 }
 
+/** Returns the language model's endpoint, for commands that need no database. */
+export function parseLanguageModelEndpoint(environment: Environment): ProviderEndpoint | null {
+  const variables = parseVariables(environmentSchema.partial(), environment);
+  return parseEndpoint(variables, 'LANGUAGE_MODEL', 'LANGUAGE_MODEL_NAME');
+}
+
 /** Treats an empty variable as unset, as `NAME=` in an environment file intends. */
 function parseVariables<Variables>(
   schema: z.ZodType<Variables>,
@@ -111,7 +117,7 @@ function parseVariables<Variables>(
 }
 
 function parseEndpoint(
-  variables: z.output<typeof environmentSchema>,
+  variables: Partial<z.output<typeof environmentSchema>>,
   prefix: 'LANGUAGE_MODEL' | 'TRANSCRIBER' | 'SPEAKER',
   modelNameVariable: 'LANGUAGE_MODEL_NAME' | 'TRANSCRIBER_MODEL_NAME' | 'SPEAKER_MODEL_NAME',
 ): ProviderEndpoint | null {

@@ -17,6 +17,7 @@ clauseStart:
   - '^'
   - '@subordinator|but|;'
   - '^ <opener> ,'
+  - '^ nowadays|today|now|also|so|and|then|sometimes|however|therefore|unfortunately'
   - ', so'
   - '@reportingVerb|sure|fact|clear|true|so|afraid|opinion that'
   - 'i|we think|believe|hope|guess'

@@ -32,9 +32,14 @@ corrections:
   bussiness: business
   definately: definitely
   eachother: each other
+  datas: data
+  fastly: fast
   everytime: every time
   hte: the
   incase: in case
+  criterias: criteria
+  phenomenons: phenomena
+  medias: media
   infact: in fact
   infront: in front
   inorder: in order

@@ -36,7 +36,7 @@ countable: >-
   conference workshop candidate option update request complaint summary draft session device
   website challenge strategy system decision-maker habit skill child error reminder extension
   scholarship salary budget schedule subject career hobby ad advertisement
-  citizen participant member user supplier vendor
+  reader citizen participant member user supplier vendor
 personNoun: >-
   @profession person people man men woman women child children colleague~ manager~ boss friend~
   client~ customer~ student~ teacher~ employee~ professor~ candidate~ user~ worker~ engineer~

@@ -57,6 +57,20 @@
     '<clauseStart> <pluralSubject> <prepositionalPhrase>* @midAdverb? [(:thirdPerson&!is)] @determiner|@objectPronoun|to&PART': '$1.base'
     '<clauseStart> many|most|some|all|both|several of the|these|those|@possessive <modifiers> :plural&!@singularInS [is]': are
     'people|children|women|men @midAdverb? [(:thirdPerson&VERB&!is|has|does)]': '$1.base'
+    '<clauseStart> <pluralSubject> who|that|which VERB|AUX !,&!AUX&!VERB&!SCONJ&!that&!who&!which&!CCONJ* [is]': are
+    '<clauseStart> <pluralSubject> who|that|which VERB|AUX !,&!AUX&!VERB&!SCONJ&!that&!who&!which&!CCONJ* [(has|needs|tends)]': '$1.base'
+    '^ <pluralSubject> that|which? i|we|you|they have? :past|:participle me|us|you? <pastTime>? [is]': are
+    '^ <pluralSubject> that|which? i|we|you|they have? :past|:participle me|us|you? <pastTime>? [was]': were
+    '^ both <nounPhrase> and <nounPhrase> [is]': are
+    '^ both <nounPhrase> and <nounPhrase> [was]': were
+    '^ both <nounPhrase> and <nounPhrase> [has]': have
+    '^ @possessive|the @personNoun and @possessive|the? @personNoun|i [is|am]': are
+    '^ @possessive|the @personNoun and @possessive|the? @personNoun|i [was]': were
+    '^ @possessive|the @personNoun and @possessive|the? @personNoun|i [has]': have
+    '<clauseStart> the police|criteria|phenomena [is]': are
+    '<clauseStart> a number|lot|couple|few of? ADJ* NOUN? NOUN&:plural&!@singularInS [is]': are
+    '<clauseStart> a number|lot|couple|few of? ADJ* NOUN? NOUN&:plural&!@singularInS [was]': were
+    '<clauseStart> a number|lot|couple|few of? ADJ* NOUN? NOUN&:plural&!@singularInS [has]': have
   unless:
     - '^ :gerund'
     - 'ADP|:gerund|to @determiner? ADJ* people|children|women|men'
@@ -81,6 +95,7 @@
     '<clauseStart> <singularSubject> @midAdverb? [(:base&!:past&!:participle&:mostlyVerb&!be&!like&!@modal)] @determiner|@objectPronoun|to|ADJ|ADV|@preposition&!of|:gerund': '$1.thirdPerson'
     '<clauseStart> <singularSubject> @midAdverb? [(:base&!:past&!be&!like&!@modal&VERB)] a|an|the|@possessive|me|us|him|them|that': '$1.thirdPerson'
     '<clauseStart> <singularSubject> <prepositionalPhrase>+ @midAdverb? [(:base&!:past&!:canBeNoun&VERB&!@modal)]': '$1.thirdPerson'
+    '<clauseStart> <singularSubject> <prepositionalPhrase>* @midAdverb? [(depend|consist|seem|contain|include|require|suggest|indicate|belong|provide|allow|show|need|mean|affect|explain|describe)] on|of|to|that|@determiner|@objectPronoun|NUM|several|many|more': '$1.thirdPerson'
   unless:
     - '@bareInfinitiveVerb that'
     - 'how|why|where|when <singularSubject> do|are <subject>'
@@ -126,6 +141,14 @@
   rewrites:
     '^ :gerund&VERB&!following&!remaining&!existing&!missing&!using @determiner <nounPhrase> [are]': is
     '^ learning|having|using|getting|taking|making|doing|studying <nounPhrase> [(help|make|give|allow|require|take|mean|improve)] @objectPronoun|@determiner': '$1.thirdPerson'
+    '^ working|living|studying|traveling|travelling|learning|using|having|being|getting|taking|making|spending ADP? <nounPhrase>? ADV? [(have|help|make|give|allow|require|mean|offer)] @objectPronoun|@determiner|many|several|to': '$1.thirdPerson'
+    '^ reading|learning|using|having|managing|hiring|reducing|improving|investing|watching|playing ADJ* NOUN&:plural [(improve|help|require|take|make|give)] @objectPronoun|@determiner|time': '$1.thirdPerson'
+    '^ the? news|information|advice|feedback|equipment|research|economics|mathematics|physics !AUX&!,&!and* [are]': is
+    '^ the? news|information|advice|feedback|equipment|research !AUX&!,&!and* [were]': was
+  unless:
+    - '^ NOUN NOUN'
+    - 'that|which|who are|were'
+    - '^ the? _ :plural'
   message: An -ing phrase names one activity, so its verb is singular.
   example: Learning new languages help you at work.
   corrected: Learning new languages helps you at work.
@@ -144,6 +167,10 @@
     'there [has] been some|no? ADJ* NOUN&:plural&!@singularInS !NOUN': have
     'there [are] a|an ADJ&!few&!good&!great* @countable&!@collective !NOUN&!and&!,': is
     'there [are] some|no|much? @uncountable !NOUN&!and&!,': is
+    'there [have] been a|an ADJ&!few&!good* NOUN&:singular&!@collective !NOUN&!and&!,': has
+    'there [were] a|an ADJ&!few&!good* @countable&!@collective !NOUN&!and&!,': was
+    'there [are] a lot of @massNoun !NOUN': is
+    'there [are] too|so much': is
   message: After “there”, the verb matches the noun that follows it.
   example: There is many reasons for the delay.
   corrected: There are many reasons for the delay.
@@ -157,6 +184,7 @@
     'NOUN&:plural&!@singularInS who [was]': were
     'a|an|every ADJ* NOUN&:singular&!@collective who|that|which @midAdverb? [(:base&!:past&!be&!@modal&VERB&:mostlyVerb|have|do)]': '$1.thirdPerson'
     'someone|anyone|everyone|person who @midAdverb? [(:base&!:past&!be&!@modal&VERB|have|do)]': '$1.thirdPerson'
+    'people|those|students|employees who @midAdverb? [(:thirdPerson&!is)]': '$1.base'
   unless:
     - 'ADP|and|to @determiner|DET? ADJ|NOUN|PROPN|NUM|VERB* NOUN that|which'
     - 'NOUN|one of|with|and <nounPhrase> who'

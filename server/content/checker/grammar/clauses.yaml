@@ -95,13 +95,17 @@
 
 - id: frequency-adverb-position
   patternId: wordOrder
-  match:
-    - '@subjectPronoun [(always|never|usually|often|already) (@finiteBe)] ADJ|VERB|DET|ADP|ADV'
-    - '@subjectPronoun [(always|never) (will|can|would|should|must)] :base'
-    - '@subjectPronoun [(always|never|already) (have|has)] :participle&VERB|been'
-    - '^ [(always) (i|we|he|she|they)] VERB'
-    - '@subjectPronoun [(not) (@modal)] :base'
-  suggestion: '$2 $1'
+  rewrites:
+    '@subjectPronoun [(always|never|usually|often|already) (@finiteBe)] ADJ|VERB|DET|ADP|ADV': '$2 $1'
+    '@subjectPronoun [(always|never) (will|can|would|should|must)] :base': '$2 $1'
+    '@subjectPronoun [(always|never|already) (have|has)] :participle&VERB|been': '$2 $1'
+    '^ [(always) (i|we|he|she|they)] VERB': '$2 $1'
+    '@subjectPronoun [(not) (@modal)] :base': '$2 $1'
+    '@subjectPronoun [(have|has|do|does|did) not still]': still $1 not
+    '@subjectPronoun [yet (have|has) not]': still $1 not
+    '@subjectPronoun will [(:base&VERB) (probably|definitely|also|never|always)] @determiner|@objectPronoun': '$2 $1'
+    '@subjectPronoun have|has [(:participle&VERB) (already|never|just|always)] @determiner|@objectPronoun': '$2 $1'
+    'i|we|they [(do) not (never)]': '$2'
   unless: 'AUX @subjectPronoun'
   message: Words such as “always” and “never” go after “be” or an auxiliary, and before any other verb.
   example: She always is on time.
@@ -119,6 +123,7 @@
     '[a|an such] ADJ? NOUN': such a
     '[(the|@possessive) all] NOUN&:plural': all $1
     '[(NUM) (last|next|first)] @timePlural': '$2 $1'
+    'is|was|had|have [so (ADJ&!many&!much&!few&!little)] @alwaysCountable|day|experience|team !NOUN': such a $1
   unless:
     - '^|,|and so'
     - 'make~|find~|say~|is|was|mean~ ADJ something|anything|nothing'
@@ -219,7 +224,7 @@
     'everything|all|something|anything|nothing [what] @subjectPronoun|is|was': that
     'the|a|an ADJ* NOUN&:mostlyNoun [what] @subjectPronoun VERB|AUX': that
     ', [what] is|was|means|makes|made|caused|causes|led !?* !?* .': which
-    'NOUN , [that] is|was|has|are|were !why&!,&!to&!how&!what&!because&!the&!all&!not !,+ , AUX|VERB': which
+    'NOUN&!@personNoun|PROPN , [that] is|was|has|are|were !why&!,&!to&!how&!what&!because&!the&!all&!not !,+ , AUX|VERB': which
     "@personNoun [who 's] NOUN&:mostlyNoun AUX|VERB": whose
     '@personNoun [who|that his|her|their] NOUN AUX|VERB': whose
     ':plural , most|many|some|all|none|both|two of [them] AUX&!being': which
@@ -284,7 +289,7 @@
   suggestion: it $1
   unless:
     - 'NOUN|PRON that|but is|was'
-    - 'what|i|we|you|they _? think|believe is'
+    - 'what|which|who|that|NOUN do? i|we|you|they think|believe is'
     - 'be~ made|found'
   unlessSentenceHas: '?'
   message: An English clause needs a subject. Use “it” when there is no other.

@@ -2,7 +2,7 @@
   patternId: uncountableNoun
   match:
     - '[(advices|informations|feedbacks|equipments|furnitures|luggages|baggages|homeworks|houseworks|softwares|hardwares|evidences|knowledges|machineries|guidances|stuffs|slangs|traffics|courseworks|paperworks|pollutions|sceneries|garbages|jewelries|clothings|documentations)] !@finiteBe&!have'
-    - '@determiner|ADJ|of|many|do~|make~ [(researches|progresses|staffs)] !@finiteBe&!have&!@determiner'
+    - '@determiner|ADJ|of|many|do~|make~ [(researches|progresses|staffs)] !@determiner'
   suggestion: '$1.singular'
   message: This noun is uncountable in English, so it has no plural form.
   example: Thanks for the feedbacks.
@@ -12,6 +12,8 @@
 - id: uncountable-with-plural-words
   patternId: uncountableNoun
   rewrites:
+    '[many (ADJ*) (@uncountablePlural) have]': a lot of $1 $2.singular has
+    '[many (ADJ*) (@uncountablePlural) (show|suggest|indicate|prove)]': a lot of $1 $2.singular $3.thirdPerson
     '[many (ADJ*) (@uncountablePlural)] !@finiteBe': a lot of $1 $2.singular
     '[several|few (ADJ*) (@uncountablePlural)] !@finiteBe': some $1 $2.singular
     '[these (ADJ*) (@uncountablePlural|@uncountable) are]': this $1 $2.singular is
@@ -29,7 +31,7 @@
   patternId: uncountableNoun
   rewrites:
     '[a|an] advice|information|feedback|equipment|evidence|research|homework|luggage|furniture|software|guidance|progress|news !NOUN&!PROPN&!ADJ&!and&!or&!:gerund&!:mostlyNoun': some
-    '[a|an] ADJ+ advice|information|feedback|equipment|evidence|research|homework|luggage|furniture|software|guidance|progress|news|weather|traffic !NOUN&!PROPN&!ADJ&!and&!or&!:gerund&!:mostlyNoun': ''
+    '[a|an] @degreeAdverb? ADJ+ advice|information|feedback|equipment|evidence|research|homework|luggage|furniture|software|guidance|progress|news|weather|traffic !NOUN&!PROPN&!ADJ&!and&!or&!:gerund&!:mostlyNoun': ''
   unless:
     - 'a little|few'
     - 'weather|news|research|software|traffic|progress|information update|report|release'
@@ -64,6 +66,9 @@
     'many|several|various|numerous|few ADJ* [(NOUN&:singular&:mostlyNoun&!@collective&!@massNoun)] $|,|ADP|AUX|that|which|who': '$1.plural'
     'many|several|few|three|four|five [time] !NOUN&!ADJ': times
     'a lot|couple|number|variety of ADJ* [(@countable)] $|,|ADP|to|that|which|who|AUX': '$1.plural'
+    'both [(part|party|side|option|case|team|group|method|version|company|country)] $|,|AUX|ADP': '$1.plural'
+    'one of the most? ADJ+ [(part|factor|cause|step|source|challenge|market|sector)] ADP|that|$': '$1.plural'
+    'all the? [(employee|student|participant|customer|member|document|detail)] AUX|$|,': '$1.plural'
   unless:
     - 'ADP|a|an|the @pluralNumber :singular VERB|:participle'
     - 'NOUN|PROPN|:name|NUM NUM'
@@ -75,6 +80,7 @@
     - 'a lot of company'
     - 'NUM in NUM'
     - 'many music|work|time'
+    - 'both NOUN and'
   message: After this word, the noun is plural.
   example: We tested several option before choosing.
   corrected: We tested several options before choosing.
@@ -118,6 +124,8 @@
     '[these] kind|type|sort of ADJ? :singular': this
     'these [(kind|type|sort)] of ADJ? :plural': '$1.plural'
     'all|many|different|various|several|two|three [(kind|type|sort)] of': '$1.plural'
+    '^|ADP|that [this] ADJ? results|findings|changes|issues|figures|numbers|reports|documents|features|studies|days|questions|tasks :base&!:canBeNoun|are|were|have|show|$|,': these
+    'ADP|VERB [these|those] ADJ* @alwaysCountable $|,|is|was': this
   unless:
     - 'this @timePlural ago|earlier|later'
     - 'a|an ADV? different'
@@ -131,7 +139,7 @@
   rewrites:
     'NUM|few|several [(hundreds|thousands|millions|billions) of?] ADJ? NOUN': '$1.singular'
     'NUM [percents]': percent
-    'a|an [(NUM) (@timePlural)] NOUN&:singular&!@timeNoun': '$1-$2.singular'
+    'a|an [(NUM) (@timePlural|pages|dollars|stars|steps)] :canBeNoun&:singular&!@timeNoun&!ADP&!ADV': '$1-$2.singular'
     'a|an [(NUM) (@timeUnit) old] NOUN': '$1-$2.singular-old'
   unless: 'tens|hundreds of'
   message: A number word or a measure before a noun has no plural -s.

@@ -92,6 +92,14 @@
     'question~ [of|for] the|@possessive|this invoice|contract|report|order|schedule|assignment': about
     'in response|reply|addition [of|for|on|with]': to
     'with regard|respect|reference [of|for|on]': to
+    'have~ a ADJ* problem~|trouble|difficulty|difficulties [of|about|on] the|@possessive|this': with
+    'an? expert [of|about] NOUN|ADJ': in
+    'a|the ADJ? key [of|for] success': to
+    'a|the ADJ? threat|damage|alternative|approach|contribution|barrier|obstacle [for] the|@possessive|society|this': to
+    'a|the|@possessive ADJ* degree [of|on] economics|engineering|marketing|physics|law|computer|business|biology|chemistry|psychology': in
+    'advantage~ [than|on|against] @possessive|the|other ADJ? competitor~|rival~|method~': over
+    'request|application|need|respect|responsibility [of] a|an ADJ* refund|visa|extension|job': for
+    'reply|response|reaction [on|for] @possessive|the|this ADJ* email|question|request|message|letter': to
   unless:
     - '!have~&!ADJ&!an&!a&!no&!much _ impact|effect~|influence in|to|for'
     - 'in|into|take~|took effect'

@@ -4,6 +4,7 @@
     '[have|has (@midAdverb?) (:participle&!been&!got)] !,&!since&!CCONJ&!SCONJ&!that&!which&!who&!VERB&!AUX&!from&!for&!than&!of* <pastTime>': '$1 $2.past'
     '^ NUM|a? few? <pastTime> ,? <subject> [have|has (@midAdverb?) (:participle&!been&!got)]': '$1 $2.past'
     '[have|has not (:participle&!been&!got)] !,&!since&!CCONJ&!SCONJ&!that&!VERB&!AUX&!from&!for&!of* <pastTime>': did not $1.base
+    '^ when [have|has (<subject>) (:participle&VERB)]': did $1 $2.base
   unless:
     - '@modal not? have'
     - 'to have'
@@ -56,6 +57,14 @@
     'i|we|they [do|did not (:base)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': have not $1.participle
     '^ since <startTime> ,? i|we|they [am|are]': have been
     '^ since <startTime> ,? i|we|they [(:base&VERB&!:participle)]': have $1.participle
+    '^ <singularSubject> [is (:gerund)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': has been $1
+    '^ <pluralSubject> [are (:gerund)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': have been $1
+    '^ <singularSubject> [(grew|increased|rose|fell|changed|improved|doubled|decreased|dropped|grows|increases|exists|operates|works)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': has $1.participle
+    '^ <pluralSubject> [(grew|increased|rose|fell|changed|improved|doubled|decreased|dropped)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': have $1.participle
+    '^ i|we|they [(worked|lived|knew|studied|used)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': have $1.participle
+    '^ since <startTime> , <singularSubject> [(:past&VERB)]': has $1.participle
+    '^ since <startTime> , <pluralSubject> [(:past&VERB)]': have $1.participle
+    '^ since <startTime> , i|we|they [(:past&VERB)]': have $1.participle
   unless: 'first|:superlative|most _* since'
   message: For something that began in the past and is still true, use the present perfect with “since”.
   example: I am working here since 2021.
@@ -73,6 +82,7 @@
     'have~ been? :participle|:gerund _? _? _? [from] <duration> $': for
     '[during] NUM|many|several @timePlural !of': for
     '[during] a long time': for
+    'have|has|had !,&!CCONJ* !,&!CCONJ* [since (<duration>) ago]': for $1
   message: Use “for” with a length of time, and “since” with the moment when it began.
   example: We have worked together since three years.
   corrected: We have worked together for three years.
@@ -86,6 +96,10 @@
     'i|we|they [am|are (waiting|learning|working|living)] !,&!CCONJ&!SCONJ&!VERB&!AUX* for NUM years|weeks|months|hours $|,|and|but': have been $1
     'i|we|they [(know)] <object> for <duration>': have known
     '<clauseStart> i|we|they [(work|live)] !,&!CCONJ&!SCONJ&!VERB&!AUX* for more? than|over? NUM|many years': have $1.participle
+    '^ how long [are you (working|living|studying|learning|waiting)]': have you been $1
+    'i|we|they [am|are (learning|studying|working|living|teaching|using|waiting)] !,&!CCONJ&!SCONJ&!VERB&!AUX* for NUM years': have been $1
+    'he|she [is (learning|studying|working|living|teaching)] !,&!CCONJ&!SCONJ&!VERB&!AUX* for NUM|many years': has been $1
+    'he|she [(works|lives)] !,&!CCONJ&!SCONJ&!VERB&!AUX* for NUM|many years': has $1.participle
   unlessSentenceHas: 'next|tomorrow'
   message: For something that began in the past and is still true, use the present perfect.
   example: I know her for ten years.
@@ -120,6 +134,12 @@
     'once|after|before|until|unless <singularSubject> [will (:base)]': '$1.thirdPerson'
     '^ when <singularSubject> [will (:base)]': '$1.thirdPerson'
     'as soon as <singularSubject> [will (:base)]': '$1.thirdPerson'
+    'when|once|after|before|until|unless it|he|she [will be]': is
+    'once|after|until|unless <singularSubject> [will be]': is
+    'as soon as <singularSubject> [will be]': is
+    'once|after|until|unless <pluralSubject> [will be]': are
+    'once|after|before|until|unless <pluralSubject> [will (:base&!be)]': '$1'
+    'by the time i|we|you|they [will (:base&!be)]': '$1'
   unless:
     - 'know~|ask~|tell~|wonder~|confirm~|sure|say~|decide~|idea|about|time|day|@timeNoun|,|see|check|clear|of me|us? when'
     - '!soon as i will'
@@ -141,7 +161,17 @@
     '^ if there [will be] any|no|some? ADJ* :plural': are
     '^ if we|you|they [will be]': are
     '@modal :base !know&!ask&!see&!check&!tell&!wonder&!sure&!confirm&!decide* if i|we|you|they [will (have|get|need|find|finish)]': '$1'
-  unless: 'know|ask|see|check|tell|wonder|confirm|decide _? if'
+    'let me|us know if you [will (have|need)]': '$1'
+    'in case <subject> [will (:base&!be)]': '$1'
+    'provided|providing that? i|we|you|they [will (:base&!be)]': '$1'
+    'as long as i|we|you|they [will (:base&!be)]': '$1'
+    'if <singularSubject> [will be] :participle|ADJ !,* ,': is
+    'if <pluralSubject> [will be] :participle|ADJ !,* ,': are
+    '^ if <singularSubject> [will not] :base&!be': does not
+    '^ if it [will be]': is
+  unless:
+    - 'know|ask|see|check|tell|wonder|confirm|decide _? if i|we|they|he|she|it|the'
+    - 'know|ask|see|check|tell|wonder|confirm|decide _? if you will !have&!need'
   message: In the “if” part of a real condition, use the present tense, not “will”.
   example: If it will rain, we will move indoors.
   corrected: If it rains, we will move indoors.
@@ -165,6 +195,10 @@
     'if i|we|they|he|she|it [would be]': were
     'if i|we|they|he|she|you [would (have)] !:participle&!been&!not': had
     'if i|we|they|he|she [would (:base&!like&!have&!be&!prefer&!rather&!mind&!only&!just)]': '$1.past'
+    'if <singularSubject> [would be]': were
+    'if <pluralSubject> [would be]': were
+    'if <nounPhrase> [would (have)] !:participle&!been&!not': had
+    'if <nounPhrase> [would (:base&!like&!have&!be&!prefer)]': '$1.past'
   unless: 'know~|ask~|wonder~|sure|see|doubt|grateful|appreciate|as me|us|him|her|them|it? if'
   ifSentenceHas: 'would|could|might _* _* would|could|might'
   message: In the “if” part of an imagined situation, use the past tense, not “would”.
@@ -178,6 +212,8 @@
     'if <subject> had not? :participle !,* !,* , <subject> would|could|might not? [(:base&!have&!be&!need&!like&!know&!still)]': have $1.participle
     '^ if <subject> had not? :participle !,* !,* , <subject> [had] not? :participle': would have
     '^ if <subject> had not? :participle !,* !,* , <subject> [will] not? have': would
+    '^ if i|we|you|they|he|she [(knew|saw|told|asked|checked|tested|started|left)] !,* !,* , <subject> would|could not? have :participle': had $1.participle
+    '^ if <subject> [have|has] not? :participle !,* !,* , <subject> would|could not? have': had
   unlessSentenceHas: 'now|today|still'
   message: When the “if” part imagines a different past, the result is “would have” and the past participle.
   example: If we had tested it, we would find the bug.
@@ -190,6 +226,7 @@
     '^ if i were|was you ,? i [will]': would
     '^ if i|we had !:participle&!not&!,+ , i|we [will]': would
     '^ if i [am] you': were
+    '^ if <subject> were|knew !,+ , <subject> [will]': would
   message: An imagined situation takes the past tense after “if”, and “would” in the result.
   example: If I were you, I will ask for more time.
   corrected: If I were you, I would ask for more time.
@@ -204,6 +241,9 @@
     'i|we wish i|we [(know|live|speak)]': '$1.past'
     'i|we [wish] you|it|they|everything will|can|are|is': hope
     'it is high|about time <subject> [(:base&!:past&VERB)]': '$1.past'
+    'i|we wish i|we [would have] !:participle&!been': had
+    'i|we wish i|we [(:past&VERB&!had&!could)] !,* yesterday|earlier|last|before': had $1.participle
+    'would rather you|we|they|he|she [(do not)]': did not
   message: “Wish” takes a past form for something that is not true. For something possible, use “hope”.
   example: I wish I can join you.
   corrected: I wish I could join you.

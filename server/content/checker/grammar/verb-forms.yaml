@@ -25,6 +25,7 @@
     '@modal&AUX not? @midAdverb? [(done|known|seen|taken|given|written|located|based|allowed|required|needed|interested|held|shown)]': be $1
     '@modal&AUX not? @midAdverb? [(able|available|ready|happy|possible|useful|helpful|difficult|easy|late|aware|responsible|careful|glad|grateful|necessary|successful|important|interesting)] !NOUN': be $1
     '@modal&AUX not? [been]': be
+    '@modal&AUX not? @midAdverb? [(:participle&!:base&VERB&!happened&!arrived)] by|to&ADP': be $1
   unless:
     - '@determiner ADJ? can|will|might|must'
     - '^ @modal'
@@ -53,7 +54,7 @@
 - id: double-modal
   patternId: verbForm
   rewrites:
-    'will|would|might|may|should [can] :base': be able to
+    'will|would|might|may|should not? [can] :base': be able to
     'will|would [must] :base': have to
     'to [can] :base&VERB': be able to
   message: English does not put two modal verbs together. Use “be able to” or “have to” for the second.
@@ -120,6 +121,9 @@
     - 'be~ not? @midAdverb? [(base|locate|suppose|allow|require|involve|attach|schedule|design|use|concern|relate|expect|include|satisfy|confuse|consider|call|delay|cancel|finish|publish|invite|interest|surprise|disappoint|excite)] on|in|to|for|with|by|about|as|$'
     - 'be|been|being [(:past&!:participle&!was&!were)]'
     - 'is|are|was|were not? [(wrote|took|gave|chose|broke|drove|forgot|spoke|stole|began|knew|threw|grew|drew)]'
+    - '@modal not? @midAdverb? be @midAdverb? [(:base&!:participle&!:canBeAdjective&VERB&!@modal&!like&!back|:base&:mostlyVerb&!:participle&!:canBeAdjective&!like)] that|next|this|tomorrow|today|ADP|$|ADV|,'
+    - 'has|have|had not? @midAdverb? been @midAdverb? [(:base&!:participle&!:canBeAdjective&VERB&!like&!work&!wait&!try&!live&!look&!study)] ADP|$|ADV|,|yet'
+    - 'NOUN|it|they was|were not? @midAdverb? [(:base&!:participle&!:canBeAdjective&:mostlyVerb&!like&!@modal)] yesterday|last|ADP|to|$|ADV'
   suggestion: '$1.participle'
   unless:
     - 'there _? be~'

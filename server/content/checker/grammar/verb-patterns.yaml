@@ -32,6 +32,18 @@
   corrected: I am used to working under pressure.
   counterExample: I used to work in sales.
 
+- id: for-with-base-verb
+  patternId: gerundOrInfinitive
+  match: '[for (:base&!:participle&:mostlyVerb&!@modal&!be&!like)] @determiner|@objectPronoun|about|ADJ|:plural'
+  suggestion: to $1
+  unless:
+    - 'thank~ you? _? _? for'
+    - 'sorry|apologize~|apologies|responsible|grateful|reason~|famous|known|useful|essential|method|tool|way|blame~ for'
+  message: To give the purpose of an action, use “to” and the base verb.
+  example: We ran a survey for understand the problem.
+  corrected: We ran a survey to understand the problem.
+  counterExample: Thank you for understanding the problem.
+
 - id: gerund-after-preposition
   patternId: gerundOrInfinitive
   match:
@@ -44,7 +56,7 @@
   suggestion: '$1.gerund'
   unless:
     - 'VERB in|on|about|by|before|after have|do'
-    - '@subjectPronoun VERB+ ADP :base'
+    - 'NOUN @subjectPronoun VERB+ ADP :base'
     - 'ADP :base @determiner ADJ* NOUN+ AUX'
     - 'to :base ADP be|do|have'
     - 'in turn'
@@ -63,6 +75,8 @@
     - 'would|do you mind [(:base&VERB)]'
     - 'avoid~|enjoy~ [(:base&:mostlyVerb&!:participle)] @determiner|@objectPronoun|ADP'
     - 'can not help|stand [to (:base)]'
+    - 'involve~|include~|admit~|mention~|justify~ [to (:base&VERB&:mostlyVerb)]'
+    - 'do not mind [to (:base)]'
   suggestion: '$1.gerund'
   unless:
     - 'be~ not? ADV? recommended|suggested|considered|delayed|postponed|finished|denied|imagined|missed to'
@@ -70,6 +84,8 @@
     - '@determiner|ADJ|of|in|at|best NOUN? risk~|delay~|practice~|mind|finish|miss'
     - 'considered to be|have'
     - 'NOUN @subjectPronoun recommend~|suggest~|consider~|enjoy~'
+    - 'be~ not? ADV? involved|included|admitted|mentioned to'
+    - 'NOUN involved|included|mentioned to'
   message: This verb is followed by the -ing form, not by “to”.
   example: We should avoid to make the same mistake.
   corrected: We should avoid making the same mistake.
@@ -114,6 +130,16 @@
     '^ thanks [to (:base&:mostlyVerb)]': for $1.gerund
     'instead [to (:base&VERB)]': of $1.gerund
     'focus~|concentrate~ [to (:base&:mostlyVerb)]': on $1.gerund
+    'be~ aimed [to (:base)]': at $1.gerund
+    'accuse~ <object> [to (:base)]': of $1.gerund
+    'stop~|keep~ me|us|him|them [to (:base)]': from $1.gerund
+    'be~ fed up [to (:base)]': with $1.gerund
+    'excuse me|us [to (:base)]': for $1.gerund
+    'sorry [for (bother|disturb|be|reply|answer|keep)]': for $1.gerund
+    'congratulations [to (:base&:mostlyVerb)]': on $1.gerund
+    'have~ no intention [to (:base)]': of $1.gerund
+    'in favor [to (:base)]': of $1.gerund
+    'consist~ [to (:base)]': of $1.gerund
   unless:
     - 'it be~ good|bad|responsible'
     - 'the experience to'
@@ -128,6 +154,13 @@
   match:
     - 'decide~|refuse~|promise~|agree~|hope~|manage~|afford|fail~|expect~|pretend~|hesitate~|intend~|want~|plan~|offer~ [(:gerund&VERB&:mostlyVerb)] @determiner|@objectPronoun|ADP|$|ADV'
     - 'would like|love|prefer [(:gerund&VERB)]'
+    - 'be~ not? allowed|asked|required|expected|supposed|encouraged|forced|advised|told|invited [(:gerund&VERB)]'
+    - 'allow~|enable~|encourage~|ask~|force~|advise~|persuade~|remind~|want~ me|us|you|him|them [(:gerund&VERB)]'
+    - '^ please? remember|forget [(:gerund&VERB)]'
+    - 'do not forget [(:gerund&VERB)]'
+    - 'be~ able|unable|willing|ready|eager [(:gerund&VERB)]'
+    - 'be~ able|unable [of (:gerund)]'
+    - 'ability|decision|attempt|willingness [of|for (:gerund&VERB)]'
   suggestion: to $1.base
   unless:
     - '@determiner|ADJ|of|:name plan~|promise~|hope~|offer~'
@@ -149,6 +182,11 @@
     - '@takesObjectAndInfinitive&!expect&!tell me|us|him|them [(:base&VERB&!@modal&!like&!please)]'
     - 'do not hesitate [(:base)]'
     - 'feel free [(:base&VERB)]'
+    - 'aim|goal|purpose|objective|plan|idea|job|task|step <prepositionalPhrase>? is|was [(:base&:mostlyVerb&!:participle&!:canBeAdjective&!like)] @determiner|ADJ|:plural|how|whether'
+    - '@subjectPronoun prefer~ [(work|stay|meet|talk|use|wait|study|travel|go)] ADP|@determiner'
+    - 'it is not? @degreeAdverb? important|necessary|possible|difficult|easy|better|hard|essential [(:base&:mostlyVerb&!:participle&!@modal&!like)] @determiner|@objectPronoun|ADP'
+    - 'allow~|enable~|encourage~|force~|ask~ @personNoun&:plural [(:base&:mostlyVerb&!:participle&!@modal&!like&!have&!do)] @determiner|ADP|ADV'
+    - 'have~ [(go|leave|wait|finish|submit|pay)] now|by|before|until'
   suggestion: to $1
   unless: 'what|whatever|all|NOUN @subjectPronoun want~|need~|try~|decide~'
   message: Put “to” before the second verb.
@@ -239,6 +277,9 @@
     'explain~ [(me|us|him|you) (this|it|that|everything)] $|again|,|ADP': '$2 to $1'
     'explain~ [(me|us|you)]': to $1
     'reply~|respond~|listen~|apologize~|complain~ [(me|us|him|them|you)] !@auxiliary&!VERB': to $1
+    'confirm~|report~|mention~|announce~|clarify~|demonstrate~ [me|us] @determiner|if|whether|that|@whWord': ''
+    'provide~ [to (me|us|you|them|customers|clients|users|students)] a|an|the|some': '$1 with'
+    'ask~ [to] @personNoun|:name if|whether|for|to|about': ''
   unless: '@determiner reply|response'
   message: 'With this verb, the person comes after “to”: explain something to someone.'
   phrase:
@@ -304,8 +345,7 @@
   patternId: gerundOrInfinitive
   rewrites:
     '[for to] :base': to
-    'write~|call~|come~|go~|came|went here|there|you? [for (ask~|inform~|see~|buy~|tell~|discuss~|learn~|study~|get~|confirm~|request~|apply~|meet~)] !$&!of': to $1.base
-    '[for (:base&!:participle&!:canBeNoun&VERB&!@modal)] @determiner|@objectPronoun': to $1
+    'write~|call~|come~|go~|came|went|contact~ to? here|there|you? [for (ask~|inform~|see~|buy~|tell~|discuss~|learn~|study~|get~|confirm~|request~|apply~|meet~)] !$&!of': to $1.base
     'it is ADJ for @objectPronoun [(:gerund&VERB)]': to $1.base
   unless:
     - 'thank~|sorry|apologize~|responsible|grateful|reason _? _? _? for'

@@ -27,6 +27,10 @@
     - 'comment~&VERB [about]'
     - 'count~&VERB [with] @personObject|@possessive'
     - 'work~&VERB [in] a|the|this|that ADJ* report|presentation|task|fix|solution|proposal|problem $|,|ADP'
+    - 'work~ [in] this|the|that|a|our ADJ* project !NOUN'
+    - 'decide~ [about] a|the date|name|venue'
+    - 'have~ an? ADJ* effect|impact|influence [in|to|at|for] NOUN|DET|ADJ|PRON'
+    - 'keep~ an eye [in|at|to]'
   suggestion: on
   unless:
     - 'in particular|part|general|turn|fact'
@@ -93,10 +97,14 @@
     'thank~ you [about|of|by]': for
     'blame~ <person> [of|about|on]': for
     'account~&VERB [of] NUM': for
+    'the ADJ* NOUN+ that|which? i|we|you|they [(asked|applied|paid|waited)] $|yesterday|last|is|was': '$1 for'
+    'vote~&VERB [to] the|a|@possessive ADJ* candidate|proposal|party': for
+    'be~ waiting [(NOUN&:mostlyNoun&!@timeNoun|@personObject)] $|ADP': for $1
   unless:
     - '@determiner|ADJ wait|search'
     - '@modal|that|which|rules|this|it also? apply~ to'
     - 'applies to'
+    - 'way|time|price|amount|question~|money|fee~|reason|day|rule~|method~|bill|invoice~ that|which? i|we|you|they'
   message: 'This verb needs “for”: wait for, apply for, pay for, ask for.'
   example: I am still waiting your reply.
   corrected: I am still waiting for your reply.
@@ -123,6 +131,16 @@
     'prefer~ :gerund <nounPhrase>? ADP? NOUN? [than] :gerund': to
     'compared [than]': to
     'welcome [in|at] the|our|@country': to
+    'have|has never|ever|already? been [in|at] @country $|,|before|twice': to
+    'postponed|delayed [for|at] next|tomorrow|@weekday|@month': until
+    'attach~ <object>? [with|in] this|the|my email|message|letter': to
+    'invite~ <object> [at|in] the|a|our|my ADJ* meeting|conference|party|event|workshop': to
+    'object~&VERB [against|at]': to
+    'react~ [on|at] the|this|@possessive': to
+    'apologize~ [with] @personObject|the|@possessive': to
+    'speak~|talk~ [at] @personObject about': to
+    'get~ used [with]': to
+    'subscribe~ [for|on|in|at] the|our|a ADJ* newsletter|service|channel|list': to
   unless:
     - '@determiner|ADJ reply|listen'
     - 'be~ not? ADV? welcome'
@@ -177,6 +195,12 @@
     'recover~ [of]': from
     'worry~ [of|on]': about
     'complain~ [for|on] the|@possessive|this': about
+    'graduate~&VERB [(the? university|college)]': from $1
+    'resign~ [of]': from
+    'result~&VERB [of]': from
+    'rid [from]': of
+    'run~ out [from]': of
+    'hear~ [of] you soon': from
   unless:
     - 'the|a|ADJ|DET|NOUN|of|@possessive benefit~|graduate~|worry~|dream~'
     - 'graduate~ in @month'
@@ -221,6 +245,9 @@
     - 'go~|went|travel~|move~|study~|work~|live~ [to|in] abroad|downstairs|upstairs !NOUN'
     - 'visit~&VERB [to] :name|the|@possessive'
     - 'investigate~|research~&VERB [about|on] !@weekday&!NUM'
+    - 'discuss~ with <person> [about]'
+    - 'by using [of]'
+    - 'in case [of] @subjectPronoun VERB|AUX'
   suggestion: ''
   unless:
     - '!@subjectPronoun&!@modal&!to&!not&!please&!@midAdverb&!negatively&!directly&!also contact|contacts|call|calls|phone|email|emails|answer|answers|text|texts|influence|influences|impact|impacts|approach|approaches|reach|lack|request|requests|order|orders|demand|demands|access|visit|visits|research|stress|mention|thanks'

@@ -9,7 +9,7 @@ import { isAcceptedSpelling } from './spelling/vocabulary';
 const MIN_KNOWN_ZIPF = 3;
 /** Shorter words are English by accident in many languages. */
 const MIN_TELLING_WORD_LENGTH = 3;
-const MIN_KNOWN_SHARE = 0.7;
+const MIN_KNOWN_SHARE = 0.8;
 /** Enough when the letter trigrams are English too, as they are in badly misspelled English. */
 const MIN_KNOWN_SHARE_WITH_ENGLISH_TRIGRAMS = 0.45;
 
