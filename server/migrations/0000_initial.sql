@@ -244,6 +244,8 @@ CREATE TABLE "feedback_items" (
 	"draft_id" uuid NOT NULL,
 	"start" integer NOT NULL,
 	"end" integer NOT NULL,
+	"sentence_start" integer NOT NULL,
+	"sentence_end" integer NOT NULL,
 	"category" text NOT NULL,
 	"message" text NOT NULL,
 	"suggestion" text,

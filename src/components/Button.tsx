@@ -14,6 +14,7 @@ const LABEL_COLORS = {
   onFeatured: 'featured',
   destructive: 'red',
   text: 'textSecondary',
+  textOnFeatured: 'onFeatured',
 } satisfies Record<string, ColorName>;
 
 interface ButtonProps {
@@ -50,7 +51,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      isFlat={variant === 'text'}
+      isFlat={variant === 'text' || variant === 'textOnFeatured'}
       onPress={() => onPress()}
       style={[styles.button, styles[variant], isCompact && styles.compact, style]}
     >
@@ -85,5 +86,6 @@ const useStyles = createStylesHook(({ colors, tints }) => ({
   },
   onFeatured: { backgroundColor: colors.onFeatured },
   destructive: { backgroundColor: tints.red.background },
+  textOnFeatured: { paddingHorizontal: SPACING.small },
   text: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.small },
 }));

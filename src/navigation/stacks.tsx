@@ -8,6 +8,9 @@ import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 import { LibraryScreen } from '@/screens/read/library/LibraryScreen';
 import { PasteTextScreen } from '@/screens/read/paste/PasteTextScreen';
 import { ReaderScreen } from '@/screens/read/reader/ReaderScreen';
+import { EditorScreen } from '@/screens/write/editor/EditorScreen';
+import { FeedbackScreen } from '@/screens/write/feedback/FeedbackScreen';
+import { WritingTasksScreen } from '@/screens/write/tasks/WritingTasksScreen';
 
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -38,6 +41,9 @@ export function MainStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="WritingTasks" component={WritingTasksScreen} />
+      <Stack.Screen name="Editor" component={EditorScreen} />
+      <Stack.Screen name="Feedback" component={FeedbackScreen} />
       <Stack.Screen name="Library" component={LibraryScreen} />
       <Stack.Screen name="PasteText" component={PasteTextScreen} />
       <Stack.Screen name="Reader" component={ReaderScreen} />

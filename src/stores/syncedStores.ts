@@ -7,6 +7,7 @@ import { getUserKeyPrefix } from '@/sync/userStorage';
 
 import { createDefinitionLookup } from './definitionLookup';
 import { createDraftStore, type DraftStore } from './draftStore';
+import { createFeedbackStore, type FeedbackStore } from './feedbackStore';
 import { createPracticeStore, type PracticeStore } from './practiceStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createWordStore, type WordStore } from './wordStore';
@@ -17,6 +18,7 @@ export interface SyncedStores {
   sync: SyncEngine;
   words: WordStore;
   drafts: DraftStore;
+  feedback: FeedbackStore;
   practice: PracticeStore;
   settings: SettingsStore;
 }
@@ -60,6 +62,7 @@ export async function loadSyncedStores(options: SyncedStoresOptions): Promise<Sy
     sync,
     words: createWordStore({ userId, records, clock }),
     drafts: createDraftStore(records),
+    feedback: createFeedbackStore(records),
     practice: createPracticeStore(records, clock),
     settings,
   };

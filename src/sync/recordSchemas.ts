@@ -5,11 +5,14 @@ import {
   AUDIENCES,
   DEVICE_PRACTICE_TYPES,
   DRAFT_TYPES,
+  FEEDBACK_ITEM_STATES,
   GOALS,
   LEVELS,
   WORD_SOURCE_TYPES,
   WORD_STATUSES,
 } from '@offcuff/domain';
+
+import { feedbackSchema } from './feedbackSchema';
 
 type ServerSchemas = { [Record in SyncRecord as Record['type']]?: z.ZodType<Record['data']> };
 
@@ -47,6 +50,8 @@ export const RECORD_SCHEMAS = {
     audience: z.enum(AUDIENCES).nullable(),
     body: z.string(),
   }),
+  feedback: feedbackSchema,
+  feedbackItemState: z.object({ state: z.enum(FEEDBACK_ITEM_STATES) }),
   practice: z.object({ type: z.enum(DEVICE_PRACTICE_TYPES), date: z.iso.date() }),
   settings: z.object({ level: z.enum(LEVELS), goals: z.array(z.enum(GOALS)) }),
   timeZone: z.object({ timeZone: z.string() }),

@@ -3,15 +3,12 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createErrorResponse } from '@test/fakeBackend';
 import { createProfile } from '@test/fixtures';
 import { createSignedInDevice, createSignedOutDevice, renderApp } from '@test/renderApp';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
+import { fillField, pressButton } from '@test/userActions';
 
 async function submitCredentials(action, email, password) {
   await pressButton(action);
-  await userEvent.paste(await screen.findByLabelText('Email'), email);
-  await userEvent.paste(screen.getByLabelText('Password'), password);
+  await fillField('Email', email);
+  await fillField('Password', password);
   await pressButton(action);
 }
 

@@ -1,6 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 
 import type { CheckerItem } from '../../language/checker/checker-item';
+import { findSentenceSpan } from '../../language/text/find-sentence-span';
 import { splitSentences } from '../../language/text/split-sentences';
 import type { UserTransaction } from '../accounts/user-transaction';
 import { mistakes } from './tables';
@@ -24,8 +25,7 @@ export async function recordMistakes(
   }
   const sentences = splitSentences(text);
   const rows = occurrences.map((occurrence) => {
-    const sentenceStart = sentences.findLast(({ start }) => start <= occurrence.start)?.start ?? 0;
-    const sentenceEnd = sentences.find(({ end }) => end >= occurrence.end)?.end ?? text.length;
+    const { start: sentenceStart, end: sentenceEnd } = findSentenceSpan(sentences, occurrence);
     return {
       ...source,
       userId,

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { getTermKey } from '@offcuff/domain';
 
 import type { CheckerItem } from '../../language/checker/checker-item';
+import { findSentenceSpan } from '../../language/text/find-sentence-span';
+import { splitSentences } from '../../language/text/split-sentences';
 import type { UserTransaction } from '../accounts/user-transaction';
 import { listIgnoredOccurrenceKeys, recordMistakes } from '../mistakes/service';
 import { calculateDigest } from './digest';
@@ -16,13 +18,20 @@ export async function createFeedbackItems(
   checkerItems: CheckerItem[],
 ): Promise<FeedbackItem[]> {
   const ignoredKeys = await listIgnoredOccurrenceKeys(transaction, draftId);
+  const sentences = splitSentences(body);
   const items = checkerItems
-    .map((item) => ({
-      ...item,
-      id: randomUUID(),
-      state: 'open' as const,
-      occurrenceKey: getOccurrenceKey(item, body),
-    }))
+    .map((item): FeedbackItem => {
+      const { start: sentenceStart, end: sentenceEnd } = findSentenceSpan(sentences, item);
+      const occurrenceKey = getOccurrenceKey(item, body);
+      return {
+        ...item,
+        id: randomUUID(),
+        state: 'open',
+        sentenceStart,
+        sentenceEnd,
+        occurrenceKey,
+      };
+    })
     .filter(({ occurrenceKey }) => !ignoredKeys.has(occurrenceKey));
   await recordMistakes(transaction, { sourceType: 'writing', sourceId: draftId }, body, items);
   return items;

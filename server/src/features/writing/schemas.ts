@@ -5,6 +5,7 @@ import {
   DRAFT_TYPES,
   FEEDBACK_CATEGORIES,
   FEEDBACK_ITEM_STATES,
+  type FeedbackCategory,
 } from '@offcuff/domain';
 import { z } from 'zod';
 
@@ -33,6 +34,8 @@ const feedbackItemSchema = z
     id: z.uuid(),
     start: z.int(),
     end: z.int(),
+    sentenceStart: z.int(),
+    sentenceEnd: z.int(),
     category: z.enum(FEEDBACK_CATEGORIES),
     message: z.string(),
     suggestion: z.string().nullable(),
@@ -49,11 +52,17 @@ export const feedbackSchema = z
     isFullReview: z.boolean().describe('Whether a language model has reviewed the text'),
     body: z.string().describe('The checked text; `start` and `end` are UTF-16 offsets into it'),
     items: z.array(feedbackItemSchema),
-    scores: z.record(z.enum(FEEDBACK_CATEGORIES), z.int()),
-    scoreReasons: z.record(z.enum(FEEDBACK_CATEGORIES), z.array(z.string())),
+    scores: definePerCategory(z.int()),
+    scoreReasons: definePerCategory(z.array(z.string())),
     coinsEarned: z.int(),
   })
   .meta({ id: 'Feedback' });
+
+function definePerCategory<Value extends z.ZodType>(
+  schema: Value,
+): z.ZodObject<Record<FeedbackCategory, Value>> {
+  return z.object({ grammar: schema, wordChoice: schema, tone: schema, structure: schema });
+}
 
 function hasCheckableWordCount(body: string): boolean {
   const wordCount = countWords(body);

@@ -75,6 +75,8 @@ export const feedbackItems = pgTable(
     draftId: uuid().notNull(),
     start: integer().notNull(),
     end: integer().notNull(),
+    sentenceStart: integer().notNull(),
+    sentenceEnd: integer().notNull(),
     category: text({ enum: FEEDBACK_CATEGORIES }).notNull(),
     message: text().notNull(),
     suggestion: text(),

@@ -1,0 +1,49 @@
+import { expect, getButton, getField, getText, test } from './fixtures';
+import { checkDraft, FIFTEEN_WORD_EMAIL, SIXTY_WORD_EMAIL, writeEmail } from './writingSteps';
+
+test('Acceptance check 2: writing feedback', async ({ page, learner: _ }) => {
+  await writeEmail(page, SIXTY_WORD_EMAIL);
+  await expect(getText(page, '60 words')).toBeVisible();
+
+  await checkDraft(page);
+
+  await expect(page.getByRole('link', { name: 'about' })).toBeVisible();
+  await expect(getButton(page, /score: \d+$/)).toHaveCount(4);
+  await getButton(page, 'Back').click();
+  await expect(page.getByLabel(/^60 coins/).filter({ visible: true })).toBeVisible();
+});
+
+test('Acceptance check 3: short draft blocked', async ({ page, learner: _ }) => {
+  await writeEmail(page, FIFTEEN_WORD_EMAIL);
+
+  await expect(getText(page, '15/20')).toBeVisible();
+  await expect(getButton(page, 'Check')).toBeDisabled();
+});
+
+test('a draft written offline survives a restart', async ({ page, learner: _ }) => {
+  await page.route('**/sync/**', (route) => route.abort());
+  await writeEmail(page, FIFTEEN_WORD_EMAIL);
+  await expect(getText(page, 'Saved')).toBeVisible();
+
+  await page.reload();
+  await getButton(page, /^Write/)
+    .last()
+    .click();
+  await getButton(page, /^Launch date/).click();
+
+  await expect(getField(page, 'Your text')).toHaveValue(FIFTEEN_WORD_EMAIL);
+});
+
+test('ignored advice does not return after another check', async ({ page, learner: _ }) => {
+  await writeEmail(page, SIXTY_WORD_EMAIL);
+  await checkDraft(page);
+  await getButton(page, 'Ignore').click();
+  await getButton(page, 'Close suggestion').click();
+  await getButton(page, 'Edit').click();
+  await getField(page, 'Your text').fill(SIXTY_WORD_EMAIL.replace('Sam', 'Samantha'));
+
+  await checkDraft(page);
+
+  await expect(page.getByRole('link', { name: 'revert' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'about' })).toHaveCount(0);
+});

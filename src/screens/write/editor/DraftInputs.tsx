@@ -1,0 +1,77 @@
+import { type ReactElement, useRef } from 'react';
+import { type Control, Controller } from 'react-hook-form';
+import { StyleSheet, type TextInput } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { BareTextInput } from '@/components/TextField';
+import type { DraftFields } from '@/stores/draftStore';
+import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '@/theme/tokens';
+import { DRAFT_LIMITS } from '@offcuff/domain';
+
+interface DraftInputsProps {
+  control: Control<DraftFields>;
+  isEditable: boolean;
+  onBlur(): void;
+}
+
+export function DraftInputs({ control, isEditable, onBlur }: DraftInputsProps): ReactElement {
+  const bodyInputRef = useRef<TextInput>(null);
+
+  return (
+    <Card style={styles.card}>
+      <Controller
+        control={control}
+        name="title"
+        render={({ field }) => (
+          <BareTextInput
+            aria-label="Title"
+            placeholder="Title"
+            value={field.value}
+            maxLength={DRAFT_LIMITS.maxTitleLength}
+            readOnly={!isEditable}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onChangeText={field.onChange}
+            onBlur={onBlur}
+            onSubmitEditing={() => bodyInputRef.current?.focus()}
+            style={styles.title}
+          />
+        )}
+      />
+      <Divider />
+      <Controller
+        control={control}
+        name="body"
+        render={({ field }) => (
+          <BareTextInput
+            ref={bodyInputRef}
+            multiline
+            aria-label="Your text"
+            placeholder="Write as you normally would, or paste something you’ve written."
+            value={field.value}
+            readOnly={!isEditable}
+            onChangeText={field.onChange}
+            onBlur={onBlur}
+            style={styles.body}
+          />
+        )}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: 0, paddingTop: SPACING.small, paddingBottom: SPACING.tight },
+  title: {
+    minHeight: MIN_TOUCH_SIZE,
+    fontFamily: TYPOGRAPHY.heading.fontFamily,
+    fontSize: TYPOGRAPHY.heading.fontSize,
+  },
+  body: {
+    ...TYPOGRAPHY.prose,
+    flex: 1,
+    paddingVertical: SPACING.sibling,
+    textAlignVertical: 'top',
+  },
+});

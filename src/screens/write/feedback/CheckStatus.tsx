@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+
+import type { Feedback } from '@/api/writing';
+import { ErrorNotice, Notice } from '@/components/Notice';
+import type { Draft } from '@/stores/draftStore';
+import { countWords } from '@offcuff/domain';
+
+import { isCheckableWordCount } from '../editor/draftSchema';
+import { useCheckDraft } from '../useFeedback';
+
+interface CheckStatusProps {
+  draft: Draft;
+  status: Feedback['status'];
+  isStale: boolean;
+  pollError: Error | null;
+}
+
+/** Says why the feedback is not final, and offers the check that would make it so. */
+export function CheckStatus({
+  draft,
+  status,
+  isStale,
+  pollError,
+}: CheckStatusProps): ReactElement | null {
+  const { mutate: checkDraft, isPending, error } = useCheckDraft(draft.id);
+  const checkAgain = (): void => checkDraft(draft);
+  const createAction = (label: string): { label: string; onPress(): void } | undefined =>
+    isCheckableWordCount(countWords(draft.body)) ? { label, onPress: checkAgain } : undefined;
+
+  if (isPending) {
+    return <Notice tint="blue" icon="hourglass-outline" message="Checking your draft…" />;
+  }
+  if (error) {
+    return <ErrorNotice error={error} onRetry={checkAgain} />;
+  }
+  if (isStale) {
+    return (
+      <Notice
+        tint="gold"
+        icon="create-outline"
+        message="You’ve edited this draft since this check."
+        action={createAction('Check again')}
+      />
+    );
+  }
+  if (status === 'failed') {
+    return (
+      <Notice
+        tint="red"
+        icon="alert-circle-outline"
+        title="The full review failed"
+        message="Your text is safe."
+        action={createAction('Retry')}
+      />
+    );
+  }
+  if (status === 'checking') {
+    return pollError ? (
+      <ErrorNotice error={pollError} />
+    ) : (
+      <Notice
+        tint="blue"
+        icon="hourglass-outline"
+        title="Full review in progress"
+        message="You can start on these."
+      />
+    );
+  }
+  return null;
+}

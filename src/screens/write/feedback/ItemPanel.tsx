@@ -1,0 +1,133 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Feedback, FeedbackItem } from '@/api/writing';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { DockedPanel } from '@/components/DockedPanel';
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Stack';
+import { CATEGORY_TINTS } from '@/theme/semanticTints';
+import { FONTS, SPACING } from '@/theme/tokens';
+import { CATEGORY_LABELS } from '@/wording/labels';
+
+import { getPhraseTerm, type ItemReview } from './useItemReview';
+
+const STATE_SUFFIXES = { open: '', accepted: ' · accepted', ignored: ' · ignored' };
+
+interface ItemPanelProps {
+  item: FeedbackItem;
+  feedback: Feedback;
+  review: ItemReview;
+  /** The draft has been edited since the check, so its text can no longer be changed from here. */
+  isStale: boolean;
+}
+
+export function ItemPanel(props: ItemPanelProps): ReactElement {
+  const { item, feedback, review } = props;
+  const { items, body } = feedback;
+  const index = items.indexOf(item);
+  const closePanel = (): void => review.selectItem(undefined);
+
+  return (
+    <DockedPanel onDismiss={closePanel} footer={<ItemActions {...props} />}>
+      <Row gap="tight">
+        <Row gap="small" isFlexible isWrapping>
+          <Badge label={CATEGORY_LABELS[item.category]} tint={CATEGORY_TINTS[item.category]} />
+          <AppText variant="caption" color="textSecondary">
+            {index + 1} of {items.length}
+            {STATE_SUFFIXES[item.state]}
+          </AppText>
+        </Row>
+        <IconButton
+          icon="chevron-back"
+          label="Previous suggestion"
+          isDisabled={index === 0}
+          onPress={() => review.selectItem(items[index - 1])}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label="Next suggestion"
+          isDisabled={index === items.length - 1}
+          onPress={() => review.selectItem(items[index + 1])}
+        />
+        <IconButton variant="plain" icon="close" label="Close suggestion" onPress={closePanel} />
+      </Row>
+      <Column aria-live="polite" gap="small">
+        {item.suggestion !== null && (
+          <Rewrite original={body.slice(item.start, item.end)} suggestion={item.suggestion} />
+        )}
+        <AppText color="textSecondary">{item.message}</AppText>
+      </Column>
+    </DockedPanel>
+  );
+}
+
+function Rewrite({ original, suggestion }: { original: string; suggestion: string }): ReactElement {
+  const isDeletion = suggestion.trim() === '';
+
+  return (
+    <Column gap="none">
+      <AppText
+        variant="heading"
+        color="textMuted"
+        aria-label={`You wrote: ${original}`}
+        style={styles.original}
+      >
+        {original.trim()}
+      </AppText>
+      <AppText variant="heading">
+        {isDeletion ? 'Leave it out' : suggestion.trim().replace(/\n+/g, ' ¶ ')}
+      </AppText>
+    </Column>
+  );
+}
+
+function ItemActions({ item, review, isStale }: ItemPanelProps): ReactElement {
+  const hasSuggestion = item.suggestion !== null;
+
+  return (
+    <Row gap="small" isWrapping>
+      {item.state === 'open' ? (
+        <>
+          <Button
+            label={hasSuggestion ? 'Accept' : 'Got it'}
+            isDisabled={isStale && hasSuggestion}
+            onPress={() => review.resolveItem(item, 'accepted')}
+            style={styles.action}
+          />
+          <Button
+            label="Ignore"
+            variant="secondary"
+            onPress={() => review.resolveItem(item, 'ignored')}
+            style={styles.action}
+          />
+        </>
+      ) : (
+        <Button
+          label="Undo"
+          accessibilityLabel="Undo this suggestion"
+          icon="arrow-undo-outline"
+          variant="secondary"
+          onPress={() => review.reopenItem(item)}
+          style={styles.action}
+        />
+      )}
+      {getPhraseTerm(item) !== null && (
+        <Button
+          label="Save phrase"
+          icon="bookmark-outline"
+          variant="secondary"
+          onPress={() => review.savePhrase(item)}
+          style={styles.action}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  original: { fontFamily: FONTS.regular, textDecorationLine: 'line-through' },
+  action: { flexGrow: 1, paddingHorizontal: SPACING.sibling },
+});

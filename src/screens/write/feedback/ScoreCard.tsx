@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Feedback } from '@/api/writing';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { PressableSurface } from '@/components/PressableSurface';
+import { Column, Row } from '@/components/Stack';
+import { CATEGORY_TINTS } from '@/theme/semanticTints';
+import { SPACING } from '@/theme/tokens';
+import { CATEGORY_LABELS } from '@/wording/labels';
+import { FEEDBACK_CATEGORIES, type FeedbackCategory } from '@offcuff/domain';
+
+import { ScoreRing } from './ScoreRing';
+import { ScoreSheet } from './ScoreSheet';
+
+export function ScoreCard({ feedback }: { feedback: Feedback }): ReactElement {
+  const [explainedCategory, setExplainedCategory] = useState<FeedbackCategory | null>(null);
+
+  return (
+    <Column gap="small">
+      <Card style={styles.card}>
+        <Row gap="none" style={styles.rings}>
+          {FEEDBACK_CATEGORIES.map((category) => (
+            <PressableSurface
+              key={category}
+              isFlat
+              aria-label={`${CATEGORY_LABELS[category]} score: ${feedback.scores[category]}`}
+              onPress={() => setExplainedCategory(category)}
+              style={styles.score}
+            >
+              <ScoreRing score={feedback.scores[category]} tint={CATEGORY_TINTS[category]} />
+              <AppText
+                variant="badge"
+                color="textSecondary"
+                align="center"
+                maxFontSizeMultiplier={1.2}
+              >
+                {CATEGORY_LABELS[category]}
+              </AppText>
+            </PressableSurface>
+          ))}
+        </Row>
+      </Card>
+      <AppText variant="caption" color="textMuted" align="center">
+        {feedback.isFullReview ? 'Full review' : 'Quick check'} · tap a score to see why
+      </AppText>
+      {explainedCategory && (
+        <ScoreSheet
+          feedback={feedback}
+          category={explainedCategory}
+          onClose={() => setExplainedCategory(null)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACING.small, paddingVertical: SPACING.screen },
+  rings: { alignItems: 'flex-start' },
+  score: { flex: 1, alignItems: 'center', gap: SPACING.small },
+});

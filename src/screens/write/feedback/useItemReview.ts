@@ -1,0 +1,73 @@
+import { useState } from 'react';
+
+import { formatError } from '@/api/errors';
+import type { Feedback, FeedbackItem } from '@/api/writing';
+import { useSaveWord } from '@/hooks/useSaveWord';
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
+import { useUserScope } from '@/hooks/useUserScope';
+import type { Draft } from '@/stores/draftStore';
+import { getCorrectedSentence } from '@/stores/feedbackText';
+import { countWords, type FeedbackItemState, trimTerm } from '@offcuff/domain';
+
+const STALE_MESSAGE = 'You’ve edited this draft. Check it again first.';
+
+export interface ItemReview {
+  selectedItem: FeedbackItem | undefined;
+  selectItem(item: FeedbackItem | undefined): void;
+  /** Accepts or ignores `item`, offers Undo, and moves to the next open item. */
+  resolveItem(item: FeedbackItem, state: 'accepted' | 'ignored'): void;
+  reopenItem(item: FeedbackItem): void;
+  savePhrase(item: FeedbackItem): void;
+}
+
+export function useItemReview(draft: Draft, feedback: Feedback): ItemReview {
+  const { feedback: feedbackStore } = useUserScope();
+  const { haptics } = useServices();
+  const showToast = useToast();
+  const saveWord = useSaveWord();
+  const openItems = feedback.items.filter(({ state }) => state === 'open');
+  const [selectedId, setSelectedId] = useState(openItems[0]?.id);
+
+  function changeState(item: FeedbackItem, state: FeedbackItemState, onChanged: () => void): void {
+    feedbackStore.setItemState({ draftId: draft.id, feedback, itemId: item.id, state }).then(
+      (isChanged) => (isChanged ? onChanged() : showToast({ message: STALE_MESSAGE })),
+      (error: unknown) => showToast({ message: formatError(error) }),
+    );
+  }
+
+  function reopenItem(item: FeedbackItem): void {
+    changeState(item, 'open', () => setSelectedId(item.id));
+  }
+
+  return {
+    selectedItem: feedback.items.find(({ id }) => id === selectedId),
+    selectItem: (item) => setSelectedId(item?.id),
+    resolveItem: (item, state) =>
+      changeState(item, state, () => {
+        const otherItems = openItems.filter(({ id }) => id !== item.id);
+        setSelectedId((otherItems.find(({ start }) => start > item.start) ?? otherItems[0])?.id);
+        haptics.playEffect('selection');
+        showToast({
+          message: state === 'accepted' ? 'Accepted' : 'Ignored',
+          action: { label: 'Undo', onPress: () => reopenItem(item) },
+        });
+      }),
+    reopenItem,
+    savePhrase: (item) =>
+      saveWord({
+        term: getPhraseTerm(item) ?? '',
+        definition: item.phrase?.definition,
+        example: getCorrectedSentence(feedback, item),
+        sourceType: 'writing',
+        sourceId: draft.id,
+        sourceTitle: draft.title.trim() || null,
+      }),
+  };
+}
+
+/** Returns the correction as a wordbook term, or null if it has no words to keep. */
+export function getPhraseTerm({ phrase, suggestion }: FeedbackItem): string | null {
+  const term = trimTerm(phrase?.term ?? suggestion ?? '');
+  return countWords(term) > 0 ? term : null;
+}

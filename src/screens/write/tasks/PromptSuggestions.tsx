@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { WritingPrompt } from '@/api/writing';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Skeleton } from '@/components/Skeleton';
+import { Column, Row } from '@/components/Stack';
+
+import { DRAFT_TYPE_LABELS, formatAudience } from '../labels';
+import { useWritingPrompts } from '../useWritingPrompts';
+
+const CARD_HEIGHT = 200;
+
+/** Renders nothing if the prompts cannot be loaded, since free writing needs none. */
+export function PromptSuggestions(): ReactElement | null {
+  const { data: prompts = [], isLoading } = useWritingPrompts();
+  const [skippedCount, setSkippedCount] = useState(0);
+  const prompt = prompts[skippedCount % prompts.length];
+
+  if (!prompt) {
+    return isLoading ? <Skeleton heights={[CARD_HEIGHT]} /> : null;
+  }
+  return <PromptCard prompt={prompt} onSkip={() => setSkippedCount(skippedCount + 1)} />;
+}
+
+function PromptCard({ prompt, onSkip }: { prompt: WritingPrompt; onSkip(): void }): ReactElement {
+  const navigation = useNavigation();
+  const { type, title, text, audience } = prompt;
+
+  return (
+    <Card variant="featured">
+      <AppText variant="overline" color="onFeaturedAccent">
+        Try this · {formatAudience(audience, DRAFT_TYPE_LABELS[type])}
+      </AppText>
+      <Column gap="tight" aria-live="polite">
+        <AppText variant="statistic" color="onFeatured">
+          {title}
+        </AppText>
+        <AppText color="onFeaturedSecondary">{text}</AppText>
+      </Column>
+      <Row isWrapping>
+        <Button
+          variant="onFeatured"
+          icon="create-outline"
+          label="Write it"
+          style={styles.primaryButton}
+          onPress={() => navigation.navigate('Editor', { promptId: prompt.id })}
+        />
+        <Button variant="textOnFeatured" icon="shuffle" label="Another" onPress={onSkip} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  primaryButton: { flexGrow: 1 },
+});

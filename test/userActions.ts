@@ -1,0 +1,11 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+/** Waits for the button and presses it. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Waits for the field and replaces its text. */
+export async function fillField(label: string, text: string): Promise<void> {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
