@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import type { ServerContext } from './context';
-import { attachSocketServer } from './features/conversations/socket-server';
+import { attachSocketServer } from './features/conversations/socket/attach-socket-server';
 import { createApp } from './http/create-app';
 import { ROUTES } from './routes';
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 
 import {
@@ -13,6 +14,7 @@ import { setUpTestServer } from '../../../test/set-up-test-server';
 import { createSpeech } from '../../../test/synthetic-audio';
 import { startTestServer } from '../../../test/test-server';
 import type { TestUser } from '../../../test/test-user';
+import { turns as turnsTable } from './tables';
 
 const providers = { transcriber: new FakeTranscriber() };
 const server = await setUpTestServer({ providers });
@@ -128,6 +130,21 @@ describe('a dropped connection', () => {
 
     expect(turns).toHaveLength(3);
     expect(reply.remainingTurnCount).toBe(35);
+  });
+
+  it('sends on resume the tips that a killed process never stored', async () => {
+    const { learner, client } = await beginConversation(server);
+    const { turnId } = await client.typeTurn('Um, I build payment systems.');
+    await client.takeEvent('tips');
+    await server.context.database
+      .update(turnsTable)
+      .set({ tips: null })
+      .where(eq(turnsTable.id, turnId));
+
+    const nextClient = await connectClient(otherServer.url, learner.accessToken);
+    await nextClient.resumeConversation(client.conversationId);
+
+    expect(await nextClient.takeEvent('tips')).toMatchObject({ turnId, fillerCount: 1 });
   });
 
   it('reads as interrupted after a long silence, which covers a killed process', async () => {

@@ -1,11 +1,14 @@
-import { findWords, type TextSpan } from '@offcuff/domain';
+import { doSpansOverlap, type TextSpan } from '@offcuff/domain';
 
 import type { CheckerItem } from '../../language/checker/checker-item';
-import { splitSentences } from '../../language/text/split-sentences';
+import { findSentenceSpan } from '../../language/text/split-sentences';
+import { tokenizeText } from '../../language/text/tokenize';
 import type { Tips } from './schemas';
 
 /** A shorter correction, such as `of` to `on`, means nothing without the word next to it. */
 const MIN_SELF_CONTAINED_LENGTH = 5;
+const MAX_ADDED_TOKEN_COUNT = 3;
+const VERB_TAGS = ['VERB', 'AUX'];
 
 export type Correction = CheckerItem & { suggestion: string };
 
@@ -35,23 +38,21 @@ export function describeCorrection(text: string, correction: Correction): Tips['
   };
 }
 
-/** Returns the span of the sentences that `span` touches. */
-export function findSentenceSpan(text: string, span: TextSpan): TextSpan {
-  const sentences = splitSentences(text);
-  return {
-    start: sentences.findLast(({ start }) => start <= span.start)?.start ?? 0,
-    end: sentences.find(({ end }) => end >= span.end)?.end ?? text.length,
-  };
-}
-
+/** Adds what makes a short correction readable: `depends` to `of`, and `a mistake` to `did`. */
 function widenShortSpan(text: string, correction: Correction, sentenceSpan: TextSpan): TextSpan {
-  if (correction.suggestion.length >= MIN_SELF_CONTAINED_LENGTH) return correction;
-  const words = findWords(text);
-  const previousWord = words.findLast(
-    ({ start }) => start >= sentenceSpan.start && start < correction.start,
+  const { start, end, suggestion } = correction;
+  if (suggestion.length >= MIN_SELF_CONTAINED_LENGTH) return correction;
+
+  const tokens = tokenizeText(text).filter(
+    (token) => token.partOfSpeech !== 'PUNCT' && doSpansOverlap(token, sentenceSpan),
   );
-  const nextWord = words.find(({ end }) => end > correction.end && end <= sentenceSpan.end);
-  return previousWord
-    ? { start: previousWord.start, end: correction.end }
-    : { start: correction.start, end: nextWord?.end ?? correction.end };
+  const previousToken = tokens.findLast((token) => token.start < start);
+  const isVerb = tokens.some(
+    (token) => doSpansOverlap(token, correction) && VERB_TAGS.includes(token.partOfSpeech),
+  );
+  if (previousToken && !isVerb) return { start: previousToken.start, end };
+
+  const nextTokens = tokens.filter((token) => token.end > end).slice(0, MAX_ADDED_TOKEN_COUNT);
+  const lastToken = nextTokens.find(({ partOfSpeech }) => partOfSpeech === 'NOUN') ?? nextTokens[0];
+  return { start, end: lastToken?.end ?? end };
 }

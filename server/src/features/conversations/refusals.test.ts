@@ -10,7 +10,7 @@ import {
 } from '../../../test/conversation-setup';
 import { FakeTranscriber } from '../../../test/fake-transcriber';
 import { setUpTestServer } from '../../../test/set-up-test-server';
-import { MAX_SOCKETS_PER_USER } from './socket-server';
+import { MAX_SOCKETS_PER_USER } from './socket/attach-socket-server';
 
 const server = await setUpTestServer({ providers: { transcriber: new FakeTranscriber() } });
 const basicServer = await setUpTestServer({ environment: { AI_REQUESTS_PER_MINUTE: '2' } });

@@ -2,6 +2,7 @@ import { countWords } from '@offcuff/domain';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
+import { findSentenceSpan } from '../../language/text/split-sentences';
 import { findFillers, removeFillers } from '../../speech/fillers';
 import { calculateWpm } from '../../speech/pace';
 import { findGeneralStressTip } from '../../speech/stress-tips';
@@ -9,12 +10,7 @@ import type { SpokenSegment } from '../../speech/turn-transcription';
 import { runUserTransaction } from '../accounts/user-transaction';
 import { recordMistakes } from '../mistakes/service';
 import { recordTermUsages } from '../words/usages';
-import {
-  chooseCorrection,
-  type Correction,
-  describeCorrection,
-  findSentenceSpan,
-} from './natural-wording';
+import { chooseCorrection, type Correction, describeCorrection } from './natural-wording';
 import type { Tips } from './schemas';
 import { type Conversation, findTurn, type Turn } from './store';
 import { turns } from './tables';

@@ -11,7 +11,7 @@ export function createGuidedOpening(
 ): DialogueReply {
   const { content, persona, scenario } = setting;
   const reply = new ReplyBuilder(state);
-  const note = chooseNoteToRecall(setting, reply, memoryNotes);
+  const note = chooseNoteToRecall(setting, state, memoryNotes);
 
   if (note === undefined) {
     reply.addLine(persona.openers[scenario] ?? []);
@@ -21,8 +21,8 @@ export function createGuidedOpening(
   }
 
   // A rehearsal starts with its own situation.
-  const recallQuestions = note && scenario !== 'custom' && findFactRule(content, note)?.questions;
-  const recallQuestion = reply.findUnusedLine(recallQuestions || []);
+  const factRule = note && scenario !== 'custom' ? findFactRule(content, note) : undefined;
+  const recallQuestion = reply.findUnusedLine(factRule?.questions ?? []);
   if (recallQuestion) {
     reply.askFollowUp('recall', recallQuestion, content.followUpPhrases.recall);
   } else {
@@ -34,7 +34,7 @@ export function createGuidedOpening(
 /** Prefers the newest fact that was not recalled last time, then any fact, then any note. */
 function chooseNoteToRecall(
   setting: DialogueSetting,
-  { state }: ReplyBuilder,
+  state: DialogueState,
   memoryNotes: string[],
 ): string | undefined {
   const facts = memoryNotes.filter((note) => findFactRule(setting.content, note)?.questions.length);

@@ -2,7 +2,6 @@ import type { Level } from '@offcuff/domain';
 import { z } from 'zod';
 
 import type { LanguageModel } from '../../providers/language-model';
-import { replaceInvalidCharacters } from '../text/invalid-characters';
 import { findNextQuestion, markQuestionAsked } from './agenda';
 import {
   createHint,
@@ -78,6 +77,7 @@ export async function createImprovisedReply(
   };
 }
 
+/** A memory note is one line, and a spoken turn has no layout. */
 function normalizeOutput(text: string): string {
-  return replaceInvalidCharacters(text).replaceAll(/\s+/g, ' ').trim();
+  return text.replaceAll(/\s+/g, ' ').trim();
 }

@@ -1,10 +1,10 @@
 import { CONVERSATION_LIMITS } from '@offcuff/domain';
 
-import type { Transcriber } from '../../providers/transcriber';
-import { decodePcm } from '../../speech/pcm';
-import { type SpokenTurn, TurnTranscription } from '../../speech/turn-transcription';
-import { createRefusal } from './errors';
-import type { AudioChunk, PartialTranscript } from './socket-events';
+import type { Transcriber } from '../../../providers/transcriber';
+import { decodePcm } from '../../../speech/pcm';
+import { type SpokenTurn, TurnTranscription } from '../../../speech/turn-transcription';
+import { createRefusal } from '../errors';
+import type { AudioChunk, PartialTranscript } from '../socket-events';
 
 /** The audio of one spoken turn. It lives only in memory, and only until the turn is analyzed. */
 export class TurnRecording {

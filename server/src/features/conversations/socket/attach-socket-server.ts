@@ -4,20 +4,20 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import { getTableName } from 'drizzle-orm';
 import { type DefaultEventsMap, Server } from 'socket.io';
 
-import type { ServerContext } from '../../context';
-import { convertToApiError } from '../../http/handle-error';
-import { authenticateAccessToken } from '../accounts/sessions';
-import { createRefusal } from './errors';
-import { type ConversationSocket, EventDispatcher, type SocketData } from './socket-dispatch';
+import type { ServerContext } from '../../../context';
+import { convertToApiError } from '../../../http/handle-error';
+import { authenticateAccessToken } from '../../accounts/sessions';
+import { createRefusal } from '../errors';
+import { type ConversationSocket, EventDispatcher, type SocketData } from './event-dispatcher';
 import {
   audioChunkSchema,
   conversationRequestSchema,
   type ServerToClientEvents,
   startRequestSchema,
   turnEndRequestSchema,
-} from './socket-events';
+} from '../socket-events';
 import { SocketSession } from './socket-session';
-import { socketIoAttachments } from './tables';
+import { socketIoAttachments } from '../tables';
 
 /** Per process. It leaves room for dropped sockets whose ping has not timed out yet. */
 export const MAX_SOCKETS_PER_USER = 20;

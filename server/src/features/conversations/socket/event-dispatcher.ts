@@ -2,12 +2,12 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { DefaultEventsMap, Socket } from 'socket.io';
 import { z } from 'zod';
 
-import type { ServerContext } from '../../context';
-import { parseInput } from '../../http/api-error';
-import { convertToApiError } from '../../http/handle-error';
-import { authenticateAccessToken } from '../accounts/sessions';
-import { createRefusal } from './errors';
-import type { ServerToClientEvents } from './socket-events';
+import type { ServerContext } from '../../../context';
+import { parseInput } from '../../../http/api-error';
+import { convertToApiError } from '../../../http/handle-error';
+import { authenticateAccessToken } from '../../accounts/sessions';
+import { createRefusal } from '../errors';
+import type { ServerToClientEvents } from '../socket-events';
 
 /** Several resends of the longest turn at the highest sample rate. */
 const MAX_BYTES_PER_MINUTE = 64 * 1024 * 1024;

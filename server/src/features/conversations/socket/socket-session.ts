@@ -1,18 +1,18 @@
-import type { ServerContext } from '../../context';
-import type { SpokenSegment } from '../../speech/turn-transcription';
-import { endConversation } from './end-conversation';
-import { createRefusal } from './errors';
+import type { ServerContext } from '../../../context';
+import type { SpokenSegment } from '../../../speech/turn-transcription';
+import { endConversation } from '../end-conversation';
+import { createRefusal } from '../errors';
 import {
   interruptConversation,
   type Participant,
   requireOpenConversation,
   resumeConversation,
   startConversation,
-} from './lifecycle';
-import { replyToTurn } from './reply';
-import { createAudioUrl, getRequestOrigin } from './reply-audio';
-import type { ConversationDetail, Summary } from './schemas';
-import type { Acknowledge, ConversationSocket } from './socket-dispatch';
+} from '../lifecycle';
+import { replyToTurn } from '../reply';
+import { createAudioUrl, getRequestOrigin } from '../reply-audio';
+import type { ConversationDetail, Summary } from '../schemas';
+import type { Acknowledge, ConversationSocket } from './event-dispatcher';
 import type {
   AudioChunk,
   ConversationRequest,
@@ -20,7 +20,7 @@ import type {
   StartResult,
   TurnEndRequest,
   TurnEndResult,
-} from './socket-events';
+} from '../socket-events';
 import {
   appendTurn,
   type Conversation,
@@ -30,10 +30,10 @@ import {
   isPersonaNext,
   listTurns,
   type Turn,
-} from './store';
-import { createTips, isAwaitingTips } from './tips';
+} from '../store';
+import { createTips, isAwaitingTips } from '../tips';
 import { TurnInput } from './turn-input';
-import { createDetail, createGoalViews, createTurnView } from './views';
+import { createDetail, createGoalViews, createTurnView } from '../views';
 
 /**
  * Handles the events of one socket, which must be called one at a time. Everything needed to resume

@@ -1,10 +1,10 @@
-import type { ServerContext } from '../../context';
-import { replaceInvalidCharacters } from '../../language/text/invalid-characters';
-import type { Transcriber } from '../../providers/transcriber';
-import type { SpokenSegment } from '../../speech/turn-transcription';
-import { createRefusal } from './errors';
-import type { AudioChunk, PartialTranscript, TurnEndRequest } from './socket-events';
-import type { NewTurn } from './store';
+import type { ServerContext } from '../../../context';
+import { replaceInvalidCharacters } from '../../../language/text/invalid-characters';
+import type { Transcriber } from '../../../providers/transcriber';
+import type { SpokenSegment } from '../../../speech/turn-transcription';
+import { createRefusal } from '../errors';
+import type { AudioChunk, PartialTranscript, TurnEndRequest } from '../socket-events';
+import type { NewTurn } from '../store';
 import { TurnRecording } from './turn-recording';
 
 interface CompletedTurn {

@@ -1,0 +1,43 @@
+import { describe, expect, it } from 'vitest';
+
+import { chooseCorrection, type Correction, describeCorrection } from './natural-wording';
+
+function createCorrection(text: string, original: string, suggestion: string): Correction {
+  const start = text.indexOf(original);
+  const rule = {
+    category: 'grammar',
+    message: '',
+    ruleId: '',
+    patternId: '',
+    phrase: null,
+  } as const;
+  return { ...rule, start, end: start + original.length, suggestion };
+}
+
+describe('describeCorrection', () => {
+  it.each([
+    ['It depends of the date.', 'of', 'on', 'depends of → depends on'],
+    ['We did a mistake.', 'did', 'made', 'did a mistake → made a mistake'],
+    ['I need informations.', 'informations', 'information', 'informations → information'],
+  ])('quotes enough of “%s” to be understood', (text, original, suggestion, expected) => {
+    const wording = describeCorrection(text, createCorrection(text, original, suggestion));
+
+    expect(`${wording?.original} → ${wording?.suggestion}`).toBe(expected);
+  });
+
+  it('returns only the corrected sentence', () => {
+    const text = 'Hello. It depends of the date. Thanks.';
+
+    expect(describeCorrection(text, createCorrection(text, 'of', 'on'))?.sentence).toBe(
+      'It depends on the date.',
+    );
+  });
+});
+
+describe('chooseCorrection', () => {
+  it('skips advice that has no rewrite', () => {
+    const advice = { ...createCorrection('It is good.', 'good', ''), suggestion: null };
+
+    expect(chooseCorrection([advice])).toBeUndefined();
+  });
+});
