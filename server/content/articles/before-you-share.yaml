@@ -2,7 +2,7 @@ slug: before-you-share
 title: Before you share that photo
 source: news
 cefr: B1
-publishedAt: '2027-01-11'
+publishedAt: '2026-12-31'
 paragraphs:
   - >-
     A friend sends you a photo. It shows a shark swimming down a street after a big storm. It

@@ -2,7 +2,7 @@ slug: central-banks
 title: Why central banks move so slowly
 source: business
 cefr: C1
-publishedAt: '2027-01-11'
+publishedAt: '2027-01-03'
 paragraphs:
   - >-
     Anyone who has wrestled with the shower in an old hotel already understands the central

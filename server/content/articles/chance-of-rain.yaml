@@ -2,12 +2,11 @@ slug: chance-of-rain
 title: What a 30% chance of rain really means
 source: news
 cefr: B1
-publishedAt: '2027-01-11'
+publishedAt: '2026-12-25'
 paragraphs:
   - >-
     You check your phone before you leave home. It says there is a 30% chance of rain. Do you take
-    an umbrella? Most of us make up our minds in a second, but we don’t all read the number in the
-    same way.
+    an umbrella? Most of us decide in a second, but we don’t all read the number in the same way.
   - >-
     Some people think it will rain for 30% of the day. Others think it will rain in 30% of the
     city. Both ideas sound right, and both are wrong. The real meaning is simpler. Think of ten

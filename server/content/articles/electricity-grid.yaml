@@ -2,7 +2,7 @@ slug: electricity-grid
 title: The balancing act behind every light switch
 source: news
 cefr: C1
-publishedAt: '2027-01-11'
+publishedAt: '2026-12-28'
 paragraphs:
   - >-
     Most commodities can be stockpiled against a rainy day, but electricity is awkwardly

@@ -2,7 +2,7 @@ slug: english-spelling
 title: Why English spelling is such a mess
 source: academic
 cefr: B2
-publishedAt: '2027-01-11'
+publishedAt: '2027-01-01'
 paragraphs:
   - >-
     Read these words aloud: though, through, tough, cough, bough. They all end in an identical

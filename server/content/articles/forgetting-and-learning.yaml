@@ -2,7 +2,7 @@ slug: forgetting-and-learning
 title: Why forgetting helps you learn
 source: academic
 cefr: B1
-publishedAt: '2027-01-11'
+publishedAt: '2026-12-27'
 paragraphs:
   - >-
     You learn twenty new words on Monday. By Friday, most of them are gone. It is easy to think

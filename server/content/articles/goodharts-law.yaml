@@ -2,7 +2,7 @@ slug: goodharts-law
 title: When a measure becomes a target
 source: business
 cefr: C1
-publishedAt: '2027-01-11'
+publishedAt: '2027-01-10'
 paragraphs:
   - >-
     In 1902, the French colonial authorities in Hanoi had a problem: their prestigious new sewers

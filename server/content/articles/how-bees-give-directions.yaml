@@ -2,7 +2,7 @@ slug: how-bees-give-directions
 title: How bees give directions in the dark
 source: academic
 cefr: B1
-publishedAt: '2027-01-11'
+publishedAt: '2027-01-04'
 paragraphs:
   - >-
     Imagine that you have found a wonderful restaurant on the other side of town. You want to tell

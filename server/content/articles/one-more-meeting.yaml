@@ -2,12 +2,12 @@ slug: one-more-meeting
 title: The hidden cost of one more meeting
 source: business
 cefr: B1
-publishedAt: '2027-01-11'
+publishedAt: '2027-01-08'
 paragraphs:
   - >-
     It takes about ten seconds to set up a meeting. You pick a time, add a few names and press a
-    button. It feels free. But if you invite eight people for one hour, you have just spent a
-    whole working day.
+    button. It seems to cost nothing. But if you invite eight people for one hour, you have just
+    spent a whole working day.
   - >-
     Most companies are careful with money. If you want to buy a new chair, you may need to fill in
     a form and wait for your boss to say yes. Time is different. Almost anyone can take up an hour

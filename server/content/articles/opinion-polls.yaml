@@ -2,7 +2,7 @@ slug: opinion-polls
 title: How a thousand people can speak for millions
 source: news
 cefr: C1
-publishedAt: '2027-01-11'
+publishedAt: '2027-01-05'
 paragraphs:
   - >-
     There is something faintly preposterous about an opinion poll. A firm interviews a thousand
@@ -13,10 +13,10 @@ paragraphs:
   - >-
     Everything hinges on the stirring. In 1936, an American magazine, the Literary Digest,
     collected more than two million responses and confidently predicted that Franklin Roosevelt
-    would be voted out of office. He won by a landslide, carrying all but two states. The
-    magazine’s mailing lists were skewed towards the well-off and, more damagingly, the
-    president’s opponents were keener to reply. George Gallup, working with a fraction of the
-    sample, called the winner correctly.
+    would lose the presidency. He won by a landslide, carrying all but two states. The magazine’s
+    mailing lists were skewed towards the well-off and, more damagingly, the president’s opponents
+    were keener to reply. George Gallup, working with a fraction of the sample, called the winner
+    correctly.
   - >-
     With a genuinely random sample of a thousand, the mathematics is reassuring: nineteen times
     out of twenty, the estimate will fall within about three percentage points of the truth. That

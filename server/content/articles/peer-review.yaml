@@ -2,7 +2,7 @@ slug: peer-review
 title: How a result survives peer review
 source: academic
 cefr: C1
-publishedAt: '2027-01-11'
+publishedAt: '2027-01-07'
 paragraphs:
   - >-
     Few phrases confer as much authority as “published in a peer-reviewed journal”. It conjures up

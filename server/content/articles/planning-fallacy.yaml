@@ -2,7 +2,7 @@ slug: planning-fallacy
 title: Why projects always run late
 source: business
 cefr: B2
-publishedAt: '2027-01-11'
+publishedAt: '2027-01-06'
 paragraphs:
   - >-
     When work began on the Sydney Opera House, it was expected to open in 1963 and to cost seven

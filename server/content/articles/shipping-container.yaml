@@ -2,7 +2,7 @@ slug: shipping-container
 title: The box that shrank the world
 source: business
 cefr: B2
-publishedAt: '2027-01-11'
+publishedAt: '2026-12-29'
 paragraphs:
   - >-
     Ask people to name the inventions that shaped the modern economy, and they will probably bring

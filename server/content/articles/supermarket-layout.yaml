@@ -2,7 +2,7 @@ slug: supermarket-layout
 title: Why you never leave with just the milk
 source: business
 cefr: B1
-publishedAt: '2027-01-11'
+publishedAt: '2026-12-26'
 paragraphs:
   - >-
     You go into the supermarket for a bottle of milk. Twenty minutes later, you come out with two

@@ -2,7 +2,7 @@ slug: survivorship-bias
 title: The evidence that never comes back
 source: academic
 cefr: C1
-publishedAt: '2027-01-11'
+publishedAt: '2026-12-30'
 paragraphs:
   - >-
     During the Second World War, the American military confronted a grim optimisation problem.

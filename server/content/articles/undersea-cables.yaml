@@ -2,7 +2,7 @@ slug: undersea-cables
 title: The internet lives at the bottom of the sea
 source: news
 cefr: B2
-publishedAt: '2027-01-11'
+publishedAt: '2027-01-09'
 paragraphs:
   - >-
     We talk about keeping our photos in the cloud, as if the internet floated somewhere above our

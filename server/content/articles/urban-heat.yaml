@@ -2,7 +2,7 @@ slug: urban-heat
 title: Why cities stay hot after dark
 source: news
 cefr: B2
-publishedAt: '2027-01-11'
+publishedAt: '2027-01-02'
 paragraphs:
   - >-
     If you have ever cycled out of a city on a summer evening, you will know the moment when the

@@ -6,7 +6,7 @@ import { SAMPLE_PARAGRAPHS } from '../../test/sample-articles';
 function createPage(articleHtml: string): string {
   return `<!doctype html><html><head><title>Our tools - Town Post</title>
     <link rel="canonical" href="https://post.example/tools?utm_source=feed#top">
-    <link rel="license" href="https://licenses.example/by/4.0/">
+    <link rel="license" href="//creativecommons.org/licenses/by-sa/4.0/">
     <meta property="og:site_name" content="The Town Post">
     <meta property="article:published_time" content="2026-05-04T08:00:00Z">
     <meta name="author" content="Ana Ruiz"></head>
@@ -28,7 +28,7 @@ describe('importing an HTML page', () => {
         author: 'Ana Ruiz',
         publisher: 'The Town Post',
         url: 'https://post.example/tools',
-        license: 'https://licenses.example/by/4.0/',
+        license: 'CC-BY-SA-4.0',
         publishedAt: '2026-05-04',
       },
     ]);

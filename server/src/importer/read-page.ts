@@ -8,6 +8,8 @@ import { removeBoilerplate } from './remove-boilerplate';
 import type { ArticleCandidate } from './types';
 import { resolveWebUrl } from './web-url';
 
+const CREATIVE_COMMONS_URL = /\/\/creativecommons\.org\/licenses\/([a-z-]+)\/(\d\.\d)/;
+
 type ReadabilityResult = ReturnType<Readability<Element>['parse']>;
 
 /** Extracts the main article and its metadata from an HTML page. Throws an ImportError. */
@@ -15,7 +17,7 @@ export function readPage(page: LoadedDocument): ArticleCandidate {
   const document = parseHtmlDocument(page.text);
   // Readability rewrites the document, so everything else is read first.
   const url = findLinkUrl(document, 'link[rel="canonical"]', page.url) ?? page.url;
-  const license = findLinkUrl(document, '[rel~="license"], link[rel="copyright"]', url);
+  const licenseUrl = findLinkUrl(document, '[rel~="license"], link[rel="copyright"]', url);
   const heading = convertToLine(document.querySelector('h1')?.textContent);
 
   const article = runReadability(document);
@@ -26,7 +28,7 @@ export function readPage(page: LoadedDocument): ArticleCandidate {
     author: convertToLine(article?.byline)?.replace(/^by /i, ''),
     publisher: convertToLine(article?.siteName) ?? (url && new URL(url).hostname),
     url,
-    license,
+    license: licenseUrl && getLicenseName(licenseUrl),
     publishedAt: article?.publishedTime ?? undefined,
   };
 }
@@ -34,6 +36,12 @@ export function readPage(page: LoadedDocument): ArticleCandidate {
 function findLinkUrl(document: Document, selector: string, baseUrl?: string): string | undefined {
   const reference = document.querySelector(selector)?.getAttribute('href');
   return resolveWebUrl(reference ?? undefined, baseUrl);
+}
+
+/** Returns the SPDX id of a Creative Commons license, and any other `licenseUrl` as it is. */
+function getLicenseName(licenseUrl: string): string {
+  const [, terms, version] = CREATIVE_COMMONS_URL.exec(licenseUrl) ?? [];
+  return terms ? `CC-${terms.toUpperCase()}-${version}` : licenseUrl;
 }
 
 function runReadability(document: Document): ReadabilityResult {

@@ -15,6 +15,7 @@ const seedArticleSchema = z.strictObject({
   title: z.string().min(1).max(READING_LIMITS.maxTitleLength),
   source: z.enum(ARTICLE_SOURCES),
   cefr: z.enum(LEVELS),
+  /** Orders the library. The app shows no date for an explainer. */
   publishedAt: z.iso.date(),
   paragraphs: z.array(z.string().regex(/^.+$/)).min(1),
 });

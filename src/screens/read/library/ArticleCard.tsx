@@ -29,7 +29,7 @@ export function ArticleCard({ article }: { article: ArticleSummary }): ReactElem
     entries.some(({ summary }) => summary.id === article.id),
   );
 
-  const origin = article.isExplainer ? 'Explainer' : article.publisher;
+  const origin = article.isExplainer ? 'Offcuff explainer' : article.publisher;
   const overline = joinLabels([SOURCE_LABELS[article.source], origin]);
   const level = LEVEL_LABELS[article.cefr];
   const duration = joinLabels([`${article.minutes} min read`, isFinished && 'Finished']);

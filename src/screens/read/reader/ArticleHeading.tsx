@@ -75,7 +75,8 @@ function formatCredit({
     return 'An explainer written for Offcuff, not a news report.';
   }
   const date = format(parseISO(publishedAt), 'd MMM yyyy');
-  return joinLabels([author && `By ${author}`, publisher, date, license && `Licence: ${license}`]);
+  const byline = joinLabels([author && `By ${author}`, publisher, date]);
+  return license ? `${byline}\nLicence: ${license}` : byline;
 }
 
 const styles = StyleSheet.create({

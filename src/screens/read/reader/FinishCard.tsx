@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Article } from '@/api/reading';
 import { AppText } from '@/components/AppText';
@@ -12,6 +13,7 @@ import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { useUserScope } from '@/hooks/useUserScope';
 import { useWords } from '@/hooks/useWords';
+import { SPACING } from '@/theme/tokens';
 import { formatCount } from '@/wording/formatCount';
 
 import { LEAVE_READER_ACTION } from './useReaderPanel';
@@ -35,7 +37,7 @@ export function FinishCard({ article }: { article: Article }): ReactElement {
   });
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row>
         <IconBox icon="checkmark-done" tint="green" />
         <Column gap="none" isFlexible>
@@ -51,3 +53,7 @@ export function FinishCard({ article }: { article: Article }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.section },
+});

@@ -12,7 +12,9 @@ import type { Sense } from './useTermDetails';
 export function SenseText({ definition, example }: Omit<Sense, 'partOfSpeech'>): ReactElement {
   return (
     <Column gap="tight">
-      <AppText style={styles.definition}>{definition}</AppText>
+      <AppText style={styles.definition}>
+        {definition.charAt(0).toUpperCase() + definition.slice(1)}
+      </AppText>
       {example !== '' && (
         <AppText variant="prose" color="textSecondary" numberOfLines={3} style={styles.example}>
           {`“${example}”`}

@@ -7,6 +7,7 @@ import { Chip } from '@/components/ChipGroup';
 import { DockedPanel } from '@/components/DockedPanel';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Stack';
+import { SPACING } from '@/theme/tokens';
 import type { TextSpan } from '@offcuff/domain';
 
 import {
@@ -69,7 +70,7 @@ export function SentencePanel({
         {text}
       </AppText>
       {hardTargets.length > 0 && (
-        <Row isWrapping style={styles.chips}>
+        <Row gap="none" isWrapping style={styles.chips}>
           {hardTargets.map((target) => (
             <Chip
               key={target.word.start}
@@ -86,5 +87,5 @@ export function SentencePanel({
 const styles = StyleSheet.create({
   button: { flex: 1 },
   sentence: { fontSize: 15, lineHeight: 23 },
-  chips: { rowGap: 0 },
+  chips: { columnGap: SPACING.small },
 });
