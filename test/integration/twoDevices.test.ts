@@ -16,15 +16,16 @@ import { setUpTestServer } from '../../server/test/set-up-test-server';
 const server = await setUpTestServer();
 
 const HOUR_MILLISECONDS = 3_600_000;
+const TABLET_LEAD_MILLISECONDS = 10_000;
 const DRAFT_ID = randomUUID();
 
-/** The tablet's clock is a second ahead, so its edits are later than the phone's. */
+/** The tablet's clock runs ahead, so its edits are later than the phone's. */
 async function createDevices() {
   const learner = await server.createLearner();
   const phone = await createSyncDevice(server.url, learner);
   const tablet = await createSyncDevice(server.url, learner);
   await syncInOrder(phone, tablet);
-  tablet.clockSkewMilliseconds = 1000;
+  tablet.clockSkewMilliseconds = TABLET_LEAD_MILLISECONDS;
   return { learner, phone, tablet };
 }
 
@@ -32,7 +33,7 @@ async function createDevicesWithWord() {
   const { learner, phone, tablet } = await createDevices();
   const id = await phone.saveWord('push back');
   await syncInOrder(phone, tablet);
-  tablet.clockSkewMilliseconds += 1000;
+  tablet.clockSkewMilliseconds += TABLET_LEAD_MILLISECONDS;
   return { learner, phone, tablet, id };
 }
 
@@ -205,7 +206,7 @@ describe('clocks', () => {
     tablet.clockSkewMilliseconds = -HOUR_MILLISECONDS;
     await tablet.sync.syncNow();
     await phone.words.answerReview(id, 'forgot');
-    tablet.clockSkewMilliseconds += 10_000;
+    tablet.clockSkewMilliseconds += TABLET_LEAD_MILLISECONDS;
     await tablet.words.deleteWord(id);
 
     await syncInOrder(tablet, phone);
