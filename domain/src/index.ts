@@ -7,4 +7,5 @@ export * from './reviewSchedule';
 export * from './streak';
 export * from './sync';
 export * from './termKey';
+export * from './wav';
 export * from './words';

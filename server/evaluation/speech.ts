@@ -3,6 +3,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { encodeWav } from '@offcuff/domain';
 import { FLACDecoder } from '@wasm-audio-decoders/flac';
 import { z } from 'zod';
 
@@ -12,7 +13,7 @@ import { measureSpeechTiming } from '../src/speech/pace';
 import { FULL_SCALE_AMPLITUDE } from '../src/speech/pcm';
 import { calculateMedian } from '../src/speech/statistics';
 import { findSpeechRanges, measureFrameLevels } from '../src/speech/voice-activity';
-import { encodeWav, type MonoAudio } from '../src/speech/wav';
+import type { MonoAudio } from '../src/speech/wav';
 import { createLearner, type TestUser } from '../test/test-user';
 
 const clipSchema = z.object({ audio: z.string(), text: z.string() });
@@ -56,7 +57,7 @@ async function requestHints(
     .post('/ai/pronunciation')
     .type('audio/wav')
     .set('X-Reference-Text', encodeURIComponent(text))
-    .send(encodeWav(recording));
+    .send(Buffer.from(encodeWav([recording.samples], recording.sampleRate)));
   if (response.status === 422) return null;
   if (!response.ok) throw new Error(`POST /ai/pronunciation failed, status=${response.status}`);
   return response.body.stressHints.map(({ wordIndex }: { wordIndex: number }) => wordIndex);

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ConversationSummary } from '@/api/conversations';
+import type { ConversationTarget } from '@/stores/conversation/conversationSession';
 import type { DraftType, Game, Scenario } from '@offcuff/domain';
 
 export type TabParamList = {
@@ -28,6 +30,11 @@ export type StackParamList = {
 
   Personas: undefined;
   ScenarioPicker: { personaId: string; scenario?: Scenario };
+  /** Resumes `conversationId`, or else starts a new conversation. */
+  Conversation: ConversationTarget;
+  ConversationSummary: { summary: ConversationSummary };
+  ConversationHistory: undefined;
+  Transcript: { conversationId: string };
   PronunciationDrill: { text: string };
 
   Games: undefined;

@@ -8,6 +8,13 @@ import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 import { LibraryScreen } from '@/screens/read/library/LibraryScreen';
 import { PasteTextScreen } from '@/screens/read/paste/PasteTextScreen';
 import { ReaderScreen } from '@/screens/read/reader/ReaderScreen';
+import { ConversationScreen } from '@/screens/speak/conversation/ConversationScreen';
+import { PronunciationDrillScreen } from '@/screens/speak/drill/PronunciationDrillScreen';
+import { ConversationHistoryScreen } from '@/screens/speak/history/ConversationHistoryScreen';
+import { TranscriptScreen } from '@/screens/speak/history/TranscriptScreen';
+import { PersonasScreen } from '@/screens/speak/personas/PersonasScreen';
+import { ScenarioPickerScreen } from '@/screens/speak/personas/ScenarioPickerScreen';
+import { ConversationSummaryScreen } from '@/screens/speak/summary/ConversationSummaryScreen';
 import { EditorScreen } from '@/screens/write/editor/EditorScreen';
 import { FeedbackScreen } from '@/screens/write/feedback/FeedbackScreen';
 import { WritingTasksScreen } from '@/screens/write/tasks/WritingTasksScreen';
@@ -47,6 +54,13 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="Library" component={LibraryScreen} />
       <Stack.Screen name="PasteText" component={PasteTextScreen} />
       <Stack.Screen name="Reader" component={ReaderScreen} />
+      <Stack.Screen name="Personas" component={PersonasScreen} />
+      <Stack.Screen name="ScenarioPicker" component={ScenarioPickerScreen} />
+      <Stack.Screen name="Conversation" component={ConversationScreen} />
+      <Stack.Screen name="ConversationSummary" component={ConversationSummaryScreen} />
+      <Stack.Screen name="ConversationHistory" component={ConversationHistoryScreen} />
+      <Stack.Screen name="Transcript" component={TranscriptScreen} />
+      <Stack.Screen name="PronunciationDrill" component={PronunciationDrillScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,7 +1,7 @@
+import { encodeWav } from '@offcuff/domain';
 import { z } from 'zod';
 
 import { ANALYSIS_SAMPLE_RATE } from '../speech/pcm';
-import { encodeWav } from '../speech/wav';
 import { cleanTranscript, TRANSCRIPTION_PROMPT } from './clean-transcript';
 import type { ProviderEndpoint } from './endpoint';
 import { callProvider, createOpenAiClient } from './openai-client';
@@ -34,7 +34,7 @@ export function createOpenAiTranscriber(
   const client = createOpenAiClient(endpoint);
 
   async function requestTranscript(samples: Int16Array, signal: AbortSignal): Promise<string> {
-    const wav = encodeWav({ samples, sampleRate: ANALYSIS_SAMPLE_RATE });
+    const wav = encodeWav([samples], ANALYSIS_SAMPLE_RATE);
     const transcription = await client.audio.transcriptions.create(
       {
         file: new File([new Uint8Array(wav)], 'speech.wav', { type: 'audio/wav' }),

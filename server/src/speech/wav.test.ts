@@ -1,19 +1,24 @@
+import { encodeWav } from '@offcuff/domain';
 import { describe, expect, it } from 'vitest';
 
-import { decodeWav, encodeWav, InvalidWavError } from './wav';
+import { decodeWav, InvalidWavError } from './wav';
 
 const audio = { samples: Int16Array.of(100, 300, -32768, 32766), sampleRate: 22_050 };
 const FILE_OFFSETS = { formatTag: 20, channelCount: 22, bitDepth: 34, dataChunk: 36, dataSize: 40 };
 
+function encodeFile(sampleRate = audio.sampleRate) {
+  return Buffer.from(encodeWav([audio.samples], sampleRate));
+}
+
 function encodeWithField(offset: number, value: number) {
-  const file = encodeWav(audio);
+  const file = encodeFile();
   file.writeUInt16LE(value, offset);
   return file;
 }
 
 describe('decodeWav', () => {
   it('reads what encodeWav wrote', () => {
-    expect(decodeWav(encodeWav(audio))).toEqual(audio);
+    expect(decodeWav(encodeFile())).toEqual(audio);
   });
 
   it('mixes stereo down to mono', () => {
@@ -23,7 +28,7 @@ describe('decodeWav', () => {
   });
 
   it('skips a padded metadata chunk', () => {
-    const file = encodeWav(audio);
+    const file = encodeFile();
     const fileWithMetadata = Buffer.concat([
       file.subarray(0, FILE_OFFSETS.dataChunk),
       Buffer.from('LIST\x03\0\0\0abc\0', 'latin1'),
@@ -39,11 +44,11 @@ describe('decodeWav', () => {
 
   it.each([
     ['an empty file', Buffer.alloc(0)],
-    ['a truncated header', encodeWav(audio).subarray(0, 30)],
+    ['a truncated header', encodeFile().subarray(0, 30)],
     ['floating-point samples', encodeWithField(FILE_OFFSETS.formatTag, 3)],
     ['8-bit samples', encodeWithField(FILE_OFFSETS.bitDepth, 8)],
     ['zero channels', encodeWithField(FILE_OFFSETS.channelCount, 0)],
-    ['an impossible sample rate', encodeWav({ ...audio, sampleRate: 1 })],
+    ['an impossible sample rate', encodeFile(1)],
   ])('rejects %s', (_, file) => {
     expect(() => decodeWav(file)).toThrow(InvalidWavError);
   });

@@ -1,4 +1,4 @@
-import { BYTES_PER_SAMPLE, decodePcm, encodePcm, MAX_SAMPLE_RATE, MIN_SAMPLE_RATE } from './pcm';
+import { BYTES_PER_SAMPLE, decodePcm, MAX_SAMPLE_RATE, MIN_SAMPLE_RATE } from './pcm';
 
 export interface MonoAudio {
   samples: Int16Array;
@@ -16,8 +16,6 @@ const FORMAT_FIELD_OFFSETS = {
   formatTag: 0,
   channelCount: 2,
   sampleRate: 4,
-  byteRate: 8,
-  blockAlignment: 12,
   bitDepth: 14,
 } as const;
 const PCM_FORMAT_TAG = 1;
@@ -38,25 +36,6 @@ export function decodeWav(file: Buffer): MonoAudio {
     samples: channelCount === 1 ? interleavedSamples : downmixStereo(interleavedSamples),
     sampleRate,
   };
-}
-
-export function encodeWav({ samples, sampleRate }: MonoAudio): Buffer {
-  const format = Buffer.alloc(FORMAT_CHUNK_BYTES);
-  format.writeUInt16LE(PCM_FORMAT_TAG, FORMAT_FIELD_OFFSETS.formatTag);
-  format.writeUInt16LE(1, FORMAT_FIELD_OFFSETS.channelCount);
-  format.writeUInt32LE(sampleRate, FORMAT_FIELD_OFFSETS.sampleRate);
-  format.writeUInt32LE(sampleRate * BYTES_PER_SAMPLE, FORMAT_FIELD_OFFSETS.byteRate);
-  format.writeUInt16LE(BYTES_PER_SAMPLE, FORMAT_FIELD_OFFSETS.blockAlignment);
-  format.writeUInt16LE(BIT_DEPTH, FORMAT_FIELD_OFFSETS.bitDepth);
-  const chunks = [encodeChunk('fmt ', format), encodeChunk('data', encodePcm(samples))];
-  return encodeChunk('RIFF', Buffer.concat([Buffer.from('WAVE'), ...chunks]));
-}
-
-function encodeChunk(chunkId: string, body: Buffer): Buffer {
-  const header = Buffer.alloc(CHUNK_HEADER_BYTES);
-  header.write(chunkId, 'ascii');
-  header.writeUInt32LE(body.length, chunkId.length);
-  return Buffer.concat([header, body]);
 }
 
 /** Clamps the chunk to the end of `file`, because streaming encoders write a placeholder size. */

@@ -1,25 +1,26 @@
+import { encodeWav } from '@offcuff/domain';
 import { describe, expect, it } from 'vitest';
 
 import { READ_SENTENCE } from '../../../test/recordings';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import { createNoise, createSilence, createSpeech } from '../../../test/synthetic-audio';
-import { concatenateSamples, resampleAudio } from '../../speech/pcm';
-import { decodeWav, encodeWav } from '../../speech/wav';
+import { resampleAudio } from '../../speech/pcm';
+import { decodeWav } from '../../speech/wav';
 
 const server = await setUpTestServer();
 const learner = await server.createLearner();
 const { samples } = decodeWav(READ_SENTENCE.wavFile);
 
-function sendRecording(wavFile: Buffer, encodedText = encodeURIComponent(READ_SENTENCE.text)) {
+function sendRecording(wavFile: Uint8Array, encodedText = encodeURIComponent(READ_SENTENCE.text)) {
   return learner.api
     .post('/ai/pronunciation')
     .type('audio/wav')
     .set('X-Reference-Text', encodedText)
-    .send(wavFile);
+    .send(Buffer.from(wavFile));
 }
 
 function encodeSamples(...parts: Int16Array[]) {
-  return encodeWav({ samples: concatenateSamples(parts), sampleRate: 16_000 });
+  return encodeWav(parts, 16_000);
 }
 
 describe('POST /ai/pronunciation', () => {
@@ -45,7 +46,7 @@ describe('POST /ai/pronunciation', () => {
 
   it('accepts a 44.1 kHz recording', async () => {
     const sampleRate = 44_100;
-    const wavFile = encodeWav({ samples: resampleAudio(samples, 16_000, sampleRate), sampleRate });
+    const wavFile = encodeWav([resampleAudio(samples, 16_000, sampleRate)], sampleRate);
 
     await sendRecording(wavFile).expect(200);
   });

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Stack';
+import { FONTS, SPACING } from '@/theme/tokens';
+
+interface TipRowProps {
+  label: string;
+  text: string;
+  /** The part of `text` to set in bold. */
+  emphasis?: string;
+  /** A plain `IconButton`. */
+  children?: ReactNode;
+}
+
+export function TipRow({ label, text, emphasis = '', children }: TipRowProps): ReactElement {
+  const start = Math.max(0, text.indexOf(emphasis));
+  const end = text.includes(emphasis) ? start + emphasis.length : start;
+
+  return (
+    <Row gap="none" style={styles.row}>
+      <Column gap="none" isFlexible>
+        <AppText variant="caption" color="textSecondary">
+          {label}
+        </AppText>
+        <AppText>
+          {text.slice(0, start)}
+          <Text style={styles.emphasis}>{text.slice(start, end)}</Text>
+          {text.slice(end)}
+        </AppText>
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+interface StressTipRowProps {
+  label: string;
+  stress: { word: string; display: string };
+  isDisabled?: boolean;
+  onListen(word: string): void;
+}
+
+export function StressTipRow({
+  label,
+  stress,
+  isDisabled,
+  onListen,
+}: StressTipRowProps): ReactElement {
+  const { word, display } = stress;
+
+  return (
+    <TipRow label={label} text={display} emphasis={/[A-Z]+/.exec(display)?.[0]}>
+      <IconButton
+        variant="plain"
+        icon="volume-high-outline"
+        label={`Listen to ${word}`}
+        isDisabled={isDisabled}
+        onPress={() => onListen(word)}
+      />
+    </TipRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Aligns the icon, rather than its touch target, with the card's edge.
+  row: { marginRight: -SPACING.sibling },
+  emphasis: { fontFamily: FONTS.bold },
+});

@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  type ConversationOverview,
+  CONVERSATIONS_QUERY_KEY,
+  fetchConversations,
+} from '@/api/conversations';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { LinkCard } from '@/components/LinkCard';
+import { ErrorNotice } from '@/components/Notice';
+import { PersonaPortrait } from '@/components/PersonaPortrait';
+import { QueryContent } from '@/components/QueryContent';
+import { LIST_CONTENT_STYLE, Screen, ScrollScreen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { usePersonasQuery } from '@/hooks/usePersonas';
+import { useServices } from '@/hooks/useServices';
+import { useUserScope } from '@/hooks/useUserScope';
+import type { ScreenProps } from '@/navigation/routes';
+import { SPACING } from '@/theme/tokens';
+import { formatCount } from '@/wording/formatCount';
+import { formatRelativeDate } from '@/wording/formatRelativeDate';
+
+import { formatConversationTitle } from '../speakWording';
+
+const SKELETON_HEIGHTS = [74, 74, 74];
+
+export function ConversationHistoryScreen({
+  navigation,
+}: ScreenProps<'ConversationHistory'>): ReactElement {
+  const { api } = useUserScope();
+  const query = useInfiniteQuery({
+    queryKey: CONVERSATIONS_QUERY_KEY,
+    queryFn: ({ pageParam }) => fetchConversations(api, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap(({ conversations }) => conversations),
+  });
+  const header = <ScreenHeader title="Past conversations" />;
+  const loadNextPage = (): void => void query.fetchNextPage({ cancelRefetch: false });
+
+  if (!query.data?.length) {
+    return (
+      <ScrollScreen header={header}>
+        <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
+          {() => (
+            <EmptyState
+              icon="chatbubbles-outline"
+              tint="red"
+              title="No conversations yet"
+              message="Each one is kept here, with its transcript and tips."
+            >
+              <Button
+                label="Choose someone to talk to"
+                onPress={() => navigation.popTo('Personas')}
+              />
+            </EmptyState>
+          )}
+        </QueryContent>
+      </ScrollScreen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      <FlashList
+        data={query.data}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ConversationRow conversation={item} />}
+        onEndReached={query.hasNextPage ? loadNextPage : undefined}
+        ListFooterComponent={
+          query.isFetchNextPageError ? (
+            <ErrorNotice error={query.error} onRetry={loadNextPage} />
+          ) : null
+        }
+        contentContainerStyle={LIST_CONTENT_STYLE}
+      />
+    </Screen>
+  );
+}
+
+function ConversationRow({ conversation }: { conversation: ConversationOverview }): ReactElement {
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const { id, personaId, scenario, status, startedAt, userTurnCount, averageWpm } = conversation;
+  const persona = usePersonasQuery().data?.find((candidate) => candidate.id === personaId);
+  const details = [
+    formatRelativeDate(new Date(startedAt), clock.getNow()),
+    formatCount(userTurnCount, 'turn'),
+    averageWpm !== null && `${averageWpm} wpm`,
+  ];
+
+  return (
+    <View style={styles.row}>
+      <LinkCard
+        leading={persona && <PersonaPortrait persona={persona} />}
+        title={formatConversationTitle(scenario, persona)}
+        subtitle={details.filter(Boolean).join(' · ')}
+        trailing={status === 'ended' ? undefined : <Badge tint="gold" label="Unfinished" />}
+        onPress={() => navigation.navigate('Transcript', { conversationId: id })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: SPACING.sibling },
+});

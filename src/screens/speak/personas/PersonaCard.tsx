@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import type { Persona } from '@/api/personas';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { Icon } from '@/components/Icon';
+import { PersonaPortrait } from '@/components/PersonaPortrait';
+import { PressableSurface } from '@/components/PressableSurface';
+import { RowContent } from '@/components/RowContent';
+import { Row } from '@/components/Stack';
+import { FONTS, MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
+import { formatCount } from '@/wording/formatCount';
+import { SCENARIO_LABELS } from '@/wording/labels';
+
+import { formatPersonaStyle } from '../speakWording';
+
+interface PersonaCardProps {
+  persona: Persona;
+  onPress(): void;
+  onMemoryPress(): void;
+}
+
+export function PersonaCard({ persona, onPress, onMemoryPress }: PersonaCardProps): ReactElement {
+  const { name, scenarios, coinCost, isUnlocked, memoryPreview } = persona;
+  const trailing = isUnlocked ? (
+    <Icon name="chevron-forward" size={18} />
+  ) : (
+    <Badge
+      tint="gold"
+      icon="lock-closed"
+      label={String(coinCost)}
+      accessibilityLabel={`Locked, ${formatCount(coinCost, 'coin')}`}
+    />
+  );
+
+  return (
+    <Card style={styles.card}>
+      <PressableSurface isFlat onPress={() => onPress()} style={styles.profile}>
+        <RowContent
+          leading={<PersonaPortrait persona={persona} size={60} />}
+          title={name}
+          subtitle={formatPersonaStyle(persona)}
+          trailing={trailing}
+        />
+        <Row gap="tight" isWrapping>
+          {scenarios.map((scenario) => (
+            <Badge key={scenario} tint="blue" label={SCENARIO_LABELS[scenario]} />
+          ))}
+        </Row>
+      </PressableSurface>
+      {memoryPreview && (
+        <>
+          <Divider />
+          <PressableSurface isFlat onPress={() => onMemoryPress()} style={styles.memory}>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={2}
+              style={styles.memoryText}
+            >
+              <Text style={styles.memoryLabel}>Remembers:</Text> {memoryPreview}
+            </AppText>
+            <Icon name="ellipsis-horizontal" size={18} color="textMuted" />
+          </PressableSurface>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 0, paddingHorizontal: SPACING.screen },
+  profile: { gap: SPACING.sibling, paddingVertical: SPACING.screen },
+  memory: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sibling,
+    paddingVertical: SPACING.sibling,
+  },
+  memoryText: { flex: 1 },
+  memoryLabel: { fontFamily: FONTS.bold },
+});

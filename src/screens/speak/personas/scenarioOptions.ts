@@ -1,0 +1,42 @@
+import type { IconName } from '@/components/Icon';
+import type { TintName } from '@/theme/colors';
+import type { Scenario } from '@offcuff/domain';
+
+interface ScenarioOption {
+  icon: IconName;
+  tint: TintName;
+  description: string;
+  contextLabel: string;
+  contextPlaceholder: string;
+}
+
+export const SCENARIO_OPTIONS: Record<Scenario, ScenarioOption> = {
+  interview: {
+    icon: 'briefcase-outline',
+    tint: 'blue',
+    description: 'Your experience, with examples',
+    contextLabel: 'Job advert (optional)',
+    contextPlaceholder: 'Paste the advert, or name the role',
+  },
+  smallTalk: {
+    icon: 'cafe-outline',
+    tint: 'gold',
+    description: 'Keep a light chat going',
+    contextLabel: 'Where are you? (optional)',
+    contextPlaceholder: 'A conference dinner, a first day at work…',
+  },
+  meeting: {
+    icon: 'people-outline',
+    tint: 'green',
+    description: 'Give updates and make your case',
+    contextLabel: 'Agenda (optional)',
+    contextPlaceholder: 'Paste the agenda, or name the project',
+  },
+  custom: {
+    icon: 'create-outline',
+    tint: 'plum',
+    description: 'Rehearse a situation of your own',
+    contextLabel: 'The situation (optional)',
+    contextPlaceholder: 'Asking my landlord to fix the heating…',
+  },
+};

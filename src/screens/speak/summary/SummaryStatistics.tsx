@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ConversationSummary } from '@/api/conversations';
+import type { Persona } from '@/api/personas';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { PersonaPortrait } from '@/components/PersonaPortrait';
+import { Column, Row } from '@/components/Stack';
+import { SPACING } from '@/theme/tokens';
+
+interface SummaryStatisticsProps {
+  title: string;
+  persona: Persona | undefined;
+  summary: ConversationSummary;
+}
+
+export function SummaryStatistics({
+  title,
+  persona,
+  summary,
+}: SummaryStatisticsProps): ReactElement {
+  const { userTurnCount, averageWpm, fillerCount, usedGoalTerms, farewell } = summary;
+  const quotedTerms = usedGoalTerms.map((term) => `“${term}”`).join(' and ');
+
+  return (
+    <Card variant="featured" style={styles.card}>
+      <Row>
+        {persona && <PersonaPortrait persona={persona} />}
+        <Column gap="none" isFlexible>
+          <AppText role="heading" variant="heading" color="onFeatured">
+            {title}
+          </AppText>
+          <AppText variant="caption" color="onFeaturedSecondary">
+            {quotedTerms ? `You used ${quotedTerms} on your own.` : `“${farewell}”`}
+          </AppText>
+        </Column>
+      </Row>
+      <Row gap="tight" style={styles.statistics}>
+        <Statistic value={userTurnCount} label={userTurnCount === 1 ? 'turn' : 'turns'} />
+        <Statistic
+          value={averageWpm}
+          label={averageWpm === null ? 'no spoken turns' : 'average wpm'}
+        />
+        <Statistic value={fillerCount} label={fillerCount === 1 ? 'filler' : 'fillers'} />
+      </Row>
+    </Card>
+  );
+}
+
+function Statistic({ value, label }: { value: number | null; label: string }): ReactElement {
+  return (
+    <Column
+      accessible
+      aria-label={value === null ? label : `${value} ${label}`}
+      gap="none"
+      isFlexible
+    >
+      <AppText variant="statistic" color="onFeatured" align="center">
+        {value ?? '–'}
+      </AppText>
+      <AppText variant="caption" color="onFeaturedSecondary" align="center">
+        {label}
+      </AppText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.section },
+  statistics: { alignItems: 'flex-start' },
+});
