@@ -1,5 +1,6 @@
 import { accountRoutes } from './features/accounts/routes';
 import { articleRoutes } from './features/articles/routes';
+import { coinRoutes } from './features/coins/routes';
 import { conversationRoutes } from './features/conversations/routes';
 import { dictionaryRoutes } from './features/dictionary/routes';
 import { meRoutes } from './features/me/routes';
@@ -8,6 +9,7 @@ import { pronunciationRoutes } from './features/pronunciation/routes';
 import { simplifyRoutes } from './features/simplify/routes';
 import { statusRoutes } from './features/status/routes';
 import { syncRoutes } from './features/sync/routes';
+import { unlockRoutes } from './features/unlocks/routes';
 import { writingRoutes } from './features/writing/routes';
 import { writingPromptRoutes } from './features/writing-prompts/routes';
 import type { Route } from './http/define-route';
@@ -25,4 +27,6 @@ export const ROUTES: Route[] = [
   ...dictionaryRoutes,
   ...pronunciationRoutes,
   ...simplifyRoutes,
+  ...coinRoutes,
+  ...unlockRoutes,
 ];

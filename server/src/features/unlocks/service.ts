@@ -35,6 +35,11 @@ export async function unlockItem(
     .onConflictDoNothing()
     .returning({ id: unlocks.id });
   if (insertedRows.length > 0 && coinCost > 0) {
-    await spendCoins(transaction, coinCost, `${itemType}:${itemId}`);
+    await spendCoins(transaction, coinCost, getUnlockKey(itemType, itemId));
   }
+}
+
+/** Returns the idempotency key of the coin transaction that pays for an item. */
+export function getUnlockKey(itemType: UnlockItemType, itemId: string): string {
+  return `${itemType}:${itemId}`;
 }

@@ -1,0 +1,106 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { useCoinBalance } from '@/hooks/useAccount';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePendingCoins } from '@/hooks/usePractice';
+import { type UnlockableItem, useUnlock } from '@/hooks/useUnlock';
+import { formatCount, formatNumber } from '@/wording/formatCount';
+import { formatCoinShortfall } from '@offcuff/domain';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { EarningOptions } from './EarningOptions';
+import { ErrorNotice, Notice } from './Notice';
+import { ProgressBar } from './ProgressBar';
+import { Sheet } from './Sheet';
+import { Column, Row } from './Stack';
+
+interface UnlockSheetProps {
+  item: UnlockableItem;
+  /** A picture of the item. */
+  leading?: ReactNode;
+  /** Called once the balance and the item's list show the unlock. */
+  onUnlocked(): void;
+  onClose(): void;
+}
+
+/** Confirms a purchase, or names the coins that are missing and the ways to earn them. */
+export function UnlockSheet({
+  item,
+  leading,
+  onUnlocked,
+  onClose,
+}: UnlockSheetProps): ReactElement {
+  const isOnline = useIsOnline();
+  const balance = useCoinBalance() + usePendingCoins();
+  const unlock = useUnlock(item);
+  // The sheet keeps its figures from the tap until it closes, although the balance falls meanwhile.
+  const [balanceAtTap, setBalanceAtTap] = useState(balance);
+  const shownBalance = unlock.isPending || unlock.isSuccess ? balanceAtTap : balance;
+
+  if (shownBalance < item.coinCost) {
+    return <ShortfallSheet item={item} balance={shownBalance} onClose={onClose} />;
+  }
+
+  const footer = (
+    <>
+      <Button
+        label={`Unlock for ${formatCount(item.coinCost, 'coin')}`}
+        isDisabled={!isOnline}
+        isLoading={unlock.isPending}
+        onPress={() => {
+          setBalanceAtTap(balance);
+          unlock.mutate(undefined, { onSuccess: onUnlocked });
+        }}
+      />
+      <Button label="Not now" variant="secondary" onPress={onClose} />
+    </>
+  );
+
+  return (
+    <Sheet title={`Unlock ${item.title}?`} onClose={onClose} footer={footer}>
+      <Row gap="section">
+        {leading}
+        <Column isFlexible>
+          <AppText color="textSecondary">{item.description}</AppText>
+        </Column>
+      </Row>
+      <AppText>
+        {`It’s yours to keep. You’ll have ${formatCount(shownBalance - item.coinCost, 'coin')} left.`}
+      </AppText>
+      {isOnline && unlock.isError && <ErrorNotice error={unlock.error} />}
+      {!isOnline && (
+        <Notice
+          tint="gold"
+          icon="cloud-offline-outline"
+          title="Needs connection"
+          message="Go online to spend coins."
+        />
+      )}
+    </Sheet>
+  );
+}
+
+interface ShortfallSheetProps extends Pick<UnlockSheetProps, 'item' | 'onClose'> {
+  balance: number;
+}
+
+function ShortfallSheet({ item, balance, onClose }: ShortfallSheetProps): ReactElement {
+  return (
+    <Sheet
+      title={formatCoinShortfall(balance, item.coinCost)}
+      onClose={onClose}
+      footer={<Button label="Not now" variant="secondary" onPress={onClose} />}
+    >
+      <AppText color="textSecondary">
+        {`You have ${formatNumber(balance)} of the ${formatCount(item.coinCost, 'coin')} that unlock ${item.title}.`}
+      </AppText>
+      <ProgressBar
+        label="Coins saved"
+        progress={balance / item.coinCost}
+        color="onFeaturedAccent"
+      />
+      <EarningOptions onNavigate={onClose} />
+    </Sheet>
+  );
+}
