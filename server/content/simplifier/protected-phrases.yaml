@@ -71,6 +71,7 @@
 - identify as
 - identify with
 - if appropriate
+- implication for
 - in a manner
 - in consequence
 - in residence

@@ -18,7 +18,7 @@
     distinct: separate
     distinguished: respected
     dwindling: shrinking
-    elderly: old
+    elderly: older
     enduring: lasting
     ensuing: following
     entire: whole

@@ -32,7 +32,7 @@
     belligerent: aggressive
     beneficial: helpful
     benevolent: kind
-    bizarre: strange
+    bizarre: odd
     blatant: obvious
     bogus: fake
     brief: short
@@ -125,7 +125,6 @@
     fraudulent: dishonest
     frigid: very cold
     frugal: thrifty
-    fundamental: basic
     futile: useless
     gargantuan: huge
     genuine: real
@@ -217,11 +216,11 @@
     optimal: ideal
     optimum: ideal
     opulent: luxurious
-    outlandish: strange
+    outlandish: odd
     overt: open
     palpable: obvious
     paramount: vital
-    peculiar: strange
+    peculiar: odd
     perilous: dangerous
     pernicious: harmful
     perpetual: constant
@@ -290,7 +289,6 @@
     tenuous: weak
     tepid: lukewarm
     timid: shy
-    toxic: poisonous
     tranquil: calm
     transient: short-lived
     transitory: short-lived

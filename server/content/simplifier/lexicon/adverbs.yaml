@@ -41,7 +41,6 @@
     formerly: once
     fortuitously: luckily
     frequently: often
-    fundamentally: basically
     genuinely: really
     gradually: slowly
     habitually: usually
@@ -79,7 +78,6 @@
     predominantly: mostly
     predominately: mostly
     presently: now
-    previously: earlier
     primarily: mainly
     principally: mainly
     profoundly: deeply
@@ -185,7 +183,7 @@
     upwards of: more than
     virtually: almost
 
-- context: beforeMainWord
+- context: beforeVerb
   example:
     input: It was originally built in May.
     output: It was first built in May.

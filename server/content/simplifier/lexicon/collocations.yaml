@@ -528,3 +528,26 @@
   counterExample: They abandoned the dog.
   replacements:
     abandon: give up
+
+- context: attributiveAdjective
+  collocates:
+    [
+      problem,
+      question,
+      principle,
+      right,
+      idea,
+      understanding,
+      concept,
+      unit,
+      rule,
+      need,
+      skill,
+      part,
+    ]
+  example:
+    input: It is a fundamental question.
+    output: It is a basic question.
+  counterExample: It needs fundamental reform.
+  replacements:
+    fundamental: basic

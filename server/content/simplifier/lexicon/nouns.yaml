@@ -59,8 +59,6 @@
     deluge: flood
     detractor: critic
     dignitary: official
-    dilemma: hard choice
-    directive: order
     disciple: follower
     discrepancy: difference
     disparity: gap
@@ -111,7 +109,6 @@
     infant: baby
     infraction: offence
     inhabitant: resident
-    innovation: new idea
     instructor: teacher
     insurgent: rebel
     insurrection: revolt
@@ -134,7 +131,6 @@
     mariner: sailor
     medication: medicine
     methodology: method
-    metropolis: big city
     misapprehension: misunderstanding
     misconception: wrong idea
     misgiving: doubt
@@ -229,7 +225,6 @@
     variant: version
     vendor: seller
     vestige: trace
-    victory: win
     viewpoint: view
     vocalist: singer
     vocation: calling
@@ -291,6 +286,7 @@
     indignation: anger
     ingenuity: cleverness
     inhabitants: people
+    innovations: new ideas
     jubilation: joy
     largesse: generosity
     lethargy: tiredness
@@ -340,6 +336,7 @@
     velocity: speed
     veracity: truth
     verbiage: wording
+    victories: wins
     vigour: energy
     wrath: anger
     zeal: passion

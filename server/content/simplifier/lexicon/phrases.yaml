@@ -262,6 +262,7 @@
     output: We meet every day.
   counterExample: They read On a Daily Basis.
   replacements:
+    a fortnight: two weeks
     a large part of: much of
     a large portion of: much of
     a number of different: several
@@ -272,6 +273,7 @@
     a total of: ''
     a variety of different: different
     a variety of other: other
+    a victory: a win
     a wide variety of: many different
     across the globe: around the world
     ad infinitum: forever
@@ -286,6 +288,7 @@
     also termed: also called
     alternatively known as: also called
     amongst: among
+    an innovation: a new idea
     and also: and
     and consequently: and so
     and hence: and so
@@ -293,6 +296,7 @@
     and thus: and so
     any and all: all
     are able to: can
+    are currently: are now
     are unable to: cannot
     around the globe: around the world
     as yet: so far
@@ -317,6 +321,7 @@
     completely destroyed: destroyed
     consisting of: made up of
     consists of: is made up of
+    days previously: days earlier
     each and every: every
     en masse: all together
     en route to: on the way to
@@ -333,6 +338,7 @@
     for the detection of: for finding
     for the development of: for developing
     for the establishment of: for setting up
+    for the first time ever: for the first time
     for the manufacture of: for making
     for the most part: mostly
     for the preparation of: for preparing
@@ -352,6 +358,7 @@
     formerly known as: once called
     forthwith: at once
     future plans: plans
+    had previously: had earlier
     has the ability to: can
     has the capacity to: can
     has the potential to: could
@@ -370,6 +377,7 @@
     in all probability: very probably
     in an attempt to: to try to
     in an effort to: to try to
+    in case of emergency: in an emergency
     in due course: in time
     in its entirety: in full
     in many cases: often
@@ -382,24 +390,39 @@
     in some cases: sometimes
     in some instances: in some cases
     in such a manner: in such a way
+    in that same year: that year
     in the beginning of: at the start of
+    in the central part of: in the middle of
+    in the early part of: early in
+    in the eastern part of: in the east of
+    in the field of: in
     in the final analysis: in the end
+    in the later part of: late in
+    in the latter part of: late in
     in the majority of cases: usually
     in the meantime: meanwhile
     in the near future: soon
+    in the northern part of: in the north of
     in the not too distant future: soon
     in the process of being: being
+    in the realm of: in
     in the same manner: in the same way
+    in the same year: that year
+    in the southern part of: in the south of
+    in the sphere of: in
+    in the western part of: in the west of
     in their entirety: in full
     in this manner: in this way
     initially known as: first called
     inter alia: among other things
     is able to: can
+    is currently: is now
     is dependent on: depends on
     is dependent upon: depends on
     is in need of: needs
     is indicative of: shows
     is not able to: cannot
+    is presently: is now
     is unable to: cannot
     joined together: joined
     later on: later
@@ -409,6 +432,7 @@
     method of: way of
     methods of: ways of
     mixed together: mixed
+    months previously: months earlier
     more commonly: more often
     more commonly known as: more often called
     more difficult: harder
@@ -424,6 +448,7 @@
     most frequently: most often
     most notably: especially
     most severe: worst
+    much of the time: often
     null and void: invalid
     often referred to as: often called
     on a daily basis: every day
@@ -438,6 +463,7 @@
     on many occasions: many times
     on numerous occasions: many times
     on several occasions: several times
+    on the basis that: because
     on two occasions: twice
     one another: each other
     originally called: first called
@@ -447,7 +473,10 @@
     per capita: per person
     per day: a day
     per diem: per day
+    per hour: an hour
+    per minute: a minute
     per month: a month
+    per second: a second
     per week: a week
     per year: a year
     period of time: period
@@ -463,12 +492,18 @@
     shortly before: just before
     shortly thereafter: soon after
     so as to: to
+    some of the time: sometimes
     sometimes referred to as: sometimes called
     soon thereafter: soon after
+    that same day: that day
+    that same month: that month
+    that same year: that year
     the beginning of: the start of
     the degree to which: how far
+    the eastern portion of: the east of
     the entire: the whole
     the extent to which: how far
+    the first ever: the first
     the following day: the next day
     the following month: the next month
     the following morning: the next morning
@@ -478,7 +513,10 @@
     the general public: the public
     the majority of the: most of the
     the manner in which: how
+    the northern portion of: the north of
     the same exact: the same
+    the southern portion of: the south of
+    the western portion of: the west of
     through the use of: by using
     throughout her life: all her life
     throughout his life: all his life
@@ -497,12 +535,18 @@
     up until: until
     various different: different
     various other: other
+    was formerly: was once
     was not able to: could not
+    was previously: was once
     was unable to: could not
+    were previously: were once
     were unable to: could not
     whereby: by which
     wherein: where
     whilst: while
+    with a view to: with the aim of
+    with the intention of: with the aim of
+    with the objective of: with the aim of
     with the result that: so
     with the use of: using
     within its: in its
@@ -510,6 +554,7 @@
     within their: in their
     within these: in these
     within this: in this
+    years previously: years earlier
 
 - context: beforeName
   example:
@@ -527,7 +572,7 @@
     termed: called
     titled: called
 
-- context: afterSubject
+- context: mainVerb
   example:
     input: The bank remains open.
     output: The bank is still open.
@@ -664,3 +709,19 @@
   counterExample: She sings as well as her sister.
   replacements:
     as well as: and
+
+- context: restrictivePronoun
+  example:
+    input: It is a law which protects birds.
+    output: It is a law that protects birds.
+  counterExample: It is a law, which is good.
+  replacements:
+    which: that
+
+- context: beforePair
+  example:
+    input: It is sold in both Spain and Peru.
+    output: It is sold in Spain and Peru.
+  counterExample: You cannot have both tea and coffee.
+  replacements:
+    both: ''

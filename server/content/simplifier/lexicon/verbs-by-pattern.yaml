@@ -119,7 +119,6 @@
     underscore: highlight
     undertake: carry out
     unveil: show
-    uphold: support
     vow: promise
     withhold: hold back
     withstand: resist
@@ -144,7 +143,6 @@
     comprise: include
     confront: face
     crave: long for
-    denote: mean
     depart: leave
     derive: get
     descend: go down
@@ -152,9 +150,9 @@
     detect: find
     eliminate: remove
     emphasize: stress
+    enable: allow
     encompass: cover
     encounter: come across
-    endure: go through
     entail: involve
     evoke: bring to mind
     exit: leave
@@ -249,7 +247,6 @@
     intend for: mean for
     intend to: mean to
     inter: bury
-    investigate: study
     issue to: give to
     obligate to: force to
     oblige to: force to

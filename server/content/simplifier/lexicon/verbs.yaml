@@ -106,7 +106,6 @@
     dwindle: shrink
     elucidate: explain
     emulate: copy
-    enable: allow
     encircle: surround
     enhance: improve
     enlarge: expand

@@ -2,12 +2,12 @@ import type { Clause } from './clauses';
 import { GRAMMAR } from './grammar';
 import {
   containsAny,
-  hasTag,
+  embedWords,
   hasCapital,
+  hasTag,
   isComma,
   isOneOf,
   joinWords,
-  embedWords,
   type Word,
 } from './words';
 
@@ -43,7 +43,9 @@ export function referToSubject(subject: Word[]): Reference | null {
   if (isPluralNoun(head)) {
     return PLURAL_REFERENCE;
   }
-  if (subject.some((word) => hasTag(word, 'CCONJ') || isComma(word))) {
+  // `Groups` at the start of a sentence is tagged like `James`, so its number is unknown.
+  const mayBePlural = subject.length === 1 && /[^s]s$/.test(first.text);
+  if (mayBePlural || subject.some((word) => hasTag(word, 'CCONJ') || isComma(word))) {
     return null;
   }
   // A capitalized `Park` or `Law` may be a surname.

@@ -1,8 +1,8 @@
 import { GRAMMAR } from './grammar';
 import { containsAny, hasTag, parseWords } from './words';
 
-/** Brackets with no capital, digit, symbol or quotation mark hold no name and no figure. */
-const PLAIN_PARENTHESIS = / \((\p{Ll}[\p{Ll} ,.'’-]{3,})\)/gu;
+/** Follows a common word, and holds no name and no figure: no capital, digit or quotation mark. */
+const PLAIN_PARENTHESIS = /(?<= \p{Ll}+) \((\p{Ll}[\p{Ll} ,.'’-]{3,})\)/gu;
 const RESTATEMENT_MARKER = /^(?:i\. ?e\.|e\. ?g\.|that is,|such as|for example|for instance|see) /;
 const MAX_SYNONYM_WORD_COUNT = 3;
 

@@ -2,9 +2,9 @@ import { countWords } from '@offcuff/domain';
 
 import { detachNotes } from './detach-notes';
 import { keepsNumbersAndNegation } from './fidelity';
+import { replaceWords } from './lexicon/replace-words';
 import { removeRestatements } from './remove-restatements';
 import { reorderWords } from './reorder-words';
-import { replaceWords } from './replace-words';
 import { splitClauses } from './split-clauses';
 
 /** A quotation that starts with a capital. A mark may be missing, since it can span sentences. */

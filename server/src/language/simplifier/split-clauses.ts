@@ -9,17 +9,16 @@ import {
 } from './splits/adverbials';
 import { type BoundaryRule, splitAtBoundary, type SplitRule } from './splits/boundaries';
 import {
+  splitFinalAppositive,
+  splitFinalExamples,
+  splitFinalRelative,
+} from './splits/final-asides';
+import { splitInnerExamples, splitObjectAside, splitSubjectAside } from './splits/inner-asides';
+import {
   splitJuxtaposedClause,
   splitLeadingClause,
   splitLinkedClause,
 } from './splits/linked-clauses';
-import {
-  splitClassification,
-  splitFinalAppositive,
-  splitFinalExamples,
-  splitFinalRelative,
-  splitIndefiniteModifier,
-} from './splits/noun-modifiers';
 import {
   splitAbsolutePhrase,
   splitEarlierAction,
@@ -29,9 +28,9 @@ import {
   splitLeadingParticiple,
 } from './splits/participles';
 import { splitFinding, splitSecondReport } from './splits/reported-speech';
+import { splitClassification, splitIndefiniteModifier } from './splits/restrictive-modifiers';
 import { splitSecondPredicate } from './splits/shared-subject';
-import { splitInnerExamples, splitObjectAside, splitSubjectAside } from './splits/inner-asides';
-import { startSentence, parseWords } from './words';
+import { parseWords, startSentence } from './words';
 
 const MIN_SPLIT_WORD_COUNT = 9;
 

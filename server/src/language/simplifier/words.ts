@@ -1,6 +1,5 @@
 import { capitalizeText, isCapitalized } from '../text/letter-case';
 import { type PartOfSpeech, type Token, tokenizeText } from '../text/tokenize';
-
 import { correctTags } from './correct-tags';
 
 /** A token, or a whole hyphenated compound, with what is needed to rebuild the sentence. */

@@ -7,6 +7,7 @@ import {
   isPastForm,
 } from '../clauses';
 import { conjugateBe, type Reference } from '../references';
+import { isReportingVerb } from '../scope';
 import { containsAny, hasTag, isComma, isDash, isOneOf, joinWords, type Word } from '../words';
 import { describeWithParticiple } from './participles';
 
@@ -64,8 +65,10 @@ export function describeAside(
   const hasPresentVerb = content.some(
     (word, index) => isFiniteVerb(content, index) && !isPastForm(word),
   );
+  // Someone who `said` something in the news still holds the post.
+  const isPast = clause.isPast && !hasPresentVerb && !isReportingVerb(clause.verb);
   return isAppositive(content, reference)
-    ? `${conjugateBe(false, clause.isPast && !hasPresentVerb)} ${joinWords(content)}`
+    ? `${conjugateBe(false, isPast)} ${joinWords(content)}`
     : null;
 }
 

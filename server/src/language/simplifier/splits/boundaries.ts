@@ -43,7 +43,8 @@ function findBoundary(words: Word[], index: number): Boundary | null {
     return null;
   }
   const leftClause = parseClause(left);
-  const hasUnclosedAside = left.filter(isDash).length % 2 === 1 && right.some(isDash);
+  const hasUnclosedAside =
+    words.slice(0, index + 1).filter(isDash).length % 2 === 1 && right.some(isDash);
   const hasCompletePredicate =
     leftClause !== null &&
     leftClause.predicate.length > 1 &&

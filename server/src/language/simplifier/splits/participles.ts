@@ -8,7 +8,7 @@ import {
 } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { conjugateBe, isPluralNoun, type Reference, referToSubject } from '../references';
-import { isAssertion, isFact } from '../scope';
+import { isAssertion, isFact, isReportingVerb } from '../scope';
 import {
   containsAny,
   embedWords,
@@ -129,6 +129,11 @@ function makeFinite(subject: Reference, phrase: Word[], mainClause: Clause): str
       word.normal.endsWith('ing') &&
       (hasTag(rest[restIndex - 1], 'CCONJ', 'ADV') || isComma(rest[restIndex - 1])),
   );
+  // In `writing letters is rare`, the `-ing` phrase is the subject of a clause.
+  const isSubject =
+    countFiniteVerbs(rest) > 0 &&
+    !containsAny(rest, GRAMMAR.subordinators) &&
+    !isReportingVerb(participle);
   const hasOtherVerb =
     countFiniteVerbs(mainClause.predicate) > 0 ||
     mainClause.predicate.some(
@@ -137,6 +142,7 @@ function makeFinite(subject: Reference, phrase: Word[], mainClause: Clause): str
   if (
     participle === undefined ||
     hasSecondParticiple ||
+    isSubject ||
     hasOtherVerb ||
     containsAny(phrase.slice(0, index), ['not', 'thereby'])
   ) {

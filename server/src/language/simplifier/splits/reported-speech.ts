@@ -1,6 +1,6 @@
 import { parseClause } from '../clauses';
-import { referToSubject } from '../references';
 import { GRAMMAR } from '../grammar';
+import { referToSubject } from '../references';
 import { isFact, isReportingVerb } from '../scope';
 import { containsAny, isAdverbial, isOneOf, isVerbal, joinWords, type Word } from '../words';
 import type { Boundary } from './boundaries';

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import { readContentDirectory, readContentFile } from '../../content-files';
-import { conjugateVerb, pluralizeNoun, type VerbForms } from '../text/inflection';
-import { CONTEXT_NAMES, type ContextName, NOUN_CONTEXTS, VERB_CONTEXTS } from './contexts';
-import type { Word } from './words';
+import { readContentDirectory, readContentFile } from '../../../content-files';
+import { conjugateVerb, pluralizeNoun, type VerbForms } from '../../text/inflection';
+import type { Word } from '../words';
+import { CONTEXT_NAMES, type ContextName } from './contexts';
+import { VERB_CONTEXTS } from './verb-contexts';
 
 const lexiconFileSchema = z.array(
   z.strictObject({
@@ -80,13 +81,13 @@ function inflectEntry(context: ContextName, hard: string, plain: string): Replac
     keys: hardForm.split(' ').map(getMatchKey),
     text,
   });
-  if (NOUN_CONTEXTS.includes(context)) {
+  if (context === 'countNoun') {
     return [
       createReplacement(hard, plain),
       createReplacement(pluralizePhrase(hard), pluralizePhrase(plain)),
     ];
   }
-  if (!VERB_CONTEXTS.includes(context)) {
+  if (!(context in VERB_CONTEXTS)) {
     return [createReplacement(hard, plain)];
   }
   const hardForms = conjugatePhrase(hard);

@@ -1,16 +1,17 @@
-import { chooseIndefiniteArticle } from '../text/indefinite-article';
-import { matchLetterCase } from '../text/letter-case';
-import { classifyPastForm, fitsContext, type Match } from './contexts';
-import { findReplacements, isProtected, type Replacement } from './lexicon';
+import { chooseIndefiniteArticle } from '../../text/indefinite-article';
+import { matchLetterCase } from '../../text/letter-case';
 import {
-  startSentence,
-  hasTag,
   hasCapital,
+  hasTag,
   isOneOf,
   joinWords,
   parseWords,
+  startSentence,
   type Word,
-} from './words';
+} from '../words';
+import { fitsContext } from './contexts';
+import { findReplacements, isProtected, type Replacement } from './lexicon';
+import { classifyPastForm, type Match } from './match';
 
 interface Edit {
   wordCount: number;
