@@ -22,8 +22,8 @@ export interface WordSourceInput {
   sourceTitle?: string | null;
 }
 
-export type WordContent = Pick<RecordData<'word'>, 'term' | 'definition' | 'example'>;
-export type WordSource = Pick<RecordData<'word'>, 'sourceType' | 'sourceId' | 'sourceTitle'>;
+type WordContent = Pick<RecordData<'word'>, 'term' | 'definition' | 'example'>;
+type WordSource = Pick<RecordData<'word'>, 'sourceType' | 'sourceId' | 'sourceTitle'>;
 
 /** Returns null if the term is empty or too long. A long definition or example is shortened. */
 export function parseWordContent({

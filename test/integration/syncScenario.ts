@@ -57,7 +57,7 @@ type ValueOf<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : 
 export type Action = ValueOf<typeof stepArbitrary>['action'];
 
 /** The draft bodies that were written and that no user has since seen and replaced or deleted. */
-export type ExpectedBodies = Set<string>;
+type ExpectedBodies = Set<string>;
 
 export async function runAction(
   device: SyncDevice,
