@@ -1,7 +1,8 @@
 import { doSpansOverlap, type TextSpan } from '@offcuff/domain';
 
 import type { CheckerItem } from '../../language/checker/checker-item';
-import { findSentenceSpan } from '../../language/text/split-sentences';
+import { findSentenceSpan } from '../../language/text/find-sentence-span';
+import { splitSentences } from '../../language/text/split-sentences';
 import { tokenizeText } from '../../language/text/tokenize';
 import type { Tips } from './schemas';
 
@@ -19,7 +20,7 @@ export function chooseCorrection(items: CheckerItem[]): Correction | undefined {
 }
 
 export function describeCorrection(text: string, correction: Correction): Tips['naturalWording'] {
-  const sentenceSpan = findSentenceSpan(text, correction);
+  const sentenceSpan = findSentenceSpan(splitSentences(text), correction);
   const quotedSpan = widenShortSpan(text, correction, sentenceSpan);
   const applyWithin = ({ start, end }: TextSpan): string =>
     (

@@ -2,7 +2,8 @@ import { countWords } from '@offcuff/domain';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
-import { findSentenceSpan } from '../../language/text/split-sentences';
+import { findSentenceSpan } from '../../language/text/find-sentence-span';
+import { splitSentences } from '../../language/text/split-sentences';
 import { findFillers, removeFillers } from '../../speech/fillers';
 import { calculateWpm } from '../../speech/pace';
 import { findGeneralStressTip } from '../../speech/stress-tips';
@@ -108,7 +109,7 @@ async function findGoalUsages(
   const matches = await workers.dictionary.runTask('findTermUsages', { text, terms });
   return matches.flatMap(({ term, spans }) =>
     spans.slice(0, 1).map((span) => {
-      const { start, end } = findSentenceSpan(text, span);
+      const { start, end } = findSentenceSpan(splitSentences(text), span);
       return { term, sentence: text.slice(start, end) };
     }),
   );

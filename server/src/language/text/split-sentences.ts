@@ -18,15 +18,6 @@ export function splitSentences(text: string): Sentence[] {
   return [...text.matchAll(/\S[^\r\n]*/g)].flatMap((line) => splitLine(line[0], line.index));
 }
 
-/** Returns the span of the sentences of `text` that `span` touches. */
-export function findSentenceSpan(text: string, span: TextSpan): TextSpan {
-  const sentences = splitSentences(text);
-  return {
-    start: sentences.findLast(({ start }) => start <= span.start)?.start ?? 0,
-    end: sentences.find(({ end }) => end >= span.end)?.end ?? text.length,
-  };
-}
-
 function splitLine(line: string, lineOffset: number): Sentence[] {
   const sentences: Sentence[] = [];
   for (const { segment, index } of segmenter.segment(line)) {

@@ -8,7 +8,6 @@ import type { ServerContext } from '../../../context';
 import { convertToApiError } from '../../../http/handle-error';
 import { authenticateAccessToken } from '../../accounts/sessions';
 import { createRefusal } from '../errors';
-import { type ConversationSocket, EventDispatcher, type SocketData } from './event-dispatcher';
 import {
   audioChunkSchema,
   conversationRequestSchema,
@@ -16,8 +15,10 @@ import {
   startRequestSchema,
   turnEndRequestSchema,
 } from '../socket-events';
-import { SocketSession } from './socket-session';
 import { socketIoAttachments } from '../tables';
+import { type ConversationSocket, EventDispatcher, type SocketData } from './event-dispatcher';
+import { SocketSession } from './socket-session';
+import { StressBacklog } from './stress-backlog';
 
 /** Per process. It leaves room for dropped sockets whose ping has not timed out yet. */
 export const MAX_SOCKETS_PER_USER = 20;
@@ -48,7 +49,8 @@ export function attachSocketServer(context: ServerContext, httpServer: HttpServe
       },
     );
   });
-  server.on('connection', (socket) => addEventHandlers(context, socket));
+  const stressBacklog = new StressBacklog(context.config.workerThreadCount);
+  server.on('connection', (socket) => addEventHandlers(context, socket, stressBacklog));
   // The adapter relays this to every other process.
   events.on('userDeleted', (userId) => server.in(getUserRoom(userId)).disconnectSockets(true));
   return server;
@@ -66,8 +68,12 @@ async function admitSocket(context: ServerContext, socket: ConversationSocket): 
   await socket.join(room);
 }
 
-function addEventHandlers(context: ServerContext, socket: ConversationSocket): void {
-  const session = new SocketSession(context, socket);
+function addEventHandlers(
+  context: ServerContext,
+  socket: ConversationSocket,
+  stressBacklog: StressBacklog,
+): void {
+  const session = new SocketSession(context, socket, stressBacklog);
   const dispatcher = new EventDispatcher(context, socket);
 
   dispatcher.addHandler(

@@ -12,7 +12,6 @@ import {
 import { replyToTurn } from '../reply';
 import { createAudioUrl, getRequestOrigin } from '../reply-audio';
 import type { ConversationDetail, Summary } from '../schemas';
-import type { Acknowledge, ConversationSocket } from './event-dispatcher';
 import type {
   AudioChunk,
   ConversationRequest,
@@ -32,8 +31,10 @@ import {
   type Turn,
 } from '../store';
 import { createTips, isAwaitingTips } from '../tips';
-import { TurnInput } from './turn-input';
 import { createDetail, createGoalViews, createTurnView } from '../views';
+import type { Acknowledge, ConversationSocket } from './event-dispatcher';
+import type { StressBacklog } from './stress-backlog';
+import { TurnInput } from './turn-input';
 
 /**
  * Handles the events of one socket, which must be called one at a time. Everything needed to resume
@@ -52,6 +53,7 @@ export class SocketSession {
   constructor(
     private readonly context: ServerContext,
     private readonly socket: ConversationSocket,
+    private readonly stressBacklog: StressBacklog,
   ) {
     const { userId } = socket.data;
     this.participant = { userId, socketId: socket.id };
@@ -192,7 +194,10 @@ export class SocketSession {
 
   /** Runs beside the event queue, so that neither the reply nor the next turn waits for tips. */
   private startTips(conversation: Conversation, turn: Turn, segments: SpokenSegment[]): void {
-    const task = createTips(this.context, conversation, turn, segments)
+    const task = this.stressBacklog
+      .runAnalysis(segments, (admittedSegments) =>
+        createTips(this.context, conversation, turn, admittedSegments),
+      )
       .then((tips) => void this.socket.emit('tips', tips))
       .catch((error: unknown) => this.context.logger.error({ err: error }, 'turn analysis failed'))
       .finally(() => this.pendingTips.delete(task));
