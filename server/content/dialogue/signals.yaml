@@ -19,6 +19,10 @@ repeatRequest:
     ]
   example: Sorry, could you say that again?
   counterExample: We repeat the test every week.
+greeting:
+  cues: [hi, hello, hey, good morning, good afternoon, nice to meet you, nice to see you]
+  example: Hi, nice to meet you.
+  counterExample: I had a nice day.
 unsure:
   cues:
     [
@@ -185,7 +189,6 @@ negative:
       lost my job,
       laid off,
       made redundant,
-      i hate,
     ]
   example: It’s been a stressful week.
   counterExample: I’m not tired at all.

@@ -109,14 +109,20 @@
   counterExample: I don’t meet clients.
 - match: cue
   scenarios: [meeting]
-  cues: [testing, tests, review, approval]
+  cues: [testing, tests]
   questions:
     [
-      'Could any of that checking start earlier?',
-      'What happens if that turns up a serious problem?',
+      'Could the testing start any earlier?',
+      'What happens if the testing turns up a serious problem?',
     ]
   example: We still have to finish testing.
-  counterExample: It needs no approval.
+  counterExample: It needs no testing.
+- match: nounPhrase
+  scenarios: [meeting]
+  cues: [review, approval, inspection]
+  questions: ['Could {mention} happen any earlier?', 'Who do we need to chase about {mention}?']
+  example: We’re waiting for the security review.
+  counterExample: I review the code.
 - match: cue
   scenarios: [smallTalk]
   cues: [my dog, my cat, our dog, our cat, a dog, a cat, puppy, kitten]

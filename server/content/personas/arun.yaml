@@ -28,6 +28,7 @@ lines:
       Good to see you again. I have kept my notes.,
       Come in. I trust you have been thinking since we last met.,
     ]
+  greeting: [Good day to you.]
   recall: ['If I recall correctly, {fact}.', 'According to my notes, {fact}.']
   neutral:
     [

@@ -27,6 +27,7 @@ openers:
 lines:
   welcomeBack:
     [Back again. Good., You again. Let’s get on with it., Good to see you. I’ve not got long.]
+  greeting: [Hello to you too.]
   recall: ['Last time you said {fact}.', 'My notes say {fact}.']
   neutral:
     [
@@ -41,7 +42,7 @@ lines:
       All right.,
       I hear you.,
       Very well.,
-      So be it.,
+      Clear.,
     ]
   detailed:
     [That’s clear., Good. That’s specific., That I can work with., Now that’s an answer., Sensible.]

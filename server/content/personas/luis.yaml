@@ -28,6 +28,7 @@ lines:
       There you are! I was just talking about you.,
       'Hey, good to see you again. Walk with me.',
     ]
+  greeting: ['Hey, hey!']
   recall: ['Wait, don’t tell me, {fact}.', 'You told me {fact}. See, I do listen.']
   neutral:
     [

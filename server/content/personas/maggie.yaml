@@ -28,6 +28,7 @@ lines:
       Speak of the devil! I was just wondering about you.,
       There you are. Long time no see.,
     ]
+  greeting: [And hello yourself.]
   recall: ['A little bird told me {fact}. Well, you did.', 'If memory serves, {fact}.']
   neutral:
     [
@@ -35,13 +36,13 @@ lines:
       'Well, there you go.',
       Fair enough.,
       Right you are.,
-      Each to their own.,
-      I take your point.,
+      I’m with you.,
+      I can well believe it.,
       'Ah, I see.',
       You live and learn.,
       'Well, now.',
       That stands to reason.,
-      I’ll take your word for it.,
+      Good to know.,
       So that’s the way of it.,
     ]
   detailed:

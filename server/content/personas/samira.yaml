@@ -31,6 +31,7 @@ lines:
       Hello again. I’m glad you came back.,
       It’s nice to talk with you again.,
     ]
+  greeting: [It’s a pleasure to talk with you.]
   recall: ['I remember that {fact}.', 'Last time, you told me {fact}.']
   neutral:
     [

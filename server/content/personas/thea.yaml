@@ -31,6 +31,7 @@ lines:
       Hello again! I was hoping I’d run into you.,
       There you are! It feels like ages.,
     ]
+  greeting: [Hello to you too!]
   recall: ['I remember you said {fact}.', 'Last time you told me {fact}.']
   neutral:
     [
@@ -84,10 +85,10 @@ lines:
     ]
   transition:
     [
-      'Oh, that reminds me.',
+      Now I’ve got another question for you.,
       Here’s something I’ve been meaning to ask.,
       Let me change the subject.,
-      'Oh, I nearly forgot.',
+      Here’s another thing I’m curious about.,
       'Right, new topic.',
     ]
   deflection:

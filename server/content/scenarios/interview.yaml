@@ -31,7 +31,6 @@ stages:
     questionCount: 2
     questions:
       - text: Why are you interested in this position?
-        expects: reason
         probe: Which part of it appeals to you most?
         phrase:
           term: be drawn to
@@ -45,7 +44,6 @@ stages:
           definition: accept new work or responsibility
           example: I’d like to take on more responsibility, because I’m ready to lead.
       - text: What made you choose your field?
-        expects: reason
         probe: Was there a moment when you knew?
         phrase:
           term: fall into

@@ -182,7 +182,6 @@ stages:
           definition: disagree with a plan or request
           example: I’d push back on that, because stopping now would waste three months.
       - text: I’m not convinced that the timeline is realistic. Why should I believe it?
-        expects: reason
         probe: How much slack have you allowed?
         phrase:
           term: factor in

@@ -70,7 +70,6 @@ stages:
           definition: complain to someone more senior
           example: I’m afraid not, because it’s urgent. I’d rather not have to take it further.
       - text: That isn’t our usual policy. Why should I make an exception?
-        expects: reason
         probe: What would you consider fair?
         phrase:
           term: gesture of goodwill

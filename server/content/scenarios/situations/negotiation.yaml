@@ -33,7 +33,6 @@ stages:
     questionCount: 5
     questions:
       - text: Why should I agree to that?
-        expects: reason
         probe: What’s in it for me?
         phrase:
           term: track record
@@ -47,7 +46,6 @@ stages:
           definition: a rough number
           example: As a ballpark figure, I was thinking of ten per cent.
       - text: This isn’t a good time. Why can’t it wait six months?
-        expects: reason
         probe: What changes if it does wait?
         phrase:
           term: put off

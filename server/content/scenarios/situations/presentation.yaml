@@ -31,7 +31,6 @@ stages:
     questionCount: 5
     questions:
       - text: Why should this audience care?
-        expects: reason
         probe: What changes for them?
         phrase:
           term: shed light on

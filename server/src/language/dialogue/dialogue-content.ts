@@ -13,6 +13,7 @@ import {
 
 const SIGNALS = [
   'repeatRequest',
+  'greeting',
   'unsure',
   'farewell',
   'returnedQuestion',

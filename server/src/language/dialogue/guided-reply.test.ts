@@ -29,7 +29,7 @@ describe('follow-ups', () => {
   });
 
   it.each([
-    { element: 'reason', fullAnswerCount: 1 },
+    { element: 'reason', fullAnswerCount: 2 },
     { element: 'result', fullAnswerCount: 3 },
     { element: 'example', fullAnswerCount: 4 },
   ] as const)('asks for a missing $element', ({ element, fullAnswerCount }) => {
@@ -66,6 +66,7 @@ describe('follow-ups', () => {
 describe('reactions', () => {
   it.each([
     { answer: 'Fine, thanks. And you?', expected: thea.answers.wellbeing },
+    { answer: 'Hi!', expected: thea.lines.greeting[0] },
     { answer: 'Where are you from?', expected: thea.answers.home },
     { answer: 'Is the moon hollow?', expected: thea.lines.deflection[0] },
     { answer: 'It has been a really stressful day.', expected: thea.lines.negative[0] },

@@ -8,6 +8,8 @@ import { ReplyBuilder } from './reply-builder';
 /** In a longer answer, "I'm not sure" or "pardon" is part of a real answer. */
 const MAX_REMARK_WORD_COUNT = 10;
 const MIN_DETAILED_WORD_COUNT = 30;
+/** Said even where the persona would otherwise go straight to an answer or a prompt for more. */
+const PERSONAL_REACTIONS: LineKind[] = ['greeting', 'positive', 'negative'];
 
 /** Replies to `answerText` with no model. `remainingReplyCount` includes this reply. */
 export function createGuidedReply(
@@ -66,14 +68,14 @@ function respondToAnswer(
     ? undefined
     : chooseFollowUp(setting, reply, answer);
   const reaction = chooseReaction(answer, reply.state);
-  const isEmotional = reaction === 'positive' || reaction === 'negative';
+  const isPersonal = PERSONAL_REACTIONS.includes(reaction);
   const isChallenge = followUp && followUp.kind !== 'subject' && followUp.kind !== 'probe';
 
   if (answer.questionTokens.length > 0) {
-    if (isEmotional) reply.addLine(lines[reaction]);
+    if (isPersonal) reply.addLine(lines[reaction]);
     answerQuestion(setting, reply, answer);
   } else if (followUp?.kind === 'tooShort') {
-    reply.addLine(isEmotional ? lines[reaction] : lines.tooShort);
+    reply.addLine(isPersonal ? lines[reaction] : lines.tooShort);
   } else if (!isChallenge && !reply.addLine(lines[reaction])) {
     reply.addLine(lines.neutral);
   }
@@ -87,6 +89,7 @@ function chooseReaction(answer: Answer, state: DialogueState): LineKind {
   const isNegative = answer.hasSignal('negative');
   const askedFor = state.followUpKinds.at(-1) ?? state.plannedQuestion?.expects;
   if (isPositive !== isNegative) return isPositive ? 'positive' : 'negative';
+  if (answer.hasSignal('greeting')) return 'greeting';
   if (askedFor === 'figure' && answer.hasFigure) return 'figure';
   return answer.statementWordCount >= MIN_DETAILED_WORD_COUNT ? 'detailed' : 'neutral';
 }

@@ -8,6 +8,7 @@ export const PERSONA_TINTS = ['blue', 'gold', 'green', 'plum', 'red'] as const;
 
 const LINE_KINDS = [
   'welcomeBack',
+  'greeting',
   'recall',
   'neutral',
   'detailed',
