@@ -15,7 +15,7 @@ interface ConversationPage {
   nextCursor: string | null;
 }
 
-export interface RecentConversation extends Summary {
+interface RecentConversation extends Summary {
   id: string;
   endedAt: Date;
 }

@@ -14,7 +14,7 @@ export type Turn = typeof turns.$inferSelect;
 export type NewTurn = Pick<Turn, 'speaker' | 'text'> &
   Partial<Pick<Turn, 'id' | 'isSample' | 'speakingSeconds' | 'hint' | 'tips'>>;
 
-export interface AppendedTurn {
+interface AppendedTurn {
   conversation: Conversation;
   turn: Turn;
 }

@@ -7,7 +7,7 @@ import { listUsedGoalTerms } from './summary';
 /** A killed process cannot mark its conversations, so one this idle reads as interrupted. */
 const MAX_ACTIVE_IDLE_MILLISECONDS = 10 * 60 * 1000;
 
-export type ConversationHeader = Pick<
+type ConversationHeader = Pick<
   Conversation,
   | 'id'
   | 'personaId'

@@ -10,7 +10,7 @@ const MAX_PROBED_WORD_COUNT = { interview: 9, meeting: 9, custom: 8, smallTalk: 
 /** A longer answer to a request for reasons is taken to give some. */
 const MAX_UNREASONED_WORD_COUNT = 30;
 
-export interface FollowUp {
+interface FollowUp {
   kind: AnswerElement | 'tooShort' | 'subject' | 'probe';
   text: string;
   phrase: AnswerPhrase;
