@@ -13,7 +13,7 @@ import { AUDIENCES, DRAFT_LIMITS } from '@offcuff/domain';
 import { AUDIENCE_LABELS } from '../labels';
 
 const AUDIENCE_OPTIONS = [
-  { value: null, label: 'Anyone' },
+  { value: null, label: 'Not set' },
   ...AUDIENCES.map((value) => ({ value, label: AUDIENCE_LABELS[value] })),
 ];
 

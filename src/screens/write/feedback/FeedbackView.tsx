@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Feedback } from '@/api/writing';
@@ -32,6 +32,7 @@ export function FeedbackView({
   onEdit,
 }: FeedbackViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
   const review = useItemReview(draft, feedback);
   const { selectedItem } = review;
   const correctedText = getCorrectedText(feedback);
@@ -61,13 +62,13 @@ export function FeedbackView({
 
   return (
     <Screen header={header} panel={panel} footer={footer}>
-      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollViewRef} onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)} contentContainerStyle={styles.content}>
         <ScoreCard feedback={feedback} />
         <HighlightedText
           feedback={feedback}
           selectedItem={selectedItem}
           onSelectItem={review.selectItem}
-          scrollViewRef={scrollViewRef}
+          scrollViewRef={scrollViewRef} viewportHeight={viewportHeight}
         />
       </ScrollView>
     </Screen>

@@ -5,7 +5,6 @@ import {
   StyleSheet,
   Text,
   type TextStyle,
-  useWindowDimensions,
   View,
 } from 'react-native';
 
@@ -15,12 +14,12 @@ import { Card } from '@/components/Card';
 import { splitIntoSegments, type TextSegment } from '@/stores/feedbackText';
 import { CATEGORY_TINTS } from '@/theme/semanticTints';
 import { type Theme, useTheme } from '@/theme/theme';
-import { FONTS, SPACING } from '@/theme/tokens';
+import { FONTS, SPACING, TYPOGRAPHY } from '@/theme/tokens';
 
 import { findItemPosition, splitIntoLines } from './splitIntoLines';
 
-/** The share of the window's height above which a selected highlight stays clear of the panel. */
-const MAX_HIGHLIGHT_HEIGHT_RATIO = 0.3;
+/** Space kept below the selected highlight: three lines of text. */
+const HIGHLIGHT_MARGIN = 3 * TYPOGRAPHY.prose.lineHeight;
 
 interface HighlightedTextProps {
   feedback: Feedback;
@@ -28,6 +27,7 @@ interface HighlightedTextProps {
   onSelectItem(item: FeedbackItem): void;
   /** The parent, which is scrolled to keep the selected highlight in view. */
   scrollViewRef: RefObject<ScrollView | null>;
+  viewportHeight: number;
 }
 
 export function HighlightedText({ feedback, ...lineProps }: HighlightedTextProps): ReactElement {
@@ -57,19 +57,19 @@ function Line({
   selectedItem,
   onSelectItem,
   scrollViewRef,
+  viewportHeight,
 }: LineProps): ReactElement {
   const theme = useTheme();
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
-  const maxHighlightTop = useWindowDimensions().height * MAX_HIGHLIGHT_HEIGHT_RATIO;
   // Nested text reports no layout, so the position is estimated from the character offset.
   const position = findItemPosition(line, selectedItem?.id);
   const highlightTop = layout && position !== null && cardTop + layout.y + layout.height * position;
 
   useEffect(() => {
     if (highlightTop) {
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, highlightTop - maxHighlightTop) });
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, highlightTop + HIGHLIGHT_MARGIN - viewportHeight) });
     }
-  }, [highlightTop, maxHighlightTop, scrollViewRef]);
+  }, [highlightTop, scrollViewRef, viewportHeight]);
 
   return (
     <AppText variant="prose" onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}>
