@@ -53,6 +53,15 @@ describe('a check with no language model', () => {
     expect(listQuotes(feedback)).toContain('has');
   });
 
+  it('judges the tone of an email that names no audience', async () => {
+    const learner = await server.createLearner();
+
+    const body = FAULTY_EMAIL.replace('Could you send', 'You must send').replace('?', '.');
+    const { body: feedback } = await requestCheck(learner, { body });
+
+    expect(feedback.items.map(({ category }) => category)).toContain('tone');
+  });
+
   it('can be read again', async () => {
     const { learner, draftId, feedback } = await checkNewDraft();
 

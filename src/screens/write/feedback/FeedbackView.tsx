@@ -62,13 +62,18 @@ export function FeedbackView({
 
   return (
     <Screen header={header} panel={panel} footer={footer}>
-      <ScrollView ref={scrollViewRef} onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollViewRef}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        contentContainerStyle={styles.content}
+      >
         <ScoreCard feedback={feedback} />
         <HighlightedText
           feedback={feedback}
           selectedItem={selectedItem}
           onSelectItem={review.selectItem}
-          scrollViewRef={scrollViewRef} viewportHeight={viewportHeight}
+          scrollViewRef={scrollViewRef}
+          viewportHeight={viewportHeight}
         />
       </ScrollView>
     </Screen>

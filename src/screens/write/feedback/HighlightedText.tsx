@@ -67,7 +67,9 @@ function Line({
 
   useEffect(() => {
     if (highlightTop) {
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, highlightTop + HIGHLIGHT_MARGIN - viewportHeight) });
+      scrollViewRef.current?.scrollTo({
+        y: Math.max(0, highlightTop + HIGHLIGHT_MARGIN - viewportHeight),
+      });
     }
   }, [highlightTop, scrollViewRef, viewportHeight]);
 
