@@ -1,6 +1,8 @@
 subjectPronouns: [i, we, you, he, she, it, they]
 objectPronouns: [me, us, you, him, her, it, them, itself, himself, herself, themselves]
 possessives: [my, our, your, his, her, its, their]
+quantifiers: [all, both, each, many, most, none, one, several, some, two]
+pastAdverbs: [formerly, originally, previously, initially, once, then, first]
 modals: [will, would, can, could, may, might, must, shall, should]
 presentAuxiliaries: [am, is, are, has, have, do, does]
 pastAuxiliaries: [was, were, had, did]

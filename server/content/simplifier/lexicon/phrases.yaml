@@ -300,7 +300,6 @@
     are unable to: cannot
     around the globe: around the world
     as yet: so far
-    at a later date: later
     at a later stage: later
     at an earlier date: earlier
     at that point in time: then
@@ -588,6 +587,7 @@
     boasts: has
     came to be known as: became known as
     ceased to exist: ended
+    collided with: hit
     commenced: started
     commented: said
     commented that: said that
@@ -717,11 +717,3 @@
   counterExample: It is a law, which is good.
   replacements:
     which: that
-
-- context: beforePair
-  example:
-    input: It is sold in both Spain and Peru.
-    output: It is sold in Spain and Peru.
-  counterExample: You cannot have both tea and coffee.
-  replacements:
-    both: ''

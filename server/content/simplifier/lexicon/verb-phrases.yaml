@@ -26,7 +26,6 @@
     carry out an investigation into: investigate
     collaborate on: work together on
     collaborate with: work with
-    collide with: hit
     come into being: begin
     come into effect: start
     come into existence: begin

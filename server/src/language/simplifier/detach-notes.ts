@@ -3,6 +3,12 @@ import { GRAMMAR } from './grammar';
 import { findComplementHead } from './references';
 import { isOneOf, joinWords, parseWords } from './words';
 
+export interface AnnotatedText {
+  mainText: string;
+  /** Complete sentences that follow `mainText`. */
+  notes: string[];
+}
+
 /** Returns the sentence that says what `content` said in brackets between `before` and `after`. */
 type NoteRule = (before: string, content: string, after: string) => string | null;
 
@@ -26,7 +32,7 @@ const NOTE_RULES: NoteRule[] = [
 ];
 
 /** Takes the bracketed notes that interrupt `text` out of it, and words each as a sentence. */
-export function detachNotes(text: string): { mainText: string; notes: string[] } {
+export function detachBracketedNotes(text: string): AnnotatedText {
   const notes: string[] = [];
   const mainText = text.replace(PARENTHESIS, (parenthesis, content: string, offset: number) => {
     const before = text.slice(0, offset);

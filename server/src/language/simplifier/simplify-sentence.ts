@@ -1,28 +1,43 @@
 import { countWords } from '@offcuff/domain';
 
-import { detachNotes } from './detach-notes';
+import { type AnnotatedText, detachBracketedNotes } from './detach-notes';
+import { detachSpeakerDescription } from './detach-speaker';
 import { keepsNumbersAndNegation } from './fidelity';
 import { replaceWords } from './lexicon/replace-words';
 import { removeRestatements } from './remove-restatements';
 import { reorderWords } from './reorder-words';
 import { splitClauses } from './split-clauses';
+import { parseWords } from './words';
 
 /** A quotation that starts with a capital. A mark may be missing, since it can span sentences. */
 const QUOTED_SENTENCE = /^((?:[^"“”]*[\s:])?["“]|)(\p{Lu}[^"“”]*)((?:["”](?!\w)[^"“”]*)?)$/u;
 const MIN_QUOTED_SENTENCE_WORD_COUNT = 10;
+/** Trying every boundary is cubic in the token count, and punctuation escapes the word limit. */
+const MAX_TOKEN_COUNT = 110;
 const FINAL_PUNCTUATION = /[.,;:!?…]*$/;
 
 /** Returns a plainer version of one sentence, or `sentence` itself if no rule is sure to apply. */
 export function simplifySentence(sentence: string): string {
   const text = sentence.trim().replace(/\s+/g, ' ');
-  // A note can only follow a sentence that ends with a full stop.
-  const { mainText, notes } = text.endsWith('.')
-    ? detachNotes(text)
-    : { mainText: text, notes: [] };
+  if (parseWords(text).length > MAX_TOKEN_COUNT) {
+    return sentence;
+  }
+  const { mainText, notes } = detachNotes(text);
   const simplified = [simplifyQuotation(mainText) ?? simplifyStatement(mainText), ...notes].join(
     ' ',
   );
   return simplified !== text && keepsNumbersAndNegation(text, simplified) ? simplified : sentence;
+}
+
+/** A note cannot follow an unfinished sentence, or one whose quotation goes on. */
+function detachNotes(text: string): AnnotatedText {
+  const quotationMarkCount = text.match(/["“”]/g)?.length ?? 0;
+  if (!/\.["”]?$/.test(text) || quotationMarkCount % 2 === 1) {
+    return { mainText: text, notes: [] };
+  }
+  const speakerText = detachSpeakerDescription(text);
+  const { mainText, notes } = detachBracketedNotes(speakerText.mainText);
+  return { mainText, notes: [...speakerText.notes, ...notes] };
 }
 
 /** Simplifies inside the quotation marks, so that every part stays attributed to its speaker. */

@@ -1,12 +1,9 @@
 import { countFiniteVerbs, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
-import { isPluralNoun } from '../references';
 import { containsAny, hasCapital, hasTag, isComma, isGerund, isOneOf, isVerbal } from '../words';
 import { followsBe, hasObject, isMainVerb, type Match } from './match';
 import { MODIFIER_CONTEXTS } from './modifier-contexts';
 import { VERB_CONTEXTS } from './verb-contexts';
-
-const MAX_PAIR_ITEM_WORD_COUNT = 4;
 
 /** Each group of the lexicon names one of these, and gives an example and a counter-example of it. */
 const CONTEXTS = {
@@ -22,12 +19,6 @@ const CONTEXTS = {
   inObjectList: isInObjectList,
   restrictivePronoun: ({ before, after }) =>
     hasTag(before.at(-1), 'NOUN') && isVerbal(after[0]) && !containsAny(before, ['that']),
-  beforePair: ({ before, after }) =>
-    hasTag(before.at(-1), 'ADP', 'VERB') &&
-    containsAny(after.slice(0, MAX_PAIR_ITEM_WORD_COUNT + 1), ['and']) &&
-    !isOneOf(after[0], ['of']) &&
-    !isPluralNoun(after[0]) &&
-    !containsAny(before, [...GRAMMAR.negations, ...GRAMMAR.modals]),
   opener: ({ before }) => before.length === 0,
   conjunction: ({ after }) => parseClause(after)?.opener.length === 0,
   preposition: (match) =>

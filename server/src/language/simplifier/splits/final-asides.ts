@@ -19,37 +19,26 @@ import {
 } from '../words';
 import { type Boundary, isFinalAside, runsToEnd } from './boundaries';
 
-const QUANTIFIERS = [
-  'all',
-  'both',
-  'each',
-  'many',
-  'most',
-  'none',
-  'one',
-  'several',
-  'some',
-  'two',
-];
-
 /** `A, which helps` becomes `A. This helps.` `This` can stand for a noun or for the whole clause. */
 export function splitFinalRelative(boundary: Boundary): string | null {
   const { left, right } = boundary;
-  if (!isFinalAside(boundary) || containsAny(left, GRAMMAR.conditions)) {
+  if (!isFinalAside(boundary)) {
     return null;
   }
   const [pronoun, ...predicate] = right;
   if (
-    isOneOf(pronoun, QUANTIFIERS) &&
+    isOneOf(pronoun, GRAMMAR.quantifiers) &&
     isOneOf(right[1], ['of']) &&
     isOneOf(right[2], ['which', 'whom'])
   ) {
     return `${pronoun?.text} of them ${joinWords(right.slice(3))}`;
   }
   const verb = findLeadingVerb(predicate);
-  // A prediction at the end of a report is still the speaker's.
-  const isReported = isOneOf(verb, GRAMMAR.modals) && hasOpenScope(left);
-  if (verb === undefined || !isOneOf(pronoun, ['which', 'who']) || isReported) {
+  // A prediction stays part of a report, and a result stays part of a condition.
+  const isDependent =
+    (isOneOf(verb, GRAMMAR.modals) && hasOpenScope(left)) ||
+    (containsAny(left, GRAMMAR.conditions) && GRAMMAR.resultVerbs.includes(verb?.lemma ?? ''));
+  if (verb === undefined || !isOneOf(pronoun, ['which', 'who']) || isDependent) {
     return null;
   }
   const subject =

@@ -1,6 +1,7 @@
 import { countFiniteVerbs, findLeadingVerb, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { findFinalName, isPluralNoun, referToSubject } from '../references';
+import { isAssertion, isReportingVerb } from '../scope';
 import {
   containsAny,
   hasCapital,
@@ -108,7 +109,8 @@ function detachExamples({ before, content, after }: Aside): string[] | null {
     (countFiniteVerbs(examples) === 0 || containsAny(examples, ['that', 'who']));
   if (
     !isNounList ||
-    containsAny(before, GRAMMAR.negations) ||
+    !isAssertion(before) ||
+    before.some(isReportingVerb) ||
     isComma(after[0]) ||
     !hasOneNoun(clause.subject)
   ) {

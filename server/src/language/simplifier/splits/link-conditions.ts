@@ -55,7 +55,8 @@ function modifiesMainVerb({ left, leftClause }: Boundary): boolean {
 /** `and` may instead join two nouns, so without a comma or in a list the evidence must be strong. */
 function joinsClauses(boundary: Boundary, { subject, verb, opener }: Clause): boolean {
   const { left, leftClause, right } = boundary;
-  const isInterjected = hasTag(left.at(-1), 'VERB') && right.some(isComma);
+  const isInterjected =
+    hasTag(left.at(-1), 'VERB') && hasTag(subject[0], 'PRON') && right.some(isComma);
   const hasPronounSubject =
     opener.length === 0 && isOneOf(subject[0], [...GRAMMAR.subjectPronouns, 'there', 'this']);
   if (isPunctuated(boundary)) {

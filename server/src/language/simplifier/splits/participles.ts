@@ -23,7 +23,6 @@ import {
 import { type Boundary, isFinalAside, runsToEnd } from './boundaries';
 
 const CLAUSE_REFERENCE: Reference = { text: 'this', isPlural: false };
-const PAST_ADVERBS = ['formerly', 'originally', 'previously', 'initially', 'once', 'then', 'first'];
 
 /** `A, making B` becomes `A. This made B.` */
 export function splitFinalParticiple(boundary: Boundary): string | null {
@@ -193,7 +192,7 @@ export function describeWithParticiple(
     return null;
   }
   const isPast =
-    (isEvent || clause.isPast || isOneOf(phrase[0], PAST_ADVERBS)) &&
+    (isEvent || clause.isPast || isOneOf(phrase[0], GRAMMAR.pastAdverbs)) &&
     !containsAny(phrase, ['now', 'today']);
   return `${conjugateBe(subject.isPlural, isPast)} ${embedWords(phrase)}`;
 }

@@ -12,6 +12,7 @@ import { hasOpenScope, hasSingleVerbGroup } from '../scope';
 import { containsAny, hasTag, isComma, isOneOf, isVerbal, joinWords, type Word } from '../words';
 import type { Boundary } from './boundaries';
 
+const MAX_LIST_ITEM_WORD_COUNT = 2;
 const MIN_FIRST_PREDICATE_WORD_COUNT = 3;
 
 /** `The staff cut prices and hired help` becomes `The staff cut prices. They hired help.` */
@@ -30,8 +31,18 @@ export function splitSecondPredicate(boundary: Boundary): string | null {
   return [opener, reference.text, auxiliary, joinWords(predicate)].filter(Boolean).join(' ');
 }
 
-function endsOnlyPredicate({ left, leftClause: { predicate, verb } }: Boundary): boolean {
+function endsOnlyPredicate({
+  separator,
+  left,
+  leftClause: { predicate, verb },
+}: Boundary): boolean {
+  // `and` after `slow, costly` closes that list as well.
+  const endsInList =
+    left.slice(-MAX_LIST_ITEM_WORD_COUNT - 1).some(isComma) &&
+    hasTag(left.at(-1), 'ADJ', 'NOUN') &&
+    separator === 'none';
   return (
+    !endsInList &&
     predicate.length >= MIN_FIRST_PREDICATE_WORD_COUNT &&
     !hasTag(left.at(-1), 'VERB', 'ADP') &&
     countFiniteVerbs(predicate.slice(predicate.indexOf(verb))) === 0 &&
@@ -53,6 +64,9 @@ function findSharedAuxiliary(verb: Word, predicate: Word[], firstClause: Clause)
   }
   const next = predicate[predicate.indexOf(verb) + 1];
   if (isPastForm(verb)) {
+    if (isSecondPassive(verb, next, firstClause)) {
+      return firstClause.verb.normal;
+    }
     return isFinitePast(verb, next, firstClause) ? '' : null;
   }
   if (verb.normal === verb.lemma) {
@@ -67,6 +81,25 @@ function findSharedAuxiliary(verb: Word, predicate: Word[], firstClause: Clause)
   const isThirdPerson = (word: Word): boolean => word.normal.endsWith('s') && !isPastForm(word);
   const mayBePluralNoun = firstClause.predicate.some(isComma) && !hasTag(next, 'DET');
   return isThirdPerson(verb) && isThirdPerson(firstClause.verb) && !mayBePluralNoun ? '' : null;
+}
+
+/** `It was written by Ada and published in May` */
+function isSecondPassive(secondVerb: Word, next: Word | undefined, clause: Clause): boolean {
+  const firstVerb = findLeadingVerb(clause.predicate.slice(1));
+  const isPassive =
+    isOneOf(clause.predicate[0], ['is', 'are', 'was', 'were']) &&
+    firstVerb !== undefined &&
+    isPastForm(firstVerb);
+  const isParticiple =
+    isOneOf(next, ['by']) ||
+    (isOneOf(secondVerb, GRAMMAR.eventParticiples) && isOneOf(next, ['in', 'on', 'at']));
+  return (
+    isPassive &&
+    isParticiple &&
+    hasSingleVerbGroup(clause) &&
+    !clause.predicate.some(isComma) &&
+    !containsAny(clause.predicate, GRAMMAR.negations)
+  );
 }
 
 /** After a passive, an `-ed` verb is a second participle unless it has an object. */
