@@ -98,6 +98,20 @@ CREATE TABLE "writing_drafts" (
 	CONSTRAINT "writing_drafts_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "game_rounds" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"game" text NOT NULL,
+	"pack_id" text,
+	"pattern_id" text,
+	"items" jsonb NOT NULL,
+	"correct" integer DEFAULT 0 NOT NULL,
+	"coins_earned" integer DEFAULT 0 NOT NULL,
+	"played_at" timestamp (3) with time zone NOT NULL,
+	"finished_at" timestamp (3) with time zone,
+	"version" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "mistakes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -269,6 +283,7 @@ ALTER TABLE "conversations" ADD CONSTRAINT "conversations_user_id_users_id_fk" F
 ALTER TABLE "reply_audio" ADD CONSTRAINT "reply_audio_turn_fk" FOREIGN KEY ("conversation_id","turn_id") REFERENCES "public"."turns"("conversation_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "turns" ADD CONSTRAINT "turns_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "writing_drafts" ADD CONSTRAINT "writing_drafts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "game_rounds" ADD CONSTRAINT "game_rounds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mistakes" ADD CONSTRAINT "mistakes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "persona_memories" ADD CONSTRAINT "persona_memories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "practice_days" ADD CONSTRAINT "practice_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -298,6 +313,8 @@ CREATE INDEX "conversations_user_id_scenario_started_at_index" ON "conversations
 CREATE INDEX "conversations_user_id_ended_at_index" ON "conversations" USING btree ("user_id","ended_at");--> statement-breakpoint
 CREATE INDEX "reply_audio_created_at_index" ON "reply_audio" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "turns_conversation_id_turn_index_index" ON "turns" USING btree ("conversation_id","turn_index");--> statement-breakpoint
+CREATE INDEX "game_rounds_user_id_game_version_index" ON "game_rounds" USING btree ("user_id","game","version");--> statement-breakpoint
+CREATE INDEX "game_rounds_user_id_finished_at_index" ON "game_rounds" USING btree ("user_id","finished_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "mistakes_user_id_source_id_occurrence_key_index" ON "mistakes" USING btree ("user_id","source_id","occurrence_key");--> statement-breakpoint
 CREATE INDEX "mistakes_user_id_created_at_index" ON "mistakes" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "rate_limits_expire_index" ON "rate_limits" USING btree ("expire");--> statement-breakpoint

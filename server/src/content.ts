@@ -1,6 +1,7 @@
 import type { Database } from './db/database';
 import { clearArticleAnnotations, loadSeedArticles } from './features/articles/seed-articles';
 import { readPhraseCatalog } from './features/dictionary/phrase-catalog';
+import { type ItemBank, loadItemBank } from './features/games/items/item-bank';
 import { type GamePack, readGamePacks } from './features/games/packs';
 import { type Persona, readPersonas } from './features/personas/service';
 import { readSimplifyContent, type SimplifyContent } from './features/simplify/content';
@@ -13,6 +14,7 @@ export interface Content {
   personas: Persona[];
   dialogue: DialogueContent;
   gamePacks: GamePack[];
+  itemBank: ItemBank;
   phraseCatalog: Phrase[];
   simplify: SimplifyContent;
   writingPrompts: WritingPrompt[];
@@ -23,6 +25,7 @@ export function readContent(): Content {
     personas: readPersonas(),
     dialogue: loadDialogueContent(),
     gamePacks: readGamePacks(),
+    itemBank: loadItemBank(),
     phraseCatalog: readPhraseCatalog(),
     simplify: readSimplifyContent(),
     writingPrompts: readWritingPrompts(),

@@ -3,6 +3,7 @@ import { articleRoutes } from './features/articles/routes';
 import { coinRoutes } from './features/coins/routes';
 import { conversationRoutes } from './features/conversations/routes';
 import { dictionaryRoutes } from './features/dictionary/routes';
+import { gameRoutes } from './features/games/routes';
 import { meRoutes } from './features/me/routes';
 import { personaRoutes } from './features/personas/routes';
 import { pronunciationRoutes } from './features/pronunciation/routes';
@@ -24,6 +25,7 @@ export const ROUTES: Route[] = [
   ...conversationRoutes,
   ...writingPromptRoutes,
   ...writingRoutes,
+  ...gameRoutes,
   ...dictionaryRoutes,
   ...pronunciationRoutes,
   ...simplifyRoutes,

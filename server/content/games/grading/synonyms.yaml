@@ -1,0 +1,170 @@
+# Words that can stand for each other in a rewrite, where WordNet does not say so. Base forms in
+# American spelling. A two-word verb also matches with its object in the middle.
+
+# Communication
+- discuss, talk, go over, go through, review, chat, speak, conversation, discussion
+- tell, say, mention, notify, inform, let know, update, post, apprise, loop, remark, comment
+- ask, request, enquire, inquire, question, check, query
+- explain, clarify, describe, walk through, go over, tell, information, detail, info
+- call, phone, telephone, ring, buzz
+- contact, ping, message, email, text, reach, touch, get back, shout, respond, reply, follow up, update
+- answer, reply, respond, response, hear, get back, thought, feedback
+- send, email, forward, share, attach, provide, transfer, enclose, pass on, supply
+- suggest, propose, recommend, advise, urge, should, idea, suggestion, proposal
+- apologize, apology, sorry, regret, forgive, excuse
+- thank, thanks, appreciate, grateful, gratitude, appreciation, cheer, thankful
+- congratulate, congratulation, congrats, do well, well do
+- agree, concur, support, right, favor, share
+- disagree, differ, differently, object, doubt, question, convince, persuade, skeptical, sceptical
+- remind, reminder, forget, remember
+- complain, complaint, dissatisfied, disappointed, unhappy, frustrated, sick, tired
+- point out, identify, highlight, notice, spot, flag, note, attention, find, see
+- specify, spell out, state, set out, lay out, present, outline, detail, define, run through, stipulate
+- summarize, sum up, conclusion, summary, conclude, short, brief, overall
+- emphasize, stress, focus, highlight, concentrate, emphasis, specialize
+- feedback, comment, input, advice, note
+- opinion, view, think, believe, mind, feel, reckon, perspective, assessment
+- interrupt, interject, jump in, add, cut in
+
+# Actions
+- start, begin, commence, launch, kick off, dive in, underway, open
+- finish, complete, conclude, end, wrap up, finalize, do, ready, fill out, fill in, adjourn, stop
+- cancel, call off, discontinue, end, stop, terminate, ditch, scrap, abandon, retire, replace, phase out, halt, plug
+- postpone, delay, push, move, reschedule, put off, defer, slip, late, wait, hold up, extension, hold off, slow
+- continue, carry on, proceed, go ahead, go on, keep, move on, resume
+- help, assist, assistance, hand, support, aid, guidance
+- fix, repair, correct, resolve, sort, mend, rectify, address, handle, deal, attend, care, solve, tackle, amend
+- change, amend, update, revise, edit, modify, adjust, tweak, alter
+- investigate, look into, dig into, examine, check, review, look over, go through, inspect, analyze, study, read, look, view, watch, perusal, see
+- discover, find, learn, figure, work out, determine, establish, ascertain, understand, identify, know, locate, track, come across, unclear, unknown, realize, explain
+- understand, follow, grasp, comprehend, sense, clear, confuse
+- buy, purchase, get, pick up, order
+- book, reserve, reservation, booking, arrange
+- arrange, organize, schedule, set up, plan, host, throw, hold, line up, secure, confirm
+- prepare, draft, draw up, put together, compile, create, produce, write, devise, develop, come up, design
+- conduct, carry out, do, run, perform, undertake, take on, research, study
+- submit, hand in, turn in, send, deliver
+- distribute, hand out, give out, pass out, circulate, share
+- attend, come, go, join, make, present, there, participate
+- arrive, show up, turn up, get, reach, come, arrival
+- leave, depart, go, run, head, resign, quit, step down, stand down, outta, off
+- withdraw, back out, pull out, drop out, quit, leave, cancel
+- meet, convene, reconvene, get together, gather, catch up, pick up, see
+- live, reside, base, stay, home
+- need, require, necessary, run out, out, exhaust, use up
+- try, endeavor, attempt, aim, best, effort
+- test, try, evaluate, assess, trial, consider, weigh, compare
+- consider, think, deliberate, sleep, account, factor, allow, reflect, mull, include
+- allow, let, enable, permit, can, possible
+- prevent, stop, keep, unable, because, mean
+- cause, precipitate, trigger, lead, why, reason, result
+- happen, occur, arise, come up, place, crop up
+- increase, rise, grow, raise, soar, surge, jump, shoot up, go up, put up, climb, skyrocket, high, growth
+- reduce, cut, lower, decrease, scale back, economize, limit, less, discount, knock off, turn down, drop, harm, hurt, damage, kill
+- fade, diminish, wear off, disappear, decline, weaken, subside
+- recover, better, well, get over, bounce back, rebound, pick up, improve, recovery
+- pay, reimburse, repay, payment, settle, owe, outstanding, fund, cover, transfer
+- earn, make, salary, pay, income, wage, raise, compensation, remuneration, money
+- lend, borrow, use, loan
+- rely, count, depend, trust
+- tolerate, put up, stand, bear, deal, take, handle
+- succeed, manage, successfully, achieve, able
+- meet, satisfy, fulfill, live up, match, hit, keep, reach, stick, adhere, follow, short
+- lead, manage, run, head, charge, responsible, oversee, responsibility, take over, assume, supervise
+- collaborate, team up, partner, work, join, cooperate
+- contribute, chip in, pitch in, help, pay, contribution
+- omit, leave out, miss, forget, lack, skip, include
+- dispose, rid, throw, discard, ditch, toss, dump, chuck
+- concede, give in, cave, yield, relent, back down, agree
+- abstain, give up, avoid, refrain, stop, quit
+- relax, chill, rest, unwind, hang out, socialize, spend
+- visit, drop by, stop by, come by, call
+- substitute, fill in, cover, stand in, replace
+- register, sign up, enroll, join
+- intervene, step in, involve, mediate
+- encounter, run into, experience, face, hit
+- collapse, fall through, fall apart, fail
+- separate, break up, split, end
+- revise, brush up, review, refresh, study
+- record, jot, note, write
+- clean, tidy, clear
+- wait, await, hold, hang on, moment, bear, expect
+- enjoy, like, love, enjoyable, fun, great, good, agreeable, lovely, awesome, brilliant, nice, amazing, pleasant, blast
+- look forward, wait, excited, eager, hope
+- consist, comprise, include, make up, contain, compose
+- affect, impact, effect, apply, change, influence
+- renew, extend, continue, renewal
+- misunderstand, misinterpret, miss, misread, overlook, grasp
+
+# Things
+- mistake, error, typo, inaccuracy, oversight, slip, fault, wrong, incorrect, mess, screw, mishandle, inaccurate, botch, accurate, off
+- problem, issue, difficulty, trouble, matter, bug, fault, mess, situation, position, shortcoming
+- job, role, position, post, work, offer, employment
+- manager, boss, supervisor
+- client, customer, user
+- company, firm, business, employer, agency, organization
+- supplier, vendor, provider
+- team, group, staff, member, colleague, people, department, teammate
+- child, kid, young, youngster, teenager
+- researcher, scientist, nobody, author, research
+- price, cost, fee, charge, expensive, pricey, costly, budget, afford, high, cash, money, fund, expenditure, spend, payment, refund, pay
+- quote, quotation, estimate, price, offer
+- deal, agreement, contract, scope, term, agree, proceed
+- number, figure, data, calculation
+- essay, paper, assignment, homework, coursework
+- grade, mark, score
+- exam, examination, test, final
+- class, lesson, lecture, course, training, program, programme
+- meeting, call, session, appointment
+- film, movie
+- photo, picture, photograph, pic
+- present, gift
+- bicycle, bike
+- flat, apartment
+- shop, store
+- slide, deck, presentation
+- match, game
+- pound, quid
+- online, internet, web
+- website, site
+- result, finding, outcome
+- concern, worry, reservation, doubt, worried, unsure, sure, sweat, stress
+- news, development, update, change, happen, status
+- option, way, possibility, possible, can
+- schedule, timetable, timeline, plan
+- music, volume, noise, loud
+- credit, recognition, acknowledge, contribution
+- pro, advantage, benefit, merit, strength
+- con, disadvantage, drawback, weakness, downside
+- point, purpose, aim, objective, goal
+- outage, failure, crash
+
+# Qualities
+- many, load, number, numerous, plenty, extensive, considerable, substantial, lot
+- busy, occupied, swamp, snow, workload, hectic, capacity, plate, bandwidth, slam, commitment, overload
+- ill, sick, unwell, illness
+- broken, break, bust, malfunction, faulty, defective, work, play up, act up, function, order, damage, rubbish
+- soon, shortly, promptly, asap, immediately, early, quickly, minute, speedy, convenience, opportunity
+- moment, sec, second, minute, briefly
+- approximately, around, about, roughly, rough, estimate, initial
+- sharply, significantly, dramatically, substantially, considerably, sharp, significant, steep, rapidly, greatly
+- strong, compelling, convincing, solid, proven, powerful, robust, good, excellent
+- key, major, important, central, crucial, vital, significant
+- small, minor, tiny, negligible, little, trivial, big
+- bad, poor, awful, terrible, inclement, rotten, lousy, low, horrible, heavy
+- unreliable, questionable, dodgy, dubious, doubtful, reliable
+- disorganized, incoherent, coherence, organize, structure, inconsistent, unclear
+- convenient, suit, suitable, work, fine, cool, good, acceptable, available
+- sensitive, confidential, private
+- possible, potential, unexpected, unforeseen, case
+- capable, able, ready, can, ability
+- good, skilled, great, excellent, excel, talented
+- familiar, know, experience, comfortable
+- confident, sure, certain, believe
+- interested, keen, interest, excited
+- friendly, nice, kind, welcoming
+- difficult, hard, tough, challenging, complex, tricky
+- more, further, additional, extra, another, else
+- occasionally, sometimes, time
+- eventually, ultimately, point, soon, inevitably
+- currently, now, moment, present, presently

@@ -1,0 +1,81 @@
+import { findWords, type WordSpan } from '@offcuff/domain';
+
+import type { Phrase } from '../../../language/checker/checker-item';
+import { containsWords, normalizeAnswer } from '../../../language/grading/normalize-answer';
+import type { Tone } from '../../../language/grading/rewrite-task';
+import type { GameItem } from './game-item';
+
+const SAVED_CONTEXT_WORD_COUNT = 2;
+const TARGET_TONES: Partial<Record<string, Tone>> = { tooCasual: 'formal', tooFormal: 'casual' };
+
+export interface Correction extends Pick<GameItem, 'source' | 'origin' | 'situation'> {
+  patternId: string;
+  faultySentence: string;
+  /** The sentence with this one fault corrected. */
+  correctedSentence: string;
+  /** The sentence with all of its known faults corrected. */
+  exampleSentence: string;
+  explanation: string;
+  phrase: Phrase | null;
+}
+
+/**
+ * Returns a `fixSentence` item, and also a `toneShift` item for a fault of formality. Returns none
+ * if the correction changes only what grading ignores, such as a capital letter or a comma.
+ */
+export function createCorrectionItems(correction: Correction): GameItem[] {
+  const { faultySentence, correctedSentence, phrase, ...details } = correction;
+  if (normalizeAnswer(faultySentence) === normalizeAnswer(correctedSentence)) {
+    return [];
+  }
+  const item: GameItem = {
+    ...details,
+    game: 'fixSentence',
+    prompt: faultySentence,
+    faults: [findFault(faultySentence, correctedSentence)],
+    acceptedAnswers: [details.exampleSentence, correctedSentence],
+    targetTone: null,
+    distractors: [],
+    phrase: phrase ?? {
+      term: findChangedWords(correctedSentence, faultySentence, SAVED_CONTEXT_WORD_COUNT),
+      definition: details.explanation,
+    },
+  };
+  const targetTone = TARGET_TONES[details.patternId];
+  return targetTone ? [item, { ...item, game: 'toneShift', targetTone }] : [item];
+}
+
+/** Returns the changed words, with as much context as makes them absent from the correction. */
+function findFault(faultySentence: string, correctedSentence: string): string {
+  const candidates = findWords(faultySentence).map((_, contextWordCount) =>
+    findChangedWords(faultySentence, correctedSentence, contextWordCount),
+  );
+  const isFault = (words: string): boolean =>
+    words !== '' && !containsWords(correctedSentence, words);
+  return candidates.find(isFault) ?? faultySentence;
+}
+
+/** Returns the words of `sentence` that differ from `otherSentence`, with context on each side. */
+function findChangedWords(
+  sentence: string,
+  otherSentence: string,
+  contextWordCount: number,
+): string {
+  const words = findWords(sentence);
+  const otherWords = findWords(otherSentence);
+  const prefixLength = countSharedWords(words, otherWords);
+  const suffixLength = countSharedWords(
+    words.slice(prefixLength).reverse(),
+    otherWords.slice(prefixLength).reverse(),
+  );
+  const changedWords = words.slice(
+    Math.max(0, prefixLength - contextWordCount),
+    words.length - suffixLength + contextWordCount,
+  );
+  return sentence.slice(changedWords[0]?.start ?? 0, changedWords.at(-1)?.end ?? 0);
+}
+
+function countSharedWords(words: WordSpan[], otherWords: WordSpan[]): number {
+  const index = words.findIndex(({ text }, wordIndex) => text !== otherWords[wordIndex]?.text);
+  return index < 0 ? words.length : index;
+}

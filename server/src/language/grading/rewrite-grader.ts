@@ -1,0 +1,84 @@
+import type { Checker } from '../checker/checker';
+import type { CheckerItem } from '../checker/checker-item';
+import { isMeaningKept } from './compare-meaning';
+import { hasSlip } from './find-slip';
+import { GRADING_WORDS } from './grading-words';
+import { matchAnswer } from './match-answer';
+import { containsWords } from './normalize-answer';
+import { parseSentence } from './parse-sentence';
+import { CORRECT_VERDICT, createRefusal, type RewriteTask, type Verdict } from './rewrite-task';
+import { Thesaurus } from './thesaurus';
+
+/** Case and punctuation do not count, and formal wording is not a mistake. */
+const IGNORED_PATTERNS = new Set([
+  'capitalLetter',
+  'spacing',
+  'missingComma',
+  'extraComma',
+  'commaSplice',
+  'questionMark',
+  'wordiness',
+  'datedPhrase',
+]);
+const OPPOSITE_TONES = { formal: 'casual', casual: 'formal' } as const;
+
+export type RewriteGrader = (input: { task: RewriteTask; answer: string }) => Promise<Verdict>;
+
+/** Returns a grader that needs no language model. Grading blocks the calling thread. */
+export function createRewriteGrader(checker: Pick<Checker, 'checkText'>): RewriteGrader {
+  const thesaurus = new Thesaurus();
+
+  return async ({ task, answer }) => {
+    const verdict = matchAnswer(task, answer);
+    if (verdict) {
+      return verdict;
+    }
+    const reason =
+      describeRemainingFault(task, answer) ??
+      (await findNewMistake(checker, task, answer))?.message ??
+      describeDeparture(thesaurus, task, answer);
+    return reason ? createRefusal(reason) : CORRECT_VERDICT;
+  };
+}
+
+function describeRemainingFault(task: RewriteTask, answer: string): string | null {
+  const { faults, acceptedAnswers, targetTone } = task;
+  const isUnacceptable = (words: string): boolean =>
+    containsWords(answer, words) &&
+    !acceptedAnswers.some((acceptedAnswer) => containsWords(acceptedAnswer, words));
+
+  if (!targetTone) {
+    const fault = faults.find(isUnacceptable);
+    return fault ? `“${fault}” still needs to change.` : null;
+  }
+  const wrongTone = OPPOSITE_TONES[targetTone];
+  const marker = [...faults, ...GRADING_WORDS[wrongTone]].find(isUnacceptable);
+  return marker ? `“${marker}” sounds too ${wrongTone} here.` : null;
+}
+
+/** A rule that also fires on an accepted answer is not held against the learner. */
+async function findNewMistake(
+  checker: Pick<Checker, 'checkText'>,
+  { acceptedAnswers }: RewriteTask,
+  answer: string,
+): Promise<CheckerItem | undefined> {
+  const acceptedText = acceptedAnswers.join('\n');
+  const knownItems = await checker.checkText({ text: acceptedText, mode: 'writing' });
+  const items = await checker.checkText({ text: answer, mode: 'writing' });
+  return items.find(({ patternId, ruleId, start, end }) =>
+    patternId === 'spelling'
+      ? !containsWords(acceptedText, answer.slice(start, end))
+      : !IGNORED_PATTERNS.has(patternId) && !knownItems.some((item) => item.ruleId === ruleId),
+  );
+}
+
+function describeDeparture(thesaurus: Thesaurus, task: RewriteTask, answer: string): string | null {
+  const parsedAnswer = parseSentence(thesaurus, answer);
+  const acceptedAnswers = task.acceptedAnswers.map((text) => parseSentence(thesaurus, text));
+  if (!isMeaningKept(parsedAnswer, [parseSentence(thesaurus, task.prompt), ...acceptedAnswers])) {
+    return 'Your sentence seems to say something different.';
+  }
+  return hasSlip(parsedAnswer, acceptedAnswers)
+    ? 'A small word seems to be missing or in the wrong form.'
+    : null;
+}
