@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { countWords, findWords, READING_LIMITS } from '@offcuff/domain';
@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { simplifySentence } from '../src/language/simplifier/simplify-sentence';
 import { splitSentences } from '../src/language/text/split-sentences';
 import { isRareWord } from '../src/language/text/word-frequency';
+import { readJsonLines } from './json-lines';
 
 const USAGE = `Usage: eval:simplify predict SENTENCES_JSONL OUTPUT_JSONL
        eval:simplify coverage ARTICLES_JSONL
@@ -15,25 +16,16 @@ const USAGE = `Usage: eval:simplify predict SENTENCES_JSONL OUTPUT_JSONL
 const MAX_SHORT_WORD_COUNT = 20;
 const SAMPLE_SIZE = 50;
 
-function resolvePath(filePath: string): string {
-  return path.resolve(process.env.INIT_CWD ?? '', filePath);
-}
-
-function readRecords<Item>(filePath: string, schema: z.ZodType<Item>): Item[] {
-  const lines = readFileSync(resolvePath(filePath), 'utf8').trim().split('\n');
-  return lines.map((line) => schema.parse(JSON.parse(line)));
-}
-
 /** Writes one `{id, simplified}` line per sentence, for a SARI scorer. */
 function writePredictions(dataPath: string, outputPath: string): void {
-  const lines = readRecords(dataPath, z.object({ id: z.string(), text: z.string() })).map(
+  const lines = readJsonLines(dataPath, z.object({ id: z.string(), text: z.string() })).map(
     ({ id, text }) => JSON.stringify({ id, simplified: simplifySentence(text) }),
   );
-  writeFileSync(resolvePath(outputPath), `${lines.join('\n')}\n`);
+  writeFileSync(path.resolve(process.env.INIT_CWD ?? '.', outputPath), `${lines.join('\n')}\n`);
 }
 
 function simplifyLongSentences(dataPath: string): { original: string; simplified: string }[] {
-  return readRecords(dataPath, z.object({ body: z.string() }))
+  return readJsonLines(dataPath, z.object({ body: z.string() }))
     .flatMap(({ body }) => splitSentences(body).map(({ text }) => text))
     .filter(
       (text) =>
@@ -65,13 +57,16 @@ function printCoverage(dataPath: string): void {
   });
 }
 
-/** Prints changed sentences for reading. `seed` determines the draw. */
+/** Prints distinct changed sentences for reading. `seed` determines the draw. */
 function printSample(dataPath: string, seed: string): void {
   const computeRank = (text: string): string =>
     createHash('sha256')
       .update(seed + text)
       .digest('hex');
-  const results = simplifyLongSentences(dataPath)
+  const resultsByOriginal = new Map(
+    simplifyLongSentences(dataPath).map((result) => [result.original, result]),
+  );
+  const results = [...resultsByOriginal.values()]
     .filter(({ original, simplified }) => original !== simplified)
     .sort((first, second) =>
       computeRank(first.original).localeCompare(computeRank(second.original)),

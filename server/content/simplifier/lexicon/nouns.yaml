@@ -195,7 +195,6 @@
     replica: copy
     residence: home
     restriction: limit
-    revenue: income
     reverie: daydream
     scenario: situation
     section: part

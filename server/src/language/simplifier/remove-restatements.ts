@@ -18,7 +18,7 @@ function isRestatement(remark: string): boolean {
   const isSynonym =
     words.length <= MAX_SYNONYM_WORD_COUNT &&
     hasTag(words.at(-1), 'NOUN') &&
-    words.every((word) => hasTag(word, 'NOUN', 'ADJ') || word.normal === 'the');
+    words.every((word) => hasTag(word, 'NOUN', 'ADJ'));
   const mustBeKept =
     containsAny(words, [...GRAMMAR.negations, ...GRAMMAR.hedges]) ||
     words.some((word) => hasTag(word, 'NUM'));
