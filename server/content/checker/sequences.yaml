@@ -58,7 +58,8 @@ startTime:
 # What turns the following question into an indirect one.
 asking:
   - 'tell~|ask~|show~|remind~ me|us|him|her|them|you'
-  - 'know~|wonder~|understand~|explain~|sure|idea|remember~|clarify|confirm|asked|check|see|decide~'
+  - 'ask~|examine~|investigate~|explore~|discuss~|show~|determine~|describe~|learn~|consider~|question~&VERB'
+  - 'know~|wonder~|understand~|explain~|sure|idea|remember~|clarify|confirm|check|see|decide~'
   - 'explain~ to me|us'
   - 'find~|figure~ out'
 questionWord:

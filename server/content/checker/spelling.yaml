@@ -6,7 +6,7 @@ acceptedWords: >-
   learnings linter localhost login logout lookup metadata microservice middleware mockup monorepo
   namespace nginx npm offboarding offsite onboard onboarded onboarding onsite param prepone
   prod readme rebase rebased refactor refactored refactoring regex repo reskill reskilling retro
-  roadmap rollback rollout runbook runtime scalability signup sql stakeholder standup stderr stdout
+  roadmap rollback rollout runbook runtime scalability signup skillset sql stakeholder standup stderr stdout
   sudo sync timeline timeframe timesheet timestamp todo toolchain tooltip upsell upskill upskilling
   uptime url webhook webinar wifi wireframe workflow workstream yaml learnt spelt whilst amongst
   maths cheque tyre kerb aluminium programme sceptic sceptical scepticism fulfil fulfils fulfilment

@@ -19,7 +19,7 @@ collective: >-
 singularInS: >-
   news series species means economics mathematics physics politics statistics ethics analytics
   logistics electronics linguistics athletics diabetes headquarters thanks data media sales
-  savings sports is was has does its his us as
+  crossroads savings sports is was has does its his us as
 profession: >-
   engineer developer programmer designer teacher student doctor nurse lawyer accountant architect
   analyst consultant researcher scientist journalist dentist pilot writer translator economist
@@ -38,7 +38,8 @@ countable: >-
   scholarship salary budget schedule subject career hobby ad advertisement
   reader citizen participant member user supplier vendor
 personNoun: >-
-  @profession person people man men woman women child children colleague~ manager~ boss friend~
+  @profession person people man men woman women child children applicant~ patient~ respondent~
+  volunteer~ member~ author~ expert~ doctor~ nurse~ designer~ analyst~ consultant~ intern~ colleague~ manager~ boss friend~
   client~ customer~ student~ teacher~ employee~ professor~ candidate~ user~ worker~ engineer~
   developer~ researcher~ participant~ supervisor~ parent~ team someone anyone everyone
 language: >-

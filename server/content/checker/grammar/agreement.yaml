@@ -148,7 +148,7 @@
   unless:
     - '^ NOUN NOUN'
     - 'that|which|who are|were'
-    - '^ the? _ :plural'
+    - '^ the? news|information|advice|feedback|equipment|research :plural'
   message: An -ing phrase names one activity, so its verb is singular.
   example: Learning new languages help you at work.
   corrected: Learning new languages helps you at work.
@@ -158,10 +158,10 @@
   patternId: subjectVerbAgreement
   rewrites:
     'there [is&!:contracted] @midAdverb? so|too? many|several|few|numerous|@pluralNumber !@timePlural': are
-    "there [is] @midAdverb? some|no|any? ADJ* NOUN&:plural&!@singularInS !NOUN&!'s": are
+    'there [is] @midAdverb? some|no|any? ADJ* NOUN&:plural&!@singularInS !NOUN&!''s': are
     'there [is&!:contracted] a lot|few|couple of? ADJ* NOUN&:plural&!@singularInS !NOUN': are
     'there [was] @midAdverb? so|too? many|several|few|numerous|@pluralNumber': were
-    "there [was] @midAdverb? some|no|any? ADJ* NOUN&:plural&!@singularInS !NOUN&!'s": were
+    'there [was] @midAdverb? some|no|any? ADJ* NOUN&:plural&!@singularInS !NOUN&!''s': were
     'there [was] a lot|few|couple of? ADJ* NOUN&:plural&!@singularInS !NOUN': were
     'there [has] been many|several|@pluralNumber': have
     'there [has] been some|no? ADJ* NOUN&:plural&!@singularInS !NOUN': have
@@ -171,6 +171,9 @@
     'there [were] a|an ADJ&!few&!good* @countable&!@collective !NOUN&!and&!,': was
     'there [are] a lot of @massNoun !NOUN': is
     'there [are] too|so much': is
+  unless:
+    - 'there is|was _? _? _? @uncountablePlural'
+    - 'there is|was no|some? ADJ* need|means|point'
   message: After “there”, the verb matches the noun that follows it.
   example: There is many reasons for the delay.
   corrected: There are many reasons for the delay.
@@ -201,7 +204,7 @@
     '^ @whWord? [does] not? i|you|we|they': do
     '^ @whWord? [has] not? i|you|we|they': have
     '^ @whWord? [is] there any|many|some ADJ* :plural&!@singularInS !NOUN': are
-    "here [is&!:contracted] the|some|my|our|@pluralNumber ADJ* NOUN? NOUN&:plural&!@singularInS !NOUN&!'s": are
+    'here [is&!:contracted] the|some|my|our|@pluralNumber ADJ* NOUN? NOUN&:plural&!@singularInS !NOUN&!''s': are
   message: The verb has to match the subject that comes after it.
   example: Do she work on Fridays?
   corrected: Does she work on Fridays?

@@ -1,7 +1,7 @@
 - id: article-before-profession
   patternId: missingArticle
   match:
-    - "i|he|she|you am|is|was|are|were|became @midAdverb|not? [(ADJ* NOUN? @profession)] !NOUN&!'s&!PROPN"
+    - 'i|he|she|you am|is|was|are|were|became @midAdverb|not? [(ADJ* NOUN? @profession)] !NOUN&!''s&!PROPN'
     - 'work~|job|career|position|role|experience as [(ADJ* NOUN? @profession|manager|assistant)] !NOUN&!of'
     - 'become~|be [(ADJ* @profession&!expert)] $|,|and|in|at'
   suggestion: a $1
@@ -21,12 +21,16 @@
     - 'there is|was [(ADJ* @alwaysCountable)] $|,|ADP'
     - 'such [(ADJ* @alwaysCountable)] $|,|ADP|that|AUX'
     - 'give~|send~|offer~ @personObject [(ADJ* @alwaysCountable|call|hand)] $|,|ADP|to'
+    - '@modal|to :base&VERB&!be [(ADJ+ @alwaysCountable)] $|,|ADP|to|that'
+    - 'give~|gave|offer~|propose~|submit~|conduct~|reach~|take~|took|face~|sign~|hire~|open~|start~|launch~|develop~|build~|provide~ [(@degreeAdverb? ADJ* @alwaysCountable&!place&!way)] $|,|ADP|to|that'
   suggestion: a $1
   unless:
     - 'same|first|last|next|only|:superlative|main|other|most|more|enough|less|little|much|own|second|following|many|few|several _? @alwaysCountable'
     - '@determiner ADJ* NOUN? need|find|book|schedule|meeting'
     - 'no|any|one _? @alwaysCountable'
     - 'good reason'
+    - 'take~ ADJ? advantage'
+    - '@determiner _ car|list|link|plan|report'
     - '@determiner ADJ? :participle'
     - 'take~|keep~|make~ company|place|way'
     - 'have~ reason'
@@ -52,6 +56,13 @@
     - '^ [(majority|number|purpose|aim|rest|goal)] of'
     - 'in|around|over|across [(world)] $|,|ADP|AUX'
     - 'protect~|for|harm~|damage~|on [(environment)] $|,|ADP|AUX|and'
+    - '^ [(results|findings|aim|purpose|goal|data)] of this|our|the study|survey|experiment|paper|research|analysis'
+    - 'in|to|from|across|of [(united)] states|kingdom|nations|arab !NOUN'
+    - 'in|to|from|across|of [(european|czech)] union|republic|commission !NOUN'
+    - 'in|over|during|for [(last|past)] NUM|few @timePlural|decade'
+    - 'in|since|during [(:ordinal|nineteenth|twentieth|twenty-first)] century'
+    - 'ADP|VERB [(following)] NOUN&:plural :|$'
+    - 'is|was [(first|second|third|last|only)] NOUN&:singular&!time&!place&!name&!@timeNoun to|that|in|of|who'
   suggestion: the $1
   unless:
     - 'at|with best|worst|highest|lowest'
@@ -101,7 +112,7 @@
     'have~ [the|a] breakfast|lunch|dinner $|,|with|at|together': ''
     'in [the] general|particular|addition|fact|conclusion ,': ''
     'speak~|learn~|study~|teach~ [the] @language !NOUN&!PROPN&!ADJ': ''
-    "in|to|from|visit~ [the] @country !NOUN&!PROPN&!ADJ&!'s&!of&!NUM&!that&!:name": ''
+    'in|to|from|visit~ [the] @country !NOUN&!PROPN&!ADJ&!''s&!of&!NUM&!that&!:name': ''
     'see~|meet~|start~|finish~|launch~|you|it|meeting|talk [the] next week|month|year $': ''
     'in|see [the] figure|table|chapter|section|room|appendix NUM': ''
     'on [the] page|line|slide NUM': ''
@@ -123,9 +134,14 @@
   patternId: extraArticle
   match:
     - '^ [the] life|nature|society|happiness|love|education|technology|pollution|unemployment|poverty|globalization|health is|plays|has|can not? very|an|a|become|changed|be|important|essential|hard|short|expensive|one'
-    - "in [the] today 's"
+    - 'in [the] today ''s'
     - 'in [the] modern? society $|,'
     - 'in [the] real|everyday|daily life $|,'
+    - '^ [the] climate change|warming AUX|VERB'
+    - '^ [the] global warming AUX|VERB'
+    - '^ [the] artificial intelligence AUX|VERB'
+    - '^ [the] social media AUX|VERB'
+    - '^ [the] patience|honesty|teamwork|creativity|inflation|smoking|obesity|corruption|tourism|science is|has|plays|can'
   suggestion: ''
   unless: 'the technology|love is|has|can'
   message: When you mean something in general, leave out “the”.

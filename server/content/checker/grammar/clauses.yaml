@@ -24,6 +24,8 @@
     '<asking> <questionWord> [(@modal|have|has) (@subjectPronoun)] :base|:participle|ADV': '$2 $1'
     '<asking> where|when|why|how [(@modal|have|has) (<nounPhrase>)] :base|:participle': '$2 $1'
     '<asking> what time [(@modal) (<nounPhrase>)] :base': '$2 $1'
+    '<asking> how|why|where|when [(@modal) (<nounPhrase>)] :base|ADV': '$2 $1'
+    '<asking> <questionWord> [do (<nounPhrase>)] :base&:mostlyVerb': '$1'
   unless: 'who @modal|have|has it'
   message: Inside another sentence, a question keeps the normal order, and needs no “do”, “does” or “did”.
   example: I wonder when will they reply.
@@ -34,7 +36,7 @@
   patternId: questionForm
   rewrites:
     '^ why|where|when|how|what [(i|you|we|they|he|she|it) (@modal|@finiteBe)] !not&!,&!AUX !,&!is&!was* !,&!is&!was* ?': '$2 $1'
-    '^ why|where|how|what [(i|you|we|they|he|she|it) (did|do|does) not] !,* !,* ?': "$2n't $1"
+    '^ why|where|how|what [(i|you|we|they|he|she|it) (did|do|does) not] !,* !,* ?': '$2n''t $1'
     '^ why|where|how|what [(i|you|we|they) (:base&VERB&!:past)] !,&!AUX* !,&!AUX* ?': do $1 $2
     '^ why|where|how|what [(i|you|we|they|he|she) (:past&VERB&!:base)] !,&!AUX* !,&!AUX* ?': did $1 $2.base
     '^ why|where|how|what [(he|she|it|this) (:thirdPerson&VERB)] !,&!AUX* !,&!AUX* ?': does $1 $2.base
@@ -84,10 +86,12 @@
     '@subjectPronoun [(have|has) (always|never|usually|often|sometimes)] a|an|NOUN&!:participle|to': '$2 $1'
     'send~|finish~|submit~|receive~|discuss~|review~|check~ you|me|us? [(tomorrow|today|yesterday|later|soon) (the|@possessive ADJ* NOUN+)] $|,': '$2 $1'
     'read~|check~|review~|finish~|solve~|fix~|explain~ [(carefully|quickly|immediately|clearly) (the|@possessive|this ADJ* NOUN+)] $|,': '$2 $1'
+    ':base&VERB|:past&VERB|:thirdPerson&VERB [(significantly|greatly|dramatically|considerably|completely|regularly|carefully|quickly|immediately|successfully|easily|frequently|directly|correctly) (the|@possessive|this|these|a|an ADJ* NOUN+)] $|,': '$2 $1'
   unless:
     - '@finiteBe'
     - '@reportingVerb _ that'
     - 'never to'
+    - 'VERB _ the|this|a ADJ* @timeNoun|way'
   message: In English an adverb does not go between a verb and its object.
   example: I like very much this idea.
   corrected: I like this idea very much.
@@ -156,6 +160,16 @@
     '^ never|rarely|seldom before? [(@subjectPronoun) (have|has|had|@modal)]': '$2 $1'
     '^ only then|later [(@subjectPronoun) (:past&VERB)]': did $1 $2.base
     '^ under no circumstances [(<subject>) (@modal)]': '$2 $1'
+    '^ not only [(<nounPhrase>) (@finiteBe|@modal)] !,+ !,* , but? it|they|he|she': '$2 $1'
+    '^ not only [(<nounPhrase>) (:past&VERB)] !,+ !,* , but? it|they|he|she': did $1 $2.base
+    '^ not only [(<singularSubject>) (:thirdPerson&VERB)] !,+ !,* , but? it|he|she': does $1 $2.base
+    '^ not only [(<pluralSubject>) (:base&VERB)] !,+ !,* , but? they': do $1 $2
+    '^ not only [(@subjectPronoun) (have|has|had)] :participle': '$2 $1'
+    '^ never|rarely|seldom|little [(i|we|they|you) (:base&VERB)]': do $1 $2
+    '^ never|rarely|seldom|little [(@subjectPronoun) (:past&VERB)]': did $1 $2.base
+    '^ no sooner [(<subject>) (had)]': '$2 $1'
+    '^ hardly|scarcely [(<subject>) (had)]': '$2 $1'
+    '^ only after|when !,+ !,* [(i|we|they|he|she) (realized|understood|noticed|discovered|found|learned)]': did $1 $2.base
   message: After a negative opening such as “Not only” or “Never”, the auxiliary comes before the subject.
   example: Not only it is cheaper, it is also faster.
   corrected: Not only is it cheaper, it is also faster.
@@ -225,9 +239,8 @@
     'the|a|an ADJ* NOUN&:mostlyNoun [what] @subjectPronoun VERB|AUX': that
     ', [what] is|was|means|makes|made|caused|causes|led !?* !?* .': which
     'NOUN&!@personNoun|PROPN , [that] is|was|has|are|were !why&!,&!to&!how&!what&!because&!the&!all&!not !,+ , AUX|VERB': which
-    "@personNoun [who 's] NOUN&:mostlyNoun AUX|VERB": whose
+    '@personNoun [who ''s] NOUN&:mostlyNoun AUX|VERB': whose
     '@personNoun [who|that his|her|their] NOUN AUX|VERB': whose
-    ':plural , most|many|some|all|none|both|two of [them] AUX&!being': which
     'the reason [because]': why
   unless:
     - 'what !,+ , what'
@@ -235,7 +248,6 @@
     - 'tell~|ask~|show~|teach~|give~|explain~|know~|remind~|inform~|told _? _? _? which|what|who'
     - 'ADP <nounPhrase> which|who'
     - '^ _? _? _? , what'
-    - 'people|students|employees|colleagues|users|customers|participants , _ of them'
   message: Use “who” for people and “which” or “that” for things. “What” cannot refer back to a noun.
   example: Thanks for everything what you did.
   corrected: Thanks for everything that you did.
@@ -245,7 +257,9 @@
   patternId: relativeClause
   rewrites:
     'for|about|did|do|is|of|with everything|all [what] @subjectPronoun': that
-    'people|students|employees|colleagues|users|customers|participants , most|many|some|all|none|both of [them|who] AUX&!being': whom
+    '@personNoun !,&!NOUN* , most|many|some|all|none|both|two|three|one|several|half|each of [them|who] AUX&!being|:past&!:participle': whom
+    'NOUN&:plural&!@personNoun , most|many|some|all|none|both|two|three|one|several|half|each of [them] AUX&!being': which
+  unless: '^ ADP|SCONJ|:gerund !,+ , _ of them'
   message: After “everything” or “all”, use “that”. After “most of”, use “whom” for people.
   example: We hired ten people, most of them are remote.
   corrected: We hired ten people, most of whom are remote.

@@ -2,7 +2,7 @@
   patternId: missingComma
   match:
     - '^ so|but|and? in|at|on|for|during|with|from|by|without|after|throughout|over @determiner ADJ* NOUN* <prepositionalPhrase>? ADP? @determiner? ADJ|NOUN+ [(NOUN|PROPN)] i|we|he|she|they|you|there&PRON|it AUX|VERB'
-    - "^ in|during @determiner|today 's? ADJ* [(world|society|lecture|passage|essay|report|study|situation|end|meantime|future|past)] @subjectPronoun|there|the|people"
+    - '^ in|during @determiner|today ''s? ADJ* [(world|society|lecture|passage|essay|report|study|situation|end|meantime|future|past)] @subjectPronoun|there|the|people'
     - '^ as far as i am [(concerned)] !PUNCT&!$'
     - '^ as we|you all? can? [(know|see)] @subjectPronoun|there|the'
     - '^ to my [(surprise|knowledge|mind)] !PUNCT&!$'
@@ -47,7 +47,7 @@
 
 - id: comma-before-and
   patternId: missingComma
-  match: '^ !,&!SCONJ&!and+ !,&!and&!SCONJ* _ _ _ [(NOUN|ADJ|ADV|PROPN)] and this|it will|is|means|makes|has|would|can'
+  match: '^ !,&!SCONJ&!and+ !,&!and&!SCONJ* _ _ _ _ _ _ [(NOUN|ADJ|ADV|PROPN)] and this|it will|is|means|makes|has|would|can'
   suggestion: '$1,'
   unless:
     - ', _* and'
@@ -75,6 +75,7 @@
   unless:
     - '^ i|we know|think|mean|admit|guess'
     - 'sorry|afraid ,'
+    - ';|so'
   unlessSentenceHas: '"|“|”|?'
   message: A comma alone cannot join two full sentences. Use a full stop, or add a linking word.
   example: We tested the new version, it works well.

@@ -51,9 +51,13 @@
     'a [few] @uncountable|time !NOUN&!ADJ': little
     '[less] NOUN&:plural&!@singularInS&!@uncountablePlural': fewer
     '[amount] of ADJ? people|students|employees|users|customers|errors|mistakes|complaints|participants|emails|cars': number
+    '[few] @uncountable|time|money|experience|interest|attention !NOUN&!ADJ': little
+    'a [little] NOUN&:plural&:mostlyNoun&!@singularInS&!@uncountablePlural': few
+    '@subjectPronoun have|has|had [much] time|work|money|experience $|,|to|in': a lot of
   unless:
     - 'thank~ you? so much'
     - 'so many @massNoun @determiner'
+    - 'not _? _? much'
   message: Use “many”, “few” and “fewer” with plural nouns, and “much”, “little” and “less” with uncountable ones.
   example: We had less errors this month.
   corrected: We had fewer errors this month.
@@ -62,7 +66,7 @@
 - id: plural-after-quantifier
   patternId: nounNumber
   rewrites:
-    "many|several|various|numerous|few|multiple|these|those|@pluralNumber ADJ* [(@countable|@timeUnit&:singular&!second&!quarter|type|kind|point|place|area|dollar|euro)] !NOUN&!PROPN&!ADJ&!'s&!:gerund&!:plural&!and&!or&!:mostlyNoun&!-": '$1.plural'
+    'many|several|various|numerous|few|multiple|these|those|@pluralNumber ADJ* [(@countable|@timeUnit&:singular&!second&!quarter|type|kind|point|place|area|dollar|euro)] !NOUN&!PROPN&!ADJ&!''s&!:gerund&!:plural&!and&!or&!:mostlyNoun&!-': '$1.plural'
     'many|several|various|numerous|few ADJ* [(NOUN&:singular&:mostlyNoun&!@collective&!@massNoun)] $|,|ADP|AUX|that|which|who': '$1.plural'
     'many|several|few|three|four|five [time] !NOUN&!ADJ': times
     'a lot|couple|number|variety of ADJ* [(@countable)] $|,|ADP|to|that|which|who|AUX': '$1.plural'
@@ -101,7 +105,7 @@
 - id: singular-after-determiner
   patternId: nounNumber
   rewrites:
-    "every|each|another ADJ* [(NOUN&:plural&!@singularInS&!people)] !NOUN&!'s": '$1.singular'
+    'every|each|another ADJ* [(NOUN&:plural&!@singularInS&!people)] !NOUN&!''s': '$1.singular'
     'a|an ADJ+ [(NOUN&:plural&!@singularInS&!people&!@uncountablePlural&:mostlyNoun)] $|,|ADP|AUX|that|to': '$1.singular'
     'a|an [(NOUN&:plural&!@singularInS&!people&!@uncountablePlural&:mostlyNoun)] $|,|AUX|ADP': '$1.singular'
     'every|each [people]': person
@@ -118,7 +122,7 @@
 - id: this-and-these
   patternId: nounNumber
   rewrites:
-    "ADP|^ [this] ADJ* NOUN&:plural&:mostlyNoun&!@singularInS&!@uncountablePlural !NOUN&!'s&!is&!was&!has": these
+    'ADP|^ [this] ADJ* NOUN&:plural&:mostlyNoun&!@singularInS&!@uncountablePlural !NOUN&!''s&!is&!was&!has': these
     'VERB [this] ADJ* NOUN&:plural&:mostlyNoun&!@singularInS&!@uncountablePlural $|,|ADP|to': these
     '[this] kinds|types|sorts of': these
     '[these] kind|type|sort of ADJ? :singular': this
@@ -182,7 +186,7 @@
 - id: other-and-another
   patternId: quantifier
   rewrites:
-    "[another] ADJ* NOUN&:plural&!@singularInS&!@timePlural&:mostlyNoun !NOUN&!'s": other
+    '[another] ADJ* NOUN&:plural&!@singularInS&!@timePlural&:mostlyNoun !NOUN&!''s': other
     '[others] NOUN&:plural&:mostlyNoun': other
     '[the another]': the other
     '[an other]': another
@@ -207,3 +211,15 @@
   example: Thanks for joining todays call.
   corrected: Thanks for joining today's call.
   counterExample: Thanks for joining today.
+
+- id: latin-plural
+  patternId: nounNumber
+  rewrites:
+    'a|an|this|each|every|one|another ADJ* [phenomena]': phenomenon
+    'a|an|this|each|every|one|another ADJ* [criteria] !are&!NOUN': criterion
+    'a|an|this|each|every|one|another ADJ* [(analyses|hypotheses|crises|theses|stimuli|curricula|diagnoses)] !@determiner': '$1.singular'
+    'these|those|many|several|both|various|@pluralNumber ADJ* [(phenomenon|criterion|analysis|hypothesis|crisis|thesis|stimulus|diagnosis)] !NOUN&!PROPN': '$1.plural'
+  message: 'Words from Latin and Greek keep their own plurals: one criterion, two criteria; one analysis, two analyses.'
+  example: Price is only one criteria among many.
+  corrected: Price is only one criterion among many.
+  counterExample: These criteria are strict.

@@ -23,8 +23,8 @@
     - 'i|we|you|they know is|was|are|were'
     - 'NOUN|what|all @subjectPronoun know|asked|ask'
   message: Report a yes-or-no question with “if”, and put the subject before the verb.
-  example: She asked me can I join the call.
-  corrected: She asked me if I can join the call.
+  example: I wonder can I join the call.
+  corrected: I wonder if I can join the call.
   counterExample: Can I join the call?
 
 - id: subject-question
@@ -47,6 +47,9 @@
     'more|less NOUN [that] @possessive|the ADJ* @personNoun $': than
     'be~ ADV? :comparative [of] the|@possessive|last|mine|ours': than
     'the :superlative NOUN+ [of] the world|company|country|city|market': in
+    '^ the :comparative|more|less !,+ !,* , [(more|less|:comparative)] ADJ|NOUN? @subjectPronoun|the|@possessive': the $1
+    '^ [(:comparative|more|less)] ADJ? the !,+ , the :comparative|more|less': the $1
+    '^ the more [(@subjectPronoun) (@finiteBe) (ADJ)] , the': '$3 $1 $2'
   unless: 'the :comparative of'
   message: 'Check the comparison: “the more…, the better…”, “better than” and “the best in”.'
   example: The more we test, the better is the product.

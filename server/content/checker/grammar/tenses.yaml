@@ -9,7 +9,7 @@
     - '@modal not? have'
     - 'to have'
     - 'the|this|since|until|over last'
-    - "yesterday|@timeUnit|@weekday 's"
+    - 'yesterday|@timeUnit|@weekday ''s'
     - '<nounPhrase> @subjectPronoun _ yesterday|last'
   unlessSentenceHas: 'since'
   message: With a finished time such as “yesterday” or “last week”, use the past simple.
@@ -24,7 +24,7 @@
     'we|they|you|NOUN&:plural [have been] !,&!since&!CCONJ&!SCONJ&!that&!AUX&!from&!for&!of&!:gerund* <pastTime>': were
   unless:
     - 'the|this|since|until|over last'
-    - "yesterday|@timeUnit|@weekday 's"
+    - 'yesterday|@timeUnit|@weekday ''s'
     - 'been to'
   unlessSentenceHas: 'since'
   message: With a finished time such as “last week” or “in 2019”, use “was” or “were”.
@@ -257,6 +257,8 @@
     '[is (knowing|believing|wanting|needing|preferring|belonging|owning|containing|consisting|seeming|depending)] !that&!how&!what&!when': '$1.thirdPerson'
     ':plural [are (belonging|containing|consisting)]': '$1.base'
     'i|we|they [am|are having] a|an|some|NUM ADJ* question~|doubt~|car|brother~|sister~|years|degree|experience|idea~|children': have
+    '<singularSubject> [is (including|meaning|requiring|involving|resembling)] @determiner|NUM|that': '$1.thirdPerson'
+    '<pluralSubject> [are (depending|seeming|needing|wanting|preferring|knowing)]': '$1.base'
   unless:
     - 'key|part|thing|point|challenge|trick|problem|secret|purpose|goal _? _? is'
     - 'he|she is depending'
@@ -284,3 +286,26 @@
   example: By the time we arrived, the meeting has ended.
   corrected: By the time we arrived, the meeting had ended.
   counterExample: By the time we arrive, the meeting will have ended.
+
+- id: past-perfect-for-earlier
+  patternId: tenseChoice
+  match:
+    - '^ when|before <subject> :past !,* , <subject> [has|have] already :participle'
+    - 'realized|discovered|noticed|found that? <subject> [has|have] :participle !,* before|earlier'
+  suggestion: had
+  message: For something that was already complete at a past moment, use “had” and the past participle.
+  example: When we arrived, the call has already started.
+  corrected: When we arrived, the call had already started.
+  counterExample: When we arrive, the call will have started.
+
+- id: present-perfect-for-trends
+  patternId: tenseChoice
+  rewrites:
+    '^ in|over recent|the last|past? few|NUM? years|months|decades ,? <singularSubject> [(increases|grows|changes|becomes|rises|improves|decreases)]': has $1.participle
+    '^ in|over recent|the last|past? few|NUM? years|months|decades ,? <pluralSubject> [(increase|grow|change|become|rise|improve|decrease)]': have $1.participle
+    '^ in recent years|months ,? there [is|was]': has been
+    '^ in recent years|months ,? there [are|were]': have been
+  message: For a change that reaches the present, use the present perfect.
+  example: In recent years, the market grows.
+  corrected: In recent years, the market has grown.
+  counterExample: In recent years, demand has grown.

@@ -157,6 +157,8 @@
     'have~ [been (@intransitiveParticiple|risen|fallen)]': '$1'
     '@modal [be (@intransitiveParticiple)]': '$1.base'
     'i|we|he|she [was|were (graduated)]': '$1'
+    '<nounPhrase> [was|were (risen|fallen)]': '$1.past'
+    '@modal [be (happen|occur|arrive|depend|appear)]': '$1'
   unless:
     - 'is&:contracted'
     - 'arrived at|by'

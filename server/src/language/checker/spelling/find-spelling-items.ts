@@ -4,7 +4,7 @@ import { isCapitalized, matchLetterCase } from '../../text/letter-case';
 import { splitSentences } from '../../text/split-sentences';
 import type { CheckerItem } from '../checker-item';
 import { type SpellingCandidate, suggestSpelling } from './suggest-spelling';
-import { findListedCorrection, isAcceptedSpelling, isPrefixedWord } from './vocabulary';
+import { findListedCorrection, isAcceptedSpelling, isCoinage } from './vocabulary';
 
 /** Returns true if a second dictionary has the lowercase `word`. */
 export type DictionaryLookup = (word: string) => Promise<boolean>;
@@ -61,7 +61,7 @@ function isConvincing(
   nextWord: WordSpan | undefined,
 ): boolean {
   const isSlip = candidate.distance <= MAX_SLIP_DISTANCE;
-  if (!isCapitalized(text)) return isSlip || !isPrefixedWord(text);
+  if (!isCapitalized(text)) return isSlip || !isCoinage(text);
   const continuesAsProse = nextWord !== undefined && !isCapitalized(nextWord.text);
   return isSlip && continuesAsProse && text.length >= MIN_CAPITALIZED_WORD_LENGTH;
 }

@@ -22,6 +22,7 @@ const MIN_UNLISTED_WORD_ZIPF = 4;
 const MIN_GRAMMAR_WORD_ZIPF = 5.5;
 /** Converts a log count in WordNet's tagged corpus to the Zipf scale. */
 const PROSE_CORPUS_ZIPF_OFFSET = 3.4;
+const MIN_COMPOUND_PART_LENGTH = 4;
 const PRODUCTIVE_PREFIX =
   /^(?:anti|auto|co|cyber|de|eco|hyper|inter|micro|mis|multi|non|over|post|pre|re|semi|sub|super|un|under)(?=.{5})/;
 
@@ -59,9 +60,22 @@ export function isAcceptedSpelling(word: string): boolean {
   );
 }
 
-/** True for a coinage such as `deprioritize`. */
-export function isPrefixedWord(word: string): boolean {
-  return PRODUCTIVE_PREFIX.test(word) && isAcceptedSpelling(word.replace(PRODUCTIVE_PREFIX, ''));
+/** True for a word built from known parts, such as `deprioritize` or `codepath`. */
+export function isCoinage(word: string): boolean {
+  const stem = word.replace(PRODUCTIVE_PREFIX, '');
+  if (stem !== word && isAcceptedSpelling(stem)) return true;
+  return Array.from(word).some(
+    (_letter, index) => isCompoundPart(word.slice(0, index)) && isCompoundPart(word.slice(index)),
+  );
+}
+
+function isCompoundPart(text: string): boolean {
+  const frequency = getZipfFrequency(text);
+  return (
+    text.length >= MIN_COMPOUND_PART_LENGTH &&
+    frequency >= MIN_UNLISTED_WORD_ZIPF &&
+    frequency < MIN_GRAMMAR_WORD_ZIPF
+  );
 }
 
 /** Returns the correction of a misspelling that edit distance gets wrong. */

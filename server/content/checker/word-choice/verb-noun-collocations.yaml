@@ -1,0 +1,170 @@
+- id: meet-criteria
+  patternId: verbCollocation
+  match: '[fill~|complete~|reach~|accomplish~|attend~|answer~] all? the|@possessive|these|those? ADJ* NOUN? criteria|criterion|requirement~|conditions|standards|expectations !NOUN'
+  suggestion: meet~
+  unless:
+    - 'fill~ in|out'
+    - 'complete~ all? the|@possessive? ADJ* NOUN? requirement~'
+    - 'reach~ all? the|@possessive? ADJ* NOUN? standards'
+  message: You “meet” criteria, conditions and expectations.
+  phrase:
+    term: meet the criteria
+    definition: to be what the rules ask for
+  example: Few candidates fill the criteria.
+  corrected: Few candidates meet the criteria.
+  counterExample: Please fill in the form.
+
+- id: hold-an-event
+  patternId: verbCollocation
+  match: '[make~|do~] a|an|the ADJ? election~|referendum|conference|workshop|seminar|webinar $|,|ADP|next|last'
+  suggestion: hold~
+  unless: 'make~ the _ ADJ'
+  message: An organiser “holds” an event.
+  phrase:
+    term: hold a workshop
+    definition: to organise a workshop
+  example: We will make a workshop in June.
+  corrected: We will hold a workshop in June.
+  counterExample: That will make the workshop better.
+
+- id: give-feedback
+  patternId: verbCollocation
+  match:
+    - '[make~|do~|say~|tell~] me|us|you|them? some|any|@possessive? ADJ? feedback $|,|ADP|to'
+    - '[make~|do~] me|us|you|them a ADJ? hint|tip|chance|demo|demonstration|lecture'
+    - '[make~|put~] priority to|on'
+  suggestion: give~
+  message: You “give” feedback, a hint or a demonstration.
+  phrase:
+    term: give feedback
+    definition: to say what you think of someone’s work
+  example: Could you make some feedback on my draft?
+  corrected: Could you give some feedback on my draft?
+  counterExample: We make feedback easy.
+
+- id: make-a-comment
+  patternId: verbCollocation
+  match: '[do~] a|an|some|any|the|many|several ADJ* comment~|announcement~|attempt~|recommendation~|comparison~|prediction~|reservation~|arrangement~|improvement~|adjustment~|correction~|request~|promise~|investment~|proposal~|distinction|statement~|discovery|exception~|modification~|purchase~ $|,|ADP|to|before'
+  suggestion: make~
+  unless:
+    - '^ do~'
+    - '@whWord do~'
+  message: English uses “make” with this noun, not “do”.
+  phrase:
+    term: make a comment
+    definition: to say what you think about something
+  example: We did some improvements to the app.
+  corrected: We made some improvements to the app.
+  counterExample: Do the improvements help?
+
+- id: take-measures
+  patternId: verbCollocation
+  match:
+    - '[make~|do~] the initiative|lead|blame $|,|to|ADP'
+    - '[make~|do~] some|any|all? ADJ* precautions|measures to|against|$'
+    - '[make~|do~|give~] a|the ADJ? nap|shower|holiday|vacation $|,|ADP'
+  suggestion: take~
+  unless: '^ do~'
+  message: English uses “take” with this noun.
+  phrase:
+    term: take measures
+    definition: to act in order to deal with a problem
+  example: We must make measures to protect the data.
+  corrected: We must take measures to protect the data.
+  counterExample: These measures make a difference.
+
+- id: raise-a-concern
+  patternId: verbCollocation
+  match: '[lift~|elevate~|arise~] a|an|some|the|this|@possessive? ADJ* concern~|question~|issue~|objection~|doubts|funds $|,|ADP|about'
+  suggestion: raise~
+  unless: 'NOUN|PRON&!@subjectPronoun arise~'
+  message: You “raise” a concern, a question or an issue.
+  phrase:
+    term: raise a concern
+    definition: to mention something that worries you
+  example: She lifted a concern about the timeline.
+  corrected: She raised a concern about the timeline.
+  counterExample: She lifted the box.
+
+- id: reduce-costs
+  patternId: verbCollocation
+  match: '[low|down|shorten~] the|our? costs|prices|expenses|budget $|,|by'
+  suggestion: reduce~
+  unless:
+    - 'ADP low|down'
+    - 'VERB down'
+  ifSentenceHas: 'to|@modal low|down|shorten'
+  message: You “reduce” or “cut” costs and prices.
+  phrase:
+    term: reduce costs
+    definition: to spend less
+  example: We need to shorten our costs.
+  corrected: We need to reduce our costs.
+  counterExample: We offer low prices.
+
+- id: reach-a-consensus
+  patternId: verbCollocation
+  match: '[get~|take~] a|an|the ADJ? conclusion|consensus|compromise $|,|ADP|that'
+  suggestion: reach~
+  message: You “reach” a conclusion, a consensus or a compromise.
+  phrase:
+    term: reach a consensus
+    definition: to find something that everyone agrees on
+  example: We could not get a consensus.
+  corrected: We could not reach a consensus.
+  counterExample: We got a conclusion section written.
+
+- id: attract-attention
+  patternId: verbCollocation
+  rewrites:
+    '[call~|take~|pull~] @possessive|the attention $|,|because': catch~
+    '[pull~|take~] your attention to': draw~
+  message: Something “catches” your attention, and you “draw” someone’s attention to it.
+  phrase:
+    term: catch someone’s attention
+    definition: to make someone notice
+  example: One result called my attention.
+  corrected: One result caught my attention.
+  counterExample: She called my attention to the error.
+
+- id: miss-an-event
+  patternId: verbCollocation
+  match: '[lose~] the|my|our|his|her|a|an ADJ? train|bus|flight|plane|meeting|class|deadline|call|lecture|appointment $|,|ADP|because|and|this|yesterday'
+  suggestion: miss~
+  message: If you are too late for something, you “miss” it.
+  phrase:
+    term: miss a flight
+    definition: to arrive too late for a flight
+  example: I lost my flight this morning.
+  corrected: I missed my flight this morning.
+  counterExample: I lost my flight ticket.
+
+- id: strong-with-abstract-noun
+  patternId: adjectiveCollocation
+  match: '[big|high|hard|heavy] evidence|argument|correlation|opinion~ $|,|ADP|that|to'
+  suggestion: strong
+  unless:
+    - 'hard evidence'
+    - 'high correlation|opinion~'
+    - 'big argument'
+  message: English describes evidence, arguments and links as “strong”.
+  phrase:
+    term: strong evidence
+    definition: facts that clearly support an idea
+  example: There is big evidence for this view.
+  corrected: There is strong evidence for this view.
+  counterExample: There is hard evidence for this view.
+
+- id: high-with-measure
+  patternId: adjectiveCollocation
+  rewrites:
+    '[big|large|strong|tall] quality|priority|temperature~|speed|probability|accuracy|unemployment|inflation|rate~ $|,|ADP|AUX': high
+    '[small|little|weak] quality|priority|temperature~|speed|accuracy|unemployment|inflation $|,|ADP|AUX': low
+  unless: 'a little'
+  message: Levels and rates are “high” or “low”.
+  phrase:
+    term: high priority
+    definition: something that must be dealt with first
+  example: This bug has big priority.
+  corrected: This bug has high priority.
+  counterExample: This is a big quality problem.
