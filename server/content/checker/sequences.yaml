@@ -59,7 +59,7 @@ startTime:
 asking:
   - 'tell~|ask~|show~|remind~ me|us|him|her|them|you'
   - 'ask~|examine~|investigate~|explore~|discuss~|show~|determine~|describe~|learn~|consider~|question~&VERB'
-  - 'know~|wonder~|understand~|explain~|sure|idea|remember~|clarify|confirm|check|see|decide~'
+  - 'know~|wonder~|understand~|explain~|sure|unclear|clear|idea|remember~|clarify|confirm|check|see|decide~'
   - 'explain~ to me|us'
   - 'find~|figure~ out'
 questionWord:

@@ -57,12 +57,15 @@
     - 'in|around|over|across [(world)] $|,|ADP|AUX'
     - 'protect~|for|harm~|damage~|on [(environment)] $|,|ADP|AUX|and'
     - '^ [(results|findings|aim|purpose|goal|data)] of this|our|the study|survey|experiment|paper|research|analysis'
-    - 'in|to|from|across|of [(united)] states|kingdom|nations|arab !NOUN'
-    - 'in|to|from|across|of [(european|czech)] union|republic|commission !NOUN'
     - 'in|over|during|for [(last|past)] NUM|few @timePlural|decade'
     - 'in|since|during [(:ordinal|nineteenth|twentieth|twenty-first)] century'
     - 'ADP|VERB [(following)] NOUN&:plural :|$'
     - 'is|was [(first|second|third|last|only)] NOUN&:singular&!time&!place&!name&!@timeNoun to|that|in|of|who'
+    - 'in|to|from|across|of [(united states|kingdom|nations)] !NOUN'
+    - 'in|to|from|across|of [(european|czech union|republic|commission)] !NOUN'
+    - 'in|to|from|across|of [(middle east)] !NOUN'
+    - '^ [(united states|kingdom|nations)] AUX|VERB'
+    - '^ [(uk|usa|eu|netherlands|internet)] is|has|was|will'
   suggestion: the $1
   unless:
     - 'at|with best|worst|highest|lowest'

@@ -87,11 +87,16 @@
     'send~|finish~|submit~|receive~|discuss~|review~|check~ you|me|us? [(tomorrow|today|yesterday|later|soon) (the|@possessive ADJ* NOUN+)] $|,': '$2 $1'
     'read~|check~|review~|finish~|solve~|fix~|explain~ [(carefully|quickly|immediately|clearly) (the|@possessive|this ADJ* NOUN+)] $|,': '$2 $1'
     ':base&VERB|:past&VERB|:thirdPerson&VERB [(significantly|greatly|dramatically|considerably|completely|regularly|carefully|quickly|immediately|successfully|easily|frequently|directly|correctly) (the|@possessive|this|these|a|an ADJ* NOUN+)] $|,': '$2 $1'
+    ':base&VERB|:past&VERB|:thirdPerson&VERB [(very|really|quite|so well|much) (the|@possessive|this|these ADJ* NOUN+)] $|,|and|but|because': '$2 $1'
+    ':base&VERB|:past&VERB|:thirdPerson&VERB [(very|more|quite ADV&:lowercase&!much&!often) (the|@possessive|this|these ADJ* NOUN+)] $|,': '$2 $1'
+    'like~|enjoy~|use~|help~|appreciate~ [(a lot) (the|@possessive|this|these ADJ* NOUN+)] $|,': '$2 $1'
+    ':base&VERB|:thirdPerson&VERB [(every day|week|month|morning) (the|@possessive ADJ* NOUN+)] $|,': '$2 $1'
   unless:
     - '@finiteBe'
     - '@reportingVerb _ that'
     - 'never to'
     - 'VERB _ the|this|a ADJ* @timeNoun|way'
+    - 'look~|seem~|remain~|stay~|become~|feel~ very|so|quite|more'
   message: In English an adverb does not go between a verb and its object.
   example: I like very much this idea.
   corrected: I like this idea very much.
@@ -220,11 +225,16 @@
     'as ADJ|ADV|much|many NOUN? [than|like]': as
     'twice [more (ADJ) than]': as $1 as
     'be~ not [so] ADJ than': as
+    ':comparative|more|less ADJ? in|for|among|at|on <nounPhrase> [as|that|then] in|for|among|at|on': than
+    'be~ ADV? :comparative this|last|now|today @timeUnit? [as|that|then] last|before|in|it|yesterday': than
+    'more|less|fewer NOUN [as|then] we|i|they|expected|last|before|the|our': than
   unless:
     - ':comparative as a|an|@timeNoun|NOUN|PROPN|the|you|it'
     - 'as well|soon|long like'
     - 'as more|less|fewer than'
     - 'later|earlier|longer then|as'
+    - 'as :comparative|more|less'
+    - 'NOUN|ADJ as for'
   message: Use “than” after a comparative, and “as” in “the same as” and “as good as”.
   example: The results are better then expected.
   corrected: The results are better than expected.
@@ -267,7 +277,9 @@
 
 - id: repeated-object-pronoun
   patternId: relativeClause
-  match: 'the|a|this ADJ* NOUN+ that|which i|you|we|they|he|she have|has|had? sent|wrote|written|mentioned|bought|requested|ordered|attached|received|made|recommended|discussed|gave|need|use|developed|prepared me|you|us? [it|them] AUX|$|yesterday|last|ADP'
+  match:
+    - 'the|a|this ADJ* NOUN+ that|which i|you|we|they|he|she have|has|had? sent|wrote|written|mentioned|bought|requested|ordered|attached|received|made|recommended|discussed|gave|need|use|developed|prepared me|you|us? [it|them] AUX|$|yesterday|last|ADP'
+    - '^ the|a|this|all ADJ|the* NOUN+ that|which|who? i|you|we|they|he|she have|has|had? VERB&!@reportingVerb ADP? [it|them|him] is|was|are|were|has|have|will'
   suggestion: ''
   unless:
     - 'fact|idea|news|reason|hope|proof|evidence|confirmation|sign|time|day|way|@timeNoun that'

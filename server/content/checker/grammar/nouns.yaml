@@ -4,6 +4,9 @@
     - '[(advices|informations|feedbacks|equipments|furnitures|luggages|baggages|homeworks|houseworks|softwares|hardwares|evidences|knowledges|machineries|guidances|stuffs|slangs|traffics|courseworks|paperworks|pollutions|sceneries|garbages|jewelries|clothings|documentations)] !@finiteBe&!have'
     - '@determiner|ADJ|of|many|do~|make~ [(researches|progresses|staffs)] !@determiner'
   suggestion: '$1.singular'
+  unless:
+    - 'several|few|various|numerous|@pluralNumber ADJ* _'
+    - 'researches have|are|were|show|suggest|indicate'
   message: This noun is uncountable in English, so it has no plural form.
   example: Thanks for the feedbacks.
   corrected: Thanks for the feedback.
@@ -15,7 +18,6 @@
     '[many (ADJ*) (@uncountablePlural) have]': a lot of $1 $2.singular has
     '[many (ADJ*) (@uncountablePlural) (show|suggest|indicate|prove)]': a lot of $1 $2.singular $3.thirdPerson
     '[many (ADJ*) (@uncountablePlural)] !@finiteBe': a lot of $1 $2.singular
-    '[several|few (ADJ*) (@uncountablePlural)] !@finiteBe': some $1 $2.singular
     '[these (ADJ*) (@uncountablePlural|@uncountable) are]': this $1 $2.singular is
     '[these (ADJ*) (@uncountablePlural|@uncountable)] !NOUN': this $1 $2.singular
     '[those (ADJ*) (@uncountablePlural|@uncountable)] !NOUN': that $1 $2.singular
@@ -223,3 +225,14 @@
   example: Price is only one criteria among many.
   corrected: Price is only one criterion among many.
   counterExample: These criteria are strict.
+
+- id: researches-studies
+  patternId: uncountableNoun
+  rewrites:
+    'several|few|various|numerous|these|those|other|previous|recent|some|@pluralNumber ADJ* [researches] have|are|were|show|suggest|indicate': studies
+    'several|few|various|numerous|@pluralNumber ADJ* [researches|research] !NOUN&!ADJ&!and': studies
+    'several|few|various|numerous|@pluralNumber [(advices|informations|equipments|furnitures|evidences|softwares|luggages|feedbacks)]': pieces of $1.singular
+  message: This noun cannot be counted. Count “studies” or “pieces of” it.
+  example: We read three researches on the topic.
+  corrected: We read three studies on the topic.
+  counterExample: We read three research papers.

@@ -305,6 +305,14 @@
     '^ in|over recent|the last|past? few|NUM? years|months|decades ,? <pluralSubject> [(increase|grow|change|become|rise|improve|decrease)]': have $1.participle
     '^ in recent years|months ,? there [is|was]': has been
     '^ in recent years|months ,? there [are|were]': have been
+    '^ in|over|during|for the last|past few|NUM? @timeUnit ,? <nounPhrase> <prepositionalPhrase>? @midAdverb? [(:thirdPerson&VERB&!is&!has)]': has $1.participle
+    '^ in|over|during|for the last|past few|NUM? @timeUnit ,? <nounPhrase> <prepositionalPhrase>? [is (:gerund)]': has been $1
+    '^ in|over|during|for the last|past few|NUM? @timeUnit ,? <subject> <prepositionalPhrase>? [are|am (:gerund)]': have been $1
+    '^ in|over|during|for the last|past few|NUM? @timeUnit ,? i|we|they|:plural [(:base&VERB&!:participle&!have)]': have $1.participle
+    '^ in recent @timePlural ,? <nounPhrase> <prepositionalPhrase>? @midAdverb? [(:thirdPerson&VERB&!is&!has)]': has $1.participle
+    '^ so|until|up far|now|to now? ,? <nounPhrase> [(:thirdPerson&VERB&!is&!has&!seems&!looks&!works)]': has $1.participle
+    '^ <singularSubject> [(increases|grows|rises|falls|changes|improves|decreases)] ADV? over|in|during the last|past': has $1.participle
+  unless: '^ in the last @timeUnit&:singular'
   message: For a change that reaches the present, use the present perfect.
   example: In recent years, the market grows.
   corrected: In recent years, the market has grown.

@@ -25,6 +25,11 @@
     - 'with a view to [(:base&VERB)]'
     - 'approach|key|alternative to [(solve|improve|learn|teach|achieve|build|manage)]'
     - 'prior to [(:base&:mostlyVerb)]'
+    - '@personNoun|staff|PROPN is|are|was|were not? @midAdverb? used|accustomed to [(work|live|speak|deal|get|drive|have|be|wake|travel|receive|handle|do|use)]'
+    - 'be~ accustomed to [(:base&VERB)]'
+    - 'be~ open to [(discuss|relocate|work|negotiate|learn|try|consider)]'
+    - 'admit~|confess~ to [(:base&:mostlyVerb)]'
+    - 'commitment|dedication|addiction|objection to [(:base&:mostlyVerb)] @determiner|ADJ|:plural'
   suggestion: '$1.gerund'
   unless: 'they are used to manage|write|get|drive|present|deal'
   message: Here “to” is a preposition, so the verb after it takes the -ing form.

@@ -115,3 +115,105 @@
   example: I have the form and will return the same today.
   corrected: I have the form and will return it today.
   counterExample: Both plans cost the same.
+
+- id: sensible-data
+  patternId: falseFriend
+  rewrites:
+    'data|information|topic|subject|issue|documents|files|details|records be~ @degreeAdverb|highly? [sensible]': sensitive
+    'highly|commercially|politically|culturally [sensible]': sensitive
+    'sounds|seems|be~ a? @degreeAdverb? [sensitive] decision|idea|choice|solution|plan': sensible
+  message: “Sensible” means showing good judgement. Private or delicate things are “sensitive”.
+  phrase:
+    term: sensitive
+    definition: needing care, because it is private or may upset people
+  example: This information is highly sensible.
+  corrected: This information is highly sensitive.
+  counterExample: That plan is sensible.
+
+- id: concurrent-competitor
+  patternId: falseFriend
+  match: '@possessive|main|biggest|direct|strong|our|the ADJ* [(concurrent|concurrents)] AUX|VERB&!:gerund&!:participle|$|,|ADP'
+  suggestion: competitor~1
+  message: “Concurrent” means happening at the same time. A rival company is a “competitor”.
+  phrase:
+    term: competitor
+    definition: a company that sells to the same customers
+  example: Our biggest concurrent has cut its prices.
+  corrected: Our biggest competitor has cut its prices.
+  counterExample: The concurrent sessions start at two.
+
+- id: invented-romance-word
+  patternId: falseFriend
+  rewrites:
+    '[evidentiate~|evidenciate~]': highlight~
+    '[planificate~|planify~]': plan~
+    '[planification]': planning
+    '[explicate~] to|why|how': explain~
+    '[constate~|constatate~]': note~
+    '[effectuate~] a|the payment|transfer|change': make~
+    '[concretize~]': finalize~
+    '[valorize~|valorate~]': value~
+    '[potentiate~|potenciate~] @possessive': strengthen~
+    '[recopilate~]': collect~
+    '[comprobate~]': check~
+    '[solicitate~]': request~
+    '[confortable]': comfortable
+    '[responsability]': responsibility
+    '[aportation~]': contribution~
+    '[capacitation]': training
+    '[conformated]': formed
+    '[determinated]': determined
+    '[implicate~] that': imply~
+    '[expose~] @possessive|the ideas|arguments|results|opinion|findings': present~
+  message: This looks like a word in other languages, but English uses a different one here.
+  example: The figures evidentiate the need for change.
+  corrected: The figures highlight the need for change.
+  counterExample: The figures expose a weakness.
+
+- id: compliment-for-complement
+  patternId: confusedWords
+  rewrites:
+    'NOUN&!@personNoun|they|which|that|to|will [compliment~] each|one other|another': complement~
+    'NOUN&!@personNoun&!@collective|which|to|will|would [compliment~] the|our|this|these|existing ADJ* NOUN? data|results|findings|study|analysis|approach|method~|skills|services|products|work|research|course|system': complement~
+    'skills|methods|approaches|data be~ [complimentary]': complementary
+  unless: 'compliment~ _* on'
+  message: To “compliment” is to praise. To “complement” is to add to something and complete it.
+  phrase:
+    term: complement
+    definition: to add to something in a way that improves it
+  example: The two methods compliment each other.
+  corrected: The two methods complement each other.
+  counterExample: She complimented our work.
+
+- id: academic-confusables
+  patternId: confusedWords
+  rewrites:
+    'results|data|findings|study|evidence [infer~] that': imply~
+    '[precede~] with|to the|our|payment|checkout': proceed~
+    '[insure~] that': ensure~
+    '[illicit] a|an|the|more response~|feedback|reaction|information': elicit
+    '@determiner|ADJ [(incidence|incidences)] happened|occurred': incident~1
+    '[in site|insite] into': insight
+    '[formally] known as': formerly
+    '[discreet] values|units|categories|steps|variables': discrete
+    '[personnel] opinion|information|life|experience|reasons': personal
+    '[moral] of the team|staff|employees': morale
+    'team|staff|employee [moral] $|,|AUX': morale
+    '[stationary] supplies|shop|order': stationery
+    '[device~&VERB] a plan|strategy|method|way': devise~
+    '[sight~|site~&VERB] a|the|several|your source~|study|studies|reference~': cite~
+  message: These two words look alike, but they have different meanings.
+  example: Please insure that the door is locked.
+  corrected: Please ensure that the door is locked.
+  counterExample: Please insure the car.
+
+- id: number-of-us
+  patternId: literalTranslation
+  rewrites:
+    '[we are (NUM)] in|on|at the|our|this|my': there are $1 of us
+    '[we were (NUM)] in|on|at the|our|this|my': there were $1 of us
+  unless: 'are|were :year'
+  message: To say how many people are in a group, English says “there are five of us”.
+  example: We are four in the design team.
+  corrected: There are four of us in the design team.
+  counterExample: We are four days late.

@@ -168,3 +168,35 @@
   example: This bug has big priority.
   corrected: This bug has high priority.
   counterExample: This is a big quality problem.
+
+- id: fill-a-gap
+  patternId: verbCollocation
+  match:
+    - '[cover~|complete~|full] a|the|this|these|that ADJ* NOUN? gap~ in'
+    - '[cover~|complete~] a|the|this ADJ? vacancy|vacancies'
+  suggestion: fill~
+  message: You “fill” a gap or a vacancy.
+  phrase:
+    term: fill a gap
+    definition: to provide something that is missing
+  example: Our paper covers a gap in the research.
+  corrected: Our paper fills a gap in the research.
+  counterExample: The paper covers a wide area.
+
+- id: academic-verb-collocations
+  patternId: verbCollocation
+  rewrites:
+    '[give~|put~] some|new|more? light on': shed~
+    '[make~|do~] a|the|this ADJ? hypothesis|theory that': propose~
+    '[make~|do~|give~] emphasis|importance on': place~
+    '[make~|do~] a|an ADJ? influence|effect on': have~
+    '[take~|get~] a|an|the ADJ? advantage over': gain~
+    '[make~|do~] the|a? ADJ? foundation~|groundwork for': lay~
+    '[open~|make~] the way for': pave~
+  message: 'Academic English has a fixed verb for this noun: shed light on, place emphasis on, lay the groundwork for.'
+  phrase:
+    term: shed light on
+    definition: to help to explain something
+  example: These results give light on the cause.
+  corrected: These results shed light on the cause.
+  counterExample: These lamps give light to the room.

@@ -88,6 +88,18 @@ describe('spans', () => {
   });
 });
 
+describe('two faults side by side', () => {
+  it('keeps both corrections when both are needed', async () => {
+    expect(await correctWriting("She don't likes it.")).toBe("She doesn't like it.");
+  });
+
+  it('drops a correction that its neighbor makes wrong', async () => {
+    expect(await correctWriting('He denied to take the money.')).toBe(
+      'He refused to take the money.',
+    );
+  });
+});
+
 describe('spelling', () => {
   it.each([
     ['We recieved your mesage.', 'We received your message.'],

@@ -8,12 +8,12 @@ import { createHarperItems } from './harper/create-harper-items';
 import { createHarperDictionary, createHarperLinter } from './harper/harper-linter';
 import { loadHarperRuleGroups } from './harper/harper-rules';
 import { maskLiterals } from './literal-spans';
-import { type DraftContext, findRuleItems } from './rules/find-rule-items';
+import type { DraftContext } from './rules/find-rule-items';
+import { findSentenceItems } from './rules/find-sentence-items';
 import { loadRuleDefinitions } from './rules/rule-definitions';
 import { createRuleIndex } from './rules/rule-index';
 import { selectDisjointItems } from './select-items';
 import { findSpellingItems } from './spelling/find-spelling-items';
-import { analyzeSentence } from './words/analyze-sentence';
 
 /** Returns the candidate items of one normalized line, in priority order. They may overlap. */
 export type ParagraphChecker = (text: string, context: DraftContext) => Promise<CheckerItem[]>;
@@ -43,7 +43,7 @@ export async function createParagraphChecker(): Promise<ParagraphChecker> {
     const surfaceItems = (await findSurfaceItems(maskedText)).filter(isEditable);
     const ruleItems = findAfterCorrections(maskedText, surfaceItems, (paragraph) =>
       splitSentences(paragraph).flatMap((sentence) =>
-        findRuleItems(ruleIndex, { paragraph, words: analyzeSentence(sentence) }, context),
+        findSentenceItems(ruleIndex, sentence, context),
       ),
     ).filter(isEditable);
     return [

@@ -6,7 +6,7 @@ import { repairEdit } from './repair-edit';
 function applyRepairedEdit(markedText: string, suggestion: string): string {
   const text = markedText.replace(/[[\]]/g, '');
   const span = { start: markedText.indexOf('['), end: markedText.indexOf(']') - 1 };
-  const edit = repairEdit(text, { ...span, suggestion }, 0);
+  const edit = repairEdit(text, { ...span, suggestion });
   return text.slice(0, edit.start) + edit.suggestion + text.slice(edit.end);
 }
 

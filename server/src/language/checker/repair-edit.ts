@@ -16,13 +16,13 @@ const IRREGULAR_NEGATIONS: [RegExp, string][] = [
 ];
 
 /**
- * Adjusts `edit` so that applying it to `text` leaves whole words, single spaces, the right
- * `a` or `an` and a capital at `sentenceStart`. The span grows only where a neighbor must change.
+ * Adjusts `edit` so that applying it to the sentence `text` leaves whole words, single spaces, the right
+ * `a` or `an` and an opening capital. The span grows only where a neighbor must change.
  */
-export function repairEdit(text: string, edit: TextEdit, sentenceStart: number): TextEdit {
+export function repairEdit(text: string, edit: TextEdit): TextEdit {
   const suggestion = edit.suggestion.replace(/ +/g, ' ').replace(/ (?=[,.;:?!])/g, '');
   const wholeWordEdit = coverContractions(text, { ...edit, suggestion: suggestion.trim() });
-  const opensSentence = !/[\p{L}\p{N}]/u.test(text.slice(sentenceStart, wholeWordEdit.start));
+  const opensSentence = !/[\p{L}\p{N}]/u.test(text.slice(0, wholeWordEdit.start));
   const repairedEdit = repairSpaces(
     text,
     repairArticles(text, opensSentence ? coverNewOpener(text, wholeWordEdit) : wholeWordEdit),

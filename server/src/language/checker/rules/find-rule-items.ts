@@ -1,6 +1,6 @@
 import type { CheckerDraft, CheckerItem } from '../checker-item';
 import { repairEdit } from '../repair-edit';
-import type { Word } from '../words/analyze-sentence';
+import { analyzeSentence, type Word } from '../words/analyze-sentence';
 import { fillTemplate } from './fill-template';
 import { findMatches, type PatternMatch } from './match-pattern';
 import type { RuleDefinition } from './rule-definitions';
@@ -10,24 +10,21 @@ import type { TokenPattern } from './token-pattern';
 /** What a text is for. Null for a text that is not a draft. */
 export type DraftContext = Pick<CheckerDraft, 'type' | 'audience'> | null;
 
-export interface AnalyzedSentence {
-  /** The text that the offsets of `words` refer to. */
-  paragraph: string;
-  words: Word[];
-}
+const UNCONVERTED_CAPTURE = /\$\d(?!\.\w)/;
 
-/** Returns the items of every matching rule in priority order. They may overlap. */
+/** Returns the items of every rule that matches `sentence`, in priority order. They may overlap. */
 export function findRuleItems(
   ruleIndex: RuleIndex,
-  sentence: AnalyzedSentence,
+  sentence: string,
   context: DraftContext,
 ): CheckerItem[] {
-  return ruleIndex(sentence.words)
+  const words = analyzeSentence(sentence);
+  return ruleIndex(words)
     .filter(({ definition }) => fitsContext(definition, context))
     .flatMap((rule) =>
-      findMatches(rule.pattern, sentence.words)
-        .filter((match) => meetsConditions(rule, match, sentence.words))
-        .flatMap((match) => createItem(rule, match, sentence) ?? []),
+      findMatches(rule.pattern, words)
+        .filter((match) => meetsConditions(rule, match, words))
+        .flatMap((match) => createItem(rule, match, sentence, words) ?? []),
     );
 }
 
@@ -52,7 +49,8 @@ function meetsConditions(rule: CompiledRule, match: PatternMatch, words: Word[])
 function createItem(
   { definition, suggestion }: CompiledRule,
   match: PatternMatch,
-  { paragraph, words }: AnalyzedSentence,
+  sentence: string,
+  words: Word[],
 ): CheckerItem | null {
   const highlightedWords = words
     .slice(match.marks['['] ?? match.startIndex, match.marks[']'] ?? match.endIndex)
@@ -60,9 +58,7 @@ function createItem(
   const start = highlightedWords[0]?.start;
   const end = highlightedWords.at(-1)?.end;
   if (start === undefined || end === undefined) return null;
-  if (definition.category === 'grammar' && highlightedWords.every(({ isName }) => isName)) {
-    return null;
-  }
+  if (definition.category === 'grammar' && altersName(highlightedWords, suggestion)) return null;
 
   const item = {
     category: definition.category,
@@ -73,8 +69,13 @@ function createItem(
   };
   if (suggestion === undefined) return { ...item, start, end, suggestion: null };
   const edit = { start, end, suggestion: fillTemplate(suggestion, match, words) };
-  const repairedEdit = repairEdit(paragraph, edit, words[0]?.start ?? 0);
+  const repairedEdit = repairEdit(sentence, edit);
   const changesText =
-    repairedEdit.suggestion !== paragraph.slice(repairedEdit.start, repairedEdit.end);
+    repairedEdit.suggestion !== sentence.slice(repairedEdit.start, repairedEdit.end);
   return changesText ? { ...item, ...repairedEdit } : null;
+}
+
+/** A rule may add a word or a comma beside a name, but may not change the name itself. */
+function altersName(highlightedWords: Word[], suggestion: string | undefined): boolean {
+  return highlightedWords.every(({ isName }) => isName) && !UNCONVERTED_CAPTURE.test(suggestion ?? '');
 }

@@ -6,7 +6,7 @@ import { findMatches } from './match-pattern';
 import { parseTokenPattern } from './token-pattern';
 
 function fillEachMatch(source: string, template: string, text: string): string[] {
-  const words = analyzeSentence({ text, start: 0, end: text.length });
+  const words = analyzeSentence(text);
   return findMatches(parseTokenPattern(source), words).map((match) =>
     fillTemplate(template, match, words),
   );

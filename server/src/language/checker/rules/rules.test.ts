@@ -5,8 +5,7 @@ import { normalizeTypography } from '../../text/tokenize';
 import type { CheckerItem } from '../checker-item';
 import { applyItems } from '../corrected-text';
 import { selectDisjointItems } from '../select-items';
-import { analyzeSentence } from '../words/analyze-sentence';
-import { findRuleItems } from './find-rule-items';
+import { findSentenceItems } from './find-sentence-items';
 import { loadRuleDefinitions, type RuleDefinition } from './rule-definitions';
 import { createRuleIndex } from './rule-index';
 
@@ -15,10 +14,9 @@ const ruleIndex = createRuleIndex(rules);
 
 /** Runs every rule on `text`, in a draft that `rule` applies to. */
 function findItems(rule: RuleDefinition, text: string): CheckerItem[] {
-  const paragraph = normalizeTypography(text);
   const context = { type: rule.draftTypes?.[0] ?? 'prompt', audience: rule.audiences?.[0] ?? null };
-  return splitSentences(paragraph).flatMap((sentence) =>
-    findRuleItems(ruleIndex, { paragraph, words: analyzeSentence(sentence) }, context),
+  return splitSentences(normalizeTypography(text)).flatMap((sentence) =>
+    findSentenceItems(ruleIndex, sentence, context),
   );
 }
 

@@ -1,5 +1,4 @@
 import { isCapitalized } from '../../text/letter-case';
-import type { Sentence } from '../../text/split-sentences';
 import { type PartOfSpeech, type Token, tokenizeText } from '../../text/tokenize';
 import { findLexiconEntry, isPlausibleAs, type LexiconEntry, type OpenClass } from './lexicon';
 
@@ -17,16 +16,14 @@ const OPEN_CLASSES: OpenClass[] = ['NOUN', 'VERB', 'ADJ', 'ADV'];
 /** Rarer words at the start of a sentence are left as names. */
 const MIN_COMMON_WORD_WEIGHT = 3;
 
-/** Returns the words of `sentence` between two empty boundary words, with paragraph offsets. */
-export function analyzeSentence(sentence: Sentence): Word[] {
-  const tokens = joinCompounds(tokenizeText(sentence.text).flatMap(splitCannot));
+/** Returns the words of `sentence` between two empty boundary words. */
+export function analyzeSentence(sentence: string): Word[] {
+  const tokens = joinCompounds(tokenizeText(sentence).flatMap(splitCannot));
   const firstWordIndex = tokens.findIndex(({ text }) => /[\p{L}\p{N}]/u.test(text));
   const words = tokens.map((token, index): Word => {
     const lowercase = token.text.toLowerCase();
     const word = {
       ...token,
-      start: sentence.start + token.start,
-      end: sentence.start + token.end,
       lowercase,
       entry: findLexiconEntry(lowercase) ?? findLexiconEntry(token.normal),
       isName: index !== firstWordIndex && token.text !== 'I' && isCapitalized(token.text),
@@ -34,9 +31,9 @@ export function analyzeSentence(sentence: Sentence): Word[] {
     return { ...word, partOfSpeech: correctTag(word, tokens[index + 1]) };
   });
   return [
-    createBoundary(SENTENCE_START, sentence.start),
+    createBoundary(SENTENCE_START, 0),
     ...words,
-    createBoundary(SENTENCE_END, sentence.end),
+    createBoundary(SENTENCE_END, sentence.length),
   ];
 }
 

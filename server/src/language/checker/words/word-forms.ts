@@ -75,6 +75,7 @@ export const WORD_CONVERSIONS: Record<string, (word: Word) => string> = {
 
 /** Returns `lemma` in the number or verb form of `model`, which follows `precedingWords`. */
 export function inflectLike(lemma: string, model: Word, precedingWords: Word[]): string {
+  if (!model.entry && model.lemma !== 'be') return inflectBySuffix(lemma, model);
   const isVerb = model.lemma === 'be' || getVerbForms(model).length > 0;
   if (!isVerb || (model.partOfSpeech === 'NOUN' && isPlural(model))) {
     return isPlural(model) ? pluralizeNoun(lemma) : lemma;
@@ -85,6 +86,14 @@ export function inflectLike(lemma: string, model: Word, precedingWords: Word[]):
   );
   const form = chooseVerbForm(model, previousWord);
   return lemma === 'be' ? conjugateBe(form, previousWord) : conjugateVerb(lemma)[form];
+}
+
+/** For a model that is not an English word, such as `planificated`. */
+function inflectBySuffix(lemma: string, { lowercase }: Word): string {
+  const { past, gerund, thirdPerson } = conjugateVerb(lemma);
+  if (lowercase.endsWith('ed')) return past;
+  if (lowercase.endsWith('ing')) return gerund;
+  return /[^s]s$/.test(lowercase) ? thirdPerson : lemma;
 }
 
 function chooseVerbForm(model: Word, previousWord: Word | undefined): VerbForm {
