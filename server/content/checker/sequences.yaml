@@ -73,3 +73,5 @@ clauseOpener:
   - 'even though|if'
   - 'as soon|long as'
   - 'if|when|although|though|because|while|unless|once|whenever|since|after|before|as'
+upToComma:
+  - '!,* !,*'

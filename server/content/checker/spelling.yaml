@@ -32,6 +32,14 @@ corrections:
   bussiness: business
   definately: definitely
   eachother: each other
+  brang: brought
+  unability: inability
+  unpossible: impossible
+  unpolite: impolite
+  unformal: informal
+  unefficient: inefficient
+  unexperienced: inexperienced
+  unconvenient: inconvenient
   datas: data
   fastly: fast
   everytime: every time

@@ -37,3 +37,14 @@ timeNoun: >-
   @timeUnit @weekday time~ morning~ afternoon~ evening~ night~ weekend~ today tomorrow yesterday
   tonight summer winter spring autumn term century
 clauseWord: '!PUNCT&!SCONJ&!i&!we&!he&!she&!they&!@whWord&!CCONJ that&DET'
+personSubject: i you he she we they
+baseFormSubject: i you we they
+# A word that neither is a verb nor starts another clause.
+nonVerb: '!,&!CCONJ&!SCONJ&!VERB&!AUX'
+# A word that can stand between a verb and a time expression that dates that verb.
+beforePastTime: '@nonVerb&!since&!that&!which&!who&!from&!for&!than&!of'
+sentenceAdverb: >-
+  however therefore moreover furthermore nevertheless nonetheless consequently meanwhile
+  additionally firstly secondly thirdly lastly finally unfortunately fortunately actually besides
+  otherwise similarly likewise personally honestly obviously hopefully basically overall also
+  nowadays anyway luckily sadly surprisingly interestingly generally indeed instead thus hence

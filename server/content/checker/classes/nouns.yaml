@@ -51,7 +51,8 @@ country: >-
   berlin madrid tokyo
 uncountablePlural: >-
   advices informations feedbacks equipments furnitures luggages homeworks softwares evidences
-  knowledges researches stuffs
+  knowledges researches stuffs baggages houseworks hardwares machineries guidances slangs traffics
+  courseworks paperworks pollutions sceneries garbages jewelries clothings documentations
 # Never uncountable, and rarely the first word of a compound noun.
 alwaysCountable: >-
   problem question idea job car meeting mistake decision solution suggestion proposal example
@@ -60,3 +61,9 @@ alwaysCountable: >-
   invoice meal ticket discount refund list link bug goal topic article essay degree conference
   workshop option request complaint summary challenge habit reminder extension scholarship report
   plan project reason computer company place
+pluralNoun: NOUN&:plural&!@singularInS
+takesSome: >-
+  advice information feedback equipment evidence research homework luggage furniture software
+  guidance progress news
+# After a noun, a sign that the noun only modifies another: "a research assistant".
+compoundContinuation: NOUN PROPN ADJ and or :gerund :mostlyNoun

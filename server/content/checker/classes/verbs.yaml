@@ -17,3 +17,7 @@ takesObjectAndInfinitive: >-
 intransitiveParticiple: >-
   happened occurred appeared disappeared arrived existed died belonged consisted depended remained
   emerged arisen seemed
+# A base form that is unlikely to be a noun or a participle.
+baseVerb: ':base&:mostlyVerb&!:participle&!@modal&!like'
+# A form that can only be the present tense without -s, when it follows a subject.
+presentVerb: ':base&!:past&!be&!@modal'

@@ -1,10 +1,10 @@
 - id: third-person-pronoun
   patternId: subjectVerbAgreement
   match:
-    - 'he|she @midAdverb* [(:base&!:past&!@modal&!be)]'
-    - '<clauseStart> it|this @midAdverb* [(:base&!:past&!@modal&!be&:mostlyVerb)] !@auxiliary&!VERB&!of|:participle|:gerund'
-    - '<clauseStart> it @midAdverb* [(:base&!:past&!@modal&!be)]'
-    - 'and|that|so|, it @midAdverb* [(:base&!:past&!@modal&!be&VERB|have|do)]'
+    - 'he|she @midAdverb* [(@presentVerb)]'
+    - '<clauseStart> it|this @midAdverb* [(@presentVerb&:mostlyVerb)] !@auxiliary&!VERB&!of|:participle|:gerund'
+    - '<clauseStart> it @midAdverb* [(@presentVerb)]'
+    - 'and|that|so|, it @midAdverb* [(@presentVerb&VERB|have|do)]'
   suggestion: '$1.thirdPerson'
   unless:
     - '@modal|do~|to not? he|she|it|this _'
@@ -59,8 +59,8 @@
     'people|children|women|men @midAdverb? [(:thirdPerson&VERB&!is|has|does)]': '$1.base'
     '<clauseStart> <pluralSubject> who|that|which VERB|AUX !,&!AUX&!VERB&!SCONJ&!that&!who&!which&!CCONJ* [is]': are
     '<clauseStart> <pluralSubject> who|that|which VERB|AUX !,&!AUX&!VERB&!SCONJ&!that&!who&!which&!CCONJ* [(has|needs|tends)]': '$1.base'
-    '^ <pluralSubject> that|which? i|we|you|they have? :past|:participle me|us|you? <pastTime>? [is]': are
-    '^ <pluralSubject> that|which? i|we|you|they have? :past|:participle me|us|you? <pastTime>? [was]': were
+    '^ <pluralSubject> that|which? @baseFormSubject have? :past|:participle me|us|you? <pastTime>? [is]': are
+    '^ <pluralSubject> that|which? @baseFormSubject have? :past|:participle me|us|you? <pastTime>? [was]': were
     '^ both <nounPhrase> and <nounPhrase> [is]': are
     '^ both <nounPhrase> and <nounPhrase> [was]': were
     '^ both <nounPhrase> and <nounPhrase> [has]': have
@@ -68,9 +68,13 @@
     '^ @possessive|the @personNoun and @possessive|the? @personNoun|i [was]': were
     '^ @possessive|the @personNoun and @possessive|the? @personNoun|i [has]': have
     '<clauseStart> the police|criteria|phenomena [is]': are
-    '<clauseStart> a number|lot|couple|few of? ADJ* NOUN? NOUN&:plural&!@singularInS [is]': are
-    '<clauseStart> a number|lot|couple|few of? ADJ* NOUN? NOUN&:plural&!@singularInS [was]': were
-    '<clauseStart> a number|lot|couple|few of? ADJ* NOUN? NOUN&:plural&!@singularInS [has]': have
+    '<clauseStart> a number|lot|couple|few of? ADJ* NOUN? @pluralNoun [is]': are
+    '<clauseStart> a number|lot|couple|few of? ADJ* NOUN? @pluralNoun [was]': were
+    '<clauseStart> a number|lot|couple|few of? ADJ* NOUN? @pluralNoun [has]': have
+    '<clauseStart> the|a majority|rest of the|@possessive? ADJ* NOUN&:plural [(:thirdPerson&!is&VERB|has)]': '$1.base'
+    '<clauseStart> NUM percent|% of the|@possessive? ADJ* @pluralNoun [(has|does|:thirdPerson&!is&VERB)]': '$1.base'
+    '<clauseStart> NUM percent|% of the|@possessive? ADJ* @pluralNoun [is]': are
+    '<clauseStart> NUM percent|% of the|@possessive? ADJ* @pluralNoun [was]': were
   unless:
     - '^ :gerund'
     - 'ADP|:gerund|to @determiner? ADJ* people|children|women|men'
@@ -96,6 +100,13 @@
     '<clauseStart> <singularSubject> @midAdverb? [(:base&!:past&!be&!like&!@modal&VERB)] a|an|the|@possessive|me|us|him|them|that': '$1.thirdPerson'
     '<clauseStart> <singularSubject> <prepositionalPhrase>+ @midAdverb? [(:base&!:past&!:canBeNoun&VERB&!@modal)]': '$1.thirdPerson'
     '<clauseStart> <singularSubject> <prepositionalPhrase>* @midAdverb? [(depend|consist|seem|contain|include|require|suggest|indicate|belong|provide|allow|show|need|mean|affect|explain|describe)] on|of|to|that|@determiner|@objectPronoun|NUM|several|many|more': '$1.thirdPerson'
+    '<clauseStart> ADJ+ @uncountable [(have|do)]': '$1.thirdPerson'
+    '<clauseStart> ADJ+ @uncountable [are]': is
+    '<clauseStart> ADJ* @uncountable [(show|suggest|indicate|confirm|reveal|support)] that|@determiner': '$1.thirdPerson'
+    '^ table|figure|chapter|section|appendix NUM [(show|present|summarize|illustrate|describe|list|compare|give)]': '$1.thirdPerson'
+    '<clauseStart> <singularSubject> @midAdverb? [(reveal|examine|explore|investigate|discuss|argue|present|aim|focus|demonstrate|confirm|highlight|offer|cover)] NUM|@determiner|that|to|on|how|whether|several': '$1.thirdPerson'
+    '<clauseStart> the|this|our company|government|department|organization [(have)] VERB its': has
+    '<clauseStart> a|the ADJ* set|list of <nounPhrase> [were]': was
   unless:
     - '@bareInfinitiveVerb that'
     - 'how|why|where|when <singularSubject> do|are <subject>'
@@ -125,7 +136,7 @@
 - id: everyone-singular
   patternId: subjectVerbAgreement
   rewrites:
-    '<clauseStart> @indefinitePronoun else? <prepositionalPhrase>? @midAdverb? [(:base&!:past&!be&!@modal&VERB|have|do)]': '$1.thirdPerson'
+    '<clauseStart> @indefinitePronoun else? <prepositionalPhrase>? @midAdverb? [(@presentVerb&VERB|have|do)]': '$1.thirdPerson'
     'everyone|everybody|nobody|everything [are]': is
     'everyone|everybody|nobody|everything [were]': was
   unless:
@@ -158,13 +169,13 @@
   patternId: subjectVerbAgreement
   rewrites:
     'there [is&!:contracted] @midAdverb? so|too? many|several|few|numerous|@pluralNumber !@timePlural': are
-    'there [is] @midAdverb? some|no|any? ADJ* NOUN&:plural&!@singularInS !NOUN&!''s': are
-    'there [is&!:contracted] a lot|few|couple of? ADJ* NOUN&:plural&!@singularInS !NOUN': are
+    "there [is] @midAdverb? some|no|any? ADJ* @pluralNoun !NOUN&!'s": are
+    'there [is&!:contracted] a lot|few|couple of? ADJ* @pluralNoun !NOUN': are
     'there [was] @midAdverb? so|too? many|several|few|numerous|@pluralNumber': were
-    'there [was] @midAdverb? some|no|any? ADJ* NOUN&:plural&!@singularInS !NOUN&!''s': were
-    'there [was] a lot|few|couple of? ADJ* NOUN&:plural&!@singularInS !NOUN': were
+    "there [was] @midAdverb? some|no|any? ADJ* @pluralNoun !NOUN&!'s": were
+    'there [was] a lot|few|couple of? ADJ* @pluralNoun !NOUN': were
     'there [has] been many|several|@pluralNumber': have
-    'there [has] been some|no? ADJ* NOUN&:plural&!@singularInS !NOUN': have
+    'there [has] been some|no? ADJ* @pluralNoun !NOUN': have
     'there [are] a|an ADJ&!few&!good&!great* @countable&!@collective !NOUN&!and&!,': is
     'there [are] some|no|much? @uncountable !NOUN&!and&!,': is
     'there [have] been a|an ADJ&!few&!good* NOUN&:singular&!@collective !NOUN&!and&!,': has
@@ -174,6 +185,7 @@
   unless:
     - 'there is|was _? _? _? @uncountablePlural'
     - 'there is|was no|some? ADJ* need|means|point'
+    - 'is&:contracted lots|loads|tons'
   message: After “there”, the verb matches the noun that follows it.
   example: There is many reasons for the delay.
   corrected: There are many reasons for the delay.
@@ -182,11 +194,11 @@
 - id: relative-verb
   patternId: subjectVerbAgreement
   rewrites:
-    'NOUN&:plural&!@singularInS who|that|which @midAdverb? [(:thirdPerson&!is&VERB|has|does)]': '$1.base'
-    'NOUN&:plural&!@singularInS who|that|which [is&!:contracted]': are
-    'NOUN&:plural&!@singularInS who [was]': were
-    'a|an|every ADJ* NOUN&:singular&!@collective who|that|which @midAdverb? [(:base&!:past&!be&!@modal&VERB&:mostlyVerb|have|do)]': '$1.thirdPerson'
-    'someone|anyone|everyone|person who @midAdverb? [(:base&!:past&!be&!@modal&VERB|have|do)]': '$1.thirdPerson'
+    '@pluralNoun who|that|which @midAdverb? [(:thirdPerson&!is&VERB|has|does)]': '$1.base'
+    '@pluralNoun who|that|which [is&!:contracted]': are
+    '@pluralNoun who [was]': were
+    'a|an|every ADJ* NOUN&:singular&!@collective who|that|which @midAdverb? [(@presentVerb&VERB&:mostlyVerb|have|do)]': '$1.thirdPerson'
+    'someone|anyone|everyone|person who @midAdverb? [(@presentVerb&VERB|have|do)]': '$1.thirdPerson'
     'people|those|students|employees who @midAdverb? [(:thirdPerson&!is)]': '$1.base'
   unless:
     - 'ADP|and|to @determiner|DET? ADJ|NOUN|PROPN|NUM|VERB* NOUN that|which'
@@ -201,10 +213,10 @@
   rewrites:
     '^ @whWord? [do] not? he|she': does
     '^ @whWord? [do] it|this|anyone|everyone :base&:mostlyVerb': does
-    '^ @whWord? [does] not? i|you|we|they': do
-    '^ @whWord? [has] not? i|you|we|they': have
+    '^ @whWord? [does] not? @baseFormSubject': do
+    '^ @whWord? [has] not? @baseFormSubject': have
     '^ @whWord? [is] there any|many|some ADJ* :plural&!@singularInS !NOUN': are
-    'here [is&!:contracted] the|some|my|our|@pluralNumber ADJ* NOUN? NOUN&:plural&!@singularInS !NOUN&!''s': are
+    "here [is&!:contracted] the|some|my|our|@pluralNumber ADJ* NOUN? @pluralNoun !NOUN&!'s": are
   message: The verb has to match the subject that comes after it.
   example: Do she work on Fridays?
   corrected: Does she work on Fridays?

@@ -1,7 +1,7 @@
 - id: article-before-profession
   patternId: missingArticle
   match:
-    - 'i|he|she|you am|is|was|are|were|became @midAdverb|not? [(ADJ* NOUN? @profession)] !NOUN&!''s&!PROPN'
+    - "i|he|she|you am|is|was|are|were|became @midAdverb|not? [(ADJ* NOUN? @profession)] !NOUN&!'s&!PROPN"
     - 'work~|job|career|position|role|experience as [(ADJ* NOUN? @profession|manager|assistant)] !NOUN&!of'
     - 'become~|be [(ADJ* @profession&!expert)] $|,|and|in|at'
   suggestion: a $1
@@ -23,6 +23,7 @@
     - 'give~|send~|offer~ @personObject [(ADJ* @alwaysCountable|call|hand)] $|,|ADP|to'
     - '@modal|to :base&VERB&!be [(ADJ+ @alwaysCountable)] $|,|ADP|to|that'
     - 'give~|gave|offer~|propose~|submit~|conduct~|reach~|take~|took|face~|sign~|hire~|open~|start~|launch~|develop~|build~|provide~ [(@degreeAdverb? ADJ* @alwaysCountable&!place&!way)] $|,|ADP|to|that'
+    - 'send~|attach~|need~|make~|keep~|have~ @personObject? [(ADJ* copy)] of'
   suggestion: a $1
   unless:
     - 'same|first|last|next|only|:superlative|main|other|most|more|enough|less|little|much|own|second|following|many|few|several _? @alwaysCountable'
@@ -36,6 +37,7 @@
     - 'have~ reason'
     - ':name'
     - 'are|were @midAdverb? very? ADJ+'
+    - 'take~ issue'
   message: A singular countable noun needs a word such as “a” or “the” before it.
   example: I have question about the contract.
   corrected: I have a question about the contract.
@@ -66,10 +68,15 @@
     - 'in|to|from|across|of [(middle east)] !NOUN'
     - '^ [(united states|kingdom|nations)] AUX|VERB'
     - '^ [(uk|usa|eu|netherlands|internet)] is|has|was|will'
+    - 'thank~ you? for [(ADJ? information|update|invitation|opportunity|reminder|reply|response|explanation|clarification)] $|,|to'
+    - 'of|in|with|to|from|on [(contract|report|project|client|meeting|document|presentation)] $|yesterday|today|tomorrow'
   suggestion: the $1
   unless:
     - 'at|with best|worst|highest|lowest'
     - '@finiteBe only'
+    - 'out|breach|terms|type|kind|sort|point|end of contract|project|meeting|document|company|report|client|presentation'
+    - 'on|in contract|report|company'
+    - 'VERB|ADJ|NOUN|PRON to contract|report|project|document|meeting'
   message: 'Use “the” when there is only one: the same, the best, the first, the internet.'
   example: We had same problem last year.
   corrected: We had the same problem last year.
@@ -115,13 +122,15 @@
     'have~ [the|a] breakfast|lunch|dinner $|,|with|at|together': ''
     'in [the] general|particular|addition|fact|conclusion ,': ''
     'speak~|learn~|study~|teach~ [the] @language !NOUN&!PROPN&!ADJ': ''
-    'in|to|from|visit~ [the] @country !NOUN&!PROPN&!ADJ&!''s&!of&!NUM&!that&!:name': ''
+    "in|to|from|visit~ [the] @country !NOUN&!PROPN&!ADJ&!'s&!of&!NUM&!that&!:name": ''
     'see~|meet~|start~|finish~|launch~|you|it|meeting|talk [the] next week|month|year $': ''
     'in|see [the] figure|table|chapter|section|room|appendix NUM': ''
     'on [the] page|line|slide NUM': ''
     '[the] most of the? people|students AUX|VERB': ''
     '[the|a] @possessive ADJ* NOUN': ''
     '[the] both ADP|NOUN&:plural': ''
+    'in [the] charge of !the&!a': ''
+    'study~|teach~ [the] economics|mathematics|physics|chemistry|biology|engineering|medicine|psychology $|,|at|and': ''
   unless:
     - 'hit|struck|run|over by'
     - 'the both of'
@@ -137,7 +146,7 @@
   patternId: extraArticle
   match:
     - '^ [the] life|nature|society|happiness|love|education|technology|pollution|unemployment|poverty|globalization|health is|plays|has|can not? very|an|a|become|changed|be|important|essential|hard|short|expensive|one'
-    - 'in [the] today ''s'
+    - "in [the] today 's"
     - 'in [the] modern? society $|,'
     - 'in [the] real|everyday|daily life $|,'
     - '^ [the] climate change|warming AUX|VERB'
@@ -179,8 +188,9 @@
 
 - id: article-before-subject
   patternId: missingArticle
-  match: '<clauseStart> [(ADJ* @alwaysCountable|@personNoun&:singular&!people&!someone&!anyone&!everyone&!man&!woman|government|author|lecturer)] is|was|has|will|should|can|said|says|told|asked|needs|wants'
-  suggestion: the $1
+  rewrites:
+    '<clauseStart> [(ADJ* @alwaysCountable|@personNoun&:singular&!people&!someone&!anyone&!everyone&!man&!woman|government|author|lecturer)] is|was|has|will|should|can|said|says|told|asked|needs|wants': the $1
+    '^ such [(ADJ* @alwaysCountable|situation|approach|system|change)] AUX|VERB': a $1
   unless:
     - 'same|next|last|other|many|few|several|such|more|most|one _? NOUN'
     - ':name'
@@ -199,18 +209,24 @@
     - 'when i|he|she was [(child|student|teenager|kid)]'
   suggestion: a $1
   unless:
-    - 'same|first|last|next|only|:superlative|main|other|most|more|enough|less|little|much|own|second|following|many|few|several|such|above|previous|attached|whole|final|current _? NOUN'
+    - 'same|certain|first|last|next|only|:superlative|main|other|most|more|enough|less|little|much|own|second|following|many|few|several|such|above|previous|attached|whole|final|current _? NOUN'
     - ':name'
   message: A singular countable noun needs a word such as “a” or “the” before it.
   example: We are looking for simple solution.
   corrected: We are looking for a simple solution.
   counterExample: We are looking for simple solutions.
 
-- id: cannot-as-one-word
-  patternId: wordBoundary
-  match: '[can not&!:contracted] !only&!just'
-  suggestion: cannot
-  message: “Cannot” is normally written as one word.
-  example: We can not meet on Friday.
-  corrected: We cannot meet on Friday.
-  counterExample: We can not only meet but also decide.
+- id: title-without-article
+  patternId: extraArticle
+  match:
+    - '[the] mr.|mrs.|ms.|dr.|mr|mrs|ms|dr :name'
+    - 'go~|went|come~|came|get~|drive~ to [the] work|bed $|,|by|at|early|every'
+    - 'on [the] @weekday $|,|at|morning|afternoon'
+    - 'in [the] :year|@month $|,'
+    - '[the] last week|month|year|night , @subjectPronoun :past'
+  suggestion: ''
+  unless: 'ADP the last'
+  message: English uses no “the” before a title and a name, or with days, months and “go to work”.
+  example: I think the Mr. Smith will join us.
+  corrected: I think Mr. Smith will join us.
+  counterExample: The manager will join us.

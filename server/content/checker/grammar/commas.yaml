@@ -1,8 +1,140 @@
+- id: comma-after-linking-word
+  patternId: missingComma
+  match:
+    - '^ [(@sentenceAdverb)] @subjectPronoun|there|@determiner|if|when|in|many|most|people|please|@indefinitePronoun|as|for|by|with|NOUN&:plural'
+    - '^ [(first|second|third)] @subjectPronoun|there|the|let'
+    - '^ for [(example|instance)] !PUNCT&!$'
+    - '^ in [(addition|conclusion|fact|general|summary|short|contrast|particular|reality|brief)] @subjectPronoun|there|@determiner|if|when|many|most|people|NOUN&:plural'
+    - '^ in my [(opinion|view|experience|case)] !PUNCT&!$&!of&!as&!with'
+    - '^ on the other|one [(hand)] !PUNCT&!$'
+    - '^ on the [(contrary|whole)] @subjectPronoun|there|@determiner'
+    - '^ as a [(result|consequence)] !PUNCT&!$&!of'
+    - '^ first of [(all)] !PUNCT&!$'
+    - '^ all in [(all)] !PUNCT&!$'
+    - '^ to sum [(up)] @subjectPronoun|there'
+    - '^ to [(conclude|summarize)] @subjectPronoun|there'
+    - '^ to be [(honest|fair|clear)] @subjectPronoun|there|the'
+    - '^ in other [(words)] !PUNCT&!$'
+    - '^ of [(course)] @subjectPronoun|there|@determiner'
+    - '^ by the [(way)] @subjectPronoun|there|@determiner|AUX'
+    - '^ from my point of [(view)] !PUNCT&!$'
+    - '^ for this|these|that [(reason~)] @subjectPronoun|there|@determiner|people|many'
+    - '^ in this|that [(case|way|situation)] @subjectPronoun|there|@determiner|people'
+    - '^ last but not [(least)] !PUNCT&!$'
+    - '^ at the same [(time)] @subjectPronoun|there|the'
+    - '^ [(yes|no|well)] i|we|it|you AUX|VERB'
+  suggestion: '$1,'
+  unless:
+    - 'however many|you|we|they|i|he|she _ _? _? _? ,'
+    - 'besides|overall @determiner|NOUN|:gerund'
+    - 'also|finally|actually|generally|similarly in|for|by|with|as'
+  message: Put a comma after a linking word or phrase that opens a sentence.
+  example: However the costs are higher.
+  corrected: However, the costs are higher.
+  counterExample: However hard we try, the costs rise.
+
+- id: comma-after-opening-clause
+  patternId: missingComma
+  match:
+    - '^ and|but|so? <clauseOpener> <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN|PROPN|ADJ|ADV|VERB&:participle|VERB&:gerund|it|them|me|us|him|NUM|this|@indefinitePronoun)] i|we|he|she|they|please|there&PRON @midAdverb? AUX|VERB'
+    - '^ and|but|so? <clauseOpener> <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN|PROPN|ADJ|ADV|them|me|us|him|@indefinitePronoun)] you|it @modal|@finiteBe|have~|do~|need~'
+    - '^ <clauseOpener> <subject> @modal|have~? [(VERB)] i|we|he|she|they|please AUX|VERB'
+    - '^ <clauseOpener> <subject> AUX|VERB <clauseRest> [(NOUN&!@personNoun|ADJ|ADV)] the|@possessive ADJ* NOUN+ <prepositionalPhrase>? @modal|@finiteBe'
+    - '^ <clauseOpener> <subject> AUX|VERB <clauseRest> [(NOUN|ADJ)] then <subject> AUX|VERB'
+  suggestion: '$1,'
+  unless:
+    - '@reportingVerb|sure|wish~|thing~|way|time|reason|what|everything|something|all|how|so|then|when|where|because|moment|day i|we|he|she|they|you|it|there'
+    - '^ if|when|because|although !,+ <upToComma> , <subject> AUX|VERB'
+    - '^ when|while AUX'
+  message: Put a comma after an opening clause with “if”, “when” or “although”.
+  example: If you have any questions please let me know.
+  corrected: If you have any questions, please let me know.
+  counterExample:
+    - If you think we should wait, tell me.
+    - If you like the plan we made, we can start.
+
+- id: comma-after-opening-phrase
+  patternId: missingComma
+  match:
+    - '^ in order to :base <clauseRest> [(NOUN|ADJ|ADV|it|them)] @personSubject AUX|VERB'
+    - '^ to :base&VERB <clauseRest> [(NOUN|ADJ|this|it|that)] @baseFormSubject @modal|need|have'
+    - '^ after|before|by|despite|without|while|when :gerund <clauseRest> [(NOUN|PROPN|ADJ|ADV|it|them|this|that)] @personSubject AUX|VERB'
+    - '^ according|due|thanks to @determiner? ADJ* NOUN|PROPN* [(NOUN|PROPN|this)] @subjectPronoun|there|the'
+    - '^ because of @determiner? ADJ* NOUN* [(NOUN|this|that)] @subjectPronoun|there'
+    - '^ based on @determiner? ADJ* NOUN* [(NOUN|this|that)] @subjectPronoun'
+    - '^ despite|as|regarding|unlike @determiner ADJ* NOUN* [(NOUN)] i|we|he|she|they AUX|VERB'
+    - '^ as [(discussed|mentioned|requested|agreed|promised|expected)] @subjectPronoun|please|the'
+    - '^ as mentioned|stated|shown|discussed [(above|earlier|before|below)] @subjectPronoun|please|the'
+  suggestion: '$1,'
+  unless: 'thing~|way|time|reason @personSubject'
+  unlessSentenceHas: ','
+  message: Put a comma after a long opening phrase, before the main clause.
+  example: After reading your report I have two questions.
+  corrected: After reading your report, I have two questions.
+  counterExample: After lunch I have two calls.
+
+- id: comma-before-but
+  patternId: missingComma
+  match:
+    - '^ !,&!SCONJ+ <upToComma> [(NOUN|ADJ|ADV|VERB|PROPN|it|them)] but i|we|he|she|they|it|you|there @midAdverb? AUX|VERB'
+    - '^ !,&!SCONJ+ <upToComma> [(NOUN|ADJ|PROPN)] so i|we|he|she|they|it @finiteBe|have~|do~|:past&!could&!would|need'
+  suggestion: '$1,'
+  unless:
+    - '^ _? _? _? _? but|so'
+    - 'sorry but'
+  message: Put a comma before “but” or “so” when it joins two full clauses.
+  example: We tested the new version yesterday but it still crashes.
+  corrected: We tested the new version yesterday, but it still crashes.
+  counterExample: It is small but it works.
+
+- id: comma-splice
+  patternId: commaSplice
+  rewrites:
+    '^ <subject> AUX|VERB !,&!SCONJ+ !,&!SCONJ* [, (however|therefore|moreover|nevertheless|furthermore|otherwise|consequently) ,?] @subjectPronoun|there|the|this': '; $1,'
+    '^ <subject> AUX|VERB !,&!SCONJ+ !,&!SCONJ* [(NOUN|ADJ) (however|therefore)] @subjectPronoun AUX|VERB': '$1; $2,'
+  unless:
+    - 'however , the|this _* ,'
+    - '@reportingVerb , however|therefore'
+    - 'is|was , however'
+  message: “However” and “therefore” cannot join two sentences with a comma. Use a semicolon or a full stop.
+  example: The plan is good, however it costs too much.
+  corrected: The plan is good; however, it costs too much.
+  counterExample: The plan, however, costs too much.
+
+- id: comma-before-that
+  patternId: extraComma
+  match:
+    - '@subjectPronoun @midAdverb? think~|believe~|know~|hope~|say~|feel~|mean~|agree~|understand~|notice~|realize~ [,] that <subject> AUX|VERB'
+    - 'sure|clear|important|fact|means|shows|note|confirm [,] that <subject> AUX|VERB'
+    - 'let me|us know [,] if|whether|when|what'
+    - 'not know|sure [,] if|whether|why|how|what|when|where'
+    - 'tell|ask me|us|you [,] if|whether|that'
+    - '^ please [,] :base'
+    - '^ although|because [,] <subject> AUX|VERB'
+    - 'such as [,] NOUN|ADJ|DET'
+  suggestion: ''
+  unless:
+    - ', _? _? _? ,'
+    - 'in fact ,'
+  message: English uses no comma here.
+  example: I think, that we should wait.
+  corrected: I think that we should wait.
+  counterExample: The plan, I think, is fine.
+
+- id: comma-after-greeting
+  patternId: missingComma
+  match: '^ thank [(you)] :name $'
+  suggestion: '$1,'
+  message: Put a comma before the name of the person you are speaking to.
+  example: Thank you Maria.
+  corrected: Thank you, Maria.
+  counterExample: Thank you for coming.
+
 - id: comma-after-opening-prepositional-phrase
   patternId: missingComma
   match:
     - '^ so|but|and? in|at|on|for|during|with|from|by|without|after|throughout|over @determiner ADJ* NOUN* <prepositionalPhrase>? ADP? @determiner? ADJ|NOUN+ [(NOUN|PROPN)] i|we|he|she|they|you|there&PRON|it AUX|VERB'
-    - '^ in|during @determiner|today ''s? ADJ* [(world|society|lecture|passage|essay|report|study|situation|end|meantime|future|past)] @subjectPronoun|there|the|people'
+    - "^ in|during @determiner|today 's? ADJ* [(world|society|lecture|passage|essay|report|study|situation|end|meantime|future|past)] @subjectPronoun|there|the|people"
     - '^ as far as i am [(concerned)] !PUNCT&!$'
     - '^ as we|you all? can? [(know|see)] @subjectPronoun|there|the'
     - '^ to my [(surprise|knowledge|mind)] !PUNCT&!$'
@@ -10,8 +142,8 @@
     - '^ [(eventually|ultimately|initially|typically|clearly|frankly|naturally|accordingly|alternatively|specifically|importantly|ideally|recently|currently)] @subjectPronoun|there|the|some|many|most|people'
   suggestion: '$1,'
   unless:
-    - 'thing~|way|time|reason|moment|day i|we|you|he|she|they'
-    - '^ ADP !,+ !,* !,* , <subject> AUX|VERB'
+    - 'thing~|way|time|reason|moment|day @personSubject'
+    - '^ ADP !,+ <upToComma> , <subject> AUX|VERB'
   message: A comma after the opening phrase shows where the main clause starts.
   example: In this report we compare three options.
   corrected: In this report, we compare three options.
@@ -22,7 +154,6 @@
   match:
     - '[(NOUN|PROPN|ADJ|ADV|down)] which means|meant that|we|i|you|they|it|the|there'
     - '[(NOUN|ADJ|ADV)] which is why'
-    - '[(:name&PROPN)] which is|was|has'
     - '[(NOUN|ADJ)] which makes|made it|me|us|them ADJ|ADV'
     - '[(NOUN&:lowercase|ADJ)] especially in|for|when|if|with|during|at'
     - '[(NOUN&:lowercase|ADJ)] whereas'

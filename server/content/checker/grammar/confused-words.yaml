@@ -38,9 +38,6 @@
     'the|positive|negative|side [affects] on|of|$|,': effects
   unless: 'effect the? change~|transfer|transition'
   message: “Affect” is usually the verb, and “effect” is the noun.
-  phrase:
-    term: affect
-    definition: to cause a change in something
   example: The delay will effect our launch.
   corrected: The delay will affect our launch.
   counterExample: The delay had no effect on our launch.
@@ -123,3 +120,12 @@
   example: Please read the the summary.
   corrected: Please read the summary.
   counterExample: I know that that is true.
+
+- id: cannot-as-one-word
+  patternId: wordBoundary
+  match: '[can not&!:contracted] !only&!just'
+  suggestion: cannot
+  message: “Cannot” is normally written as one word.
+  example: We can not meet on Friday.
+  corrected: We cannot meet on Friday.
+  counterExample: We can not only meet but also decide.

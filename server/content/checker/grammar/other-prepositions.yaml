@@ -52,7 +52,7 @@
     'due [of]': to
     'be~ @degreeAdverb? kind|polite|rude|nice [with] @personObject|customers|clients': to
     'satisfied|dissatisfied|familiar|unfamiliar [of|about|from]': with
-    'i|we|you|they|he|she be~ not? @degreeAdverb? familiar [to] the|this|these|it': with
+    '@baseFormSubject|he|she be~ not? @degreeAdverb? familiar [to] the|this|these|it': with
     'associated|compatible|consistent [to] NOUN|DET|ADJ|PRON': with
     'be~ @degreeAdverb? angry|annoyed|upset [on|to|against] @personObject': with
     'disappointed [of|from]': with
@@ -108,99 +108,9 @@
     - 'in need of'
     - 'VERB|@subjectPronoun|@modal|not|to lack in'
   message: 'This noun takes a different preposition: reason for, increase in, solution to, impact on.'
-  example: What is the reason of the delay?
-  corrected: What is the reason for the delay?
+  example: We found a solution of this problem.
+  corrected: We found a solution to this problem.
   counterExample: We saw an increase of 5%.
-
-- id: on-with-days
-  patternId: timePreposition
-  rewrites:
-    '[in|at] @weekday !''s&!NOUN|morning|afternoon|evening|night': on
-    '[in|at] @month NUM&!:year': on
-    '[in|at] the? NUM&!:year|:ordinal of? @month': on
-    '[in] the weekend $|,': at
-    '[in] weekends|weekdays': on
-    '[in|at] that|this day $|,': on
-  unless: 'look~|hand~|send~|come~|check~|log~|turn~|get~|fill~ _? in|at'
-  message: Use “on” with days and dates.
-  example: The workshop is in Monday.
-  corrected: The workshop is on Monday.
-  counterExample: The workshop is in March.
-
-- id: in-with-months
-  patternId: timePreposition
-  match:
-    - '[on|at] @month !NUM&!:ordinal&!''s&!the&!NOUN&!PROPN'
-    - '[on|at] @month :year'
-    - '[on] :year $|,'
-    - '[at] the morning|afternoon|evening !NOUN'
-    - '[on] the morning|afternoon|evening $|,'
-    - '[at|on] the past|future $|,'
-    - '[on|at] summer|winter|spring|autumn $|,'
-  suggestion: in
-  unless: 'look~|focus~|agree~|decide~|based|depend~|impact|effect~|report~|reflect~|bet~|eye|data|information|view~|perspective~ _? on|at'
-  message: Use “in” with months, years, seasons and parts of the day.
-  example: We launched on March.
-  corrected: We launched in March.
-  counterExample: We launched on March 3.
-
-- id: at-with-times
-  patternId: timePreposition
-  match:
-    - '[in|on] :clockTime|noon|midnight !NOUN'
-    - '[in|on] NUM o''clock|am|pm|a.m.|p.m.'
-    - '[in|on] night $|,'
-    - '[in] the same time'
-    - '[in] the moment ,'
-    - '[in] the end of the|this|next|last|@month|each|every'
-    - '[in] the beginning of the|this|next|last|@month|each|every'
-    - '[in|on] the age of NUM'
-  suggestion: at
-  unless:
-    - 'agree~|decide~ on'
-    - 'in the same time zone|frame|period|slot'
-  message: Use “at” with clock times and points in time.
-  example: Let's meet in 3pm.
-  corrected: Let's meet at 3pm.
-  counterExample: Let's meet in three hours.
-
-- id: no-preposition-before-next
-  patternId: timePreposition
-  match:
-    - '[in|on|at] next|last @timeUnit&:singular|@weekday|weekend !''s&!NOUN&!of'
-    - '[in|on|at] tomorrow|yesterday|today !''s&!NOUN|morning|afternoon|evening'
-    - '[in|on|at] every day|week|month|year|morning|@weekday $|,'
-    - '[in|at] this morning|afternoon|evening|week|month|year $|,'
-    - '[in] nowadays'
-  suggestion: ''
-  unless: 'look~|focus~|agree~|decide~|based|depend~|work~|hand~|come~|check~|go~|move~|turn~|log~|carry~|up|down|% _? in|on|at'
-  message: Use no preposition before “next”, “last”, “every”, “today” or “tomorrow”.
-  example: I will send it on next Monday.
-  corrected: I will send it next Monday.
-  counterExample: I will send it on Monday.
-
-- id: by-for-deadlines
-  patternId: timePreposition
-  match: 'send~|submit~|finish~|complete~|deliver~|return~|reply|confirm|pay|ready|done|finished|completed|submitted !ADP&!not&!VERB&!AUX&!,&!CCONJ|to* [until|till] next|this|the? @weekday|tomorrow|noon|end|:clockTime|NUM|@month|tonight'
-  suggestion: by
-  unlessSentenceHas: 'not|never|no|keep~|continue~|wait~'
-  message: Use “by” for a deadline. “Until” says how long something continues.
-  phrase:
-    term: by Friday
-    definition: no later than Friday
-  example: Please send the report until Friday.
-  corrected: Please send the report by Friday.
-  counterExample: We will not send the report until Friday.
-
-- id: ago-and-in
-  patternId: timePreposition
-  rewrites:
-    ':past !VERB* [before (NUM @timePlural)] $|,': '$1 ago'
-    'will :base !VERB&!ADP* [after] NUM @timePlural from now': in
-  message: Count back from now with “ago”, and forward with “in”.
-  example: I joined the company before two years.
-  corrected: I joined the company two years ago.
-  counterExample: I joined the company before the merger.
 
 - id: preposition-in-set-phrase
   patternId: phrasePreposition
@@ -248,6 +158,8 @@
     '[in] least NUM': at
     '[on|at] the long|short run|term $|,': in
     '[in] home $|,': at
+    'be~|sit~|work~ [in] the train|bus|plane $|,|now|to': on
+    '[in regards|regard of]': with regard to
   unless:
     - 'increase~|rise~|change~|drop|interest~|invest~|involved|believe~|difference~|role|work~|career|job|degree in'
     - 'comment~|feedback|report~|notes|update~|decide~|agree~|focus~|based|depend~|click~|thoughts|word|up|work~|impact|effect|rely~ on|at'
@@ -259,29 +171,3 @@
   example: In the other hand, it costs more.
   corrected: On the other hand, it costs more.
   counterExample: We saw a rise in average costs.
-
-- id: despite-of
-  patternId: linkingWord
-  rewrites:
-    'despite [of]': ''
-    'in spite [(the|this|@possessive|:gerund)]': of $1
-    '[despite|despite of? that] @subjectPronoun|there AUX|VERB': although
-    '[despite of?] i|we|he|she|they|there AUX|VERB': although
-    '[in spite of] i|we|he|she|they AUX|VERB': although
-    '[despite] it is|was|has|had': although
-    '[despite] the|@possessive ADJ* NOUN+ is|was|are|were|has|have|had !,': although
-    '[because of] i|we|he|she|they|there AUX|VERB': because
-    '[due to] i|we|he|she|they|there AUX|VERB': because
-    '[because] the|@possessive ADJ* NOUN&:mostlyNoun $': because of
-    '^ [although] the|@possessive ADJ* NOUN&:mostlyNoun , <subject> AUX|VERB': despite
-    '[during] i|we|he|she|they AUX|VERB': while
-  unless:
-    - 'despite that @subjectPronoun'
-    - '!^ despite the|@possessive'
-  message: “Despite”, “because of” and “during” go before a noun. “Although”, “because” and “while” go before a clause.
-  phrase:
-    term: despite
-    definition: without being stopped by something
-  example: Despite of the delay, we finished on time.
-  corrected: Despite the delay, we finished on time.
-  counterExample: In spite of the delay, we finished on time.

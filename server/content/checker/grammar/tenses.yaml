@@ -1,15 +1,15 @@
 - id: perfect-with-past-time
   patternId: tenseChoice
   rewrites:
-    '[have|has (@midAdverb?) (:participle&!been&!got)] !,&!since&!CCONJ&!SCONJ&!that&!which&!who&!VERB&!AUX&!from&!for&!than&!of* <pastTime>': '$1 $2.past'
+    '[have|has (@midAdverb?) (:participle&!been&!got)] @beforePastTime* <pastTime>': '$1 $2.past'
     '^ NUM|a? few? <pastTime> ,? <subject> [have|has (@midAdverb?) (:participle&!been&!got)]': '$1 $2.past'
-    '[have|has not (:participle&!been&!got)] !,&!since&!CCONJ&!SCONJ&!that&!VERB&!AUX&!from&!for&!of* <pastTime>': did not $1.base
+    '[have|has not (:participle&!been&!got)] @beforePastTime* <pastTime>': did not $1.base
     '^ when [have|has (<subject>) (:participle&VERB)]': did $1 $2.base
   unless:
     - '@modal not? have'
     - 'to have'
     - 'the|this|since|until|over last'
-    - 'yesterday|@timeUnit|@weekday ''s'
+    - "yesterday|@timeUnit|@weekday 's"
     - '<nounPhrase> @subjectPronoun _ yesterday|last'
   unlessSentenceHas: 'since'
   message: With a finished time such as “yesterday” or “last week”, use the past simple.
@@ -20,11 +20,11 @@
 - id: been-with-past-time
   patternId: tenseChoice
   rewrites:
-    'i|he|she|it|NOUN&:singular [have|has been] !,&!since&!CCONJ&!SCONJ&!that&!AUX&!from&!for&!of&!:gerund* <pastTime>': was
-    'we|they|you|NOUN&:plural [have been] !,&!since&!CCONJ&!SCONJ&!that&!AUX&!from&!for&!of&!:gerund* <pastTime>': were
+    'i|he|she|it|NOUN&:singular [have|has been] VERB&:participle? @beforePastTime* <pastTime>': was
+    'we|they|you|NOUN&:plural [have been] VERB&:participle? @beforePastTime* <pastTime>': were
   unless:
     - 'the|this|since|until|over last'
-    - 'yesterday|@timeUnit|@weekday ''s'
+    - "yesterday|@timeUnit|@weekday 's"
     - 'been to'
   unlessSentenceHas: 'since'
   message: With a finished time such as “last week” or “in 2019”, use “was” or “were”.
@@ -36,7 +36,7 @@
   patternId: tenseChoice
   match:
     - '^ NUM|a? few? <pastTime> ,? i|we|he|she|they [(:base&!:past&VERB|:thirdPerson&VERB)]'
-    - '^ i|we|he|she|they [(:base&!:past&VERB&!@reportingVerb&!remember&!need&!want&!guess&!apologize&!regret&!appreciate&!miss&!like&!love|:thirdPerson&VERB&!@reportingVerb)] !,&!since&!CCONJ&!SCONJ&!that&!which&!who&!VERB&!AUX&!from&!for&!of&!than&!about&!PRON|@personObject|@possessive* <pastTime> $|,|and|but'
+    - '^ i|we|he|she|they [(:base&!:past&VERB&!@reportingVerb&!remember&!need&!want&!guess&!apologize&!regret&!appreciate&!miss&!like&!love|:thirdPerson&VERB&!@reportingVerb)] @beforePastTime&!about&!PRON|@personObject|@possessive* <pastTime> $|,|and|but'
   suggestion: '$1.past'
   unless: 'the|since|until last'
   message: The time is in the past, so the verb should be too.
@@ -47,21 +47,21 @@
 - id: perfect-with-since
   patternId: tenseChoice
   rewrites:
-    'i|we|you|they [am|are (:gerund)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': have been $1
-    'he|she|it|NOUN [is (:gerund)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': has been $1
-    'i|we|you|they|:plural [am|are] !,&!CCONJ&!SCONJ&!VERB&!AUX|:gerund* since <startTime>': have been
-    '<clauseStart> he|she|it|this [is] !,&!CCONJ&!SCONJ&!VERB&!AUX&!@timeUnit&!time* since <startTime>': has been
-    '^ <singularSubject> [is] !,&!CCONJ&!SCONJ&!VERB&!AUX&!@timeUnit&!time&!:superlative&!first&!most* since <startTime>': has been
-    '<clauseStart> i|we|they [(work|live|know|study|have|use|teach|own|wait|manage|lead|run|play)] !,&!CCONJ&!SCONJ&!VERB&!AUX&!:participle* since <startTime>': have $1.participle
-    '<clauseStart> he|she [(works|lives|knows|studies|uses|teaches|owns|manages|leads|runs)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': has $1.participle
-    'i|we|they [do|did not (:base)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': have not $1.participle
+    '@baseFormSubject [am|are (:gerund)] @nonVerb* since <startTime>': have been $1
+    'he|she|it|NOUN [is (:gerund)] @nonVerb* since <startTime>': has been $1
+    '@baseFormSubject|:plural [am|are] @nonVerb|:gerund* since <startTime>': have been
+    '<clauseStart> he|she|it|this [is] @nonVerb&!@timeUnit&!time* since <startTime>': has been
+    '^ <singularSubject> [is] @nonVerb&!@timeUnit&!time&!:superlative&!first&!most* since <startTime>': has been
+    '<clauseStart> i|we|they [(work|live|know|study|have|use|teach|own|wait|manage|lead|run|play)] @nonVerb&!:participle* since <startTime>': have $1.participle
+    '<clauseStart> he|she [(works|lives|knows|studies|uses|teaches|owns|manages|leads|runs)] @nonVerb* since <startTime>': has $1.participle
+    'i|we|they [do|did not (:base)] @nonVerb* since <startTime>': have not $1.participle
     '^ since <startTime> ,? i|we|they [am|are]': have been
     '^ since <startTime> ,? i|we|they [(:base&VERB&!:participle)]': have $1.participle
-    '^ <singularSubject> [is (:gerund)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': has been $1
-    '^ <pluralSubject> [are (:gerund)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': have been $1
-    '^ <singularSubject> [(grew|increased|rose|fell|changed|improved|doubled|decreased|dropped|grows|increases|exists|operates|works)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': has $1.participle
-    '^ <pluralSubject> [(grew|increased|rose|fell|changed|improved|doubled|decreased|dropped)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': have $1.participle
-    '^ i|we|they [(worked|lived|knew|studied|used)] !,&!CCONJ&!SCONJ&!VERB&!AUX* since <startTime>': have $1.participle
+    '^ <singularSubject> [is (:gerund)] @nonVerb* since <startTime>': has been $1
+    '^ <pluralSubject> [are (:gerund)] @nonVerb* since <startTime>': have been $1
+    '^ <singularSubject> [(grew|increased|rose|fell|changed|improved|doubled|decreased|dropped|grows|increases|exists|operates|works)] @nonVerb* since <startTime>': has $1.participle
+    '^ <pluralSubject> [(grew|increased|rose|fell|changed|improved|doubled|decreased|dropped)] @nonVerb* since <startTime>': have $1.participle
+    '^ i|we|they [(worked|lived|knew|studied|used)] @nonVerb* since <startTime>': have $1.participle
     '^ since <startTime> , <singularSubject> [(:past&VERB)]': has $1.participle
     '^ since <startTime> , <pluralSubject> [(:past&VERB)]': have $1.participle
     '^ since <startTime> , i|we|they [(:past&VERB)]': have $1.participle
@@ -74,10 +74,10 @@
 - id: since-with-duration
   patternId: timePreposition
   rewrites:
-    'i|we|they|you [am|are (:gerund) (!,&!CCONJ&!SCONJ&!VERB&!AUX*) since|from (<duration>)] !ago': have been $1 $2 for $3
-    'he|she|it [is (:gerund) (!,&!CCONJ&!SCONJ&!VERB&!AUX*) since (<duration>)] !ago': has been $1 $2 for $3
-    'i|we|they [(work|live|know|study|use|teach) (!,&!CCONJ&!SCONJ&!VERB&!AUX*) since (<duration>)] !ago': have $1.participle $2 for $3
-    'i|we|they [am|are (!,&!CCONJ&!SCONJ&!VERB&!AUX*) since (<duration>)] !ago': have been $1 for $2
+    '@baseFormSubject [am|are (:gerund) (@nonVerb*) since|from (<duration>)] !ago': have been $1 $2 for $3
+    'he|she|it [is (:gerund) (@nonVerb*) since (<duration>)] !ago': has been $1 $2 for $3
+    'i|we|they [(work|live|know|study|use|teach) (@nonVerb*) since (<duration>)] !ago': have $1.participle $2 for $3
+    'i|we|they [am|are (@nonVerb*) since (<duration>)] !ago': have been $1 for $2
     '[since] <duration> !ago&!before&!after&!AUX&!VERB&!of': for
     'have~ been? :participle|:gerund _? _? _? [from] <duration> $': for
     '[during] NUM|many|several @timePlural !of': for
@@ -91,15 +91,15 @@
 - id: perfect-with-for
   patternId: tenseChoice
   rewrites:
-    'i|we|they [am|are (working|living|waiting|studying|learning|trying|using)] !,&!CCONJ&!SCONJ&!VERB&!AUX* for <duration> now|already': have been $1
-    'i|we|they [am|are (waiting|trying|learning|studying|working|living)] !,&!CCONJ&!SCONJ&!VERB&!AUX* for almost|nearly|over|more|many|several': have been $1
-    'i|we|they [am|are (waiting|learning|working|living)] !,&!CCONJ&!SCONJ&!VERB&!AUX* for NUM years|weeks|months|hours $|,|and|but': have been $1
+    'i|we|they [am|are (working|living|waiting|studying|learning|trying|using)] @nonVerb* for <duration> now|already': have been $1
+    'i|we|they [am|are (waiting|trying|learning|studying|working|living)] @nonVerb* for almost|nearly|over|more|many|several': have been $1
+    'i|we|they [am|are (waiting|learning|working|living)] @nonVerb* for NUM years|weeks|months|hours $|,|and|but': have been $1
     'i|we|they [(know)] <object> for <duration>': have known
-    '<clauseStart> i|we|they [(work|live)] !,&!CCONJ&!SCONJ&!VERB&!AUX* for more? than|over? NUM|many years': have $1.participle
+    '<clauseStart> i|we|they [(work|live)] @nonVerb* for more? than|over? NUM|many years': have $1.participle
     '^ how long [are you (working|living|studying|learning|waiting)]': have you been $1
-    'i|we|they [am|are (learning|studying|working|living|teaching|using|waiting)] !,&!CCONJ&!SCONJ&!VERB&!AUX* for NUM years': have been $1
-    'he|she [is (learning|studying|working|living|teaching)] !,&!CCONJ&!SCONJ&!VERB&!AUX* for NUM|many years': has been $1
-    'he|she [(works|lives)] !,&!CCONJ&!SCONJ&!VERB&!AUX* for NUM|many years': has $1.participle
+    'i|we|they [am|are (learning|studying|working|living|teaching|using|waiting)] @nonVerb* for NUM years': have been $1
+    'he|she [is (learning|studying|working|living|teaching)] @nonVerb* for NUM|many years': has been $1
+    'he|she [(works|lives)] @nonVerb* for NUM|many years': has $1.participle
   unlessSentenceHas: 'next|tomorrow'
   message: For something that began in the past and is still true, use the present perfect.
   example: I know her for ten years.
@@ -109,11 +109,12 @@
 - id: perfect-with-yet
   patternId: tenseChoice
   rewrites:
-    'i|we|they|you [did not (receive|hear|finish|decide|get|have|see)] !,&!CCONJ&!SCONJ&!VERB&!AUX* so far': have not $1.participle
+    '@baseFormSubject [did not (receive|hear|finish|decide|get|have|see)] @nonVerb* so far': have not $1.participle
     '^ so far ,? i|we|they [(:base&VERB&!:participle&!@reportingVerb&!like&!love)]': have $1.participle
     'first|second time that? i|we [am|are? (:base&VERB&!:past|:gerund)]': have $1.participle
+    'is the first|second|third|fourth time that? i|we [(:base&VERB&!:past&!have)]': have $1.participle
   unless:
-    - '!this&!it _ the|my first|second time'
+    - '!this&!it _ the|my first|second|third time'
     - '^ the first|second time'
     - 'for the first time'
   message: For the time up to now, use the present perfect.
@@ -125,9 +126,9 @@
   patternId: tenseChoice
   rewrites:
     'as soon as <subject> [will be]': be~
-    'when|once|after|before|until|unless i|we|you|they [will (:base&!be)]': '$1'
+    'when|once|after|before|until|unless @baseFormSubject [will (:base&!be)]': '$1'
     'when|once|after|before|until|unless he|she|it [will (:base)]': '$1.thirdPerson'
-    'as soon as i|we|you|they [will (:base&!be)]': '$1'
+    'as soon as @baseFormSubject [will (:base&!be)]': '$1'
     'as soon as he|she|it [will (:base)]': '$1.thirdPerson'
     'when|once|after|before|until|unless|as i [will be]': am
     'when|once|after|before|until|unless we|you|they [will be]': are
@@ -139,7 +140,7 @@
     'as soon as <singularSubject> [will be]': is
     'once|after|until|unless <pluralSubject> [will be]': are
     'once|after|before|until|unless <pluralSubject> [will (:base&!be)]': '$1'
-    'by the time i|we|you|they [will (:base&!be)]': '$1'
+    'by the time @baseFormSubject [will (:base&!be)]': '$1'
   unless:
     - 'know~|ask~|tell~|wonder~|confirm~|sure|say~|decide~|idea|about|time|day|@timeNoun|,|see|check|clear|of me|us? when'
     - '!soon as i will'
@@ -148,112 +149,11 @@
   corrected: I will call you when I arrive.
   counterExample: Do you know when you will arrive?
 
-- id: will-after-if
-  patternId: conditional
-  rewrites:
-    '^|,|and|but if i|we|you|they [will (:base&!be&!excuse&!allow&!forgive)]': '$1'
-    '^|,|and|but if he|she|it [will (:base&!help)]': '$1.thirdPerson'
-    '^ if <singularSubject> [will (:base)]': '$1.thirdPerson'
-    '^ if <pluralSubject> [will (:base&!be)]': '$1'
-    '^ if i|we|you|they [will not] :base&!be': do not
-    '^ if he|she|it [will not] :base&!be': does not
-    '^ if there [will be] a|an|any|no ADJ* :singular': is
-    '^ if there [will be] any|no|some? ADJ* :plural': are
-    '^ if we|you|they [will be]': are
-    '@modal :base !know&!ask&!see&!check&!tell&!wonder&!sure&!confirm&!decide* if i|we|you|they [will (have|get|need|find|finish)]': '$1'
-    'let me|us know if you [will (have|need)]': '$1'
-    'in case <subject> [will (:base&!be)]': '$1'
-    'provided|providing that? i|we|you|they [will (:base&!be)]': '$1'
-    'as long as i|we|you|they [will (:base&!be)]': '$1'
-    'if <singularSubject> [will be] :participle|ADJ !,* ,': is
-    'if <pluralSubject> [will be] :participle|ADJ !,* ,': are
-    '^ if <singularSubject> [will not] :base&!be': does not
-    '^ if it [will be]': is
-  unless:
-    - 'know|ask|see|check|tell|wonder|confirm|decide _? if i|we|they|he|she|it|the'
-    - 'know|ask|see|check|tell|wonder|confirm|decide _? if you will !have&!need'
-  message: In the “if” part of a real condition, use the present tense, not “will”.
-  example: If it will rain, we will move indoors.
-  corrected: If it rains, we will move indoors.
-  counterExample: I don't know if it will rain.
-
-- id: would-have-after-if
-  patternId: conditional
-  rewrites:
-    'if <subject> [would have] :participle': had
-    'if <subject> [would not have] :participle': had not
-    'wish~ <subject> [would have] :participle': had
-  unless: 'know~|ask~|wonder~|sure|see|doubt me|us? if'
-  message: To imagine a different past, use “had” and the past participle after “if” or “wish”.
-  example: If we would have known, we would have waited.
-  corrected: If we had known, we would have waited.
-  counterExample: I wonder if she would have waited.
-
-- id: would-after-if
-  patternId: conditional
-  rewrites:
-    'if i|we|they|he|she|it [would be]': were
-    'if i|we|they|he|she|you [would (have)] !:participle&!been&!not': had
-    'if i|we|they|he|she [would (:base&!like&!have&!be&!prefer&!rather&!mind&!only&!just)]': '$1.past'
-    'if <singularSubject> [would be]': were
-    'if <pluralSubject> [would be]': were
-    'if <nounPhrase> [would (have)] !:participle&!been&!not': had
-    'if <nounPhrase> [would (:base&!like&!have&!be&!prefer)]': '$1.past'
-  unless: 'know~|ask~|wonder~|sure|see|doubt|grateful|appreciate|as me|us|him|her|them|it? if'
-  ifSentenceHas: 'would|could|might _* _* would|could|might'
-  message: In the “if” part of an imagined situation, use the past tense, not “would”.
-  example: If I would have more time, I would learn Japanese.
-  corrected: If I had more time, I would learn Japanese.
-  counterExample: I asked if they would help.
-
-- id: third-conditional-result
-  patternId: conditional
-  rewrites:
-    'if <subject> had not? :participle !,* !,* , <subject> would|could|might not? [(:base&!have&!be&!need&!like&!know&!still)]': have $1.participle
-    '^ if <subject> had not? :participle !,* !,* , <subject> [had] not? :participle': would have
-    '^ if <subject> had not? :participle !,* !,* , <subject> [will] not? have': would
-    '^ if i|we|you|they|he|she [(knew|saw|told|asked|checked|tested|started|left)] !,* !,* , <subject> would|could not? have :participle': had $1.participle
-    '^ if <subject> [have|has] not? :participle !,* !,* , <subject> would|could not? have': had
-  unlessSentenceHas: 'now|today|still'
-  message: When the “if” part imagines a different past, the result is “would have” and the past participle.
-  example: If we had tested it, we would find the bug.
-  corrected: If we had tested it, we would have found the bug.
-  counterExample: If we had tested it, we would be live now.
-
-- id: second-conditional-result
-  patternId: conditional
-  rewrites:
-    '^ if i were|was you ,? i [will]': would
-    '^ if i|we had !:participle&!not&!,+ , i|we [will]': would
-    '^ if i [am] you': were
-    '^ if <subject> were|knew !,+ , <subject> [will]': would
-  message: An imagined situation takes the past tense after “if”, and “would” in the result.
-  example: If I were you, I will ask for more time.
-  corrected: If I were you, I would ask for more time.
-  counterExample: If I have time, I will call.
-
-- id: wish-with-past
-  patternId: conditional
-  rewrites:
-    'i|we wish i|we [can]': could
-    'i|we wish i|we [have] !:participle': had
-    'i|we wish i|we|it [am|are|is]': were
-    'i|we wish i|we [(know|live|speak)]': '$1.past'
-    'i|we [wish] you|it|they|everything will|can|are|is': hope
-    'it is high|about time <subject> [(:base&!:past&VERB)]': '$1.past'
-    'i|we wish i|we [would have] !:participle&!been': had
-    'i|we wish i|we [(:past&VERB&!had&!could)] !,* yesterday|earlier|last|before': had $1.participle
-    'would rather you|we|they|he|she [(do not)]': did not
-  message: “Wish” takes a past form for something that is not true. For something possible, use “hope”.
-  example: I wish I can join you.
-  corrected: I wish I could join you.
-  counterExample: I wish you a good trip.
-
 - id: stative-continuous
   patternId: stativeVerb
   rewrites:
-    'i|we|you|they [am|are (@midAdverb?) (knowing|understanding|believing|wanting|needing|preferring|belonging|owning|agreeing|disagreeing|seeming)] !NOUN&!$|:name': '$1 $2.base'
-    'i|we|you|they [am|are not (knowing|understanding|believing|wanting|needing|agreeing|remembering)]': do not $1.base
+    '@baseFormSubject [am|are (@midAdverb?) (knowing|understanding|believing|wanting|needing|preferring|belonging|owning|agreeing|disagreeing|seeming)] !NOUN&!$|:name': '$1 $2.base'
+    '@baseFormSubject [am|are not (knowing|understanding|believing|wanting|needing|agreeing|remembering)]': do not $1.base
     '[is (knowing|believing|wanting|needing|preferring|belonging|owning|containing|consisting|seeming|depending)] !that&!how&!what&!when': '$1.thirdPerson'
     ':plural [are (belonging|containing|consisting)]': '$1.base'
     'i|we|they [am|are having] a|an|some|NUM ADJ* question~|doubt~|car|brother~|sister~|years|degree|experience|idea~|children': have
@@ -286,6 +186,21 @@
   example: By the time we arrived, the meeting has ended.
   corrected: By the time we arrived, the meeting had ended.
   counterExample: By the time we arrive, the meeting will have ended.
+
+- id: backshift-after-past
+  patternId: tenseChoice
+  rewrites:
+    'asked me|us|him|her|them? if|whether i|we|he|she|they [can]': could
+    'asked me|us|him|her|them? if|whether i|we|he|she|they [will]': would
+    'said|told|promised me|us? that? he|she|they [will] !,* , but <subject> did|never': would
+    'thought that? <subject> [will]': would
+  unless:
+    - 'have|has|had asked|thought'
+    - 'the|a thought'
+  message: After a past reporting verb, “can” usually becomes “could” and “will” becomes “would”.
+  example: I thought the meeting will be shorter.
+  corrected: I thought the meeting would be shorter.
+  counterExample: I think the meeting will be shorter.
 
 - id: past-perfect-for-earlier
   patternId: tenseChoice

@@ -85,10 +85,11 @@
   match:
     - 'have~ not? @midAdverb* [(:past&!:participle&!was&!were&!proved)]'
     - '@subjectPronoun|@modal have~ not? @midAdverb* [(:base&!:participle&!:canBeNoun&!@modal&!like&VERB|be)]'
-    - 'have~ not? @midAdverb* [(:base&!:participle&:mostlyVerb&!@modal&!like&!have)] a|an|the|@possessive|@objectPronoun|that|to&PART|some|all'
+    - 'have~ not? @midAdverb* [(@baseVerb&!have)] a|an|the|@possessive|@objectPronoun|that|to&PART|some|all'
     - 'have~ not? already|just|never|recently [(:base&!:participle&VERB&!@modal)]'
     - '^ have|has not? @subjectPronoun @midAdverb? [(:base&!:participle&:mostlyVerb&!@modal|:past&!:participle)]'
     - 'have~ not? [(attach|finish|complete|review|update|change|work|discuss|check|schedule)] a|an|the|@possessive|it|them|here'
+    - '^ had @subjectPronoun [(:past&!:participle)]'
   suggestion: '$1.participle'
   unless:
     - 'do~ not? @subjectPronoun? have~ :canBeNoun'
@@ -101,9 +102,9 @@
 - id: be-with-base-verb
   patternId: verbForm
   rewrites:
-    'i|you|we|they [am|are (@midAdverb?) (agree|disagree|think|believe|need|want|know|have|belong|depend|understand|hope|prefer)]': '$1 $2'
+    '@baseFormSubject [am|are (@midAdverb?) (agree|disagree|think|believe|need|want|know|have|belong|depend|understand|hope|prefer)]': '$1 $2'
     'he|she|it [is&!:contracted (@midAdverb?) (agree~|disagree|depend|depends|belong|belongs|means|seems|consist|consists|need|needs|want|wants)] !that&!to|to&PART': '$1 $2.thirdPerson'
-    'i|you|we|they [am|are not (agree|disagree|understand|know|think|believe|have)]': do not $1
+    '@baseFormSubject [am|are not (agree|disagree|understand|know|think|believe|have)]': do not $1
     'he|she [is not (agree|understand|know)]': does not $1
     '[are] you agree': do
     '[was|were (agree|disagree)]': '$1.past'
@@ -137,7 +138,7 @@
 - id: gerund-after-be
   patternId: verbForm
   match:
-    - 'i|we|they|you am|are not? @midAdverb? [(write|look|work|try|go|wait|plan|do|get|make|study|live|take|send|contact|apply|face|prepare|reach|follow|ask|wonder)]'
+    - '@baseFormSubject am|are not? @midAdverb? [(write|look|work|try|go|wait|plan|do|get|make|study|live|take|send|contact|apply|face|prepare|reach|follow|ask|wonder)]'
     - 'he|she is|was not? @midAdverb? [(write|look|work|try|go|wait|plan|study|live)]'
     - 'have~ been [(work|wait|try|live|study|look)]'
   suggestion: '$1.gerund'
@@ -218,3 +219,12 @@
   example: Please to confirm your address.
   corrected: Please confirm your address.
   counterExample: Please confirm your address.
+
+- id: passive-with-object
+  patternId: passiveVoice
+  match: 'i|he|she|we|they [was|were (called|emailed|contacted|phoned|helped|visited|met|thanked|invited)] me|us|him|them'
+  suggestion: '$1'
+  message: This sentence has an object, so the verb is active and needs no “was” or “were”.
+  example: She was called me yesterday.
+  corrected: She called me yesterday.
+  counterExample: She was called yesterday.

@@ -59,6 +59,7 @@
     - 'on @weekday|time|average'
     - 'the|a|this|ADJ|NOUN result~'
     - 'invest~ on behalf'
+    - 'to the best|extent|full'
   message: 'This verb takes “in”: participate in, invest in, result in.'
   example: Ten teams participated to the workshop.
   corrected: Ten teams participated in the workshop.
@@ -97,14 +98,14 @@
     'thank~ you [about|of|by]': for
     'blame~ <person> [of|about|on]': for
     'account~&VERB [of] NUM': for
-    'the ADJ* NOUN+ that|which? i|we|you|they [(asked|applied|paid|waited)] $|yesterday|last|is|was': '$1 for'
+    'the ADJ* NOUN+ that|which? @baseFormSubject [(asked|applied|paid|waited)] $|yesterday|last|is|was': '$1 for'
     'vote~&VERB [to] the|a|@possessive ADJ* candidate|proposal|party': for
     'be~ waiting [(NOUN&:mostlyNoun&!@timeNoun|@personObject)] $|ADP': for $1
   unless:
     - '@determiner|ADJ wait|search'
     - '@modal|that|which|rules|this|it also? apply~ to'
     - 'applies to'
-    - 'way|time|price|amount|question~|money|fee~|reason|day|rule~|method~|bill|invoice~ that|which? i|we|you|they'
+    - 'way|time|price|amount|question~|money|fee~|reason|day|rule~|method~|bill|invoice~ that|which? @baseFormSubject'
   message: 'This verb needs “for”: wait for, apply for, pay for, ask for.'
   example: I am still waiting your reply.
   corrected: I am still waiting for your reply.
@@ -201,6 +202,7 @@
     'rid [from]': of
     'run~ out [from]': of
     'hear~ [of] you soon': from
+    'be~ accused|suspected|convicted [for|with|in] NOUN&!@timeNoun|:gerund': of
   unless:
     - 'the|a|ADJ|DET|NOUN|of|@possessive benefit~|graduate~|worry~|dream~'
     - 'graduate~ in @month'
@@ -262,3 +264,16 @@
   example: Let's discuss about the budget.
   corrected: Let's discuss the budget.
   counterExample: We had a discussion about the budget.
+
+- id: change-by-amount
+  patternId: verbPreposition
+  match: 'increase~|decrease~|rise~|fall~|drop~|grow~|decline~|reduce~|improve~ <object>? [of|in|with|for] about|almost|nearly|over|around? NUM %|percent'
+  suggestion: by
+  unless:
+    - '!@auxiliary&!NOUN&!@subjectPronoun&!to&!ADV&!PROPN increase|increases|decrease|rise|fall|drop|decline'
+    - 'a|an|the ADJ* NOUN? increase|decrease|rise|fall|drop|decline'
+    - 'in _? NUM %|percent of'
+  message: Use “by” for the size of a change.
+  example: Sales increased of 10% last year.
+  corrected: Sales increased by 10% last year.
+  counterExample: We saw an increase of 10% last year.

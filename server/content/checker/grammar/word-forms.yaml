@@ -8,6 +8,7 @@
     'i|we [(strong|real|complete|total|sincere|full|high)] agree|believe|recommend|disagree|apologize|appreciate|support|understand|hope': '$1.adverb'
     '^ [(unfortunate|fortunate|basic|actual|obvious|hopeful|personal|additional|consequent|recent|honest|general)] , @subjectPronoun|the|there': '$1.adverb'
     'take~ <object> @degreeAdverb|more? [serious] $|,': seriously
+    'do~|handle~|manage~|explain~ <object> very|really|so|quite [good] $|,': well
   unless:
     - '@determiner|ADJ|NOUN&:singular|@possessive|of work|change|changes|increase|increases|decrease|decreases|run|drive|play|sleep'
     - 'make~|keep~|find~|is|was _? _? work|change~|writing|reading|speaking'
@@ -25,6 +26,7 @@
     'sounds|looks [well] $|,|to': good
     'work~|try~|study~ @degreeAdverb? [hardly] $|,|to|on|for|and': hard
     'arrive~|come~|came|stay~ @degreeAdverb? [lately] $|,|to|for': late
+    '@possessive [(quickly|promptly|kindly|rapidly|carefully)] response|reply|answer|help|attention|support|feedback': '$1.adjective'
   message: This word describes a noun or a state, or has its own adverb, so it takes no -ly.
   example: We saw a significantly increase in sales.
   corrected: We saw a significant increase in sales.
@@ -74,6 +76,16 @@
     '@possessive|daily|real|everyday [live] $|,|AUX': life
     'our|their [lifes]': lives
     '@modal|i|we|they [life] in|with': live
+    '@possessive [understand]': understanding
+    '@possessive [cooperate]': cooperation
+    '@possessive|a|the [explain]': explanation
+    '@possessive|a|the [decide]': decision
+    '@possessive|a|the [suggest]': suggestion
+    '@possessive|the [arrive]': arrival
+    '@possessive [approve]': approval
+    'the [develop] of': development
+    'the [improve] of|in': improvement
+    'the|economic|rapid [grow] of|in|$': growth
   unless:
     - '^ @modal !@subjectPronoun'
     - '@determiner will|can'
@@ -107,6 +119,7 @@
     '@possessive [present] at': presence
     '@possessive [absent] !NOUN': absence
     'be~ [absence] from|$': absent
+    'a|an|very [success] businessman|person|company|career|project|people|entrepreneur': successful
   unless:
     - 'there be~'
     - 'key|it|that|this|what is patience|safety'

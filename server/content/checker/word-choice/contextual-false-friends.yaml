@@ -123,9 +123,6 @@
     'highly|commercially|politically|culturally [sensible]': sensitive
     'sounds|seems|be~ a? @degreeAdverb? [sensitive] decision|idea|choice|solution|plan': sensible
   message: “Sensible” means showing good judgement. Private or delicate things are “sensitive”.
-  phrase:
-    term: sensitive
-    definition: needing care, because it is private or may upset people
   example: This information is highly sensible.
   corrected: This information is highly sensitive.
   counterExample: That plan is sensible.

@@ -7,9 +7,6 @@
     - 'complete~ all? the|@possessive? ADJ* NOUN? requirement~'
     - 'reach~ all? the|@possessive? ADJ* NOUN? standards'
   message: You “meet” criteria, conditions and expectations.
-  phrase:
-    term: meet the criteria
-    definition: to be what the rules ask for
   example: Few candidates fill the criteria.
   corrected: Few candidates meet the criteria.
   counterExample: Please fill in the form.
@@ -20,9 +17,6 @@
   suggestion: hold~
   unless: 'make~ the _ ADJ'
   message: An organiser “holds” an event.
-  phrase:
-    term: hold a workshop
-    definition: to organise a workshop
   example: We will make a workshop in June.
   corrected: We will hold a workshop in June.
   counterExample: That will make the workshop better.
@@ -35,9 +29,6 @@
     - '[make~|put~] priority to|on'
   suggestion: give~
   message: You “give” feedback, a hint or a demonstration.
-  phrase:
-    term: give feedback
-    definition: to say what you think of someone’s work
   example: Could you make some feedback on my draft?
   corrected: Could you give some feedback on my draft?
   counterExample: We make feedback easy.
@@ -50,9 +41,6 @@
     - '^ do~'
     - '@whWord do~'
   message: English uses “make” with this noun, not “do”.
-  phrase:
-    term: make a comment
-    definition: to say what you think about something
   example: We did some improvements to the app.
   corrected: We made some improvements to the app.
   counterExample: Do the improvements help?
@@ -66,9 +54,6 @@
   suggestion: take~
   unless: '^ do~'
   message: English uses “take” with this noun.
-  phrase:
-    term: take measures
-    definition: to act in order to deal with a problem
   example: We must make measures to protect the data.
   corrected: We must take measures to protect the data.
   counterExample: These measures make a difference.
@@ -79,9 +64,6 @@
   suggestion: raise~
   unless: 'NOUN|PRON&!@subjectPronoun arise~'
   message: You “raise” a concern, a question or an issue.
-  phrase:
-    term: raise a concern
-    definition: to mention something that worries you
   example: She lifted a concern about the timeline.
   corrected: She raised a concern about the timeline.
   counterExample: She lifted the box.
@@ -95,9 +77,6 @@
     - 'VERB down'
   ifSentenceHas: 'to|@modal low|down|shorten'
   message: You “reduce” or “cut” costs and prices.
-  phrase:
-    term: reduce costs
-    definition: to spend less
   example: We need to shorten our costs.
   corrected: We need to reduce our costs.
   counterExample: We offer low prices.
@@ -107,9 +86,6 @@
   match: '[get~|take~] a|an|the ADJ? conclusion|consensus|compromise $|,|ADP|that'
   suggestion: reach~
   message: You “reach” a conclusion, a consensus or a compromise.
-  phrase:
-    term: reach a consensus
-    definition: to find something that everyone agrees on
   example: We could not get a consensus.
   corrected: We could not reach a consensus.
   counterExample: We got a conclusion section written.
@@ -120,9 +96,6 @@
     '[call~|take~|pull~] @possessive|the attention $|,|because': catch~
     '[pull~|take~] your attention to': draw~
   message: Something “catches” your attention, and you “draw” someone’s attention to it.
-  phrase:
-    term: catch someone’s attention
-    definition: to make someone notice
   example: One result called my attention.
   corrected: One result caught my attention.
   counterExample: She called my attention to the error.
@@ -132,9 +105,6 @@
   match: '[lose~] the|my|our|his|her|a|an ADJ? train|bus|flight|plane|meeting|class|deadline|call|lecture|appointment $|,|ADP|because|and|this|yesterday'
   suggestion: miss~
   message: If you are too late for something, you “miss” it.
-  phrase:
-    term: miss a flight
-    definition: to arrive too late for a flight
   example: I lost my flight this morning.
   corrected: I missed my flight this morning.
   counterExample: I lost my flight ticket.
@@ -148,9 +118,6 @@
     - 'high correlation|opinion~'
     - 'big argument'
   message: English describes evidence, arguments and links as “strong”.
-  phrase:
-    term: strong evidence
-    definition: facts that clearly support an idea
   example: There is big evidence for this view.
   corrected: There is strong evidence for this view.
   counterExample: There is hard evidence for this view.
@@ -162,9 +129,6 @@
     '[small|little|weak] quality|priority|temperature~|speed|accuracy|unemployment|inflation $|,|ADP|AUX': low
   unless: 'a little'
   message: Levels and rates are “high” or “low”.
-  phrase:
-    term: high priority
-    definition: something that must be dealt with first
   example: This bug has big priority.
   corrected: This bug has high priority.
   counterExample: This is a big quality problem.
@@ -176,9 +140,6 @@
     - '[cover~|complete~] a|the|this ADJ? vacancy|vacancies'
   suggestion: fill~
   message: You “fill” a gap or a vacancy.
-  phrase:
-    term: fill a gap
-    definition: to provide something that is missing
   example: Our paper covers a gap in the research.
   corrected: Our paper fills a gap in the research.
   counterExample: The paper covers a wide area.
@@ -194,9 +155,6 @@
     '[make~|do~] the|a? ADJ? foundation~|groundwork for': lay~
     '[open~|make~] the way for': pave~
   message: 'Academic English has a fixed verb for this noun: shed light on, place emphasis on, lay the groundwork for.'
-  phrase:
-    term: shed light on
-    definition: to help to explain something
   example: These results give light on the cause.
   corrected: These results shed light on the cause.
   counterExample: These lamps give light to the room.

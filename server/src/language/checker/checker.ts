@@ -31,6 +31,8 @@ export interface Checker {
 const MAX_CACHED_CHARACTERS = 4_000_000;
 /** The approximate size of a cached item, in characters. */
 const CACHED_ITEM_SIZE = 200;
+/** Makes Harper build its lazy tables at start-up and not during a learner's first check. */
+const WARM_UP_TEXT = 'The team have recieved a report, there fore we discussed about it.';
 const TEXT_CATEGORIES: FeedbackCategory[] = ['grammar', 'wordChoice'];
 /** In a transcript, these are the transcriber's choices and not the speaker's. */
 const WRITTEN_ONLY_PATTERNS = new Set([
@@ -50,6 +52,7 @@ const WRITTEN_ONLY_PATTERNS = new Set([
 /** Loads the rules and starts Harper, which takes seconds. Checks block the calling thread. */
 export async function createChecker(): Promise<Checker> {
   const checkParagraph = await createParagraphChecker();
+  await checkParagraph(WARM_UP_TEXT, null);
   const paragraphCache = new LRUCache<string, CheckerItem[]>({
     maxSize: MAX_CACHED_CHARACTERS,
     sizeCalculation: (items, key) => key.length + items.length * CACHED_ITEM_SIZE,

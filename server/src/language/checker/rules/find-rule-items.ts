@@ -22,9 +22,9 @@ export function findRuleItems(
   return ruleIndex(words)
     .filter(({ definition }) => fitsContext(definition, context))
     .flatMap((rule) =>
-      findMatches(rule.pattern, words)
-        .filter((match) => meetsConditions(rule, match, words))
-        .flatMap((match) => createItem(rule, match, sentence, words) ?? []),
+      findAllowedMatches(rule, words).flatMap(
+        (match) => createItem(rule, match, sentence, words) ?? [],
+      ),
     );
 }
 
@@ -33,16 +33,22 @@ function fitsContext({ draftTypes, audiences }: RuleDefinition, context: DraftCo
   return fitsType && (audiences?.some((audience) => audience === context?.audience) ?? true);
 }
 
-function meetsConditions(rule: CompiledRule, match: PatternMatch, words: Word[]): boolean {
+function findAllowedMatches(rule: CompiledRule, words: Word[]): PatternMatch[] {
+  const matches = findMatches(rule.pattern, words);
+  if (matches.length === 0 || !fitsSentence(rule, words)) return [];
+  const exceptions = rule.unless.flatMap((pattern) => findMatches(pattern, words));
+  return matches.filter(
+    (match) =>
+      !exceptions.some(
+        ({ startIndex, endIndex }) => startIndex < match.endIndex && match.startIndex < endIndex,
+      ),
+  );
+}
+
+function fitsSentence({ ifSentenceHas, unlessSentenceHas }: CompiledRule, words: Word[]): boolean {
   const occurs = (pattern: TokenPattern): boolean => findMatches(pattern, words).length > 0;
-  const overlapsMatch = (pattern: TokenPattern): boolean =>
-    findMatches(pattern, words).some(
-      ({ startIndex, endIndex }) => startIndex < match.endIndex && match.startIndex < endIndex,
-    );
   return (
-    !rule.unless.some(overlapsMatch) &&
-    !rule.unlessSentenceHas.some(occurs) &&
-    (rule.ifSentenceHas.length === 0 || rule.ifSentenceHas.some(occurs))
+    !unlessSentenceHas.some(occurs) && (ifSentenceHas.length === 0 || ifSentenceHas.some(occurs))
   );
 }
 
@@ -77,5 +83,7 @@ function createItem(
 
 /** A rule may add a word or a comma beside a name, but may not change the name itself. */
 function altersName(highlightedWords: Word[], suggestion: string | undefined): boolean {
-  return highlightedWords.every(({ isName }) => isName) && !UNCONVERTED_CAPTURE.test(suggestion ?? '');
+  return (
+    highlightedWords.every(({ isName }) => isName) && !UNCONVERTED_CAPTURE.test(suggestion ?? '')
+  );
 }

@@ -21,8 +21,8 @@ export type RuleIndex = (words: Word[]) => CompiledRule[];
 export function createRuleIndex(definitions: RuleDefinition[]): RuleIndex {
   const unanchoredRules: CompiledRule[] = [];
   const rulesByAnchor = new Map<string, CompiledRule[]>();
-  for (const [priority, uncountedRule] of definitions.flatMap(compileRule).entries()) {
-    const rule = { ...uncountedRule, priority };
+  for (const [priority, compiledRule] of definitions.flatMap(compileRule).entries()) {
+    const rule = { ...compiledRule, priority };
     const anchors = chooseAnchors(rule.pattern);
     if (!anchors) unanchoredRules.push(rule);
     for (const anchor of anchors ?? []) {

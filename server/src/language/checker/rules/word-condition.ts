@@ -12,6 +12,11 @@ export interface WordCondition {
   spellings: string[] | null;
 }
 
+interface Alternative extends WordCondition {
+  /** Set if the spelling alone decides, so that many alternatives need one lookup. */
+  literals?: string[];
+}
+
 const UNIVERSAL_TAG =
   /^(?:ADJ|ADP|ADV|AUX|[CS]CONJ|DET|INTJ|NOUN|NUM|PART|PRON|PROPN|PUNCT|SYM|VERB)$/;
 const FINAL_PUNCTUATION = /^[.!?]+$/;
@@ -45,11 +50,6 @@ function combineAlternatives(alternatives: Alternative[]): WordCondition {
       literals.has(word.normal) || literals.has(word.lowercase) || tests.some((test) => test(word)),
     spellings: isListable ? alternatives.flatMap(({ spellings }) => spellings ?? []) : null,
   };
-}
-
-interface Alternative extends WordCondition {
-  /** Set if the spelling alone decides, so that many alternatives need one lookup. */
-  literals?: string[];
 }
 
 function parseConjunction(source: string): Alternative {

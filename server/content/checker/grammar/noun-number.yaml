@@ -1,74 +1,7 @@
-- id: uncountable-plural
-  patternId: uncountableNoun
-  match:
-    - '[(advices|informations|feedbacks|equipments|furnitures|luggages|baggages|homeworks|houseworks|softwares|hardwares|evidences|knowledges|machineries|guidances|stuffs|slangs|traffics|courseworks|paperworks|pollutions|sceneries|garbages|jewelries|clothings|documentations)] !@finiteBe&!have'
-    - '@determiner|ADJ|of|many|do~|make~ [(researches|progresses|staffs)] !@determiner'
-  suggestion: '$1.singular'
-  unless:
-    - 'several|few|various|numerous|@pluralNumber ADJ* _'
-    - 'researches have|are|were|show|suggest|indicate'
-  message: This noun is uncountable in English, so it has no plural form.
-  example: Thanks for the feedbacks.
-  corrected: Thanks for the feedback.
-  counterExample: Thanks for the comments.
-
-- id: uncountable-with-plural-words
-  patternId: uncountableNoun
-  rewrites:
-    '[many (ADJ*) (@uncountablePlural) have]': a lot of $1 $2.singular has
-    '[many (ADJ*) (@uncountablePlural) (show|suggest|indicate|prove)]': a lot of $1 $2.singular $3.thirdPerson
-    '[many (ADJ*) (@uncountablePlural)] !@finiteBe': a lot of $1 $2.singular
-    '[these (ADJ*) (@uncountablePlural|@uncountable) are]': this $1 $2.singular is
-    '[these (ADJ*) (@uncountablePlural|@uncountable)] !NOUN': this $1 $2.singular
-    '[those (ADJ*) (@uncountablePlural|@uncountable)] !NOUN': that $1 $2.singular
-    '[(@uncountablePlural) are]': '$1.singular is'
-    '[(@uncountablePlural) were]': '$1.singular was'
-    '[(@uncountablePlural) have]': '$1.singular has'
-  message: This noun is uncountable, so the words around it are singular too.
-  example: These informations are confidential.
-  corrected: This information is confidential.
-  counterExample: These research projects are confidential.
-
-- id: uncountable-with-a
-  patternId: uncountableNoun
-  rewrites:
-    '[a|an] advice|information|feedback|equipment|evidence|research|homework|luggage|furniture|software|guidance|progress|news !NOUN&!PROPN&!ADJ&!and&!or&!:gerund&!:mostlyNoun': some
-    '[a|an] @degreeAdverb? ADJ+ advice|information|feedback|equipment|evidence|research|homework|luggage|furniture|software|guidance|progress|news|weather|traffic !NOUN&!PROPN&!ADJ&!and&!or&!:gerund&!:mostlyNoun': ''
-  unless:
-    - 'a little|few'
-    - 'weather|news|research|software|traffic|progress|information update|report|release'
-  message: This noun is uncountable, so it does not take “a” or “an”.
-  example: Can you give me an advice?
-  corrected: Can you give me some advice?
-  counterExample: We hired a research assistant.
-
-- id: much-and-many
-  patternId: quantifier
-  rewrites:
-    'how|too|so|as [many] ADJ? @massNoun !NOUN&!ADJ&!:gerund&!and': much
-    '!how&!too&!so&!as&!not [many] ADJ? @uncountable !NOUN&!ADJ&!:gerund&!and&!VERB': a lot of
-    'how|too|so [much] ADJ? NOUN&:plural&!@singularInS&!@uncountablePlural !AUX&!VERB|do~|@finiteBe': many
-    'have~|be~|not [much] NOUN&:plural&!@singularInS&!@uncountablePlural': many
-    '[fewer] @massNoun !NOUN': less
-    'a [few] @uncountable|time !NOUN&!ADJ': little
-    '[less] NOUN&:plural&!@singularInS&!@uncountablePlural': fewer
-    '[amount] of ADJ? people|students|employees|users|customers|errors|mistakes|complaints|participants|emails|cars': number
-    '[few] @uncountable|time|money|experience|interest|attention !NOUN&!ADJ': little
-    'a [little] NOUN&:plural&:mostlyNoun&!@singularInS&!@uncountablePlural': few
-    '@subjectPronoun have|has|had [much] time|work|money|experience $|,|to|in': a lot of
-  unless:
-    - 'thank~ you? so much'
-    - 'so many @massNoun @determiner'
-    - 'not _? _? much'
-  message: Use “many”, “few” and “fewer” with plural nouns, and “much”, “little” and “less” with uncountable ones.
-  example: We had less errors this month.
-  corrected: We had fewer errors this month.
-  counterExample: We had less time this month.
-
 - id: plural-after-quantifier
   patternId: nounNumber
   rewrites:
-    'many|several|various|numerous|few|multiple|these|those|@pluralNumber ADJ* [(@countable|@timeUnit&:singular&!second&!quarter|type|kind|point|place|area|dollar|euro)] !NOUN&!PROPN&!ADJ&!''s&!:gerund&!:plural&!and&!or&!:mostlyNoun&!-': '$1.plural'
+    "many|several|various|numerous|few|multiple|these|those|@pluralNumber ADJ* [(@countable|@timeUnit&:singular&!second&!quarter|type|kind|point|place|area|dollar|euro)] !NOUN&!PROPN&!ADJ&!'s&!:gerund&!:plural&!and&!or&!:mostlyNoun&!-": '$1.plural'
     'many|several|various|numerous|few ADJ* [(NOUN&:singular&:mostlyNoun&!@collective&!@massNoun)] $|,|ADP|AUX|that|which|who': '$1.plural'
     'many|several|few|three|four|five [time] !NOUN&!ADJ': times
     'a lot|couple|number|variety of ADJ* [(@countable)] $|,|ADP|to|that|which|who|AUX': '$1.plural'
@@ -107,9 +40,9 @@
 - id: singular-after-determiner
   patternId: nounNumber
   rewrites:
-    'every|each|another ADJ* [(NOUN&:plural&!@singularInS&!people)] !NOUN&!''s': '$1.singular'
-    'a|an ADJ+ [(NOUN&:plural&!@singularInS&!people&!@uncountablePlural&:mostlyNoun)] $|,|ADP|AUX|that|to': '$1.singular'
-    'a|an [(NOUN&:plural&!@singularInS&!people&!@uncountablePlural&:mostlyNoun)] $|,|AUX|ADP': '$1.singular'
+    "every|each|another ADJ* [(@pluralNoun&!people)] !NOUN&!'s": '$1.singular'
+    'a|an ADJ+ [(@pluralNoun&!people&!@uncountablePlural&:mostlyNoun)] $|,|ADP|AUX|that|to': '$1.singular'
+    'a|an [(@pluralNoun&!people&!@uncountablePlural&:mostlyNoun)] $|,|AUX|ADP': '$1.singular'
     'every|each [people]': person
   unless:
     - 'few|many|couple|dozen|hundred|thousand|million _? :plural'
@@ -124,8 +57,8 @@
 - id: this-and-these
   patternId: nounNumber
   rewrites:
-    'ADP|^ [this] ADJ* NOUN&:plural&:mostlyNoun&!@singularInS&!@uncountablePlural !NOUN&!''s&!is&!was&!has': these
-    'VERB [this] ADJ* NOUN&:plural&:mostlyNoun&!@singularInS&!@uncountablePlural $|,|ADP|to': these
+    "ADP|^ [this] ADJ* @pluralNoun&:mostlyNoun&!@uncountablePlural !NOUN&!'s&!is&!was&!has": these
+    'VERB [this] ADJ* @pluralNoun&:mostlyNoun&!@uncountablePlural $|,|ADP|to': these
     '[this] kinds|types|sorts of': these
     '[these] kind|type|sort of ADJ? :singular': this
     'these [(kind|type|sort)] of ADJ? :plural': '$1.plural'
@@ -176,6 +109,8 @@
     '[almost of] NOUN': most
     'most|many|none|several|each [(the|@possessive)] ADJ* NOUN+ AUX': of $1
     'a lot|couple [(NOUN&:plural&:mostlyNoun&!@timePlural&!things)]': of $1
+    '[every] of the|these|those|us|them|@possessive': each
+    '^ [none] NOUN&:mostlyNoun AUX': no
   unless:
     - 'make~ the most of'
     - 'VERB|ADV|the most the|@possessive'
@@ -188,7 +123,7 @@
 - id: other-and-another
   patternId: quantifier
   rewrites:
-    '[another] ADJ* NOUN&:plural&!@singularInS&!@timePlural&:mostlyNoun !NOUN&!''s': other
+    "[another] ADJ* @pluralNoun&!@timePlural&:mostlyNoun !NOUN&!'s": other
     '[others] NOUN&:plural&:mostlyNoun': other
     '[the another]': the other
     '[an other]': another
@@ -225,14 +160,3 @@
   example: Price is only one criteria among many.
   corrected: Price is only one criterion among many.
   counterExample: These criteria are strict.
-
-- id: researches-studies
-  patternId: uncountableNoun
-  rewrites:
-    'several|few|various|numerous|these|those|other|previous|recent|some|@pluralNumber ADJ* [researches] have|are|were|show|suggest|indicate': studies
-    'several|few|various|numerous|@pluralNumber ADJ* [researches|research] !NOUN&!ADJ&!and': studies
-    'several|few|various|numerous|@pluralNumber [(advices|informations|equipments|furnitures|evidences|softwares|luggages|feedbacks)]': pieces of $1.singular
-  message: This noun cannot be counted. Count “studies” or “pieces of” it.
-  example: We read three researches on the topic.
-  corrected: We read three studies on the topic.
-  counterExample: We read three research papers.

@@ -1,0 +1,90 @@
+- id: repeated-subject
+  patternId: pronoun
+  match:
+    - '^ the|@possessive|this ADJ* NOUN? @personNoun&:singular [he|she] AUX|VERB !VERB&!AUX&!ADP&!to !AUX&!VERB* $'
+    - '^ the|@possessive|this ADJ* NOUN&:singular&!@timeNoun&!reason&!way&!moment&!thing&!fact&!problem [it] is|was|has ADV? ADJ|a|an !AUX* $'
+    - '^ the|@possessive|these|many|some? ADJ* people|students|employees|companies|customers [they] are|have|do|can|will !AUX&!VERB* $'
+  suggestion: ''
+  message: The sentence already has a subject, so it needs no pronoun as well.
+  example: My manager she is very supportive.
+  corrected: My manager is very supportive.
+  counterExample: The manager she mentioned is very supportive.
+
+- id: missing-it
+  patternId: missingWord
+  match:
+    - '^ [(is|was)] not? @degreeAdverb? important|necessary|possible|impossible|difficult|easy|hard|better|clear|true|essential|obvious|good|normal|likely to|that|for'
+    - '^ [(is|was)] not? a|an ADJ* NOUN+ !?* !?* .'
+    - 'because|but|if|so|when|think|that&SCONJ [(is|was)] not? @degreeAdverb? important|necessary|possible|impossible|difficult|easy|better|essential|obvious to|that'
+    - 'because|if|although|think|believe [(is)] not? @degreeAdverb|a|an|the|ADJ'
+    - '^|because|but [(seems|depends)] that|on'
+    - '^ <opener> , [(is)] not? @degreeAdverb? important|necessary|possible|difficult|easy|better|clear|essential to|that'
+    - 'make~|find~ [(easier|difficult|hard|possible|impossible|easy|harder)] to|for'
+    - '^ [(would)] be ADJ|a !?* !?* .'
+  suggestion: it $1
+  unless:
+    - 'NOUN|PRON that|but is|was'
+    - 'what|which|who|that|NOUN do? @baseFormSubject think|believe is'
+    - 'be~ made|found'
+  unlessSentenceHas: '?'
+  message: An English clause needs a subject. Use “it” when there is no other.
+  example: Is important to test the backup.
+  corrected: It is important to test the backup.
+  counterExample: Is it important to test the backup?
+
+- id: missing-be
+  patternId: missingWord
+  rewrites:
+    '^ i [(@degreeAdverb? sure|afraid|sorry|happy|glad|interested|available|ready|responsible|able|busy|excited|grateful)] !@objectPronoun&!@reflexive&!the': am $1
+    '<clauseStart> we|they|you [(@degreeAdverb? sure|afraid|sorry|happy|glad|available|responsible|able|aware|grateful)] ADP|to|that|$': are $1
+    '<clauseStart> he|she|it [(very|so|too ADJ)] $|,|to|for|that|and': is $1
+    '<clauseStart> it [(important|necessary|possible|difficult|easy)] to|that|for': is $1
+    '^ i [(writing|looking|working|going|planning|trying|waiting|wondering|sending)]': am $1
+    '^ we|they [(writing|looking|working|going|planning|trying|waiting)]': are $1
+    '^ there [(many|several|some)] ADJ* :plural ADP|that|who|why': are $1
+    '^ i|we|they [(been)]': have $1
+  message: This sentence needs a form of “be” or “have”.
+  example: I writing to confirm our meeting.
+  corrected: I am writing to confirm our meeting.
+  counterExample: I write to clients daily.
+
+- id: there-is-for-have
+  patternId: missingWord
+  rewrites:
+    '^|, there [(has|have)] a|an ADJ* NOUN&:singular': is
+    '^|, there [(has|have)] many|several|some|@pluralNumber': are
+    '^ [it exists|exist] many|several|some|@pluralNumber': there are
+    '^ <prepositionalPhrase> ,? [have|has] many|several ADJ* :plural': there are
+  message: To say that something exists, use “there is” or “there are”.
+  example: There have many reasons for this.
+  corrected: There are many reasons for this.
+  counterExample: There have been many reasons for this.
+
+- id: pronoun-case
+  patternId: pronoun
+  rewrites:
+    '^ [me and (<nounPhrase>)] AUX|VERB': '$1 and I'
+    '^ <nounPhrase> and [me|myself] AUX|VERB': I
+    'between you and [i]': me
+    'for|to|with <nounPhrase> and [i] $|,': me
+    'contact|email|call|to|with <nounPhrase> or|and [myself] $|if|,': me
+    'of|to|for|with|about|from [they] $|,|ADP': them
+    'of|to|for|with|about|from [we] $|,|ADP': us
+    'a|an ADJ? friend|colleague|client of [me]': mine
+    '[they] own NOUN&:plural AUX': their
+  unless: 'i _* _* myself'
+  message: Use “I”, “we” and “they” as subjects, and “me”, “us” and “them” as objects.
+  example: Me and my colleague will attend.
+  corrected: My colleague and I will attend.
+  counterExample: They invited me and my colleague.
+
+- id: unneeded-reflexive
+  patternId: pronoun
+  rewrites:
+    'feel~ [@reflexive] ADJ&!:participle|very|more|so|tired|confident': ''
+    'relax~|concentrate~|apologize~|complain~|hurry~ [@reflexive]': ''
+    'we|they|you meet~|know~|see~ [ourselves] at|in|on|tomorrow|next': each other
+  message: This verb is not reflexive in English.
+  example: I feel myself confident about the exam.
+  corrected: I feel confident about the exam.
+  counterExample: I introduced myself to the team.

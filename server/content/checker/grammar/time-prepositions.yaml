@@ -1,0 +1,89 @@
+- id: on-with-days
+  patternId: timePreposition
+  rewrites:
+    "[in|at] @weekday !'s&!NOUN|morning|afternoon|evening|night": on
+    '[in|at] @month NUM&!:year': on
+    '[in|at] the? NUM&!:year|:ordinal of? @month': on
+    '[in] the weekend $|,': at
+    '[in] weekends|weekdays': on
+    '[in|at] that|this day $|,': on
+  unless: 'look~|hand~|send~|come~|check~|log~|turn~|get~|fill~ _? in|at'
+  message: Use “on” with days and dates.
+  example: The workshop is in Monday.
+  corrected: The workshop is on Monday.
+  counterExample: The workshop is in March.
+
+- id: in-with-months
+  patternId: timePreposition
+  match:
+    - "[on|at] @month !NUM&!:ordinal&!'s&!the&!NOUN&!PROPN"
+    - '[on|at] @month :year'
+    - '[on] :year $|,'
+    - '[at] the morning|afternoon|evening !NOUN'
+    - '[on] the morning|afternoon|evening $|,'
+    - '[at|on] the past|future $|,'
+    - '[on|at] summer|winter|spring|autumn $|,'
+  suggestion: in
+  unless: 'look~|focus~|agree~|decide~|based|depend~|impact|effect~|report~|reflect~|bet~|eye|data|information|view~|perspective~ _? on|at'
+  message: Use “in” with months, years, seasons and parts of the day.
+  example: We launched on March.
+  corrected: We launched in March.
+  counterExample: We launched on March 3.
+
+- id: at-with-times
+  patternId: timePreposition
+  match:
+    - '[in|on] :clockTime|noon|midnight !NOUN'
+    - "[in|on] NUM o'clock|am|pm|a.m.|p.m."
+    - '[in|on] night $|,'
+    - '[in] the same time'
+    - '[in] the moment ,'
+    - '[in] the end of the|this|next|last|@month|each|every'
+    - '[in] the beginning of the|this|next|last|@month|each|every'
+    - '[in|on] the age of NUM'
+  suggestion: at
+  unless:
+    - 'agree~|decide~ on'
+    - 'in the same time zone|frame|period|slot'
+  message: Use “at” with clock times and points in time.
+  example: Let's meet in 3pm.
+  corrected: Let's meet at 3pm.
+  counterExample: Let's meet in three hours.
+
+- id: no-preposition-before-next
+  patternId: timePreposition
+  match:
+    - "[in|on|at] next|last @timeUnit&:singular|@weekday|weekend !'s&!NOUN&!of"
+    - "[in|on|at] tomorrow|yesterday|today !'s&!NOUN|morning|afternoon|evening"
+    - '[in|on|at] every day|week|month|year|morning|@weekday $|,'
+    - '[in|at] this morning|afternoon|evening|week|month|year $|,'
+    - '[in] nowadays'
+  suggestion: ''
+  unless:
+    - 'look~|focus~|agree~|decide~|based|depend~|work~|hand~|come~|check~|go~|move~|turn~|log~|carry~|up|down|% _? in|on|at'
+    - 'fill~|be~|call~|drop~|stay~|get~|pop~ not? in|on'
+  message: Use no preposition before “next”, “last”, “every”, “today” or “tomorrow”.
+  example: I will send it on next Monday.
+  corrected: I will send it next Monday.
+  counterExample: I will send it on Monday.
+
+- id: by-for-deadlines
+  patternId: timePreposition
+  match: 'send~|submit~|finish~|complete~|deliver~|return~|reply|confirm|pay|ready|done|finished|completed|submitted !ADP&!not&!VERB&!AUX&!,&!CCONJ|to* [until|till] next|this|the? @weekday|tomorrow|noon|end|:clockTime|NUM|@month|tonight'
+  suggestion: by
+  unless: 'can|may submit|pay|reply|confirm|return|send'
+  unlessSentenceHas: 'not|never|no|keep~|continue~|wait~'
+  message: Use “by” for a deadline. “Until” says how long something continues.
+  example: Please send the report until Friday.
+  corrected: Please send the report by Friday.
+  counterExample: We will not send the report until Friday.
+
+- id: ago-and-in
+  patternId: timePreposition
+  rewrites:
+    ':past !VERB* [before (NUM @timePlural)] $|,': '$1 ago'
+    'will :base !VERB&!ADP* [after] NUM @timePlural from now': in
+  message: Count back from now with “ago”, and forward with “in”.
+  example: I joined the company before two years.
+  corrected: I joined the company two years ago.
+  counterExample: I joined the company before the merger.

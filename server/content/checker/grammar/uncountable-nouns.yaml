@@ -1,0 +1,84 @@
+- id: uncountable-plural
+  patternId: uncountableNoun
+  rewrites:
+    '[(@uncountablePlural&!researches)] !@finiteBe&!have': '$1.singular'
+    '@determiner|ADJ|of|many|do~|make~ [(researches|progresses|staffs)] !@determiner': '$1.singular'
+    '[(@uncountablePlural)] is|was': '$1.singular'
+    'years|lot|lots|much of? ADJ? [experiences] in|as|with|working': experience
+    'work|professional|previous|relevant [experiences] in|as': experience
+    'more|some|staff|attend~|provide~|offer~ [trainings]': training
+  unless:
+    - 'several|few|various|numerous|@pluralNumber ADJ* _'
+    - 'researches have|are|were|show|suggest|indicate'
+  message: This noun is uncountable in English, so it has no plural form.
+  example: Thanks for the feedbacks.
+  corrected: Thanks for the feedback.
+  counterExample: Thanks for the comments.
+
+- id: uncountable-with-plural-words
+  patternId: uncountableNoun
+  rewrites:
+    '[many (ADJ*) (@uncountablePlural) have]': a lot of $1 $2.singular has
+    '[many (ADJ*) (@uncountablePlural) (show|suggest|indicate|prove)]': a lot of $1 $2.singular $3.thirdPerson
+    '[many (ADJ*) (@uncountablePlural)] !@finiteBe': a lot of $1 $2.singular
+    '[these (ADJ*) (@uncountablePlural|@uncountable) are]': this $1 $2.singular is
+    '[these (ADJ*) (@uncountablePlural|@uncountable)] !NOUN': this $1 $2.singular
+    '[those (ADJ*) (@uncountablePlural|@uncountable)] !NOUN': that $1 $2.singular
+    '[(@uncountablePlural) are]': '$1.singular is'
+    '[(@uncountablePlural) were]': '$1.singular was'
+    '[(@uncountablePlural) have]': '$1.singular has'
+  unless: 'several|few|various|numerous|previous|recent|other|@pluralNumber ADJ* researches'
+  message: This noun is uncountable, so the words around it are singular too.
+  example: These informations are confidential.
+  corrected: This information is confidential.
+  counterExample: These research projects are confidential.
+
+- id: uncountable-with-a
+  patternId: uncountableNoun
+  rewrites:
+    '[a|an] @takesSome !@compoundContinuation': some
+    '[a|an] @degreeAdverb? ADJ+ @takesSome|weather|traffic !@compoundContinuation': ''
+    'is|was [a|an] @degreeAdverb? hard|good|great|excellent|difficult|tiring work $|,|to': ''
+    'need~|find~|book~|for [an] accommodation !NOUN': ''
+    'with|have~ [a|an] extensive|considerable|significant|vast|broad experience in|of|with': ''
+  unless:
+    - 'a little|few'
+    - 'weather|news|research|software|traffic|progress|information update|report|release'
+  message: This noun is uncountable, so it does not take “a” or “an”.
+  example: Can you give me an advice?
+  corrected: Can you give me some advice?
+  counterExample: We hired a research assistant.
+
+- id: much-and-many
+  patternId: quantifier
+  rewrites:
+    'how|too|so|as [many] ADJ? @massNoun !NOUN&!ADJ&!:gerund&!and': much
+    '!how&!too&!so&!as&!not [many] ADJ? @uncountable !NOUN&!ADJ&!:gerund&!and&!VERB': a lot of
+    'how|too|so [much] ADJ? @pluralNoun&!@uncountablePlural !AUX&!VERB|do~|@finiteBe': many
+    'have~|be~|not [much] @pluralNoun&!@uncountablePlural': many
+    '[fewer] @massNoun !NOUN': less
+    'a [few] @uncountable|time !NOUN&!ADJ': little
+    '[less] @pluralNoun&!@uncountablePlural': fewer
+    '[amount] of ADJ? people|students|employees|users|customers|errors|mistakes|complaints|participants|emails|cars': number
+    '[few] @uncountable|time|money|experience|interest|attention !NOUN&!ADJ': little
+    'a [little] @pluralNoun&:mostlyNoun&!@uncountablePlural': few
+    '@subjectPronoun have|has|had [much] time|work|money|experience $|,|to|in': a lot of
+  unless:
+    - 'thank~ you? so much'
+    - 'so many @massNoun @determiner'
+    - 'not _? _? much'
+  message: Use “many”, “few” and “fewer” with plural nouns, and “much”, “little” and “less” with uncountable ones.
+  example: We had less errors this month.
+  corrected: We had fewer errors this month.
+  counterExample: We had less time this month.
+
+- id: researches-studies
+  patternId: uncountableNoun
+  rewrites:
+    'several|few|various|numerous|these|those|other|previous|recent|some|@pluralNumber ADJ* [researches] have|are|were|show|suggest|indicate': studies
+    'several|few|various|numerous|@pluralNumber ADJ* [researches|research] !NOUN&!ADJ&!and': studies
+    'several|few|various|numerous|@pluralNumber [(@uncountablePlural)]': pieces of $1.singular
+  message: This noun cannot be counted. Count “studies” or “pieces of” it.
+  example: We read three researches on the topic.
+  corrected: We read three studies on the topic.
+  counterExample: We read three research papers.
