@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { useServices } from '@/hooks/useServices';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { WordbookScreen } from '@/screens/wordbook/list/WordbookScreen';
 import { useTheme } from '@/theme/theme';
 import { FONTS } from '@/theme/tokens';
 
@@ -45,6 +46,7 @@ export function TabNavigator(): ReactElement {
       })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Wordbook" component={WordbookScreen} />
     </Tab.Navigator>
   );
 }

@@ -40,7 +40,12 @@ export type StackParamList = {
   Games: undefined;
   GameRound: { game: Game; packId?: string; patternId?: string };
 
+  Word: { wordId: string };
+  /** Edits `wordId`, or else adds a word that starts as `term`. */
+  WordForm: { wordId?: string; term?: string };
+  Discover: undefined;
   Review: undefined;
+
   Shop: undefined;
   Settings: undefined;
 };

@@ -8,6 +8,7 @@ import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 import { LibraryScreen } from '@/screens/read/library/LibraryScreen';
 import { PasteTextScreen } from '@/screens/read/paste/PasteTextScreen';
 import { ReaderScreen } from '@/screens/read/reader/ReaderScreen';
+import { ShopScreen } from '@/screens/shop/ShopScreen';
 import { ConversationScreen } from '@/screens/speak/conversation/ConversationScreen';
 import { PronunciationDrillScreen } from '@/screens/speak/drill/PronunciationDrillScreen';
 import { ConversationHistoryScreen } from '@/screens/speak/history/ConversationHistoryScreen';
@@ -15,6 +16,10 @@ import { TranscriptScreen } from '@/screens/speak/history/TranscriptScreen';
 import { PersonasScreen } from '@/screens/speak/personas/PersonasScreen';
 import { ScenarioPickerScreen } from '@/screens/speak/personas/ScenarioPickerScreen';
 import { ConversationSummaryScreen } from '@/screens/speak/summary/ConversationSummaryScreen';
+import { DiscoverScreen } from '@/screens/wordbook/discover/DiscoverScreen';
+import { WordScreen } from '@/screens/wordbook/entry/WordScreen';
+import { WordFormScreen } from '@/screens/wordbook/form/WordFormScreen';
+import { ReviewScreen } from '@/screens/wordbook/review/ReviewScreen';
 import { EditorScreen } from '@/screens/write/editor/EditorScreen';
 import { FeedbackScreen } from '@/screens/write/feedback/FeedbackScreen';
 import { WritingTasksScreen } from '@/screens/write/tasks/WritingTasksScreen';
@@ -61,6 +66,11 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="ConversationHistory" component={ConversationHistoryScreen} />
       <Stack.Screen name="Transcript" component={TranscriptScreen} />
       <Stack.Screen name="PronunciationDrill" component={PronunciationDrillScreen} />
+      <Stack.Screen name="Word" component={WordScreen} />
+      <Stack.Screen name="WordForm" component={WordFormScreen} />
+      <Stack.Screen name="Discover" component={DiscoverScreen} />
+      <Stack.Screen name="Review" component={ReviewScreen} />
+      <Stack.Screen name="Shop" component={ShopScreen} />
     </Stack.Navigator>
   );
 }

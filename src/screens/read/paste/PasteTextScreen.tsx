@@ -1,9 +1,8 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { FormTextField } from '@/components/FormTextField';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/Screen';
@@ -21,15 +20,6 @@ const BODY_HEIGHT_RATIO = 0.36;
 export function PasteTextScreen({ navigation }: ScreenProps<'PasteText'>): ReactElement {
   const form = usePasteForm((articleId) => navigation.replace('Reader', { articleId }));
   const height = useWindowDimensions().height * BODY_HEIGHT_RATIO;
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
-
-  usePreventRemove(form.wordCount > 0, ({ data: { action } }) => {
-    if (action.type === 'REPLACE') {
-      navigation.dispatch(action);
-    } else {
-      setLeaveAction(action);
-    }
-  });
 
   const footer = (
     <>
@@ -67,17 +57,7 @@ export function PasteTextScreen({ navigation }: ScreenProps<'PasteText'>): React
         title="Private"
         message="Only you can see it, and you can delete it any time."
       />
-      {leaveAction && (
-        <ConfirmSheet
-          title="Discard this text?"
-          message="It hasn’t been saved yet."
-          confirmLabel="Discard"
-          cancelLabel="Keep it"
-          isDestructive
-          onConfirm={() => navigation.dispatch(leaveAction)}
-          onCancel={() => setLeaveAction(null)}
-        />
-      )}
+      <DiscardGuard isActive={form.wordCount > 0} title="Discard this text?" />
     </ScrollScreen>
   );
 }

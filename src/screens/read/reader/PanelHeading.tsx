@@ -3,8 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
+import { ListenButton } from '@/components/ListenButton';
 import { Column, Row } from '@/components/Stack';
-import { useServices } from '@/hooks/useServices';
 
 interface PanelHeadingProps {
   title: string;
@@ -20,10 +20,8 @@ export function PanelHeading({
   spokenText,
   onClose,
 }: PanelHeadingProps): ReactElement {
-  const { speechSynthesizer } = useServices();
   // A docked panel takes no focus, so a screen reader would not notice that it opened.
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
-  useEffect(() => () => speechSynthesizer.stopSpeaking(), [speechSynthesizer]);
 
   return (
     <Row gap="tight">
@@ -37,13 +35,7 @@ export function PanelHeading({
           </AppText>
         ) : null}
       </Column>
-      {spokenText && (
-        <IconButton
-          icon="volume-medium-outline"
-          label="Listen"
-          onPress={() => void speechSynthesizer.speakText(spokenText)}
-        />
-      )}
+      {spokenText && <ListenButton text={spokenText} />}
       <IconButton variant="plain" icon="close" label="Close" onPress={onClose} />
     </Row>
   );

@@ -5,6 +5,7 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/ChipGroup';
 import { DockedPanel } from '@/components/DockedPanel';
+import { SenseOptions, SenseText } from '@/components/SenseText';
 import { Row } from '@/components/Stack';
 import { useWordsByTermKey } from '@/hooks/useWords';
 import { WORD_STATUS_TINTS } from '@/theme/semanticTints';
@@ -16,7 +17,6 @@ import { joinLabels } from '../articleLabels';
 import { type ArticleIndex, getSpanText, type TapTarget } from './articleIndex';
 import { MissingDefinition } from './MissingDefinition';
 import { PanelHeading } from './PanelHeading';
-import { SenseOptions, SenseText } from './SenseText';
 import { useAddWord } from './useAddWord';
 import { useTermDetails } from './useTermDetails';
 

@@ -1,20 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { PressableSurface } from '@/components/PressableSurface';
-import { Column } from '@/components/Stack';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
+import { capitalizeText } from '@/wording/capitalizeText';
 
-import type { Sense } from './useTermDetails';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { PressableSurface } from './PressableSurface';
+import { Column } from './Stack';
 
-export function SenseText({ definition, example }: Omit<Sense, 'partOfSpeech'>): ReactElement {
+interface Sense {
+  definition: string;
+  example: string;
+}
+
+export function SenseText({ definition, example }: Sense): ReactElement {
   return (
     <Column gap="tight">
-      <AppText style={styles.definition}>
-        {definition.charAt(0).toUpperCase() + definition.slice(1)}
-      </AppText>
+      <AppText style={styles.definition}>{capitalizeText(definition)}</AppText>
       {example !== '' && (
         <AppText variant="prose" color="textSecondary" numberOfLines={3} style={styles.example}>
           {`“${example}”`}

@@ -1,0 +1,38 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { ConfirmSheet } from './ConfirmSheet';
+
+interface DiscardGuardProps {
+  /** Whether the screen holds text that is not saved. */
+  isActive: boolean;
+  title: string;
+}
+
+/** Asks before the user leaves a form. Replacing the screen, as a saved form may, is allowed. */
+export function DiscardGuard({ isActive, title }: DiscardGuardProps): ReactElement | null {
+  const navigation = useNavigation();
+  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isActive, ({ data: { action } }) => {
+    if (action.type === 'REPLACE') {
+      navigation.dispatch(action);
+    } else {
+      setLeaveAction(action);
+    }
+  });
+
+  return (
+    leaveAction && (
+      <ConfirmSheet
+        title={title}
+        message="What you typed hasn’t been saved yet."
+        confirmLabel="Discard"
+        cancelLabel="Keep it"
+        isDestructive
+        onConfirm={() => navigation.dispatch(leaveAction)}
+        onCancel={() => setLeaveAction(null)}
+      />
+    )
+  );
+}

@@ -1,0 +1,78 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+
+import { fetchPhrasePage } from '@/api/phrases';
+import { ChipGroup } from '@/components/ChipGroup';
+import { EmptyState } from '@/components/EmptyState';
+import { PagedList } from '@/components/PagedList';
+import { QueryContent } from '@/components/QueryContent';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Column } from '@/components/Stack';
+import { useSettings } from '@/hooks/useSettings';
+import { useUserScope } from '@/hooks/useUserScope';
+import { GOAL_LABELS } from '@/wording/labels';
+import { type Goal, GOALS, LEVELS } from '@offcuff/domain';
+
+import { PhraseCard } from './PhraseCard';
+
+const SKELETON_HEIGHTS = [150, 150, 150, 150];
+const GOAL_OPTIONS = [
+  { value: undefined, label: 'My goals' },
+  ...GOALS.map((value) => ({ value, label: GOAL_LABELS[value] })),
+];
+const LEVEL_OPTIONS = LEVELS.map((value) => ({ value, label: value }));
+
+export function DiscoverScreen(): ReactElement {
+  const { api } = useUserScope();
+  const settings = useSettings();
+  const [goal, setGoal] = useState<Goal>();
+  const [level, setLevel] = useState(settings?.level);
+  const query = useInfiniteQuery({
+    queryKey: ['phrases', goal ?? settings?.goals, level],
+    queryFn: ({ pageParam }) => fetchPhrasePage(api, { goal, level, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap(({ phrases }) => phrases),
+    staleTime: Infinity,
+  });
+
+  const header = (
+    <>
+      <ScreenHeader title="Discover" />
+      <Column gap="none">
+        <ChipGroup label="Goal" options={GOAL_OPTIONS} selectedValue={goal} onSelect={setGoal} />
+        <ChipGroup
+          label="Level"
+          options={LEVEL_OPTIONS}
+          selectedValue={level}
+          onSelect={setLevel}
+        />
+      </Column>
+    </>
+  );
+
+  return (
+    <Screen header={header}>
+      <PagedList
+        // A new filter starts at the top.
+        key={`${goal}-${level}`}
+        query={query}
+        keyExtractor={({ term }) => term}
+        renderItem={({ item }) => <PhraseCard phrase={item} />}
+        ListEmptyComponent={
+          <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
+            {() => (
+              <EmptyState
+                icon="compass-outline"
+                tint="gold"
+                title="No phrases here yet"
+                message="Try another goal or level."
+              />
+            )}
+          </QueryContent>
+        }
+      />
+    </Screen>
+  );
+}

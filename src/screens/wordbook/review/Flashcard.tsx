@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { FadeInDown, LinearTransition } from 'react-native-reanimated';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { ListenButton } from '@/components/ListenButton';
+import { Row } from '@/components/Stack';
+import type { WordEntry } from '@/stores/wordEntry';
+import { DURATIONS, SPACING } from '@/theme/tokens';
+import { capitalizeText } from '@/wording/capitalizeText';
+
+import { ExampleText } from '../ExampleText';
+import { StatusBadge } from '../StatusBadge';
+import { TermHeading } from '../TermHeading';
+import { describeSource, NO_DEFINITION_TEXT } from '../wordbookWording';
+
+const MAX_LARGE_DEFINITION_LENGTH = 90;
+
+interface FlashcardProps {
+  card: WordEntry;
+  isRevealed: boolean;
+  onReveal(): void;
+}
+
+export function Flashcard({ card, isRevealed, onReveal }: FlashcardProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <Row style={styles.topRow}>
+        <StatusBadge status={card.status} />
+        <ListenButton text={card.term} />
+      </Row>
+      {/* Screen readers read the text as it is, and reveal with the "Show answer" button. */}
+      <Pressable accessible={false} onPress={onReveal} style={styles.face}>
+        <Animated.View layout={LinearTransition.duration(DURATIONS.reveal)}>
+          <TermHeading term={card.term} align="center" />
+        </Animated.View>
+        {isRevealed && <CardAnswerText card={card} />}
+      </Pressable>
+      <AppText variant="caption" color="textSecondary" align="center" numberOfLines={2}>
+        {isRevealed ? describeSource(card) : 'Recall the meaning, then tap the card'}
+      </AppText>
+    </Card>
+  );
+}
+
+function CardAnswerText({ card }: { card: WordEntry }): ReactElement {
+  const { term, definition, example } = card;
+
+  return (
+    <Animated.View
+      aria-live="polite"
+      entering={FadeInDown.duration(DURATIONS.reveal)}
+      style={styles.answer}
+    >
+      <Divider />
+      <AppText
+        variant="rowTitle"
+        color={definition ? 'text' : 'textMuted'}
+        align="center"
+        style={definition.length <= MAX_LARGE_DEFINITION_LENGTH && styles.largeDefinition}
+      >
+        {capitalizeText(definition) || NO_DEFINITION_TEXT}
+      </AppText>
+      {example !== '' && <ExampleText sentence={example} term={term} align="center" />}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  topRow: { justifyContent: 'space-between' },
+  face: { flexGrow: 1, justifyContent: 'center', gap: SPACING.section },
+  answer: { gap: SPACING.section },
+  largeDefinition: { fontSize: 20, lineHeight: 28 },
+});
