@@ -96,9 +96,9 @@ export async function createReadingDevice(articles: Article[]): Promise<TestDevi
 }
 
 /** Launches the app in the Reader, and waits for the text. */
-export async function renderReader(device: TestDevice, { id }: Article): Promise<void> {
+export async function renderReader(device: TestDevice, { id, body }: Article): Promise<void> {
   await renderApp(device, { name: 'Reader', params: { articleId: id } });
-  await screen.findByRole('button', { name: 'Text size' });
+  await screen.findAllByLabelText(body.slice(0, 5), { exact: false });
 }
 
 export async function openReader(article: Article): Promise<TestDevice> {

@@ -1,8 +1,8 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createAnnotatedArticle, createReadingDevice, openReader } from '@test/readingFixtures';
 import { renderApp, type TestDevice } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { fillField, pressButton } from '@test/userActions';
 
 const pastedText = createAnnotatedArticle({ source: 'pasted', url: null });
 
@@ -10,7 +10,7 @@ async function fillForm(body: string): Promise<TestDevice> {
   const device = await createReadingDevice([pastedText]);
   device.backend.setHandler('POST', '/pasted-texts', () => pastedText);
   await renderApp(device, { name: 'PasteText' });
-  await userEvent.paste(await screen.findByLabelText('Text'), body);
+  await fillField('Text', body);
   return device;
 }
 
