@@ -1,5 +1,14 @@
 import { expect, getButton, getText, openTab, test } from './fixtures';
-import { ARTICLE_TITLE, getArticleCard, getWord, openArticle, openLibrary, pasteText, scrollUntilVisible, tapWord } from './readingSteps';
+import {
+  ARTICLE_TITLE,
+  getArticleCard,
+  getWord,
+  openArticle,
+  openLibrary,
+  pasteText,
+  scrollUntilVisible,
+  tapWord,
+} from './readingSteps';
 
 test.beforeEach(({ page, learner: _ }) => openLibrary(page));
 
@@ -51,7 +60,9 @@ test('a word at the bottom of the screen stays visible above its sheet', async (
 test('Continue reading returns to the saved position after a restart', async ({ page }) => {
   await openArticle(page);
   await scrollUntilVisible(page, getWord(page, 'hangover'));
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toMatch(/paragraphIndex\\":[3-5]/);
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .toMatch(/paragraphIndex\\":[3-5]/);
   await page.reload();
   await openLibrary(page);
 
@@ -65,7 +76,9 @@ test('Finish counts for the streak', async ({ page, learner }) => {
 
   await getButton(page, 'Finish').click();
 
-  await expect.poll(async () => (await (await learner.api.get('/me')).json()).profile.streakDays).toBe(1);
+  await expect
+    .poll(async () => (await (await learner.api.get('/me')).json()).profile.streakDays)
+    .toBe(1);
 });
 
 test('an unread article opens offline with its glossary', async ({ page }) => {

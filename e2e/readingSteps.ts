@@ -9,7 +9,9 @@ export function getArticleCard(page: Page, title: string): Locator {
 }
 
 export async function openLibrary(page: Page): Promise<void> {
-  await getButton(page, /^Read\b/).first().click();
+  await getButton(page, /^Read\b/)
+    .first()
+    .click();
   await expect(page.getByRole('radio', { name: 'Business' })).toBeVisible();
 }
 

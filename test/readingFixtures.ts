@@ -16,7 +16,10 @@ export const SIMPLIFICATION: Simplification = {
 };
 
 /** Builds an article from paragraphs, each a list of sentences. */
-export function createArticle(paragraphTexts: string[][], overrides: Partial<Article> = {}): Article {
+export function createArticle(
+  paragraphTexts: string[][],
+  overrides: Partial<Article> = {},
+): Article {
   const body = paragraphTexts.map((sentences) => sentences.join(' ')).join('\n\n');
   let offset = 0;
   const paragraphs = paragraphTexts.map((sentences) => ({
@@ -59,7 +62,12 @@ export function createAnnotatedArticle(overrides: Partial<Article> = {}): Articl
     phrases: [{ term: 'push back', spans: phraseSpans }],
     glossary: [
       { ...entry, key: 'push back', term: 'push back', definition: 'To delay.' },
-      { ...entry, key: 'corroborated', term: 'corroborate', definition: 'To support with evidence.' },
+      {
+        ...entry,
+        key: 'corroborated',
+        term: 'corroborate',
+        definition: 'To support with evidence.',
+      },
     ],
     inflections: [{ key: 'figures', baseForm: 'figure' }],
     ...overrides,
@@ -79,7 +87,8 @@ export async function createReadingDevice(articles: Article[]): Promise<TestDevi
   backend.setHandler(
     'GET',
     '/articles/{id}',
-    ({ path }) => articles.find(({ id }) => path.endsWith(id)) ?? createErrorResponse(404, 'articleNotFound'),
+    ({ path }) =>
+      articles.find(({ id }) => path.endsWith(id)) ?? createErrorResponse(404, 'articleNotFound'),
   );
   backend.setHandler('POST', '/ai/simplify', () => SIMPLIFICATION);
   backend.setHandler('POST', '/ai/define', ({ body }) => {

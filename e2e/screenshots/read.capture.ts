@@ -1,11 +1,21 @@
 import { SERVER_URL } from '../environment';
 import { expect, getButton, getField, getText, test } from '../fixtures';
-import { getWord, openArticle, openLibrary, pasteText, scrollUntilVisible, tapWord } from '../readingSteps';
+import {
+  getWord,
+  openArticle,
+  openLibrary,
+  pasteText,
+  scrollUntilVisible,
+  tapWord,
+} from '../readingSteps';
 import { captureScreen } from './captureScreen';
 
 const LIST_URL = new RegExp(`^${SERVER_URL}/articles(\\?|$)`);
 const ARTICLE_URL = `${SERVER_URL}/articles/*`;
-const SERVER_FAILURE = { status: 500, json: { code: 'internal', message: 'Something went wrong on our side.' } };
+const SERVER_FAILURE = {
+  status: 500,
+  json: { code: 'internal', message: 'Something went wrong on our side.' },
+};
 
 test('reading an article', async ({ page, learner: _ }) => {
   await openLibrary(page);
@@ -54,7 +64,11 @@ test('a pasted text', async ({ page, learner: _ }) => {
   await captureScreen(page, 'read-paste-discard');
   await getButton(page, 'Discard').click();
 
-  await pasteText(page, 'Notes from the lab', `Mitochondria are organelles. Then ${'we talked and '.repeat(21)}left.`);
+  await pasteText(
+    page,
+    'Notes from the lab',
+    `Mitochondria are organelles. Then ${'we talked and '.repeat(21)}left.`,
+  );
   await tapWord(page, 'organelles');
   await getButton(page, 'Simplify sentence').click();
   await tapWord(page, 'Then');
@@ -80,9 +94,13 @@ test('loading and failures', async ({ page, learner: _ }) => {
   await captureScreen(page, 'read-reader-loading');
   await getButton(page, 'Back').click();
   await page.route(ARTICLE_URL, (route) => route.abort());
-  await getButton(page, /min read/).nth(1).click();
+  await getButton(page, /min read/)
+    .nth(1)
+    .click();
   await captureScreen(page, 'read-reader-offline');
-  await page.route(ARTICLE_URL, (route) => route.fulfill({ status: 404, json: { code: 'articleNotFound', message: '' } }));
+  await page.route(ARTICLE_URL, (route) =>
+    route.fulfill({ status: 404, json: { code: 'articleNotFound', message: '' } }),
+  );
   await getButton(page, 'Retry').click();
   await captureScreen(page, 'read-reader-missing');
 });

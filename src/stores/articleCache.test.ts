@@ -1,5 +1,10 @@
 import { createFakeStorage } from '@test/fakeStorage';
-import { createAnnotatedArticle, createArticle, HARD_SENTENCE, SIMPLIFICATION } from '@test/readingFixtures';
+import {
+  createAnnotatedArticle,
+  createArticle,
+  HARD_SENTENCE,
+  SIMPLIFICATION,
+} from '@test/readingFixtures';
 
 import { ARTICLE_CACHE_LIMITS, loadArticleCache } from './articleCache';
 
@@ -18,7 +23,10 @@ describe('the article cache', () => {
 
     await cache.saveArticle(article);
 
-    expect([...storage.entries.keys()]).toEqual([`${KEY_PREFIX}article:${article.id}`, `${KEY_PREFIX}articleIndex`]);
+    expect([...storage.entries.keys()]).toEqual([
+      `${KEY_PREFIX}article:${article.id}`,
+      `${KEY_PREFIX}articleIndex`,
+    ]);
   });
 
   it('evicts the oldest article beyond the count limit', async () => {

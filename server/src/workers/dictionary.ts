@@ -3,6 +3,7 @@ import { createTextAnnotations, type TextAnnotations } from '../language/diction
 import type { TermDefinition, TermLookup, TermQuery } from '../language/dictionary/term-definition';
 import { loadPhraseLexicon, type TermMatch } from '../language/phrases/phrase-lexicon';
 
+export { analyzeText } from '../features/articles/analyze-text';
 export { listInflections } from '../language/text/list-inflections';
 
 const dictionary = new Dictionary(loadPhraseLexicon());

@@ -8,7 +8,6 @@ import { isEnglishText } from '../../language/checker/detect-english';
 import { normalizeLine, splitParagraphs } from '../../language/text/split-paragraphs';
 import { truncateText } from '../../language/text/truncate-text';
 import { runUserTransaction } from '../accounts/user-transaction';
-import { analyzeText } from './analyze-text';
 import { createArticleId } from './library-writer';
 import type { ArticleSummary } from './schemas';
 import { createSummary } from './summaries';
@@ -30,7 +29,7 @@ export async function savePastedText(
 ): Promise<ArticleSummary> {
   const paragraphs = splitParagraphs(input.body);
   assertReadableText(paragraphs.join('\n'));
-  const text = analyzeText(paragraphs);
+  const text = await context.workers.dictionary.runTask('analyzeText', paragraphs);
   const id = createArticleId(userId, text.body);
   const title =
     normalizeLine(input.title ?? '') || truncateText(paragraphs[0] ?? '', MAX_DERIVED_TITLE_LENGTH);

@@ -8,11 +8,22 @@ function listTerms(article): string[] {
 
 describe('listTapTargets', () => {
   it('makes a hyphenated word and a contraction one target each', () => {
-    expect(listTerms(createArticle([['A well-known fix—don’t wait.']]))).toEqual(['A', 'well-known', 'fix', 'don’t', 'wait']);
+    expect(listTerms(createArticle([['A well-known fix—don’t wait.']]))).toEqual([
+      'A',
+      'well-known',
+      'fix',
+      'don’t',
+      'wait',
+    ]);
   });
 
   it('leaves quotation marks out of a term', () => {
-    expect(listTerms(createArticle([["'It's fine', she said."]]))).toEqual(["It's", 'fine', 'she', 'said']);
+    expect(listTerms(createArticle([["'It's fine', she said."]]))).toEqual([
+      "It's",
+      'fine',
+      'she',
+      'said',
+    ]);
   });
 
   it('gives each word of a split phrase that phrase, and not the word between them', () => {

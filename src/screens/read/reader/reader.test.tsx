@@ -1,6 +1,13 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createAnnotatedArticle, createArticle, createReadingDevice, openReader, renderReader, tapWord } from '@test/readingFixtures';
+import {
+  createAnnotatedArticle,
+  createArticle,
+  createReadingDevice,
+  openReader,
+  renderReader,
+  tapWord,
+} from '@test/readingFixtures';
 import { renderApp } from '@test/renderApp';
 import { pressButton } from '@test/userActions';
 
@@ -8,7 +15,9 @@ describe('the credit', () => {
   it('names the author, publisher and licence, and links to the original', async () => {
     await openReader(createAnnotatedArticle());
 
-    expect(screen.getByText('By Ana Ruiz · Town Post · 4 May 2026 Licence: CC-BY-4.0')).toBeOnTheScreen();
+    expect(
+      screen.getByText('By Ana Ruiz · Town Post · 4 May 2026 Licence: CC-BY-4.0'),
+    ).toBeOnTheScreen();
     expect(screen.getByRole('link', { name: 'Read the original' })).toBeOnTheScreen();
   });
 
@@ -45,7 +54,9 @@ describe('the Reader', () => {
 
     await pressButton('Finish');
 
-    await waitFor(() => expect(backend.sync.listData('practice')).toMatchObject([{ type: 'reading' }]));
+    await waitFor(() =>
+      expect(backend.sync.listData('practice')).toMatchObject([{ type: 'reading' }]),
+    );
   });
 
   it('leaves by the Back button while a sheet is open', async () => {

@@ -11,7 +11,9 @@ function listSegments(article, savedTerms: string[] = []) {
 }
 
 function listTintedTexts(article, savedTerms: string[]): string[] {
-  return listSegments(article, savedTerms).filter(({ status }) => status).map(({ text }) => text);
+  return listSegments(article, savedTerms)
+    .filter(({ status }) => status)
+    .map(({ text }) => text);
 }
 
 describe('segmentSentence', () => {
@@ -24,7 +26,10 @@ describe('segmentSentence', () => {
   });
 
   it('tints the inflections of saved words', () => {
-    expect(listTintedTexts(createAnnotatedArticle(), ['figure', 'corroborate'])).toEqual(['figures', 'corroborated']);
+    expect(listTintedTexts(createAnnotatedArticle(), ['figure', 'corroborate'])).toEqual([
+      'figures',
+      'corroborated',
+    ]);
   });
 
   it('tints both parts of a split phrase', () => {
@@ -34,6 +39,8 @@ describe('segmentSentence', () => {
   it('tints the space inside a phrase', () => {
     const phrases = [{ term: 'rein in', spans: [{ start: 3, end: 10 }] }];
 
-    expect(listTintedTexts(createArticle([['We rein in costs.']], { phrases }), ['rein in'])).toEqual(['rein', ' ', 'in']);
+    expect(
+      listTintedTexts(createArticle([['We rein in costs.']], { phrases }), ['rein in']),
+    ).toEqual(['rein', ' ', 'in']);
   });
 });

@@ -2,7 +2,15 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 
 import { FONTS } from '@/theme/tokens';
 import { createErrorResponse } from '@test/fakeBackend';
-import { createAnnotatedArticle, createArticle, HARD_SENTENCE, openReader, renderReader, SIMPLIFICATION, tapWord } from '@test/readingFixtures';
+import {
+  createAnnotatedArticle,
+  createArticle,
+  HARD_SENTENCE,
+  openReader,
+  renderReader,
+  SIMPLIFICATION,
+  tapWord,
+} from '@test/readingFixtures';
 import { pressButton } from '@test/userActions';
 
 const SIMPLER_SENTENCE = SIMPLIFICATION.simplifiedSentence;
@@ -19,7 +27,9 @@ describe('Simplify', () => {
     await simplifySentenceOf('corroborated');
 
     await screen.findByText(SIMPLER_SENTENCE);
-    const [sentence, simplerSentence, nextSentence] = screen.getAllByText(/^(?:plan|supported|Nobody)$/);
+    const [sentence, simplerSentence, nextSentence] = screen.getAllByText(
+      /^(?:plan|supported|Nobody)$/,
+    );
     expect(sentence).toHaveTextContent('plan');
     expect(simplerSentence).toHaveTextContent('supported');
     expect(nextSentence).toHaveTextContent('Nobody');
@@ -59,7 +69,11 @@ describe('Simplify', () => {
   it('explains the hardest words of a sentence that stays unchanged', async () => {
     const { backend } = await openReader(createAnnotatedArticle());
     const hardWords = [{ term: 'corroborate', definition: 'to confirm' }];
-    backend.setHandler('POST', '/ai/simplify', () => ({ simplifiedSentence: HARD_SENTENCE, changes: [], hardWords }));
+    backend.setHandler('POST', '/ai/simplify', () => ({
+      simplifiedSentence: HARD_SENTENCE,
+      changes: [],
+      hardWords,
+    }));
 
     await simplifySentenceOf('corroborated');
 

@@ -1,7 +1,14 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { LIGHT_TINTS } from '@/theme/colors';
-import { createAnnotatedArticle, createReadingDevice, HARD_SENTENCE, openReader, renderReader, tapWord } from '@test/readingFixtures';
+import {
+  createAnnotatedArticle,
+  createReadingDevice,
+  HARD_SENTENCE,
+  openReader,
+  renderReader,
+  tapWord,
+} from '@test/readingFixtures';
 import type { TestDevice } from '@test/renderApp';
 import { seedWord } from '@test/seedRecords';
 import { pressButton } from '@test/userActions';
@@ -151,6 +158,8 @@ describe('a saved word', () => {
 
     await renderReader(device, article);
 
-    expect(screen.getByText('corroborated')).toHaveStyle({ backgroundColor: LIGHT_TINTS.gold.background });
+    expect(screen.getByText('corroborated')).toHaveStyle({
+      backgroundColor: LIGHT_TINTS.gold.background,
+    });
   });
 });
