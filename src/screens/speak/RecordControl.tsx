@@ -95,6 +95,7 @@ export function RecordControl({
             disabled={!isRecording && (isDisabled || isBusy)}
             pressRetentionOffset={PRESS_RETENTION_OFFSET}
             onPressIn={handlePressIn}
+            onPress={() => setIsHeld(false)}
             onPressOut={handlePressOut}
             style={styles.button}
           >

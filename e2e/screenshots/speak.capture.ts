@@ -1,0 +1,142 @@
+import type { Page } from '@playwright/test';
+
+import { SERVER_URL } from '../environment';
+import { expect, getButton, getField, getText, test } from '../fixtures';
+import {
+  holdRecordButton,
+  MICROPHONE_LAUNCH_OPTIONS,
+  openPersonas,
+  startInterview,
+  typeAnswer,
+  waitForReplyTo,
+} from '../speaking';
+import { captureScreen } from './captureScreen';
+
+const TYPED_ANSWERS = [
+  'I work as a data engineer, and I lead the payments migration.',
+  'It depends of the review, and we still have to develop the export.',
+  'Um, we discussed about the deadline and, like, cut the scope.',
+];
+
+test.use({ launchOptions: MICROPHONE_LAUNCH_OPTIONS });
+
+async function typeAnswers(page: Page, answers: string[]): Promise<void> {
+  for (const answer of answers) {
+    await typeAnswer(page, answer);
+  }
+}
+
+test.describe('with the microphone allowed', () => {
+  test.use({ permissions: ['microphone'] });
+
+  test('conversation, summary and history', async ({ page, learner: _learner }) => {
+    await openPersonas(page);
+    await getButton(page, /^Daniel Whitlock/).click();
+    await captureScreen(page, 'speak-scenario');
+    await getButton(page, 'Start conversation').click();
+    await getButton(page, 'Hint').click();
+    await captureScreen(page, 'speak-hint');
+    await getButton(page, 'Got it').click();
+
+    for (let turnCount = 0; turnCount < 3; turnCount += 1) {
+      await waitForReplyTo(page, () => holdRecordButton(page));
+    }
+    await captureScreen(page, 'speak-tips');
+    await getButton(page, 'Record').click();
+    await page.waitForTimeout(4000);
+    await captureScreen(page, 'speak-recording');
+    await getButton(page, 'Discard recording').click();
+
+    await getButton(page, 'Type instead').click();
+    await typeAnswers(page, TYPED_ANSWERS);
+    await getButton(page, /^Show \d tip/).click();
+    await captureScreen(page, 'speak-typing');
+    await getButton(page, 'End').click();
+    await expect(getText(page, 'Top issues')).toBeVisible();
+    await captureScreen(page, 'speak-summary');
+    await getText(page, 'Daniel will remember').scrollIntoViewIfNeeded();
+    await captureScreen(page, 'speak-summary-end');
+
+    await getButton(page, 'Done').click();
+    await captureScreen(page, 'speak-personas');
+    await getButton(page, /^Remembers:/).click();
+    await captureScreen(page, 'speak-memory');
+    await getButton(page, 'Clear memory').click();
+    await captureScreen(page, 'speak-memory-clear');
+    await getButton(page, 'Yes, forget everything').click();
+    await getButton(page, 'Past conversations').click();
+    await getButton(page, /^Interview with Daniel/).click();
+    await captureScreen(page, 'speak-transcript');
+  });
+
+  test('interruptions', async ({ page, learner: _learner }) => {
+    await openPersonas(page);
+    await startInterview(page);
+    await getButton(page, 'Record').dblclick();
+    await expect(getText(page, 'We didn’t hear anything')).toBeVisible();
+    await captureScreen(page, 'speak-silence');
+    await waitForReplyTo(page, () => holdRecordButton(page));
+
+    await page.context().setOffline(true);
+    await captureScreen(page, 'speak-reconnecting');
+    await expect(getText(page, 'Needs connection')).toBeVisible();
+    await captureScreen(page, 'speak-disconnected');
+    await getButton(page, 'End conversation').click();
+    await captureScreen(page, 'speak-exit');
+    await getButton(page, 'Finish later').click();
+    await getButton(page, /^Thea Marsh/).click();
+    await captureScreen(page, 'speak-scenario-offline');
+
+    await page.context().setOffline(false);
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Past conversations').click();
+    await captureScreen(page, 'speak-history');
+    await getButton(page, /^Interview with Daniel/).click();
+    await captureScreen(page, 'speak-transcript-unfinished');
+  });
+
+  test('drill', async ({ page, learner: _learner }) => {
+    await openPersonas(page);
+    await startInterview(page);
+    await getButton(page, 'Type instead').click();
+    await typeAnswers(page, TYPED_ANSWERS);
+    await getButton(page, 'End').click();
+    await getButton(page, /^Say it/).last().click();
+    await captureScreen(page, 'speak-drill');
+    await holdRecordButton(page);
+    await expect(getText(page, 'That didn’t sound like this text')).toBeVisible();
+    await captureScreen(page, 'speak-drill-mismatch');
+
+    const stressHints = [{ word: 'develop', wordIndex: 3, display: 'de·VEL·op' }];
+    await page.route(`${SERVER_URL}/ai/pronunciation`, (route) =>
+      route.fulfill({ json: { wpm: 132, pauseCount: 1, stressHints } }),
+    );
+    await holdRecordButton(page, 1000);
+    await expect(getText(page, 'Check the stress')).toBeVisible();
+    await captureScreen(page, 'speak-drill-report');
+  });
+});
+
+test('denied microphone and the turn cap', async ({ page, learner: _learner }) => {
+  await openPersonas(page);
+  await getButton(page, 'Past conversations').click();
+  await captureScreen(page, 'speak-history-empty');
+  await getButton(page, 'Back').click();
+  await startInterview(page);
+  await captureScreen(page, 'speak-denied');
+
+  await getButton(page, 'Use text-only chat').click();
+  await typeAnswers(page, Array(18).fill('We shipped it on time, and the client was happy.'));
+  await getField(page, 'Your answer').fill('A long answer. '.repeat(140));
+  await captureScreen(page, 'speak-cap');
+});
+
+test('no speech recognition', async ({ page, learner: _learner }) => {
+  await page.route(`${SERVER_URL}/capabilities`, async (route) => {
+    const capabilities = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...capabilities, hasTranscriber: false } });
+  });
+  await openPersonas(page);
+  await startInterview(page);
+  await captureScreen(page, 'speak-no-transcriber');
+});

@@ -1,0 +1,203 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createErrorResponse } from '@test/fakeBackend';
+import { FakeConversationServer } from '@test/fakeConversationServer';
+import { createSignedInDevice, renderApp, type TestDevice } from '@test/renderApp';
+import { createSummary, createTurn } from '@test/speakingFixtures';
+import { fillField, pressButton } from '@test/userActions';
+
+let device: TestDevice;
+let server: FakeConversationServer;
+
+beforeEach(async () => {
+  device = await createSignedInDevice();
+  server = new FakeConversationServer(device);
+});
+
+describe('the persona list', () => {
+  beforeEach(() => {
+    const notes = ['You live in Porto.', 'You lead a team.'];
+    server.persona.memoryPreview = 'You lead a team.';
+    device.backend.setHandler('GET', '/personas/{personaId}/memory', () => ({ notes }));
+    device.backend.setHandler('DELETE', '/personas/{personaId}/memory', () => {
+      server.persona.memoryPreview = null;
+    });
+  });
+
+  it('shows everything that a persona remembers', async () => {
+    await renderApp(device, { name: 'Personas' });
+
+    await pressButton(/Remembers/);
+
+    expect(await screen.findByText('You live in Porto.')).toBeVisible();
+  });
+
+  it('clears a memory after a confirmation', async () => {
+    await renderApp(device, { name: 'Personas' });
+
+    await pressButton(/Remembers/);
+    await pressButton('Clear memory');
+    await pressButton('Yes, forget everything');
+
+    await screen.findByText('Daniel has forgotten your past talks');
+    await waitFor(() => expect(screen.queryByText(/Remembers/)).toBeNull());
+  });
+});
+
+describe('the scenario picker', () => {
+  beforeEach(() => renderApp(device, { name: 'ScenarioPicker', params: { personaId: 'daniel' } }));
+
+  it('starts the chosen scenario with its context', async () => {
+    fireEvent.press(await screen.findByRole('radio', { name: /Meeting/ }));
+    await fillField('Agenda (optional)', ' Q3 budget ');
+
+    await pressButton('Start conversation');
+
+    await screen.findByText('Question 1?');
+    expect(device.services.socketServer.receivedEvents[0]?.payload).toEqual({
+      personaId: 'daniel',
+      scenario: 'meeting',
+      scenarioContext: 'Q3 budget',
+    });
+  });
+
+  it('refuses an overlong context beside its field', async () => {
+    await fillField('Job advert (optional)', 'a'.repeat(6001));
+
+    await pressButton('Start conversation');
+
+    expect(await screen.findByText('Keep it under 6,000 characters.')).toBeVisible();
+  });
+
+  it('needs a connection', async () => {
+    await screen.findByText('Daniel Whitlock');
+
+    act(() => device.services.setOnline(false));
+
+    expect(screen.getByText(/Needs connection/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Start conversation' })).toBeDisabled();
+  });
+});
+
+describe('the summary', () => {
+  function openSummary(summary = createSummary()) {
+    return renderApp(device, { name: 'ConversationSummary', params: { summary } });
+  }
+
+  it('adds a phrase to the wordbook with speaking as its source', async () => {
+    await openSummary();
+
+    await pressButton('Add scale back to wordbook');
+
+    await waitFor(() =>
+      expect(device.backend.sync.listData('word')).toMatchObject([
+        { term: 'scale back', sourceType: 'speaking' },
+      ]),
+    );
+  });
+
+  it('opens the drill with a phrase’s example', async () => {
+    await openSummary();
+
+    await pressButton('Say it: scale back');
+
+    expect(await screen.findByText('We had to scale back the launch.')).toBeVisible();
+  });
+
+  it('shows what the persona will remember', async () => {
+    await openSummary();
+
+    expect(await screen.findByText('You lead the payments migration.')).toBeVisible();
+  });
+
+  it('shows no pace if every turn was typed', async () => {
+    await openSummary(createSummary({ averageWpm: null }));
+
+    expect(await screen.findByLabelText('no spoken turns')).toBeVisible();
+  });
+});
+
+describe('past conversations', () => {
+  beforeEach(async () => {
+    server.turns = [createTurn(), createTurn({ speaker: 'user', text: 'I led the launch.' })];
+    device.backend.setHandler('GET', '/conversations', () => ({
+      conversations: [server.createDetail()],
+      nextCursor: null,
+    }));
+    await renderApp(device, { name: 'ConversationHistory' });
+    await pressButton(/Interview with Daniel/);
+  });
+
+  it('keep their transcript', async () => {
+    expect(await screen.findByText('I led the launch.')).toBeVisible();
+  });
+
+  it('get their missing reply when resumed', async () => {
+    await pressButton('Resume');
+
+    expect(await screen.findByText('Question 2?')).toBeVisible();
+  });
+
+  it('can be ended without resuming', async () => {
+    await pressButton('End');
+
+    expect(await screen.findByText('Top issues')).toBeVisible();
+  });
+});
+
+describe('the drill', () => {
+  const text = 'We’ll develop the export.';
+  const stressHints = [{ word: 'develop', wordIndex: 1, display: 'de·VEL·op' }];
+
+  beforeEach(async () => {
+    const report = { wpm: 182, pauseCount: 2, stressHints };
+    device.backend.setHandler('POST', '/ai/pronunciation', () => report);
+    await renderApp(device, { name: 'PronunciationDrill', params: { text } });
+  });
+
+  async function recordText() {
+    const button = await screen.findByRole('button', { name: 'Record', disabled: false });
+    fireEvent(button, 'accessibilityAction');
+    await act(async () => device.services.microphone.emitAudio(1));
+    await act(async () => fireEvent(button, 'accessibilityAction'));
+  }
+
+  it('reports the pace, the pauses and the stress', async () => {
+    await recordText();
+
+    expect(await screen.findByText('A little fast')).toBeVisible();
+    expect(screen.getByText('2 pauses')).toBeVisible();
+    expect(screen.getByText('de·VEL·op')).toBeVisible();
+  });
+
+  it('uploads a WAV file with the percent-encoded text', async () => {
+    await recordText();
+    await screen.findByText('A little fast');
+
+    const [request] = device.backend.findRequests('POST', '/ai/pronunciation');
+    expect(request?.headers.get('X-Reference-Text')).toBe(encodeURIComponent(text));
+    expect(request?.body).toMatch(/^RIFF/);
+  });
+
+  it('keeps an offline recording for a retry', async () => {
+    act(() => device.services.setOnline(false));
+    await recordText();
+    await screen.findByText(/Needs connection/);
+
+    act(() => device.services.setOnline(true));
+    await pressButton('Retry');
+
+    expect(await screen.findByText('A little fast')).toBeVisible();
+  });
+
+  it('offers no retry for a recording of another text', async () => {
+    device.backend.setHandler('POST', '/ai/pronunciation', () =>
+      createErrorResponse(422, 'textMismatch', 'That didn’t sound like this text.'),
+    );
+
+    await recordText();
+
+    expect(await screen.findByText('That didn’t sound like this text.')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+});
