@@ -32,7 +32,10 @@ export async function startInterview(page: Page): Promise<void> {
   await expect(getButton(page, 'Listen slowly')).toBeVisible();
 }
 
-export async function holdRecordButton(page: Page, milliseconds = SPEAKING_MILLISECONDS): Promise<void> {
+export async function holdRecordButton(
+  page: Page,
+  milliseconds = SPEAKING_MILLISECONDS,
+): Promise<void> {
   await getButton(page, 'Record').click({ delay: milliseconds });
 }
 

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { COIN_REWARDS, CONVERSATION_LIMITS } from '@offcuff/domain';
-
 import type {
   ConversationDetail,
   ConversationGoal,
@@ -10,6 +8,7 @@ import type {
   TurnTips,
 } from '@/api/conversations';
 import type { Schema } from '@/api/types';
+import { COIN_REWARDS, CONVERSATION_LIMITS } from '@offcuff/domain';
 
 import type { TestDevice } from './renderApp';
 import { createPersona, createSummary, createTips, createTurn } from './speakingFixtures';
@@ -38,7 +37,9 @@ export class FakeConversationServer {
     backend.setHandler('POST', '/conversations/{conversationId}/end', () => this.endConversation());
 
     const { socketServer } = services;
-    socketServer.setHandler('conversation:start', () => this.attachSocket({ conversationId: this.conversationId, goals: this.goals }));
+    socketServer.setHandler('conversation:start', () =>
+      this.attachSocket({ conversationId: this.conversationId, goals: this.goals }),
+    );
     socketServer.setHandler('conversation:resume', () =>
       this.summary
         ? { error: { code: 'conversationEnded', message: 'It has ended.' } }
@@ -78,7 +79,11 @@ export class FakeConversationServer {
     if (profile) {
       profile.coins += coinsEarned;
     }
-    this.summary = createSummary({ conversationId: this.conversationId, userTurnCount, coinsEarned });
+    this.summary = createSummary({
+      conversationId: this.conversationId,
+      userTurnCount,
+      coinsEarned,
+    });
     return this.summary;
   }
 
@@ -101,7 +106,9 @@ export class FakeConversationServer {
   /** Unlike the real server, it stores a repeated turn again, so that a test sees the repetition. */
   private endTurn({ turnId, text, chunkCount }: Schema<'TurnEndRequest'>): object {
     const isIncomplete = text === undefined && chunkCount !== this.chunkCount;
-    const error = isIncomplete ? { code: 'chunkOutOfOrder', message: 'Incomplete.' } : this.nextTurnError;
+    const error = isIncomplete
+      ? { code: 'chunkOutOfOrder', message: 'Incomplete.' }
+      : this.nextTurnError;
     this.nextTurnError = null;
     if (error) {
       return { error };

@@ -57,9 +57,15 @@ export function createSummary(overrides: Partial<ConversationSummary> = {}): Con
     userTurnCount: 6,
     averageWpm: 138,
     fillerCount: 4,
-    topIssues: [{ kind: 'fillers', title: '“Um” opens your answers', detail: 'Try a pause', phrase: null }],
+    topIssues: [
+      { kind: 'fillers', title: '“Um” opens your answers', detail: 'Try a pause', phrase: null },
+    ],
     suggestedPhrases: [
-      { term: 'scale back', definition: 'make smaller', example: 'We had to scale back the launch.' },
+      {
+        term: 'scale back',
+        definition: 'make smaller',
+        example: 'We had to scale back the launch.',
+      },
     ],
     usedGoalTerms: [],
     coinsEarned: 15,

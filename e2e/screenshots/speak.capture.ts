@@ -59,6 +59,11 @@ test.describe('with the microphone allowed', () => {
 
     await getButton(page, 'Done').click();
     await captureScreen(page, 'speak-personas');
+    await getButton(page, /Locked/)
+      .first()
+      .click();
+    await captureScreen(page, 'speak-locked');
+    await getButton(page, 'Not now').click();
     await getButton(page, /^Remembers:/).click();
     await captureScreen(page, 'speak-memory');
     await getButton(page, 'Clear memory').click();
@@ -72,7 +77,8 @@ test.describe('with the microphone allowed', () => {
   test('interruptions', async ({ page, learner: _learner }) => {
     await openPersonas(page);
     await startInterview(page);
-    await getButton(page, 'Record').dblclick();
+    await getButton(page, 'Record').click();
+    await getButton(page, 'Send recording').click();
     await expect(getText(page, 'We didn’t hear anything')).toBeVisible();
     await captureScreen(page, 'speak-silence');
     await waitForReplyTo(page, () => holdRecordButton(page));
@@ -101,7 +107,9 @@ test.describe('with the microphone allowed', () => {
     await getButton(page, 'Type instead').click();
     await typeAnswers(page, TYPED_ANSWERS);
     await getButton(page, 'End').click();
-    await getButton(page, /^Say it/).last().click();
+    await getButton(page, /^Say it/)
+      .last()
+      .click();
     await captureScreen(page, 'speak-drill');
     await holdRecordButton(page);
     await expect(getText(page, 'That didn’t sound like this text')).toBeVisible();

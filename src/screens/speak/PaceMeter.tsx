@@ -10,6 +10,7 @@ import { TARGET_WPM } from '@offcuff/domain';
 import { describePace } from './speakWording';
 
 const SCALE_WPM = { min: 60, max: 230 };
+const NO_BREAK_SPACE = '\u00A0';
 const TRACK_HEIGHT = 8;
 const MARKER_SIZE = 16;
 
@@ -33,7 +34,7 @@ export function PaceMeter({ wpm, isSample }: PaceMeterProps): ReactElement {
     >
       <AppText variant="caption" color="textSecondary">
         {isSample && 'Sample: '}
-        <Text style={styles.value}>{wpm} wpm</Text> · {target}
+        <Text style={styles.value}>{wpm} wpm</Text> · {target.replace(' ', NO_BREAK_SPACE)}
       </AppText>
       <View style={styles.track}>
         <View style={styles.band} />

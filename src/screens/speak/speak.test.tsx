@@ -24,6 +24,26 @@ describe('the persona list', () => {
     });
   });
 
+  it('names the missing coins for a locked persona', async () => {
+    Object.assign(server.persona, { isUnlocked: false, coinCost: 100 });
+    await renderApp(device, { name: 'Personas' });
+
+    await pressButton(/Daniel Whitlock/);
+
+    expect(await screen.findByText('Earn 50 more coins')).toBeVisible();
+  });
+
+  it('opens the scenarios of a persona once it is unlocked', async () => {
+    Object.assign(server.persona, { isUnlocked: false, coinCost: 50 });
+    device.backend.setHandler('POST', '/unlocks', () => ({}));
+    await renderApp(device, { name: 'Personas' });
+
+    await pressButton(/Daniel Whitlock/);
+    await pressButton('Unlock for 50 coins');
+
+    expect(await screen.findByText('Choose a scenario')).toBeVisible();
+  });
+
   it('shows everything that a persona remembers', async () => {
     await renderApp(device, { name: 'Personas' });
 

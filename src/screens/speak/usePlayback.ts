@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { type ConversationTurn, fetchConversation } from '@/api/conversations';
 import { useServices } from '@/hooks/useServices';
@@ -24,12 +24,13 @@ export interface Playback {
   stopPlayback(): void;
 }
 
-/** Plays one utterance at a time, and stops when the screen or the app is left. */
+/** Plays one utterance at a time, and only while the screen and the app are in the foreground. */
 export function usePlayback(voice?: SpeechOptions, conversationId?: string | null): Playback {
   const { audioPlayer, speechSynthesizer, appLifecycle } = useServices();
   const { api } = useUserScope();
   const showToast = useToast();
   const [activeUtterance, setActiveUtterance] = useState<ActiveUtterance | null>(null);
+  const isAppActiveRef = useRef(true);
 
   // `useFocusEffect` would stop the audio on every render without a stable callback.
   const stopPlayback = useCallback(() => {
@@ -40,11 +41,20 @@ export function usePlayback(voice?: SpeechOptions, conversationId?: string | nul
 
   useFocusEffect(useCallback(() => stopPlayback, [stopPlayback]));
   useEffect(
-    () => appLifecycle.subscribe((isActive) => isActive || stopPlayback()),
+    () =>
+      appLifecycle.subscribe((isActive) => {
+        isAppActiveRef.current = isActive;
+        if (!isActive) {
+          stopPlayback();
+        }
+      }),
     [appLifecycle, stopPlayback],
   );
 
   function playUtterance(utterance: Utterance, rate = 1): void {
+    if (!isAppActiveRef.current) {
+      return;
+    }
     const { id, text, audioUrl } = utterance;
     const started = { id, rate };
     stopPlayback();

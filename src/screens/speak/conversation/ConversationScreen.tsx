@@ -1,28 +1,21 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { Persona } from '@/api/personas';
-import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/navigation/routes';
 import type { ConversationTarget } from '@/stores/conversation/conversationSession';
-import { countUserTurns, getLatestTips } from '@/stores/conversation/conversationState';
 
+import { MicrophoneDeniedPanel } from '../MicrophoneDeniedPanel';
 import { PersonaLoader } from '../PersonaLoader';
 import { formatConversationTitle } from '../speakWording';
-import { hasVisibleTips, TipsCard } from '../TipsCard';
-import { AnswerControls } from './AnswerControls';
+import { ConversationFooter } from './ConversationFooter';
 import { ConversationHeader } from './ConversationHeader';
-import { ConversationNotice } from './ConversationNotice';
-import { DisconnectedCard } from './DisconnectedCard';
+import { DisconnectedPanel } from './DisconnectedPanel';
 import { ExitSheet } from './ExitSheet';
 import { LiveTranscript } from './LiveTranscript';
 import { useAnswerInput } from './useAnswerInput';
 import { useConversation } from './useConversation';
 import { useConversationExit } from './useConversationExit';
-
-/** In a shorter window, or with larger text, the full tips card would cover the question. */
-const MIN_HEIGHT_FOR_FULL_TIPS = 720;
 
 export function ConversationScreen({
   route: { params },
@@ -41,40 +34,19 @@ interface LiveConversationProps {
 
 function LiveConversation({ persona, target }: LiveConversationProps): ReactElement {
   const conversation = useConversation(persona, target);
+  const { state, recorder } = conversation;
   const input = useAnswerInput();
-  const hasTypedText = input.typedText.trim() !== '';
-  const exit = useConversationExit(conversation, hasTypedText);
-  const { height, fontScale } = useWindowDimensions();
+  const hasUnsentAnswer = input.typedText.trim() !== '' || state.pendingTurn !== null;
+  const exit = useConversationExit(conversation, hasUnsentAnswer);
+  const title = formatConversationTitle(target.scenario, persona);
 
-  const { state, playback, recorder } = conversation;
-  const tips = getLatestTips(state);
-  const isDisconnected = state.connectionStatus === 'disconnected' && recorder.status === 'idle';
-  const sourceTitle = formatConversationTitle(target.scenario, persona);
-
-  const footer = isDisconnected ? (
-    <DisconnectedCard conversation={conversation} exit={exit} />
-  ) : (
-    <>
-      {tips && hasVisibleTips(tips) && (
-        <TipsCard
-          tips={tips}
-          source={{ sourceId: state.conversationId, sourceTitle }}
-          playback={playback}
-          isPlaybackDisabled={recorder.status !== 'idle'}
-          isCollapsible={input.mode !== 'voice' || height / fontScale < MIN_HEIGHT_FOR_FULL_TIPS}
-        />
-      )}
-      {!input.isVoiceOffered && countUserTurns(state) === 0 && (
-        <Notice
-          tint="blue"
-          icon="mic-off-outline"
-          message="Speech recognition isn’t set up on this server, so type your answers."
-        />
-      )}
-      <ConversationNotice conversation={conversation} />
-      <AnswerControls conversation={conversation} input={input} />
-    </>
-  );
+  let panel: ReactElement | null = null;
+  // A recording in progress keeps its button, and is sent after the resume.
+  if (state.connectionStatus === 'disconnected' && recorder.status === 'idle') {
+    panel = <DisconnectedPanel conversation={conversation} exit={exit} />;
+  } else if (input.mode === 'microphoneDenied') {
+    panel = <MicrophoneDeniedPanel onChooseText={() => input.setIsTyping(true)} />;
+  }
 
   return (
     <Screen
@@ -86,12 +58,13 @@ function LiveConversation({ persona, target }: LiveConversationProps): ReactElem
           exit={exit}
         />
       }
-      footer={footer}
+      footer={
+        !panel && <ConversationFooter title={title} conversation={conversation} input={input} />
+      }
+      panel={panel}
     >
       <LiveTranscript persona={persona} conversation={conversation} />
-      {exit.isConfirming && (
-        <ExitSheet exit={exit} hasUnsentAnswer={hasTypedText || state.pendingTurn !== null} />
-      )}
+      {exit.isConfirming && <ExitSheet exit={exit} hasUnsentAnswer={hasUnsentAnswer} />}
     </Screen>
   );
 }

@@ -57,5 +57,5 @@ function PendingBubble({ turn: { status, text, isSample } }: { turn: PendingTurn
 }
 
 const styles = StyleSheet.create({
-  content: { ...LIST_CONTENT_STYLE, gap: SPACING.sibling, paddingBottom: SPACING.tight },
+  content: { ...LIST_CONTENT_STYLE, gap: SPACING.sibling, paddingBottom: SPACING.small },
 });

@@ -181,7 +181,9 @@ describe('replies', () => {
 
     await pressButton('Retry');
 
-    await waitFor(() => expect(playAudio).toHaveBeenLastCalledWith('https://backend.test/renewed.mp3', 1));
+    await waitFor(() =>
+      expect(playAudio).toHaveBeenLastCalledWith('https://backend.test/renewed.mp3', 1),
+    );
   });
 
   it('offer a retry that keeps the learner’s turn if the provider fails', async () => {
@@ -193,6 +195,16 @@ describe('replies', () => {
 
     expect(await screen.findByText('Question 2?')).toBeVisible();
     expect(screen.getByText('Spoken in 10 chunks.')).toBeVisible();
+  });
+
+  it('stay silent while the app is in the background', async () => {
+    await openConversation();
+    await pressRecordButton(1);
+
+    act(() => device.services.setAppActive(false));
+    await screen.findByText('Question 2?');
+
+    expect(device.services.speechSynthesizer.speakText).toHaveBeenCalledTimes(1);
   });
 
   it('come with a hint', async () => {

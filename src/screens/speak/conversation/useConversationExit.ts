@@ -21,7 +21,7 @@ export interface ConversationExit {
 /** Opens the summary once there is one, and asks before the back gesture abandons any work. */
 export function useConversationExit(
   { session, state, recorder }: Conversation,
-  hasTypedText: boolean,
+  hasUnsentAnswer: boolean,
 ): ConversationExit {
   const navigation = useNavigation();
   const refreshSpeakingData = useRefreshSpeakingData();
@@ -33,7 +33,7 @@ export function useConversationExit(
 
   const { summary } = state;
   const isExiting = summary !== null || step === 'leaving';
-  const hasWork = countUserTurns(state) > 0 || state.pendingTurn !== null || hasTypedText;
+  const hasWork = countUserTurns(state) > 0 || hasUnsentAnswer;
   usePreventRemove(hasWork && !isExiting, () => setStep('confirming'));
 
   const exitScreen = useEffectEvent(() => {

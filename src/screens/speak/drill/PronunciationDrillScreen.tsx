@@ -16,7 +16,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { SPACING } from '@/theme/tokens';
 import { countWords, PRONUNCIATION_LIMITS } from '@offcuff/domain';
 
-import { MicrophoneDeniedCard } from '../MicrophoneDeniedCard';
+import { MicrophoneDeniedPanel } from '../MicrophoneDeniedPanel';
 import { RecordControl } from '../RecordControl';
 import { SLOW_RATE } from '../usePlayback';
 import { ReportCard } from './ReportCard';
@@ -52,6 +52,7 @@ function PronunciationDrill({ text }: { text: string }): ReactElement {
   const permission = useMicrophonePermission({ shouldPrompt: true });
   const { playback, recorder, report, isChecking, error, checkRecording } =
     usePronunciationDrill(text);
+  const isDenied = permission === 'denied';
   const isRecording = recorder.status !== 'idle';
   const isRecordingRefused = error instanceof ApiError && [400, 422].includes(error.status);
   const playText = (rate: number): void =>
@@ -62,21 +63,22 @@ function PronunciationDrill({ text }: { text: string }): ReactElement {
       {error && (
         <ErrorNotice error={error} onRetry={isRecordingRefused ? undefined : checkRecording} />
       )}
-      {permission === 'denied' ? (
-        <MicrophoneDeniedCard />
-      ) : (
-        <RecordControl
-          recorder={recorder}
-          idleCaption={describeNextStep(isChecking, report !== undefined)}
-          isDisabled={permission !== 'granted'}
-          isLoading={isChecking}
-        />
-      )}
+
+      <RecordControl
+        recorder={recorder}
+        idleCaption={describeNextStep(isChecking, report !== undefined)}
+        isDisabled={permission !== 'granted'}
+        isLoading={isChecking}
+      />
     </>
   );
 
   return (
-    <ScrollScreen header={HEADER} footer={footer}>
+    <ScrollScreen
+      header={HEADER}
+      footer={!isDenied && footer}
+      panel={isDenied && <MicrophoneDeniedPanel />}
+    >
       <Card style={styles.textCard}>
         <AppText variant="overline" color="textMuted">
           Listen, then read aloud

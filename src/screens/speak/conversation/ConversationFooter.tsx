@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
+import {
+  canTakeTurn,
+  countUserTurns,
+  getLatestTips,
+} from '@/stores/conversation/conversationState';
+
+import { RecordControl } from '../RecordControl';
+import { hasVisibleTips, TipsCard } from '../TipsCard';
+import { ConversationNotice } from './ConversationNotice';
+import { HintButton } from './HintButton';
+import { TextComposer } from './TextComposer';
+import type { AnswerInput } from './useAnswerInput';
+import type { Conversation } from './useConversation';
+
+/** In a shorter window, or with larger text, the full tips card would cover the question. */
+const MIN_HEIGHT_FOR_FULL_TIPS = 720;
+
+interface ConversationFooterProps {
+  title: string;
+  conversation: Conversation;
+  input: AnswerInput;
+}
+
+export function ConversationFooter({
+  title,
+  conversation,
+  input,
+}: ConversationFooterProps): ReactElement {
+  const { state, playback, recorder } = conversation;
+  const { height, fontScale } = useWindowDimensions();
+  const tips = getLatestTips(state);
+  const isTyping = input.mode === 'text';
+  const isUsersTurn = canTakeTurn(state);
+
+  return (
+    <>
+      {tips && hasVisibleTips(tips) && (
+        <TipsCard
+          tips={tips}
+          source={{ sourceId: state.conversationId, sourceTitle: title }}
+          playback={playback}
+          isPlaybackDisabled={recorder.status !== 'idle'}
+          isCollapsible={isTyping || height / fontScale < MIN_HEIGHT_FOR_FULL_TIPS}
+        />
+      )}
+      {!input.isVoiceOffered && countUserTurns(state) === 0 && (
+        <Notice
+          tint="blue"
+          icon="mic-off-outline"
+          message="Speech recognition isn’t set up on this server, so type your answers."
+        />
+      )}
+      <ConversationNotice conversation={conversation} />
+      {isTyping ? (
+        <TextComposer conversation={conversation} input={input} />
+      ) : (
+        <RecordControl
+          recorder={recorder}
+          idleCaption={isUsersTurn ? 'Hold to talk, or tap to start' : 'One moment…'}
+          isDisabled={!isUsersTurn || !input.isMicrophoneReady}
+          leading={
+            <IconButton icon="text" label="Type instead" onPress={() => input.setIsTyping(true)} />
+          }
+          trailing={<HintButton state={state} />}
+        />
+      )}
+    </>
+  );
+}
