@@ -1,52 +1,25 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { CoinBadge } from '@/components/CoinBadge';
-import { IconBox } from '@/components/IconBox';
-import { LinkCard } from '@/components/LinkCard';
 import { ScrollScreen } from '@/components/Screen';
-import { TabHeader } from '@/components/ScreenHeader';
-import { useCoinBalance } from '@/hooks/useAccount';
-import { PRACTICE_ICONS } from '@/theme/semanticTints';
+import { SyncNotice } from '@/components/SyncNotice';
 
-const TILES = [
-  { title: 'Write', practiceType: 'writing', routeName: 'WritingTasks' },
-  { title: 'Speak', practiceType: 'speaking', routeName: 'Personas' },
-  { title: 'Read', practiceType: 'reading', routeName: 'Library' },
-  { title: 'Games', practiceType: 'game', routeName: 'Games' },
-] as const;
+import { HomeHeader } from './HomeHeader';
+import { PracticeTiles } from './PracticeTiles';
+import { SuggestionCard } from './SuggestionCard';
+import { useDashboard } from './useDashboard';
+import { WeekStrip } from './WeekStrip';
+import { WordbookRow } from './WordbookRow';
 
 export function HomeScreen(): ReactElement {
-  const navigation = useNavigation();
-  const header = (
-    <TabHeader title="Hello">
-      <CoinBadge coins={useCoinBalance()} />
-    </TabHeader>
-  );
+  const { dashboard, suggestion } = useDashboard();
 
   return (
-    <ScrollScreen header={header}>
-      <Card variant="featured">
-        <AppText variant="statistic" color="onFeatured">
-          Start your first practice
-        </AppText>
-        <Button
-          variant="onFeatured"
-          label="Start"
-          onPress={() => navigation.navigate('Editor', { type: 'email' })}
-        />
-      </Card>
-      {TILES.map(({ title, practiceType, routeName }) => (
-        <LinkCard
-          key={title}
-          title={title}
-          leading={<IconBox {...PRACTICE_ICONS[practiceType]} />}
-          onPress={() => navigation.navigate(routeName)}
-        />
-      ))}
+    <ScrollScreen header={<HomeHeader />}>
+      <SyncNotice />
+      <SuggestionCard suggestion={suggestion} />
+      <PracticeTiles dashboard={dashboard} />
+      <WordbookRow />
+      <WeekStrip />
     </ScrollScreen>
   );
 }

@@ -1,0 +1,180 @@
+import {
+  countDaysBetween,
+  GAMES,
+  type Goal,
+  type PracticeType,
+  TARGET_WPM,
+} from '@offcuff/domain';
+
+import {
+  findPartner,
+  suggestArticle,
+  suggestConversation,
+  suggestFreeWriting,
+  suggestGame,
+  suggestMistakePractice,
+  suggestPrompt,
+  suggestReview,
+} from './activities';
+import { findLatestWpm, hasPracticed, type LearnerSummary } from './learner-summary';
+import type { MistakeGroup } from './mistake-groups';
+import type { Suggestion } from './suggestion';
+import { formatPastDate } from './wording';
+
+const PRIORITIES = {
+  firstPractice: 200,
+  unpracticedMistake: 100,
+  review: 55,
+  perDueWord: 2,
+  unusedTerm: 70,
+  pace: 65,
+  practicedMistake: 50,
+  routine: 30,
+  perIdleDay: 5,
+  goalMatch: 8,
+  completedToday: -60,
+};
+const MAX_COUNTED_DUE_WORDS = 20;
+const MAX_COUNTED_IDLE_DAYS = 8;
+const MAX_MISTAKE_SUGGESTION_COUNT = 3;
+const MISTAKE_REPEAT_INTERVAL_MILLISECONDS = 3 * 24 * 60 * 60 * 1000;
+
+const GOAL_PRACTICE_TYPES: Record<Goal, PracticeType[]> = {
+  work: ['writing', 'speaking'],
+  study: ['writing', 'reading'],
+  dailyLife: ['speaking'],
+  exams: ['writing', 'game'],
+};
+
+interface Candidate {
+  suggestion: Suggestion | null;
+  priority: number;
+}
+
+/** Returns the activities that are open to the learner, the most useful first. */
+export function rankSuggestions(summary: LearnerSummary): [Suggestion, ...Suggestion[]] {
+  const candidates = [
+    createFirstPracticeCandidate(summary),
+    ...listMistakeCandidates(summary),
+    ...listTargetedCandidates(summary).map((candidate) => demoteIfCompleted(summary, candidate)),
+    ...listRoutineCandidates(summary).map((candidate) => demoteIfCompleted(summary, candidate)),
+  ];
+  const [bestSuggestion = suggestPrompt(summary), ...otherSuggestions] = candidates
+    .sort((first, second) => second.priority - first.priority)
+    .flatMap(({ suggestion }) => suggestion ?? []);
+  return [bestSuggestion, ...otherSuggestions];
+}
+
+function createFirstPracticeCandidate(summary: LearnerSummary): Candidate {
+  const suggestion = {
+    ...suggestFreeWriting('email'),
+    headline: 'Start your first practice',
+    reason: 'Write a short email. What you write shows your coach what to work on next.',
+  };
+  return {
+    suggestion: hasPracticed(summary) ? null : suggestion,
+    priority: PRIORITIES.firstPractice,
+  };
+}
+
+function listMistakeCandidates(summary: LearnerSummary): Candidate[] {
+  return summary.mistakeGroups
+    .filter(({ status }) => status === 'recurring')
+    .slice(0, MAX_MISTAKE_SUGGESTION_COUNT)
+    .map((group) => createMistakeCandidate(summary, group));
+}
+
+/** A pattern leads until it has been practiced, and again as soon as it recurs. */
+function createMistakeCandidate(summary: LearnerSummary, group: MistakeGroup): Candidate {
+  const suggestion = suggestMistakePractice(group);
+  if (suggestion.target.practiceType !== 'game') {
+    return demoteIfCompleted(summary, { suggestion, priority: PRIORITIES.practicedMistake });
+  }
+  const playedAt = summary.rounds.find(({ patternId }) => patternId === group.patternId)?.playedAt;
+  if (!playedAt || playedAt < group.lastSeenAt) {
+    const hasPlayedToday = countIdleDays(summary, 'game') === 0;
+    return { suggestion, priority: hasPlayedToday ? PRIORITIES.practicedMistake : PRIORITIES.unpracticedMistake };
+  }
+  const isDue = summary.now.getTime() - playedAt.getTime() > MISTAKE_REPEAT_INTERVAL_MILLISECONDS;
+  return { suggestion: isDue ? suggestion : null, priority: PRIORITIES.practicedMistake };
+}
+
+function listTargetedCandidates(summary: LearnerSummary): Candidate[] {
+  const dueWordCount = Math.min(summary.wordbook.dueCount, MAX_COUNTED_DUE_WORDS);
+  return [
+    {
+      suggestion: suggestReview(summary),
+      priority: PRIORITIES.review + dueWordCount * PRIORITIES.perDueWord,
+    },
+    { suggestion: suggestTermUse(summary), priority: PRIORITIES.unusedTerm },
+    { suggestion: suggestPacePractice(summary), priority: PRIORITIES.pace },
+  ];
+}
+
+function suggestTermUse(summary: LearnerSummary): Suggestion | null {
+  const { unusedTerm, goals, today } = summary;
+  const scenario = goals.includes('work') ? 'meeting' : 'smallTalk';
+  const conversation = suggestConversation(summary, scenario);
+  const partner = findPartner(summary, scenario);
+  if (!unusedTerm || !conversation || !partner) {
+    return null;
+  }
+  return {
+    ...conversation,
+    headline: `Use “${unusedTerm.term}” in a ${scenario === 'meeting' ? 'meeting' : 'chat'}`,
+    reason: `You saved it ${formatPastDate(unusedTerm.addedDate, today)} and haven’t used it yet. Try it on ${partner.shortName}.`,
+    subtitle: `Try to use “${unusedTerm.term}”`,
+  };
+}
+
+function suggestPacePractice(summary: LearnerSummary): Suggestion | null {
+  const wpm = findLatestWpm(summary);
+  const conversation = suggestConversation(summary, 'smallTalk');
+  if (wpm === null || !conversation || (wpm >= TARGET_WPM.min && wpm <= TARGET_WPM.max)) {
+    return null;
+  }
+  return {
+    ...conversation,
+    headline: wpm < TARGET_WPM.min ? 'Pick up your pace' : 'Slow down a little',
+    reason: `You last spoke at ${wpm} words a minute. Aim for ${TARGET_WPM.min}–${TARGET_WPM.max} in an easy chat.`,
+  };
+}
+
+/** Keeps every kind of practice in use: the longer one has been left, the higher it ranks. */
+function listRoutineCandidates(summary: LearnerSummary): Candidate[] {
+  const goalPracticeTypes = summary.goals.flatMap((goal) => GOAL_PRACTICE_TYPES[goal]);
+  const suggestions = [
+    suggestPrompt(summary),
+    suggestConversation(summary),
+    suggestArticle(summary),
+    suggestNextGame(summary),
+  ];
+  return suggestions
+    .filter((suggestion) => suggestion !== null)
+    .map((suggestion) => {
+      const { practiceType } = suggestion.target;
+      const priority =
+        PRIORITIES.routine +
+        countIdleDays(summary, practiceType) * PRIORITIES.perIdleDay +
+        (goalPracticeTypes.includes(practiceType) ? PRIORITIES.goalMatch : 0);
+      return { suggestion, priority };
+    });
+}
+
+export function suggestNextGame({ rounds: [lastRound] }: LearnerSummary): Suggestion {
+  const nextGame = lastRound && GAMES[(GAMES.indexOf(lastRound.game) + 1) % GAMES.length];
+  return suggestGame(nextGame ?? 'pickNatural');
+}
+
+function demoteIfCompleted(summary: LearnerSummary, { suggestion, priority }: Candidate): Candidate {
+  const isCompleted = suggestion && countIdleDays(summary, suggestion.target.practiceType) === 0;
+  return { suggestion, priority: isCompleted ? priority + PRIORITIES.completedToday : priority };
+}
+
+/** A type that was never completed counts as half of the maximum, so that it outranks no real need. */
+function countIdleDays({ practiceTotals, today }: LearnerSummary, type: PracticeType): number {
+  const lastDate = practiceTotals[type]?.lastDate;
+  return lastDate
+    ? Math.min(Math.max(0, countDaysBetween(lastDate, today)), MAX_COUNTED_IDLE_DAYS)
+    : MAX_COUNTED_IDLE_DAYS / 2;
+}

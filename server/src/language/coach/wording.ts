@@ -1,0 +1,68 @@
+import { countDaysBetween, type LocalDate } from '@offcuff/domain';
+
+import type { MistakeGroup, MistakeOccurrence } from './mistake-groups';
+
+const DAYS_PER_WEEK = 7;
+const MAX_QUOTE_COUNT = 2;
+const MAX_QUOTE_LENGTH = 40;
+const QUOTE_VERBS = { writing: 'wrote', speaking: 'said' };
+const FREQUENCY_NAMES: Record<number, string> = { 1: 'once', 2: 'twice' };
+const RECENT_DAY_NAMES: Record<number, string> = { 0: 'today', 1: 'yesterday' };
+
+const LIST_FORMAT = new Intl.ListFormat('en-GB');
+const WEEKDAY_FORMAT = new Intl.DateTimeFormat('en-GB', { weekday: 'long', timeZone: 'UTC' });
+
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatList(items: string[]): string {
+  return LIST_FORMAT.format(items);
+}
+
+export function formatFrequency(count: number): string {
+  return FREQUENCY_NAMES[count] ?? `${count} times`;
+}
+
+/** Returns `today`, `yesterday`, `on Tuesday` or `12 days ago`. */
+export function formatPastDate(date: LocalDate, today: LocalDate): string {
+  const dayCount = Math.max(0, countDaysBetween(date, today));
+  return (
+    RECENT_DAY_NAMES[dayCount] ??
+    (dayCount < DAYS_PER_WEEK ? `on ${WEEKDAY_FORMAT.format(new Date(date))}` : `${dayCount} days ago`)
+  );
+}
+
+/** Joins the sentences that are present. */
+export function joinSentences(...sentences: (string | null | false | undefined)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** Returns, for example, `You wrote “discuss about” twice and said “depends of” once.` */
+export function describeEvidence({ category, occurrences }: MistakeGroup): string {
+  const quotable = category === 'structure' ? [] : occurrences.filter(isQuotable);
+  const clauses = [...Map.groupBy(quotable, describeQuote)]
+    .sort(([, first], [, second]) => second.length - first.length)
+    .slice(0, MAX_QUOTE_COUNT)
+    .map(([quote, { length }]) => `${quote} ${formatFrequency(length)}`);
+  return clauses.length > 0
+    ? `You ${formatList(clauses)}.`
+    : `It has come up ${formatFrequency(occurrences.length)}.`;
+}
+
+function describeQuote(occurrence: MistakeOccurrence): string {
+  return `${QUOTE_VERBS[occurrence.sourceType]} “${getQuote(occurrence)}”`;
+}
+
+/** A single word, such as a preposition, is quoted with the word before it. */
+function getQuote({ sentence, start, end }: MistakeOccurrence): string {
+  const quote = sentence.slice(start, end).trim();
+  const previousWord = sentence.slice(0, start).trimEnd().split(/\s/).at(-1) ?? '';
+  const needsContext = !quote.includes(' ') && /^[\p{L}’']+$/u.test(previousWord);
+  return needsContext ? `${previousWord} ${quote}` : quote;
+}
+
+function isQuotable(occurrence: MistakeOccurrence): boolean {
+  const quote = getQuote(occurrence);
+  return quote.length <= MAX_QUOTE_LENGTH && /\p{L}$/u.test(quote);
+}
