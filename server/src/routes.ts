@@ -1,11 +1,13 @@
 import { accountRoutes } from './features/accounts/routes';
 import { articleRoutes } from './features/articles/routes';
+import { coachRoutes } from './features/coach/routes';
 import { coinRoutes } from './features/coins/routes';
 import { conversationRoutes } from './features/conversations/routes';
 import { dictionaryRoutes } from './features/dictionary/routes';
 import { gameRoutes } from './features/games/routes';
 import { meRoutes } from './features/me/routes';
 import { personaRoutes } from './features/personas/routes';
+import { progressRoutes } from './features/progress/routes';
 import { pronunciationRoutes } from './features/pronunciation/routes';
 import { simplifyRoutes } from './features/simplify/routes';
 import { statusRoutes } from './features/status/routes';
@@ -31,4 +33,6 @@ export const ROUTES: Route[] = [
   ...simplifyRoutes,
   ...coinRoutes,
   ...unlockRoutes,
+  ...coachRoutes,
+  ...progressRoutes,
 ];

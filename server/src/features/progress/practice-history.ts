@@ -4,7 +4,7 @@ import {
   type MistakeGroup,
   type PracticeSession,
 } from '../../language/coach/mistake-groups';
-import { listRecentConversations, type RecentConversation } from '../conversations/history';
+import { listRecentConversations } from '../conversations/history';
 import { listRecentMistakes } from '../mistakes/history';
 import { listFirstChecks } from '../writing/feedback-store';
 
@@ -15,7 +15,7 @@ const MIN_EVIDENCE_TURN_COUNT = 3;
 /** Its lists of sessions are newest first. */
 interface PracticeHistory {
   drafts: Awaited<ReturnType<typeof listFirstChecks>>;
-  conversations: RecentConversation[];
+  conversations: Awaited<ReturnType<typeof listRecentConversations>>;
   mistakeGroups: MistakeGroup[];
 }
 
@@ -35,7 +35,7 @@ export async function loadPracticeHistory(
 
 function listSessions(
   drafts: PracticeHistory['drafts'],
-  conversations: RecentConversation[],
+  conversations: PracticeHistory['conversations'],
 ): PracticeSession[] {
   const draftSessions = drafts.map(
     ({ draftId, checkedAt }) =>

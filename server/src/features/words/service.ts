@@ -23,11 +23,11 @@ export function listTermsToUse(
   database: Database,
   userId: string,
   { today, count }: { today: LocalDate; count: number },
-): Promise<{ term: string; definition: string; example: string }[]> {
-  const { term, definition, example } = wordEntries;
+): Promise<{ term: string; definition: string; example: string; addedDate: LocalDate }[]> {
+  const { term, definition, example, addedDate } = wordEntries;
   const isDue = matchDueEntries(today);
   return database
-    .select({ term, definition, example })
+    .select({ term, definition, example, addedDate })
     .from(wordEntries)
     .leftJoin(reviewSchedules, IS_SCHEDULE_OF_ENTRY)
     .where(and(eq(wordEntries.userId, userId), or(isDue, not(IS_USED))))
