@@ -18,11 +18,22 @@ interface StatisticPillProps {
   onPress(): void;
 }
 
-export function StatisticPill({ icon, tint, value, label, onPress }: StatisticPillProps): ReactElement {
+export function StatisticPill({
+  icon,
+  tint,
+  value,
+  label,
+  onPress,
+}: StatisticPillProps): ReactElement {
   const backgroundColor = useTheme().tints[tint].background;
 
   return (
-    <PressableSurface isFlat aria-label={label} onPress={() => onPress()} style={styles.touchTarget}>
+    <PressableSurface
+      isFlat
+      aria-label={label}
+      onPress={() => onPress()}
+      style={styles.touchTarget}
+    >
       <Row gap="tight" style={[styles.pill, { backgroundColor }]}>
         <Icon name={icon} size={17} color={tint} />
         <AppText variant="button" color={tint} maxFontSizeMultiplier={1.4}>

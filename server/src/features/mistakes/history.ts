@@ -15,7 +15,18 @@ export function listRecentMistakes(
   const { id, patternId, sourceType, sourceId, createdAt } = mistakes;
   const { sentence, start, end, suggestion, message } = mistakes;
   return database
-    .select({ id, patternId, sourceType, sourceId, createdAt, sentence, start, end, suggestion, message })
+    .select({
+      id,
+      patternId,
+      sourceType,
+      sourceId,
+      createdAt,
+      sentence,
+      start,
+      end,
+      suggestion,
+      message,
+    })
     .from(mistakes)
     .where(and(eq(mistakes.userId, userId), not(mistakes.isIgnored)))
     .orderBy(desc(createdAt))

@@ -43,6 +43,8 @@ function listSessions(
   );
   const conversationSessions = conversations
     .filter(({ isSample, userTurnCount }) => !isSample && userTurnCount >= MIN_EVIDENCE_TURN_COUNT)
-    .map(({ id, endedAt }) => ({ sourceType: 'speaking', sourceId: id, createdAt: endedAt }) as const);
+    .map(
+      ({ id, endedAt }) => ({ sourceType: 'speaking', sourceId: id, createdAt: endedAt }) as const,
+    );
   return [...draftSessions, ...conversationSessions];
 }

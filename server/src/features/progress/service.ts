@@ -32,7 +32,9 @@ export async function getProgress(
       value: calculateIssueRate([draft]),
     })),
     speakingPaces: paces.map(({ endedAt, averageWpm }) => ({
- date: getLocalDate(endedAt, timeZone), value: averageWpm })),
+      date: getLocalDate(endedAt, timeZone),
+      value: averageWpm,
+    })),
     wordbookSizes: growth.map(({ date, totalCount }) => ({ date, value: totalCount })),
     mistakeGroups: mistakeGroups.map(createGroupView),
   };

@@ -22,16 +22,20 @@ const DRAFT_ACTIVITIES: Record<DraftType, { title: string; minutes: number }> = 
   prompt: { title: 'Answer a prompt', minutes: 5 },
 };
 
-const SCENARIO_ACTIVITIES: Record<Scenario, { title: string; headline: string; minutes: number }> = {
-  interview: { title: 'Interview', headline: 'Rehearse an interview', minutes: 8 },
-  meeting: { title: 'Meeting', headline: 'Speak up in a meeting', minutes: 5 },
-  smallTalk: { title: 'Small talk', headline: 'Make some small talk', minutes: 5 },
-  custom: { title: 'Rehearsal', headline: 'Rehearse your own situation', minutes: 5 },
-};
+const SCENARIO_ACTIVITIES: Record<Scenario, { title: string; headline: string; minutes: number }> =
+  {
+    interview: { title: 'Interview', headline: 'Rehearse an interview', minutes: 8 },
+    meeting: { title: 'Meeting', headline: 'Speak up in a meeting', minutes: 5 },
+    smallTalk: { title: 'Small talk', headline: 'Make some small talk', minutes: 5 },
+    custom: { title: 'Rehearsal', headline: 'Rehearse your own situation', minutes: 5 },
+  };
 
 const GAME_ACTIVITIES: Record<Game, { title: string; reason: string }> = {
   fixSentence: { title: 'Fix the sentence', reason: 'Five awkward sentences to put right.' },
-  pickNatural: { title: 'Pick the natural phrase', reason: 'Five quick choices to train your ear.' },
+  pickNatural: {
+    title: 'Pick the natural phrase',
+    reason: 'Five quick choices to train your ear.',
+  },
   toneShift: { title: 'Tone shift', reason: 'Five sentences to make more formal or more casual.' },
 };
 

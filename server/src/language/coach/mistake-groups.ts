@@ -1,6 +1,7 @@
 import type { FeedbackCategory, TextSpan } from '@offcuff/domain';
 
 import type { MistakePattern } from '../checker/patterns';
+import { groupItems } from './group-items';
 
 const MIN_RECURRING_COUNT = 2;
 /** A pattern is fixed after this many drafts and conversations without it. */
@@ -47,7 +48,7 @@ export function groupMistakes(
   sessions: PracticeSession[],
   patterns: ReadonlyMap<string, MistakePattern>,
 ): MistakeGroup[] {
-  return [...Map.groupBy(occurrences, ({ patternId }) => patternId)]
+  return groupItems(occurrences, ({ patternId }) => patternId)
     .flatMap(([patternId, groupOccurrences]) => {
       const pattern = patterns.get(patternId);
       return pattern ? [createGroup(pattern, groupOccurrences, sessions)] : [];

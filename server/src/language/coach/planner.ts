@@ -1,10 +1,4 @@
-import {
-  countDaysBetween,
-  GAMES,
-  type Goal,
-  type PracticeType,
-  TARGET_WPM,
-} from '@offcuff/domain';
+import { countDaysBetween, GAMES, type Goal, type PracticeType, TARGET_WPM } from '@offcuff/domain';
 
 import {
   findPartner,
@@ -93,7 +87,10 @@ function createMistakeCandidate(summary: LearnerSummary, group: MistakeGroup): C
   const playedAt = summary.rounds.find(({ patternId }) => patternId === group.patternId)?.playedAt;
   if (!playedAt || playedAt < group.lastSeenAt) {
     const hasPlayedToday = countIdleDays(summary, 'game') === 0;
-    return { suggestion, priority: hasPlayedToday ? PRIORITIES.practicedMistake : PRIORITIES.unpracticedMistake };
+    return {
+      suggestion,
+      priority: hasPlayedToday ? PRIORITIES.practicedMistake : PRIORITIES.unpracticedMistake,
+    };
   }
   const isDue = summary.now.getTime() - playedAt.getTime() > MISTAKE_REPEAT_INTERVAL_MILLISECONDS;
   return { suggestion: isDue ? suggestion : null, priority: PRIORITIES.practicedMistake };
@@ -166,7 +163,10 @@ export function suggestNextGame({ rounds: [lastRound] }: LearnerSummary): Sugges
   return suggestGame(nextGame ?? 'pickNatural');
 }
 
-function demoteIfCompleted(summary: LearnerSummary, { suggestion, priority }: Candidate): Candidate {
+function demoteIfCompleted(
+  summary: LearnerSummary,
+  { suggestion, priority }: Candidate,
+): Candidate {
   const isCompleted = suggestion && countIdleDays(summary, suggestion.target.practiceType) === 0;
   return { suggestion, priority: isCompleted ? priority + PRIORITIES.completedToday : priority };
 }

@@ -1,5 +1,6 @@
 import { countDaysBetween, type LocalDate } from '@offcuff/domain';
 
+import { groupItems } from './group-items';
 import type { MistakeGroup, MistakeOccurrence } from './mistake-groups';
 
 const DAYS_PER_WEEK = 7;
@@ -29,7 +30,9 @@ export function formatPastDate(date: LocalDate, today: LocalDate): string {
   const dayCount = Math.max(0, countDaysBetween(date, today));
   return (
     RECENT_DAY_NAMES[dayCount] ??
-    (dayCount < DAYS_PER_WEEK ? `on ${WEEKDAY_FORMAT.format(new Date(date))}` : `${dayCount} days ago`)
+    (dayCount < DAYS_PER_WEEK
+      ? `on ${WEEKDAY_FORMAT.format(new Date(date))}`
+      : `${dayCount} days ago`)
   );
 }
 
@@ -41,7 +44,7 @@ export function joinSentences(...sentences: (string | null | false | undefined)[
 /** Returns, for example, `You wrote “discuss about” twice and said “depends of” once.` */
 export function describeEvidence({ category, occurrences }: MistakeGroup): string {
   const quotable = category === 'structure' ? [] : occurrences.filter(isQuotable);
-  const clauses = [...Map.groupBy(quotable, describeQuote)]
+  const clauses = groupItems(quotable, describeQuote)
     .sort(([, first], [, second]) => second.length - first.length)
     .slice(0, MAX_QUOTE_COUNT)
     .map(([quote, { length }]) => `${quote} ${formatFrequency(length)}`);
