@@ -52,4 +52,7 @@ export const TARGET_WPM = { min: 120, max: 170 } as const;
 
 export const GAME_LIMITS = { roundItemCount: 5, maxAnswerLength: 500 } as const;
 
+/** Stands for the missing phrase in a `pickNatural` prompt. */
+export const GAME_PROMPT_GAP = '____';
+
 export const COACH_LIMITS = { maxMessageLength: 1000 } as const;

@@ -109,7 +109,7 @@ CREATE TABLE "game_rounds" (
 	"coins_earned" integer DEFAULT 0 NOT NULL,
 	"played_at" timestamp (3) with time zone NOT NULL,
 	"finished_at" timestamp (3) with time zone,
-	"version" integer NOT NULL
+	"version" bigint NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "mistakes" (

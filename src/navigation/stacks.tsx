@@ -5,6 +5,8 @@ import { OnboardingScreen } from '@/screens/auth/OnboardingScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { SignUpScreen } from '@/screens/auth/SignUpScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
+import { GamesScreen } from '@/screens/games/menu/GamesScreen';
+import { GameRoundScreen } from '@/screens/games/round/GameRoundScreen';
 import { LibraryScreen } from '@/screens/read/library/LibraryScreen';
 import { PasteTextScreen } from '@/screens/read/paste/PasteTextScreen';
 import { ReaderScreen } from '@/screens/read/reader/ReaderScreen';
@@ -56,6 +58,8 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="WritingTasks" component={WritingTasksScreen} />
       <Stack.Screen name="Editor" component={EditorScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />
+      <Stack.Screen name="Games" component={GamesScreen} />
+      <Stack.Screen name="GameRound" component={GameRoundScreen} />
       <Stack.Screen name="Library" component={LibraryScreen} />
       <Stack.Screen name="PasteText" component={PasteTextScreen} />
       <Stack.Screen name="Reader" component={ReaderScreen} />

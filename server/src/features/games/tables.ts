@@ -1,5 +1,5 @@
 import { GAMES } from '@offcuff/domain';
-import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { defineInstant } from '../../db/columns';
 import type { Verdict } from '../../language/grading/rewrite-task';
@@ -29,7 +29,7 @@ export const gameRounds = pgTable(
     playedAt: defineInstant().notNull(),
     finishedAt: defineInstant(),
     /** The user's version at creation. It orders rounds that share a `playedAt`. */
-    version: integer().notNull(),
+    version: bigint({ mode: 'number' }).notNull(),
   },
   (table) => [
     index().on(table.userId, table.game, table.version),

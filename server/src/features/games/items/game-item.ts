@@ -1,10 +1,7 @@
-import type { Game, Level } from '@offcuff/domain';
+import { type Game, GAME_PROMPT_GAP, type Level } from '@offcuff/domain';
 
 import type { Phrase } from '../../../language/checker/checker-item';
 import type { RewriteTask } from '../../../language/grading/rewrite-task';
-
-/** Stands for the missing phrase in a `pickNatural` prompt. */
-const GAP = '____';
 
 export const ITEM_SOURCES = ['written', 'phrase', 'library', 'mistake'] as const;
 export type ItemSource = (typeof ITEM_SOURCES)[number];
@@ -74,7 +71,7 @@ export function createFixWording(
 export function createPickWording(parts: SentenceParts, distractors: string[]): ItemWording {
   return {
     game: 'pickNatural',
-    prompt: replaceTarget(parts, GAP),
+    prompt: replaceTarget(parts, GAME_PROMPT_GAP),
     faults: [],
     acceptedAnswers: [parts.target],
     targetTone: null,

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { CoinBadge } from '@/components/CoinBadge';
+import { IconBox } from '@/components/IconBox';
+import { LinkCard } from '@/components/LinkCard';
+import { ErrorNotice, Notice } from '@/components/Notice';
+import { ScrollScreen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { SectionHeading } from '@/components/SectionHeading';
+import { Skeleton } from '@/components/Skeleton';
+import { useCoinBalance } from '@/hooks/useAccount';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { ScreenProps } from '@/navigation/routes';
+import { GAME_LABELS } from '@/wording/labels';
+import { COIN_REWARDS, GAME_LIMITS, GAMES } from '@offcuff/domain';
+
+import { GAME_DETAILS } from './gameDetails';
+import { MistakesCard } from './MistakesCard';
+import { PackCard } from './PackCard';
+import { useGameMenuQuery } from './useGameMenu';
+
+const PACK_SKELETON_HEIGHTS = [96, 96, 96];
+
+export function GamesScreen({ navigation }: ScreenProps<'Games'>): ReactElement {
+  const { data: menu, error, isFetching, refetch } = useGameMenuQuery();
+  const isOnline = useIsOnline();
+  const header = (
+    <ScreenHeader title="Games">
+      <CoinBadge coins={useCoinBalance()} />
+    </ScreenHeader>
+  );
+
+  return (
+    <ScrollScreen header={header}>
+      {!isOnline && (
+        <Notice
+          tint="gold"
+          icon="cloud-offline-outline"
+          title="Needs connection"
+          message="You can play again when you’re back online."
+        />
+      )}
+      {menu && menu.mistakeItemCount > 0 && <MistakesCard itemCount={menu.mistakeItemCount} />}
+      <AppText color="textSecondary">
+        {GAME_LIMITS.roundItemCount} questions a round, and {COIN_REWARDS.gameItem} coins for each
+        right answer.
+      </AppText>
+      {GAMES.map((game) => (
+        <LinkCard
+          key={game}
+          title={GAME_LABELS[game]}
+          subtitle={GAME_DETAILS[game].summary}
+          leading={
+            <IconBox icon={GAME_DETAILS[game].icon} tint={GAME_DETAILS[game].tint} size={48} />
+          }
+          onPress={() => navigation.navigate('GameRound', { game })}
+        />
+      ))}
+      {(menu || isOnline) && <SectionHeading title="Packs" />}
+      {menu?.packs.map((pack) => (
+        <PackCard key={pack.id} pack={pack} />
+      ))}
+      {!menu && isOnline && isFetching && <Skeleton heights={PACK_SKELETON_HEIGHTS} />}
+      {!menu && isOnline && !isFetching && error && (
+        <ErrorNotice error={error} onRetry={() => void refetch()} />
+      )}
+    </ScrollScreen>
+  );
+}

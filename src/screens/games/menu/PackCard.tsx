@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import type { GamePack } from '@/api/games';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { PressableCard } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { IconBox } from '@/components/IconBox';
+import { RowContent } from '@/components/RowContent';
+import { UnlockSheet } from '@/components/UnlockSheet';
+import { formatCount } from '@/wording/formatCount';
+import { GAME_LABELS } from '@/wording/labels';
+
+import { GAME_DETAILS } from './gameDetails';
+
+export function PackCard({ pack }: { pack: GamePack }): ReactElement {
+  const { id, title, description, game, coinCost, itemCount, isUnlocked } = pack;
+  const navigation = useNavigation();
+  const [isUnlocking, setIsUnlocking] = useState(false);
+  const { icon, tint } = GAME_DETAILS[game];
+  const trailing = isUnlocked ? (
+    <Icon name="chevron-forward" size={18} />
+  ) : (
+    <Badge
+      tint="gold"
+      icon="lock-closed"
+      label={String(coinCost)}
+      accessibilityLabel={`Locked, ${formatCount(coinCost, 'coin')}`}
+    />
+  );
+
+  return (
+    <>
+      <PressableCard
+        variant="tile"
+        onPress={() =>
+          isUnlocked ? navigation.navigate('GameRound', { game, packId: id }) : setIsUnlocking(true)
+        }
+      >
+        <RowContent title={title} subtitle={description} trailing={trailing} />
+        <AppText variant="label" color={tint}>
+          {GAME_LABELS[game]} · {formatCount(itemCount, 'question')}
+        </AppText>
+      </PressableCard>
+      {isUnlocking && (
+        <UnlockSheet
+          item={{ itemType: 'gamePack', itemId: id, title, description, coinCost }}
+          leading={<IconBox icon={icon} tint={tint} size={56} />}
+          onUnlocked={() => setIsUnlocking(false)}
+          onClose={() => setIsUnlocking(false)}
+        />
+      )}
+    </>
+  );
+}

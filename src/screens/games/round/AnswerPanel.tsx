@@ -1,0 +1,93 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { CoinBadge } from '@/components/CoinBadge';
+import { DockedPanel } from '@/components/DockedPanel';
+import { Column, Row } from '@/components/Stack';
+import { COIN_REWARDS, type Game } from '@offcuff/domain';
+
+import type { GradedAnswer } from './roundState';
+import { usePhraseSaving } from './usePhraseSaving';
+
+interface AnswerPanelProps {
+  game: Game;
+  gradedAnswer: GradedAnswer;
+  isLastItem: boolean;
+  onNext(): void;
+}
+
+export function AnswerPanel({
+  game,
+  gradedAnswer,
+  isLastItem,
+  onNext,
+}: AnswerPanelProps): ReactElement {
+  const { isCorrect, answer, expectedAnswer, explanation, phrase } = gradedAnswer;
+  const { isSaved, savePhrase } = usePhraseSaving(game, phrase);
+  const { title, color } = describeOutcome(game, gradedAnswer);
+  const hasExample = game !== 'pickNatural' && answer.trim() !== expectedAnswer;
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  const actions = (
+    <Row>
+      <Button
+        label={isSaved ? 'Saved' : 'Save phrase'}
+        accessibilityLabel={`${isSaved ? 'Saved' : 'Save'} phrase: ${phrase.term}`}
+        icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+        variant="secondary"
+        onPress={savePhrase}
+        style={styles.secondaryAction}
+      />
+      <Button
+        label={isLastItem ? 'Finish' : 'Next'}
+        onPress={onNext}
+        style={styles.primaryAction}
+      />
+    </Row>
+  );
+
+  return (
+    <DockedPanel footer={actions}>
+      <Row>
+        <AppText role="heading" variant="heading" color={color} style={styles.title}>
+          {title}
+        </AppText>
+        {isCorrect && <CoinBadge coins={COIN_REWARDS.gameItem} isReward />}
+      </Row>
+      {hasExample && (
+        <Column gap="none">
+          <AppText variant="overline" color="textMuted">
+            Example answer
+          </AppText>
+          <AppText variant="prose">{expectedAnswer}</AppText>
+        </Column>
+      )}
+      <AppText color="textSecondary">{explanation}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        <AppText variant="label">{phrase.term}</AppText>
+        {phrase.definition !== explanation && `: ${phrase.definition}`}
+      </AppText>
+    </DockedPanel>
+  );
+}
+
+function describeOutcome(
+  game: Game,
+  { isCorrect, answer }: GradedAnswer,
+): { title: string; color: 'green' | 'red' | 'text' } {
+  if (isCorrect) {
+    return { title: game === 'pickNatural' ? 'That’s the one' : 'That works', color: 'green' };
+  }
+  return answer === ''
+    ? { title: 'Here’s one way', color: 'text' }
+    : { title: 'Not quite', color: 'red' };
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+  secondaryAction: { flexShrink: 1 },
+  primaryAction: { flexGrow: 1 },
+});

@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from 'react';
+
+import { hasErrorCode } from '@/api/errors';
+import type { GameRound } from '@/api/games';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { QueryContent } from '@/components/QueryContent';
+import { ScrollScreen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import type { ScreenProps } from '@/navigation/routes';
+import { GAME_LABELS } from '@/wording/labels';
+import type { Game } from '@offcuff/domain';
+
+import { ItemView } from './ItemView';
+import { RoundHeader } from './RoundHeader';
+import { RoundResultView } from './RoundResultView';
+import type { GradedAnswer } from './roundState';
+import { useRoundQuery } from './useRound';
+
+const SKELETON_HEIGHTS = [64, 104, 64, 64];
+
+export function GameRoundScreen({ navigation, route }: ScreenProps<'GameRound'>): ReactElement {
+  const { game } = route.params;
+  const query = useRoundQuery(route.params);
+
+  if (query.data) {
+    return (
+      <RoundPlayer
+        key={query.data.roundId}
+        game={game}
+        round={query.data}
+        onRestart={() => navigation.replace('GameRound', route.params)}
+      />
+    );
+  }
+  return (
+    <ScrollScreen header={<ScreenHeader title={GAME_LABELS[game]} leadingAction="close" />}>
+      {hasErrorCode(query.error, 'packLocked') ? (
+        <EmptyState
+          icon="lock-closed-outline"
+          tint="gold"
+          title="This pack is locked"
+          message="Unlock it with coins to play it."
+        >
+          <Button label="See the packs" onPress={() => navigation.popTo('Games')} />
+        </EmptyState>
+      ) : (
+        <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
+          {() => null}
+        </QueryContent>
+      )}
+    </ScrollScreen>
+  );
+}
+
+interface RoundPlayerProps {
+  game: Game;
+  round: GameRound;
+  onRestart(): void;
+}
+
+function RoundPlayer({ game, round, onRestart }: RoundPlayerProps): ReactElement {
+  const [itemIndex, setItemIndex] = useState(0);
+  const [answers, setAnswers] = useState<GradedAnswer[]>([]);
+  const item = round.items[itemIndex];
+
+  if (!item) {
+    return <RoundResultView game={game} answers={answers} onRestart={onRestart} />;
+  }
+  return (
+    <ItemView
+      key={item.id}
+      header={<RoundHeader items={round.items} itemIndex={itemIndex} answers={answers} />}
+      game={game}
+      roundId={round.roundId}
+      item={item}
+      gradedAnswer={answers[itemIndex]}
+      isLastItem={itemIndex === round.items.length - 1}
+      onGraded={(answer) => setAnswers((previous) => [...previous.slice(0, itemIndex), answer])}
+      onNext={() => setItemIndex(itemIndex + 1)}
+      onRestart={onRestart}
+    />
+  );
+}

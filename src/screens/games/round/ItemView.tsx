@@ -1,0 +1,92 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { GameItem } from '@/api/games';
+import { ScrollScreen } from '@/components/Screen';
+import type { Game } from '@offcuff/domain';
+
+import { AnswerPanel } from './AnswerPanel';
+import { GradingFailureNotice } from './GradingFailureNotice';
+import { ItemPrompt } from './ItemPrompt';
+import { LeaveConfirmation } from './LeaveConfirmation';
+import { OptionList } from './OptionList';
+import { RewriteActions, RewriteField, SubmittedRewrite } from './RewriteInputs';
+import type { GradedAnswer } from './roundState';
+import { useAnswerSubmission } from './useAnswerSubmission';
+
+interface ItemViewProps {
+  header: ReactNode;
+  game: Game;
+  roundId: string;
+  item: GameItem;
+  gradedAnswer: GradedAnswer | undefined;
+  isLastItem: boolean;
+  onGraded(answer: GradedAnswer): void;
+  onNext(): void;
+  onRestart(): void;
+}
+
+export function ItemView(props: ItemViewProps): ReactElement {
+  const { header, game, roundId, item, gradedAnswer, isLastItem, onNext } = props;
+  const submission = useAnswerSubmission({ roundId, itemId: item.id }, props.onGraded);
+  // A fix changes a word or two, so the field starts with the sentence to save typing.
+  const initialText = game === 'fixSentence' ? item.prompt : '';
+  const [text, setText] = useState(initialText);
+  const hasNewText = text.trim() !== '' && text.trim() !== initialText;
+  const pendingAnswer = submission.isPending ? submission.variables : undefined;
+  const isWriting = !item.options && !gradedAnswer;
+
+  function submitAnswer(answer: string): void {
+    Keyboard.dismiss();
+    submission.mutate(answer);
+  }
+
+  const failureNotice = submission.isError && (
+    <GradingFailureNotice
+      error={submission.error}
+      onRetry={() => submitAnswer(hasNewText ? text : submission.variables)}
+      onRestart={props.onRestart}
+    />
+  );
+  const footer = isWriting ? (
+    <>
+      {failureNotice}
+      <RewriteActions
+        canCheck={hasNewText}
+        pendingAnswer={pendingAnswer}
+        onCheck={() => submitAnswer(text)}
+        onSkip={() => submitAnswer('')}
+      />
+    </>
+  ) : (
+    failureNotice
+  );
+  const panel = gradedAnswer && (
+    <AnswerPanel game={game} gradedAnswer={gradedAnswer} isLastItem={isLastItem} onNext={onNext} />
+  );
+
+  return (
+    <ScrollScreen header={header} footer={footer} panel={panel}>
+      <ItemPrompt game={game} item={item} gapText={gradedAnswer?.expectedAnswer} />
+      {item.options && (
+        <OptionList
+          options={item.options}
+          pendingAnswer={pendingAnswer}
+          gradedAnswer={gradedAnswer}
+          onSelect={submitAnswer}
+        />
+      )}
+      {isWriting && (
+        <RewriteField
+          targetTone={item.targetTone}
+          text={text}
+          isEditable={!submission.isPending}
+          onChangeText={setText}
+          onSubmit={hasNewText ? () => submitAnswer(text) : undefined}
+        />
+      )}
+      {!item.options && gradedAnswer?.answer ? <SubmittedRewrite {...gradedAnswer} /> : null}
+      <LeaveConfirmation hasUnsentText={isWriting && hasNewText} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { CoinBadge } from '@/components/CoinBadge';
+import { Divider } from '@/components/Divider';
+import { IconButton } from '@/components/IconButton';
+import { ScrollScreen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Column, Row } from '@/components/Stack';
+import { FONTS } from '@/theme/tokens';
+import { GAME_LABELS } from '@/wording/labels';
+import type { Game } from '@offcuff/domain';
+
+import { OutcomeIcon } from './OutcomeIcon';
+import { calculateRoundCoins, countCorrectAnswers, type GradedAnswer } from './roundState';
+import { usePhraseSaving } from './usePhraseSaving';
+
+interface RoundResultViewProps {
+  game: Game;
+  answers: GradedAnswer[];
+  onRestart(): void;
+}
+
+export function RoundResultView({ game, answers, onRestart }: RoundResultViewProps): ReactElement {
+  const navigation = useNavigation();
+  const correctCount = countCorrectAnswers(answers);
+  const footer = (
+    <Row>
+      <Button label="Done" variant="secondary" onPress={navigation.goBack} style={styles.done} />
+      <Button label="Play again" onPress={onRestart} style={styles.playAgain} />
+    </Row>
+  );
+
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title="Round complete" leadingAction="close" />}
+      footer={footer}
+    >
+      <Card variant="featured">
+        <AppText variant="overline" color="onFeaturedAccent">
+          {GAME_LABELS[game]}
+        </AppText>
+        <Row isWrapping style={styles.score}>
+          <AppText role="heading" variant="display" color="onFeatured">
+            {`${correctCount} of ${answers.length} right`}
+          </AppText>
+          {correctCount > 0 && <CoinBadge coins={calculateRoundCoins(answers)} isReward />}
+        </Row>
+        <AppText color="onFeaturedSecondary">{describeScore(correctCount, answers.length)}</AppText>
+      </Card>
+      <Card>
+        <AppText role="heading" variant="heading">
+          Phrases to keep
+        </AppText>
+        {answers.map((answer, index) => (
+          <Fragment key={answer.itemId}>
+            {index > 0 && <Divider />}
+            <RecapRow game={game} answer={answer} />
+          </Fragment>
+        ))}
+      </Card>
+    </ScrollScreen>
+  );
+}
+
+function RecapRow({ game, answer }: { game: Game; answer: GradedAnswer }): ReactElement {
+  const { term, example } = answer.phrase;
+  const { isSaved, savePhrase } = usePhraseSaving(game, answer.phrase);
+
+  return (
+    <Row>
+      <OutcomeIcon isCorrect={answer.isCorrect} />
+      <Column gap="none" isFlexible>
+        <AppText variant="rowTitle">{term}</AppText>
+        <AppText color="textSecondary" style={styles.example}>
+          {example}
+        </AppText>
+      </Column>
+      <IconButton
+        icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+        label={`${isSaved ? 'Saved' : 'Save'} phrase: ${term}`}
+        onPress={savePhrase}
+      />
+    </Row>
+  );
+}
+
+function describeScore(correctCount: number, itemCount: number): string {
+  if (correctCount === itemCount) {
+    return 'A perfect round. You sound like a natural.';
+  }
+  return correctCount > itemCount / 2
+    ? 'Nicely done. Save the ones that you missed.'
+    : 'Those were tricky. Save them, and they’ll come back in your reviews.';
+}
+
+const styles = StyleSheet.create({
+  score: { justifyContent: 'space-between' },
+  example: { fontFamily: FONTS.serif },
+  done: { flexGrow: 1 },
+  playAgain: { flexGrow: 2 },
+});
