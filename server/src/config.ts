@@ -31,6 +31,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   WORKER_THREAD_COUNT: positiveInteger.default(1),
   AUTH_REQUESTS_PER_MINUTE: positiveInteger.default(60),
   AI_REQUESTS_PER_MINUTE: positiveInteger.default(120),
+  SYNC_REQUESTS_PER_MINUTE: positiveInteger.default(600),
   LANGUAGE_MODEL_URL: optionalHttpUrl,
   LANGUAGE_MODEL_NAME: optionalString,
   LANGUAGE_MODEL_API_KEY: optionalString,
@@ -55,7 +56,7 @@ export interface Config {
   trustedProxyCount: number;
   corsOrigin: string | undefined;
   workerThreadCount: number;
-  requestsPerMinute: { auth: number; ai: number };
+  requestsPerMinute: { auth: number; ai: number; sync: number };
   languageModel: ProviderEndpoint | null;
   languageModelConcurrency: number;
   transcriber: ProviderEndpoint | null;
@@ -82,6 +83,7 @@ export function parseConfig(environment: Environment): Config {
     requestsPerMinute: {
       auth: variables.AUTH_REQUESTS_PER_MINUTE,
       ai: variables.AI_REQUESTS_PER_MINUTE,
+      sync: variables.SYNC_REQUESTS_PER_MINUTE,
     },
     languageModel: parseEndpoint(variables, 'LANGUAGE_MODEL', 'LANGUAGE_MODEL_NAME'),
     languageModelConcurrency: variables.LANGUAGE_MODEL_CONCURRENCY,

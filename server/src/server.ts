@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import { scheduleCleanup } from './cleanup';
 import type { ServerContext } from './context';
 import { attachSocketServer } from './features/conversations/socket/attach-socket-server';
 import { createApp } from './http/create-app';
@@ -20,10 +21,12 @@ export async function startServer(context: ServerContext): Promise<RunningServer
   const socketServer = attachSocketServer(context, httpServer);
   httpServer.listen(context.config.port, context.config.host);
   await once(httpServer, 'listening');
+  const stopCleanup = scheduleCleanup(context);
 
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
+      stopCleanup();
       await socketServer.close();
       await context.backgroundTasks.waitUntilIdle();
       await context.database.$client.end();

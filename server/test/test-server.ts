@@ -21,6 +21,7 @@ export const TEST_ENVIRONMENT = {
   PORT: '0',
   AUTH_REQUESTS_PER_MINUTE: '1000000',
   AI_REQUESTS_PER_MINUTE: '1000000',
+  SYNC_REQUESTS_PER_MINUTE: '1000000',
 };
 
 // Shared by the test servers of a process, because a pool takes seconds to start.

@@ -1,5 +1,6 @@
 import type { ErrorRequestHandler } from 'express';
 
+import { isConnectionError } from '../db/connection-errors';
 import type { Logger } from '../logger';
 import { ProviderError } from '../providers/provider-error';
 import { ApiError } from './api-error';
@@ -20,6 +21,9 @@ export function convertToApiError(error: unknown, logger: Logger): ApiError {
   logger.error({ err: error }, 'request failed');
   if (error instanceof ProviderError) {
     return new ApiError(502, 'providerFailed', 'That didn’t work this time. Please try again.');
+  }
+  if (isConnectionError(error)) {
+    return new ApiError(503, 'unavailable', 'We’re briefly unavailable. Please try again soon.');
   }
   return new ApiError(500, 'internalError', 'Something went wrong on our side. Please try again.');
 }

@@ -52,6 +52,10 @@ export async function revokeSession(context: ServerContext, refreshToken: string
   await context.database.delete(sessions).where(eq(sessions.id, sessionId));
 }
 
+export async function deleteExpiredSessions(database: Database, now: Date): Promise<void> {
+  await database.delete(sessions).where(lte(sessions.expiresAt, now));
+}
+
 export async function authenticateAccessToken(
   context: ServerContext,
   accessToken: string,

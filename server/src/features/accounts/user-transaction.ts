@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
-import type { Database } from '../../db/database';
+import { type Database, runTransaction } from '../../db/database';
 import { createAccountDeletedError } from './errors';
 import { users } from './tables';
 
@@ -22,7 +22,7 @@ export function runUserTransaction<Result>(
   userId: string,
   operation: (transaction: UserTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return context.database.transaction(async (database) => {
+  return runTransaction(context.database, async (database) => {
     const [user] = await database
       .update(users)
       .set({ version: sql`${users.version} + 1` })

@@ -1,10 +1,10 @@
 import { createHmac } from 'node:crypto';
 
-import { getTableName } from 'drizzle-orm';
+import { getTableName, lte } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import type { Config } from '../../config';
-import type { PooledDatabase } from '../../db/database';
+import type { Database, PooledDatabase } from '../../db/database';
 import { ApiError } from '../../http/api-error';
 import { rateLimits } from './tables';
 
@@ -24,11 +24,16 @@ export function createRateLimiter(database: PooledDatabase, config: Config): Rat
       storeType: 'pool',
       tableName: getTableName(rateLimits),
       tableCreated: true,
+      clearExpiredByTimeout: false,
       keyPrefix: limitName,
       points: config.requestsPerMinute[limitName],
       duration: WINDOW_SECONDS,
     });
-  const limiters = { auth: createLimiter('auth'), ai: createLimiter('ai') };
+  const limiters = {
+    auth: createLimiter('auth'),
+    ai: createLimiter('ai'),
+    sync: createLimiter('sync'),
+  };
 
   return {
     async consumeRequest(limitName, clientId) {
@@ -41,6 +46,10 @@ export function createRateLimiter(database: PooledDatabase, config: Config): Rat
       }
     },
   };
+}
+
+export async function deleteExpiredRateLimits(database: Database, now: Date): Promise<void> {
+  await database.delete(rateLimits).where(lte(rateLimits.expire, now.getTime()));
 }
 
 function createRateLimitError({ msBeforeNext }: RateLimiterRes): ApiError {

@@ -1,4 +1,4 @@
-import type { Database } from '../../db/database';
+import { type Database, type PooledDatabase, runTransaction } from '../../db/database';
 import { findRecordHandler, RECORD_HANDLERS } from './record-handlers';
 import { listNextChanges, listRecordVersions } from './record-versions';
 import type { SyncRecord } from './schemas';
@@ -13,11 +13,12 @@ interface PageEnd {
 
 /** Returns a page of the records changed after `afterVersion`, read from one snapshot. */
 export function pullRecords(
-  database: Database,
+  database: PooledDatabase,
   userId: string,
   afterVersion: number,
 ): Promise<PageEnd & { records: SyncRecord[] }> {
-  return database.transaction(
+  return runTransaction(
+    database,
     async (snapshot) => {
       const pageEnd = await findPageEnd(snapshot, userId, afterVersion);
       const range = { afterVersion, lastVersion: pageEnd.version };

@@ -19,6 +19,7 @@ const pushRoute = defineRoute(
     method: 'post',
     path: '/sync/push',
     access: 'user',
+    rateLimit: 'sync',
     maxBodyBytes: SYNC_LIMITS.maxPushBytes,
     body: z.object({
       deviceId: recordUuidSchema,

@@ -5,6 +5,7 @@ import { getTableName } from 'drizzle-orm';
 import { type DefaultEventsMap, Server } from 'socket.io';
 
 import type { ServerContext } from '../../../context';
+import { createPool } from '../../../db/database';
 import { convertToApiError } from '../../../http/handle-error';
 import { authenticateAccessToken } from '../../accounts/sessions';
 import { createRefusal } from '../errors';
@@ -29,12 +30,15 @@ type SocketServer = Server<DefaultEventsMap, ServerToClientEvents, DefaultEvents
 
 /** Serves conversations on `httpServer`. Closing the result also closes `httpServer`. */
 export function attachSocketServer(context: ServerContext, httpServer: HttpServer): SocketServer {
-  const { database, logger, events } = context;
+  const { config, logger, events } = context;
+  // The adapter never releases a connection that it has lost, so it would drain a bounded pool.
+  const adapterPool = createPool(config.databaseUrl, logger, Infinity);
+  httpServer.once('close', () => void adapterPool.end());
   const server: SocketServer = new Server(httpServer, {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
-    adapter: createAdapter(database.$client, {
+    adapter: createAdapter(adapterPool, {
       tableName: getTableName(socketIoAttachments),
       errorHandler: (error) => logger.warn({ err: error }, 'socket adapter failed'),
     }),
@@ -49,7 +53,7 @@ export function attachSocketServer(context: ServerContext, httpServer: HttpServe
       },
     );
   });
-  const stressBacklog = new StressBacklog(context.config.workerThreadCount);
+  const stressBacklog = new StressBacklog(config.workerThreadCount);
   server.on('connection', (socket) => addEventHandlers(context, socket, stressBacklog));
   // The adapter relays this to every other process.
   events.on('userDeleted', (userId) => server.in(getUserRoom(userId)).disconnectSockets(true));
