@@ -1,0 +1,36 @@
+import { expect, getButton, getText, test } from '../fixtures';
+import { openShop } from '../shopSteps';
+import { captureScreen } from './captureScreen';
+
+test('shop and unlocking', async ({ page, learner: _ }) => {
+  await openShop(page);
+  await expect(getText(page, 'People to talk to')).toBeVisible();
+  await captureScreen(page, 'shop-catalog');
+
+  await getButton(page, 'Unlock: Prof. Arun Nair').click();
+  await captureScreen(page, 'shop-unlock-shortfall');
+  await getButton(page, 'Not now').click();
+
+  await getButton(page, 'Unlock: Job interviews').click();
+  await captureScreen(page, 'shop-unlock-confirm');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'shop-unlock-offline');
+  await page.context().setOffline(false);
+  await getButton(page, 'Unlock for 30 coins').click();
+  await expect(getText(page, 'Job interviews unlocked')).toBeVisible();
+  await expect(getText(page, 'Job interviews unlocked')).toBeHidden();
+  await getText(page, 'Welcome gift').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'shop-history');
+});
+
+test('shop loading and failed', async ({ page, learner: _ }) => {
+  const shopRequests = /\/(shop|coins\/history)$/;
+  await page.route(shopRequests, () => undefined);
+  await openShop(page);
+  await captureScreen(page, 'shop-loading');
+
+  await page.route(shopRequests, (route) => route.abort());
+  await page.reload();
+  await openShop(page);
+  await captureScreen(page, 'shop-offline');
+});
