@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, openTab } from './fixtures';
+import { getButton } from './fixtures';
 
+/** From Home, opens the Shop. */
 export async function openShop(page: Page): Promise<void> {
-  await openTab(page, 'Profile');
-  await getButton(page, /^Coins and shop/).click();
+  await getButton(page, /Open the shop$/).click();
 }
 
 /** From the Shop, spends 30 of the 50 starting coins. */

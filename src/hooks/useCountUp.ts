@@ -10,13 +10,13 @@ export function useCountUp(target: number): number {
   const [value, setValue] = useState(target);
 
   useEffect(() => {
-    if (value === target) {
+    if (isMotionReduced || value === target) {
       return;
     }
     const nextValue = Math.min(target, value + Math.ceil(Math.abs(target - value) * STEP_FRACTION));
     const timeoutId = setTimeout(() => setValue(nextValue), STEP_MILLISECONDS);
     return () => clearTimeout(timeoutId);
-  }, [target, value]);
+  }, [isMotionReduced, target, value]);
 
   return isMotionReduced ? target : Math.min(value, target);
 }

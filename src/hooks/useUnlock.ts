@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { ACCOUNT_QUERY_KEY } from '@/api/account';
+import { GAMES_QUERY_KEY } from '@/api/games';
 import { PERSONAS_QUERY_KEY } from '@/api/personas';
 import { SHOP_QUERY_KEY, type ShopItem, unlockItem } from '@/api/shop';
 
@@ -13,7 +14,7 @@ export type UnlockableItem = Pick<
   'itemType' | 'itemId' | 'title' | 'description' | 'coinCost'
 >;
 
-const LIST_QUERY_KEYS = { persona: PERSONAS_QUERY_KEY, gamePack: ['games'] };
+const LIST_QUERY_KEYS = { persona: PERSONAS_QUERY_KEY, gamePack: GAMES_QUERY_KEY };
 
 /** Spends coins on `item`. The balance is never changed optimistically. */
 export function useUnlock({

@@ -21,8 +21,8 @@ export function EmptyWordbook(): ReactElement {
   return (
     <EmptyState
       {...PRACTICE_ICONS.review}
-      title="Keep the words you want to use"
-      message="Save them as you read, write and speak. We’ll bring each one back before you forget it."
+      title="Start your wordbook"
+      message="Save words as you read, write and speak. We’ll bring each one back before you forget it."
     >
       <Column>
         <Button

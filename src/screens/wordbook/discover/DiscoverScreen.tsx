@@ -1,12 +1,13 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { fetchPhrasePage } from '@/api/phrases';
 import { ChipGroup } from '@/components/ChipGroup';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { QueryContent } from '@/components/QueryContent';
-import { Screen } from '@/components/Screen';
+import { LIST_CONTENT_STYLE, Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column } from '@/components/Stack';
 import { useSettings } from '@/hooks/useSettings';
@@ -54,13 +55,16 @@ export function DiscoverScreen(): ReactElement {
 
   return (
     <Screen header={header}>
-      <PagedList
-        // A new filter starts at the top.
-        key={`${goal}-${level}`}
-        query={query}
-        keyExtractor={({ term }) => term}
-        renderItem={({ item }) => <PhraseCard phrase={item} />}
-        ListEmptyComponent={
+      {query.data?.length ? (
+        <PagedList
+          // A new filter starts at the top.
+          key={`${goal}-${level}`}
+          query={query}
+          keyExtractor={({ term }) => term}
+          renderItem={({ item }) => <PhraseCard phrase={item} />}
+        />
+      ) : (
+        <ScrollView contentContainerStyle={[LIST_CONTENT_STYLE, styles.placeholder]}>
           <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
             {() => (
               <EmptyState
@@ -71,8 +75,12 @@ export function DiscoverScreen(): ReactElement {
               />
             )}
           </QueryContent>
-        }
-      />
+        </ScrollView>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1 },
+});

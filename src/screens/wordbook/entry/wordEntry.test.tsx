@@ -37,7 +37,12 @@ it('shows the sentence in which the learner last used the term', async () => {
   const device = await createSignedInDevice();
   const id = await seedWord(device, PUSH_BACK);
   const sentence = 'They pushed back on the price.';
-  const data = { useCount: 2, sentence, sourceType: 'speaking', lastUsedAt: '2027-01-01T00:00:00Z' };
+  const data = {
+    useCount: 2,
+    sentence,
+    sourceType: 'speaking',
+    lastUsedAt: '2027-01-01T00:00:00Z',
+  };
   await seedRecord(device, { type: 'wordUsage', id, data });
 
   await renderApp(device, { name: 'Word', params: { wordId: id } });
@@ -77,7 +82,7 @@ it('removes a deleted word from the list', async () => {
 
   await pressButton('Delete');
 
-  expect(await screen.findByText('Keep the words you want to use')).toBeOnTheScreen();
+  expect(await screen.findByText('Start your wordbook')).toBeOnTheScreen();
 });
 
 it('restores a deleted word with its progress on Undo', async () => {

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Stack';
 import { createStylesHook } from '@/theme/theme';
-import { SPACING } from '@/theme/tokens';
 import { formatNumber } from '@/wording/formatCount';
 import { WORD_STATUS_LABELS } from '@/wording/labels';
 import { WORD_STATUSES, type WordStatus } from '@offcuff/domain';
@@ -27,7 +26,7 @@ export function StatusDistribution({
           <View key={status} style={[styles.mark, styles[status], { flexGrow: counts[status] }]} />
         ))}
       </Row>
-      <Row gap="none" isWrapping style={styles.legend}>
+      <Row gap="small" isWrapping>
         {statuses.map((status) => (
           <Row key={status} gap="tight">
             <View style={[styles.mark, styles[status]]} />
@@ -43,7 +42,6 @@ export function StatusDistribution({
 
 const useStyles = createStylesHook(({ colors, tints }) => ({
   mark: { width: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
-  legend: { columnGap: SPACING.sibling },
   known: { backgroundColor: tints.green.foreground },
   halfKnown: { backgroundColor: colors.onFeaturedAccent },
   struggling: { backgroundColor: tints.red.foreground },

@@ -35,7 +35,7 @@ export function WordList({ entries }: { entries: WordEntry[] }): ReactElement {
     <Column style={styles.footer}>
       <LinkCard
         title="Discover phrases"
-        subtitle="Picked for your goals and level"
+        subtitle="For your goals and level"
         leading={<IconBox icon="compass-outline" tint="gold" />}
         onPress={() => navigation.navigate('Discover')}
       />

@@ -23,7 +23,7 @@ function listShownTerms() {
 it('invites a first word when the wordbook is empty', async () => {
   await renderApp(await createSignedInDevice(), WORDBOOK_ROUTE);
 
-  expect(await screen.findByText('Keep the words you want to use')).toBeOnTheScreen();
+  expect(await screen.findByText('Start your wordbook')).toBeOnTheScreen();
 });
 
 it('counts only the due words as due', async () => {

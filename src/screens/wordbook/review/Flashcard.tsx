@@ -47,6 +47,7 @@ export function Flashcard({ card, isRevealed, onReveal }: FlashcardProps): React
 
 function CardAnswerText({ card }: { card: WordEntry }): ReactElement {
   const { term, definition, example } = card;
+  const isLong = definition.length > MAX_LARGE_DEFINITION_LENGTH;
 
   return (
     <Animated.View
@@ -56,10 +57,10 @@ function CardAnswerText({ card }: { card: WordEntry }): ReactElement {
     >
       <Divider />
       <AppText
-        variant="rowTitle"
+        variant={isLong ? 'body' : 'rowTitle'}
         color={definition ? 'text' : 'textMuted'}
         align="center"
-        style={definition.length <= MAX_LARGE_DEFINITION_LENGTH && styles.largeDefinition}
+        style={!isLong && styles.largeDefinition}
       >
         {capitalizeText(definition) || NO_DEFINITION_TEXT}
       </AppText>

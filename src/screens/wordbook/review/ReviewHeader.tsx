@@ -13,14 +13,15 @@ export function ReviewHeader({ session }: { session: ReviewSession }): ReactElem
   if (cardCount === 0) {
     return <ScreenHeader title="Review" leadingAction="close" />;
   }
+  const cardNumber = Math.min(completedCount + 1, cardCount);
 
   return (
     <ScreenHeader leadingAction="close">
       <Column isFlexible>
-        <ProgressBar label="Cards reviewed" progress={completedCount / cardCount} />
+        <ProgressBar label="Review progress" progress={cardNumber / cardCount} />
       </Column>
       <AppText variant="label" color="textSecondary">
-        {`${Math.min(completedCount + 1, cardCount)} of ${cardCount}`}
+        {`${cardNumber} of ${cardCount}`}
       </AppText>
       <IconButton
         icon="arrow-undo-outline"
