@@ -12,7 +12,8 @@ acceptedWords: >-
   maths cheque tyre kerb aluminium programme sceptic sceptical scepticism fulfil fulfils fulfilment
   enrol enrols enrolment instalment skilful judgement ageing grey storey jewellery cosy mould
   pyjamas manoeuvre draught plough aeroplane speciality focussed focussing anymore alright gonna
-  wanna gotta thx pls btw asap fyi imo lol
+  vivo vitro alia situ priori posteriori facto hoc unshakeable natured wanna gotta
+  thx pls btw asap fyi imo lol
 # Regular expression for a British spelling: its American replacement.
 americanSpellings:
   '(?<=..)our(?=s?$|ed|ing|abl|ite|ful|less|al|hood|er)': or

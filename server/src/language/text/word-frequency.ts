@@ -18,3 +18,7 @@ export function isRareWord(word: string): boolean {
 export function listCorpusWords(): string[] {
   return [...countsByWord.keys()];
 }
+
+export function isCorpusWord(word: string): boolean {
+  return countsByWord.has(word.toLowerCase());
+}

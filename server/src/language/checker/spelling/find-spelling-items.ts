@@ -2,6 +2,7 @@ import { findWords, type WordSpan } from '@offcuff/domain';
 
 import { isCapitalized, matchLetterCase } from '../../text/letter-case';
 import { splitSentences } from '../../text/split-sentences';
+import { isCorpusWord, isRareWord } from '../../text/word-frequency';
 import type { CheckerItem } from '../checker-item';
 import { type SpellingCandidate, suggestSpelling } from './suggest-spelling';
 import { findListedCorrection, isAcceptedSpelling, isCoinage } from './vocabulary';
@@ -26,12 +27,17 @@ export async function findSpellingItems(
 ): Promise<CheckerItem[]> {
   const items: CheckerItem[] = [];
   for (const { word, candidate } of findMisspellings(paragraph)) {
-    const isCertain = candidate.distance === 0;
-    if (isCertain || !(await isKnownWord(word.text.toLowerCase()))) {
+    if (isCertain(word, candidate) || !(await isKnownWord(word.text.toLowerCase()))) {
       items.push(createItem(word, candidate.text));
     }
   }
   return items;
+}
+
+/** The second dictionary is slow, so a listed misspelling or a slip in a common word skips it. */
+function isCertain({ text }: WordSpan, candidate: SpellingCandidate): boolean {
+  const isSlipInCommonWord = candidate.distance <= MAX_SLIP_DISTANCE && !isRareWord(candidate.text);
+  return candidate.distance === 0 || (isSlipInCommonWord && !isCorpusWord(text));
 }
 
 function findMisspellings(paragraph: string): Misspelling[] {
