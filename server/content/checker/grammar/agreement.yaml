@@ -169,10 +169,10 @@
   patternId: subjectVerbAgreement
   rewrites:
     'there [is&!:contracted] @midAdverb? so|too? many|several|few|numerous|@pluralNumber !@timePlural': are
-    'there [is] @midAdverb? some|no|any? ADJ* @pluralNoun !NOUN&!''s': are
+    "there [is] @midAdverb? some|no|any? ADJ* @pluralNoun !NOUN&!'s": are
     'there [is&!:contracted] a lot|few|couple of? ADJ* @pluralNoun !NOUN': are
     'there [was] @midAdverb? so|too? many|several|few|numerous|@pluralNumber': were
-    'there [was] @midAdverb? some|no|any? ADJ* @pluralNoun !NOUN&!''s': were
+    "there [was] @midAdverb? some|no|any? ADJ* @pluralNoun !NOUN&!'s": were
     'there [was] a lot|few|couple of? ADJ* @pluralNoun !NOUN': were
     'there [has] been many|several|@pluralNumber': have
     'there [has] been some|no? ADJ* @pluralNoun !NOUN': have
@@ -216,7 +216,7 @@
     '^ @whWord? [does] not? @baseFormSubject': do
     '^ @whWord? [has] not? @baseFormSubject': have
     '^ @whWord? [is] there any|many|some ADJ* :plural&!@singularInS !NOUN': are
-    'here [is&!:contracted] the|some|my|our|@pluralNumber ADJ* NOUN? @pluralNoun !NOUN&!''s': are
+    "here [is&!:contracted] the|some|my|our|@pluralNumber ADJ* NOUN? @pluralNoun !NOUN&!'s": are
   message: The verb has to match the subject that comes after it.
   example: Do she work on Fridays?
   corrected: Does she work on Fridays?

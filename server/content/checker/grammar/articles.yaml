@@ -1,7 +1,7 @@
 - id: article-before-profession
   patternId: missingArticle
   match:
-    - 'i|he|she|you am|is|was|are|were|became @midAdverb|not? [(ADJ* NOUN? @profession)] !NOUN&!''s&!PROPN'
+    - "i|he|she|you am|is|was|are|were|became @midAdverb|not? [(ADJ* NOUN? @profession)] !NOUN&!'s&!PROPN"
     - 'work~|job|career|position|role|experience as [(ADJ* NOUN? @profession|manager|assistant)] !NOUN&!of'
     - 'become~|be [(ADJ* @profession&!expert)] $|,|and|in|at'
   suggestion: a $1
@@ -122,7 +122,7 @@
     'have~ [the|a] breakfast|lunch|dinner $|,|with|at|together': ''
     'in [the] general|particular|addition|fact|conclusion ,': ''
     'speak~|learn~|study~|teach~ [the] @language !NOUN&!PROPN&!ADJ': ''
-    'in|to|from|visit~ [the] @country !NOUN&!PROPN&!ADJ&!''s&!of&!NUM&!that&!:name': ''
+    "in|to|from|visit~ [the] @country !NOUN&!PROPN&!ADJ&!'s&!of&!NUM&!that&!:name": ''
     'see~|meet~|start~|finish~|launch~|you|it|meeting|talk [the] next week|month|year $': ''
     'in|see [the] figure|table|chapter|section|room|appendix NUM': ''
     'on [the] page|line|slide NUM': ''
@@ -146,7 +146,7 @@
   patternId: extraArticle
   match:
     - '^ [the] life|nature|society|happiness|love|education|technology|pollution|unemployment|poverty|globalization|health is|plays|has|can not? very|an|a|become|changed|be|important|essential|hard|short|expensive|one'
-    - 'in [the] today ''s'
+    - "in [the] today 's"
     - 'in [the] modern? society $|,'
     - 'in [the] real|everyday|daily life $|,'
     - '^ [the] climate change|warming AUX|VERB'

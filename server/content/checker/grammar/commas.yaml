@@ -134,7 +134,7 @@
   patternId: missingComma
   match:
     - '^ so|but|and? in|at|on|for|during|with|from|by|without|after|throughout|over @determiner ADJ* NOUN* <prepositionalPhrase>? ADP? @determiner? ADJ|NOUN+ [(NOUN|PROPN)] i|we|he|she|they|you|there&PRON|it AUX|VERB'
-    - '^ in|during @determiner|today ''s? ADJ* [(world|society|lecture|passage|essay|report|study|situation|end|meantime|future|past)] @subjectPronoun|there|the|people'
+    - "^ in|during @determiner|today 's? ADJ* [(world|society|lecture|passage|essay|report|study|situation|end|meantime|future|past)] @subjectPronoun|there|the|people"
     - '^ as far as i am [(concerned)] !PUNCT&!$'
     - '^ as we|you all? can? [(know|see)] @subjectPronoun|there|the'
     - '^ to my [(surprise|knowledge|mind)] !PUNCT&!$'

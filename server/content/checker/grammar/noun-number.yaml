@@ -1,7 +1,7 @@
 - id: plural-after-quantifier
   patternId: nounNumber
   rewrites:
-    'many|several|various|numerous|few|multiple|these|those|@pluralNumber ADJ* [(@countable|@timeUnit&:singular&!second&!quarter|type|kind|point|place|area|dollar|euro)] !NOUN&!PROPN&!ADJ&!''s&!:gerund&!:plural&!and&!or&!:mostlyNoun&!-': '$1.plural'
+    "many|several|various|numerous|few|multiple|these|those|@pluralNumber ADJ* [(@countable|@timeUnit&:singular&!second&!quarter|type|kind|point|place|area|dollar|euro)] !NOUN&!PROPN&!ADJ&!'s&!:gerund&!:plural&!and&!or&!:mostlyNoun&!-": '$1.plural'
     'many|several|various|numerous|few ADJ* [(NOUN&:singular&:mostlyNoun&!@collective&!@massNoun)] $|,|ADP|AUX|that|which|who': '$1.plural'
     'many|several|few|three|four|five [time] !NOUN&!ADJ': times
     'a lot|couple|number|variety of ADJ* [(@countable)] $|,|ADP|to|that|which|who|AUX': '$1.plural'
@@ -40,7 +40,7 @@
 - id: singular-after-determiner
   patternId: nounNumber
   rewrites:
-    'every|each|another ADJ* [(@pluralNoun&!people)] !NOUN&!''s': '$1.singular'
+    "every|each|another ADJ* [(@pluralNoun&!people)] !NOUN&!'s": '$1.singular'
     'a|an ADJ+ [(@pluralNoun&!people&!@uncountablePlural&:mostlyNoun)] $|,|ADP|AUX|that|to': '$1.singular'
     'a|an [(@pluralNoun&!people&!@uncountablePlural&:mostlyNoun)] $|,|AUX|ADP': '$1.singular'
     'every|each [people]': person
@@ -57,7 +57,7 @@
 - id: this-and-these
   patternId: nounNumber
   rewrites:
-    'ADP|^ [this] ADJ* @pluralNoun&:mostlyNoun&!@uncountablePlural !NOUN&!''s&!is&!was&!has': these
+    "ADP|^ [this] ADJ* @pluralNoun&:mostlyNoun&!@uncountablePlural !NOUN&!'s&!is&!was&!has": these
     'VERB [this] ADJ* @pluralNoun&:mostlyNoun&!@uncountablePlural $|,|ADP|to': these
     '[this] kinds|types|sorts of': these
     '[these] kind|type|sort of ADJ? :singular': this
@@ -123,7 +123,7 @@
 - id: other-and-another
   patternId: quantifier
   rewrites:
-    '[another] ADJ* @pluralNoun&!@timePlural&:mostlyNoun !NOUN&!''s': other
+    "[another] ADJ* @pluralNoun&!@timePlural&:mostlyNoun !NOUN&!'s": other
     '[others] NOUN&:plural&:mostlyNoun': other
     '[the another]': the other
     '[an other]': another

@@ -37,7 +37,7 @@
   patternId: questionForm
   rewrites:
     '^ why|where|when|how|what [(@subjectPronoun) (@modal|@finiteBe)] !not&!,&!AUX !,&!is&!was* !,&!is&!was* ?': '$2 $1'
-    '^ why|where|how|what [(@subjectPronoun) (did|do|does) not] <upToComma> ?': '$2n''t $1'
+    '^ why|where|how|what [(@subjectPronoun) (did|do|does) not] <upToComma> ?': "$2n't $1"
     '^ why|where|how|what [(@baseFormSubject) (:base&VERB&!:past)] !,&!AUX* !,&!AUX* ?': do $1 $2
     '^ why|where|how|what [(@personSubject) (:past&VERB&!:base)] !,&!AUX* !,&!AUX* ?': did $1 $2.base
     '^ why|where|how|what [(he|she|it|this) (:thirdPerson&VERB)] !,&!AUX* !,&!AUX* ?': does $1 $2.base

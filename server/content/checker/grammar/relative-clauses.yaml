@@ -7,7 +7,7 @@
     'the|a|an ADJ* NOUN&:mostlyNoun [what] @subjectPronoun VERB|AUX': that
     ', [what] is|was|means|makes|made|caused|causes|led !?* !?* .': which
     'NOUN&!@personNoun|PROPN , [that] is|was|has|are|were !why&!,&!to&!how&!what&!because&!the&!all&!not !,+ , AUX|VERB': which
-    '@personNoun [who ''s] NOUN&:mostlyNoun AUX|VERB': whose
+    "@personNoun [who 's] NOUN&:mostlyNoun AUX|VERB": whose
     '@personNoun [who|that his|her|their] NOUN AUX|VERB': whose
     'the reason [because]': why
   unless:

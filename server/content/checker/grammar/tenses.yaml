@@ -9,7 +9,7 @@
     - '@modal not? have'
     - 'to have'
     - 'the|this|since|until|over last'
-    - 'yesterday|@timeUnit|@weekday ''s'
+    - "yesterday|@timeUnit|@weekday 's"
     - '<nounPhrase> @subjectPronoun _ yesterday|last'
   unlessSentenceHas: 'since'
   message: With a finished time such as “yesterday” or “last week”, use the past simple.
@@ -24,7 +24,7 @@
     'we|they|you|NOUN&:plural [have been] ADV|first? VERB&:participle? @beforePastTime* <pastTime>': were
   unless:
     - 'the|this|since|until|over last'
-    - 'yesterday|@timeUnit|@weekday ''s'
+    - "yesterday|@timeUnit|@weekday 's"
     - 'been to'
   unlessSentenceHas: 'since'
   message: With a finished time such as “last week” or “in 2019”, use “was” or “were”.

@@ -1,7 +1,7 @@
 - id: on-with-days
   patternId: timePreposition
   rewrites:
-    '[in|at] @weekday !''s&!NOUN|morning|afternoon|evening|night': on
+    "[in|at] @weekday !'s&!NOUN|morning|afternoon|evening|night": on
     '[in|at] @month NUM&!:year': on
     '[in|at] the? NUM&!:year|:ordinal of? @month': on
     '[in] the weekend $|,': at
@@ -16,7 +16,7 @@
 - id: in-with-months
   patternId: timePreposition
   match:
-    - '[on|at] @month !NUM&!:ordinal&!''s&!the&!NOUN&!PROPN'
+    - "[on|at] @month !NUM&!:ordinal&!'s&!the&!NOUN&!PROPN"
     - '[on|at] @month :year'
     - '[on] :year $|,'
     - '[at] the morning|afternoon|evening !NOUN'
@@ -34,7 +34,7 @@
   patternId: timePreposition
   match:
     - '[in|on] :clockTime|noon|midnight !NOUN'
-    - '[in|on] NUM o''clock|am|pm|a.m.|p.m.'
+    - "[in|on] NUM o'clock|am|pm|a.m.|p.m."
     - '[in|on] night $|,'
     - '[in] the same time'
     - '[in] the moment ,'
@@ -53,8 +53,8 @@
 - id: no-preposition-before-next
   patternId: timePreposition
   match:
-    - '[in|on|at] next|last @timeUnit&:singular|@weekday|weekend !''s&!NOUN&!of'
-    - '[in|on|at] tomorrow|yesterday|today !''s&!NOUN|morning|afternoon|evening'
+    - "[in|on|at] next|last @timeUnit&:singular|@weekday|weekend !'s&!NOUN&!of"
+    - "[in|on|at] tomorrow|yesterday|today !'s&!NOUN|morning|afternoon|evening"
     - '[in|on|at] every day|week|month|year|morning|@weekday $|,'
     - '[in|at] this morning|afternoon|evening|week|month|year $|,'
     - '[in] nowadays'
