@@ -19,8 +19,11 @@ test('shop and unlocking', async ({ page, learner: _ }) => {
   await getButton(page, 'Unlock for 30 coins').click();
   await expect(getText(page, 'Job interviews unlocked')).toBeVisible();
   await expect(getText(page, 'Job interviews unlocked')).toBeHidden();
-  await getText(page, 'Welcome gift').scrollIntoViewIfNeeded();
+  await page.getByRole('radio', { name: 'History' }).click();
+  await expect(getText(page, 'Welcome gift')).toBeVisible();
   await captureScreen(page, 'shop-history');
+  await getButton(page, 'Earn more').click();
+  await captureScreen(page, 'shop-earning-options');
 });
 
 test('shop loading and failed', async ({ page, learner: _ }) => {
@@ -33,4 +36,6 @@ test('shop loading and failed', async ({ page, learner: _ }) => {
   await page.reload();
   await openShop(page);
   await captureScreen(page, 'shop-offline');
+  await page.getByRole('radio', { name: 'History' }).click();
+  await captureScreen(page, 'shop-history-offline');
 });

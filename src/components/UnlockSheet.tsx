@@ -66,7 +66,7 @@ export function UnlockSheet({
         </Column>
       </Row>
       <AppText>
-        {`It’s yours to keep. You’ll have ${formatCount(shownBalance - item.coinCost, 'coin')} left.`}
+        {`You’ll have ${formatCount(shownBalance - item.coinCost, 'coin')} left.`}
       </AppText>
       {isOnline && unlock.isError && <ErrorNotice error={unlock.error} />}
       {!isOnline && (

@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { createErrorResponse } from '@test/fakeBackend';
 import { createSignedInDevice, renderApp } from '@test/renderApp';
+import { seedWord } from '@test/seedRecords';
 import { pressButton } from '@test/userActions';
 
 const PACK = {
@@ -42,6 +43,8 @@ async function openShop(coins) {
 
 it('names what an unlock in the history paid for', async () => {
   await openShop(50);
+
+  await userEvent.press(screen.getByRole('radio', { name: 'History' }));
 
   expect(await screen.findByText('Office idioms')).toBeOnTheScreen();
   expect(screen.getByText('−60')).toBeOnTheScreen();
@@ -84,6 +87,20 @@ it('opens a way to earn the missing coins', async () => {
   await pressButton(/Review words/);
 
   expect(await screen.findByRole('heading', { name: 'Review' })).toBeOnTheScreen();
+});
+
+it('shows coins that were earned offline as pending', async () => {
+  const device = await createSignedInDevice();
+  await seedWord(device, { term: 'rein in' });
+  await renderApp(device, { name: 'Review' });
+  await act(async () => device.services.setOnline(false));
+  await pressButton('Show answer');
+  await pressButton(/^Know/);
+  await pressButton('Done');
+
+  await pressButton(/Open the shop$/);
+
+  expect(await screen.findByText(/^\+5 coins pending/)).toBeOnTheScreen();
 });
 
 it('needs a connection to spend coins', async () => {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { createSignedInDevice, renderApp } from '@test/renderApp';
 import { seedRecord, seedWord } from '@test/seedRecords';
@@ -33,7 +33,7 @@ describe('a card', () => {
     await startReview(['rein in']);
     expect(screen.queryByText('The meaning of rein in.')).toBeNull();
 
-    await pressButton('Show answer');
+    await userEvent.press(screen.getByText('rein in'));
 
     expect(screen.getByText('The meaning of rein in.')).toBeOnTheScreen();
   });
