@@ -65,9 +65,7 @@ export function UnlockSheet({
           <AppText color="textSecondary">{item.description}</AppText>
         </Column>
       </Row>
-      <AppText>
-        {`You’ll have ${formatCount(shownBalance - item.coinCost, 'coin')} left.`}
-      </AppText>
+      <AppText>{`You’ll have ${formatCount(shownBalance - item.coinCost, 'coin')} left.`}</AppText>
       {isOnline && unlock.isError && <ErrorNotice error={unlock.error} />}
       {!isOnline && (
         <Notice

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/Icon';
-import type { FeedbackCategory, PracticeType, WordStatus } from '@offcuff/domain';
+import type { FeedbackCategory, Game, PracticeType, WordStatus } from '@offcuff/domain';
 
 import type { TintName } from './colors';
 
@@ -22,4 +22,10 @@ export const PRACTICE_ICONS: Record<PracticeType, { icon: IconName; tint: TintNa
   reading: { icon: 'newspaper-outline', tint: 'green' },
   game: { icon: 'game-controller-outline', tint: 'plum' },
   review: { icon: 'bookmark-outline', tint: 'gold' },
+};
+
+export const GAME_ICONS: Record<Game, { icon: IconName; tint: TintName }> = {
+  fixSentence: { icon: 'construct-outline', tint: 'red' },
+  pickNatural: { icon: 'checkmark-done-outline', tint: 'blue' },
+  toneShift: { icon: 'swap-horizontal-outline', tint: 'plum' },
 };

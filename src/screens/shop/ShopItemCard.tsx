@@ -10,7 +10,7 @@ import { IconBox } from '@/components/IconBox';
 import { PersonaPortrait } from '@/components/PersonaPortrait';
 import { RowContent } from '@/components/RowContent';
 import { Row } from '@/components/Stack';
-import { PRACTICE_ICONS } from '@/theme/semanticTints';
+import { GAME_ICONS } from '@/theme/semanticTints';
 import { formatCount } from '@/wording/formatCount';
 
 const PICTURE_SIZE = 52;
@@ -63,7 +63,7 @@ export function ShopItemPicture({ item }: { item: ShopItem }): ReactElement {
   return item.itemType === 'persona' ? (
     <PersonaPortrait persona={item} size={PICTURE_SIZE} />
   ) : (
-    <IconBox {...PRACTICE_ICONS.game} size={PICTURE_SIZE} />
+    <IconBox {...GAME_ICONS[item.game]} size={PICTURE_SIZE} />
   );
 }
 

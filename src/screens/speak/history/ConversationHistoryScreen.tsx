@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,10 +12,10 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { LinkCard } from '@/components/LinkCard';
-import { ErrorNotice } from '@/components/Notice';
+import { PagedList } from '@/components/PagedList';
 import { PersonaPortrait } from '@/components/PersonaPortrait';
 import { QueryContent } from '@/components/QueryContent';
-import { LIST_CONTENT_STYLE, Screen, ScrollScreen } from '@/components/Screen';
+import { Screen, ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { usePersonasQuery } from '@/hooks/usePersonas';
 import { useServices } from '@/hooks/useServices';
@@ -42,7 +41,6 @@ export function ConversationHistoryScreen({
     select: ({ pages }) => pages.flatMap(({ conversations }) => conversations),
   });
   const header = <ScreenHeader title="Past conversations" />;
-  const loadNextPage = (): void => void query.fetchNextPage({ cancelRefetch: false });
 
   if (!query.data?.length) {
     return (
@@ -67,17 +65,10 @@ export function ConversationHistoryScreen({
   }
   return (
     <Screen header={header}>
-      <FlashList
-        data={query.data}
+      <PagedList
+        query={query}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ConversationRow conversation={item} />}
-        onEndReached={query.hasNextPage ? loadNextPage : undefined}
-        ListFooterComponent={
-          query.isFetchNextPageError ? (
-            <ErrorNotice error={query.error} onRetry={loadNextPage} />
-          ) : null
-        }
-        contentContainerStyle={LIST_CONTENT_STYLE}
       />
     </Screen>
   );
