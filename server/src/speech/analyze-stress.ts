@@ -1,5 +1,5 @@
-import type { AlignedWord, Aligner } from './aligner';
-import { convertToFloatSamples } from './pcm';
+import type { AlignedPhone, AlignedWord, Aligner } from './aligner';
+import { ANALYSIS_SAMPLE_RATE, convertToFloatSamples } from './pcm';
 import { getStressedSyllableIndex } from './pronunciations';
 import { measureProsody } from './prosody';
 import type { SpokenWord } from './spoken-words';
@@ -7,6 +7,7 @@ import { calculateMean } from './statistics';
 import { measureStressMargin } from './stress';
 import type { StressNote } from './stress-tips';
 import { formatStress } from './syllables';
+import { countFrames, findSpeechRanges, measureFrameLevels } from './voice-activity';
 
 export interface StressHint extends StressNote {
   /** Index among the words of the text, as `findWords` counts them. */
@@ -23,6 +24,8 @@ interface StressAnalysisInput {
 
 /** Nearly all learners who read the given text score higher; most who say another, lower. */
 const MIN_MATCH_SCORE = -0.0047;
+/** The aligner takes extra speech for silence, so a short text fits somewhere in any long recording. */
+const MIN_ALIGNED_SPEECH_SHARE = 0.35;
 
 /** Returns the words that were probably stressed wrongly, or null if the audio is another text. */
 export function analyzeStress(
@@ -34,7 +37,7 @@ export function analyzeStress(
     floatSamples,
     words.map(({ text }) => text),
   );
-  if (!alignedWords || calculateMatchScore(alignedWords) < MIN_MATCH_SCORE) return null;
+  if (!alignedWords || !matchesAudio(alignedWords, samples)) return null;
 
   const frames = measureProsody(floatSamples);
   return words.flatMap(({ text: word, wordIndex }, index): StressHint[] => {
@@ -48,11 +51,19 @@ export function analyzeStress(
   });
 }
 
-/** Averages the score per frame with that per phone, where a skipped phone weighs more. */
-function calculateMatchScore(alignedWords: readonly AlignedWord[]): number {
+function matchesAudio(alignedWords: readonly AlignedWord[], samples: Int16Array): boolean {
   const phones = alignedWords.flatMap((word) => word.phones);
+  const speechRanges = findSpeechRanges(measureFrameLevels(samples, ANALYSIS_SAMPLE_RATE));
+  return (
+    countFrames(phones) >= MIN_ALIGNED_SPEECH_SHARE * countFrames(speechRanges) &&
+    calculateMatchScore(phones) >= MIN_MATCH_SCORE
+  );
+}
+
+/** Averages the score per frame with that per phone, where a skipped phone weighs more. */
+function calculateMatchScore(phones: readonly AlignedPhone[]): number {
   const meanScore = calculateMean(phones.map(({ score }) => score));
-  const meanFrameCount = calculateMean(phones.map(({ start, end }) => end - start));
+  const meanFrameCount = countFrames(phones) / phones.length;
   const scoresPerFrame = phones.map(({ score, start, end }) => score / (end - start));
   return calculateMean([meanScore / meanFrameCount, calculateMean(scoresPerFrame)]);
 }

@@ -43,8 +43,7 @@ export function findSpeechRanges(frameLevels: readonly number[]): FrameRange[] {
     MIN_SPEECH_LEVEL,
   );
   const ranges = findRunsAbove(frameLevels, threshold);
-  const speechFrameCount = ranges.reduce((total, { start, end }) => total + end - start, 0);
-  if (speechFrameCount < MIN_TOTAL_SPEECH_FRAMES) return [];
+  if (countFrames(ranges) < MIN_TOTAL_SPEECH_FRAMES) return [];
 
   const { start, end } = getEnclosingRange(ranges);
   return isSteady(frameLevels.slice(start, end)) ? [] : ranges;
@@ -53,6 +52,10 @@ export function findSpeechRanges(frameLevels: readonly number[]): FrameRange[] {
 /** Returns the range from the first to the last frame of `ranges`; empty if there are none. */
 export function getEnclosingRange(ranges: readonly FrameRange[]): FrameRange {
   return { start: ranges[0]?.start ?? 0, end: ranges.at(-1)?.end ?? 0 };
+}
+
+export function countFrames(ranges: readonly FrameRange[]): number {
+  return ranges.reduce((total, { start, end }) => total + end - start, 0);
 }
 
 /** Uses the variance, so that a microphone's DC offset does not count as sound. */

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { type DimensionValue, Text, View } from 'react-native';
+import { type DimensionValue, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Column } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { createStylesHook } from '@/theme/theme';
-import { FONTS } from '@/theme/tokens';
+import { SPACING } from '@/theme/tokens';
 import { TARGET_WPM } from '@offcuff/domain';
 
 import { describePace } from './speakWording';
 
 const SCALE_WPM = { min: 60, max: 230 };
-const NO_BREAK_SPACE = '\u00A0';
 const TRACK_HEIGHT = 8;
 const MARKER_SIZE = 16;
 
@@ -28,14 +27,21 @@ export function PaceMeter({ wpm, isSample }: PaceMeterProps): ReactElement {
   return (
     <Column
       accessible
-      aria-label={`${wpm} words per minute, ${target}. ${describePace(wpm)}.`}
+      aria-label={`${isSample ? 'Sample: ' : ''}${wpm} words per minute, ${target}. ${describePace(wpm)}.`}
       gap="tight"
       isFlexible
     >
-      <AppText variant="caption" color="textSecondary">
-        {isSample && 'Sample: '}
-        <Text style={styles.value}>{wpm} wpm</Text> · {target.replace(' ', NO_BREAK_SPACE)}
-      </AppText>
+      <Row isWrapping gap="none" style={styles.caption}>
+        <AppText variant="label">{wpm} wpm</AppText>
+        {isSample && (
+          <AppText variant="caption" color="plum">
+            sample
+          </AppText>
+        )}
+        <AppText variant="caption" color="textSecondary">
+          {target}
+        </AppText>
+      </Row>
       <View style={styles.track}>
         <View style={styles.band} />
         <View style={[styles.marker, { left: getScaleWidth(SCALE_WPM.min, wpm) }]} />
@@ -50,7 +56,7 @@ function getScaleWidth(startWpm: number, endWpm: number): DimensionValue {
 }
 
 const useStyles = createStylesHook(({ colors, tints }) => ({
-  value: { fontFamily: FONTS.bold, color: colors.text },
+  caption: { columnGap: SPACING.small },
   track: {
     height: TRACK_HEIGHT,
     marginVertical: 2,

@@ -142,7 +142,7 @@ function describeRecording(remainingSeconds: number, isHeld: boolean): string {
   return `${state} · ${isHeld ? 'release' : 'tap'} to send`;
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, tints }) => ({
   row: { justifyContent: 'space-evenly' },
   side: { width: MIN_TOUCH_SIZE },
   buttonArea: {
@@ -165,7 +165,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     width: RING_SIZE,
     height: RING_SIZE,
     borderRadius: RING_SIZE / 2,
-    backgroundColor: colors.primary,
-    opacity: 0.12,
+    backgroundColor: tints.blue.foreground,
+    opacity: 0.16,
   },
 }));

@@ -8,7 +8,7 @@ export function SampleNotice(): ReactElement {
       tint="plum"
       icon="flask-outline"
       title="Sample results"
-      message="This server has no speech recognition, so the words and figures aren’t yours."
+      message="Speech recognition is off here, so the spoken words aren’t yours."
     />
   );
 }

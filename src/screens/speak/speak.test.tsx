@@ -65,9 +65,12 @@ describe('the persona list', () => {
 });
 
 describe('the scenario picker', () => {
-  beforeEach(() => renderApp(device, { name: 'ScenarioPicker', params: { personaId: 'daniel' } }));
+  function openPicker() {
+    return renderApp(device, { name: 'ScenarioPicker', params: { personaId: 'daniel' } });
+  }
 
   it('starts the chosen scenario with its context', async () => {
+    await openPicker();
     fireEvent.press(await screen.findByRole('radio', { name: /Meeting/ }));
     await fillField('Agenda (optional)', ' Q3 budget ');
 
@@ -82,6 +85,7 @@ describe('the scenario picker', () => {
   });
 
   it('refuses an overlong context beside its field', async () => {
+    await openPicker();
     await fillField('Job advert (optional)', 'a'.repeat(6001));
 
     await pressButton('Start conversation');
@@ -90,6 +94,7 @@ describe('the scenario picker', () => {
   });
 
   it('needs a connection', async () => {
+    await openPicker();
     await screen.findByText('Daniel Whitlock');
 
     act(() => device.services.setOnline(false));
@@ -138,7 +143,7 @@ describe('the summary', () => {
 });
 
 describe('past conversations', () => {
-  beforeEach(async () => {
+  async function openTranscript() {
     server.turns = [createTurn(), createTurn({ speaker: 'user', text: 'I led the launch.' })];
     device.backend.setHandler('GET', '/conversations', () => ({
       conversations: [server.createDetail()],
@@ -146,19 +151,22 @@ describe('past conversations', () => {
     }));
     await renderApp(device, { name: 'ConversationHistory' });
     await pressButton(/Interview with Daniel/);
-  });
+  }
 
   it('keep their transcript', async () => {
+    await openTranscript();
     expect(await screen.findByText('I led the launch.')).toBeVisible();
   });
 
   it('get their missing reply when resumed', async () => {
+    await openTranscript();
     await pressButton('Resume');
 
     expect(await screen.findByText('Question 2?')).toBeVisible();
   });
 
   it('can be ended without resuming', async () => {
+    await openTranscript();
     await pressButton('End');
 
     expect(await screen.findByText('Top issues')).toBeVisible();
@@ -169,11 +177,11 @@ describe('the drill', () => {
   const text = 'We’ll develop the export.';
   const stressHints = [{ word: 'develop', wordIndex: 1, display: 'de·VEL·op' }];
 
-  beforeEach(async () => {
+  async function openDrill() {
     const report = { wpm: 182, pauseCount: 2, stressHints };
     device.backend.setHandler('POST', '/ai/pronunciation', () => report);
     await renderApp(device, { name: 'PronunciationDrill', params: { text } });
-  });
+  }
 
   async function recordText() {
     const button = await screen.findByRole('button', { name: 'Record', disabled: false });
@@ -183,6 +191,7 @@ describe('the drill', () => {
   }
 
   it('reports the pace, the pauses and the stress', async () => {
+    await openDrill();
     await recordText();
 
     expect(await screen.findByText('A little fast')).toBeVisible();
@@ -191,6 +200,7 @@ describe('the drill', () => {
   });
 
   it('uploads a WAV file with the percent-encoded text', async () => {
+    await openDrill();
     await recordText();
     await screen.findByText('A little fast');
 
@@ -200,6 +210,7 @@ describe('the drill', () => {
   });
 
   it('keeps an offline recording for a retry', async () => {
+    await openDrill();
     act(() => device.services.setOnline(false));
     await recordText();
     await screen.findByText(/Needs connection/);
@@ -211,6 +222,7 @@ describe('the drill', () => {
   });
 
   it('offers no retry for a recording of another text', async () => {
+    await openDrill();
     device.backend.setHandler('POST', '/ai/pronunciation', () =>
       createErrorResponse(422, 'textMismatch', 'That didn’t sound like this text.'),
     );

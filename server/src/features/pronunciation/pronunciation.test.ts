@@ -77,6 +77,10 @@ describe('POST /ai/pronunciation', () => {
     expect([response.status, response.body.code]).toEqual([422, 'textMismatch']);
   });
 
+  it('refuses a text that is only a small part of the speech', async () => {
+    await sendRecording(encodeSamples(samples, samples, samples), 'amiable').expect(422);
+  });
+
   it('refuses a recording over 30 seconds', async () => {
     const { body } = await sendRecording(encodeSamples(createSpeech(31))).expect(400);
 

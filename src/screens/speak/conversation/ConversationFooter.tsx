@@ -10,7 +10,7 @@ import {
 } from '@/stores/conversation/conversationState';
 
 import { RecordControl } from '../RecordControl';
-import { hasVisibleTips, TipsCard } from '../TipsCard';
+import { TipsCard } from '../TipsCard';
 import { ConversationNotice } from './ConversationNotice';
 import { HintButton } from './HintButton';
 import { TextComposer } from './TextComposer';
@@ -39,7 +39,7 @@ export function ConversationFooter({
 
   return (
     <>
-      {tips && hasVisibleTips(tips) && (
+      {tips && (
         <TipsCard
           tips={tips}
           source={{ sourceId: state.conversationId, sourceTitle: title }}

@@ -52,7 +52,8 @@ export function LiveTranscript({ persona, conversation }: LiveTranscriptProps): 
 
 function PendingBubble({ turn: { status, text, isSample } }: { turn: PendingTurn }): ReactElement {
   const note = [isSample && 'Sample transcript', status === 'failed' && 'Not sent'].filter(Boolean);
-  const shownText = status === 'recording' ? `${text} …`.trim() : text || 'Your recording';
+  const shownText =
+    status === 'recording' ? `${text.replace(/\.$/, '')} …`.trim() : text || 'Your recording';
   return <UserBubble isPending text={shownText} note={note.join(' · ') || undefined} />;
 }
 

@@ -20,7 +20,7 @@ import { useUserScope } from '@/hooks/useUserScope';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { formatConversationTitle } from '../speakWording';
-import { hasVisibleTips, TipsCard } from '../TipsCard';
+import { TipsCard } from '../TipsCard';
 import { TurnBubble } from '../TurnBubble';
 import { usePlayback } from '../usePlayback';
 import { useRefreshSpeakingData } from '../useRefreshSpeakingData';
@@ -54,9 +54,7 @@ export function TranscriptScreen({ route }: ScreenProps<'Transcript'>): ReactEle
                 personaName={persona?.shortName ?? 'Partner'}
                 playback={playback}
               />
-              {turn.tips && hasVisibleTips(turn.tips) && (
-                <TipsCard tips={turn.tips} source={source} playback={playback} />
-              )}
+              {turn.tips && <TipsCard tips={turn.tips} source={source} playback={playback} />}
             </Fragment>
           ))
         }

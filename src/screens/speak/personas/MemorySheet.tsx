@@ -72,7 +72,7 @@ export function MemorySheet({
       <AppText color="textSecondary">
         {isConfirming
           ? `${shortName} will start afresh next time. Your transcripts stay.`
-          : 'Notes from your past talks. They shape the next one.'}
+          : 'These notes shape your next talk.'}
       </AppText>
       {!isConfirming && (
         <QueryContent query={notesQuery} skeletonHeights={SKELETON_HEIGHTS}>

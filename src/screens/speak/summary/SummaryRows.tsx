@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { ConversationPhrase, ConversationSummary } from '@/api/conversations';
-import { Badge } from '@/components/Badge';
+import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { RowContent } from '@/components/RowContent';
-import { Row } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import type { TintName } from '@/theme/colors';
+import { useTheme } from '@/theme/theme';
+import { RADII, SPACING } from '@/theme/tokens';
 
 import { AddPhraseButton, type PhraseSource } from '../AddPhraseButton';
 
@@ -31,20 +34,26 @@ export function IssueRow({
   index,
   source,
 }: IssueRowProps): ReactElement {
+  const tint = ISSUE_TINTS[kind];
+  const backgroundColor = useTheme().tints[tint].background;
+
   return (
-    <RowContent
-      leading={<Badge tint={ISSUE_TINTS[kind]} label={String(index + 1)} />}
-      title={title}
-      subtitle={detail}
-      trailing={
-        phrase && (
-          <Row gap="small">
-            {kind === 'stress' && <DrillButton phrase={phrase} />}
-            <AddPhraseButton phrase={phrase} source={source} />
-          </Row>
-        )
-      }
-    />
+    <Row style={styles.issue}>
+      <View style={[styles.rank, { backgroundColor }]}>
+        <AppText variant="label" color={tint}>
+          {index + 1}
+        </AppText>
+      </View>
+      <Column isFlexible>
+        <RowContent title={title} subtitle={detail} />
+      </Column>
+      {phrase && (
+        <Column gap="small">
+          <AddPhraseButton phrase={phrase} source={source} />
+          {kind === 'stress' && <DrillButton phrase={phrase} />}
+        </Column>
+      )}
+    </Row>
   );
 }
 
@@ -79,3 +88,15 @@ function DrillButton({ phrase: { term, example } }: { phrase: ConversationPhrase
     />
   );
 }
+
+const styles = StyleSheet.create({
+  issue: { alignItems: 'flex-start' },
+  rank: {
+    minWidth: 30,
+    minHeight: 30,
+    marginTop: SPACING.tight,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.badge,
+  },
+});

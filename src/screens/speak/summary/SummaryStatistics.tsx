@@ -54,7 +54,7 @@ function Statistic({ value, label }: { value: number | null; label: string }): R
       accessible
       aria-label={value === null ? label : `${value} ${label}`}
       gap="none"
-      isFlexible
+      style={styles.statistic}
     >
       <AppText variant="statistic" color="onFeatured" align="center">
         {value ?? '–'}
@@ -69,4 +69,5 @@ function Statistic({ value, label }: { value: number | null; label: string }): R
 const styles = StyleSheet.create({
   card: { gap: SPACING.section },
   statistics: { alignItems: 'flex-start' },
+  statistic: { flexGrow: 1, flexShrink: 1 },
 });
