@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { SERVER_URL } from '../environment';
-import { expect, getButton, getField, getText, test } from '../fixtures';
+import { expect, getButton, getField, getText, openTab, test } from '../fixtures';
 import {
   holdRecordButton,
   MICROPHONE_LAUNCH_OPTIONS,
@@ -9,7 +9,8 @@ import {
   startInterview,
   typeAnswer,
   waitForReplyTo,
-} from '../speaking';
+} from '../speakingSteps';
+import { seedWords } from '../wordbookSteps';
 import { captureScreen } from './captureScreen';
 
 const TYPED_ANSWERS = [
@@ -18,7 +19,29 @@ const TYPED_ANSWERS = [
   'Um, we discussed about the deadline and, like, cut the scope.',
 ];
 
+const GOAL_WORDS = [
+  { term: 'push back', definition: 'To object politely.' },
+  { term: 'trade-off', definition: 'A loss accepted for a gain.' },
+  { term: 'get the ball rolling', definition: 'To start something.' },
+];
+
 test.use({ launchOptions: MICROPHONE_LAUNCH_OPTIONS });
+
+/** Acknowledges a matching Socket.IO event (packet type 42) with a provider failure (type 43). */
+async function refuseTurnsContaining(page: Page, text: string): Promise<void> {
+  const error = { code: 'providerFailed', message: 'That didn’t work this time.' };
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    const server = socket.connectToServer();
+    socket.onMessage((message) => {
+      const acknowledgementId = /^42(\d+)/.exec(String(message))?.[1];
+      if (acknowledgementId && message.includes(text)) {
+        socket.send(`43${acknowledgementId}${JSON.stringify([{ error }])}`);
+      } else {
+        server.send(message);
+      }
+    });
+  });
+}
 
 async function typeAnswers(page: Page, answers: string[]): Promise<void> {
   for (const answer of answers) {
@@ -49,7 +72,6 @@ test.describe('with the microphone allowed', () => {
 
     await getButton(page, 'Type instead').click();
     await typeAnswers(page, TYPED_ANSWERS);
-    await getButton(page, /^Show \d tip/).click();
     await captureScreen(page, 'speak-typing');
     await getButton(page, 'End').click();
     await expect(getText(page, 'Top issues')).toBeVisible();
@@ -72,6 +94,24 @@ test.describe('with the microphone allowed', () => {
     await getButton(page, 'Past conversations').click();
     await getButton(page, /^Interview with Daniel/).click();
     await captureScreen(page, 'speak-transcript');
+  });
+
+  test('goals and a failed turn', async ({ page, learner }) => {
+    await refuseTurnsContaining(page, 'retry');
+    await seedWords(page, learner.api, GOAL_WORDS);
+    await openTab(page, 'Home');
+    await openPersonas(page);
+    await startInterview(page);
+    await getButton(page, 'Type instead').click();
+    await typeAnswer(page, 'I pushed back, because it depends of what we develop.');
+    await getButton(page, 'Show 1 more tip').click();
+    await captureScreen(page, 'speak-goals');
+
+    await getButton(page, 'Hide tips').click();
+    await getField(page, 'Your answer').fill('We added a retry.');
+    await getButton(page, 'Send').click();
+    await expect(getText(page, 'Not sent')).toBeVisible();
+    await captureScreen(page, 'speak-failed');
   });
 
   test('interruptions', async ({ page, learner: _learner }) => {
@@ -147,4 +187,18 @@ test('no speech recognition', async ({ page, learner: _learner }) => {
   await openPersonas(page);
   await startInterview(page);
   await captureScreen(page, 'speak-no-transcriber');
+});
+
+test('persona list with no connection', async ({ page, learner: _learner }) => {
+  await page.context().setOffline(true);
+  await openPersonas(page);
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'speak-personas-offline');
+});
+
+test('drill with a denied microphone', async ({ page, learner }) => {
+  await seedWords(page, learner.api, GOAL_WORDS);
+  await getButton(page, /^push back/).click();
+  await getButton(page, 'Say it').click();
+  await captureScreen(page, 'speak-drill-denied');
 });

@@ -97,7 +97,7 @@ describe('the scenario picker', () => {
     await openPicker();
     await screen.findByText('Daniel Whitlock');
 
-    act(() => device.services.setOnline(false));
+    await act(async () => device.services.setOnline(false));
 
     expect(screen.getByText(/Needs connection/)).toBeVisible();
     expect(screen.getByRole('button', { name: 'Start conversation' })).toBeDisabled();
@@ -211,11 +211,11 @@ describe('the drill', () => {
 
   it('keeps an offline recording for a retry', async () => {
     await openDrill();
-    act(() => device.services.setOnline(false));
+    await act(async () => device.services.setOnline(false));
     await recordText();
     await screen.findByText(/Needs connection/);
 
-    act(() => device.services.setOnline(true));
+    await act(async () => device.services.setOnline(true));
     await pressButton('Retry');
 
     expect(await screen.findByText('A little fast')).toBeVisible();

@@ -73,9 +73,9 @@ describe('the microphone permission', () => {
     await openConversation();
 
     await pressButton('Open settings');
-    act(() => services.setAppActive(false));
+    await act(async () => services.setAppActive(false));
     services.microphone.permission = 'granted';
-    act(() => services.setAppActive(true));
+    await act(async () => services.setAppActive(true));
 
     expect(services.microphone.openSettings).toHaveBeenCalled();
     expect(await screen.findByRole('button', { name: 'Record' })).toBeEnabled();
@@ -137,7 +137,7 @@ describe('recording', () => {
     await openConversation();
     await pressRecordButton(1);
 
-    act(() => device.services.setAppActive(false));
+    await act(async () => device.services.setAppActive(false));
 
     expect(await screen.findByText('Spoken in 10 chunks.')).toBeVisible();
   });
@@ -201,7 +201,7 @@ describe('replies', () => {
     await openConversation();
     await pressRecordButton(1);
 
-    act(() => device.services.setAppActive(false));
+    await act(async () => device.services.setAppActive(false));
     await screen.findByText('Question 2?');
 
     expect(device.services.speechSynthesizer.speakText).toHaveBeenCalledTimes(1);
@@ -288,7 +288,7 @@ describe('ending', () => {
 
   it('offline lets the learner finish later', async () => {
     await openConversation();
-    act(() => device.services.setOnline(false));
+    await act(async () => device.services.setOnline(false));
 
     await pressButton('End');
     await pressButton('Finish later');

@@ -3,19 +3,23 @@ import {
   holdRecordButton,
   MICROPHONE_LAUNCH_OPTIONS,
   openPersonas,
+  RECORDED_SENTENCE,
   startInterview,
   typeAnswer,
   waitForReplyTo,
-} from './speaking';
+} from './speakingSteps';
+import { seedWords } from './wordbookSteps';
 
 test.use({ launchOptions: MICROPHONE_LAUNCH_OPTIONS });
-
-test.beforeEach(({ page, learner: _learner }) => openPersonas(page));
 
 test.describe('with the microphone allowed', () => {
   test.use({ permissions: ['microphone'] });
 
-  test('Acceptance check 8: six spoken turns give a summary and 15 coins', async ({ page }) => {
+  test('Acceptance check 8: six spoken turns give a summary and 15 coins', async ({
+    page,
+    learner: _learner,
+  }) => {
+    await openPersonas(page);
     await startInterview(page);
 
     for (let turnCount = 0; turnCount < 6; turnCount += 1) {
@@ -30,6 +34,7 @@ test.describe('with the microphone allowed', () => {
   });
 
   test('a turn recorded across a lost connection arrives once', async ({ page, learner }) => {
+    await openPersonas(page);
     await startInterview(page);
 
     await waitForReplyTo(page, async () => {
@@ -46,7 +51,23 @@ test.describe('with the microphone allowed', () => {
     expect(conversations).toMatchObject([{ status: 'active', userTurnCount: 1 }]);
   });
 
-  test('a persona remembers a fact until the learner clears it', async ({ page }) => {
+  test('the drill analyzes a reading of a wordbook example', async ({ page, learner }) => {
+    await seedWords(page, learner.api, [
+      { term: 'amiable', definition: 'Friendly.', example: RECORDED_SENTENCE },
+    ]);
+    await getButton(page, /^amiable/).click();
+    await getButton(page, 'Say it').click();
+
+    await holdRecordButton(page);
+
+    await expect(getText(page, /^\d+ wpm$/)).toBeVisible();
+  });
+
+  test('a persona remembers a fact until the learner clears it', async ({
+    page,
+    learner: _learner,
+  }) => {
+    await openPersonas(page);
     await startInterview(page);
     await getButton(page, 'Type instead').click();
     await typeAnswer(page, 'I work as a data engineer at a bank.');
@@ -61,7 +82,11 @@ test.describe('with the microphone allowed', () => {
   });
 });
 
-test('Acceptance check 9: a denied microphone is explained, and typing works', async ({ page }) => {
+test('Acceptance check 9: a denied microphone is explained, and typing works', async ({
+  page,
+  learner: _learner,
+}) => {
+  await openPersonas(page);
   await startInterview(page);
 
   await expect(getText(page, 'The microphone is off')).toBeVisible();
