@@ -7,7 +7,7 @@ export type ArticleParagraph = Schema<'ArticleParagraph'>;
 export type TextSource = ArticleSummary['source'];
 export type Simplification = Schema<'Simplification'>;
 
-export interface ArticlePage {
+interface ArticlePage {
   articles: ArticleSummary[];
   nextCursor: string | null;
 }

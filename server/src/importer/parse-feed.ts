@@ -12,7 +12,7 @@ export interface FeedEntry {
   publishedAt?: string;
 }
 
-export interface Feed {
+interface Feed {
   title?: string;
   entries: FeedEntry[];
 }

@@ -1,6 +1,6 @@
 import type { ImportProgress, ImportResult } from './run-import';
 
-export type OutcomeCounts = Record<ImportResult['outcome'], number>;
+type OutcomeCounts = Record<ImportResult['outcome'], number>;
 
 /** Prints a line per item as the import proceeds, then the totals, which it also returns. */
 export async function printProgress(

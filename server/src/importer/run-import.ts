@@ -16,7 +16,7 @@ export interface ImportProgress {
   result: ImportResult;
 }
 
-export interface ImportOptions extends InputReaderOptions {
+interface ImportOptions extends InputReaderOptions {
   saveArticle: (article: LibraryArticleInput) => Promise<SaveOutcome>;
 }
 

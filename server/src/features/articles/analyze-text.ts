@@ -16,7 +16,7 @@ const SENTENCE_PART = new RegExp(
   'g',
 );
 
-export interface AnalyzedText {
+interface AnalyzedText {
   body: string;
   paragraphs: Paragraph[];
   cefr: Level;

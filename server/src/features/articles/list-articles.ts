@@ -20,7 +20,7 @@ interface ListQuery {
   cursor?: Cursor;
 }
 
-export interface ArticlePage {
+interface ArticlePage {
   articles: ArticleSummary[];
   nextCursor: string | null;
 }

@@ -16,7 +16,7 @@ import { articles } from './tables';
 export const MAX_PASTED_TEXT_COUNT = 100;
 const MAX_DERIVED_TITLE_LENGTH = 60;
 
-export interface PastedTextInput {
+interface PastedTextInput {
   title?: string;
   body: string;
 }

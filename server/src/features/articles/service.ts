@@ -14,7 +14,7 @@ const SELF_CONTAINED_SENTENCE = /^\p{Lu}[^"“”]*[.?]$/u;
 
 const isInLibrary = isNull(articles.userId);
 
-export interface LibrarySentence {
+interface LibrarySentence {
   text: string;
   articleId: string;
   articleTitle: string;

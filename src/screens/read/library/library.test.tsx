@@ -85,6 +85,7 @@ describe('the Library', () => {
   it('marks a finished article and no longer offers to continue it', async () => {
     await openFullLibrary();
     await pressButton(/^Bees/);
+    await screen.findByText('corroborated');
 
     await pressButton('Finish');
 

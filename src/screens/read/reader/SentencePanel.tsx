@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -76,7 +76,7 @@ export function SentencePanel({
         {text}
       </AppText>
       {hardTargets.length > 0 && (
-        <Row gap="none" isWrapping style={styles.chips}>
+        <View style={styles.chips}>
           {hardTargets.map((target) => (
             <Chip
               key={target.word.start}
@@ -84,7 +84,7 @@ export function SentencePanel({
               onPress={() => onSelectTarget(target)}
             />
           ))}
-        </Row>
+        </View>
       )}
     </DockedPanel>
   );
@@ -93,5 +93,5 @@ export function SentencePanel({
 const styles = StyleSheet.create({
   button: { flex: 1 },
   sentence: { fontSize: 15, lineHeight: 23 },
-  chips: { columnGap: SPACING.small },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.small },
 });

@@ -8,7 +8,7 @@ import {
   type TapTarget,
 } from './articleIndex';
 
-export type SavedWords = ReadonlyMap<string, { status: WordStatus }>;
+type SavedWords = ReadonlyMap<string, { status: WordStatus }>;
 
 export interface Segment extends TextSpan {
   /** Undefined for the spaces and punctuation between words. */
