@@ -1,9 +1,9 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { getPracticeRecordId } from '@offcuff/domain';
 import { createSignedInDevice, renderApp } from '@test/renderApp';
 import { seedRecord, seedWord } from '@test/seedRecords';
 import { pressButton } from '@test/userActions';
-import { getPracticeRecordId } from '@offcuff/domain';
 
 const TODAY = '2027-03-01';
 
