@@ -6,6 +6,15 @@ export const ACCOUNT_LIMITS = {
   maxPasswordLength: 128,
 } as const;
 
+export const PASSWORD_RESET_LIMITS = {
+  codeLength: 8,
+  codeLifetimeMinutes: 15,
+  /** Per code. */
+  maxAttemptCount: 5,
+  /** Per account. */
+  maxMailsPerHour: 5,
+} as const;
+
 export const DRAFT_LIMITS = {
   minWordCount: 20,
   maxWordCount: 3000,

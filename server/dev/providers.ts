@@ -1,6 +1,7 @@
 import type { Config } from '../src/config';
 import { createProviders, type Providers } from '../src/providers/create-providers';
 import { FakeTranscriber } from '../test/fake-transcriber';
+import { consoleMailer } from './console-mailer';
 
 interface DevelopmentProviders {
   providers: Providers;
@@ -17,6 +18,10 @@ export function createDevelopmentProviders(config: Config): DevelopmentProviders
     fakeDescriptions.push(
       'Transcriber: returns sample text. Set TRANSCRIBER_URL to recognize speech.',
     );
+  }
+  if (providers.mailer === null) {
+    providers.mailer = consoleMailer;
+    fakeDescriptions.push('Mailer: prints each mail here. Set SMTP_URL and MAIL_FROM to send it.');
   }
   return { providers, fakeDescriptions };
 }

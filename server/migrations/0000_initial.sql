@@ -130,6 +130,14 @@ CREATE TABLE "mistakes" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "password_reset_codes" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "password_reset_codes_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"code_hash" text NOT NULL,
+	"failed_attempt_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "persona_memories" (
 	"user_id" uuid NOT NULL,
 	"persona_id" text NOT NULL,
@@ -285,6 +293,7 @@ ALTER TABLE "turns" ADD CONSTRAINT "turns_conversation_id_conversations_id_fk" F
 ALTER TABLE "writing_drafts" ADD CONSTRAINT "writing_drafts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "game_rounds" ADD CONSTRAINT "game_rounds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mistakes" ADD CONSTRAINT "mistakes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_reset_codes" ADD CONSTRAINT "password_reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "persona_memories" ADD CONSTRAINT "persona_memories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "practice_days" ADD CONSTRAINT "practice_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_auth_user_id_users_id_fk" FOREIGN KEY ("auth_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -317,6 +326,8 @@ CREATE INDEX "game_rounds_user_id_game_version_index" ON "game_rounds" USING btr
 CREATE INDEX "game_rounds_user_id_finished_at_index" ON "game_rounds" USING btree ("user_id","finished_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "mistakes_user_id_source_id_occurrence_key_index" ON "mistakes" USING btree ("user_id","source_id","occurrence_key");--> statement-breakpoint
 CREATE INDEX "mistakes_user_id_created_at_index" ON "mistakes" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "password_reset_codes_user_id_id_index" ON "password_reset_codes" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "password_reset_codes_created_at_index" ON "password_reset_codes" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "rate_limits_expire_index" ON "rate_limits" USING btree ("expire");--> statement-breakpoint
 CREATE INDEX "simplifications_user_id_index" ON "simplifications" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "record_versions_user_id_version_index" ON "record_versions" USING btree ("user_id","version");--> statement-breakpoint

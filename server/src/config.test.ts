@@ -23,6 +23,12 @@ describe('parseConfig', () => {
     expect(() => parseConfig(environment)).toThrow('LANGUAGE_MODEL_NAME');
   });
 
+  it('requires MAIL_FROM with SMTP_URL', () => {
+    const environment = { ...ENVIRONMENT, SMTP_URL: 'smtp://127.0.0.1:2525' };
+
+    expect(() => parseConfig(environment)).toThrow('MAIL_FROM');
+  });
+
   it('reads SPEAKER_VOICES as a map', () => {
     const { speakerVoices } = parseConfig({ ...ENVIRONMENT, SPEAKER_VOICES: 'onyx=a, nova=b' });
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { ProviderEndpoint } from './providers/endpoint';
+import type { SmtpSettings } from './providers/smtp-mailer';
 
 const MIN_JWT_SECRET_LENGTH = 32;
 
@@ -32,6 +33,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   AUTH_REQUESTS_PER_MINUTE: positiveInteger.default(60),
   AI_REQUESTS_PER_MINUTE: positiveInteger.default(120),
   SYNC_REQUESTS_PER_MINUTE: positiveInteger.default(600),
+  EXPORT_REQUESTS_PER_MINUTE: positiveInteger.default(10),
   LANGUAGE_MODEL_URL: optionalHttpUrl,
   LANGUAGE_MODEL_NAME: optionalString,
   LANGUAGE_MODEL_API_KEY: optionalString,
@@ -43,6 +45,10 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   SPEAKER_MODEL_NAME: optionalString,
   SPEAKER_API_KEY: optionalString,
   SPEAKER_VOICES: voiceMap.optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' })
+    .optional(),
+  MAIL_FROM: optionalString,
 });
 
 export type Environment = Record<string, string | undefined>;
@@ -56,12 +62,13 @@ export interface Config {
   trustedProxyCount: number;
   corsOrigin: string | undefined;
   workerThreadCount: number;
-  requestsPerMinute: { auth: number; ai: number; sync: number };
+  requestsPerMinute: { auth: number; ai: number; sync: number; export: number };
   languageModel: ProviderEndpoint | null;
   languageModelConcurrency: number;
   transcriber: ProviderEndpoint | null;
   speaker: ProviderEndpoint | null;
   speakerVoices: ReadonlyMap<string, string>;
+  smtp: SmtpSettings | null;
 }
 
 /** A start-up failure that the operator can fix. Its message is printed without a stack trace. */
@@ -84,12 +91,14 @@ export function parseConfig(environment: Environment): Config {
       auth: variables.AUTH_REQUESTS_PER_MINUTE,
       ai: variables.AI_REQUESTS_PER_MINUTE,
       sync: variables.SYNC_REQUESTS_PER_MINUTE,
+      export: variables.EXPORT_REQUESTS_PER_MINUTE,
     },
     languageModel: parseEndpoint(variables, 'LANGUAGE_MODEL', 'LANGUAGE_MODEL_NAME'),
     languageModelConcurrency: variables.LANGUAGE_MODEL_CONCURRENCY,
     transcriber: parseEndpoint(variables, 'TRANSCRIBER', 'TRANSCRIBER_MODEL_NAME'),
     speaker: parseEndpoint(variables, 'SPEAKER', 'SPEAKER_MODEL_NAME'),
     speakerVoices: variables.SPEAKER_VOICES ?? new Map(),
+    smtp: parseSmtpSettings(variables.SMTP_URL, variables.MAIL_FROM),
   };
 }
 
@@ -132,6 +141,16 @@ function parseEndpoint(
     throw new ConfigError(`${modelNameVariable}: required when ${prefix}_URL is set`);
   }
   return { baseUrl, modelName, apiKey: variables[`${prefix}_API_KEY`] };
+}
+
+function parseSmtpSettings(url?: string, sender?: string): SmtpSettings | null {
+  if (url === undefined) {
+    return null;
+  }
+  if (sender === undefined) {
+    throw new ConfigError('MAIL_FROM: required when SMTP_URL is set');
+  }
+  return { url, sender };
 }
 
 function parseVoicePair(pair: string): [personaVoice: string, serverVoice: string] {

@@ -4,8 +4,10 @@ import { coachRoutes } from './features/coach/routes';
 import { coinRoutes } from './features/coins/routes';
 import { conversationRoutes } from './features/conversations/routes';
 import { dictionaryRoutes } from './features/dictionary/routes';
+import { exportRoutes } from './features/export/routes';
 import { gameRoutes } from './features/games/routes';
 import { meRoutes } from './features/me/routes';
+import { passwordResetRoutes } from './features/password-reset/routes';
 import { personaRoutes } from './features/personas/routes';
 import { progressRoutes } from './features/progress/routes';
 import { pronunciationRoutes } from './features/pronunciation/routes';
@@ -20,7 +22,9 @@ import type { Route } from './http/define-route';
 export const ROUTES: Route[] = [
   ...statusRoutes,
   ...accountRoutes,
+  ...passwordResetRoutes,
   ...meRoutes,
+  ...exportRoutes,
   ...articleRoutes,
   ...syncRoutes,
   ...personaRoutes,

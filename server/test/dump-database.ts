@@ -2,6 +2,9 @@ import pg from 'pg';
 
 import type { PooledDatabase } from '../src/db/database';
 
+/** Tables that hold no row of any one user. */
+export const SHARED_TABLES = ['rate_limits', 'socket_io_attachments'];
+
 /** Returns every row as text, by table. The table list is PostgreSQL's, so no table is missed. */
 export async function dumpDatabase({
   $client: pool,

@@ -21,7 +21,10 @@ export interface RecordIds {
   itemId: string;
 }
 
-/** Gives `learner` a row in every user table, with `marker` in each text. Needs a `Speaker`. */
+/**
+ * Gives `learner` a row in every user table, with `marker` in each text. The server needs a
+ * `Speaker` and a `Mailer`.
+ */
 export async function useEveryFeature(
   server: TestServer,
   learner: TestUser,
@@ -38,6 +41,7 @@ export async function useEveryFeature(
     ({ coinCost }: { coinCost: number }) => coinCost === 30,
   );
   await learner.api.post('/unlocks').send({ itemType, itemId }).expect(200);
+  await server.api.post('/auth/password-reset/request').send({ email: learner.email }).expect(204);
   await server.context.backgroundTasks.waitUntilIdle();
   return ids;
 }

@@ -4,6 +4,7 @@ import type { Mailer } from './mailer';
 import { createOpenAiLanguageModel } from './openai-language-model';
 import { createOpenAiSpeaker } from './openai-speaker';
 import { createOpenAiTranscriber } from './openai-transcriber';
+import { createSmtpMailer } from './smtp-mailer';
 import type { Speaker } from './speaker';
 import type { Transcriber } from './transcriber';
 
@@ -22,6 +23,6 @@ export function createProviders(config: Config): Providers {
       createOpenAiLanguageModel(config.languageModel, config.languageModelConcurrency),
     transcriber: config.transcriber && createOpenAiTranscriber(config.transcriber),
     speaker: config.speaker && createOpenAiSpeaker(config.speaker, config.speakerVoices),
-    mailer: null,
+    mailer: config.smtp && createSmtpMailer(config.smtp),
   };
 }

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import openApiDocument from '../../openapi.json' with { type: 'json' };
 import { dumpDatabase } from '../dump-database';
+import { FakeMailer } from '../fake-mailer';
 import { FakeSpeaker } from '../fake-speaker';
 import { FAULTY_EMAIL } from '../feedback-requests';
 import { generateValue } from '../generate-request';
@@ -15,7 +16,7 @@ const SAMPLING = { seed: 20_270_111, numRuns: 60 };
 
 const server = await setUpTestServer({
   shouldLoadContent: true,
-  providers: { speaker: new FakeSpeaker() },
+  providers: { speaker: new FakeSpeaker(), mailer: new FakeMailer() },
 });
 
 const operations = Object.entries(openApiDocument.paths).flatMap(([path, methods]) =>

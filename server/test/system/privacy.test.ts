@@ -1,19 +1,18 @@
 import { describe, expect, it } from 'vitest';
 
 import { connectClient } from '../conversation-client';
-import { dumpDatabase } from '../dump-database';
+import { dumpDatabase, SHARED_TABLES } from '../dump-database';
+import { FakeMailer } from '../fake-mailer';
 import { FakeSpeaker } from '../fake-speaker';
 import { requestCheck } from '../feedback-requests';
 import { setUpTestServer } from '../set-up-test-server';
 import { useEveryFeature } from '../use-every-feature';
 
 const MARKER = 'Zyxmarker';
-/** Tables that hold no row of any one user. */
-const SHARED_TABLES = ['rate_limits', 'socket_io_attachments'];
 
 const server = await setUpTestServer({
   shouldLoadContent: true,
-  providers: { speaker: new FakeSpeaker() },
+  providers: { speaker: new FakeSpeaker(), mailer: new FakeMailer() },
 });
 
 async function dumpUserTables() {

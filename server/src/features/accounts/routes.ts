@@ -1,24 +1,13 @@
-import { ACCOUNT_LIMITS, EMAIL_PATTERN } from '@offcuff/domain';
 import { z } from 'zod';
 
 import { defineRoute } from '../../http/define-route';
+import { emailSchema, newPasswordSchema, passwordSchema, tokenPairSchema } from './schemas';
 import { logIn, signUp } from './service';
 import { refreshSession, revokeSession } from './sessions';
 
 const MAX_TOKEN_LENGTH = 2048;
 
-const emailSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(ACCOUNT_LIMITS.maxEmailLength)
-  .regex(EMAIL_PATTERN, 'Expected an email address');
-const passwordSchema = z.string().max(ACCOUNT_LIMITS.maxPasswordLength);
-const newPasswordSchema = passwordSchema.min(ACCOUNT_LIMITS.minPasswordLength);
 const refreshTokenBodySchema = z.object({ refreshToken: z.string().max(MAX_TOKEN_LENGTH) });
-const tokenPairSchema = z
-  .object({ accessToken: z.string(), refreshToken: z.string() })
-  .meta({ id: 'TokenPair' });
 
 const AUTH_CONTRACT = { method: 'post', access: 'public', rateLimit: 'auth' } as const;
 

@@ -5,7 +5,8 @@ import type { Database } from '../../db/database';
 import { ApiError } from '../../http/api-error';
 import { hashPassword, verifyPassword } from './passwords';
 import { createSession, type TokenPair } from './sessions';
-import { users } from './tables';
+import { sessions, users } from './tables';
+import type { UserTransaction } from './user-transaction';
 
 interface Credentials {
   email: string;
@@ -38,6 +39,21 @@ export async function logIn(
     throw new ApiError(401, 'invalidCredentials', 'That email or password isn’t right.');
   }
   return createSession(context, user.id);
+}
+
+export async function findUserId(database: Database, email: string): Promise<string | null> {
+  const [user] = await database.select({ id: users.id }).from(users).where(eq(users.email, email));
+  return user?.id ?? null;
+}
+
+/** Also revokes every session of the user. */
+export async function replacePassword(
+  { database, userId }: UserTransaction,
+  password: string,
+): Promise<void> {
+  const passwordHash = await hashPassword(password);
+  await database.update(users).set({ passwordHash }).where(eq(users.id, userId));
+  await database.delete(sessions).where(eq(sessions.userId, userId));
 }
 
 /** Deletes the user and, through cascading foreign keys, every record of theirs. */

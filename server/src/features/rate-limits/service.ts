@@ -33,6 +33,7 @@ export function createRateLimiter(database: PooledDatabase, config: Config): Rat
     auth: createLimiter('auth'),
     ai: createLimiter('ai'),
     sync: createLimiter('sync'),
+    export: createLimiter('export'),
   };
 
   return {

@@ -34,3 +34,16 @@ export function listTermsToUse(
     .orderBy(asc(IS_USED), desc(isDue), desc(wordEntries.createdAt))
     .limit(count);
 }
+
+/** Returns the text of every entry, oldest first. */
+export function listWordContents(
+  database: Database,
+  userId: string,
+): Promise<{ term: string; definition: string; example: string }[]> {
+  const { term, definition, example } = wordEntries;
+  return database
+    .select({ term, definition, example })
+    .from(wordEntries)
+    .where(eq(wordEntries.userId, userId))
+    .orderBy(asc(wordEntries.createdAt));
+}
