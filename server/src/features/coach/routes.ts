@@ -1,6 +1,10 @@
+import { z } from 'zod';
+
 import { defineRoute } from '../../http/define-route';
+import { askCoach } from './ask-coach';
 import { getDashboard } from './dashboard';
-import { dashboardSchema } from './schemas';
+import { listCoachMessages } from './messages';
+import { coachMessagePageSchema, coachMessageSchema, coachRequestSchema, dashboardSchema } from './schemas';
 
 const getDashboardRoute = defineRoute(
   {
@@ -14,4 +18,37 @@ const getDashboardRoute = defineRoute(
   ({ context, profile }) => getDashboard(context, profile),
 );
 
-export const coachRoutes = [getDashboardRoute];
+const askCoachRoute = defineRoute(
+  {
+    operationId: 'askCoach',
+    summary: 'Send a message to the Coach and get its reply',
+    method: 'post',
+    path: '/coach',
+    access: 'profile',
+    rateLimit: 'ai',
+    body: coachRequestSchema,
+    response: coachMessageSchema,
+    errors: { 502: 'The language model failed. Nothing was stored' },
+  },
+  ({ context, profile, body }) => askCoach(context, profile, body),
+);
+
+const listCoachMessagesRoute = defineRoute(
+  {
+    operationId: 'listCoachMessages',
+    summary: 'List the chat with the Coach, newest first',
+    method: 'get',
+    path: '/coach/messages',
+    access: 'user',
+    query: z.object({
+      cursor: z
+        .string()
+        .regex(/^\d{1,15}$/, 'Expected the nextCursor of a previous page')
+        .optional(),
+    }),
+    response: coachMessagePageSchema,
+  },
+  ({ context, user, query }) => listCoachMessages(context.database, user.id, query.cursor),
+);
+
+export const coachRoutes = [getDashboardRoute, askCoachRoute, listCoachMessagesRoute];

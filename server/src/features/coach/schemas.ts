@@ -1,6 +1,34 @@
+import { COACH_LIMITS } from '@offcuff/domain';
 import { z } from 'zod';
 
 import { suggestionSchema } from '../../language/coach/suggestion';
+import { replaceInvalidCharacters } from '../../language/text/invalid-characters';
+
+export const COACH_ROLES = ['user', 'coach'] as const;
+
+export const coachRequestSchema = z.object({
+  // The service checks the length, so that its refusal is worded for the user.
+  text: z
+    .string()
+    .trim()
+    .overwrite(replaceInvalidCharacters)
+    .describe(`1 to ${COACH_LIMITS.maxMessageLength} characters`),
+  requestId: z.uuid().optional().describe('Repeating it returns the first reply'),
+});
+
+export const coachMessageSchema = z
+  .object({
+    id: z.string(),
+    role: z.enum(COACH_ROLES),
+    text: z.string(),
+    suggestion: suggestionSchema.nullable(),
+    createdAt: z.iso.datetime(),
+  })
+  .meta({ id: 'CoachMessage' });
+
+export const coachMessagePageSchema = z
+  .object({ messages: z.array(coachMessageSchema), nextCursor: z.string().nullable() })
+  .meta({ id: 'CoachMessagePage' });
 
 export const dashboardSchema = z
   .object({
@@ -12,4 +40,7 @@ export const dashboardSchema = z
   })
   .meta({ id: 'Dashboard' });
 
+export type CoachRequest = z.infer<typeof coachRequestSchema>;
+export type CoachMessage = z.infer<typeof coachMessageSchema>;
+export type CoachMessagePage = z.infer<typeof coachMessagePageSchema>;
 export type Dashboard = z.infer<typeof dashboardSchema>;

@@ -1,0 +1,269 @@
+# The first intent with a matching cue wins. A cue is a list of elements separated by spaces:
+#   word, a|b, @className   one word; a final ? makes it optional, and a final * repeats it
+#   *                       up to five words
+#   {term}, {sentence}      what the question is about
+#   ^ and $                 the start and the end, ignoring @preamble and @closing words
+# The test asks every example, and expects its intent.
+
+- id: pace
+  cues:
+    - '^ is my speaking? @pace'
+  examples:
+    - Is my pace natural?
+
+- id: checkSentence
+  cues:
+    - '^ is|are|does|do @this|my? @text? sound|sounds? @correct|@acceptable @correct? english? $'
+    - '^ @check @this|my|a|the @text? for? me? $'
+    - '^ is|are|does|do @this @text? sound|sounds? @correct|@acceptable @correct? english? to? say|write? {sentence} $'
+    - '^ @this @text? is|sounds @correct {sentence} $'
+    - '^ @check|improve @this|my|the @text for? me? {sentence} $'
+    - '^ @check @this? {sentence} $'
+    - '^ can|could|should|do|would i|we|you|natives|people say {sentence} $'
+    - '^ what is wrong with|in @this? @text? {sentence} $'
+    - '^ any mistake|mistakes|errors in? @this? @text? {sentence} $'
+    - '^ {sentence} is|does @this @text? sound? @correct|@acceptable $'
+    - '^ is|does {sentence} sound? @correct english? $'
+  examples:
+    - Is this sentence natural?
+    - 'is this corect: I am agree with you'
+    - Does it sound ok to say we discussed about the plan?
+    - Can I say “I did a mistake”?
+    - She go to work every day. Is that right?
+    - Hi, please check this sentence - I look forward to hear from you
+    - Is "I have 30 years" correct?
+    - What's wrong with I am living here since 2019
+
+- id: compareTerms
+  cues:
+    - 'difference between? {term} and|or|vs {term} $'
+    - '^ {term} vs|versus {term} $'
+  examples:
+    - What's the diference between affect and effect?
+    - lend vs borrow
+
+- id: defineTerm
+  cues:
+    - '^ what does|do|is? @this|a @termKind? @mean $'
+    - 'what does|do|is? it? @mean|stands of|by|to|for? the? @termKind* {term} $'
+    - 'what does|do|is? the? @termKind* {term} @mean'
+    - 'meaning|definition of|for the? @termKind* {term} $'
+    - '^ define the? @termKind* {term} $'
+    - '^ how do|to|can i|you? use the @termKind @termKind? {term} $'
+    - '^ {term} what does? it|that|this @mean $'
+    - '^ {term} meaning|means|definition $'
+  examples:
+    - What does “touch base” mean?
+    - what means push back
+    - whats the meening of the idiom cut corners
+    - wat does ballpark mean in a meeting?
+    - circle back meaning
+    - What does this phrase mean?
+
+- id: translate
+  cues:
+    - 'translate|translation'
+    - 'how do|to|can|would i|you|we? say'
+  examples:
+    - Translate this into Spanish
+    - How do you say Feierabend in English?
+
+- id: pastEvent
+  cues:
+    - 'i|we just|already? had|passed|failed|finished * @interview|@exam|@presentation'
+    - '@interview|@exam|@presentation went|was'
+  examples:
+    - I had my interview yesterday
+    - My exam went badly
+
+- id: interview
+  cues: ['@interview', 'applying|apply|applied|looking for|to * job|position|role']
+  examples:
+    - I have an interview on Friday.
+    - tomorow i have job intervew, help
+    - I’m applying for a new job
+
+- id: exam
+  cues: ['@exam', 'my|a|an|english|speaking|writing test']
+  examples:
+    - My IELTS is next month
+    - how to prepare for exame
+
+- id: email
+  cues: ['@email', 'write|reply|message to? my|a|the boss|manager|client|professor|colleague']
+  examples:
+    - I need to send an e-mail to my boss
+    - help me write to my professor
+    - i must write importent emial
+
+- id: essay
+  cues: ['@essay']
+  examples:
+    - My essay is due on Monday
+
+- id: presentation
+  cues: ['@presentation']
+  examples:
+    - I'm giving a presentaion next week
+
+- id: meeting
+  cues: ['@meeting']
+  examples:
+    - big meeting tomorrow and im nervous
+
+- id: smallTalk
+  cues: ['small talk', '@social']
+  examples:
+    - I never know what to say in small talk
+
+- id: topic
+  cues: ['@topic']
+  examples:
+    - I always get prepositons wrong
+    - Can we practise the present perfect?
+
+- id: mistakes
+  cues:
+    - '@mistake'
+    - 'bad|worst at'
+    - 'my * problem|problems|grammar'
+    - 'i struggle|struggling with $'
+  examples:
+    - What are my common mistakes?
+    - show my misstakes
+    - what do i keep getting wrong
+    - What am I bad at?
+
+- id: pronunciation
+  cues: ['pronunciation|pronounce|accent|intonation']
+  examples:
+    - How is my pronounciation?
+
+- id: pace
+  cues:
+    - '@pace'
+    - 'how is|was my @speaking'
+  examples:
+    - Do I speak too fast?
+    - hows my speaking
+
+- id: writingProgress
+  cues: ['how is|are|was my @writing', 'is|has my @writing']
+  examples:
+    - Is my writing getting better?
+
+- id: coins
+  cues: ['coin|coins|unlock|shop|balance']
+  examples:
+    - How do I earn coins?
+
+- id: streak
+  cues: ['streak', 'days in a row']
+  examples:
+    - whats my streak
+
+- id: discouraged
+  cues:
+    - 'frustrated|demotivated|unmotivated|hopeless|stuck|motivation|motivate|discouraged'
+    - 'give|giving up'
+    - 'my english is * bad|terrible|awful|poor'
+    - 'am not improving|progressing'
+  examples:
+    - I feel stuck and want to give up
+    - my english is so bad
+
+- id: words
+  cues: ['due|review|revise|revision', '@vocabulary']
+  examples:
+    - What’s due today?
+    - how many words do i know
+    - i want to learn vocab
+
+- id: progress
+  cues:
+    - 'how am|i i|am doing|going|getting'
+    - 'how have|did i done|do|been'
+    - 'am i * good|ok|well|better'
+    - 'how good? is my english|week'
+    - 'my|any|making|show|the @progress'
+    - 'am|have|did i @progress|improve'
+    - '^ @progress $'
+  examples:
+    - How am I doing?
+    - how i am doing
+    - am i geting better
+    - show me my progres
+    - Have I improved?
+
+- id: alternative
+  cues: ['something|anything else|different', 'another|other one|idea|ideas|suggestion|option|activity', '^ no|nope|not that? $']
+  examples:
+    - Give me something else
+
+- id: speaking
+  cues: ['@practise|want|like|us|help|better * @speaking', '^ @speaking']
+  examples:
+    - I want to practise speeking
+
+- id: writing
+  cues: ['@practise|want|like|us|help|better * @writing', '^ @writing']
+  examples:
+    - how can i improve my writting
+
+- id: reading
+  cues: ['@reading']
+  examples:
+    - Give me something to read
+
+- id: game
+  cues: ['game|games|play|quiz|grammar', 'test me']
+  examples:
+    - Let's play a game
+
+- id: help
+  cues:
+    - 'what can|do you do'
+    - 'what can i ask'
+    - 'who|what are you'
+    - 'how can|do|does you|this|it help|work'
+    - '^ help me? $'
+  examples:
+    - What can you do?
+
+- id: next
+  cues:
+    - 'what|which|where|how * should|shall|can|could|to|must|do|need * @practise'
+    - 'what|which is? * next|now $'
+    - 'recommend|recommendation|suggest|suggestion|suggestions|advice|plan|homework|exercise|exercises|task'
+    - 'next step|activity|lesson'
+    - 'i have|got * minutes|min|mins'
+    - 'sound|be more? natural|native'
+    - 'want|like|us|something|ready to? @practise'
+    - '^ next|start|yes|yeah|sure|ok|okay $'
+  examples:
+    - What should I work on this week?
+    - wat shud i do now
+    - what next?
+    - I have 5 minutes
+    - How can I sound more natural?
+    - any sugestions
+
+- id: thanks
+  cues: ['thanks|thank|cheers|bye|goodbye', '^ great|cool|nice|perfect $']
+  examples:
+    - thx!
+
+- id: greeting
+  cues: ['^ hi|hello|hey|hiya there? $', '^ good morning|afternoon|evening $', '^ how are you today? $']
+  examples:
+    - Hello coach
+
+- id: possibleTerm
+  cues:
+    - '^ what is a|an? {term} $'
+    - '^ explain {term} $'
+    - '^ how do|to|can i|you? use {term} $'
+    - '^ {term} $'
+  examples:
+    - What is a ballpark figure?
+    - bite the bullet

@@ -1,0 +1,41 @@
+type WordClasses = Record<string, string[]>;
+
+const ANY_WORD = '(?:\\S+ )';
+
+const PLACEHOLDER_PATTERNS: Record<string, string> = {
+  '*': `${ANY_WORD}{0,5}`,
+  '{term}': `(${ANY_WORD}{1,7}?)`,
+  '{sentence}': `(${ANY_WORD}+)`,
+};
+
+/**
+ * Compiles a cue of `content/coach/intents.yaml`. The result matches text in which every word is
+ * lowercase and followed by one space, and has one group per `{term}` or `{sentence}`.
+ */
+export function compileCue(cue: string, wordClasses: WordClasses): RegExp {
+  const elements = cue.split(' ').map((element) => compileElement(element, wordClasses));
+  return new RegExp(`(?<!\\S)${elements.join('')}`, 'd');
+}
+
+function compileElement(element: string, wordClasses: WordClasses): string {
+  if (element === '^') {
+    return `^${compileChoice('@preamble', wordClasses)}*?`;
+  }
+  if (element === '$') {
+    return `${compileChoice('@closing', wordClasses)}*$`;
+  }
+  const choice = element.replace(/[?*]$/, '');
+  const quantifier = element.slice(choice.length);
+  return PLACEHOLDER_PATTERNS[element] ?? compileChoice(choice, wordClasses) + quantifier;
+}
+
+function compileChoice(choice: string, wordClasses: WordClasses): string {
+  const words = choice.split('|').flatMap((alternative) => {
+    const classWords = alternative.startsWith('@') ? wordClasses[alternative.slice(1)] : [alternative];
+    if (!classWords) {
+      throw new Error(`Unknown word class ${alternative} in a Coach cue`);
+    }
+    return classWords;
+  });
+  return `(?:(?:${words.join('|')}) )`;
+}

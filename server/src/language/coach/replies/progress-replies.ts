@@ -1,0 +1,154 @@
+import { COIN_REWARDS, CONVERSATION_LIMITS, TARGET_WPM } from '@offcuff/domain';
+
+import {
+  suggestArticle,
+  suggestConversation,
+  suggestGame,
+  suggestMistakePractice,
+  suggestPrompt,
+  suggestReview,
+} from '../activities';
+import { findLatestWpm, hasPracticed, type LearnerSummary } from '../learner-summary';
+import type { MistakeGroup } from '../mistake-groups';
+import { rankSuggestions } from '../planner';
+import { describeEvidence, formatCount, joinSentences } from '../wording';
+import {
+  describeFixedMistakes,
+  describePace,
+  describeStreak,
+  describeWordbook,
+  describeWriting,
+  formatTitles,
+  listGroups,
+} from './describe-progress';
+import type { Reply } from './reply';
+
+export function answerProgress(summary: LearnerSummary): Reply {
+  const [topGroup] = listGroups(summary, 'recurring');
+  const figures = joinSentences(
+    describeStreak(summary),
+    describeWriting(summary),
+    describePace(summary),
+    describeWordbook(summary),
+  );
+  const text = joinSentences(
+    figures || 'It’s too early to say. After one checked draft or one conversation, I’ll have real figures for you.',
+    describeFixedMistakes(summary),
+    topGroup && `The thing to work on is ${formatTitles([topGroup])}.`,
+  );
+  return { text, suggestion: topGroup ? suggestMistakePractice(topGroup) : rankSuggestions(summary)[0] };
+}
+
+export function answerWritingProgress(summary: LearnerSummary): Reply {
+  const group = listGroups(summary, 'recurring').find(({ writingCount }) => writingCount > 0);
+  const text = joinSentences(
+    describeWriting(summary) ?? 'I haven’t seen your writing yet. Check one draft and I’ll tell you.',
+    group && `Keep an eye on ${formatTitles([group])}.`,
+  );
+  return { text, suggestion: group ? suggestMistakePractice(group) : suggestPrompt(summary) };
+}
+
+export function answerMistakes(summary: LearnerSummary): Reply {
+  const [topGroup, ...otherGroups] = listGroups(summary, 'recurring');
+  if (topGroup) {
+    const text = joinSentences(
+      `Your most common one is ${formatTitles([topGroup])}.`,
+      describeEvidence(topGroup),
+      otherGroups.length > 0 && `Also watch ${formatTitles(otherGroups)}.`,
+      describeFixedMistakes(summary),
+    );
+    return { text, suggestion: suggestMistakePractice(topGroup) };
+  }
+  const [latestGroup] = listGroups(summary, 'seenOnce');
+  if (latestGroup) {
+    const text = `Nothing keeps coming back, which is good news. Your latest slip was ${formatTitles([latestGroup])}. ${describeEvidence(latestGroup)}`;
+    return { text, suggestion: suggestMistakePractice(latestGroup) };
+  }
+  const hasEvidence = summary.drafts.length + summary.conversations.length > 0;
+  const text = hasEvidence
+    ? joinSentences('I see no repeated mistakes in your recent work.', describeFixedMistakes(summary), 'Try something harder.')
+    : 'I haven’t seen your English yet. Check a draft or have a conversation, and I’ll keep track of anything that repeats.';
+  return { text, suggestion: suggestPrompt(summary) };
+}
+
+export function answerTopic(summary: LearnerSummary, patternIds: string[]): Reply {
+  const group = summary.mistakeGroups.find(({ patternId }) => patternIds.includes(patternId));
+  if (group) {
+    return { text: describeTopicHistory(group), suggestion: suggestMistakePractice(group) };
+  }
+  return {
+    text: 'That hasn’t come up in your recent work. I don’t give grammar lessons, but this round practises it and explains each answer.',
+    suggestion: suggestGame('fixSentence', patternIds[0]),
+  };
+}
+
+function describeTopicHistory(group: MistakeGroup): string {
+  return group.status === 'fixed'
+    ? `You seem to have fixed ${formatTitles([group])}. A round will keep it that way.`
+    : joinSentences('Good choice.', describeEvidence(group), group.occurrences[0]?.message);
+}
+
+export function answerPace(summary: LearnerSummary): Reply {
+  const wpm = findLatestWpm(summary);
+  const fillerCount = summary.conversations[0]?.fillerCount ?? 0;
+  const text =
+    wpm === null
+      ? `I haven’t heard you speak yet, and typed turns have no pace. Answer aloud and I’ll compare you with the ${TARGET_WPM.min}–${TARGET_WPM.max} words a minute that listeners find easy.`
+      : joinSentences(
+          describePace(summary),
+          wpm < TARGET_WPM.min && 'Keep going when a word won’t come, and say it another way.',
+          wpm > TARGET_WPM.max && 'Try a short pause after each idea.',
+          fillerCount > 0 && `You used ${formatCount(fillerCount, 'filler')}, such as “um”. A silent pause does the same job.`,
+        );
+  return { text, suggestion: suggestConversation(summary) };
+}
+
+export function answerWords(summary: LearnerSummary): Reply {
+  const { wordbook, unusedTerm } = summary;
+  if (wordbook.totalCount === 0) {
+    return {
+      text: 'Your wordbook is empty, so nothing is due. Tap any phrase in an article to save it.',
+      suggestion: suggestArticle(summary),
+    };
+  }
+  const text = joinSentences(
+    wordbook.dueCount > 0 ? `You have ${formatCount(wordbook.dueCount, 'word')} due today.` : 'Nothing is due today.',
+    describeWordbook(summary),
+    unusedTerm && `You haven’t used “${unusedTerm.term}” yet, so try it in your next conversation.`,
+  );
+  const fallback = unusedTerm ? suggestConversation(summary) : suggestArticle(summary);
+  return { text, suggestion: suggestReview(summary) ?? fallback };
+}
+
+export function answerStreak(summary: LearnerSummary): Reply {
+  const { streakDays, practiceTotals, today } = summary;
+  if (Object.values(practiceTotals).some(({ lastDate }) => lastDate >= today)) {
+    return { text: `Your streak is ${formatCount(streakDays, 'day')}, and today already counts.`, suggestion: null };
+  }
+  const text =
+    streakDays > 0
+      ? `Your streak is ${formatCount(streakDays, 'day')}. Finish any practice today to make it ${streakDays + 1}.`
+      : 'You have no streak at the moment. Finish any practice today to start one.';
+  return { text, suggestion: rankSuggestions(summary)[0] };
+}
+
+export function answerCoins(summary: LearnerSummary): Reply {
+  const { draft, conversation, review, gameItem } = COIN_REWARDS;
+  const text = joinSentences(
+    `You have ${formatCount(summary.coins, 'coin')} to spend on speaking partners and game packs.`,
+    `You earn ${draft} for a checked draft, ${conversation} for a conversation of ${CONVERSATION_LIMITS.minRewardedUserTurnCount} turns, ${review} for a daily review and ${gameItem} for each right answer in a game.`,
+  );
+  return { text, suggestion: suggestConversation(summary) };
+}
+
+export function answerDiscouragement(summary: LearnerSummary): Reply {
+  const achievement = hasPracticed(summary)
+    ? joinSentences(describeStreak(summary), describeFixedMistakes(summary), describeWordbook(summary))
+    : null;
+  const text = joinSentences(
+    'That feeling is normal at your level, where progress is real but hard to see.',
+    achievement,
+    'Keep today small.',
+  );
+  return { text, suggestion: suggestGame('pickNatural') };
+}
