@@ -6,12 +6,14 @@ import { type GamePack, readGamePacks } from './features/games/packs';
 import { type Persona, readPersonas } from './features/personas/service';
 import { readSimplifyContent, type SimplifyContent } from './features/simplify/content';
 import { readWritingPrompts, type WritingPrompt } from './features/writing-prompts/service';
+import { type IntentContent, loadIntentContent } from './language/coach/intent-content';
 import { type DialogueContent, loadDialogueContent } from './language/dialogue/dialogue-content';
 import type { Phrase } from './language/phrases/phrase-entries';
 
 /** The files of `content/` that the server keeps in memory. */
 export interface Content {
   personas: Persona[];
+  coachIntents: IntentContent;
   dialogue: DialogueContent;
   gamePacks: GamePack[];
   itemBank: ItemBank;
@@ -23,6 +25,7 @@ export interface Content {
 export function readContent(): Content {
   return {
     personas: readPersonas(),
+    coachIntents: loadIntentContent(),
     dialogue: loadDialogueContent(),
     gamePacks: readGamePacks(),
     itemBank: loadItemBank(),

@@ -1,6 +1,6 @@
 import type { CheckerItem } from '../../checker/checker-item';
+import { applyItems } from '../../checker/corrected-text';
 import type { TermDefinition } from '../../dictionary/term-definition';
-import { applySuggestions } from '../../text/apply-suggestions';
 import { capitalizeText } from '../../text/letter-case';
 import { suggestGame } from '../activities';
 import { type Reply, UNKNOWN_REPLY } from './reply';
@@ -54,7 +54,7 @@ export async function answerSentenceCheck(tools: LanguageTools, sentence: string
   }
   const hasRewrite = items.some(({ suggestion }) => suggestion !== null);
   const verdict = hasRewrite
-    ? `Not quite. I’d say: “${capitalizeText(applySuggestions(sentence, allItems))}”`
+    ? `Not quite. I’d say: “${capitalizeText(applyItems(sentence, allItems))}”`
     : 'Not quite.';
   const explanations = [...new Set(items.map(({ message }) => message))].slice(0, MAX_EXPLANATION_COUNT);
   return {
