@@ -21,7 +21,8 @@ export async function seedDemoAccount(serverContext: ServerContext): Promise<voi
   const history = readDemoHistory();
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const today = getLocalDate(serverContext.clock.getNow(), timeZone);
-  const setDaysAgo = (daysAgo: number): void => clock.setNow(`${addDaysToDate(today, -daysAgo)}T12:00`);
+  const setDaysAgo = (daysAgo: number): void =>
+    clock.setNow(`${addDaysToDate(today, -daysAgo)}T12:00`);
 
   setDaysAgo(history.signUpDaysAgo);
   const userId = await signUpIfMissing(context);
@@ -29,7 +30,11 @@ export async function seedDemoAccount(serverContext: ServerContext): Promise<voi
     return;
   }
   try {
-    const profile = await completeOnboarding(context, userId, { level: 'C1', goals: ['work'], timeZone });
+    const profile = await completeOnboarding(context, userId, {
+      level: 'C1',
+      goals: ['work'],
+      timeZone,
+    });
     const learner = new SimulatedLearner(context, profile);
     for (let daysAgo = history.signUpDaysAgo; daysAgo > 0; daysAgo -= 1) {
       setDaysAgo(daysAgo);
@@ -57,7 +62,11 @@ async function signUpIfMissing(context: ServerContext): Promise<string | null> {
   }
 }
 
-async function replayPractice(learner: SimulatedLearner, history: DemoHistory, daysAgo: number): Promise<void> {
+async function replayPractice(
+  learner: SimulatedLearner,
+  history: DemoHistory,
+  daysAgo: number,
+): Promise<void> {
   if (history.reviewDaysAgo.includes(daysAgo)) await learner.reviewDueWords();
   if (history.readingDaysAgo.includes(daysAgo)) await learner.completePractice('reading');
   for (const terms of selectDay(history.savedTerms, daysAgo)) await learner.saveTerms(terms);

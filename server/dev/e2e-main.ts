@@ -5,4 +5,6 @@ import { dropDatabase, getSiblingDatabaseUrl } from './databases';
 const databaseUrl = getSiblingDatabaseUrl(`offcuff_e2e_${process.env.PORT}`);
 await dropDatabase(databaseUrl);
 process.env.DATABASE_URL = databaseUrl;
+// Only the screenshots use the demo account, and they ask for it.
+process.env.SEED_DEMO_ACCOUNT ??= 'false';
 await import('./main');

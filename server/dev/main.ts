@@ -12,7 +12,8 @@ import { DEMO_CREDENTIALS, seedDemoAccount } from './demo-account';
 import { createDevelopmentProviders } from './providers';
 
 await runCommand(async () => {
-  const config = parseConfig(readDevelopmentEnvironment());
+  const environment = readDevelopmentEnvironment();
+  const config = parseConfig(environment);
   const { providers, fakeDescriptions } = createDevelopmentProviders(config);
 
   await createDatabaseIfMissing(config.databaseUrl);
@@ -25,12 +26,14 @@ await runCommand(async () => {
   });
   await migrateDatabase(context.database);
   await Promise.all([loadContent(context.database), startWorkers(context.workers)]);
-  await seedDemoAccount(context);
+  if (environment.SEED_DEMO_ACCOUNT === 'true') {
+    await seedDemoAccount(context);
+    console.log(`Test login: ${DEMO_CREDENTIALS.email} / ${DEMO_CREDENTIALS.password}`);
+  }
 
   const server = await startServer(context);
   stopServerOnSignal(server);
   console.log(`Offcuff server: http://localhost:${server.port}`);
-  console.log(`Test login: ${DEMO_CREDENTIALS.email} / ${DEMO_CREDENTIALS.password}`);
   for (const description of fakeDescriptions) {
     console.log(`Stand-in: ${description}`);
   }

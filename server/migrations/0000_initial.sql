@@ -32,6 +32,16 @@ CREATE TABLE "articles" (
 	"published_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "coach_messages" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "coach_messages_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"request_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"text" text NOT NULL,
+	"suggestion" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "coin_txns" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "coin_txns_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid NOT NULL,
@@ -286,6 +296,7 @@ CREATE TABLE "rewarded_bodies" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "articles" ADD CONSTRAINT "articles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_messages" ADD CONSTRAINT "coach_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coin_txns" ADD CONSTRAINT "coin_txns_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reply_audio" ADD CONSTRAINT "reply_audio_turn_fk" FOREIGN KEY ("conversation_id","turn_id") REFERENCES "public"."turns"("conversation_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -315,6 +326,8 @@ CREATE INDEX "articles_source_published_at_id_index" ON "articles" USING btree (
 CREATE INDEX "articles_cefr_published_at_id_index" ON "articles" USING btree ("cefr","published_at","id") WHERE "articles"."user_id" is null;--> statement-breakpoint
 CREATE INDEX "articles_cefr_id_index" ON "articles" USING btree ("cefr","id") WHERE "articles"."user_id" is null;--> statement-breakpoint
 CREATE INDEX "articles_user_id_published_at_id_index" ON "articles" USING btree ("user_id","published_at","id");--> statement-breakpoint
+CREATE INDEX "coach_messages_user_id_id_index" ON "coach_messages" USING btree ("user_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "coach_messages_user_id_request_id_role_index" ON "coach_messages" USING btree ("user_id","request_id","role");--> statement-breakpoint
 CREATE UNIQUE INDEX "coin_txns_user_id_reason_idempotency_key_index" ON "coin_txns" USING btree ("user_id","reason","idempotency_key");--> statement-breakpoint
 CREATE INDEX "coin_txns_user_id_id_index" ON "coin_txns" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "conversations_user_id_started_at_id_index" ON "conversations" USING btree ("user_id","started_at","id");--> statement-breakpoint

@@ -11,6 +11,21 @@
   examples:
     - Is my pace natural?
 
+- id: email
+  cues:
+    - '^ is it @acceptable to * in a|an|my @email'
+  examples:
+    - Is it ok to write Dear Sir in an email?
+
+- id: compareSentences
+  cues:
+    - '^ which|what one? is|sounds more? @correct|better {sentence} or {sentence} $'
+    - '^ is|do|should it|i|you|we say|write {sentence} or {sentence} $'
+    - '^ {sentence} or {sentence} which one? is|sounds more? @correct|better $'
+  examples:
+    - Which is correct, "it depends of you" or "it depends on you"?
+    - should i say make a mistake or do a mistake
+
 - id: checkSentence
   cues:
     - '^ is|are|does|do @this|my? @text? sound|sounds? @correct|@acceptable @correct? english? $'
@@ -36,7 +51,7 @@
 
 - id: compareTerms
   cues:
-    - 'difference between? {term} and|or|vs {term} $'
+    - 'difference between|of? {term} and|or|vs {term} $'
     - '^ {term} vs|versus {term} $'
   examples:
     - What's the diference between affect and effect?
@@ -44,13 +59,14 @@
 
 - id: defineTerm
   cues:
-    - '^ what does|do|is? @this|a @termKind? @mean $'
+    - 'meaning|definition of|for the? @termKind* {term} $'
+    - 'said|says|wrote|writes|heard|saw {term} what does? @this @mean $'
+    - '^ {term} what does? @this @mean $'
+    - 'what does? @this|a @termKind? @mean $'
     - 'what does|do|is? it? @mean|stands of|by|to|for? the? @termKind* {term} $'
     - 'what does|do|is? the? @termKind* {term} @mean'
-    - 'meaning|definition of|for the? @termKind* {term} $'
     - '^ define the? @termKind* {term} $'
     - '^ how do|to|can i|you? use the @termKind @termKind? {term} $'
-    - '^ {term} what does? it|that|this @mean $'
     - '^ {term} meaning|means|definition $'
   examples:
     - What does “touch base” mean?
@@ -58,6 +74,7 @@
     - whats the meening of the idiom cut corners
     - wat does ballpark mean in a meeting?
     - circle back meaning
+    - My boss said on the same page, what does it mean?
     - What does this phrase mean?
 
 - id: translate
@@ -134,6 +151,22 @@
     - what do i keep getting wrong
     - What am I bad at?
 
+- id: tone
+  cues: ['polite|politely|rude|blunt|formal|informal|casual|tone|diplomatic']
+  examples:
+    - how to be more polite
+
+- id: settings
+  cues:
+    [
+      'settings|password|account|notifications|microphone',
+      'sign|log out',
+      'change my level|goal|goals',
+    ]
+  examples:
+    - How do I delete my account?
+    - I want to change my level
+
 - id: pronunciation
   cues: ['pronunciation|pronounce|accent|intonation']
   examples:
@@ -164,7 +197,7 @@
 
 - id: discouraged
   cues:
-    - 'frustrated|demotivated|unmotivated|hopeless|stuck|motivation|motivate|discouraged'
+    - 'frustrated|tired|bored|demotivated|unmotivated|hopeless|stuck|motivation|motivate|discouraged'
     - 'give|giving up'
     - 'my english is * bad|terrible|awful|poor'
     - 'am not improving|progressing'
@@ -188,15 +221,23 @@
     - 'my|any|making|show|the @progress'
     - 'am|have|did i @progress|improve'
     - '^ @progress $'
+    - 'summary|recap|overview'
+    - '^ is my english'
   examples:
     - How am I doing?
     - how i am doing
     - am i geting better
     - show me my progres
     - Have I improved?
+    - Give me a summary of my week
 
 - id: alternative
-  cues: ['something|anything else|different', 'another|other one|idea|ideas|suggestion|option|activity', '^ no|nope|not that? $']
+  cues:
+    [
+      'something|anything else|different',
+      'another|other one|idea|ideas|suggestion|option|activity',
+      '^ no|nope|not that? $',
+    ]
   examples:
     - Give me something else
 
@@ -225,6 +266,7 @@
     - 'what can|do you do'
     - 'what can i ask'
     - 'who|what are you'
+    - 'are you * real|human|person|bot|robot|ai'
     - 'how can|do|does you|this|it help|work'
     - '^ help me? $'
   examples:
@@ -254,16 +296,19 @@
     - thx!
 
 - id: greeting
-  cues: ['^ hi|hello|hey|hiya there? $', '^ good morning|afternoon|evening $', '^ how are you today? $']
+  cues:
+    ['^ hi|hello|hey|hiya there? $', '^ good morning|afternoon|evening $', '^ how are you today? $']
   examples:
     - Hello coach
 
 - id: possibleTerm
   cues:
-    - '^ what is a|an? {term} $'
+    - '^ explain? what is a|an? {term} $'
+    - 'not|no understand the? @termKind* {term} $'
     - '^ explain {term} $'
     - '^ how do|to|can i|you? use {term} $'
     - '^ {term} $'
   examples:
     - What is a ballpark figure?
     - bite the bullet
+    - I don’t understand cut corners

@@ -64,7 +64,14 @@ expansions:
 topics:
   - words: preposition prepositions
     patternIds:
-      [verbPreposition, timePreposition, adjectivePreposition, nounPreposition, phrasePreposition, extraPreposition]
+      [
+        verbPreposition,
+        timePreposition,
+        adjectivePreposition,
+        nounPreposition,
+        phrasePreposition,
+        extraPreposition,
+      ]
   - words: articles
     patternIds: [missingArticle, extraArticle, articleChoice]
   - words: tense tenses perfect continuous

@@ -59,7 +59,7 @@
   wpm: 138
   answers:
     - The trial starts on Monday, and the support team is ready.
-    - Um, the full launch depends of the comments that we get in the first week.
+    - Um, the full launch depends of the first week's comments.
     - We have one risk left, which is the refund report for the finance team.
     - I would rather drop the dashboard than shorten the testing.
     - Tom will own the report, and I will check it on Wednesday.

@@ -1,6 +1,6 @@
 # Days are counted back from today. Every day from 6 to 1 has some practice, which is the streak.
 signUpDaysAgo: 25
-reviewDaysAgo: [23, 22, 20, 17, 16, 13, 12, 10, 9, 6, 5, 3]
+reviewDaysAgo: [23, 22, 20, 17, 16, 13, 12, 10, 9, 6, 5, 3, 2]
 readingDaysAgo: [24, 20, 16, 12, 8, 3]
 
 rounds:

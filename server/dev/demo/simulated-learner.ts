@@ -68,7 +68,11 @@ export class SimulatedLearner {
     for (const text of answers) {
       const speakingSeconds = (countWords(text) / wpm) * SECONDS_PER_MINUTE;
       const current = await requireConversation(context.database, userId, conversation.id);
-      const appended = await appendTurn(context, current, { speaker: 'user', text, speakingSeconds });
+      const appended = await appendTurn(context, current, {
+        speaker: 'user',
+        text,
+        speakingSeconds,
+      });
       if (appended) {
         await replyToTurn(context, appended.conversation, appended.turn);
       }
@@ -91,7 +95,9 @@ export class SimulatedLearner {
     const savedAt = this.context.clock.getNow().getTime();
     const mutations = [];
     for (const [index, term] of terms.entries()) {
-      const { definition, example } = requireFirstRow((await defineTerm(this.context, { term })).senses);
+      const { definition, example } = requireFirstRow(
+        (await defineTerm(this.context, { term })).senses,
+      );
       const createdAt = new Date(savedAt + index).toISOString();
       const word = { term, definition, example, sourceType, addedDate, createdAt };
       mutations.push(createWordMutation(this.userId, word));

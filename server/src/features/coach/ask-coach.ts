@@ -47,7 +47,11 @@ function validateMessage(text: string): void {
   }
 }
 
-async function composeReply(context: ServerContext, profile: Profile, text: string): Promise<Reply> {
+async function composeReply(
+  context: ServerContext,
+  profile: Profile,
+  text: string,
+): Promise<Reply> {
   const { database, content, providers, workers } = context;
   const [summary, page] = await Promise.all([
     loadLearnerSummary(context, profile),

@@ -55,7 +55,12 @@ export async function saveExchange(
   await database.insert(coachMessages).values({ ...sharedFields, role: 'user', text });
   const rows = await database
     .insert(coachMessages)
-    .values({ ...sharedFields, ...reply, role: 'coach', text: replaceInvalidCharacters(reply.text) })
+    .values({
+      ...sharedFields,
+      ...reply,
+      role: 'coach',
+      text: replaceInvalidCharacters(reply.text),
+    })
     .returning();
   return createMessageView(requireFirstRow(rows));
 }

@@ -4,7 +4,12 @@ import { defineRoute } from '../../http/define-route';
 import { askCoach } from './ask-coach';
 import { getDashboard } from './dashboard';
 import { listCoachMessages } from './messages';
-import { coachMessagePageSchema, coachMessageSchema, coachRequestSchema, dashboardSchema } from './schemas';
+import {
+  coachMessagePageSchema,
+  coachMessageSchema,
+  coachRequestSchema,
+  dashboardSchema,
+} from './schemas';
 
 const getDashboardRoute = defineRoute(
   {

@@ -31,7 +31,9 @@ function compileElement(element: string, wordClasses: WordClasses): string {
 
 function compileChoice(choice: string, wordClasses: WordClasses): string {
   const words = choice.split('|').flatMap((alternative) => {
-    const classWords = alternative.startsWith('@') ? wordClasses[alternative.slice(1)] : [alternative];
+    const classWords = alternative.startsWith('@')
+      ? wordClasses[alternative.slice(1)]
+      : [alternative];
     if (!classWords) {
       throw new Error(`Unknown word class ${alternative} in a Coach cue`);
     }

@@ -7,7 +7,9 @@ import { loadIntentContent } from './intent-content';
 const content = loadIntentContent();
 
 describe('the intent content', () => {
-  const examples = content.intents.flatMap(({ id, examples }) => examples.map((example) => [example, id] as const));
+  const examples = content.intents.flatMap(({ id, examples }) =>
+    examples.map((example) => [example, id] as const),
+  );
 
   it.each(examples)('reads "%s" as %s', (example, id) => {
     expect(detectIntent(content, example).id).toBe(id);
@@ -37,7 +39,10 @@ describe('detectIntent', () => {
   it('takes the next message as the sentence that a question left out', () => {
     const intent = detectIntent(content, 'I did a mistake in the meeting', 'Is this natural?');
 
-    expect(intent).toMatchObject({ id: 'checkSentence', subjects: ['I did a mistake in the meeting'] });
+    expect(intent).toMatchObject({
+      id: 'checkSentence',
+      subjects: ['I did a mistake in the meeting'],
+    });
   });
 
   it('lets a new question replace one that had no sentence', () => {
@@ -45,7 +50,9 @@ describe('detectIntent', () => {
   });
 
   it('does not correct a real word into a cue word', () => {
-    expect(detectIntent(content, 'I am waiting at the station for the last train home').id).toBe('unknown');
+    expect(detectIntent(content, 'I am waiting at the station for the last train home').id).toBe(
+      'unknown',
+    );
   });
 
   it('finds no intent in a message without words', () => {

@@ -19,10 +19,15 @@ export interface Intent {
  * `previousMessage` is the learner's last message. If it asked about a term or a sentence without
  * giving one, a `message` that is not a new question is taken as that term or sentence.
  */
-export function detectIntent(content: IntentContent, message: string, previousMessage = ''): Intent {
+export function detectIntent(
+  content: IntentContent,
+  message: string,
+  previousMessage = '',
+): Intent {
   const intent = matchIntent(content, message);
   const previous = matchIntent(content, previousMessage);
-  const isSubjectAwaited = SUBJECT_INTENT_IDS.includes(previous.id) && previous.subjects.length === 0;
+  const isSubjectAwaited =
+    SUBJECT_INTENT_IDS.includes(previous.id) && previous.subjects.length === 0;
   const isNewQuestion =
     SUBJECT_INTENT_IDS.includes(intent.id) ||
     (message.endsWith('?') && intent.id !== 'unknown' && intent.id !== 'possibleTerm');
@@ -35,7 +40,9 @@ export function detectIntent(content: IntentContent, message: string, previousMe
 function matchIntent(content: IntentContent, message: string): Intent {
   const words = normalizeMessage(content, message);
   const normalizedText = words.map(({ text }) => `${text} `).join('');
-  const topic = content.topics.find((candidate) => words.some(({ text }) => candidate.words.includes(text)));
+  const topic = content.topics.find((candidate) =>
+    words.some(({ text }) => candidate.words.includes(text)),
+  );
   const patternIds = topic?.patternIds ?? [];
 
   for (const { id, cues } of content.intents) {
@@ -54,7 +61,8 @@ function extractSubjects(message: string, words: WordSpan[], match: RegExpExecAr
   if (quotations.length > 0 && quotations.length >= groupRanges.length) {
     return quotations;
   }
-  const getWordIndex = (offset: number): number => match.input.slice(0, offset).split(' ').length - 1;
+  const getWordIndex = (offset: number): number =>
+    match.input.slice(0, offset).split(' ').length - 1;
   return groupRanges.map(([startOffset, endOffset] = [0, 0]) => {
     const start = words[getWordIndex(startOffset)]?.start;
     const end = words[getWordIndex(endOffset) - 1]?.end;

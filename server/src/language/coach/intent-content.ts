@@ -4,7 +4,41 @@ import { readContentFile } from '../../content-files';
 import { compileCue } from './compile-cue';
 
 const INTENT_IDS = [
-  'alternative', 'checkSentence', 'coins', 'compareTerms', 'defineTerm', 'discouraged', 'email', 'essay', 'exam', 'game', 'greeting', 'help', 'interview', 'meeting', 'mistakes', 'next', 'pace', 'pastEvent', 'possibleTerm', 'presentation', 'progress', 'pronunciation', 'reading', 'smallTalk', 'speaking', 'streak', 'thanks', 'topic', 'translate', 'words', 'writing', 'writingProgress',
+  'alternative',
+  'checkSentence',
+  'coins',
+  'compareSentences',
+  'compareTerms',
+  'defineTerm',
+  'discouraged',
+  'email',
+  'essay',
+  'exam',
+  'game',
+  'greeting',
+  'help',
+  'interview',
+  'meeting',
+  'mistakes',
+  'next',
+  'pace',
+  'pastEvent',
+  'possibleTerm',
+  'presentation',
+  'progress',
+  'pronunciation',
+  'reading',
+  'settings',
+  'smallTalk',
+  'speaking',
+  'streak',
+  'thanks',
+  'tone',
+  'topic',
+  'translate',
+  'words',
+  'writing',
+  'writingProgress',
 ] as const;
 
 export type IntentId = (typeof INTENT_IDS)[number];
@@ -14,7 +48,9 @@ const wordListSchema = z.string().transform((words) => words.split(' '));
 const vocabularySchema = z.strictObject({
   wordClasses: z.record(z.string(), wordListSchema),
   expansions: z.record(z.string(), wordListSchema),
-  topics: z.array(z.strictObject({ words: wordListSchema, patternIds: z.array(z.string()).min(1) })),
+  topics: z.array(
+    z.strictObject({ words: wordListSchema, patternIds: z.array(z.string()).min(1) }),
+  ),
 });
 
 const intentSchema = z.strictObject({
@@ -33,7 +69,10 @@ export interface IntentContent {
 }
 
 export function loadIntentContent(): IntentContent {
-  const { expansions, topics, ...vocabulary } = readContentFile('coach/vocabulary.yaml', vocabularySchema);
+  const { expansions, topics, ...vocabulary } = readContentFile(
+    'coach/vocabulary.yaml',
+    vocabularySchema,
+  );
   const intents = readContentFile('coach/intents.yaml', z.array(intentSchema));
   const wordClasses = { ...vocabulary.wordClasses, topic: topics.flatMap(({ words }) => words) };
   const literalWords = intents.flatMap(({ cues }) => cues.join(' ').match(/[a-z]+/g) ?? []);

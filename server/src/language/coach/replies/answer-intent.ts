@@ -1,4 +1,4 @@
-import { suggestArticle, suggestConversation, suggestPrompt } from '../activities';
+import { suggestArticle, suggestConversation, suggestGame, suggestPrompt } from '../activities';
 import type { Intent } from '../detect-intent';
 import type { LearnerSummary } from '../learner-summary';
 import { rankSuggestions, suggestNextGame } from '../planner';
@@ -10,6 +10,7 @@ import {
   answerDefinition,
   answerPossibleTerm,
   answerSentenceCheck,
+  answerSentenceChoice,
   type LanguageTools,
 } from './language-replies';
 import {
@@ -69,10 +70,15 @@ const ANSWERERS: Record<Intent['id'], (question: Question) => Reply | Promise<Re
   defineTerm: ({ tools, intent }) => answerDefinition(tools, intent.subjects[0]),
   possibleTerm: ({ tools, intent }) => answerPossibleTerm(tools, intent.subjects[0]),
   compareTerms: ({ tools, intent }) => answerComparison(tools, intent.subjects),
+  compareSentences: ({ tools, intent }) => answerSentenceChoice(tools, intent.subjects),
   checkSentence: ({ tools, intent }) => answerSentenceCheck(tools, intent.subjects[0]),
 
   greeting: ({ summary }) => ({
-    text: joinSentences('Hello!', describeStreak(summary), 'Ask me about your English, or start with this.'),
+    text: joinSentences(
+      'Hello!',
+      describeStreak(summary),
+      'Ask me about your English, or start with this.',
+    ),
     suggestion: rankSuggestions(summary)[0],
   }),
   pastEvent: ({ summary }) => ({
@@ -83,12 +89,23 @@ const ANSWERERS: Record<Intent['id'], (question: Question) => Reply | Promise<Re
     text: 'I can’t hear you in this chat. Answer aloud in a conversation, and its tips will show words whose stress is worth checking.',
     suggestion: suggestConversation(summary),
   }),
+  tone: () => ({
+    text: 'Tone is mostly in how you ask. “Could you send it today?” lands better than “Send it today.” This game practises exactly that.',
+    suggestion: suggestGame('toneShift'),
+  }),
+  settings: () => ({
+    text: 'I can’t change that from here. Open Profile and tap the gear for your level, goals, microphone and account.',
+    suggestion: null,
+  }),
   translate: () => ({
     text: 'I can’t translate or write it for you. Have a go in English and ask me “Is this natural?”, and I’ll check it.',
     suggestion: null,
   }),
   thanks: () => ({ text: 'Any time. A few minutes a day adds up.', suggestion: null }),
-  help: () => ({ text: ABILITIES, suggestion: null }),
+  help: () => ({
+    text: `I’m your automatic coach, and I follow your practice in this app. ${ABILITIES}`,
+    suggestion: null,
+  }),
   unknown: () => UNKNOWN_REPLY,
 };
 

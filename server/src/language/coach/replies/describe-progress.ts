@@ -55,7 +55,10 @@ export function describeFixedMistakes(summary: LearnerSummary): string | null {
   return fixedGroups.length > 0 ? `You’ve already fixed ${formatTitles(fixedGroups)}.` : null;
 }
 
-export function listGroups(summary: LearnerSummary, status: MistakeGroup['status']): MistakeGroup[] {
+export function listGroups(
+  summary: LearnerSummary,
+  status: MistakeGroup['status'],
+): MistakeGroup[] {
   return summary.mistakeGroups.filter((group) => group.status === status);
 }
 

@@ -6,7 +6,7 @@ import { suggestGame } from '../activities';
 import { type Reply, UNKNOWN_REPLY } from './reply';
 
 const MAX_EXPLANATION_COUNT = 3;
-const MAX_COMPARED_TERM_COUNT = 2;
+const MAX_COMPARED_COUNT = 2;
 /** People type a chat message without them, so they are corrected but not remarked on. */
 const UNREMARKED_PATTERN_IDS = ['capitalLetter', 'spacing', 'questionMark'];
 
@@ -16,7 +16,10 @@ export interface LanguageTools {
   checkText(text: string): Promise<CheckerItem[]>;
 }
 
-export async function answerDefinition(tools: LanguageTools, term: string | undefined): Promise<Reply> {
+export async function answerDefinition(
+  tools: LanguageTools,
+  term: string | undefined,
+): Promise<Reply> {
   if (term === undefined) {
     return { text: 'Send me the word or phrase, and I’ll explain it.', suggestion: null };
   }
@@ -26,12 +29,14 @@ export async function answerDefinition(tools: LanguageTools, term: string | unde
 /** For a message that is a question about a term only if the dictionary has that term. */
 export async function answerPossibleTerm(tools: LanguageTools, term = ''): Promise<Reply> {
   const definition = await tools.defineTerm(term);
-  return definition.senses.length > 0 ? { text: describeTerm(definition), suggestion: null } : UNKNOWN_REPLY;
+  return definition.senses.length > 0
+    ? { text: describeTerm(definition), suggestion: null }
+    : UNKNOWN_REPLY;
 }
 
 export async function answerComparison(tools: LanguageTools, terms: string[]): Promise<Reply> {
   const definitions = await Promise.all(
-    terms.slice(0, MAX_COMPARED_TERM_COUNT).map((term) => tools.defineTerm(term)),
+    terms.slice(0, MAX_COMPARED_COUNT).map((term) => tools.defineTerm(term)),
   );
   const descriptions = definitions.map((definition) =>
     describeTerm({ ...definition, senses: definition.senses.slice(0, 1) }),
@@ -39,12 +44,15 @@ export async function answerComparison(tools: LanguageTools, terms: string[]): P
   return { text: descriptions.join('\n\n'), suggestion: null };
 }
 
-export async function answerSentenceCheck(tools: LanguageTools, sentence: string | undefined): Promise<Reply> {
+export async function answerSentenceCheck(
+  tools: LanguageTools,
+  sentence: string | undefined,
+): Promise<Reply> {
   if (sentence === undefined) {
     return { text: 'Send me the sentence, and I’ll take a look.', suggestion: null };
   }
   const allItems = await tools.checkText(sentence);
-  const items = allItems.filter(({ patternId }) => !UNREMARKED_PATTERN_IDS.includes(patternId));
+  const items = allItems.filter(isRemarkable);
   const [firstItem] = items;
   if (!firstItem) {
     return {
@@ -56,11 +64,44 @@ export async function answerSentenceCheck(tools: LanguageTools, sentence: string
   const verdict = hasRewrite
     ? `Not quite. I’d say: “${capitalizeText(applyItems(sentence, allItems))}”`
     : 'Not quite.';
-  const explanations = [...new Set(items.map(({ message }) => message))].slice(0, MAX_EXPLANATION_COUNT);
+  const explanations = [...new Set(items.map(({ message }) => message))].slice(
+    0,
+    MAX_EXPLANATION_COUNT,
+  );
   return {
     text: `${verdict}\n\n${explanations.join(' ')}`,
     suggestion: suggestGame('fixSentence', firstItem.patternId),
   };
+}
+
+/** Chooses between wordings only when the checker faults all but one of them. */
+export async function answerSentenceChoice(
+  tools: LanguageTools,
+  sentences: string[],
+): Promise<Reply> {
+  const checks = await Promise.all(
+    sentences.slice(0, MAX_COMPARED_COUNT).map(async (sentence) => ({
+      sentence,
+      fault: (await tools.checkText(sentence)).find(isRemarkable),
+    })),
+  );
+  const fault = checks.find((check) => check.fault)?.fault;
+  const choice = checks.find((check) => !check.fault)?.sentence;
+  if (!fault) {
+    return {
+      text: 'I can’t find a mistake in either, so I can’t choose for you. Try each one in a full sentence.',
+      suggestion: null,
+    };
+  }
+  const verdict = choice ? `I’d go with “${choice}”` : 'Neither is quite right.';
+  return {
+    text: `${verdict}\n\n${fault.message}`,
+    suggestion: suggestGame('fixSentence', fault.patternId),
+  };
+}
+
+function isRemarkable({ patternId }: CheckerItem): boolean {
+  return !UNREMARKED_PATTERN_IDS.includes(patternId);
 }
 
 function describeTerm({ term, senses: [sense, otherSense] }: TermDefinition): string {

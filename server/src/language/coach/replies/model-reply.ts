@@ -75,7 +75,10 @@ function describeLearner(summary: LearnerSummary): Record<string, unknown> {
     practiceTotals,
     wordbook,
     issuesPer100WordsNewestFirst: summary.drafts.map((draft) => calculateIssueRate([draft])),
-    conversationsNewestFirst: summary.conversations.map(({ averageWpm, fillerCount }) => ({ averageWpm, fillerCount })),
+    conversationsNewestFirst: summary.conversations.map(({ averageWpm, fillerCount }) => ({
+      averageWpm,
+      fillerCount,
+    })),
     mistakes: summary.mistakeGroups
       .slice(0, MAX_MISTAKE_GROUP_COUNT)
       .map(({ title, status, occurrences }) => ({

@@ -1,11 +1,6 @@
 import type { DraftType, Scenario } from '@offcuff/domain';
 
-import {
-  findPartner,
-  suggestConversation,
-  suggestFreeWriting,
-  suggestPrompt,
-} from '../activities';
+import { findPartner, suggestConversation, suggestFreeWriting, suggestPrompt } from '../activities';
 import type { LearnerSummary } from '../learner-summary';
 import { rankSuggestions } from '../planner';
 import type { Suggestion } from '../suggestion';
@@ -14,24 +9,36 @@ import { describePace, formatTitles, listGroups } from './describe-progress';
 import type { Reply } from './reply';
 
 const REHEARSAL_INVITATIONS: Record<Scenario, (partnerName: string) => string> = {
-  interview: (name) => `Then let’s rehearse it. Paste the job advert and ${name} will ask about it.`,
-  meeting: (name) => `Let’s warm up for it. With ${name} you can practise giving an update and disagreeing politely.`,
-  smallTalk: (name) => `Small talk gets easier with use. Answer, add one detail, then ask something back. Try it with ${name}.`,
-  custom: (name) => `Let’s run through it first. Describe the situation and ${name} will play the other side.`,
+  interview: (name) =>
+    `Then let’s rehearse it. Paste the job advert and ${name} will ask about it.`,
+  meeting: (name) =>
+    `Let’s warm up for it. With ${name} you can practise giving an update and disagreeing politely.`,
+  smallTalk: (name) =>
+    `Small talk gets easier with use. Answer, add one detail, then ask something back. Try it with ${name}.`,
+  custom: (name) =>
+    `Let’s run through it first. Describe the situation and ${name} will play the other side.`,
 };
 
 export function presentSuggestion(suggestion: Suggestion | null): Reply {
   if (!suggestion) {
-    return { text: 'I have nothing of that kind to offer right now. Ask me what else to practise.', suggestion };
+    return {
+      text: 'I have nothing of that kind to offer right now. Ask me what else to practise.',
+      suggestion,
+    };
   }
   return { text: `${suggestion.headline}. ${suggestion.reason}`, suggestion };
 }
 
 /** Offers the best activity that is not among `offeredSuggestions`. */
-export function answerAlternative(summary: LearnerSummary, offeredSuggestions: Suggestion[]): Reply {
+export function answerAlternative(
+  summary: LearnerSummary,
+  offeredSuggestions: Suggestion[],
+): Reply {
   const suggestions = rankSuggestions(summary);
   const offeredTitles = offeredSuggestions.map(({ title }) => title);
-  return presentSuggestion(suggestions.find(({ title }) => !offeredTitles.includes(title)) ?? suggestions[0]);
+  return presentSuggestion(
+    suggestions.find(({ title }) => !offeredTitles.includes(title)) ?? suggestions[0],
+  );
 }
 
 export function answerRehearsal(summary: LearnerSummary, scenario: Scenario): Reply {
@@ -46,7 +53,10 @@ export function answerRehearsal(summary: LearnerSummary, scenario: Scenario): Re
   return { text, suggestion: suggestConversation(summary, scenario) };
 }
 
-export function answerDraft(summary: LearnerSummary, draftType: Exclude<DraftType, 'prompt'>): Reply {
+export function answerDraft(
+  summary: LearnerSummary,
+  draftType: Exclude<DraftType, 'prompt'>,
+): Reply {
   const invitation =
     draftType === 'email'
       ? 'Draft it here first. Choose who it’s for, and you’ll see whether the tone fits before you send it.'

@@ -31,18 +31,24 @@ export function answerProgress(summary: LearnerSummary): Reply {
     describePace(summary),
     describeWordbook(summary),
   );
-  const text = joinSentences(
-    figures || 'It’s too early to say. After one checked draft or one conversation, I’ll have real figures for you.',
+  const advice = joinSentences(
     describeFixedMistakes(summary),
     topGroup && `The thing to work on is ${formatTitles([topGroup])}.`,
   );
-  return { text, suggestion: topGroup ? suggestMistakePractice(topGroup) : rankSuggestions(summary)[0] };
+  const text = figures
+    ? `${figures}\n\n${advice}`.trim()
+    : 'It’s too early to say. After one checked draft or one conversation, I’ll have real figures for you.';
+  return {
+    text,
+    suggestion: topGroup ? suggestMistakePractice(topGroup) : rankSuggestions(summary)[0],
+  };
 }
 
 export function answerWritingProgress(summary: LearnerSummary): Reply {
   const group = listGroups(summary, 'recurring').find(({ writingCount }) => writingCount > 0);
   const text = joinSentences(
-    describeWriting(summary) ?? 'I haven’t seen your writing yet. Check one draft and I’ll tell you.',
+    describeWriting(summary) ??
+      'I haven’t seen your writing yet. Check one draft and I’ll tell you.',
     group && `Keep an eye on ${formatTitles([group])}.`,
   );
   return { text, suggestion: group ? suggestMistakePractice(group) : suggestPrompt(summary) };
@@ -66,7 +72,11 @@ export function answerMistakes(summary: LearnerSummary): Reply {
   }
   const hasEvidence = summary.drafts.length + summary.conversations.length > 0;
   const text = hasEvidence
-    ? joinSentences('I see no repeated mistakes in your recent work.', describeFixedMistakes(summary), 'Try something harder.')
+    ? joinSentences(
+        'I see no repeated mistakes in your recent work.',
+        describeFixedMistakes(summary),
+        'Try something harder.',
+      )
     : 'I haven’t seen your English yet. Check a draft or have a conversation, and I’ll keep track of anything that repeats.';
   return { text, suggestion: suggestPrompt(summary) };
 }
@@ -98,7 +108,8 @@ export function answerPace(summary: LearnerSummary): Reply {
           describePace(summary),
           wpm < TARGET_WPM.min && 'Keep going when a word won’t come, and say it another way.',
           wpm > TARGET_WPM.max && 'Try a short pause after each idea.',
-          fillerCount > 0 && `You used ${formatCount(fillerCount, 'filler')}, such as “um”. A silent pause does the same job.`,
+          fillerCount > 0 &&
+            `You used ${formatCount(fillerCount, 'filler')}, such as “um”. A silent pause does the same job.`,
         );
   return { text, suggestion: suggestConversation(summary) };
 }
@@ -112,7 +123,9 @@ export function answerWords(summary: LearnerSummary): Reply {
     };
   }
   const text = joinSentences(
-    wordbook.dueCount > 0 ? `You have ${formatCount(wordbook.dueCount, 'word')} due today.` : 'Nothing is due today.',
+    wordbook.dueCount > 0
+      ? `You have ${formatCount(wordbook.dueCount, 'word')} due today.`
+      : 'Nothing is due today.',
     describeWordbook(summary),
     unusedTerm && `You haven’t used “${unusedTerm.term}” yet, so try it in your next conversation.`,
   );
@@ -123,7 +136,10 @@ export function answerWords(summary: LearnerSummary): Reply {
 export function answerStreak(summary: LearnerSummary): Reply {
   const { streakDays, practiceTotals, today } = summary;
   if (Object.values(practiceTotals).some(({ lastDate }) => lastDate >= today)) {
-    return { text: `Your streak is ${formatCount(streakDays, 'day')}, and today already counts.`, suggestion: null };
+    return {
+      text: `Your streak is ${formatCount(streakDays, 'day')}, and today already counts.`,
+      suggestion: null,
+    };
   }
   const text =
     streakDays > 0
@@ -143,7 +159,11 @@ export function answerCoins(summary: LearnerSummary): Reply {
 
 export function answerDiscouragement(summary: LearnerSummary): Reply {
   const achievement = hasPracticed(summary)
-    ? joinSentences(describeStreak(summary), describeFixedMistakes(summary), describeWordbook(summary))
+    ? joinSentences(
+        describeStreak(summary),
+        describeFixedMistakes(summary),
+        describeWordbook(summary),
+      )
     : null;
   const text = joinSentences(
     'That feeling is normal at your level, where progress is real but hard to see.',
