@@ -185,6 +185,7 @@ CREATE TABLE "rate_limits" (
 --> statement-breakpoint
 CREATE TABLE "simplifications" (
 	"cache_key" text PRIMARY KEY NOT NULL,
+	"engine_version" text NOT NULL,
 	"user_id" uuid,
 	"simplified_sentence" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
@@ -343,6 +344,7 @@ CREATE INDEX "password_reset_codes_user_id_id_index" ON "password_reset_codes" U
 CREATE INDEX "password_reset_codes_created_at_index" ON "password_reset_codes" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "rate_limits_expire_index" ON "rate_limits" USING btree ("expire");--> statement-breakpoint
 CREATE INDEX "simplifications_user_id_index" ON "simplifications" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "simplifications_engine_version_index" ON "simplifications" USING btree ("engine_version");--> statement-breakpoint
 CREATE INDEX "record_versions_user_id_version_index" ON "record_versions" USING btree ("user_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "unlocks_user_id_item_type_item_id_index" ON "unlocks" USING btree ("user_id","item_type","item_id");--> statement-breakpoint
 CREATE INDEX "word_entries_user_id_created_at_index" ON "word_entries" USING btree ("user_id","created_at");--> statement-breakpoint

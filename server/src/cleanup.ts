@@ -1,13 +1,16 @@
 import type { ServerContext } from './context';
 import { deleteExpiredSessions } from './features/accounts/sessions';
 import { deleteExpiredRateLimits } from './features/rate-limits/service';
+import { deleteStaleSimplifications } from './features/simplify/cache';
 
 const CLEANUP_INTERVAL_MILLISECONDS = 10 * 60 * 1000;
 
-export async function deleteExpiredRows({ database, clock }: ServerContext): Promise<void> {
+export async function deleteExpiredRows(context: ServerContext): Promise<void> {
+  const { database, clock } = context;
   const now = clock.getNow();
   await deleteExpiredSessions(database, now);
   await deleteExpiredRateLimits(database, now);
+  await deleteStaleSimplifications(context);
 }
 
 /** Deletes expired rows periodically, which is safe in every process. Returns a stop function. */

@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
 
-import { eq } from 'drizzle-orm';
+import { eq, gt, lt, or } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import { runUserTransaction } from '../accounts/user-transaction';
+import { selectEngine } from './engines';
 import { simplifications } from './tables';
 
 export interface CacheEntry {
@@ -35,6 +36,7 @@ export async function cacheSimplification(
       .insert(simplifications)
       .values({
         cacheKey: computeCacheKey(entry),
+        engineVersion: entry.engineVersion,
         userId: entry.ownerId,
         simplifiedSentence,
         createdAt: context.clock.getNow(),
@@ -47,6 +49,16 @@ export async function cacheSimplification(
   } else {
     await runUserTransaction(context, entry.ownerId, ({ database }) => insertRow(database));
   }
+}
+
+/** Deletes the entries of other engine versions, which no lookup can match. */
+export async function deleteStaleSimplifications(context: ServerContext): Promise<void> {
+  const { version } = selectEngine(context);
+  const { engineVersion } = simplifications;
+  // Two ranges can use the index on `engineVersion`, whereas `<>` scans the table.
+  await context.database
+    .delete(simplifications)
+    .where(or(lt(engineVersion, version), gt(engineVersion, version)));
 }
 
 function computeCacheKey({ engineVersion, ownerId, sentence }: CacheEntry): string {

@@ -11,7 +11,7 @@ export interface SimplifyContent {
 }
 
 /** Increment when a change under `src/language/simplifier/` alters the output. */
-const RULES_VERSION = 1;
+const RULES_VERSION = 2;
 
 export function readSimplifyContent(): SimplifyContent {
   const prompt = readContentText('prompts/simplify.md');

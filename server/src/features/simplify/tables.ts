@@ -8,10 +8,11 @@ export const simplifications = pgTable(
   {
     /** A hash of the engine version, the owner and the original sentence. */
     cacheKey: text().primaryKey(),
+    engineVersion: text().notNull(),
     /** Null for a sentence of a library article, which all users share. */
     userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     simplifiedSentence: text().notNull(),
     createdAt: defineInstant().notNull(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.engineVersion)],
 );
