@@ -1,5 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { loadReadingStore } from '@/stores/readingStore';
+import { getUserKeyPrefix } from '@/sync/userStorage';
 import { createErrorResponse } from '@test/fakeBackend';
 import { createAnnotatedArticle, createReadingDevice } from '@test/readingFixtures';
 import { renderApp, type TestDevice } from '@test/renderApp';
@@ -24,6 +26,15 @@ async function openFullLibrary(): Promise<TestDevice> {
   await openLibrary(device);
   await screen.findByRole('button', { name: /^Bees.*Saved offline/ });
   return device;
+}
+
+async function openLibraryWithHalfReadArticle(): Promise<void> {
+  const device = await createReadingDevice([beesArticle]);
+  const keyPrefix = getUserKeyPrefix(device.backend.account.id);
+  const reading = await loadReadingStore(device.services.storage, keyPrefix);
+  reading.savePosition(beesArticle, { progress: 0.5 });
+  await openLibrary(device);
+  await screen.findByRole('button', { name: /^Bees.*Saved offline/ });
 }
 
 async function restartOffline(device: TestDevice): Promise<void> {
@@ -82,9 +93,17 @@ describe('the Library', () => {
     expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
   });
 
+  it('offers to continue an article, with the time left', async () => {
+    await openLibraryWithHalfReadArticle();
+
+    expect(
+      screen.getByRole('button', { name: 'Continue reading Bees, 2 min left' }),
+    ).toBeOnTheScreen();
+  });
+
   it('marks a finished article and no longer offers to continue it', async () => {
-    await openFullLibrary();
-    await pressButton(/^Bees/);
+    await openLibraryWithHalfReadArticle();
+    await pressButton(/^Continue reading/);
     await screen.findByText('corroborated');
 
     await pressButton('Finish');
