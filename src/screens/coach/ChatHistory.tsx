@@ -1,0 +1,85 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import type { CoachMessage } from '@/api/coach';
+import { AppText } from '@/components/AppText';
+import { PartnerBubble, UserBubble } from '@/components/ChatBubble';
+import { ErrorState } from '@/components/EmptyState';
+import { ErrorNotice } from '@/components/Notice';
+import { LIST_CONTENT_STYLE } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { Column } from '@/components/Stack';
+import { SPACING } from '@/theme/tokens';
+
+import { CoachWelcome } from './CoachWelcome';
+import { MessageRow } from './MessageRow';
+import { useCoachMessages } from './useCoachMessages';
+
+const SKELETON_HEIGHTS = [44, 110, 68];
+
+interface ChatHistoryProps {
+  pendingText: string | null;
+  onAsk(text: string): void;
+}
+
+export function ChatHistory({ pendingText, onAsk }: ChatHistoryProps): ReactElement {
+  const query = useCoachMessages();
+  const listRef = useRef<FlatList<CoachMessage>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }, [pendingText]);
+
+  if (pendingText === null && !query.data) {
+    return query.isError && !query.isFetching ? (
+      <ErrorState error={query.error} onRetry={() => void query.refetch()} />
+    ) : (
+      <View style={LIST_CONTENT_STYLE}>
+        <Skeleton heights={SKELETON_HEIGHTS} />
+      </View>
+    );
+  }
+  if (pendingText === null && query.data?.length === 0) {
+    return <CoachWelcome onAsk={onAsk} />;
+  }
+  const loadOlderMessages = (): void => void query.fetchNextPage({ cancelRefetch: false });
+
+  // The list is inverted, so its header is at the bottom and its end is the oldest message.
+  return (
+    <FlatList
+      ref={listRef}
+      inverted
+      data={query.data}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <MessageRow message={item} />}
+      ListHeaderComponent={pendingText === null ? null : <PendingExchange text={pendingText} />}
+      ListFooterComponent={
+        query.isFetchNextPageError ? <ErrorNotice error={query.error} onRetry={loadOlderMessages} /> : null
+      }
+      onEndReached={query.hasNextPage && !query.isError ? loadOlderMessages : undefined}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function PendingExchange({ text }: { text: string }): ReactElement {
+  return (
+    <Column gap="section">
+      <UserBubble text={text} />
+      <PartnerBubble>
+        <AppText color="textMuted">Thinking…</AppText>
+      </PartnerBubble>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: SPACING.section,
+    paddingHorizontal: SPACING.screen,
+    paddingVertical: SPACING.small,
+  },
+});

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/ChipGroup';
+import { IconButton } from '@/components/IconButton';
+import { ErrorNotice, Notice } from '@/components/Notice';
+import { Column, Row } from '@/components/Stack';
+import { TextField } from '@/components/TextField';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { SPACING } from '@/theme/tokens';
+import { formatNumber } from '@/wording/formatCount';
+import { COACH_LIMITS } from '@offcuff/domain';
+
+import { useCoachMessages } from './useCoachMessages';
+import type { ComposerState } from './useComposer';
+
+const QUICK_REPLIES = [
+  'How am I doing?',
+  'What’s due today?',
+  'What next?',
+  'My common mistakes',
+  'Is this sentence natural?',
+];
+
+const TOO_LONG_MESSAGE = `Keep your message to ${formatNumber(COACH_LIMITS.maxMessageLength)} characters.`;
+
+export function Composer({ composer }: { composer: ComposerState }): ReactElement {
+  const { text, setText, pendingText, error, sendMessage, retryMessage } = composer;
+  const isOnline = useIsOnline();
+  const { data: messages } = useCoachMessages();
+  const { length } = text.trim();
+  const isTooLong = length > COACH_LIMITS.maxMessageLength;
+
+  return (
+    <Column gap="small">
+      {isOnline && error && <ErrorNotice error={error} onRetry={retryMessage} />}
+      {!isOnline && messages && (
+        <Notice
+          tint="gold"
+          icon="cloud-offline-outline"
+          title="Needs connection"
+          message="Your coach can answer when you’re back online."
+        />
+      )}
+      {isOnline && length === 0 && Boolean(messages?.length) && <QuickReplies onSelect={sendMessage} />}
+      <Row>
+        <Column isFlexible>
+          <TextField
+            isLabelHidden
+            label="Ask your coach"
+            placeholder="Ask your coach"
+            multiline
+            value={text}
+            onChangeText={setText}
+            errorMessage={isTooLong ? TOO_LONG_MESSAGE : undefined}
+            style={length === 0 ? styles.emptyInput : styles.input}
+          />
+        </Column>
+        <IconButton
+          variant="primary"
+          icon="arrow-up"
+          label="Send"
+          isDisabled={!isOnline || length === 0 || isTooLong || pendingText !== null}
+          onPress={() => sendMessage(text)}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+function QuickReplies({ onSelect }: { onSelect(text: string): void }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.chips}
+      contentContainerStyle={styles.chipsContent}
+    >
+      {QUICK_REPLIES.map((text) => (
+        <Chip key={text} label={text} onPress={() => onSelect(text)} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { maxHeight: 120 },
+  emptyInput: { height: 48 },
+  chips: { flexGrow: 0, marginHorizontal: -SPACING.screen },
+  chipsContent: { gap: SPACING.small, paddingHorizontal: SPACING.screen },
+});

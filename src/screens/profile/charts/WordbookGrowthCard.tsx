@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { ProgressPoint } from '@/api/progress';
+import { Badge } from '@/components/Badge';
+import { useWords } from '@/hooks/useWords';
+import { countWordsByStatus } from '@/stores/wordEntry';
+import { formatCount, formatNumber } from '@/wording/formatCount';
+
+import { EmptyProgressCard } from '../EmptyProgressCard';
+import { ProgressCard } from '../ProgressCard';
+import { LineChart } from './LineChart';
+
+const TITLE = 'Wordbook';
+
+export function WordbookGrowthCard({ points }: { points: ProgressPoint[] }): ReactElement {
+  const navigation = useNavigation();
+  const knownCount = countWordsByStatus(useWords()).known;
+  const totalCount = points.at(-1)?.value ?? 0;
+  const addedCount = totalCount - (points.at(-2)?.value ?? 0);
+
+  if (totalCount === 0) {
+    return (
+      <EmptyProgressCard
+        title={TITLE}
+        practiceType="review"
+        message="Save phrases as you read, write and speak, and see your wordbook grow each week."
+        action={{ label: 'Find phrases in an article', onPress: () => navigation.navigate('Library') }}
+      />
+    );
+  }
+  return (
+    <ProgressCard
+      title={TITLE}
+      subtitle={`${formatCount(totalCount, 'word')} saved, ${formatNumber(knownCount)} known`}
+      badge={addedCount > 0 && <Badge tint="green" label={`+${formatNumber(addedCount)} this week`} />}
+    >
+      <LineChart points={points} unit="Saved words" tint="gold" />
+    </ProgressCard>
+  );
+}
