@@ -1,5 +1,5 @@
-import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 // Native view libraries use the mocks that they ship. Device services are passed in as fakes.
 jest.mock('react-native-keyboard-controller', () =>
@@ -26,6 +26,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// Home's queries can settle after a test's last assertion, which React would report.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 // The query cache's five-minute eviction timers would keep Jest from exiting.
 timeoutManager.setTimeoutProvider({

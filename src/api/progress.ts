@@ -12,6 +12,11 @@ export function fetchProgress(api: ApiClient): Promise<Progress> {
   return unwrapResponse(api.GET('/progress'));
 }
 
-export function fetchMistakeDetail(api: ApiClient, patternId: string): Promise<Schema<'MistakeDetail'>> {
-  return unwrapResponse(api.GET('/progress/mistakes/{patternId}', { params: { path: { patternId } } }));
+export function fetchMistakeDetail(
+  api: ApiClient,
+  patternId: string,
+): Promise<Schema<'MistakeDetail'>> {
+  return unwrapResponse(
+    api.GET('/progress/mistakes/{patternId}', { params: { path: { patternId } } }),
+  );
 }

@@ -4,7 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
 import { useServices } from '@/hooks/useServices';
+import { CoachScreen } from '@/screens/coach/CoachScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { WordbookScreen } from '@/screens/wordbook/list/WordbookScreen';
 import { useTheme } from '@/theme/theme';
 import { FONTS } from '@/theme/tokens';
@@ -46,7 +48,9 @@ export function TabNavigator(): ReactElement {
       })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Coach" component={CoachScreen} />
       <Tab.Screen name="Wordbook" component={WordbookScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }

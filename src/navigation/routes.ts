@@ -47,6 +47,8 @@ export type StackParamList = {
   Review: undefined;
 
   Shop: undefined;
+  MistakeHistory: undefined;
+  Mistake: { patternId: string; title: string };
   Settings: undefined;
 };
 

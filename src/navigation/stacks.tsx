@@ -7,6 +7,8 @@ import { SignUpScreen } from '@/screens/auth/SignUpScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 import { GamesScreen } from '@/screens/games/menu/GamesScreen';
 import { GameRoundScreen } from '@/screens/games/round/GameRoundScreen';
+import { MistakeHistoryScreen } from '@/screens/profile/mistakes/MistakeHistoryScreen';
+import { MistakeScreen } from '@/screens/profile/mistakes/MistakeScreen';
 import { LibraryScreen } from '@/screens/read/library/LibraryScreen';
 import { PasteTextScreen } from '@/screens/read/paste/PasteTextScreen';
 import { ReaderScreen } from '@/screens/read/reader/ReaderScreen';
@@ -55,6 +57,8 @@ export function MainStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="MistakeHistory" component={MistakeHistoryScreen} />
+      <Stack.Screen name="Mistake" component={MistakeScreen} />
       <Stack.Screen name="WritingTasks" component={WritingTasksScreen} />
       <Stack.Screen name="Editor" component={EditorScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />

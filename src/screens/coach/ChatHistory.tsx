@@ -54,7 +54,9 @@ export function ChatHistory({ pendingText, onAsk }: ChatHistoryProps): ReactElem
       renderItem={({ item }) => <MessageRow message={item} />}
       ListHeaderComponent={pendingText === null ? null : <PendingExchange text={pendingText} />}
       ListFooterComponent={
-        query.isFetchNextPageError ? <ErrorNotice error={query.error} onRetry={loadOlderMessages} /> : null
+        query.isFetchNextPageError ? (
+          <ErrorNotice error={query.error} onRetry={loadOlderMessages} />
+        ) : null
       }
       onEndReached={query.hasNextPage && !query.isError ? loadOlderMessages : undefined}
       keyboardShouldPersistTaps="handled"

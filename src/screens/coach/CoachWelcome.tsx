@@ -27,7 +27,12 @@ export function CoachWelcome({ onAsk }: { onAsk(text: string): void }): ReactEle
       </PartnerBubble>
       <SectionHeading title="Try asking" />
       {STARTER_QUESTIONS.map(({ text, icon, tint }) => (
-        <LinkCard key={text} title={text} leading={<IconBox icon={icon} tint={tint} />} onPress={() => onAsk(text)} />
+        <LinkCard
+          key={text}
+          title={text}
+          leading={<IconBox icon={icon} tint={tint} />}
+          onPress={() => onAsk(text)}
+        />
       ))}
     </ScrollView>
   );

@@ -42,7 +42,9 @@ export function Composer({ composer }: { composer: ComposerState }): ReactElemen
           message="Your coach can answer when you’re back online."
         />
       )}
-      {isOnline && length === 0 && Boolean(messages?.length) && <QuickReplies onSelect={sendMessage} />}
+      {isOnline && length === 0 && Boolean(messages?.length) && (
+        <QuickReplies onSelect={sendMessage} />
+      )}
       <Row>
         <Column isFlexible>
           <TextField

@@ -12,7 +12,11 @@ import { useOpenPractice } from '@/hooks/useOpenPractice';
 import { usePersonasQuery } from '@/hooks/usePersonas';
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
 
-export function MessageRow({ message: { role, text, suggestion } }: { message: CoachMessage }): ReactElement {
+export function MessageRow({
+  message: { role, text, suggestion },
+}: {
+  message: CoachMessage;
+}): ReactElement {
   if (role === 'user') {
     return <UserBubble text={text} />;
   }
@@ -40,14 +44,23 @@ function SuggestionLink({ suggestion }: { suggestion: CoachSuggestion }): ReactE
 
   return (
     <View style={styles.link}>
-      <LinkCard title={title} subtitle={subtitle} leading={leading} onPress={() => openPractice(target)} />
+      <LinkCard
+        title={title}
+        subtitle={subtitle}
+        leading={leading}
+        onPress={() => openPractice(target)}
+      />
     </View>
   );
 }
 
 function PartnerPortrait({ personaId }: { personaId: string }): ReactElement {
   const persona = usePersonasQuery().data?.find(({ id }) => id === personaId);
-  return persona ? <PersonaPortrait persona={persona} size={40} /> : <IconBox {...PRACTICE_ICONS.speaking} />;
+  return persona ? (
+    <PersonaPortrait persona={persona} size={40} />
+  ) : (
+    <IconBox {...PRACTICE_ICONS.speaking} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -41,5 +41,8 @@ export async function addExchange(
   }
   const question: CoachMessage = { ...reply, id: requestId, role: 'user', text, suggestion: null };
   const messages = [reply, question, ...newestPage.messages];
-  queryClient.setQueryData(queryKey, { ...history, pages: [{ ...newestPage, messages }, ...olderPages] });
+  queryClient.setQueryData(queryKey, {
+    ...history,
+    pages: [{ ...newestPage, messages }, ...olderPages],
+  });
 }

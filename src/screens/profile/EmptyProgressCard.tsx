@@ -17,7 +17,12 @@ interface EmptyProgressCardProps {
 }
 
 /** Says what a card will show, and what fills it. */
-export function EmptyProgressCard({ title, practiceType, message, action }: EmptyProgressCardProps): ReactElement {
+export function EmptyProgressCard({
+  title,
+  practiceType,
+  message,
+  action,
+}: EmptyProgressCardProps): ReactElement {
   return (
     <ProgressCard title={title}>
       <Row gap="section">

@@ -23,13 +23,19 @@ export function ProfileScreen(): ReactElement {
   const query = useProgress();
   const header = (
     <TabHeader title="Profile">
-      <IconButton icon="settings-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
+      <IconButton
+        icon="settings-outline"
+        label="Settings"
+        onPress={() => navigation.navigate('Settings')}
+      />
     </TabHeader>
   );
 
   return (
     <ScrollScreen header={header}>
-      {query.isRefetchError && <ErrorNotice error={query.error} onRetry={() => void query.refetch()} />}
+      {query.isRefetchError && (
+        <ErrorNotice error={query.error} onRetry={() => void query.refetch()} />
+      )}
       <ProfileStatistics />
       <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
         {({ issueRates, mistakeGroups, speakingPaces, wordbookSizes }) => (

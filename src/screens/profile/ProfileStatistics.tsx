@@ -42,6 +42,10 @@ function Statistic({ value, label }: { value: string; label: string }): ReactEle
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { flexDirection: 'row', paddingHorizontal: SPACING.small, paddingVertical: SPACING.section },
+  card: {
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.small,
+    paddingVertical: SPACING.section,
+  },
   separator: { width: 1, marginVertical: SPACING.tight, backgroundColor: colors.border },
 }));

@@ -11,7 +11,12 @@ interface ProgressCardProps {
   children: ReactNode;
 }
 
-export function ProgressCard({ title, subtitle, badge, children }: ProgressCardProps): ReactElement {
+export function ProgressCard({
+  title,
+  subtitle,
+  badge,
+  children,
+}: ProgressCardProps): ReactElement {
   return (
     <Card>
       <Column gap="none">

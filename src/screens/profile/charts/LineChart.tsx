@@ -37,7 +37,14 @@ export function LineChart({ points, unit, tint, target }: LineChartProps): React
           ) : (
             <Path d={areaPath} fill={background} />
           )}
-          <Path d={linePath} fill="none" stroke={foreground} strokeWidth={3} strokeLinecap="round" strokeLinejoin="round" />
+          <Path
+            d={linePath}
+            fill="none"
+            stroke={foreground}
+            strokeWidth={3}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
           <Circle cx={lastPoint.x} cy={lastPoint.y} r={DOT_RADIUS} fill={foreground} />
         </Svg>
         {target && band && (

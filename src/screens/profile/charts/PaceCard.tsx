@@ -34,7 +34,12 @@ export function PaceCard({ points }: { points: ProgressPoint[] }): ReactElement 
       subtitle={`${UNIT}, ${formatCount(points.length, 'conversation')}`}
       badge={<Badge tint={wpm >= min && wpm <= max ? 'green' : 'gold'} label={`${wpm} wpm`} />}
     >
-      <LineChart points={points} unit={`${UNIT}, with a target of ${min} to ${max}`} tint="red" target={TARGET_WPM} />
+      <LineChart
+        points={points}
+        unit={`${UNIT}, with a target of ${min} to ${max}`}
+        tint="red"
+        target={TARGET_WPM}
+      />
     </ProgressCard>
   );
 }

@@ -25,7 +25,10 @@ export function WordbookGrowthCard({ points }: { points: ProgressPoint[] }): Rea
         title={TITLE}
         practiceType="review"
         message="Save phrases as you read, write and speak, and see your wordbook grow each week."
-        action={{ label: 'Find phrases in an article', onPress: () => navigation.navigate('Library') }}
+        action={{
+          label: 'Find phrases in an article',
+          onPress: () => navigation.navigate('Library'),
+        }}
       />
     );
   }
@@ -33,7 +36,9 @@ export function WordbookGrowthCard({ points }: { points: ProgressPoint[] }): Rea
     <ProgressCard
       title={TITLE}
       subtitle={`${formatCount(totalCount, 'word')} saved, ${formatNumber(knownCount)} known`}
-      badge={addedCount > 0 && <Badge tint="green" label={`+${formatNumber(addedCount)} this week`} />}
+      badge={
+        addedCount > 0 && <Badge tint="green" label={`+${formatNumber(addedCount)} this week`} />
+      }
     >
       <LineChart points={points} unit="Saved words" tint="gold" />
     </ProgressCard>

@@ -16,7 +16,11 @@ interface ChartLayout {
 }
 
 /** The scale starts at 0, unless there is a `target`: then it spans the target and the values. */
-export function layOutChart(points: ProgressPoint[], width: number, target?: ValueRange): ChartLayout {
+export function layOutChart(
+  points: ProgressPoint[],
+  width: number,
+  target?: ValueRange,
+): ChartLayout {
   const values = points.map(({ value }) => value);
   const min = Math.min(target?.min ?? 0, ...values);
   const max = Math.max(target?.max ?? 1, ...values);
@@ -27,7 +31,9 @@ export function layOutChart(points: ProgressPoint[], width: number, target?: Val
   const lineValues = values.length === 1 ? [...values, ...values] : values;
   const [startX, endX] = [DOT_RADIUS, width - DOT_RADIUS];
   const stepWidth = (endX - startX) / (lineValues.length - 1);
-  const coordinates = lineValues.map((value, index) => `${startX + index * stepWidth},${getY(value)}`);
+  const coordinates = lineValues.map(
+    (value, index) => `${startX + index * stepWidth},${getY(value)}`,
+  );
   const linePath = `M${coordinates.join(' L')}`;
 
   return {

@@ -31,7 +31,11 @@ export function MistakeScreen({ route }: ScreenProps<'Mistake'>): ReactElement {
   });
   const target = query.data?.group.practiceTarget;
   const footer = target && (
-    <Button label="Practise this" icon={PRACTICE_ICONS[target.practiceType].icon} onPress={() => openPractice(target)} />
+    <Button
+      label="Practise this"
+      icon={PRACTICE_ICONS[target.practiceType].icon}
+      onPress={() => openPractice(target)}
+    />
   );
 
   return (
@@ -41,7 +45,11 @@ export function MistakeScreen({ route }: ScreenProps<'Mistake'>): ReactElement {
           <>
             <GroupSummary group={group} />
             {occurrences.map((occurrence) => (
-              <OccurrenceCard key={occurrence.id} occurrence={occurrence} tint={CATEGORY_TINTS[group.category]} />
+              <OccurrenceCard
+                key={occurrence.id}
+                occurrence={occurrence}
+                tint={CATEGORY_TINTS[group.category]}
+              />
             ))}
           </>
         )}
@@ -60,7 +68,12 @@ function GroupSummary({ group }: { group: MistakeGroup }): ReactElement {
         </AppText>
       </Row>
       {group.status === 'fixed' && (
-        <Notice tint="green" icon="checkmark-circle-outline" title="Fixed" message={`${describeAbsence(group)}.`} />
+        <Notice
+          tint="green"
+          icon="checkmark-circle-outline"
+          title="Fixed"
+          message={`${describeAbsence(group)}.`}
+        />
       )}
     </>
   );

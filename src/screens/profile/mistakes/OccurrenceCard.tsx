@@ -33,7 +33,9 @@ export function OccurrenceCard({ occurrence, tint }: OccurrenceCardProps): React
         </AppText>
         <AppText variant="prose">
           {sentence.slice(0, start)}
-          <Text style={[styles.fault, { color, backgroundColor }]}>{sentence.slice(start, end)}</Text>
+          <Text style={[styles.fault, { color, backgroundColor }]}>
+            {sentence.slice(start, end)}
+          </Text>
           {sentence.slice(end)}
         </AppText>
       </Column>

@@ -16,7 +16,10 @@ export function RecurringMistakesCard({ groups }: { groups: MistakeGroup[] }): R
   const shownGroups = (['recurring', 'fixed'] as const).flatMap((status) =>
     groups.filter((group) => group.status === status).slice(0, SHOWN_COUNTS[status]),
   );
-  const historyAction = { label: 'See all your mistakes', onPress: () => navigation.navigate('MistakeHistory') };
+  const historyAction = {
+    label: 'See all your mistakes',
+    onPress: () => navigation.navigate('MistakeHistory'),
+  };
 
   if (shownGroups.length === 0) {
     return (

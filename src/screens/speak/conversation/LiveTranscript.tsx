@@ -3,11 +3,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Persona } from '@/api/personas';
 import { AppText } from '@/components/AppText';
+import { PartnerBubble, UserBubble } from '@/components/ChatBubble';
 import { LIST_CONTENT_STYLE } from '@/components/Screen';
 import { isAwaitingReply, type PendingTurn } from '@/stores/conversation/conversationState';
 import { SPACING } from '@/theme/tokens';
 
-import { PersonaBubble, TurnBubble, UserBubble } from '../TurnBubble';
+import { TurnBubble } from '../TurnBubble';
 import type { Conversation } from './useConversation';
 
 interface LiveTranscriptProps {
@@ -40,11 +41,11 @@ export function LiveTranscript({ persona, conversation }: LiveTranscriptProps): 
       ))}
       {state.pendingTurn && <PendingBubble turn={state.pendingTurn} />}
       {isAwaitingReply(state) && (
-        <PersonaBubble>
+        <PartnerBubble>
           <AppText color="textMuted">
             {persona.shortName} is {state.turns.length === 0 ? 'joining' : 'thinking'}…
           </AppText>
-        </PersonaBubble>
+        </PartnerBubble>
       )}
     </ScrollView>
   );
