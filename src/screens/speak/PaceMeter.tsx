@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type DimensionValue, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Column, Row } from '@/components/Stack';
+import { Column } from '@/components/Stack';
 import { createStylesHook } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
 import { TARGET_WPM } from '@offcuff/domain';
@@ -31,7 +31,7 @@ export function PaceMeter({ wpm, isSample }: PaceMeterProps): ReactElement {
       gap="tight"
       isFlexible
     >
-      <Row isWrapping gap="none" style={styles.caption}>
+      <View style={styles.caption}>
         <AppText variant="label">{wpm} wpm</AppText>
         {isSample && (
           <AppText variant="caption" color="plum">
@@ -41,7 +41,7 @@ export function PaceMeter({ wpm, isSample }: PaceMeterProps): ReactElement {
         <AppText variant="caption" color="textSecondary">
           {target}
         </AppText>
-      </Row>
+      </View>
       <View style={styles.track}>
         <View style={styles.band} />
         <View style={[styles.marker, { left: getScaleWidth(SCALE_WPM.min, wpm) }]} />
@@ -56,7 +56,7 @@ function getScaleWidth(startWpm: number, endWpm: number): DimensionValue {
 }
 
 const useStyles = createStylesHook(({ colors, tints }) => ({
-  caption: { columnGap: SPACING.small },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.small },
   track: {
     height: TRACK_HEIGHT,
     marginVertical: 2,

@@ -6,6 +6,8 @@ import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Stack';
 import { FONTS, SPACING } from '@/theme/tokens';
 
+import { splitAtEmphasis } from './splitAtEmphasis';
+
 interface TipRowProps {
   label: string;
   text: string;
@@ -16,8 +18,7 @@ interface TipRowProps {
 }
 
 export function TipRow({ label, text, emphasis = '', children }: TipRowProps): ReactElement {
-  const start = Math.max(0, text.indexOf(emphasis));
-  const end = text.includes(emphasis) ? start + emphasis.length : start;
+  const { before, emphasized, after } = splitAtEmphasis(text, emphasis);
 
   return (
     <Row gap="none" style={styles.row}>
@@ -26,9 +27,9 @@ export function TipRow({ label, text, emphasis = '', children }: TipRowProps): R
           {label}
         </AppText>
         <AppText>
-          {text.slice(0, start)}
-          <Text style={styles.emphasis}>{text.slice(start, end)}</Text>
-          {text.slice(end)}
+          {before}
+          <Text style={styles.emphasis}>{emphasized}</Text>
+          {after}
         </AppText>
       </Column>
       {children}

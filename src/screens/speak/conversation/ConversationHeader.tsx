@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import type { ConversationGoal } from '@/api/conversations';
 import type { Persona } from '@/api/personas';
@@ -13,7 +12,7 @@ import {
   countUserTurns,
   listGoals,
 } from '@/stores/conversation/conversationState';
-import { SPACING } from '@/theme/tokens';
+import { Row } from '@/components/Stack';
 import { SCENARIO_LABELS } from '@/wording/labels';
 import type { Scenario } from '@offcuff/domain';
 
@@ -57,12 +56,7 @@ export function ConversationHeader({
 
 function GoalRow({ goals }: { goals: ConversationGoal[] }): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.goals}
-    >
+    <Row isWrapping gap="small">
       <AppText variant="caption" color="textSecondary">
         Try to use
       </AppText>
@@ -75,11 +69,6 @@ function GoalRow({ goals }: { goals: ConversationGoal[] }): ReactElement {
           accessibilityLabel={isUsed ? `${term}, used` : undefined}
         />
       ))}
-    </ScrollView>
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -SPACING.screen },
-  goals: { alignItems: 'center', gap: SPACING.small, paddingHorizontal: SPACING.screen },
-});

@@ -54,7 +54,7 @@ export function LiveTranscript({ persona, conversation }: LiveTranscriptProps): 
 function PendingBubble({ turn: { status, text, isSample } }: { turn: PendingTurn }): ReactElement {
   const note = [isSample && 'Sample transcript', status === 'failed' && 'Not sent'].filter(Boolean);
   const shownText =
-    status === 'recording' ? `${text.replace(/\.$/, '')} …`.trim() : text || 'Your recording';
+    status === 'recording' ? `${text.replace(/\.$/, '')}…` : text || 'Your recording';
   return <UserBubble isPending text={shownText} note={note.join(' · ') || undefined} />;
 }
 

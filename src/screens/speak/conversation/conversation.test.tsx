@@ -98,7 +98,7 @@ describe('recording', () => {
 
     await pressRecordButton(1);
 
-    expect(screen.getByText('I think …')).toBeVisible();
+    expect(screen.getByText('I think…')).toBeVisible();
   });
 
   it('stays on after a short tap', async () => {
