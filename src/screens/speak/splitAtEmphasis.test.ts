@@ -10,7 +10,11 @@ describe('splitAtEmphasis', () => {
   });
 
   it('emphasizes nothing if the text lacks the emphasis', () => {
-    expect(splitAtEmphasis('We met.', 'spoke')).toEqual({ before: '', emphasized: '', after: 'We met.' });
+    expect(splitAtEmphasis('We met.', 'spoke')).toEqual({
+      before: '',
+      emphasized: '',
+      after: 'We met.',
+    });
   });
 
   it('keeps eight words on each side', () => {

@@ -17,7 +17,9 @@ export function splitAtEmphasis(text: string, emphasis: string): EmphasizedText 
   const match = words.find(
     ({ start }) =>
       text.startsWith(emphasis, start) &&
-      !words.some((word) => word.start < start + emphasis.length && start + emphasis.length < word.end),
+      !words.some(
+        (word) => word.start < start + emphasis.length && start + emphasis.length < word.end,
+      ),
   );
   const start = match?.start ?? 0;
   const end = match ? start + emphasis.length : 0;

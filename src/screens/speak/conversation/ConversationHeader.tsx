@@ -7,12 +7,12 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { PersonaPortrait } from '@/components/PersonaPortrait';
 import { RowContent } from '@/components/RowContent';
+import { Row } from '@/components/Stack';
 import {
   type ConversationState,
   countUserTurns,
   listGoals,
 } from '@/stores/conversation/conversationState';
-import { Row } from '@/components/Stack';
 import { SCENARIO_LABELS } from '@/wording/labels';
 import type { Scenario } from '@offcuff/domain';
 
