@@ -3,10 +3,9 @@ import { type ReactElement, useState } from 'react';
 
 import type { GamePack } from '@/api/games';
 import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
 import { PressableCard } from '@/components/Card';
-import { Icon } from '@/components/Icon';
 import { IconBox } from '@/components/IconBox';
+import { LockIndicator } from '@/components/LockIndicator';
 import { RowContent } from '@/components/RowContent';
 import { UnlockSheet } from '@/components/UnlockSheet';
 import { formatCount } from '@/wording/formatCount';
@@ -19,16 +18,6 @@ export function PackCard({ pack }: { pack: GamePack }): ReactElement {
   const navigation = useNavigation();
   const [isUnlocking, setIsUnlocking] = useState(false);
   const { icon, tint } = GAME_DETAILS[game];
-  const trailing = isUnlocked ? (
-    <Icon name="chevron-forward" size={18} />
-  ) : (
-    <Badge
-      tint="gold"
-      icon="lock-closed"
-      label={String(coinCost)}
-      accessibilityLabel={`Locked, ${formatCount(coinCost, 'coin')}`}
-    />
-  );
 
   return (
     <>
@@ -38,7 +27,7 @@ export function PackCard({ pack }: { pack: GamePack }): ReactElement {
           isUnlocked ? navigation.navigate('GameRound', { game, packId: id }) : setIsUnlocking(true)
         }
       >
-        <RowContent title={title} subtitle={description} trailing={trailing} />
+        <RowContent title={title} subtitle={description} trailing={<LockIndicator item={pack} />} />
         <AppText variant="label" color={tint}>
           {GAME_LABELS[game]} · {formatCount(itemCount, 'question')}
         </AppText>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
@@ -19,6 +20,8 @@ import type { Conversation } from './useConversation';
 
 /** In a shorter window, or with larger text, the full tips card would cover the question. */
 const MIN_HEIGHT_FOR_FULL_TIPS = 720;
+/** With less room than this above the keyboard, even one tip would. */
+const MIN_HEIGHT_ABOVE_KEYBOARD = 480;
 
 interface ConversationFooterProps {
   title: string;
@@ -33,13 +36,16 @@ export function ConversationFooter({
 }: ConversationFooterProps): ReactElement {
   const { state, playback, recorder } = conversation;
   const { height, fontScale } = useWindowDimensions();
+  const keyboard = useKeyboardState();
+  const hasRoomForTips =
+    !keyboard.isVisible || (height - keyboard.height) / fontScale >= MIN_HEIGHT_ABOVE_KEYBOARD;
   const tips = getLatestTips(state);
   const isTyping = input.mode === 'text';
   const isUsersTurn = canTakeTurn(state);
 
   return (
     <>
-      {tips && (
+      {tips && hasRoomForTips && (
         <TipsCard
           tips={tips}
           source={{ sourceId: state.conversationId, sourceTitle: title }}

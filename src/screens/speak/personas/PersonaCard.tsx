@@ -7,12 +7,12 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
+import { LockIndicator } from '@/components/LockIndicator';
 import { PersonaPortrait } from '@/components/PersonaPortrait';
 import { PressableSurface } from '@/components/PressableSurface';
 import { RowContent } from '@/components/RowContent';
 import { Row } from '@/components/Stack';
 import { FONTS, MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
-import { formatCount } from '@/wording/formatCount';
 import { SCENARIO_LABELS } from '@/wording/labels';
 
 import { formatPersonaStyle } from '../speakWording';
@@ -24,17 +24,7 @@ interface PersonaCardProps {
 }
 
 export function PersonaCard({ persona, onPress, onMemoryPress }: PersonaCardProps): ReactElement {
-  const { name, scenarios, coinCost, isUnlocked, memoryPreview } = persona;
-  const trailing = isUnlocked ? (
-    <Icon name="chevron-forward" size={18} />
-  ) : (
-    <Badge
-      tint="gold"
-      icon="lock-closed"
-      label={String(coinCost)}
-      accessibilityLabel={`Locked, ${formatCount(coinCost, 'coin')}`}
-    />
-  );
+  const { name, scenarios, memoryPreview } = persona;
 
   return (
     <Card style={styles.card}>
@@ -43,7 +33,7 @@ export function PersonaCard({ persona, onPress, onMemoryPress }: PersonaCardProp
           leading={<PersonaPortrait persona={persona} size={60} />}
           title={name}
           subtitle={formatPersonaStyle(persona)}
-          trailing={trailing}
+          trailing={<LockIndicator item={persona} />}
         />
         <Row gap="tight" isWrapping>
           {scenarios.map((scenario) => (
