@@ -25,7 +25,7 @@ test('the menu and a fix', async ({ page, learner }) => {
   await getField(page, 'Your version').fill(OWN_SENTENCE_REWRITE);
   await getButton(page, 'Close').click();
   await captureScreen(page, 'games-leave');
-  await getButton(page, 'Keep playing').click();
+  await getButton(page, 'Keep it').click();
 
   await page.route(ANSWERS_URL, (route) =>
     route.fulfill({ status: 502, json: { code: 'providerFailed', message: 'Failed' } }),
@@ -43,6 +43,9 @@ test('a pick round and its result', async ({ page, learner: _ }) => {
   await openGames(page);
   await expect(getText(page, 'Job interviews')).toBeVisible();
   await captureScreen(page, 'games-menu-new');
+  await getButton(page, /Job interviews/).click();
+  await captureScreen(page, 'games-unlock');
+  await page.keyboard.press('Escape');
   await startGame(page, 'Pick the natural phrase');
   await expect(getOptions(page)).toHaveCount(3);
   await captureScreen(page, 'games-pick');
@@ -67,6 +70,11 @@ test('a tone shift', async ({ page, learner: _ }) => {
   await getButton(page, 'Check').click();
   await expect(getText(page, 'Not quite')).toBeVisible();
   await captureScreen(page, 'games-tone-wrong');
+
+  await getButton(page, 'Next').click();
+  await getButton(page, 'Show answer').click();
+  await expect(getText(page, 'Here’s one way')).toBeVisible();
+  await captureScreen(page, 'games-tone-shown');
 });
 
 test('loading and offline', async ({ page, learner: _ }) => {

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import type { AnswerResult, GameItem, GameMenu } from '@/api/games';
 import type { Game } from '@offcuff/domain';
@@ -115,6 +116,17 @@ describe('the menu', () => {
   });
 });
 
+describe('a round of a locked pack', () => {
+  it('says that the pack is locked', async () => {
+    const device = await createGameDevice();
+    device.backend.setHandler('POST', '/ai/games', () => createErrorResponse(403, 'packLocked'));
+
+    await renderApp(device, { name: 'GameRound', params: { game: PACK.game, packId: PACK.id } });
+
+    expect(await screen.findByText('This pack is locked')).toBeOnTheScreen();
+  });
+});
+
 describe('Pick the natural phrase', () => {
   it('rewards the natural option', async () => {
     const device = await openRound('pickNatural');
@@ -211,6 +223,15 @@ describe('a rewrite', () => {
     await checkRewrite(NATURAL_SENTENCE);
 
     expect(await screen.findByRole('button', { name: 'New round' })).toBeOnTheScreen();
+  });
+
+  it('keeps the sentence and drops the heading while the keyboard is open', async () => {
+    await openRound('toneShift');
+
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }));
+
+    expect(screen.getByText(FAULTY_SENTENCE)).toBeOnTheScreen();
+    expect(screen.queryByText('Situation one')).not.toBeOnTheScreen();
   });
 
   it('is not discarded without a question', async () => {

@@ -1,39 +1,45 @@
-# Each side lists base forms in American spelling. Swapping one side for the other reverses a sentence.
-- ['before, prior', 'after, following']
-- ['early, ahead', 'late, behind, delay']
-- ['more, most, many', 'less, least, fewer, few']
-- ['next', 'last, previous']
-- ['always, often, usually, frequently', 'rarely, seldom']
-- ['first', 'second, last, final']
-- [
-    'rise, increase, grow, raise, soar, improve',
-    'fall, decrease, drop, reduce, lower, cut, decline',
-  ]
-- ['start, begin, commence, launch, open', 'stop, end, finish, close, conclude']
-- ['accept, approve, agree', 'reject, refuse, decline, disagree']
-- ['buy, purchase', 'sell']
-- ['send', 'receive']
-- ['arrive', 'leave, depart']
-- ['remember', 'forget']
-- ['win, gain', 'lose']
-- ['succeed, pass', 'fail']
-- ['catch', 'miss']
-- ['include, add', 'omit, exclude, remove']
-- ['like, love, enjoy', 'hate, dislike']
-- ['good, great, excellent, well', 'bad, poor, awful, terrible']
-- ['happy, satisfied, pleased', 'unhappy, dissatisfied, angry']
-- ['easy, simple', 'hard, difficult']
-- ['cheap', 'expensive, costly, pricey']
-- ['big, large', 'small, tiny']
-- ['high', 'low']
-- ['strong', 'weak']
-- ['heavy', 'light']
-- ['long', 'short']
-- ['fast, quick, sharply', 'slow, slowly, gradually']
-- ['new', 'old']
-- ['right, correct', 'wrong, incorrect']
-- ['busy', 'free']
-- ['friendly', 'unfriendly, rude']
-- ['overestimate', 'underestimate']
-- ['advantage', 'disadvantage']
-- ['profit', 'loss']
+# Base forms in American spelling. Swapping one side of a line for the other reverses a sentence.
+- before, prior / after, following
+- early, ahead / late, behind, delay
+- more, most, many, lot, plenty, load / less, least, fewer, few
+- next / last, previous
+- always, often, usually, frequently / rarely, seldom
+- first / second, last, final
+- rise, increase, grow, raise, soar, improve, recover / fall, decrease, drop, decline, down
+- start, begin, commence, launch, open / stop, end, finish, close, conclude
+- arrange, schedule, book, confirm / cancel
+- accept, approve, agree, support, favor / reject, refuse, decline, disagree, oppose, dismiss
+- raise, express, voice / dismiss, ignore
+- buy, purchase / sell
+- send / receive
+- arrive / leave, depart
+- remember / forget
+- win, gain / lose
+- succeed, pass / fail
+- catch / miss
+- include, add / omit, exclude, remove
+- like, love, enjoy / hate, dislike
+- good, great, excellent, perfect, fine / bad, poor, awful, terrible, difficult, mess
+- well / badly, poorly
+- happy, satisfied, pleased / unhappy, dissatisfied, angry
+- easy, simple / hard, difficult
+- cheap / expensive, costly, pricey
+- big, large / small, tiny
+- high / low
+- wide, broad / narrow, limited
+- tight / generous, relaxed, flexible, unlimited
+- strong / weak
+- heavy / light
+- long / short
+- fast, quick, sharply / slow, slowly, gradually
+- new / old
+- right, correct / wrong, incorrect
+- busy / free
+- calm / panic, nervous, stressed
+- bored, boring / interested, interesting, excited
+- friendly / unfriendly, rude
+- majority / minority
+- inside, within / outside
+- overestimate / underestimate
+- advantage / disadvantage
+- profit / loss

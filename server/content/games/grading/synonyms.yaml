@@ -9,7 +9,7 @@
 - call, phone, telephone, ring, buzz
 - contact, ping, message, email, text, reach, touch, get back, shout, respond, reply, follow up, update
 - answer, reply, respond, response, hear, get back, thought, feedback
-- send, email, forward, share, attach, provide, transfer, enclose, pass on, supply
+- send, give, email, forward, share, attach, provide, transfer, enclose, pass on, supply
 - suggest, propose, recommend, advise, urge, should, idea, suggestion, proposal
 - apologize, apology, sorry, regret, forgive, excuse
 - thank, thanks, appreciate, grateful, gratitude, appreciation, cheer, thankful
@@ -19,7 +19,7 @@
 - remind, reminder, forget, remember
 - complain, complaint, dissatisfied, disappointed, unhappy, frustrated, sick, tired
 - point out, identify, highlight, notice, spot, flag, note, attention, find, see
-- specify, spell out, state, set out, lay out, present, outline, detail, define, run through, stipulate
+- specify, spell out, state, set out, lay out, present, outline, detail, define, run through, walk through, stipulate
 - summarize, sum up, conclusion, summary, conclude, short, brief, overall
 - emphasize, stress, focus, highlight, concentrate, emphasis, specialize
 - feedback, comment, input, advice, note
@@ -36,7 +36,7 @@
 - fix, repair, correct, resolve, sort, mend, rectify, address, handle, deal, attend, care, solve, tackle, amend
 - change, amend, update, revise, edit, modify, adjust, tweak, alter
 - investigate, look into, dig into, examine, check, review, look over, go through, inspect, analyze, study, read, look, view, watch, perusal, see
-- discover, find, learn, figure, work out, determine, establish, ascertain, understand, identify, know, locate, track, come across, unclear, unknown, realize, explain
+- discover, idea, clue, find, learn, figure, work out, determine, establish, ascertain, understand, identify, know, locate, track, come across, unclear, unknown, realize, explain
 - understand, follow, grasp, comprehend, sense, clear, confuse
 - buy, purchase, get, pick up, order
 - book, reserve, reservation, booking, arrange
@@ -57,7 +57,7 @@
 - consider, think, deliberate, sleep, account, factor, allow, reflect, mull, include
 - allow, let, enable, permit, can, possible
 - prevent, stop, keep, unable, because, mean
-- cause, precipitate, trigger, lead, why, reason, result
+- cause, make, precipitate, trigger, lead, why, reason, result
 - happen, occur, arise, come up, place, crop up
 - increase, rise, grow, raise, soar, surge, jump, shoot up, go up, put up, climb, skyrocket, high, growth
 - reduce, cut, lower, decrease, scale back, economize, limit, less, discount, knock off, turn down, drop, harm, hurt, damage, kill
@@ -86,7 +86,14 @@
 - collapse, fall through, fall apart, fail
 - separate, break up, split, end
 - revise, brush up, review, refresh, study
-- record, jot, note, write
+- record, jot, note, write, track, log, monitor, keep
+- learn, memorize, study
+- stay, remain, keep
+- stick, stuck, hold up, catch, delay, trap
+- used, use, accustom, accustomed
+- attention, focus, careful, concentrate
+- receive, get, arrive, reach
+- work, perform, operate, function, cope
 - clean, tidy, clear
 - wait, await, hold, hang on, moment, bear, expect
 - enjoy, like, love, enjoyable, fun, great, good, agreeable, lovely, awesome, brilliant, nice, amazing, pleasant, blast
@@ -107,7 +114,7 @@
 - team, group, staff, member, colleague, people, department, teammate
 - child, kid, young, youngster, teenager
 - researcher, scientist, nobody, author, research
-- price, cost, fee, charge, expensive, pricey, costly, budget, afford, high, cash, money, fund, expenditure, spend, payment, refund, pay
+- price, cheap, cost, fee, charge, expensive, pricey, costly, budget, afford, high, cash, money, fund, expenditure, spend, payment, refund, pay
 - quote, quotation, estimate, price, offer
 - deal, agreement, contract, scope, term, agree, proceed
 - number, figure, data, calculation
@@ -138,8 +145,46 @@
 - con, disadvantage, drawback, weakness, downside
 - point, purpose, aim, objective, goal
 - outage, failure, crash
+- range, variety, selection, choice, array
+- statistic, statistics, stat, stats
+- view, perspective, opinion, point, standpoint, viewpoint, concern
+- effort, attempt, try
+- decision, decide, choice, mind
+- profit, money, profitable
+- traffic, jam, congestion
+- deadline, due, time, schedule
+- pressure, stress, stressful
+- evidence, proof, support
+- permit, license, permission
+- information, detail, info, fact
+- file, document, attachment
+- line, match, reflect, consistent, align
+- majority, most
+
+# Linking phrases
+- addition, also, moreover, furthermore, additionally, besides, plus, more, top
+- example, instance, such, like, include
+- result, consequently, therefore, so, thus, consequence, because, hence
+- hand, however, contrast, conversely, but, though, although, yet, while, side, alternatively
+- word, simply, put, short, mean, basically, differently
+- meantime, meanwhile, until, now, wait
+- average, typically, usually, generally, normally
+- spite, despite, although, though, regardless, notwithstanding
+- instead, rather, stop
+- way, incidentally, anyway, note
+- run, term, time, eventually, ultimately, end
+- heart, memorize, memory
+- once, again, time
+- late, after, past, behind, overdue, deadline, schedule
+- early, before, ahead, advance, prior, deadline, schedule
+- after, following, further, later, once, since, when
 
 # Qualities
+- wide, broad, large, huge, extensive, great, big, many
+- tight, limited, strict, small, short, restricted
+- heavy, bad, huge, large, big, terrible, lot
+- calm, cool, composed, relaxed
+- few, some, several, couple, bit, little, slightly, shortly, soon
 - many, load, number, numerous, plenty, extensive, considerable, substantial, lot
 - busy, occupied, swamp, snow, workload, hectic, capacity, plate, bandwidth, slam, commitment, overload
 - ill, sick, unwell, illness

@@ -2,21 +2,38 @@
 
 # Words that frame a message, or are too general to carry its meaning.
 framing: >-
-  able, absolutely, actually, afraid, already, also, anyone, anything, anyway, appear, appreciate,
-  aware, be, believe, bit, certain, certainly, chance, come, completely, could, currently, dear,
-  definitely, do, entirely, even, ever, extremely, fairly, feel, fyi, get, give, glad, go, gonna,
-  gotta, grateful, guess, guy, happen, happy, have, hello, hey, hi, honestly, hope, inform, just,
-  kind, kindly, know, let, like, little, look, lot, make, mate, matter, may, maybe, mind, much, must,
-  need, note, now, oh, ok, okay, one, perhaps, please, possible, possibly, pretty, put, quick,
-  quickly, quite, rather, really, regard, regret, regrettably, right, sadly, seem, shall, simply,
-  sincerely, slightly, so, someone, something, somewhat, sorry, sound, still, stuff, super, sure,
-  take, thank, thanks, then, there, thing, think, too, totally, truly, unable, unfortunately, very,
-  wanna, want, way, well, whether, wish, wonder, write, yeah, yes, yet
+  able, absolutely, actually, afraid, already, also, anymore, anyone, anything, anyway, apologize,
+  apology, apparently, appear, appreciate, aware, basically, be, believe, bit, certain, certainly,
+  chance, clearly, come, completely, could, currently, dear, definitely, do, entire, entirely, even,
+  ever, extremely, fairly, feel, fyi, generally, get, give, glad, go, gonna, gotta, grateful, guess,
+  guy, happen, happy, have, hello, hey, hi, honestly, hope, indeed, inform, just, kind, kindly,
+  know, let, like, little, look, lot, make, mate, matter, may, maybe, mind, more, much, must, need,
+  note, now, oh, ok, okay, one, others, people, perhaps, person, personally, please, possible, possibly, pretty, probably,
+  put, quick, quickly, quite, rather, really, regard, regret, regrettably, right, sadly, seem,
+  shall, simply, sincerely, slightly, so, someone, something, somewhat, sorry, sound, still, stuff,
+  super, sure, take, thank, thanks, then, there, thing, think, too, totally, truly, unable,
+  unfortunately, very, wanna, want, way, well, whether, whole, wish, wonder, write, yeah, yes, yet
 
 negations: >-
   not, no, never, nobody, none, nothing, neither, nope, dunno, without, unable, unlikely, impossible,
   unclear, unsure, unknown, unavailable, unpaid, unconvinced, unhappy, dissatisfied, incorrect,
-  inaccurate, fail, lack, miss, doubt, decline, refuse, disagree, avoid
+  inaccurate, fail, lack, doubt, decline, refuse, disagree, avoid
+
+# Words that a negation can replace: `is broken`, `is not working`.
+implicitNegations: >-
+  absent, badly, break, bust, difficulty, faulty, malfunction, miss, outstanding, poorly, prevent,
+  refrain, trouble, unreliable, unwell, untenable, wrong
+
+# Polite formulas and fillers, which are left out of the comparison. Matched as written.
+formulas: >-
+  accept my apologies, accept my sincere apologies, accept our apologies, at the moment, at your
+  convenience, at your earliest convenience, bring to your attention, by mistake, heads up,
+  no later than, these days, to be honest, why do not we, why do not you, why not
+
+# Words that turn a statement around. An answer may use one only where a reference has its like.
+reversals: >-
+  after, against, avoid, barely, before, cancel, deny, despite, fail, few, forget, hardly, hate,
+  ignore, instead, less, lose, postpone, quit, rarely, refuse, reject, seldom, stop, unless
 
 # Changing or dropping one of these changes the facts, as it does for a name or a number.
 times: >-
@@ -25,22 +42,37 @@ times: >-
   noon, morning, afternoon, evening, weekend, spring, summer, autumn, winter, hour, day, week, month,
   year
 
+# Words that a sentence cannot gain or lose while both of their neighbours stay.
+grammar: a, am, an, are, at, be, been, for, from, in, is, of, on, the, to, was, were, with
+
+# Words that take only a base form: `do not worry`, `could you`.
+auxiliaries: can, could, did, do, does, may, might, must, shall, should, will, would
+
+# After one of these, `to` is a preposition and takes the -ing form: `used to working`.
+beforePrepositionTo: >-
+  accustomed, addition, alternative, approach, back, close, comes, commit, commitment, committed,
+  contribute, contributed, dedicated, down, due, forward, key, lead, leads, led, object, open,
+  opposed, owing, prior, regard, similar, thanks, used, view
+
+# After one of these, `if` or `when` opens a question and may take `will`: `tell me when you will`.
+beforeQuestion: ask, check, confirm, know, me, see, sure, us, wonder, wondering
+
 # Matched as written, with contractions expanded.
 casual: >-
-  ages, ain't, asap, awesome, awful, a bit, a ton, anyway, bet, bloody, boss, bro, btw, bucks,
-  buddy, bummer, bunch, busted, cash, cheers, chill, come on, congrats, cool, cos, crap, crazy, cuz,
-  damn, dodgy, dude, dunno, fancy, folks, freaking, gimme, gonna, gotta, grab, guy, guys, heck, hell,
-  hey, hiya, honestly, hurry up, insane, junk, kid, kids, kinda, lame, lemme, loads, lol, lousy, man,
-  mate, mess, messed, my bad, nah, no way, nope, nuts, ok, okay, omg, oops, outta, pal, ping, pls,
-  pricey, quid, reckon, ridiculous, rubbish, screwed, sec, seriously, sorta, stuff, stupid, sucks,
-  super, swamped, thanks, thx, tons, totally, u, ugh, wanna, way too, what is up, whatever, whoops,
-  wow, ya, yeah, yep, yo, yup
+  a bit, a ton, ain't, anyway, asap, awesome, awful, bloody, boss, bro, btw, bucks, buddy, bummer,
+  bunch, busted, cash, cheers, chill, congrats, cool, cos, crap, crazy, cuz, damn, dodgy, dude,
+  dunno, fancy, folks, for ages, freaking, gimme, gonna, gotta, grab, guy, guys, heck, hell, hey,
+  hiya, honestly, hurry up, insane, junk, kid, kids, kinda, lame, lemme, loads, lol, lousy, mate,
+  mess, messed, my bad, nah, no way, nope, nuts, ok, okay, omg, oops, outta, pal, ping, pls, pricey,
+  quid, reckon, ridiculous, rubbish, screwed, sec, seriously, sorta, stuff, stupid, sucks, super,
+  swamped, thanks, thx, tons, totally, u, ugh, wanna, way too, what is up, whatever, whoops, wow,
+  ya, yeah, yep, yo, yup
 formal: >-
-  accordingly, advise, aforementioned, apologies, apprised, ascertain, assistance, at present, cease,
+  accordingly, aforementioned, apologies, apprised, ascertain, assistance, at present, cease,
   commence, commences, concerning, concur, consequently, convey, cordially, depart, dispatch,
-  endeavor, endeavour, enclosed, enquire, exceedingly, expenditure, feasible, forthwith, furthermore,
-  gratitude, henceforth, hereby, herewith, however, in due course, inform, inquire, kindly, moreover,
-  nevertheless, notify, notwithstanding, obliged, obtain, pertaining, prior to, procure, purchase,
-  purchased, pursuant, regarding, regret, regrettably, remain, request, requested, require, reside,
-  respectfully, shall, sincere, sincerely, subsequently, sufficient, terminate, therefore, thus,
-  unable, undertake, utilise, utilize, whom, wish to, would be grateful
+  enclosed, endeavor, endeavour, enquire, exceedingly, expenditure, feasible, forthwith,
+  furthermore, gratitude, henceforth, hereby, herewith, however, in due course, inform, inquire,
+  kindly, moreover, nevertheless, notify, notwithstanding, obliged, obtain, pertaining, prior to,
+  procure, purchase, purchased, pursuant, regarding, regret, regrettably, request, requested,
+  require, reside, respectfully, sincere, sincerely, subsequently, sufficient, terminate, therefore,
+  thus, unable, undertake, utilise, utilize, whom, wish to, would be grateful

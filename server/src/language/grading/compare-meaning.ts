@@ -1,29 +1,36 @@
-import { GRADING_WORDS, OPPOSITES } from './grading-words';
-import { type Concept, hasConcept, type ParsedSentence } from './parse-sentence';
+import { GRADING_WORDS, OPPOSITES, SYNONYM_GROUPS } from './grading-words';
+import { type Concept, hasConcept, isNegation, type ParsedSentence } from './parse-sentence';
 
-/** The cost of losing a concept. One that some reference does without is cheap to lose. */
-const LOSS_WEIGHTS = { sharedNoun: 1, shared: 0.7, optional: 0.3 };
-const ADDITION_WEIGHT = 0.25;
-const MAX_MEANING_DISTANCE = 0.99;
+/** The cost of losing a concept. A shared one is in every reference, and a usual one in most. */
+const LOSS_COSTS = { sharedNoun: 100, usual: 75, optional: 30 };
+const ADDITION_COST = 25;
+/** Reached by losing a shared noun, or by replacing a usual concept. */
+const CHANGED_MEANING_COST = 100;
 
 /** `references` are the prompt and the accepted answers, which all mean the same. */
 export function isMeaningKept(answer: ParsedSentence, references: ParsedSentence[]): boolean {
   return (
     hasSameFacts(answer, references) &&
-    references.some((reference) => isNegative(reference) === isNegative(answer)) &&
     !hasOpposite(answer, references) &&
-    measureMeaningDistance(answer, references) <= MAX_MEANING_DISTANCE
+    !hasNewReversal(answer, references) &&
+    !hasLostNegation(answer, references) &&
+    !hasSwappedRoles(answer, references) &&
+    references.some(
+      (reference) =>
+        hasSamePolarity(answer, reference) &&
+        calculateCost(answer, reference, references) < CHANGED_MEANING_COST,
+    )
   );
 }
 
-/** Numbers and times that every reference has must stay, and no other may replace them. */
+/** The numbers and times that every reference has must stay. */
 function hasSameFacts(answer: ParsedSentence, references: ParsedSentence[]): boolean {
   const referenceFacts = references.map(listFacts);
   const answerFacts = listFacts(answer);
-  const requiredFacts = referenceFacts
+  return referenceFacts
     .flat()
-    .filter((fact) => referenceFacts.every((facts) => facts.includes(fact)));
-  return requiredFacts.every((fact) => answerFacts.includes(fact));
+    .filter((fact) => referenceFacts.every((facts) => facts.includes(fact)))
+    .every((fact) => answerFacts.includes(fact));
 }
 
 function listFacts({ tokens }: ParsedSentence): string[] {
@@ -35,36 +42,92 @@ function listFacts({ tokens }: ParsedSentence): string[] {
     .map(({ lemma }) => lemma);
 }
 
-function isNegative({ lemmas }: ParsedSentence): boolean {
-  return [...lemmas].some((lemma) => GRADING_WORDS.negations.has(lemma));
+function hasSamePolarity(first: ParsedSentence, second: ParsedSentence): boolean {
+  const isFirstNegated = first.tokens.some(isNegation);
+  if (isFirstNegated === second.tokens.some(isNegation)) {
+    return true;
+  }
+  const [negated, affirmed] = isFirstNegated ? [first, second] : [second, first];
+  return GRADING_WORDS.implicitNegations.some(
+    (word) => affirmed.lemmas.has(word) && !negated.lemmas.has(word),
+  );
 }
 
 function hasOpposite(answer: ParsedSentence, references: ParsedSentence[]): boolean {
-  const hasAny = ({ lemmas }: ParsedSentence, words: string[]): boolean =>
-    words.some((word) => lemmas.has(word));
   const isSwapped = (words: string[], opposites: string[]): boolean =>
-    references.some((reference) => hasAny(reference, words)) &&
-    !references.some((reference) => hasAny(reference, opposites)) &&
-    hasAny(answer, opposites) &&
-    !hasAny(answer, words);
+    hasAnyLemma(references, words) &&
+    !hasAnyLemma(references, opposites) &&
+    hasAnyLemma([answer], opposites) &&
+    !hasAnyLemma([answer], words);
   return OPPOSITES.some(([first, second]) => isSwapped(first, second) || isSwapped(second, first));
 }
 
-/** Adds what `answer` loses from its closest reference to what it has that no reference has. */
-function measureMeaningDistance(answer: ParsedSentence, references: ParsedSentence[]): number {
-  const getLossWeight = (concept: Concept): number => {
-    if (!references.every((reference) => hasConcept(reference, concept))) {
-      return LOSS_WEIGHTS.optional;
-    }
-    return concept.isNoun ? LOSS_WEIGHTS.sharedNoun : LOSS_WEIGHTS.shared;
+function hasNewReversal(answer: ParsedSentence, references: ParsedSentence[]): boolean {
+  return GRADING_WORDS.reversals
+    .filter((word) => answer.lemmas.has(word))
+    .some((word) => {
+      const synonyms = SYNONYM_GROUPS.filter((group) => group.includes(word)).flat();
+      return !hasAnyLemma(references, [word, ...synonyms]);
+    });
+}
+
+/** Returns whether an answer with no negation uses a word that the references always negate. */
+function hasLostNegation(answer: ParsedSentence, references: ParsedSentence[]): boolean {
+  const isAlwaysNegated = (concept: Concept): boolean => {
+    const uses = listUses(concept, references);
+    return concept.partOfSpeech !== 'NOUN' && uses.length > 0 && uses.every((use) => use.isNegated);
   };
-  const losses = references.map(({ concepts }) =>
-    concepts
-      .filter((concept) => !hasConcept(answer, concept))
-      .reduce((loss, concept) => loss + getLossWeight(concept), 0),
-  );
+  const hasNegation =
+    answer.tokens.some(isNegation) || hasAnyLemma([answer], GRADING_WORDS.implicitNegations);
+  return !hasNegation && answer.concepts.some(isAlwaysNegated);
+}
+
+/** Returns whether the speaker and the listener trade places: `you owe me`, `I owe you`. */
+function hasSwappedRoles(answer: ParsedSentence, references: ParsedSentence[]): boolean {
+  return answer.concepts
+    .filter(({ partOfSpeech, person }) => partOfSpeech !== 'NOUN' && person !== undefined)
+    .some((verb) => {
+      const uses = listUses(verb, references).filter((use) => use.partOfSpeech !== 'NOUN');
+      return uses.length > 0 && uses.every(({ person }) => person && person !== verb.person);
+    });
+}
+
+function listUses({ stems }: Concept, references: ParsedSentence[]): Concept[] {
+  return references
+    .flatMap(({ concepts }) => concepts)
+    .filter((use) => use.stems.some((stem) => stems.includes(stem)));
+}
+
+/** Adds what `answer` loses from `reference` to what it has that none of `references` has. */
+function calculateCost(
+  answer: ParsedSentence,
+  reference: ParsedSentence,
+  references: ParsedSentence[],
+): number {
+  const getLossCost = (concept: Concept): number => {
+    const useCount = references.filter((other) => hasConcept(other, concept)).length;
+    if (concept.partOfSpeech === 'NOUN' && useCount === references.length) {
+      return LOSS_COSTS.sharedNoun;
+    }
+    return useCount > references.length / 2 ? LOSS_COSTS.usual : LOSS_COSTS.optional;
+  };
+  // A word that is copied from the reference cannot also stand for another of its words.
+  const newWording = {
+    stems: new Set([...answer.stems].filter((stem) => !reference.stems.has(stem))),
+    concepts: answer.concepts.filter(({ stems }) => !stems.every((stem) => reference.stems.has(stem))),
+  };
+  const lossCost = reference.concepts
+    .filter((concept) => !concept.stems.some((stem) => answer.stems.has(stem)))
+    .filter((concept) => !hasConcept(newWording, concept))
+    .reduce((cost, concept) => cost + getLossCost(concept), 0);
   const additions = answer.concepts.filter(
-    (concept) => !references.some((reference) => hasConcept(reference, concept)),
+    (concept) => !references.some((other) => hasConcept(other, concept)),
   );
-  return Math.min(...losses) + additions.length * ADDITION_WEIGHT;
+  return lossCost + additions.length * ADDITION_COST;
+}
+
+function hasAnyLemma(sentences: ParsedSentence[], terms: string[]): boolean {
+  return sentences.some(({ lemmas, stems }) =>
+    terms.some((term) => lemmas.has(term) || stems.has(term)),
+  );
 }

@@ -1,50 +1,109 @@
-import type { Token } from '../text/tokenize';
-import { listLemmas, type ParsedSentence } from './parse-sentence';
+import { diffArrays } from 'diff';
 
-const ARTICLES = new Set(['a', 'an', 'the']);
-/** Words that a sentence cannot lose while both of their neighbors stay. */
-const REQUIRED_WORDS = new Set([
-  ...['a', 'an', 'the', 'to', 'of', 'for', 'with', 'at', 'in'],
-  ...['am', 'is', 'are', 'was', 'were', 'be', 'been'],
-]);
+import type { Token } from '../text/tokenize';
+import { GRADING_WORDS } from './grading-words';
+import { containsWords } from './normalize-answer';
+import { listLemmas, type ParsedSentence } from './parse-sentence';
+import type { RewriteTask } from './rewrite-task';
+
+/** An answer that differs from an accepted one by more words is worded in its own way. */
+const MAX_CHANGED_WORD_COUNT = 4;
+const MIN_SCRAMBLED_WORD_COUNT = 4;
+const MIN_KEPT_PAIR_SHARE = 0.4;
+
+interface Edit {
+  /** The unchanged words since the previous edit. */
+  precedingWords: string[];
+  removed: Token[];
+  added: Token[];
+}
 
 /**
- * Returns whether `answer` copies an accepted answer around one word but drops that word or
- * changes its form. The checker misses many such slips, because it has no model sentence.
+ * Returns whether `answer` nearly copies an accepted answer, but with a slip of grammar or with its
+ * words scrambled. The checker misses many of these, because it has no model sentence.
  */
-export function hasSlip(answer: ParsedSentence, acceptedAnswers: ParsedSentence[]): boolean {
-  const acceptedTexts = acceptedAnswers.map(({ tokens }) => joinWords(tokens));
-  const isAttested = (tokens: Token[]): boolean =>
-    acceptedTexts.some((text) => text.includes(joinWords(tokens)));
-  const answerWindows = [...listWindows(answer.tokens, 2), ...listWindows(answer.tokens, 3)].filter(
-    (window) => !isAttested(window),
-  );
-  return acceptedAnswers
-    .flatMap(({ tokens }) => listWindows(tokens, 3))
-    .some((expected) => answerWindows.some((actual) => isSlip(actual, expected)));
-}
-
-function isSlip(actual: Token[], [before, word, after]: Token[]): boolean {
-  const hasSameContext =
-    actual.at(0)?.normal === before?.normal && actual.at(-1)?.normal === after?.normal;
-  if (!hasSameContext || !word) {
-    return false;
+export function hasSlip(
+  task: RewriteTask,
+  answer: ParsedSentence,
+  acceptedAnswers: ParsedSentence[],
+): boolean {
+  const [closestEdits = []] = acceptedAnswers
+    .map(({ tokens }) => listEdits(tokens, answer.tokens))
+    .sort((first, second) => countChangedWords(first) - countChangedWords(second));
+  if (countChangedWords(closestEdits) > MAX_CHANGED_WORD_COUNT) {
+    return isScrambled(task, answer);
   }
-  const actualWord = actual.length === 3 ? actual[1] : undefined;
-  return actualWord ? isOtherForm(actualWord, word) : REQUIRED_WORDS.has(word.normal);
+  // Edits one word apart may belong together: `allows you to export`, `lets you export`.
+  const followsClosely = (index: number): boolean =>
+    index > 0 && closestEdits[index]?.precedingWords.length === 1;
+  return closestEdits
+    .filter((_, index) => !followsClosely(index) && !followsClosely(index + 1))
+    .some((edit) => isSlip(task, edit));
 }
 
-function isOtherForm(token: Token, expectedToken: Token): boolean {
-  const expectedLemmas = listLemmas(expectedToken);
+function listEdits(expectedTokens: Token[], actualTokens: Token[]): Edit[] {
+  const changes = diffArrays(expectedTokens, actualTokens, {
+    comparator: (first, second) => first.normal === second.normal,
+  });
+  let edit: Edit = { precedingWords: [], removed: [], added: [] };
+  const edits = [edit];
+  for (const { value: tokens, added, removed } of changes) {
+    if (added || removed) {
+      edit[added ? 'added' : 'removed'].push(...tokens);
+    } else {
+      edit = { precedingWords: tokens.map(({ text }) => text), removed: [], added: [] };
+      edits.push(edit);
+    }
+  }
+  return edits.filter(({ removed, added }) => removed.length + added.length > 0);
+}
+
+function countChangedWords(edits: Edit[]): number {
+  return edits.flatMap(({ removed, added }) => [...removed, ...added]).length;
+}
+
+function isSlip(task: RewriteTask, edit: Edit): boolean {
+  const changedTokens = [...edit.removed, ...edit.added];
+  if (changedTokens.length === 1) {
+    return changedTokens.every(({ normal }) => GRADING_WORDS.grammar.has(normal));
+  }
+  return isFormChange(edit) || isWrongCorrection(task, edit);
+}
+
+/** An infinitive's `to` is part of its form: `decided to renew`, `decided renewing`. */
+function isFormChange({ removed, added }: Edit): boolean {
+  const [removedLemmas = [], addedLemmas = []] = [removed, added].map((tokens) => {
+    const words = tokens.filter(({ normal }) => normal !== 'to');
+    return words.length === 1 ? words.flatMap(listLemmas) : [];
+  });
+  return removedLemmas.some((lemma) => addedLemmas.includes(lemma));
+}
+
+/** Returns whether the preposition that fixes the fault was replaced by yet another. */
+function isWrongCorrection(
+  { prompt, targetTone }: RewriteTask,
+  { precedingWords, removed, added }: Edit,
+): boolean {
+  const previousWord = precedingWords.at(-1) ?? '';
+  const isOnePreposition = (tokens: Token[]): boolean =>
+    tokens.length === 1 && tokens.every(({ partOfSpeech }) => partOfSpeech === 'ADP');
   return (
-    !ARTICLES.has(token.normal) && listLemmas(token).some((lemma) => expectedLemmas.includes(lemma))
+    targetTone === null &&
+    isOnePreposition(removed) &&
+    isOnePreposition(added) &&
+    containsWords(prompt, previousWord) &&
+    ![...removed, ...added].some(({ text }) => containsWords(prompt, `${previousWord} ${text}`))
   );
 }
 
-function listWindows(tokens: Token[], size: number): Token[][] {
-  return tokens.slice(size - 1).map((_, index) => tokens.slice(index, index + size));
-}
-
-function joinWords(tokens: Token[]): string {
-  return ` ${tokens.map(({ normal }) => normal).join(' ')} `;
+function isScrambled({ acceptedAnswers }: RewriteTask, { tokens }: ParsedSentence): boolean {
+  const isAccepted = (words: string): boolean =>
+    acceptedAnswers.some((acceptedAnswer) => containsWords(acceptedAnswer, words));
+  const words = tokens.map(({ text }) => text);
+  const pairs = words.slice(1).map((word, index) => `${words[index]} ${word}`);
+  return (
+    words.length >= MIN_SCRAMBLED_WORD_COUNT &&
+    words.every(isAccepted) &&
+    pairs.filter(isAccepted).length < pairs.length * MIN_KEPT_PAIR_SHARE
+  );
 }

@@ -10,7 +10,14 @@ export const GRADING_WORDS = readContentFile(
   z.strictObject({
     framing: wordSetSchema,
     negations: wordSetSchema,
+    implicitNegations: wordListSchema,
+    formulas: wordListSchema,
+    reversals: wordListSchema,
     times: wordSetSchema,
+    grammar: wordSetSchema,
+    auxiliaries: wordSetSchema,
+    beforePrepositionTo: wordSetSchema,
+    beforeQuestion: wordSetSchema,
     casual: wordListSchema,
     formal: wordListSchema,
   }),
@@ -23,5 +30,5 @@ export const SYNONYM_GROUPS = readContentFile(
 
 export const OPPOSITES = readContentFile(
   'games/grading/opposites.yaml',
-  z.array(z.tuple([wordListSchema, wordListSchema])),
+  z.array(z.string().transform((line) => line.split(' / ')).pipe(z.tuple([wordListSchema, wordListSchema]))),
 );

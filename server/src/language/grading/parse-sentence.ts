@@ -2,28 +2,36 @@ import numberToWords from 'number-to-words';
 
 import { listBaseForms } from '../dictionary/base-forms';
 import { type PartOfSpeech, type Token, tokenizeText } from '../text/tokenize';
-import { GRADING_WORDS } from './grading-words';
+import { GRADING_WORDS, SYNONYM_GROUPS } from './grading-words';
 import { normalizeAnswer } from './normalize-answer';
 import { getStem, type Thesaurus } from './thesaurus';
 
 const CONTENT_TAGS: PartOfSpeech[] = ['NOUN', 'PROPN', 'VERB', 'ADJ', 'ADV'];
-const NOUN_TAGS: PartOfSpeech[] = ['NOUN', 'PROPN'];
 /** How far a particle may be from its verb: `put the meeting off`. */
 const MAX_PARTICLE_DISTANCE = 3;
+/** How far a negation or a subject may be from its word. */
+const SCOPE_LENGTH = 3;
+const PERSONS = new Map(Object.entries({ i: 1, me: 1, we: 1, us: 1, you: 2 }));
+const FORMULA = new RegExp(`\\b(?:${GRADING_WORDS.formulas.join('|')})\\b`, 'g');
 const SMALL_NUMBER = /\b\d{1,2}\b/g;
 
 export interface Concept {
-  lemma: string;
-  isNoun: boolean;
+  /** The stems of the word, and of the two-word verb that it begins, if any. */
+  stems: string[];
   /** The stems of the words that can stand for it, its own included. */
   relatedStems: string[];
+  partOfSpeech: PartOfSpeech;
+  /** Whether a negation comes shortly before it. */
+  isNegated: boolean;
+  /** The grammatical person of the pronoun shortly before it, if there is one. */
+  person: number | undefined;
 }
 
 export interface ParsedSentence {
   tokens: Token[];
   /** Every base form that a word could have, since tags are unreliable in a faulty sentence. */
   lemmas: Set<string>;
-  /** The stems of `lemmas`, and of each verb with a word that could be its particle. */
+  /** The stems of `lemmas` and of `concepts`. */
   stems: Set<string>;
   concepts: Concept[];
 }
@@ -32,31 +40,51 @@ export function parseSentence(thesaurus: Thesaurus, text: string): ParsedSentenc
   const words = normalizeAnswer(text.replaceAll('%', ' percent')).replace(SMALL_NUMBER, (digits) =>
     numberToWords.toWords(Number(digits)).replace('-', ' '),
   );
-  const tokens = tokenizeText(words).filter(({ text: word }) => /^[\p{L}\p{N}]/u.test(word));
+  const tokens = tokenizeText(words.replace(FORMULA, ''));
   const lemmas = new Set(tokens.flatMap(listLemmas));
-  return {
-    tokens,
-    lemmas,
-    stems: new Set([...lemmas, ...listWordPairs(tokens)].map(getStem)),
-    concepts: tokens.filter(isContentWord).map((token) => ({
-      lemma: token.lemma,
-      isNoun: NOUN_TAGS.includes(token.partOfSpeech),
-      relatedStems: listLemmas(token).flatMap((lemma) => thesaurus.listRelatedStems(lemma)),
-    })),
-  };
+  const concepts = tokens.flatMap((_, index) => createConcept(thesaurus, tokens, index) ?? []);
+  const stems = new Set([...[...lemmas].map(getStem), ...concepts.flatMap((concept) => concept.stems)]);
+  return { tokens, lemmas, stems, concepts };
 }
 
 /** Returns whether `sentence` holds `concept` or a word that can stand for it. */
-export function hasConcept(sentence: ParsedSentence, concept: Concept): boolean {
-  const stem = getStem(concept.lemma);
+export function hasConcept(
+  sentence: Pick<ParsedSentence, 'stems' | 'concepts'>,
+  { stems, relatedStems }: Concept,
+): boolean {
   return (
-    concept.relatedStems.some((relatedStem) => sentence.stems.has(relatedStem)) ||
-    sentence.concepts.some(({ relatedStems }) => relatedStems.includes(stem))
+    relatedStems.some((stem) => sentence.stems.has(stem)) ||
+    sentence.concepts.some((other) => stems.some((stem) => other.relatedStems.includes(stem)))
   );
+}
+
+export function isNegation(token: Token): boolean {
+  return listLemmas(token).some((lemma) => GRADING_WORDS.negations.has(lemma));
 }
 
 export function listLemmas({ lemma, normal }: Token): string[] {
   return [...new Set([lemma, normal, ...listBaseForms(normal).map((form) => form.lemma)])];
+}
+
+function createConcept(thesaurus: Thesaurus, tokens: Token[], index: number): Concept | null {
+  const [token, ...followingTokens] = tokens.slice(index);
+  const terms = token ? listTerms(token, followingTokens) : [];
+  if (!token || terms.length === 0) {
+    return null;
+  }
+  const precedingTokens = tokens.slice(0, index).slice(-SCOPE_LENGTH);
+  return {
+    stems: terms.map(getStem),
+    relatedStems: terms.flatMap((term) => thesaurus.listRelatedStems(term)),
+    partOfSpeech: token.partOfSpeech === 'PROPN' ? 'NOUN' : token.partOfSpeech,
+    isNegated: precedingTokens.some(isNegation),
+    person: precedingTokens.flatMap(({ normal }) => PERSONS.get(normal) ?? []).at(-1),
+  };
+}
+
+function listTerms(token: Token, followingTokens: Token[]): string[] {
+  const twoWordVerbs = listTwoWordVerbs(token, followingTokens);
+  return isContentWord(token) ? [...twoWordVerbs, ...listLemmas(token)] : twoWordVerbs;
 }
 
 function isContentWord({ lemma, normal, partOfSpeech }: Token): boolean {
@@ -64,10 +92,9 @@ function isContentWord({ lemma, normal, partOfSpeech }: Token): boolean {
   return CONTENT_TAGS.includes(partOfSpeech) && !framing.has(lemma) && !framing.has(normal);
 }
 
-function listWordPairs(tokens: Token[]): string[] {
-  return tokens.flatMap((token, index) =>
-    tokens
-      .slice(index + 1, index + 1 + MAX_PARTICLE_DISTANCE)
-      .flatMap((particle) => listLemmas(token).map((lemma) => `${lemma} ${particle.lemma}`)),
-  );
+function listTwoWordVerbs(verb: Token, followingTokens: Token[]): string[] {
+  return followingTokens
+    .slice(0, MAX_PARTICLE_DISTANCE)
+    .flatMap((particle) => listLemmas(verb).map((lemma) => `${lemma} ${particle.lemma}`))
+    .filter((term) => SYNONYM_GROUPS.some((group) => group.includes(term)));
 }

@@ -8,6 +8,7 @@ import { containsWords } from './normalize-answer';
 import { parseSentence } from './parse-sentence';
 import { CORRECT_VERDICT, createRefusal, type RewriteTask, type Verdict } from './rewrite-task';
 import { Thesaurus } from './thesaurus';
+import { hasWrongVerbForm } from './verb-forms';
 
 /** Case and punctuation do not count, and formal wording is not a mistake. */
 const IGNORED_PATTERNS = new Set([
@@ -78,7 +79,10 @@ function describeDeparture(thesaurus: Thesaurus, task: RewriteTask, answer: stri
   if (!isMeaningKept(parsedAnswer, [parseSentence(thesaurus, task.prompt), ...acceptedAnswers])) {
     return 'Your sentence seems to say something different.';
   }
-  return hasSlip(parsedAnswer, acceptedAnswers)
+  if (hasWrongVerbForm(parsedAnswer.tokens) && !acceptedAnswers.some(({ tokens }) => hasWrongVerbForm(tokens))) {
+    return 'One of the verbs seems to be in the wrong form.';
+  }
+  return hasSlip(task, parsedAnswer, acceptedAnswers)
     ? 'A small word seems to be missing or in the wrong form.'
     : null;
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/AppText';
 import { CoinBadge } from '@/components/CoinBadge';
 import { IconBox } from '@/components/IconBox';
 import { LinkCard } from '@/components/LinkCard';
@@ -20,6 +19,7 @@ import { MistakesCard } from './MistakesCard';
 import { PackCard } from './PackCard';
 import { useGameMenuQuery } from './useGameMenu';
 
+const ROUND_SUMMARY = `${GAME_LIMITS.roundItemCount} questions · ${COIN_REWARDS.gameItem} coins each`;
 const PACK_SKELETON_HEIGHTS = [96, 96, 96];
 
 export function GamesScreen({ navigation }: ScreenProps<'Games'>): ReactElement {
@@ -42,10 +42,7 @@ export function GamesScreen({ navigation }: ScreenProps<'Games'>): ReactElement 
         />
       )}
       {menu && menu.mistakeItemCount > 0 && <MistakesCard itemCount={menu.mistakeItemCount} />}
-      <AppText color="textSecondary">
-        {GAME_LIMITS.roundItemCount} questions a round, and {COIN_REWARDS.gameItem} coins for each
-        right answer.
-      </AppText>
+      <SectionHeading title={ROUND_SUMMARY} />
       {GAMES.map((game) => (
         <LinkCard
           key={game}

@@ -24,7 +24,7 @@ export function AnswerPanel({
   isLastItem,
   onNext,
 }: AnswerPanelProps): ReactElement {
-  const { isCorrect, answer, expectedAnswer, explanation, phrase } = gradedAnswer;
+  const { isCorrect, reason, answer, expectedAnswer, explanation, phrase } = gradedAnswer;
   const { isSaved, savePhrase } = usePhraseSaving(game, phrase);
   const { title, color } = describeOutcome(game, gradedAnswer);
   const hasExample = game !== 'pickNatural' && answer.trim() !== expectedAnswer;
@@ -57,6 +57,7 @@ export function AnswerPanel({
         </AppText>
         {isCorrect && <CoinBadge coins={COIN_REWARDS.gameItem} isReward />}
       </Row>
+      {reason && <AppText>{reason}</AppText>}
       {hasExample && (
         <Column gap="none">
           <AppText variant="overline" color="textMuted">

@@ -1,12 +1,13 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { hasErrorCode } from '@/api/errors';
 import type { GameRound } from '@/api/games';
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryContent } from '@/components/QueryContent';
+import { EmptyState, ErrorState } from '@/components/EmptyState';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Skeleton } from '@/components/Skeleton';
 import type { ScreenProps } from '@/navigation/routes';
 import { GAME_LABELS } from '@/wording/labels';
 import type { Game } from '@offcuff/domain';
@@ -35,21 +36,30 @@ export function GameRoundScreen({ navigation, route }: ScreenProps<'GameRound'>)
   }
   return (
     <ScrollScreen header={<ScreenHeader title={GAME_LABELS[game]} leadingAction="close" />}>
-      {hasErrorCode(query.error, 'packLocked') ? (
-        <EmptyState
-          icon="lock-closed-outline"
-          tint="gold"
-          title="This pack is locked"
-          message="Unlock it with coins to play it."
-        >
-          <Button label="See the packs" onPress={() => navigation.popTo('Games')} />
-        </EmptyState>
+      {query.error && !query.isFetching ? (
+        <RoundError error={query.error} onRetry={() => void query.refetch()} />
       ) : (
-        <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
-          {() => null}
-        </QueryContent>
+        <Skeleton heights={SKELETON_HEIGHTS} />
       )}
     </ScrollScreen>
+  );
+}
+
+function RoundError({ error, onRetry }: { error: Error; onRetry(): void }): ReactElement {
+  const navigation = useNavigation();
+
+  if (!hasErrorCode(error, 'packLocked')) {
+    return <ErrorState error={error} onRetry={onRetry} />;
+  }
+  return (
+    <EmptyState
+      icon="lock-closed-outline"
+      tint="gold"
+      title="This pack is locked"
+      message="Unlock it with coins to play it."
+    >
+      <Button label="See the packs" onPress={() => navigation.dispatch(StackActions.popTo('Games'))} />
+    </EmptyState>
   );
 }
 

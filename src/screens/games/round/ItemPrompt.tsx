@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { createStylesHook } from '@/theme/theme';
+import { FONTS, SPACING } from '@/theme/tokens';
 import { GAME_LABELS } from '@/wording/labels';
 import { type Game, GAME_PROMPT_GAP } from '@offcuff/domain';
 
@@ -61,6 +62,15 @@ export function ItemPrompt({ game, item, gapText }: ItemPromptProps): ReactEleme
   );
 }
 
+/** Leaves room for the field above the keyboard of a small phone. */
+export function CompactPrompt({ prompt }: { prompt: string }): ReactElement {
+  return (
+    <AppText color="textSecondary" style={useStyles().compactPrompt}>
+      {prompt}
+    </AppText>
+  );
+}
+
 function GapSentence({ prompt, gapText }: { prompt: string; gapText?: string }): ReactElement {
   const styles = useStyles();
   const [before, after] = prompt.split(GAME_PROMPT_GAP);
@@ -77,6 +87,7 @@ function GapSentence({ prompt, gapText }: { prompt: string; gapText?: string }):
 }
 
 const useStyles = createStylesHook(({ colors, tints }) => ({
+  compactPrompt: { marginHorizontal: SPACING.tight, fontFamily: FONTS.serif },
   emptyGap: { color: colors.textMuted, backgroundColor: colors.panel },
   filledGap: {
     color: tints.green.foreground,

@@ -2,17 +2,18 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { GameItem } from '@/api/games';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { ScrollScreen } from '@/components/Screen';
 import type { Game } from '@offcuff/domain';
 
 import { AnswerPanel } from './AnswerPanel';
 import { GradingFailureNotice } from './GradingFailureNotice';
-import { ItemPrompt } from './ItemPrompt';
-import { LeaveConfirmation } from './LeaveConfirmation';
+import { CompactPrompt, ItemPrompt } from './ItemPrompt';
 import { OptionList } from './OptionList';
 import { RewriteActions, RewriteField, SubmittedRewrite } from './RewriteInputs';
 import type { GradedAnswer } from './roundState';
 import { useAnswerSubmission } from './useAnswerSubmission';
+import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 
 interface ItemViewProps {
   header: ReactNode;
@@ -34,6 +35,7 @@ export function ItemView(props: ItemViewProps): ReactElement {
   const [text, setText] = useState(initialText);
   const hasNewText = text.trim() !== '' && text.trim() !== initialText;
   const pendingAnswer = submission.isPending ? submission.variables : undefined;
+  const isKeyboardOpen = useIsKeyboardOpen();
   const isWriting = !item.options && !gradedAnswer;
 
   function submitAnswer(answer: string): void {
@@ -67,7 +69,11 @@ export function ItemView(props: ItemViewProps): ReactElement {
 
   return (
     <ScrollScreen header={header} footer={footer} panel={panel}>
-      <ItemPrompt game={game} item={item} gapText={gradedAnswer?.expectedAnswer} />
+      {isWriting && isKeyboardOpen ? (
+        <CompactPrompt prompt={item.prompt} />
+      ) : (
+        <ItemPrompt game={game} item={item} gapText={gradedAnswer?.expectedAnswer} />
+      )}
       {item.options && (
         <OptionList
           options={item.options}
@@ -86,7 +92,7 @@ export function ItemView(props: ItemViewProps): ReactElement {
         />
       )}
       {!item.options && gradedAnswer?.answer ? <SubmittedRewrite {...gradedAnswer} /> : null}
-      <LeaveConfirmation hasUnsentText={isWriting && hasNewText} />
+      <DiscardGuard isActive={isWriting && hasNewText} title="Leave this round?" />
     </ScrollScreen>
   );
 }

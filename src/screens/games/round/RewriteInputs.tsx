@@ -31,7 +31,7 @@ export function RewriteField({
     <TextField
       label="Your version"
       placeholder={targetTone ? `Say the same thing in a ${targetTone} way` : 'Type the sentence'}
-      hint={targetTone ? 'Keep the meaning.' : 'Change the words that sound wrong.'}
+      hint={targetTone ? `Make it ${targetTone}, and keep the meaning.` : 'Change the words that sound wrong.'}
       value={text}
       editable={isEditable}
       maxLength={GAME_LIMITS.maxAnswerLength}
@@ -82,15 +82,10 @@ export function RewriteActions({
   );
 }
 
-export function SubmittedRewrite({ answer, isCorrect, reason }: GradedAnswer): ReactElement {
+export function SubmittedRewrite({ answer, isCorrect }: GradedAnswer): ReactElement {
   return (
     <OutcomeCard isCorrect={isCorrect}>
       <AppText variant="prose">{answer}</AppText>
-      {reason && (
-        <AppText variant="caption" color="red">
-          {reason}
-        </AppText>
-      )}
     </OutcomeCard>
   );
 }

@@ -1,10 +1,12 @@
 import { findWords, type WordSpan } from '@offcuff/domain';
 
 import type { Phrase } from '../../../language/checker/checker-item';
-import { containsWords, normalizeAnswer } from '../../../language/grading/normalize-answer';
+import { normalizeAnswer } from '../../../language/grading/normalize-answer';
 import type { Tone } from '../../../language/grading/rewrite-task';
 import type { GameItem } from './game-item';
 
+/** Without its neighbors, a fault such as `about` would also match `talk about`. */
+const FAULT_CONTEXT_WORD_COUNT = 1;
 const SAVED_CONTEXT_WORD_COUNT = 2;
 const TARGET_TONES: Partial<Record<string, Tone>> = { tooCasual: 'formal', tooFormal: 'casual' };
 
@@ -32,7 +34,7 @@ export function createCorrectionItems(correction: Correction): GameItem[] {
     ...details,
     game: 'fixSentence',
     prompt: faultySentence,
-    faults: [findFault(faultySentence, correctedSentence)],
+    faults: [findChangedWords(faultySentence, correctedSentence, FAULT_CONTEXT_WORD_COUNT)],
     acceptedAnswers: [details.exampleSentence, correctedSentence],
     targetTone: null,
     distractors: [],
@@ -43,16 +45,6 @@ export function createCorrectionItems(correction: Correction): GameItem[] {
   };
   const targetTone = TARGET_TONES[details.patternId];
   return targetTone ? [item, { ...item, game: 'toneShift', targetTone }] : [item];
-}
-
-/** Returns the changed words, with as much context as makes them absent from the correction. */
-function findFault(faultySentence: string, correctedSentence: string): string {
-  const candidates = findWords(faultySentence).map((_, contextWordCount) =>
-    findChangedWords(faultySentence, correctedSentence, contextWordCount),
-  );
-  const isFault = (words: string): boolean =>
-    words !== '' && !containsWords(correctedSentence, words);
-  return candidates.find(isFault) ?? faultySentence;
 }
 
 /** Returns the words of `sentence` that differ from `otherSentence`, with context on each side. */

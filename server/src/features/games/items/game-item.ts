@@ -11,7 +11,7 @@ export interface GameItem extends RewriteTask {
   source: ItemSource;
   /** Tells the learner where a generated item came from. */
   origin: string | null;
-  patternId: string | null;
+  patternId: string;
   situation: string;
   /** The unnatural options of a `pickNatural` item. */
   distractors: string[];

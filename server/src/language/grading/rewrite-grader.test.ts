@@ -1,0 +1,87 @@
+import { describe, expect, it } from 'vitest';
+
+import { createChecker } from '../checker/checker';
+import { createRewriteGrader } from './rewrite-grader';
+import type { RewriteTask } from './rewrite-task';
+
+const gradeRewrite = createRewriteGrader(await createChecker());
+
+const FIX_TASK: RewriteTask = {
+  prompt: 'We can’t discuss about the new budget on Friday.',
+  faults: ['discuss about'],
+  acceptedAnswers: ['We can’t discuss the new budget on Friday.'],
+  targetTone: null,
+};
+const FORMAL_TASK: RewriteTask = {
+  prompt: 'Hey, you guys need to sort out the invoice.',
+  faults: ['Hey', 'guys', 'sort out'],
+  acceptedAnswers: ['Could you please correct the invoice?'],
+  targetTone: 'formal',
+};
+const CASUAL_TASK: RewriteTask = {
+  prompt: 'Kindly inform me when the class commences.',
+  faults: ['Kindly', 'inform me', 'commences'],
+  acceptedAnswers: ['Let me know when the class starts.'],
+  targetTone: 'casual',
+};
+
+describe('a fix', () => {
+  it.each([
+    ['case, spacing and punctuation', '  WE CAN’T discuss   the new budget on friday'],
+    ['a contraction', 'We cannot discuss the new budget on Friday.'],
+    ['a synonym', 'We can’t talk about the new budget on Friday.'],
+    ['a phrasal verb', 'We won’t be able to go over the new budget on Friday.'],
+    ['word order', 'On Friday we can’t discuss the new budget.'],
+  ])('is accepted when it differs by %s', async (_, answer) => {
+    expect(await gradeRewrite({ task: FIX_TASK, answer })).toEqual({ isCorrect: true, reason: null });
+  });
+
+  it.each([
+    ['is empty', ' ?! '],
+    ['is unchanged', 'we cannot discuss about the new budget on Friday'],
+    ['keeps the fault', 'Sadly we can’t discuss about the new budget on Friday.'],
+    ['swaps the fault for another', 'We can’t discuss on the new budget on Friday.'],
+    ['misspells a word', 'We can’t discuss the new budgit on Friday.'],
+    ['drops an article', 'We can’t discuss new budget on Friday.'],
+    ['has a wrong verb form', 'We are unable to talking about the new budget on Friday.'],
+    ['drops the negation', 'We can discuss the new budget on Friday.'],
+    ['changes the day', 'We can’t discuss the new budget on Monday.'],
+    ['changes the topic', 'We can’t discuss the new logo on Friday.'],
+    ['changes the action', 'We can’t approve the new budget on Friday.'],
+    ['uses an opposite', 'We can’t discuss the old budget on Friday.'],
+    ['scrambles the words', 'Budget the Friday discuss on we new cannot.'],
+    ['is in another language', 'No podemos hablar del presupuesto el viernes.'],
+  ])('is refused when it %s', async (_, answer) => {
+    expect(await gradeRewrite({ task: FIX_TASK, answer })).toMatchObject({ isCorrect: false });
+  });
+});
+
+describe('a tone shift', () => {
+  it.each([
+    [FORMAL_TASK, 'I would be grateful if you could amend the invoice.'],
+    [CASUAL_TASK, 'Hey, can you tell me when the lesson begins?'],
+  ])('is accepted in the learner’s own words (%#)', async (task, answer) => {
+    expect(await gradeRewrite({ task, answer })).toMatchObject({ isCorrect: true });
+  });
+
+  it('names slang that replaced other slang', async () => {
+    const verdict = await gradeRewrite({ task: FORMAL_TASK, answer: 'Fix the invoice, dude.' });
+
+    expect(verdict.reason).toBe('“dude” sounds too casual here.');
+  });
+
+  it('names a formal word that is left', async () => {
+    const verdict = await gradeRewrite({
+      task: CASUAL_TASK,
+      answer: 'Tell me when the class commences.',
+    });
+
+    expect(verdict.reason).toBe('“commences” sounds too formal here.');
+  });
+
+  it('is refused when the speaker and the listener trade places', async () => {
+    const verdict = await gradeRewrite({ task: FORMAL_TASK, answer: 'I will correct the invoice.' });
+
+    expect(verdict.isCorrect).toBe(false);
+  });
+});
