@@ -28,7 +28,9 @@ for (const { prompt, answer, isValid, kind } of records) {
   }
   const { isCorrect, reason } = await gradeRewrite({ task, answer });
   const isListed = matchAnswer(task, answer)?.isCorrect === true;
-  const group = isValid ? `valid, ${isListed ? 'in' : 'not in'} the accepted list` : `wrong, ${kind}`;
+  const group = isValid
+    ? `valid, ${isListed ? 'in' : 'not in'} the accepted list`
+    : `wrong, ${kind}`;
   results.push({ group, isGradedAsLabeled: isCorrect === isValid });
   if (isCorrect !== isValid) {
     console.log(`${group}: ${prompt} → ${answer} (${reason ?? 'accepted'})`);

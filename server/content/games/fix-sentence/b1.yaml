@@ -4,7 +4,7 @@
   sentence: Can we [discuss about] the budget tomorrow?
   corrections: [discuss, talk about, go over]
   explanation: “Discuss” takes no preposition. You discuss something, or you talk about it.
-  phrase: {term: talk something over, definition: to discuss something before you decide}
+  phrase: { term: talk something over, definition: to discuss something before you decide }
 
 - level: B1
   patternId: verbCollocation
@@ -12,7 +12,7 @@
   sentence: I [did a mistake] in the last question.
   corrections: [made a mistake, made an error]
   explanation: In English you “make” a mistake.
-  phrase: {term: make a mistake, definition: to do something wrong}
+  phrase: { term: make a mistake, definition: to do something wrong }
 
 - level: B1
   patternId: verbForm
@@ -20,7 +20,7 @@
   sentence: I [am agree] with your plan for the new website.
   corrections: [agree]
   explanation: “Agree” is a verb, so it needs no “am”.
-  phrase: {term: agree with, definition: to have the same opinion as}
+  phrase: { term: agree with, definition: to have the same opinion as }
 
 - level: B1
   patternId: uncountableNoun
@@ -28,7 +28,7 @@
   sentence: Could you send me [some informations] about the evening course?
   corrections: [some information, some details, information]
   explanation: “Information” has no plural. For one fact, say “a piece of information”.
-  phrase: {term: a piece of information, definition: one fact or detail}
+  phrase: { term: a piece of information, definition: one fact or detail }
 
 - level: B1
   patternId: tenseChoice
@@ -36,7 +36,7 @@
   sentence: I [live here since] three years.
   corrections: [have lived here for, have been living here for]
   explanation: For something that started in the past and continues, use “have lived”, with “for” and a length of time.
-  phrase: {term: for years, definition: during a long time}
+  phrase: { term: for years, definition: during a long time }
 
 - level: B1
   patternId: verbPreposition
@@ -44,7 +44,7 @@
   sentence: It [depends of] the weather on Saturday.
   corrections: [depends on, will depend on]
   explanation: “Depend” goes with “on”.
-  phrase: {term: depend on, definition: to be decided by}
+  phrase: { term: depend on, definition: to be decided by }
 
 - level: B1
   patternId: verbPattern
@@ -52,7 +52,7 @@
   sentence: Can you [explain me the problem] again?
   corrections: [explain the problem to me, explain the problem]
   explanation: You explain something “to” someone.
-  phrase: {term: explain something to someone, definition: to make something clear to a person}
+  phrase: { term: explain something to someone, definition: to make something clear to a person }
 
 - level: B1
   patternId: confusedWords
@@ -60,7 +60,7 @@
   sentence: Could you [borrow me] your charger for an hour?
   corrections: [lend me, let me borrow, let me use]
   explanation: The owner “lends” a thing. The other person “borrows” it.
-  phrase: {term: lend, definition: to give something for a short time}
+  phrase: { term: lend, definition: to give something for a short time }
 
 - level: B1
   patternId: gerundOrInfinitive
@@ -68,7 +68,7 @@
   sentence: I look [forward to meet] you next week.
   corrections: [forward to meeting, forward to seeing]
   explanation: After “look forward to”, use the -ing form.
-  phrase: {term: look forward to, definition: to feel happy about something that will happen}
+  phrase: { term: look forward to, definition: to feel happy about something that will happen }
 
 - level: B1
   patternId: literalTranslation
@@ -76,7 +76,7 @@
   sentence: My daughter [has six years] and loves school.
   corrections: [is six, is six years old]
   explanation: English gives age with “be”, not “have”.
-  phrase: {term: years old, definition: used after a number to give an age}
+  phrase: { term: years old, definition: used after a number to give an age }
 
 - level: B1
   patternId: verbCollocation
@@ -84,7 +84,7 @@
   sentence: Let’s [make a photo] in front of the castle.
   corrections: [take a photo, take a picture]
   explanation: You “take” a photo.
-  phrase: {term: take a photo, definition: to use a camera}
+  phrase: { term: take a photo, definition: to use a camera }
 
 - level: B1
   patternId: confusedWords
@@ -92,7 +92,7 @@
   sentence: Sorry, I [lost the bus] this morning.
   corrections: [missed the bus, missed my bus]
   explanation: If the bus leaves without you, you “miss” it.
-  phrase: {term: miss the bus, definition: to arrive too late for the bus}
+  phrase: { term: miss the bus, definition: to arrive too late for the bus }
 
 - level: B1
   patternId: comparison
@@ -100,7 +100,7 @@
   sentence: The second flat is [more cheaper] than the first one.
   corrections: [cheaper, less expensive]
   explanation: “Cheaper” is already a comparison, so it needs no “more”.
-  phrase: {term: far cheaper, definition: costing much less}
+  phrase: { term: far cheaper, definition: costing much less }
 
 - level: B1
   patternId: indirectQuestion
@@ -108,7 +108,7 @@
   sentence: Do you know where [is the meeting room]?
   corrections: [the meeting room is]
   explanation: After “Do you know”, the subject comes before the verb.
-  phrase: {term: do you happen to know, definition: a polite way to ask for information}
+  phrase: { term: do you happen to know, definition: a polite way to ask for information }
 
 - level: B1
   patternId: adjectivePreposition
@@ -116,7 +116,7 @@
   sentence: Maria is very [good in solving] problems.
   corrections: [good at solving, skilled at solving]
   explanation: You are good “at” an activity.
-  phrase: {term: good at, definition: able to do something well}
+  phrase: { term: good at, definition: able to do something well }
 
 - level: B1
   patternId: wordForm
@@ -124,7 +124,7 @@
   sentence: '[I was so boring] that I left the lecture early.'
   corrections: [I was so bored]
   explanation: “Bored” is how you feel. “Boring” describes the thing that causes it.
-  phrase: {term: bored stiff, definition: very bored}
+  phrase: { term: bored stiff, definition: very bored }
 
 - level: B1
   patternId: subjectVerbAgreement
@@ -132,7 +132,7 @@
   sentence: The [people in my team is] very friendly.
   corrections: [people in my team are, people on my team are]
   explanation: “People” is plural, so it takes “are”.
-  phrase: {term: easy to get on with, definition: friendly and relaxed}
+  phrase: { term: easy to get on with, definition: friendly and relaxed }
 
 - level: B1
   patternId: confusedWords
@@ -140,7 +140,7 @@
   sentence: She [said me] that the shop closes at six.
   corrections: [told me, said, said to me]
   explanation: You “tell” a person. You “say” something.
-  phrase: {term: tell someone that, definition: to give a person information}
+  phrase: { term: tell someone that, definition: to give a person information }
 
 - level: B1
   patternId: verbPreposition
@@ -148,7 +148,7 @@
   sentence: I am [waiting you] outside the station.
   corrections: [waiting for you]
   explanation: You wait “for” someone.
-  phrase: {term: wait for, definition: to stay until someone or something comes}
+  phrase: { term: wait for, definition: to stay until someone or something comes }
 
 - level: B1
   patternId: tenseChoice
@@ -156,7 +156,7 @@
   sentence: I [have sent] the invoice to the client yesterday.
   corrections: [sent, emailed]
   explanation: With a finished time such as “yesterday”, use the past simple.
-  phrase: {term: send an invoice, definition: to ask for payment in writing}
+  phrase: { term: send an invoice, definition: to ask for payment in writing }
 
 - level: B1
   patternId: conditional
@@ -164,7 +164,7 @@
   sentence: I will call you when I [will arrive] at the library.
   corrections: [arrive, am]
   explanation: After “when”, use the present tense for the future.
-  phrase: {term: as soon as, definition: immediately after}
+  phrase: { term: as soon as, definition: immediately after }
 
 - level: B1
   patternId: verbCollocation
@@ -172,4 +172,4 @@
   sentence: We are [making a party] for Anna on Friday.
   corrections: [having a party, throwing a party, organising a party]
   explanation: You “have” or “throw” a party.
-  phrase: {term: throw a party, definition: to organise a party}
+  phrase: { term: throw a party, definition: to organise a party }

@@ -4,7 +4,7 @@
   sentence: We [made a research] on how customers use the app.
   corrections: [did some research, did research, carried out research, conducted a study]
   explanation: You “do” or “carry out” research, and the word is uncountable.
-  phrase: {term: carry out research, definition: to study a subject carefully}
+  phrase: { term: carry out research, definition: to study a subject carefully }
 
 - level: B2
   patternId: verbPattern
@@ -12,7 +12,7 @@
   sentence: I [suggest you to talk] to the finance team first.
   corrections: [suggest that you talk, suggest you talk, suggest talking, advise you to talk]
   explanation: “Suggest” takes “that” or an -ing form, never a person and “to”.
-  phrase: {term: I suggest, definition: used to offer an idea politely}
+  phrase: { term: I suggest, definition: used to offer an idea politely }
 
 - level: B2
   patternId: falseFriend
@@ -20,7 +20,7 @@
   sentence: I am [actually] working on two projects, but that will change in May.
   corrections: [currently, now]
   explanation: “Actually” means in fact. For the present time, say “currently”.
-  phrase: {term: currently, definition: at the present time}
+  phrase: { term: currently, definition: at the present time }
 
 - level: B2
   patternId: linkingWord
@@ -28,7 +28,7 @@
   sentence: '[Despite of] the delay, the client was happy with the result.'
   corrections: [Despite, In spite of]
   explanation: It is “despite” or “in spite of”, never a mix of the two.
-  phrase: {term: in spite of, definition: without being stopped by}
+  phrase: { term: in spite of, definition: without being stopped by }
 
 - level: B2
   patternId: confusedWords
@@ -36,7 +36,7 @@
   sentence: Please send me your comments [until Thursday].
   corrections: [by Thursday, no later than Thursday]
   explanation: “By” gives a deadline. “Until” says how long something continues.
-  phrase: {term: no later than, definition: at or before a time}
+  phrase: { term: no later than, definition: at or before a time }
 
 - level: B2
   patternId: falseFriend
@@ -44,7 +44,7 @@
   sentence: I could not [assist to] the conference because I was ill.
   corrections: [attend, go to, make it to]
   explanation: “Assist” means help. To be present is to “attend”.
-  phrase: {term: attend, definition: to be present at an event}
+  phrase: { term: attend, definition: to be present at an event }
 
 - level: B2
   patternId: gerundOrInfinitive
@@ -52,7 +52,7 @@
   sentence: I am not [used to work] from home every day.
   corrections: [used to working, accustomed to working]
   explanation: “Be used to” takes the -ing form.
-  phrase: {term: be used to, definition: to find something normal through experience}
+  phrase: { term: be used to, definition: to find something normal through experience }
 
 - level: B2
   patternId: uncountableNoun
@@ -60,7 +60,7 @@
   sentence: Thank you for [all the feedbacks] on my first chapter.
   corrections: [all the feedback, all your feedback, all the comments]
   explanation: “Feedback” is uncountable, so it has no plural.
-  phrase: {term: give feedback, definition: to say how good someone’s work is}
+  phrase: { term: give feedback, definition: to say how good someone’s work is }
 
 - level: B2
   patternId: adjectiveCollocation
@@ -68,7 +68,7 @@
   sentence: The driver was delayed by [strong traffic] near the airport.
   corrections: [heavy traffic, bad traffic, traffic]
   explanation: Traffic is “heavy” or “light”.
-  phrase: {term: heavy traffic, definition: many vehicles moving slowly}
+  phrase: { term: heavy traffic, definition: many vehicles moving slowly }
 
 - level: B2
   patternId: conditional
@@ -76,7 +76,7 @@
   sentence: If we [would have known] about the bug, we would have delayed the launch.
   corrections: [had known]
   explanation: The “if” part of a past condition takes “had”, not “would have”.
-  phrase: {term: if we had known, definition: used to imagine a different past}
+  phrase: { term: if we had known, definition: used to imagine a different past }
 
 - level: B2
   patternId: confusedWords
@@ -84,15 +84,16 @@
   sentence: Please [remember me to] book the room for Monday.
   corrections: [remind me to]
   explanation: You “remind” someone else. You “remember” by yourself.
-  phrase: {term: remind someone to, definition: to help a person remember a task}
+  phrase: { term: remind someone to, definition: to help a person remember a task }
 
 - level: B2
   patternId: verbPattern
   situation: You describe a new feature.
   sentence: The update [allows to export] reports as spreadsheets.
-  corrections: [allows you to export, allows users to export, lets you export, makes it possible to export]
+  corrections:
+    [allows you to export, allows users to export, lets you export, makes it possible to export]
   explanation: “Allow” needs a person before “to”.
-  phrase: {term: allow someone to, definition: to make something possible for a person}
+  phrase: { term: allow someone to, definition: to make something possible for a person }
 
 - level: B2
   patternId: literalTranslation
@@ -100,7 +101,7 @@
   sentence: '[We are five] in the design team.'
   corrections: [There are five of us, There are five people, We have five people]
   explanation: To count a group that includes you, say “there are five of us”.
-  phrase: {term: there are five of us, definition: our group has five people}
+  phrase: { term: there are five of us, definition: our group has five people }
 
 - level: B2
   patternId: nounPreposition
@@ -108,7 +109,7 @@
   sentence: There was a sharp [increase of sales] in March.
   corrections: [increase in sales, rise in sales]
   explanation: An increase is “in” the thing that grows and “of” the amount.
-  phrase: {term: a sharp increase in, definition: 'a sudden, large rise in'}
+  phrase: { term: a sharp increase in, definition: 'a sudden, large rise in' }
 
 - level: B2
   patternId: stativeVerb
@@ -116,7 +117,7 @@
   sentence: I [am knowing] Daniel since university.
   corrections: [have known]
   explanation: “Know” is rarely continuous, and “since” needs the present perfect.
-  phrase: {term: go back a long way, definition: to have known each other for a long time}
+  phrase: { term: go back a long way, definition: to have known each other for a long time }
 
 - level: B2
   patternId: verbCollocation
@@ -124,7 +125,7 @@
   sentence: You should [put attention to] the details in the contract.
   corrections: [pay attention to, pay close attention to, focus on]
   explanation: You “pay” attention.
-  phrase: {term: pay attention to, definition: to watch or read carefully}
+  phrase: { term: pay attention to, definition: to watch or read carefully }
 
 - level: B2
   patternId: confusedWords
@@ -132,7 +133,7 @@
   sentence: The landlord plans to [rise the rent] in January.
   corrections: [raise the rent, increase the rent, put up the rent]
   explanation: Things “rise” by themselves. Someone “raises” them.
-  phrase: {term: raise the rent, definition: to ask for more rent}
+  phrase: { term: raise the rent, definition: to ask for more rent }
 
 - level: B2
   patternId: passiveVoice
@@ -140,7 +141,7 @@
   sentence: The outage [was happened] during the night.
   corrections: [happened, occurred, took place]
   explanation: “Happen” has no object, so it has no passive.
-  phrase: {term: take place, definition: to happen}
+  phrase: { term: take place, definition: to happen }
 
 - level: B2
   patternId: falseFriend
@@ -148,7 +149,7 @@
   sentence: Is there [a possibility to pay] in three instalments?
   corrections: [an option to pay, any way to pay, a way to pay]
   explanation: For something that you are allowed to do, use “option” or “way”.
-  phrase: {term: pay in instalments, definition: to pay in several smaller parts}
+  phrase: { term: pay in instalments, definition: to pay in several smaller parts }
 
 - level: B2
   patternId: linkingWord
@@ -156,4 +157,4 @@
   sentence: Although the sample was [small, but the] results were clear.
   corrections: ['small, the']
   explanation: Use “although” or “but”, not both.
-  phrase: {term: even though, definition: despite the fact that}
+  phrase: { term: even though, definition: despite the fact that }

@@ -6,7 +6,7 @@
     - We have not yet received your payment. Could you please send it as soon as possible?
     - Your payment is still outstanding, so please transfer the money promptly.
   explanation: Saying what you have not received avoids blame.
-  phrase: {term: outstanding, definition: not yet paid}
+  phrase: { term: outstanding, definition: not yet paid }
 
 - level: B1
   targetTone: formal
@@ -16,7 +16,7 @@
     - This kettle is faulty, and I would like a refund.
     - I am not satisfied with this kettle and would like to request a refund.
   explanation: “Faulty” and “refund” are the words that shops act on.
-  phrase: {term: request a refund, definition: to ask for your money back}
+  phrase: { term: request a refund, definition: to ask for your money back }
 
 - level: B1
   targetTone: formal
@@ -26,7 +26,7 @@
     - I am unwell, so I will not be able to come to work today.
     - I am feeling ill and will be absent from work today.
   explanation: “Unwell” says enough without details.
-  phrase: {term: feel unwell, definition: to feel ill}
+  phrase: { term: feel unwell, definition: to feel ill }
 
 - level: B1
   targetTone: formal
@@ -36,7 +36,7 @@
     - Your music is rather loud. Would you mind lowering the volume?
     - Could you please lower the volume of your music, as it is disturbing me?
   explanation: “Would you mind” makes a complaint easy to accept.
-  phrase: {term: lower the volume, definition: to make a sound quieter}
+  phrase: { term: lower the volume, definition: to make a sound quieter }
 
 - level: B1
   targetTone: formal
@@ -46,7 +46,7 @@
     - I apologise for missing our call this morning.
     - I am very sorry that I forgot our call this morning.
   explanation: Apologise first and keep it short.
-  phrase: {term: miss a call, definition: to not be there for a call}
+  phrase: { term: miss a call, definition: to not be there for a call }
 
 - level: B1
   targetTone: formal
@@ -56,7 +56,7 @@
     - Would it be possible to take Friday off? I have a personal matter to deal with.
     - May I take Friday off, as I have some personal commitments?
   explanation: Ask for leave instead of announcing it.
-  phrase: {term: a personal matter, definition: something private}
+  phrase: { term: a personal matter, definition: something private }
 
 - level: B1
   targetTone: casual
@@ -66,7 +66,7 @@
     - Just a reminder, you still owe me twenty pounds.
     - Hey, don’t forget the twenty pounds you owe me.
   explanation: “Just a reminder” keeps it light.
-  phrase: {term: just a reminder, definition: a gentle way to mention something again}
+  phrase: { term: just a reminder, definition: a gentle way to mention something again }
 
 - level: B1
   targetTone: casual
@@ -76,7 +76,7 @@
     - Sorry, I’ve got to cancel our tennis match.
     - Sorry, I can’t make our tennis game.
   explanation: “Regret to inform you” sounds like very bad news.
-  phrase: {term: call something off, definition: to cancel something}
+  phrase: { term: call something off, definition: to cancel something }
 
 - level: B1
   targetTone: casual
@@ -86,7 +86,7 @@
     - I’m so sorry I broke your mug.
     - Really sorry about your mug!
   explanation: “So sorry” sounds more sincere to a friend than formal words.
-  phrase: {term: so sorry, definition: very sorry}
+  phrase: { term: so sorry, definition: very sorry }
 
 - level: B1
   targetTone: casual
@@ -96,7 +96,7 @@
     - Could you clean the kitchen?
     - Any chance you can tidy up the kitchen?
   explanation: A short question sounds like an equal, not an official.
-  phrase: {term: tidy up, definition: to make a place neat}
+  phrase: { term: tidy up, definition: to make a place neat }
 
 - level: B2
   targetTone: formal
@@ -106,7 +106,7 @@
     - Thank you for the offer, but I have accepted another position.
     - I appreciate the offer, but I must decline, as I have found a more suitable role.
   explanation: Thank them, and leave out the comparison.
-  phrase: {term: decline an offer, definition: to say no politely}
+  phrase: { term: decline an offer, definition: to say no politely }
 
 - level: B2
   targetTone: formal
@@ -116,7 +116,7 @@
     - I would like to discuss an increase in my salary.
     - I believe that I deserve a significantly higher salary.
   explanation: Asking to discuss it opens a conversation.
-  phrase: {term: a salary review, definition: a talk about changing your pay}
+  phrase: { term: a salary review, definition: a talk about changing your pay }
 
 - level: B2
   targetTone: formal
@@ -126,7 +126,7 @@
     - Have you had a chance to read my proposal?
     - I was wondering whether you have been able to review my proposal.
   explanation: “Have you had a chance” assumes that they are busy, not careless.
-  phrase: {term: have you had a chance to, definition: a polite way to ask if something is done}
+  phrase: { term: have you had a chance to, definition: a polite way to ask if something is done }
 
 - level: B2
   targetTone: formal
@@ -137,7 +137,7 @@
     - I believe there is an error in your numbers.
     - Your figures do not appear to be accurate.
   explanation: “May be” gives the other person room to check.
-  phrase: {term: I believe, definition: a soft way to state a fact}
+  phrase: { term: I believe, definition: a soft way to state a fact }
 
 - level: B2
   targetTone: formal
@@ -147,7 +147,7 @@
     - I will be leaving the company at the end of March.
     - I am writing to resign from my position at the end of March.
   explanation: A resignation states the fact and the date.
-  phrase: {term: hand in your notice, definition: to say formally that you will leave a job}
+  phrase: { term: hand in your notice, definition: to say formally that you will leave a job }
 
 - level: B2
   targetTone: formal
@@ -157,7 +157,7 @@
     - Could you explain why I received such a low grade for my essay?
     - I would appreciate some feedback on the low mark for my essay.
   explanation: Asking for feedback shows that you want to improve.
-  phrase: {term: I would appreciate, definition: a polite way to ask for something}
+  phrase: { term: I would appreciate, definition: a polite way to ask for something }
 
 - level: B2
   targetTone: casual
@@ -167,7 +167,7 @@
     - Any thoughts on the logo yet?
     - Just checking in, I’m still waiting to hear back about the logo.
   explanation: “Any thoughts on” nudges without pressure.
-  phrase: {term: any thoughts on, definition: used to ask for an opinion}
+  phrase: { term: any thoughts on, definition: used to ask for an opinion }
 
 - level: B2
   targetTone: casual
@@ -177,7 +177,7 @@
     - I can’t take on another task right now.
     - Sorry, I’ve got too much on for another task at the moment.
   explanation: “Take on” and “right now” are the spoken forms.
-  phrase: {term: take on, definition: to accept work}
+  phrase: { term: take on, definition: to accept work }
 
 - level: B2
   targetTone: casual
@@ -187,7 +187,7 @@
     - I’m really sorry about what I said yesterday.
     - I feel bad about the things I said yesterday.
   explanation: Plain words make an apology personal.
-  phrase: {term: feel bad about, definition: to be sorry for}
+  phrase: { term: feel bad about, definition: to be sorry for }
 
 - level: B2
   targetTone: casual
@@ -197,7 +197,7 @@
     - Heads up, there’s a mistake in the title.
     - Just spotted a little typo in the title.
   explanation: “Heads up” flags a problem in a helpful way.
-  phrase: {term: heads up, definition: a friendly warning}
+  phrase: { term: heads up, definition: a friendly warning }
 
 - level: C1
   targetTone: formal
@@ -207,7 +207,7 @@
     - That feature is outside the agreed scope, so there would be an additional charge.
     - As that feature was not included in our agreement, it will cost extra.
   explanation: “Outside the agreed scope” points to the contract, not the person.
-  phrase: {term: outside the scope, definition: not part of the agreed work}
+  phrase: { term: outside the scope, definition: not part of the agreed work }
 
 - level: C1
   targetTone: formal
@@ -217,7 +217,7 @@
     - I am disappointed that your support team has not given me a clear answer.
     - I am dissatisfied with the repeated delays from your support team.
   explanation: “Disappointed” is strong in a formal complaint.
-  phrase: {term: dissatisfied with, definition: not happy with}
+  phrase: { term: dissatisfied with, definition: not happy with }
 
 - level: C1
   targetTone: formal
@@ -227,7 +227,7 @@
     - The reviewer may have misunderstood the purpose of our experiment.
     - We believe the reviewer has misinterpreted the aim of our experiment.
   explanation: “May have misunderstood” disagrees without insult.
-  phrase: {term: may have misunderstood, definition: a polite way to say that someone is wrong}
+  phrase: { term: may have misunderstood, definition: a polite way to say that someone is wrong }
 
 - level: C1
   targetTone: formal
@@ -237,7 +237,7 @@
     - The launch will be delayed owing to an error by our supplier.
     - Unfortunately, we must postpone the launch because of a problem with our supplier.
   explanation: The passive keeps the focus on the delay.
-  phrase: {term: be delayed, definition: to happen later than planned}
+  phrase: { term: be delayed, definition: to happen later than planned }
 
 - level: C1
   targetTone: formal
@@ -247,7 +247,7 @@
     - We have decided not to renew our contract with your agency.
     - We will no longer be working with your agency and do not intend to renew.
   explanation: “We have decided” is final and courteous.
-  phrase: {term: renew a contract, definition: to continue an agreement}
+  phrase: { term: renew a contract, definition: to continue an agreement }
 
 - level: C1
   targetTone: formal
@@ -257,7 +257,7 @@
     - I am concerned that Tom presented my idea as his own and received the credit.
     - Tom used my idea without acknowledging my contribution.
   explanation: “I am concerned that” raises a complaint calmly.
-  phrase: {term: acknowledge a contribution, definition: to say who helped}
+  phrase: { term: acknowledge a contribution, definition: to say who helped }
 
 - level: C1
   targetTone: casual
@@ -267,7 +267,7 @@
     - I see the pricing a bit differently.
     - Hmm, I don’t really agree about the pricing.
   explanation: “I see it differently” disagrees without a fight.
-  phrase: {term: see it differently, definition: to have another opinion}
+  phrase: { term: see it differently, definition: to have another opinion }
 
 - level: C1
   targetTone: casual
@@ -278,7 +278,7 @@
     - My bad, I missed that in the budget.
     - That budget slip-up was my fault.
   explanation: “That’s on me” accepts blame in a relaxed way.
-  phrase: {term: that’s on me, definition: it is my fault}
+  phrase: { term: that’s on me, definition: it is my fault }
 
 - level: C1
   targetTone: casual
@@ -288,7 +288,7 @@
     - Is it OK if I keep your book for another week?
     - Can you wait one more week for your book?
   explanation: “Is it OK if” is the everyday way to ask.
-  phrase: {term: is it OK if, definition: used to ask permission}
+  phrase: { term: is it OK if, definition: used to ask permission }
 
 - level: C1
   targetTone: casual
@@ -299,4 +299,4 @@
     - Maybe hold off on replying for a bit.
     - Take your time before you answer.
   explanation: “Hold off” is friendly advice to wait.
-  phrase: {term: hold off, definition: to wait before doing something}
+  phrase: { term: hold off, definition: to wait before doing something }

@@ -4,7 +4,7 @@
   sentence: These results [shed light on] how memory works.
   distractors: [pour lamp on, drop light at]
   explanation: Research “sheds light on” a question.
-  phrase: {term: shed light on, definition: to help to explain}
+  phrase: { term: shed light on, definition: to help to explain }
 
 - level: C1
   patternId: verbCollocation
@@ -12,7 +12,7 @@
   sentence: We need to [strike a balance] between speed and safety.
   distractors: [beat a balance, knock a balance]
   explanation: You “strike” a balance.
-  phrase: {term: strike a balance, definition: to give two things fair weight}
+  phrase: { term: strike a balance, definition: to give two things fair weight }
 
 - level: C1
   patternId: adjectiveCollocation
@@ -20,7 +20,7 @@
   sentence: The [vast majority] of users never change the settings.
   distractors: [giant majority, wide most]
   explanation: “Majority” goes with “vast” or “overwhelming”.
-  phrase: {term: the vast majority, definition: nearly all}
+  phrase: { term: the vast majority, definition: nearly all }
 
 - level: C1
   patternId: verbCollocation
@@ -28,7 +28,7 @@
   sentence: The new data [casts doubt on] their conclusion.
   distractors: [tosses doubt at, makes doubt to]
   explanation: Evidence “casts doubt on” a claim.
-  phrase: {term: cast doubt on, definition: to make something seem uncertain}
+  phrase: { term: cast doubt on, definition: to make something seem uncertain }
 
 - level: C1
   patternId: verbCollocation
@@ -36,7 +36,7 @@
   sentence: Rising costs [pose a threat] to small firms.
   distractors: [put a threat, do a threat]
   explanation: Something dangerous “poses” a threat.
-  phrase: {term: pose a threat, definition: to be a danger}
+  phrase: { term: pose a threat, definition: to be a danger }
 
 - level: C1
   patternId: fixedExpression
@@ -44,7 +44,7 @@
   sentence: With legal matters, I’d [err on the side of] caution.
   distractors: [mistake on the side of, err at the part of]
   explanation: “Err on the side of caution” means to choose the safer option.
-  phrase: {term: err on the side of caution, definition: to be more careful than may be needed}
+  phrase: { term: err on the side of caution, definition: to be more careful than may be needed }
 
 - level: C1
   patternId: verbCollocation
@@ -52,7 +52,7 @@
   sentence: A refund now would [set a precedent].
   distractors: [put a precedent, place a precedent]
   explanation: A decision “sets” a precedent for later ones.
-  phrase: {term: set a precedent, definition: to become an example for later cases}
+  phrase: { term: set a precedent, definition: to become an example for later cases }
 
 - level: C1
   patternId: adjectiveCollocation
@@ -60,7 +60,7 @@
   sentence: The north is booming, in [stark contrast] to the south.
   distractors: [bare contrast, stiff contrast]
   explanation: A very clear contrast is “stark” or “sharp”.
-  phrase: {term: in stark contrast to, definition: very different from}
+  phrase: { term: in stark contrast to, definition: very different from }
 
 - level: C1
   patternId: verbCollocation
@@ -68,7 +68,7 @@
   sentence: Her work [paved the way] for modern vaccines.
   distractors: [tiled the way, floored the road]
   explanation: Early work “paves the way” for later work.
-  phrase: {term: pave the way for, definition: to make something possible later}
+  phrase: { term: pave the way for, definition: to make something possible later }
 
 - level: C1
   patternId: fixedExpression
@@ -76,7 +76,7 @@
   sentence: Let’s give him the [benefit of the doubt].
   distractors: [profit of the doubt, advantage of the doubt]
   explanation: You give someone “the benefit of the doubt” when you choose to believe them.
-  phrase: {term: the benefit of the doubt, definition: trust when you are not sure}
+  phrase: { term: the benefit of the doubt, definition: trust when you are not sure }
 
 - level: C1
   patternId: verbCollocation
@@ -84,7 +84,7 @@
   sentence: Our investment is starting to [bear fruit].
   distractors: [carry fruit, wear fruit]
   explanation: Effort that succeeds “bears fruit”.
-  phrase: {term: bear fruit, definition: to produce good results}
+  phrase: { term: bear fruit, definition: to produce good results }
 
 - level: C1
   patternId: adjectiveCollocation
@@ -92,7 +92,7 @@
   sentence: He has a [vested interest] in the sale.
   distractors: [dressed interest, vesting interest]
   explanation: A “vested interest” is a personal reason to want a result.
-  phrase: {term: a vested interest, definition: a personal reason for wanting something}
+  phrase: { term: a vested interest, definition: a personal reason for wanting something }
 
 - level: C1
   patternId: verbCollocation
@@ -100,7 +100,7 @@
   sentence: The long hours are [taking their toll] on the team.
   distractors: [making their toll, charging their fee]
   explanation: Something harmful “takes its toll” over time.
-  phrase: {term: take its toll, definition: to cause harm slowly}
+  phrase: { term: take its toll, definition: to cause harm slowly }
 
 - level: C1
   patternId: fixedExpression
@@ -108,7 +108,7 @@
   sentence: The result was a [foregone conclusion].
   distractors: [forgotten conclusion, beforehand conclusion]
   explanation: A “foregone conclusion” is certain before it happens.
-  phrase: {term: a foregone conclusion, definition: a result that is certain in advance}
+  phrase: { term: a foregone conclusion, definition: a result that is certain in advance }
 
 - level: C1
   patternId: verbCollocation
@@ -116,7 +116,7 @@
   sentence: The programme [bridges the gap] between theory and practice.
   distractors: [tunnels the gap, bridges the hole]
   explanation: You “bridge the gap” between two things.
-  phrase: {term: bridge the gap, definition: to connect two different things}
+  phrase: { term: bridge the gap, definition: to connect two different things }
 
 - level: C1
   patternId: adjectiveCollocation
@@ -124,7 +124,7 @@
   sentence: We are [acutely aware] of the delays.
   distractors: [pointedly aware, heavily aware]
   explanation: “Aware” goes with “acutely”, “keenly” or “well”.
-  phrase: {term: acutely aware, definition: very conscious of a problem}
+  phrase: { term: acutely aware, definition: very conscious of a problem }
 
 - level: C1
   patternId: verbCollocation
@@ -132,7 +132,7 @@
   sentence: Taxpayers will have to [foot the bill].
   distractors: [leg the bill, toe the bill]
   explanation: Whoever “foots the bill” pays, often unwillingly.
-  phrase: {term: foot the bill, definition: to pay for something expensive}
+  phrase: { term: foot the bill, definition: to pay for something expensive }
 
 - level: C1
   patternId: fixedExpression
@@ -140,7 +140,7 @@
   sentence: The theory doesn’t [stand up to scrutiny].
   distractors: [rise up to scrutiny, stand on for scrutiny]
   explanation: A sound idea “stands up to scrutiny”.
-  phrase: {term: stand up to scrutiny, definition: to still seem right after careful checking}
+  phrase: { term: stand up to scrutiny, definition: to still seem right after careful checking }
 
 - level: C1
   patternId: verbCollocation
@@ -148,7 +148,7 @@
   sentence: This year we will [lay the groundwork] for expansion.
   distractors: [lie the groundwork, lay the floorwork]
   explanation: You “lay” the groundwork.
-  phrase: {term: lay the groundwork, definition: to do the early preparation}
+  phrase: { term: lay the groundwork, definition: to do the early preparation }
 
 - level: C1
   patternId: fixedExpression
@@ -156,4 +156,4 @@
   sentence: '[To all intents and purposes], the migration is complete.'
   distractors: [To all intensive purposes, At all intents and aims]
   explanation: The fixed phrase is “to all intents and purposes”.
-  phrase: {term: to all intents and purposes, definition: in every way that matters}
+  phrase: { term: to all intents and purposes, definition: in every way that matters }

@@ -6,7 +6,7 @@
     - Could you please call me about the order tomorrow?
     - I would be grateful if you could telephone me tomorrow regarding the order.
   explanation: “Could you please” turns an order into a request.
-  phrase: {term: could you please, definition: a polite way to ask for something}
+  phrase: { term: could you please, definition: a polite way to ask for something }
 
 - level: B1
   targetTone: formal
@@ -16,7 +16,7 @@
     - Thank you very much for your help with my essay.
     - I really appreciate your assistance with my essay.
   explanation: “Thank you very much” and “I appreciate” suit a teacher or a manager.
-  phrase: {term: I appreciate, definition: I am thankful for}
+  phrase: { term: I appreciate, definition: I am thankful for }
 
 - level: B1
   targetTone: formal
@@ -26,7 +26,7 @@
     - I am afraid I will be slightly late for the meeting.
     - I apologise, but I will arrive a little late for the meeting.
   explanation: “Gonna” is for speech. “I am afraid” introduces bad news politely.
-  phrase: {term: I am afraid, definition: a polite way to give bad news}
+  phrase: { term: I am afraid, definition: a polite way to give bad news }
 
 - level: B1
   targetTone: formal
@@ -36,7 +36,7 @@
     - I would like to book a room for two nights.
     - Could I please reserve a room for two nights?
   explanation: “I would like” is the polite form of “I want”.
-  phrase: {term: I would like, definition: a polite way to say what you want}
+  phrase: { term: I would like, definition: a polite way to say what you want }
 
 - level: B1
   targetTone: formal
@@ -46,7 +46,7 @@
     - I apologise for sending you the wrong file.
     - I am sorry, I sent you the incorrect file by mistake.
   explanation: “My bad” is slang. With a customer, apologise in full.
-  phrase: {term: I apologise for, definition: a formal way to say sorry}
+  phrase: { term: I apologise for, definition: a formal way to say sorry }
 
 - level: B1
   targetTone: formal
@@ -56,7 +56,7 @@
     - The heating is broken. Could you please come and repair it?
     - The heating is not working, so could you please arrange a repair?
   explanation: Name the problem in neutral words, then ask.
-  phrase: {term: arrange a repair, definition: to organise for something to be fixed}
+  phrase: { term: arrange a repair, definition: to organise for something to be fixed }
 
 - level: B1
   targetTone: formal
@@ -67,7 +67,7 @@
     - Yes, Tuesday would be convenient for me.
     - Tuesday works well for me, thank you.
   explanation: “Suits me” and “is convenient” accept a time politely.
-  phrase: {term: suit someone, definition: to be a good time for a person}
+  phrase: { term: suit someone, definition: to be a good time for a person }
 
 - level: B1
   targetTone: formal
@@ -77,7 +77,7 @@
     - I am afraid I do not understand this homework.
     - I am having difficulty understanding this assignment.
   explanation: “Get” for “understand” and “stuff” are both casual.
-  phrase: {term: have difficulty, definition: to find something hard}
+  phrase: { term: have difficulty, definition: to find something hard }
 
 - level: B1
   targetTone: formal
@@ -87,7 +87,7 @@
     - I do not know the price, but I will ask my manager.
     - I am not sure of the price, so I will check with my manager.
   explanation: “I am not sure” and “check with” sound professional.
-  phrase: {term: check with, definition: to ask someone who knows}
+  phrase: { term: check with, definition: to ask someone who knows }
 
 - level: B1
   targetTone: formal
@@ -97,7 +97,7 @@
     - Please wait a moment, Ms Lee is on the phone.
     - Would you mind waiting a moment? Ms Lee is on a call.
   explanation: “A moment” is the polite version of “a sec”.
-  phrase: {term: would you mind, definition: a very polite way to ask}
+  phrase: { term: would you mind, definition: a very polite way to ask }
 
 - level: B1
   targetTone: formal
@@ -108,7 +108,7 @@
     - I would like to enquire about the course fees.
     - Could you please explain the course fees?
   explanation: “Enquire about” is a formal way to ask for information.
-  phrase: {term: enquire about, definition: to ask for information on}
+  phrase: { term: enquire about, definition: to ask for information on }
 
 - level: B1
   targetTone: formal
@@ -118,7 +118,7 @@
     - I am unable to come on Monday, so please cancel my appointment.
     - Unfortunately, I cannot attend on Monday. Could you please cancel my appointment?
   explanation: “Unable to attend” is the formal version of “can’t make it”.
-  phrase: {term: unable to attend, definition: not able to come}
+  phrase: { term: unable to attend, definition: not able to come }
 
 - level: B1
   targetTone: casual
@@ -129,7 +129,7 @@
     - Fancy having lunch with me today?
     - Want to grab lunch today?
   explanation: Between friends, “Do you want to” is friendly, not rude.
-  phrase: {term: grab lunch, definition: 'to have a quick, relaxed lunch'}
+  phrase: { term: grab lunch, definition: 'to have a quick, relaxed lunch' }
 
 - level: B1
   targetTone: casual
@@ -139,7 +139,7 @@
     - Just so you know, we need more milk.
     - Hey, we’re out of milk.
   explanation: “Just so you know” shares news without sounding like a letter.
-  phrase: {term: just so you know, definition: used to share a small piece of news}
+  phrase: { term: just so you know, definition: used to share a small piece of news }
 
 - level: B1
   targetTone: casual
@@ -149,7 +149,7 @@
     - Sorry I’m late!
     - Sorry for being late.
   explanation: A simple “sorry” is warmer between friends.
-  phrase: {term: sorry I’m late, definition: a friendly apology when you arrive}
+  phrase: { term: sorry I’m late, definition: a friendly apology when you arrive }
 
 - level: B1
   targetTone: casual
@@ -159,7 +159,7 @@
     - Thanks so much for the birthday present!
     - Thanks a lot, I love the birthday gift!
   explanation: “Thanks so much” is warm and natural in a family.
-  phrase: {term: thanks so much, definition: a warm way to say thank you}
+  phrase: { term: thanks so much, definition: a warm way to say thank you }
 
 - level: B1
   targetTone: casual
@@ -169,7 +169,7 @@
     - Let me know when the class starts.
     - Can you tell me when class begins?
   explanation: “Let me know” and “start” are the everyday words.
-  phrase: {term: let me know, definition: tell me}
+  phrase: { term: let me know, definition: tell me }
 
 - level: B1
   targetTone: casual
@@ -179,7 +179,7 @@
     - I bought a new bike to get to work.
     - I got a new bike for getting to work.
   explanation: In conversation people “buy” or “get” things.
-  phrase: {term: get to work, definition: to travel to your job}
+  phrase: { term: get to work, definition: to travel to your job }
 
 - level: B1
   targetTone: casual
@@ -189,7 +189,7 @@
     - Can you give me a hand with these boxes?
     - Can you help me with these boxes?
   explanation: “Give me a hand” is a friendly way to ask for help.
-  phrase: {term: give someone a hand, definition: to help someone}
+  phrase: { term: give someone a hand, definition: to help someone }
 
 - level: B1
   targetTone: casual
@@ -199,7 +199,7 @@
     - Sorry, I can’t make it to your party.
     - Sorry, I can’t come to your party.
   explanation: “Can’t make it” is the usual friendly way to say no.
-  phrase: {term: make it, definition: to be able to come}
+  phrase: { term: make it, definition: to be able to come }
 
 - level: B1
   targetTone: casual
@@ -209,7 +209,7 @@
     - I’ve got to go now, my train leaves soon.
     - I have to run, my train’s leaving in a bit.
   explanation: “I’ve got to go” is how people end a visit.
-  phrase: {term: I’ve got to go, definition: I need to leave}
+  phrase: { term: I’ve got to go, definition: I need to leave }
 
 - level: B1
   targetTone: casual
@@ -220,7 +220,7 @@
     - The movie was great!
     - I loved the film, it was so much fun.
   explanation: “Really liked” shows the same feeling in everyday words.
-  phrase: {term: so much fun, definition: very enjoyable}
+  phrase: { term: so much fun, definition: very enjoyable }
 
 - level: B1
   targetTone: casual
@@ -230,7 +230,7 @@
     - Where do you live?
     - So, whereabouts do you live?
   explanation: A direct question is natural in small talk.
-  phrase: {term: whereabouts, definition: in which area}
+  phrase: { term: whereabouts, definition: in which area }
 
 - level: B1
   targetTone: casual
@@ -240,4 +240,4 @@
     - Hope you feel better soon!
     - Get well soon!
   explanation: “Hope you feel better” is short and kind.
-  phrase: {term: get well soon, definition: said to someone who is ill}
+  phrase: { term: get well soon, definition: said to someone who is ill }

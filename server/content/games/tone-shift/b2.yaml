@@ -6,7 +6,7 @@
     - We made an error on the invoice, but we will correct it today.
     - We apologise for the mistake in the invoice and will resolve it today.
   explanation: “Error” and “correct” admit the problem calmly.
-  phrase: {term: correct an error, definition: to put a mistake right}
+  phrase: { term: correct an error, definition: to put a mistake right }
 
 - level: B2
   targetTone: formal
@@ -16,7 +16,7 @@
     - Would it be possible to submit my essay two days late?
     - May I request an extension of a few days for my essay?
   explanation: “Would it be possible” leaves room for a no.
-  phrase: {term: would it be possible, definition: a polite way to ask for a favour}
+  phrase: { term: would it be possible, definition: a polite way to ask for a favour }
 
 - level: B2
   targetTone: formal
@@ -26,7 +26,7 @@
     - Sales rose sharply after we launched the campaign.
     - Sales increased significantly following the start of the campaign.
   explanation: Reports use plain verbs such as “rise” and “launch” instead of idioms.
-  phrase: {term: rise sharply, definition: to increase quickly}
+  phrase: { term: rise sharply, definition: to increase quickly }
 
 - level: B2
   targetTone: formal
@@ -36,7 +36,7 @@
     - Could you give us an update on our delivery? We have been waiting for some time.
     - Could you please tell us where our delivery is, as we have been waiting a long time?
   explanation: Asking for an update gets an answer without blame.
-  phrase: {term: an update on, definition: the latest news about}
+  phrase: { term: an update on, definition: the latest news about }
 
 - level: B2
   targetTone: formal
@@ -46,7 +46,7 @@
     - Many children spend too much time online.
     - A large number of young people spend an excessive amount of time on the internet.
   explanation: Essays prefer “many” and “children”.
-  phrase: {term: a large number of, definition: many}
+  phrase: { term: a large number of, definition: many }
 
 - level: B2
   targetTone: formal
@@ -57,7 +57,7 @@
     - Unfortunately, it is not possible to complete the project by June.
     - It is unlikely that we can complete the project by June.
   explanation: “I am afraid” softens a firm no.
-  phrase: {term: not be able to, definition: a softer way to say cannot}
+  phrase: { term: not be able to, definition: a softer way to say cannot }
 
 - level: B2
   targetTone: formal
@@ -67,7 +67,7 @@
     - I am writing to ask whether you have received my application.
     - Could you please confirm that you received my application?
   explanation: “Confirm that you received” is standard in a follow-up.
-  phrase: {term: I am writing to, definition: used to open a formal email}
+  phrase: { term: I am writing to, definition: used to open a formal email }
 
 - level: B2
   targetTone: formal
@@ -77,7 +77,7 @@
     - We will investigate the problem and contact you on Friday.
     - We will look into the issue and get back to you on Friday.
   explanation: “Investigate” and “contact” reassure a customer.
-  phrase: {term: investigate, definition: to find out the facts about}
+  phrase: { term: investigate, definition: to find out the facts about }
 
 - level: B2
   targetTone: formal
@@ -88,7 +88,7 @@
     - I am afraid your quote is too expensive for us.
     - Your quotation is higher than we can afford.
   explanation: Mentioning your budget avoids criticising their price.
-  phrase: {term: exceed the budget, definition: to cost more than you planned}
+  phrase: { term: exceed the budget, definition: to cost more than you planned }
 
 - level: B2
   targetTone: casual
@@ -98,7 +98,7 @@
     - Here are the slides, have a look.
     - I’ve attached the slides for you to check out.
   explanation: “Here are” is all that a teammate needs.
-  phrase: {term: have a look, definition: to look at something quickly}
+  phrase: { term: have a look, definition: to look at something quickly }
 
 - level: B2
   targetTone: casual
@@ -108,7 +108,7 @@
     - I’ll try to finish the report by noon.
     - I’ll do my best to get the report done by noon.
   explanation: “I’ll try” and “get it done” are the everyday forms.
-  phrase: {term: get something done, definition: to finish a task}
+  phrase: { term: get something done, definition: to finish a task }
 
 - level: B2
   targetTone: casual
@@ -118,7 +118,7 @@
     - Can we move dinner to Sunday?
     - Any chance we could push our dinner back to Sunday?
   explanation: “Move” and “push back” are the spoken words for “postpone”.
-  phrase: {term: push back, definition: to move to a later time}
+  phrase: { term: push back, definition: to move to a later time }
 
 - level: B2
   targetTone: casual
@@ -129,7 +129,7 @@
     - Give me a shout if you need anything else.
     - Let me know if you need more help.
   explanation: “Give me a shout” offers help in a relaxed way.
-  phrase: {term: give someone a shout, definition: to contact someone}
+  phrase: { term: give someone a shout, definition: to contact someone }
 
 - level: B2
   targetTone: casual
@@ -140,7 +140,7 @@
     - I think you’re right about the new design.
     - I agree with you about the new design.
   explanation: “I’m with you” is an easy way to agree.
-  phrase: {term: I’m with you, definition: I agree}
+  phrase: { term: I’m with you, definition: I agree }
 
 - level: B2
   targetTone: casual
@@ -150,7 +150,7 @@
     - I’ve been really busy with my exams.
     - I’ve been swamped with exams.
   explanation: “Really busy” or “swamped” is what friends say.
-  phrase: {term: swamped, definition: having too much to do}
+  phrase: { term: swamped, definition: having too much to do }
 
 - level: B2
   targetTone: casual
@@ -161,7 +161,7 @@
     - I just noticed the dishwasher is broken.
     - Heads up, the dishwasher isn’t working.
   explanation: “Looks like” shares a discovery without sounding official.
-  phrase: {term: play up, definition: to stop working properly}
+  phrase: { term: play up, definition: to stop working properly }
 
 - level: B2
   targetTone: casual
@@ -171,7 +171,7 @@
     - Congrats on the new job!
     - Well done on getting your new job!
   explanation: “Congrats” is short and warm.
-  phrase: {term: congrats, definition: congratulations}
+  phrase: { term: congrats, definition: congratulations }
 
 - level: B2
   targetTone: casual
@@ -181,4 +181,4 @@
     - I’ll pay you back for the tickets as soon as I can.
     - I’ll give you the money for the tickets soon.
   explanation: Friends “pay each other back”.
-  phrase: {term: pay someone back, definition: to return money that you owe}
+  phrase: { term: pay someone back, definition: to return money that you owe }

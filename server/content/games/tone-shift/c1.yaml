@@ -6,7 +6,7 @@
     - The authors’ argument lacks coherence and the data is somewhat unreliable.
     - The authors’ argument is poorly organised and the data appears questionable.
   explanation: Academic criticism names the fault precisely and hedges a little.
-  phrase: {term: lack coherence, definition: to have parts that do not fit together}
+  phrase: { term: lack coherence, definition: to have parts that do not fit together }
 
 - level: C1
   targetTone: formal
@@ -17,7 +17,7 @@
     - We discontinued the project owing to its excessive costs.
     - We ended the project because it was consuming too much money.
   explanation: “Discontinue” and “owing to” keep the news factual.
-  phrase: {term: owing to, definition: because of}
+  phrase: { term: owing to, definition: because of }
 
 - level: C1
   targetTone: formal
@@ -27,7 +27,7 @@
     - As a rough estimate, we will need approximately two million to expand.
     - I estimate that we will require around two million for the expansion.
   explanation: “As a rough estimate” marks a guess without sounding careless.
-  phrase: {term: a rough estimate, definition: a figure that is not exact}
+  phrase: { term: a rough estimate, definition: a figure that is not exact }
 
 - level: C1
   targetTone: formal
@@ -37,7 +37,7 @@
     - I am not convinced that remote work reduces productivity.
     - I question the claim that remote work harms productivity.
   explanation: “I am not convinced” disagrees and invites evidence.
-  phrase: {term: I am not convinced, definition: I doubt it}
+  phrase: { term: I am not convinced, definition: I doubt it }
 
 - level: C1
   targetTone: formal
@@ -47,7 +47,7 @@
     - Your team did not complete the testing properly, which has left us in a difficult position.
     - There were shortcomings in your team’s testing, and we now face serious problems.
   explanation: Describing the effect is firmer than an idiom of blame.
-  phrase: {term: in a difficult position, definition: having a problem with no easy answer}
+  phrase: { term: in a difficult position, definition: having a problem with no easy answer }
 
 - level: C1
   targetTone: formal
@@ -58,7 +58,7 @@
     - Researchers have not yet established why the effect fades.
     - No one has determined why the effect disappears.
   explanation: “It remains unclear” is the standard way to name a gap in research.
-  phrase: {term: it remains unclear, definition: nobody knows yet}
+  phrase: { term: it remains unclear, definition: nobody knows yet }
 
 - level: C1
   targetTone: formal
@@ -68,7 +68,7 @@
     - I have a very heavy workload, so I will need to postpone the audit.
     - I am extremely busy at present, so the audit will have to be delayed.
   explanation: Giving your workload as the reason sounds responsible.
-  phrase: {term: a heavy workload, definition: a lot of work to do}
+  phrase: { term: a heavy workload, definition: a lot of work to do }
 
 - level: C1
   targetTone: formal
@@ -78,7 +78,7 @@
     - If you can reduce the price by ten percent, we would be happy to proceed.
     - We would accept the agreement with a ten percent discount.
   explanation: A condition with “would” keeps the offer open and polite.
-  phrase: {term: be happy to proceed, definition: to be ready to continue}
+  phrase: { term: be happy to proceed, definition: to be ready to continue }
 
 - level: C1
   targetTone: formal
@@ -88,7 +88,7 @@
     - Please note that we will discontinue the old payroll system in April.
     - Please be aware that the old payroll system will be replaced in April.
   explanation: “Please note” flags news in an announcement.
-  phrase: {term: please note, definition: used to draw attention to a fact}
+  phrase: { term: please note, definition: used to draw attention to a fact }
 
 - level: C1
   targetTone: casual
@@ -98,7 +98,7 @@
     - I’ve updated the contract like we discussed.
     - After our chat, I made those changes to the contract.
   explanation: “Like we discussed” links back without legal wording.
-  phrase: {term: like we discussed, definition: as we agreed when we talked}
+  phrase: { term: like we discussed, definition: as we agreed when we talked }
 
 - level: C1
   targetTone: casual
@@ -109,7 +109,7 @@
     - I’ve got a few doubts about the new schedule.
     - I’m a bit worried about the new schedule.
   explanation: “Not so sure about” is the everyday way to show doubt.
-  phrase: {term: not so sure about, definition: having doubts about}
+  phrase: { term: not so sure about, definition: having doubts about }
 
 - level: C1
   targetTone: casual
@@ -119,7 +119,7 @@
     - We still haven’t figured out what caused the crash.
     - We don’t know yet why it crashed.
   explanation: “Figure out” is the spoken form of “ascertain”.
-  phrase: {term: figure out, definition: to find the answer by thinking}
+  phrase: { term: figure out, definition: to find the answer by thinking }
 
 - level: C1
   targetTone: casual
@@ -130,7 +130,7 @@
     - Let me know if there’s any news.
     - Can you keep me in the loop?
   explanation: “Keep me posted” asks for updates in three words.
-  phrase: {term: keep someone posted, definition: to give someone the latest news}
+  phrase: { term: keep someone posted, definition: to give someone the latest news }
 
 - level: C1
   targetTone: casual
@@ -141,7 +141,7 @@
     - We had a really good trip even though the weather was awful.
     - Despite the rotten weather, the trip was a lot of fun.
   explanation: Two short clauses with “but” sound like speech.
-  phrase: {term: even though, definition: despite the fact that}
+  phrase: { term: even though, definition: despite the fact that }
 
 - level: C1
   targetTone: casual
@@ -151,7 +151,7 @@
     - You should think it over before you take the offer.
     - I’d sleep on it before saying yes to the offer.
   explanation: “Sleep on it” means to wait a day before you decide.
-  phrase: {term: sleep on it, definition: to wait until tomorrow before deciding}
+  phrase: { term: sleep on it, definition: to wait until tomorrow before deciding }
 
 - level: C1
   targetTone: casual
@@ -161,7 +161,7 @@
     - Let’s stop here and pick it up on Thursday.
     - How about we call it a day and meet again on Thursday?
   explanation: “Let’s” makes a suggestion among equals.
-  phrase: {term: call it a day, definition: to stop working for now}
+  phrase: { term: call it a day, definition: to stop working for now }
 
 - level: C1
   targetTone: casual
@@ -171,7 +171,7 @@
     - We’re spending way too much on takeaways.
     - We can’t keep spending this much money on takeaways.
   explanation: A verb such as “spend” is lighter than an abstract noun.
-  phrase: {term: way too much, definition: far more than is good}
+  phrase: { term: way too much, definition: far more than is good }
 
 - level: C1
   targetTone: casual
@@ -181,4 +181,4 @@
     - The mistake is no big deal, so don’t worry.
     - It’s just a tiny error, nothing to worry about.
   explanation: “No big deal” makes a problem feel small.
-  phrase: {term: no big deal, definition: not important}
+  phrase: { term: no big deal, definition: not important }

@@ -85,7 +85,10 @@ describe('the learner’s own sentence', () => {
   it('never reaches another learner', async () => {
     const { patternId } = await createLearnerWithMistakes();
 
-    const { items } = await startRound(await server.createLearner(), { game: 'fixSentence', patternId });
+    const { items } = await startRound(await server.createLearner(), {
+      game: 'fixSentence',
+      patternId,
+    });
 
     expect(items.map(({ source }) => source)).not.toContain('mistake');
   });
@@ -107,7 +110,9 @@ describe('a round on a pattern', () => {
   it('is refused for an unknown pattern', async () => {
     const learner = await server.createLearner();
 
-    const response = await learner.api.post('/ai/games').send({ game: 'fixSentence', patternId: 'x' });
+    const response = await learner.api
+      .post('/ai/games')
+      .send({ game: 'fixSentence', patternId: 'x' });
 
     expect(response.status).toBe(404);
   });

@@ -114,7 +114,9 @@ function calculateCost(
   // A word that is copied from the reference cannot also stand for another of its words.
   const newWording = {
     stems: new Set([...answer.stems].filter((stem) => !reference.stems.has(stem))),
-    concepts: answer.concepts.filter(({ stems }) => !stems.every((stem) => reference.stems.has(stem))),
+    concepts: answer.concepts.filter(
+      ({ stems }) => !stems.every((stem) => reference.stems.has(stem)),
+    ),
   };
   const lossCost = reference.concepts
     .filter((concept) => !concept.stems.some((stem) => answer.stems.has(stem)))

@@ -30,5 +30,10 @@ export const SYNONYM_GROUPS = readContentFile(
 
 export const OPPOSITES = readContentFile(
   'games/grading/opposites.yaml',
-  z.array(z.string().transform((line) => line.split(' / ')).pipe(z.tuple([wordListSchema, wordListSchema]))),
+  z.array(
+    z
+      .string()
+      .transform((line) => line.split(' / '))
+      .pipe(z.tuple([wordListSchema, wordListSchema])),
+  ),
 );

@@ -43,7 +43,10 @@ export function parseSentence(thesaurus: Thesaurus, text: string): ParsedSentenc
   const tokens = tokenizeText(words.replace(FORMULA, ''));
   const lemmas = new Set(tokens.flatMap(listLemmas));
   const concepts = tokens.flatMap((_, index) => createConcept(thesaurus, tokens, index) ?? []);
-  const stems = new Set([...[...lemmas].map(getStem), ...concepts.flatMap((concept) => concept.stems)]);
+  const stems = new Set([
+    ...[...lemmas].map(getStem),
+    ...concepts.flatMap((concept) => concept.stems),
+  ]);
   return { tokens, lemmas, stems, concepts };
 }
 

@@ -33,7 +33,10 @@ describe('a fix', () => {
     ['a phrasal verb', 'We won’t be able to go over the new budget on Friday.'],
     ['word order', 'On Friday we can’t discuss the new budget.'],
   ])('is accepted when it differs by %s', async (_, answer) => {
-    expect(await gradeRewrite({ task: FIX_TASK, answer })).toEqual({ isCorrect: true, reason: null });
+    expect(await gradeRewrite({ task: FIX_TASK, answer })).toEqual({
+      isCorrect: true,
+      reason: null,
+    });
   });
 
   it.each([
@@ -80,7 +83,10 @@ describe('a tone shift', () => {
   });
 
   it('is refused when the speaker and the listener trade places', async () => {
-    const verdict = await gradeRewrite({ task: FORMAL_TASK, answer: 'I will correct the invoice.' });
+    const verdict = await gradeRewrite({
+      task: FORMAL_TASK,
+      answer: 'I will correct the invoice.',
+    });
 
     expect(verdict.isCorrect).toBe(false);
   });

@@ -79,7 +79,10 @@ function describeDeparture(thesaurus: Thesaurus, task: RewriteTask, answer: stri
   if (!isMeaningKept(parsedAnswer, [parseSentence(thesaurus, task.prompt), ...acceptedAnswers])) {
     return 'Your sentence seems to say something different.';
   }
-  if (hasWrongVerbForm(parsedAnswer.tokens) && !acceptedAnswers.some(({ tokens }) => hasWrongVerbForm(tokens))) {
+  if (
+    hasWrongVerbForm(parsedAnswer.tokens) &&
+    !acceptedAnswers.some(({ tokens }) => hasWrongVerbForm(tokens))
+  ) {
     return 'One of the verbs seems to be in the wrong form.';
   }
   return hasSlip(task, parsedAnswer, acceptedAnswers)

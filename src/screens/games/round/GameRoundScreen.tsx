@@ -58,7 +58,10 @@ function RoundError({ error, onRetry }: { error: Error; onRetry(): void }): Reac
       title="This pack is locked"
       message="Unlock it with coins to play it."
     >
-      <Button label="See the packs" onPress={() => navigation.dispatch(StackActions.popTo('Games'))} />
+      <Button
+        label="See the packs"
+        onPress={() => navigation.dispatch(StackActions.popTo('Games'))}
+      />
     </EmptyState>
   );
 }

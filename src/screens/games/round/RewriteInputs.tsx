@@ -31,7 +31,11 @@ export function RewriteField({
     <TextField
       label="Your version"
       placeholder={targetTone ? `Say the same thing in a ${targetTone} way` : 'Type the sentence'}
-      hint={targetTone ? `Make it ${targetTone}, and keep the meaning.` : 'Change the words that sound wrong.'}
+      hint={
+        targetTone
+          ? `Make it ${targetTone}, and keep the meaning.`
+          : 'Change the words that sound wrong.'
+      }
       value={text}
       editable={isEditable}
       maxLength={GAME_LIMITS.maxAnswerLength}
