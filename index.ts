@@ -2,6 +2,7 @@ import 'react-native-get-random-values';
 
 import { createCrashlyticsReporter } from '@/platform/crashlyticsReporter';
 import { createDeviceServices } from '@/platform/deviceServices';
+import { deleteSharedFiles } from '@/platform/fileSharing';
 import { registerApp } from '@/registerApp';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -10,3 +11,4 @@ if (!apiUrl) {
 }
 
 registerApp({ ...createDeviceServices(), apiUrl, crashReporter: createCrashlyticsReporter() });
+deleteSharedFiles();

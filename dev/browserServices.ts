@@ -1,5 +1,6 @@
 import type { Connectivity, Services, TokenStore } from '@/platform/services';
 
+import { browserFileSharing } from './browserFileSharing';
 import { createBrowserMicrophone } from './browserMicrophone';
 
 const TOKENS_KEY = 'previewTokens';
@@ -28,6 +29,8 @@ export function createBrowserServices(): Partial<Services> {
     tokenStore: browserTokenStore,
     connectivity: browserConnectivity,
     microphone: createBrowserMicrophone(),
+    fileSharing: browserFileSharing,
+    nativeAppearance: { setAppearance: () => undefined },
     haptics: { playEffect: () => undefined },
   };
 }

@@ -5,7 +5,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { AppErrorBoundary } from '@/components/AppErrorBoundary';
 import { ToastProvider } from '@/components/ToastProvider';
+import { useAppliedAppearance } from '@/hooks/useAppliedAppearance';
 import { ServicesContext } from '@/hooks/useServices';
 import { SessionContext } from '@/hooks/useSession';
 import { UserScopeContext } from '@/hooks/useUserScope';
@@ -21,8 +23,9 @@ interface AppProvidersProps {
 
 export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
   const [sessionStore] = useState(() => createSessionStore(services));
-  const [signedOutQueryClient] = useState(createQueryClient);
+  const [signedOutQueryClient] = useState(() => createQueryClient(services.crashReporter));
   const userScope = useStore(sessionStore, (state) => state.userScope);
+  const appearance = useAppliedAppearance(userScope, services.nativeAppearance);
 
   useEffect(() => {
     onlineManager.setEventListener((setOnline) => services.connectivity.subscribe(setOnline));
@@ -37,14 +40,16 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
         <KeyboardProvider>
           <ServicesContext value={services}>
             <SessionContext value={sessionStore}>
-              <ThemeProvider>
+              <ThemeProvider appearance={appearance}>
                 {/* The key discards all screen state when the user changes. */}
                 <QueryClientProvider
                   key={userScope?.userId}
                   client={userScope?.queryClient ?? signedOutQueryClient}
                 >
                   <UserScopeContext value={userScope}>
-                    <ToastProvider>{children}</ToastProvider>
+                    <AppErrorBoundary>
+                      <ToastProvider>{children}</ToastProvider>
+                    </AppErrorBoundary>
                   </UserScopeContext>
                 </QueryClientProvider>
               </ThemeProvider>

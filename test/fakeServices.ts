@@ -52,6 +52,8 @@ export function createFakeServices(backend: FakeBackend): FakeServices {
       copyText: jest.fn(async () => undefined),
       shareText: jest.fn(async () => undefined),
     },
+    fileSharing: { shareFile: jest.fn(async () => undefined) },
+    nativeAppearance: { setAppearance: jest.fn() },
     setOnline: isOnlineStore.setState,
     setAppActive: isActiveStore.setState,
     setNow(instant) {

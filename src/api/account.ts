@@ -19,6 +19,10 @@ export function createProfile(
   return unwrapResponse(api.POST('/me/profile', { body: settings }));
 }
 
+export async function deleteAccount(api: ApiClient): Promise<void> {
+  await api.DELETE('/me');
+}
+
 export function fetchCapabilities(api: ApiClient): Promise<Schema<'Capabilities'>> {
   return unwrapResponse(api.GET('/capabilities'));
 }

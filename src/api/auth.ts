@@ -23,3 +23,14 @@ export function refreshTokens(api: ApiClient, refreshToken: string): Promise<Tok
 export async function logOut(api: ApiClient, refreshToken: string): Promise<void> {
   await api.POST('/auth/logout', { body: { refreshToken } });
 }
+
+export async function requestPasswordReset(api: ApiClient, email: string): Promise<void> {
+  await api.POST('/auth/password-reset/request', { body: { email } });
+}
+
+export function resetPassword(
+  api: ApiClient,
+  body: Credentials & { code: string },
+): Promise<TokenPair> {
+  return unwrapResponse(api.POST('/auth/password-reset/confirm', { body }));
+}

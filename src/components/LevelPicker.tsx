@@ -5,7 +5,7 @@ import { type Level, LEVELS } from '@offcuff/domain';
 import { OptionCard } from './OptionCard';
 import { Column } from './Stack';
 
-const LEVEL_OPTIONS: Record<Level, { title: string; subtitle: string }> = {
+export const LEVEL_OPTIONS: Record<Level, { title: string; subtitle: string }> = {
   B1: { title: 'B1 · Foundation', subtitle: 'I get by, but I often search for words.' },
   B2: { title: 'B2 · Upper-intermediate', subtitle: 'I work or study in English, with effort.' },
   C1: { title: 'C1 · Advanced', subtitle: 'I’m fluent and want to sound natural.' },

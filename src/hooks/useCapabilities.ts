@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { fetchCapabilities } from '@/api/account';
 import type { Schema } from '@/api/types';
@@ -6,12 +6,16 @@ import { PERSISTED_QUERY } from '@/stores/queryCache';
 
 import { useSession } from './useSession';
 
-/** Returns the server's optional providers, or undefined until they are known. */
-export function useCapabilities(): Schema<'Capabilities'> | undefined {
+export function useCapabilitiesQuery(): UseQueryResult<Schema<'Capabilities'>> {
   const { publicApi } = useSession();
   return useQuery({
     ...PERSISTED_QUERY,
     queryKey: ['capabilities'],
     queryFn: () => fetchCapabilities(publicApi),
-  }).data;
+  });
+}
+
+/** Returns the server's optional providers, or undefined until they are known. */
+export function useCapabilities(): Schema<'Capabilities'> | undefined {
+  return useCapabilitiesQuery().data;
 }

@@ -16,6 +16,8 @@ export type StackParamList = {
   Welcome: undefined;
   SignIn: undefined;
   SignUp: undefined;
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
@@ -50,6 +52,8 @@ export type StackParamList = {
   MistakeHistory: undefined;
   Mistake: { patternId: string; title: string };
   Settings: undefined;
+  Privacy: undefined;
+  Credits: undefined;
 };
 
 export type ScreenProps<RouteName extends keyof StackParamList> = NativeStackScreenProps<

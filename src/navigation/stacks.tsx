@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
 import { OnboardingScreen } from '@/screens/auth/OnboardingScreen';
+import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { SignUpScreen } from '@/screens/auth/SignUpScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
@@ -12,6 +14,9 @@ import { MistakeScreen } from '@/screens/profile/mistakes/MistakeScreen';
 import { LibraryScreen } from '@/screens/read/library/LibraryScreen';
 import { PasteTextScreen } from '@/screens/read/paste/PasteTextScreen';
 import { ReaderScreen } from '@/screens/read/reader/ReaderScreen';
+import { CreditsScreen } from '@/screens/settings/about/CreditsScreen';
+import { PrivacyScreen } from '@/screens/settings/about/PrivacyScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { ShopScreen } from '@/screens/shop/ShopScreen';
 import { ConversationScreen } from '@/screens/speak/conversation/ConversationScreen';
 import { PronunciationDrillScreen } from '@/screens/speak/drill/PronunciationDrillScreen';
@@ -41,6 +46,8 @@ export function SignedOutStack(): ReactElement {
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
+      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
     </Stack.Navigator>
   );
 }
@@ -79,6 +86,9 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="Discover" component={DiscoverScreen} />
       <Stack.Screen name="Review" component={ReviewScreen} />
       <Stack.Screen name="Shop" component={ShopScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Credits" component={CreditsScreen} />
     </Stack.Navigator>
   );
 }

@@ -3,8 +3,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { appLifecycle } from './appLifecycle';
 import { createAudioPlayer } from './audioPlayer';
 import { createConnectivity } from './connectivity';
+import { fileSharing } from './fileSharing';
 import { haptics } from './haptics';
 import { createMicrophone } from './microphone';
+import { nativeAppearance } from './nativeAppearance';
 import { secureTokenStore } from './secureTokenStore';
 import type { Services } from './services';
 import { sharing } from './sharing';
@@ -29,5 +31,7 @@ export function createDeviceServices(): Omit<Services, 'apiUrl' | 'crashReporter
     audioPlayer: createAudioPlayer(),
     speechSynthesizer,
     sharing,
+    fileSharing,
+    nativeAppearance,
   };
 }

@@ -62,6 +62,20 @@ export interface Sharing {
   shareText(text: string): Promise<void>;
 }
 
+export interface FileSharing {
+  /** Resolves when the share sheet closes. No copy of the file remains in the app's storage. */
+  shareFile(file: { baseName: string; extension: 'json' | 'csv'; text: string }): Promise<void>;
+}
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
+export type Appearance = (typeof APPEARANCES)[number];
+
+export interface NativeAppearance {
+  /** Sets the color scheme of what the system draws, such as the share sheet. */
+  setAppearance(appearance: Appearance): void;
+}
+
 export type MicrophonePermission = 'granted' | 'denied' | 'undetermined';
 
 /** Mono 16-bit PCM. */
@@ -113,4 +127,6 @@ export interface Services {
   audioPlayer: AudioPlayer;
   speechSynthesizer: SpeechSynthesizer;
   sharing: Sharing;
+  fileSharing: FileSharing;
+  nativeAppearance: NativeAppearance;
 }

@@ -1,8 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
-import type { KeyValueStorage, Unsubscribe } from '@/platform/services';
+import type { CrashReporter, KeyValueStorage, Unsubscribe } from '@/platform/services';
+import { isExpectedFailure } from '@/sync/syncEngine';
 import { getUserKeyPrefix } from '@/sync/userStorage';
 
 /** Change it with the shape of any persisted query. The stored cache is then fetched again. */
@@ -12,8 +13,16 @@ const CACHE_FORMAT_VERSION = '1';
 export const PERSISTED_QUERY = { gcTime: Infinity, meta: { isPersisted: true } } as const;
 
 /** A call fails at once when offline, instead of pausing, so that its screen can say so. */
-export function createQueryClient(): QueryClient {
+export function createQueryClient(crashReporter: CrashReporter): QueryClient {
+  function recordUnexpectedError(error: unknown): void {
+    if (!isExpectedFailure(error)) {
+      crashReporter.recordError(error);
+    }
+  }
+
   return new QueryClient({
+    queryCache: new QueryCache({ onError: recordUnexpectedError }),
+    mutationCache: new MutationCache({ onError: recordUnexpectedError }),
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, refetchOnReconnect: true },
       mutations: { networkMode: 'always' },

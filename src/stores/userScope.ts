@@ -6,6 +6,7 @@ import { type ApiClient, createApiClient, createRequestSender } from '@/api/clie
 import type { Services } from '@/platform/services';
 import { createUserStorage, getUserKeyPrefix, type UserStorage } from '@/sync/userStorage';
 
+import { type AppearanceStore, loadAppearanceStore } from './appearanceStore';
 import { type ArticleCache, loadArticleCache } from './articleCache';
 import { createQueryClient, persistQueries } from './queryCache';
 import { loadReadingStore, type ReadingStore } from './readingStore';
@@ -20,6 +21,7 @@ export interface UserScope extends SyncedStores {
   queryClient: QueryClient;
   articleCache: ArticleCache;
   reading: ReadingStore;
+  appearance: AppearanceStore;
   dispose(): void;
 }
 
@@ -32,7 +34,7 @@ export async function createUserScope(
   const sendRequest = authorizeRequests(createRequestSender(services.fetch), authSession);
   const api = createApiClient(services.apiUrl, sendRequest);
   const storage = createUserStorage(services.storage, userId);
-  const queryClient = createQueryClient();
+  const queryClient = createQueryClient(services.crashReporter);
   const stopPersistingQueries = await persistQueries(queryClient, storage, userId);
   const syncedStores = await loadSyncedStores({
     ...services,
@@ -53,6 +55,7 @@ export async function createUserScope(
     queryClient,
     articleCache: await loadArticleCache(storage, getUserKeyPrefix(userId)),
     reading: await loadReadingStore(storage, getUserKeyPrefix(userId)),
+    appearance: await loadAppearanceStore(storage, getUserKeyPrefix(userId)),
     dispose() {
       syncedStores.sync.stop();
       stopPersistingQueries();

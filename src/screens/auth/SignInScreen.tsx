@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { logIn } from '@/api/auth';
 import { Button } from '@/components/Button';
+import { useCapabilities } from '@/hooks/useCapabilities';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { AuthLayout } from './AuthLayout';
@@ -11,7 +12,8 @@ import { useCredentialsForm } from './useCredentialsForm';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const credentialsForm = useCredentialsForm(signInSchema, logIn);
-  const { submitForm, isSubmitting } = credentialsForm;
+  const { form, submitForm, isSubmitting } = credentialsForm;
+  const canResetPassword = useCapabilities()?.hasMailer;
 
   return (
     <AuthLayout
@@ -20,6 +22,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       footer={<Button label="Sign in" isLoading={isSubmitting} onPress={submitForm} />}
     >
       <CredentialInputs credentialsForm={credentialsForm} />
+      {canResetPassword && (
+        <Button
+          variant="text"
+          label="Forgot your password?"
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        />
+      )}
       <Button
         variant="text"
         label="New here? Create an account"

@@ -5,7 +5,9 @@ import { FormTextField, type FormTextFieldProps } from '@/components/FormTextFie
 import { IconButton } from '@/components/IconButton';
 import { ACCOUNT_LIMITS } from '@offcuff/domain';
 
-type FieldProps<Values extends FieldValues> = Omit<FormTextFieldProps<Values>, 'label'>;
+type FieldProps<Values extends FieldValues> = Omit<FormTextFieldProps<Values>, 'label'> & {
+  label?: string;
+};
 
 export function EmailField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
   return (

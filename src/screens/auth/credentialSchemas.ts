@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { ACCOUNT_LIMITS, EMAIL_PATTERN } from '@offcuff/domain';
+import { ACCOUNT_LIMITS, EMAIL_PATTERN, PASSWORD_RESET_LIMITS } from '@offcuff/domain';
 
 const { maxEmailLength, minPasswordLength, maxPasswordLength } = ACCOUNT_LIMITS;
+const { codeLength } = PASSWORD_RESET_LIMITS;
 
 const emailSchema = z
   .string()
@@ -23,4 +24,14 @@ export const signInSchema = z.object({
 export const signUpSchema = z.object({
   email: emailSchema,
   password: passwordSchema.min(minPasswordLength, `Use at least ${minPasswordLength} characters.`),
+});
+
+export const forgotPasswordSchema = z.object({ email: emailSchema });
+
+export const resetPasswordSchema = z.object({
+  code: z
+    .string()
+    .overwrite((text) => text.replace(/\D/g, ''))
+    .length(codeLength, `Enter the ${codeLength} digits from the email.`),
+  password: signUpSchema.shape.password,
 });

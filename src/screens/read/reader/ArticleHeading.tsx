@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Article } from '@/api/reading';
@@ -10,7 +10,7 @@ import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { PressableSurface } from '@/components/PressableSurface';
 import { Column } from '@/components/Stack';
-import { useToast } from '@/hooks/useToast';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useUserScope } from '@/hooks/useUserScope';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
@@ -46,12 +46,10 @@ export function ArticleHeading({ article }: { article: Article }): ReactElement 
 }
 
 function OriginalLink({ url }: { url: string }): ReactElement {
-  const showToast = useToast();
-  const openUrl = (): void =>
-    void Linking.openURL(url).catch(() => showToast({ message: 'That link wouldn’t open.' }));
+  const openUrl = useOpenUrl();
 
   return (
-    <PressableSurface isFlat role="link" onPress={openUrl} style={styles.link}>
+    <PressableSurface isFlat role="link" onPress={() => openUrl(url)} style={styles.link}>
       <AppText variant="label" color="blue">
         Read the original
       </AppText>

@@ -1,0 +1,31 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileSharing } from './services';
+
+const DIRECTORY_NAME = 'shared-files';
+const FILE_TYPES = {
+  json: { mimeType: 'application/json', UTI: 'public.json' },
+  csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+};
+
+export const fileSharing: FileSharing = {
+  async shareFile({ baseName, extension, text }) {
+    try {
+      const file = new File(Paths.cache, DIRECTORY_NAME, `${baseName}.${extension}`);
+      file.create({ intermediates: true, overwrite: true });
+      file.write(text);
+      await shareAsync(file.uri, FILE_TYPES[extension]);
+    } finally {
+      deleteSharedFiles();
+    }
+  },
+};
+
+/** Also call it at launch, for a file that remains because the app was killed while sharing. */
+export function deleteSharedFiles(): void {
+  const directory = new Directory(Paths.cache, DIRECTORY_NAME);
+  if (directory.exists) {
+    directory.delete();
+  }
+}
