@@ -1,5 +1,6 @@
 import type { ServerContext } from './context';
 import { deleteExpiredSessions } from './features/accounts/sessions';
+import { deleteExpiredResetCodes } from './features/password-reset/codes';
 import { deleteExpiredRateLimits } from './features/rate-limits/service';
 import { deleteStaleSimplifications } from './features/simplify/cache';
 
@@ -9,6 +10,7 @@ export async function deleteExpiredRows(context: ServerContext): Promise<void> {
   const { database, clock } = context;
   const now = clock.getNow();
   await deleteExpiredSessions(database, now);
+  await deleteExpiredResetCodes(database, now);
   await deleteExpiredRateLimits(database, now);
   await deleteStaleSimplifications(context);
 }
