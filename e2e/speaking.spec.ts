@@ -53,9 +53,9 @@ test.describe('with the microphone allowed', () => {
 
   test('the drill analyzes a reading of a wordbook example', async ({ page, learner }) => {
     await seedWords(page, learner.api, [
-      { term: 'amiable', definition: 'Friendly.', example: RECORDED_SENTENCE },
+      { term: 'reliable', definition: 'Able to be trusted.', example: RECORDED_SENTENCE },
     ]);
-    await getButton(page, /^amiable/).click();
+    await getButton(page, /^reliable/).click();
     await getButton(page, 'Say it').click();
 
     await holdRecordButton(page);

@@ -9,9 +9,9 @@ const RECORDING_PATH = path.resolve('server/test/recordings/read-sentence.wav');
 /** A little longer than the recording. */
 const SPEAKING_MILLISECONDS = 3600;
 
-export const RECORDED_SENTENCE = 'He might even have been made amiable himself.';
+export const RECORDED_SENTENCE = 'We should develop a more reliable plan together.';
 
-/** Makes Chromium's microphone play a real recording, from its start on each capture. */
+/** Makes Chromium's microphone play a recording, from its start on each capture. */
 export const MICROPHONE_LAUNCH_OPTIONS: LaunchOptions = {
   executablePath: findChromium(),
   args: [

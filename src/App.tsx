@@ -11,6 +11,7 @@ export function App({ services }: { services: Services }): ReactElement {
 
   return (
     <AppProviders services={services}>
+      {services.microphone.streamHost}
       {(areFontsLoaded || fontError !== null) && <AppNavigator />}
     </AppProviders>
   );

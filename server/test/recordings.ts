@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 
-/** From the public-domain LibriVox reading of Sense and Sensibility; 16 kHz mono. */
+/** Synthesized with `flite -voice rms`; 16 kHz mono. */
 export const READ_SENTENCE = {
-  text: 'He might even have been made amiable himself.',
-  /** From the word timestamps in PocketSphinx's test data: 8 words in 2.81 s. */
-  wpm: 171,
+  text: 'We should develop a more reliable plan together.',
+  /** From the synthesizer's phone timestamps: 8 words in 2.97 s. */
+  wpm: 162,
   wavFile: readFileSync(new URL('recordings/read-sentence.wav', import.meta.url)),
 };

@@ -24,7 +24,7 @@ function encodeSamples(...parts: Int16Array[]) {
 }
 
 describe('POST /ai/pronunciation', () => {
-  it('gives a native reader no stress hint', async () => {
+  it('gives correctly stressed speech no stress hint', async () => {
     const { body } = await sendRecording(READ_SENTENCE.wavFile).expect(200);
 
     expect(body).toMatchObject({ pauseCount: 0, stressHints: [] });
@@ -52,7 +52,7 @@ describe('POST /ai/pronunciation', () => {
   });
 
   it('accepts a word that no dictionary holds', async () => {
-    const text = 'He might even have been made aimiabul himself.';
+    const text = 'We should develop a more relyabul plan together.';
 
     await sendRecording(READ_SENTENCE.wavFile, encodeURIComponent(text)).expect(200);
   });
@@ -78,7 +78,7 @@ describe('POST /ai/pronunciation', () => {
   });
 
   it('refuses a text that is only a small part of the speech', async () => {
-    await sendRecording(encodeSamples(samples, samples, samples), 'amiable').expect(422);
+    await sendRecording(encodeSamples(samples, samples, samples), 'reliable').expect(422);
   });
 
   it('refuses a recording over 30 seconds', async () => {

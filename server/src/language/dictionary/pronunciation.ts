@@ -31,7 +31,7 @@ function findTranscription(word: string, partOfSpeech: SensePartOfSpeech): strin
   if (spelling === undefined) {
     return undefined;
   }
-  const variants = [spelling, `${spelling}(1)`, `${spelling}(2)`].flatMap(
+  const variants = [spelling, `${spelling}(2)`, `${spelling}(3)`].flatMap(
     (key) => cmuDictionary[key] ?? [],
   );
   const isStressedFirst = (variant: string): boolean => /^\D*1/.test(variant);
