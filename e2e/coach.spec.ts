@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, getButton, getField, getText, openTab, test } from './fixtures';
+import { skipToSentence } from './gameSteps';
+import { openPersonas, startInterview, typeAnswer } from './speakingSteps';
+
+const WRITTEN_SENTENCE = 'The launch date depends of the security review.';
+const SPOKEN_SENTENCE = 'My start date depends of my current project.';
+
+test('a mistake in a draft and in a conversation becomes the next practice', async ({ page, learner }) => {
+  const body = `Hi Sam,\n\n${WRITTEN_SENTENCE} Could you send me the new plan by Friday?\n\nBest regards,\nAna`;
+  await learner.api.post('/ai/feedback', { data: { draftId: randomUUID(), type: 'email', title: 'Launch', body } });
+  await openPersonas(page);
+  await startInterview(page);
+  await getButton(page, 'Type instead').click();
+  await typeAnswer(page, SPOKEN_SENTENCE);
+  await expect(getText(page, 'More natural')).toBeVisible();
+  await page.goto('/');
+
+  await openTab(page, 'Profile');
+  await getButton(page, /^Prepositions after verbs.*Twice in writing and speech/).click();
+  await expect(getText(page, WRITTEN_SENTENCE)).toBeVisible();
+  await expect(getText(page, SPOKEN_SENTENCE)).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await openTab(page, 'Home');
+  await expect(page.getByRole('heading', { name: 'Prepositions after verbs' })).toBeVisible();
+  await getButton(page, /^Start/).click();
+  await skipToSentence(page, WRITTEN_SENTENCE);
+  await expect(getField(page, 'Your version')).toHaveValue(WRITTEN_SENTENCE);
+});
+
+test('a chat survives a restart, and its card opens the rehearsal', async ({ page, learner: _ }) => {
+  await openTab(page, 'Coach');
+  await getField(page, 'Ask your coach').fill('i have a job intervew on friday');
+  await getButton(page, 'Send').click();
+  await expect(getText(page, /let’s rehearse it/)).toBeVisible();
+
+  await page.reload();
+  await openTab(page, 'Coach');
+  await getButton(page, /Interview with Daniel/).click();
+
+  await expect(page.getByRole('radio', { name: 'Interview' })).toBeChecked();
+});
