@@ -32,7 +32,7 @@ test('the demo account', async ({ page }) => {
   await captureScreen(page, 'profile-mistake');
 });
 
-test('a new learner', async ({ page, learner: _learner }) => {
+test('a new learner', async ({ page, learner: _ }) => {
   await captureScreen(page, 'home-new');
 
   await openTab(page, 'Profile');
@@ -42,7 +42,7 @@ test('a new learner', async ({ page, learner: _learner }) => {
   await openTab(page, 'Coach');
   await expect(getText(page, 'Try asking')).toBeVisible();
   await captureScreen(page, 'coach-new');
-  await getButton(page, /discuss about the plan/).click();
+  await getButton(page, /I am agree/).click();
   await expect(getText(page, /Not quite/)).toBeVisible();
 
   await page.route('**/coach', (route) => route.abort());

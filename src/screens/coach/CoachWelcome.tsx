@@ -13,7 +13,7 @@ const STARTER_QUESTIONS = [
   { text: 'What should I practise first?', icon: 'compass-outline', tint: 'blue' },
   { text: 'I have an interview soon.', icon: 'briefcase-outline', tint: 'red' },
   { text: 'What does “push back” mean?', icon: 'book-outline', tint: 'gold' },
-  { text: 'Can I say “discuss about the plan”?', icon: 'checkmark-done-outline', tint: 'green' },
+  { text: 'Can I say “I am agree”?', icon: 'checkmark-done-outline', tint: 'green' },
 ] as const;
 
 export function CoachWelcome({ onAsk }: { onAsk(text: string): void }): ReactElement {

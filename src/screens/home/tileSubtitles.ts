@@ -13,7 +13,7 @@ export function describeWriting(drafts: DraftWithStatus[]): string {
 
 export function describeSpeaking(dashboard: Dashboard | undefined): string {
   if (dashboard?.latestWpm) {
-    return `Last pace ${dashboard.latestWpm} wpm`;
+    return `Last pace ${dashboard.latestWpm}\u00A0wpm`;
   }
   return dashboard?.lastPartnerName ? `Last with ${dashboard.lastPartnerName}` : 'Talk it through';
 }
@@ -33,6 +33,6 @@ export function describeReading(
 
 export function describeGames(dashboard: Dashboard | undefined): string {
   return dashboard?.mistakeItemCount
-    ? `${dashboard.mistakeItemCount} of yours to fix`
+    ? `${dashboard.mistakeItemCount} from your work`
     : 'Five quick items';
 }

@@ -158,7 +158,7 @@ export function suggestGame(game: Game, patternId: string | null = null): Sugges
     headline: `Play ${title}`,
     reason,
     title,
-    subtitle: formatCount(GAME_LIMITS.roundItemCount, 'item'),
+    subtitle: `${GAME_LIMITS.roundItemCount} items${patternId ? ' on this point' : ''}`,
     minutes: GAME_MINUTES,
     target: { practiceType: 'game', game, patternId },
   };

@@ -31,7 +31,7 @@ describe('rankSuggestions', () => {
 
   it('quotes the learner as the reason', () => {
     expect(getBestSuggestion({ mistakeGroups }).reason).toContain(
-      'You wrote “depends of” once and said “depends of” once.',
+      'You wrote “depends of” once and said it once.',
     );
   });
 

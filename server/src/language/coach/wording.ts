@@ -41,20 +41,31 @@ export function joinSentences(...sentences: (string | null | false | undefined)[
   return sentences.filter(Boolean).join(' ');
 }
 
+/** Joins the paragraphs that are present. */
+export function joinParagraphs(...paragraphs: (string | null | undefined)[]): string {
+  return paragraphs.filter(Boolean).join('\n\n');
+}
+
 /** Returns, for example, `You wrote “discuss about” twice and said “depends of” once.` */
 export function describeEvidence({ category, occurrences }: MistakeGroup): string {
   const quotable = category === 'structure' ? [] : occurrences.filter(isQuotable);
-  const clauses = groupItems(quotable, describeQuote)
-    .sort(([, first], [, second]) => second.length - first.length)
-    .slice(0, MAX_QUOTE_COUNT)
-    .map(([quote, { length }]) => `${quote} ${formatFrequency(length)}`);
+  const quoteCounts = listQuoteCounts(quotable).slice(0, MAX_QUOTE_COUNT);
+  const clauses = quoteCounts.map(({ verb, quote, count }, index) => {
+    const isRepeated = quote === quoteCounts[index - 1]?.quote;
+    return `${verb} ${isRepeated ? 'it' : `“${quote}”`} ${formatFrequency(count)}`;
+  });
   return clauses.length > 0
     ? `You ${formatList(clauses)}.`
     : `It has come up ${formatFrequency(occurrences.length)}.`;
 }
 
-function describeQuote(occurrence: MistakeOccurrence): string {
-  return `${QUOTE_VERBS[occurrence.sourceType]} “${getQuote(occurrence)}”`;
+/** Counts each quote in writing and in speech separately, the most frequent first. */
+function listQuoteCounts(occurrences: MistakeOccurrence[]): { verb: string; quote: string; count: number }[] {
+  return groupItems(occurrences, ({ sourceType }) => QUOTE_VERBS[sourceType])
+    .flatMap(([verb, sourceOccurrences]) =>
+      groupItems(sourceOccurrences, getQuote).map(([quote, { length }]) => ({ verb, quote, count: length })),
+    )
+    .sort((first, second) => second.count - first.count);
 }
 
 /** A single word, such as a preposition, is quoted with the word before it. */

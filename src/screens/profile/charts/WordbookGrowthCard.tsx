@@ -40,7 +40,12 @@ export function WordbookGrowthCard({ points }: { points: ProgressPoint[] }): Rea
         addedCount > 0 && <Badge tint="green" label={`+${formatNumber(addedCount)} this week`} />
       }
     >
-      <LineChart points={points} unit="Saved words" tint="gold" />
+      <LineChart points={dropEmptyWeeks(points)} unit="Saved words" tint="gold" />
     </ProgressCard>
   );
+}
+
+/** Starts the line one week before the first word. */
+function dropEmptyWeeks(points: ProgressPoint[]): ProgressPoint[] {
+  return points.slice(Math.max(0, points.findIndex(({ value }) => value > 0) - 1));
 }

@@ -34,7 +34,7 @@ export function RecurringMistakesCard({ groups }: { groups: MistakeGroup[] }): R
   return (
     <ProgressCard title={TITLE}>
       <MistakeRows groups={shownGroups} />
-      {groups.length > shownGroups.length && <Button isCompact variant="text" {...historyAction} />}
+      {groups.length > shownGroups.length && <Button isCompact variant="secondary" {...historyAction} />}
     </ProgressCard>
   );
 }

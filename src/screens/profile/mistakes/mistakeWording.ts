@@ -12,9 +12,6 @@ export function describeFrequency({ writingCount, speakingCount }: MistakeGroup)
 
 /** Returns, for example, `Not seen in your last 4 drafts`. */
 export function describeAbsence({ cleanDraftCount, cleanConversationCount }: MistakeGroup): string {
-  const sessions = [
-    cleanDraftCount > 0 && formatCount(cleanDraftCount, 'draft'),
-    cleanConversationCount > 0 && formatCount(cleanConversationCount, 'conversation'),
-  ].filter(Boolean);
-  return `Not seen in your last ${sessions.join(' and ')}`;
+  const noun = cleanConversationCount === 0 ? 'draft' : cleanDraftCount === 0 ? 'conversation' : 'session';
+  return `Not seen in your last ${formatCount(cleanDraftCount + cleanConversationCount, noun)}`;
 }

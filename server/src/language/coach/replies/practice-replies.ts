@@ -4,7 +4,7 @@ import { findPartner, suggestConversation, suggestFreeWriting, suggestPrompt } f
 import type { LearnerSummary } from '../learner-summary';
 import { rankSuggestions } from '../planner';
 import type { Suggestion } from '../suggestion';
-import { describeEvidence, joinSentences } from '../wording';
+import { describeEvidence, joinParagraphs } from '../wording';
 import { describePace, formatTitles, listGroups } from './describe-progress';
 import type { Reply } from './reply';
 
@@ -46,7 +46,7 @@ export function answerRehearsal(summary: LearnerSummary, scenario: Scenario): Re
   if (!partner) {
     return presentSuggestion(null);
   }
-  const text = joinSentences(
+  const text = joinParagraphs(
     REHEARSAL_INVITATIONS[scenario](partner.shortName),
     describeMistakeToWatch(summary, 'speakingCount') ?? describePace(summary),
   );
@@ -62,13 +62,13 @@ export function answerDraft(
       ? 'Draft it here first. Choose who it’s for, and you’ll see whether the tone fits before you send it.'
       : 'Write or paste it here, and you’ll get feedback on its structure as well as its language.';
   return {
-    text: joinSentences(invitation, describeMistakeToWatch(summary, 'writingCount')),
+    text: joinParagraphs(invitation, describeMistakeToWatch(summary, 'writingCount')),
     suggestion: suggestFreeWriting(draftType),
   };
 }
 
 export function answerExam(summary: LearnerSummary): Reply {
-  const text = joinSentences(
+  const text = joinParagraphs(
     'Let’s prepare with an exam-style task. I can’t predict a grade, but I can show you the mistakes to remove.',
     describeMistakeToWatch(summary, 'writingCount'),
     'For the speaking test, ask me for an interview.',
@@ -81,5 +81,5 @@ function describeMistakeToWatch(
   countField: 'writingCount' | 'speakingCount',
 ): string | null {
   const group = listGroups(summary, 'recurring').find((candidate) => candidate[countField] > 0);
-  return group ? `Watch out for ${formatTitles([group])}. ${describeEvidence(group)}` : null;
+  return group ? `One thing to watch is ${formatTitles([group])}. ${describeEvidence(group)}` : null;
 }

@@ -11,7 +11,7 @@ import {
 import { findLatestWpm, hasPracticed, type LearnerSummary } from '../learner-summary';
 import type { MistakeGroup } from '../mistake-groups';
 import { rankSuggestions } from '../planner';
-import { describeEvidence, formatCount, joinSentences } from '../wording';
+import { describeEvidence, formatCount, joinParagraphs, joinSentences } from '../wording';
 import {
   describeFixedMistakes,
   describePace,
@@ -36,7 +36,7 @@ export function answerProgress(summary: LearnerSummary): Reply {
     topGroup && `The thing to work on is ${formatTitles([topGroup])}.`,
   );
   const text = figures
-    ? `${figures}\n\n${advice}`.trim()
+    ? joinParagraphs(figures, advice)
     : 'It’s too early to say. After one checked draft or one conversation, I’ll have real figures for you.';
   return {
     text,
@@ -57,11 +57,11 @@ export function answerWritingProgress(summary: LearnerSummary): Reply {
 export function answerMistakes(summary: LearnerSummary): Reply {
   const [topGroup, ...otherGroups] = listGroups(summary, 'recurring');
   if (topGroup) {
-    const text = joinSentences(
-      `Your most common one is ${formatTitles([topGroup])}.`,
-      describeEvidence(topGroup),
+    const text = joinParagraphs(
+      `Your most common one is ${formatTitles([topGroup])}. ${describeEvidence(topGroup)}`,
+      joinSentences(
       otherGroups.length > 0 && `Also watch ${formatTitles(otherGroups)}.`,
-      describeFixedMistakes(summary),
+      describeFixedMistakes(summary)),
     );
     return { text, suggestion: suggestMistakePractice(topGroup) };
   }
