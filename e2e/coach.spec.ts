@@ -7,9 +7,14 @@ import { openPersonas, startInterview, typeAnswer } from './speakingSteps';
 const WRITTEN_SENTENCE = 'The launch date depends of the security review.';
 const SPOKEN_SENTENCE = 'My start date depends of my current project.';
 
-test('a mistake in a draft and in a conversation becomes the next practice', async ({ page, learner }) => {
+test('a mistake in a draft and in a conversation becomes the next practice', async ({
+  page,
+  learner,
+}) => {
   const body = `Hi Sam,\n\n${WRITTEN_SENTENCE} Could you send me the new plan by Friday?\n\nBest regards,\nAna`;
-  await learner.api.post('/ai/feedback', { data: { draftId: randomUUID(), type: 'email', title: 'Launch', body } });
+  await learner.api.post('/ai/feedback', {
+    data: { draftId: randomUUID(), type: 'email', title: 'Launch', body },
+  });
   await openPersonas(page);
   await startInterview(page);
   await getButton(page, 'Type instead').click();
@@ -30,7 +35,10 @@ test('a mistake in a draft and in a conversation becomes the next practice', asy
   await expect(getField(page, 'Your version')).toHaveValue(WRITTEN_SENTENCE);
 });
 
-test('a chat survives a restart, and its card opens the rehearsal', async ({ page, learner: _ }) => {
+test('a chat survives a restart, and its card opens the rehearsal', async ({
+  page,
+  learner: _,
+}) => {
   await openTab(page, 'Coach');
   await getField(page, 'Ask your coach').fill('i have a job intervew on friday');
   await getButton(page, 'Send').click();

@@ -37,7 +37,10 @@ export function createSummary(overrides: Partial<LearnerSummary> = {}): LearnerS
   };
 }
 
-export function createSession(date: string, sourceType: PracticeSession['sourceType'] = 'writing'): PracticeSession {
+export function createSession(
+  date: string,
+  sourceType: PracticeSession['sourceType'] = 'writing',
+): PracticeSession {
   return { sourceType, sourceId: randomUUID(), createdAt: new Date(date) };
 }
 
@@ -55,6 +58,9 @@ export function createOccurrence(overrides: Partial<MistakeOccurrence> = {}): Mi
   };
 }
 
-export function createGroups(occurrences: MistakeOccurrence[], sessions: PracticeSession[] = []): MistakeGroup[] {
+export function createGroups(
+  occurrences: MistakeOccurrence[],
+  sessions: PracticeSession[] = [],
+): MistakeGroup[] {
   return groupMistakes(occurrences, sessions, PATTERNS);
 }

@@ -24,7 +24,9 @@ function openCoach(device: TestDevice): Promise<void> {
 
 async function sendFailingMessage(text: string): Promise<TestDevice> {
   const device = await createChatDevice();
-  device.backend.setHandler('POST', '/coach', () => createErrorResponse(502, 'providerFailed', 'The AI is busy.'));
+  device.backend.setHandler('POST', '/coach', () =>
+    createErrorResponse(502, 'providerFailed', 'The AI is busy.'),
+  );
   await openCoach(device);
   await fillField(FIELD_LABEL, text);
   await pressButton('Send');

@@ -27,7 +27,9 @@ describe('the Coach card', () => {
   });
 
   it('opens the exact round that it suggests', async () => {
-    const device = await createReturningDevice({ suggestion: { ...REVIEW_SUGGESTION, target: MISTAKE_TARGET } });
+    const device = await createReturningDevice({
+      suggestion: { ...REVIEW_SUGGESTION, target: MISTAKE_TARGET },
+    });
     await renderApp(device);
 
     await pressButton('Start · 2 min');

@@ -44,7 +44,9 @@ describe('Profile', () => {
       ],
     });
 
-    expect(await screen.findByLabelText('Issues per 100 words: 6.1 on 1 Mar, 3.2 on 12 Mar')).toBeVisible();
+    expect(
+      await screen.findByLabelText('Issues per 100 words: 6.1 on 1 Mar, 3.2 on 12 Mar'),
+    ).toBeVisible();
   });
 
   it('shows one conversation’s pace against the target', async () => {
@@ -60,12 +62,16 @@ describe('Profile', () => {
     await pressButton('Practise Prepositions after verbs');
 
     await waitFor(() =>
-      expect(backend.findRequests('POST', '/ai/games')).toMatchObject([{ body: { patternId: 'verbPreposition' } }]),
+      expect(backend.findRequests('POST', '/ai/games')).toMatchObject([
+        { body: { patternId: 'verbPreposition' } },
+      ]),
     );
   });
 
   it('says why a mistake counts as fixed', async () => {
-    await openProfile({ mistakeGroups: [createMistakeGroup({ status: 'fixed', cleanDraftCount: 4 })] });
+    await openProfile({
+      mistakeGroups: [createMistakeGroup({ status: 'fixed', cleanDraftCount: 4 })],
+    });
 
     expect(await screen.findByText('Not seen in your last 4 drafts')).toBeVisible();
   });
@@ -73,7 +79,10 @@ describe('Profile', () => {
   it('shows the learner’s own sentences for a mistake', async () => {
     const group = createMistakeGroup();
     const { backend } = await openProfile({ mistakeGroups: [group] });
-    backend.setHandler('GET', '/progress/mistakes/{patternId}', () => ({ group, occurrences: [OCCURRENCE] }));
+    backend.setHandler('GET', '/progress/mistakes/{patternId}', () => ({
+      group,
+      occurrences: [OCCURRENCE],
+    }));
 
     await pressButton(/5 times in writing and speech/);
 

@@ -13,7 +13,10 @@ describe('the Coach with a language model', () => {
 
     const { body } = await learner.api.post('/coach').send({ text: 'Where do I begin?' });
 
-    expect(body).toMatchObject({ text: 'Start with an email.', suggestion: { headline: 'Start your first practice' } });
+    expect(body).toMatchObject({
+      text: 'Start with an email.',
+      suggestion: { headline: 'Start your first practice' },
+    });
   });
 
   it('sends the summary and the earlier messages as data', async () => {

@@ -11,7 +11,11 @@ import type { CoachMessage, CoachMessagePage } from './schemas';
 
 const server = await setUpTestServer({ shouldLoadContent: true });
 
-async function askCoach(learner: TestUser, text: string, requestId?: string): Promise<CoachMessage> {
+async function askCoach(
+  learner: TestUser,
+  text: string,
+  requestId?: string,
+): Promise<CoachMessage> {
   return (await learner.api.post('/coach').send({ text, requestId }).expect(200)).body;
 }
 
@@ -109,7 +113,10 @@ describe('a Coach message', () => {
 
     await Promise.all([askCoach(learner, 'Hi', requestId), askCoach(learner, 'Hi', requestId)]);
 
-    expect((await listMessages(learner)).messages).toMatchObject([{ role: 'coach' }, { role: 'user', text: 'Hi' }]);
+    expect((await listMessages(learner)).messages).toMatchObject([
+      { role: 'coach' },
+      { role: 'user', text: 'Hi' },
+    ]);
   });
 
   it('is listed on a later page once 30 are newer', async () => {
@@ -120,7 +127,10 @@ describe('a Coach message', () => {
 
     const secondPage = await listMessages(learner, (await listMessages(learner)).nextCursor);
 
-    expect(secondPage).toMatchObject({ messages: [{ role: 'coach' }, { text: 'Thanks 1' }], nextCursor: null });
+    expect(secondPage).toMatchObject({
+      messages: [{ role: 'coach' }, { text: 'Thanks 1' }],
+      nextCursor: null,
+    });
   });
 
   it('is not listed for another user', async () => {

@@ -17,11 +17,15 @@ describe('groupMistakes', () => {
   });
 
   it('marks a pattern as fixed after four sessions without it', () => {
-    expect(createGroups(WRITTEN_TWICE, LATER_DRAFTS)).toMatchObject([{ status: 'fixed', cleanDraftCount: 4 }]);
+    expect(createGroups(WRITTEN_TWICE, LATER_DRAFTS)).toMatchObject([
+      { status: 'fixed', cleanDraftCount: 4 },
+    ]);
   });
 
   it('keeps a pattern recurring after three sessions without it', () => {
-    expect(createGroups(WRITTEN_TWICE, LATER_DRAFTS.slice(1))).toMatchObject([{ status: 'recurring' }]);
+    expect(createGroups(WRITTEN_TWICE, LATER_DRAFTS.slice(1))).toMatchObject([
+      { status: 'recurring' },
+    ]);
   });
 
   it('does not let conversations fix a pattern that occurred only in writing', () => {
@@ -32,9 +36,14 @@ describe('groupMistakes', () => {
 
   it('does not count the conversation of a mistake as clean because it ended later', () => {
     const conversation = createSession('2027-03-01T00:05Z', 'speaking');
-    const occurrence = createOccurrence({ sourceType: 'speaking', sourceId: conversation.sourceId });
+    const occurrence = createOccurrence({
+      sourceType: 'speaking',
+      sourceId: conversation.sourceId,
+    });
 
-    expect(createGroups([occurrence], [conversation])).toMatchObject([{ cleanConversationCount: 0 }]);
+    expect(createGroups([occurrence], [conversation])).toMatchObject([
+      { cleanConversationCount: 0 },
+    ]);
   });
 
   it('reopens a fixed pattern that recurs', () => {

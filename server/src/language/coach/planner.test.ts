@@ -1,11 +1,19 @@
 import { describe, expect, it } from 'vitest';
 
-import { createGroups, createOccurrence, createSummary, TODAY } from '../../../test/learner-summaries';
+import {
+  createGroups,
+  createOccurrence,
+  createSummary,
+  TODAY,
+} from '../../../test/learner-summaries';
 import type { LearnerSummary } from './learner-summary';
 import { rankSuggestions } from './planner';
 import type { Suggestion } from './suggestion';
 
-const mistakeGroups = createGroups([createOccurrence(), createOccurrence({ sourceType: 'speaking' })]);
+const mistakeGroups = createGroups([
+  createOccurrence(),
+  createOccurrence({ sourceType: 'speaking' }),
+]);
 const wordbook = { totalCount: 30, knownCount: 0, strugglingCount: 30, dueCount: 12 };
 const { practiceTotals } = createSummary();
 
@@ -14,7 +22,9 @@ function getBestSuggestion(overrides: Partial<LearnerSummary>): Suggestion {
 }
 
 function createRounds(playedAt: string): LearnerSummary['rounds'] {
-  return [{ game: 'fixSentence', patternId: 'verbPreposition', correct: 4, playedAt: new Date(playedAt) }];
+  return [
+    { game: 'fixSentence', patternId: 'verbPreposition', correct: 4, playedAt: new Date(playedAt) },
+  ];
 }
 
 describe('rankSuggestions', () => {
@@ -26,7 +36,9 @@ describe('rankSuggestions', () => {
   });
 
   it('puts a recurring mistake before due words', () => {
-    expect(getBestSuggestion({ mistakeGroups, wordbook }).target).toMatchObject({ patternId: 'verbPreposition' });
+    expect(getBestSuggestion({ mistakeGroups, wordbook }).target).toMatchObject({
+      patternId: 'verbPreposition',
+    });
   });
 
   it('quotes the learner as the reason', () => {
@@ -47,17 +59,25 @@ describe('rankSuggestions', () => {
     expect(getBestSuggestion({ mistakeGroups, wordbook, rounds }).title).toBe('Fix the sentence');
   });
 
-  it.each(['emailGreeting', 'missingComma'])('offers a draft for %s, which no game grades', (patternId) => {
-    const groups = createGroups([createOccurrence({ patternId }), createOccurrence({ patternId })]);
+  it.each(['emailGreeting', 'missingComma'])(
+    'offers a draft for %s, which no game grades',
+    (patternId) => {
+      const groups = createGroups([
+        createOccurrence({ patternId }),
+        createOccurrence({ patternId }),
+      ]);
 
-    expect(getBestSuggestion({ mistakeGroups: groups })).toMatchObject({
-      headline: groups[0]?.title,
-      target: { practiceType: 'writing' },
-    });
-  });
+      expect(getBestSuggestion({ mistakeGroups: groups })).toMatchObject({
+        headline: groups[0]?.title,
+        target: { practiceType: 'writing' },
+      });
+    },
+  );
 
   it('asks the learner to use a saved term', () => {
-    expect(getBestSuggestion({ unusedTerm: { term: 'push back', addedDate: '2027-03-09' } })).toMatchObject({
+    expect(
+      getBestSuggestion({ unusedTerm: { term: 'push back', addedDate: '2027-03-09' } }),
+    ).toMatchObject({
       headline: 'Use “push back” in a meeting',
       reason: expect.stringContaining('You saved it on Tuesday'),
     });
@@ -75,13 +95,18 @@ describe('rankSuggestions', () => {
   it('prefers the type of practice that was left longest', () => {
     const reading = { lastDate: '2027-03-02', dayCount: 1 };
 
-    expect(getBestSuggestion({ practiceTotals: { ...practiceTotals, reading } }).target.practiceType).toBe('reading');
+    expect(
+      getBestSuggestion({ practiceTotals: { ...practiceTotals, reading } }).target.practiceType,
+    ).toBe('reading');
   });
 
   it('does not repeat a type that was completed today', () => {
     const review = { lastDate: TODAY, dayCount: 2 };
 
-    const suggestion = getBestSuggestion({ wordbook, practiceTotals: { ...practiceTotals, review } });
+    const suggestion = getBestSuggestion({
+      wordbook,
+      practiceTotals: { ...practiceTotals, review },
+    });
 
     expect(suggestion.target.practiceType).not.toBe('review');
   });
@@ -93,6 +118,8 @@ describe('rankSuggestions', () => {
       { id: 'matching', type: 'essay', title: 'C', goals: ['exams'], level: 'B1' },
     ];
 
-    expect(getBestSuggestion({ level: 'B1', goals: ['exams'], writingPrompts }).target).toMatchObject({ promptId: 'matching' });
+    expect(
+      getBestSuggestion({ level: 'B1', goals: ['exams'], writingPrompts }).target,
+    ).toMatchObject({ promptId: 'matching' });
   });
 });

@@ -60,10 +60,16 @@ export function describeEvidence({ category, occurrences }: MistakeGroup): strin
 }
 
 /** Counts each quote in writing and in speech separately, the most frequent first. */
-function listQuoteCounts(occurrences: MistakeOccurrence[]): { verb: string; quote: string; count: number }[] {
+function listQuoteCounts(
+  occurrences: MistakeOccurrence[],
+): { verb: string; quote: string; count: number }[] {
   return groupItems(occurrences, ({ sourceType }) => QUOTE_VERBS[sourceType])
     .flatMap(([verb, sourceOccurrences]) =>
-      groupItems(sourceOccurrences, getQuote).map(([quote, { length }]) => ({ verb, quote, count: length })),
+      groupItems(sourceOccurrences, getQuote).map(([quote, { length }]) => ({
+        verb,
+        quote,
+        count: length,
+      })),
     )
     .sort((first, second) => second.count - first.count);
 }

@@ -34,7 +34,9 @@ export function RecurringMistakesCard({ groups }: { groups: MistakeGroup[] }): R
   return (
     <ProgressCard title={TITLE}>
       <MistakeRows groups={shownGroups} />
-      {groups.length > shownGroups.length && <Button isCompact variant="secondary" {...historyAction} />}
+      {groups.length > shownGroups.length && (
+        <Button isCompact variant="secondary" {...historyAction} />
+      )}
     </ProgressCard>
   );
 }

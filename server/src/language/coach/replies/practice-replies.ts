@@ -81,5 +81,7 @@ function describeMistakeToWatch(
   countField: 'writingCount' | 'speakingCount',
 ): string | null {
   const group = listGroups(summary, 'recurring').find((candidate) => candidate[countField] > 0);
-  return group ? `One thing to watch is ${formatTitles([group])}. ${describeEvidence(group)}` : null;
+  return group
+    ? `One thing to watch is ${formatTitles([group])}. ${describeEvidence(group)}`
+    : null;
 }

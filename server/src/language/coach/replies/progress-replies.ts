@@ -60,8 +60,9 @@ export function answerMistakes(summary: LearnerSummary): Reply {
     const text = joinParagraphs(
       `Your most common one is ${formatTitles([topGroup])}. ${describeEvidence(topGroup)}`,
       joinSentences(
-      otherGroups.length > 0 && `Also watch ${formatTitles(otherGroups)}.`,
-      describeFixedMistakes(summary)),
+        otherGroups.length > 0 && `Also watch ${formatTitles(otherGroups)}.`,
+        describeFixedMistakes(summary),
+      ),
     );
     return { text, suggestion: suggestMistakePractice(topGroup) };
   }
