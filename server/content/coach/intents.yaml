@@ -5,11 +5,26 @@
 #   ^ and $                 the start and the end, ignoring @preamble and @closing words
 # The test asks every example, and expects its intent.
 
+# These questions look like a sentence to check, so they come first.
 - id: pace
-  cues:
-    - '^ is my speaking? @pace'
+  cues: ['^ is|check my speaking? @pace']
   examples:
     - Is my pace natural?
+
+- id: progress
+  cues: ['^ check my @progress|streak']
+  examples:
+    - I want to check my progress
+
+- id: mistakes
+  cues: ['^ @check my @mistake $']
+  examples:
+    - fix my mistakes
+
+- id: help
+  cues: ['^ can i say|ask you? something|anything $']
+  examples:
+    - Can I say something?
 
 - id: email
   cues:
@@ -33,8 +48,9 @@
     - '^ is|are|does|do @this @text? sound|sounds? @correct|@acceptable @correct? english? to? say|write? {sentence} $'
     - '^ @this @text? is|sounds @correct {sentence} $'
     - '^ @check|improve @this|my|the @text for? me? {sentence} $'
-    - '^ @check @this? {sentence} $'
+    - '^ @check @this|me? {sentence} $'
     - '^ can|could|should|do|would i|we|you|natives|people say {sentence} $'
+    - '^ do|does|would a? native speaker|speakers? say {sentence} $'
     - '^ what is wrong with|in @this? @text? {sentence} $'
     - '^ any mistake|mistakes|errors in? @this? @text? {sentence} $'
     - '^ {sentence} is|does @this @text? sound? @correct|@acceptable $'
@@ -42,6 +58,7 @@
   examples:
     - Is this sentence natural?
     - 'is this corect: I am agree with you'
+    - is this sentance naturel "we discussed about it"
     - Does it sound ok to say we discussed about the plan?
     - Can I say “I did a mistake”?
     - She go to work every day. Is that right?
@@ -65,7 +82,8 @@
     - 'what does? @this|a @termKind? @mean $'
     - 'what does|do|is? it? @mean|stands of|by|to|for? the? @termKind* {term} $'
     - 'what does|do|is? the? @termKind* {term} @mean'
-    - '^ define the? @termKind* {term} $'
+    - '^ define|meaning the? @termKind* {term} $'
+    - 'know|explain|understand the @termKind {term} $'
     - '^ how do|to|can i|you? use the @termKind @termKind? {term} $'
     - '^ {term} meaning|means|definition $'
   examples:
@@ -74,6 +92,7 @@
     - whats the meening of the idiom cut corners
     - wat does ballpark mean in a meeting?
     - circle back meaning
+    - do you know the word resilient
     - My boss said on the same page, what does it mean?
     - What does this phrase mean?
 
@@ -94,7 +113,7 @@
     - My exam went badly
 
 - id: interview
-  cues: ['@interview', 'applying|apply|applied|looking for|to * job|position|role']
+  cues: ['@interview', 'phone screen|screening', 'applying|apply|applied|looking for|to * job|position|role']
   examples:
     - I have an interview on Friday.
     - tomorow i have job intervew, help
@@ -107,10 +126,11 @@
     - how to prepare for exame
 
 - id: email
-  cues: ['@email', 'write|reply|message to? my|a|the boss|manager|client|professor|colleague']
+  cues: ['@email', 'write|reply|respond|message * boss|manager|client|customer|professor|colleague|landlord']
   examples:
     - I need to send an e-mail to my boss
     - help me write to my professor
+    - I have to reply to an angry customer
     - i must write importent emial
 
 - id: essay
@@ -119,8 +139,9 @@
     - My essay is due on Monday
 
 - id: presentation
-  cues: ['@presentation']
+  cues: ['@presentation', 'have|need|going to talk|speak to|with']
   examples:
+    - i have to talk to my landlord
     - I'm giving a presentaion next week
 
 - id: meeting
@@ -143,6 +164,7 @@
   cues:
     - '@mistake'
     - 'bad|worst at'
+    - 'do i fail|struggle'
     - 'my * problem|problems|grammar'
     - 'i struggle|struggling with $'
   examples:
@@ -289,6 +311,18 @@
     - I have 5 minutes
     - How can I sound more natural?
     - any sugestions
+
+# These cues are loose, so they come last.
+- id: progress
+  cues: ['my english|week|month', 'how|was * this|last week|month', 'how is it going']
+  examples:
+    - what do you think about my english
+    - was this week good?
+
+- id: checkSentence
+  cues: ['^ {sentence} correct|natural|right|ok|okay $']
+  examples:
+    - I am living here since 2019. correct?
 
 - id: thanks
   cues: ['thanks|thank|cheers|bye|goodbye', '^ great|cool|nice|perfect $']

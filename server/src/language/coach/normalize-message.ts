@@ -5,7 +5,7 @@ import { getZipfFrequency } from '../text/word-frequency';
 import type { IntentContent } from './intent-content';
 
 /** A word that is at least this frequent is taken as meant. */
-const MIN_REAL_WORD_ZIPF = 2.5;
+const MIN_REAL_WORD_ZIPF = 3;
 const MAX_DISTANCE_PER_LETTER = 0.25;
 const MAX_LENGTH_DIFFERENCE = 2;
 

@@ -12,7 +12,7 @@ export function describeFrequency({ writingCount, speakingCount }: MistakeGroup)
 
 /** Returns, for example, `Not seen in your last 4 drafts`. */
 export function describeAbsence({ cleanDraftCount, cleanConversationCount }: MistakeGroup): string {
-  const noun =
-    cleanConversationCount === 0 ? 'draft' : cleanDraftCount === 0 ? 'conversation' : 'session';
+  const singleNoun = cleanDraftCount > 0 ? 'draft' : 'conversation';
+  const noun = cleanDraftCount > 0 && cleanConversationCount > 0 ? 'session' : singleNoun;
   return `Not seen in your last ${formatCount(cleanDraftCount + cleanConversationCount, noun)}`;
 }

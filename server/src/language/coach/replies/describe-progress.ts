@@ -36,7 +36,8 @@ export function describePace(summary: LearnerSummary): string | null {
     return null;
   }
   const { min, max } = TARGET_WPM;
-  const position = wpm < min ? 'below' : wpm > max ? 'above' : 'inside';
+  const outsidePosition = wpm < min ? 'below' : 'above';
+  const position = wpm >= min && wpm <= max ? 'inside' : outsidePosition;
   return `You last spoke at ${wpm} words a minute, ${position} the ${min}–${max} target.`;
 }
 
