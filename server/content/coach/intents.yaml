@@ -113,7 +113,12 @@
     - My exam went badly
 
 - id: interview
-  cues: ['@interview', 'phone screen|screening', 'applying|apply|applied|looking for|to * job|position|role']
+  cues:
+    [
+      '@interview',
+      'phone screen|screening',
+      'applying|apply|applied|looking for|to * job|position|role',
+    ]
   examples:
     - I have an interview on Friday.
     - tomorow i have job intervew, help
@@ -126,7 +131,11 @@
     - how to prepare for exame
 
 - id: email
-  cues: ['@email', 'write|reply|respond|message * boss|manager|client|customer|professor|colleague|landlord']
+  cues:
+    [
+      '@email',
+      'write|reply|respond|message * boss|manager|client|customer|professor|colleague|landlord',
+    ]
   examples:
     - I need to send an e-mail to my boss
     - help me write to my professor

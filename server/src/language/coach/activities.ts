@@ -98,7 +98,7 @@ export function findPartner(
   return recentPartners[0] ?? candidates[0];
 }
 
-export function selectScenario(summary: LearnerSummary): Scenario {
+function selectScenario(summary: LearnerSummary): Scenario {
   const scenarios = summary.goals.flatMap((goal) => GOAL_SCENARIOS[goal]);
   return selectNext(summary, 'speaking', scenarios) ?? 'smallTalk';
 }

@@ -21,7 +21,7 @@ export function formatList(items: string[]): string {
   return LIST_FORMAT.format(items);
 }
 
-export function formatFrequency(count: number): string {
+function formatFrequency(count: number): string {
   return FREQUENCY_NAMES[count] ?? `${count} times`;
 }
 
