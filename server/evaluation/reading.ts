@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { findWords } from '@offcuff/domain';
 import { z } from 'zod';
 
@@ -9,6 +6,7 @@ import type { TermDefinition, TermQuery } from '../src/language/dictionary/term-
 import { loadPhraseLexicon } from '../src/language/phrases/phrase-lexicon';
 import { splitSentences } from '../src/language/text/split-sentences';
 import { tokenizeText, type PartOfSpeech } from '../src/language/text/tokenize';
+import { readJsonLines } from './json-lines';
 
 // Measures the share of content words that get a definition. Names and numbers are not counted.
 
@@ -31,10 +29,8 @@ if (articlesPath === undefined) {
 }
 
 const dictionary = new Dictionary(loadPhraseLexicon());
-const definitions = readFileSync(path.resolve(process.env.INIT_CWD ?? '', articlesPath), 'utf8')
-  .trim()
-  .split('\n')
-  .flatMap((line) => splitSentences(articleSchema.parse(JSON.parse(line)).body))
+const definitions = readJsonLines(articlesPath, articleSchema)
+  .flatMap(({ body }) => splitSentences(body))
   .flatMap((sentence) => listContentWordQueries(sentence.text))
   .map((query) => dictionary.defineTerm(query));
 

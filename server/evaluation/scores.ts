@@ -1,11 +1,9 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { FEEDBACK_CATEGORIES } from '@offcuff/domain';
 import { z } from 'zod';
 
 import { createChecker } from '../src/language/checker/checker';
 import type { DraftScores } from '../src/language/checker/scores/calculate-scores';
+import { readJsonLines } from './json-lines';
 
 // Usage: eval:scores LEARNER_JSONL EDITED_JSONL, with one `{text}` record a line.
 
@@ -15,10 +13,8 @@ const recordSchema = z.object({ text: z.string() });
 const checker = await createChecker();
 
 async function scoreFile(dataPath = ''): Promise<Scores[]> {
-  const content = readFileSync(path.resolve(process.env.INIT_CWD ?? '', dataPath), 'utf8');
   const scores: Scores[] = [];
-  for (const line of content.trim().split('\n')) {
-    const body = recordSchema.parse(JSON.parse(line)).text;
+  for (const { text: body } of readJsonLines(dataPath, recordSchema)) {
     scores.push((await checker.checkDraft({ body, type: 'prompt', audience: null })).scores);
   }
   return scores;

@@ -15,6 +15,7 @@ import { calculateMedian } from '../src/speech/statistics';
 import { findSpeechRanges, measureFrameLevels } from '../src/speech/voice-activity';
 import type { MonoAudio } from '../src/speech/wav';
 import { createLearner, type TestUser } from '../test/test-user';
+import { readJsonLines } from './json-lines';
 
 const clipSchema = z.object({ audio: z.string(), text: z.string() });
 const learnerClipSchema = clipSchema.extend({
@@ -22,18 +23,16 @@ const learnerClipSchema = clipSchema.extend({
 });
 const spontaneousClipSchema = clipSchema.extend({ filled_pause_count: z.number() });
 
-type Clip<Schema> = z.output<Schema> & { recording: MonoAudio };
+type Clip<Row> = Row & { recording: MonoAudio };
 
-async function readClips<Schema extends typeof clipSchema>(
+async function readClips<Row extends z.output<typeof clipSchema>>(
   directory: string,
-  schema: Schema,
-): Promise<Clip<Schema>[]> {
+  schema: z.ZodType<Row>,
+): Promise<Clip<Row>[]> {
   const decoder = new FLACDecoder();
   await decoder.ready;
-  const clips: Clip<Schema>[] = [];
-  const manifest = readFileSync(path.join(directory, 'manifest.jsonl'), 'utf8');
-  for (const line of manifest.trim().split('\n')) {
-    const clip = schema.parse(JSON.parse(line));
+  const clips: Clip<Row>[] = [];
+  for (const clip of readJsonLines(path.join(directory, 'manifest.jsonl'), schema)) {
     const flacFile = readFileSync(path.join(directory, clip.audio));
     const { channelData, sampleRate } = await decoder.decodeFile(flacFile);
     const samples = Int16Array.from(
@@ -70,7 +69,7 @@ function formatRate(outcomes: boolean[]): string {
 
 async function evaluateStress(
   learner: TestUser,
-  clips: Clip<typeof learnerClipSchema>[],
+  clips: Clip<z.output<typeof learnerClipSchema>>[],
 ): Promise<void> {
   const analyzed: boolean[] = [];
   const refusedWithOtherText: boolean[] = [];
@@ -94,7 +93,7 @@ async function evaluateStress(
   });
 }
 
-function evaluateSpontaneousSpeech(clips: Clip<typeof spontaneousClipSchema>[]): void {
+function evaluateSpontaneousSpeech(clips: Clip<z.output<typeof spontaneousClipSchema>>[]): void {
   const speechShares = clips.map(({ recording: { samples, sampleRate } }) => {
     const ranges = findSpeechRanges(measureFrameLevels(samples, sampleRate));
     return measureSpeechTiming(ranges).speakingSeconds / (samples.length / sampleRate);
@@ -110,9 +109,10 @@ function evaluateSpontaneousSpeech(clips: Clip<typeof spontaneousClipSchema>[]):
   });
 }
 
-const [directory] = z
+const [directoryArgument] = z
   .tuple([z.string({ error: 'expected DIRECTORY' })])
   .parse(process.argv.slice(2));
+const directory = path.resolve(process.env.INIT_CWD ?? '.', directoryArgument);
 evaluateSpontaneousSpeech(
   await readClips(path.join(directory, 'spontaneous'), spontaneousClipSchema),
 );
