@@ -20,6 +20,9 @@ const SQL = {
 };
 const OWN_ROUTES = { regex: '^\\./routes$', message: 'Services must not import routes.' };
 
+// The HTML importer and Vitest's types load TypeScript's DOM library, so these type-check in Node.
+const BROWSER_GLOBALS = ['window','document','location','origin','name','event','status','length','self','parent','top','open','close','stop','history'];
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -45,6 +48,7 @@ export default defineConfig(
   {
     rules: {
       eqeqeq: 'error',
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
       'no-nested-ternary': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
