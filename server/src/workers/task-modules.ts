@@ -3,6 +3,7 @@
  * function of a module is a task with one structured-cloneable argument.
  */
 export const TASK_MODULES = {
+  annotator: () => import('./annotator'),
   checker: () => import('./checker'),
   dictionary: () => import('./dictionary'),
   speech: () => import('./speech'),

@@ -30,10 +30,7 @@ async function annotateArticle(
   articleId: string,
   body: string,
 ): Promise<Annotations> {
-  const annotations = {
-    ...(await workers.dictionary.runTask('annotateText', { text: body })),
-    inflections: await workers.dictionary.runTask('listInflections', { text: body }),
-  };
+  const annotations = await workers.annotator.runTask('annotateArticle', body);
   // An import may have replaced the body in the meantime.
   await database
     .update(articles)

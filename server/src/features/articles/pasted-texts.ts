@@ -17,7 +17,7 @@ export const MAX_PASTED_TEXT_COUNT = 100;
 const MAX_DERIVED_TITLE_LENGTH = 60;
 
 interface PastedTextInput {
-  title?: string;
+  title?: string | null;
   body: string;
 }
 
@@ -29,7 +29,7 @@ export async function savePastedText(
 ): Promise<ArticleSummary> {
   const paragraphs = splitParagraphs(input.body);
   assertReadableText(paragraphs.join('\n'));
-  const text = await context.workers.dictionary.runTask('analyzeText', paragraphs);
+  const text = await context.workers.annotator.runTask('analyzeText', paragraphs);
   const id = createArticleId(userId, text.body);
   const title =
     normalizeLine(input.title ?? '') || truncateText(paragraphs[0] ?? '', MAX_DERIVED_TITLE_LENGTH);

@@ -11,7 +11,7 @@ import { selectEngine } from './engines';
 
 interface SimplifyRequest {
   sentence: string;
-  articleId?: string;
+  articleId?: string | null;
 }
 
 interface HardWord {
@@ -64,7 +64,7 @@ async function getSimplifiedSentence(
 ): Promise<string> {
   const engine = selectEngine(context);
   const isShared =
-    articleId !== undefined && (await isLibrarySentence(context.database, articleId, sentence));
+    articleId && (await isLibrarySentence(context.database, articleId, sentence));
   const entry = { engineVersion: engine.version, ownerId: isShared ? null : userId, sentence };
   const cachedSentence = await findCachedSimplification(context.database, entry);
   if (cachedSentence !== null) {
@@ -77,7 +77,7 @@ async function getSimplifiedSentence(
 
 /** Rarest first. A phrase has no frequency of its own, so it precedes the words. */
 async function listHardWords(context: ServerContext, sentence: string): Promise<HardWord[]> {
-  const { glossary } = await context.workers.dictionary.runTask('annotateText', { text: sentence });
+  const { glossary } = await context.workers.dictionary.runTask('annotateSentence', sentence);
   return glossary
     .sort((first, second) => getZipfFrequency(first.term) - getZipfFrequency(second.term))
     .slice(0, MAX_HARD_WORD_COUNT)

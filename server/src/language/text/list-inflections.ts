@@ -11,7 +11,7 @@ export interface Inflection {
 }
 
 /** Returns each inflected word of `text` once, with the base form of its first inflected use. */
-export function listInflections({ text }: { text: string }): Inflection[] {
+export function listInflections(text: string): Inflection[] {
   const baseFormsByKey = new Map<string, string>();
   for (const token of tokenizeText(text)) {
     const key = getTermKey(token.text);
