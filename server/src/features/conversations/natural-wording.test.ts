@@ -18,6 +18,8 @@ describe('describeCorrection', () => {
   it.each([
     ['It depends of the date.', 'of', 'on', 'depends of → depends on'],
     ['We did a mistake.', 'did', 'made', 'did a mistake → made a mistake'],
+    ['Send a summary until Friday.', 'until', 'by', 'summary until Friday → summary by Friday'],
+    ['I want that you come.', 'that you', 'you to', 'want that you → want you to'],
     ['I need informations.', 'informations', 'information', 'informations → information'],
   ])('quotes enough of “%s” to be understood', (text, original, suggestion, expected) => {
     const wording = describeCorrection(text, createCorrection(text, original, suggestion));

@@ -10,6 +10,8 @@ import type { Tips } from './schemas';
 const MIN_SELF_CONTAINED_LENGTH = 5;
 const MAX_ADDED_TOKEN_COUNT = 3;
 const VERB_TAGS = ['VERB', 'AUX'];
+const NOUN_TAGS = ['NOUN', 'PROPN'];
+const CONTENT_TAGS = [...NOUN_TAGS, 'VERB', 'ADJ', 'ADV'];
 
 export type Correction = CheckerItem & { suggestion: string };
 
@@ -42,18 +44,23 @@ export function describeCorrection(text: string, correction: Correction): Tips['
 /** Adds what makes a short correction readable: `depends` to `of`, and `a mistake` to `did`. */
 function widenShortSpan(text: string, correction: Correction, sentenceSpan: TextSpan): TextSpan {
   const { start, end, suggestion } = correction;
-  if (suggestion.length >= MIN_SELF_CONTAINED_LENGTH) return correction;
-
   const tokens = tokenizeText(text).filter(
     (token) => token.partOfSpeech !== 'PUNCT' && doSpansOverlap(token, sentenceSpan),
   );
-  const previousToken = tokens.findLast((token) => token.start < start);
-  const isVerb = tokens.some(
-    (token) => doSpansOverlap(token, correction) && VERB_TAGS.includes(token.partOfSpeech),
-  );
-  if (previousToken && !isVerb) return { start: previousToken.start, end };
+  const correctedTags = tokens
+    .filter((token) => doSpansOverlap(token, correction))
+    .map(({ partOfSpeech }) => partOfSpeech);
+  const hasContentWord = correctedTags.some((tag) => CONTENT_TAGS.includes(tag));
+  if (hasContentWord && suggestion.length >= MIN_SELF_CONTAINED_LENGTH) return correction;
 
+  const previousToken = tokens.findLast((token) => token.start < start);
   const nextTokens = tokens.filter((token) => token.end > end).slice(0, MAX_ADDED_TOKEN_COUNT);
-  const lastToken = nextTokens.find(({ partOfSpeech }) => partOfSpeech === 'NOUN') ?? nextTokens[0];
-  return { start, end: lastToken?.end ?? end };
+  const lastToken = nextTokens.find(({ partOfSpeech }) => NOUN_TAGS.includes(partOfSpeech)) ?? nextTokens[0];
+  const widenedEnd = lastToken?.end ?? end;
+  if (!previousToken || correctedTags.some((tag) => VERB_TAGS.includes(tag))) {
+    return { start, end: widenedEnd };
+  }
+  // After a noun, a preposition may belong to the words on either side.
+  const followsNoun = NOUN_TAGS.includes(previousToken.partOfSpeech);
+  return { start: previousToken.start, end: followsNoun ? widenedEnd : end };
 }

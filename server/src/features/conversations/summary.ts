@@ -3,6 +3,7 @@ import { getTermKey } from '@offcuff/domain';
 import type { ServerContext } from '../../context';
 import type { AnswerPhrase } from '../../language/dialogue/scenario-plans';
 import { findFillers } from '../../speech/fillers';
+import { countWrittenOccurrences } from '../mistakes/history';
 import { requirePersona } from '../personas/service';
 import { listSavedTerms } from '../words/service';
 import type { Issue, Summary } from './schemas';
@@ -23,7 +24,7 @@ export async function summarizeTranscript(
   const userTurns = turns.filter(({ speaker }) => speaker === 'user');
   const farewells = requirePersona(context, personaId).lines.farewell;
   const [topIssues, suggestedPhrases] = await Promise.all([
-    Promise.all(findTopIssues(userTurns).map((issue) => addMissingDefinition(context, issue))),
+    listTopIssues(context, conversation, userTurns),
     userTurns.length > 0 ? suggestPhrases(context, conversation, turns) : [],
   ]);
 
@@ -44,6 +45,19 @@ export async function summarizeTranscript(
 
 export function listUsedGoalTerms(turns: Turn[]): string[] {
   return [...new Set(turns.flatMap(({ tips }) => tips?.usedGoalTerms ?? []))];
+}
+
+async function listTopIssues(
+  context: ServerContext,
+  { id, userId }: Conversation,
+  userTurns: Turn[],
+): Promise<Issue[]> {
+  // The occurrence key of a spoken mistake is the id of its turn.
+  const writtenCountsByTurnId = await countWrittenOccurrences(context.database, userId, id);
+  const issues = findTopIssues(
+    userTurns.map((turn) => ({ ...turn, writtenCount: writtenCountsByTurnId.get(turn.id) })),
+  );
+  return Promise.all(issues.map((issue) => addMissingDefinition(context, issue)));
 }
 
 /** Suggests phrases that suit the questions asked and that the learner has neither used nor saved. */

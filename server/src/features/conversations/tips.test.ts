@@ -7,6 +7,7 @@ import {
   getConversation,
 } from '../../../test/conversation-setup';
 import { FakeTranscriber } from '../../../test/fake-transcriber';
+import { requestCheck } from '../../../test/feedback-requests';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import { createWordMutation, fetchRecords, sendMutations } from '../../../test/sync-mutations';
 import { createNoise, createSilence, createSpeech } from '../../../test/synthetic-audio';
@@ -21,6 +22,8 @@ const server = await setUpTestServer({ providers: { transcriber } });
 const sampleServer = await setUpTestServer({ providers: { transcriber: new FakeTranscriber() } });
 
 const SEVEN_WORDS = 'Um, it depends of the next review.';
+const CORRECT_SENTENCES =
+  'The launch is on Friday, and the team is ready. I will send you the new plan this afternoon.';
 
 async function speakWords(client: ConversationClient, text: string, seconds = 3): Promise<Tips> {
   transcriber.enqueueTranscript(text);
@@ -168,6 +171,17 @@ describe('tips', () => {
     expect(rows.filter(({ sourceId }) => sourceId === client.conversationId)).toMatchObject([
       { sourceType: 'speaking' },
     ]);
+  });
+
+  it('says in the summary that the same kind of mistake occurred in writing', async () => {
+    const { learner, client } = await beginConversation(server);
+    await requestCheck(learner, { body: `${CORRECT_SENTENCES} It depends of the budget.` });
+    await typeWords(client, 'It depends of the review.');
+    await typeWords(client, 'It depends of the date.');
+
+    const { topIssues } = await client.endConversation();
+
+    expect(topIssues[0]?.detail).toMatch(/^Twice here, and one like it in your writing\./);
   });
 
   it('says nothing about punctuation, capitals or spelling', async () => {

@@ -13,7 +13,10 @@ const MIN_FILLERS_PER_WORD = 0.01;
 const MIN_TURN_COUNT_FOR_LENGTH = 3;
 const MIN_WORDS_PER_TURN = 8;
 
-export type UserTurn = Pick<Turn, 'text' | 'speakingSeconds' | 'tips'>;
+export interface UserTurn extends Pick<Turn, 'text' | 'speakingSeconds' | 'tips'> {
+  /** How often the user's drafts had the pattern of this turn's mistake, if they had it. */
+  writtenCount?: number;
+}
 
 /** Returns total words over total seconds of the spoken turns, or null if all were typed. */
 export function calculateAverageWpm(turns: UserTurn[]): number | null {
@@ -36,17 +39,24 @@ export function findTopIssues(turns: UserTurn[]): Issue[] {
 }
 
 function findWordingIssues(turns: UserTurn[]): Issue[] {
-  const wordings = turns.flatMap(({ tips }) => tips?.naturalWording ?? []);
+  const wordings = turns.flatMap(({ tips, writtenCount }) => tips?.naturalWording ? [{ ...tips.naturalWording, writtenCount }] : []);
   return rankByFrequency(wordings, ({ original }) => getTermKey(original)).map(
-    ({ item: { original, suggestion, sentence, message, phrase }, count }) => ({
+    ({ item: { original, suggestion, sentence, message, phrase, writtenCount }, count }) => ({
       kind: 'wording',
       title: suggestion ? `${original} → ${suggestion}` : `Leave out “${original}”`,
-      detail: count > 1 ? `It came up ${formatTimes(count)}. ${message}` : message,
+      detail: `${describeFrequency(count, writtenCount)} ${message}`.trimStart(),
       phrase:
         phrase ??
         (suggestion ? { term: suggestion, definition: message, example: sentence } : null),
     }),
   );
+}
+
+function describeFrequency(spokenCount: number, writtenCount = 0): string {
+  const times = formatTimes(spokenCount);
+  if (writtenCount === 0) return spokenCount > 1 ? `It came up ${times}.` : '';
+  const similarCount = writtenCount === 1 ? 'one' : writtenCount;
+  return `${capitalizeText(times)} here, and ${similarCount} like it in your writing.`;
 }
 
 function findFillerIssue(turns: UserTurn[]): Issue[] {
@@ -127,5 +137,5 @@ function countTurnWords(turns: UserTurn[]): number {
 }
 
 function formatTimes(count: number): string {
-  return count === 2 ? 'twice' : `${count} times`;
+  return ['once', 'twice'][count - 1] ?? `${count} times`;
 }

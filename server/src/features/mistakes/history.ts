@@ -1,4 +1,5 @@
-import { and, desc, eq, not } from 'drizzle-orm';
+import { and, count, desc, eq, not } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../db/database';
 import type { MistakeOccurrence } from '../../language/coach/mistake-groups';
@@ -31,4 +32,27 @@ export function listRecentMistakes(
     .where(and(eq(mistakes.userId, userId), not(mistakes.isIgnored)))
     .orderBy(desc(createdAt))
     .limit(MAX_OCCURRENCE_COUNT);
+}
+
+/** Returns, by occurrence key of a conversation's mistakes, how often drafts had the same pattern. */
+export async function countWrittenOccurrences(
+  database: Database,
+  userId: string,
+  conversationId: string,
+): Promise<Map<string, number>> {
+  const written = alias(mistakes, 'written');
+  const rows = await database
+    .select({ occurrenceKey: mistakes.occurrenceKey, writtenCount: count() })
+    .from(mistakes)
+    .innerJoin(written, and(eq(written.userId, userId), eq(written.patternId, mistakes.patternId)))
+    .where(
+      and(
+        eq(mistakes.userId, userId),
+        eq(mistakes.sourceId, conversationId),
+        eq(written.sourceType, 'writing'),
+        not(written.isIgnored),
+      ),
+    )
+    .groupBy(mistakes.occurrenceKey);
+  return new Map(rows.map(({ occurrenceKey, writtenCount }) => [occurrenceKey, writtenCount]));
 }
