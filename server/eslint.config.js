@@ -21,7 +21,23 @@ const SQL = {
 const OWN_ROUTES = { regex: '^\\./routes$', message: 'Services must not import routes.' };
 
 // The HTML importer and Vitest's types load TypeScript's DOM library, so these type-check in Node.
-const BROWSER_GLOBALS = ['window','document','location','origin','name','event','status','length','self','parent','top','open','close','stop','history'];
+const BROWSER_GLOBALS = [
+  'window',
+  'document',
+  'location',
+  'origin',
+  'name',
+  'event',
+  'status',
+  'length',
+  'self',
+  'parent',
+  'top',
+  'open',
+  'close',
+  'stop',
+  'history',
+];
 
 function restrictImports(files, patterns) {
   return {

@@ -24,6 +24,7 @@ export const DRAFT_LIMITS = {
   maxStoredBodyLength: 200_000,
   maxTitleLength: 200,
   maxPromptLength: 1000,
+  maxDraftCount: 5000,
 } as const;
 
 export const WORD_LIMITS = {
@@ -31,6 +32,7 @@ export const WORD_LIMITS = {
   maxDefinitionLength: 1000,
   maxExampleLength: 1000,
   maxReviewSessionSize: 20,
+  maxEntryCount: 20_000,
 } as const;
 
 export const READING_LIMITS = {

@@ -345,6 +345,7 @@ CREATE INDEX "password_reset_codes_created_at_index" ON "password_reset_codes" U
 CREATE INDEX "rate_limits_expire_index" ON "rate_limits" USING btree ("expire");--> statement-breakpoint
 CREATE INDEX "simplifications_user_id_index" ON "simplifications" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "simplifications_engine_version_index" ON "simplifications" USING btree ("engine_version");--> statement-breakpoint
+CREATE INDEX "simplifications_created_at_index" ON "simplifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "record_versions_user_id_version_index" ON "record_versions" USING btree ("user_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "unlocks_user_id_item_type_item_id_index" ON "unlocks" USING btree ("user_id","item_type","item_id");--> statement-breakpoint
 CREATE INDEX "word_entries_user_id_created_at_index" ON "word_entries" USING btree ("user_id","created_at");--> statement-breakpoint

@@ -1,10 +1,16 @@
 import { writeFileSync } from 'node:fs';
 
-import { SOCKET_SCHEMAS } from '../src/features/conversations/socket-events';
+import {
+  CLIENT_PAYLOAD_SCHEMAS,
+  SERVER_PAYLOAD_SCHEMAS,
+} from '../src/features/conversations/socket-events';
 import { createOpenApiDocument } from '../src/http/openapi';
 import { ROUTES } from '../src/routes';
 
-const document = createOpenApiDocument(ROUTES, SOCKET_SCHEMAS);
+const document = createOpenApiDocument(ROUTES, {
+  clientPayloads: CLIENT_PAYLOAD_SCHEMAS,
+  serverPayloads: SERVER_PAYLOAD_SCHEMAS,
+});
 writeFileSync(
   new URL('../openapi.json', import.meta.url),
   `${JSON.stringify(document, null, 2)}\n`,

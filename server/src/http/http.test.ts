@@ -59,3 +59,26 @@ describe('request log', () => {
     );
   });
 });
+
+describe('optional input', () => {
+  it.each([
+    { path: '/ai/simplify', body: { sentence: 'She bought a car.', articleId: null } },
+    { path: '/ai/define', body: { term: 'bank', sentence: null } },
+    { path: '/ai/games', body: { game: 'toneShift', packId: null } },
+    { path: '/coach', body: { text: 'Hello', requestId: null } },
+    { path: '/pasted-texts', body: { title: null, body: 'She bought a car last week.' } },
+  ])('treats null as absent in $path', async ({ path, body }) => {
+    const learner = await server.createLearner();
+
+    expect((await learner.api.post(path).send(body)).status).toBe(200);
+  });
+
+  it.each(['/articles', '/coach/messages', '/coins/history', '/conversations', '/phrases'])(
+    'returns the first page of %s for an empty cursor',
+    async (path) => {
+      const learner = await server.createLearner();
+
+      expect((await learner.api.get(`${path}?cursor=`)).status).toBe(200);
+    },
+  );
+});

@@ -4,16 +4,19 @@ import {
   type ZodOpenApiContentObject,
   type ZodOpenApiOperationObject,
   type ZodOpenApiPathsObject,
+  type ZodOpenApiResponseObject,
   type ZodOpenApiResponsesObject,
 } from 'zod-openapi';
 
 import type { Route, RouteContract } from './define-route';
 import { errorSchema } from './schemas';
 
-/** `extraSchemas` are components that no HTTP operation uses, such as socket event payloads. */
+type SchemasById = Record<string, z.ZodType>;
+
+/** The socket's payloads are components that no HTTP operation uses. */
 export function createOpenApiDocument(
   routes: Route[],
-  extraSchemas: Record<string, z.ZodType>,
+  socket: { clientPayloads: SchemasById; serverPayloads: SchemasById },
 ): ReturnType<typeof createDocument> {
   const paths: ZodOpenApiPathsObject = {};
   for (const { contract } of routes) {
@@ -26,11 +29,22 @@ export function createOpenApiDocument(
     openapi: '3.1.0',
     info: { title: 'Offcuff API', version: '1' },
     components: {
-      schemas: extraSchemas,
+      schemas: socket.clientPayloads,
+      responses: createResponseComponents(socket.serverPayloads),
       securitySchemes: { accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
     },
     paths,
   });
+}
+
+/** Under `schemas`, zod-openapi would treat these as input and duplicate their nested components. */
+function createResponseComponents(schemas: SchemasById): Record<string, ZodOpenApiResponseObject> {
+  return Object.fromEntries(
+    Object.entries(schemas).map(([id, schema]) => [
+      id,
+      { description: schema.description ?? id, content: createContent(schema.meta({ id })) },
+    ]),
+  );
 }
 
 function createOperation(contract: RouteContract): ZodOpenApiOperationObject {

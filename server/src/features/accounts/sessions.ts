@@ -2,10 +2,13 @@ import { and, eq, lte } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
+import { deleteOldestRows } from '../../db/delete-oldest-rows';
 import { requireFirstRow } from '../../db/rows';
 import { createAccountDeletedError, createUnauthorizedError } from './errors';
 import { sessions, users } from './tables';
 import { signToken, TOKEN_LIFETIME_SECONDS, type TokenClaims, verifyToken } from './tokens';
+
+const MAX_SESSION_COUNT = 1000;
 
 export interface TokenPair {
   accessToken: string;
@@ -25,6 +28,11 @@ export async function createSession(context: ServerContext, userId: string): Pro
       .values({ userId, expiresAt: calculateSessionExpiry(context) })
       .returning(),
   );
+  await deleteOldestRows(context.database, sessions, {
+    userId,
+    orderColumn: sessions.expiresAt,
+    keptCount: MAX_SESSION_COUNT,
+  });
   return signTokenPair(context, { userId, sessionId: session.id, generation: 1 });
 }
 

@@ -1,4 +1,12 @@
-import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  index,
+  integer,
+  pgTable,
+  type PgUUIDBuilderInitial,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { defineInstant } from '../../db/columns';
 
@@ -12,14 +20,17 @@ export const users = pgTable('users', {
   createdAt: defineInstant().notNull(),
 });
 
+/** Declares the owner of a row. Deleting that user deletes the row. */
+export function defineUserId(): PgUUIDBuilderInitial<''> {
+  return uuid().references(() => users.id, { onDelete: 'cascade' });
+}
+
 /** One row per sign-in. */
 export const sessions = pgTable(
   'sessions',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserId().notNull(),
     /** Generation of the newest refresh token that has been used. Older ones are invalid. */
     usedGeneration: integer().notNull().default(0),
     expiresAt: defineInstant().notNull(),

@@ -1,6 +1,7 @@
 import { and, eq, isNull, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
+import { createPage } from '../../db/paging';
 import { findProfile } from '../profiles/service';
 import { type Cursor, encodeCursor, type LevelGroup } from './cursor';
 import type { ArticleSummary, TextSource } from './schemas';
@@ -31,7 +32,6 @@ export async function listArticles(
   userId: string,
   query: ListQuery,
 ): Promise<ArticlePage> {
-  // One row past the page shows whether another page follows.
   const rows: (SummaryRow & Cursor)[] = [];
   for (const levelGroup of await listLevelGroups(database, userId, query)) {
     if (rows.length > PAGE_SIZE) break;
@@ -39,12 +39,8 @@ export async function listArticles(
     const groupRows = await selectSummaryRows(database, condition, PAGE_SIZE + 1 - rows.length);
     rows.push(...groupRows.map((row) => ({ ...row, levelGroup })));
   }
-  const pageRows = rows.slice(0, PAGE_SIZE);
-  const lastRow = pageRows.at(-1);
-  return {
-    articles: pageRows.map(createSummary),
-    nextCursor: lastRow && rows.length > PAGE_SIZE ? encodeCursor(lastRow) : null,
-  };
+  const page = createPage(rows, PAGE_SIZE, encodeCursor);
+  return { articles: page.rows.map(createSummary), nextCursor: page.nextCursor };
 }
 
 /** Returns the groups still to be listed. A cursor keeps its order if the user's level changes. */

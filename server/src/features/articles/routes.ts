@@ -53,7 +53,7 @@ const savePastedTextRoute = defineRoute(
     rateLimit: 'ai',
     maxBodyBytes: MAX_PASTED_TEXT_BYTES,
     body: z.object({
-      title: defineText(READING_LIMITS.maxTitleLength).optional(),
+      title: defineText(READING_LIMITS.maxTitleLength).nullish(),
       body: defineText(READING_LIMITS.maxPastedTextLength),
     }),
     response: articleSummarySchema,

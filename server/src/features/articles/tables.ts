@@ -3,7 +3,7 @@ import { isNull } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { defineInstant } from '../../db/columns';
-import { users } from '../accounts/tables';
+import { defineUserId } from '../accounts/tables';
 import { type Annotations, type Paragraph, TEXT_SOURCES } from './schemas';
 
 export const articles = pgTable(
@@ -11,7 +11,7 @@ export const articles = pgTable(
   {
     id: uuid().primaryKey(),
     /** The owner of a pasted text. Null for a library article. */
-    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserId(),
     source: text({ enum: TEXT_SOURCES }).notNull(),
     title: text().notNull(),
     body: text().notNull(),

@@ -20,9 +20,11 @@ const CONTEXT_MESSAGE_COUNT = 10;
 export async function askCoach(
   context: ServerContext,
   profile: Profile,
-  { text, requestId = randomUUID() }: CoachRequest,
+  request: CoachRequest,
 ): Promise<CoachMessage> {
+  const { text } = request;
   validateMessage(text);
+  const requestId = request.requestId ?? randomUUID();
   const userId = profile.authUserId;
   const storedReply = await findReply(context.database, userId, requestId);
   if (storedReply) {

@@ -1,6 +1,8 @@
 import { and, desc, eq, lt } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
+import { deleteOldestRows } from '../../db/delete-oldest-rows';
+import { createPage } from '../../db/paging';
 import { requireFirstRow } from '../../db/rows';
 import type { Reply } from '../../language/coach/replies/reply';
 import { replaceInvalidCharacters } from '../../language/text/invalid-characters';
@@ -9,6 +11,7 @@ import type { CoachMessage, CoachMessagePage } from './schemas';
 import { coachMessages } from './tables';
 
 const PAGE_SIZE = 30;
+const MAX_MESSAGE_COUNT = 10_000;
 
 /** Lists the chat, newest first. `cursor` is the last id of the previous page. */
 export async function listCoachMessages(
@@ -23,8 +26,8 @@ export async function listCoachMessages(
     .where(and(eq(coachMessages.userId, userId), isOlder))
     .orderBy(desc(coachMessages.id))
     .limit(PAGE_SIZE + 1);
-  const messages = rows.slice(0, PAGE_SIZE).map(createMessageView);
-  return { messages, nextCursor: rows.length > PAGE_SIZE ? (messages.at(-1)?.id ?? null) : null };
+  const page = createPage(rows, PAGE_SIZE, ({ id }) => String(id));
+  return { messages: page.rows.map(createMessageView), nextCursor: page.nextCursor };
 }
 
 export async function findReply(
@@ -62,6 +65,11 @@ export async function saveExchange(
       text: replaceInvalidCharacters(reply.text),
     })
     .returning();
+  await deleteOldestRows(database, coachMessages, {
+    userId,
+    orderColumn: coachMessages.id,
+    keptCount: MAX_MESSAGE_COUNT,
+  });
   return createMessageView(requireFirstRow(rows));
 }
 

@@ -1,6 +1,5 @@
-import { z } from 'zod';
-
 import { defineRoute } from '../../http/define-route';
+import { numericCursorQuerySchema } from '../../http/schemas';
 import { askCoach } from './ask-coach';
 import { getDashboard } from './dashboard';
 import { listCoachMessages } from './messages';
@@ -45,12 +44,7 @@ const listCoachMessagesRoute = defineRoute(
     method: 'get',
     path: '/coach/messages',
     access: 'user',
-    query: z.object({
-      cursor: z
-        .string()
-        .regex(/^\d{1,15}$/, 'Expected the nextCursor of a previous page')
-        .optional(),
-    }),
+    query: numericCursorQuerySchema,
     response: coachMessagePageSchema,
   },
   ({ context, user, query }) => listCoachMessages(context.database, user.id, query.cursor),

@@ -13,7 +13,7 @@ export const coachRequestSchema = z.object({
     .trim()
     .overwrite(replaceInvalidCharacters)
     .describe(`1 to ${COACH_LIMITS.maxMessageLength} characters`),
-  requestId: z.uuid().optional().describe('Repeating it returns the first reply'),
+  requestId: z.uuid().nullish().describe('Repeating it returns the first reply'),
 });
 
 export const coachMessageSchema = z

@@ -2,16 +2,14 @@ import { bigint, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-
 
 import { defineInstant } from '../../db/columns';
 import type { Suggestion } from '../../language/coach/suggestion';
-import { users } from '../accounts/tables';
+import { defineUserId } from '../accounts/tables';
 import { COACH_ROLES } from './schemas';
 
 export const coachMessages = pgTable(
   'coach_messages',
   {
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserId().notNull(),
     /** Shared by a message and its reply, so that a repeated request adds neither again. */
     requestId: uuid().notNull(),
     role: text({ enum: COACH_ROLES }).notNull(),

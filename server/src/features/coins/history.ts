@@ -3,6 +3,7 @@ import { and, desc, eq, lt } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
+import { createPage } from '../../db/paging';
 import { getUnlockKey } from '../unlocks/service';
 import { coinTxns } from './tables';
 
@@ -34,19 +35,17 @@ export async function listCoinHistory(
     .where(and(eq(coinTxns.userId, userId), cursor ? lt(coinTxns.id, Number(cursor)) : undefined))
     .orderBy(desc(coinTxns.id))
     .limit(PAGE_SIZE + 1);
+  const page = createPage(rows, PAGE_SIZE, ({ id }) => String(id));
   const titlesByUnlockKey = getTitlesByUnlockKey(context);
 
-  const transactions = rows.slice(0, PAGE_SIZE).map((row) => ({
+  const transactions = page.rows.map((row) => ({
     id: String(row.id),
     amount: row.amount,
     reason: row.reason,
     itemTitle: titlesByUnlockKey.get(row.idempotencyKey) ?? null,
     createdAt: row.createdAt.toISOString(),
   }));
-  return {
-    transactions,
-    nextCursor: rows.length > PAGE_SIZE ? (transactions.at(-1)?.id ?? null) : null,
-  };
+  return { transactions, nextCursor: page.nextCursor };
 }
 
 function getTitlesByUnlockKey({ content }: ServerContext): Map<string, string> {

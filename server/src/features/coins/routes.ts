@@ -1,6 +1,5 @@
-import { z } from 'zod';
-
 import { defineRoute } from '../../http/define-route';
+import { numericCursorQuerySchema } from '../../http/schemas';
 import { coinHistoryPageSchema, listCoinHistory } from './history';
 
 const listCoinHistoryRoute = defineRoute(
@@ -10,12 +9,7 @@ const listCoinHistoryRoute = defineRoute(
     method: 'get',
     path: '/coins/history',
     access: 'user',
-    query: z.object({
-      cursor: z
-        .string()
-        .regex(/^\d{1,15}$/, 'Expected the nextCursor of a previous page')
-        .optional(),
-    }),
+    query: numericCursorQuerySchema,
     response: coinHistoryPageSchema,
   },
   ({ context, user, query }) => listCoinHistory(context, user.id, query.cursor),

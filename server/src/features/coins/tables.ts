@@ -1,16 +1,14 @@
 import { COIN_REASONS } from '@offcuff/domain';
-import { bigint, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 
 import { defineInstant } from '../../db/columns';
-import { users } from '../accounts/tables';
+import { defineUserId } from '../accounts/tables';
 
 export const coinTxns = pgTable(
   'coin_txns',
   {
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserId().notNull(),
     /** Positive when earned, negative when spent. */
     amount: integer().notNull(),
     reason: text({ enum: COIN_REASONS }).notNull(),

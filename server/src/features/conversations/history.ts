@@ -2,6 +2,7 @@ import { and, desc, eq, gt, isNotNull, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
+import { createPage } from '../../db/paging';
 import type { ConversationOverview, Summary } from './schemas';
 import { conversations } from './tables';
 import { createOverview } from './views';
@@ -44,10 +45,10 @@ export async function listConversations(
     .orderBy(desc(startedAt), desc(id))
     .limit(PAGE_SIZE + 1);
 
-  const page = rows.slice(0, PAGE_SIZE).map((row) => createOverview(context, row));
+  const page = createPage(rows, PAGE_SIZE, (row) => row.id);
   return {
-    conversations: page,
-    nextCursor: rows.length > PAGE_SIZE ? (page.at(-1)?.id ?? null) : null,
+    conversations: page.rows.map((row) => createOverview(context, row)),
+    nextCursor: page.nextCursor,
   };
 }
 

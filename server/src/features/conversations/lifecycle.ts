@@ -3,6 +3,7 @@ import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
+import { deleteOldestRows } from '../../db/delete-oldest-rows';
 import { requireFirstRow } from '../../db/rows';
 import { createDialogueState } from '../../language/dialogue/agenda';
 import { runUserTransaction } from '../accounts/user-transaction';
@@ -16,6 +17,7 @@ import { type Conversation, requireConversation } from './store';
 import { conversations } from './tables';
 
 const GOAL_COUNT = 3;
+const MAX_CONVERSATION_COUNT = 10_000;
 /** Questions from this many earlier conversations are avoided. */
 const QUESTION_HISTORY_CONVERSATION_COUNT = 12;
 
@@ -64,6 +66,11 @@ export async function startConversation(
         updatedAt: transaction.now,
       })
       .returning();
+    await deleteOldestRows(transaction.database, conversations, {
+      userId,
+      orderColumn: conversations.startedAt,
+      keptCount: MAX_CONVERSATION_COUNT,
+    });
     return requireFirstRow(insertedRows);
   });
 }

@@ -55,7 +55,8 @@ function widenShortSpan(text: string, correction: Correction, sentenceSpan: Text
 
   const previousToken = tokens.findLast((token) => token.start < start);
   const nextTokens = tokens.filter((token) => token.end > end).slice(0, MAX_ADDED_TOKEN_COUNT);
-  const lastToken = nextTokens.find(({ partOfSpeech }) => NOUN_TAGS.includes(partOfSpeech)) ?? nextTokens[0];
+  const lastToken =
+    nextTokens.find(({ partOfSpeech }) => NOUN_TAGS.includes(partOfSpeech)) ?? nextTokens[0];
   const widenedEnd = lastToken?.end ?? end;
   if (!previousToken || correctedTags.some((tag) => VERB_TAGS.includes(tag))) {
     return { start, end: widenedEnd };

@@ -18,7 +18,7 @@ const listConversationsRoute = defineRoute(
     method: 'get',
     path: '/conversations',
     access: 'user',
-    query: z.object({ cursor: z.uuid().optional() }),
+    query: z.object({ cursor: z.uuid().or(z.literal('')).optional() }),
     response: z.object({
       conversations: z.array(conversationOverviewSchema),
       nextCursor: z.string().nullable(),

@@ -1,7 +1,7 @@
 import { CONVERSATION_LIMITS, SCENARIOS } from '@offcuff/domain';
 import { z } from 'zod';
 
-import { defineText } from '../../http/schemas';
+import { contentIdSchema, defineText } from '../../http/schemas';
 import { MAX_SAMPLE_RATE, MIN_SAMPLE_RATE } from '../../speech/pcm';
 import { goalSchema, hintSchema, type Summary, type Tips, turnSchema } from './schemas';
 
@@ -11,7 +11,7 @@ const idSchema = z.uuid().toLowerCase();
 const remainingTurnCountSchema = z.int().describe('Turn records left before the cap');
 
 export const startRequestSchema = z.object({
-  personaId: z.string(),
+  personaId: contentIdSchema,
   scenario: z.enum(SCENARIOS),
   scenarioContext: defineText(CONVERSATION_LIMITS.maxScenarioContextLength).trim().nullish(),
 });
@@ -33,14 +33,14 @@ export const audioChunkSchema = z.object({
 export const turnEndRequestSchema = z
   .object({
     turnId: idSchema,
-    chunkCount: z.int().min(0).optional().describe('For a spoken turn'),
+    chunkCount: z.int().min(0).nullish().describe('For a spoken turn'),
     text: defineText(CONVERSATION_LIMITS.maxTypedTurnLength)
       .trim()
       .min(1)
-      .optional()
+      .nullish()
       .describe('For a typed turn'),
   })
-  .refine(({ chunkCount, text }) => (chunkCount === undefined) !== (text === undefined), {
+  .refine(({ chunkCount, text }) => (typeof chunkCount === 'number') !== Boolean(text), {
     error: 'Expected either chunkCount or text',
   });
 
@@ -90,8 +90,8 @@ export interface ServerToClientEvents {
   error: (error: SocketError) => void;
 }
 
-/** The OpenAPI components that only the socket uses. */
-export const SOCKET_SCHEMAS = {
+/** The OpenAPI components of what only a socket client sends. */
+export const CLIENT_PAYLOAD_SCHEMAS = {
   ConversationStartRequest: startRequestSchema.describe('Client event `conversation:start`'),
   ConversationRequest: conversationRequestSchema.describe(
     'Client events `conversation:resume`, acknowledged with ConversationDetail, and ' +
@@ -99,6 +99,10 @@ export const SOCKET_SCHEMAS = {
   ),
   AudioChunk: audioChunkSchema.describe('Client event `audio:chunk`'),
   TurnEndRequest: turnEndRequestSchema.describe('Client event `turn:end`'),
+};
+
+/** The OpenAPI components of what only a socket client receives. */
+export const SERVER_PAYLOAD_SCHEMAS = {
   ConversationStartResult: startResultSchema.describe('Acknowledges `conversation:start`'),
   TurnEndResult: turnEndResultSchema.describe('Acknowledges `turn:end` once it is stored'),
   PartialTranscript: partialTranscriptSchema.describe('Server event `transcript:partial`'),

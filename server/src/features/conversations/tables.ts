@@ -18,7 +18,7 @@ import {
 
 import { defineInstant } from '../../db/columns';
 import type { DialogueState, Hint } from '../../language/dialogue/dialogue-state';
-import { users } from '../accounts/tables';
+import { defineUserId } from '../accounts/tables';
 import { CONVERSATION_STATUSES, SPEAKERS, type Summary, type Tips } from './schemas';
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
@@ -27,9 +27,7 @@ export const conversations = pgTable(
   'conversations',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserId().notNull(),
     personaId: text().notNull(),
     scenario: text({ enum: SCENARIOS }).notNull(),
     scenarioContext: text(),

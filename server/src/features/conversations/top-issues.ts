@@ -39,7 +39,9 @@ export function findTopIssues(turns: UserTurn[]): Issue[] {
 }
 
 function findWordingIssues(turns: UserTurn[]): Issue[] {
-  const wordings = turns.flatMap(({ tips, writtenCount }) => tips?.naturalWording ? [{ ...tips.naturalWording, writtenCount }] : []);
+  const wordings = turns.flatMap(({ tips, writtenCount }) =>
+    tips?.naturalWording ? [{ ...tips.naturalWording, writtenCount }] : [],
+  );
   return rankByFrequency(wordings, ({ original }) => getTermKey(original)).map(
     ({ item: { original, suggestion, sentence, message, phrase, writtenCount }, count }) => ({
       kind: 'wording',

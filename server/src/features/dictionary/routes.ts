@@ -2,7 +2,7 @@ import { countWords, GOALS, LEVELS, READING_LIMITS, WORD_LIMITS } from '@offcuff
 import { z } from 'zod';
 
 import { defineRoute } from '../../http/define-route';
-import { defineText } from '../../http/schemas';
+import { defineText, numericCursorQuerySchema } from '../../http/schemas';
 import { PARTS_OF_SPEECH } from '../../language/dictionary/sense';
 import { PHRASE_KINDS, REGISTERS } from '../../language/phrases/phrase-entries';
 import { findProfile } from '../profiles/service';
@@ -41,7 +41,7 @@ const defineTermRoute = defineRoute(
         (term) => countWords(term) > 0,
         'Expected at least one word',
       ),
-      sentence: defineText(READING_LIMITS.maxSentenceLength).optional(),
+      sentence: defineText(READING_LIMITS.maxSentenceLength).nullish(),
     }),
     response: z
       .object({
@@ -52,7 +52,8 @@ const defineTermRoute = defineRoute(
       .meta({ id: 'TermDefinition' }),
     errors: { 502: 'The language model failed' },
   },
-  ({ context, body }) => defineTerm(context, body),
+  ({ context, body }) =>
+    defineTerm(context, { term: body.term, sentence: body.sentence ?? undefined }),
 );
 
 const listPhrasesRoute = defineRoute(
@@ -62,13 +63,9 @@ const listPhrasesRoute = defineRoute(
     method: 'get',
     path: '/phrases',
     access: 'user',
-    query: z.object({
+    query: numericCursorQuerySchema.extend({
       goal: z.enum(GOALS).optional(),
       level: z.enum(LEVELS).optional(),
-      cursor: z
-        .string()
-        .regex(/^\d{1,6}$/, 'Expected the nextCursor of a previous page')
-        .optional(),
     }),
     response: z
       .object({ phrases: z.array(phraseSchema), nextCursor: z.string().nullable() })

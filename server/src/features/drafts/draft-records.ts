@@ -1,4 +1,4 @@
-import { countWords } from '@offcuff/domain';
+import { countWords, DRAFT_LIMITS } from '@offcuff/domain';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
 import { selectExcludedColumns } from '../../db/upsert';
@@ -14,6 +14,12 @@ export const draftHandler = defineRecordHandler({
   idSchema: recordUuidSchema,
   dataSchema: draftSchema,
   maxPullCount: 25,
+  quota: {
+    maxCount: DRAFT_LIMITS.maxDraftCount,
+    rejectionReason: 'You have too many drafts. Delete some to add another.',
+    countRecords: (database, userId) =>
+      database.$count(writingDrafts, eq(writingDrafts.userId, userId)),
+  },
   async readRecords(database, userId, ids) {
     const rows = await database.select().from(writingDrafts).where(matchDrafts(userId, ids));
     return new Map(rows.map((row) => [row.id, row]));

@@ -1,15 +1,13 @@
 import { AUDIENCES, DRAFT_TYPES } from '@offcuff/domain';
 import { integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
-import { users } from '../accounts/tables';
+import { defineUserId } from '../accounts/tables';
 
 /** A draft's status is derived from its feedback, and its `updatedAt` is in `record_versions`. */
 export const writingDrafts = pgTable(
   'writing_drafts',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserId().notNull(),
     id: uuid().notNull(),
     type: text({ enum: DRAFT_TYPES }).notNull(),
     title: text().notNull(),

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Level } from '@offcuff/domain';
 
 import type { ServerContext } from '../../context';
+import { deleteOldestRows } from '../../db/delete-oldest-rows';
 import { ApiError } from '../../http/api-error';
 import { runUserTransaction } from '../accounts/user-transaction';
 import { getUnlockedItemIds } from '../unlocks/service';
@@ -13,6 +14,8 @@ import type { GameRound, RoundRequest } from './schemas';
 import { selectItems } from './select-items';
 import { gameRounds } from './tables';
 import { createItemView } from './views';
+
+const MAX_ROUND_COUNT = 10_000;
 
 export async function createRound(
   context: ServerContext,
@@ -38,6 +41,11 @@ export async function createRound(
     await database
       .insert(gameRounds)
       .values({ id: roundId, userId, game, packId, patternId, items, playedAt: now, version });
+    await deleteOldestRows(database, gameRounds, {
+      userId,
+      orderColumn: gameRounds.version,
+      keptCount: MAX_ROUND_COUNT,
+    });
     return { roundId, items: items.map(createItemView) };
   });
 }

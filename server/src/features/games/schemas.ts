@@ -1,11 +1,9 @@
 import { GAME_LIMITS, GAMES } from '@offcuff/domain';
 import { z } from 'zod';
 
-import { defineText } from '../../http/schemas';
+import { contentIdSchema, defineText } from '../../http/schemas';
 import { TONES } from '../../language/grading/rewrite-task';
 import { ITEM_SOURCES } from './items/game-item';
-
-const MAX_ID_LENGTH = 100;
 
 export const gameMenuSchema = z
   .object({
@@ -28,8 +26,8 @@ export const gameMenuSchema = z
 
 export const roundRequestSchema = z.object({
   game: z.enum(GAMES),
-  packId: defineText(MAX_ID_LENGTH).nullish(),
-  patternId: defineText(MAX_ID_LENGTH)
+  packId: contentIdSchema.nullish(),
+  patternId: contentIdSchema
     .nullish()
     .describe('Focuses the round on a kind of mistake. Ignored with `packId`'),
 });
@@ -51,7 +49,7 @@ export const gameRoundSchema = z
   .meta({ id: 'GameRound' });
 
 export const answerRequestSchema = z.object({
-  itemId: z.string().max(MAX_ID_LENGTH),
+  itemId: z.uuid().toLowerCase(),
   answer: defineText(GAME_LIMITS.maxAnswerLength),
 });
 

@@ -3,7 +3,7 @@ import { bigint, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/
 
 import { defineInstant } from '../../db/columns';
 import type { Verdict } from '../../language/grading/rewrite-task';
-import { users } from '../accounts/tables';
+import { defineUserId } from '../accounts/tables';
 import type { GameItem } from './items/game-item';
 
 export interface RoundItem extends GameItem {
@@ -16,9 +16,7 @@ export const gameRounds = pgTable(
   'game_rounds',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserId().notNull(),
     game: text({ enum: GAMES }).notNull(),
     packId: text(),
     patternId: text(),

@@ -1,10 +1,13 @@
 import { and, eq, inArray } from 'drizzle-orm';
 
+import { deleteOldestRows } from '../../db/delete-oldest-rows';
 import type { CheckerItem } from '../../language/checker/checker-item';
 import { findSentenceSpan } from '../../language/text/find-sentence-span';
 import { splitSentences } from '../../language/text/split-sentences';
 import type { UserTransaction } from '../accounts/user-transaction';
 import { mistakes } from './tables';
+
+const MAX_MISTAKE_COUNT = 20_000;
 
 type MistakeSource = Pick<typeof mistakes.$inferSelect, 'sourceType' | 'sourceId'>;
 
@@ -42,6 +45,11 @@ export async function recordMistakes(
     };
   });
   await database.insert(mistakes).values(rows).onConflictDoNothing();
+  await deleteOldestRows(database, mistakes, {
+    userId,
+    orderColumn: mistakes.createdAt,
+    keptCount: MAX_MISTAKE_COUNT,
+  });
 }
 
 /** An ignored mistake stays stored, so that Undo can restore it, but is left out of the history. */

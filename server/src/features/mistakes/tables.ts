@@ -2,15 +2,13 @@ import { FEEDBACK_CATEGORIES } from '@offcuff/domain';
 import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { defineInstant } from '../../db/columns';
-import { users } from '../accounts/tables';
+import { defineUserId } from '../accounts/tables';
 
 export const mistakes = pgTable(
   'mistakes',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserId().notNull(),
     sourceType: text({ enum: ['writing', 'speaking'] }).notNull(),
     /** A draft id or a conversation id. */
     sourceId: uuid().notNull(),

@@ -1,16 +1,14 @@
-import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { defineInstant } from '../../db/columns';
-import { users } from '../accounts/tables';
+import { defineUserId } from '../accounts/tables';
 
 /** One row per mail. Only a user's newest code is accepted; the rest count toward the mail limit. */
 export const passwordResetCodes = pgTable(
   'password_reset_codes',
   {
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserId().notNull(),
     codeHash: text().notNull(),
     failedAttemptCount: integer().notNull().default(0),
     createdAt: defineInstant().notNull(),

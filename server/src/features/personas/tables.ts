@@ -1,14 +1,12 @@
-import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
 import { defineInstant } from '../../db/columns';
-import { users } from '../accounts/tables';
+import { defineUserId } from '../accounts/tables';
 
 export const personaMemories = pgTable(
   'persona_memories',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserId().notNull(),
     personaId: text().notNull(),
     /** One note per line, oldest first. */
     notes: text().notNull(),

@@ -3,16 +3,13 @@ import { sql } from 'drizzle-orm';
 import { check, date, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { defineInstant } from '../../db/columns';
-import { users } from '../accounts/tables';
+import { defineUserId } from '../accounts/tables';
 
 export const profiles = pgTable(
   'profiles',
   {
     id: uuid().primaryKey().defaultRandom(),
-    authUserId: uuid()
-      .notNull()
-      .unique()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    authUserId: defineUserId().notNull().unique(),
     level: text({ enum: LEVELS }).notNull(),
     goals: text({ enum: GOALS }).array().notNull(),
     timeZone: text().notNull(),

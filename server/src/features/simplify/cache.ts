@@ -8,6 +8,8 @@ import { runUserTransaction } from '../accounts/user-transaction';
 import { selectEngine } from './engines';
 import { simplifications } from './tables';
 
+export const CACHE_LIFETIME_MILLISECONDS = 90 * 24 * 60 * 60 * 1000;
+
 export interface CacheEntry {
   engineVersion: string;
   /** Null for a shared entry. */
@@ -51,14 +53,17 @@ export async function cacheSimplification(
   }
 }
 
-/** Deletes the entries of other engine versions, which no lookup can match. */
+/** Deletes expired entries and those of other engine versions, which no lookup can match. */
 export async function deleteStaleSimplifications(context: ServerContext): Promise<void> {
   const { version } = selectEngine(context);
-  const { engineVersion } = simplifications;
+  const { engineVersion, createdAt } = simplifications;
+  const oldestCreatedAt = new Date(context.clock.getNow().getTime() - CACHE_LIFETIME_MILLISECONDS);
   // Two ranges can use the index on `engineVersion`, whereas `<>` scans the table.
   await context.database
     .delete(simplifications)
-    .where(or(lt(engineVersion, version), gt(engineVersion, version)));
+    .where(
+      or(lt(engineVersion, version), gt(engineVersion, version), lt(createdAt, oldestCreatedAt)),
+    );
 }
 
 function computeCacheKey({ engineVersion, ownerId, sentence }: CacheEntry): string {

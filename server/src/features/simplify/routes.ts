@@ -29,7 +29,7 @@ const simplifySentenceRoute = defineRoute(
     rateLimit: 'ai',
     body: z.object({
       sentence: defineText(READING_LIMITS.maxSentenceLength),
-      articleId: z.uuid().optional(),
+      articleId: z.uuid().nullish(),
     }),
     response: simplificationSchema,
   },

@@ -63,8 +63,7 @@ async function getSimplifiedSentence(
   { sentence, articleId }: SimplifyRequest,
 ): Promise<string> {
   const engine = selectEngine(context);
-  const isShared =
-    articleId && (await isLibrarySentence(context.database, articleId, sentence));
+  const isShared = articleId && (await isLibrarySentence(context.database, articleId, sentence));
   const entry = { engineVersion: engine.version, ownerId: isShared ? null : userId, sentence };
   const cachedSentence = await findCachedSimplification(context.database, entry);
   if (cachedSentence !== null) {

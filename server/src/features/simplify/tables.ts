@@ -1,7 +1,7 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { defineInstant } from '../../db/columns';
-import { users } from '../accounts/tables';
+import { defineUserId } from '../accounts/tables';
 
 export const simplifications = pgTable(
   'simplifications',
@@ -10,9 +10,13 @@ export const simplifications = pgTable(
     cacheKey: text().primaryKey(),
     engineVersion: text().notNull(),
     /** Null for a sentence of a library article, which all users share. */
-    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserId(),
     simplifiedSentence: text().notNull(),
     createdAt: defineInstant().notNull(),
   },
-  (table) => [index().on(table.userId), index().on(table.engineVersion)],
+  (table) => [
+    index().on(table.userId),
+    index().on(table.engineVersion),
+    index().on(table.createdAt),
+  ],
 );

@@ -21,6 +21,8 @@ interface Batch {
   handler: RecordHandler;
   states: Map<string, RecordState>;
   writtenIds: Set<string>;
+  /** The user's live records of this type. Meaningful only if the handler has a quota. */
+  liveCount: number;
 }
 
 /** Applies valid mutations of one type in order. Both maps are keyed by index in the request. */
@@ -48,11 +50,13 @@ async function loadBatch(
   ids: string[],
 ): Promise<Batch> {
   const rows = await findRecordVersions(transaction, handler.type, ids);
-  const dataById = await handler.readRecords(transaction.database, transaction.userId, ids);
+  const { database, userId } = transaction;
+  const dataById = await handler.readRecords(database, userId, ids);
   const states = new Map(
     rows.map((row) => [row.id, { ...row, data: dataById.get(row.id) ?? null }]),
   );
-  return { transaction, handler, states, writtenIds: new Set() };
+  const liveCount = (await handler.quota?.countRecords(database, userId)) ?? 0;
+  return { transaction, handler, states, writtenIds: new Set(), liveCount };
 }
 
 function applyMutation(batch: Batch, mutation: Mutation<unknown>): MutationResult {
@@ -65,6 +69,11 @@ function applyMutation(batch: Batch, mutation: Mutation<unknown>): MutationResul
   const isResend = mutation.updatedAt <= (stored.receipts[mutation.deviceId] ?? 0);
   const resolveMutation = handler.resolveMutation ?? resolveLastWrite;
   const writes = isResend ? [] : resolveMutation(mutation, stored);
+  const addedCount = writes.reduce((total, write) => total + getLiveCountChange(batch, write), 0);
+  if (handler.quota && addedCount > 0 && batch.liveCount + addedCount > handler.quota.maxCount) {
+    return { status: 'rejected', reason: handler.quota.rejectionReason };
+  }
+  batch.liveCount += addedCount;
   writes.forEach((write) => applyWrite(batch, write));
   // A fill does not advance the record's `updatedAt`, so its time must not hide a later edit.
   if (!isResend && mutation.intent !== 'fill') {
@@ -79,6 +88,11 @@ function applyMutation(batch: Batch, mutation: Mutation<unknown>): MutationResul
 /** A record that was never written reads as a tombstone that loses to every mutation. */
 function getState({ states }: Batch, id: string): RecordState {
   return states.get(id) ?? { id, data: null, version: 0, updatedAt: 0, deviceId: '', receipts: {} };
+}
+
+/** Returns 1 if `write` creates a record, -1 if it deletes one, and otherwise 0. */
+function getLiveCountChange(batch: Batch, { id, data }: RecordWrite<unknown>): number {
+  return Number(data !== null) - Number(getState(batch, id).data !== null);
 }
 
 function applyWrite(batch: Batch, { id, data, updatedAt, deviceId }: RecordWrite<unknown>): void {

@@ -30,6 +30,14 @@ export interface LiveRecord<Data> {
   data: Data;
 }
 
+/** How many live records of one type a user can have. */
+interface RecordQuota {
+  maxCount: number;
+  /** The user-facing reason to refuse one more. */
+  rejectionReason: string;
+  countRecords(database: Database, userId: string): Promise<number>;
+}
+
 /** Connects one record type to the feature that stores it. */
 export interface RecordHandler<Data = unknown> {
   type: string;
@@ -37,6 +45,8 @@ export interface RecordHandler<Data = unknown> {
   dataSchema: z.ZodType<Data>;
   /** How many records of this type fill a pull response. Lower for larger records. */
   maxPullCount: number;
+  /** Omitted for a type whose records a device cannot create at will. */
+  quota?: RecordQuota;
   /** Returns the data by id. An id that is left out is a tombstone. */
   readRecords(database: Database, userId: string, ids: string[]): Promise<Map<string, Data>>;
   /** Omitted for a type that only the server writes. */

@@ -1,6 +1,6 @@
-import { bigint, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
-import { users } from '../accounts/tables';
+import { defineUserId } from '../accounts/tables';
 
 /**
  * The sync state of each record, whose data is in its feature's own table. A row with no data there
@@ -9,9 +9,7 @@ import { users } from '../accounts/tables';
 export const recordVersions = pgTable(
   'record_versions',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserId().notNull(),
     type: text().notNull(),
     id: text().notNull(),
     /** The user's version at the last change. */

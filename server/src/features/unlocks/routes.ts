@@ -2,6 +2,7 @@ import { UNLOCK_ITEM_TYPES } from '@offcuff/domain';
 import { z } from 'zod';
 
 import { defineRoute } from '../../http/define-route';
+import { contentIdSchema } from '../../http/schemas';
 import { runUserTransaction } from '../accounts/user-transaction';
 import { requireProfile } from '../profiles/service';
 import { listShopItems, requireCoinCost, shopItemSchema } from './catalog';
@@ -26,7 +27,7 @@ const unlockItemRoute = defineRoute(
     method: 'post',
     path: '/unlocks',
     access: 'profile',
-    body: z.object({ itemType: z.enum(UNLOCK_ITEM_TYPES), itemId: z.string() }),
+    body: z.object({ itemType: z.enum(UNLOCK_ITEM_TYPES), itemId: contentIdSchema }),
     response: z.object({ coins: z.int().describe('The balance after the unlock') }),
     errors: { 404: 'No such item', 409: 'The balance is too low, or there is no profile' },
   },

@@ -2,15 +2,13 @@ import { UNLOCK_ITEM_TYPES } from '@offcuff/domain';
 import { pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { defineInstant } from '../../db/columns';
-import { users } from '../accounts/tables';
+import { defineUserId } from '../accounts/tables';
 
 export const unlocks = pgTable(
   'unlocks',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserId().notNull(),
     itemType: text({ enum: UNLOCK_ITEM_TYPES }).notNull(),
     itemId: text().notNull(),
     createdAt: defineInstant().notNull(),

@@ -1,4 +1,4 @@
-import { EASE, MAX_INTERVAL_DAYS, WORD_STATUSES } from '@offcuff/domain';
+import { EASE, MAX_INTERVAL_DAYS, WORD_LIMITS, WORD_STATUSES } from '@offcuff/domain';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
@@ -6,6 +6,7 @@ import { selectExcludedColumns } from '../../db/upsert';
 import { recordDateSchema, recordUuidSchema } from '../sync/field-schemas';
 import { defineRecordHandler } from '../sync/record-handler';
 import { reviewSchedules } from './tables';
+import { WORDBOOK_FULL_REASON } from './word-records';
 
 /** The id of a schedule is the id of its word. */
 export const scheduleHandler = defineRecordHandler({
@@ -18,6 +19,12 @@ export const scheduleHandler = defineRecordHandler({
     nextReview: recordDateSchema,
   }),
   maxPullCount: 2000,
+  quota: {
+    maxCount: WORD_LIMITS.maxEntryCount,
+    rejectionReason: WORDBOOK_FULL_REASON,
+    countRecords: (database, userId) =>
+      database.$count(reviewSchedules, eq(reviewSchedules.userId, userId)),
+  },
   async readRecords(database, userId, ids) {
     const rows = await database.select().from(reviewSchedules).where(matchSchedules(userId, ids));
     return new Map(rows.map((row) => [row.wordId, row]));

@@ -12,14 +12,12 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { defineInstant } from '../../db/columns';
-import { users } from '../accounts/tables';
+import { defineUserId } from '../accounts/tables';
 
 export const wordEntries = pgTable(
   'word_entries',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserId().notNull(),
     /** Derived from the term key, which makes terms unique per user. */
     id: uuid().notNull(),
     term: text().notNull(),
@@ -42,9 +40,7 @@ export const wordEntries = pgTable(
 export const reviewSchedules = pgTable(
   'review_schedules',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserId().notNull(),
     wordId: uuid().notNull(),
     status: text({ enum: WORD_STATUSES }).notNull(),
     ease: doublePrecision().notNull(),
@@ -58,9 +54,7 @@ export const reviewSchedules = pgTable(
 export const termUsages = pgTable(
   'term_usages',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserId().notNull(),
     wordId: uuid().notNull(),
     sourceType: text({ enum: ['writing', 'speaking'] }).notNull(),
     sourceId: text().notNull(),

@@ -23,6 +23,8 @@ import { wordEntries } from './tables';
 import { deleteTermUsages } from './usages';
 import { getWordId } from './word-id';
 
+export const WORDBOOK_FULL_REASON = 'Your wordbook is full. Delete some words to add another.';
+
 const wordSchema = z.object({
   term: defineText(WORD_LIMITS.maxTermLength),
   definition: defineText(WORD_LIMITS.maxDefinitionLength),
@@ -41,6 +43,12 @@ export const wordHandler = defineRecordHandler({
   idSchema: recordUuidSchema,
   dataSchema: wordSchema,
   maxPullCount: 1000,
+  quota: {
+    maxCount: WORD_LIMITS.maxEntryCount,
+    rejectionReason: WORDBOOK_FULL_REASON,
+    countRecords: (database, userId) =>
+      database.$count(wordEntries, eq(wordEntries.userId, userId)),
+  },
   async readRecords(database, userId, ids) {
     const rows = await database
       .select()

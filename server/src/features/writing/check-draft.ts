@@ -1,4 +1,4 @@
-import type { Audience } from '@offcuff/domain';
+import { type Audience, DRAFT_LIMITS } from '@offcuff/domain';
 
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/api-error';
@@ -10,7 +10,13 @@ import { listSavedTerms } from '../words/service';
 import { recordTermUsages } from '../words/usages';
 import { calculateDigest } from './digest';
 import { createFeedbackItems, reopenFeedbackItems } from './feedback-items';
-import { type Feedback, type FeedbackContent, findFeedback, saveFeedback } from './feedback-store';
+import {
+  countCheckedDrafts,
+  type Feedback,
+  type FeedbackContent,
+  findFeedback,
+  saveFeedback,
+} from './feedback-store';
 import { calculateLeaseExpiry, startFullReview } from './full-review';
 import { rewardReviewedDraft } from './rewards';
 import type { CheckRequest } from './schemas';
@@ -73,6 +79,13 @@ async function selectResult(
   const { draftId, body, type, audience, prompt } = request;
   const inputDigest = calculateDigest([body, type, audience, prompt]);
   const previous = await findFeedback(transaction, draftId);
+  if (!previous && (await countCheckedDrafts(transaction)) >= DRAFT_LIMITS.maxDraftCount) {
+    throw new ApiError(
+      409,
+      'tooManyDrafts',
+      'You have too many drafts. Delete some to check another.',
+    );
+  }
   if (previous?.inputDigest === inputDigest) {
     return { ...previous, items: reopenFeedbackItems(previous.items) };
   }

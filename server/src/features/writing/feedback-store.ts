@@ -105,6 +105,10 @@ export async function saveFeedback(
   return { ...content, items, version };
 }
 
+export function countCheckedDrafts({ database, userId }: UserTransaction): Promise<number> {
+  return database.$count(draftChecks, eq(draftChecks.userId, userId));
+}
+
 export async function renewLease(
   { database, userId }: UserTransaction,
   draftId: string,

@@ -16,7 +16,7 @@ const checkDraftRoute = defineRoute(
     body: checkRequestSchema,
     maxBodyBytes: 256 * 1024,
     response: feedbackSchema,
-    errors: { 422: 'The text is not English' },
+    errors: { 409: 'The user has too many checked drafts', 422: 'The text is not English' },
   },
   ({ context, profile, body }) => checkDraft(context, profile, body),
 );

@@ -14,15 +14,13 @@ import {
 
 import { defineInstant } from '../../db/columns';
 import type { Phrase } from '../../language/checker/checker-item';
-import { users } from '../accounts/tables';
+import { defineUserId } from '../accounts/tables';
 
 /** The latest check of a draft. It has no foreign key to the draft, which may not be synced yet. */
 export const draftChecks = pgTable(
   'draft_checks',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserId().notNull(),
     draftId: uuid().notNull(),
     /** The user's version at the last change. A model's result applies only while it is equal. */
     version: bigint({ mode: 'number' }).notNull(),
@@ -101,9 +99,7 @@ export const feedbackItems = pgTable(
 export const rewardedBodies = pgTable(
   'rewarded_bodies',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: defineUserId().notNull(),
     bodyDigest: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.bodyDigest] })],

@@ -34,13 +34,13 @@ export class TurnInput {
   }
 
   /** Keeps the recording, so that the request can be repeated after a failure. */
-  async completeTurn({ turnId, text, chunkCount = 0 }: TurnEndRequest): Promise<CompletedTurn> {
-    if (text !== undefined) {
+  async completeTurn({ turnId, text, chunkCount }: TurnEndRequest): Promise<CompletedTurn> {
+    if (text) {
       await this.context.rateLimiter.consumeRequest('ai', this.userId);
       return { newTurn: { id: turnId, speaker: 'user', text }, segments: [] };
     }
     this.requireTranscriber();
-    if (chunkCount === 0) throw createRefusal('noSpeech');
+    if (!chunkCount) throw createRefusal('noSpeech');
 
     const recording = this.requireRecording(turnId);
     const { text: transcript, speakingSeconds, segments } = await recording.finish(chunkCount);
