@@ -182,7 +182,7 @@ describe('a rewrite', () => {
   it('names the target tone', async () => {
     await openRound('toneShift');
 
-    expect(screen.getByText(/Make it formal/)).toBeOnTheScreen();
+    expect(screen.getByText('Make it formal, and keep the meaning.')).toBeOnTheScreen();
   });
 
   it('gets a reason and an example answer when it is wrong', async () => {

@@ -11,6 +11,7 @@
 - accept, approve, agree, support, favor / reject, refuse, decline, disagree, oppose, dismiss
 - raise, express, voice / dismiss, ignore
 - buy, purchase / sell
+- discontinue, replace, ditch, dispose, rid / keep, retain
 - send / receive
 - arrive / leave, depart
 - remember / forget

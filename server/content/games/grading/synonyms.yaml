@@ -5,7 +5,7 @@
 - discuss, talk, go over, go through, review, chat, speak, conversation, discussion
 - tell, say, mention, notify, inform, let know, update, post, apprise, loop, remark, comment
 - ask, request, enquire, inquire, question, check, query
-- explain, clarify, describe, walk through, go over, tell, information, detail, info
+- explain, ask, why, clarify, describe, walk through, go over, tell, information, detail, info
 - call, phone, telephone, ring, buzz
 - contact, ping, message, email, text, reach, touch, get back, shout, respond, reply, follow up, update
 - answer, reply, respond, response, hear, get back, thought, feedback
@@ -30,7 +30,7 @@
 - start, begin, commence, launch, kick off, dive in, underway, open
 - finish, complete, conclude, end, wrap up, finalize, do, ready, fill out, fill in, adjourn, stop
 - cancel, call off, discontinue, end, stop, terminate, ditch, scrap, abandon, retire, replace, phase out, halt, plug
-- postpone, delay, push, move, reschedule, put off, defer, slip, late, wait, hold up, extension, hold off, slow
+- postpone, instead, delay, push, move, reschedule, put off, defer, slip, late, wait, hold up, extension, hold off, slow
 - continue, carry on, proceed, go ahead, go on, keep, move on, resume
 - help, assist, assistance, hand, support, aid, guidance
 - fix, repair, correct, resolve, sort, mend, rectify, address, handle, deal, attend, care, solve, tackle, amend
@@ -41,7 +41,7 @@
 - buy, purchase, get, pick up, order
 - book, reserve, reservation, booking, arrange
 - arrange, organize, schedule, set up, plan, host, throw, hold, line up, secure, confirm
-- prepare, draft, draw up, put together, compile, create, produce, write, devise, develop, come up, design
+- prepare, propose, suggest, draft, draw up, put together, compile, create, produce, write, devise, develop, come up, design
 - conduct, carry out, do, run, perform, undertake, take on, research, study
 - submit, hand in, turn in, send, deliver
 - distribute, hand out, give out, pass out, circulate, share
@@ -160,6 +160,7 @@
 - file, document, attachment
 - line, match, reflect, consistent, align
 - majority, most
+- night, overnight, tonight
 
 # Linking phrases
 - addition, also, moreover, furthermore, additionally, besides, plus, more, top

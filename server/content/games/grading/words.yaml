@@ -5,7 +5,7 @@ framing: >-
   able, absolutely, actually, afraid, already, also, anymore, anyone, anything, anyway, apologize,
   apology, apparently, appear, appreciate, aware, basically, be, believe, bit, certain, certainly,
   chance, clearly, come, completely, could, currently, dear, definitely, do, entire, entirely, even,
-  ever, extremely, fairly, feel, fyi, generally, get, give, glad, go, gonna, gotta, grateful, guess,
+  ever, extremely, fairly, far, feel, fyi, generally, get, give, glad, go, gonna, gotta, grateful, guess,
   guy, happen, happy, have, hello, hey, hi, honestly, hope, indeed, inform, just, kind, kindly,
   know, let, like, little, look, lot, make, mate, matter, may, maybe, mind, more, much, must, need,
   note, now, oh, ok, okay, one, others, people, perhaps, person, personally, please, possible, possibly, pretty, probably,

@@ -85,11 +85,15 @@ function hasLostNegation(answer: ParsedSentence, references: ParsedSentence[]): 
 /** Returns whether the speaker and the listener trade places: `you owe me`, `I owe you`. */
 function hasSwappedRoles(answer: ParsedSentence, references: ParsedSentence[]): boolean {
   return answer.concepts
-    .filter(({ partOfSpeech, person }) => partOfSpeech !== 'NOUN' && person !== undefined)
+    .filter((concept) => isPredicate(concept) && concept.person !== undefined)
     .some((verb) => {
-      const uses = listUses(verb, references).filter((use) => use.partOfSpeech !== 'NOUN');
+      const uses = listUses(verb, references).filter(isPredicate);
       return uses.length > 0 && uses.every(({ person }) => person && person !== verb.person);
     });
+}
+
+function isPredicate({ partOfSpeech }: Concept): boolean {
+  return partOfSpeech === 'VERB' || partOfSpeech === 'ADJ';
 }
 
 function listUses({ stems }: Concept, references: ParsedSentence[]): Concept[] {

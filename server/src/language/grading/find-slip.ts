@@ -10,6 +10,13 @@ import type { RewriteTask } from './rewrite-task';
 const MAX_CHANGED_WORD_COUNT = 4;
 const MIN_SCRAMBLED_WORD_COUNT = 4;
 const MIN_KEPT_PAIR_SHARE = 0.4;
+const NUMBER_ENDINGS: [ending: RegExp, plain: string][] = [
+  [/ (?:am|is|are)$/, ' be'],
+  [/ was$/, ' were'],
+  [/ has$/, ' have'],
+  [/ does$/, ' do'],
+  [/(?<=\w{3})s$/, ''],
+];
 
 interface Edit {
   /** The unchanged words since the previous edit. */
@@ -23,6 +30,37 @@ interface Edit {
  * words scrambled. The checker misses many of these, because it has no model sentence.
  */
 export function hasSlip(
+  task: RewriteTask,
+  answer: ParsedSentence,
+  acceptedAnswers: ParsedSentence[],
+): boolean {
+  return hasAgreementSlip(answer, acceptedAnswers) || isFaultyCopy(task, answer, acceptedAnswers);
+}
+
+/** Returns whether a pair of words differs from an accepted pair only in number: `four module`. */
+function hasAgreementSlip(answer: ParsedSentence, acceptedAnswers: ParsedSentence[]): boolean {
+  const acceptedPairs = acceptedAnswers.flatMap(listWordPairs);
+  return listWordPairs(answer)
+    .filter((_, index) => mustAgree(answer.tokens[index], answer.tokens[index + 1]))
+    .filter((pair) => !acceptedPairs.includes(pair))
+    .some((pair) => acceptedPairs.map(removeNumber).includes(removeNumber(pair)));
+}
+
+/** After `here` or `there`, a verb agrees with the noun that follows, which may have changed. */
+function mustAgree(first: Token | undefined, second: Token | undefined): boolean {
+  const isVerb = second?.partOfSpeech === 'VERB' || second?.partOfSpeech === 'AUX';
+  return first?.partOfSpeech === 'NUM' || (isVerb && !/^t?here$/.test(first?.normal ?? ''));
+}
+
+function removeNumber(pair: string): string {
+  return NUMBER_ENDINGS.reduce((text, [ending, plain]) => text.replace(ending, plain), pair);
+}
+
+function listWordPairs({ tokens }: ParsedSentence): string[] {
+  return tokens.slice(1).map(({ text }, index) => `${tokens[index]?.text} ${text}`);
+}
+
+function isFaultyCopy(
   task: RewriteTask,
   answer: ParsedSentence,
   acceptedAnswers: ParsedSentence[],
@@ -96,14 +134,13 @@ function isWrongCorrection(
   );
 }
 
-function isScrambled({ acceptedAnswers }: RewriteTask, { tokens }: ParsedSentence): boolean {
+function isScrambled({ acceptedAnswers }: RewriteTask, answer: ParsedSentence): boolean {
   const isAccepted = (words: string): boolean =>
     acceptedAnswers.some((acceptedAnswer) => containsWords(acceptedAnswer, words));
-  const words = tokens.map(({ text }) => text);
-  const pairs = words.slice(1).map((word, index) => `${words[index]} ${word}`);
+  const pairs = listWordPairs(answer);
   return (
-    words.length >= MIN_SCRAMBLED_WORD_COUNT &&
-    words.every(isAccepted) &&
+    answer.tokens.length >= MIN_SCRAMBLED_WORD_COUNT &&
+    answer.tokens.every(({ text }) => isAccepted(text)) &&
     pairs.filter(isAccepted).length < pairs.length * MIN_KEPT_PAIR_SHARE
   );
 }

@@ -98,6 +98,6 @@ function isContentWord({ lemma, normal, partOfSpeech }: Token): boolean {
 function listTwoWordVerbs(verb: Token, followingTokens: Token[]): string[] {
   return followingTokens
     .slice(0, MAX_PARTICLE_DISTANCE)
-    .flatMap((particle) => listLemmas(verb).map((lemma) => `${lemma} ${particle.lemma}`))
+    .flatMap((particle) => listLemmas(verb).map((lemma) => `${lemma} ${particle.text}`))
     .filter((term) => SYNONYM_GROUPS.some((group) => group.includes(term)));
 }

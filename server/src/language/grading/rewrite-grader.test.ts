@@ -47,6 +47,8 @@ describe('a fix', () => {
     ['misspells a word', 'We can’t discuss the new budgit on Friday.'],
     ['drops an article', 'We can’t discuss new budget on Friday.'],
     ['has a wrong verb form', 'We are unable to talking about the new budget on Friday.'],
+    ['has a bare verb after “be”', 'We are not discuss the new budget on Friday.'],
+    ['has a verb that disagrees', 'We is unable to go over the new budget on Friday.'],
     ['drops the negation', 'We can discuss the new budget on Friday.'],
     ['changes the day', 'We can’t discuss the new budget on Monday.'],
     ['changes the topic', 'We can’t discuss the new logo on Friday.'],

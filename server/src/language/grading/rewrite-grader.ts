@@ -23,7 +23,7 @@ const IGNORED_PATTERNS = new Set([
 ]);
 const OPPOSITE_TONES = { formal: 'casual', casual: 'formal' } as const;
 
-export type RewriteGrader = (input: { task: RewriteTask; answer: string }) => Promise<Verdict>;
+type RewriteGrader = (input: { task: RewriteTask; answer: string }) => Promise<Verdict>;
 
 /** Returns a grader that needs no language model. Grading blocks the calling thread. */
 export function createRewriteGrader(checker: Pick<Checker, 'checkText'>): RewriteGrader {

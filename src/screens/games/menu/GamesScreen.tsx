@@ -12,14 +12,14 @@ import { useCoinBalance } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ScreenProps } from '@/navigation/routes';
 import { GAME_LABELS } from '@/wording/labels';
-import { COIN_REWARDS, GAME_LIMITS, GAMES } from '@offcuff/domain';
+import { COIN_REWARDS, GAMES } from '@offcuff/domain';
 
 import { GAME_DETAILS } from './gameDetails';
 import { MistakesCard } from './MistakesCard';
 import { PackCard } from './PackCard';
 import { useGameMenuQuery } from './useGameMenu';
 
-const ROUND_SUMMARY = `${GAME_LIMITS.roundItemCount} questions · ${COIN_REWARDS.gameItem} coins each`;
+const REWARD_SUMMARY = `Earn ${COIN_REWARDS.gameItem} coins per right answer`;
 const PACK_SKELETON_HEIGHTS = [96, 96, 96];
 
 export function GamesScreen({ navigation }: ScreenProps<'Games'>): ReactElement {
@@ -42,7 +42,7 @@ export function GamesScreen({ navigation }: ScreenProps<'Games'>): ReactElement 
         />
       )}
       {menu && menu.mistakeItemCount > 0 && <MistakesCard itemCount={menu.mistakeItemCount} />}
-      <SectionHeading title={ROUND_SUMMARY} />
+      <SectionHeading title={REWARD_SUMMARY} />
       {GAMES.map((game) => (
         <LinkCard
           key={game}

@@ -10,7 +10,7 @@ const FAULT_CONTEXT_WORD_COUNT = 1;
 const SAVED_CONTEXT_WORD_COUNT = 2;
 const TARGET_TONES: Partial<Record<string, Tone>> = { tooCasual: 'formal', tooFormal: 'casual' };
 
-export interface Correction extends Pick<GameItem, 'source' | 'origin' | 'situation'> {
+interface Correction extends Pick<GameItem, 'source' | 'origin' | 'situation'> {
   patternId: string;
   faultySentence: string;
   /** The sentence with this one fault corrected. */

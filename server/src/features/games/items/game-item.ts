@@ -43,7 +43,7 @@ type ItemWording = Pick<
   | 'exampleSentence'
 >;
 
-export function replaceTarget({ before, after }: SentenceParts, replacement: string): string {
+function replaceTarget({ before, after }: SentenceParts, replacement: string): string {
   return before + replacement + after;
 }
 

@@ -10,7 +10,7 @@ const ENDS_WITH_AUXILIARY =
   /(?:\b(?:have|has|had|is|are|was|were|be|been)(?:n’t)?|’ve) (?:\w+ly |already |just |never )?$/i;
 
 /** Words such as `make~ a decision`, in which `~` marks a verb that may be inflected. */
-export interface WordingTemplate {
+interface WordingTemplate {
   pattern: RegExp;
   wordings: { verbForm: VerbForm; text: string }[];
 }
