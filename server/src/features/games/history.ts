@@ -8,7 +8,7 @@ import { gameRounds } from './tables';
 
 const REMEMBERED_ROUND_COUNT = 30;
 
-export type FinishedRound = Pick<
+type FinishedRound = Pick<
   typeof gameRounds.$inferSelect,
   'id' | 'game' | 'packId' | 'patternId' | 'correct' | 'coinsEarned' | 'playedAt'
 >;

@@ -15,7 +15,11 @@ export function hasWrongVerbForm(sentenceTokens: Token[]): boolean {
   const tokens = sentenceTokens.filter(({ normal }) => normal !== 'not');
   return tokens.some((token, index) => {
     const precedingWords = tokens.slice(0, index).map(({ normal }) => normal);
-    return isInflectedForBase(token, precedingWords) || isBareVerb(token, precedingWords) || isWillInCondition(token, precedingWords);
+    return (
+      isInflectedForBase(token, precedingWords) ||
+      isBareVerb(token, precedingWords) ||
+      isWillInCondition(token, precedingWords)
+    );
   });
 }
 
