@@ -2,10 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { requestPasswordReset } from '@/api/auth';
+import { formatError } from '@/api/errors';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
-import { ErrorNotice, Notice } from '@/components/Notice';
+import { ErrorNotice } from '@/components/Notice';
 import { useSession } from '@/hooks/useSession';
+import { useToast } from '@/hooks/useToast';
 import type { ScreenProps } from '@/navigation/routes';
 import { PASSWORD_RESET_LIMITS } from '@offcuff/domain';
 
@@ -14,6 +16,7 @@ import { PasswordField } from './credentialFields';
 import { useResetPasswordForm } from './useResetPasswordForm';
 
 const { codeLength, codeLifetimeMinutes, maxMailsPerHour } = PASSWORD_RESET_LIMITS;
+const RESEND_MESSAGE = `Use the newest code. We send up to ${maxMailsPerHour} an hour.`;
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactElement {
   const { email } = route.params;
@@ -22,7 +25,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
   return (
     <AuthLayout
       title="Check your inbox"
-      subtitle={`If ${email} has an account, a code is on its way.`}
+      subtitle={`If ${email} has an account, a code is on its way. Check your spam folder too.`}
       footer={<Button label="Save and sign in" isLoading={isSubmitting} onPress={submitForm} />}
     >
       {formError && <ErrorNotice error={formError} />}
@@ -48,21 +51,12 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
 
 function ResendCodeButton({ email }: { email: string }): ReactElement {
   const { publicApi } = useSession();
-  const { mutate, isPending, isSuccess, error } = useMutation({
+  const showToast = useToast();
+  const { mutate, isPending } = useMutation({
     mutationFn: () => requestPasswordReset(publicApi, email),
+    onSuccess: () => showToast({ message: RESEND_MESSAGE }),
+    onError: (error) => showToast({ message: formatError(error) }),
   });
 
-  return (
-    <>
-      <Button label="Send a new code" variant="text" isLoading={isPending} onPress={mutate} />
-      {error && <ErrorNotice error={error} />}
-      {isSuccess && (
-        <Notice
-          tint="blue"
-          icon="mail-outline"
-          message={`Use the newest code, and check your spam folder. We send up to ${maxMailsPerHour} an hour.`}
-        />
-      )}
-    </>
-  );
+  return <Button label="Send a new code" variant="text" isLoading={isPending} onPress={mutate} />;
 }

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { logIn } from '@/api/auth';
 import { Button } from '@/components/Button';
 import { useCapabilities } from '@/hooks/useCapabilities';
 import type { ScreenProps } from '@/navigation/routes';
+import { SPACING } from '@/theme/tokens';
 
 import { AuthLayout } from './AuthLayout';
 import { CredentialInputs } from './CredentialInputs';
@@ -26,6 +28,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         <Button
           variant="text"
           label="Forgot your password?"
+          isCompact
+          style={styles.resetButton}
           onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
         />
       )}
@@ -37,3 +41,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  resetButton: {
+    alignSelf: 'flex-end',
+    marginTop: -SPACING.section,
+    paddingHorizontal: SPACING.tight,
+  },
+});

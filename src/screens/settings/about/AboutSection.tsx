@@ -13,7 +13,7 @@ export function AboutSection(): ReactElement {
     <SettingsCard title="About Offcuff">
       <SettingsRow
         title="Privacy"
-        subtitle="What’s stored, and where your text goes"
+        subtitle="What’s stored and where it goes"
         leading={<IconBox icon="lock-closed-outline" tint="blue" />}
         onPress={() => navigation.navigate('Privacy')}
       />

@@ -22,7 +22,7 @@ export function CreditsScreen(): ReactElement {
               <SettingsRow
                 isExternal
                 title={name}
-                subtitle={`${author} · ${license}`}
+                subtitle={`${author}\n${license}`}
                 onPress={() => openUrl(url)}
               />
             </Fragment>

@@ -52,7 +52,7 @@ it('opens the page of a credited work', async () => {
   await renderApp(await createSignedInDevice(), { name: 'Settings' });
   await pressButton(/^Licences and credits/);
 
-  await userEvent.press(screen.getByRole('link', { name: /^Harper Automattic · Apache 2.0/ }));
+  await userEvent.press(screen.getByRole('link', { name: 'Harper' }));
 
   expect(openURL).toHaveBeenCalledWith('https://github.com/automattic/harper');
 });

@@ -12,7 +12,7 @@ export interface PrivacyStatement {
 export const STORAGE_STATEMENTS: PrivacyStatement[] = [
   {
     title: 'In your account',
-    text: 'Your email, level, goals and time zone; your words, drafts, feedback and pasted texts; your conversations and what each persona remembers; your games, streak and coins. Your password is kept only as a one-way hash.',
+    text: 'Your email, level, goals and time zone; your words, drafts, feedback and pasted texts; your conversations, Coach chat and what each persona remembers; your games, streak and coins. Your password is kept only as a one-way hash.',
     icon: 'person-outline',
     tint: 'blue',
   },
@@ -37,7 +37,7 @@ export function listTransferStatements(capabilities: Schema<'Capabilities'>): Pr
     {
       title: 'Your text',
       text: hasLanguageModel
-        ? 'Our server passes it to an AI language model to review drafts, explain words, simplify sentences, grade answers and hold conversations. Your level, persona notes and practice history can go with it. Your account’s email doesn’t.'
+        ? 'Our server passes it to an AI language model to review drafts, explain words, simplify sentences, grade answers, hold conversations and coach you. Your level, persona notes and practice history can go with it. Your account’s email doesn’t.'
         : 'It’s checked on our own server, and isn’t sent to any AI service.',
       icon: 'create-outline',
       tint: 'blue',

@@ -16,7 +16,7 @@ const EXPORT_OPTIONS = [
   {
     exportName: 'data',
     title: 'All my data',
-    subtitle: 'Everything in your account, as a JSON file',
+    subtitle: 'Your whole account, as a JSON file',
     leading: <IconBox icon="archive-outline" tint="blue" />,
   },
   {

@@ -23,7 +23,9 @@ describe('level and goals', () => {
     await pressOption('radio', /^B2/);
     await pressButton('Save');
 
-    expect(await screen.findByRole('button', { name: /^Level B2/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'B2 · Upper-intermediate' }),
+    ).toBeOnTheScreen();
   });
 
   it('syncs an added goal', async () => {
@@ -98,7 +100,7 @@ describe('the microphone row', () => {
   it('links a denied permission to the system settings', async () => {
     const { microphone } = await openWithPermission('denied');
 
-    await pressOption('link', /^Microphone Not allowed/);
+    await pressOption('link', /^Not allowed/);
 
     expect(microphone.openSettings).toHaveBeenCalledTimes(1);
   });
@@ -117,7 +119,7 @@ describe('the microphone row', () => {
   it('asks for a permission that was never requested', async () => {
     await openWithPermission('undetermined');
 
-    await pressButton(/^Microphone Not set up/);
+    await pressButton(/^Not set up/);
 
     expect(await screen.findByText(/^Allowed/)).toBeOnTheScreen();
   });
