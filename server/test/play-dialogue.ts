@@ -51,7 +51,11 @@ export function playDialogue(options: DialogueOptions): PlayedDialogue {
   for (const answer of answers) {
     const remainingReplyCount = CONVERSATION_LIMITS.maxTurnCount / 2 - replies.length;
     const state = recordAnswer(content, reply.state, answer);
-    reply = createGuidedReply(setting, state, answer, remainingReplyCount);
+    reply = createGuidedReply(setting, state, {
+      answerText: answer,
+      memoryNotes,
+      remainingReplyCount,
+    });
     replies.push(reply);
   }
   return { replies, lastText: reply.text, state: reply.state };

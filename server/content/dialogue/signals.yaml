@@ -39,8 +39,40 @@ unsure:
     ]
   example: Hmm, I don’t know.
   counterExample: I know the team well.
+timeRequest:
+  cues:
+    [
+      let me think,
+      can i think,
+      could i think,
+      give me a second,
+      give me a moment,
+      give me a minute,
+      i need a moment,
+      one moment,
+      just a second,
+      just a moment,
+      hold on,
+    ]
+  example: Can I think about it for a second?
+  counterExample: I think it took a second.
+memoryRequest:
+  cues: [do you remember, you remember me, did i tell you, you know about me]
+  example: Do you remember where I’m from?
+  counterExample: I remember my first day.
 farewell:
-  cues: [bye, goodbye, see you later, see you soon, i have to go now, i must go, talk to you later]
+  cues:
+    [
+      bye,
+      goodbye,
+      see you later,
+      see you soon,
+      i have to go now,
+      i must go,
+      talk to you later,
+      nice talking to you,
+      no more questions,
+    ]
   example: Thanks, see you later!
   counterExample: I have to go to Paris.
 returnedQuestion:
@@ -153,6 +185,8 @@ positive:
       ahead of schedule,
       proud,
       pretty good,
+      'good , thanks',
+      'fine , thanks',
       really good,
       very good,
       got promoted,
@@ -208,7 +242,6 @@ distress:
       cat died,
       is in hospital,
       is in the hospital,
-
       seriously ill,
       very ill,
       very sick,

@@ -1,4 +1,5 @@
 # What a learner's question is about. The first matching topic selects one of the persona's answers.
+- { topic: name, cues: [your name, call you], example: What’s your name again? }
 - { topic: weekend, cues: [weekend, your plan, any plan], example: What did you do at the weekend? }
 - {
     topic: money,
@@ -26,11 +27,15 @@
     cues: [deadline, by when, when do you need, when do you want, due, how soon],
     example: When do you need it?,
   }
-- { topic: help, cues: [help, support], example: Could you help me with that? }
+- {
+    topic: help,
+    cues: [help, support, can we get, could we get, more people],
+    example: Could you help me with that?,
+  }
 - { topic: food, cues: [food, eat, cook, dish, restaurant], example: Do you cook? }
 - {
     topic: travel,
-    cues: [travel, trip, holiday, vacation, abroad, visit],
+    cues: [travel, trip, holiday, vacation, abroad, visit, ever been],
     example: Do you travel much?,
   }
 - {

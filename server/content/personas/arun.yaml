@@ -78,6 +78,8 @@ lines:
       Then it is worth finding out.,
       An honest answer. Think it over.,
     ]
+  waiting: ['By all means. Thinking is encouraged.', 'Take your time.']
+  backToQuestion: ['To return to my question.', 'But we digress.']
   repeat: [Allow me to repeat it., Certainly., I shall ask it again.]
   unintelligible:
     [
@@ -134,6 +136,7 @@ followUps:
     ]
 answers:
   wellbeing: Tolerably well, thank you. It is marking season.
+  name: Arun. There is no need for titles.
   identity: I study labour markets, and I supervise rather too many students.
   role: You would define one good question in the first term, and spend the rest answering it.
   team: We are six. We meet on Wednesdays and disagree productively.

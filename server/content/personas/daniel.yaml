@@ -51,6 +51,8 @@ lines:
   sympathy: [I’m sorry. That matters more than any of this., That’s hard. I’m sorry to hear it.]
   figure: [A number. Thank you., 'Good, something I can measure.', I’ll write that figure down.]
   unsure: [Better to say so than to bluff., Have an answer next time., Then we’ll leave it.]
+  waiting: ['Go ahead. I’ll wait.', 'Take a moment.']
+  backToQuestion: ['Back to my question.', 'Now, my question.']
   repeat: [I’ll say it again., 'Once more, then.', Listen carefully.]
   unintelligible: [I didn’t get that., You’ve lost me., That made no sense to me.]
   tooShort:
@@ -64,8 +66,8 @@ lines:
   transition: [Moving on., Next point., Different subject., Let’s keep moving., Next.]
   deflection:
     [
-      Ask me afterwards. This is your time.,
       I haven’t got an answer to that today.,
+      I’d have to check.,
       Put that in an email and I’ll look at it.,
     ]
   lastQuestion: [We’re nearly out of time. Last one.]
@@ -86,6 +88,7 @@ followUps:
     - I can’t plan around adjectives. What’s the figure?
 answers:
   wellbeing: Busy. It’s always busy.
+  name: Daniel Whitlock. Daniel will do.
   identity: I run operations here. Forty people, one budget.
   role: You’d own one area from start to finish. In six months I’d expect a result that I can measure.
   team: Eight people. They argue in the meeting, and never after it.

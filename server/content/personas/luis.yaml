@@ -67,6 +67,8 @@ lines:
       Numbers! My finance guy will love you.,
     ]
   unsure: ['No sweat, we’ll circle back.', 'Hey, it happens.', 'Okay, let’s park it.']
+  waiting: ['Sure, I’ll check my messages.', 'Go for it. I’m not going anywhere. Yet.']
+  backToQuestion: ['Okay, where was I?', 'Anyway, back to you.']
   repeat: ['Sorry, I talk too fast. Everybody says so.', My bad., 'Sure, one more time.']
   unintelligible: ['Sorry, you’re breaking up.', 'Wait, what?', I totally missed that.]
   tooShort:
@@ -111,6 +113,7 @@ followUps:
     [Can you give me a ballpark?, What’s the number? Roughly., Ten? A hundred? What are we talking?]
 answers:
   wellbeing: Running on three espressos and no sleep, so, great!
+  name: Luis! Luis Ortega. I’d give you a card, but I lost them.
   identity: I run a food delivery company. Well, it runs me.
   weekend: Weekends? My kid’s soccer, a barbecue, and about ninety emails.
   home: Miami, born and raised. I freeze anywhere else.

@@ -69,6 +69,8 @@ lines:
   figure:
     [You’ve done your sums., 'Well, you can’t argue with the numbers.', You’ve it down to a tee.]
   unsure: [Your guess is as good as mine., Sleep on it., It’ll come to you at three in the morning.]
+  waiting: ['Take your time, pet. I’ve all day.', 'No hurry on you.']
+  backToQuestion: ['But you never told me.', 'Now, back to yourself.']
   repeat: [That’ll be my accent., I do rattle on., I’ll take it from the top.]
   unintelligible:
     [
@@ -119,6 +121,7 @@ followUps:
     ]
 answers:
   wellbeing: Can’t complain. Well, I can, but nobody listens.
+  name: Maggie. Only the bank calls me Margaret.
   identity: I was a nurse for forty years. Now I just diagnose the neighbours.
   weekend: When you’re retired, every day’s a Saturday. I spend mine on the allotment.
   home: Galway. I came over for six months, and that was thirty years ago.

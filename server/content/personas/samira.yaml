@@ -73,6 +73,8 @@ lines:
       No problem. It may come to you later.,
       That’s fine. It’s a hard question.,
     ]
+  waiting: ['Of course. Take all the time you need.', 'There’s no hurry.']
+  backToQuestion: ['Let’s go back to my question.', 'Now, where were we?']
   repeat: [Of course., Certainly. Here it is again., No problem at all.]
   unintelligible:
     [
@@ -128,6 +130,7 @@ followUps:
     ]
 answers:
   wellbeing: I’m very well, thank you for asking.
+  name: It’s Samira. Please call me that.
   identity: I’m a recruiter. I’ve spent twelve years listening to people’s stories.
   role: You’d spend the first month learning, and then take on a project of your own.
   team: It’s a small team, from six different countries. People help each other.

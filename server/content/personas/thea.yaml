@@ -72,6 +72,8 @@ lines:
   figure:
     ['Okay, that’s handy to know.', That gives me a much better idea., 'Oh good, an actual number.']
   unsure: ['No worries, I put you on the spot.', That’s okay. My mind goes blank too., Never mind!]
+  waiting: ['Of course, take your time!', 'No rush at all.']
+  backToQuestion: ['Anyway, your turn.', 'But back to you.']
   repeat: ['Sorry, I’m gabbling.', 'Of course!', 'Sure, here it is again.']
   unintelligible:
     ['Sorry, I didn’t catch that.', 'Hang on, you’ve lost me.', I missed that completely.]
@@ -119,6 +121,7 @@ followUps:
     ]
 answers:
   wellbeing: I’m good, thanks! A bit sleepy, but the tea’s helping.
+  name: I’m Thea! Don’t worry, I’m terrible with names too.
   identity: I’m a product designer, so I mostly move buttons around and ask people why.
   weekend: My weekends are usually a cold swim and then a very long breakfast.
   home: I’m from Bristol, and I still live there. It’s all hills, but I love it.

@@ -64,17 +64,17 @@ async function composeReply(
     ? getStateAfterAnswer(context, conversation, answeredTurn)
     : dialogueState;
   const remainingReplyCount = countRemainingTurns(conversation) / 2;
+  const memoryNotes = await getMemoryNotes(database, userId, personaId);
 
   if (providers.languageModel) {
-    const [{ level }, memoryNotes, transcript] = await Promise.all([
+    const [{ level }, transcript] = await Promise.all([
       requireProfile(database, userId),
-      getMemoryNotes(database, userId, personaId),
       listTurns(database, id),
     ]);
     const input = { level, scenarioContext, memoryNotes, transcript, remainingReplyCount };
     return createImprovisedReply(providers.languageModel, setting, state, input);
   }
-  return answeredTurn
-    ? createGuidedReply(setting, state, removeFillers(answeredTurn.text), remainingReplyCount)
-    : createGuidedOpening(setting, state, await getMemoryNotes(database, userId, personaId));
+  if (!answeredTurn) return createGuidedOpening(setting, state, memoryNotes);
+  const answerText = removeFillers(answeredTurn.text);
+  return createGuidedReply(setting, state, { answerText, memoryNotes, remainingReplyCount });
 }

@@ -3,7 +3,7 @@ import { countWords } from '@offcuff/domain';
 import { splitSentences } from '../text/split-sentences';
 import type { Token } from '../text/tokenize';
 import { getZipfFrequency } from '../text/word-frequency';
-import { findAffirmedCues, findCues } from './cues';
+import { type CueMatch, findAffirmedCues, findCues } from './cues';
 import type { DialogueContent, Signal } from './dialogue-content';
 import { tokenizeWords } from './tokenize-words';
 
@@ -22,12 +22,16 @@ export interface Answer {
   isIntelligible: boolean;
   hasFigure: boolean;
   hasSignal(signal: Signal): boolean;
+  endsWithSignal(signal: Signal): boolean;
 }
 
 export function analyzeAnswer(content: DialogueContent, text: string): Answer {
   const tokens = tokenizeWords(text);
   const questions = splitSentences(text).filter((sentence) => isQuestion(sentence.text));
   const questionWordCount = countWords(questions.map((question) => question.text).join(' '));
+  const lastWordIndex = tokens.findLastIndex(isWord);
+  const findSignal = (signal: Signal): CueMatch[] =>
+    findAffirmedCues(tokens, content.signals[signal].cues);
   return {
     tokens,
     statementWordCount: countWords(text) - questionWordCount,
@@ -38,12 +42,17 @@ export function analyzeAnswer(content: DialogueContent, text: string): Answer {
     hasFigure: tokens.some(
       ({ partOfSpeech, normal }) => partOfSpeech === 'NUM' && normal !== 'one',
     ),
-    hasSignal: (signal) => findAffirmedCues(tokens, content.signals[signal].cues).length > 0,
+    hasSignal: (signal) => findSignal(signal).length > 0,
+    endsWithSignal: (signal) => findSignal(signal).some(({ endIndex }) => endIndex > lastWordIndex),
   };
 }
 
 export function findQuestionTopic(content: DialogueContent, tokens: Token[]): string | undefined {
   return content.topics.find(({ cues }) => findCues(tokens, cues).length > 0)?.topic;
+}
+
+function isWord({ text }: Token): boolean {
+  return /[\p{L}\p{N}]/u.test(text);
 }
 
 function isQuestion(sentence: string): boolean {
@@ -52,7 +61,7 @@ function isQuestion(sentence: string): boolean {
 
 /** Capitalized Latin words and numbers count as English, because a name is a valid answer. */
 function isMostlyEnglish(tokens: Token[]): boolean {
-  const words = tokens.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
+  const words = tokens.filter(isWord);
   const englishWords = words.filter(
     ({ text, normal }) => /^[A-Z\d]/.test(text) || getZipfFrequency(normal) >= MIN_ENGLISH_ZIPF,
   );

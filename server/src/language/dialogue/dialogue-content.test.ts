@@ -45,6 +45,14 @@ describe('facts', () => {
     expect(extractMemoryNotes(content, tokenizeWords(example.text))).toEqual([example.note]);
     expect(extractMemoryNotes(content, tokenizeWords(counterExample))).toEqual([]);
   });
+
+  it.each([
+    ['i moved to amsterdam', 'You live in Amsterdam.'],
+    ['i am from brazil', 'You’re from Brazil.'],
+    ['i work in marketing', 'You work in marketing.'],
+  ])('capitalizes only a place name in “%s”', (text, note) => {
+    expect(extractMemoryNotes(content, tokenizeWords(text))).toEqual([note]);
+  });
 });
 
 describe.each(SCENARIOS)('the %s scenario', (scenario) => {

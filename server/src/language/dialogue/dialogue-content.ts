@@ -15,6 +15,8 @@ const SIGNALS = [
   'repeatRequest',
   'greeting',
   'unsure',
+  'timeRequest',
+  'memoryRequest',
   'farewell',
   'returnedQuestion',
   'example',

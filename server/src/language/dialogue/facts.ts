@@ -1,6 +1,8 @@
 import { chooseIndefiniteArticle } from '../text/indefinite-article';
 import { conjugateVerb } from '../text/inflection';
+import { capitalizeText } from '../text/letter-case';
 import type { Token } from '../text/tokenize';
+import { isUsuallyCapitalized } from '../text/word-frequency';
 import { findExactCues, getClauseBefore } from './cues';
 import type { DialogueContent, FactRule, Vocabulary } from './dialogue-content';
 import { formatForListener, isDeterminer, readName, readNounPhrase } from './noun-phrases';
@@ -30,6 +32,7 @@ const NON_FACTUAL_WORDS = new Set([
   'can',
 ]);
 
+const PLACE_PREPOSITIONS = ['in', 'to', 'from'];
 const TAGS_AFTER_PHRASE = ['PUNCT', 'CCONJ', 'SCONJ', 'ADP'];
 
 type ObjectReader = (tokens: Token[], startIndex: number, vocabulary: Vocabulary) => string | null;
@@ -43,7 +46,9 @@ const OBJECT_READERS: Record<FactRule['object'], ObjectReader> = {
 
 /** Returns what the learner said about themselves, as notes that address them as `you`. */
 export function extractMemoryNotes(content: DialogueContent, answerTokens: Token[]): string[] {
-  const tokens = answerTokens.filter(({ normal }) => !SKIPPED_ADVERBS.has(normal));
+  const tokens = capitalizePlaceNames(answerTokens).filter(
+    ({ normal }) => !SKIPPED_ADVERBS.has(normal),
+  );
   return content.factRules.flatMap((rule) =>
     findExactCues(tokens, rule.cues)
       .filter(({ startIndex }) => isStatedAsFact(tokens, startIndex))
@@ -57,6 +62,16 @@ export function extractMemoryNotes(content: DialogueContent, answerTokens: Token
 
 export function findFactRule(content: DialogueContent, note: string): FactRule | undefined {
   return content.factRules.find(({ notePrefix }) => note.startsWith(`${notePrefix} `));
+}
+
+/** Supplies the capital that quick typing leaves out of `from brazil`. */
+function capitalizePlaceNames(tokens: Token[]): Token[] {
+  return tokens.map((token, index) => {
+    const followsPreposition = PLACE_PREPOSITIONS.includes(tokens[index - 1]?.normal ?? '');
+    const isPlaceName =
+      followsPreposition && token.partOfSpeech !== 'VERB' && isUsuallyCapitalized(token.text);
+    return isPlaceName ? { ...token, text: capitalizeText(token.text) } : token;
+  });
 }
 
 function isStatedAsFact(tokens: Token[], cueIndex: number): boolean {

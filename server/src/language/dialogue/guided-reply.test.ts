@@ -142,3 +142,43 @@ describe('variety', () => {
     expect(state.usedLines).not.toContain('What do you do for a living?');
   });
 });
+
+describe('a turn that is not an answer', () => {
+  it('answers a question, then asks its own again', () => {
+    expect(playDialogue({ ...interview, answers: ['What’s your name again?'] }).lastText).toBe(
+      `${daniel.answers.name} ${daniel.lines.backToQuestion[0]} Tell me a little about yourself.`,
+    );
+  });
+
+  it('moves on after a second question in a row', () => {
+    const answers = ['What’s your name?', 'How big is the team?'];
+
+    expect(playDialogue({ ...interview, answers }).lastText).toContain(
+      'Why are you interested in this position?',
+    );
+  });
+
+  it('waits when the learner asks for time', () => {
+    expect(playDialogue({ ...smallTalk, answers: ['Hmm, let me think.'] }).lastText).toBe(
+      thea.lines.waiting[0],
+    );
+  });
+
+  it('says goodbye to a long turn that ends with a goodbye', () => {
+    const answers = ['Anyway, I really need to catch my train home now. It was a pleasure, bye!'];
+
+    expect(thea.lines.farewell).toContain(playDialogue({ ...smallTalk, answers }).lastText);
+  });
+
+  it.each([
+    { question: 'Do you remember where I’m from?', expected: 'You’re from Brazil.' },
+    { question: 'What do you know about me?', expected: 'You enjoy cooking.' },
+    { question: 'Do you remember where I live?', expected: thea.lines.deflection[0] },
+  ])('answers “$question” from its memory alone', ({ question, expected }) => {
+    const memoryNotes = ['You’re from Brazil.', 'You enjoy cooking.'];
+
+    const { lastText } = playDialogue({ ...smallTalk, memoryNotes, answers: [question] });
+
+    expect(lastText).toContain(expected);
+  });
+});

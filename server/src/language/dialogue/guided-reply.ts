@@ -1,5 +1,6 @@
 import { findNextQuestion, isClosing } from './agenda';
-import { analyzeAnswer, type Answer, findQuestionTopic } from './analyze-answer';
+import { analyzeAnswer, type Answer } from './analyze-answer';
+import { answerQuestion } from './answer-question';
 import type { DialogueReply, DialogueSetting, DialogueState } from './dialogue-state';
 import { chooseFollowUp } from './follow-ups';
 import type { LineKind } from './persona-definitions';
@@ -11,31 +12,43 @@ const MIN_DETAILED_WORD_COUNT = 30;
 /** Said even where the persona would otherwise go straight to an answer or a prompt for more. */
 const PERSONAL_REACTIONS: LineKind[] = ['greeting', 'positive', 'negative'];
 
-/** Replies to `answerText` with no model. `remainingReplyCount` includes this reply. */
+interface GuidedInput {
+  answerText: string;
+  memoryNotes: string[];
+  /** Includes this reply. */
+  remainingReplyCount: number;
+}
+
+/** Replies to the learner's answer with no model. */
 export function createGuidedReply(
   setting: DialogueSetting,
   state: DialogueState,
-  answerText: string,
-  remainingReplyCount: number,
+  input: GuidedInput,
 ): DialogueReply {
   const { lines } = setting.persona;
   const reply = new ReplyBuilder(state);
-  const answer = analyzeAnswer(setting.content, answerText);
+  const answer = analyzeAnswer(setting.content, input.answerText);
   const isRemark = answer.statementWordCount <= MAX_REMARK_WORD_COUNT;
+  const isFarewell = isRemark ? answer.hasSignal('farewell') : answer.endsWithSignal('farewell');
 
   if (!answer.isIntelligible || (isRemark && answer.hasSignal('repeatRequest'))) {
     if (repeatOpenQuestion(setting, reply, answer)) return reply.buildReply();
-  } else if (isRemark && answer.hasSignal('farewell') && reply.addLine(lines.farewell)) {
+  } else if (isFarewell && reply.addLine(lines.farewell)) {
+    return reply.buildReply();
+  } else if (isRemark && answer.hasSignal('timeRequest') && reply.addLine(lines.waiting)) {
     return reply.buildReply();
   } else if (isRemark && answer.hasSignal('unsure')) {
     reply.addLine(lines.unsure);
   } else if (answer.hasSignal('distress')) {
     reply.addLine(lines.sympathy);
-  } else if (respondToAnswer(setting, reply, answer, remainingReplyCount)) {
+  } else if (answer.statementWordCount === 0) {
+    answerQuestion(setting, reply, answer, input.memoryNotes);
+    if (returnToOpenQuestion(setting, reply, input.remainingReplyCount)) return reply.buildReply();
+  } else if (respondToAnswer(setting, reply, answer, input)) {
     return reply.buildReply();
   }
 
-  askNextQuestion(setting, reply, remainingReplyCount);
+  askNextQuestion(setting, reply, input.remainingReplyCount);
   return reply.buildReply();
 }
 
@@ -45,12 +58,30 @@ function repeatOpenQuestion(
   reply: ReplyBuilder,
   answer: Answer,
 ): boolean {
+  const isRepeated = askAgain(
+    reply,
+    answer.isIntelligible ? persona.lines.repeat : persona.lines.unintelligible,
+  );
+  if (!isRepeated) reply.addLine(persona.lines.unsure);
+  return isRepeated;
+}
+
+/** Asks again after the learner has replied with only a question. Returns false to move on. */
+function returnToOpenQuestion(
+  { persona }: DialogueSetting,
+  reply: ReplyBuilder,
+  remainingReplyCount: number,
+): boolean {
+  // A question with no probe, such as "Any questions for me?", is answered by a question.
+  const needsAnswer =
+    Boolean(reply.state.plannedQuestion?.probe) && !isClosing(remainingReplyCount);
+  return needsAnswer && askAgain(reply, persona.lines.backToQuestion);
+}
+
+function askAgain(reply: ReplyBuilder, introductions: string[]): boolean {
   const { openQuestion, followUpKinds } = reply.state;
-  if (!openQuestion || followUpKinds.includes('repeat')) {
-    reply.addLine(persona.lines.unsure);
-    return false;
-  }
-  reply.addLine(answer.isIntelligible ? persona.lines.repeat : persona.lines.unintelligible);
+  if (!openQuestion || followUpKinds.includes('repeat')) return false;
+  reply.addLine(introductions);
   reply.addText(openQuestion.text);
   reply.askFollowUp('repeat', openQuestion.text, openQuestion.phrase);
   return true;
@@ -61,7 +92,7 @@ function respondToAnswer(
   setting: DialogueSetting,
   reply: ReplyBuilder,
   answer: Answer,
-  remainingReplyCount: number,
+  { memoryNotes, remainingReplyCount }: GuidedInput,
 ): boolean {
   const { lines } = setting.persona;
   const followUp = isClosing(remainingReplyCount)
@@ -73,7 +104,7 @@ function respondToAnswer(
 
   if (answer.questionTokens.length > 0) {
     if (isPersonal) reply.addLine(lines[reaction]);
-    answerQuestion(setting, reply, answer);
+    answerQuestion(setting, reply, answer, memoryNotes);
   } else if (followUp?.kind === 'tooShort') {
     reply.addLine(isPersonal ? lines[reaction] : lines.tooShort);
   } else if (!isChallenge && !reply.addLine(lines[reaction])) {
@@ -92,21 +123,6 @@ function chooseReaction(answer: Answer, state: DialogueState): LineKind {
   if (answer.hasSignal('greeting')) return 'greeting';
   if (askedFor === 'figure' && answer.hasFigure) return 'figure';
   return answer.statementWordCount >= MIN_DETAILED_WORD_COUNT ? 'detailed' : 'neutral';
-}
-
-function answerQuestion(
-  { content, persona }: DialogueSetting,
-  reply: ReplyBuilder,
-  answer: Answer,
-): void {
-  const returnedTopic = answer.hasSignal('returnedQuestion')
-    ? (reply.state.plannedQuestion?.topic ?? 'wellbeing')
-    : undefined;
-  const topic = findQuestionTopic(content, answer.questionTokens) ?? returnedTopic;
-  const personaAnswer = topic && persona.answers[topic];
-  if (!personaAnswer || !reply.addLine([personaAnswer])) {
-    reply.addLine(persona.lines.deflection);
-  }
 }
 
 function askNextQuestion(

@@ -17,6 +17,8 @@ const LINE_KINDS = [
   'sympathy',
   'figure',
   'unsure',
+  'waiting',
+  'backToQuestion',
   'repeat',
   'unintelligible',
   'tooShort',
