@@ -31,7 +31,7 @@ test('Acceptance check 5: add from reading', async ({ page }) => {
 
   await getButton(page, 'Add').click();
 
-  await expect(getText(page, 'Added to wordbook')).toBeVisible();
+  await expect(getText(page, 'Added to your wordbook')).toBeVisible();
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
   await openTab(page, 'Wordbook');

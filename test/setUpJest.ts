@@ -1,5 +1,5 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { act, cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 // Native view libraries use the mocks that they ship. Device services are passed in as fakes.
 jest.mock('react-native-keyboard-controller', () =>
@@ -27,8 +27,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// Home's queries can settle after a test's last assertion, which React would report.
-notifyManager.setNotifyFunction((notify) => void act(notify));
+// The library's own cleanup first yields to timers, which would update the app outside `act`.
+afterEach(cleanupAsync);
 
 // The query cache's five-minute eviction timers would keep Jest from exiting.
 timeoutManager.setTimeoutProvider({

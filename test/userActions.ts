@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 /** Waits for the button and presses it. */
 export async function pressButton(name: string | RegExp): Promise<void> {
@@ -8,4 +9,9 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 /** Waits for the field and replaces its text. */
 export async function fillField(label: string, text: string): Promise<void> {
   await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+/** Presses Android's back button. It has no effect under the iOS preset. */
+export async function pressAndroidBackButton(): Promise<void> {
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }

@@ -26,7 +26,7 @@ test('reading an article', async ({ page, learner: _ }) => {
   await getButton(page, 'Add').click();
   await tapWord(page, 'corroborate');
   await getButton(page, 'Simplify sentence').click();
-  await expect(getText(page, 'Added to wordbook')).toBeHidden();
+  await expect(getText(page, 'Added to your wordbook')).toBeHidden();
   await captureScreen(page, 'read-simpler');
   await tapWord(page, 'course');
   await getButton(page, /other meaning/).click();

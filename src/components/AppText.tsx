@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { type ColorName, useColor } from '@/theme/theme';
-import { TYPOGRAPHY } from '@/theme/tokens';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/theme/tokens';
 
 type TextVariant = keyof typeof TYPOGRAPHY;
 
@@ -31,7 +31,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[TYPOGRAPHY[variant], { color: textColor, textAlign: align }, style]}
     />

@@ -7,10 +7,15 @@ interface DiscardGuardProps {
   /** Whether the screen holds text that is not saved. */
   isActive: boolean;
   title: string;
+  message?: string;
 }
 
 /** Asks before the user leaves a form. Replacing the screen, as a saved form may, is allowed. */
-export function DiscardGuard({ isActive, title }: DiscardGuardProps): ReactElement | null {
+export function DiscardGuard({
+  isActive,
+  title,
+  message = 'What you typed hasn’t been saved yet.',
+}: DiscardGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
 
@@ -26,7 +31,7 @@ export function DiscardGuard({ isActive, title }: DiscardGuardProps): ReactEleme
     leaveAction && (
       <ConfirmSheet
         title={title}
-        message="What you typed hasn’t been saved yet."
+        message={message}
         confirmLabel="Discard"
         cancelLabel="Keep it"
         isDestructive

@@ -4,14 +4,17 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { createStylesHook } from '@/theme/theme';
 import { DURATIONS, RADII, SHADOWS, SPACING } from '@/theme/tokens';
 
 const ENTRY_OFFSET = 320;
 const DISMISS_DISTANCE = 70;
+/** In points per second. A flick dismisses the panel over any distance. */
+const DISMISS_VELOCITY = 800;
 
 interface DockedPanelProps {
-  /** Called when the user drags the handle down. Without it, the panel has no handle. */
+  /** Called on a drag down and on Android's back button. Without it, the panel has no handle. */
   onDismiss?(): void;
   /** Buttons that stay visible while `children` scroll. */
   footer?: ReactNode;
@@ -37,12 +40,15 @@ export function DockedPanel({
     offset.set(withTiming(0, { duration: DURATIONS.reveal }));
   }, [offset]);
 
+  useAndroidBackButton(onDismiss);
+
   const dragGesture = Gesture.Pan()
+    .enabled(onDismiss !== undefined)
     .runOnJS(true)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
+    .onEnd(({ translationY, velocityY }) => {
       offset.set(withTiming(0, { duration: DURATIONS.reveal }));
-      if (translationY > DISMISS_DISTANCE) {
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) {
         onDismiss?.();
       }
     });
@@ -52,7 +58,7 @@ export function DockedPanel({
       onAccessibilityEscape={onDismiss}
       style={[styles.panel, { maxHeight, paddingBottom }, slideStyle]}
     >
-      <GestureDetector gesture={dragGesture.enabled(onDismiss !== undefined)}>
+      <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.handleArea}>
           {onDismiss && <View style={styles.handle} />}
         </View>

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ConnectionError, describeError } from '@/api/errors';
+import { ConnectionError, describeError, formatError } from '@/api/errors';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { TintName } from '@/theme/colors';
 import { SPACING } from '@/theme/tokens';
 
@@ -46,6 +47,7 @@ export function EmptyState({
 /** Takes the place of content that could not be loaded. */
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
   const isOffline = error instanceof ConnectionError;
+  useAnnouncement(formatError(error));
 
   return (
     <EmptyState

@@ -1,19 +1,22 @@
-import { type ReactElement, useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
 
 import { useServices } from '@/hooks/useServices';
+import { useErrorToast } from '@/hooks/useToast';
 
 import { IconButton } from './IconButton';
 
-/** Reads `text` aloud with the device's voice, until the button is unmounted. */
+/** Reads `text` aloud with the device's voice, until the button or its screen is hidden. */
 export function ListenButton({ text }: { text: string }): ReactElement {
   const { speechSynthesizer } = useServices();
-  useEffect(() => () => speechSynthesizer.stopSpeaking(), [speechSynthesizer]);
+  const showErrorToast = useErrorToast();
+  useFocusEffect(useCallback(() => speechSynthesizer.stopSpeaking, [speechSynthesizer]));
 
   return (
     <IconButton
       icon="volume-medium-outline"
       label="Listen"
-      onPress={() => void speechSynthesizer.speakText(text)}
+      onPress={() => void speechSynthesizer.speakText(text).catch(showErrorToast)}
     />
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { ConnectionError, describeError } from '@/api/errors';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { TintName } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { FONTS, MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/tokens';
@@ -23,9 +24,12 @@ interface NoticeProps {
 /** An inline strip for a state that does not take over the screen. */
 export function Notice({ tint, icon, title, message, action }: NoticeProps): ReactElement {
   const backgroundColor = useTheme().tints[tint].background;
+  const text = title ? `${title}. ${message}` : message;
+  // A blue notice is a standing tip, which the screen reader reaches in its turn.
+  useAnnouncement(tint === 'blue' ? undefined : text);
 
   return (
-    <Row aria-live="polite" style={[styles.notice, { backgroundColor }]}>
+    <Row style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon} size={18} color={tint} />
       <AppText variant="caption" color={tint} style={styles.message}>
         {title && <Text style={styles.title}>{title}</Text>}
@@ -42,6 +46,13 @@ export function Notice({ tint, icon, title, message, action }: NoticeProps): Rea
   );
 }
 
+export function OfflineNotice({
+  title = 'Needs connection',
+  ...noticeProps
+}: Omit<NoticeProps, 'tint' | 'icon'>): ReactElement {
+  return <Notice {...noticeProps} tint="gold" icon="cloud-offline-outline" title={title} />;
+}
+
 /** Says "Needs connection", or what else went wrong. */
 export function ErrorNotice({
   error,
@@ -54,13 +65,7 @@ export function ErrorNotice({
   const action = onRetry && { label: 'Retry', onPress: onRetry };
 
   return error instanceof ConnectionError ? (
-    <Notice
-      tint="gold"
-      icon="cloud-offline-outline"
-      title={title}
-      message={message}
-      action={action}
-    />
+    <OfflineNotice title={title} message={message} action={action} />
   ) : (
     <Notice tint="red" icon="alert-circle-outline" message={message} action={action} />
   );

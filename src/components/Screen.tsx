@@ -1,17 +1,24 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, use } from 'react';
+import { type ReactElement, type ReactNode, use, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
 
+/** Room under the caret for the rest of its field, and for the field's hint or error. */
+const CARET_CLEARANCE = 48;
+
 interface ScreenProps {
   header?: ReactNode;
   /** The primary action, which stays above the keyboard. */
   footer?: ReactNode;
-  /** A `DockedPanel`, which reaches the screen's edges. */
+  /** A `DockedPanel`, which reaches the screen's edges and pads the bottom inset itself. */
   panel?: ReactNode;
   children: ReactNode;
 }
@@ -21,7 +28,7 @@ export function Screen({ header, footer, panel, children }: ScreenProps): ReactE
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isAboveTabBar || panel ? 0 : insets.bottom;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 
   return (
     <KeyboardAvoidingView
@@ -33,8 +40,7 @@ export function Screen({ header, footer, panel, children }: ScreenProps): ReactE
       {header && <View style={styles.header}>{header}</View>}
       <View style={styles.body}>{children}</View>
       {footer && <View style={styles.footer}>{footer}</View>}
-      {panel}
-      <View style={{ height: bottomInset }} />
+      {panel || <View style={{ height: bottomInset }} />}
     </KeyboardAvoidingView>
   );
 }
@@ -49,6 +55,36 @@ export function ScrollScreen({ children, ...screenProps }: ScreenProps): ReactEl
         {children}
       </ScrollView>
     </Screen>
+  );
+}
+
+/** A `ScrollScreen` with text fields. It scrolls the caret clear of the keyboard and the footer. */
+export function FormScreen({ header, footer, children }: Omit<ScreenProps, 'panel'>): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
+      <View style={styles.header}>{header}</View>
+      <View style={styles.body}>
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + CARET_CLEARANCE}
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollContent}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      </View>
+      <KeyboardStickyView
+        offset={{ opened: bottom }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        style={styles.footer}
+      >
+        {footer}
+      </KeyboardStickyView>
+    </View>
   );
 }
 
@@ -73,5 +109,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: SPACING.screen,
     paddingTop: SPACING.sibling,
     paddingBottom: SPACING.section,
+    backgroundColor: colors.background,
   },
 }));

@@ -17,15 +17,12 @@ interface HeaderProps {
 interface ScreenHeaderProps extends HeaderProps {
   /** `close` is for a flow that is left rather than stepped back through. */
   leadingAction?: 'back' | 'close';
-  /** Replaces the default, which goes back. */
-  onLeadingPress?(): void;
 }
 
 /** The header of a pushed screen. With no `title`, `children` fill the row. */
 export function ScreenHeader({
   title,
   leadingAction = 'back',
-  onLeadingPress,
   children,
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
@@ -36,7 +33,7 @@ export function ScreenHeader({
       <IconButton
         icon={isBack ? 'chevron-back' : 'close'}
         label={isBack ? 'Back' : 'Close'}
-        onPress={onLeadingPress ?? navigation.goBack}
+        onPress={navigation.goBack}
       />
       {title !== undefined && (
         <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>

@@ -2,9 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '@/theme/theme';
+import { DURATIONS } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { DockedPanel } from './DockedPanel';
@@ -19,19 +21,32 @@ interface SheetProps {
 /** A modal sheet, open while it is rendered. The backdrop, a drag and Android's back close it. */
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const styles = useStyles();
-  const paddingTop = useSafeAreaInsets().top;
+  const insets = useSafeAreaInsets();
 
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS drops a modal that opens while another is still animating, and then ignores touches.
+      animationType="none"
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>
-        <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.backdrop} />
-        <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop }]}>
+        <Animated.View entering={FadeIn.duration(DURATIONS.reveal)} style={styles.backdrop}>
+          <Pressable
+            role="button"
+            aria-label="Close"
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+        </Animated.View>
+        <KeyboardAvoidingView
+          behavior="padding"
+          // The keyboard covers the bottom inset, which the panel already pads.
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.container, { paddingTop: insets.top }]}
+        >
           <DockedPanel onDismiss={onClose} footer={footer} maxHeightRatio={0.88}>
             <AppText role="heading" variant="statistic">
               {title}

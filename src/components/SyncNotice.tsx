@@ -4,7 +4,7 @@ import { type SyncStatus, useSyncStatus } from '@/hooks/useSyncStatus';
 import { useUserScope } from '@/hooks/useUserScope';
 import { formatCount } from '@/wording/formatCount';
 
-import { Notice } from './Notice';
+import { Notice, OfflineNotice } from './Notice';
 import { RejectedEditNotice } from './RejectedEditNotice';
 
 /** Shows the most serious sync state, or nothing when all is well. */
@@ -24,14 +24,7 @@ export function SyncNotice({ offlineMessage }: { offlineMessage?: string }): Rea
   }
   if (!status.isOnline) {
     const message = status.pendingCount > 0 ? pendingMessage : 'Your changes will sync later.';
-    return (
-      <Notice
-        tint="gold"
-        icon="cloud-offline-outline"
-        title="Offline"
-        message={offlineMessage ?? message}
-      />
-    );
+    return <OfflineNotice title="Offline" message={offlineMessage ?? message} />;
   }
   if (status.hasSyncFailed && (status.pendingCount > 0 || !status.hasSynced)) {
     return (

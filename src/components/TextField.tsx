@@ -1,8 +1,9 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStylesHook, useTheme } from '@/theme/theme';
-import { FONTS, RADII, SPACING } from '@/theme/tokens';
+import { FONTS, MAX_FONT_SCALE, RADII, SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -19,6 +20,7 @@ export function BareTextInput({ style, ...inputProps }: BareTextInputProps): Rea
 
   return (
     <TextInput
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.text}
       keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -51,6 +53,7 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const footnote = errorMessage ?? hint;
+  useAnnouncement(errorMessage);
 
   return (
     <Column gap="tight">
@@ -82,7 +85,7 @@ export function TextField({
       {footnote ? (
         <AppText
           role={errorMessage ? 'alert' : undefined}
-          aria-live="polite"
+
           variant="caption"
           color={errorMessage ? 'red' : 'textMuted'}
           style={styles.caption}

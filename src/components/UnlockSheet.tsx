@@ -10,7 +10,7 @@ import { formatCoinShortfall } from '@offcuff/domain';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { EarningOptions } from './EarningOptions';
-import { ErrorNotice, Notice } from './Notice';
+import { ErrorNotice, OfflineNotice } from './Notice';
 import { ProgressBar } from './ProgressBar';
 import { Sheet } from './Sheet';
 import { Column, Row } from './Stack';
@@ -38,8 +38,27 @@ export function UnlockSheet({
   const [balanceAtTap, setBalanceAtTap] = useState(balance);
   const shownBalance = unlock.isPending || unlock.isSuccess ? balanceAtTap : balance;
 
+  const cancelButton = <Button label="Not now" variant="secondary" onPress={onClose} />;
+
+  // Both branches return a `Sheet`, so that a change of balance does not replace the native modal.
   if (shownBalance < item.coinCost) {
-    return <ShortfallSheet item={item} balance={shownBalance} onClose={onClose} />;
+    return (
+      <Sheet
+        title={formatCoinShortfall(shownBalance, item.coinCost)}
+        onClose={onClose}
+        footer={cancelButton}
+      >
+        <AppText color="textSecondary">
+          {`You have ${formatNumber(shownBalance)} of the ${formatCount(item.coinCost, 'coin')} that unlock ${item.title}.`}
+        </AppText>
+        <ProgressBar
+          label="Coins saved"
+          progress={shownBalance / item.coinCost}
+          color="onFeaturedAccent"
+        />
+        <EarningOptions onNavigate={onClose} />
+      </Sheet>
+    );
   }
 
   const footer = (
@@ -53,7 +72,7 @@ export function UnlockSheet({
           unlock.mutate(undefined, { onSuccess: onUnlocked });
         }}
       />
-      <Button label="Not now" variant="secondary" onPress={onClose} />
+      {cancelButton}
     </>
   );
 
@@ -67,38 +86,7 @@ export function UnlockSheet({
       </Row>
       <AppText>{`You’ll have ${formatCount(shownBalance - item.coinCost, 'coin')} left.`}</AppText>
       {isOnline && unlock.isError && <ErrorNotice error={unlock.error} />}
-      {!isOnline && (
-        <Notice
-          tint="gold"
-          icon="cloud-offline-outline"
-          title="Needs connection"
-          message="Go online to spend coins."
-        />
-      )}
-    </Sheet>
-  );
-}
-
-interface ShortfallSheetProps extends Pick<UnlockSheetProps, 'item' | 'onClose'> {
-  balance: number;
-}
-
-function ShortfallSheet({ item, balance, onClose }: ShortfallSheetProps): ReactElement {
-  return (
-    <Sheet
-      title={formatCoinShortfall(balance, item.coinCost)}
-      onClose={onClose}
-      footer={<Button label="Not now" variant="secondary" onPress={onClose} />}
-    >
-      <AppText color="textSecondary">
-        {`You have ${formatNumber(balance)} of the ${formatCount(item.coinCost, 'coin')} that unlock ${item.title}.`}
-      </AppText>
-      <ProgressBar
-        label="Coins saved"
-        progress={balance / item.coinCost}
-        color="onFeaturedAccent"
-      />
-      <EarningOptions onNavigate={onClose} />
+      {!isOnline && <OfflineNotice message="Go online to spend coins." />}
     </Sheet>
   );
 }

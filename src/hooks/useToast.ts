@@ -1,5 +1,7 @@
 import { createContext } from 'react';
 
+import { formatError } from '@/api/errors';
+
 import { useRequiredContext } from './useRequiredContext';
 
 export interface Toast {
@@ -13,4 +15,10 @@ export const ToastContext = createContext<ShowToast | null>(null);
 
 export function useToast(): ShowToast {
   return useRequiredContext(ToastContext, 'ToastContext');
+}
+
+/** Returns a function that tells the user about a failure. */
+export function useErrorToast(): (error: unknown) => void {
+  const showToast = useToast();
+  return (error) => showToast({ message: formatError(error) });
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { ScrollScreen } from '@/components/Screen';
+import { FormScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column } from '@/components/Stack';
 
@@ -14,7 +14,7 @@ interface AuthLayoutProps {
 
 export function AuthLayout({ title, subtitle, footer, children }: AuthLayoutProps): ReactElement {
   return (
-    <ScrollScreen header={<ScreenHeader />} footer={footer}>
+    <FormScreen header={<ScreenHeader />} footer={footer}>
       <Column gap="large">
         <Column gap="tight">
           <AppText role="heading" variant="title">
@@ -24,6 +24,6 @@ export function AuthLayout({ title, subtitle, footer, children }: AuthLayoutProp
         </Column>
         <Column gap="section">{children}</Column>
       </Column>
-    </ScrollScreen>
+    </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createErrorResponse } from '@test/fakeBackend';
 import { createProfile } from '@test/fixtures';
@@ -37,6 +38,16 @@ describe('sign-up', () => {
     await submitCredentials('Create account', 'ana@example.com', 'short');
 
     expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
+  });
+
+  it('announces a field error to screen readers', async () => {
+    const announceMessage = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    await renderApp(createSignedOutDevice());
+
+    await submitCredentials('Create account', 'ana@example.com', 'short');
+
+    await screen.findByRole('alert');
+    expect(announceMessage).toHaveBeenCalledWith('Use at least 8 characters.');
   });
 
   it('shows a duplicate email on the form', async () => {

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ChipGroup';
 import { IconButton } from '@/components/IconButton';
-import { ErrorNotice, Notice } from '@/components/Notice';
+import { ErrorNotice, OfflineNotice } from '@/components/Notice';
 import { Column, Row } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -35,12 +35,7 @@ export function Composer({ composer }: { composer: ComposerState }): ReactElemen
     <Column gap="small">
       {isOnline && error && <ErrorNotice error={error} onRetry={retryMessage} />}
       {!isOnline && messages && (
-        <Notice
-          tint="gold"
-          icon="cloud-offline-outline"
-          title="Needs connection"
-          message="Your coach can answer when you’re back online."
-        />
+        <OfflineNotice message="Your coach can answer when you’re back online." />
       )}
       {isOnline && length === 0 && Boolean(messages?.length) && (
         <QuickReplies onSelect={sendMessage} />

@@ -110,7 +110,7 @@ describe('the menu', () => {
     await renderApp(device, { name: 'Games' });
     await screen.findByText(PACK.title);
 
-    act(() => device.services.setOnline(false));
+    await act(async () => device.services.setOnline(false));
 
     expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
   });
@@ -208,7 +208,7 @@ describe('a rewrite', () => {
 
   it('is kept when the connection drops', async () => {
     const device = await openRound('fixSentence');
-    act(() => device.services.setOnline(false));
+    await act(async () => device.services.setOnline(false));
 
     await checkRewrite(NATURAL_SENTENCE);
 
@@ -228,7 +228,9 @@ describe('a rewrite', () => {
   it('keeps the sentence and drops the heading while the keyboard is open', async () => {
     await openRound('toneShift');
 
-    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }));
+    await act(async () =>
+      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }),
+    );
 
     expect(screen.getByText(FAULTY_SENTENCE)).toBeOnTheScreen();
     expect(screen.queryByText('Situation one')).not.toBeOnTheScreen();

@@ -23,7 +23,7 @@ const MIN_HOLD_MILLISECONDS = 350;
 const PRESS_RETENTION_OFFSET = 400;
 const COUNTDOWN_SECONDS = 15;
 /** A screen reader cannot hold a button; its double tap toggles the recording. */
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate', label: 'Start or send the recording' }];
 
 interface RecordControlProps {
   recorder: Recorder;
@@ -92,6 +92,7 @@ export function RecordControl({
             aria-label={isRecording ? 'Send recording' : 'Record'}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={toggleRecording}
+            onAccessibilityTap={toggleRecording}
             disabled={!isRecording && (isDisabled || isBusy)}
             pressRetentionOffset={PRESS_RETENTION_OFFSET}
             onPressIn={handlePressIn}

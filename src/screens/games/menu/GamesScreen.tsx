@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { CoinBadge } from '@/components/CoinBadge';
 import { IconBox } from '@/components/IconBox';
 import { LinkCard } from '@/components/LinkCard';
-import { ErrorNotice, Notice } from '@/components/Notice';
+import { ErrorNotice, OfflineNotice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeading } from '@/components/SectionHeading';
@@ -33,14 +33,7 @@ export function GamesScreen({ navigation }: ScreenProps<'Games'>): ReactElement 
 
   return (
     <ScrollScreen header={header}>
-      {!isOnline && (
-        <Notice
-          tint="gold"
-          icon="cloud-offline-outline"
-          title="Needs connection"
-          message="You can play again when you’re back online."
-        />
-      )}
+      {!isOnline && <OfflineNotice message="You can play again when you’re back online." />}
       {menu && menu.mistakeItemCount > 0 && <MistakesCard itemCount={menu.mistakeItemCount} />}
       <SectionHeading title={REWARD_SUMMARY} />
       {GAMES.map((game) => (

@@ -1,11 +1,12 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { CoinBadge } from '@/components/CoinBadge';
 import { DockedPanel } from '@/components/DockedPanel';
 import { Column, Row } from '@/components/Stack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { COIN_REWARDS, type Game } from '@offcuff/domain';
 
 import type { GradedAnswer } from './roundState';
@@ -29,7 +30,7 @@ export function AnswerPanel({
   const { title, color } = describeOutcome(game, gradedAnswer);
   const hasExample = game !== 'pickNatural' && answer.trim() !== expectedAnswer;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   const actions = (
     <Row>

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { ConnectionError } from '@/api/errors';
 import type { TextSource } from '@/api/reading';
-import { ErrorNotice, Notice } from '@/components/Notice';
+import { ErrorNotice, OfflineNotice } from '@/components/Notice';
 import { Column } from '@/components/Stack';
 import { useUserScope } from '@/hooks/useUserScope';
 import { SPACING } from '@/theme/tokens';
@@ -38,12 +38,7 @@ export function LibraryHeader({ library, source }: LibraryHeaderProps): ReactEle
 
 function ListErrorNotice({ error, onRetry }: { error: Error; onRetry(): void }): ReactElement {
   return error instanceof ConnectionError ? (
-    <Notice
-      tint="gold"
-      icon="cloud-offline-outline"
-      title="Offline"
-      message="These are saved on your phone."
-    />
+    <OfflineNotice title="Offline" message="These are saved on your phone." />
   ) : (
     <ErrorNotice error={error} onRetry={onRetry} />
   );

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { FormTextField } from '@/components/FormTextField';
 import { ErrorNotice, Notice } from '@/components/Notice';
-import { ScrollScreen } from '@/components/Screen';
+import { FormScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { ScreenProps } from '@/navigation/routes';
 import { FONTS } from '@/theme/tokens';
@@ -29,7 +29,7 @@ export function PasteTextScreen({ navigation }: ScreenProps<'PasteText'>): React
   );
 
   return (
-    <ScrollScreen
+    <FormScreen
       header={<ScreenHeader title="Paste a text" leadingAction="close" />}
       footer={footer}
     >
@@ -58,7 +58,7 @@ export function PasteTextScreen({ navigation }: ScreenProps<'PasteText'>): React
         message="Only you can see it, and you can delete it any time."
       />
       <DiscardGuard isActive={form.wordCount > 0} title="Discard this text?" />
-    </ScrollScreen>
+    </FormScreen>
   );
 }
 

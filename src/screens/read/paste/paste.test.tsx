@@ -37,7 +37,7 @@ describe('pasting a text', () => {
 
   it('keeps the text and says "Needs connection" offline', async () => {
     const { services } = await fillForm(pastedText.body);
-    act(() => services.setOnline(false));
+    await act(async () => services.setOnline(false));
 
     await pressButton('Start reading');
 

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
@@ -9,30 +8,28 @@ import type { CachedArticle } from '@/stores/articleCache';
 
 import { createArticleIndex } from './articleIndex';
 import { ParagraphList } from './ParagraphList';
-import { ReaderPanels } from './ReaderPanels';
-import { LEAVE_READER_ACTION, useReaderPanel } from './useReaderPanel';
+import { type ReaderPanel, ReaderPanels } from './ReaderPanels';
 import { useSimplifications } from './useSimplifications';
 
 export function ArticleReader({ cachedArticle }: { cachedArticle: CachedArticle }): ReactElement {
-  const navigation = useNavigation();
   const index = createArticleIndex(cachedArticle.article);
   const simplifications = useSimplifications(cachedArticle);
-  const { panel, openPanel, closePanel } = useReaderPanel();
+  const [panel, setPanel] = useState<ReaderPanel>();
 
   const header = (
-    <ScreenHeader onLeadingPress={() => navigation.dispatch(LEAVE_READER_ACTION)}>
+    <ScreenHeader>
       <Column isFlexible />
       {cachedArticle.article.source === 'pasted' && (
         <IconButton
           icon="trash-outline"
           label="Delete text"
-          onPress={() => openPanel({ type: 'deletion' })}
+          onPress={() => setPanel({ type: 'deletion' })}
         />
       )}
       <IconButton
         icon="text-outline"
         label="Text size"
-        onPress={() => openPanel({ type: 'textSize' })}
+        onPress={() => setPanel({ type: 'textSize' })}
       />
     </ScreenHeader>
   );
@@ -40,9 +37,9 @@ export function ArticleReader({ cachedArticle }: { cachedArticle: CachedArticle 
     <ReaderPanels
       index={index}
       panel={panel}
-      onOpen={openPanel}
+      onOpen={setPanel}
       onSimplify={simplifications.showSimplification}
-      onClose={closePanel}
+      onClose={() => setPanel(undefined)}
     />
   );
 
@@ -52,7 +49,7 @@ export function ArticleReader({ cachedArticle }: { cachedArticle: CachedArticle 
         index={index}
         selection={panel && 'sentence' in panel ? panel : undefined}
         simplifications={simplifications}
-        onSelect={openPanel}
+        onSelect={setPanel}
       />
     </Screen>
   );

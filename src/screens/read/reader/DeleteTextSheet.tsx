@@ -9,7 +9,6 @@ import { useToast } from '@/hooks/useToast';
 import { useUserScope } from '@/hooks/useUserScope';
 
 import { forgetArticle } from './forgetArticle';
-import { LEAVE_READER_ACTION } from './useReaderPanel';
 
 interface DeleteTextSheetProps {
   articleId: string;
@@ -25,7 +24,7 @@ export function DeleteTextSheet({ articleId, onCancel }: DeleteTextSheetProps): 
     async onSuccess() {
       await forgetArticle(userScope, articleId);
       showToast({ message: 'Text deleted' });
-      navigation.dispatch(LEAVE_READER_ACTION);
+      navigation.goBack();
     },
   });
 

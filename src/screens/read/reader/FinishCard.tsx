@@ -10,19 +10,18 @@ import { Card } from '@/components/Card';
 import { IconBox } from '@/components/IconBox';
 import { Column, Row } from '@/components/Stack';
 import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
+import { useErrorToast, useToast } from '@/hooks/useToast';
 import { useUserScope } from '@/hooks/useUserScope';
 import { useWords } from '@/hooks/useWords';
 import { SPACING } from '@/theme/tokens';
 import { formatCount } from '@/wording/formatCount';
-
-import { LEAVE_READER_ACTION } from './useReaderPanel';
 
 export function FinishCard({ article }: { article: Article }): ReactElement {
   const navigation = useNavigation();
   const { practice, reading } = useUserScope();
   const { haptics } = useServices();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const savedWordCount = useWords().filter(({ sourceId }) => sourceId === article.id).length;
 
   const finishing = useMutation({
@@ -31,9 +30,9 @@ export function FinishCard({ article }: { article: Article }): ReactElement {
       reading.savePosition(article, { isFinished: true });
       haptics.playEffect('success');
       showToast({ message: 'Finished. Today counts towards your streak.' });
-      navigation.dispatch(LEAVE_READER_ACTION);
+      navigation.goBack();
     },
-    onError: ({ message }) => showToast({ message }),
+    onError: showErrorToast,
   });
 
   return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ConnectionError } from '@/api/errors';
 import { AppText } from '@/components/AppText';
-import { ErrorNotice, Notice } from '@/components/Notice';
+import { ErrorNotice, OfflineNotice } from '@/components/Notice';
 import { Skeleton } from '@/components/Skeleton';
 
 import type { TermDetails } from './useTermDetails';
@@ -17,9 +17,7 @@ export function MissingDefinition({ details }: { details: TermDetails }): ReactE
   }
   if (error instanceof ConnectionError) {
     return (
-      <Notice
-        tint="gold"
-        icon="cloud-offline-outline"
+      <OfflineNotice
         title="Offline"
         message="Add it now, and its meaning will appear in your wordbook when you’re back online."
       />

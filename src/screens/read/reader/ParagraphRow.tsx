@@ -41,6 +41,8 @@ export function ParagraphRow({
   const textStyle = useScaledText('prose');
 
   function renderRun({ firstSentence, sentences, card }: SentenceRun): ReactElement {
+    const selectFirstSentence = (): void => onSelect({ type: 'sentence', sentence: firstSentence });
+
     return (
       <Fragment key={firstSentence.start}>
         {/* One element for screen readers, which would otherwise stop at every word. */}
@@ -49,7 +51,9 @@ export function ParagraphRow({
           role={paragraph.isHeading ? 'heading' : undefined}
           aria-label={sentences.map((sentence) => getSpanText(index.article, sentence)).join(' ')}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={() => onSelect({ type: 'sentence', sentence: firstSentence })}
+          onAccessibilityAction={selectFirstSentence}
+          // VoiceOver's double tap skips the `activate` action, and would press the middle word.
+          onAccessibilityTap={selectFirstSentence}
         >
           <AppText variant="prose" style={[textStyle, paragraph.isHeading && styles.heading]}>
             {sentences.map((sentence) => (

@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 
 import { type ArticleIndex, getSpanText, type TapTarget } from './articleIndex';
 import { DeleteTextSheet } from './DeleteTextSheet';
+import type { Selection } from './selection';
 import { SentencePanel } from './SentencePanel';
 import { TermPanel } from './TermPanel';
 import { TextSizePanel } from './TextSizePanel';
-import type { ReaderPanel } from './useReaderPanel';
+
+export type ReaderPanel = Selection | { type: 'textSize' } | { type: 'deletion' };
 
 interface ReaderPanelsProps {
   index: ArticleIndex;

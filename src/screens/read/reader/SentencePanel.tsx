@@ -65,14 +65,8 @@ export function SentencePanel({
 
   return (
     <DockedPanel onDismiss={onClose} footer={footer}>
-      <PanelHeading title="This sentence" spokenText={text} onClose={onClose} />
-      <AppText
-        aria-live="polite"
-        variant="prose"
-        color="textSecondary"
-        numberOfLines={2}
-        style={styles.sentence}
-      >
+      <PanelHeading title="This sentence" spokenText={text} announcement={text} onClose={onClose} />
+      <AppText variant="prose" color="textSecondary" numberOfLines={2} style={styles.sentence}>
         {text}
       </AppText>
       {hardTargets.length > 0 && (

@@ -31,7 +31,7 @@ export function SimplerCard({ sentence, state, onRetry, onHide }: SimplerCardPro
   const hasNoRewrite = isUnchanged || state.status === 'tooLong';
 
   return (
-    <Card variant="tile" aria-live="polite" style={styles.card}>
+    <Card variant="tile" style={styles.card}>
       <Row style={styles.header}>
         <AppText variant="overline" color="textMuted" style={styles.heading}>
           {hasNoRewrite ? 'Left as it is' : 'Simpler'}

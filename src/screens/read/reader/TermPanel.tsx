@@ -7,6 +7,7 @@ import { Chip } from '@/components/ChipGroup';
 import { DockedPanel } from '@/components/DockedPanel';
 import { SenseOptions, SenseText } from '@/components/SenseText';
 import { Row } from '@/components/Stack';
+import { useSaveWord } from '@/hooks/useSaveWord';
 import { useWordsByTermKey } from '@/hooks/useWords';
 import { WORD_STATUS_TINTS } from '@/theme/semanticTints';
 import { formatCount } from '@/wording/formatCount';
@@ -17,7 +18,6 @@ import { joinLabels } from '../articleLabels';
 import { type ArticleIndex, getSpanText, type TapTarget } from './articleIndex';
 import { MissingDefinition } from './MissingDefinition';
 import { PanelHeading } from './PanelHeading';
-import { useAddWord } from './useAddWord';
 import { useTermDetails } from './useTermDetails';
 
 interface TermPanelProps {
@@ -39,7 +39,7 @@ export function TermPanel({
   const details = useTermDetails(index, target);
   const { term, pronunciation, senses } = details;
   const savedStatus = useWordsByTermKey().get(getTermKey(term))?.status;
-  const addWord = useAddWord(index.article, onClose);
+  const saveWord = useSaveWord(onClose);
 
   // The panel stays open from one tap to the next, so a choice of sense is tied to its target.
   const [choice, setChoice] = useState<{ target: TapTarget; senseIndex: number }>();
@@ -47,6 +47,18 @@ export function TermPanel({
   const sense = senses[senseIndex ?? 0];
   const example = sense?.example || getSpanText(index.article, target.sentence);
   const hasHiddenSenses = senses.length > 1 && senseIndex === undefined;
+
+  function addTerm(): void {
+    const { id: sourceId, title: sourceTitle } = index.article;
+    saveWord({
+      term,
+      definition: sense?.definition,
+      example,
+      sourceType: 'reading',
+      sourceId,
+      sourceTitle,
+    });
+  }
 
   const footer = (
     <Row isWrapping>
@@ -56,12 +68,7 @@ export function TermPanel({
         onPress={onSimplify}
         style={styles.button}
       />
-      <Button
-        icon="add"
-        label="Add"
-        onPress={() => addWord({ term, definition: sense?.definition, example })}
-        style={[styles.button, styles.addButton]}
-      />
+      <Button icon="add" label="Add" onPress={addTerm} style={[styles.button, styles.addButton]} />
     </Row>
   );
 

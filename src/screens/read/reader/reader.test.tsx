@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import {
   createAnnotatedArticle,
@@ -9,7 +10,9 @@ import {
   tapWord,
 } from '@test/readingFixtures';
 import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { pressAndroidBackButton, pressButton } from '@test/userActions';
+
+const itOnAndroid = Platform.OS === 'android' ? it : it.skip;
 
 describe('the credit', () => {
   it('names the author, publisher and licence, and links to the original', async () => {
@@ -67,6 +70,17 @@ describe('the Reader', () => {
     await pressButton('Back');
 
     await waitFor(() => expect(screen.queryByText('The launch')).toBeNull());
+  });
+
+  itOnAndroid('closes only the open panel with the system back button', async () => {
+    await openReader(createAnnotatedArticle());
+    await tapWord('figures');
+    await screen.findByText('A number.');
+
+    await pressAndroidBackButton();
+
+    expect(screen.queryByText('A number.')).not.toBeOnTheScreen();
+    expect(screen.getByText('The launch')).toBeOnTheScreen();
   });
 
   it('says "Needs connection" offline for an article with no copy', async () => {

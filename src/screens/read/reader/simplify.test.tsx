@@ -48,10 +48,13 @@ describe('Simplify', () => {
     ]);
   });
 
-  it('is reachable with a screen reader', async () => {
+  it.each([
+    ['TalkBack', 'accessibilityAction'],
+    ['VoiceOver', 'accessibilityTap'],
+  ])('is reachable with a double tap in %s', async (_screenReader, eventName) => {
     await openReader(createAnnotatedArticle());
 
-    fireEvent(screen.getByLabelText(/^We pushed it back/), 'accessibilityAction');
+    fireEvent(screen.getByLabelText(/^We pushed it back/), eventName);
     await pressButton('Next sentence');
     await pressButton('Simplify');
 
@@ -124,7 +127,7 @@ describe('Simplify', () => {
 
   it('says "Needs connection" for a new request offline', async () => {
     const { services } = await openReader(createAnnotatedArticle());
-    act(() => services.setOnline(false));
+    await act(async () => services.setOnline(false));
 
     await simplifySentenceOf('corroborated');
 

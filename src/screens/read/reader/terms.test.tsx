@@ -21,7 +21,7 @@ async function expectSyncedWords({ backend }: TestDevice, expectedWords: object[
 
 async function openReaderOffline(): Promise<TestDevice> {
   const device = await openReader(article);
-  act(() => device.services.setOnline(false));
+  await act(async () => device.services.setOnline(false));
   return device;
 }
 
@@ -132,9 +132,9 @@ describe('Add', () => {
     }));
     await tapWord('plan');
     await pressButton('Add');
-    await screen.findByText('Added to wordbook');
+    await screen.findByText('Added to your wordbook');
 
-    act(() => device.services.setOnline(true));
+    await act(async () => device.services.setOnline(true));
 
     await expectSyncedWords(device, [{ term: 'plan', definition: 'An intention.' }]);
   });

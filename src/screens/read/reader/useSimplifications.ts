@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { type Simplification, simplifySentence } from '@/api/reading';
 import { useUserScope } from '@/hooks/useUserScope';
@@ -45,7 +46,10 @@ export function useSimplifications({ article, simplifications }: CachedArticle):
   function requestSimplification(sentence: string): void {
     setState(sentence, { status: 'loading', isHidden: false });
     simplifySentence(api, { sentence, articleId: article.id }).then(
-      (result) => setState(sentence, { status: 'ready', result, isHidden: false }),
+      (result) => {
+        setState(sentence, { status: 'ready', result, isHidden: false });
+        AccessibilityInfo.announceForAccessibility(result.simplifiedSentence);
+      },
       (error: unknown) => setState(sentence, { status: 'failed', error, isHidden: false }),
     );
   }

@@ -7,6 +7,7 @@ import { DockedPanel } from '@/components/DockedPanel';
 import { IconBox } from '@/components/IconBox';
 import { RowContent } from '@/components/RowContent';
 import { Column, Row } from '@/components/Stack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import type { Conversation } from './useConversation';
 import type { ConversationExit } from './useConversationExit';
@@ -25,6 +26,7 @@ export function DisconnectedPanel({
   const { title, message } = describeError(state.error);
   const isOffline = state.error instanceof ConnectionError;
   const hasStarted = state.conversationId !== null;
+  useAnnouncement(title);
 
   const icon = isOffline ? (
     <IconBox icon="cloud-offline-outline" tint="gold" />

@@ -277,7 +277,7 @@ describe('ending', () => {
     const { socketServer } = device.services;
     await openConversation();
     socketServer.isDown = true;
-    act(() => socketServer.dropConnection());
+    await act(async () => socketServer.dropConnection());
     await screen.findByText('Needs connection', {}, { timeout: 30_000 });
 
     socketServer.isDown = false;

@@ -8,6 +8,7 @@ import { Divider } from '@/components/Divider';
 import { IconBox } from '@/components/IconBox';
 import { RowContent } from '@/components/RowContent';
 import { Row } from '@/components/Stack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatCount } from '@/wording/formatCount';
 
 import { PaceMeter } from '../PaceMeter';
@@ -25,9 +26,10 @@ interface ReportCardProps {
 
 export function ReportCard({ report, wordCount, onListen }: ReportCardProps): ReactElement {
   const { wpm, pauseCount, stressHints } = report;
+  useAnnouncement('Your report is ready');
 
   return (
-    <Card aria-live="polite">
+    <Card>
       {wordCount >= MIN_PACE_WORD_COUNT && (
         <>
           <AppText role="heading" variant="heading">

@@ -10,11 +10,11 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { IconBox } from '@/components/IconBox';
-import { Notice } from '@/components/Notice';
+import { OfflineNotice } from '@/components/Notice';
 import { OptionCard } from '@/components/OptionCard';
 import { PersonaPortrait } from '@/components/PersonaPortrait';
 import { RowContent } from '@/components/RowContent';
-import { ScrollScreen } from '@/components/Screen';
+import { FormScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column } from '@/components/Stack';
 import { useCapabilities } from '@/hooks/useCapabilities';
@@ -87,14 +87,7 @@ function ScenarioForm({ persona, suggestedScenario }: ScenarioFormProps): ReactE
 
   const footer = (
     <>
-      {!isOnline && (
-        <Notice
-          tint="gold"
-          icon="cloud-offline-outline"
-          title="Needs connection"
-          message="Go online to start talking."
-        />
-      )}
+      {!isOnline && <OfflineNotice message="Go online to start talking." />}
       <Button
         label="Start conversation"
         isDisabled={!isOnline}
@@ -104,7 +97,7 @@ function ScenarioForm({ persona, suggestedScenario }: ScenarioFormProps): ReactE
   );
 
   return (
-    <ScrollScreen header={<ScreenHeader title="Choose a scenario" />} footer={footer}>
+    <FormScreen header={<ScreenHeader title="Choose a scenario" />} footer={footer}>
       <RowContent
         leading={<PersonaPortrait persona={persona} size={60} />}
         title={persona.name}
@@ -129,7 +122,7 @@ function ScenarioForm({ persona, suggestedScenario }: ScenarioFormProps): ReactE
         style={styles.context}
       />
       <ConversationModeNote personaName={persona.shortName} />
-    </ScrollScreen>
+    </FormScreen>
   );
 }
 

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { formatError } from '@/api/errors';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
@@ -9,7 +8,7 @@ import { ErrorNotice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column } from '@/components/Stack';
-import { useToast } from '@/hooks/useToast';
+import { useErrorToast, useToast } from '@/hooks/useToast';
 import { useUserScope } from '@/hooks/useUserScope';
 import { useWord } from '@/hooks/useWords';
 import type { ScreenProps } from '@/navigation/routes';
@@ -24,11 +23,11 @@ import { SourceCard } from './SourceCard';
 export function WordScreen({ navigation, route }: ScreenProps<'Word'>): ReactElement {
   const { words } = useUserScope();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const deletion = useMutation({
     mutationFn: ({ id }: WordEntry) => words.deleteWord(id),
     onSuccess(undoDeletion) {
-      const restoreWord = (): void =>
-        void undoDeletion().catch((error) => showToast({ message: formatError(error) }));
+      const restoreWord = (): void => void undoDeletion().catch(showErrorToast);
       showToast({ message: 'Word deleted', action: { label: 'Undo', onPress: restoreWord } });
     },
   });

@@ -24,6 +24,16 @@ it('reads the term aloud', async () => {
   expect(device.services.speechSynthesizer.speakText).toHaveBeenCalledWith('push back');
 });
 
+it('stops reading aloud when "Say it" opens', async () => {
+  const device = await createSignedInDevice();
+  await openEntry(device);
+  await pressButton('Listen');
+
+  await pressButton('Say it');
+
+  expect(device.services.speechSynthesizer.stopSpeaking).toHaveBeenCalled();
+});
+
 it('names the date of the next review', async () => {
   const device = await createSignedInDevice();
   device.services.setNow('2027-03-01T12:00:00Z');

@@ -4,7 +4,7 @@ import { useFormState } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorNotice, Notice } from '@/components/Notice';
-import { ScrollScreen } from '@/components/Screen';
+import { FormScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useToast } from '@/hooks/useToast';
 import { useWord } from '@/hooks/useWords';
@@ -54,7 +54,7 @@ export function WordFormScreen({ navigation, route }: ScreenProps<'WordForm'>): 
   );
 
   return (
-    <ScrollScreen
+    <FormScreen
       header={<ScreenHeader title={isEditing ? 'Edit word' : 'New word'} leadingAction="close" />}
       footer={footer}
     >
@@ -63,6 +63,6 @@ export function WordFormScreen({ navigation, route }: ScreenProps<'WordForm'>): 
         isActive={isDirty && !savedId}
         title={isEditing ? 'Discard your changes?' : 'Discard this word?'}
       />
-    </ScrollScreen>
+    </FormScreen>
   );
 }

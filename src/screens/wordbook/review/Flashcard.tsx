@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { ListenButton } from '@/components/ListenButton';
 import { Row } from '@/components/Stack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { WordEntry } from '@/stores/wordEntry';
 import { DURATIONS, SPACING } from '@/theme/tokens';
 import { capitalizeText } from '@/wording/capitalizeText';
@@ -25,6 +26,8 @@ interface FlashcardProps {
 }
 
 export function Flashcard({ card, isRevealed, onReveal }: FlashcardProps): ReactElement {
+  useAnnouncement(card.term);
+
   return (
     <Card style={styles.card}>
       <Row style={styles.topRow}>
@@ -48,13 +51,11 @@ export function Flashcard({ card, isRevealed, onReveal }: FlashcardProps): React
 function CardAnswerText({ card }: { card: WordEntry }): ReactElement {
   const { term, definition, example } = card;
   const isLong = definition.length > MAX_LARGE_DEFINITION_LENGTH;
+  const meaning = capitalizeText(definition) || NO_DEFINITION_TEXT;
+  useAnnouncement(meaning);
 
   return (
-    <Animated.View
-      aria-live="polite"
-      entering={FadeInDown.duration(DURATIONS.reveal)}
-      style={styles.answer}
-    >
+    <Animated.View entering={FadeInDown.duration(DURATIONS.reveal)} style={styles.answer}>
       <Divider />
       <AppText
         variant={isLong ? 'body' : 'rowTitle'}
@@ -62,7 +63,7 @@ function CardAnswerText({ card }: { card: WordEntry }): ReactElement {
         align="center"
         style={!isLong && styles.largeDefinition}
       >
-        {capitalizeText(definition) || NO_DEFINITION_TEXT}
+        {meaning}
       </AppText>
       {example !== '' && <ExampleText sentence={example} term={term} align="center" />}
     </Animated.View>

@@ -13,6 +13,7 @@ import { useCheckDraft } from '../useFeedback';
 import { CheckBar } from './CheckBar';
 import { DraftInputs } from './DraftInputs';
 import { DraftOptions } from './DraftOptions';
+import { HideKeyboardButton } from './HideKeyboardButton';
 import { SaveFailureGuard, SaveIndicator } from './saveStateViews';
 import { type OpenedDraft, useDraftForm } from './useDraftForm';
 
@@ -40,6 +41,7 @@ export function DraftEditor({ draft }: { draft: OpenedDraft }): ReactElement {
   const header = (
     <ScreenHeader title={draft.version === null ? 'New draft' : 'Edit draft'}>
       <SaveIndicator saver={saver} />
+      <HideKeyboardButton />
     </ScreenHeader>
   );
   const footer = (

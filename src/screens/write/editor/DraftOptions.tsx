@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/AppText';
@@ -27,6 +28,8 @@ export function DraftOptions({ form }: { form: UseFormReturn<DraftFields> }): Re
   const typePrompts =
     useWritingPrompts().data?.filter((candidate) => candidate.type === type) ?? [];
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // Larger text shows fewer lines, which keeps the room for the draft.
+  const promptLineCount = Math.round(MAX_PROMPT_LINE_COUNT / useWindowDimensions().fontScale);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function selectType(nextType: DraftType): void {
@@ -55,7 +58,7 @@ export function DraftOptions({ form }: { form: UseFormReturn<DraftFields> }): Re
           </AppText>
           <AppText
             color={prompt ? 'text' : 'textSecondary'}
-            numberOfLines={isKeyboardVisible ? 1 : MAX_PROMPT_LINE_COUNT}
+            numberOfLines={isKeyboardVisible ? 1 : promptLineCount}
           >
             {prompt ?? (type === 'email' ? 'Add a prompt, or say who it’s for' : 'Add a prompt')}
           </AppText>

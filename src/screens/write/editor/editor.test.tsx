@@ -102,7 +102,7 @@ describe('Check', () => {
   it('shows "Needs connection" offline, and keeps the text', async () => {
     const { services } = await openEditor();
     await fillField('Your text', DRAFT_BODY);
-    act(() => services.setOnline(false));
+    await act(async () => services.setOnline(false));
 
     await pressButton('Check');
 

@@ -1,10 +1,9 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { StorageError } from '@/api/errors';
 import { AppText } from '@/components/AppText';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { Icon } from '@/components/Icon';
 import { ErrorNotice } from '@/components/Notice';
 import { Row } from '@/components/Stack';
@@ -36,10 +35,7 @@ export function SaveIndicator({ saver }: { saver: DraftSaver }): ReactElement | 
 
 /** After a failed save, explains it and asks before the user leaves the screen. */
 export function SaveFailureGuard({ saver }: { saver: DraftSaver }): ReactElement | null {
-  const navigation = useNavigation();
   const hasFailed = useStore(saver.stateStore, (state) => state === 'failed');
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasFailed, ({ data }) => setLeaveAction(data.action));
 
   if (!hasFailed) {
     return null;
@@ -47,17 +43,11 @@ export function SaveFailureGuard({ saver }: { saver: DraftSaver }): ReactElement
   return (
     <>
       <ErrorNotice error={new StorageError()} onRetry={() => void saver.flushSave()} />
-      {leaveAction && (
-        <ConfirmSheet
-          isDestructive
-          title="Leave without saving?"
-          message="Your latest changes couldn’t be saved. Copy your text first if you need it."
-          confirmLabel="Leave"
-          cancelLabel="Keep editing"
-          onConfirm={() => navigation.dispatch(leaveAction)}
-          onCancel={() => setLeaveAction(null)}
-        />
-      )}
+      <DiscardGuard
+        isActive
+        title="Leave without saving?"
+        message="Your latest changes couldn’t be saved. Copy your text first if you need it."
+      />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { DockedPanel } from '@/components/DockedPanel';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Stack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { CATEGORY_TINTS } from '@/theme/semanticTints';
 import { FONTS, SPACING } from '@/theme/tokens';
 import { CATEGORY_LABELS } from '@/wording/labels';
@@ -29,6 +30,7 @@ export function ItemPanel(props: ItemPanelProps): ReactElement {
   const { items, body } = feedback;
   const index = items.indexOf(item);
   const closePanel = (): void => review.selectItem(undefined);
+  useAnnouncement(`${body.slice(item.start, item.end)}: ${item.message}`);
 
   return (
     <DockedPanel onDismiss={closePanel} footer={<ItemActions {...props} />}>
@@ -54,7 +56,7 @@ export function ItemPanel(props: ItemPanelProps): ReactElement {
         />
         <IconButton variant="plain" icon="close" label="Close suggestion" onPress={closePanel} />
       </Row>
-      <Column aria-live="polite" gap="small">
+      <Column gap="small">
         {item.suggestion !== null && (
           <Rewrite original={body.slice(item.start, item.end)} suggestion={item.suggestion} />
         )}

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
-import { formatError } from '@/api/errors';
 import type { Feedback, FeedbackItem } from '@/api/writing';
 import { useSaveWord } from '@/hooks/useSaveWord';
 import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
+import { useErrorToast, useToast } from '@/hooks/useToast';
 import { useUserScope } from '@/hooks/useUserScope';
 import type { Draft } from '@/stores/draftStore';
 import { getCorrectedSentence } from '@/stores/feedbackText';
@@ -25,15 +24,18 @@ export function useItemReview(draft: Draft, feedback: Feedback): ItemReview {
   const { feedback: feedbackStore } = useUserScope();
   const { haptics } = useServices();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const saveWord = useSaveWord();
   const openItems = feedback.items.filter(({ state }) => state === 'open');
   const [selectedId, setSelectedId] = useState(openItems[0]?.id);
 
   function changeState(item: FeedbackItem, state: FeedbackItemState, onChanged: () => void): void {
-    feedbackStore.setItemState({ draftId: draft.id, feedback, itemId: item.id, state }).then(
-      (isChanged) => (isChanged ? onChanged() : showToast({ message: STALE_MESSAGE })),
-      (error: unknown) => showToast({ message: formatError(error) }),
-    );
+    feedbackStore
+      .setItemState({ draftId: draft.id, feedback, itemId: item.id, state })
+      .then(
+        (isChanged) => (isChanged ? onChanged() : showToast({ message: STALE_MESSAGE })),
+        showErrorToast,
+      );
   }
 
   function reopenItem(item: FeedbackItem): void {

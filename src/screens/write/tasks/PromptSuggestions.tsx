@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Skeleton } from '@/components/Skeleton';
 import { Column, Row } from '@/components/Stack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { DRAFT_TYPE_LABELS, formatAudience } from '../labels';
 import { useWritingPrompts } from '../useWritingPrompts';
@@ -19,6 +20,7 @@ export function PromptSuggestions(): ReactElement | null {
   const { data: prompts = [], isLoading } = useWritingPrompts();
   const [skippedCount, setSkippedCount] = useState(0);
   const prompt = prompts[skippedCount % prompts.length];
+  useAnnouncement(skippedCount > 0 ? prompt?.text : undefined);
 
   if (!prompt) {
     return isLoading ? <Skeleton heights={[CARD_HEIGHT]} /> : null;
@@ -35,7 +37,7 @@ function PromptCard({ prompt, onSkip }: { prompt: WritingPrompt; onSkip(): void 
       <AppText variant="overline" color="onFeaturedAccent">
         Try this · {formatAudience(audience, DRAFT_TYPE_LABELS[type])}
       </AppText>
-      <Column gap="tight" aria-live="polite">
+      <Column gap="tight">
         <AppText variant="statistic" color="onFeatured">
           {title}
         </AppText>

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
-import { formatError } from '@/api/errors';
 import { CoinBadge } from '@/components/CoinBadge';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { EmptyState } from '@/components/EmptyState';
@@ -12,7 +11,7 @@ import { Column } from '@/components/Stack';
 import { SyncNotice } from '@/components/SyncNotice';
 import { useCoinBalance } from '@/hooks/useAccount';
 import { useDraftStatuses } from '@/hooks/useDraftStatuses';
-import { useToast } from '@/hooks/useToast';
+import { useErrorToast } from '@/hooks/useToast';
 import { useUserScope } from '@/hooks/useUserScope';
 import type { Draft } from '@/stores/draftStore';
 
@@ -23,12 +22,12 @@ import { PromptSuggestions } from './PromptSuggestions';
 
 export function WritingTasksScreen(): ReactElement {
   const { drafts } = useUserScope();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [draftToDelete, setDraftToDelete] = useState<Draft | null>(null);
 
   function deleteDraft({ id }: Draft): void {
     setDraftToDelete(null);
-    drafts.deleteDraft(id).catch((error: unknown) => showToast({ message: formatError(error) }));
+    drafts.deleteDraft(id).catch(showErrorToast);
   }
 
   const header = (
