@@ -37,12 +37,12 @@ singularSubject:
   - 'the|a|an|this|each|every|another|@possessive <modifiers> NOUN&:singular&!@collective&!@timeNoun'
   - '@uncountable|@indefinitePronoun'
 pluralSubject:
-  - 'the|these|those|some|many|most|all|several|both|@possessive|@pluralNumber? <modifiers> NOUN&:plural&!@singularInS&!@timePlural'
+  - 'the|these|those|some|many|most|all|several|both|@possessive|@pluralNumber? <modifiers> NOUN&:plural&!@singularInS&!@timePlural&!@uncountablePlural'
 pastTime:
   - 'yesterday'
   - 'last @timeUnit|@weekday|@month|night|weekend|summer|winter|spring|autumn|term'
   - '@timeUnit ago'
-  - 'in :year'
+  - 'in :pastYear'
 duration:
   - 'more|less than NUM @timePlural'
   - 'almost|nearly|about|over|around? NUM|many|several|some @timePlural'
@@ -73,5 +73,13 @@ clauseOpener:
   - 'even though|if'
   - 'as soon|long as'
   - 'if|when|although|though|because|while|unless|once|whenever|since|after|before|as'
+# At least twelve words with no comma.
+longClause:
+  - '<fourWords> <fourWords> <fourWords> <upToComma>'
+fourWords:
+  - '!,&!SCONJ !,&!SCONJ !,&!SCONJ !,&!SCONJ'
+# A finished clause and the “and” that starts the next one.
+afterClause:
+  - '^|, <subject> @midAdverb? AUX|VERB&!@reportingVerb <clauseRest> ,? and'
 upToComma:
   - '!,* !,*'

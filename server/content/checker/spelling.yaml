@@ -13,7 +13,13 @@ acceptedWords: >-
   enrol enrols enrolment instalment skilful judgement ageing grey storey jewellery cosy mould
   pyjamas manoeuvre draught plough aeroplane speciality focussed focussing anymore alright gonna
   vivo vitro alia situ priori posteriori facto hoc unshakeable natured wanna gotta
-  thx pls btw asap fyi imo lol
+  thx pls btw asap fyi imo lol dreamt leapt leant spoilt neurone debutant
+  ansible arg bazel cli conda conf cors cred csv ctrl deserialize distro eslint favicon grafana
+  gradle grep groupby hostname idempotency impl int intraday iter kafka kubernetes lib linting
+  localstack malloc memoize mutex mysql nullable numpy oauth perf postgres pytest redis req rsync
+  sdk serverless sharding src ssh stdin str struct subnet svg tmp tsconfig uint untracked upsert
+  util var venv vite vitest webapp webpack websocket xml yml fanbase lemme dunno kinda sorta
+  haha hmm omg tbh
 # Regular expression for a British spelling: its American replacement.
 americanSpellings:
   '(?<=..)our(?=s?$|ed|ing|abl|ite|ful|less|al|hood|er)': or
@@ -22,7 +28,7 @@ americanSpellings:
   '(?<=[tb])re(?=s?$)': er
   '(?<=t)red$': ered
   '(?<=def|off|lic|pret)ence': ense
-  '(?<=[aeiou].{1,3}[ae])ll(?=ed$|ing$|[eo]rs?$|ous$)': l
+  '(?<=[aeiou].{0,3}[ae])ll(?=ed$|ing$|[eo]rs?$|ous$)': l
   '(?<=..)ogue(?=s?$)': og
 # Misspellings that are rare words, or that are far from the intended word.
 corrections:
@@ -64,6 +70,11 @@ corrections:
   wether: whether
   wich: which
   writting: writing
+  donot: do not
+  donnot: do not
+  sience: science
+  siences: sciences
+  lifes: lives
   noone: no one
   dont: don't
   doesnt: doesn't

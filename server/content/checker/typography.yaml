@@ -1,6 +1,6 @@
 - id: capital-i
   patternId: capitalLetter
-  regex: '(?<=^|[ “"])i(?=[ ,]|''[mvld])'
+  regex: '(?<=^|[ “"])(?<!\b(?:[Ll]et|each|every|the|index|row|variable) )i(?! [=<>+])(?=[ ,]|''[mvld])'
   replacement: I
   message: The pronoun “I” is always a capital letter.
   example: Yesterday i sent it.
@@ -8,7 +8,7 @@
   counterExample: See part (i) first, i.e. the summary.
 - id: capital-after-full-stop
   patternId: capitalLetter
-  regex: '(?<=(?:\b[a-z]{2,}|\d{4}) ?[.?!] +)(?<!(?:\b(?:etc|vs|approx|al|cf|incl|no|pp|fig|min|max|dept|est|ca|ft|hrs?|mins|esp)|\.\.)\. +)([a-z]+)(?![\w.-])'
+  regex: '(?=[a-z])(?<=(?:\b[a-z]{2,}|\b[A-Z][a-z]{4,}|\d{4}) ?[.?!] +)(?<!(?:\b(?:etc|vs|approx|al|cf|incl|no|pp|fig|min|max|dept|est|ca|ft|hrs?|mins|esp)|\.\.)\. +)([a-z]+)(?![\w.-])'
   replacement: $1
   isCapitalized: true
   message: Start a new sentence with a capital letter.

@@ -6,7 +6,8 @@ premodifier: >-
 # What follows a noun that ends its phrase. It excludes “research easier” and “decision tree”.
 phraseEnd: >-
   $ , ; : ADP CCONJ SCONJ to that which when where i we yesterday today tomorrow tonight last next
-  every this each first again now later soon together here there twice
+  every this each first again now later soon together here there twice quickly immediately
+  carefully regularly early already yet recently
 
 # After these, “do” is an auxiliary and not a main verb.
 questionOpener: ^ , what how why when where so as than nor neither only

@@ -8,8 +8,10 @@
   suggestion: '$1.thirdPerson'
   unless:
     - '@modal|do~|to not? he|she|it|this _'
-    - 'and|or|nor he|she _'
+    - '<clauseStart> <subject> and|or|nor he|she _'
     - '@bareInfinitiveVerb that? he|she|it _'
+    - 'he|she|it need|dare not'
+    - 'smelt|spelt|spilt'
   unlessSentenceHas: '<pastTime>'
   message: After “he”, “she” or “it”, a present-tense verb ends in -s.
   example: She always check the figures twice.
@@ -18,6 +20,7 @@
     - Does she check the figures?
     - I suggest that he check the figures.
     - This work is important.
+    - She need not worry.
 
 - id: plural-pronoun-verb
   patternId: subjectVerbAgreement
@@ -75,6 +78,12 @@
     '<clauseStart> NUM percent|% of the|@possessive? ADJ* @pluralNoun [(has|does|:thirdPerson&!is&VERB)]': '$1.base'
     '<clauseStart> NUM percent|% of the|@possessive? ADJ* @pluralNoun [is]': are
     '<clauseStart> NUM percent|% of the|@possessive? ADJ* @pluralNoun [was]': were
+    '<afterClause> <pluralSubject> @midAdverb? [was]': 'were'
+    '<afterClause> <pluralSubject> @midAdverb? [is]': 'are'
+    '<afterClause> <pluralSubject> @midAdverb? [(has|does|:thirdPerson&:mostlyVerb&!is)]': '$1.base'
+    '<clauseStart> <pluralSubject> who|that|which do? not? VERB <clauseRest> @frequencyAdverb [(:thirdPerson&VERB&!is)]': '$1.base'
+    '^ @personNoun|PROPN and i [has]': 'have'
+    'reason why <pluralSubject> [(:thirdPerson&!is)] is|was': '$1.base'
   unless:
     - '^ :gerund'
     - 'ADP|:gerund|to @determiner? ADJ* people|children|women|men'
@@ -83,12 +92,14 @@
     - 'how|what|why|whether <pluralSubject> <prepositionalPhrase>+'
     - 'quarters|thirds|fifths|lots|loads|tons of'
     - 'ADP|NUM NOUN|ADJ|PROPN* people|children|women|men'
+    - '^ windows|teams|payments|operations|accounts|communications|maps|docs|sheets is|has|was'
   message: The subject is plural, so the verb needs its plural form.
   example: The results of the survey is clear.
   corrected: The results of the survey are clear.
   counterExample:
     - The list of results is long.
     - Managing people is hard.
+    - Teams is slow today.
 
 - id: singular-subject
   patternId: subjectVerbAgreement
@@ -107,10 +118,17 @@
     '<clauseStart> <singularSubject> @midAdverb? [(reveal|examine|explore|investigate|discuss|argue|present|aim|focus|demonstrate|confirm|highlight|offer|cover)] NUM|@determiner|that|to|on|how|whether|several': '$1.thirdPerson'
     '<clauseStart> the|this|our company|government|department|organization [(have)] VERB its': has
     '<clauseStart> a|the ADJ* set|list of <nounPhrase> [were]': was
+    '^ @possessive|this company|app|product|tool|system|software|platform [(provide|offer|allow|help|support|let|give)] !of&!AUX&!VERB&!$&!,': '$1.thirdPerson'
+    '<clauseStart> history|experience|research|technology|education|knowledge|life|advertising|society|science [(tell|teach|show|give|make|help|allow|bring)] @personObject|people': '$1.thirdPerson'
   unless:
     - '@bareInfinitiveVerb that'
     - 'how|why|where|when <singularSubject> do|are <subject>'
     - 'a lot|number|few|couple'
+    - 'bacteria|criteria|phenomena|alumni|fungi|algae'
+    - 'people eat|use|buy|need|have|do'
+    - ':mostlyNoun use ADP _+ is|was'
+    - 'need that <subject> VERB AUX'
+    - 'NOUN offer|need|report|request to <nounPhrase> AUX'
   unlessSentenceHas: '<pastTime>'
   message: The subject is singular, so the verb needs its singular form.
   example: The quality of the photos are poor.
@@ -118,6 +136,7 @@
   counterExample:
     - A number of photos are missing.
     - The team are working late.
+    - The bacteria of this cheese were harmless.
 
 - id: number-of-subject
   patternId: subjectVerbAgreement
@@ -128,6 +147,10 @@
     '<clauseStart> one|each of <object> [are]': is
     '<clauseStart> one|each of <object> [were]': was
     '<clauseStart> one|each of <object> [(have|do|:base&!:past&!:canBeNoun&VERB)]': '$1.thirdPerson'
+    '^ <opener> the number|amount of <nounPhrase> [have]': 'has'
+    '@timePlural the number of <nounPhrase> [have] :participle': 'has'
+  unless:
+    - 'people|they|we|you have is|was'
   message: The subject is the singular word before “of”, so the verb is singular too.
   example: The number of complaints have fallen.
   corrected: The number of complaints has fallen.
@@ -139,6 +162,8 @@
     '<clauseStart> @indefinitePronoun else? <prepositionalPhrase>? @midAdverb? [(@presentVerb&VERB|have|do)]': '$1.thirdPerson'
     'everyone|everybody|nobody|everything [are]': is
     'everyone|everybody|nobody|everything [were]': was
+    '<afterClause> nobody|everyone|everybody|someone @midAdverb? [(@presentVerb&VERB)]': '$1.thirdPerson'
+    'and nobody [(know|want|care|need|like|understand)]': '$1.thirdPerson'
   unless:
     - 'if everyone|everybody|nobody|everything were'
     - 'and everyone|everybody|everything'
@@ -154,12 +179,9 @@
     '^ learning|having|using|getting|taking|making|doing|studying <nounPhrase> [(help|make|give|allow|require|take|mean|improve)] @objectPronoun|@determiner': '$1.thirdPerson'
     '^ working|living|studying|traveling|travelling|learning|using|having|being|getting|taking|making|spending ADP? <nounPhrase>? ADV? [(have|help|make|give|allow|require|mean|offer)] @objectPronoun|@determiner|many|several|to': '$1.thirdPerson'
     '^ reading|learning|using|having|managing|hiring|reducing|improving|investing|watching|playing ADJ* NOUN&:plural [(improve|help|require|take|make|give)] @objectPronoun|@determiner|time': '$1.thirdPerson'
-    '^ the? news|information|advice|feedback|equipment|research|economics|mathematics|physics !AUX&!,&!and* [are]': is
-    '^ the? news|information|advice|feedback|equipment|research !AUX&!,&!and* [were]': was
   unless:
     - '^ NOUN NOUN'
     - 'that|which|who are|were'
-    - '^ the? news|information|advice|feedback|equipment|research :plural'
   message: An -ing phrase names one activity, so its verb is singular.
   example: Learning new languages help you at work.
   corrected: Learning new languages helps you at work.
@@ -186,10 +208,14 @@
     - 'there is|was _? _? _? @uncountablePlural'
     - 'there is|was no|some? ADJ* need|means|point'
     - 'is&:contracted lots|loads|tons'
+    - 'lots|loads|tons of ADV? ADJ* :singular|news'
+    - 'been lots of ADV? ADJ|VERB* news'
   message: After “there”, the verb matches the noun that follows it.
   example: There is many reasons for the delay.
   corrected: There are many reasons for the delay.
-  counterExample: There is a reason for the delay.
+  counterExample:
+    - There is a reason for the delay.
+    - There was lots of interest.
 
 - id: relative-verb
   patternId: subjectVerbAgreement
@@ -200,6 +226,7 @@
     'a|an|every ADJ* NOUN&:singular&!@collective who|that|which @midAdverb? [(@presentVerb&VERB&:mostlyVerb|have|do)]': '$1.thirdPerson'
     'someone|anyone|everyone|person who @midAdverb? [(@presentVerb&VERB|have|do)]': '$1.thirdPerson'
     'people|those|students|employees who @midAdverb? [(:thirdPerson&!is)]': '$1.base'
+    'VERB|in|for|on water|food|software|information|technology|equipment|content that|which [(contain|help|make|allow|cause|give|need)]': '$1.thirdPerson'
   unless:
     - 'ADP|and|to @determiner|DET? ADJ|NOUN|PROPN|NUM|VERB* NOUN that|which'
     - 'NOUN|one of|with|and <nounPhrase> who'
@@ -221,3 +248,17 @@
   example: Do she work on Fridays?
   corrected: Does she work on Fridays?
   counterExample: Do it now.
+
+- id: uncountable-subject
+  patternId: subjectVerbAgreement
+  rewrites:
+    '^ the? news|information|advice|feedback|equipment|research|economics|mathematics|physics !AUX&!,&!and* [are]': is
+    '^ the? news|information|advice|feedback|equipment|research !AUX&!,&!and* [were]': was
+  unless:
+    - '^ NOUN NOUN'
+    - 'that|which|who are|were'
+    - '^ the? news|information|advice|feedback|equipment|research :plural|NOUN'
+  message: This noun is uncountable, so its verb is singular.
+  example: The news are good.
+  corrected: The news is good.
+  counterExample: The research teams are ready.

@@ -38,10 +38,13 @@
     - ':name'
     - 'are|were @midAdverb? very? ADJ+'
     - 'take~ issue'
+    - 'a|an ADJ|VERB+ @alwaysCountable'
   message: A singular countable noun needs a word such as “a” or “the” before it.
   example: I have question about the contract.
   corrected: I have a question about the contract.
-  counterExample: I have questions about the contract.
+  counterExample:
+    - I have questions about the contract.
+    - She wrote an open letter to us.
 
 - id: the-before-unique-word
   patternId: missingArticle
@@ -77,6 +80,8 @@
     - 'out|breach|terms|type|kind|sort|point|end of contract|project|meeting|document|company|report|client|presentation'
     - 'on|in contract|report|company'
     - 'VERB|ADJ|NOUN|PRON to contract|report|project|document|meeting'
+    - 'environment&:name'
+    - 'best effort'
   message: 'Use “the” when there is only one: the same, the best, the first, the internet.'
   example: We had same problem last year.
   corrected: We had the same problem last year.
@@ -105,6 +110,11 @@
     '^|VERB [(few)] @timePlural ago': a $1
     'have~ [(few)] questions|comments|suggestions about|on|for|regarding': a $1
     'half [(hour)] ago|$|late': an $1
+    'in [a] near future': 'the'
+    '^|,|but|and [most time] @subjectPronoun': 'most of the time'
+    'at [(same)] time': 'the $1'
+    'than|from|with [(other)] $': 'the $1'
+    'spend~|for [(whole)] day|week|time|year|life': 'the $1'
   unless:
     - 'have~ little|no|much|more|less|some|any|such|enough|greater|minimal|limited impact|effect|influence'
     - 'a|an|the|first|next|last half'
@@ -154,6 +164,9 @@
     - '^ [the] artificial intelligence AUX|VERB'
     - '^ [the] social media AUX|VERB'
     - '^ [the] patience|honesty|teamwork|creativity|inflation|smoking|obesity|corruption|tourism|science is|has|plays|can'
+    - 'about|of|on|in [the] artificial intelligence $|,'
+    - 'how|that|because [the] social media|networks VERB|AUX'
+    - 'invest~|spend~ _? _? in|on [the] education|healthcare|advertising $|,|and'
   suggestion: ''
   unless: 'the technology|love is|has|can'
   message: When you mean something in general, leave out “the”.
@@ -164,16 +177,24 @@
 - id: a-or-an
   patternId: articleChoice
   rewrites:
-    '[a&:lowercase] :vowelSound&:lowercase&!and&!or&!is&!in&!of&!on&!are&!as&!at&!if': an
-    '^ [a] :vowelSound&:lowercase&!and&!or&!is': an
-    '[an] :lowercase&!:vowelSound&NOUN|:lowercase&!:vowelSound&ADJ|:lowercase&!:vowelSound&ADV': a
+    '[a&:lowercase] :vowelSound&:lowercase&:known&!and&!or&!is&!in&!of&!on&!are&!as&!at&!if': an
+    '^ [a] :vowelSound&:known&:lowercase&!and&!or&!is': an
+    '[an] :lowercase&:known&!:vowelSound&NOUN|:lowercase&:known&!:vowelSound&ADJ|:lowercase&!:vowelSound&ADV': a
     '[a&:lowercase] mba|mvp|sla|hr|it&:name|api|ai|nda|english|american|italian|indian|asian|african|excel': an
     '[an] european|ux|ui|uk|us&:name': a
-  unless: 'an historic|historical|herb|herbal|hotel'
+  unless:
+    - 'an historic|historical|herb|herbal|hotel'
+    - 'an x-axis|x-ray|n-gram|f-test|e-mail'
+    - 'a equals'
+    - 'a unary'
+    - 'an html|http|sms|mri|lcd|rna|faq'
   message: 'Use “an” before a vowel sound and “a” before a consonant sound: an hour, a user.'
   example: It took a hour to fix.
   corrected: It took an hour to fix.
-  counterExample: It was a useful hour.
+  counterExample:
+    - It was a useful hour.
+    - We need an x-axis.
+    - We need an ssh key and a uuid.
 
 - id: the-with-superlative
   patternId: articleChoice

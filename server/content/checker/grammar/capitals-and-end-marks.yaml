@@ -20,6 +20,7 @@
     - '[(january|february|april|june|july|september|october|november|december)]'
     - '[(american~|european~|british|african~|asian~|indian~|canadian~|australian~|mexican~|brazilian~)]'
     - 'in|since|until|of|last [(march&:lowercase|may&:lowercase|august&:lowercase)] $|,|NUM'
+    - 'in|since|until|of|last [(march&:lowercase|august&:lowercase)] and|but|we|i'
   suggestion: '$1.capitalized'
   unless: 'french fries|press'
   message: Days, months, countries, languages and nationalities start with a capital letter.

@@ -23,15 +23,22 @@
     - '^ last but not [(least)] !PUNCT&!$'
     - '^ at the same [(time)] @subjectPronoun|there|the'
     - '^ [(yes|no|well)] i|we|it|you AUX|VERB'
+    - '^ [(however|therefore|moreover|furthermore|nevertheless|consequently|unfortunately|secondly|firstly|thirdly)] NOUN|PROPN|@indefinitePronoun|even|not|after|during|on|at|from|because|although|while|to|since'
+    - '^ in [(addition|conclusion)] NOUN|ADJ|PROPN'
+    - '^ [(yes|no)] that|this|there is'
   suggestion: '$1,'
   unless:
     - 'however many|you|we|they|i|he|she _ _? _? _? ,'
     - 'besides|overall @determiner|NOUN|:gerund'
     - 'also|finally|actually|generally|similarly in|for|by|with|as'
+    - '^ hence the'
+    - '^ unfortunately|fortunately|luckily|sadly for'
   message: Put a comma after a linking word or phrase that opens a sentence.
   example: However the costs are higher.
   corrected: However, the costs are higher.
-  counterExample: However hard we try, the costs rise.
+  counterExample:
+    - However hard we try, the costs rise.
+    - Hence the delay.
 
 - id: comma-after-opening-clause
   patternId: missingComma
@@ -41,11 +48,15 @@
     - '^ <clauseOpener> <subject> @modal|have~? [(VERB)] i|we|he|she|they|please AUX|VERB'
     - '^ <clauseOpener> <subject> AUX|VERB <clauseRest> [(NOUN&!@personNoun|ADJ|ADV)] the|@possessive ADJ* NOUN+ <prepositionalPhrase>? @modal|@finiteBe'
     - '^ <clauseOpener> <subject> AUX|VERB <clauseRest> [(NOUN|ADJ)] then <subject> AUX|VERB'
+    - '^ and|but|so? if|when|although|because|while|once <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN|ADJ|PROPN)] it|you :thirdPerson&VERB|@presentVerb&VERB'
+    - '^ and|but|so? if|when|although <subject> AUX|VERB <clauseRest> [(NOUN&!@personNoun|ADJ)] the|@possessive ADJ* NOUN :thirdPerson&:mostlyVerb'
   suggestion: '$1,'
   unless:
     - '@reportingVerb|sure|wish~|thing~|way|time|reason|what|everything|something|all|how|so|then|when|where|because|moment|day i|we|he|she|they|you|it|there'
     - '^ if|when|because|although !,+ <upToComma> , <subject> AUX|VERB'
     - '^ when|while AUX'
+    - '@whWord the|@possessive'
+    - 'then the|@possessive'
   message: Put a comma after an opening clause with “if”, “when” or “although”.
   example: If you have any questions please let me know.
   corrected: If you have any questions, please let me know.
@@ -76,15 +87,15 @@
 - id: comma-before-but
   patternId: missingComma
   match:
-    - '^ !,&!SCONJ+ <upToComma> [(NOUN|ADJ|ADV|VERB|PROPN|it|them)] but i|we|he|she|they|it|you|there @midAdverb? AUX|VERB'
+    - '^ <longClause> [(NOUN|ADJ|ADV|VERB|PROPN|it|them)] but i|we|he|she|they|it|you|there @midAdverb? AUX|VERB'
     - '^ !,&!SCONJ+ <upToComma> [(NOUN|ADJ|PROPN)] so i|we|he|she|they|it @finiteBe|have~|do~|:past&!could&!would|need'
   suggestion: '$1,'
   unless:
     - '^ _? _? _? _? but|so'
     - 'sorry but'
-  message: Put a comma before “but” or “so” when it joins two full clauses.
-  example: We tested the new version yesterday but it still crashes.
-  corrected: We tested the new version yesterday, but it still crashes.
+  message: When “but” or “so” joins two full clauses, a comma before it helps the reader.
+  example: We tested the new version on all of our older office laptops yesterday but it still crashes.
+  corrected: We tested the new version on all of our older office laptops yesterday, but it still crashes.
   counterExample: It is small but it works.
 
 - id: comma-splice
@@ -140,6 +151,10 @@
     - '^ to my [(surprise|knowledge|mind)] !PUNCT&!$'
     - '^ in simple [(words|terms)] !PUNCT&!$'
     - '^ [(eventually|ultimately|initially|typically|clearly|frankly|naturally|accordingly|alternatively|specifically|importantly|ideally|recently|currently)] @subjectPronoun|there|the|some|many|most|people'
+    - '^ in the case of <nounPhrase>? [(NOUN|PROPN)] the|@subjectPronoun|there'
+    - '^ in a|an ADJ|NOUN [(NOUN)] the ADJ? NOUN AUX'
+    - '^ from my own|personal? [(experience|perspective)] @subjectPronoun|there|the|when'
+    - '^ in this [(case|way)] NOUN&:mostlyNoun AUX|VERB'
   suggestion: '$1,'
   unless:
     - 'thing~|way|time|reason|moment|day @personSubject'
@@ -176,18 +191,6 @@
   corrected: The new plan, however, is cheaper.
   counterExample: The new plan, however, is cheaper.
 
-- id: comma-before-and
-  patternId: missingComma
-  match: '^ !,&!SCONJ&!and+ !,&!and&!SCONJ* _ _ _ _ _ _ [(NOUN|ADJ|ADV|PROPN)] and this|it will|is|means|makes|has|would|can'
-  suggestion: '$1,'
-  unless:
-    - ', _* and'
-    - 'and _* _* and'
-  message: When “and” joins two long clauses, a comma before it helps the reader.
-  example: We moved all our services to the new cluster and this will cut our costs.
-  corrected: We moved all our services to the new cluster, and this will cut our costs.
-  counterExample: It is small and it is fast.
-
 - id: comma-between-subject-and-verb
   patternId: extraComma
   match:
@@ -207,8 +210,20 @@
     - '^ i|we know|think|mean|admit|guess'
     - 'sorry|afraid ,'
     - ';|so'
+    - 'tell~ @personObject ,'
   unlessSentenceHas: '"|“|”|?'
   message: A comma alone cannot join two full sentences. Use a full stop, or add a linking word.
   example: We tested the new version, it works well.
   corrected: We tested the new version. It works well.
   counterExample: When we tested the new version, it worked well.
+
+- id: sentence-after-for-example
+  patternId: commaSplice
+  match: '^ <subject> AUX|VERB <upToComma> [, for example ,?] i|we|he|she|they|you|it AUX|VERB'
+  suggestion: '. For example,'
+  unless:
+    - '^ ADP|:gerund|ADV|to|if|when _* _* , for'
+  message: “For example” starts a new sentence here, so a comma alone cannot join it.
+  example: There are many benefits, for example we save time.
+  corrected: There are many benefits. For example, we save time.
+  counterExample: In Spain, for example, we eat late.

@@ -4,8 +4,9 @@
     - '[more] :comparative than|$|,|and|to|ADP|NOUN&:singular'
     - '[most] :superlative&!most&!least'
     - '[more] better|worse|easier|faster|cheaper|bigger|harder !:plural'
+    - '[more] better|worse :plural'
   suggestion: ''
-  unless: 'more better|:comparative NOUN&:plural'
+  unless: 'more :comparative&!better&!worse NOUN&:plural'
   message: This word is already a comparative or a superlative, so it needs no “more” or “most”.
   example: The new form is more easier to use.
   corrected: The new form is easier to use.
@@ -55,6 +56,7 @@
     - 'later|earlier|longer then|as'
     - 'as :comparative|more|less'
     - 'NOUN|ADJ as for'
+    - 'if _* :comparative then'
   message: Use “than” after a comparative, and “as” in “the same as” and “as good as”.
   example: The results are better then expected.
   corrected: The results are better than expected.

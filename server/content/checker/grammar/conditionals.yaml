@@ -23,6 +23,7 @@
     - 'know|ask|see|check|tell|wonder|confirm|decide _? if i|we|they|he|she|it|the'
     - 'know|ask|see|check|tell|wonder|confirm|decide _? if you will !have&!need'
     - 'will be :gerund'
+    - 'know if you will have time'
   message: In the “if” part of a real condition, use the present tense, not “will”.
   example: If it will rain, we will move indoors.
   corrected: If it rains, we will move indoors.
@@ -67,6 +68,7 @@
     '^ if <subject> had not? :participle <upToComma> , <subject> [will] not? have': would
     '^ if @baseFormSubject|he|she [(knew|saw|told|asked|checked|tested|started|left)] <upToComma> , <subject> would|could not? have :participle': had $1.participle
     '^ if <subject> [have|has] not? :participle <upToComma> , <subject> would|could not? have': had
+    '^ if <subject> had|would have? :participle <upToComma> , <subject> would|could not? [(:past&:participle&!:base&!had)]': 'have $1'
   unlessSentenceHas: 'now|today|still'
   message: When the “if” part imagines a different past, the result is “would have” and the past participle.
   example: If we had tested it, we would find the bug.
@@ -93,11 +95,19 @@
     'i|we wish i|we|it [am|are|is]': were
     'i|we wish i|we [(know|live|speak)]': '$1.past'
     'i|we [wish] you|it|they|everything will|can|are|is': hope
-    'it is high|about time <subject> [(:base&!:past&VERB)]': '$1.past'
     'i|we wish i|we [would have] !:participle&!been': had
     'i|we wish i|we [(:past&VERB&!had&!could)] !,* yesterday|earlier|last|before': had $1.participle
-    'would rather you|we|they|he|she [(do not)]': did not
   message: “Wish” takes a past form for something that is not true. For something possible, use “hope”.
   example: I wish I can join you.
   corrected: I wish I could join you.
   counterExample: I wish you a good trip.
+
+- id: past-after-high-time
+  patternId: conditional
+  rewrites:
+    'it is high|about time <subject> [(:base&!:past&VERB)]': '$1.past'
+    'would rather you|we|they|he|she [do not]': did not
+  message: After “it is high time” and “I would rather you”, use a past form, even for the present.
+  example: It is high time we act.
+  corrected: It is high time we acted.
+  counterExample: It is time to act.

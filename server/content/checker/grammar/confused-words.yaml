@@ -6,6 +6,7 @@
     'ADP&!as&!like&!because&!since&!than&!if&!before&!after&!until [it is&:contracted] ADJ* NOUN': its
     '[it is&:contracted] own': its
     'VERB&!@reportingVerb&!guess&!suppose [it is&:contracted] NOUN&:mostlyNoun&!time&!@timeNoun&!fun $|,|ADP': its
+    'as|if|when|because|but|that|think [its] possible|necessary|important|true|ready|too|to $|,|to|that|ADJ': "it's"
   message: “It’s” means “it is”. “Its” means “belonging to it”.
   example: I think its a good plan.
   corrected: I think it's a good plan.
@@ -22,6 +23,7 @@
     'for|of|about|with [you are&:contracted] NOUN': your
     'for|of|about|with|in|on [you] help|time|email|reply|message|patience|support|feedback|response|understanding|attention|opinion $|,|and|ADP': your
     '[whose] going|been|coming': who's
+    'manage~|spend~|waste~|enjoy~|use~|lose~|share~|improve~ [there] time|money|skills|work|knowledge': 'their'
   unless: 'as|than there'
   message: 'These words sound alike but mean different things: there, their; your, you’re.'
   example: Thank you for you patience.
@@ -75,6 +77,10 @@
     'to|please|@modal [setup] @determiner': set up
     'to|please|@modal [login] to|with|$': log in
     'to|will|please [follow-up] on|with': follow up
+    '^|,|so|and|but [lets] not': "let's"
+    'its|is|was [to] expensive|difficult|late|hard|early $|,|and|to': 'too'
+    'study~|work~|go~|use~|practice~|exercise~ !be&!ADP&!DET* [everyday] while|because|and|in|to': 'every day'
+    '[i m]': "I'm"
   unless:
     - '!@finiteBe&!have~&!VERB to much|many'
     - 'lead~|led|due|access|apply~|go~|went|talk~|speak~|send~|sent|listen~|close|similar|open|exposed|according|thanks|appeal~|come~|came|give~|gave|happen~|amount~|relate~|refer~|contribute~|belong~|subject|available|known|important|used|seem~ to much|many'
@@ -85,21 +91,6 @@
   example: We don't want to loose this client.
   corrected: We don't want to lose this client.
   counterExample: The cable is loose.
-
-- id: rise-and-raise
-  patternId: confusedWord
-  rewrites:
-    '@modal|to|we|they|have~ [rise~] @determiner|prices|awareness|money|taxes|questions|salaries !@timeNoun&!NUM&!few&!little&!bit&!lot&!further&!ADJ': raise~
-    'prices|costs|sales|temperatures|unemployment|demand|inflation|rate~ have|has|will? [raise~] by|sharply|significantly|dramatically|$|again': rise~
-    '[borrow~] me|us|him|them @determiner': lend~
-    'can|could|may i [lend] your': borrow
-    '[learn~] me|us|him|them how|to|@determiner|@language': teach~
-    '[remember~] me|us|him|them to|that|about': remind~
-  unless: ':plural raised by'
-  message: 'These verbs are easy to swap: you raise, lend, teach or remind; things rise, and you borrow, learn or remember.'
-  example: Could you borrow me your charger?
-  corrected: Could you lend me your charger?
-  counterExample: Could I borrow your charger?
 
 - id: repeated-word
   patternId: repeatedWord

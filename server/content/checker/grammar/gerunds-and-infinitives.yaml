@@ -23,8 +23,8 @@
     - 'in addition to [(:base&:mostlyVerb)]'
     - 'when it comes to [(:base&:mostlyVerb)]'
     - 'with a view to [(:base&VERB)]'
-    - 'approach|key|alternative to [(solve|improve|learn|teach|achieve|build|manage)]'
-    - 'prior to [(:base&:mostlyVerb)]'
+    - '@determiner ADJ? approach|key|alternative to [(solve|improve|learn|teach|achieve|build|manage)]'
+    - 'prior to [(:base&:mostlyVerb)] @determiner|@objectPronoun|ADJ|NOUN'
     - '@personNoun|staff|PROPN is|are|was|were not? @midAdverb? used|accustomed to [(work|live|speak|deal|get|drive|have|be|wake|travel|receive|handle|do|use)]'
     - 'be~ accustomed to [(:base&VERB)]'
     - 'be~ open to [(discuss|relocate|work|negotiate|learn|try|consider)]'
@@ -65,10 +65,13 @@
     - 'ADP :base @determiner ADJ* NOUN+ AUX'
     - 'to :base ADP be|do|have'
     - 'in turn'
+    - 'for|on|after|before|of download|upload|install|commit|merge|deploy|receive|submit|save $|,'
   message: After a preposition, a verb takes the -ing form.
   example: Please check the figures before send the report.
   corrected: Please check the figures before sending the report.
-  counterExample: The people we work with have left.
+  counterExample:
+    - The people we work with have left.
+    - The file is ready for download.
 
 - id: gerund-after-verb
   patternId: gerundOrInfinitive
@@ -107,11 +110,15 @@
     'waste~ @possessive? time [to (:base)]': '$1.gerund'
     'be~ busy [to (:base)]': '$1.gerund'
     'feel~ like [to (:base)]': '$1.gerund'
-  unless: 'no use to'
+  unless:
+    - 'no use to'
+    - 'problems to discuss|report|address|raise|consider|tackle|resolve|deal|sort|work $|,|with|out|on|through'
   message: This expression is followed by the -ing form.
   example: It is worth to check the logs first.
   corrected: It is worth checking the logs first.
-  counterExample: I am too busy to join.
+  counterExample:
+    - I am too busy to join.
+    - We have problems to discuss.
 
 - id: preposition-and-gerund
   patternId: gerundOrInfinitive

@@ -33,6 +33,7 @@
     'can|could [not hardly]': hardly
     'never :base|:past|:participle [nothing]': anything
     'unless <subject> [do not] :base': ''
+    'nobody|nothing [(can|could|will) not] :base': '$1'
   unless: 'not do|say nothing'
   message: English uses one negative word in a clause.
   example: We didn't find nothing in the logs.
@@ -81,7 +82,6 @@
   patternId: linkingWord
   rewrites:
     '^|, [even] @subjectPronoun AUX|VERB !,+ , <subject>': even though
-    '^ [beside] ,|that|this': besides
     '^ [in the other side] ,': on the other hand
     '^ [on the other side] ,': on the other hand
     'regarding [to|about|of]': ''
@@ -95,9 +95,8 @@
     '[such like]': such as
     '[as] for example NOUN': such as
     'the reason !,&!is* !,&!is* is [because]': that
-    '^ [at last] , i|we would|want|will': finally
-    '^ [at first] , i|we would|want|will|need|should': first
-    '^ [firstly of all]': first of all
+    ', [even] @subjectPronoun @finiteBe not? ADJ': 'even though'
+    'between NUM [to|until] NUM': 'and'
   unless:
     - 'is|very|more|deeply concerning'
     - 'kind|best|warm|my regards'

@@ -8,6 +8,12 @@
     'both [(part|party|side|option|case|team|group|method|version|company|country)] $|,|AUX|ADP': '$1.plural'
     'one of the most? ADJ+ [(part|factor|cause|step|source|challenge|market|sector)] ADP|that|$': '$1.plural'
     'all the? [(employee|student|participant|customer|member|document|detail)] AUX|$|,': '$1.plural'
+    'many|several|most|few [(@personNoun&:singular&!@collective&!people&!@indefinitePronoun)] think~|believe~|want~|say~|prefer~|have|are|do': '$1.plural'
+    'most|all|many of the|@possessive [(@personNoun&:singular&!@collective&!people&!@indefinitePronoun|kid)] AUX|VERB': '$1.plural'
+    'range|variety|number|kinds|types of [(service|product|option|topic|subject|skill|tool)] $|,|ADP|AUX': '$1.plural'
+    'for|have~|give~ some|different|other [(reason|example|question)] :': '$1.plural'
+    '<clauseStart> [(scientist|researcher|student|expert|customer|employee|teacher|parent)] @midAdverb? think|believe|say|agree|assume|argue|claim|are|have': '$1.plural'
+    'at|in|for|of|enjoy~|like~ solving|making|meeting|asking [(problem|friend|decision|mistake|question)] $|,|and': '$1.plural'
   unless:
     - 'ADP|a|an|the @pluralNumber :singular VERB|:participle'
     - 'NOUN|PROPN|:name|NUM NUM'
@@ -20,10 +26,13 @@
     - 'NUM in NUM'
     - 'many music|work|time'
     - 'both NOUN and'
+    - 'bacteria|criteria|phenomena|data|media|alumni|fungi|algae'
   message: After this word, the noun is plural.
   example: We tested several option before choosing.
   corrected: We tested several options before choosing.
-  counterExample: We tested several design options.
+  counterExample:
+    - We tested several design options.
+    - They found many bacteria in it.
 
 - id: one-of-plural
   patternId: nounNumber
@@ -44,11 +53,14 @@
     'a|an ADJ+ [(@pluralNoun&!people&!@uncountablePlural&:mostlyNoun)] $|,|ADP|AUX|that|to': '$1.singular'
     'a|an [(@pluralNoun&!people&!@uncountablePlural&:mostlyNoun)] $|,|AUX|ADP': '$1.singular'
     'every|each [people]': person
+    'a|an ADJ+ [(files|marks|scores|results|changes|reports|tests|costs|plans|needs|questions)] $|,|and': '$1.singular'
+    'a|an [(products|problems|questions|ideas|things|students|reasons|mistakes)] and|that|which|to': '$1.singular'
   unless:
     - 'few|many|couple|dozen|hundred|thousand|million _? :plural'
     - ':plural|they|we each'
     - 'each other'
     - 'another @pluralNumber|NUM'
+    - 'top-ten|top-five'
   message: After “a”, “each”, “every” or “another”, the noun is singular.
   example: Every students has a mentor.
   corrected: Every student has a mentor.
@@ -91,6 +103,7 @@
   match:
     - 'many|some|young|old|most [peoples] !of'
     - 'many|some|few|several|most|@pluralNumber [persons]'
+    - 'why|that|because|when|if [peoples] VERB|AUX'
   suggestion: people
   message: The usual plural of “person” is “people”, with no -s.
   example: Many peoples work from home.
@@ -104,13 +117,7 @@
     '<clauseStart> [the most of] the|@possessive|these|us|them': most of
     '<clauseStart> [the most of] NOUN': most
     '<clauseStart> [the most] people|students|employees|companies|users VERB|AUX': most
-    '[almost] people|students|employees|companies|users|customers': most
-    '[almost of] the|@possessive|us|them': most of
-    '[almost of] NOUN': most
     'most|many|none|several|each [(the|@possessive)] ADJ* NOUN+ AUX': of $1
-    'a lot|couple [(NOUN&:plural&:mostlyNoun&!@timePlural&!things)]': of $1
-    '[every] of the|these|those|us|them|@possessive': each
-    '^ [none] NOUN&:mostlyNoun AUX': no
   unless:
     - 'make~ the most of'
     - 'VERB|ADV|the most the|@possessive'

@@ -107,6 +107,7 @@
     - 'effect~|impact|influence in|for the ADJ? @timeNoun|future|past|area|region|world|country'
     - 'in need of'
     - 'VERB|@subjectPronoun|@modal|not|to lack in'
+    - 'experience on both|either|all|each'
   message: 'This noun takes a different preposition: reason for, increase in, solution to, impact on.'
   example: We found a solution of this problem.
   corrected: We found a solution to this problem.
@@ -115,21 +116,18 @@
 - id: preposition-in-set-phrase
   patternId: phrasePreposition
   rewrites:
-    '[in|at|by|from] the other hand': on
     '[in] the one hand': on
-    '[in|at|by] the contrary': on
     '[on|at|for|to|by|from] my opinion ,': in
     '^ [on|at|for|to|by|from] my opinion': in
     '[according to] my opinion': in
     '[in|on|for|to] my point of view': from
-    '[in] behalf of': on
     '[in] purpose $|,': on
     '[in] average !NOUN&!ADJ': on
     '[in] the internet|phone|radio|website|agenda|web !NOUN': on
     '[in] our|your|their|my website|homepage !NOUN': on
     '[in] tv|television|facebook|linkedin|instagram|youtube|slack&:name|zoom&:name $|,|and': on
     '[in] social media $|,': on
-    '[in] vacation|holiday $|,|until|next|from|this': on
+    '[in] vacation|holiday $|,|and|until|next|from|this': on
     '[in] a business trip': on
     '[in] sick|maternity|parental|annual leave': on
     '[in] page|slide NUM': on
@@ -139,8 +137,6 @@
     '[on] the meeting $|,|yesterday|today|tomorrow|last': at
     '[at] the other side of the? argument|debate': on
     '[by] @possessive own $|,': on
-    '[with] other words ,': in
-    '[by] other words ,': in
     '[on|at] conclusion|addition|general|summary ,': in
     '[in] the first sight|glance': at
     '[at the] first sight|glance': at
@@ -152,14 +148,13 @@
     '[by] example ,': for
     '[in] a ADJ? daily|regular|weekly|monthly basis': on
     '[in] a large|small|global scale': on
-    '[in] some|a large? extent': to
     '[until] a|some certain? extent': to
     '[in] risk of': at
     '[in] least NUM': at
-    '[on|at] the long|short run|term $|,': in
     '[in] home $|,': at
     'be~|sit~|work~ [in] the train|bus|plane $|,|now|to': on
     '[in regards|regard of]': with regard to
+    'work~|stay~|study~ [in] home $|,|and|because': 'at'
   unless:
     - 'increase~|rise~|change~|drop|interest~|invest~|involved|believe~|difference~|role|work~|career|job|degree in'
     - 'comment~|feedback|report~|notes|update~|decide~|agree~|focus~|based|depend~|click~|thoughts|word|up|work~|impact|effect|rely~ on|at'
@@ -167,7 +162,8 @@
     - 'cost|price|NUM|:plural per email'
     - 'sit~|wait~|stand~|stay~ by the phone'
     - 'by the? own'
+    - 'typo~|error~|mistake~|text|bug~|chart|figure|table|item~ in page|slide|the'
   message: This set phrase takes a different preposition.
-  example: In the other hand, it costs more.
-  corrected: On the other hand, it costs more.
+  example: She is in vacation.
+  corrected: She is on vacation.
   counterExample: We saw a rise in average costs.

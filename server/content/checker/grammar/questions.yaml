@@ -27,6 +27,9 @@
     '<asking> how|why|where|when [(@modal) (<nounPhrase>)] :base|ADV': '$2 $1'
     '<asking> <questionWord> [do (<nounPhrase>)] :base&:mostlyVerb': '$1'
     '<asking> <questionWord> [(did|does|do|can|will|is|are|was|were|has|have) not (@subjectPronoun)]': '$2 $1 not'
+    '<asking> <questionWord> [does (<subject>) (:thirdPerson&!is)] $|and|,': '$1 $2'
+    '<asking> <questionWord> [does|did (<subject>) (:past&!:base)]': '$1 $2'
+    '<asking> <questionWord> !?+ and how|when|where|why|what [(@modal) (@subjectPronoun)] :base': '$2 $1'
   unless: 'who @modal|have|has it'
   message: Inside another sentence, a question keeps the normal order, and needs no “do”, “does” or “did”.
   example: I wonder when will they reply.

@@ -6,7 +6,6 @@
     'everything|all|something|anything|nothing [what] @subjectPronoun|is|was': that
     'the|a|an ADJ* NOUN&:mostlyNoun [what] @subjectPronoun VERB|AUX': that
     ', [what] is|was|means|makes|made|caused|causes|led !?* !?* .': which
-    'NOUN&!@personNoun|PROPN , [that] is|was|has|are|were !why&!,&!to&!how&!what&!because&!the&!all&!not !,+ , AUX|VERB': which
     "@personNoun [who 's] NOUN&:mostlyNoun AUX|VERB": whose
     '@personNoun [who|that his|her|their] NOUN AUX|VERB': whose
     'the reason [because]': why
@@ -16,10 +15,16 @@
     - 'tell~|ask~|show~|teach~|give~|explain~|know~|remind~|inform~|told _? _? _? which|what|who'
     - 'ADP <nounPhrase> which|who'
     - '^ _? _? _? , what'
+    - 'no|any idea|clue who'
+    - 'pay~|send~|offer~|charge~|owe~|bring~|call~|make~ <nounPhrase> what'
+    - 'question what'
   message: Use “who” for people and “which” or “that” for things. “What” cannot refer back to a noun.
   example: Thanks for everything what you did.
   corrected: Thanks for everything that you did.
-  counterExample: Tell the client what you did.
+  counterExample:
+    - Tell the client what you did.
+    - We have no idea who sent it.
+    - Send the customer what they ordered.
 
 - id: relative-which-after-preposition
   patternId: relativeClause
@@ -71,3 +76,12 @@
   example: I met the engineer whom has built it.
   corrected: I met the engineer who has built it.
   counterExample: I met the engineer whom you recommended.
+
+- id: which-after-comma
+  patternId: relativeClause
+  match: 'NOUN&!@personNoun|PROPN , [that] is|was|has|are|were !why&!,&!to&!how&!what&!because&!the&!all&!not !,+ , AUX|VERB'
+  suggestion: which
+  message: Between commas, use “which”, not “that”.
+  example: Our office, that is near the station, is new.
+  corrected: Our office, which is near the station, is new.
+  counterExample: The office that is near the station is new.

@@ -17,10 +17,9 @@
     - '^ [(is|was)] not? a|an ADJ* NOUN+ !?* !?* .'
     - 'because|but|if|so|when|think|that&SCONJ [(is|was)] not? @degreeAdverb? important|necessary|possible|impossible|difficult|easy|better|essential|obvious to|that'
     - 'because|if|although|think|believe [(is)] not? @degreeAdverb|a|an|the|ADJ'
-    - '^|because|but [(seems|depends)] that|on'
+    - 'because|but [(seems|depends)] that|on'
     - '^ <opener> , [(is)] not? @degreeAdverb? important|necessary|possible|difficult|easy|better|clear|essential to|that'
     - 'make~|find~ [(easier|difficult|hard|possible|impossible|easy|harder)] to|for'
-    - '^ [(would)] be ADJ|a !?* !?* .'
   suggestion: it $1
   unless:
     - 'NOUN|PRON that|but is|was'
@@ -63,7 +62,7 @@
 - id: pronoun-case
   patternId: pronoun
   rewrites:
-    '^ [me and (<nounPhrase>)] AUX|VERB': '$1 and I'
+    '^ [me and (<nounPhrase>)] AUX&!has|VERB&!has': '$1 and I'
     '^ <nounPhrase> and [me|myself] AUX|VERB': I
     'between you and [i]': me
     'for|to|with <nounPhrase> and [i] $|,': me
@@ -72,6 +71,7 @@
     'of|to|for|with|about|from [we] $|,|ADP': us
     'a|an ADJ? friend|colleague|client of [me]': mine
     '[they] own NOUN&:plural AUX': their
+    '^ [me and (<nounPhrase>) has]': '$1 and I have'
   unless: 'i _* _* myself'
   message: Use “I”, “we” and “they” as subjects, and “me”, “us” and “them” as objects.
   example: Me and my colleague will attend.

@@ -11,6 +11,7 @@
     - 'the|this|since|until|over last'
     - "yesterday|@timeUnit|@weekday 's"
     - '<nounPhrase> @subjectPronoun _ yesterday|last'
+    - 'on|versus|against|with|beaten|matched last'
   unlessSentenceHas: 'since'
   message: With a finished time such as “yesterday” or “last week”, use the past simple.
   example: I have sent the invoice yesterday.
@@ -42,7 +43,9 @@
   message: The time is in the past, so the verb should be too.
   example: Last week we launch the new site.
   corrected: Last week we launched the new site.
-  counterExample: I remember last week.
+  counterExample:
+    - I remember last week.
+    - We launch the product in 2090.
 
 - id: perfect-with-since
   patternId: tenseChoice
@@ -65,7 +68,11 @@
     '^ since <startTime> , <singularSubject> [(:past&VERB)]': has $1.participle
     '^ since <startTime> , <pluralSubject> [(:past&VERB)]': have $1.participle
     '^ since <startTime> , i|we|they [(:past&VERB)]': have $1.participle
-  unless: 'first|:superlative|most _* since'
+    '<afterClause> i|we|they [(work|live|know|study|use|teach)] @nonVerb&!:participle* since <startTime>': 'have $1.participle'
+  unless:
+    - 'first|:superlative|most _* since'
+    - 'since yesterday|@weekday|@month AUX'
+    - 'since we|i started|moved late|early|the'
   message: For something that began in the past and is still true, use the present perfect with “since”.
   example: I am working here since 2021.
   corrected: I have been working here since 2021.
@@ -92,7 +99,7 @@
   patternId: tenseChoice
   rewrites:
     'i|we|they [am|are (working|living|waiting|studying|learning|trying|using)] @nonVerb* for <duration> now|already': have been $1
-    'i|we|they [am|are (waiting|trying|learning|studying|working|living)] @nonVerb* for almost|nearly|over|more|many|several': have been $1
+    'i|we|they [am|are (waiting|trying|learning|studying|working|living)] @nonVerb* for almost|nearly|over|more|many|several than? NUM|a|an? @timeUnit': have been $1
     'i|we|they [am|are (waiting|learning|working|living)] @nonVerb* for NUM years|weeks|months|hours $|,|and|but': have been $1
     'i|we|they [(know)] <object> for <duration>': have known
     '<clauseStart> i|we|they [(work|live)] @nonVerb* for more? than|over? NUM|many years': have $1.participle
@@ -104,7 +111,9 @@
   message: For something that began in the past and is still true, use the present perfect.
   example: I know her for ten years.
   corrected: I have known her for ten years.
-  counterExample: I am staying for two weeks.
+  counterExample:
+    - I am staying for two weeks.
+    - We are waiting for more data.
 
 - id: perfect-with-yet
   patternId: tenseChoice
@@ -144,10 +153,14 @@
   unless:
     - 'know~|ask~|tell~|wonder~|confirm~|sure|say~|decide~|idea|about|time|day|@timeNoun|,|see|check|clear|of me|us? when'
     - '!soon as i will'
+    - 'advise~|explain~|indicate~|specify~|estimate~|on|and|or|understand~|clarify~|remind~|announce~ me|us? when'
+    - 'tell~ you when'
   message: After “when”, “until” or “as soon as”, English uses the present tense for the future.
   example: I will call you when I will arrive.
   corrected: I will call you when I arrive.
-  counterExample: Do you know when you will arrive?
+  counterExample:
+    - Do you know when you will arrive?
+    - Please advise when you will arrive.
 
 - id: stative-continuous
   patternId: stativeVerb
@@ -232,3 +245,23 @@
   example: In recent years, the market grows.
   corrected: In recent years, the market has grown.
   counterExample: In recent years, demand has grown.
+
+- id: went-with-past-time
+  patternId: tenseChoice
+  match: 'i|we|he|she|they [have|has been] to PROPN+ <pastTime>'
+  suggestion: went
+  unless:
+    - 'since _'
+  message: With a finished time such as “last year”, say “went to”, not “have been to”.
+  example: I have been to London last year.
+  corrected: I went to London last year.
+  counterExample: I have been to London twice.
+
+- id: past-after-opening-time
+  patternId: tenseChoice
+  match: '^ <pastTime> ,? i|we|he|she|they [have|has (:base&!:participle&:mostlyVerb)]'
+  suggestion: '$1.past'
+  message: With a finished time such as “yesterday”, use the past simple.
+  example: Yesterday I have send the file.
+  corrected: Yesterday I sent the file.
+  counterExample: Today I have sent the file.

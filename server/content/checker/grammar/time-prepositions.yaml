@@ -24,7 +24,9 @@
     - '[at|on] the past|future $|,'
     - '[on|at] summer|winter|spring|autumn $|,'
   suggestion: in
-  unless: 'look~|focus~|agree~|decide~|based|depend~|impact|effect~|report~|reflect~|bet~|eye|data|information|view~|perspective~ _? on|at'
+  unless:
+    - 'look~|focus~|agree~|decide~|based|depend~|impact|effect~|report~|reflect~|bet~|eye|data|information|view~|perspective~ _? on|at'
+    - 'work~ on'
   message: Use “in” with months, years, seasons and parts of the day.
   example: We launched on March.
   corrected: We launched in March.
@@ -62,6 +64,7 @@
   unless:
     - 'look~|focus~|agree~|decide~|based|depend~|work~|hand~|come~|check~|go~|move~|turn~|log~|carry~|up|down|% _? in|on|at'
     - 'fill~|be~|call~|drop~|stay~|get~|pop~ not? in|on'
+    - 'improve~|build~|reflect~|comment~|report~ on'
   message: Use no preposition before “next”, “last”, “every”, “today” or “tomorrow”.
   example: I will send it on next Monday.
   corrected: I will send it next Monday.

@@ -10,6 +10,7 @@
   unless:
     - 'several|few|various|numerous|@pluralNumber ADJ* _'
     - 'researches have|are|were|show|suggest|indicate'
+    - 'food stuffs'
   message: This noun is uncountable in English, so it has no plural form.
   example: Thanks for the feedbacks.
   corrected: Thanks for the feedback.
@@ -44,10 +45,13 @@
   unless:
     - 'a little|few'
     - 'weather|news|research|software|traffic|progress|information update|report|release'
+    - 'research|software|information|feedback|equipment :canBeNoun&!@timeNoun VERB|AUX'
   message: This noun is uncountable, so it does not take “a” or “an”.
   example: Can you give me an advice?
   corrected: Can you give me some advice?
-  counterExample: We hired a research assistant.
+  counterExample:
+    - We hired a research assistant.
+    - A research grant came.
 
 - id: much-and-many
   patternId: quantifier
@@ -59,7 +63,6 @@
     '[fewer] @massNoun !NOUN': less
     'a [few] @uncountable|time !NOUN&!ADJ': little
     '[less] @pluralNoun&!@uncountablePlural': fewer
-    '[amount] of ADJ? people|students|employees|users|customers|errors|mistakes|complaints|participants|emails|cars': number
     '[few] @uncountable|time|money|experience|interest|attention !NOUN&!ADJ': little
     'a [little] @pluralNoun&:mostlyNoun&!@uncountablePlural': few
     '@subjectPronoun have|has|had [much] time|work|money|experience $|,|to|in': a lot of

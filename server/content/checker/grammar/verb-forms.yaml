@@ -108,7 +108,11 @@
     'he|she [is not (agree|understand|know)]': does not $1
     '[are] you agree': do
     '[was|were (agree|disagree)]': '$1.past'
-  unless: 'is @midAdverb? agreed|agreeing'
+    ':plural|they|we [are (make|give|help|show|use|cause|bring|provide|take|create)] @determiner|@objectPronoun|:plural': '$1'
+    '@modal not? [be (decrease|increase|grow|rise|fall|disappear|exist|become|come|go)] $|,|in|to|more|ADV|ADJ': '$1'
+  unless:
+    - 'is @midAdverb? agreed|agreeing'
+    - 'be go live'
   message: This word is already a verb, so it does not need “be” before it.
   example: I am agree with your plan.
   corrected: I agree with your plan.
@@ -125,6 +129,7 @@
     - '@modal not? @midAdverb? be @midAdverb? [(:base&!:participle&!:canBeAdjective&VERB&!@modal&!like&!back|:base&:mostlyVerb&!:participle&!:canBeAdjective&!like)] that|next|this|tomorrow|today|ADP|$|ADV|,'
     - 'has|have|had not? @midAdverb? been @midAdverb? [(:base&!:participle&!:canBeAdjective&VERB&!like&!work&!wait&!try&!live&!look&!study)] ADP|$|ADV|,|yet'
     - 'NOUN|it|they was|were not? @midAdverb? [(:base&!:participle&!:canBeAdjective&:mostlyVerb&!like&!@modal)] yesterday|last|ADP|to|$|ADV'
+    - '@modal not? be [(fix|finish|ship|test|check|review|update|change|release|approve|cancel|replace|repair|use|close|complete&VERB)] $|,|by|soon|tomorrow|today|next|before|until'
   suggestion: '$1.participle'
   unless:
     - 'there _? be~'
@@ -185,6 +190,8 @@
   match:
     - '@takesInfinitive|need~|try~|like|going|able|have~|order|how|used|supposed|ought to [(:past&VERB|:thirdPerson&:mostlyVerb)] @determiner|@objectPronoun|ADP|$|ADV'
     - 'want~|need~|decide~|try~|able|have~|refuse~|hope~|manage~|fail~|plan~|like|ought|supposed|order|tend~ to [(:gerund&VERB)]'
+    - 'want~|need~|decide~|try~|able|refuse~ to [(changes|works|uses|helps|needs|makes|starts|studies)] @determiner'
+    - 'decide~|try~|prefer~|promise~ to not [(:gerund&VERB)]'
   suggestion: '$1.base'
   unless:
     - 'to :base'
@@ -228,3 +235,21 @@
   example: She was called me yesterday.
   corrected: She called me yesterday.
   counterExample: She was called yesterday.
+
+- id: no-to-in-modal-list
+  patternId: verbForm
+  match: 'should|must|can|could|will not? :base&VERB&!be&!have @nonVerb&!to+ and|or [to] :base&:mostlyVerb'
+  suggestion: ''
+  message: The modal verb covers both verbs, so the second one has no “to” either.
+  example: We should cut costs and to reduce waste.
+  corrected: We should cut costs and reduce waste.
+  counterExample: We will write to Ana and to Sam.
+
+- id: find-after-auxiliary
+  patternId: verbForm
+  match: 'could|can|did not [found] the|a|any|it|my|them !company'
+  suggestion: find
+  message: After “could not” or “did not”, use the base form “find”. “Found” is its past.
+  example: We could not found the cause.
+  corrected: We could not find the cause.
+  counterExample: He could not found a company.

@@ -78,9 +78,6 @@
     'explain~ [(me|us|him|you) (this|it|that|everything)] $|again|,|ADP': '$2 to $1'
     'explain~ [(me|us|you)]': to $1
     'reply~|respond~|listen~|apologize~|complain~ [(me|us|him|them|you)] !@auxiliary&!VERB': to $1
-    'confirm~|report~|mention~|announce~|clarify~|demonstrate~ [me|us] @determiner|if|whether|that|@whWord': ''
-    'provide~ [to (me|us|you|them|customers|clients|users|students)] a|an|the|some': '$1 with'
-    'ask~ [to] @personNoun|:name if|whether|for|to|about': ''
   unless: '@determiner reply|response'
   message: 'With this verb, the person comes after “to”: explain something to someone.'
   example: Could you explain me how it works?
@@ -135,3 +132,30 @@
   example: I would appreciate if you could reply today.
   corrected: I would appreciate it if you could reply today.
   counterExample: I would be grateful if you could reply today.
+
+- id: no-person-after-verb
+  patternId: verbPattern
+  match: 'confirm~|report~|mention~|announce~|clarify~|demonstrate~ [me|us] @determiner|if|whether|that|@whWord'
+  suggestion: ''
+  message: This verb is followed by the information, not by the person who receives it.
+  example: Please confirm me the date.
+  corrected: Please confirm the date.
+  counterExample: They mentioned us in the post.
+
+- id: provide-to-someone
+  patternId: verbPattern
+  match: 'provide~ [to (me|us|you|them|customers|clients|users|students)] a|an|the|some'
+  suggestion: '$1 with'
+  message: You “provide someone with” something.
+  example: We provide to clients a full report.
+  corrected: We provide clients with a full report.
+  counterExample: We provide it to clients.
+
+- id: ask-someone
+  patternId: verbPattern
+  match: 'ask~ [to] @personNoun|:name if|whether|for|to|about'
+  suggestion: ''
+  message: You “ask someone”, with no “to”.
+  example: I asked to Maria for help.
+  corrected: I asked Maria for help.
+  counterExample: She asked to leave.

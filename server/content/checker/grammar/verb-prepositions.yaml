@@ -31,10 +31,12 @@
     - 'decide~ [about] a|the date|name|venue'
     - 'have~ an? ADJ* effect|impact|influence [in|to|at|for] NOUN|DET|ADJ|PRON'
     - 'keep~ an eye [in|at|to]'
+    - 'should|must|to|will|@subjectPronoun focus [in] :gerund|:base|DET'
   suggestion: on
   unless:
     - 'in particular|part|general|turn|fact'
     - 'to a|some ADJ? extent|degree'
+    - 'earlier|later|early|late in'
   message: 'This word takes “on”: rely on, focus on, based on, spend money on.'
   example: We should focus in the main risk.
   corrected: We should focus on the main risk.
@@ -54,6 +56,7 @@
     'involved [on|at] the|this|a|@possessive ADJ* project|process|decision|discussion': in
     'result~&VERB [to|into|on]': in
     'arrive~ [to] @country|:name': in
+    'invest~ more|much|some|a? lot? of? money|time [on] NOUN|DET|ADJ': 'in'
   unless:
     - 'take~ part of'
     - 'on @weekday|time|average'
@@ -76,6 +79,7 @@
   unless:
     - 'look~ to the _+ for'
     - 'look in the mirror|fridge|box|folder|drawer'
+    - 'arrive~ to the sound|news|sight'
   message: 'This verb takes “at”: arrive at, look at, laugh at.'
   example: We arrived to the office late.
   corrected: We arrived at the office late.
@@ -101,11 +105,16 @@
     'the ADJ* NOUN+ that|which? @baseFormSubject [(asked|applied|paid|waited)] $|yesterday|last|is|was': '$1 for'
     'vote~&VERB [to] the|a|@possessive ADJ* candidate|proposal|party': for
     'be~ waiting [(NOUN&:mostlyNoun&!@timeNoun|@personObject)] $|ADP': for $1
+    'information|document~|file~|data|details|report~|figures that|which|what? you [(asked)] ,|but|and': '$1 for'
+    'be~|been waiting [(@possessive)] ADJ? answer|reply|response|feedback|confirmation': 'for $1'
   unless:
     - '@determiner|ADJ wait|search'
     - '@modal|that|which|rules|this|it also? apply~ to'
     - 'applies to'
     - 'way|time|price|amount|question~|money|fee~|reason|day|rule~|method~|bill|invoice~ that|which? @baseFormSubject'
+    - 'rule~|method~|standard~ that? @baseFormSubject apply to'
+    - 'pay~ the hotel directly'
+    - 'search~ a flat :canBeNoun'
   message: 'This verb needs “for”: wait for, apply for, pay for, ask for.'
   example: I am still waiting your reply.
   corrected: I am still waiting for your reply.
@@ -142,6 +151,7 @@
     'speak~|talk~ [at] @personObject about': to
     'get~ used [with]': to
     'subscribe~ [for|on|in|at] the|our|a ADJ* newsletter|service|channel|list': to
+    'report~&VERB [(him|her|me|them|us)] every|directly|weekly|daily': 'to $1'
   unless:
     - '@determiner|ADJ reply|listen'
     - 'be~ not? ADV? welcome'
@@ -170,6 +180,7 @@
   unless:
     - '@determiner|ADJ deal~|share~'
     - 'share~ <object> to the|@possessive ADJ? story|feed|page|channel'
+    - 'agree~ this|the|your|that _ AUX'
   message: 'This verb needs “with”: agree with, comply with, share with.'
   example: All suppliers must comply to the rules.
   corrected: All suppliers must comply with the rules.
@@ -208,6 +219,7 @@
     - 'graduate~ in @month'
     - 'differ~ to a|some'
     - 'composed by several|many|NUM composers|musicians'
+    - 'on the phone|internet'
   message: 'This verb takes a different preposition: consist of, suffer from, worry about.'
   example: The course consists in six modules.
   corrected: The course consists of six modules.
@@ -218,9 +230,8 @@
   match:
     - 'divide~|split~ <object>? [in] NUM|several|smaller|small ADJ? :plural'
     - 'translate~ <object>? [in|on] @language'
-    - 'take~ <object>? [in] account|consideration'
   suggestion: into
-  message: 'Use “into” when something changes form: divide into, translate into, take into account.'
+  message: 'Use “into” when something changes form: divide into, translate into.'
   example: The report is divided in three parts.
   corrected: The report is divided into three parts.
   counterExample: The report is written in English.

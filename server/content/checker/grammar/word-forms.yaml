@@ -24,10 +24,8 @@
     'a|an|the [(significantly|dramatically|slightly|quickly|rapidly|carefully|clearly|successfully|completely|seriously|greatly|sharply|steadily)] NOUN&!:gerund&!:canBeAdjective|increase|decrease|change|rise|drop|response|reply': '$1.adjective'
     'look~|sound~|seem~|feel~|smell~|taste~ @degreeAdverb? [(nicely|perfectly|greatly|strangely|beautifully|professionally|comfortably|confidently|correctly)] $|,|to': '$1.adjective'
     'sounds|looks [well] $|,|to': good
-    'work~|try~|study~ @degreeAdverb? [hardly] $|,|to|on|for|and': hard
-    'arrive~|come~|came|stay~ @degreeAdverb? [lately] $|,|to|for': late
     '@possessive [(quickly|promptly|kindly|rapidly|carefully)] response|reply|answer|help|attention|support|feedback': '$1.adjective'
-  message: This word describes a noun or a state, or has its own adverb, so it takes no -ly.
+  message: This word describes a noun or a state, so it is an adjective and takes no -ly.
   example: We saw a significantly increase in sales.
   corrected: We saw a significant increase in sales.
   counterExample: We saw a significantly higher figure.
@@ -39,7 +37,6 @@
     'he|she|they|you|people|students be~ @degreeAdverb|not? [(interesting|exciting|confusing|satisfying)] in|about|with': '$1.participle'
     'meeting|lecture|presentation|film|movie|book|topic|job|task|news|result~|instructions|idea|project|course be~ @degreeAdverb? [(interested|bored|excited|tired|surprised|disappointed|frustrated)] $|,|and|for|because': '$1.gerund'
     'a|an very? [(interested|bored|excited)] idea|topic|book|project|job|opportunity|question|article|experience': '$1.gerund'
-    'i|we am|are|was|were|feel|felt @degreeAdverb? [stressful]': stressed
   unless: 'ADP @determiner? ADJ* NOUN+ be~'
   message: An -ed adjective says how someone feels. An -ing adjective describes what causes the feeling.
   example: I am confusing about the new policy.
@@ -86,10 +83,15 @@
     'the [develop] of': development
     'the [improve] of|in': improvement
     'the|economic|rapid [grow] of|in|$': growth
+    'late|delayed|fast|slow [respond]': 'response'
+    'do~ not [response]': 'respond'
+    '@personNoun&:singular [complaint] that <subject> AUX|VERB': 'complained'
+    'many|some|several [inconvenient] $|,': 'drawbacks'
   unless:
     - '^ @modal !@subjectPronoun'
     - '@determiner will|can'
     - 'key|road|path|way|due|route|contribute~|lead~|vital|essential|crucial|led to'
+    - 'a|any|one|another @personNoun complaint that'
   message: 'The noun and the verb are different words here: advice and advise, choice and choose.'
   example: Could you advice me on this?
   corrected: Could you advise me on this?
@@ -115,7 +117,6 @@
     'have~|gain~|lack~|build~ more|no|the? [confident] $|,|to|in': confidence
     'for the|any [inconvenient]': inconvenience
     '@possessive|the [responsible] $|,|is|to|for': responsibility
-    '[economical] growth|crisis|development|situation|policy|problems|impact': economic
     '@possessive [present] at': presence
     '@possessive [absent] !NOUN': absence
     'be~ [absence] from|$': absent
@@ -123,7 +124,10 @@
   unless:
     - 'there be~'
     - 'key|it|that|this|what is patience|safety'
+    - 'key to _ is patience|safety'
   message: 'This sentence needs the other form of the word: the noun or the adjective.'
   example: What is the different between the two plans?
   corrected: What is the difference between the two plans?
-  counterExample: The two plans are different.
+  counterExample:
+    - The two plans are different.
+    - The key to success is patience.

@@ -272,7 +272,7 @@
   corrected: Many studies have been carried out on this topic.
   counterExample: The study was made public.
 
-- id: do-a-calculation
+- id: do-your-job
   patternId: falseFriend
   match: '[realize~|effectuate~] the|a|some|these calculation~|measurement~|operation~|simulation~ $|,|with|using|on|in'
   suggestion: perform~

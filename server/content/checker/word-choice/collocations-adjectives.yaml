@@ -58,15 +58,6 @@
   corrected: Their prices are very low.
   counterExample: Their tickets are very cheap.
 
-- id: high-level
-  patternId: adjectiveCollocation
-  match: '[big] level|quality|temperature~|speed|probability|priority|unemployment|inflation @phraseEnd|AUX'
-  suggestion: high
-  message: Things measured on a scale are “high”, not “big”.
-  example: There is a big probability of delay.
-  corrected: There is a high probability of delay.
-  counterExample: There is a big quality problem.
-
 - id: low-level
   patternId: adjectiveCollocation
   match: 'a [small|little] level|temperature|speed|quality @phraseEnd'

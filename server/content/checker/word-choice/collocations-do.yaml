@@ -212,15 +212,6 @@
   corrected: I can do this task tomorrow.
   counterExample: It makes this task simple.
 
-- id: research-was-done
-  patternId: verbCollocation
-  match: 'research|survey~|experiment~|analysis have~? be~ ADV? [made|realized] @phraseEnd'
-  suggestion: carried out
-  message: Research and surveys are “carried out”.
-  example: The survey was realized in May.
-  corrected: The survey was carried out in May.
-  counterExample: The research was made public.
-
 - id: do-an-interview
   patternId: verbCollocation
   match: 'will|to|must [make|pass] a|an job? interview tomorrow|next|on|today'

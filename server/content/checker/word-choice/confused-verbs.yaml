@@ -1,23 +1,3 @@
-- id: say-tell-person
-  patternId: confusedWords
-  match:
-    - '[say~] me|him|us|them that|to|about|what|how|if|whether|when|where|why|the|@subjectPronoun|$'
-    - '[say~] you that|about|what|how|the'
-  suggestion: tell~
-  message: You “say” something, but you “tell” someone.
-  example: She said me that the price had changed.
-  corrected: She told me that the price had changed.
-  counterExample: She said you were right.
-
-- id: tell-say-that
-  patternId: confusedWords
-  match: '@subjectPronoun have~|will? ADV? [tell~] that @subjectPronoun|the|there|this|@possessive'
-  suggestion: say~
-  message: “Tell” needs a listener, as in “told me that”. Without one, use “say”.
-  example: He told that he was busy.
-  corrected: He said that he was busy.
-  counterExample: I can tell that he is busy.
-
 - id: tell-say-greeting
   patternId: confusedWords
   match: '[tell~] hello|goodbye|sorry|thanks to|$'

@@ -26,16 +26,6 @@
   corrected: The offer is valid until Friday.
   counterExample: Please reply by Friday.
 
-- id: during-for
-  patternId: confusedWords
-  match: '[during] NUM|several|many @timePlural @phraseEnd'
-  suggestion: for
-  unless: '@timePlural of|in'
-  message: To say how long, use “for”. “During” says when.
-  example: I worked there during three years.
-  corrected: I worked there for three years.
-  counterExample: I worked there during the summer.
-
 - id: after-in
   patternId: confusedWords
   match: 'will :base <object>? back? [after] NUM @timePlural $'
@@ -257,34 +247,17 @@
   corrected: We agree in principle.
   counterExample: It is common in principal cities.
 
-- id: complement-compliment
-  patternId: confusedWords
-  match: '[compliment~] each other'
-  suggestion: complement~
-  ifSentenceHas: 'skills|products|methods|approaches|flavors|colors|strengths'
-  message: Things that go well together “complement” each other.
-  example: Our skills compliment each other.
-  corrected: Our skills complement each other.
-  counterExample: She complimented my work.
-
 - id: amount-number
   patternId: confusedWords
   match: 'the|a ADJ? [amount] of people|students|employees|users|customers|cars|errors|participants|visitors|applications'
   suggestion: number
-  unless: "people|students|users|customers 's"
+  unless:
+    - "people|students|users|customers 's"
+    - "amount of _ 's"
   message: For things you can count, use “number”.
   example: The amount of users has doubled.
   corrected: The number of users has doubled.
   counterExample: The amount of work has doubled.
-
-- id: few-a-few
-  patternId: confusedWords
-  match: 'i|we have [few] questions|comments|suggestions|ideas|doubts about|on|for|regarding|:|$'
-  suggestion: a few
-  message: “Few” means almost none. “A few” means some.
-  example: I have few questions about the contract.
-  corrected: I have a few questions about the contract.
-  counterExample: Few people came.
 
 - id: last-latest
   patternId: confusedWords

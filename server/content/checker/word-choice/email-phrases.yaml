@@ -233,16 +233,6 @@
   corrected: The meeting is at ten, but I can’t attend.
   counterExample: I am sorry we could not assist.
 
-- id: until-after-object
-  patternId: confusedWords
-  match: 'send~|submit~|finish~|deliver~|complete~ _+ [until|till] @weekday|tomorrow|noon|tonight'
-  suggestion: by
-  unlessSentenceHas: 'not|never|wait~|postpone~|delay~|hold~|keep~|unable|nobody|no|and|but|so|every|away|have|has|is|am|are'
-  message: A deadline takes “by”. “Until” means that something continues up to then.
-  example: Send me an invitation for the call until tomorrow.
-  corrected: Send me an invitation for the call by tomorrow.
-  counterExample: I can’t send it until tomorrow.
-
 - id: on-holidays
   patternId: fixedExpression
   match: 'be~|go~ on [holidays|vacations] @phraseEnd'

@@ -83,17 +83,6 @@
   corrected: In my opinion, the plan is risky.
   counterExample: According to Ana, the plan is risky.
 
-- id: according-to-my-opinion
-  patternId: literalTranslation
-  match:
-    - '^|, [on|to|by|from|for] my opinion ,|@subjectPronoun|the|this'
-    - '[according to] my opinion'
-  suggestion: in
-  message: The phrase is “in my opinion”.
-  example: From my opinion, it is too early.
-  corrected: In my opinion, it is too early.
-  counterExample: Thanks for asking for my opinion.
-
 - id: in-my-point-of-view
   patternId: literalTranslation
   match: '^|, [in|on|under|to] my|our|his|her|their point of view'
@@ -105,27 +94,6 @@
   example: In my point of view, it is fair.
   corrected: From my point of view, it is fair.
   counterExample: She is interested in my point of view.
-
-- id: how-is-it-called
-  patternId: literalTranslation
-  match:
-    - '[how] be~ it|this|that called'
-    - '[how] do you|we|they call it|this|that|these'
-  suggestion: what
-  message: To ask for a name, use “what”.
-  example: How do you call this in English?
-  corrected: What do you call this in English?
-  counterExample: How do you say this in English?
-
-- id: how-do-you-think
-  patternId: literalTranslation
-  match: '[how] do|did you think about|of'
-  suggestion: what
-  unless: 'did you think of'
-  message: To ask for an opinion, say “What do you think?”
-  example: How do you think about the plan?
-  corrected: What do you think about the plan?
-  counterExample: How do you feel about the plan?
 
 - id: we-are-five
   patternId: literalTranslation
@@ -232,16 +200,6 @@
   example: In this moment, we have no openings.
   corrected: At the moment, we have no openings.
   counterExample: Try to live in the moment.
-
-- id: in-nowadays
-  patternId: literalTranslation
-  rewrites:
-    'in nowadays|nowdays': nowadays
-    '^ [in these days] ,? @subjectPronoun|people|many|most': these days
-  message: “Nowadays” and “these days” need no “in”.
-  example: In nowadays, people shop online.
-  corrected: Nowadays, people shop online.
-  counterExample: In those days, people wrote letters.
 
 - id: nowadays-adjective
   patternId: literalTranslation
@@ -624,15 +582,6 @@
   corrected: We met as part of this project.
   counterExample: He is in the frame of the photo.
 
-- id: in-the-same-time
-  patternId: literalTranslation
-  match: '[in] the same time ,|$|@subjectPronoun|as'
-  suggestion: at
-  message: The phrase is “at the same time”.
-  example: We can’t do both in the same time.
-  corrected: We can’t do both at the same time.
-  counterExample: We are in the same time zone.
-
 - id: for-the-moment-being
   patternId: literalTranslation
   rewrites:
@@ -654,15 +603,6 @@
   example: All the world knows the rule.
   corrected: Everyone knows the rule.
   counterExample: She travelled all over the world.
-
-- id: people-persons
-  patternId: literalTranslation
-  match: 'many|some|several|few|most|these|other|young [persons]'
-  suggestion: people
-  message: “Persons” belongs in legal notices. The everyday plural is “people”.
-  example: Many persons work from home.
-  corrected: Many people work from home.
-  counterExample: Police traced the missing persons.
 
 - id: we-with-friend
   patternId: literalTranslation
@@ -703,15 +643,6 @@
   example: Call me in case if you need help.
   corrected: Call me if you need help.
   counterExample: Take an umbrella in case it rains.
-
-- id: in-case-you-have
-  patternId: literalTranslation
-  match: '^ [in case] you have any questions|queries|problems ,'
-  suggestion: if
-  message: “In case” means “as a precaution”. For a condition, use “if”.
-  example: In case you have any questions, call me.
-  corrected: If you have any questions, call me.
-  counterExample: Save my number in case you have any questions.
 
 - id: funny-fun
   patternId: literalTranslation
@@ -893,16 +824,6 @@
   example: You should take rest today.
   corrected: You should get some rest today.
   counterExample: Take the rest of the day off.
-
-- id: almost-people
-  patternId: literalTranslation
-  rewrites:
-    '[almost] people|students|employees|companies|countries|customers|users': most
-    '[almost of] the|my|our|them|us': most of
-  message: “Almost” means nearly. For the majority, say “most”.
-  example: Almost people agree with this.
-  corrected: Most people agree with this.
-  counterExample: Almost all people agree.
 
 - id: expect-look-forward
   patternId: literalTranslation

@@ -132,16 +132,6 @@
   corrected: We collaborate on many projects.
   counterExample: We work together on many projects.
 
-- id: reason-is-because
-  patternId: wordiness
-  match: 'the main|only? reason for? <object>? be~ [because] !of'
-  suggestion: that
-  draftTypes: [email, essay, prompt]
-  message: “Reason” already says why, so use “that”.
-  example: The reason is because we lack staff.
-  corrected: The reason is that we lack staff.
-  counterExample: It is because we lack staff.
-
 - id: but-however
   patternId: wordiness
   match: '[but however] ,|@subjectPronoun'

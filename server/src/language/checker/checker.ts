@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { normalizeTypography } from '../text/tokenize';
 import type { CheckerDraft, CheckerItem } from './checker-item';
 import { isEnglishText } from './detect-english';
+import { extractProse } from './extract-prose';
 import { createParagraphChecker } from './paragraph-checker';
 import type { DraftContext } from './rules/find-rule-items';
 import { calculateScores, type DraftScores } from './scores/calculate-scores';
@@ -32,7 +33,7 @@ const MAX_CACHED_CHARACTERS = 4_000_000;
 /** The approximate size of a cached item, in characters. */
 const CACHED_ITEM_SIZE = 200;
 /** Makes Harper build its lazy tables at start-up and not during a learner's first check. */
-const WARM_UP_TEXT = 'The team have recieved a report, there fore we discussed about it.';
+const WARM_UP_TEXT = 'The team has recieved a questionaire, so we discussed about it.';
 const TEXT_CATEGORIES: FeedbackCategory[] = ['grammar', 'wordChoice'];
 /** In a transcript, these are the transcriber's choices and not the speaker's. */
 const WRITTEN_ONLY_PATTERNS = new Set([
@@ -79,13 +80,14 @@ export async function createChecker(): Promise<Checker> {
 
   return {
     async checkDraft(draft) {
-      const isEnglish = isEnglishText(draft.body);
-      const items = isEnglish ? await findDraftItems(draft) : [];
-      return { isEnglish, items, ...calculateScores(draft, items) };
+      const proseDraft = { ...draft, body: extractProse(draft.body) };
+      const isEnglish = isEnglishText(proseDraft.body.trim() || draft.body);
+      const items = isEnglish ? await findDraftItems(proseDraft) : [];
+      return { isEnglish, items, ...calculateScores(proseDraft, items) };
     },
 
     async checkText({ text, mode }) {
-      const candidates = (await findCandidateItems(text, null)).filter(
+      const candidates = (await findCandidateItems(extractProse(text), null)).filter(
         ({ category, patternId }) =>
           TEXT_CATEGORIES.includes(category) &&
           (mode === 'writing' || !WRITTEN_ONLY_PATTERNS.has(patternId)),

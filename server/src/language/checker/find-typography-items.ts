@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { readContentFile } from '../../content-files';
 import { capitalizeText } from '../text/letter-case';
 import type { CheckerItem } from './checker-item';
+import { isDictionaryWord } from './spelling/vocabulary';
 
 const ruleSchema = z.strictObject({
   id: z.string(),
@@ -22,7 +23,9 @@ export const typographyRules = readContentFile('checker/typography.yaml', z.arra
 
 export function findTypographyItems(paragraph: string): CheckerItem[] {
   return typographyRules.flatMap((rule) =>
-    Array.from(paragraph.matchAll(rule.regex), (match) => {
+    [...paragraph.matchAll(rule.regex)].flatMap((match) => {
+      // A product name such as `npm` keeps its lowercase letter.
+      if (rule.isCapitalized && !isDictionaryWord(match[0])) return [];
       const text = rule.replacement.replace(
         /\$(\d)/g,
         (_group, digit) => match[Number(digit)] ?? '',

@@ -4,9 +4,6 @@ import { splitSentences } from '../text/split-sentences';
 import type { CheckerItem } from './checker-item';
 import { applyItems, mapToOriginalText } from './corrected-text';
 import { findTypographyItems } from './find-typography-items';
-import { createHarperItems } from './harper/create-harper-items';
-import { createHarperDictionary, createHarperLinter } from './harper/harper-linter';
-import { loadHarperRuleGroups } from './harper/harper-rules';
 import { maskLiterals } from './literal-spans';
 import type { DraftContext } from './rules/find-rule-items';
 import { findSentenceItems } from './rules/find-sentence-items';
@@ -14,22 +11,17 @@ import { loadRuleDefinitions } from './rules/rule-definitions';
 import { createRuleIndex } from './rules/rule-index';
 import { selectDisjointItems } from './select-items';
 import { findSpellingItems } from './spelling/find-spelling-items';
+import { createHarperDictionary } from './spelling/harper-dictionary';
 
 /** Returns the candidate items of one normalized line, in priority order. They may overlap. */
 export type ParagraphChecker = (text: string, context: DraftContext) => Promise<CheckerItem[]>;
 
 export async function createParagraphChecker(): Promise<ParagraphChecker> {
   const ruleIndex = createRuleIndex(loadRuleDefinitions());
-  const harperGroups = loadHarperRuleGroups();
-  const lintWithHarper = await createHarperLinter(harperGroups.flatMap(({ rules }) => rules));
   const isHarperWord = await createHarperDictionary();
 
   async function findSurfaceItems(paragraph: string): Promise<CheckerItem[]> {
-    const lints = await lintWithHarper(paragraph);
-    const wordItems = selectDisjointItems([
-      ...createHarperItems(paragraph, lints, harperGroups),
-      ...(await findSpellingItems(paragraph, isHarperWord)),
-    ]);
+    const wordItems = await findSpellingItems(paragraph, isHarperWord);
     const typographyItems = findAfterCorrections(paragraph, wordItems, findTypographyItems);
     const itemsAtWords = typographyItems.map((item) => keepWordExplanation(item, wordItems));
     return selectDisjointItems([...itemsAtWords, ...wordItems]);

@@ -45,14 +45,15 @@ export function splitParagraphs(text: string): string[] {
 }
 
 /** Returns Infinity for a text that is not hard-wrapped. A line without spaces may be a URL. */
-function getWrapWidth(lines: string[]): number {
+export function getWrapWidth(lines: string[]): number {
   const width = lines
     .filter((line) => line.includes(' '))
     .reduce((maxLength, line) => Math.max(maxLength, line.length), 0);
   return width >= MIN_WRAP_WIDTH && width <= MAX_WRAP_WIDTH ? width : Infinity;
 }
 
-function isContinuation(previousLine: string, line: string, wrapWidth: number): boolean {
+/** True if `line` continues the paragraph of `previousLine`. Both must be trimmed. */
+export function isContinuation(previousLine: string, line: string, wrapWidth: number): boolean {
   if (previousLine === '' || line === '' || LIST_MARKER.test(line)) return false;
   if (/^\p{Ll}/u.test(line) && !hasFinalPunctuation(previousLine)) return true;
   const [firstWord = ''] = line.split(' ', 1);

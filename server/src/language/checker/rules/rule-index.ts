@@ -2,12 +2,15 @@ import { getZipfFrequency } from '../../text/word-frequency';
 import type { Word } from '../words/analyze-sentence';
 import type { RuleDefinition } from './rule-definitions';
 import { parseTokenPattern, type TokenPattern } from './token-pattern';
+import type { WordCondition } from './word-condition';
 
 /** One pattern of a rule, with its suggestion and the rule's compiled conditions. */
 export interface CompiledRule {
   definition: RuleDefinition;
   priority: number;
   pattern: TokenPattern;
+  /** Each must hold for some word of a sentence, or `pattern` cannot match it. */
+  requiredConditions: WordCondition[];
   suggestion: string | undefined;
   unless: TokenPattern[];
   ifSentenceHas: TokenPattern[];
@@ -23,7 +26,7 @@ export function createRuleIndex(definitions: RuleDefinition[]): RuleIndex {
   const rulesByAnchor = new Map<string, CompiledRule[]>();
   for (const [priority, compiledRule] of definitions.flatMap(compileRule).entries()) {
     const rule = { ...compiledRule, priority };
-    const anchors = chooseAnchors(rule.pattern);
+    const anchors = chooseAnchors(rule.requiredConditions);
     if (!anchors) unanchoredRules.push(rule);
     for (const anchor of anchors ?? []) {
       rulesByAnchor.set(anchor, [...(rulesByAnchor.get(anchor) ?? []), rule]);
@@ -33,8 +36,20 @@ export function createRuleIndex(definitions: RuleDefinition[]): RuleIndex {
   return (words) => {
     const spellings = new Set(words.flatMap(({ normal, lowercase }) => [normal, lowercase]));
     const anchoredRules = [...spellings].flatMap((spelling) => rulesByAnchor.get(spelling) ?? []);
-    const rules = [...unanchoredRules, ...new Set(anchoredRules)];
-    return rules.sort((first, second) => first.priority - second.priority);
+    const isMet = createConditionTest(words);
+    return [...unanchoredRules, ...new Set(anchoredRules)]
+      .filter(({ requiredConditions }) => requiredConditions.every(isMet))
+      .sort((first, second) => first.priority - second.priority);
+  };
+}
+
+/** Returns whether some word meets a condition. Rules share conditions, so results are cached. */
+function createConditionTest(words: Word[]): (condition: WordCondition) => boolean {
+  const results = new Map<WordCondition, boolean>();
+  return (condition) => {
+    const result = results.get(condition) ?? words.some(condition.test);
+    results.set(condition, result);
+    return result;
   };
 }
 
@@ -48,20 +63,21 @@ function compileRule(definition: RuleDefinition): Omit<CompiledRule, 'priority'>
     ...definition.match.map((source) => [source, definition.suggestion] as const),
     ...Object.entries(definition.rewrites),
   ];
-  return rewrites.map(([source, suggestion]) => ({
-    definition,
-    pattern: parseTokenPattern(source),
-    suggestion,
-    ...conditions,
-  }));
+  return rewrites.map(([source, suggestion]) => {
+    const pattern = parseTokenPattern(source);
+    const requiredConditions = listRequiredConditions(pattern);
+    return { definition, pattern, requiredConditions, suggestion, ...conditions };
+  });
 }
 
-function chooseAnchors(pattern: TokenPattern): string[] | undefined {
-  const candidates = pattern.flatMap((element) =>
-    element.kind === 'word' && element.minCount > 0 && element.condition.spellings
-      ? [element.condition.spellings]
-      : [],
+function listRequiredConditions(pattern: TokenPattern): WordCondition[] {
+  return pattern.flatMap((element) =>
+    element.kind === 'word' && element.minCount > 0 ? [element.condition] : [],
   );
+}
+
+function chooseAnchors(conditions: WordCondition[]): string[] | undefined {
+  const candidates = conditions.flatMap(({ spellings }) => (spellings ? [spellings] : []));
   return candidates.sort((first, second) => getFrequency(first) - getFrequency(second))[0];
 }
 

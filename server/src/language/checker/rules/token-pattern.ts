@@ -16,7 +16,7 @@ export type PatternElement =
 /** A compiled pattern. docs/checker-rules.md describes the syntax. */
 export type TokenPattern = PatternElement[];
 
-/** Marks the first word that is written with `~`, whose form a suggestion copies. */
+/** Marks the word written with `~` whose form a suggestion copies. */
 export const INFLECTION_MARK = '~';
 
 const MAX_REPETITION_COUNT = 6;
@@ -36,7 +36,7 @@ const sequenceSources = readContentFile(
 /** Compiles `source`. Brackets become the marks `[` and `]`; capture 1 becomes `(1` and `)1`. */
 export function parseTokenPattern(source: string): TokenPattern {
   const parts = source.match(/[[\]()]|[^\s[\]()]+/g) ?? [];
-  const inflectedPartIndex = parts.findIndex((part) => part.includes(INFLECTION_MARK));
+  const inflectedPartIndex = findInflectedPartIndex(parts);
   let captureNumber = 0;
   return parts.flatMap((part, index): TokenPattern => {
     if (part === '(') captureNumber += 1;
@@ -47,6 +47,14 @@ export function parseTokenPattern(source: string): TokenPattern {
       ? [{ kind: 'mark', name: INFLECTION_MARK }, element]
       : [element];
   });
+}
+
+/** Prefers a word inside the highlight, since that is the word that the suggestion replaces. */
+function findInflectedPartIndex(parts: string[]): number {
+  const indexes = parts.flatMap((part, index) => (part.includes(INFLECTION_MARK) ? [index] : []));
+  const isHighlighted = (index: number): boolean =>
+    index > parts.indexOf('[') && index < parts.indexOf(']');
+  return indexes.find(isHighlighted) ?? indexes[0] ?? -1;
 }
 
 function parseElement(source: string): PatternElement {

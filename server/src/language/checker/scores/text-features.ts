@@ -39,6 +39,7 @@ const LEXICAL_WINDOW_WORDS = 30;
 const OPENER_WINDOW_SENTENCES = 6;
 const MAX_PRECISE_ZIPF = 4.7;
 const UNSEEN_WORD_ZIPF = getZipfFrequency('');
+const WORD_CLASSES = Object.entries(SCORE_WORDS.wordClasses);
 // Shorter uppercase words are usually acronyms.
 const UPPERCASE_WORD = /^\p{Lu}{4,}$/u;
 const LOWERCASE_WORD = /^\p{Ll}+$/u;
@@ -113,7 +114,7 @@ function countUnlikelyPairs(body: string): number {
 }
 
 function getWordClass(word: string): string | undefined {
-  return Object.entries(SCORE_WORDS.wordClasses).find(([, members]) => members.has(word))?.[0];
+  return WORD_CLASSES.find(([, members]) => members.has(word))?.[0];
 }
 
 function isContentWord(word: string): boolean {

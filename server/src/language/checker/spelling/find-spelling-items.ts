@@ -2,78 +2,62 @@ import { findWords, type WordSpan } from '@offcuff/domain';
 
 import { isCapitalized, matchLetterCase } from '../../text/letter-case';
 import { splitSentences } from '../../text/split-sentences';
-import { isCorpusWord, isRareWord } from '../../text/word-frequency';
 import type { CheckerItem } from '../checker-item';
-import { type SpellingCandidate, suggestSpelling } from './suggest-spelling';
-import { findListedCorrection, isAcceptedSpelling, isCoinage } from './vocabulary';
-
-/** Returns true if a second dictionary has the lowercase `word`. */
-export type DictionaryLookup = (word: string) => Promise<boolean>;
-
-interface Misspelling {
-  word: WordSpan;
-  candidate: SpellingCandidate;
-}
+import type { DictionaryLookup } from './harper-dictionary';
+import { isCertain, isEvident, mayBeIntended, type Misspelling } from './misspelling';
+import { type SpellingCandidate, type SpellingContext, suggestSpelling } from './suggest-spelling';
+import { findListedCorrection, isAcceptedSpelling } from './vocabulary';
 
 const CHECKED_WORD = /^[A-Za-z][a-z]{2,23}$/;
-/** A word that may be a name or a coinage is corrected only for a slip this small. */
-const MAX_SLIP_DISTANCE = 0.8;
-const MIN_CAPITALIZED_WORD_LENGTH = 7;
 
-/** Returns an item for each word that both our vocabulary and `isKnownWord` reject. */
+/**
+ * Returns an item for each word that both our vocabulary and `isKnownWord` reject. A doubtful
+ * correction is offered only in a paragraph that also has an evident misspelling.
+ */
 export async function findSpellingItems(
   paragraph: string,
   isKnownWord: DictionaryLookup,
 ): Promise<CheckerItem[]> {
-  const items: CheckerItem[] = [];
-  for (const { word, candidate } of findMisspellings(paragraph)) {
-    if (isCertain(word, candidate) || !(await isKnownWord(word.text.toLowerCase()))) {
-      items.push(createItem(word, candidate.text));
-    }
+  const misspellings = findMisspellings(paragraph).filter((word) => !mayBeIntended(word));
+  if (!misspellings.some(isEvident)) return [];
+
+  const unknownWords: (Misspelling & WordSpan)[] = [];
+  for (const word of misspellings) {
+    if (isCertain(word) || !(await isKnownWord(word.text.toLowerCase()))) unknownWords.push(word);
   }
-  return items;
+  return unknownWords.some(isEvident) ? unknownWords.map(createItem) : [];
 }
 
-/** The second dictionary is slow, so a listed misspelling or a slip in a common word skips it. */
-function isCertain({ text }: WordSpan, candidate: SpellingCandidate): boolean {
-  const isSlipInCommonWord = candidate.distance <= MAX_SLIP_DISTANCE && !isRareWord(candidate.text);
-  return candidate.distance === 0 || (isSlipInCommonWord && !isCorpusWord(text));
-}
-
-function findMisspellings(paragraph: string): Misspelling[] {
+function findMisspellings(paragraph: string): (Misspelling & WordSpan)[] {
   const sentenceStarts = new Set(splitSentences(paragraph).map(({ start }) => start));
   const words = findWords(paragraph);
   const paragraphWords = new Set(words.map(({ text }) => text.toLowerCase()));
+  const isName = (word: WordSpan | undefined): boolean =>
+    word !== undefined &&
+    word.text !== 'I' &&
+    isCapitalized(word.text) &&
+    !sentenceStarts.has(word.start);
 
   return words.flatMap((word, index) => {
-    const isName = isCapitalized(word.text) && !sentenceStarts.has(word.start);
-    if (isName || /.\p{Lu}/u.test(word.text)) return [];
-    const lowercase = word.text.toLowerCase();
-    const listedCorrection = findListedCorrection(lowercase);
-    if (listedCorrection) return [{ word, candidate: { text: listedCorrection, distance: 0 } }];
-    if (!CHECKED_WORD.test(word.text) || isAcceptedSpelling(lowercase)) return [];
-
+    if (isName(word) || /.\p{Lu}/u.test(word.text)) return [];
     const previousWord = words[index - 1]?.text.toLowerCase() ?? '';
-    const candidate = suggestSpelling(lowercase, { previousWord, paragraphWords });
-    return candidate && isConvincing(candidate, word, words[index + 1])
-      ? [{ word, candidate }]
-      : [];
+    const candidate = findCorrection(word.text, { previousWord, paragraphWords });
+    if (!candidate) return [];
+    const followsName = isName(words[index - 1]);
+    return [{ ...word, candidate, followsName, precedesName: isName(words[index + 1]) }];
   });
 }
 
-function isConvincing(
-  candidate: SpellingCandidate,
-  { text }: WordSpan,
-  nextWord: WordSpan | undefined,
-): boolean {
-  const isSlip = candidate.distance <= MAX_SLIP_DISTANCE;
-  if (!isCapitalized(text)) return isSlip || !isCoinage(text);
-  const continuesAsProse = nextWord !== undefined && !isCapitalized(nextWord.text);
-  return isSlip && continuesAsProse && text.length >= MIN_CAPITALIZED_WORD_LENGTH;
+function findCorrection(word: string, context: SpellingContext): SpellingCandidate | undefined {
+  const lowercase = word.toLowerCase();
+  const listedCorrection = findListedCorrection(lowercase);
+  if (listedCorrection) return { text: listedCorrection, distance: 0 };
+  const isSuspect = CHECKED_WORD.test(word) && !isAcceptedSpelling(lowercase);
+  return isSuspect ? suggestSpelling(lowercase, context) : undefined;
 }
 
-function createItem({ start, end, text }: WordSpan, correction: string): CheckerItem {
-  const suggestion = matchLetterCase(correction, text);
+function createItem({ start, end, text, candidate }: Misspelling & WordSpan): CheckerItem {
+  const suggestion = matchLetterCase(candidate.text, text);
   return {
     start,
     end,

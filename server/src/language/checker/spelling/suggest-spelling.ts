@@ -99,10 +99,16 @@ function findSimilarWords(word: string): SpellingCandidate[] {
     .filter((candidate) => candidate.distance <= getMaxDistance(word, candidate.text));
 }
 
+/** True if every word of `text` is common. */
+export function isCommonInWriting(text: string): boolean {
+  return text.split(' ').every((word) => estimateWrittenFrequency(word) >= MIN_COMMON_ZIPF);
+}
+
 /** A word that is far from a common word, or not very near a rare one, is taken for jargon. */
 function getMaxDistance(word: string, intendedWord: string): number {
-  const isCommon = estimateWrittenFrequency(intendedWord) >= MIN_COMMON_ZIPF;
-  return isCommon ? word.length * MAX_DISTANCE_PER_LETTER : MAX_RARE_WORD_DISTANCE;
+  return isCommonInWriting(intendedWord)
+    ? word.length * MAX_DISTANCE_PER_LETTER
+    : MAX_RARE_WORD_DISTANCE;
 }
 
 /** The intended word starts with the first or second letter typed, or with one that sounds alike. */

@@ -25,6 +25,7 @@ const PROSE_CORPUS_ZIPF_OFFSET = 3.4;
 const MIN_COMPOUND_PART_LENGTH = 4;
 const PRODUCTIVE_PREFIX =
   /^(?:anti|auto|co|cyber|de|eco|hyper|inter|micro|mis|multi|non|over|post|pre|re|semi|sub|super|un|under)(?=.{5})/;
+const PRODUCTIVE_SUFFIX = /(?<=.{5})(?:ly|ness|less|ish|[eo]rs?|ees?|iz(?:e[sd]?|ing|ation))$/;
 
 export function isDictionaryWord(word: string): boolean {
   return (
@@ -48,6 +49,7 @@ export function estimateWrittenFrequency(word: string): number {
 /** True for British spellings, workplace jargon and words that Harper's dictionary lacks. */
 export function isAcceptedSpelling(word: string): boolean {
   const { acceptedWords } = spellingContent;
+  if (isDictionaryWord(word)) return true;
   const americanWord = americanSpellings.reduce(
     (result, { pattern, american }) => result.replace(pattern, american),
     word,
@@ -55,15 +57,14 @@ export function isAcceptedSpelling(word: string): boolean {
   return (
     acceptedWords.has(word) ||
     acceptedWords.has(americanWord.replace(/s$/, '')) ||
-    isDictionaryWord(word) ||
     isDictionaryWord(americanWord)
   );
 }
 
-/** True for a word built from known parts, such as `deprioritize` or `codepath`. */
+/** True for a word built from known parts, such as `deprioritize`, `elicitor` or `codepath`. */
 export function isCoinage(word: string): boolean {
-  const stem = word.replace(PRODUCTIVE_PREFIX, '');
-  if (stem !== word && isAcceptedSpelling(stem)) return true;
+  const stems = [PRODUCTIVE_PREFIX, PRODUCTIVE_SUFFIX].map((affix) => word.replace(affix, ''));
+  if (stems.some((stem) => stem !== word && isAcceptedSpelling(stem))) return true;
   return Array.from(word).some(
     (_letter, index) => isCompoundPart(word.slice(0, index)) && isCompoundPart(word.slice(index)),
   );

@@ -12,6 +12,7 @@ import {
 export type WordTest = (word: Word) => boolean;
 
 const MIN_DOMINANT_SHARE = 0.75;
+const YEAR = /^(?:19|20)\d\d$/;
 const CONTENT_TAGS = new Set(['NOUN', 'PROPN', 'VERB', 'AUX', 'ADJ', 'ADV']);
 const FINITE_FORMS_OF_BE = new Map<string, VerbForm[]>([
   ['am', []],
@@ -78,6 +79,8 @@ export const WORD_FEATURES: Record<string, WordTest> = {
   contracted: ({ text }) => text.includes("'"),
   vowelSound: ({ text }) => chooseIndefiniteArticle(text) === 'an',
   ordinal: ({ text }) => /^\d+(?:st|nd|rd|th)$/.test(text),
-  year: ({ text }) => /^(?:19|20)\d\d$/.test(text),
+  year: ({ text }) => YEAR.test(text),
+  pastYear: ({ text }) => YEAR.test(text) && Number(text) < new Date().getFullYear(),
+  known: ({ entry }) => entry !== undefined,
   clockTime: ({ lowercase }) => /^\d\d?(?::\d\d|(?:[:.]\d\d)?[ap]m\.?)$/.test(lowercase),
 };

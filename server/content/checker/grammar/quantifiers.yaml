@@ -1,0 +1,46 @@
+- id: a-lot-of
+  patternId: quantifier
+  match: 'a lot|couple [(NOUN&:plural&:mostlyNoun&!@timePlural&!things)]'
+  suggestion: 'of $1'
+  message: Before a noun, say “a lot of” or “a couple of”.
+  example: We have a lot customers.
+  corrected: We have a lot of customers.
+  counterExample: It helps a lot.
+
+- id: each-of
+  patternId: quantifier
+  match: '[every] of the|these|those|us|them|@possessive'
+  suggestion: each
+  message: “Every” goes straight before a noun. Before “of”, use “each”.
+  example: Every of the rooms has a desk.
+  corrected: Each of the rooms has a desk.
+  counterExample: Every room has a desk.
+
+- id: no-before-noun
+  patternId: quantifier
+  match: '^ [none] NOUN&:mostlyNoun AUX'
+  suggestion: no
+  message: Use “no” before a noun. “None” stands alone or goes before “of”.
+  example: None student was late.
+  corrected: No student was late.
+  counterExample: None of them was late.
+
+- id: enough-without-of
+  patternId: quantifier
+  match: 'have~|not [enough of] money|time|people|space|information|experience'
+  suggestion: enough
+  message: “Enough” goes straight before a noun, with no “of”.
+  example: We do not have enough of money.
+  corrected: We do not have enough money.
+  counterExample: We have enough of the money.
+
+- id: almost-for-most
+  patternId: quantifier
+  rewrites:
+    '[almost] people|students|employees|companies|countries|users|customers': most
+    '[almost of] the|@possessive|us|them': most of
+    '[almost of] NOUN': most
+  message: “Almost” means “nearly”. For the larger part of a group, use “most”.
+  example: Almost people agree.
+  corrected: Most people agree.
+  counterExample: Almost all people agree.
