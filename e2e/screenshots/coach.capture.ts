@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, getButton, getField, getText, openTab, signIn, test } from '../fixtures';
+import { checkFaultyEmail } from '../gameSteps';
 import { captureScreen } from './captureScreen';
 
 const DEMO_CREDENTIALS = { email: 'demo@offcuff.test', password: 'offcuff-demo' };
@@ -57,4 +58,30 @@ test('a new learner', async ({ page, learner: _ }) => {
   await captureScreen(page, 'home-offline');
   await openTab(page, 'Profile');
   await captureScreen(page, 'profile-offline');
+});
+
+test('the first draft', async ({ page, learner }) => {
+  await page.clock.setFixedTime(new Date().setHours(14));
+  await checkFaultyEmail(learner.api);
+  await page.reload();
+  await captureScreen(page, 'home-first-draft');
+  await openTab(page, 'Profile');
+  await expect(getText(page, /first draft/)).toBeVisible();
+  await captureScreen(page, 'profile-first-draft');
+});
+
+test('loading and failed calls', async ({ page, learner: _ }) => {
+  await page.route('**/progress', (route) => route.abort());
+  await page.route('**/coach/messages*', (route) => route.abort());
+  await page.route('**/coach', () => undefined);
+
+  await openTab(page, 'Profile');
+  await captureScreen(page, 'profile-failed');
+  await openTab(page, 'Coach');
+  await captureScreen(page, 'coach-unreachable');
+  await getField(page, 'Ask your coach').fill('This is much too long. '.repeat(50));
+  await captureScreen(page, 'coach-too-long');
+  await getField(page, 'Ask your coach').fill('How am I doing?');
+  await getButton(page, 'Send').click();
+  await captureScreen(page, 'coach-thinking');
 });

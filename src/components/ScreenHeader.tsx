@@ -59,6 +59,6 @@ export function TabHeader({ title, children }: HeaderProps): ReactElement {
 
 const styles = StyleSheet.create({
   title: { flex: 1, marginLeft: 2 },
-  tabHeader: { minHeight: MIN_TOUCH_SIZE },
+  tabHeader: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
   tabTitle: { flexGrow: 1 },
 });

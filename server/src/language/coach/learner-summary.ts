@@ -27,7 +27,7 @@ export interface LearnerSummary {
   practiceTotals: Partial<Record<PracticeType, PracticeTotal>>;
   drafts: { wordCount: number; itemCount: number }[];
   conversations: { personaId: string; averageWpm: number | null; fillerCount: number }[];
-  rounds: { game: Game; patternId: string | null; correct: number; playedAt: Date }[];
+  rounds: { game: Game; patternId: string | null; playedAt: Date }[];
   mistakeGroups: MistakeGroup[];
   wordbook: { totalCount: number; knownCount: number; strugglingCount: number; dueCount: number };
   /** A saved term that the learner has never used. It is a goal of their next conversation. */

@@ -22,9 +22,7 @@ function getBestSuggestion(overrides: Partial<LearnerSummary>): Suggestion {
 }
 
 function createRounds(playedAt: string): LearnerSummary['rounds'] {
-  return [
-    { game: 'fixSentence', patternId: 'verbPreposition', correct: 4, playedAt: new Date(playedAt) },
-  ];
+  return [{ game: 'fixSentence', patternId: 'verbPreposition', playedAt: new Date(playedAt) }];
 }
 
 describe('rankSuggestions', () => {
