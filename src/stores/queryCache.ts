@@ -3,8 +3,9 @@ import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import type { CrashReporter, KeyValueStorage, Unsubscribe } from '@/platform/services';
-import { isExpectedFailure } from '@/sync/syncEngine';
 import { getUserKeyPrefix } from '@/sync/userStorage';
+
+import { createErrorRecorder } from './createErrorRecorder';
 
 /** Change it with the shape of any persisted query. The stored cache is then fetched again. */
 const CACHE_FORMAT_VERSION = '1';
@@ -14,11 +15,7 @@ export const PERSISTED_QUERY = { gcTime: Infinity, meta: { isPersisted: true } }
 
 /** A call fails at once when offline, instead of pausing, so that its screen can say so. */
 export function createQueryClient(crashReporter: CrashReporter): QueryClient {
-  function recordUnexpectedError(error: unknown): void {
-    if (!isExpectedFailure(error)) {
-      crashReporter.recordError(error);
-    }
-  }
+  const recordUnexpectedError = createErrorRecorder(crashReporter);
 
   return new QueryClient({
     queryCache: new QueryCache({ onError: recordUnexpectedError }),

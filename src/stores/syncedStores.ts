@@ -2,9 +2,10 @@ import type { ApiClient } from '@/api/client';
 import type { Services } from '@/platform/services';
 import { createRecordStorage } from '@/sync/recordStorage';
 import { createRecordStore, type RecordStore } from '@/sync/recordStore';
-import { createSyncEngine, isExpectedFailure, type SyncEngine } from '@/sync/syncEngine';
+import { createSyncEngine, type SyncEngine } from '@/sync/syncEngine';
 import { getUserKeyPrefix } from '@/sync/userStorage';
 
+import { createErrorRecorder } from './createErrorRecorder';
 import { createDefinitionLookup } from './definitionLookup';
 import { createDraftStore, type DraftStore } from './draftStore';
 import { createFeedbackStore, type FeedbackStore } from './feedbackStore';
@@ -39,12 +40,7 @@ export async function loadSyncedStores(options: SyncedStoresOptions): Promise<Sy
   const records = createRecordStore({ recordStorage, clock, crashReporter });
   const settings = createSettingsStore(records, clock);
   const fillMissingDefinitions = createDefinitionLookup(records, api);
-
-  function reportUnexpectedFailure(error: unknown): void {
-    if (!isExpectedFailure(error)) {
-      crashReporter.recordError(error);
-    }
-  }
+  const reportUnexpectedFailure = createErrorRecorder(crashReporter);
 
   const sync = createSyncEngine({
     ...options,

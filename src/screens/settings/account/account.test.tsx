@@ -12,6 +12,7 @@ async function openSettings() {
   device.services.setNow('2027-03-04T12:00:00Z');
   await seedWord(device, { term: 'push back' });
   await renderApp(device, { name: 'Settings' });
+  await screen.findByText(/^Allowed/);
   return device;
 }
 

@@ -7,6 +7,7 @@ import { pressButton } from '@test/userActions';
 async function openSettings(device?: TestDevice) {
   const openedDevice = device ?? (await createSignedInDevice());
   await renderApp(openedDevice, { name: 'Settings' });
+  await screen.findByText(/system settings|Tap to allow/);
   return openedDevice;
 }
 
