@@ -51,8 +51,9 @@ export function describeEvidence({ category, occurrences }: MistakeGroup): strin
   const quotable = category === 'structure' ? [] : occurrences.filter(isQuotable);
   const quoteCounts = listQuoteCounts(quotable).slice(0, MAX_QUOTE_COUNT);
   const clauses = quoteCounts.map(({ verb, quote, count }, index) => {
-    const isRepeated = quote === quoteCounts[index - 1]?.quote;
-    return `${verb} ${isRepeated ? 'it' : `“${quote}”`} ${formatFrequency(count)}`;
+    const previous = quoteCounts[index - 1];
+    const evidence = `${quote === previous?.quote ? 'it' : `“${quote}”`} ${formatFrequency(count)}`;
+    return verb === previous?.verb ? evidence : `${verb} ${evidence}`;
   });
   return clauses.length > 0
     ? `You ${formatList(clauses)}.`

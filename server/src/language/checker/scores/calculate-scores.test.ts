@@ -66,7 +66,7 @@ describe('calculateScores', () => {
   it('gives the item count as the first reason', () => {
     const { scoreReasons } = calculateScores(GOOD_DRAFTS.request, createItems('tone', 2));
 
-    expect(scoreReasons.tone[0]).toBe('2 tone points highlighted in 45 words.');
+    expect(scoreReasons.tone[0]).toBe('2 tone suggestions in 45 words.');
   });
 
   it('gives the largest loss as the second reason', () => {

@@ -91,8 +91,8 @@ function describeItemCount(
   wordCount: number,
 ): string {
   const quantity = itemCount === 0 ? 'No' : itemCount;
-  const noun = itemCount === 1 ? 'point' : 'points';
-  return `${quantity} ${CATEGORY_NAMES[category]} ${noun} highlighted in ${wordCount} words.`;
+  const noun = itemCount === 1 ? 'suggestion' : 'suggestions';
+  return `${quantity} ${CATEGORY_NAMES[category]} ${noun} in ${wordCount} words.`;
 }
 
 function mapCategories<Value>(

@@ -47,7 +47,7 @@ export const SCORE_FACTORS: ScoreFactor[] = [
   {
     measureSeverity: ({ errorRatio }) => scaleBetween(errorRatio, { from: 0.01, to: 0.08 }),
     weights: { wordChoice: 0.3, tone: 0.25, structure: 0.25 },
-    reason: 'Frequent slips distract the reader from what you mean.',
+    reason: 'Slips in grammar and wording distract the reader from what you mean.',
   },
   {
     measureSeverity: ({ meanSentenceLength, complexGrammarRatio }) =>

@@ -57,6 +57,14 @@ describe('findStructureItems', () => {
     expect(findStructureItems({ ...BARE_EMAIL, type: 'prompt' })).toEqual([]);
   });
 
+  it('highlights the opening words of a sentence that it has advice on', () => {
+    const body = 'I think it works. I think it sells. I think it lasts.';
+
+    const [item] = findStructureItems({ type: 'prompt', body });
+
+    expect(body.slice(item?.start, item?.end)).toBe('I think it');
+  });
+
   it('moves off an occupied word and withdraws the suggestion', () => {
     const [greeting] = findStructureItems(BARE_EMAIL, [{ start: 0, end: 3 }]);
 

@@ -10,9 +10,12 @@ import type { StructureFinding } from './structure-finding';
 
 type Highlight = Pick<CheckerItem, 'start' | 'end' | 'suggestion'>;
 
+/** A single word, such as `I`, is too small to notice or to tap. */
+const OPENING_WORD_COUNT = 3;
+
 /**
- * Returns the structure items of `draft` in text order. Each highlights one word, and overlaps
- * neither another structure item nor any of `occupiedSpans`.
+ * Returns the structure items of `draft` in text order. Each highlights a few words, and
+ * overlaps neither another structure item nor any of `occupiedSpans`.
  */
 export function findStructureItems(
   draft: DraftText,
@@ -54,8 +57,12 @@ function listHighlights({ sentence, insertion }: StructureFinding): Highlight[] 
   }));
   const [firstWord] = wordHighlights;
   const lastWord = wordHighlights.at(-1);
-  if (!insertion || !firstWord || !lastWord) {
-    return wordHighlights;
+  if (!firstWord || !lastWord) {
+    return [];
+  }
+  if (!insertion) {
+    const { end } = wordHighlights[OPENING_WORD_COUNT - 1] ?? lastWord;
+    return [{ ...firstWord, end }, ...wordHighlights];
   }
   if (insertion.position === 'before') {
     const suggestion = insertion.text + sentence.text.slice(0, firstWord.end - sentence.start);
