@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { QueryKey } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useSyncStatus } from './useSyncStatus';
 import { useToday } from './useToday';
@@ -15,10 +15,14 @@ export function useRefreshOnFocus(queryKey: QueryKey): void {
   const isFocused = useIsFocused();
   const hasPendingEdits = useSyncStatus().pendingCount > 0;
   const today = useToday();
+  const hadPendingEditsRef = useRef(hasPendingEdits);
 
   useEffect(() => {
+    // A request that is already in flight may have been answered before the edits arrived.
+    const cancelRefetch = hadPendingEditsRef.current && !hasPendingEdits;
+    hadPendingEditsRef.current = hasPendingEdits;
     if (isFocused) {
-      void queryClient.refetchQueries({ queryKey, stale: true }, { cancelRefetch: false });
+      void queryClient.refetchQueries({ queryKey, stale: true }, { cancelRefetch });
     }
   }, [queryClient, queryKey, isFocused, hasPendingEdits, today]);
 }

@@ -7,11 +7,13 @@ import { HomeHeader } from './HomeHeader';
 import { PracticeTiles } from './PracticeTiles';
 import { SuggestionCard } from './SuggestionCard';
 import { useDashboard } from './useDashboard';
+import { useOfflineContent } from './useOfflineContent';
 import { WeekStrip } from './WeekStrip';
 import { WordbookRow } from './WordbookRow';
 
 export function HomeScreen(): ReactElement {
   const { dashboard, suggestion } = useDashboard();
+  useOfflineContent(dashboard);
 
   return (
     <ScrollScreen header={<HomeHeader />}>

@@ -3,6 +3,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { Dashboard } from '@/api/coach';
 import { createDashboard, MISTAKE_TARGET, REVIEW_SUGGESTION } from '@test/coachFixtures';
 import { createProfile } from '@test/fixtures';
+import { createAnnotatedArticle } from '@test/readingFixtures';
 import { createSignedInDevice, renderApp, type TestDevice } from '@test/renderApp';
 import { seedDraft, seedWord } from '@test/seedRecords';
 import { pressButton } from '@test/userActions';
@@ -53,6 +54,18 @@ describe('the Coach card', () => {
     expect(await screen.findByText('Review 8 words')).toBeVisible();
   });
 
+  it('suggests writing while offline, in place of a game', async () => {
+    const device = await createReturningDevice({
+      suggestion: { ...REVIEW_SUGGESTION, headline: 'Prepositions', target: MISTAKE_TARGET },
+    });
+    await renderApp(device);
+    await screen.findByText('Prepositions');
+
+    act(() => device.services.setOnline(false));
+
+    expect(await screen.findByText('Keep your English moving')).toBeVisible();
+  });
+
   it('is fetched again when Home regains focus', async () => {
     const device = await createReturningDevice();
     await renderApp(device);
@@ -90,6 +103,19 @@ describe('Home', () => {
     expect(await screen.findByRole('button', { name: /^Speak, Last pace 138/ })).toBeVisible();
     expect(screen.getByRole('button', { name: 'Write, 1 draft in progress' })).toBeVisible();
     expect(screen.getByRole('button', { name: 'Read, 2 new articles' })).toBeVisible();
+  });
+
+  it('downloads the new articles that it announces', async () => {
+    const article = createAnnotatedArticle({ title: 'Bees' });
+    const device = await createReturningDevice({ newestArticleIds: [article.id] });
+    device.backend.setHandler('GET', '/articles/{id}', () => article);
+    await renderApp(device);
+    await screen.findByRole('button', { name: 'Read, 1 new article' });
+    act(() => device.services.setOnline(false));
+
+    await pressButton(/^Read,/);
+
+    expect(await screen.findByRole('button', { name: /^Bees.*Saved offline/ })).toBeVisible();
   });
 
   it('shows no streak after a missed day', async () => {

@@ -34,5 +34,5 @@ export function describeReading(
 export function describeGames(dashboard: Dashboard | undefined): string {
   return dashboard?.mistakeItemCount
     ? `${dashboard.mistakeItemCount} from your work`
-    : 'Five quick items';
+    : 'Five quick questions';
 }

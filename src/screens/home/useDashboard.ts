@@ -8,13 +8,17 @@ import {
   fetchDashboard,
 } from '@/api/coach';
 import { useAccountQuery } from '@/hooks/useAccount';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
 import { useUserScope } from '@/hooks/useUserScope';
 import { PERSISTED_QUERY } from '@/stores/queryCache';
+import type { PracticeType } from '@offcuff/domain';
 
 export type HomeSuggestion = Pick<CoachSuggestion, 'headline' | 'reason' | 'minutes' | 'target'>;
 
-/** Shown until a card has been stored. Writing is the one practice that always works offline. */
+const ONLINE_PRACTICE_TYPES: PracticeType[] = ['speaking', 'game'];
+
+/** Shown when no stored card can be followed. Writing always works offline. */
 const FALLBACK_SUGGESTION: HomeSuggestion = {
   headline: 'Keep your English moving',
   reason: 'Write a short email. What you write shows your coach what to work on next.',
@@ -25,6 +29,7 @@ const FALLBACK_SUGGESTION: HomeSuggestion = {
 /** `suggestion` is undefined only while a returning learner's first card is loading. */
 export function useDashboard(): { dashboard?: Dashboard; suggestion?: HomeSuggestion } {
   const { api } = useUserScope();
+  const isOnline = useIsOnline();
   const isNewLearner = !useAccountQuery().data?.profile?.lastActiveDate;
   const { data: dashboard, isFetched } = useQuery({
     ...PERSISTED_QUERY,
@@ -35,7 +40,9 @@ export function useDashboard(): { dashboard?: Dashboard; suggestion?: HomeSugges
   useRefreshOnFocus(ACCOUNT_QUERY_KEY);
 
   if (dashboard) {
-    return { dashboard, suggestion: dashboard.suggestion };
+    const { suggestion } = dashboard;
+    const isAvailable = isOnline || !ONLINE_PRACTICE_TYPES.includes(suggestion.target.practiceType);
+    return { dashboard, suggestion: isAvailable ? suggestion : FALLBACK_SUGGESTION };
   }
   if (isNewLearner) {
     return { suggestion: { ...FALLBACK_SUGGESTION, headline: 'Start your first practice' } };

@@ -10,11 +10,11 @@ import {
   type TextSource,
 } from '@/api/reading';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useOfflineDownloads } from '@/hooks/useOfflineDownloads';
 import { useSettings } from '@/hooks/useSettings';
 import { useUserScope } from '@/hooks/useUserScope';
 
 import { listOfflineArticles } from './listOfflineArticles';
-import { useOfflineDownloads } from './useOfflineDownloads';
 
 const OFFLINE_ERROR = new ConnectionError('the device is offline');
 
@@ -42,7 +42,7 @@ export function useLibrary(source: TextSource | undefined): Library {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
   });
-  useOfflineDownloads(query.data?.pages[0]?.articles);
+  useOfflineDownloads(query.data?.pages[0]?.articles.map(({ id }) => id));
 
   const cachedArticles = useStore(articleCache.index).entries.map(({ summary }) => summary);
   const listError = query.isFetchNextPageError ? null : query.error;
