@@ -4,7 +4,7 @@ import { captureScreen } from './captureScreen';
 
 test('shop and unlocking', async ({ page, learner: _ }) => {
   await openShop(page);
-  await expect(getText(page, 'People to talk to')).toBeVisible();
+  await expect(getText(page, /^Speaking partners$/)).toBeVisible();
   await captureScreen(page, 'shop-catalog');
 
   await getButton(page, 'Unlock: Prof. Arun Nair').click();

@@ -11,8 +11,8 @@ import { AppText } from './AppText';
 import { PressableSurface } from './PressableSurface';
 
 const VISIBLE_MILLISECONDS = { plain: 3000, withAction: 7000 };
-/** Clears the header's buttons. The bottom of a screen holds its primary action. */
-const TOP_OFFSET = 62;
+/** A toast takes the place of the header's title, where it hides no content and no Back button. */
+const SIDE_INSET = SPACING.screen + MIN_TOUCH_SIZE + SPACING.small;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
@@ -37,7 +37,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
 function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss(): void }): ReactElement {
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + TOP_OFFSET;
+  const top = useSafeAreaInsets().top + SPACING.sibling;
   const { message, action } = toast;
 
   return (
@@ -45,7 +45,12 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss(): void }): R
       entering={FadeInUp.duration(DURATIONS.reveal)}
       style={[styles.toast, { top, pointerEvents: action ? 'auto' : 'none' }]}
     >
-      <AppText color="onPrimary" style={styles.message}>
+      <AppText
+        variant="label"
+        color="onPrimary"
+        align={action ? undefined : 'center'}
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action && (
@@ -57,7 +62,7 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss(): void }): R
             action.onPress();
           }}
         >
-          <AppText variant="button" color="onPrimary">
+          <AppText variant="label" color="onPrimary" style={styles.actionLabel}>
             {action.label}
           </AppText>
         </PressableSurface>
@@ -69,20 +74,20 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss(): void }): R
 const useStyles = createStylesHook(({ colors }) => ({
   toast: {
     position: 'absolute',
-    left: SPACING.screen,
-    right: SPACING.screen,
+    left: SIDE_INSET,
+    right: SIDE_INSET,
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADII.button,
-    borderWidth: 1,
-    borderColor: colors.featuredTrack,
     backgroundColor: colors.primary,
     boxShadow: SHADOWS.primary,
   },
-  message: { flex: 1, paddingHorizontal: SPACING.screen, paddingVertical: 13 },
+  message: { flex: 1, paddingHorizontal: SPACING.section, paddingVertical: SPACING.tight },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.screen,
+    paddingHorizontal: SPACING.section,
   },
+  actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -12,7 +12,7 @@ import { ShopItemCard, ShopItemPicture } from './ShopItemCard';
 
 const SKELETON_HEIGHTS = [112, 112, 112];
 const SECTIONS = [
-  { itemType: 'persona', title: 'People to talk to' },
+  { itemType: 'persona', title: 'Speaking partners' },
   { itemType: 'gamePack', title: 'Game packs' },
 ] as const;
 

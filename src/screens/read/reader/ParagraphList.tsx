@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-lis
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ArticleParagraph } from '@/api/reading';
+import type { Article, ArticleParagraph } from '@/api/reading';
 import { LIST_CONTENT_STYLE } from '@/components/Screen';
 import { useServices } from '@/hooks/useServices';
 import { useUserScope } from '@/hooks/useUserScope';
@@ -10,7 +10,7 @@ import { findPosition } from '@/stores/readingStore';
 import { SPACING } from '@/theme/tokens';
 
 import { ArticleHeading } from './ArticleHeading';
-import type { ArticleIndex } from './articleIndex';
+import { type ArticleIndex, getSpanText } from './articleIndex';
 import { FinishCard } from './FinishCard';
 import { ParagraphRow } from './ParagraphRow';
 import type { Selection } from './selection';
@@ -84,23 +84,35 @@ export function ParagraphList({
         ref={listRef}
         data={article.paragraphs}
         initialScrollIndex={initialIndex}
-        renderItem={({ item }) => (
-          <ParagraphRow
-            index={index}
-            paragraph={item}
-            selection={
-              selection && item.sentences.includes(selection.sentence) ? selection : undefined
-            }
-            simplifications={simplifications}
-            onSelect={selectText}
-          />
-        )}
+        renderItem={({ item }) =>
+          isTitleParagraph(article, item) ? null : (
+            <ParagraphRow
+              index={index}
+              paragraph={item}
+              selection={
+                selection && item.sentences.includes(selection.sentence) ? selection : undefined
+              }
+              simplifications={simplifications}
+              onSelect={selectText}
+            />
+          )
+        }
         ListHeaderComponent={<ArticleHeading article={article} />}
         ListFooterComponent={<FinishCard article={article} />}
         onViewableItemsChanged={savePosition}
         contentContainerStyle={styles.content}
       />
     </View>
+  );
+}
+
+/** A text that was pasted with no title takes its first line as one, which the heading shows. */
+function isTitleParagraph(article: Article, paragraph: ArticleParagraph): boolean {
+  const [firstParagraph, secondParagraph] = article.paragraphs;
+  return (
+    paragraph === firstParagraph &&
+    secondParagraph !== undefined &&
+    paragraph.sentences.map((span) => getSpanText(article, span)).join(' ') === article.title
   );
 }
 

@@ -53,10 +53,7 @@ export function ConversationHistoryScreen({
               title="No conversations yet"
               message="Each one is kept here, with its transcript and tips."
             >
-              <Button
-                label="Choose someone to talk to"
-                onPress={() => navigation.popTo('Personas')}
-              />
+              <Button label="Start a conversation" onPress={() => navigation.popTo('Personas')} />
             </EmptyState>
           )}
         </QueryContent>

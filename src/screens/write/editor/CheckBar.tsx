@@ -56,14 +56,14 @@ function describeWordCount(wordCount: number): { count: string; advice: string }
   if (wordCount < minWordCount) {
     return {
       count: `${count}/${minWordCount}`,
-      advice: `${minWordCount - wordCount} more to check`,
+      advice: `${minWordCount - wordCount} to go`,
     };
   }
   if (wordCount > maxWordCount) {
-    const advice = `cut ${formatNumber(wordCount - maxWordCount)} to check`;
+    const advice = `cut ${formatNumber(wordCount - maxWordCount)}`;
     return { count: `${count}/${formatNumber(maxWordCount)}`, advice };
   }
-  return { count, advice: 'ready to check' };
+  return { count, advice: 'ready' };
 }
 
 const styles = StyleSheet.create({

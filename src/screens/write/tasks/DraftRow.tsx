@@ -21,7 +21,7 @@ import { DRAFT_TYPE_LABELS, formatDraftTitle } from '../labels';
 const STATUS_BADGES: Record<DraftStatus, { label: string; tint: TintName }> = {
   draft: { label: 'Draft', tint: 'blue' },
   checking: { label: 'Checking', tint: 'gold' },
-  reviewed: { label: 'Reviewed', tint: 'green' },
+  reviewed: { label: 'Checked', tint: 'green' },
   failed: { label: 'Check failed', tint: 'red' },
 };
 
