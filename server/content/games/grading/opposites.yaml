@@ -44,3 +44,19 @@
 - overestimate / underestimate
 - advantage / disadvantage
 - profit / loss
+- attend, join / skip, miss
+- take over, assume / relinquish, hand over, give up
+- hire, recruit / fire, dismiss, lay off
+- lend / borrow
+- allow, permit / forbid, ban, prevent
+- extend, prolong / shorten, cut
+- postpone, delay / advance, bring forward
+- encourage / discourage
+- praise / criticize, blame
+- improve / worsen, deteriorate
+- above, over, exceed / below, under
+- temporary / permanent
+- optional / mandatory, compulsory
+- public / private, confidential
+- likely / unlikely
+- safe / dangerous, risky

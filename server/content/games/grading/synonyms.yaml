@@ -7,7 +7,7 @@
 - ask, request, enquire, inquire, question, check, query
 - explain, ask, why, clarify, describe, walk through, go over, tell, information, detail, info
 - call, phone, telephone, ring, buzz
-- contact, ping, message, email, text, reach, touch, get back, shout, respond, reply, follow up, update
+- contact, drop, line, ping, message, email, text, reach, touch, get back, shout, respond, reply, follow up, update
 - answer, reply, respond, response, hear, get back, thought, feedback
 - send, give, email, forward, share, attach, provide, transfer, enclose, pass on, supply
 - suggest, propose, recommend, advise, urge, should, idea, suggestion, proposal
@@ -214,3 +214,9 @@
 - occasionally, sometimes, time
 - eventually, ultimately, point, soon, inevitably
 - currently, now, moment, present, presently
+- daily, day, everyday
+- weekly, week
+- monthly, month
+- yearly, annual, annually, year
+- raise, voice, express, mention, flag, bring up, point out
+- provide, present, offer, supply, show

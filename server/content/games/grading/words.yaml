@@ -9,7 +9,7 @@ framing: >-
   guy, happen, happy, have, hello, hey, hi, honestly, hope, indeed, inform, just, kind, kindly,
   know, let, like, little, look, lot, make, mate, matter, may, maybe, mind, more, much, must, need,
   note, now, oh, ok, okay, one, others, people, perhaps, person, personally, please, possible, possibly, pretty, probably,
-  put, quick, quickly, quite, rather, really, regard, regret, regrettably, right, sadly, seem,
+  put, quick, quickly, quite, rather, really, regard, regret, regrettably, right, sadly, seem, several,
   shall, simply, sincerely, slightly, so, someone, something, somewhat, sorry, sound, still, stuff,
   super, sure, take, thank, thanks, then, there, thing, think, too, totally, truly, unable,
   unfortunately, very, wanna, want, way, well, whether, whole, wish, wonder, write, yeah, yes, yet
@@ -17,7 +17,8 @@ framing: >-
 negations: >-
   not, no, never, nobody, none, nothing, neither, nope, dunno, without, unable, unlikely, impossible,
   unclear, unsure, unknown, unavailable, unpaid, unconvinced, unhappy, dissatisfied, incorrect,
-  inaccurate, fail, lack, doubt, decline, refuse, disagree, avoid
+  unfair, unacceptable, unnecessary, unrealistic, unreasonable, unsuitable, unsuccessful, uncertain,
+  inconvenient, insufficient, inadequate, irrelevant, inaccurate, fail, lack, doubt, decline, refuse, disagree, avoid
 
 # Words that a negation can replace: `is broken`, `is not working`.
 implicitNegations: >-
@@ -26,7 +27,8 @@ implicitNegations: >-
 
 # Polite formulas and fillers, which are left out of the comparison. Matched as written.
 formulas: >-
-  accept my apologies, accept my sincere apologies, accept our apologies, at the moment, at your
+  a number of, as far as i am concerned, as i see it, from my perspective, from my point of view,
+  if you ask me, in my opinion, in my view, to my mind, accept my apologies, accept my sincere apologies, accept our apologies, at the moment, at your
   convenience, at your earliest convenience, bring to your attention, by mistake, heads up,
   no later than, these days, to be honest, why do not we, why do not you, why not
 

@@ -26,6 +26,19 @@ const CASUAL_TASK: RewriteTask = {
 };
 
 describe('a fix', () => {
+  it('is refused when it changes only small words around the fault', async () => {
+    const task = {
+      prompt: 'She holds the diploma of a baker.',
+      faults: ['the diploma of a baker'],
+      acceptedAnswers: ['She holds a baking qualification.'],
+      targetTone: null,
+    };
+
+    const { reason } = await gradeRewrite({ task, answer: 'She holds a diploma of a baker.' });
+
+    expect(reason).toBe('“diploma” still needs to change.');
+  });
+
   it.each([
     ['case, spacing and punctuation', '  WE CAN’T discuss   the new budget on friday'],
     ['a contraction', 'We cannot discuss the new budget on Friday.'],

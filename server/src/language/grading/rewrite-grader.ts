@@ -4,7 +4,7 @@ import { isMeaningKept } from './compare-meaning';
 import { hasSlip } from './find-slip';
 import { GRADING_WORDS } from './grading-words';
 import { matchAnswer } from './match-answer';
-import { containsWords } from './normalize-answer';
+import { containsWords, normalizeAnswer } from './normalize-answer';
 import { parseSentence } from './parse-sentence';
 import { CORRECT_VERDICT, createRefusal, type RewriteTask, type Verdict } from './rewrite-task';
 import { Thesaurus } from './thesaurus';
@@ -49,12 +49,29 @@ function describeRemainingFault(task: RewriteTask, answer: string): string | nul
     !acceptedAnswers.some((acceptedAnswer) => containsWords(acceptedAnswer, words));
 
   if (!targetTone) {
-    const fault = faults.find(isUnacceptable);
+    const fault = faults.find(isUnacceptable) ?? findUntouchedWord(task, answer);
     return fault ? `“${fault}” still needs to change.` : null;
   }
   const wrongTone = OPPOSITE_TONES[targetTone];
   const marker = [...faults, ...GRADING_WORDS[wrongTone]].find(isUnacceptable);
   return marker ? `“${marker}” sounds too ${wrongTone} here.` : null;
+}
+
+/** Returns a word that every accepted answer removes, if `answer` keeps it and adds no new word. */
+function findUntouchedWord(
+  { prompt, acceptedAnswers }: RewriteTask,
+  answer: string,
+): string | undefined {
+  const acceptedText = acceptedAnswers.join(' ');
+  const listWordsNotIn = (text: string, otherText: string): string[] =>
+    normalizeAnswer(text)
+      .split(' ')
+      .filter((word) => !GRADING_WORDS.grammar.has(word) && !containsWords(otherText, word));
+  const isInAnswer = (word: string): boolean => containsWords(answer, word);
+
+  const removedWords = listWordsNotIn(prompt, acceptedText);
+  const addsNothing = listWordsNotIn(answer, prompt).length === 0;
+  return addsNothing && removedWords.every(isInAnswer) ? removedWords[0] : undefined;
 }
 
 /** A rule that also fires on an accepted answer is not held against the learner. */
