@@ -2,7 +2,6 @@ import 'react-native-get-random-values';
 
 import { createCrashlyticsReporter } from '@/platform/crashlyticsReporter';
 import { createDeviceServices } from '@/platform/deviceServices';
-import { deleteSharedFiles } from '@/platform/fileSharing';
 import { registerApp } from '@/registerApp';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -11,4 +10,4 @@ if (!apiUrl) {
 }
 
 registerApp({ ...createDeviceServices(), apiUrl, crashReporter: createCrashlyticsReporter() });
-deleteSharedFiles();
+

@@ -9,4 +9,5 @@ export const browserFileSharing: FileSharing = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+  deleteSharedFiles: () => undefined,
 };

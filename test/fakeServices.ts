@@ -52,7 +52,7 @@ export function createFakeServices(backend: FakeBackend): FakeServices {
       copyText: jest.fn(async () => undefined),
       shareText: jest.fn(async () => undefined),
     },
-    fileSharing: { shareFile: jest.fn(async () => undefined) },
+    fileSharing: { shareFile: jest.fn(async () => undefined), deleteSharedFiles: jest.fn() },
     nativeAppearance: { setAppearance: jest.fn() },
     setOnline: isOnlineStore.setState,
     setAppActive: isActiveStore.setState,

@@ -1,6 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
+import { OPEN_KEYBOARD, useFakeKeyboardState } from './fakeKeyboard';
+
 /** Waits for the button and presses it. */
 export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name }));
@@ -14,4 +16,8 @@ export async function fillField(label: string, text: string): Promise<void> {
 /** Presses Android's back button. It has no effect under the iOS preset. */
 export async function pressAndroidBackButton(): Promise<void> {
   await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+export async function openKeyboard(): Promise<void> {
+  await act(async () => useFakeKeyboardState.setState(OPEN_KEYBOARD));
 }

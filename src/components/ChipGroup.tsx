@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createStylesHook } from '@/theme/theme';
@@ -38,9 +38,14 @@ export function ChipGroup<Value>({
     </View>
   );
 
-  return isWrapping ? (
-    chips
-  ) : (
+  return isWrapping ? chips : <ChipScrollView>{chips}</ChipScrollView>;
+}
+
+/** Scrolls a row of chips to the screen's edges. */
+export function ChipScrollView({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+
+  return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
@@ -48,7 +53,7 @@ export function ChipGroup<Value>({
       style={styles.scrollView}
       contentContainerStyle={styles.scrollContent}
     >
-      {chips}
+      {children}
     </ScrollView>
   );
 }

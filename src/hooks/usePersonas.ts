@@ -16,3 +16,7 @@ export function usePersonasQuery(): UseQueryResult<Persona[]> {
     staleTime: STALE_MILLISECONDS,
   });
 }
+
+export function usePersona(personaId: string | undefined): Persona | undefined {
+  return usePersonasQuery().data?.find(({ id }) => id === personaId);
+}

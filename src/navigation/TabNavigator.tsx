@@ -1,21 +1,23 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { useServices } from '@/hooks/useServices';
 import { CoachScreen } from '@/screens/coach/CoachScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { WordbookScreen } from '@/screens/wordbook/list/WordbookScreen';
-import { useTheme } from '@/theme/theme';
-import { FONTS } from '@/theme/tokens';
 
 import type { TabParamList } from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const TAB_BAR_HEIGHT = 60;
+/** A larger label would not fit the bar's height, or a quarter of a narrow screen. */
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 const TAB_ICONS = {
   Home: 'home',
@@ -25,7 +27,6 @@ const TAB_ICONS = {
 } as const;
 
 export function TabNavigator(): ReactElement {
-  const { colors } = useTheme();
   const { haptics } = useServices();
   const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
 
@@ -35,10 +36,19 @@ export function TabNavigator(): ReactElement {
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarAccessibilityLabel: `${route.name} tab`,
-        tabBarActiveTintColor: colors.text,
-        tabBarInactiveTintColor: colors.textMuted,
+
         tabBarStyle: { height, paddingTop: 3 },
-        tabBarLabelStyle: { fontFamily: FONTS.bold, fontWeight: 'normal', fontSize: 11 },
+        tabBarLabel: ({ focused }) => (
+          <AppText
+            variant="badge"
+            color={focused ? 'text' : 'textMuted'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            style={styles.label}
+          >
+            {route.name}
+          </AppText>
+        ),
         tabBarIcon: ({ focused }) =>
           focused ? (
             <Icon name={TAB_ICONS[route.name]} size={23} />
@@ -54,3 +64,7 @@ export function TabNavigator(): ReactElement {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { fontSize: 11, lineHeight: 15 },
+});

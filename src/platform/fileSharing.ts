@@ -11,21 +11,15 @@ const FILE_TYPES = {
 
 export const fileSharing: FileSharing = {
   async shareFile({ baseName, extension, text }) {
-    try {
-      const file = new File(Paths.cache, DIRECTORY_NAME, `${baseName}.${extension}`);
+    const file = new File(Paths.cache, DIRECTORY_NAME, `${baseName}.${extension}`);
       file.create({ intermediates: true, overwrite: true });
       file.write(text);
       await shareAsync(file.uri, FILE_TYPES[extension]);
-    } finally {
-      deleteSharedFiles();
+    },
+  deleteSharedFiles() {
+    const directory = new Directory(Paths.cache, DIRECTORY_NAME);
+    if (directory.exists) {
+      directory.delete();
     }
   },
 };
-
-/** Also call it at launch, for a file that remains because the app was killed while sharing. */
-export function deleteSharedFiles(): void {
-  const directory = new Directory(Paths.cache, DIRECTORY_NAME);
-  if (directory.exists) {
-    directory.delete();
-  }
-}

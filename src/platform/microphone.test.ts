@@ -1,9 +1,15 @@
 import { render } from '@testing-library/react-native';
 import { setAudioModeAsync, useAudioStream } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { createMicrophone } from './microphone';
 
 jest.mock('expo-audio', () => ({ useAudioStream: jest.fn(), setAudioModeAsync: jest.fn() }));
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
 
 const stream = { start: jest.fn(), stop: jest.fn() };
 
@@ -15,6 +21,7 @@ function mountMicrophone() {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  jest.clearAllMocks();
   [stream.start, stream.stop, useAudioStream, setAudioModeAsync].forEach((mock) =>
     mock.mockReset(),
   );
@@ -57,6 +64,23 @@ describe('createMicrophone', () => {
     expect(stream.stop).not.toHaveBeenCalled();
     await jest.runAllTimersAsync();
     expect(stream.stop).toHaveBeenCalled();
+  });
+
+  it('keeps the screen on while it records', async () => {
+    await mountMicrophone().startCapture(jest.fn());
+
+    expect(activateKeepAwakeAsync).toHaveBeenCalled();
+    expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  });
+
+  it('lets the screen lock after it stops', async () => {
+    const microphone = mountMicrophone();
+    await microphone.startCapture(jest.fn());
+
+    void microphone.stopCapture();
+    await jest.runAllTimersAsync();
+
+    expect(deactivateKeepAwake).toHaveBeenCalled();
   });
 
   it('restores playback after it stops', async () => {

@@ -65,8 +65,12 @@ export interface Sharing {
 }
 
 export interface FileSharing {
-  /** Resolves when the share sheet closes. No copy of the file remains in the app's storage. */
+  /**
+ * Resolves when the share sheet closes. The file stays in the cache, because on Android the
+ * receiving app may read it later.
+ */
   shareFile(file: { baseName: string; extension: 'json' | 'csv'; text: string }): Promise<void>;
+deleteSharedFiles(): void;
 }
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;

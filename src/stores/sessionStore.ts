@@ -59,9 +59,10 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       async restoreSession() {
         try {
           const tokens = await readStoredTokens(services);
-          if (tokens) {
-            await openUserScope(tokens);
-          }
+if (tokens) {
+await openUserScope(tokens);
+}
+services.fileSharing.deleteSharedFiles();
         } catch (error) {
           crashReporter.recordError(error);
         }
@@ -83,6 +84,7 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
         }
         await clearStoredTokens(services);
         set({ userScope: null, endReason: reason });
+services.fileSharing.deleteSharedFiles();
       },
 
       async signOut() {

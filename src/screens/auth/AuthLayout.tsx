@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
+import { ErrorNotice } from '@/components/Notice';
 import { FormScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column } from '@/components/Stack';
@@ -8,13 +9,28 @@ import { Column } from '@/components/Stack';
 interface AuthLayoutProps {
   title: string;
   subtitle: string;
+  /** Shown above `footer`, where the keyboard cannot hide it. */
+  error: Error | null;
   footer: ReactNode;
   children: ReactNode;
 }
 
-export function AuthLayout({ title, subtitle, footer, children }: AuthLayoutProps): ReactElement {
+export function AuthLayout({
+  title,
+  subtitle,
+  error,
+  footer,
+  children,
+}: AuthLayoutProps): ReactElement {
+  const footerWithError = (
+    <>
+      {error && <ErrorNotice error={error} />}
+      {footer}
+    </>
+  );
+
   return (
-    <FormScreen header={<ScreenHeader />} footer={footer}>
+    <FormScreen header={<ScreenHeader />} footer={footerWithError}>
       <Column gap="large">
         <Column gap="tight">
           <AppText role="heading" variant="title">

@@ -1,22 +1,21 @@
 import type { ReactElement } from 'react';
 
-import { ErrorNotice } from '@/components/Notice';
+import type { Credentials } from '@/api/auth';
 
 import { EmailField, PasswordField } from './credentialFields';
-import type { CredentialsForm } from './useCredentialsForm';
+import type { SessionForm } from './useSessionForm';
 
 interface CredentialInputsProps {
-  credentialsForm: CredentialsForm;
+  credentialsForm: SessionForm<Credentials>;
   isNewPassword?: boolean;
 }
 
 export function CredentialInputs({
-  credentialsForm: { form, submitForm, formError },
+  credentialsForm: { form, submitForm },
   isNewPassword,
 }: CredentialInputsProps): ReactElement {
   return (
     <>
-      {formError && <ErrorNotice error={formError} />}
       <EmailField
         control={form.control}
         name="email"

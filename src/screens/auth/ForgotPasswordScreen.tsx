@@ -5,7 +5,6 @@ import { useForm } from 'react-hook-form';
 
 import { requestPasswordReset } from '@/api/auth';
 import { Button } from '@/components/Button';
-import { ErrorNotice } from '@/components/Notice';
 import { useSession } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -32,9 +31,9 @@ export function ForgotPasswordScreen({
     <AuthLayout
       title="Reset your password"
       subtitle="We’ll email you a code, so that you can choose a new one."
+      error={error}
       footer={<Button label="Send code" isLoading={isPending} onPress={submitForm} />}
     >
-      {error && <ErrorNotice error={error} />}
       <EmailField control={control} name="email" enterKeyHint="send" onSubmitEditing={submitForm} />
     </AuthLayout>
   );

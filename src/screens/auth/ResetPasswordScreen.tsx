@@ -1,34 +1,38 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { requestPasswordReset } from '@/api/auth';
-import { formatError } from '@/api/errors';
+import { requestPasswordReset, resetPassword } from '@/api/auth';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
-import { ErrorNotice } from '@/components/Notice';
 import { useSession } from '@/hooks/useSession';
-import { useToast } from '@/hooks/useToast';
+import { useErrorToast, useToast } from '@/hooks/useToast';
 import type { ScreenProps } from '@/navigation/routes';
 import { PASSWORD_RESET_LIMITS } from '@offcuff/domain';
 
 import { AuthLayout } from './AuthLayout';
 import { PasswordField } from './credentialFields';
-import { useResetPasswordForm } from './useResetPasswordForm';
+import { resetPasswordSchema } from './credentialSchemas';
+import { useSessionForm } from './useSessionForm';
 
 const { codeLength, codeLifetimeMinutes, maxMailsPerHour } = PASSWORD_RESET_LIMITS;
 const RESEND_MESSAGE = `Use the newest code. We send up to ${maxMailsPerHour} an hour.`;
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactElement {
   const { email } = route.params;
-  const { form, submitForm, isSubmitting, formError } = useResetPasswordForm(email);
+  const { form, submitForm, isSubmitting, formError } = useSessionForm({
+    schema: resetPasswordSchema,
+    defaultValues: { code: '', password: '' },
+    requestTokens: (api, values) => resetPassword(api, { ...values, email }),
+    fieldsByErrorCode: { invalidResetCode: 'code' },
+  });
 
   return (
     <AuthLayout
       title="Check your inbox"
       subtitle={`If ${email} has an account, a code is on its way. Check your spam folder too.`}
+      error={formError}
       footer={<Button label="Save and sign in" isLoading={isSubmitting} onPress={submitForm} />}
     >
-      {formError && <ErrorNotice error={formError} />}
       <FormTextField
         control={form.control}
         name="code"
@@ -52,10 +56,11 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
 function ResendCodeButton({ email }: { email: string }): ReactElement {
   const { publicApi } = useSession();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { mutate, isPending } = useMutation({
     mutationFn: () => requestPasswordReset(publicApi, email),
     onSuccess: () => showToast({ message: RESEND_MESSAGE }),
-    onError: (error) => showToast({ message: formatError(error) }),
+    onError: showErrorToast,
   });
 
   return <Button label="Send a new code" variant="text" isLoading={isPending} onPress={mutate} />;

@@ -10,17 +10,22 @@ import { SPACING } from '@/theme/tokens';
 import { AuthLayout } from './AuthLayout';
 import { CredentialInputs } from './CredentialInputs';
 import { signInSchema } from './credentialSchemas';
-import { useCredentialsForm } from './useCredentialsForm';
+import { useSessionForm } from './useSessionForm';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
-  const credentialsForm = useCredentialsForm(signInSchema, logIn);
-  const { form, submitForm, isSubmitting } = credentialsForm;
+  const credentialsForm = useSessionForm({
+    schema: signInSchema,
+    defaultValues: { email: '', password: '' },
+    requestTokens: logIn,
+  });
+  const { form, submitForm, isSubmitting, formError } = credentialsForm;
   const canResetPassword = useCapabilities()?.hasMailer;
 
   return (
     <AuthLayout
       title="Welcome back"
       subtitle="Your drafts, words and streak are waiting."
+      error={formError}
       footer={<Button label="Sign in" isLoading={isSubmitting} onPress={submitForm} />}
     >
       <CredentialInputs credentialsForm={credentialsForm} />

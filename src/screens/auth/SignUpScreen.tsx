@@ -7,16 +7,22 @@ import type { ScreenProps } from '@/navigation/routes';
 import { AuthLayout } from './AuthLayout';
 import { CredentialInputs } from './CredentialInputs';
 import { signUpSchema } from './credentialSchemas';
-import { useCredentialsForm } from './useCredentialsForm';
+import { useSessionForm } from './useSessionForm';
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
-  const credentialsForm = useCredentialsForm(signUpSchema, signUp);
-  const { submitForm, isSubmitting } = credentialsForm;
+  const credentialsForm = useSessionForm({
+    schema: signUpSchema,
+    defaultValues: { email: '', password: '' },
+    requestTokens: signUp,
+    fieldsByErrorCode: { emailTaken: 'email' },
+  });
+  const { submitForm, isSubmitting, formError } = credentialsForm;
 
   return (
     <AuthLayout
       title="Create your account"
       subtitle="It’s free, and you can delete it with all your data at any time."
+      error={formError}
       footer={<Button label="Create account" isLoading={isSubmitting} onPress={submitForm} />}
     >
       <CredentialInputs credentialsForm={credentialsForm} isNewPassword />

@@ -50,6 +50,18 @@ describe('sign-up', () => {
     expect(announceMessage).toHaveBeenCalledWith('Use at least 8 characters.');
   });
 
+  it('sends one request when Go is pressed while it is waiting', async () => {
+    const device = createSignedOutDevice();
+    device.backend.setHandler('POST', '/auth/signup', () => new Promise(() => undefined));
+    await renderApp(device);
+    await submitCredentials('Create account', 'ana@example.com', 'long enough');
+    await screen.findByRole('button', { name: 'Create account', busy: true });
+
+    await userEvent.type(screen.getByLabelText('Password'), '', { submitEditing: true });
+
+    expect(device.backend.findRequests('POST', '/auth/signup')).toHaveLength(1);
+  });
+
   it('shows a duplicate email on the form', async () => {
     const device = createSignedOutDevice();
     device.backend.setHandler('POST', '/auth/signup', () =>

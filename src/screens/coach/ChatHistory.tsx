@@ -59,6 +59,7 @@ export function ChatHistory({ pendingText, onAsk }: ChatHistoryProps): ReactElem
         ) : null
       }
       onEndReached={query.hasNextPage && !query.isError ? loadOlderMessages : undefined}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

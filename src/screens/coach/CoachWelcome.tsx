@@ -18,7 +18,11 @@ const STARTER_QUESTIONS = [
 
 export function CoachWelcome({ onAsk }: { onAsk(text: string): void }): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       <PartnerBubble>
         <AppText>
           Hello! I follow what you write, say and save here, so I can tell you what to work on. I

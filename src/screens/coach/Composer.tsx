@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-import { Chip } from '@/components/ChipGroup';
+import { Chip, ChipScrollView } from '@/components/ChipGroup';
 import { IconButton } from '@/components/IconButton';
 import { ErrorNotice, OfflineNotice } from '@/components/Notice';
 import { Column, Row } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { SPACING } from '@/theme/tokens';
 import { formatNumber } from '@/wording/formatCount';
 import { COACH_LIMITS } from '@offcuff/domain';
 
 import { useCoachMessages } from './useCoachMessages';
 import type { ComposerState } from './useComposer';
 
+const SINGLE_LINE_HEIGHT = 48;
+const MAX_INPUT_HEIGHT = 120;
 const QUICK_REPLIES = [
   'How am I doing?',
   'What’s due today?',
@@ -27,6 +28,7 @@ const TOO_LONG_MESSAGE = `Keep your message to ${formatNumber(COACH_LIMITS.maxMe
 export function Composer({ composer }: { composer: ComposerState }): ReactElement {
   const { text, setText, pendingText, error, sendMessage, retryMessage } = composer;
   const isOnline = useIsOnline();
+  const { fontScale } = useWindowDimensions();
   const { data: messages } = useCoachMessages();
   const { length } = text.trim();
   const isTooLong = length > COACH_LIMITS.maxMessageLength;
@@ -50,7 +52,7 @@ export function Composer({ composer }: { composer: ComposerState }): ReactElemen
             value={text}
             onChangeText={setText}
             errorMessage={isTooLong ? TOO_LONG_MESSAGE : undefined}
-            style={length === 0 ? styles.emptyInput : styles.input}
+            style={{ maxHeight: text === '' ? SINGLE_LINE_HEIGHT * fontScale : MAX_INPUT_HEIGHT }}
           />
         </Column>
         <IconButton
@@ -67,23 +69,12 @@ export function Composer({ composer }: { composer: ComposerState }): ReactElemen
 
 function QuickReplies({ onSelect }: { onSelect(text: string): void }): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.chips}
-      contentContainerStyle={styles.chipsContent}
-    >
-      {QUICK_REPLIES.map((text) => (
-        <Chip key={text} label={text} onPress={() => onSelect(text)} />
-      ))}
-    </ScrollView>
+    <ChipScrollView>
+      <Row gap="small">
+        {QUICK_REPLIES.map((text) => (
+          <Chip key={text} label={text} onPress={() => onSelect(text)} />
+        ))}
+      </Row>
+    </ChipScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { maxHeight: 120 },
-  emptyInput: { height: 48 },
-  chips: { flexGrow: 0, marginHorizontal: -SPACING.screen },
-  chipsContent: { gap: SPACING.small, paddingHorizontal: SPACING.screen },
-});

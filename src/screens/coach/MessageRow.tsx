@@ -9,7 +9,7 @@ import { LinkCard } from '@/components/LinkCard';
 import { PersonaPortrait } from '@/components/PersonaPortrait';
 import { Column } from '@/components/Stack';
 import { useOpenPractice } from '@/hooks/useOpenPractice';
-import { usePersonasQuery } from '@/hooks/usePersonas';
+import { usePersona } from '@/hooks/usePersonas';
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
 
 export function MessageRow({
@@ -55,7 +55,7 @@ function SuggestionLink({ suggestion }: { suggestion: CoachSuggestion }): ReactE
 }
 
 function PartnerPortrait({ personaId }: { personaId: string }): ReactElement {
-  const persona = usePersonasQuery().data?.find(({ id }) => id === personaId);
+  const persona = usePersona(personaId);
   return persona ? (
     <PersonaPortrait persona={persona} size={40} />
   ) : (

@@ -12,6 +12,7 @@ import {
   type CoachRequest,
   fetchCoachMessages,
 } from '@/api/coach';
+import { CURSOR_PAGING } from '@/api/cursorPaging';
 import { useUserScope } from '@/hooks/useUserScope';
 
 /** The query's data is the loaded messages, newest first. */
@@ -20,8 +21,7 @@ export function useCoachMessages(): UseInfiniteQueryResult<CoachMessage[]> {
   return useInfiniteQuery({
     queryKey: COACH_MESSAGES_QUERY_KEY,
     queryFn: ({ pageParam }) => fetchCoachMessages(api, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ...CURSOR_PAGING,
     select: ({ pages }) => pages.flatMap(({ messages }) => messages),
   });
 }

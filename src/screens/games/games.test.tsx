@@ -1,11 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
 
 import type { AnswerResult, GameItem, GameMenu } from '@/api/games';
 import type { Game } from '@offcuff/domain';
 import { createErrorResponse } from '@test/fakeBackend';
 import { createSignedInDevice, renderApp } from '@test/renderApp';
-import { fillField, pressButton } from '@test/userActions';
+import { fillField, openKeyboard, pressButton } from '@test/userActions';
 
 const ANSWERS_PATH = '/games/{roundId}/answers';
 const FAULTY_SENTENCE = 'I did a mistake.';
@@ -228,9 +227,7 @@ describe('a rewrite', () => {
   it('keeps the sentence and drops the heading while the keyboard is open', async () => {
     await openRound('toneShift');
 
-    await act(async () =>
-      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }),
-    );
+    await openKeyboard();
 
     expect(screen.getByText(FAULTY_SENTENCE)).toBeOnTheScreen();
     expect(screen.queryByText('Situation one')).not.toBeOnTheScreen();

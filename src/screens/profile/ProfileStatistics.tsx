@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Column } from '@/components/Stack';
+import { Statistic } from '@/components/Statistic';
 import { useCoinBalance } from '@/hooks/useAccount';
 import { useSettings } from '@/hooks/useSettings';
 import { useStreak } from '@/hooks/useStreak';
@@ -23,23 +22,12 @@ export function ProfileStatistics(): ReactElement {
       <View style={styles.separator} />
       <Statistic value={formatNumber(coins)} label={coins === 1 ? 'coin' : 'coins'} />
       <View style={styles.separator} />
-      <Statistic value={settings?.level ?? '–'} label="level" />
+      <Statistic value={settings?.level ?? null} label="level" />
     </Card>
   );
 }
 
-function Statistic({ value, label }: { value: string; label: string }): ReactElement {
-  return (
-    <Column accessible aria-label={`${value} ${label}`} gap="none" isFlexible>
-      <AppText variant="statistic" align="center">
-        {value}
-      </AppText>
-      <AppText variant="caption" color="textSecondary" align="center">
-        {label}
-      </AppText>
-    </Column>
-  );
-}
+
 
 const useStyles = createStylesHook(({ colors }) => ({
   card: {

@@ -9,8 +9,3 @@ export const SOURCE_LABELS: Record<TextSource, string> = {
 };
 
 export const LEVEL_LABELS: Record<Level, string> = { B1: 'B1 · Foundation', B2: 'B2', C1: 'C1' };
-
-/** Joins the labels that are present with a middle dot. */
-export function joinLabels(labels: (string | false | null | undefined)[]): string {
-  return labels.filter(Boolean).join(' · ');
-}

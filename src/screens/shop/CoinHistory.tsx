@@ -2,6 +2,7 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CURSOR_PAGING } from '@/api/cursorPaging';
 import { fetchCoinHistoryPage, SHOP_QUERY_KEY } from '@/api/shop';
 import { GroupedRow } from '@/components/GroupedRow';
 import { PagedList } from '@/components/PagedList';
@@ -21,8 +22,7 @@ export function CoinHistory({ listHeader }: { listHeader: ReactElement }): React
     // A new balance means a new transaction.
     queryKey: [...SHOP_QUERY_KEY, 'history', balance],
     queryFn: ({ pageParam }) => fetchCoinHistoryPage(api, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ...CURSOR_PAGING,
     select: ({ pages }) => pages.flatMap(({ transactions }) => transactions),
     placeholderData: keepPreviousData,
   });

@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,12 +6,11 @@ import { AppText } from '@/components/AppText';
 import type { IconName } from '@/components/Icon';
 import { IconBox } from '@/components/IconBox';
 import { RowContent } from '@/components/RowContent';
-import { useToday } from '@/hooks/useToday';
+import { useRelativeDate } from '@/hooks/useRelativeDate';
 import type { TintName } from '@/theme/colors';
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
 import { SPACING } from '@/theme/tokens';
 import { formatNumber } from '@/wording/formatCount';
-import { formatRelativeDate } from '@/wording/formatRelativeDate';
 import type { CoinReason } from '@offcuff/domain';
 
 const REASONS: Record<CoinReason, { label: string; icon: IconName; tint: TintName }> = {
@@ -27,7 +25,7 @@ const REASONS: Record<CoinReason, { label: string; icon: IconName; tint: TintNam
 export function CoinTxnRow({ transaction }: { transaction: CoinTxn }): ReactElement {
   const { amount, reason, itemTitle, createdAt } = transaction;
   const { label, icon, tint } = REASONS[reason];
-  const date = formatRelativeDate(parseISO(createdAt), parseISO(useToday()));
+  const date = useRelativeDate(createdAt);
   const isEarned = amount > 0;
 
   return (

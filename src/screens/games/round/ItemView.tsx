@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { GameItem } from '@/api/games';
 import { DiscardGuard } from '@/components/DiscardGuard';
@@ -13,7 +14,6 @@ import { OptionList } from './OptionList';
 import { RewriteActions, RewriteField, SubmittedRewrite } from './RewriteInputs';
 import type { GradedAnswer } from './roundState';
 import { useAnswerSubmission } from './useAnswerSubmission';
-import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 
 interface ItemViewProps {
   header: ReactNode;
@@ -35,7 +35,7 @@ export function ItemView(props: ItemViewProps): ReactElement {
   const [text, setText] = useState(initialText);
   const hasNewText = text.trim() !== '' && text.trim() !== initialText;
   const pendingAnswer = submission.isPending ? submission.variables : undefined;
-  const isKeyboardOpen = useIsKeyboardOpen();
+  const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
   const isWriting = !item.options && !gradedAnswer;
 
   function submitAnswer(answer: string): void {

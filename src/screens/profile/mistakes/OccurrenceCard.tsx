@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
@@ -8,10 +7,9 @@ import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
-import { useToday } from '@/hooks/useToday';
+import { useRelativeDate } from '@/hooks/useRelativeDate';
 import type { TintName } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
-import { formatRelativeDate } from '@/wording/formatRelativeDate';
 
 const SOURCE_LABELS = { writing: 'You wrote', speaking: 'You said' };
 
@@ -23,7 +21,7 @@ interface OccurrenceCardProps {
 export function OccurrenceCard({ occurrence, tint }: OccurrenceCardProps): ReactElement {
   const { sourceType, sentence, start, end, suggestion, message, createdAt } = occurrence;
   const { foreground: color, background: backgroundColor } = useTheme().tints[tint];
-  const dateLabel = formatRelativeDate(parseISO(createdAt), parseISO(useToday()));
+  const dateLabel = useRelativeDate(createdAt);
 
   return (
     <Card>

@@ -12,9 +12,10 @@ import { Column, Row } from '@/components/Stack';
 import { useUserScope } from '@/hooks/useUserScope';
 import { findPosition } from '@/stores/readingStore';
 import type { TintName } from '@/theme/colors';
+import { joinLabels } from '@/wording/joinLabels';
 import type { Level } from '@offcuff/domain';
 
-import { joinLabels, LEVEL_LABELS, SOURCE_LABELS } from '../articleLabels';
+import { LEVEL_LABELS, SOURCE_LABELS } from '../articleLabels';
 
 const LEVEL_TINTS: Record<Level, TintName> = { B1: 'green', B2: 'blue', C1: 'plum' };
 

@@ -13,8 +13,9 @@ import { Column } from '@/components/Stack';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useUserScope } from '@/hooks/useUserScope';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
+import { joinLabels } from '@/wording/joinLabels';
 
-import { joinLabels, SOURCE_LABELS } from '../articleLabels';
+import { SOURCE_LABELS } from '../articleLabels';
 
 /** The title and the credit, which some licences require at the top. */
 export function ArticleHeading({ article }: { article: Article }): ReactElement {

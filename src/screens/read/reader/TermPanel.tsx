@@ -11,10 +11,10 @@ import { useSaveWord } from '@/hooks/useSaveWord';
 import { useWordsByTermKey } from '@/hooks/useWords';
 import { WORD_STATUS_TINTS } from '@/theme/semanticTints';
 import { formatCount } from '@/wording/formatCount';
+import { joinLabels } from '@/wording/joinLabels';
 import { WORD_STATUS_LABELS } from '@/wording/labels';
 import { getTermKey } from '@offcuff/domain';
 
-import { joinLabels } from '../articleLabels';
 import { type ArticleIndex, getSpanText, type TapTarget } from './articleIndex';
 import { MissingDefinition } from './MissingDefinition';
 import { PanelHeading } from './PanelHeading';

@@ -7,6 +7,7 @@ import { PartnerBubble, UserBubble } from '@/components/ChatBubble';
 import { LIST_CONTENT_STYLE } from '@/components/Screen';
 import { isAwaitingReply, type PendingTurn } from '@/stores/conversation/conversationState';
 import { SPACING } from '@/theme/tokens';
+import { joinLabels } from '@/wording/joinLabels';
 
 import { TurnBubble } from '../TurnBubble';
 import type { Conversation } from './useConversation';
@@ -52,10 +53,10 @@ export function LiveTranscript({ persona, conversation }: LiveTranscriptProps): 
 }
 
 function PendingBubble({ turn: { status, text, isSample } }: { turn: PendingTurn }): ReactElement {
-  const note = [isSample && 'Sample transcript', status === 'failed' && 'Not sent'].filter(Boolean);
+  const note = joinLabels([isSample && 'Sample transcript', status === 'failed' && 'Not sent']);
   const shownText =
     status === 'recording' ? `${text.replace(/\.$/, '')}…` : text || 'Your recording';
-  return <UserBubble isPending text={shownText} note={note.join(' · ') || undefined} />;
+  return <UserBubble isPending text={shownText} note={note || undefined} />;
 }
 
 const styles = StyleSheet.create({

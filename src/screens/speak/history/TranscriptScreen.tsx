@@ -15,7 +15,7 @@ import { QueryContent } from '@/components/QueryContent';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Row } from '@/components/Stack';
-import { usePersonasQuery } from '@/hooks/usePersonas';
+import { usePersona } from '@/hooks/usePersonas';
 import { useUserScope } from '@/hooks/useUserScope';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -35,7 +35,7 @@ export function TranscriptScreen({ route }: ScreenProps<'Transcript'>): ReactEle
     queryFn: () => fetchConversation(api, conversationId),
   });
   const detail = query.data;
-  const persona = usePersonasQuery().data?.find(({ id }) => id === detail?.personaId);
+  const persona = usePersona(detail?.personaId);
   const playback = usePlayback(persona?.deviceVoice, conversationId);
   const title = detail ? formatConversationTitle(detail.scenario, persona) : 'Transcript';
   const source = { sourceId: conversationId, sourceTitle: title };

@@ -7,7 +7,7 @@ import { CoinBadge } from '@/components/CoinBadge';
 import { Notice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { usePersonasQuery } from '@/hooks/usePersonas';
+import { usePersona } from '@/hooks/usePersonas';
 import type { ScreenProps } from '@/navigation/routes';
 import { COIN_REWARDS, CONVERSATION_LIMITS } from '@offcuff/domain';
 
@@ -25,7 +25,7 @@ export function ConversationSummaryScreen({
 }: ScreenProps<'ConversationSummary'>): ReactElement {
   const { summary } = route.params;
   const { userTurnCount, coinsEarned, topIssues, suggestedPhrases, newMemoryNotes } = summary;
-  const persona = usePersonasQuery().data?.find(({ id }) => id === summary.personaId);
+  const persona = usePersona(summary.personaId);
   const title = formatConversationTitle(summary.scenario, persona);
   const source = { sourceId: summary.conversationId, sourceTitle: title };
 

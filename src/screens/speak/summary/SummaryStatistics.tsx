@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { PersonaPortrait } from '@/components/PersonaPortrait';
 import { Column, Row } from '@/components/Stack';
+import { Statistic } from '@/components/Statistic';
 import { SPACING } from '@/theme/tokens';
 
 interface SummaryStatisticsProps {
@@ -21,7 +22,8 @@ export function SummaryStatistics({
   summary,
 }: SummaryStatisticsProps): ReactElement {
   const { userTurnCount, averageWpm, fillerCount, usedGoalTerms, farewell } = summary;
-  const quotedTerms = usedGoalTerms.map((term) => `“${term}”`).join(' and ');
+  const appearance = { color: 'onFeatured', labelColor: 'onFeaturedSecondary', style: styles.statistic } as const;
+const quotedTerms = usedGoalTerms.map((term) => `“${term}”`).join(' and ');
 
   return (
     <Card variant="featured" style={styles.card}>
@@ -37,34 +39,18 @@ export function SummaryStatistics({
         </Column>
       </Row>
       <Row gap="tight" style={styles.statistics}>
-        <Statistic value={userTurnCount} label={userTurnCount === 1 ? 'turn' : 'turns'} />
-        <Statistic
+        <Statistic {...appearance} value={userTurnCount} label={userTurnCount === 1 ? 'turn' : 'turns'} />
+        <Statistic {...appearance}
           value={averageWpm}
           label={averageWpm === null ? 'no spoken turns' : 'average wpm'}
         />
-        <Statistic value={fillerCount} label={fillerCount === 1 ? 'filler' : 'fillers'} />
+        <Statistic {...appearance} value={fillerCount} label={fillerCount === 1 ? 'filler' : 'fillers'} />
       </Row>
     </Card>
   );
 }
 
-function Statistic({ value, label }: { value: number | null; label: string }): ReactElement {
-  return (
-    <Column
-      accessible
-      aria-label={value === null ? label : `${value} ${label}`}
-      gap="none"
-      style={styles.statistic}
-    >
-      <AppText variant="statistic" color="onFeatured" align="center">
-        {value ?? '–'}
-      </AppText>
-      <AppText variant="caption" color="onFeaturedSecondary" align="center">
-        {label}
-      </AppText>
-    </Column>
-  );
-}
+
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.section },

@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { CURSOR_PAGING } from '@/api/cursorPaging';
 import { fetchPhrasePage } from '@/api/phrases';
 import { ChipGroup } from '@/components/ChipGroup';
 import { EmptyState } from '@/components/EmptyState';
@@ -32,8 +33,7 @@ export function DiscoverScreen(): ReactElement {
   const query = useInfiniteQuery({
     queryKey: ['phrases', goal ?? settings?.goals, level],
     queryFn: ({ pageParam }) => fetchPhrasePage(api, { goal, level, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ...CURSOR_PAGING,
     select: ({ pages }) => pages.flatMap(({ phrases }) => phrases),
     staleTime: Infinity,
   });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
@@ -7,10 +6,9 @@ import { IconBox } from '@/components/IconBox';
 import { LinkCard } from '@/components/LinkCard';
 import { RowContent } from '@/components/RowContent';
 import { useDrafts } from '@/hooks/useDrafts';
-import { useToday } from '@/hooks/useToday';
+import { useRelativeDate } from '@/hooks/useRelativeDate';
 import type { WordEntry } from '@/stores/wordEntry';
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
-import { formatRelativeDate } from '@/wording/formatRelativeDate';
 
 import { describeSource, WORD_SOURCE_LABELS } from '../wordbookWording';
 
@@ -19,7 +17,7 @@ const MANUAL_ICON = { icon: 'add', tint: 'blue' } as const;
 export function SourceCard({ entry }: { entry: WordEntry }): ReactElement {
   const { sourceType, sourceTitle, addedDate } = entry;
   const openSource = useSourceLink(entry);
-  const date = formatRelativeDate(parseISO(addedDate), parseISO(useToday()));
+  const date = useRelativeDate(addedDate);
   const rowProps = {
     title: describeSource(entry),
     subtitle: sourceTitle ? `${WORD_SOURCE_LABELS[sourceType]} · ${date}` : date,

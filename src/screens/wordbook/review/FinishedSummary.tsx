@@ -11,6 +11,7 @@ import { IconBox } from '@/components/IconBox';
 import { ErrorNotice } from '@/components/Notice';
 import { RowContent } from '@/components/RowContent';
 import { Column, Row } from '@/components/Stack';
+import { Statistic } from '@/components/Statistic';
 import { usePendingCoins } from '@/hooks/usePractice';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { formatCount } from '@/wording/formatCount';
@@ -48,14 +49,7 @@ export function FinishedSummary({ answers, reward }: FinishedSummaryProps): Reac
       <Card>
         <Row>
           {ANSWERS.map((answer) => (
-            <Column key={answer} accessible gap="none" isFlexible>
-              <AppText variant="statistic" color={ANSWER_OPTIONS[answer].tint} align="center">
-                {counts[answer]}
-              </AppText>
-              <AppText variant="caption" color="textSecondary" align="center">
-                {ANSWER_OPTIONS[answer].label}
-              </AppText>
-            </Column>
+            <Statistic key={answer} value={counts[answer]} label={ANSWER_OPTIONS[answer].label} color={ANSWER_OPTIONS[answer].tint} />
           ))}
         </Row>
         <Divider />

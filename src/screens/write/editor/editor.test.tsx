@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { createErrorResponse } from '@test/fakeBackend';
 import { createSignedInDevice, renderApp } from '@test/renderApp';
-import { fillField, pressButton } from '@test/userActions';
+import { fillField, openKeyboard, pressButton } from '@test/userActions';
 import { createDraft, createFeedback, DRAFT_BODY } from '@test/writingFixtures';
 
 const PROMPT = {
@@ -29,6 +30,16 @@ async function openScreen(route, arrangeDevice = () => undefined) {
 const openEditor = (params = { type: 'email' }) => openScreen({ name: 'Editor', params });
 const readStorage = ({ services }) => [...services.storage.entries.values()].join();
 const getCheckButton = () => screen.getByRole('button', { name: 'Check' });
+
+it('offers a button that hides the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await openEditor();
+  await openKeyboard();
+
+  await pressButton('Hide keyboard');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
 
 describe('the word counter', () => {
   it.each([
