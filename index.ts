@@ -10,4 +10,3 @@ if (!apiUrl) {
 }
 
 registerApp({ ...createDeviceServices(), apiUrl, crashReporter: createCrashlyticsReporter() });
-

@@ -1,10 +1,13 @@
 import { timeoutManager } from '@tanstack/react-query';
-import { act, cleanupAsync, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
+
+import { CLOSED_KEYBOARD, useFakeKeyboardState } from './fakeKeyboard';
 
 // Native view libraries use the mocks that they ship. Device services are passed in as fakes.
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
-);
+jest.mock('react-native-keyboard-controller', () => ({
+  ...jest.requireActual('react-native-keyboard-controller/jest'),
+  useKeyboardState: jest.requireActual('./fakeKeyboard').useFakeKeyboardState,
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -29,6 +32,8 @@ configure({ asyncUtilTimeout: 10_000 });
 
 // The library's own cleanup first yields to timers, which would update the app outside `act`.
 afterEach(cleanupAsync);
+
+beforeEach(() => useFakeKeyboardState.setState(CLOSED_KEYBOARD));
 
 // The query cache's five-minute eviction timers would keep Jest from exiting.
 timeoutManager.setTimeoutProvider({

@@ -17,9 +17,20 @@ interface StatisticProps {
 }
 
 /** A large figure above its label, read as one element by screen readers. */
-export function Statistic({ value, label, color, labelColor = 'textSecondary', style = styles.equalWidth }: StatisticProps): ReactElement {
+export function Statistic({
+  value,
+  label,
+  color,
+  labelColor = 'textSecondary',
+  style = styles.equalWidth,
+}: StatisticProps): ReactElement {
   return (
-    <Column accessible aria-label={value === null ? label : `${value} ${label}`} gap="none" style={style}>
+    <Column
+      accessible
+      aria-label={value === null ? label : `${value} ${label}`}
+      gap="none"
+      style={style}
+    >
       <AppText variant="statistic" color={color} align="center">
         {value ?? '–'}
       </AppText>

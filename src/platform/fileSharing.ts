@@ -12,10 +12,10 @@ const FILE_TYPES = {
 export const fileSharing: FileSharing = {
   async shareFile({ baseName, extension, text }) {
     const file = new File(Paths.cache, DIRECTORY_NAME, `${baseName}.${extension}`);
-      file.create({ intermediates: true, overwrite: true });
-      file.write(text);
-      await shareAsync(file.uri, FILE_TYPES[extension]);
-    },
+    file.create({ intermediates: true, overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, FILE_TYPES[extension]);
+  },
   deleteSharedFiles() {
     const directory = new Directory(Paths.cache, DIRECTORY_NAME);
     if (directory.exists) {

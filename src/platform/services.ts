@@ -66,11 +66,11 @@ export interface Sharing {
 
 export interface FileSharing {
   /**
- * Resolves when the share sheet closes. The file stays in the cache, because on Android the
- * receiving app may read it later.
- */
+   * Resolves when the share sheet closes. The file stays in the cache, because on Android the
+   * receiving app may read it later.
+   */
   shareFile(file: { baseName: string; extension: 'json' | 'csv'; text: string }): Promise<void>;
-deleteSharedFiles(): void;
+  deleteSharedFiles(): void;
 }
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;

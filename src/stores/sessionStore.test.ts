@@ -130,3 +130,20 @@ describe('a reinstall', () => {
     expect(await device.services.tokenStore.readTokens()).toBeNull();
   });
 });
+
+describe('an exported file', () => {
+  it('is deleted at launch', async () => {
+    const { services } = await openSession();
+
+    expect(services.fileSharing.deleteSharedFiles).toHaveBeenCalled();
+  });
+
+  it('is deleted at sign-out', async () => {
+    const { services } = await openSession();
+    services.fileSharing.deleteSharedFiles.mockClear();
+
+    await store.getState().signOut();
+
+    expect(services.fileSharing.deleteSharedFiles).toHaveBeenCalled();
+  });
+});

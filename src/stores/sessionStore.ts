@@ -59,10 +59,10 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       async restoreSession() {
         try {
           const tokens = await readStoredTokens(services);
-if (tokens) {
-await openUserScope(tokens);
-}
-services.fileSharing.deleteSharedFiles();
+          if (tokens) {
+            await openUserScope(tokens);
+          }
+          services.fileSharing.deleteSharedFiles();
         } catch (error) {
           crashReporter.recordError(error);
         }
@@ -84,7 +84,7 @@ services.fileSharing.deleteSharedFiles();
         }
         await clearStoredTokens(services);
         set({ userScope: null, endReason: reason });
-services.fileSharing.deleteSharedFiles();
+        services.fileSharing.deleteSharedFiles();
       },
 
       async signOut() {

@@ -27,8 +27,6 @@ export function ProfileStatistics(): ReactElement {
   );
 }
 
-
-
 const useStyles = createStylesHook(({ colors }) => ({
   card: {
     flexDirection: 'row',

@@ -22,8 +22,12 @@ export function SummaryStatistics({
   summary,
 }: SummaryStatisticsProps): ReactElement {
   const { userTurnCount, averageWpm, fillerCount, usedGoalTerms, farewell } = summary;
-  const appearance = { color: 'onFeatured', labelColor: 'onFeaturedSecondary', style: styles.statistic } as const;
-const quotedTerms = usedGoalTerms.map((term) => `“${term}”`).join(' and ');
+  const appearance = {
+    color: 'onFeatured',
+    labelColor: 'onFeaturedSecondary',
+    style: styles.statistic,
+  } as const;
+  const quotedTerms = usedGoalTerms.map((term) => `“${term}”`).join(' and ');
 
   return (
     <Card variant="featured" style={styles.card}>
@@ -39,18 +43,25 @@ const quotedTerms = usedGoalTerms.map((term) => `“${term}”`).join(' and ');
         </Column>
       </Row>
       <Row gap="tight" style={styles.statistics}>
-        <Statistic {...appearance} value={userTurnCount} label={userTurnCount === 1 ? 'turn' : 'turns'} />
-        <Statistic {...appearance}
+        <Statistic
+          {...appearance}
+          value={userTurnCount}
+          label={userTurnCount === 1 ? 'turn' : 'turns'}
+        />
+        <Statistic
+          {...appearance}
           value={averageWpm}
           label={averageWpm === null ? 'no spoken turns' : 'average wpm'}
         />
-        <Statistic {...appearance} value={fillerCount} label={fillerCount === 1 ? 'filler' : 'fillers'} />
+        <Statistic
+          {...appearance}
+          value={fillerCount}
+          label={fillerCount === 1 ? 'filler' : 'fillers'}
+        />
       </Row>
     </Card>
   );
 }
-
-
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.section },

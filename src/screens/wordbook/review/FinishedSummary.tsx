@@ -49,7 +49,12 @@ export function FinishedSummary({ answers, reward }: FinishedSummaryProps): Reac
       <Card>
         <Row>
           {ANSWERS.map((answer) => (
-            <Statistic key={answer} value={counts[answer]} label={ANSWER_OPTIONS[answer].label} color={ANSWER_OPTIONS[answer].tint} />
+            <Statistic
+              key={answer}
+              value={counts[answer]}
+              label={ANSWER_OPTIONS[answer].label}
+              color={ANSWER_OPTIONS[answer].tint}
+            />
           ))}
         </Row>
         <Divider />
