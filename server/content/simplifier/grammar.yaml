@@ -1,5 +1,6 @@
 subjectPronouns: [i, we, you, he, she, it, they]
 objectPronouns: [me, us, you, him, her, it, them, itself, himself, herself, themselves]
+anaphoricPronouns: [he, she, it, they, him, her, them, his, its, their]
 possessives: [my, our, your, his, her, its, their]
 quantifiers: [all, both, each, many, most, none, one, several, some, two]
 pastAdverbs: [formerly, originally, previously, initially, once, then, first]
@@ -50,6 +51,12 @@ hedges:
     believed,
     expected,
     said,
+    presumably,
+    maybe,
+    arguably,
+    hopefully,
+    seemingly,
+    purportedly,
   ]
 
 # What follows one of these may be hypothetical, so it cannot stand as a fact of its own.
@@ -121,8 +128,47 @@ reportingVerbs:
     hypothesize,
     recommend,
     ask,
+    reveal,
+    acknowledge,
+    stress,
+    mean,
   ]
 
+# Base forms. The clause after one of these can be divided, if each part repeats the verb.
+claimVerbs:
+  [
+    say,
+    state,
+    claim,
+    argue,
+    suggest,
+    believe,
+    think,
+    report,
+    add,
+    warn,
+    explain,
+    note,
+    insist,
+    allege,
+    announce,
+    estimate,
+    predict,
+    fear,
+    write,
+    conclude,
+    find,
+    show,
+    reveal,
+    admit,
+    confirm,
+    acknowledge,
+    stress,
+  ]
+
+# Base forms. The infinitive after one of these is something that happens.
+implicativeVerbs:
+  [allow, enable, help, force, manage, cause, lead, use, continue, begin, start, fail]
 # Base forms. After a comma, the participle gives the result of the whole clause: “, making…”.
 resultVerbs:
   [
@@ -152,7 +198,6 @@ resultVerbs:
     trigger,
     mark,
     reflect,
-    end,
     provide,
     produce,
     improve,
@@ -168,6 +213,67 @@ resultVerbs:
     link,
     connect,
     form,
+    threaten,
+    boost,
+    drive,
+    push,
+    send,
+    turn,
+    open,
+    pave,
+    add,
+    cut,
+    save,
+    cost,
+    earn,
+    expose,
+    reveal,
+    confirm,
+    show,
+    demonstrate,
+    underline,
+    illustrate,
+    signal,
+    fuel,
+    generate,
+    encourage,
+    attract,
+    affect,
+    disrupt,
+    block,
+    halt,
+    delay,
+    spread,
+    weaken,
+    strengthen,
+    ease,
+    worsen,
+    eliminate,
+    remove,
+    double,
+    triple,
+    contribute,
+    imply,
+    render,
+    enhance,
+    accelerate,
+    slow,
+    secure,
+    protect,
+    keep,
+    require,
+    wound,
+    strand,
+    displace,
+    inspire,
+    promote,
+    facilitate,
+    yield,
+    avoid,
+    reverse,
+    restore,
+    extend,
+    expand,
   ]
 
 # Base forms. After a comma, the participle has the subject of the clause: “, saying…”.
@@ -215,6 +321,89 @@ subjectVerbs:
     gain,
     join,
     spend,
+    accuse,
+    admit,
+    announce,
+    ask,
+    urge,
+    demand,
+    promise,
+    pledge,
+    vow,
+    tell,
+    suggest,
+    declare,
+    praise,
+    criticize,
+    criticise,
+    blame,
+    stress,
+    emphasize,
+    emphasise,
+    point,
+    acknowledge,
+    conclude,
+    predict,
+    seek,
+    hope,
+    aim,
+    plan,
+    choose,
+    opt,
+    prefer,
+    rely,
+    depend,
+    carry,
+    hold,
+    collect,
+    gather,
+    visit,
+    meet,
+    teach,
+    study,
+    perform,
+    publish,
+    record,
+    capture,
+    develop,
+    build,
+    design,
+    introduce,
+    launch,
+    remain,
+    rise,
+    fall,
+    grow,
+    climb,
+    drop,
+    average,
+    range,
+    vary,
+    stretch,
+    run,
+    pass,
+    cross,
+    fly,
+    drive,
+    walk,
+    feature,
+    employ,
+    operate,
+    specialize,
+    specialise,
+    compete,
+    act,
+    star,
+    live,
+    stay,
+    settle,
+    emerge,
+    share,
+    pay,
+    buy,
+    invest,
+    target,
+    attack,
   ]
 
 # Participles that describe the subject as it is, and those that tell an event in its past.
@@ -238,6 +427,34 @@ stateParticiples:
     funded,
     led,
     headed,
+    chaired,
+    run,
+    backed,
+    sponsored,
+    supported,
+    coordinated,
+    co-ordinated,
+    financed,
+    hosted,
+    organized,
+    organised,
+    aged,
+    dubbed,
+    aimed,
+    valued,
+    priced,
+    surrounded,
+    accompanied,
+    powered,
+    controlled,
+    governed,
+    regulated,
+    staffed,
+    referred,
+    bordered,
+    characterized,
+    characterised,
+    inhabited,
   ]
 eventParticiples:
   [
@@ -278,10 +495,34 @@ eventParticiples:
     adopted,
     proposed,
     commissioned,
+    issued,
+    carried,
+    unveiled,
+    leaked,
+    compiled,
+    obtained,
+    collected,
+    donated,
+    drafted,
+    passed,
+    appointed,
+    arrested,
+    killed,
+    injured,
+    acquired,
+    bought,
+    sold,
+    awarded,
+    submitted,
+    prepared,
+    edited,
+    translated,
+    taken,
+    held,
   ]
 
 # Those of eventParticiples that describe a person.
-personParticiples: [born, educated, raised, elected, signed]
+personParticiples: [born, educated, raised, elected, signed, appointed, arrested, killed, injured]
 
 irregularPlurals: [people, men, women, children, police, mice, teeth, feet, bacteria, criteria]
 
@@ -310,6 +551,13 @@ partitiveNouns:
     proportion,
     quarter,
     third,
+    spate,
+    host,
+    string,
+    wave,
+    handful,
+    bulk,
+    share,
   ]
 
 # As an appositive, one of these sums up the whole clause: “, a move that…”.
@@ -337,6 +585,23 @@ summaryNouns:
     event,
     finding,
     approach,
+    ruling,
+    development,
+    outcome,
+    shift,
+    discovery,
+    measure,
+    policy,
+    claim,
+    view,
+    proposal,
+    strategy,
+    situation,
+    reduction,
+    improvement,
+    decline,
+    victory,
+    milestone,
   ]
 
 # These say nothing without the clause that follows them.
@@ -385,6 +650,19 @@ organizationNouns:
     museum,
     organization,
     university,
+    bank,
+    board,
+    charity,
+    corporation,
+    federation,
+    organisation,
+    parliament,
+    authority,
+    administration,
+    bureau,
+    office,
+    union,
+    society,
   ]
 inanimateNouns:
   [
@@ -526,6 +804,42 @@ inanimateNouns:
     website,
     word,
     work,
+    app,
+    application,
+    budget,
+    charity,
+    code,
+    database,
+    disaster,
+    earthquake,
+    election,
+    facility,
+    factor,
+    flight,
+    framework,
+    gene,
+    initiative,
+    investigation,
+    legislation,
+    material,
+    measure,
+    mechanism,
+    operation,
+    organisation,
+    platform,
+    programme,
+    proposal,
+    regulation,
+    resolution,
+    rocket,
+    sector,
+    statement,
+    tax,
+    telescope,
+    trial,
+    vaccine,
+    vehicle,
+    vessel,
   ]
 
 # These open a clause as well as a phrase.
@@ -554,10 +868,15 @@ intensionalWords:
     more,
     most,
     only,
-    to,
     all,
     any,
     as,
+    lack,
+    demand,
+    deserve,
+    await,
+    imagine,
+    help,
   ]
 
 # Base forms. The passive of one of these, with its agent, can be made active.
@@ -629,6 +948,67 @@ actionVerbs:
     use,
     win,
     write,
+    accept,
+    acquire,
+    announce,
+    appoint,
+    arrest,
+    assassinate,
+    award,
+    ban,
+    beat,
+    block,
+    chair,
+    coach,
+    coin,
+    confirm,
+    conquer,
+    control,
+    criticize,
+    criticise,
+    deliver,
+    detect,
+    donate,
+    elect,
+    employ,
+    finance,
+    hire,
+    identify,
+    illustrate,
+    inspire,
+    invade,
+    invite,
+    issue,
+    maintain,
+    murder,
+    name,
+    narrate,
+    organise,
+    patent,
+    plant,
+    portray,
+    praise,
+    print,
+    promote,
+    raise,
+    recognize,
+    reject,
+    rescue,
+    restore,
+    review,
+    select,
+    send,
+    serve,
+    shoot,
+    speak,
+    study,
+    support,
+    survey,
+    teach,
+    train,
+    translate,
+    visit,
+    voice,
   ]
 
 monthsAndDays:
@@ -815,6 +1195,73 @@ purposeVerbs:
     stop,
     mark,
     build,
+    achieve,
+    analyse,
+    analyze,
+    assess,
+    attract,
+    calculate,
+    capture,
+    check,
+    collect,
+    combat,
+    compare,
+    confirm,
+    connect,
+    control,
+    cover,
+    cut,
+    defend,
+    deliver,
+    demonstrate,
+    detect,
+    deter,
+    develop,
+    discuss,
+    ease,
+    educate,
+    establish,
+    evaluate,
+    examine,
+    explore,
+    fight,
+    fund,
+    gather,
+    generate,
+    identify,
+    inform,
+    learn,
+    limit,
+    maintain,
+    manage,
+    maximize,
+    maximise,
+    meet,
+    minimize,
+    minimise,
+    monitor,
+    observe,
+    obtain,
+    persuade,
+    prepare,
+    present,
+    preserve,
+    produce,
+    prove,
+    remove,
+    replace,
+    restore,
+    save,
+    search,
+    secure,
+    see,
+    solve,
+    speed,
+    strengthen,
+    track,
+    train,
+    treat,
+    understand,
   ]
 infinitiveHeads:
   [
@@ -909,9 +1356,118 @@ infinitiveHeads:
     urge,
     want,
     way,
+    make,
+    set,
+    know,
+    find,
+    believe,
+    consider,
+    declare,
+    press,
+    bid,
+    campaign,
+    move,
+    bring,
+    give,
+    deadline,
+    last,
+    only,
+    best,
+    next,
+    step,
+    tool,
+    place,
+    money,
+    reason,
+    strategy,
+    method,
+    approach,
+    initiative,
+    project,
+    program,
+    programme,
+    scheme,
+    policy,
+    law,
+    bill,
+    deal,
+    contract,
+    action,
+    measure,
+    ambition,
+    intention,
+    tendency,
+    willingness,
+    capability,
+    skill,
+    resource,
+    technique,
+    fail,
+    go,
+    come,
+    lack,
+    say,
+    report,
+    show,
+    prove,
+    reveal,
+    assume,
+    seem,
+    appear,
+    more,
+    most,
+    less,
+    much,
+    many,
+    rely,
+    depend,
+    count,
+    wait,
+    assist,
+    authorize,
+    authorise,
+    direct,
+    entitle,
+    mandate,
+    recruit,
+    select,
+    send,
+    schedule,
+    think,
+    understand,
+    mean,
+    provide,
+    prefer,
+    decide,
+    agree,
+    engineer,
+    modify,
+    seek,
+    try,
+    hope,
+    manage,
+    refuse,
   ]
 
 separableParticles: [up, out, off, down, back, away, together, in, on, over]
+
+# “to” or “with” after one of these belongs to the noun: “provides access to…”.
+linkedNouns:
+  [access, contact, comparison, connection, damage, link, links, assistance, support, problems]
+# An opener that ties its sentence to the previous one, and so stays in front.
+connectives: [however, also, but, and, yet, meanwhile, moreover, furthermore, instead, still, now]
+
+# A verb, its object and “link” can become “plainVerb” and the object.
+verbPatterns:
+  - verbs: [allow, enable, permit]
+    link: to
+    plainVerb: let
+  - verbs: [cause, compel]
+    link: to
+    plainVerb: make
+  - verbs: [provide, supply, furnish]
+    link: with
+    plainVerb: give
 
 # The link after a clause, and the opener of the new sentence. The first match wins.
 # BE stands for “is” or “was”.
@@ -920,6 +1476,8 @@ clauseLinks:
   and yet: but
   and therefore: so
   and thus: so
+  and ,: ''
+  but ,: but
   and: ''
   but: but
   yet: but
@@ -932,6 +1490,14 @@ clauseLinks:
   however ,: but
   while: meanwhile,
   whilst: meanwhile,
+  partly because: this BE partly because
+  mainly because: this BE mainly because
+  largely because: this BE mostly because
+  mostly because: this BE mostly because
+  probably because: this BE probably because
+  possibly because: this BE possibly because
+  perhaps because: this BE perhaps because
+  in part because: this BE partly because
   since: this BE because
   because: this BE because
   after which: after that,
@@ -940,21 +1506,81 @@ clauseLinks:
   during which: during this time,
   as: this BE because
   where: there,
-  when: at that time,
+  in which: in it,
+  when: this was when
+  before: this was before
+  until: this went on until
 
-# These open a phrase that can stand after “This is” or “This was”.
+# The link before a phrase, and the opener of the new sentence.
 phraseLinks:
-  [
-    because of,
-    due to,
-    owing to,
-    thanks to,
-    despite,
-    in spite of,
-    as a result of,
-    in response to,
-    after,
-  ]
+  because of: this BE because of
+  due to: this BE because of
+  owing to: this BE because of
+  as a result of: this BE because of
+  thanks to: this BE thanks to
+  despite: this BE despite
+  in spite of: this BE despite
+  in response to: this BE in response to
+  as part of: this BE part of
+  in the wake of: this BE after
+  after: this BE after
+  following the: this BE after the
+  following a: this BE after a
+  during: this BE during
+  contrary to: this BE contrary to
+  amid: this BE at a time of
+  in the hope that: the hope BE that
+  on the grounds that: the reason given BE that
+
+# The same, for phrases that stand alone only after a comma or a dash.
+asideLinks:
+  followed by: this BE followed by
+  up from: this BE up from
+  down from: this BE down from
+  compared with: this compares with
+  compared to: this compares with
+  equivalent to: this BE equal to
+  enough to: this BE enough to
+  more than double: this BE more than double
+  more than twice: this BE more than twice
+  in line with: this BE in line with
+  especially in: this BE especially true in
+  especially for: this BE especially true for
+  especially among: this BE especially true among
+  especially when: this BE especially true when
+  especially as: this BE especially true as
+  particularly in: this BE especially true in
+  particularly for: this BE especially true for
+  particularly among: this BE especially true among
+  particularly when: this BE especially true when
+  mainly in: this BE mainly in
+  mostly in: this BE mostly in
+  primarily in: this BE mainly in
+  mainly for: this BE mainly for
+  mostly for: this BE mostly for
+  similar to: this BE similar to
+  partly due to: this BE partly because of
+  mainly due to: this BE mainly because of
+  largely due to: this BE mostly because of
+  partly because of: this BE partly because of
+  mainly because of: this BE mainly because of
+  largely because of: this BE mostly because of
+  evidence that: this BE evidence that
+  a sign that: this BE a sign that
+
+purposeLinks:
+  in order to: the aim BE to
+  in an effort to: the aim BE to
+  in an attempt to: the aim BE to
+  in a bid to: the aim BE to
+  so as to: the aim BE to
+
+# The link before an -ing phrase, and the opener of the clause that replaces it.
+participleLinks:
+  before: then
+  after: this was after
+  while: at the same time,
+  despite: this was even though
 
 # The link before the first clause, and the opener of the second sentence.
 leadingClauseLinks:
@@ -966,3 +1592,7 @@ leadingClauseLinks:
   while: at the same time,
   whilst: at the same time,
   after: then
+  when: at that point,
+  once: then
+  as: at the same time,
+  since: so

@@ -7,6 +7,7 @@
 - annual report
 - as appropriate
 - at large
+- at liberty
 - attend to
 - begin with
 - best known as
@@ -16,6 +17,7 @@
 - brief period
 - by and large
 - call option
+- civil liberty
 - complete a form
 - complete with
 - compulsory purchase
@@ -39,6 +41,7 @@
 - cross section
 - defeat the purpose
 - due to be
+- endangered species
 - entirely new
 - equal opportunity
 - escape velocity
@@ -76,6 +79,7 @@
 - in consequence
 - in residence
 - in the beginning
+- in transition
 - indigenous people
 - indigenous peoples
 - initial public offering
@@ -92,6 +96,7 @@
 - massive star
 - mitigating circumstances
 - mitigating factor
+- model organism
 - moral hazard
 - more massive
 - most massive
@@ -109,6 +114,9 @@
 - on location
 - once upon
 - optimal control
+- order of magnitude
+- own initiative
+- pain threshold
 - partially ordered
 - permit holder
 - potential energy
@@ -150,9 +158,12 @@
 - stock option
 - suffer the consequence
 - take for granted
+- take the initiative
 - take up residence
 - terminal velocity
 - the individual
+- the initiative to
+- the liberty of
 - the manner of
 - thousands upon
 - upon arrival

@@ -6,20 +6,29 @@
   replacements:
     additional: extra
     aforementioned: above
+    aforesaid: above
+    ambitious: bold
     annual: yearly
     approximate: rough
+    assorted: different
     best-known: most famous
     burgeoning: growing
+    celebrated: famous
+    challenging: difficult
     colloquial: informal
     concurrent: parallel
     considerable: great
     customary: usual
     cutting-edge: very modern
+    defunct: former
+    designated: chosen
+    differing: different
     distinct: separate
     distinguished: respected
     dwindling: shrinking
     elderly: older
     enduring: lasting
+    enhanced: better
     ensuing: following
     entire: whole
     erstwhile: former
@@ -27,6 +36,7 @@
     esteemed: respected
     eventual: final
     exterior: outer
+    famed: famous
     far-reaching: broad
     fictional: made-up
     finest: best
@@ -34,29 +44,40 @@
     foremost: leading
     forthcoming: coming
     habitual: usual
+    high-profile: well-known
+    iconic: famous
+    imminent: coming
     impending: coming
+    improved: better
     inaugural: first
     indigenous: native
     initial: first
     integral: essential
     interim: temporary
     large: big
+    larger: bigger
     largest: biggest
+    legendary: famous
     lofty: high
     mammoth: huge
     miniature: tiny
+    miscellaneous: various
     modern-day: modern
     monumental: huge
     mounting: growing
     nascent: new
+    nationwide: national
     neighboring: nearby
     neighbouring: nearby
     notable: important
+    noted: famous
     novel: new
     ongoing: continuing
     ostensible: apparent
     overarching: overall
+    overseas: foreign
     pecuniary: financial
+    pharmaceutical: drug
     potential: possible
     pre-eminent: leading
     preceding: previous
@@ -65,6 +86,7 @@
     preliminary: early
     present-day: modern
     pressing: urgent
+    prevailing: main
     previous: earlier
     primary: main
     principal: main
@@ -72,24 +94,35 @@
     prolonged: long
     prospective: possible
     provisional: temporary
+    pulmonary: lung
     purported: supposed
     putative: supposed
+    renal: kidney
     renowned: famous
     requisite: necessary
     residual: remaining
+    resultant: resulting
+    revised: updated
     salutary: helpful
+    seasoned: experienced
     significant: major
     sizable: big
     sole: only
     state-of-the-art: very modern
     subsequent: later
     substantial: large
+    sundry: various
     supplemental: extra
     supplementary: extra
     sweeping: broad
+    ultimate: final
     upcoming: coming
+    utmost: greatest
+    varying: different
+    veteran: experienced
     wealthiest: richest
     well-known: famous
+    world-renowned: world-famous
     youthful: young
 
 - context: predicativeAdjective
@@ -99,6 +132,10 @@
   counterExample: They had a sufficient reason.
   replacements:
     absent from: missing from
+    abundant: common
+    abundant in: common in
+    accessible to: open to
+    accountable for: responsible for
     accustomed to: used to
     adept at: good at
     adequate: good enough
@@ -107,16 +144,25 @@
     akin to: similar to
     amenable to: open to
     analogous to: similar to
+    anxious about: worried about
     apparent: clear
+    apparent that: clear that
+    appealing to: attractive to
+    applicable: relevant
+    applicable to: relevant to
     apprehensive about: worried about
     appropriate for: right for
     attributable to: due to
     averse to: against
+    beneficial: helpful
     beneficial for: good for
     beneficial to: good for
+    challenging: hard
+    characteristic of: typical of
     cognizant of: aware of
     commensurate with: in line with
     comparable to: similar to
+    competent to: able to
     compulsory: required
     concerned about: worried about
     conducive to: good for
@@ -124,10 +170,15 @@
     contiguous with: next to
     contingent on: dependent on
     contingent upon: dependent on
+    critical for: very important for
+    critical to: very important to
     crucial for: very important for
     crucial to: very important to
     deceased: dead
     deleterious to: bad for
+    delighted: very happy
+    delighted to: very happy to
+    delighted with: very happy with
     detrimental to: bad for
     devoid of: without
     difficult: hard
@@ -135,26 +186,52 @@
     difficult to: hard to
     dissimilar to: different from
     distinct from: different from
+    eager to: keen to
     eligible to: allowed to
+    endemic to: found only in
+    enthusiastic about: excited about
     equivalent to: equal to
     essential: very important
     essential for: needed for
     essential to: very important to
     evident from: clear from
     evident in: clear in
+    evident that: clear that
     exempt from: free from
+    fearful of: afraid of
     feasible to: possible to
+    forbidden: not allowed
     fortunate to: lucky to
     fraught with: full of
+    furious about: very angry about
+    harmful for: bad for
+    harmful to: bad for
+    hesitant to: slow to
+    identical: the same
     identical to: the same as
+    imminent: coming soon
     imperative: very important
     imperative to: vital to
     inadequate: not good enough
+    inclined to: likely to
+    incomplete: not complete
+    inconsistent with: not in line with
     indicative of: a sign of
+    indigenous to: native to
+    ineffective: not effective
+    ineligible to: not allowed to
+    inevitable: certain
     inferior to: worse than
+    influential in: important in
+    instrumental in: important in
     insufficient: not enough
+    insufficient to: not enough to
+    integral to: very important to
+    irrelevant: not relevant
     large: big
+    larger: bigger
     larger than: bigger than
+    liable to: likely to
     mandatory: required
     mindful of: aware of
     more difficult: harder
@@ -162,31 +239,69 @@
     necessary for: needed for
     obligatory: required
     oblivious to: unaware of
+    ongoing: still going on
+    optimistic about: hopeful about
     permissible: allowed
+    permitted: allowed
     pertinent to: relevant to
+    preferable to: better than
     present in: found in
     prevalent among: common among
     prevalent in: common in
     probable: likely
+    probable that: likely that
     proficient in: good at
+    prohibited: not allowed
+    prominent in: important in
     punctual: on time
     reliant on: dependent on
     reluctant to: unwilling to
+    reminiscent of: similar to
     renowned as: famous as
     renowned for: famous for
     replete with: full of
     rife with: full of
+    sceptical about: unsure about
+    skeptical about: unsure about
     sufficient: enough
+    sufficient for: enough for
+    sufficient to: enough to
     suitable for: right for
     superior to: better than
+    supportive of: in favour of
     susceptible to: easily affected by
+    synonymous with: the same as
     tantamount to: the same as
     the largest: the biggest
+    thrilled to: very happy to
     toxic to: poisonous to
+    unable to: not able to
+    unacceptable: not acceptable
+    unaffected by: not affected by
+    unavailable: not available
     unaware: not aware
+    unaware of: not aware of
+    uncertain: not certain
+    unchanged: the same
+    unclear: not clear
+    underway: in progress
+    unfamiliar with: not familiar with
+    unknown: not known
+    unlikely to: not likely to
+    unnecessary: not needed
+    unpopular: not popular
+    unrelated to: not related to
+    unsafe: not safe
+    unsuccessful: not successful
+    unsuitable for: not right for
+    unsure: not sure
+    unwilling to: not willing to
     vital for: very important for
     vital to: very important to
+    vulnerable to: at risk from
+    wary of: careful about
     well-known: famous
+    widespread: common
 
 - context: quantifier
   example:
@@ -194,32 +309,54 @@
     output: Many firms closed.
   counterExample: The numerous firms closed.
   replacements:
+    a broad range of: many different
     a considerable amount of: a lot of
     a considerable number of: many
+    a fair amount of: quite a lot of
+    a good deal of: a lot of
     a great deal of: a lot of
     a great number of: many
+    a growing number of: more and more
     a handful of: a few
     a host of: many
+    a huge number of: very many
     a large amount of: a lot of
     a large number of: many
+    a limited number of: a few
     a majority of: most
+    a minority of: a few
     a multitude of: many
     a myriad of: many
     a number of: several
     a plethora of: many
+    a raft of: many
+    a range of: different
     a significant amount of: a lot of
     a significant number of: many
+    a slew of: many
     a small amount of: a little
     a small number of: a few
     a small quantity of: a little
+    a string of: several
     a substantial amount of: a lot of
     a substantial number of: many
+    a variety of: different
+    a vast number of: very many
+    a wealth of: a lot of
     a wide array of: many kinds of
+    a wide range of: many different
     a wide variety of: many kinds of
+    abundant: plenty of
     additional: more
+    adequate: enough
     ample: plenty of
     an abundance of: plenty of
+    an array of: many
+    an increasing number of: more and more
     copious: plenty of
+    further: more
+    growing numbers of: more and more
+    increasing numbers of: more and more
     innumerable: countless
     large amounts of: a lot of
     large numbers of: many
@@ -229,5 +366,7 @@
     numerous: many
     sufficient: enough
     the majority of: most
+    the overwhelming majority of: almost all
     the vast majority of: almost all
     various: different
+    vast amounts of: a lot of

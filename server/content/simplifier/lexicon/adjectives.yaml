@@ -5,22 +5,28 @@
   counterExample: It was a more arduous climb.
   replacements:
     abrupt: sudden
+    abysmal: terrible
     adept: skilled
     advantageous: helpful
     adverse: harmful
     affable: friendly
     affluent: wealthy
+    agile: quick
+    alarming: worrying
     ambiguous: unclear
     amiable: friendly
     amicable: friendly
     analogous: similar
     antiquated: old-fashioned
+    appalling: terrible
     apprehensive: worried
     appropriate: suitable
     archaic: old-fashioned
     ardent: passionate
     arduous: hard
     arid: dry
+    astonishing: amazing
+    astounding: amazing
     astute: clever
     atrocious: terrible
     atypical: unusual
@@ -28,23 +34,32 @@
     auspicious: promising
     authentic: real
     avid: keen
+    baffling: confusing
     banal: dull
+    barbaric: cruel
     belligerent: aggressive
     beneficial: helpful
     benevolent: kind
+    bewildered: confused
+    bewildering: confusing
     bizarre: odd
     blatant: obvious
     bogus: fake
+    breathtaking: amazing
     brief: short
     brisk: quick
+    calamitous: terrible
     candid: honest
     capricious: unpredictable
     catastrophic: terrible
     cautious: careful
+    ceaseless: constant
+    celebrated: famous
     circumspect: careful
     clandestine: secret
     coarse: rough
     cogent: convincing
+    coherent: clear
     colossal: huge
     comical: funny
     commendable: admirable
@@ -53,9 +68,12 @@
     comprehensible: understandable
     comprehensive: thorough
     concise: short
+    confidential: secret
     congenial: pleasant
     conspicuous: noticeable
     contentious: controversial
+    continual: constant
+    conventional: traditional
     convoluted: complicated
     cordial: friendly
     costly: expensive
@@ -63,10 +81,13 @@
     courteous: polite
     covert: secret
     credible: believable
+    crippling: very damaging
     crucial: very important
     cumbersome: awkward
     cursory: quick
+    customary: usual
     daunting: scary
+    dazzling: amazing
     defective: faulty
     deleterious: harmful
     delightful: lovely
@@ -74,26 +95,36 @@
     desolate: empty
     destitute: very poor
     detrimental: harmful
+    devastating: terrible
     difficult: hard
     dilapidated: run-down
     diligent: hard-working
     diminutive: tiny
+    dire: terrible
     disastrous: terrible
     discernible: noticeable
     disconcerting: worrying
     discourteous: rude
+    disgraceful: shameful
     dismal: gloomy
     disparate: different
     dissimilar: different
+    distinctive: special
+    distraught: very upset
+    distressing: upsetting
     diverse: varied
     dormant: inactive
+    drab: dull
+    drastic: extreme
     dreadful: terrible
+    dreary: dull
     dubious: doubtful
     durable: long-lasting
     eccentric: odd
     efficacious: effective
     effortless: easy
     egregious: shocking
+    elaborate: detailed
     elated: delighted
     elongated: long
     eminent: respected
@@ -103,15 +134,21 @@
     erratic: unpredictable
     erroneous: wrong
     evident: clear
+    excruciating: very painful
     exemplary: excellent
     exhaustive: thorough
+    exhilarating: exciting
     exorbitant: excessive
     expeditious: quick
     exquisite: beautiful
     extraneous: unnecessary
     exuberant: lively
     fallacious: 'false'
+    fascinating: very interesting
     fatal: deadly
+    favorable: good
+    favourable: good
+    fearless: brave
     feasible: possible
     feeble: weak
     ferocious: fierce
@@ -119,30 +156,45 @@
     fictitious: made-up
     flagrant: obvious
     flawless: perfect
+    flimsy: weak
+    formidable: powerful
     forthright: direct
     fortuitous: lucky
     fortunate: lucky
+    frail: weak
+    frantic: desperate
     fraudulent: dishonest
+    frightening: scary
     frigid: very cold
     frugal: thrifty
+    fruitful: useful
     futile: useless
+    gallant: brave
     gargantuan: huge
+    gaunt: thin
     genuine: real
     ghastly: terrible
     gigantic: huge
     gratuitous: needless
+    grave: serious
     gregarious: sociable
     grievous: serious
+    grotesque: ugly
     gruelling: exhausting
+    gruesome: horrible
     haphazard: random
+    hasty: quick
     hazardous: dangerous
     hectic: busy
+    hefty: large
     heinous: terrible
     hideous: ugly
     horrendous: terrible
+    horrific: terrible
     humorous: funny
     illicit: illegal
     illustrious: famous
+    imaginative: creative
     immaculate: spotless
     immense: huge
     impartial: fair
@@ -155,7 +207,9 @@
     impudent: rude
     inaccurate: wrong
     inadvertent: accidental
+    inappropriate: unsuitable
     incessant: constant
+    inconceivable: unthinkable
     inconsequential: unimportant
     incorrect: wrong
     indispensable: essential
@@ -167,6 +221,7 @@
     infrequent: rare
     ingenious: clever
     innocuous: harmless
+    innovative: new
     inordinate: excessive
     inquisitive: curious
     insignificant: minor
@@ -174,39 +229,56 @@
     intelligible: understandable
     intrepid: brave
     intricate: complex
+    intriguing: interesting
     invaluable: very useful
     irate: angry
     irksome: annoying
     jovial: cheerful
+    joyous: happy
     jubilant: joyful
     judicious: wise
+    lacklustre: dull
     languid: slow
     laudable: admirable
+    lavish: expensive
     legible: readable
     lengthy: long
     lethal: deadly
     lethargic: tired
+    lifelike: realistic
+    lofty: high
     lucid: clear
     lucrative: profitable
     ludicrous: silly
     luminous: bright
+    lurid: shocking
     magnificent: wonderful
     malevolent: evil
+    marvellous: wonderful
+    marvelous: wonderful
     massive: huge
     meager: small
     meagre: small
     mediocre: average
     menacing: threatening
     meticulous: careful
+    mighty: powerful
+    miniscule: tiny
     minuscule: tiny
+    misguided: mistaken
+    moist: damp
     momentous: very important
     monotonous: boring
+    monstrous: terrible
+    motionless: still
+    mournful: sad
     mundane: ordinary
     nebulous: vague
     nefarious: wicked
     negligent: careless
     negligible: tiny
     notable: important
+    noteworthy: important
     noxious: harmful
     obsolete: outdated
     obstinate: stubborn
@@ -214,23 +286,30 @@
     ominous: threatening
     onerous: demanding
     optimal: ideal
+    optimistic: hopeful
     optimum: ideal
     opulent: luxurious
+    outdated: old-fashioned
     outlandish: odd
     overt: open
     palpable: obvious
     paramount: vital
     peculiar: odd
+    perceptive: sharp
     perilous: dangerous
     pernicious: harmful
     perpetual: constant
     perplexing: confusing
     pertinent: relevant
     pervasive: widespread
+    petite: small
+    phenomenal: amazing
+    phony: fake
     picturesque: pretty
     pivotal: key
     placid: calm
     plausible: believable
+    pleasurable: enjoyable
     poignant: moving
     potent: powerful
     pragmatic: practical
@@ -239,6 +318,8 @@
     preposterous: absurd
     prestigious: respected
     prevalent: common
+    pristine: perfect
+    problematic: difficult
     prodigious: huge
     proficient: skilled
     profound: deep
@@ -246,9 +327,12 @@
     prosperous: wealthy
     protracted: long
     prudent: wise
+    puzzling: confusing
     quintessential: typical
     rapid: fast
+    relentless: constant
     reluctant: unwilling
+    remarkable: amazing
     renowned: famous
     reprehensible: shameful
     repugnant: disgusting
@@ -258,65 +342,117 @@
     rigorous: thorough
     robust: strong
     rudimentary: basic
+    ruthless: cruel
     sagacious: wise
     salient: important
+    satisfactory: acceptable
+    sceptical: doubtful
     scrupulous: careful
     sedentary: inactive
+    sensational: amazing
     serene: calm
     severe: serious
+    shrewd: clever
+    sinister: evil
     sizable: large
     sizeable: large
+    skeptical: doubtful
     slender: thin
     sluggish: slow
+    soiled: dirty
     sombre: gloomy
+    sophisticated: advanced
+    sorrowful: sad
     spacious: roomy
+    spectacular: amazing
+    speedy: quick
+    splendid: wonderful
     sporadic: occasional
     spurious: 'false'
+    staggering: shocking
+    startling: surprising
     steadfast: firm
+    stern: strict
     straightforward: simple
+    strenuous: hard
     stringent: strict
+    stunning: amazing
     stupendous: amazing
     sturdy: strong
+    sublime: wonderful
     succinct: short
+    sullen: moody
     sumptuous: luxurious
     superb: excellent
     superfluous: unnecessary
     surreptitious: secret
     swift: quick
     taciturn: quiet
+    tangible: real
+    tattered: torn
     tedious: boring
     tenacious: determined
     tenuous: weak
     tepid: lukewarm
+    thrilling: exciting
+    thriving: successful
     timid: shy
+    tiresome: annoying
     tranquil: calm
     transient: short-lived
     transitory: short-lived
+    treacherous: dangerous
     tremendous: huge
     trivial: minor
+    troublesome: difficult
     ubiquitous: very common
     unambiguous: clear
+    unanticipated: unexpected
+    unassuming: modest
     unblemished: perfect
     uncommon: rare
+    unconventional: unusual
+    undesirable: unwanted
+    uneasy: worried
     unequivocal: clear
+    unfavorable: bad
+    unfavourable: bad
     unforeseen: unexpected
     unintentional: accidental
+    unjust: unfair
     unlawful: illegal
+    unorthodox: unusual
+    unpleasant: nasty
+    unremarkable: ordinary
+    unsatisfactory: poor
     unscrupulous: dishonest
+    unsettling: worrying
+    unsightly: ugly
+    unspeakable: terrible
+    untrue: 'false'
     unwarranted: unjustified
+    unwise: foolish
+    uppermost: top
     vacant: empty
+    vague: unclear
     valiant: brave
     vast: huge
     verbose: wordy
     versatile: flexible
+    viable: workable
+    vibrant: lively
     vigilant: watchful
+    vigorous: strong
     vital: very important
     vociferous: loud
     voluminous: large
     voracious: greedy
     wary: careful
     wealthy: rich
+    weary: tired
     wholesome: healthy
     wondrous: wonderful
+    worrisome: worrying
+    worthwhile: useful
     wretched: miserable
     zealous: eager

@@ -5,12 +5,14 @@
   counterExample: The rapidly rising price fell.
   replacements:
     abruptly: suddenly
+    accurately: correctly
     additionally: also
     adversely: badly
     afresh: again
     amicably: peacefully
     anew: again
     annually: yearly
+    appropriately: properly
     aptly: suitably
     candidly: honestly
     cautiously: carefully
@@ -21,6 +23,7 @@
     conceivably: possibly
     concisely: briefly
     consequently: therefore
+    continually: constantly
     conventionally: usually
     courageously: bravely
     courteously: politely
@@ -29,49 +32,68 @@
     customarily: usually
     diligently: carefully
     discreetly: quietly
+    doubtless: surely
     effortlessly: easily
+    emphatically: strongly
+    enormously: greatly
     entirely: completely
     erroneously: wrongly
     essentially: basically
     eventually: finally
     evidently: clearly
+    exclusively: only
     expeditiously: quickly
     explicitly: clearly
     fervently: passionately
+    fiercely: strongly
     formerly: once
     fortuitously: luckily
+    frantically: desperately
     frequently: often
+    furiously: angrily
     genuinely: really
     gradually: slowly
+    grudgingly: unwillingly
     habitually: usually
     hastily: quickly
     hitherto: previously
+    hurriedly: quickly
     illicitly: illegally
+    immensely: greatly
     inadvertently: accidentally
     incessantly: constantly
     incorrectly: wrongly
     increasingly: more and more
     indubitably: certainly
     infrequently: rarely
+    instantaneously: instantly
+    instantly: immediately
     intermittently: occasionally
     invariably: always
+    jointly: together
     judiciously: wisely
     largely: mostly
+    lately: recently
     manifestly: clearly
+    markedly: clearly
     merely: only
     meticulously: carefully
     mistakenly: wrongly
     nearly: almost
+    nowadays: today
     occasionally: sometimes
     oftentimes: often
     ordinarily: usually
     ostensibly: apparently
+    overseas: abroad
     overtly: openly
     painstakingly: carefully
     partially: partly
     particularly: especially
     patently: clearly
+    peculiarly: oddly
     perpetually: constantly
+    persistently: constantly
     plainly: clearly
     potentially: possibly
     precisely: exactly
@@ -81,6 +103,7 @@
     primarily: mainly
     principally: mainly
     profoundly: deeply
+    prominently: clearly
     promptly: quickly
     prudently: wisely
     purportedly: supposedly
@@ -90,6 +113,7 @@
     resolutely: firmly
     rigorously: strictly
     routinely: regularly
+    savagely: cruelly
     seldom: rarely
     solely: only
     speedily: quickly
@@ -103,16 +127,19 @@
     swiftly: quickly
     thoroughly: fully
     thrice: three times
+    tremendously: greatly
     typically: usually
-    ultimately: finally
     undoubtedly: certainly
     unequivocally: clearly
     unintentionally: accidentally
+    unjustly: unfairly
     unlawfully: illegally
     unquestionably: certainly
     utterly: completely
     vehemently: strongly
+    vigorously: strongly
     wholly: fully
+    wrongfully: wrongly
 
 - context: degreeAdverb
   example:
@@ -120,43 +147,64 @@
     output: The test is very long.
   counterExample: The test is extremely well made.
   replacements:
+    acutely: very
+    awfully: very
     comparatively: fairly
     decidedly: clearly
+    deeply: very
+    eminently: very
     enormously: very
+    entirely: completely
     exceedingly: very
     exceptionally: very
+    excessively: too
     extraordinarily: very
     extremely: very
     highly: very
+    hugely: very
     immensely: very
     incredibly: very
     intensely: very
     marginally: slightly
+    mildly: slightly
     moderately: fairly
+    overly: too
     practically: almost
+    profoundly: very
     reasonably: fairly
     relatively: fairly
     remarkably: very
+    seemingly: apparently
     severely: seriously
+    somewhat: rather
+    strikingly: very
     supremely: very
+    terribly: very
     tremendously: very
+    unduly: too
+    utterly: completely
     virtually: almost
     vitally: very
 
 - context: comparativeAdverb
   example:
-    input: It is considerably larger.
-    output: It is much larger.
-  counterExample: It grew considerably.
+    input: It is considerably colder.
+    output: It is much colder.
+  counterExample: It grew considerably and fast.
   replacements:
     appreciably: noticeably
     considerably: much
     dramatically: much
     drastically: much
     fractionally: slightly
+    increasingly: steadily
+    infinitely: much
     marginally: slightly
     markedly: much
+    modestly: slightly
+    noticeably: clearly
     progressively: steadily
+    significantly: much
     somewhat: slightly
     substantially: much
     vastly: much
@@ -190,19 +238,26 @@
   counterExample: It was blue originally.
   replacements:
     considerably: greatly
+    continuously: constantly
+    dramatically: greatly
+    drastically: greatly
     exclusively: only
-    extensively: widely
+    formally: officially
     generally: usually
+    gradually: slowly
     gravely: badly
     initially: first
+    likewise: also
     nevertheless: still
     nonetheless: still
     normally: usually
     originally: first
     presently: now
+    promptly: quickly
     severely: badly
     significantly: greatly
     substantially: greatly
+    thereafter: later
     virtually: almost
 
 - context: filler
@@ -211,11 +266,50 @@
     output: The plan worked.
   counterExample: The plan did not actually work.
   replacements:
+    absolutely: ''
     actually: ''
     basically: ''
+    definitely: ''
     duly: ''
+    genuinely: ''
     in actual fact: ''
     in fact: ''
     indeed: ''
     literally: ''
+    of course: ''
+    quite simply: ''
+    totally: ''
     truly: ''
+
+- context: clauseEnd
+  example:
+    input: They spoke simultaneously.
+    output: They spoke at the same time.
+  counterExample: They simultaneously spoke.
+  replacements:
+    adequately: well enough
+    annually: each year
+    concurrently: at the same time
+    considerably: a lot
+    continuously: all the time
+    deliberately: on purpose
+    dramatically: a lot
+    drastically: a lot
+    elsewhere: in other places
+    eventually: in the end
+    excessively: too much
+    globally: around the world
+    gradually: bit by bit
+    initially: at first
+    intentionally: on purpose
+    nationwide: across the country
+    periodically: from time to time
+    previously: before
+    repeatedly: many times
+    significantly: a lot
+    simultaneously: at the same time
+    substantially: a lot
+    sufficiently: enough
+    temporarily: for a time
+    thereafter: after that
+    worldwide: around the world

@@ -8,7 +8,6 @@
     address: deal with
     confront: face
     encounter: run into
-    resolve: solve
 
 - context: transitiveVerb
   collocates: [goal, target, aim, objective, level, speed, height, agreement, position, peak]
@@ -19,8 +18,6 @@
   replacements:
     accomplish: reach
     achieve: reach
-    fulfil: meet
-    fulfill: meet
 
 - context: transitiveVerb
   collocates:
@@ -66,15 +63,6 @@
   counterExample: Pandas consume our attention.
   replacements:
     consume: eat
-
-- context: transitiveVerb
-  collocates: [crop, rice, wheat, plant, vegetable, fruit, coffee, tea, cotton, grape, maize, corn]
-  example:
-    input: They cultivate rice.
-    output: They grow rice.
-  counterExample: They cultivate an image.
-  replacements:
-    cultivate: grow
 
 - context: activeVerb
   collocates:
@@ -134,7 +122,6 @@
   replacements:
     determine: find
     establish: find
-    pinpoint: find
 
 - context: preposition
   collocates:
@@ -551,3 +538,449 @@
   counterExample: It needs fundamental reform.
   replacements:
     fundamental: basic
+
+- context: activeVerb
+  collocates: [risk, threat, danger, hazard, problem, challenge]
+  example:
+    input: Smoke poses a risk.
+    output: Smoke creates a risk.
+  counterExample: She poses a question.
+  replacements:
+    pose: create
+
+- context: activeVerb
+  collocates:
+    [law, rule, agreement, treaty, ban, contract, promise, ceasefire, sanction, regulation, term]
+  example:
+    input: They violated the law.
+    output: They broke the law.
+  counterExample: They violated the tomb.
+  replacements:
+    breach: break
+    infringe: break
+    violate: break
+
+- context: activeVerb
+  collocates: [need, requirement, condition, criterion, demand, standard, obligation]
+  example:
+    input: It fulfils the conditions.
+    output: It meets the conditions.
+  counterExample: It fulfils a dream.
+  replacements:
+    fulfil: meet
+    fulfill: meet
+    satisfy: meet
+
+- context: activeVerb
+  collocates:
+    [
+      economy,
+      growth,
+      confidence,
+      performance,
+      productivity,
+      health,
+      morale,
+      security,
+      safety,
+      efficiency,
+    ]
+  example:
+    input: It boosted confidence.
+    output: It improved confidence.
+  counterExample: It boosted the signal.
+  replacements:
+    boost: improve
+
+- context: activeVerb
+  collocates:
+    [number, sale, price, production, income, profit, demand, spending, output, level, rate]
+  example:
+    input: It boosted sales.
+    output: It raised sales.
+  counterExample: It boosted the rocket.
+  replacements:
+    boost: raise
+    elevate: raise
+
+- context: activeVerb
+  collocates: [importance, need, fact, problem, risk, danger, role, difference, value, gap]
+  example:
+    input: It highlights the problem.
+    output: It shows the problem.
+  counterExample: It highlights the word.
+  replacements:
+    expose: show
+    highlight: show
+    underline: show
+
+- context: activeVerb
+  collocates: [form, application, report, request, proposal, claim, plan, bid, entry, complaint]
+  example:
+    input: She submitted the form.
+    output: She sent in the form.
+  counterExample: She submitted her will to fate.
+  replacements:
+    submit: send in
+
+- context: activeVerb
+  collocates: [career, degree, course, policy, goal, strategy, interest, dream, path]
+  example:
+    input: She pursued her dream.
+    output: She followed her dream.
+  counterExample: She pursued the thief.
+  replacements:
+    pursue: follow
+
+- context: activeVerb
+  collocates: [offer, proposal, request, application, invitation, bid, appeal]
+  example:
+    input: They rejected the offer.
+    output: They turned down the offer.
+  counterExample: They rejected the organ.
+  replacements:
+    decline: turn down
+    reject: turn down
+
+- context: activeVerb
+  collocates: [ban, tax, limit, restriction, sanction, rule, curfew, tariff, fee]
+  example:
+    input: They imposed a ban.
+    output: They brought in a ban.
+  counterExample: They imposed their will.
+  replacements:
+    impose: bring in
+
+- context: activeVerb
+  collocates:
+    [
+      campaign,
+      project,
+      program,
+      programme,
+      investigation,
+      inquiry,
+      review,
+      scheme,
+      initiative,
+      business,
+      service,
+      attack,
+    ]
+  example:
+    input: They launched a campaign.
+    output: They started a campaign.
+  counterExample: They launched a rocket.
+  replacements:
+    launch: start
+
+- context: activeVerb
+  collocates: [food, leaflet, aid, supply, copy, money, mask, water, blanket]
+  example:
+    input: They distributed food.
+    output: They gave out food.
+  counterExample: They distributed the load.
+  replacements:
+    dispense: give out
+    distribute: give out
+
+- context: activeVerb
+  collocates: [cost, risk, damage, impact, effect, loss, harm, waste, danger]
+  example:
+    input: It minimises the risk.
+    output: It limits the risk.
+  counterExample: It minimises the window.
+  replacements:
+    minimize: limit
+
+- context: activeVerb
+  collocates:
+    [
+      growth,
+      health,
+      development,
+      use,
+      change,
+      cooperation,
+      understanding,
+      eating,
+      awareness,
+      learning,
+      peace,
+      trade,
+    ]
+  example:
+    input: It promotes growth.
+    output: It supports growth.
+  counterExample: It promotes a film.
+  replacements:
+    promote: support
+    stimulate: support
+
+- context: activeVerb
+  collocates: [benefit, importance, value, need]
+  example:
+    input: We recognise the value.
+    output: We see the value.
+  counterExample: We recognise the face.
+  replacements:
+    appreciate: see
+    recognize: see
+
+- context: activeVerb
+  collocates: [progress, change, result, quality, performance, effect, impact, risk]
+  example:
+    input: They observed a change.
+    output: They saw a change.
+  counterExample: They observed the law.
+  replacements:
+    observe: see
+
+- context: attributiveAdjective
+  collocates:
+    [damage, research, work, experience, use, change, knowledge, review, testing, coverage]
+  example:
+    input: It caused extensive damage.
+    output: It caused major damage.
+  counterExample: It has extensive gardens.
+  replacements:
+    extensive: major
+
+- context: attributiveAdjective
+  collocates: [area, community, population, life, region]
+  example:
+    input: They live in rural areas.
+    output: They live in country areas.
+  counterExample: They study rural sociology.
+  replacements:
+    rural: country
+    urban: city
+
+- context: attributiveAdjective
+  collocates: [power, force, role, culture, player, group, position]
+  example:
+    input: It is the dominant force.
+    output: It is the leading force.
+  counterExample: It is a dominant gene.
+  replacements:
+    dominant: leading
+
+- context: attributiveAdjective
+  collocates:
+    [
+      information,
+      answer,
+      figure,
+      number,
+      data,
+      picture,
+      prediction,
+      estimate,
+      measurement,
+      result,
+      record,
+    ]
+  example:
+    input: We need accurate figures.
+    output: We need correct figures.
+  counterExample: He is an accurate shooter.
+  replacements:
+    accurate: correct
+
+- context: attributiveAdjective
+  collocates: [evidence, argument, case, reason]
+  example:
+    input: They have compelling evidence.
+    output: They have strong evidence.
+  counterExample: It is a compelling film.
+  replacements:
+    compelling: strong
+    conclusive: clear
+    overwhelming: very strong
+    persuasive: strong
+
+- context: attributiveAdjective
+  collocates: [illness, disease, condition, pain, problem]
+  example:
+    input: She has a chronic illness.
+    output: She has a long-term illness.
+  counterExample: He is a chronic liar.
+  replacements:
+    chronic: long-term
+
+- context: attributiveAdjective
+  collocates: [cause, problem, reason, idea, principle, issue, assumption]
+  example:
+    input: It is an underlying problem.
+    output: It is a basic problem.
+  counterExample: We found the underlying rock.
+  replacements:
+    underlying: basic
+
+- context: attributiveAdjective
+  collocates:
+    [punishment, criticism, condition, winter, penalty, sentence, treatment, measure, word]
+  example:
+    input: It was a harsh winter.
+    output: It was a tough winter.
+  counterExample: It was a harsh light.
+  replacements:
+    harsh: tough
+
+- context: attributiveAdjective
+  collocates: [task, problem, question, issue, job, situation, challenge]
+  example:
+    input: It is a complex task.
+    output: It is a difficult task.
+  counterExample: It is a complex number.
+  replacements:
+    complex: difficult
+    demanding: difficult
+
+- context: activeVerb
+  collocates: [problem, issue, dispute, conflict, crisis]
+  example:
+    input: They resolved the problem.
+    output: They solved the problem.
+  counterExample: They resolved the image.
+  replacements:
+    resolve: solve
+
+- context: activeVerb
+  collocates: [debate, protest, outrage, anger, controversy, concern, fear, riot, criticism, row]
+  example:
+    input: It sparked protests.
+    output: It caused protests.
+  counterExample: It sparked her imagination.
+  replacements:
+    prompt: cause
+    provoke: cause
+    spark: cause
+
+- context: simpleObjectVerb
+  collocates:
+    [
+      service,
+      solution,
+      alternative,
+      benefit,
+      option,
+      way,
+      choice,
+      security,
+      coverage,
+      shelter,
+      education,
+      model,
+      tool,
+      resource,
+      experience,
+      view,
+      glimpse,
+      basis,
+      indication,
+    ]
+  example:
+    input: It provides a service.
+    output: It offers a service.
+  counterExample: It provides a dam.
+  replacements:
+    provide: offer
+
+- context: activeVerb
+  collocates:
+    [
+      option,
+      possibility,
+      idea,
+      issue,
+      question,
+      effect,
+      role,
+      relationship,
+      link,
+      topic,
+      theme,
+      way,
+    ]
+  example:
+    input: They explored the options.
+    output: They looked at the choices.
+  counterExample: They explored the cave.
+  replacements:
+    explore: look at
+
+- context: activeVerb
+  collocates:
+    [
+      technique,
+      method,
+      tool,
+      device,
+      product,
+      system,
+      vaccine,
+      drug,
+      software,
+      technology,
+      plan,
+      model,
+    ]
+  example:
+    input: They developed a new tool.
+    output: They created a new tool.
+  counterExample: They developed a cough.
+  replacements:
+    develop: create
+
+- context: activeVerb
+  collocates: [number, cost, price, level, amount, risk, chance, rate, pressure, temperature, size]
+  example:
+    input: It reduced costs to zero.
+    output: It lowered costs to zero.
+  counterExample: It reduced her to tears.
+  replacements:
+    reduce: lower
+
+- context: activeVerb
+  collocates: [rule, standard, guideline, advice, procedure, custom, tradition]
+  example:
+    input: They observe the rules.
+    output: They follow the rules.
+  counterExample: They observe the birds.
+  replacements:
+    observe: follow
+
+- context: activeVerb
+  collocates: [danger, risk, weakness, problem, cause, gap, need]
+  example:
+    input: They identified risks to health.
+    output: They found risks to health.
+  counterExample: They identified him to police.
+  replacements:
+    identify: find
+
+- context: activeVerb
+  collocates:
+    [
+      health,
+      quality,
+      level,
+      standard,
+      balance,
+      control,
+      contact,
+      order,
+      peace,
+      relationship,
+      position,
+      speed,
+      rate,
+    ]
+  example:
+    input: They preserve order in class.
+    output: They keep order in class.
+  counterExample: They preserve fruit.
+  replacements:
+    preserve: keep
+    sustain: keep up

@@ -5,25 +5,40 @@
   counterExample: The Reside In Leeds scheme opened.
   replacements:
     abide by: follow
+    abstain from: avoid
+    achieve fame: become famous
     acknowledge that: accept that
     adhere to: stick to
     advocate for: push for
     affirm that: confirm that
+    agree upon: agree on
     allege that: claim that
     allude to: hint at
     anticipate that: expect that
     arise from: come from
     ascribe to: put down to
     assert that: say that
+    assess how: check how
+    assess whether: check whether
     assist in: help in
     assist with: help with
+    attest to: show
     bear a resemblance to: resemble
     bear in mind: remember
     believe that: think that
     bring about: cause
     bring an end to: end
+    calculate how: work out how
+    calculate what: work out what
+    calculate when: work out when
+    calculate whether: work out whether
+    call upon: call on
     capitalize on: make use of
     carry out an investigation into: investigate
+    cater for: serve
+    cater to: serve
+    caution that: warn that
+    claim the lives of: kill
     collaborate on: work together on
     collaborate with: work with
     come into being: begin
@@ -31,28 +46,37 @@
     come into existence: begin
     come into force: take effect
     come to an end: end
+    come to prominence: become well known
     come to the conclusion that: conclude that
+    commence operations: start work
     compensate for: make up for
     comply with: follow
     concede that: admit that
     concentrate on: focus on
+    concur with: agree with
     conduct an investigation into: investigate
     conform to: follow
+    consult with: talk to
     contend that: argue that
     contend with: deal with
     converse with: talk with
     cooperate with: work with
     cope with: deal with
     correspond to: match
+    crack down on: act against
     culminate in: end in
     culminate with: end with
     declare that: say that
+    declare war upon: declare war on
     decline by: fall by
     decrease by: fall by
+    delight in: enjoy
     delve into: look into
+    demonstrate how: show how
     demonstrate that: show that
     depart for: leave for
     depend upon: depend on
+    derive its name from: get its name from
     desist from: stop
     determine that: find that
     deviate from: move away from
@@ -60,30 +84,59 @@
     discover that: find that
     dispose of: get rid of
     distinguish between: tell the difference between
+    draw upon: use
+    dwell in: live in
+    dwell on: keep thinking about
+    dwell upon: think about
     elaborate on: say more about
     emanate from: come from
     embark on: start
     embark upon: start
     emerge from: come out of
     emigrate to: move to
+    emphasize that: stress that
     engage in: take part in
+    enrol in: join
+    enroll in: join
     ensure that: make sure that
+    enter into an agreement: make an agreement
+    enter into force: take effect
+    evaluate whether: check whether
     evolve from: develop from
     evolve into: develop into
     examine how: study how
     examine whether: study whether
     excel at: do very well at
+    excel in: do very well in
     exert pressure on: put pressure on
+    explore how: look at how
+    explore whether: look at whether
     extend from: stretch from
+    fall into disuse: stop being used
+    fend off: fight off
+    foresee that: expect that
     function as: work as
+    gain independence: become independent
+    gain popularity: become popular
+    gain prominence: become well known
     give consideration to: consider
     give rise to: lead to
     grapple with: struggle with
+    grieve for: mourn
+    grow in popularity: become more popular
+    hail from: come from
+    have a preference for: prefer
     have an effect on: affect
     have an impact on: affect
     have an influence on: influence
+    have the appearance of: look like
+    highlight how: show how
     hinge on: depend on
     hypothesize that: suggest that
+    identify what: find out what
+    identify which: find out which
+    illustrate how: show how
+    illustrate that: show that
     immigrate to: move to
     impinge on: affect
     imply that: suggest that
@@ -91,36 +144,57 @@
     infer that: conclude that
     inquire about: ask about
     inquire into: look into
+    insist upon: insist on
     investigate how: study how
     investigate whether: study whether
     liaise with: work with
+    lose their lives: die
     maintain that: argue that
     make a contribution to: contribute to
+    make an appearance in: appear in
     make an application for: apply for
+    make an assessment of: assess
+    make appearances in: appear in
     make mention of: mention
     make reference to: mention
     make use of: use
+    object to: oppose
     observe that: note that
     opine that: say that
+    opt for: choose
     originate from: come from
     originate in: start in
+    outline how: explain how
     partake in: take part in
     participate in: take part in
     pass away: die
     pave the way for: prepare the way for
     pertain to: relate to
     place emphasis on: stress
+    play host to: host
+    plead with: beg
+    pledge that: promise that
+    pose a danger to: threaten
+    pose a threat to: threaten
     posit that: suggest that
     preside over: lead
     presume that: assume that
+    proceed with: go ahead with
+    proclaim that: say that
     provide assistance to: help
     provide protection for: protect
     provide support for: support
     put an end to: end
+    put emphasis on: stress
+    quarrel with: argue with
     reach the conclusion that: conclude that
+    recall how: remember how
+    recall that: remember that
     reckon that: think that
+    recognize that: accept that
     refrain from: avoid
     relocate to: move to
+    rely on: depend on
     rely upon: depend on
     remark that: say that
     request that: ask that
@@ -128,23 +202,40 @@
     reside in: live in
     reside with: live with
     resign from: leave
+    resort to: turn to
     result from: come from
     result in: lead to
+    reveal how: show how
     reveal that: show that
+    reveal what: show what
+    reveal why: show why
     revert to: go back to
+    revolve around: centre on
+    rise to fame: become famous
+    rise to prominence: become well known
     shed light on: help explain
+    signal that: show that
     signify that: mean that
     specialize in: focus on
     speculate that: guess that
     state that: say that
+    stave off: hold off
     stem from: come from
+    strive for: work for
     take into account: consider
     take into consideration: consider
     take possession of: take
+    take up residence in: move to
     theorize that: suggest that
+    transition from: move from
+    transition to: move to
     transpire that: turn out that
+    usher in: bring in
     vie for: compete for
+    vow that: promise that
+    ward off: keep away
     withdraw from: pull out of
+    wrestle with: struggle with
     yearn for: long for
 
 - context: prepositionalVerb

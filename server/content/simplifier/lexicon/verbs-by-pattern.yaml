@@ -18,9 +18,13 @@
     attain: reach
     author: write
     authorize: approve
+    axe: cut
     cease: stop
+    clarify: explain
     combat: fight
     commemorate: honour
+    compile: put together
+    condemn: strongly criticise
     conduct: carry out
     confine: limit
     conserve: save
@@ -32,11 +36,13 @@
     deem: consider
     defeat: beat
     demonstrate: show
+    denounce: strongly criticise
     detain: hold
     detect: find
     diminish: reduce
     discover: find
     display: show
+    ditch: drop
     dub: call
     elicit: draw out
     eliminate: remove
@@ -61,7 +67,6 @@
     harness: use
     hinder: slow
     impede: slow
-    implement: carry out
     improvise: make up
     incorporate: include
     indicate: show
@@ -69,6 +74,8 @@
     initiate: start
     inspect: check
     instigate: start
+    intercept: stop
+    jettison: drop
     lessen: reduce
     leverage: use
     mandate: require
@@ -77,18 +84,22 @@
     nurture: care for
     omit: leave out
     optimize: improve
+    outline: describe
     oversee: manage
+    overturn: reverse
     perceive: see
     permit: allow
     pinpoint: find
-    preserve: protect
     proclaim: declare
     prohibit: ban
     propel: push
     protract: extend
     publicize: advertise
+    quash: stop
     reassess: review
+    rebut: deny
     reconsider: rethink
+    recruit: hire
     redress: correct
     reinforce: strengthen
     reinstate: bring back
@@ -100,17 +111,17 @@
     restrict: limit
     resume: restart
     retain: keep
+    retract: take back
     retrieve: get back
     revise: update
     scrap: drop
-    seize: take
     showcase: show
     slash: cut
     spearhead: lead
     streamline: simplify
     surpass: beat
     tackle: deal with
-    term: call
+    thwart: block
     transfer: move
     transform: change
     transport: carry
@@ -119,6 +130,8 @@
     underscore: highlight
     undertake: carry out
     unveil: show
+    upgrade: improve
+    verify: check
     vow: promise
     withhold: hold back
     withstand: resist
@@ -137,14 +150,17 @@
     adjoin: border
     afflict: affect
     assemble: put together
+    assist: help
+    attain: reach
     attempt: try
     attend: go to
     await: wait for
+    comprehend: understand
     comprise: include
     confront: face
+    contemplate: consider
     crave: long for
     depart: leave
-    derive: get
     descend: go down
     desire: want
     detect: find
@@ -157,9 +173,9 @@
     evoke: bring to mind
     exit: leave
     feature: include
-    frequent: visit
     garner: get
     generate: create
+    implement: carry out
     incur: face
     induce: cause
     influence: affect
@@ -169,6 +185,7 @@
     merit: deserve
     obtain: get
     outstrip: overtake
+    permit: allow
     possess: have
     precede: come before
     presage: predict
@@ -178,7 +195,9 @@
     retain: keep
     reveal: show
     signify: mean
+    surpass: beat
     undergo: go through
+    undermine: weaken
     underpin: support
     utilize: use
     utter: say
@@ -203,7 +222,6 @@
     believe to: think to
     bestow on: give to
     bestow upon: give to
-    categorize: group
     characterize by: mark by
     christen: name
     classify as: class as
@@ -220,7 +238,6 @@
     create by: make by
     create for: make for
     create from: make from
-    cultivate: grow
     derive from: take from
     describe as: call
     designate as: name as
@@ -238,7 +255,6 @@
     fabricate from: make from
     form from: make from
     found by: start by
-    grant: give
     hospitalize: take to hospital
     imprison: jail
     incorporate into: add to
@@ -248,8 +264,6 @@
     intend to: mean to
     inter: bury
     issue to: give to
-    obligate to: force to
-    oblige to: force to
     observe: see
     observe by: see by
     observe in: see in
@@ -301,12 +315,16 @@
     decrease: fall
     depart: leave
     disband: break up
+    disembark: get off
     dissipate: fade
+    dwell: live
     elapse: pass
+    emigrate: move abroad
     ensue: follow
     escalate: grow
-    expand: grow
     falter: weaken
+    flee: run away
+    flourish: do well
     function: work
     hasten: hurry
     improve: get better
@@ -314,10 +332,12 @@
     intensify: get stronger
     materialize: appear
     migrate: move
+    occur: happen
     participate: take part
     persevere: keep going
     persist: continue
     perspire: sweat
+    plunge: fall sharply
     procrastinate: delay
     prosper: do well
     rebound: recover
@@ -325,12 +345,18 @@
     reconvene: meet again
     recur: happen again
     relocate: move
+    reply: answer
     resign: step down
     resurface: reappear
+    retaliate: fight back
     retreat: move back
     skyrocket: rise sharply
+    slump: fall sharply
     stagnate: stall
+    subside: ease
+    triumph: win
     vacillate: hesitate
+    vanish: disappear
     worsen: get worse
 
 - context: infinitiveVerb
@@ -342,12 +368,14 @@
     appear to: seem to
     aspire to: hope to
     attempt to: try to
+    battle to: fight to
     begin to: start to
     commence to: start to
     consent to: agree to
     contrive to: manage to
     decline to: refuse to
     desire to: want to
+    elect to: choose to
     endeavor to: try to
     endeavour to: try to
     hasten to: hurry to
@@ -355,19 +383,28 @@
     have an obligation to: have to
     have the intention to: plan to
     intend to: plan to
+    labour to: work hard to
+    make a commitment to: promise to
     make a decision to: decide to
     make an attempt to: try to
     make an effort to: try to
     neglect to: fail to
+    omit to: fail to
     opt to: choose to
     pledge to: promise to
     proceed to: go on to
     profess to: claim to
     purport to: claim to
     resolve to: decide to
+    scramble to: rush to
     seek to: try to
     strive to: try hard to
+    take action to: act to
+    take measures to: act to
+    take steps to: act to
     undertake to: promise to
+    venture to: dare to
+    vie to: compete to
     vow to: promise to
     wish to: want to
     yearn to: long to
@@ -378,18 +415,30 @@
     output: The job needs a degree.
   counterExample: The job requires us to travel.
   replacements:
+    assist: help
+    commence: start
     compose: write
     constitute: make up
     contain: have
     decrease: lower
     demand: ask for
+    denote: mean
+    depict: show
     display: show
+    exceed: go over
+    generate: create
     identify: find
+    implement: put in place
     increase: raise
     indicate: show
     maintain: keep
+    obtain: get
+    purchase: buy
     reduce: cut
     request: ask for
     require: need
     retain: keep
+    seek: look for
+    select: choose
+    symbolize: stand for
     undertake: do

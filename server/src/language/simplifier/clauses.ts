@@ -29,9 +29,14 @@ export function parseClause(words: Word[]): Clause | null {
   const subjectIndex = findSubjectIndex(words);
   const verbIndex = findMainVerbIndex(words, subjectIndex);
   const verb = words[verbIndex];
+  const subjectWords = words.slice(subjectIndex);
   if (
     verb === undefined ||
-    !(canStartSubject(words[subjectIndex]) || startsWithThat(words.slice(subjectIndex))) ||
+    !(
+      canStartSubject(subjectWords[0]) ||
+      startsWithThat(subjectWords) ||
+      startsWithQuantity(subjectWords)
+    ) ||
     hasStrongPunctuation(words.slice(0, verbIndex))
   ) {
     return null;
@@ -54,6 +59,9 @@ function findSubjectIndex(words: Word[]): number {
 
 function measureOpener(words: Word[]): number {
   const [first, second] = words;
+  if (startsWithQuantity(words)) {
+    return 0;
+  }
   const isAdverb =
     hasTag(first, 'ADV', 'CCONJ') && !isOneOf(first, [...GRAMMAR.subordinators, 'there']);
   if (
@@ -98,6 +106,17 @@ function startsSecondNounPhrase(word: Word, previous: Word | undefined): boolean
 
 function startsWithThat([first, second]: Word[]): boolean {
   return isOneOf(first, ['that']) && isVerbal(second);
+}
+
+/** `Over 50 people` is a subject, whereas `Around 1990` and `Over 50 years,` are openers. */
+function startsWithQuantity([first, second, third]: Word[]): boolean {
+  return (
+    isOneOf(first, ['over', 'about', 'around']) &&
+    hasTag(second, 'NUM') &&
+    !isYear(second) &&
+    hasTag(third, 'NOUN', 'NUM', 'SYM') &&
+    !isOneOf(third, GRAMMAR.timeUnits)
+  );
 }
 
 function hasStrongPunctuation(words: Word[]): boolean {

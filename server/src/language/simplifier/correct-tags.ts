@@ -47,25 +47,40 @@ function findFirstWordTag({ normal }: Token): PartOfSpeech | null {
     : null;
 }
 
-function isHiddenVerb(previous: Token, token: Token, [next, afterNext]: Token[]): boolean {
-  const followsRelative = RELATIVE_PRONOUNS.includes(previous.normal);
-  const followsNoun = previous.partOfSpeech === 'NOUN' || previous.partOfSpeech === 'PROPN';
-  if (token.partOfSpeech === 'ADJ') {
-    return (
-      token.normal.endsWith('ed') &&
-      (followsRelative || followsNoun) &&
-      next?.partOfSpeech !== 'NOUN'
-    );
+function isHiddenVerb(previous: Token, token: Token, following: Token[]): boolean {
+  if (token.partOfSpeech === 'NOUN') {
+    return isVerbTaggedAsNoun(previous, token, following);
   }
+  return (
+    token.partOfSpeech === 'ADJ' &&
+    token.normal.endsWith('ed') &&
+    (RELATIVE_PRONOUNS.includes(previous.normal) || isNoun(previous)) &&
+    following[0]?.partOfSpeech !== 'NOUN'
+  );
+}
+
+function isVerbTaggedAsNoun(previous: Token, token: Token, [next, afterNext]: Token[]): boolean {
   const takesObject =
     ARTICLES.includes(next?.normal ?? '') && !GRAMMAR.timeUnits.includes(token.normal);
+  const takesClause =
+    GRAMMAR.reportingVerbs.includes(token.lemma) &&
+    next?.normal === 'that' &&
+    (next.partOfSpeech === 'SCONJ' || afterNext?.partOfSpeech === 'PROPN');
   const takesInfinitive =
     GRAMMAR.infinitiveVerbs.includes(token.normal) &&
     next?.normal === 'to' &&
     afterNext?.partOfSpeech === 'VERB';
+  if (previous.normal === 'and') {
+    return takesClause;
+  }
+  // A bracket or the point of `et al.` ends a subject whose number is unknown.
+  if ([...RELATIVE_PRONOUNS, ')', '.'].includes(previous.normal)) {
+    return takesObject || takesClause;
+  }
   const agrees = token.normal.endsWith('s') !== previous.normal.endsWith('s');
-  return (
-    token.partOfSpeech === 'NOUN' &&
-    (followsRelative ? takesObject : followsNoun && agrees && (takesObject || takesInfinitive))
-  );
+  return isNoun(previous) && agrees && (takesObject || takesInfinitive || takesClause);
+}
+
+function isNoun({ partOfSpeech }: Token): boolean {
+  return partOfSpeech === 'NOUN' || partOfSpeech === 'PROPN';
 }

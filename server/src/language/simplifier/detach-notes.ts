@@ -1,7 +1,7 @@
 import { parseClause } from './clauses';
 import { GRAMMAR } from './grammar';
-import { findComplementHead } from './references';
-import { isOneOf, joinWords, parseWords } from './words';
+import { findComplementHead, isPluralNoun } from './references';
+import { hasTag, isOneOf, joinWords, parseWords } from './words';
 
 export interface AnnotatedText {
   mainText: string;
@@ -23,12 +23,16 @@ const MINOR_WORD = /^(?:of|for|and|the|on|in|&)$/;
 const FINAL_MEASURE = new RegExp(
   String.raw`(?<=^| )\d[\d,.]* (?:${GRAMMAR.measureUnits.join('|')})$`,
 );
+const CITATION = /^\p{Lu}[\p{L} .&-]+, \d{4}(?:; \p{Lu}[\p{L} .&-]+, \d{4})*$/u;
+const FIGURE_REFERENCE = /^(?:see )?((?:Figure|Table) \w+)$/;
 
 const NOTE_RULES: NoteRule[] = [
   describeLifeDates,
   describeNativeName,
   describeAbbreviation,
   describeConversion,
+  describeCitation,
+  describeExamples,
 ];
 
 /** Takes the bracketed notes that interrupt `text` out of it, and words each as a sentence. */
@@ -96,5 +100,26 @@ function describeConversion(before: string, content: string): string | null {
   const isRange = /\d (?:to|and|[–-]) \S+ \S+$/.test(before);
   return measure !== undefined && !isRange && FINAL_MEASURE.exec(content)?.index === 0
     ? `Here, ${measure} is ${content}.`
+    : null;
+}
+
+/** `…in most cells (Ray and Osei, 2004).` Mid-sentence, a citation supports only a part. */
+function describeCitation(_: string, content: string, after: string): string | null {
+  const figure = FIGURE_REFERENCE.exec(content)?.[1];
+  if (figure !== undefined) {
+    return `See ${figure}.`;
+  }
+  const isCitation = CITATION.test(content) && / (?:et al\.|and \p{Lu})/u.test(content);
+  return isCitation && after === '.' ? `See ${content}.` : null;
+}
+
+/** `most birds (including owls and crows)` */
+function describeExamples(before: string, content: string): string | null {
+  const head = parseWords(before).at(-1);
+  const examples = parseWords(content).slice(1);
+  const isList =
+    content.startsWith('including ') && hasTag(examples[0], 'DET', 'NOUN', 'PROPN', 'ADJ');
+  return isList && isPluralNoun(head)
+    ? `These ${head?.text} include ${joinWords(examples)}.`
     : null;
 }

@@ -3,7 +3,7 @@ import type { AnnotatedText } from './detach-notes';
 import { containsAny, hasTag, isOneOf, joinWords, parseWords } from './words';
 
 const NAME = String.raw`(?<name>\p{Lu}[\p{L}.'’-]*(?: \p{Lu}[\p{L}.'’-]*)+)`;
-const DESCRIPTION = String.raw`(?<description>[^"“”,;:]+)`;
+const DESCRIPTION = String.raw`(?<description>[^"“”,;:]+(?:(?<= in \p{Lu}\p{L}+), \p{Lu}\p{L}+)?)`;
 const SPEECH_VERB = '(?:said|says|told|tells|added|adds|wrote|writes)';
 
 /** Each matches the description of a speaker, with the commas around it. */

@@ -4,7 +4,9 @@ const NEGATION =
 
 /** True if both texts hold the same numbers, and a negated `original` is still negated. */
 export function keepsNumbersAndNegation(original: string, simplified: string): boolean {
-  const keepsNegation = !NEGATION.test(original) || NEGATION.test(simplified);
+  // `not only A but also B` affirms both.
+  const keepsNegation =
+    !NEGATION.test(original.replace('not only', '')) || NEGATION.test(simplified);
   return keepsNegation && listNumbers(original) === listNumbers(simplified);
 }
 

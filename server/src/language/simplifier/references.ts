@@ -40,7 +40,7 @@ export function referToSubject(subject: Word[]): Reference | null {
   if (!hasTag(head, 'NOUN', 'PROPN') || isOneOf(head, GRAMMAR.partitiveNouns)) {
     return null;
   }
-  if (isPluralNoun(head)) {
+  if (isPluralNoun(head) || (containsAny(headPhrase, ['and']) && !headPhrase.every(isNameWord))) {
     return PLURAL_REFERENCE;
   }
   // `Groups` at the start of a sentence is tagged like `James`, so its number is unknown.
@@ -96,6 +96,11 @@ function repeatSubject(subject: Word[], headPhrase: Word[]): string | null {
   return hasTag(head, 'NOUN') && !hasCapital(head) ? `the ${head?.text}` : null;
 }
 
+/** `Food and Drug Agency` is one name, although it has a conjunction. */
+function isNameWord(word: Word): boolean {
+  return hasCapital(word) || isOneOf(word, ['the', 'and']);
+}
+
 export function isPluralNoun(word: Word | undefined): boolean {
   return (
     isOneOf(word, GRAMMAR.irregularPlurals) ||
@@ -116,6 +121,19 @@ export function findFinalName(words: Word[]): string | null {
     (hasTag(before, 'ADP') && hasTag(words[beforeIndex - 1], 'VERB')) ||
     isOneOf(before, ['by']);
   return name.length > 0 && isVerbComplement ? joinWords(name) : null;
+}
+
+/** Returns `the site` for `They chose an old site`, or null if another noun competes with it. */
+export function referToFinalNoun(words: Word[]): string | null {
+  const head = words.at(-1);
+  const nounIndex = words.findLastIndex((word) => !hasTag(word, 'NOUN', 'ADJ', 'PROPN'));
+  const hasDeterminer = isOneOf(words[nounIndex], ['a', 'an', 'the', ...GRAMMAR.possessives]);
+  const beforeIndex = nounIndex - Number(hasDeterminer);
+  const isVerbComplement =
+    hasTag(words[beforeIndex], 'VERB') ||
+    (hasTag(words[beforeIndex], 'ADP') && hasTag(words[beforeIndex - 1], 'VERB'));
+  const isHead = hasTag(head, 'NOUN') && !hasCapital(head) && !isOneOf(head, GRAMMAR.timeUnits);
+  return isHead && isVerbComplement && hasDeterminer ? `the ${head?.text}` : null;
 }
 
 export function conjugateBe(isPlural: boolean, isPast: boolean): string {

@@ -87,7 +87,9 @@ function moveLongOpener(words: Word[]): string | null {
 /** `It was built in 1990 by Ada Ray` becomes `Ada Ray built it in 1990`. */
 function makeActive(words: Word[]): string | null {
   const clause = parseClause(words);
-  const [auxiliary, participle, ...rest] = clause?.predicate ?? [];
+  const [auxiliary, participle, ...rest] =
+    clause?.predicate.filter((word, index) => index !== 1 || word.normal !== 'been') ?? [];
+  const isActivePerfect = auxiliary?.lemma === 'have' && !isOneOf(clause?.predicate[1], ['been']);
   const byIndex = rest.findIndex((word) => word.text === 'by');
   if (clause === null || auxiliary === undefined || participle === undefined || byIndex === -1) {
     return null;
@@ -98,6 +100,7 @@ function makeActive(words: Word[]): string | null {
   const verb = agent.length === 0 ? null : conjugateActive(auxiliary, participle, agent);
   if (
     verb === null ||
+    isActivePerfect ||
     !isAssertion(words) ||
     !isMovable(clause.subject) ||
     !isTimeOrPlace(circumstance) ||
@@ -126,8 +129,14 @@ function conjugateActive(auxiliary: Word, participle: Word, agent: Word[]): stri
   if (isOneOf(auxiliary, ['was', 'were'])) {
     return forms.past;
   }
-  const reference = isOneOf(auxiliary, ['is', 'are']) ? referToSubject(agent) : null;
-  return reference && (reference.isPlural ? forms.base : forms.thirdPerson);
+  const isPlural = referToSubject(agent)?.isPlural;
+  if (isPlural === undefined || !isOneOf(auxiliary, ['is', 'are', 'has', 'have'])) {
+    return null;
+  }
+  if (auxiliary.lemma === 'have') {
+    return `${isPlural ? 'have' : 'has'} ${forms.participle}`;
+  }
+  return isPlural ? forms.base : forms.thirdPerson;
 }
 
 /** Returns the agent if it is a name or a group of people, which rules out `by hand` and `by the river`. */

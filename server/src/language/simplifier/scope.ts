@@ -1,6 +1,6 @@
 import { type Clause, countFiniteVerbs } from './clauses';
 import { GRAMMAR } from './grammar';
-import { containsAny, hasTag, isAdverbial, isComma, isVerbal, type Word } from './words';
+import { containsAny, hasTag, isAdverbial, isComma, isOneOf, isVerbal, type Word } from './words';
 
 const MAX_ATTRIBUTION_WORD_COUNT = 8;
 
@@ -40,13 +40,27 @@ export function isAssertion(words: Word[]): boolean {
 
 /** True if `words` are an assertion about what is or was, not about what may or will be. */
 export function isFact(words: Word[]): boolean {
-  return isAssertion(words) && !containsAny(words, GRAMMAR.modals);
+  const hasModal = words.some((word) => isOneOf(word, GRAMMAR.modals) && word.text !== 'May');
+  return isAssertion(words) && !hasModal;
 }
 
 /** True if the predicate has one verb group, so that a phrase after it can modify no other. */
 export function hasSingleVerbGroup({ predicate }: Clause): boolean {
   const endIndex = predicate.findIndex((word) => !isVerbal(word) && !isAdverbial(word));
   return (
-    endIndex === -1 || !predicate.slice(endIndex).some((word) => isVerbal(word) && !word.isNested)
+    endIndex === -1 ||
+    !predicate.some(
+      (word, index) =>
+        index > endIndex && isVerbal(word) && !word.isNested && !isAttributive(predicate, index),
+    )
+  );
+}
+
+/** Detects the participle in `the revised plan`. */
+function isAttributive(words: Word[], index: number): boolean {
+  const previous = words[index - 1];
+  return (
+    (hasTag(previous, 'DET', 'ADJ') || isOneOf(previous, GRAMMAR.possessives)) &&
+    hasTag(words[index + 1], 'NOUN', 'ADJ')
   );
 }

@@ -6,6 +6,7 @@ import { keepsNumbersAndNegation } from './fidelity';
 import { replaceWords } from './lexicon/replace-words';
 import { removeRestatements } from './remove-restatements';
 import { reorderWords } from './reorder-words';
+import { replaceVerbPattern } from './replace-verb-patterns';
 import { splitClauses } from './split-clauses';
 import { parseWords } from './words';
 
@@ -54,10 +55,10 @@ function simplifyStatement(text: string): string {
   const parts = punctuation.includes('?')
     ? [statement]
     : splitClauses(removeRestatements(statement)).map(reorderWords);
-  return parts.map(replaceWords).reduce(joinStatements) + punctuation;
+  return parts.map(replaceVerbPattern).map(replaceWords).reduce(joinStatements) + punctuation;
 }
 
 function joinStatements(first: string, second: string): string {
-  const endsInAbbreviation = first.endsWith('.');
-  return `${first}${endsInAbbreviation ? '' : '.'} ${second}`;
+  const isTerminated = /[.?!]["”’]?$/.test(first);
+  return `${first}${isTerminated ? '' : '.'} ${second}`;
 }

@@ -127,6 +127,16 @@ export function embedWords(words: Word[]): string {
   return keepsCapital ? text : text.charAt(0).toLowerCase() + text.slice(1);
 }
 
+/** Undoes the capital of `part`, a new sentence made from `sourceWords`, unless it starts a name. */
+export function embedPart(part: string, sourceWords: Word[]): string {
+  const words = parseWords(part);
+  const index = sourceWords.findLastIndex((word) => word.text === words[0]?.text);
+  if (index === -1) {
+    return part.charAt(0).toLowerCase() + part.slice(1);
+  }
+  return index === 0 ? embedWords(words) : part;
+}
+
 export function isVerbal(word: Word | undefined): boolean {
   return hasTag(word, 'VERB', 'AUX');
 }

@@ -45,6 +45,7 @@ export function classifyPastForm(match: Match): 'past' | 'participle' | null {
   const isInverted = hasTag(match.before[0], 'AUX');
   const followsSubject =
     isOneOf(previous, [...GRAMMAR.subjectPronouns, 'who', 'which', 'that', 'this']) ||
-    (hasTag(previous, 'NOUN', 'PROPN') && (hasObject(match) || isMainVerb(match)));
+    (hasTag(previous, 'NOUN', 'PROPN') &&
+      (hasTag(match.after[0], 'DET', 'PRON', 'NUM') || isMainVerb(match)));
   return followsSubject && !isInverted ? 'past' : null;
 }

@@ -1,9 +1,27 @@
 import { GRAMMAR } from '../grammar';
+import { isPluralNoun } from '../references';
 import { containsAny, hasTag, isOneOf, type Word } from '../words';
 import { followsBe, type Match } from './match';
 
 /** Shorter adjectives take `-er` and `-est`, so `more` cannot precede them. */
 const MIN_LONG_ADJECTIVE_LENGTH = 7;
+/** These cannot precede a mass noun: `many information`. */
+const COUNT_QUANTIFIER = /(?:many|several|few|different|countless)$/;
+/** `highly` and `deeply` can modify these, but `very` cannot. */
+const UNGRADED_ADJECTIVES = [
+  'acclaimed',
+  'rated',
+  'regarded',
+  'paid',
+  'ranked',
+  'trained',
+  'rooted',
+  'held',
+  'recommended',
+  'anticipated',
+  'publicized',
+  'flawed',
+];
 
 /** The contexts of adjectives and adverbs. */
 export const MODIFIER_CONTEXTS = {
@@ -14,9 +32,13 @@ export const MODIFIER_CONTEXTS = {
   quantifier: isQuantifier,
   adverb: isAdverb,
   degreeAdverb: (match) =>
-    acceptsDegree(match) && hasTag(match.after[0], 'ADJ') && !isComparative(match.after[0]),
+    acceptsDegree(match) &&
+    hasTag(match.after[0], 'ADJ') &&
+    !isComparative(match.after[0]) &&
+    !isOneOf(match.after[0], UNGRADED_ADJECTIVES),
   comparativeAdverb: ({ after }) => isComparative(after[0]),
   beforeVerb: (match) => isAdverb(match) && hasTag(match.after[0], 'VERB'),
+  clauseEnd: (match) => acceptsDegree(match) && endsClause(match),
   filler: isFiller,
 } satisfies Record<string, (match: Match) => boolean>;
 
@@ -35,11 +57,14 @@ function isAdjective(match: Match): boolean {
   return (hasTag(match.first, 'ADJ') || isMistagged) && acceptsDegree(match);
 }
 
-function isQuantifier({ before, after }: Match): boolean {
+function isQuantifier({ before, after, plainText }: Match): boolean {
   const previous = before.at(-1);
   const followsDeterminer =
     hasTag(previous, 'DET', 'ADJ', 'ADV', 'NUM', 'PRON') || isOneOf(previous, ["'s"]);
-  return startsNoun(after[0]) && !followsDeterminer;
+  const endIndex = after.findIndex((word) => !startsNoun(word));
+  const nounPhrase = endIndex === -1 ? after : after.slice(0, endIndex);
+  const agrees = !COUNT_QUANTIFIER.test(plainText) || nounPhrase.some(isPluralNoun);
+  return nounPhrase.length > 0 && agrees && !followsDeterminer;
 }
 
 /** Inside a noun phrase, a plain adverb often reads badly: `the now used method`. */
@@ -51,6 +76,12 @@ function isAdverb(match: Match): boolean {
     isOneOf(previous, GRAMMAR.possessives) ||
     (hasTag(previous, 'ADP', 'SCONJ') && hasTag(next, 'VERB', 'ADJ'));
   return acceptsDegree(match) && !isInNounPhrase && !hasTag(next, 'CCONJ');
+}
+
+/** A phrase such as `at the same time` can replace an adverb only after the verb. */
+function endsClause({ before, after: [next] }: Match): boolean {
+  const isFinal = next === undefined || isOneOf(next, ['.', ';']) || hasTag(next, 'ADP', 'SCONJ');
+  return isFinal && hasTag(before.at(-1), 'VERB', 'NOUN', 'PROPN', 'PRON');
 }
 
 /** A filler can go from before a verb, but `not actually` and `may indeed` need it. */

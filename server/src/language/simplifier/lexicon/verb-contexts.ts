@@ -35,7 +35,11 @@ function modifiesNoun(match: Match): boolean {
   if (isOneOf(previous, ['a', 'an', 'the', "'s", ...GRAMMAR.possessives])) {
     return true;
   }
-  if (isPastForm(first) && hasTag(previous, 'ADP', 'VERB', 'PART')) {
+  if (
+    isPastForm(first) &&
+    (hasTag(previous, 'ADP', 'VERB', 'PART', 'NUM') ||
+      isOneOf(match.before.at(-1), ['more', 'most']))
+  ) {
     return hasTag(after[0], 'NOUN', 'ADJ');
   }
   return (isPastForm(first) || isGerund(first)) && hasTag(previous, 'ADJ');

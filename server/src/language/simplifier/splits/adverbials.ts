@@ -1,4 +1,4 @@
-import { countFiniteVerbs, isAuxiliary, parseClause } from '../clauses';
+import { type Clause, countFiniteVerbs, isAuxiliary, isPastForm, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { conjugateBe, referToSubject } from '../references';
 import { hasSingleVerbGroup, isAssertion, isFact } from '../scope';
@@ -9,107 +9,132 @@ import {
   isComma,
   isGerund,
   isOneOf,
+  isVerbal,
   joinWords,
   startsWithPhrase,
   type Word,
 } from '../words';
-import { type Boundary, runsToEnd } from './boundaries';
+import { type Boundary, isFinalAside, runsToEnd } from './boundaries';
+import { findLink } from './links';
+
+/** Returns the sentence that says what `phrase` said about `clause`, or null. */
+type AdverbialRule = (phrase: Word[], clause: Clause) => string | null;
 
 const MIN_ADVERBIAL_WORD_COUNT = 5;
 const MIN_MAIN_WORD_COUNT = 6;
+const MIN_LEADING_SPLIT_WORD_COUNT = 16;
+const REQUIREMENT_WORDS = ['must', 'need', 'needs', 'should', 'can', 'require', 'requires'];
 
-/** True if `right` is a long last phrase that can only modify the main verb. */
-function modifiesMainVerb({ separator, left, leftClause, right }: Boundary): boolean {
-  return (
-    left.length >= MIN_MAIN_WORD_COUNT &&
-    right.length >= MIN_ADVERBIAL_WORD_COUNT &&
+const ADVERBIAL_RULES: AdverbialRule[] = [stateCircumstance, stateMeans, statePurpose];
+
+/** Gives a long last phrase a sentence of its own, if it can only modify the main verb. */
+export function splitFinalAdverbial(boundary: Boundary): string | null {
+  const { separator, left, leftClause, right } = boundary;
+  const modifiesMainVerb =
     (separator === 'comma' ? countFiniteVerbs(left) === 1 : hasSingleVerbGroup(leftClause)) &&
-    !hasTag(left.at(-1), 'ADV', 'ADP') &&
-    isAssertion(left) &&
-    runsToEnd(right)
-  );
-}
-
-/** `A because of B` becomes `A. This was because of B.`, and likewise for `phraseLinks`. */
-export function splitFinalCircumstance(boundary: Boundary): string | null {
-  const { left, leftClause, right } = boundary;
-  const isLinked = GRAMMAR.phraseLinks.some((phrase) => startsWithPhrase(right, phrase));
-  const isPerfect = isOneOf(leftClause.verb, ['has', 'have']);
-  return isLinked &&
-    !isPerfect &&
-    modifiesMainVerb(boundary) &&
-    isFact(left) &&
-    !isOneOf(left.at(-1), GRAMMAR.timeUnits)
-    ? `this ${conjugateBe(false, leftClause.isPast)} ${joinWords(right)}`
+    !hasTag(left.at(-1), 'ADV', 'ADP', 'ADJ') &&
+    !isOneOf(left.at(-1), GRAMMAR.timeUnits);
+  // In `met people using the app`, it may be the people who use it.
+  const isComplement =
+    (isOneOf(right[0], ['to']) && takesInfinitive(left)) ||
+    (isOneOf(right[0], ['using', 'during', 'following']) &&
+      separator === 'none' &&
+      hasTag(left.at(-1), 'NOUN'));
+  return left.length >= MIN_MAIN_WORD_COUNT && modifiesMainVerb && !isComplement && runsToEnd(right)
+    ? stateAdverbial(right, leftClause)
     : null;
 }
 
-/** `They saved money by sharing…` becomes `They saved money. They did this by sharing…` */
-export function splitFinalMeans(boundary: Boundary): string | null {
-  const { leftClause, right } = boundary;
-  if (!isOneOf(right[0], ['by']) || !isGerund(right[1]) || !modifiesMainVerb(boundary)) {
-    return null;
-  }
-  const { subject, predicate, verb, isPast } = leftClause;
-  const reference = referToSubject(subject);
-  const isModal = isOneOf(verb, GRAMMAR.modals);
-  if (reference === null || (isAuxiliary(verb) && !isModal) || containsAny(predicate, ['be'])) {
-    return null;
-  }
-  const presentDo = reference.isPlural ? 'do' : 'does';
-  const finiteDo = isPast ? 'did' : presentDo;
-  return `${reference.text} ${isModal ? `${verb.normal} do` : finiteDo} this ${joinWords(right)}`;
-}
-
-/** `A in order to help…` becomes `A. The aim is to help…` */
-export function splitFinalPurpose(boundary: Boundary): string | null {
-  const { left, leftClause, right } = boundary;
-  const marker = [
-    'in order to',
-    'in an effort to',
-    'in an attempt to',
-    'in a bid to',
-    'so as to',
-  ].find((phrase) => startsWithPhrase(right, phrase));
-  const infinitive = marker === undefined ? right : right.slice(marker.split(' ').length - 1);
-  // A bare infinitive after a verb or noun that takes one (`asked them to`) is not a purpose.
-  const isPurpose =
-    marker !== undefined ||
-    (isOneOf(right[0], ['to']) &&
-      isOneOf(right[1], GRAMMAR.purposeVerbs) &&
-      !left.some((word) => GRAMMAR.infinitiveHeads.includes(word.lemma)) &&
-      hasTag(left.at(-1), 'NOUN', 'PROPN', 'NUM'));
-  const isRequirement = containsAny(leftClause.predicate, [
-    'must',
-    'need',
-    'needs',
-    'should',
-    'can',
-  ]);
-  return isPurpose && !isRequirement && modifiesMainVerb(boundary)
-    ? stateAim(infinitive, leftClause.isPast)
-    : null;
-}
-
-/** `To help…, A` becomes `A. The aim is to help…` */
-export function splitLeadingPurpose(words: Word[]): string[] | null {
+/** `To help…, A` becomes `A. The aim is to help…`, and likewise for the other adverbials. */
+export function splitLeadingAdverbial(words: Word[]): string[] | null {
   const clause = parseClause(words);
-  const infinitive = clause?.opener.slice(0, -1) ?? [];
-  const isPurpose =
-    isOneOf(infinitive[0], ['to']) &&
-    isOneOf(infinitive[1], GRAMMAR.purposeVerbs) &&
-    !infinitive.some(isComma);
-  if (
-    clause === null ||
-    !isPurpose ||
-    infinitive.length < MIN_ADVERBIAL_WORD_COUNT ||
-    !isFact(words)
-  ) {
+  const phrase = clause?.opener.slice(0, -1) ?? [];
+  if (clause === null || !isComma(clause.opener.at(-1)) || phrase.some(isComma)) {
     return null;
   }
-  return [joinWords([...clause.subject, ...clause.predicate]), stateAim(infinitive, clause.isPast)];
+  const mainWords = [...clause.subject, ...clause.predicate];
+  // A pronoun may refer to a noun of the opener, and must not come before it.
+  const mayReferToOpener = containsAny(mainWords, [...GRAMMAR.anaphoricPronouns, 'this', 'these']);
+  const isShort = words.length < MIN_LEADING_SPLIT_WORD_COUNT;
+  const sentence = mayReferToOpener || isShort ? null : stateAdverbial(phrase, clause);
+  return sentence === null ? null : [joinWords(mainWords), sentence];
 }
 
-function stateAim(infinitive: Word[], isPast: boolean): string {
-  return `the aim ${conjugateBe(false, isPast)} ${embedWords(infinitive)}`;
+/** `A, up from 5%` becomes `A. This is up from 5%.`, and likewise for every entry of `asideLinks`. */
+export function splitFinalComment(boundary: Boundary): string | null {
+  const { left, leftClause, right } = boundary;
+  const link = findLink(GRAMMAR.asideLinks, right, leftClause.isPast);
+  return link !== null && isFinalAside(boundary) && isFact(left) && !left.slice(-3).some(isComma)
+    ? link.sentence
+    : null;
+}
+
+function stateAdverbial(phrase: Word[], clause: Clause): string | null {
+  const isDetachable =
+    phrase.length >= MIN_ADVERBIAL_WORD_COUNT &&
+    isAssertion([...clause.subject, ...clause.predicate]);
+  return isDetachable
+    ? (ADVERBIAL_RULES.map((rule) => rule(phrase, clause)).find(Boolean) ?? null)
+    : null;
+}
+
+/** `because of B` becomes `This was because of B`, and likewise for every entry of `phraseLinks`. */
+function stateCircumstance(phrase: Word[], { predicate, isPast }: Clause): string | null {
+  const link = findLink(GRAMMAR.phraseLinks, phrase, isPast);
+  const needsPast = isOneOf(phrase[0], ['after', 'as', 'following', 'during']);
+  return link !== null && isFact(predicate) && (isPast || !needsPast) ? link.sentence : null;
+}
+
+/** `by sharing…` becomes `They did this by sharing…` */
+function stateMeans(phrase: Word[], { subject, predicate, verb, isPast }: Clause): string | null {
+  const reference = referToSubject(subject);
+  const isMeans =
+    (isOneOf(phrase[0], ['by']) && isGerund(phrase[1])) || isOneOf(phrase[0], ['using']);
+  if (!isMeans || reference === null) {
+    return null;
+  }
+  const means = embedWords(phrase);
+  const secondVerb = predicate
+    .slice(predicate.indexOf(verb) + 1)
+    .find((word) => !hasTag(word, 'ADV'));
+  if (!isAuxiliary(verb)) {
+    const presentDo = reference.isPlural ? 'do' : 'does';
+    return `${reference.text} ${isPast ? 'did' : presentDo} this ${means}`;
+  }
+  if (secondVerb === undefined || !isVerbal(secondVerb) || secondVerb.lemma === 'be') {
+    return null;
+  }
+  if (isGerund(secondVerb)) {
+    return `${reference.text} ${verb.normal} doing this ${means}`;
+  }
+  if (verb.lemma === 'be') {
+    return isPastForm(secondVerb) ? `this ${conjugateBe(false, isPast)} done ${means}` : null;
+  }
+  return `${reference.text} ${verb.normal} ${verb.lemma === 'have' ? 'done' : 'do'} this ${means}`;
+}
+
+/** `in order to help…` and `to help…` become `The aim is to help…` */
+function statePurpose(phrase: Word[], { predicate, isPast }: Clause): string | null {
+  if (containsAny(predicate, REQUIREMENT_WORDS)) {
+    return null;
+  }
+  const isBarePurpose = GRAMMAR.purposeVerbs.some((verb) => startsWithPhrase(phrase, `to ${verb}`));
+  return isBarePurpose
+    ? `the aim ${conjugateBe(false, isPast)} ${embedWords(phrase)}`
+    : (findLink(GRAMMAR.purposeLinks, phrase, isPast)?.sentence ?? null);
+}
+
+/** An infinitive after a verb or noun that takes one (`asked them to`) is not a purpose. */
+function takesInfinitive(words: Word[]): boolean {
+  return (
+    !hasTag(words.at(-1), 'NOUN', 'PROPN', 'NUM') ||
+    words.some((word, index) => {
+      const isAuxiliaryUse =
+        hasTag(word, 'AUX') && words.slice(index + 1, index + 3).some(isVerbal);
+      return (
+        !isAuxiliaryUse &&
+        [word.lemma, word.normal].some((form) => GRAMMAR.infinitiveHeads.includes(form))
+      );
+    })
+  );
 }

@@ -8,7 +8,16 @@ import {
 } from '../clauses';
 import { conjugateBe, type Reference } from '../references';
 import { isReportingVerb } from '../scope';
-import { containsAny, hasTag, isComma, isDash, isOneOf, joinWords, type Word } from '../words';
+import {
+  containsAny,
+  hasCapital,
+  hasTag,
+  isComma,
+  isDash,
+  isOneOf,
+  joinWords,
+  type Word,
+} from '../words';
 import { describeWithParticiple } from './participles';
 
 /** The words between a pair of commas, dashes or parentheses, and those around the pair. */
@@ -18,7 +27,7 @@ export interface Aside {
   after: Word[];
 }
 
-const MIN_ASIDE_WORD_COUNT = 3;
+const MIN_ASIDE_WORD_COUNT = 2;
 const DETERMINERS = ['a', 'an', 'the', 'its', 'their', 'his', 'her'];
 
 /** Returns the asides of `words`. A comma or dash closes one only if `canResume` accepts what follows. */
@@ -33,9 +42,13 @@ export function findAsides(words: Word[], canResume: (after: Word[]) => boolean)
     const content = words.slice(startIndex + 1, endIndex);
     const isAside =
       endIndex !== -1 && content.length >= MIN_ASIDE_WORD_COUNT && !containsAny(content, [';']);
-    return isAside
-      ? [{ before: words.slice(0, startIndex), content, after: words.slice(endIndex + 1) }]
-      : [];
+    // A closed dash has no space after it, but the words around it need one.
+    const after = words
+      .slice(endIndex + 1)
+      .map((word, index) =>
+        index === 0 && !hasTag(word, 'PUNCT') ? { ...word, hasSpaceBefore: true } : word,
+      );
+    return isAside ? [{ before: words.slice(0, startIndex), content, after }] : [];
   });
 }
 
@@ -56,6 +69,9 @@ export function describeAside(
   const [first, ...rest] = content;
   if (isOneOf(first, ['which', 'who'])) {
     return findLeadingVerb(rest) === undefined ? null : joinWords(rest);
+  }
+  if (isOneOf(first, ['or']) && rest.every(hasCapital)) {
+    return `${conjugateBe(reference.isPlural, false)} also called ${joinWords(rest)}`;
   }
   if (findLeadingVerb(content) !== undefined) {
     return containsAny(content, ['which', 'who'])

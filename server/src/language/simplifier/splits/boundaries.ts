@@ -48,7 +48,8 @@ function findBoundary(words: Word[], index: number): Boundary | null {
   const hasCompletePredicate =
     leftClause !== null &&
     leftClause.predicate.length > 1 &&
-    !hasTag(left.at(-1), 'AUX', 'DET', 'CCONJ', 'SCONJ', 'PART');
+    !hasTag(left.at(-1), 'AUX', 'DET', 'CCONJ', 'SCONJ', 'PART') &&
+    !(hasTag(left.at(-1), 'ADJ') && isOneOf(left.at(-2), ['a', 'an']));
   return hasCompletePredicate && !hasUnclosedAside && !hasUnfinishedClause(left)
     ? { separator, left, leftClause, right }
     : null;
@@ -97,4 +98,8 @@ function continuesPhrase(before: Word[], after: Word[]): boolean {
 /** True if punctuation sets `right` off, and it runs to the end of the sentence. */
 export function isFinalAside({ separator, right }: Boundary): boolean {
   return (separator === 'comma' || separator === 'dash') && runsToEnd(right);
+}
+
+export function isPunctuated({ separator }: Boundary): boolean {
+  return separator !== 'none';
 }

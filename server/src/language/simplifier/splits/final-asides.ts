@@ -1,10 +1,4 @@
-import {
-  countFiniteVerbs,
-  findLeadingVerb,
-  isAuxiliary,
-  isPastForm,
-  parseClause,
-} from '../clauses';
+import { countFiniteVerbs, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { conjugateBe, findFinalName, isPluralNoun } from '../references';
 import { hasOpenScope, isFact } from '../scope';
@@ -13,71 +7,11 @@ import {
   hasTag,
   isComma,
   isOneOf,
+  isVerbal,
   joinWords,
   startsWithPhrase,
-  type Word,
 } from '../words';
 import { type Boundary, isFinalAside, runsToEnd } from './boundaries';
-
-/** `A, which helps` becomes `A. This helps.` `This` can stand for a noun or for the whole clause. */
-export function splitFinalRelative(boundary: Boundary): string | null {
-  const { left, right } = boundary;
-  if (!isFinalAside(boundary)) {
-    return null;
-  }
-  const [pronoun, ...predicate] = right;
-  if (
-    isOneOf(pronoun, GRAMMAR.quantifiers) &&
-    isOneOf(right[1], ['of']) &&
-    isOneOf(right[2], ['which', 'whom'])
-  ) {
-    return `${pronoun?.text} of them ${joinWords(right.slice(3))}`;
-  }
-  const verb = findLeadingVerb(predicate);
-  // A prediction stays part of a report, and a result stays part of a condition.
-  const isDependent =
-    (isOneOf(verb, GRAMMAR.modals) && hasOpenScope(left)) ||
-    (containsAny(left, GRAMMAR.conditions) && GRAMMAR.resultVerbs.includes(verb?.lemma ?? ''));
-  if (verb === undefined || !isOneOf(pronoun, ['which', 'who']) || isDependent) {
-    return null;
-  }
-  const subject =
-    pronoun?.normal === 'who' ? referToPerson(left, verb) : referToThing(boundary, verb);
-  return subject === null ? null : `${subject} ${joinWords(predicate)}`;
-}
-
-function referToPerson(left: Word[], verb: Word): string | null {
-  const isPlural =
-    isOneOf(verb, GRAMMAR.pluralAuxiliaries) ||
-    (isPluralNoun(left.at(-1)) && !verb.normal.endsWith('s'));
-  return isPlural ? 'they' : findFinalName(left);
-}
-
-export function showsNumber(verb: Word): boolean {
-  return (
-    !isOneOf(verb, [...GRAMMAR.modals, 'had', 'did']) && (isAuxiliary(verb) || !isPastForm(verb))
-  );
-}
-
-function referToThing({ left, leftClause: { predicate } }: Boundary, verb: Word): string | null {
-  const describesClause = GRAMMAR.resultVerbs.includes(verb.lemma);
-  // After a negation, `this` would be read as the negated fact, not as the noun.
-  if (containsAny(predicate, GRAMMAR.negations) && !describesClause) {
-    return null;
-  }
-  const name = describesClause || isAuxiliary(verb) ? null : findFinalName(left);
-  if (name !== null) {
-    return name;
-  }
-  if (showsNumber(verb)) {
-    return verb.normal.endsWith('s') ? 'this' : 'these';
-  }
-  if (describesClause || !predicate.some(isPluralNoun)) {
-    return 'this';
-  }
-  const hasCompetingNoun = predicate.some((word) => hasTag(word, 'ADP'));
-  return isPluralNoun(left.at(-1)) && !hasCompetingNoun ? 'these' : null;
-}
 
 /** `A, including B and C` becomes `A. These include B and C.` */
 export function splitFinalExamples(boundary: Boundary): string | null {
@@ -105,6 +39,10 @@ export function splitFinalExamples(boundary: Boundary): string | null {
   const hasCompetingNoun = leftClause.predicate.some(
     (word) => hasTag(word, 'ADP') && word.normal !== 'of',
   );
+  // `such as` gives examples of the noun before it, which `This includes` would not show.
+  if (marker === 'such as' && isPluralNoun(left.at(-1))) {
+    return `examples of these ${left.at(-1)?.text} include ${joinWords(examples)}`;
+  }
   const isPlural = isPluralNoun(left.at(-1)) && !hasCompetingNoun;
   if (leftClause.isPast) {
     return `${isPlural ? 'these' : 'this'} included ${joinWords(examples)}`;
@@ -139,4 +77,18 @@ export function splitFinalAppositive(boundary: Boundary): string | null {
   return subject === null
     ? null
     : `${subject} ${conjugateBe(false, leftClause.isPast)} ${joinWords(right)}`;
+}
+
+/** `It has two parts: A and B` becomes `It has two parts. These are A and B.` */
+export function splitFinalList({ separator, left, leftClause, right }: Boundary): string | null {
+  const announcesList =
+    isPluralNoun(left.at(-1)) &&
+    left.slice(-3).some((word) => hasTag(word, 'NUM') || isOneOf(word, ['several']));
+  const isList =
+    containsAny(right, ['and']) &&
+    hasTag(right[0], 'DET', 'NOUN', 'PROPN', 'ADJ') &&
+    !right.some(isVerbal);
+  return (separator === 'colon' || separator === 'dash') && announcesList && isList && isFact(left)
+    ? `these ${conjugateBe(true, leftClause.isPast)} ${joinWords(right)}`
+    : null;
 }

@@ -1,9 +1,16 @@
 import { countFiniteVerbs, findLeadingVerb, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
-import { findFinalName, isPluralNoun, referToSubject } from '../references';
+import {
+  conjugateBe,
+  findFinalName,
+  isPluralNoun,
+  referToFinalNoun,
+  referToSubject,
+} from '../references';
 import { isAssertion, isReportingVerb } from '../scope';
 import {
   containsAny,
+  embedWords,
   hasCapital,
   hasTag,
   isComma,
@@ -14,6 +21,8 @@ import {
   type Word,
 } from '../words';
 import { type Aside, describeAside, findAsides } from './asides';
+
+const MIN_ROLE_WORD_COUNT = 4;
 
 /** `The bridge, which opened in May, is closed` becomes `The bridge opened in May. It is closed.` */
 export function splitSubjectAside(words: Word[]): string[] | null {
@@ -44,7 +53,7 @@ function detachSubjectAside({ before, content, after }: Aside): string[] | null 
 function hasOneNoun(subject: Word[]): boolean {
   const isName =
     hasCapital(subject.at(-1)) &&
-    subject.every((word) => hasCapital(word) || hasTag(word, 'ADP', 'DET', 'PUNCT'));
+    subject.every((word) => hasCapital(word) || hasTag(word, 'ADP', 'DET', 'PUNCT', 'CCONJ'));
   return (
     isName ||
     (hasTag(subject.at(-1), 'NOUN', 'PROPN', 'PUNCT') &&
@@ -53,21 +62,21 @@ function hasOneNoun(subject: Word[]): boolean {
 }
 
 /** `They met Ada Ray, a chemist, in May` becomes `They met Ada Ray in May. Ada Ray was a chemist.` */
-export function splitObjectAside(words: Word[]): string[] | null {
+export function splitNounAside(words: Word[]): string[] | null {
   return (
     findAsides(words, () => true)
-      .map(detachObjectAside)
+      .map(detachNounAside)
       .find(Boolean) ?? null
   );
 }
 
-function detachObjectAside({ before, content, after }: Aside): string[] | null {
+function detachNounAside({ before, content, after }: Aside): string[] | null {
   const clause = parseClause([...before, ...after]);
   const continuesClause =
     hasTag(after[0], 'ADP', 'PART') &&
     !containsAny(after.slice(0, 2), ['including', 'such', 'which', 'whom']);
-  const text =
-    findFinalName(before) ?? (isOneOf(content[0], ['which', 'who']) ? repeatObject(before) : null);
+  const isDescription = isOneOf(content[0], ['which', 'who', ...GRAMMAR.stateParticiples]);
+  const text = findFinalName(before) ?? (isDescription ? referToFinalNoun(before) : null);
   if (clause === null || text === null || !continuesClause || hasCapital(content[0])) {
     return null;
   }
@@ -80,14 +89,28 @@ function detachObjectAside({ before, content, after }: Aside): string[] | null {
     : [`${joinWords(before)} ${joinWords(after)}`, `${text} ${description}`];
 }
 
-/** Returns `the site` for `They chose the old site`, where no other noun competes with it. */
-function repeatObject(words: Word[]): string | null {
-  const determinerIndex = words.findLastIndex((word) => !hasTag(word, 'NOUN', 'ADJ'));
-  const head = words.at(-1);
-  const isObject =
-    isOneOf(words[determinerIndex], ['the', 'this', 'these']) &&
-    hasTag(words[determinerIndex - 1], 'VERB');
-  return isObject && hasTag(head, 'NOUN') ? `the ${head?.text}` : null;
+/** `The head of sales, Ada Ray, left` becomes `Ada Ray left. Ada Ray was the head of sales.` */
+export function splitNameAside(words: Word[]): string[] | null {
+  return findAsides(words, startsWithVerb).map(detachRole).find(Boolean) ?? null;
+}
+
+function detachRole({ before, content, after }: Aside): string[] | null {
+  const clause = parseClause([...before, ...after]);
+  if (clause?.predicate.length !== after.length || !content.every(hasCapital)) {
+    return null;
+  }
+  const { opener, subject, isPast, verb } = clause;
+  const isRole =
+    subject.length >= MIN_ROLE_WORD_COUNT &&
+    !hasCapital(subject.at(-1)) &&
+    !isPluralNoun(subject.at(-1)) &&
+    !subject.some((word) => isComma(word) || isVerbal(word)) &&
+    (isOneOf(subject[0], ['the']) || containsAny(subject, ["'s", '’s']));
+  const name = joinWords(content);
+  const be = conjugateBe(false, isPast && !isReportingVerb(verb));
+  return isRole && isAssertion(before)
+    ? [`${joinWords(opener)} ${name} ${joinWords(after)}`, `${name} ${be} ${embedWords(subject)}`]
+    : null;
 }
 
 /** `Some birds, such as owls, hunt at night` gains `These birds include owls.` */
@@ -121,4 +144,45 @@ function detachExamples({ before, content, after }: Aside): string[] | null {
     `${joinWords(before)} ${joinWords(after)}`,
     `these ${head?.text.toLowerCase()} ${verb} ${joinWords(examples)}`,
   ];
+}
+
+/** `The suits – they cost £900 – are heavy` becomes `The suits are heavy. They cost £900.` */
+export function splitInnerClause(words: Word[]): string[] | null {
+  const aside = findAsides(words, () => true).find(
+    ({ before, content, after }) =>
+      !isComma(words[before.length]) &&
+      isOneOf(content[0], GRAMMAR.subjectPronouns) &&
+      parseClause(content) !== null &&
+      !content.some(isReportingVerb) &&
+      !hasTag(after[0], 'PUNCT') &&
+      parseClause([...before, ...after]) !== null,
+  );
+  return aside === undefined
+    ? null
+    : [joinWords([...aside.before, ...aside.after]), joinWords(aside.content)];
+}
+
+/** `Two firms (Avon and Ray) closed` becomes `Two firms closed. They were Avon and Ray.` */
+export function splitInnerList(words: Word[]): string[] | null {
+  return findAsides(words, startsWithVerb).map(detachList).find(Boolean) ?? null;
+}
+
+function detachList({ before, content, after }: Aside): string[] | null {
+  const clause = parseClause([...before, ...after]);
+  const isNameList =
+    content.some((word) => isOneOf(word, [',', 'and'])) &&
+    content.every((word) => hasCapital(word) || hasTag(word, 'PUNCT', 'CCONJ'));
+  if (
+    clause?.predicate.length !== after.length ||
+    !isNameList ||
+    !hasTag(clause.subject[0], 'NUM')
+  ) {
+    return null;
+  }
+  return referToSubject(clause.subject)?.isPlural === true
+    ? [
+        joinWords([...before, ...after]),
+        `they ${conjugateBe(true, clause.isPast)} ${joinWords(content)}`,
+      ]
+    : null;
 }

@@ -1,15 +1,22 @@
-import { type Clause, countFiniteVerbs, isAuxiliary } from '../clauses';
+import { type Clause, countFiniteVerbs, isAuxiliary, isPastForm } from '../clauses';
 import { GRAMMAR } from '../grammar';
+import { isPluralNoun } from '../references';
 import { hasSingleVerbGroup, isAssertion, isFact, isReportingVerb } from '../scope';
 import { containsAny, hasTag, isComma, isGerund, isOneOf } from '../words';
-import type { Boundary } from './boundaries';
+import { type Boundary, isFinalAside, isPunctuated, runsToEnd } from './boundaries';
+import { joinsClauses } from './coordination';
 
 type LinkCondition = (boundary: Boundary, rightClause: Clause) => boolean;
+
+const MIN_CLAUSE_PREDICATE_LENGTH = 3;
+const MIN_EVENT_WORD_COUNT = 7;
 
 /** When the clause after each link can stand alone. A link that is not listed needs punctuation. */
 const LINK_CONDITIONS = new Map<string, LinkCondition>([
   ['and', joinsClauses],
   ['but', isPlainContrast],
+  ['and ,', (_, { opener }) => opener.length > 0],
+  ['but ,', ({ left }, { opener }) => opener.length > 0 && !containsAny(left, ['only', 'just'])],
   ['although', () => true],
   ['even though', () => true],
   ['whereas', () => true],
@@ -21,12 +28,17 @@ const LINK_CONDITIONS = new Map<string, LinkCondition>([
   ['because', givesReasonWithBecause],
   ['since', givesReasonWithSince],
   ['as', givesReasonWithAs],
+  ['so', givesResultWithSo],
   ['so that', givesResult],
-  ['after', (boundary) => isPastFact(boundary) && modifiesMainVerb(boundary)],
-  ['when', (boundary) => isPastFact(boundary) && /^\d+$/.test(boundary.left.at(-1)?.text ?? '')],
+  ['after', datesEvent],
+  ['before', datesEvent],
+  ['when', datesEvent],
+  ['until', lastsUntilEvent],
+  ['where', (boundary) => isAssertion(boundary.left) && isFinalAside(boundary)],
   [
-    'where',
-    (boundary) => isFact(boundary.left) && isPunctuated(boundary) && !boundary.right.some(isComma),
+    'in which',
+    (boundary) =>
+      isFact(boundary.left) && isFinalAside(boundary) && !isPluralNoun(boundary.left.at(-1)),
   ],
 ]);
 
@@ -34,8 +46,25 @@ export function isLinkDetachable(link: string, boundary: Boundary, rightClause: 
   return (LINK_CONDITIONS.get(link) ?? isPunctuated)(boundary, rightClause);
 }
 
-function isPunctuated({ separator }: Boundary): boolean {
-  return separator !== 'none';
+/** A link of time needs two past events. `While` needs one tense, and `since` no perfect. */
+export function isLeadingLinkDetachable(link: string, first: Clause, second: Clause): boolean {
+  if (['after', 'when', 'once', 'as'].includes(link)) {
+    const isComment =
+      link === 'as' &&
+      (first.predicate.length < MIN_CLAUSE_PREDICATE_LENGTH ||
+        first.predicate.some(isReportingVerb));
+    return (
+      first.isPast &&
+      second.isPast &&
+      !isComment &&
+      isFact(first.predicate) &&
+      !isOneOf(second.verb, GRAMMAR.modals)
+    );
+  }
+  if (link === 'since') {
+    return !containsAny(second.predicate, ['has', 'have', 'had']);
+  }
+  return !link.startsWith('whil') || first.isPast === second.isPast;
 }
 
 function isPastFact({ left, leftClause }: Boundary): boolean {
@@ -48,28 +77,8 @@ function modifiesMainVerb({ left, leftClause }: Boundary): boolean {
   return (
     hasSingleVerbGroup(leftClause) &&
     !hasTag(previous, 'ADV') &&
-    !isOneOf(previous, GRAMMAR.timeUnits)
+    !isOneOf(previous, ['long', ...GRAMMAR.timeUnits])
   );
-}
-
-/** `and` may instead join two nouns, so without a comma or in a list the evidence must be strong. */
-function joinsClauses(boundary: Boundary, { subject, verb, opener }: Clause): boolean {
-  const { left, leftClause, right } = boundary;
-  const isInterjected =
-    hasTag(left.at(-1), 'VERB') && hasTag(subject[0], 'PRON') && right.some(isComma);
-  const hasPronounSubject =
-    opener.length === 0 && isOneOf(subject[0], [...GRAMMAR.subjectPronouns, 'there', 'this']);
-  if (isPunctuated(boundary)) {
-    const mayBeList =
-      leftClause.predicate.some(isComma) && !isAuxiliary(verb) && !hasPronounSubject;
-    return !isInterjected && !mayBeList;
-  }
-  const hasDefiniteSubject =
-    isOneOf(subject[0], ['the', 'these', ...GRAMMAR.possessives]) &&
-    !containsAny(subject, GRAMMAR.subjectPronouns);
-  const startsClause =
-    hasPronounSubject || (hasDefiniteSubject && isAuxiliary(verb) && !left.some(isReportingVerb));
-  return startsClause && !isInterjected && countFiniteVerbs(left) === 1;
 }
 
 /** `not from A but from B` and `not only A but B` are one statement. */
@@ -84,7 +93,10 @@ function givesReasonWithBecause(boundary: Boundary): boolean {
   return (
     isAssertion(left) &&
     !containsAny(left, ['why', 'reason']) &&
-    (isPunctuated(boundary) || modifiesMainVerb(boundary))
+    (isPunctuated(boundary) ||
+      (countFiniteVerbs(left) === 1 &&
+        !hasTag(left.at(-1), 'ADV') &&
+        !isOneOf(left.at(-2), ['so'])))
   );
 }
 
@@ -94,10 +106,49 @@ function givesReasonWithSince(boundary: Boundary): boolean {
   return isPunctuated(boundary) && isAssertion(boundary.left) && !isPerfect;
 }
 
+/** `He was five when…` and `It was May when…` say nothing without the clause. */
+function datesEvent(boundary: Boundary, rightClause: Clause): boolean {
+  const { left, leftClause, right } = boundary;
+  const isEvent = leftClause.predicate.some((word) => hasTag(word, 'VERB') && isPastForm(word));
+  return (
+    isEvent &&
+    isPastFact(boundary) &&
+    rightClause.isPast &&
+    !isOneOf(leftClause.verb, ['had']) &&
+    (modifiesMainVerb(boundary) || (isPunctuated(boundary) && countFiniteVerbs(left) === 1)) &&
+    left.length >= MIN_EVENT_WORD_COUNT &&
+    runsToEnd(right)
+  );
+}
+
+function lastsUntilEvent(boundary: Boundary): boolean {
+  return (
+    isPastFact(boundary) &&
+    modifiesMainVerb(boundary) &&
+    boundary.left.length >= MIN_EVENT_WORD_COUNT
+  );
+}
+
+/** Before a modal, a bare `so` gives a purpose: `so we can talk`. */
+function givesResultWithSo(boundary: Boundary, { subject, verb }: Clause): boolean {
+  const isResult =
+    isAssertion(boundary.left) && hasTag(subject[0], 'PRON') && !isOneOf(verb, GRAMMAR.modals);
+  return isPunctuated(boundary) || isResult;
+}
+
 /** Before a state, `as` gives a reason. Before an event it may give a time or a comparison. */
-function givesReasonWithAs(boundary: Boundary, { opener, verb, predicate }: Clause): boolean {
+function givesReasonWithAs(
+  boundary: Boundary,
+  { opener, subject, verb, predicate, isPast }: Clause,
+): boolean {
+  const isHabit =
+    !isPast &&
+    !isAuxiliary(verb) &&
+    isOneOf(subject[0], ['it', 'they']) &&
+    predicate.length >= MIN_CLAUSE_PREDICATE_LENGTH;
   const isState =
-    opener.length === 0 && isAuxiliary(verb) && hasTag(predicate[1], 'ADJ', 'ADV', 'DET', 'PART');
+    opener.length === 0 &&
+    (isHabit || (isAuxiliary(verb) && hasTag(predicate[1], 'ADJ', 'ADV', 'DET', 'PART')));
   const isPlainClause = !boundary.right.some(
     (word) => isComma(word) || isReportingVerb(word) || isGerund(word),
   );

@@ -1,27 +1,21 @@
 import { type Clause, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
-import { conjugateBe } from '../references';
-import { hasReport, isReportingVerb } from '../scope';
-import {
-  containsAny,
-  hasTag,
-  isComma,
-  isOneOf,
-  joinWords,
-  startsWithPhrase,
-  type Word,
-} from '../words';
+import { conjugateBe, referToSubject } from '../references';
+import { hasOpenScope, hasReport, isReportingVerb } from '../scope';
+import { containsAny, hasTag, isComma, isOneOf, isVerbal, joinWords, type Word } from '../words';
 import type { Boundary } from './boundaries';
-import { isLinkDetachable } from './link-conditions';
+import { isLeadingLinkDetachable, isLinkDetachable } from './link-conditions';
+import { findLink } from './links';
 
 /** `A; B` and `A: B` become `A. B.` */
 export function splitJuxtaposedClause({ separator, left, right }: Boundary): string | null {
-  if (separator === 'comma' || separator === 'none' || containsAny(left, GRAMMAR.conditions)) {
+  if (separator === 'comma' || separator === 'none' || hasOpenScope(left)) {
     return null;
   }
   const introducesList =
     hasTag(left.at(-1), 'VERB', 'ADP') || left.some((word) => word.text === ':');
-  const clause = hasTag(right[0], 'CCONJ', 'SCONJ') ? null : parseClause(right);
+  const isLinked = hasTag(right[0], 'CCONJ', 'SCONJ') && !isOneOf(right[0], ['if']);
+  const clause = isLinked ? null : parseClause(right);
   return clause === null || clause.subject.some(isComma) || introducesList
     ? null
     : joinWords(right);
@@ -29,66 +23,81 @@ export function splitJuxtaposedClause({ separator, left, right }: Boundary): str
 
 /** `A, but B` becomes `A. But B.`, and likewise for every entry of `clauseLinks`. */
 export function splitLinkedClause(boundary: Boundary): string | null {
-  const link = Object.entries(GRAMMAR.clauseLinks).find(([phrase]) =>
-    startsWithPhrase(boundary.right, phrase),
-  );
-  if (link === undefined) {
+  const link = findLink(GRAMMAR.clauseLinks, boundary.right, boundary.leftClause.isPast);
+  const clause = link && parseClause(link.rest);
+  if (link === null || clause === null || isComma(link.rest[0])) {
     return null;
   }
-  const [phrase, opener] = link;
-  const rest = boundary.right.slice(phrase.split(' ').length);
-  const clause = parseClause(rest);
-  if (
-    clause === null ||
-    clause.subject.some(isComma) ||
-    isComma(rest[0]) ||
-    continuesScope(boundary, clause)
-  ) {
+  // After `and`, the commas of a subject may be those of a list. Otherwise a pair holds an aside.
+  const commaCount = clause.subject.filter(isComma).length;
+  const hasAside = link.phrase !== 'and' && commaCount === 2 && isComma(clause.subject.at(-1));
+  if (commaCount > 0 && !hasAside) {
     return null;
   }
-  const be = conjugateBe(false, boundary.leftClause.isPast);
-  return isLinkDetachable(phrase, boundary, clause)
-    ? `${opener.replace('BE', be)} ${joinWords(rest)}`
+  return !continuesScope(boundary, clause) && isLinkDetachable(link.phrase, boundary, clause)
+    ? link.sentence
     : null;
 }
 
 /** A writer who opens a report with `that` repeats it to continue, so a comma alone closes it. */
-function continuesScope({ separator, left, right }: Boundary, clause: Clause): boolean {
+function continuesScope({ separator, left, leftClause, right }: Boundary, clause: Clause): boolean {
   const closesReport =
-    separator !== 'none' &&
     hasTag(right[0], 'CCONJ') &&
-    (containsAny(left, ['that']) || isReportingVerb(clause.verb));
-  return containsAny(left, GRAMMAR.conditions) || (hasReport(left) && !closesReport);
+    ((separator !== 'none' && containsAny(left, ['that'])) || isReportingVerb(clause.verb));
+  const isHedged = containsAny(leftClause.opener, GRAMMAR.hedges);
+  return isHedged || containsAny(left, GRAMMAR.conditions) || (hasReport(left) && !closesReport);
 }
 
 /** `Although A, B` becomes `A. But B.`, and likewise for every entry of `leadingClauseLinks`. */
 export function splitLeadingClause(words: Word[]): string[] | null {
-  const link = Object.entries(GRAMMAR.leadingClauseLinks).find(([phrase]) =>
-    startsWithPhrase(words, phrase),
-  );
-  if (link === undefined) {
+  const link = findLink(GRAMMAR.leadingClauseLinks, words, false);
+  const commaIndex = link?.rest.findIndex(isComma) ?? -1;
+  if (link === null || commaIndex === -1) {
     return null;
   }
-  const [phrase, opener] = link;
-  const commaIndex = words.findIndex(isComma);
-  const first = words.slice(phrase.split(' ').length, commaIndex);
-  const second = words.slice(commaIndex + 1);
+  const first = link.rest.slice(0, commaIndex);
+  const second = link.rest.slice(commaIndex + 1);
   const firstClause = parseClause(first);
   const secondClause = parseClause(second);
-  if (commaIndex === -1 || firstClause === null || secondClause === null) {
+  if (firstClause === null || secondClause === null) {
     return null;
   }
   // The comma may be inside a list, and a pronoun may point forward to the second subject.
   const isCommaAmbiguous = [...secondClause.opener, ...secondClause.subject].some(isComma);
   const pointsForward =
-    isOneOf(firstClause.subject[0], ['he', 'she', 'they']) &&
+    isOneOf(firstClause.subject[0], GRAMMAR.anaphoricPronouns) &&
     !hasTag(secondClause.subject[0], 'PRON');
-  // `Then` needs two past events, and `At the same time` needs one tense.
-  const isTenseWrong =
-    phrase === 'after'
-      ? !firstClause.isPast
-      : phrase.startsWith('whil') && firstClause.isPast !== secondClause.isPast;
-  return isCommaAmbiguous || pointsForward || isTenseWrong
+  return !isCommaAmbiguous &&
+    !pointsForward &&
+    isLeadingLinkDetachable(link.phrase, firstClause, secondClause)
+    ? [joinWords(first), `${link.opener} ${joinWords(second)}`]
+    : null;
+}
+
+/** `Although small, the car is safe` becomes `The car is small. But the car is safe.` */
+export function splitLeadingConcession(words: Word[]): string[] | null {
+  const clause = parseClause(words);
+  const [link, ...complement] = clause?.opener.slice(0, -1) ?? [];
+  const reference = clause && referToSubject(clause.subject);
+  const isVerbless =
+    complement.some((word) => hasTag(word, 'ADJ')) &&
+    hasTag(complement[0], 'ADJ', 'ADV', 'PART') &&
+    !complement.some(
+      (word) => isVerbal(word) || isComma(word) || isOneOf(word, GRAMMAR.pastAdverbs),
+    );
+  if (
+    clause === null ||
+    reference === null ||
+    !isOneOf(link, ['although', 'though']) ||
+    !isVerbless
+  ) {
+    return null;
+  }
+  const be = conjugateBe(reference.isPlural, clause.isPast);
+  return isOneOf(clause.subject[0], ['i', ...GRAMMAR.possessives])
     ? null
-    : [joinWords(first), `${opener} ${joinWords(second)}`];
+    : [
+        `${joinWords(clause.subject)} ${be} ${joinWords(complement)}`,
+        `but ${reference.text} ${joinWords(clause.predicate)}`,
+      ];
 }

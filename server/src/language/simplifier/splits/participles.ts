@@ -21,6 +21,7 @@ import {
   type Word,
 } from '../words';
 import { type Boundary, isFinalAside, runsToEnd } from './boundaries';
+import { findLink } from './links';
 
 const CLAUSE_REFERENCE: Reference = { text: 'this', isPlural: false };
 
@@ -80,42 +81,48 @@ export function splitAbsolutePhrase(boundary: Boundary): string | null {
   const verbIndex = right.findIndex(isVerbal);
   const subject = right.slice(1, verbIndex);
   const hasPastForm = right.some((word) => isVerbal(word) && isPastForm(word));
+  const reference = referToSubject(subject);
   const isSimpleSubject =
-    hasTag(subject[0], 'DET', 'PROPN', 'PRON') &&
     hasTag(subject.at(-1), 'NOUN', 'PROPN') &&
-    !subject.some((word) => hasTag(word, 'ADP', 'CCONJ', 'PUNCT'));
+    !subject.some((word) => hasTag(word, 'CCONJ', 'PUNCT', 'SYM'));
   // `the gold going to Peru and the silver to Chile` leaves out a second verb.
   if (
     !isGerund(right[verbIndex]) ||
     !isSimpleSubject ||
-    containsAny(right, ['and', 'being']) ||
+    reference === null ||
+    containsAny(right, ['and', 'being', 'having']) ||
     hasPastForm ||
     isOneOf(leftClause.verb, ['has', 'have'])
   ) {
     return null;
   }
-  return makeFinite(
-    { text: joinWords(subject), isPlural: isPluralNoun(subject.at(-1)) },
-    right.slice(verbIndex),
-    leftClause,
-  );
+  return makeFinite({ ...reference, text: joinWords(subject) }, right.slice(verbIndex), leftClause);
 }
 
-/** `She left before finding work` becomes `She left. Then she found work.` */
-export function splitLaterAction({ left, leftClause, right }: Boundary): string | null {
-  const [link, ...phrase] = right;
+/** `She left before finding work` becomes `She left. Then she found work.` See `participleLinks`. */
+export function splitLinkedParticiple(boundary: Boundary): string | null {
+  const { separator, left, leftClause, right } = boundary;
+  const link = findLink(GRAMMAR.participleLinks, right, leftClause.isPast);
   const reference = referToSubject(leftClause.subject);
-  const isSequence =
-    isOneOf(link, ['before']) &&
-    isGerund(phrase[0]) &&
-    leftClause.isPast &&
-    !hasTag(left.at(-1), 'ADV') &&
-    !isOneOf(left.at(-1), GRAMMAR.timeUnits);
-  if (!isSequence || reference === null || !isFact(left) || !runsToEnd(right)) {
+  if (
+    link === null ||
+    reference === null ||
+    !isGerund(link.rest[0]) ||
+    link.rest[0]?.lemma === 'have'
+  ) {
     return null;
   }
-  const clause = makeFinite(reference, phrase, leftClause);
-  return clause && `then ${clause}`;
+  const modifiesMainVerb =
+    !leftClause.predicate.some(isGerund) &&
+    !hasTag(left.at(-1), 'ADV') &&
+    !isOneOf(left.at(-1), GRAMMAR.timeUnits);
+  // `She fell while running` gives the background of an event, not a second event.
+  const isTenseClear =
+    link.phrase === 'while' ? !leftClause.isPast || separator === 'comma' : leftClause.isPast;
+  const clause = makeFinite(reference, link.rest, leftClause);
+  return clause !== null && isTenseClear && modifiesMainVerb && isFact(left) && runsToEnd(right)
+    ? `${link.opener} ${clause}`
+    : null;
 }
 
 /** Turns the `-ing` phrase into a clause with the tense of `mainClause`, if that tense is clear. */
@@ -133,11 +140,13 @@ function makeFinite(subject: Reference, phrase: Word[], mainClause: Clause): str
     countFiniteVerbs(rest) > 0 &&
     !containsAny(rest, GRAMMAR.subordinators) &&
     !isReportingVerb(participle);
-  const hasOtherVerb =
-    countFiniteVerbs(mainClause.predicate) > 0 ||
+  // What someone was helped to do has happened, but what someone plans to do has no tense yet.
+  const hasOpenInfinitive =
+    !GRAMMAR.implicativeVerbs.includes(mainClause.verb.lemma) &&
     mainClause.predicate.some(
       (word, wordIndex) => word.normal === 'to' && isVerbal(mainClause.predicate[wordIndex + 1]),
     );
+  const hasOtherVerb = countFiniteVerbs(mainClause.predicate) > 0 || hasOpenInfinitive;
   if (
     participle === undefined ||
     hasSecondParticiple ||

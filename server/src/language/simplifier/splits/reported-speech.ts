@@ -1,26 +1,34 @@
-import { parseClause } from '../clauses';
+import { isPastForm, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { referToSubject } from '../references';
-import { isFact, isReportingVerb } from '../scope';
-import { containsAny, isAdverbial, isOneOf, isVerbal, joinWords, type Word } from '../words';
+import { hasFinalAttribution, isFact, isReportingVerb } from '../scope';
+import {
+  containsAny,
+  embedPart,
+  hasTag,
+  isAdverbial,
+  isComma,
+  isDash,
+  isOneOf,
+  isVerbal,
+  joinWords,
+  startSentence,
+  startsWithPhrase,
+  type Word,
+} from '../words';
 import type { Boundary } from './boundaries';
 
-const MIN_FINDING_WORD_COUNT = 20;
-/** The length of `However,`. */
-const MAX_LINK_WORD_COUNT = 2;
-const DEPENDENT_WORDS = [
-  'he',
-  'she',
-  'they',
-  'his',
-  'her',
-  'their',
-  'it',
-  'its',
-  'would',
-  'and',
-  'but',
-];
+type StatementSplitter = (statement: string) => string[];
+
+interface Report {
+  opener: Word[];
+  speaker: Word[];
+  verbGroup: Word[];
+  claim: Word[];
+}
+
+const MIN_SOURCE_WORD_COUNT = 4;
+const LEADING_LINK = /^(?:But|So) /;
 
 /** `She said that A and that B` becomes `She said that A. She also said that B.` */
 export function splitSecondReport({ left, leftClause, right }: Boundary): string | null {
@@ -30,39 +38,115 @@ export function splitSecondReport({ left, leftClause, right }: Boundary): string
     predicate[0] === verb && isReportingVerb(verb) && isOneOf(predicate[1], ['that']);
   const hasOneReport = left.filter((word) => word.normal === 'that').length === 1;
   const isSecondReport =
-    isOneOf(right[0], ['and']) &&
-    isOneOf(right[1], ['that']) &&
-    parseClause(right.slice(2)) !== null;
+    startsWithPhrase(right, 'and that') && parseClause(right.slice(2)) !== null;
   return isReport && hasOneReport && isSecondReport && reference !== null
     ? `${reference.text} also ${verb.text} ${joinWords(right.slice(1))}`
     : null;
 }
 
-/** `The trial showed that A` becomes `A. The trial showed this.` A mere claim is never detached. */
-export function splitFinding(words: Word[]): string[] | null {
-  const clause = parseClause(words);
-  const thatIndex = clause?.predicate.findIndex((word) => word.normal === 'that') ?? -1;
-  if (clause === null || thatIndex === -1 || words.length < MIN_FINDING_WORD_COUNT) {
+/** Splits the claim of `She said A but B` or `A but B, she said`, and attributes every part. */
+export function splitReport(words: Word[], splitStatement: StatementSplitter): string[] | null {
+  const report = hasFinalAttribution(words) ? parseFinalReport(words) : parseLeadingReport(words);
+  const reference = report && referToSubject(report.speaker);
+  if (report === null || reference === null || !isDivisibleClaim(report.claim)) {
     return null;
   }
-  const verbGroup = clause.predicate.slice(0, thatIndex);
-  const finding = clause.predicate.slice(thatIndex + 1);
-  const source = [...clause.opener, ...clause.subject, ...verbGroup];
-  const isFinding =
-    GRAMMAR.factiveVerbs.includes(verbGroup.at(-1)?.lemma ?? '') &&
+  const { opener, speaker, verbGroup, claim } = report;
+  const [firstPart = '', ...otherParts] = splitStatement(joinWords(claim));
+  if (otherParts.length === 0 || !isFact([...opener, ...speaker, ...verbGroup.slice(0, -1)])) {
+    return null;
+  }
+  const verbText = `${joinWords(verbGroup)} that`;
+  return [
+    `${joinWords([...opener, ...speaker])} ${verbText} ${embedPart(firstPart, words)}`,
+    ...otherParts.map((part) => {
+      const link = LEADING_LINK.exec(part)?.[0] ?? '';
+      return `${link}${reference.text} ${verbText} ${embedPart(part.slice(link.length), words)}`;
+    }),
+  ];
+}
+
+/** An aside may be the writer's own, and a condition may cover every part. */
+function isDivisibleClaim(claim: Word[]): boolean {
+  const hasAside = claim.some(
+    (word, index) =>
+      (isComma(word) || isDash(word) || word.text === ';') &&
+      !hasTag(claim[index + 1], 'CCONJ', 'SCONJ'),
+  );
+  return !hasAside && !containsAny(claim, GRAMMAR.conditions);
+}
+
+function parseLeadingReport(words: Word[]): Report | null {
+  const clause = parseClause(words);
+  const verbIndex = clause?.predicate.findIndex(isClaimVerb) ?? -1;
+  if (clause === null || verbIndex === -1) {
+    return null;
+  }
+  const verbGroup = clause.predicate.slice(0, verbIndex + 1);
+  const rest = clause.predicate.slice(verbIndex + 1);
+  const claim = isOneOf(rest[0], ['that']) ? rest.slice(1) : rest;
+  const isActive =
     verbGroup.every((word) => isVerbal(word) || isAdverbial(word)) &&
-    !containsAny(verbGroup, ['is', 'was', 'been']);
-  // A pronoun may refer to the source, and `and` may start a clause outside the finding.
-  const standsAlone = parseClause(finding) !== null && !containsAny(finding, DEPENDENT_WORDS);
+    !verbGroup.some((word) => word.lemma === 'be');
+  // `, but B` may be the writer's own remark, and `and left` may be the speaker's next action.
+  const mayLeaveClaim = claim.some(
+    (word, index) =>
+      hasTag(word, 'CCONJ') &&
+      (isComma(claim[index - 1]) ||
+        claim.slice(index + 1).some(isClaimVerb) ||
+        hasSameTense(claim[index + 1], clause.verb)),
+  );
+  return isActive && !mayLeaveClaim && parseClause(claim) !== null
+    ? { opener: clause.opener, speaker: clause.subject, verbGroup, claim }
+    : null;
+}
+
+function parseFinalReport(words: Word[]): Report | null {
+  const commaIndex = words.findLastIndex(isComma);
+  const ending = words.slice(commaIndex + 1);
+  const verbGroup = ending.filter(isVerbal);
+  const speaker = ending.filter((word) => !isVerbal(word));
+  const claim = words.slice(0, commaIndex);
+  const isPlainTag =
+    verbGroup.length === 1 &&
+    verbGroup.every(isClaimVerb) &&
+    !speaker.some((word) => hasTag(word, 'ADP', 'ADV', 'SCONJ', 'CCONJ'));
+  return isPlainTag && !hasTag(claim[0], 'CCONJ', 'ADV')
+    ? { opener: [], speaker, verbGroup, claim }
+    : null;
+}
+
+function isClaimVerb(word: Word): boolean {
+  return hasTag(word, 'VERB') && !word.isNested && GRAMMAR.claimVerbs.includes(word.lemma);
+}
+
+function hasSameTense(word: Word | undefined, verb: Word): boolean {
+  return word !== undefined && isVerbal(word) && isPastForm(word) === isPastForm(verb);
+}
+
+/** `According to a new study, A` and `A, according to a new study` gain `This is according to…` */
+export function splitSource(words: Word[], splitStatement: StatementSplitter): string[] | null {
+  const isLeading = startsWithPhrase(words, 'according to');
+  const commaIndex = isLeading ? words.findIndex(isComma) : words.findLastIndex(isComma);
+  const before = words.slice(0, commaIndex);
+  const after = words.slice(commaIndex + 1);
+  const [source, claim] = isLeading ? [before, after] : [after, before];
+  const clause = commaIndex === -1 ? null : parseClause(claim);
+  // A comma may continue the source's name, and a pronoun may refer to the source.
+  const dependsOnSource =
+    isLeading &&
+    (clause?.opener.length !== 0 ||
+      clause.subject.some(isComma) ||
+      containsAny(claim, GRAMMAR.anaphoricPronouns));
   if (
-    !isFinding ||
-    !standsAlone ||
-    !isFact(source) ||
-    clause.opener.length > MAX_LINK_WORD_COUNT ||
-    clause.subject.length < 2
+    clause === null ||
+    dependsOnSource ||
+    !startsWithPhrase(source, 'according to') ||
+    source.length < MIN_SOURCE_WORD_COUNT
   ) {
     return null;
   }
-  const findingText = `${joinWords(clause.opener)} ${joinWords(finding)}`;
-  return [findingText, `${joinWords([...clause.subject, ...verbGroup])} this`];
+  const parts = splitStatement(startSentence(joinWords(claim)));
+  const subject = parts.length > 1 ? 'all this' : 'this';
+  return [...parts, `${subject} is according to ${joinWords(source.slice(2))}`];
 }

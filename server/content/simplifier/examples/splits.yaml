@@ -1,0 +1,168 @@
+- name: coordination
+  input: The shop opened early on Monday, but nobody came before noon.
+  output: The shop opened early on Monday. But nobody came before noon.
+- name: a semicolon
+  input: The north had a dry summer; the south had heavy rain.
+  output: The north had a dry summer. The south had heavy rain.
+- name: a leading concession
+  input: Although the test was long, most students passed it in May.
+  output: The test was long. But most students passed it in May.
+- name: a reason
+  input: The bank closed the old branch because the rent was too high.
+  output: The bank closed the old branch. This was because the rent was too high.
+- name: a second predicate
+  input: The nurses left the ward at six and took the last bus home.
+  output: The nurses left the ward at six. They took the last bus home.
+- name: a final relative clause
+  input: The bank cut its rates in May, which helps people with loans.
+  output: The bank cut its rates in May. This helps people with loans.
+- name: a relative clause in the subject
+  input: The bridge, which opened in 1932, carries two lines of trains.
+  output: The bridge opened in 1932. It carries two lines of trains.
+- name: an appositive in the subject
+  input: Ada Ray, a teacher from Leeds, runs the club on Fridays.
+  output: Ada Ray is a teacher from Leeds. Ada Ray runs the club on Fridays.
+- name: a final appositive
+  input: The police later spoke to Ada Ray, a teacher from Leeds.
+  output: The police later spoke to Ada Ray. Ada Ray was a teacher from Leeds.
+- name: an appositive after a name
+  input: We spoke to Ada Ray, a local teacher, on the first day.
+  output: We spoke to Ada Ray on the first day. Ada Ray was a local teacher.
+- name: a parenthesis in the subject
+  input: The tower (built in 1410) is the oldest part of the town.
+  output: The tower was built in 1410. It is the oldest part of the town.
+- name: life dates
+  input: Ada Ray (1 May 1901 – 2 June 1980) was a Welsh painter.
+  output: Ada Ray was a Welsh painter. Ada Ray lived from 1 May 1901 to 2 June 1980.
+- name: an abbreviation
+  input: The World Trade Organization (WTO) met in the city last week.
+  output: The World Trade Organization met in the city last week. WTO is short for World Trade Organization.
+- name: a unit conversion
+  input: The children walked 5 miles (8 km) to school every day.
+  output: The children walked 5 miles to school every day. Here, 5 miles is 8 km.
+- name: a native name
+  input: 'Munich (German: München) is the home of a famous beer festival.'
+  output: Munich is the home of a famous beer festival. In German, the name is München.
+- name: examples in the subject
+  input: Some birds, such as owls and nightjars, are active at night.
+  output: Some birds are active at night. These birds include owls and nightjars.
+- name: a relative clause after an object
+  input: They sold the house, which had no roof, to a local builder.
+  output: They sold the house to a local builder. The house had no roof.
+- name: a description after a speaker
+  input: “It was a good year,” said Ada Ray, head of sales.
+  output: “It was a good year,” said Ada Ray. Ada Ray is head of sales.
+- name: a description before a quotation
+  input: 'Ada Ray, a local teacher, said: “It was a good year.”'
+  output: 'Ada Ray said: “It was a good year.” Ada Ray is a local teacher.'
+- name: a second passive
+  input: The book was written in a month and published in the spring.
+  output: The book was written in a month. It was published in the spring.
+- name: a participle of result
+  input: Snow closed the only road, leaving the village short of food.
+  output: Snow closed the only road. This left the village short of food.
+- name: a participle under a modal
+  input: The strike could close the port, leaving the island short of food.
+  output: The strike could close the port. This could leave the island short of food.
+- name: a leading participle
+  input: Built in 1410, the tower is the oldest part of the town.
+  output: The tower was built in 1410. It is the oldest part of the town.
+- name: an absolute phrase
+  input: The match ended in a draw, with the visitors scoring twice.
+  output: The match ended in a draw. The visitors scored twice.
+- name: an earlier action
+  input: After leaving school in 1990, she sold cars in her home town.
+  output: She left school in 1990. Then she sold cars in her home town.
+- name: a later action
+  input: She sold cars in her home town before moving to Leeds.
+  output: She sold cars in her home town. Then she moved to Leeds.
+- name: examples
+  input: The shop sells many kinds of drinks, including tea and coffee.
+  output: The shop sells many kinds of drinks. These include tea and coffee.
+- name: a classification
+  input: Avonby is a small town that has a market on Fridays.
+  output: Avonby is a small town. It has a market on Fridays.
+- name: a new referent
+  input: The town built a dam that holds enough water for two years.
+  output: The town built a dam. This dam holds enough water for two years.
+- name: a means
+  input: The workers saved a lot of money by sharing one car every day.
+  output: The workers saved a lot of money. They did this by sharing one car every day.
+- name: a purpose
+  input: The city closed the old coast road to protect the birds on the beach.
+  output: The city closed the old coast road. The aim was to protect the birds on the beach.
+- name: two reported claims
+  input: She said that the plan was late and that the cost was high.
+  output: She said that the plan was late. She also said that the cost was high.
+- name: a finding
+  input: The second trial showed that a short walk after every meal lowers the level of sugar in the blood of most older people.
+  output: A short walk after every meal lowers the level of sugar in the blood of most older people. The second trial showed this.
+- name: a quotation, inside its marks
+  input: “The shop opened early on Monday, but nobody came before noon,” she said.
+  output: “The shop opened early on Monday. But nobody came before noon,” she said.
+- name: a reported claim, attributing each part
+  input: The minister said the plan was late and the cost was too high.
+  output: The minister said that the plan was late. The minister said that the cost was too high.
+- name: a claim before its attribution
+  input: The plan was late, but the cost was still quite low, she said.
+  output: She said that the plan was late. But she said that the cost was still quite low.
+- name: a source
+  input: According to a new study, most people are short of sleep.
+  output: Most people are short of sleep. This is according to a new study.
+- name: a second infinitive
+  input: The town plans to close the old road and build a new bridge.
+  output: The town plans to close the old road. It plans to build a new bridge.
+- name: a series of verbs
+  input: The storm reached the coast, closed the port and flooded the main road.
+  output: The storm reached the coast. It closed the port. It flooded the main road.
+- name: a correlative
+  input: The firm sells not only tea and cake but also fresh bread.
+  output: The firm sells tea and cake. It also sells fresh bread.
+- name: a noun subject after and
+  input: The road is closed at night and the buses are often late.
+  output: The road is closed at night. The buses are often late.
+- name: a link before an opener
+  input: The mine did well for years but, in 1974, it closed.
+  output: The mine did well for years. But in 1974, it closed.
+- name: a leading time clause
+  input: When the rain stopped at noon, the players came back out.
+  output: The rain stopped at noon. At that point, the players came back out.
+- name: a final time clause
+  input: The family left the farm in the hills when the river flooded it.
+  output: The family left the farm in the hills. This was when the river flooded it.
+- name: a verbless concession
+  input: Although very small, the town has two schools and a bank.
+  output: The town is very small. But it has two schools and a bank.
+- name: a leading circumstance
+  input: However, despite the heavy rain and wind all week, the team finished the new roof on time in May.
+  output: But the team finished the new roof on time in May. This was despite the heavy rain and wind all week.
+- name: a comparison
+  input: The shop sold 900 bikes last year, up from 600 the year before.
+  output: The shop sold 900 bikes last year. This was up from 600 the year before.
+- name: a list after a colon
+  input: 'The course has three parts: reading lists, a test and a talk.'
+  output: The course has three parts. These are reading lists, a test and a talk.
+- name: a list in the subject
+  input: Two towns (Avonby and Rayford) have closed their old schools.
+  output: Two towns have closed their old schools. They are Avonby and Rayford.
+- name: a clause between dashes
+  input: The new bikes – they cost £900 – are too heavy for children.
+  output: The new bikes are too heavy for children. They cost £900.
+- name: a name after a role
+  input: The head of the sales team, Ada Ray, runs the club on Fridays.
+  output: Ada Ray runs the club on Fridays. Ada Ray is the head of the sales team.
+- name: a possessive relative clause
+  input: The prize went to Ada Ray, whose book is about birds.
+  output: The prize went to Ada Ray. Ada Ray’s book is about birds.
+- name: a citation
+  input: Most birds sleep at night (Ray et al., 2004).
+  output: Most birds sleep at night. See Ray et al., 2004.
+- name: bracketed examples
+  input: Some birds (including owls and nightjars) fly at night.
+  output: Some birds fly at night. These birds include owls and nightjars.
+- name: another name
+  input: The World Trade Organization, or WTO, has its home in Geneva.
+  output: The World Trade Organization is also called WTO. It has its home in Geneva.
+- name: a repeated infinitive
+  input: The tax is likely to raise the price of fuel and to slow the growth of trade.
+  output: The tax is likely to raise the price of fuel. It is likely to slow the growth of trade.

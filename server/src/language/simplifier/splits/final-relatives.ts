@@ -1,0 +1,82 @@
+import { findLeadingVerb, isAuxiliary, isPastForm, parseClause } from '../clauses';
+import { GRAMMAR } from '../grammar';
+import { findFinalName, isPluralNoun, referToFinalNoun } from '../references';
+import { hasOpenScope } from '../scope';
+import { containsAny, hasCapital, hasTag, isOneOf, joinWords, type Word } from '../words';
+import { type Boundary, isFinalAside } from './boundaries';
+
+/** `A, which helps` becomes `A. This helps.` `This` can stand for a noun or for the whole clause. */
+export function splitFinalRelative(boundary: Boundary): string | null {
+  const { left, right } = boundary;
+  if (!isFinalAside(boundary)) {
+    return null;
+  }
+  const [pronoun, ...predicate] = right;
+  if (
+    isOneOf(pronoun, GRAMMAR.quantifiers) &&
+    isOneOf(right[1], ['of']) &&
+    isOneOf(right[2], ['which', 'whom'])
+  ) {
+    return `${pronoun?.text} of them ${joinWords(right.slice(3))}`;
+  }
+  if (isOneOf(pronoun, ['whose']) && parseClause(predicate) !== null) {
+    const name = findFinalName(left);
+    return name && `${name}’s ${joinWords(predicate)}`;
+  }
+  const verb = findLeadingVerb(predicate);
+  // A prediction stays part of a report, and a result stays part of a condition.
+  const isDependent =
+    (isOneOf(verb, GRAMMAR.modals) && hasOpenScope(left)) ||
+    (containsAny(left, GRAMMAR.conditions) && GRAMMAR.resultVerbs.includes(verb?.lemma ?? ''));
+  if (verb === undefined || !isOneOf(pronoun, ['which', 'who']) || isDependent) {
+    return null;
+  }
+  const subject =
+    pronoun?.normal === 'who' ? referToPerson(left, verb) : referToThing(boundary, verb);
+  return subject === null ? null : `${subject} ${joinWords(predicate)}`;
+}
+
+function referToPerson(left: Word[], verb: Word): string | null {
+  const isPlural =
+    isOneOf(verb, GRAMMAR.pluralAuxiliaries) ||
+    (isPluralNoun(left.at(-1)) && !verb.normal.endsWith('s'));
+  return isPlural
+    ? 'they'
+    : (findFinalName(left) ?? referToFinalNoun(left) ?? findPersonName(left));
+}
+
+/** `who` rules out a place or a firm, so only a name after a preposition is in doubt. */
+function findPersonName(words: Word[]): string | null {
+  const beforeIndex = words.findLastIndex((word) => !hasCapital(word));
+  const name = words.slice(beforeIndex + 1);
+  return name.length > 1 && hasTag(words[beforeIndex], 'NOUN', 'AUX') ? joinWords(name) : null;
+}
+
+export function showsNumber(verb: Word): boolean {
+  return (
+    !isOneOf(verb, [...GRAMMAR.modals, 'had', 'did']) && (isAuxiliary(verb) || !isPastForm(verb))
+  );
+}
+
+function referToThing({ left, leftClause: { predicate } }: Boundary, verb: Word): string | null {
+  const describesClause = GRAMMAR.resultVerbs.includes(verb.lemma);
+  // After a negation, `this` would be read as the negated fact, not as the noun.
+  if (containsAny(predicate, GRAMMAR.negations) && !describesClause) {
+    return null;
+  }
+  const name = describesClause || isAuxiliary(verb) ? null : findFinalName(left);
+  if (name !== null) {
+    return name;
+  }
+  // `This` before an action would be read as the whole clause, so a name becomes `it`.
+  const singular =
+    hasCapital(left.at(-1)) && !describesClause && verb.lemma !== 'be' ? 'it' : 'this';
+  if (showsNumber(verb)) {
+    return verb.normal.endsWith('s') ? singular : 'these';
+  }
+  if (describesClause || !predicate.some(isPluralNoun)) {
+    return singular;
+  }
+  const hasCompetingNoun = predicate.some((word) => hasTag(word, 'ADP'));
+  return isPluralNoun(left.at(-1)) && !hasCompetingNoun ? 'these' : null;
+}

@@ -1,0 +1,27 @@
+import { conjugateBe } from '../references';
+import { joinWords, startsWithPhrase, type Word } from '../words';
+
+interface Link {
+  phrase: string;
+  /** The words after `phrase`. */
+  rest: Word[];
+  opener: string;
+  /** `opener` followed by `rest`. */
+  sentence: string;
+}
+
+/** Returns the first entry of `openersByPhrase` that `words` start with. */
+export function findLink(
+  openersByPhrase: Record<string, string>,
+  words: Word[],
+  isPast: boolean,
+): Link | null {
+  const entry = Object.entries(openersByPhrase).find(([phrase]) => startsWithPhrase(words, phrase));
+  if (entry === undefined) {
+    return null;
+  }
+  const [phrase, template] = entry;
+  const rest = words.slice(phrase.split(' ').length);
+  const opener = template.replace('BE', conjugateBe(false, isPast));
+  return { phrase, rest, opener, sentence: `${opener} ${joinWords(rest)}` };
+}
