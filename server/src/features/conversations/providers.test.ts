@@ -38,6 +38,15 @@ describe('with a language model', () => {
     expect(reply).toMatchObject({ text: OUTPUT.reply, hint: { example: OUTPUT.exampleAnswer } });
   });
 
+  it('sends all of a long answer, which may end with a question', async () => {
+    const { client } = await beginConversation(server);
+    const text = `${'I build payment systems. '.repeat(60)}What about you?`;
+
+    await client.typeTurn(text);
+
+    expect(languageModel.requests.at(-1)?.input).toMatchObject({ transcript: [{}, { text }] });
+  });
+
   it('sends the learner’s text as data, with the level and the planned question', async () => {
     const { client } = await beginConversation(server);
 

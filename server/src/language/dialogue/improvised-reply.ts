@@ -2,6 +2,7 @@ import type { Level } from '@offcuff/domain';
 import { z } from 'zod';
 
 import type { LanguageModel } from '../../providers/language-model';
+import { truncateText } from '../text/truncate-text';
 import { findNextQuestion, markQuestionAsked } from './agenda';
 import {
   createHint,
@@ -15,7 +16,8 @@ const MAX_OUTPUT_TOKENS = 400;
 const TIMEOUT_MILLISECONDS = 25_000;
 // With the context and the memory, these limits keep a request inside a 4,000-token window.
 const MAX_TRANSCRIPT_TURN_COUNT = 8;
-const MAX_TRANSCRIPT_TURN_LENGTH = 700;
+const MAX_EARLIER_TURN_LENGTH = 500;
+const MAX_LATEST_TURN_LENGTH = 2000;
 const MAX_CONTEXT_LENGTH = 3000;
 
 const outputSchema = z.object({
@@ -25,11 +27,13 @@ const outputSchema = z.object({
   learnerFact: z.string().max(160).nullable(),
 });
 
+type Transcript = { speaker: string; text: string }[];
+
 interface ImprovisationInput {
   level: Level;
   scenarioContext: string | null;
   memoryNotes: string[];
-  transcript: { speaker: string; text: string }[];
+  transcript: Transcript;
   /** Includes this reply. */
   remainingReplyCount: number;
 }
@@ -49,12 +53,10 @@ export async function createImprovisedReply(
     input: {
       persona: { name: persona.name, character: persona.character },
       scenario,
-      scenarioContext: input.scenarioContext?.slice(0, MAX_CONTEXT_LENGTH) ?? null,
+      scenarioContext: input.scenarioContext && truncateText(input.scenarioContext, MAX_CONTEXT_LENGTH),
       level: input.level,
       memoryNotes: mergeMemoryNotes(content, input.memoryNotes, state.newNotes),
-      transcript: input.transcript
-        .slice(-MAX_TRANSCRIPT_TURN_COUNT)
-        .map(({ speaker, text }) => ({ speaker, text: text.slice(0, MAX_TRANSCRIPT_TURN_LENGTH) })),
+      transcript: shortenTranscript(input.transcript),
       plannedQuestion: question.text,
       isLastReply: input.remainingReplyCount === 1,
     },
@@ -75,6 +77,14 @@ export async function createImprovisedReply(
       newNotes: mergeMemoryNotes(content, state.newNotes, facts),
     },
   };
+}
+
+/** The latest turn keeps more, because a long answer often ends with a question. */
+function shortenTranscript(transcript: Transcript): Transcript {
+  return transcript.slice(-MAX_TRANSCRIPT_TURN_COUNT).map((turn) => {
+    const maxLength = turn === transcript.at(-1) ? MAX_LATEST_TURN_LENGTH : MAX_EARLIER_TURN_LENGTH;
+    return { speaker: turn.speaker, text: truncateText(turn.text, maxLength) };
+  });
 }
 
 /** A memory note is one line, and a spoken turn has no layout. */
