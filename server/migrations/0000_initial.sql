@@ -70,7 +70,7 @@ CREATE TABLE "conversations" (
 --> statement-breakpoint
 CREATE TABLE "reply_audio" (
 	"conversation_id" uuid NOT NULL,
-	"turn_id" uuid NOT NULL,
+	"turn_id" text NOT NULL,
 	"mp3_data" "bytea" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "reply_audio_conversation_id_turn_id_pk" PRIMARY KEY("conversation_id","turn_id")
@@ -84,7 +84,7 @@ CREATE TABLE "socket_io_attachments" (
 --> statement-breakpoint
 CREATE TABLE "turns" (
 	"conversation_id" uuid NOT NULL,
-	"id" uuid NOT NULL,
+	"id" text NOT NULL,
 	"turn_index" integer NOT NULL,
 	"speaker" text NOT NULL,
 	"text" text NOT NULL,

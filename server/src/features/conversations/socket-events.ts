@@ -5,9 +5,6 @@ import { contentIdSchema, defineText } from '../../http/schemas';
 import { MAX_SAMPLE_RATE, MIN_SAMPLE_RATE } from '../../speech/pcm';
 import { goalSchema, hintSchema, type Summary, type Tips, turnSchema } from './schemas';
 
-// PostgreSQL returns UUIDs in lowercase, and iOS generates them in uppercase.
-const idSchema = z.uuid().toLowerCase();
-
 const remainingTurnCountSchema = z.int().describe('Turn records left before the cap');
 
 export const startRequestSchema = z.object({
@@ -16,10 +13,10 @@ export const startRequestSchema = z.object({
   scenarioContext: defineText(CONVERSATION_LIMITS.maxScenarioContextLength).trim().nullish(),
 });
 
-export const conversationRequestSchema = z.object({ conversationId: idSchema });
+export const conversationRequestSchema = z.object({ conversationId: z.uuid().toLowerCase() });
 
 export const audioChunkSchema = z.object({
-  turnId: idSchema,
+  turnId: z.uuid(),
   chunkIndex: z.int().min(0),
   sampleRate: z.int().min(MIN_SAMPLE_RATE).max(MAX_SAMPLE_RATE),
   pcmData: z
@@ -32,7 +29,7 @@ export const audioChunkSchema = z.object({
 
 export const turnEndRequestSchema = z
   .object({
-    turnId: idSchema,
+    turnId: z.uuid(),
     chunkCount: z.int().min(0).nullish().describe('For a spoken turn'),
     text: defineText(CONVERSATION_LIMITS.maxTypedTurnLength)
       .trim()

@@ -56,7 +56,8 @@ export const turns = pgTable(
     conversationId: uuid()
       .notNull()
       .references(() => conversations.id, { onDelete: 'cascade' }),
-    id: uuid().notNull(),
+    /** A UUID, stored as text so that a client gets its `turnId` back in the same letter case. */
+    id: text().notNull(),
     turnIndex: integer().notNull(),
     speaker: text({ enum: SPEAKERS }).notNull(),
     text: text().notNull(),
@@ -79,7 +80,7 @@ export const replyAudio = pgTable(
   'reply_audio',
   {
     conversationId: uuid().notNull(),
-    turnId: uuid().notNull(),
+    turnId: text().notNull(),
     mp3Data: bytea().notNull(),
     createdAt: defineInstant().notNull(),
   },

@@ -44,8 +44,11 @@ export class SocketSession {
   private readonly participant: Participant;
   private readonly origin: string;
   private readonly turnInput: TurnInput;
-  /** Complete while this is the conversation's socket, because no other can add a user turn. */
-  private readonly storedTurnIds = new Set<string>();
+  /**
+   * Keyed by their lowercase form. Complete while this is the conversation's socket, because no
+   * other can add a user turn.
+   */
+  private readonly storedTurnIds = new Map<string, string>();
   private readonly sentReplyIds = new Set<string>();
   private readonly pendingTips = new Set<Promise<void>>();
   private conversationId: string | null = null;
@@ -82,7 +85,7 @@ export class SocketSession {
     const conversation = await resumeConversation(this.context, this.participant, conversationId);
     await this.attachConversation(conversation.id);
     const turns = await listTurns(this.context.database, conversation.id);
-    for (const { id } of turns) this.storedTurnIds.add(id);
+    for (const { id } of turns) this.addStoredTurnId(id);
     acknowledge(createDetail(this.context, this.origin, conversation, turns));
 
     for (const turn of turns.filter(isAwaitingTips)) this.startTips(conversation, turn, []);
@@ -94,7 +97,7 @@ export class SocketSession {
 
   async receiveAudioChunk(chunk: AudioChunk, acknowledge: Acknowledge<object>): Promise<void> {
     this.requireConversationId();
-    if (!this.storedTurnIds.has(chunk.turnId)) await this.turnInput.appendChunk(chunk);
+    if (!this.findStoredTurnId(chunk.turnId)) await this.turnInput.appendChunk(chunk);
     acknowledge({});
   }
 
@@ -105,16 +108,15 @@ export class SocketSession {
       participant,
       this.requireConversationId(),
     );
-    if (this.storedTurnIds.has(request.turnId)) {
-      return this.repeatTurn(conversation, request.turnId, acknowledge);
-    }
+    const storedTurnId = this.findStoredTurnId(request.turnId);
+    if (storedTurnId) return this.repeatTurn(conversation, storedTurnId, acknowledge);
     if (isPersonaNext(conversation)) throw createRefusal('replyPending');
 
     const { newTurn, segments } = await this.turnInput.completeTurn(request);
     const appended = await appendTurn(context, conversation, newTurn);
     if (!appended) throw createRefusal('conversationMoved');
     this.turnInput.discardRecording();
-    this.storedTurnIds.add(appended.turn.id);
+    this.addStoredTurnId(appended.turn.id);
     acknowledge(this.createTurnEndResult(appended.conversation, appended.turn));
 
     this.startTips(appended.conversation, appended.turn, segments);
@@ -181,7 +183,7 @@ export class SocketSession {
   private sendReply(reply: Turn, answeredTurn: Turn | null): void {
     if (this.sentReplyIds.has(reply.id)) return;
     this.sentReplyIds.add(reply.id);
-    this.storedTurnIds.add(reply.id);
+    this.addStoredTurnId(reply.id);
     this.socket.emit('turn:reply', {
       id: reply.id,
       answeredTurnId: answeredTurn?.id ?? null,
@@ -218,6 +220,14 @@ export class SocketSession {
       turn: createTurnView(this.context, this.origin, turn),
       remainingTurnCount: countRemainingTurns(conversation),
     };
+  }
+
+  private addStoredTurnId(turnId: string): void {
+    this.storedTurnIds.set(turnId.toLowerCase(), turnId);
+  }
+
+  private findStoredTurnId(turnId: string): string | undefined {
+    return this.storedTurnIds.get(turnId.toLowerCase());
   }
 
   private requireConversationId(): string {
