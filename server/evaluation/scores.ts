@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { createChecker } from '../src/language/checker/checker';
 import type { DraftScores } from '../src/language/checker/scores/calculate-scores';
+import { calculateMean } from '../src/speech/statistics';
 import { readJsonLines } from './json-lines';
 
 // Usage: eval:scores LEARNER_JSONL EDITED_JSONL, with one `{text}` record a line.
@@ -18,10 +19,6 @@ async function scoreFile(dataPath = ''): Promise<Scores[]> {
     scores.push((await checker.checkDraft({ body, type: 'prompt', audience: null })).scores);
   }
   return scores;
-}
-
-function calculateMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 /** `auc` is the share of pairs in which the edited text scores higher; a tie counts as half. */

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
-export function calculateDigest(values: (string | null)[]): string {
+/** Returns the SHA-256 of `values`, which must be serializable as JSON. */
+export function calculateDigest(values: unknown[]): string {
   return createHash('sha256').update(JSON.stringify(values)).digest('base64url');
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { countWords, type Level } from '@offcuff/domain';
 import { and, asc, desc, eq, gte, isNull, lt } from 'drizzle-orm';
 
+import { shuffleItems } from '../../collections/shuffle-items';
 import type { Database } from '../../db/database';
 import type { ArticleSummary, Paragraph } from './schemas';
 import { createSummary, selectSummaryRows } from './summaries';
@@ -60,7 +61,7 @@ export async function sampleLibrarySentences(
   { level, count, minWordCount = 8, maxWordCount = 24 }: SampleOptions,
 ): Promise<LibrarySentence[]> {
   const rows = await sampleArticleRows(database, level);
-  return rows
+  const sentences = rows
     .flatMap((row) =>
       listSentences(row).map((text) => ({
         text,
@@ -70,11 +71,8 @@ export async function sampleLibrarySentences(
       })),
     )
     .filter(({ text }) => SELF_CONTAINED_SENTENCE.test(text))
-    .filter(({ text }) => countWords(text) >= minWordCount && countWords(text) <= maxWordCount)
-    .map((sentence) => ({ sentence, sortKey: Math.random() }))
-    .sort((first, second) => first.sortKey - second.sortKey)
-    .slice(0, count)
-    .map(({ sentence }) => sentence);
+    .filter(({ text }) => countWords(text) >= minWordCount && countWords(text) <= maxWordCount);
+  return shuffleItems(sentences).slice(0, count);
 }
 
 /** Ids are hashes, so the rows on both sides of a random id are a random sample. */

@@ -6,6 +6,7 @@ import { findFillers } from '../../speech/fillers';
 import { countWrittenOccurrences } from '../mistakes/history';
 import { requirePersona } from '../personas/service';
 import { listSavedTerms } from '../words/service';
+import { findTermUsages } from '../words/usages';
 import type { Issue, Summary } from './schemas';
 import type { Conversation, Turn } from './store';
 import { calculateAverageWpm, findTopIssues } from './top-issues';
@@ -62,7 +63,7 @@ async function listTopIssues(
 
 /** Suggests phrases that suit the questions asked and that the learner has neither used nor saved. */
 async function suggestPhrases(
-  { database, workers }: ServerContext,
+  context: ServerContext,
   { userId, dialogueState }: Conversation,
   turns: Turn[],
 ): Promise<AnswerPhrase[]> {
@@ -73,8 +74,8 @@ async function suggestPhrases(
   const text = turns.flatMap((turn) => (turn.speaker === 'user' ? turn.text : [])).join('\n');
   const terms = candidates.map(({ term }) => term);
   const [savedTerms, usages] = await Promise.all([
-    listSavedTerms(database, userId),
-    workers.dictionary.runTask('findTermUsages', { text, terms }),
+    listSavedTerms(context.database, userId),
+    findTermUsages(context, text, terms),
   ]);
 
   const knownKeys = new Set([...savedTerms, ...usages.map(({ term }) => term)].map(getTermKey));

@@ -1,5 +1,7 @@
 import { countWords, getTermKey, TARGET_WPM } from '@offcuff/domain';
 
+import { groupItems } from '../../collections/group-items';
+import { formatFrequency } from '../../language/text/format-frequency';
 import { capitalizeText } from '../../language/text/letter-case';
 import { splitSentences } from '../../language/text/split-sentences';
 import { findFillers } from '../../speech/fillers';
@@ -55,7 +57,7 @@ function findWordingIssues(turns: UserTurn[]): Issue[] {
 }
 
 function describeFrequency(spokenCount: number, writtenCount = 0): string {
-  const times = formatTimes(spokenCount);
+  const times = formatFrequency(spokenCount);
   if (writtenCount === 0) return spokenCount > 1 ? `It came up ${times}.` : '';
   const similarCount = writtenCount === 1 ? 'one' : writtenCount;
   return `${capitalizeText(times)} here, and ${similarCount} like it in your writing.`;
@@ -126,18 +128,11 @@ function rankByFrequency<Item>(
   items: Item[],
   getKey: (item: Item) => string,
 ): { item: Item; count: number }[] {
-  const groups = new Map<string, { item: Item; count: number }>();
-  for (const item of items) {
-    const group = groups.get(getKey(item)) ?? { item, count: 0 };
-    groups.set(getKey(item), { item: group.item, count: group.count + 1 });
-  }
-  return [...groups.values()].sort((first, second) => second.count - first.count);
+  return groupItems(items, getKey)
+    .flatMap(([, group]) => group.slice(0, 1).map((item) => ({ item, count: group.length })))
+    .sort((first, second) => second.count - first.count);
 }
 
 function countTurnWords(turns: UserTurn[]): number {
   return turns.reduce((total, { text }) => total + countWords(text), 0);
-}
-
-function formatTimes(count: number): string {
-  return ['once', 'twice'][count - 1] ?? `${count} times`;
 }

@@ -1,5 +1,6 @@
 import { GAME_LIMITS } from '@offcuff/domain';
 
+import { shuffleItems } from '../../collections/shuffle-items';
 import type { GameItem } from './items/game-item';
 
 export interface ItemQuota {
@@ -42,11 +43,4 @@ export function selectItems(quotas: ItemQuota[], seenSentences: string[]): GameI
     }
   }
   return shuffleItems([...selectedItems.values()]);
-}
-
-export function shuffleItems<Item>(items: Item[]): Item[] {
-  return items
-    .map((item) => ({ item, sortKey: Math.random() }))
-    .sort((first, second) => first.sortKey - second.sortKey)
-    .map(({ item }) => item);
 }

@@ -1,6 +1,6 @@
+import { shuffleItems } from '../../collections/shuffle-items';
 import type { Verdict } from '../../language/grading/rewrite-task';
 import type { AnswerResult, ItemView } from './schemas';
-import { shuffleItems } from './select-items';
 import type { RoundItem } from './tables';
 
 /** Returns what the learner may see before answering. */

@@ -2,6 +2,7 @@ import { doSpansOverlap } from '@offcuff/domain';
 import { and, desc, eq, inArray, isNotNull, lte, ne, not, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
+import { applyItems } from '../../language/checker/corrected-text';
 import { mistakes } from './tables';
 
 type MistakeRow = typeof mistakes.$inferSelect;
@@ -83,12 +84,11 @@ async function listMistakesInSentences(
 
 /** Of two rows whose spans overlap, only the earlier one in `rows` is applied. */
 function applySuggestions(sentence: string, rows: MistakeRow[]): string {
-  return rows
+  const disjointRows = rows
     .filter((row, index) => !rows.slice(0, index).some((other) => doSpansOverlap(row, other)))
-    .sort((first, second) => second.start - first.start)
-    .reduce(
-      (text, { start, end, suggestion }) =>
-        text.slice(0, start) + (suggestion ?? '') + text.slice(end),
-      sentence,
-    );
+    .sort((first, second) => first.start - second.start);
+  return applyItems(
+    sentence,
+    disjointRows.map((row) => ({ ...row, phrase: null })),
+  );
 }

@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto';
-
 import { eq, gt, lt, or } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
+import { calculateDigest } from '../../digest';
 import { runUserTransaction } from '../accounts/user-transaction';
 import { selectEngine } from './engines';
 import { simplifications } from './tables';
@@ -67,7 +66,5 @@ export async function deleteStaleSimplifications(context: ServerContext): Promis
 }
 
 function computeCacheKey({ engineVersion, ownerId, sentence }: CacheEntry): string {
-  return createHash('sha256')
-    .update(JSON.stringify([engineVersion, ownerId, sentence]))
-    .digest('hex');
+  return calculateDigest([engineVersion, ownerId, sentence]);
 }

@@ -1,8 +1,7 @@
-import { createHash } from 'node:crypto';
-
 import { z } from 'zod';
 
 import { readContentDirectory, readContentText } from '../../content-files';
+import { calculateDigest } from '../../digest';
 
 export interface SimplifyContent {
   prompt: string;
@@ -18,8 +17,5 @@ export function readSimplifyContent(): SimplifyContent {
   const files = ['simplifier', 'simplifier/lexicon'].map((directory) =>
     readContentDirectory(directory, z.unknown()),
   );
-  const version = createHash('sha256')
-    .update(JSON.stringify([RULES_VERSION, prompt, files]))
-    .digest('hex');
-  return { prompt, version };
+  return { prompt, version: calculateDigest([RULES_VERSION, prompt, files]) };
 }

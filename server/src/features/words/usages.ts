@@ -1,18 +1,42 @@
 import { WORD_LIMITS } from '@offcuff/domain';
 import { and, eq, inArray } from 'drizzle-orm';
 
+import type { ServerContext } from '../../context';
+import { findSentenceSpan } from '../../language/text/find-sentence-span';
 import { replaceInvalidCharacters } from '../../language/text/invalid-characters';
+import { splitSentences } from '../../language/text/split-sentences';
 import type { UserTransaction } from '../accounts/user-transaction';
 import { markRecordsChanged } from '../sync/record-versions';
 import { termUsages, wordEntries } from './tables';
 import { usageHandler } from './usage-records';
 import { getWordId } from './word-id';
 
+export interface TermUsage {
+  term: string;
+  sentence: string;
+}
+
 interface TermUsages {
   sourceType: (typeof termUsages.$inferSelect)['sourceType'];
   /** The id of the draft or conversation. */
   sourceId: string;
-  usages: { term: string; sentence: string }[];
+  usages: TermUsage[];
+}
+
+/** Returns each use of one of `terms` in `text`, in any inflection, with its sentence. */
+export async function findTermUsages(
+  { workers }: ServerContext,
+  text: string,
+  terms: string[],
+): Promise<TermUsage[]> {
+  if (terms.length === 0) return [];
+  const matches = await workers.dictionary.runTask('findTermUsages', { text, terms });
+  const sentences = splitSentences(text);
+  return matches.flatMap(({ term, spans: [firstSpan] }) => {
+    if (!firstSpan) return [];
+    const { start, end } = findSentenceSpan(sentences, firstSpan);
+    return [{ term, sentence: text.slice(start, end) }];
+  });
 }
 
 /**

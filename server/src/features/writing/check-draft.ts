@@ -1,14 +1,13 @@
 import { type Audience, DRAFT_LIMITS } from '@offcuff/domain';
 
 import type { ServerContext } from '../../context';
+import { calculateDigest } from '../../digest';
 import { ApiError } from '../../http/api-error';
 import type { DraftCheck } from '../../language/checker/checker';
-import { splitSentences } from '../../language/text/split-sentences';
 import { runUserTransaction, type UserTransaction } from '../accounts/user-transaction';
 import type { Profile } from '../profiles/service';
 import { listSavedTerms } from '../words/service';
-import { recordTermUsages } from '../words/usages';
-import { calculateDigest } from './digest';
+import { findTermUsages, recordTermUsages } from '../words/usages';
 import { createFeedbackItems, reopenFeedbackItems } from './feedback-items';
 import {
   countCheckedDrafts,
@@ -30,9 +29,10 @@ export async function checkDraft(
   request: CheckRequest,
 ): Promise<Feedback> {
   const { languageModel } = context.providers;
+  const savedTerms = await listSavedTerms(context.database, userId);
   const [check, usages] = await Promise.all([
     context.workers.checker.runTask('checkDraft', { ...request, audience: getAudience(request) }),
-    findSavedTermUsages(context, userId, request.body),
+    findTermUsages(context, request.body, savedTerms),
   ]);
   if (!check.isEnglish) {
     throw new ApiError(422, 'notEnglish', NOT_ENGLISH_MESSAGE);
@@ -98,21 +98,4 @@ async function selectResult(
     scores,
     scoreReasons,
   };
-}
-
-async function findSavedTermUsages(
-  { database, workers }: ServerContext,
-  userId: string,
-  text: string,
-): Promise<{ term: string; sentence: string }[]> {
-  const terms = await listSavedTerms(database, userId);
-  if (terms.length === 0) {
-    return [];
-  }
-  const matches = await workers.dictionary.runTask('findTermUsages', { text, terms });
-  const sentences = splitSentences(text);
-  return matches.map(({ term, spans: [firstSpan] }) => ({
-    term,
-    sentence: sentences.find(({ end }) => end > (firstSpan?.start ?? 0))?.text ?? term,
-  }));
 }

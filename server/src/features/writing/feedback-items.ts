@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { getTermKey } from '@offcuff/domain';
 
+import { calculateDigest } from '../../digest';
 import type { CheckerItem } from '../../language/checker/checker-item';
 import { findSentenceSpan } from '../../language/text/find-sentence-span';
 import { splitSentences } from '../../language/text/split-sentences';
 import type { UserTransaction } from '../accounts/user-transaction';
 import { listIgnoredOccurrenceKeys, recordMistakes } from '../mistakes/service';
-import { calculateDigest } from './digest';
 import type { FeedbackItem } from './feedback-store';
 import type { CheckRequest } from './schemas';
 

@@ -1,9 +1,9 @@
 import { findWords, getTermKey } from '@offcuff/domain';
 
+import { calculateDigest } from '../../digest';
 import type { UserTransaction } from '../accounts/user-transaction';
 import { awardCoins } from '../coins/service';
 import { recordPractice } from '../practice/service';
-import { calculateDigest } from './digest';
 import type { CheckRequest } from './schemas';
 import { rewardedBodies } from './tables';
 

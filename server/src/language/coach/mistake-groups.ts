@@ -1,7 +1,7 @@
 import type { FeedbackCategory, TextSpan } from '@offcuff/domain';
 
+import { groupItems } from '../../collections/group-items';
 import type { MistakePattern } from '../checker/patterns';
-import { groupItems } from './group-items';
 
 const MIN_RECURRING_COUNT = 2;
 /** A pattern is fixed after this many drafts and conversations without it. */

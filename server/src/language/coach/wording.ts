@@ -1,13 +1,13 @@
 import { countDaysBetween, type LocalDate } from '@offcuff/domain';
 
-import { groupItems } from './group-items';
+import { groupItems } from '../../collections/group-items';
+import { formatFrequency } from '../text/format-frequency';
 import type { MistakeGroup, MistakeOccurrence } from './mistake-groups';
 
 const DAYS_PER_WEEK = 7;
 const MAX_QUOTE_COUNT = 2;
 const MAX_QUOTE_LENGTH = 40;
 const QUOTE_VERBS = { writing: 'wrote', speaking: 'said' };
-const FREQUENCY_NAMES: Record<number, string> = { 1: 'once', 2: 'twice' };
 const RECENT_DAY_NAMES: Record<number, string> = { 0: 'today', 1: 'yesterday' };
 
 const LIST_FORMAT = new Intl.ListFormat('en-GB');
@@ -19,10 +19,6 @@ export function formatCount(count: number, noun: string): string {
 
 export function formatList(items: string[]): string {
   return LIST_FORMAT.format(items);
-}
-
-function formatFrequency(count: number): string {
-  return FREQUENCY_NAMES[count] ?? `${count} times`;
 }
 
 /** Returns `today`, `yesterday`, `on Tuesday` or `12 days ago`. */

@@ -53,7 +53,8 @@ export async function createImprovisedReply(
     input: {
       persona: { name: persona.name, character: persona.character },
       scenario,
-      scenarioContext: input.scenarioContext && truncateText(input.scenarioContext, MAX_CONTEXT_LENGTH),
+      scenarioContext:
+        input.scenarioContext && truncateText(input.scenarioContext, MAX_CONTEXT_LENGTH),
       level: input.level,
       memoryNotes: mergeMemoryNotes(content, input.memoryNotes, state.newNotes),
       transcript: shortenTranscript(input.transcript),
