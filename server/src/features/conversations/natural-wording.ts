@@ -1,6 +1,7 @@
 import { doSpansOverlap, type TextSpan } from '@offcuff/domain';
 
 import type { CheckerItem } from '../../language/checker/checker-item';
+import { applyItems } from '../../language/checker/corrected-text';
 import { findSentenceSpan } from '../../language/text/find-sentence-span';
 import { splitSentences } from '../../language/text/split-sentences';
 import { tokenizeText } from '../../language/text/tokenize';
@@ -21,20 +22,31 @@ export function chooseCorrection(items: CheckerItem[]): Correction | undefined {
   return corrections.find(({ phrase }) => phrase !== null) ?? corrections[0];
 }
 
-export function describeCorrection(text: string, correction: Correction): Tips['naturalWording'] {
+/** Returns the items with a rewrite that share a sentence with `correction`, itself included. */
+export function listSentenceCorrections(
+  text: string,
+  items: CheckerItem[],
+  correction: Correction,
+): CheckerItem[] {
+  const { start, end } = findSentenceSpan(splitSentences(text), correction);
+  return items.filter((item) => item.suggestion !== null && item.start >= start && item.end <= end);
+}
+
+/** Explains `correction`. Its sentence is a model to copy, so it has all of `sentenceCorrections`. */
+export function describeCorrection(
+  text: string,
+  correction: Correction,
+  sentenceCorrections: CheckerItem[] = [correction],
+): Tips['naturalWording'] {
   const sentenceSpan = findSentenceSpan(splitSentences(text), correction);
   const quotedSpan = widenShortSpan(text, correction, sentenceSpan);
-  const applyWithin = ({ start, end }: TextSpan): string =>
-    (
-      text.slice(start, correction.start) +
-      correction.suggestion +
-      text.slice(correction.end, end)
-    ).trim();
+  const applyWithin = ({ start, end }: TextSpan, items: CheckerItem[]): string =>
+    applyItems(text.slice(0, end), items).slice(start).trim();
 
-  const sentence = applyWithin(sentenceSpan);
+  const sentence = applyWithin(sentenceSpan, sentenceCorrections);
   return {
     original: text.slice(quotedSpan.start, quotedSpan.end).trim(),
-    suggestion: applyWithin(quotedSpan),
+    suggestion: applyWithin(quotedSpan, [correction]),
     sentence,
     message: correction.message,
     phrase: correction.phrase && { ...correction.phrase, example: sentence },

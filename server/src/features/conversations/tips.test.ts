@@ -162,7 +162,15 @@ describe('tips', () => {
     expect(naturalWording?.sentence).toBe('It depends on the next review.');
   });
 
-  it('records one mistake for a turn with several', async () => {
+  it('corrects the whole of the sentence that it shows', async () => {
+    const { client } = await beginConversation(server);
+
+    const tips = await typeWords(client, 'It depends of the review, but I am agree with you.');
+
+    expect(tips.naturalWording?.sentence).toBe('It depends on the review, but I agree with you.');
+  });
+
+  it('records only the mistakes of the sentence that it shows', async () => {
     const { client } = await beginConversation(server);
 
     await typeWords(client, 'It depends of the review. I am agree with you.');

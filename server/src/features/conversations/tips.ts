@@ -2,6 +2,7 @@ import { countWords } from '@offcuff/domain';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
+import type { CheckerItem } from '../../language/checker/checker-item';
 import { findSentenceSpan } from '../../language/text/find-sentence-span';
 import { splitSentences } from '../../language/text/split-sentences';
 import { findFillers, removeFillers } from '../../speech/fillers';
@@ -11,7 +12,12 @@ import type { SpokenSegment } from '../../speech/turn-transcription';
 import { runUserTransaction } from '../accounts/user-transaction';
 import { recordMistakes } from '../mistakes/service';
 import { recordTermUsages } from '../words/usages';
-import { chooseCorrection, type Correction, describeCorrection } from './natural-wording';
+import {
+  chooseCorrection,
+  type Correction,
+  describeCorrection,
+  listSentenceCorrections,
+} from './natural-wording';
 import type { Tips } from './schemas';
 import { type Conversation, findTurn, type Turn } from './store';
 import { turns } from './tables';
@@ -23,14 +29,16 @@ interface TermUsage {
 
 interface TurnAnalysis {
   tips: Tips;
-  /** The turn without its fillers. The span of `correction` refers to it. */
+  /** The turn without its fillers. The spans of `corrections` refer to it. */
   text: string;
   correction: Correction | undefined;
+  /** All those in the sentence of `correction`. */
+  corrections: CheckerItem[];
   usages: TermUsage[];
 }
 
 /**
- * Analyzes a user turn and stores its tips, with the mistake and the goal usages that they show.
+ * Analyzes a user turn and stores its tips, with the mistakes and the goal usages that they show.
  * If tips were stored meanwhile, returns those. `segments` is empty when the audio is not at hand.
  */
 export async function createTips(
@@ -39,7 +47,7 @@ export async function createTips(
   turn: Turn,
   segments: SpokenSegment[] = [],
 ): Promise<Tips> {
-  const { tips, text, correction, usages } = await analyzeTurn(
+  const { tips, text, correction, corrections, usages } = await analyzeTurn(
     context,
     conversation,
     turn,
@@ -59,7 +67,11 @@ export async function createTips(
     // A sample transcript is not what the learner said, so it stays out of their history.
     if (!turn.isSample) {
       const source = { sourceType: 'speaking', sourceId: conversation.id } as const;
-      const occurrences = correction ? [{ ...correction, occurrenceKey: turn.id }] : [];
+      const occurrences = corrections.map((item) => ({
+        ...item,
+        // The summary finds the mistake that the tips explain by the id of its turn.
+        occurrenceKey: item === correction ? turn.id : `${turn.id}:${item.start}`,
+      }));
       await recordMistakes(transaction, source, text, occurrences);
       await recordTermUsages(transaction, { ...source, usages });
     }
@@ -84,6 +96,7 @@ async function analyzeTurn(
     findStress(context, turn, segments),
   ]);
   const correction = chooseCorrection(items);
+  const corrections = correction ? listSentenceCorrections(text, items, correction) : [];
   const { speakingSeconds } = turn;
 
   const tips = {
@@ -92,11 +105,11 @@ async function analyzeTurn(
     fillerCount: findFillers(turn.text).length,
     pronNotes: stress?.isFromAudio ? [`Check the stress: ${stress.display}`] : [],
     stress,
-    naturalWording: correction ? describeCorrection(text, correction) : null,
+    naturalWording: correction ? describeCorrection(text, correction, corrections) : null,
     usedGoalTerms: [...new Set(usages.map(({ term }) => term))],
     isSample: turn.isSample,
   };
-  return { tips, text, correction, usages };
+  return { tips, text, correction, corrections, usages };
 }
 
 async function findGoalUsages(
