@@ -40,6 +40,16 @@ export async function seedWords(
   await expect(getButton(page, 'Review')).toBeVisible();
 }
 
+/** Deletes the entry for `term` as another device would. */
+export async function deleteWordOnServer(api: APIRequestContext, term: string): Promise<void> {
+  const { id: userId } = await (await api.get('/me')).json();
+  const id = createUuidV5(term, userId);
+  const mutations = [{ type: 'word', id, data: null, updatedAt: Date.now() }];
+  await expect(
+    await api.post('/sync/push', { data: { deviceId: randomUUID(), mutations } }),
+  ).toBeOK();
+}
+
 /** Returns the local date `dayOffset` days from now, as `YYYY-MM-DD`. */
 export function formatLocalDate(dayOffset: number): string {
   const date = new Date();

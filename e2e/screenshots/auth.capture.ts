@@ -1,3 +1,4 @@
+import { SERVER_URL } from '../environment';
 import {
   expect,
   generateCredentials,
@@ -30,4 +31,17 @@ test('refused sign-in', async ({ page }) => {
   await submitCredentials(page, 'Sign in', generateCredentials());
   await expect(getText(page, 'That email or password isn’t right.')).toBeVisible();
   await captureScreen(page, 'auth-sign-in-refused');
+});
+
+test('an account that loads slowly, then fails', async ({ page }) => {
+  await page.route(`${SERVER_URL}/me`, () => undefined);
+  await page.goto('/');
+  await submitCredentials(page, 'Create account', generateCredentials());
+  await expect(page.getByLabel('Loading')).toBeVisible();
+  await captureScreen(page, 'auth-account-loading');
+
+  await page.route(`${SERVER_URL}/me`, (route) => route.abort());
+  await page.reload();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'auth-account-error');
 });

@@ -17,6 +17,11 @@ const SERVER_FAILURE = {
   json: { code: 'internal', message: 'Something went wrong on our side.' },
 };
 
+// Home would otherwise download the newest articles, and no Reader would have to load one.
+test.beforeEach(async ({ page }) => {
+  await page.route(`${SERVER_URL}/coach/dashboard`, (route) => route.abort());
+});
+
 test('reading an article', async ({ page, learner: _ }) => {
   await openLibrary(page);
   await openArticle(page);

@@ -202,3 +202,21 @@ test('drill with a denied microphone', async ({ page, learner }) => {
   await getButton(page, 'Say it').click();
   await captureScreen(page, 'speak-drill-denied');
 });
+
+test('loading', async ({ page, learner: _learner }) => {
+  await page.route(`${SERVER_URL}/personas`, () => undefined);
+  await page.route(`${SERVER_URL}/conversations*`, () => undefined);
+  await openPersonas(page);
+  await captureScreen(page, 'speak-personas-loading');
+  await getButton(page, 'Past conversations').click();
+  await captureScreen(page, 'speak-history-loading');
+});
+
+test('a conversation that is slow to start', async ({ page, learner: _learner }) => {
+  await page.routeWebSocket(/socket\.io/, () => undefined);
+  await page.reload();
+  await openPersonas(page);
+  await getButton(page, /^Daniel Whitlock/).click();
+  await getButton(page, 'Start conversation').click();
+  await captureScreen(page, 'speak-conversation-loading');
+});

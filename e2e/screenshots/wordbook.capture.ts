@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, getButton, getField, getText, openTab, test } from '../fixtures';
-import { addWord, answerCard, seedWords } from '../wordbookSteps';
+import { addWord, answerCard, deleteWordOnServer, seedWords } from '../wordbookSteps';
 import { SIXTY_WORD_EMAIL } from '../writingSteps';
 import { captureScreen } from './captureScreen';
 import { LONG_WORD, SAMPLE_WORDS } from './wordbookSamples';
@@ -77,6 +77,16 @@ test('long text', async ({ page, learner }) => {
   await getButton(page, 'Review').click();
   await getButton(page, 'Show answer').click();
   await captureScreen(page, 'review-long');
+});
+
+test('a word that another device deleted', async ({ page, learner }) => {
+  await seedWords(page, learner.api, SAMPLE_WORDS);
+  await getButton(page, /^push back/).click();
+  await page.context().setOffline(true);
+  await deleteWordOnServer(learner.api, 'push back');
+  await page.context().setOffline(false);
+  await expect(getText(page, 'This word isn’t here any more')).toBeVisible();
+  await captureScreen(page, 'wordbook-entry-missing');
 });
 
 test('Discover', async ({ page, learner: _ }) => {

@@ -49,18 +49,24 @@ test('editor offline and over the limit', async ({ page, learner: _ }) => {
   await captureScreen(page, 'write-editor-long');
 });
 
-for (const status of ['checking', 'failed']) {
-  test(`feedback with the status ${status}`, async ({ page, learner: _ }) => {
+const FEEDBACK_OVERRIDES = {
+  checking: { status: 'checking' },
+  failed: { status: 'failed' },
+  stale: { body: `${SIXTY_WORD_EMAIL}\nProduct team` },
+};
+
+for (const [state, overrides] of Object.entries(FEEDBACK_OVERRIDES)) {
+  test(`${state} feedback`, async ({ page, learner: _ }) => {
     await page.route('**/sync/**', (route) => route.abort());
     await page.route('**/ai/feedback{,/*}', async (route) => {
       const response = await route.fetch();
       await route.fulfill({
         response,
-        json: { ...(await response.json()), status, coinsEarned: 0 },
+        json: { ...(await response.json()), ...overrides, coinsEarned: 0 },
       });
     });
     await writeEmail(page, SIXTY_WORD_EMAIL);
     await checkDraft(page);
-    await captureScreen(page, `write-feedback-${status}`);
+    await captureScreen(page, `write-feedback-${state}`);
   });
 }
