@@ -33,7 +33,7 @@ export interface ErrorDescription {
 /** Returns what the user is told about `error`. */
 export function describeError(error: unknown): ErrorDescription {
   if (error instanceof ConnectionError) {
-    return { title: 'Needs connection', message: 'Check your connection, then try again.' };
+    return { title: 'Needs connection', message: 'Check your signal and try again.' };
   }
   return {
     title: 'That didn’t work',

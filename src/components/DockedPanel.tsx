@@ -81,7 +81,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
     backgroundColor: colors.card,
-    boxShadow: SHADOWS.sheet,
+    // The line marks the edge in the dark theme, where the shadow cannot be seen.
+    boxShadow: `0 -1px 0 ${colors.border}, ${SHADOWS.sheet}`,
   },
   handleArea: { height: 24, alignItems: 'center', justifyContent: 'center' },
   handle: { width: 38, height: 4, borderRadius: 2, backgroundColor: colors.border },

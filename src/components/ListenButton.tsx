@@ -14,7 +14,7 @@ export function ListenButton({ text }: { text: string }): ReactElement {
 
   return (
     <IconButton
-      icon="volume-medium-outline"
+      icon="volume-high-outline"
       label="Listen"
       onPress={() => void speechSynthesizer.speakText(text).catch(showErrorToast)}
     />

@@ -9,7 +9,8 @@ export interface Toast {
   action?: { label: string; onPress(): void };
 }
 
-type ShowToast = (toast: Toast) => void;
+/** Replaces the visible toast. Null removes it. */
+type ShowToast = (toast: Toast | null) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
 

@@ -112,7 +112,7 @@ describe('the summary', () => {
   it('adds a phrase to the wordbook with speaking as its source', async () => {
     await openSummary();
 
-    await pressButton('Add scale back to wordbook');
+    await pressButton('Save phrase: scale back');
 
     await waitFor(() =>
       expect(device.backend.sync.listData('word')).toMatchObject([

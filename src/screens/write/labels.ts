@@ -1,4 +1,7 @@
+import type { Draft } from '@/stores/draftStore';
 import type { Audience, DraftType } from '@offcuff/domain';
+
+const OPENING_WORD_COUNT = 6;
 
 export const DRAFT_TYPE_LABELS: Record<DraftType, string> = {
   email: 'Email',
@@ -19,6 +22,8 @@ export function formatAudience(audience: Audience | null, fallback: string): str
   return audience ? `To your ${AUDIENCE_LABELS[audience].toLowerCase()}` : fallback;
 }
 
-export function formatDraftTitle(title: string): string {
-  return title.trim() || 'Untitled';
+/** A draft with no title is named by its opening words. */
+export function formatDraftTitle({ title, body }: Pick<Draft, 'title' | 'body'>): string {
+  const openingWords = body.trim().split(/\s+/, OPENING_WORD_COUNT).join(' ');
+  return title.trim() || (openingWords ? `${openingWords}…` : 'Untitled');
 }

@@ -5,12 +5,13 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { CoinBadge } from '@/components/CoinBadge';
 import { DockedPanel } from '@/components/DockedPanel';
+import { SavePhraseButton } from '@/components/SavePhraseButton';
 import { Column, Row } from '@/components/Stack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { COIN_REWARDS, type Game } from '@offcuff/domain';
 
+import { createNewWord } from './createNewWord';
 import type { GradedAnswer } from './roundState';
-import { usePhraseSaving } from './usePhraseSaving';
 
 interface AnswerPanelProps {
   game: Game;
@@ -26,7 +27,6 @@ export function AnswerPanel({
   onNext,
 }: AnswerPanelProps): ReactElement {
   const { isCorrect, reason, answer, expectedAnswer, explanation, phrase } = gradedAnswer;
-  const { isSaved, savePhrase } = usePhraseSaving(game, phrase);
   const { title, color } = describeOutcome(game, gradedAnswer);
   const hasExample = game !== 'pickNatural' && answer.trim() !== expectedAnswer;
 
@@ -34,12 +34,9 @@ export function AnswerPanel({
 
   const actions = (
     <Row>
-      <Button
-        label={isSaved ? 'Saved' : 'Save phrase'}
-        accessibilityLabel={`${isSaved ? 'Saved' : 'Save'} phrase: ${phrase.term}`}
-        icon={isSaved ? 'bookmark' : 'bookmark-outline'}
-        variant="secondary"
-        onPress={savePhrase}
+      <SavePhraseButton
+        variant="labeled"
+        phrase={createNewWord(game, phrase)}
         style={styles.secondaryAction}
       />
       <Button

@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CoinBadge } from '@/components/CoinBadge';
 import { Divider } from '@/components/Divider';
-import { IconButton } from '@/components/IconButton';
+import { SavePhraseButton } from '@/components/SavePhraseButton';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column, Row } from '@/components/Stack';
@@ -15,9 +15,9 @@ import { FONTS } from '@/theme/tokens';
 import { GAME_LABELS } from '@/wording/labels';
 import type { Game } from '@offcuff/domain';
 
+import { createNewWord } from './createNewWord';
 import { OutcomeIcon } from './OutcomeIcon';
 import { calculateRoundCoins, countCorrectAnswers, type GradedAnswer } from './roundState';
-import { usePhraseSaving } from './usePhraseSaving';
 
 interface RoundResultViewProps {
   game: Game;
@@ -69,7 +69,6 @@ export function RoundResultView({ game, answers, onRestart }: RoundResultViewPro
 
 function RecapRow({ game, answer }: { game: Game; answer: GradedAnswer }): ReactElement {
   const { term, example } = answer.phrase;
-  const { isSaved, savePhrase } = usePhraseSaving(game, answer.phrase);
 
   return (
     <Row>
@@ -80,11 +79,7 @@ function RecapRow({ game, answer }: { game: Game; answer: GradedAnswer }): React
           {example}
         </AppText>
       </Column>
-      <IconButton
-        icon={isSaved ? 'bookmark' : 'bookmark-outline'}
-        label={`${isSaved ? 'Saved' : 'Save'} phrase: ${term}`}
-        onPress={savePhrase}
-      />
+      <SavePhraseButton phrase={createNewWord(game, answer.phrase)} />
     </Row>
   );
 }

@@ -20,10 +20,10 @@ import { useLibrary } from './useLibrary';
 
 const FILTERS: { value: TextSource | undefined; label: string }[] = [
   { value: undefined, label: 'All' },
+  { value: 'pasted', label: 'Your texts' },
   { value: 'news', label: SOURCE_LABELS.news },
   { value: 'business', label: SOURCE_LABELS.business },
   { value: 'academic', label: SOURCE_LABELS.academic },
-  { value: 'pasted', label: 'Your texts' },
 ];
 const NEXT_PAGE_SKELETON_HEIGHTS = [116];
 

@@ -54,7 +54,7 @@ export function TextComposer({
           onChangeText={input.setTypedText}
           errorMessage={isTooLong ? TOO_LONG_MESSAGE : undefined}
           trailing={isEmpty && <HintButton state={state} variant="plain" />}
-          style={styles.input}
+          style={input.typedText === '' ? styles.emptyInput : styles.input}
         />
       </Column>
       <IconButton
@@ -70,4 +70,5 @@ export function TextComposer({
 
 const styles = StyleSheet.create({
   input: { maxHeight: 114 },
+  emptyInput: { height: 48 },
 });

@@ -44,7 +44,7 @@ export function PhraseCard({ phrase }: { phrase: Phrase }): ReactElement {
           <Button
             isCompact
             variant="text"
-            icon="checkmark-circle"
+            icon="bookmark"
             label="Saved"
             accessibilityLabel={`Saved: open ${term}`}
             onPress={() => navigation.navigate('Word', { wordId: savedEntry.id })}
@@ -53,7 +53,7 @@ export function PhraseCard({ phrase }: { phrase: Phrase }): ReactElement {
           <Button
             isCompact
             variant="secondary"
-            icon="add"
+            icon="bookmark-outline"
             label="Add"
             accessibilityLabel={`Add ${term}`}
             onPress={() => saveWord({ term, definition, example, sourceType: 'manual' })}

@@ -60,7 +60,7 @@ export function DraftOptions({ form }: { form: UseFormReturn<DraftFields> }): Re
             color={prompt ? 'text' : 'textSecondary'}
             numberOfLines={isKeyboardVisible ? 1 : promptLineCount}
           >
-            {prompt ?? (type === 'email' ? 'Add a prompt, or say who it’s for' : 'Add a prompt')}
+            {prompt ?? (type === 'email' ? 'Add a prompt or a reader' : 'Add a prompt')}
           </AppText>
         </PressableSurface>
         {typePrompts.length > 0 && (

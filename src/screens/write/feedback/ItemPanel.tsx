@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Feedback, FeedbackItem } from '@/api/writing';
 import { AppText } from '@/components/AppText';
@@ -7,15 +7,18 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { DockedPanel } from '@/components/DockedPanel';
 import { IconButton } from '@/components/IconButton';
+import { SavePhraseButton } from '@/components/SavePhraseButton';
 import { Column, Row } from '@/components/Stack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { CATEGORY_TINTS } from '@/theme/semanticTints';
 import { FONTS, SPACING } from '@/theme/tokens';
 import { CATEGORY_LABELS } from '@/wording/labels';
 
-import { getPhraseTerm, type ItemReview } from './useItemReview';
+import type { ItemReview } from './useItemReview';
 
 const STATE_SUFFIXES = { open: '', accepted: ' · accepted', ignored: ' · ignored' };
+/** Below this width, a third labeled button would wrap and leave no room for the explanation. */
+const MIN_THREE_LABEL_WIDTH = 360;
 
 interface ItemPanelProps {
   item: FeedbackItem;
@@ -88,6 +91,8 @@ function Rewrite({ original, suggestion }: { original: string; suggestion: strin
 
 function ItemActions({ item, review, isStale }: ItemPanelProps): ReactElement {
   const hasSuggestion = item.suggestion !== null;
+  const phrase = review.createPhrase(item);
+  const isWide = useWindowDimensions().width >= MIN_THREE_LABEL_WIDTH;
 
   return (
     <Row gap="small" isWrapping>
@@ -116,12 +121,10 @@ function ItemActions({ item, review, isStale }: ItemPanelProps): ReactElement {
           style={styles.action}
         />
       )}
-      {getPhraseTerm(item) !== null && (
-        <Button
-          label="Save phrase"
-          icon="bookmark-outline"
-          variant="secondary"
-          onPress={() => review.savePhrase(item)}
+      {phrase && (
+        <SavePhraseButton
+          phrase={phrase}
+          variant={isWide ? 'labeled' : 'secondary'}
           style={styles.action}
         />
       )}

@@ -77,7 +77,7 @@ describe('a suggestion', () => {
     const { backend } = await openFeedback();
     await pressButton('Next suggestion');
 
-    await pressButton('Save phrase');
+    await pressButton(/^Save phrase/);
 
     await waitFor(() =>
       expect(backend.sync.listData('word')).toMatchObject([

@@ -1,12 +1,12 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { Feedback, FeedbackItem } from '@/api/writing';
-import { useSaveWord } from '@/hooks/useSaveWord';
 import { useServices } from '@/hooks/useServices';
 import { useErrorToast, useToast } from '@/hooks/useToast';
 import { useUserScope } from '@/hooks/useUserScope';
 import type { Draft } from '@/stores/draftStore';
 import { getCorrectedSentence } from '@/stores/feedbackText';
+import type { NewWord } from '@/stores/wordStore';
 import { countWords, type FeedbackItemState, trimTerm } from '@offcuff/domain';
 
 const STALE_MESSAGE = 'You’ve edited this draft. Check it again first.';
@@ -17,7 +17,8 @@ export interface ItemReview {
   /** Accepts or ignores `item`, offers Undo, and moves to the next open item. */
   resolveItem(item: FeedbackItem, state: 'accepted' | 'ignored'): void;
   reopenItem(item: FeedbackItem): void;
-  savePhrase(item: FeedbackItem): void;
+  /** Returns the correction as a wordbook entry, or null if it has no words to keep. */
+  createPhrase(item: FeedbackItem): NewWord | null;
 }
 
 export function useItemReview(draft: Draft, feedback: Feedback): ItemReview {
@@ -25,9 +26,11 @@ export function useItemReview(draft: Draft, feedback: Feedback): ItemReview {
   const { haptics } = useServices();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
-  const saveWord = useSaveWord();
   const openItems = feedback.items.filter(({ state }) => state === 'open');
   const [selectedId, setSelectedId] = useState(openItems[0]?.id);
+
+  // Undo would make no sense on another screen.
+  useEffect(() => () => showToast(null), [showToast]);
 
   function changeState(item: FeedbackItem, state: FeedbackItemState, onChanged: () => void): void {
     feedbackStore
@@ -56,20 +59,21 @@ export function useItemReview(draft: Draft, feedback: Feedback): ItemReview {
         });
       }),
     reopenItem,
-    savePhrase: (item) =>
-      saveWord({
-        term: getPhraseTerm(item) ?? '',
-        definition: item.phrase?.definition,
-        example: getCorrectedSentence(feedback, item),
-        sourceType: 'writing',
-        sourceId: draft.id,
-        sourceTitle: draft.title.trim() || null,
-      }),
+    createPhrase: (item) => createPhrase(draft, feedback, item),
   };
 }
 
-/** Returns the correction as a wordbook term, or null if it has no words to keep. */
-export function getPhraseTerm({ phrase, suggestion }: FeedbackItem): string | null {
-  const term = trimTerm(phrase?.term ?? suggestion ?? '');
-  return countWords(term) > 0 ? term : null;
+function createPhrase(draft: Draft, feedback: Feedback, item: FeedbackItem): NewWord | null {
+  const term = trimTerm(item.phrase?.term ?? item.suggestion ?? '');
+  if (countWords(term) === 0) {
+    return null;
+  }
+  return {
+    term,
+    definition: item.phrase?.definition,
+    example: getCorrectedSentence(feedback, item),
+    sourceType: 'writing',
+    sourceId: draft.id,
+    sourceTitle: draft.title.trim() || null,
+  };
 }

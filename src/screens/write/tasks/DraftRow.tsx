@@ -33,7 +33,7 @@ interface DraftRowProps {
 export function DraftRow({ draft, onDelete }: DraftRowProps): ReactElement {
   const navigation = useNavigation();
   const { clock } = useServices();
-  const title = formatDraftTitle(draft.title);
+  const title = formatDraftTitle(draft);
   const details = [
     DRAFT_TYPE_LABELS[draft.type],
     formatCount(draft.wordCount, 'word'),

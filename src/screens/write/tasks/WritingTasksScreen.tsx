@@ -54,7 +54,7 @@ export function WritingTasksScreen(): ReactElement {
         <ConfirmSheet
           isDestructive
           title="Delete this draft?"
-          message={`“${formatDraftTitle(draftToDelete.title)}” and its feedback will be deleted from all your devices.`}
+          message={`“${formatDraftTitle(draftToDelete)}” and its feedback will be deleted from all your devices.`}
           confirmLabel="Delete draft"
           onConfirm={() => deleteDraft(draftToDelete)}
           onCancel={() => setDraftToDelete(null)}

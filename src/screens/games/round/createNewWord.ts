@@ -1,0 +1,9 @@
+import type { AnswerResult } from '@/api/games';
+import type { NewWord } from '@/stores/wordStore';
+import { GAME_LABELS } from '@/wording/labels';
+import type { Game } from '@offcuff/domain';
+
+/** The wordbook has no source for games, so their phrases count as writing. */
+export function createNewWord(game: Game, phrase: AnswerResult['phrase']): NewWord {
+  return { ...phrase, sourceType: 'writing', sourceTitle: GAME_LABELS[game] };
+}
