@@ -7,6 +7,7 @@ import { type Persona, readPersonas } from './features/personas/service';
 import { readSimplifyContent, type SimplifyContent } from './features/simplify/content';
 import { readWritingPrompts, type WritingPrompt } from './features/writing-prompts/service';
 import { type IntentContent, loadIntentContent } from './language/coach/intent-content';
+import { loadWordContrasts, type WordContrast } from './language/coach/word-contrasts';
 import { type DialogueContent, loadDialogueContent } from './language/dialogue/dialogue-content';
 import type { Phrase } from './language/phrases/phrase-entries';
 
@@ -14,6 +15,7 @@ import type { Phrase } from './language/phrases/phrase-entries';
 export interface Content {
   personas: Persona[];
   coachIntents: IntentContent;
+  wordContrasts: WordContrast[];
   dialogue: DialogueContent;
   gamePacks: GamePack[];
   itemBank: ItemBank;
@@ -26,6 +28,7 @@ export function readContent(): Content {
   return {
     personas: readPersonas(),
     coachIntents: loadIntentContent(),
+    wordContrasts: loadWordContrasts(),
     dialogue: loadDialogueContent(),
     gamePacks: readGamePacks(),
     itemBank: loadItemBank(),

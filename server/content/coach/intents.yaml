@@ -96,6 +96,36 @@
     - My boss said on the same page, what does it mean?
     - What does this phrase mean?
 
+- id: checkSentence
+  cues:
+    - 'better|natural|nicer|correct way to|of say|saying|write {sentence} $'
+    - 'how do|to|can|would i|you? say {sentence} more? naturally|correctly|better $'
+  examples:
+    - What is a more natural way to say "I have a doubt"?
+    - how can i say it depends of you more naturally
+
+- id: pronounceTerm
+  cues:
+    - 'how do|to|can|should i|you? pronounce the? @termKind* {term} $'
+    - 'how is the? @termKind* {term} pronounced $'
+    - 'pronunciation|stress of|in the? @termKind* {term} $'
+  examples:
+    - How do I pronounce colleague?
+    - how is "hierarchy" pronounced
+
+- id: tone
+  cues:
+    - 'say|ask|disagree|refuse|decline * politely|diplomatically|nicely'
+    - 'less|too direct|blunt|rude|formal'
+  examples:
+    - How do I say no politely to my boss?
+    - How can I sound less direct in emails?
+
+- id: fillers
+  cues: ['say|saying um|umm|uh|uhm|erm', 'stop|avoid|fewer|less * um|uh|like|filler|fillers']
+  examples:
+    - How do I stop saying um?
+
 - id: translate
   cues:
     - 'translate|translation'
@@ -309,7 +339,7 @@
     - 'what|which is? * next|now $'
     - 'recommend|recommendation|suggest|suggestion|suggestions|advice|plan|homework|exercise|exercises|task'
     - 'next step|activity|lesson'
-    - 'i have|got * minutes|min|mins'
+    - 'i only|just? have|got * minutes|min|mins'
     - 'sound|be more? natural|native'
     - 'want|like|us|something|ready to? @practise'
     - '^ next|start|yes|yeah|sure|ok|okay $'
@@ -318,6 +348,7 @@
     - wat shud i do now
     - what next?
     - I have 5 minutes
+    - I only have ten minutes
     - How can I sound more natural?
     - any sugestions
 

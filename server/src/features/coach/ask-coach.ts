@@ -70,6 +70,7 @@ async function composeReply(
     intent: detectIntent(content.coachIntents, text, previousText),
     summary,
     offeredSuggestions: recentMessages.flatMap(({ suggestion }) => suggestion ?? []),
+    wordContrasts: content.wordContrasts,
     tools: {
       defineTerm: (term) => workers.dictionary.runTask('defineTerm', { term }),
       checkText: (text) => workers.checker.runTask('checkText', { text, mode: 'writing' }),

@@ -35,6 +35,10 @@ describe('the built-in Coach', () => {
     ['is this natural: i am agree with you', 'I’d say: “I agree with you”'],
     ['Is this correct? We discussed the plan.', 'looks fine'],
     ['Should I say "I did a mistake" or "I made a mistake"?', 'go with “I made a mistake”'],
+    ['make vs do', '“Do” is for tasks'],
+    ['How do I pronounce develop?', 'de·VEL·op'],
+    ['How do I pronounce flurbish?', 'couldn’t find'],
+    ['When do I use the present perfect?', 'time up to now'],
     ['Who won the match last night?', 'can’t answer that one'],
   ])('answers a new learner’s "%s" with "%s"', async (question, expectedText) => {
     const reply = await askCoach(await server.createLearner(), question);

@@ -1,6 +1,6 @@
 import type { WordSpan } from '@offcuff/domain';
 
-import type { IntentContent, IntentId } from './intent-content';
+import type { GrammarTopic, IntentContent, IntentId } from './intent-content';
 import { normalizeMessage } from './normalize-message';
 
 const QUOTATION = /["“«]([^"“”«»]+)["”»]|(?<![\p{L}\p{N}])['‘](.+?)['’](?![\p{L}\p{N}])/gu;
@@ -11,8 +11,8 @@ export interface Intent {
   id: IntentId | 'unknown';
   /** The terms or the sentence that the question is about, as typed. */
   subjects: string[];
-  /** The patterns of the grammar topic that the message names. */
-  patternIds: string[];
+  /** The grammar topic that the message names. */
+  topic: GrammarTopic | undefined;
 }
 
 /**
@@ -43,15 +43,14 @@ function matchIntent(content: IntentContent, message: string): Intent {
   const topic = content.topics.find((candidate) =>
     words.some(({ text }) => candidate.words.includes(text)),
   );
-  const patternIds = topic?.patternIds ?? [];
 
   for (const { id, cues } of content.intents) {
     const match = cues.find((cue) => cue.test(normalizedText))?.exec(normalizedText);
     if (match) {
-      return { id, subjects: extractSubjects(message, words, match), patternIds };
+      return { id, subjects: extractSubjects(message, words, match), topic };
     }
   }
-  return { id: 'unknown', subjects: [], patternIds };
+  return { id: 'unknown', subjects: [], topic };
 }
 
 /** Quotation marks show the subject more exactly than a cue can. */

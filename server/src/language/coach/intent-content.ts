@@ -14,6 +14,7 @@ const INTENT_IDS = [
   'email',
   'essay',
   'exam',
+  'fillers',
   'game',
   'greeting',
   'help',
@@ -26,6 +27,7 @@ const INTENT_IDS = [
   'possibleTerm',
   'presentation',
   'progress',
+  'pronounceTerm',
   'pronunciation',
   'reading',
   'settings',
@@ -49,7 +51,11 @@ const vocabularySchema = z.strictObject({
   wordClasses: z.record(z.string(), wordListSchema),
   expansions: z.record(z.string(), wordListSchema),
   topics: z.array(
-    z.strictObject({ words: wordListSchema, patternIds: z.array(z.string()).min(1) }),
+    z.strictObject({
+      words: wordListSchema,
+      rule: z.string(),
+      patternIds: z.array(z.string()).min(1),
+    }),
   ),
 });
 
@@ -59,11 +65,13 @@ const intentSchema = z.strictObject({
   examples: z.array(z.string()).min(1),
 });
 
+export type GrammarTopic = z.output<typeof vocabularySchema>['topics'][number];
+
 export interface IntentContent {
   /** In order of precedence. */
   intents: { id: IntentId; cues: RegExp[]; examples: string[] }[];
   expansions: Map<string, string[]>;
-  topics: { words: string[]; patternIds: string[] }[];
+  topics: GrammarTopic[];
   /** Every word of a cue. A misspelled word is corrected only to one of these. */
   cueWords: Set<string>;
 }

@@ -1,4 +1,4 @@
-import { countDaysBetween, type LocalDate } from '@offcuff/domain';
+import { countDaysBetween, getTermKey, type LocalDate } from '@offcuff/domain';
 
 import { groupItems } from '../../collections/group-items';
 import { formatFrequency } from '../text/format-frequency';
@@ -62,10 +62,10 @@ function listQuoteCounts(
 ): { verb: string; quote: string; count: number }[] {
   return groupItems(occurrences, ({ sourceType }) => QUOTE_VERBS[sourceType])
     .flatMap(([verb, sourceOccurrences]) =>
-      groupItems(sourceOccurrences, getQuote).map(([quote, { length }]) => ({
+      groupItems(sourceOccurrences.map(getQuote), getTermKey).map(([termKey, quotes]) => ({
         verb,
-        quote,
-        count: length,
+        quote: quotes[0] ?? termKey,
+        count: quotes.length,
       })),
     )
     .sort((first, second) => second.count - first.count);

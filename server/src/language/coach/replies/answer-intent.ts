@@ -3,12 +3,14 @@ import type { Intent } from '../detect-intent';
 import type { LearnerSummary } from '../learner-summary';
 import { rankSuggestions, suggestNextGame } from '../planner';
 import type { Suggestion } from '../suggestion';
+import type { WordContrast } from '../word-contrasts';
 import { joinSentences } from '../wording';
 import { describeStreak } from './describe-progress';
 import {
   answerComparison,
   answerDefinition,
   answerPossibleTerm,
+  answerPronunciation,
   answerSentenceCheck,
   answerSentenceChoice,
   type LanguageTools,
@@ -38,6 +40,7 @@ interface Question {
   summary: LearnerSummary;
   /** The cards of the latest messages. */
   offeredSuggestions: Suggestion[];
+  wordContrasts: WordContrast[];
   tools: LanguageTools;
 }
 
@@ -52,7 +55,8 @@ const ANSWERERS: Record<Intent['id'], (question: Question) => Reply | Promise<Re
   progress: ({ summary }) => answerProgress(summary),
   writingProgress: ({ summary }) => answerWritingProgress(summary),
   mistakes: ({ summary }) => answerMistakes(summary),
-  topic: ({ summary, intent }) => answerTopic(summary, intent.patternIds),
+  topic: ({ summary, intent }) =>
+    intent.topic ? answerTopic(summary, intent.topic) : UNKNOWN_REPLY,
   pace: ({ summary }) => answerPace(summary),
   words: ({ summary }) => answerWords(summary),
   streak: ({ summary }) => answerStreak(summary),
@@ -69,7 +73,9 @@ const ANSWERERS: Record<Intent['id'], (question: Question) => Reply | Promise<Re
 
   defineTerm: ({ tools, intent }) => answerDefinition(tools, intent.subjects[0]),
   possibleTerm: ({ tools, intent }) => answerPossibleTerm(tools, intent.subjects[0]),
-  compareTerms: ({ tools, intent }) => answerComparison(tools, intent.subjects),
+  pronounceTerm: ({ tools, intent }) => answerPronunciation(tools, intent.subjects[0]),
+  compareTerms: ({ tools, wordContrasts, intent }) =>
+    answerComparison(tools, wordContrasts, intent.subjects),
   compareSentences: ({ tools, intent }) => answerSentenceChoice(tools, intent.subjects),
   checkSentence: ({ tools, intent }) => answerSentenceCheck(tools, intent.subjects[0]),
 
@@ -89,8 +95,12 @@ const ANSWERERS: Record<Intent['id'], (question: Question) => Reply | Promise<Re
     text: 'I can’t hear you in this chat. Answer aloud in a conversation, and its tips will show words whose stress is worth checking.',
     suggestion: suggestConversation(summary),
   }),
+  fillers: ({ summary }) => ({
+    text: 'When you feel an “um” coming, close your mouth and pause. A short silence sounds confident. The tips in a conversation count your fillers, turn by turn.',
+    suggestion: suggestConversation(summary),
+  }),
   tone: () => ({
-    text: 'Tone is mostly in how you ask. “Could you send it today?” lands better than “Send it today.” This game practises exactly that.',
+    text: 'Tone is mostly in how you ask. “Could you send it today?” lands better than “Send it today”, and “I’m afraid I can’t this week” better than “No”. This game practises exactly that.',
     suggestion: suggestGame('toneShift'),
   }),
   settings: () => ({

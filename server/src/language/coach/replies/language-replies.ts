@@ -1,8 +1,11 @@
+import { formatStress } from '../../../speech/syllables';
 import type { CheckerItem } from '../../checker/checker-item';
 import { applyItems } from '../../checker/corrected-text';
 import type { TermDefinition } from '../../dictionary/term-definition';
 import { capitalizeText } from '../../text/letter-case';
 import { suggestGame } from '../activities';
+import { findWordContrast, type WordContrast } from '../word-contrasts';
+import { joinSentences } from '../wording';
 import { type Reply, UNKNOWN_REPLY } from './reply';
 
 const MAX_EXPLANATION_COUNT = 3;
@@ -34,7 +37,32 @@ export async function answerPossibleTerm(tools: LanguageTools, term = ''): Promi
     : UNKNOWN_REPLY;
 }
 
-export async function answerComparison(tools: LanguageTools, terms: string[]): Promise<Reply> {
+export async function answerPronunciation(tools: LanguageTools, askedTerm = ''): Promise<Reply> {
+  const { term, pronunciation } = await tools.defineTerm(askedTerm);
+  if (pronunciation === null) {
+    return {
+      text: `I couldn’t find how “${term}” is pronounced. Check the spelling.`,
+      suggestion: null,
+    };
+  }
+  const stress = formatStress(term.toLowerCase());
+  const text = joinSentences(
+    `In American English, “${term}” is /${pronunciation}/.`,
+    stress && `The stress is ${stress}.`,
+    'Add it to your wordbook to hear it.',
+  );
+  return { text, suggestion: null };
+}
+
+export async function answerComparison(
+  tools: LanguageTools,
+  contrasts: WordContrast[],
+  terms: string[],
+): Promise<Reply> {
+  const contrast = findWordContrast(contrasts, terms);
+  if (contrast) {
+    return { text: contrast.explanation, suggestion: null };
+  }
   const definitions = await Promise.all(
     terms.slice(0, MAX_COMPARED_COUNT).map((term) => tools.defineTerm(term)),
   );

@@ -8,6 +8,7 @@ import {
   suggestPrompt,
   suggestReview,
 } from '../activities';
+import type { GrammarTopic } from '../intent-content';
 import { findLatestWpm, hasPracticed, type LearnerSummary } from '../learner-summary';
 import type { MistakeGroup } from '../mistake-groups';
 import { rankSuggestions } from '../planner';
@@ -82,13 +83,19 @@ export function answerMistakes(summary: LearnerSummary): Reply {
   return { text, suggestion: suggestPrompt(summary) };
 }
 
-export function answerTopic(summary: LearnerSummary, patternIds: string[]): Reply {
+export function answerTopic(summary: LearnerSummary, { rule, patternIds }: GrammarTopic): Reply {
   const group = summary.mistakeGroups.find(({ patternId }) => patternIds.includes(patternId));
   if (group) {
-    return { text: describeTopicHistory(group), suggestion: suggestMistakePractice(group) };
+    return {
+      text: joinParagraphs(rule, describeTopicHistory(group)),
+      suggestion: suggestMistakePractice(group),
+    };
   }
   return {
-    text: 'That hasn’t come up in your recent work. I don’t give grammar lessons, but this round practises it and explains each answer.',
+    text: joinParagraphs(
+      rule,
+      'That hasn’t come up in your recent work, but this round practises it.',
+    ),
     suggestion: suggestGame('fixSentence', patternIds[0]),
   };
 }
@@ -96,7 +103,7 @@ export function answerTopic(summary: LearnerSummary, patternIds: string[]): Repl
 function describeTopicHistory(group: MistakeGroup): string {
   return group.status === 'fixed'
     ? `You seem to have fixed ${formatTitles([group])}. A round will keep it that way.`
-    : joinSentences('Good choice.', describeEvidence(group), group.occurrences[0]?.message);
+    : joinSentences(describeEvidence(group), group.occurrences[0]?.message);
 }
 
 export function answerPace(summary: LearnerSummary): Reply {
