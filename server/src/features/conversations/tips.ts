@@ -3,15 +3,13 @@ import { and, eq, isNull } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import type { CheckerItem } from '../../language/checker/checker-item';
-import { findSentenceSpan } from '../../language/text/find-sentence-span';
-import { splitSentences } from '../../language/text/split-sentences';
 import { findFillers, removeFillers } from '../../speech/fillers';
 import { calculateWpm } from '../../speech/pace';
 import { findGeneralStressTip } from '../../speech/stress-tips';
 import type { SpokenSegment } from '../../speech/turn-transcription';
 import { runUserTransaction } from '../accounts/user-transaction';
 import { recordMistakes } from '../mistakes/service';
-import { recordTermUsages } from '../words/usages';
+import { findTermUsages, recordTermUsages, type TermUsage } from '../words/usages';
 import {
   chooseCorrection,
   type Correction,
@@ -21,11 +19,6 @@ import {
 import type { Tips } from './schemas';
 import { type Conversation, findTurn, type Turn } from './store';
 import { turns } from './tables';
-
-interface TermUsage {
-  term: string;
-  sentence: string;
-}
 
 interface TurnAnalysis {
   tips: Tips;
@@ -90,9 +83,10 @@ async function analyzeTurn(
   segments: SpokenSegment[],
 ): Promise<TurnAnalysis> {
   const text = removeFillers(turn.text);
+  const goalTerms = conversation.goals.map(({ term }) => term);
   const [items, usages, stress] = await Promise.all([
     context.workers.checker.runTask('checkText', { text, mode: 'speech' }),
-    findGoalUsages(context, conversation, text),
+    findTermUsages(context, text, goalTerms),
     findStress(context, turn, segments),
   ]);
   const correction = chooseCorrection(items);
@@ -110,22 +104,6 @@ async function analyzeTurn(
     isSample: turn.isSample,
   };
   return { tips, text, correction, corrections, usages };
-}
-
-async function findGoalUsages(
-  { workers }: ServerContext,
-  { goals }: Conversation,
-  text: string,
-): Promise<TermUsage[]> {
-  if (goals.length === 0) return [];
-  const terms = goals.map(({ term }) => term);
-  const matches = await workers.dictionary.runTask('findTermUsages', { text, terms });
-  return matches.flatMap(({ term, spans }) =>
-    spans.slice(0, 1).map((span) => {
-      const { start, end } = findSentenceSpan(splitSentences(text), span);
-      return { term, sentence: text.slice(start, end) };
-    }),
-  );
 }
 
 async function findStress(
