@@ -8,6 +8,8 @@ import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { createStylesHook } from '@/theme/theme';
 import { DURATIONS, RADII, SHADOWS, SPACING } from '@/theme/tokens';
 
+import { FixedBar } from './FixedBar';
+
 const ENTRY_OFFSET = 320;
 const DISMISS_DISTANCE = 70;
 /** In points per second. A flick dismisses the panel over any distance. */
@@ -70,7 +72,7 @@ export function DockedPanel({
       >
         {children}
       </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <FixedBar style={styles.footer}>{footer}</FixedBar>}
     </Animated.View>
   );
 }

@@ -11,6 +11,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
 
+import { FixedBar } from './FixedBar';
+
 /** Room under the caret for the rest of its field, and for the field's hint or error. */
 const CARET_CLEARANCE = 48;
 
@@ -37,9 +39,9 @@ export function Screen({ header, footer, panel, children }: ScreenProps): ReactE
       keyboardVerticalOffset={-bottomInset}
       style={[styles.screen, { paddingTop: insets.top }]}
     >
-      {header && <View style={styles.header}>{header}</View>}
+      {header && <FixedBar style={styles.header}>{header}</FixedBar>}
       <View style={styles.body}>{children}</View>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <FixedBar style={styles.footer}>{footer}</FixedBar>}
       {panel || <View style={{ height: bottomInset }} />}
     </KeyboardAvoidingView>
   );
@@ -66,7 +68,7 @@ export function FormScreen({ header, footer, children }: Omit<ScreenProps, 'pane
 
   return (
     <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
-      <View style={styles.header}>{header}</View>
+      <FixedBar style={styles.header}>{header}</FixedBar>
       <View style={styles.body}>
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + CARET_CLEARANCE}
@@ -80,9 +82,8 @@ export function FormScreen({ header, footer, children }: Omit<ScreenProps, 'pane
       <KeyboardStickyView
         offset={{ opened: bottom }}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-        style={styles.footer}
       >
-        {footer}
+        <FixedBar style={styles.footer}>{footer}</FixedBar>
       </KeyboardStickyView>
     </View>
   );
@@ -105,6 +106,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   body: { flex: 1 },
   scrollContent: { ...LIST_CONTENT_STYLE, flexGrow: 1, gap: SPACING.section },
   footer: {
+    flexShrink: 1,
     gap: SPACING.sibling,
     paddingHorizontal: SPACING.screen,
     paddingTop: SPACING.sibling,

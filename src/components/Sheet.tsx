@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_FONT_SCALES, MaxFontScaleContext } from '@/theme/fontScale';
 import { createStylesHook } from '@/theme/theme';
 import { DURATIONS } from '@/theme/tokens';
 
@@ -51,7 +52,8 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
             <AppText role="heading" variant="statistic">
               {title}
             </AppText>
-            {children}
+            {/* A sheet can be opened from inside a `FixedBar`. */}
+            <MaxFontScaleContext value={MAX_FONT_SCALES.content}>{children}</MaxFontScaleContext>
           </DockedPanel>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

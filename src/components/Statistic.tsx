@@ -6,6 +6,9 @@ import type { ColorName } from '@/theme/theme';
 import { AppText } from './AppText';
 import { Column } from './Stack';
 
+/** A larger label would break within a word in a third of a narrow screen. */
+const MAX_LABEL_FONT_SCALE = 1.4;
+
 interface StatisticProps {
   /** Null is shown as a dash. */
   value: string | number | null;
@@ -34,7 +37,12 @@ export function Statistic({
       <AppText variant="statistic" color={color} align="center">
         {value ?? '–'}
       </AppText>
-      <AppText variant="caption" color={labelColor} align="center">
+      <AppText
+        variant="caption"
+        color={labelColor}
+        align="center"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
         {label}
       </AppText>
     </Column>

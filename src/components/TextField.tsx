@@ -2,8 +2,9 @@ import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { MAX_FONT_SCALES } from '@/theme/fontScale';
 import { createStylesHook, useTheme } from '@/theme/theme';
-import { FONTS, MAX_FONT_SCALE, RADII, SPACING } from '@/theme/tokens';
+import { FONTS, RADII, SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -20,7 +21,7 @@ export function BareTextInput({ style, ...inputProps }: BareTextInputProps): Rea
 
   return (
     <TextInput
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.content}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.text}
       keyboardAppearance={isDark ? 'dark' : 'light'}

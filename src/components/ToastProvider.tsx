@@ -4,6 +4,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Toast, ToastContext } from '@/hooks/useToast';
+import { MAX_FONT_SCALES, MaxFontScaleContext } from '@/theme/fontScale';
 import { createStylesHook } from '@/theme/theme';
 import { DURATIONS, MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING } from '@/theme/tokens';
 
@@ -30,7 +31,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={setToast}>
       {children}
-      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+      <MaxFontScaleContext value={MAX_FONT_SCALES.bar}>
+        {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+      </MaxFontScaleContext>
     </ToastContext>
   );
 }

@@ -53,7 +53,4 @@ export const SHADOWS = {
 
 export const MIN_TOUCH_SIZE = 44;
 
-/** The 200% that WCAG asks for. At iOS's 357%, a header and a footer would fill the screen. */
-export const MAX_FONT_SCALE = 2;
-
 export const DURATIONS = { reveal: 220, fill: 700 } as const;

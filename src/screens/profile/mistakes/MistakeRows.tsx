@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { MistakeGroup } from '@/api/progress';
 import { Badge } from '@/components/Badge';
@@ -13,6 +13,9 @@ import { useOpenPractice } from '@/hooks/useOpenPractice';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 
 import { describeAbsence, describeFrequency } from './mistakeWording';
+
+/** With less room than this at the normal text size, Practise moves to the next line. */
+const MIN_LINK_WIDTH = 110;
 
 export function MistakeRows({ groups }: { groups: MistakeGroup[] }): ReactElement[] {
   return groups.map((group, index) => (
@@ -27,15 +30,16 @@ function MistakeRow({ group }: { group: MistakeGroup }): ReactElement {
   const navigation = useNavigation();
   const openPractice = useOpenPractice();
   const { patternId, title, status, practiceTarget } = group;
+  const minWidth = MIN_LINK_WIDTH * useWindowDimensions().fontScale;
   const isFixed = status === 'fixed';
 
   return (
-    <Row>
+    <Row isWrapping>
       <PressableSurface
         isFlat
         accessibilityHint="Shows your own sentences"
         onPress={() => navigation.navigate('Mistake', { patternId, title })}
-        style={styles.link}
+        style={[styles.link, { minWidth }]}
       >
         <RowContent
           title={title}

@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { CURSOR_PAGING } from '@/api/cursorPaging';
 import { ConnectionError } from '@/api/errors';
 import {
   ARTICLE_LIST_QUERY_KEY,
@@ -39,8 +40,7 @@ export function useLibrary(source: TextSource | undefined): Library {
   const query = useInfiniteQuery({
     queryKey: [...ARTICLE_LIST_QUERY_KEY, source, isFoundationFirst],
     queryFn: ({ pageParam }) => fetchArticlePage(api, { source, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
   });
   useOfflineDownloads(query.data?.pages[0]?.articles.map(({ id }) => id));
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { IconButton } from '@/components/IconButton';
@@ -9,6 +9,7 @@ import {
   countUserTurns,
   getLatestTips,
 } from '@/stores/conversation/conversationState';
+import { RADII, SHADOWS } from '@/theme/tokens';
 
 import { RecordControl } from '../RecordControl';
 import { TipsCard } from '../TipsCard';
@@ -46,13 +47,16 @@ export function ConversationFooter({
   return (
     <>
       {tips && hasRoomForTips && (
-        <TipsCard
-          tips={tips}
-          source={{ sourceId: state.conversationId, sourceTitle: title }}
-          playback={playback}
-          isPlaybackDisabled={recorder.status !== 'idle'}
-          isCollapsible={isTyping || height / fontScale < MIN_HEIGHT_FOR_FULL_TIPS}
-        />
+        // Scrolls where the tips would otherwise push the record button off the screen.
+        <ScrollView bounces={false} keyboardShouldPersistTaps="handled" style={styles.tips}>
+          <TipsCard
+            tips={tips}
+            source={{ sourceId: state.conversationId, sourceTitle: title }}
+            playback={playback}
+            isPlaybackDisabled={recorder.status !== 'idle'}
+            isCollapsible={isTyping || height / fontScale < MIN_HEIGHT_FOR_FULL_TIPS}
+          />
+        </ScrollView>
       )}
       {!input.isVoiceOffered && countUserTurns(state) === 0 && (
         <Notice
@@ -78,3 +82,7 @@ export function ConversationFooter({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tips: { flexGrow: 0, borderRadius: RADII.tile, boxShadow: SHADOWS.tile },
+});

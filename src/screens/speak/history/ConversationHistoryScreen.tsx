@@ -8,6 +8,7 @@ import {
   CONVERSATIONS_QUERY_KEY,
   fetchConversations,
 } from '@/api/conversations';
+import { CURSOR_PAGING } from '@/api/cursorPaging';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -17,13 +18,13 @@ import { PersonaPortrait } from '@/components/PersonaPortrait';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen, ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { usePersonasQuery } from '@/hooks/usePersonas';
-import { useServices } from '@/hooks/useServices';
+import { usePersona } from '@/hooks/usePersonas';
+import { useRelativeDate } from '@/hooks/useRelativeDate';
 import { useUserScope } from '@/hooks/useUserScope';
 import type { ScreenProps } from '@/navigation/routes';
 import { SPACING } from '@/theme/tokens';
 import { formatCount } from '@/wording/formatCount';
-import { formatRelativeDate } from '@/wording/formatRelativeDate';
+import { joinLabels } from '@/wording/joinLabels';
 
 import { formatConversationTitle } from '../speakWording';
 
@@ -36,8 +37,7 @@ export function ConversationHistoryScreen({
   const query = useInfiniteQuery({
     queryKey: CONVERSATIONS_QUERY_KEY,
     queryFn: ({ pageParam }) => fetchConversations(api, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ...CURSOR_PAGING,
     select: ({ pages }) => pages.flatMap(({ conversations }) => conversations),
   });
   const header = <ScreenHeader title="Past conversations" />;
@@ -73,11 +73,10 @@ export function ConversationHistoryScreen({
 
 function ConversationRow({ conversation }: { conversation: ConversationOverview }): ReactElement {
   const navigation = useNavigation();
-  const { clock } = useServices();
   const { id, personaId, scenario, status, startedAt, userTurnCount, averageWpm } = conversation;
-  const persona = usePersonasQuery().data?.find((candidate) => candidate.id === personaId);
+  const persona = usePersona(personaId);
   const details = [
-    formatRelativeDate(new Date(startedAt), clock.getNow()),
+    useRelativeDate(startedAt),
     formatCount(userTurnCount, 'turn'),
     averageWpm !== null && `${averageWpm} wpm`,
   ];
@@ -87,7 +86,7 @@ function ConversationRow({ conversation }: { conversation: ConversationOverview 
       <LinkCard
         leading={persona && <PersonaPortrait persona={persona} />}
         title={formatConversationTitle(scenario, persona)}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinLabels(details)}
         trailing={status === 'ended' ? undefined : <Badge tint="gold" label="Unfinished" />}
         onPress={() => navigation.navigate('Transcript', { conversationId: id })}
       />

@@ -9,11 +9,11 @@ import { IconButton } from '@/components/IconButton';
 import { PressableSurface } from '@/components/PressableSurface';
 import { Row } from '@/components/Stack';
 import type { DraftWithStatus } from '@/hooks/useDraftStatuses';
-import { useServices } from '@/hooks/useServices';
+import { useRelativeDate } from '@/hooks/useRelativeDate';
 import type { TintName } from '@/theme/colors';
 import { SPACING } from '@/theme/tokens';
 import { formatCount } from '@/wording/formatCount';
-import { formatRelativeDate } from '@/wording/formatRelativeDate';
+import { joinLabels } from '@/wording/joinLabels';
 import type { DraftStatus } from '@offcuff/domain';
 
 import { DRAFT_TYPE_LABELS, formatDraftTitle } from '../labels';
@@ -32,12 +32,11 @@ interface DraftRowProps {
 
 export function DraftRow({ draft, onDelete }: DraftRowProps): ReactElement {
   const navigation = useNavigation();
-  const { clock } = useServices();
   const title = formatDraftTitle(draft);
   const details = [
     DRAFT_TYPE_LABELS[draft.type],
     formatCount(draft.wordCount, 'word'),
-    formatRelativeDate(new Date(draft.updatedAt), clock.getNow()),
+    useRelativeDate(draft.updatedAt),
   ];
   const routeName = draft.status === 'draft' ? 'Editor' : 'Feedback';
 
@@ -54,7 +53,7 @@ export function DraftRow({ draft, onDelete }: DraftRowProps): ReactElement {
         <Row gap="small" isWrapping>
           <Badge {...STATUS_BADGES[draft.status]} />
           <AppText variant="caption" color="textSecondary">
-            {details.join(' · ')}
+            {joinLabels(details)}
           </AppText>
         </Row>
       </PressableSurface>
