@@ -81,5 +81,13 @@ fourWords:
 # A finished clause and the “and” that starts the next one.
 afterClause:
   - '^|, <subject> @midAdverb? AUX|VERB&!@reportingVerb <clauseRest> ,? and'
+# What may come before a clause that opens a sentence.
+sentenceLeadIn:
+  - '^ and|but|so?'
+  - '^ @sentenceAdverb|then ,?'
+  - '^ for example|instance ,?'
+  - '^ in addition|fact|conclusion ,?'
+  - '^ in my opinion|view|case ,?'
+  - ', so|but|because'
 upToComma:
   - '!,* !,*'

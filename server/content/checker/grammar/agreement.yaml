@@ -84,6 +84,10 @@
     '<clauseStart> <pluralSubject> who|that|which do? not? VERB <clauseRest> @frequencyAdverb [(:thirdPerson&VERB&!is)]': '$1.base'
     '^ @personNoun|PROPN and i [has]': 'have'
     'reason why <pluralSubject> [(:thirdPerson&!is)] is|was': '$1.base'
+    '<clauseStart> both|many|several|few of them|us|these|those [is]': 'are'
+    '<clauseStart> both|many|several|few|most|some of them|us|these|those [(has|does|:thirdPerson&VERB&!is)]': '$1.base'
+    '<clauseStart> most|many|some|all|several of the|@possessive ADJ* @pluralNoun [(has|does|:thirdPerson&:mostlyVerb&!is)]': '$1.base'
+    '^ <pluralSubject> who|that VERB <clauseRest> [has] NOUN|DET|ADJ': 'have'
   unless:
     - '^ :gerund'
     - 'ADP|:gerund|to @determiner? ADJ* people|children|women|men'
@@ -120,6 +124,7 @@
     '<clauseStart> a|the ADJ* set|list of <nounPhrase> [were]': was
     '^ @possessive|this company|app|product|tool|system|software|platform [(provide|offer|allow|help|support|let|give)] !of&!AUX&!VERB&!$&!,': '$1.thirdPerson'
     '<clauseStart> history|experience|research|technology|education|knowledge|life|advertising|society|science [(tell|teach|show|give|make|help|allow|bring)] @personObject|people': '$1.thirdPerson'
+    'when|if|after|once the? user|customer|client [(click|open|try|select|enter|press|submit|log|want)] !of&!AUX&!NOUN': '$1.thirdPerson'
   unless:
     - '@bareInfinitiveVerb that'
     - 'how|why|where|when <singularSubject> do|are <subject>'
@@ -179,6 +184,8 @@
     '^ learning|having|using|getting|taking|making|doing|studying <nounPhrase> [(help|make|give|allow|require|take|mean|improve)] @objectPronoun|@determiner': '$1.thirdPerson'
     '^ working|living|studying|traveling|travelling|learning|using|having|being|getting|taking|making|spending ADP? <nounPhrase>? ADV? [(have|help|make|give|allow|require|mean|offer)] @objectPronoun|@determiner|many|several|to': '$1.thirdPerson'
     '^ reading|learning|using|having|managing|hiring|reducing|improving|investing|watching|playing ADJ* NOUN&:plural [(improve|help|require|take|make|give)] @objectPronoun|@determiner|time': '$1.thirdPerson'
+    '<clauseStart> smoking|advertising|traveling|travelling|reading|exercising|teaching|learning [(cause|help|make|give|improve|lead|affect|reduce|increase|take)] !of&!AUX': '$1.thirdPerson'
+    '^ <opener> , living|working|studying|traveling|travelling ADP <nounPhrase> [(have)]': 'has'
   unless:
     - '^ NOUN NOUN'
     - 'that|which|who are|were'
@@ -226,7 +233,6 @@
     'a|an|every ADJ* NOUN&:singular&!@collective who|that|which @midAdverb? [(@presentVerb&VERB&:mostlyVerb|have|do)]': '$1.thirdPerson'
     'someone|anyone|everyone|person who @midAdverb? [(@presentVerb&VERB|have|do)]': '$1.thirdPerson'
     'people|those|students|employees who @midAdverb? [(:thirdPerson&!is)]': '$1.base'
-    'VERB|in|for|on water|food|software|information|technology|equipment|content that|which [(contain|help|make|allow|cause|give|need)]': '$1.thirdPerson'
   unless:
     - 'ADP|and|to @determiner|DET? ADJ|NOUN|PROPN|NUM|VERB* NOUN that|which'
     - 'NOUN|one of|with|and <nounPhrase> who'
@@ -254,6 +260,7 @@
   rewrites:
     '^ the? news|information|advice|feedback|equipment|research|economics|mathematics|physics !AUX&!,&!and* [are]': is
     '^ the? news|information|advice|feedback|equipment|research !AUX&!,&!and* [were]': was
+    '^ all|some|most|this of? the? information|advice|feedback|equipment|software|evidence [are]': 'is'
   unless:
     - '^ NOUN NOUN'
     - 'that|which|who are|were'

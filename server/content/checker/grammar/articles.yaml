@@ -115,6 +115,7 @@
     'at [(same)] time': 'the $1'
     'than|from|with [(other)] $': 'the $1'
     'spend~|for [(whole)] day|week|time|year|life': 'the $1'
+    'stored|saved|store~|save~ _? _? in [(database|cloud)] $|,|and': 'the $1'
   unless:
     - 'have~ little|no|much|more|less|some|any|such|enough|greater|minimal|limited impact|effect|influence'
     - 'a|an|the|first|next|last half'
@@ -141,6 +142,7 @@
     '[the] both ADP|NOUN&:plural': ''
     'in [the] charge of !the&!a': ''
     'study~|teach~ [the] economics|mathematics|physics|chemistry|biology|engineering|medicine|psychology $|,|at|and': ''
+    'meet~|call~|start~|come~|available|you [on the] next @weekday $|,': ''
   unless:
     - 'hit|struck|run|over by'
     - 'the both of'
@@ -188,6 +190,7 @@
     - 'a equals'
     - 'a unary'
     - 'an html|http|sms|mri|lcd|rna|faq'
+    - 'a other'
   message: 'Use “an” before a vowel sound and “a” before a consonant sound: an hour, a user.'
   example: It took a hour to fix.
   corrected: It took an hour to fix.
@@ -217,10 +220,13 @@
     - ':name'
     - 'that :singular'
     - '^ ADJ&!:mostlyAdjective'
+    - 'needs :base $'
   message: A singular countable noun needs a word such as “the” or “a” before it.
   example: Client asked for a new date.
   corrected: The client asked for a new date.
-  counterExample: Clients asked for a new date.
+  counterExample:
+    - Clients asked for a new date.
+    - Customer needs change.
 
 - id: article-after-preposition
   patternId: missingArticle

@@ -33,6 +33,7 @@
     - 'also|finally|actually|generally|similarly in|for|by|with|as'
     - '^ hence the'
     - '^ unfortunately|fortunately|luckily|sadly for'
+    - '^ otherwise @subjectPronoun @modal'
   message: Put a comma after a linking word or phrase that opens a sentence.
   example: However the costs are higher.
   corrected: However, the costs are higher.
@@ -43,23 +44,26 @@
 - id: comma-after-opening-clause
   patternId: missingComma
   match:
-    - '^ and|but|so? <clauseOpener> <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN|PROPN|ADJ|ADV|VERB&:participle|VERB&:gerund|it|them|me|us|him|NUM|this|@indefinitePronoun)] i|we|he|she|they|please|there&PRON @midAdverb? AUX|VERB'
-    - '^ and|but|so? <clauseOpener> <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN|PROPN|ADJ|ADV|them|me|us|him|@indefinitePronoun)] you|it @modal|@finiteBe|have~|do~|need~'
-    - '^ <clauseOpener> <subject> @modal|have~? [(VERB)] i|we|he|she|they|please AUX|VERB'
+    - '<sentenceLeadIn> <clauseOpener> <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN|PROPN|ADJ|ADV|VERB&:participle|VERB&:gerund|it|them|me|us|him|NUM|this|@indefinitePronoun)] i|we|he|she|they|please|there&PRON @midAdverb? AUX|VERB'
+    - '<sentenceLeadIn> <clauseOpener> <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN|PROPN|ADJ|ADV|them|me|us|him|@indefinitePronoun)] you|it @modal|@finiteBe|have~|do~|need~'
+    - '<sentenceLeadIn> <clauseOpener> <subject> @modal|have~? [(VERB)] i|we|he|she|they|please AUX|VERB'
     - '^ <clauseOpener> <subject> AUX|VERB <clauseRest> [(NOUN&!@personNoun|ADJ|ADV)] the|@possessive ADJ* NOUN+ <prepositionalPhrase>? @modal|@finiteBe'
     - '^ <clauseOpener> <subject> AUX|VERB <clauseRest> [(NOUN|ADJ)] then <subject> AUX|VERB'
-    - '^ and|but|so? if|when|although|because|while|once <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN|ADJ|PROPN)] it|you :thirdPerson&VERB|@presentVerb&VERB'
-    - '^ and|but|so? if|when|although <subject> AUX|VERB <clauseRest> [(NOUN&!@personNoun|ADJ)] the|@possessive ADJ* NOUN :thirdPerson&:mostlyVerb'
+    - '<sentenceLeadIn> if|when|although|because|while|once <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN|ADJ|PROPN)] it|you :thirdPerson&VERB|@presentVerb&VERB'
+    - '<sentenceLeadIn> if|when|although <subject> AUX|VERB <clauseRest> [(NOUN&!@personNoun|ADJ)] the|@possessive ADJ* NOUN :thirdPerson&:mostlyVerb'
+    - '<sentenceLeadIn> if|when <subject> @midAdverb? AUX|VERB <clauseRest> and|or DET? ADJ? [(NOUN)] i|we|he|she|they|it @modal'
+    - '<sentenceLeadIn> if|when|although <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN&!@personNoun|ADJ)] people|students|everyone|nobody @modal|@finiteBe'
   suggestion: '$1,'
   unless:
-    - '@reportingVerb|sure|wish~|thing~|way|time|reason|what|everything|something|all|how|so|then|when|where|because|moment|day i|we|he|she|they|you|it|there'
+    - '@reportingVerb|sure|wish~|thing~|way|time|reason|what|everything|something|all|how|then|where|moment|day i|we|he|she|they|you|it|there'
+    - '!^&!,&!so&!but&!and&!example&!instance&!@sentenceAdverb so|when|because @subjectPronoun|there'
     - '^ if|when|because|although !,+ <upToComma> , <subject> AUX|VERB'
     - '^ when|while AUX'
-    - '@whWord the|@possessive'
-    - 'then the|@possessive'
+    - 'how|what|why|where the|@possessive'
+    - ':comparative then the|@possessive'
   message: Put a comma after an opening clause with “if”, “when” or “although”.
-  example: If you have any questions please let me know.
-  corrected: If you have any questions, please let me know.
+  example: When we arrived at the office we called the client.
+  corrected: When we arrived at the office, we called the client.
   counterExample:
     - If you think we should wait, tell me.
     - If you like the plan we made, we can start.
@@ -227,3 +231,15 @@
   example: There are many benefits, for example we save time.
   corrected: There are many benefits. For example, we save time.
   counterExample: In Spain, for example, we eat late.
+
+- id: apology-and-reason
+  patternId: commaSplice
+  match: '^ <opener>? ,? i|we will|can not !,&!SCONJ&!CCONJ+ !,&!SCONJ&!CCONJ* [,] i|we have|am|are !,+ $'
+  suggestion: because
+  unless:
+    - 'am|are afraid|sorry|sure'
+    - 'have to say|admit'
+  message: A comma alone cannot join two full sentences. “Because” shows how they connect.
+  example: I cannot come on Monday, I have an exam.
+  corrected: I cannot come on Monday because I have an exam.
+  counterExample: I cannot come, I am afraid.

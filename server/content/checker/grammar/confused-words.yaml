@@ -81,6 +81,9 @@
     'its|is|was [to] expensive|difficult|late|hard|early $|,|and|to': 'too'
     'study~|work~|go~|use~|practice~|exercise~ !be&!ADP&!DET* [everyday] while|because|and|in|to': 'every day'
     '[i m]': "I'm"
+    '@modal not [login]': 'log in'
+    '@modal not [setup] @determiner': 'set up'
+    '@modal not [loose] !and': 'lose'
   unless:
     - '!@finiteBe&!have~&!VERB to much|many'
     - 'lead~|led|due|access|apply~|go~|went|talk~|speak~|send~|sent|listen~|close|similar|open|exposed|according|thanks|appeal~|come~|came|give~|gave|happen~|amount~|relate~|refer~|contribute~|belong~|subject|available|known|important|used|seem~ to much|many'

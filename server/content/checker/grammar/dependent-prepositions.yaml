@@ -29,6 +29,7 @@
     - 'be~ not? ADV? pleased|delighted|impressed|happy|unhappy [of|from] the|@possessive|this|these'
     - 'be~ not? ADV? equipped|acquainted|obsessed|crowded|faced [of|from|to] @determiner|:plural'
     - 'in line|accordance|compliance|keeping [to|of] the|@possessive|this|these'
+    - 'be~ in line [to] ADJ :canBeNoun'
   suggestion: with
   message: 'This word takes “with”: pleased with, equipped with, in line with.'
   example: We are pleased of the results.

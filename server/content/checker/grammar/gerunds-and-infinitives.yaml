@@ -44,6 +44,7 @@
   unless:
     - 'thank~ you? _? _? for'
     - 'sorry|apologize~|apologies|responsible|grateful|reason~|famous|known|useful|essential|method|tool|way|blame~ for'
+    - 'for do not'
   message: To give the purpose of an action, use “to” and the base verb.
   example: We ran a survey for understand the problem.
   corrected: We ran a survey to understand the problem.
@@ -66,6 +67,7 @@
     - 'to :base ADP be|do|have'
     - 'in turn'
     - 'for|on|after|before|of download|upload|install|commit|merge|deploy|receive|submit|save $|,'
+    - 'do not'
   message: After a preposition, a verb takes the -ing form.
   example: Please check the figures before send the report.
   corrected: Please check the figures before sending the report.
@@ -113,6 +115,7 @@
   unless:
     - 'no use to'
     - 'problems to discuss|report|address|raise|consider|tackle|resolve|deal|sort|work $|,|with|out|on|through'
+    - 'time to save'
   message: This expression is followed by the -ing form.
   example: It is worth to check the logs first.
   corrected: It is worth checking the logs first.
@@ -157,6 +160,7 @@
     - 'the experience to'
     - 'VERB instead to'
     - 'thanks to :canBeNoun ADP'
+    - 'for do not'
   message: This word takes a preposition and an -ing form, not “to” and a verb.
   example: I am interested to join your team.
   corrected: I am interested in joining your team.

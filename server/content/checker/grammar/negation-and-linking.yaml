@@ -14,6 +14,7 @@
     '^ [although] the|@possessive ADJ* NOUN&:mostlyNoun , <subject> AUX|VERB': despite
     '[during] i|we|he|she|they AUX|VERB': while
     '^ [although] the|@possessive ADJ* :canBeNoun&NOUN , i|we|he|she|they|the': despite
+    '[because of] the|@possessive ADJ* NOUN+ is|was|are|were not? ADV? ADJ $|,': 'because'
   unless:
     - 'despite that @subjectPronoun'
     - '!^ despite the|@possessive'

@@ -14,6 +14,7 @@
     'for|have~|give~ some|different|other [(reason|example|question)] :': '$1.plural'
     '<clauseStart> [(scientist|researcher|student|expert|customer|employee|teacher|parent)] @midAdverb? think|believe|say|agree|assume|argue|claim|are|have': '$1.plural'
     'at|in|for|of|enjoy~|like~ solving|making|meeting|asking [(problem|friend|decision|mistake|question)] $|,|and': '$1.plural'
+    'most|other [(student|employee|customer|driver|parent|teacher|child)] are|were|have|think|want': '$1.plural'
   unless:
     - 'ADP|a|an|the @pluralNumber :singular VERB|:participle'
     - 'NOUN|PROPN|:name|NUM NUM'
@@ -136,6 +137,7 @@
     '[an other]': another
     '[each others] !NOUN': each other
     'ADP|have~|is|need~ [other] problem|question|reason|example|option|idea|company|country|person|job|way !NOUN': another
+    '[a other]': 'another'
   unless: 'give~|tell~|offer~|show~|teach~|help~ others'
   message: Use “another” with one thing and “other” with several. “Others” stands alone.
   example: We should ask others teams.
@@ -167,3 +169,21 @@
   example: Price is only one criteria among many.
   corrected: Price is only one criterion among many.
   counterExample: These criteria are strict.
+
+- id: years-of-experience
+  patternId: apostrophe
+  match: 'NUM|several|many|few [(years|months)] experience'
+  suggestion: '$1 of'
+  message: Say “years of experience”, or write “years’ experience” with an apostrophe.
+  example: I have five years experience.
+  corrected: I have five years of experience.
+  counterExample: I have five years of experience.
+
+- id: thousands-of
+  patternId: nounNumber
+  match: 'VERB|ADP [(hundred|thousand|million|dozen)] of ADJ? :plural'
+  suggestion: '$1.plural'
+  message: 'Without an exact number, use the plural: hundreds of, thousands of.'
+  example: It handles thousand of requests.
+  corrected: It handles thousands of requests.
+  counterExample: It handles a thousand of them.

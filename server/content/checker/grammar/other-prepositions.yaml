@@ -151,10 +151,9 @@
     '[until] a|some certain? extent': to
     '[in] risk of': at
     '[in] least NUM': at
-    '[in] home $|,': at
     'be~|sit~|work~ [in] the train|bus|plane $|,|now|to': on
     '[in regards|regard of]': with regard to
-    'work~|stay~|study~ [in] home $|,|and|because': 'at'
+    '[more in detail] $|,|ADP': 'in more detail'
   unless:
     - 'increase~|rise~|change~|drop|interest~|invest~|involved|believe~|difference~|role|work~|career|job|degree in'
     - 'comment~|feedback|report~|notes|update~|decide~|agree~|focus~|based|depend~|click~|thoughts|word|up|work~|impact|effect|rely~ on|at'
@@ -167,3 +166,36 @@
   example: She is in vacation.
   corrected: She is on vacation.
   counterExample: We saw a rise in average costs.
+
+- id: according-to
+  patternId: phrasePreposition
+  match:
+    - '[(according)] the|@possessive|this|these|a'
+    - '[(due)] the|@possessive|this|a ADJ* NOUN&!@timeNoun'
+  suggestion: '$1 to'
+  unless:
+    - 'be~ due'
+  message: 'This phrase ends in “to”: according to, due to.'
+  example: They were grouped according their age.
+  corrected: They were grouped according to their age.
+  counterExample: It is due this week.
+
+- id: advice-on-how
+  patternId: nounPreposition
+  match: 'advice|tips|information|instructions|guidance|ideas [(how)] to'
+  suggestion: 'on $1'
+  message: This noun needs “on” before “how to”.
+  example: She gave me advice how to apply.
+  corrected: She gave me advice on how to apply.
+  counterExample: She showed me how to apply.
+
+- id: at-home
+  patternId: phrasePreposition
+  match: '[in] home $|,|and|because'
+  suggestion: at
+  unless:
+    - 'in home and NOUN'
+  message: The phrase is “at home”.
+  example: I prefer to work in home.
+  corrected: I prefer to work at home.
+  counterExample: She works in home design.

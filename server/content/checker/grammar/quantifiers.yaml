@@ -44,3 +44,21 @@
   example: Almost people agree.
   corrected: Most people agree.
   counterExample: Almost all people agree.
+
+- id: many-more
+  patternId: quantifier
+  match: 'are|were|have|has|need~ [much] more @pluralNoun&!@uncountablePlural !NOUN'
+  suggestion: many
+  message: Before a plural noun, say “many more”, not “much more”.
+  example: There are much more jobs here.
+  corrected: There are many more jobs here.
+  counterExample: There is much more work here.
+
+- id: work-as-uncountable
+  patternId: uncountableNoun
+  match: 'submit~|finish~|do~|hand~ in? @possessive [works]'
+  suggestion: work
+  message: “Work” is uncountable when it means tasks or study. “Works” are books or art.
+  example: Students must submit their works.
+  corrected: Students must submit their work.
+  counterExample: We read his works.

@@ -30,6 +30,7 @@
     '<asking> <questionWord> [does (<subject>) (:thirdPerson&!is)] $|and|,': '$1 $2'
     '<asking> <questionWord> [does|did (<subject>) (:past&!:base)]': '$1 $2'
     '<asking> <questionWord> !?+ and how|when|where|why|what [(@modal) (@subjectPronoun)] :base': '$2 $1'
+    'depend~ on <questionWord> !?+ and how much|long|many|often [does (it|this) (:base)]': '$1 $2.thirdPerson'
   unless: 'who @modal|have|has it'
   message: Inside another sentence, a question keeps the normal order, and needs no “do”, “does” or “did”.
   example: I wonder when will they reply.

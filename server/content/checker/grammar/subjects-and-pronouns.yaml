@@ -20,6 +20,7 @@
     - 'because|but [(seems|depends)] that|on'
     - '^ <opener> , [(is)] not? @degreeAdverb? important|necessary|possible|difficult|easy|better|clear|essential to|that'
     - 'make~|find~ [(easier|difficult|hard|possible|impossible|easy|harder)] to|for'
+    - ', because [(is)] :comparative|not|too|very'
   suggestion: it $1
   unless:
     - 'NOUN|PRON that|but is|was'

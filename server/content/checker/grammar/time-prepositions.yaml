@@ -90,3 +90,32 @@
   example: I joined the company before two years.
   corrected: I joined the company two years ago.
   counterExample: I joined the company before the merger.
+
+- id: from-with-future-start
+  patternId: timePreposition
+  match: 'will !,&!VERB|:base|:participle+ [since] next|tomorrow'
+  suggestion: from
+  unless:
+    - 'since next|tomorrow _? AUX|VERB'
+  message: “Since” looks back to the past. For a start in the future, use “from”.
+  example: It will be effective since next month.
+  corrected: It will be effective from next month.
+  counterExample: It will be hard since next week is busy.
+
+- id: for-without-ago
+  patternId: timePreposition
+  match: 'have|has !,&!CCONJ* for NUM|several|many @timePlural [ago]'
+  suggestion: ''
+  message: Use “for” with a length of time, or “ago” with the past simple, but not both.
+  example: I have worked here for two years ago.
+  corrected: I have worked here for two years.
+  counterExample: I moved here two years ago.
+
+- id: times-without-for
+  patternId: timePreposition
+  match: 'VERB <object>? [for] two|three|four|five|several|many times $|,'
+  suggestion: ''
+  message: To say how often, use “three times” with no “for”.
+  example: We tried it for three times.
+  corrected: We tried it three times.
+  counterExample: We tried it for three days.

@@ -11,6 +11,7 @@
     - 'several|few|various|numerous|@pluralNumber ADJ* _'
     - 'researches have|are|were|show|suggest|indicate'
     - 'food stuffs'
+    - 'many ADJ* progresses'
   message: This noun is uncountable in English, so it has no plural form.
   example: Thanks for the feedbacks.
   corrected: Thanks for the feedback.
@@ -28,6 +29,7 @@
     '[(@uncountablePlural) are]': '$1.singular is'
     '[(@uncountablePlural) were]': '$1.singular was'
     '[(@uncountablePlural) have]': '$1.singular has'
+    '[many (ADJ*) progresses]': 'a lot of $1 progress'
   unless: 'several|few|various|numerous|previous|recent|other|@pluralNumber ADJ* researches'
   message: This noun is uncountable, so the words around it are singular too.
   example: These informations are confidential.
@@ -42,6 +44,7 @@
     'is|was [a|an] @degreeAdverb? hard|good|great|excellent|difficult|tiring work $|,|to': ''
     'need~|find~|book~|for [an] accommodation !NOUN': ''
     'with|have~ [a|an] extensive|considerable|significant|vast|broad experience in|of|with': ''
+    '[a] good|bad|great news and': ''
   unless:
     - 'a little|few'
     - 'weather|news|research|software|traffic|progress|information update|report|release'

@@ -222,6 +222,7 @@
     '^|, please [to] :base': ''
     'let us [to] :base': ''
     'let us [(:gerund&VERB)]': '$1.base'
+    '^|, please kindly [to] :base': ''
   message: A request or a suggestion uses the base form of the verb.
   example: Please to confirm your address.
   corrected: Please confirm your address.
@@ -247,7 +248,9 @@
 
 - id: find-after-auxiliary
   patternId: verbForm
-  match: 'could|can|did not [found] the|a|any|it|my|them !company'
+  match:
+    - 'could|can|did not [found] the|a|any|it|my|them !company'
+    - 'could|can|did not [found] nothing|anything|out|any'
   suggestion: find
   message: After “could not” or “did not”, use the base form “find”. “Found” is its past.
   example: We could not found the cause.

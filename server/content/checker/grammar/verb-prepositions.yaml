@@ -37,6 +37,8 @@
     - 'in particular|part|general|turn|fact'
     - 'to a|some ADJ? extent|degree'
     - 'earlier|later|early|late in'
+    - 'impact|effect|influence in the :name'
+    - 'congratulate~ <object> for and|,'
   message: 'This word takes “on”: rely on, focus on, based on, spend money on.'
   example: We should focus in the main risk.
   corrected: We should focus on the main risk.

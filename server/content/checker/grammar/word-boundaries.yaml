@@ -29,6 +29,7 @@
     - 'to|@modal|@subjectPronoun feed back'
     - 'look~|go~|walk~|drive~|move~ straight forward'
     - 'word and? in deed'
+    - 'world&:name wide'
   message: English writes this as one word.
   example: We should there fore wait.
   corrected: We should therefore wait.

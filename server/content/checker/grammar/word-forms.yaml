@@ -87,6 +87,7 @@
     'do~ not [response]': 'respond'
     '@personNoun&:singular [complaint] that <subject> AUX|VERB': 'complained'
     'many|some|several [inconvenient] $|,': 'drawbacks'
+    'many|some|several|few|no|any|customer|of [complains] from|about|$|,': 'complaints'
   unless:
     - '^ @modal !@subjectPronoun'
     - '@determiner will|can'

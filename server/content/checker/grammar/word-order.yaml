@@ -58,6 +58,7 @@
     '[(the|@possessive) all] NOUN&:plural': all $1
     '[(NUM) (last|next|first)] @timePlural': '$2 $1'
     'is|was|had|have [so (ADJ&!many&!much&!few&!little)] @alwaysCountable|day|experience|team !NOUN': such a $1
+    'is|was [so (ADJ&!many&!much&!few&!little)] NOUN&:singular&!@massNoun&:mostlyNoun|book that': 'such a $1'
   unless:
     - '^|,|and so'
     - 'make~|find~|say~|is|was|mean~ ADJ something|anything|nothing'

@@ -443,3 +443,12 @@
   example: Can we report the meeting to Monday?
   corrected: Can we move the meeting to Monday?
   counterExample: I will report the result to Ana.
+
+- id: be-rising
+  patternId: confusedWords
+  match: 'cost~|price~|sales|demand|unemployment|inflation|temperature~|number <prepositionalPhrase>? be~ [raising] $|,|every|fast|quickly|rapidly|again|by'
+  suggestion: rising
+  message: Things “rise” by themselves. Someone “raises” them.
+  example: Prices are raising every year.
+  corrected: Prices are rising every year.
+  counterExample: They are raising prices.
