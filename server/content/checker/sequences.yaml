@@ -2,6 +2,8 @@
 nounPhrase:
   - "@determiner|DET? ADJ|NUM* NOUN|PROPN+ 's ADJ* NOUN+"
   - '@determiner|DET? @degreeAdverb? ADJ|NUM* NOUN|PROPN+'
+adjectives:
+  - '@degreeAdverb|more? ADJ ADJ?'
 object:
   - '<nounPhrase>'
   - '@objectPronoun|@indefinitePronoun|this|that'

@@ -105,3 +105,12 @@
   example: Who did send this email?
   corrected: Who sent this email?
   counterExample: Who did you email?
+
+- id: subject-before-gerund
+  patternId: questionForm
+  match: '^ how is|are [(going) (the|@possessive ADJ* NOUN+)] ?'
+  suggestion: '$2 $1'
+  message: In a question, the subject goes between “is” and the -ing form.
+  example: How is going your project?
+  corrected: How is your project going?
+  counterExample: How is it going?

@@ -72,7 +72,9 @@
 
 - id: by-for-deadlines
   patternId: timePreposition
-  match: 'send~|submit~|finish~|complete~|deliver~|return~|reply|confirm|pay|ready|done|finished|completed|submitted !ADP&!not&!VERB&!AUX&!,&!CCONJ|to* [until|till] next|this|the? @weekday|tomorrow|noon|end|:clockTime|NUM|@month|tonight'
+  match:
+    - 'send~|submit~|finish~|complete~|deliver~|return~|reply|confirm|pay|ready|done|finished|completed|submitted !ADP&!not&!VERB&!AUX&!,&!CCONJ|to* [until|till] next|this|the? @weekday|tomorrow|noon|end|:clockTime|NUM|@month|tonight'
+    - 'send~ me|us <nounPhrase> <prepositionalPhrase> [until|till] @weekday|tomorrow|noon|tonight'
   suggestion: by
   unless: 'can|may submit|pay|reply|confirm|return|send'
   unlessSentenceHas: 'not|never|no|keep~|continue~|wait~'

@@ -159,6 +159,7 @@
     - 'be~ not? ADV? welcome'
     - 'travel~|move~ in'
     - 'attention in|for|on|at class|school|meetings|lectures|a|NUM'
+    - 'attention for not'
   message: 'This verb needs “to”: listen to, reply to, pay attention to.'
   example: Sorry that I didn't reply your email.
   corrected: Sorry that I didn't reply to your email.

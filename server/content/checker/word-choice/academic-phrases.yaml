@@ -33,7 +33,7 @@
 
 - id: solve-a-situation
   patternId: verbCollocation
-  match: '[solve~] this|the|that|a ADJ? situation|conflict|dispute|complaint~ @phraseEnd'
+  match: '[solve~] this|the|that|a <adjectives>? situation|conflict|dispute|complaint~ @phraseEnd'
   suggestion: resolve~
   message: You “solve” a problem, but you “resolve” a situation or a dispute.
   phrase:
@@ -161,7 +161,7 @@
 
 - id: strike-a-balance
   patternId: verbCollocation
-  match: '[make~|do~] a|the ADJ? balance between'
+  match: '[make~|do~] a|the <adjectives>? balance between'
   suggestion: strike~
   message: You “strike” or “find” a balance.
   phrase:
@@ -173,7 +173,7 @@
 
 - id: have-an-influence
   patternId: verbCollocation
-  match: '[make~|do~|cause~ (a|an ADJ? influence|effect) to|for]'
+  match: '[make~|do~|cause~ (a|an <adjectives>? influence|effect) to|for]'
   suggestion: have~ $1 on
   message: Things “have” an influence “on” someone.
   example: TV can make a bad influence to children.
@@ -253,7 +253,7 @@
 
 - id: make-a-study
   patternId: verbCollocation
-  match: '[make~] a|an ADJ? study about|on|among|with'
+  match: '[make~] a|an <adjectives>? study about|on|among|with'
   suggestion: carry~ out
   message: Researchers “carry out” or “conduct” a study.
   phrase:
@@ -295,7 +295,7 @@
 
 - id: paper-talks-about
   patternId: verbCollocation
-  match: 'paper|study|essay|thesis|article|chapter [speak~|treat~ about]'
+  match: 'paper|study|essay|thesis|article|chapter [speak~|talk~|treat~ about]'
   suggestion: discuss~
   message: A text “discusses” or “examines” a topic.
   example: This paper speaks about remote work.
@@ -382,7 +382,7 @@
 
 - id: develop-ability
   patternId: verbCollocation
-  match: '[train~] @possessive ADJ? ability|abilities|independence|creativity @phraseEnd'
+  match: '[train~] @possessive <adjectives>? ability|abilities|independence|creativity @phraseEnd'
   suggestion: develop~
   message: You “develop” an ability.
   example: Projects help students train their creativity.
@@ -437,7 +437,7 @@
 
 - id: build-a-career
   patternId: verbCollocation
-  match: '[do~] @possessive career in|at|as'
+  match: '[do~] a|@possessive career in|at|as'
   suggestion: build~
   unless: '@questionOpener do|does|did'
   message: You “build” or “pursue” a career.
@@ -468,7 +468,7 @@
 
 - id: suppose-mean
   patternId: falseFriend
-  match: 'this|it|that|which will|would? [suppose~] a|an ADJ? problem|increase|cost|risk|challenge|change|saving'
+  match: 'this|it|that|which will|would? [suppose~] a|an <adjectives>? problem|increase|cost|risk|challenge|change|saving'
   suggestion: mean~
   message: “Suppose” means think. For a consequence, use “mean” or “involve”.
   example: This would suppose a big change.

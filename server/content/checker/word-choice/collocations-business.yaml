@@ -13,8 +13,8 @@
 - id: file-a-complaint
   patternId: verbCollocation
   match:
-    - '[present~|deposit~] a|an ADJ? lawsuit|patent @phraseEnd'
-    - '[present~|deposit~] a|an ADJ? complaint @phraseEnd'
+    - '[present~|deposit~] a|an <adjectives>? lawsuit|patent @phraseEnd'
+    - '[present~|deposit~] a|an <adjectives>? complaint @phraseEnd'
   suggestion: file~
   message: You “file” a complaint, a lawsuit or a patent.
   phrase:
@@ -38,7 +38,7 @@
 
 - id: call-a-meeting
   patternId: verbCollocation
-  match: '[convoke~|convocate~] a|an|the ADJ? meeting'
+  match: '[convoke~|convocate~] a|an|the <adjectives>? meeting'
   suggestion: call~
   message: In everyday business English, you “call” a meeting.
   phrase:
@@ -63,7 +63,7 @@
 - id: issue-an-invoice
   patternId: verbCollocation
   match:
-    - '[emit~] a|an ADJ? invoice|certificate|receipt|statement|refund @phraseEnd'
+    - '[emit~] a|an <adjectives>? invoice|certificate|receipt|statement|refund @phraseEnd'
     - '[emit~] the|your ADJ? invoice|certificate|receipt|ticket'
   suggestion: issue~
   message: You “issue” an invoice or a certificate. Things “emit” light or gas.
@@ -112,7 +112,7 @@
 
 - id: gain-trust
   patternId: verbCollocation
-  match: '[obtain~|take~|catch~|conquer~] @possessive|the ADJ? trust|respect|loyalty $|,|of|and'
+  match: '[obtain~|take~|catch~|conquer~] @possessive|the <adjectives>? trust|respect|loyalty $|,|of|and'
   suggestion: earn~
   message: You “earn” or “win” trust and respect.
   phrase:
@@ -198,7 +198,7 @@
 
 - id: express-concern
   patternId: verbCollocation
-  match: '[say~|tell~|speak~|manifest~] @possessive ADJ? concern~|gratitude|interest|disappointment|appreciation|thanks|doubts $|,|about|for|in|to|with'
+  match: '[say~|tell~|speak~|manifest~] @possessive <adjectives>? concern~|gratitude|interest|disappointment|appreciation|thanks|doubts $|,|about|for|in|to|with'
   suggestion: express~
   message: You “express” concern, interest or thanks.
   phrase:
@@ -306,7 +306,7 @@
 
 - id: find-a-solution
   patternId: verbCollocation
-  match: '[do~|take~] a|an ADJ? solution to|for'
+  match: '[do~|take~] a|an <adjectives>? solution to|for'
   suggestion: find~
   message: You “find” a solution.
   phrase:
@@ -344,7 +344,7 @@
 
 - id: take-an-opportunity
   patternId: verbCollocation
-  match: '[catch~|profit~|hold~] the|this|that|every|an ADJ? opportunity|chance $|,|to|and'
+  match: '[catch~|profit~|hold~] the|this|that|every|an <adjectives>? opportunity|chance $|,|to|and'
   suggestion: take~
   message: You “take” or “seize” an opportunity.
   phrase:
@@ -356,7 +356,7 @@
 
 - id: make-a-list
   patternId: verbCollocation
-  match: '[do~] a|an ADJ? list|note|copy|reservation|mess|guess|wish $|,|of|about'
+  match: '[do~] a|an <adjectives>? list|note|copy|reservation|mess|guess|wish $|,|of|about'
   suggestion: make~
   unless:
     - '@questionOpener do~'
@@ -370,7 +370,7 @@
 
 - id: do-a-calculation
   patternId: verbCollocation
-  match: '[make~] @possessive|the ADJ? job|work|duty|duties|part well|properly|correctly|efficiently'
+  match: '[make~] @possessive|the <adjectives>? job|work|duty|duties|part well|properly|correctly|efficiently'
   suggestion: do~
   message: You “do” your job or your duty.
   phrase:
@@ -415,3 +415,65 @@
   example: We spoil a lot of time on email.
   corrected: We waste a lot of time on email.
   counterExample: We spend a lot of time on it.
+
+- id: make-a-commitment
+  patternId: verbCollocation
+  match: '[take~] a|an <adjectives>? commitment to|with'
+  suggestion: make~
+  message: You “make” a commitment.
+  phrase:
+    term: make a commitment
+    definition: to promise to do something
+  example: We took a commitment to the client.
+  corrected: We made a commitment to the client.
+  counterExample: It takes commitment to finish.
+
+- id: make-a-loss
+  patternId: verbCollocation
+  match: '[do~] a|an <adjectives>? loss|donation|deposit @phraseEnd'
+  suggestion: make~
+  unless:
+    - '@questionOpener do|does|did'
+  message: This noun goes with “make”, not “do”.
+  phrase:
+    term: make a loss
+    definition: to spend more than you earn
+  example: We did a loss last year.
+  corrected: We made a loss last year.
+  counterExample: Did a loss of data cause it?
+
+- id: go-through-a-period
+  patternId: verbCollocation
+  match: '[pass~] through a|an <adjectives> moment|time|period|phase|situation'
+  suggestion: go~
+  message: You “go through” a difficult time.
+  phrase:
+    term: go through
+    definition: to experience something difficult
+  example: We are passing through a difficult period.
+  corrected: We are going through a difficult period.
+  counterExample: We passed through a small town.
+
+- id: put-in-effort
+  patternId: verbCollocation
+  match: 'put~ more|much|extra|some|enough [efforts|effort] to :base'
+  suggestion: effort in
+  message: You “put effort in”, or “put effort into” something.
+  phrase:
+    term: put in effort
+    definition: to work hard
+  example: We must put more efforts to finish.
+  corrected: We must put more effort in to finish.
+  counterExample: We put more effort into it.
+
+- id: put-under-pressure
+  patternId: verbCollocation
+  match: '[give~ (me|us|him|them) (a? lot? of? too|so? much|more? pressure)] @phraseEnd'
+  suggestion: 'put~ $2 on $1'
+  message: You “put pressure on” someone.
+  phrase:
+    term: put pressure on
+    definition: to push someone to do something
+  example: My boss gave me a lot of pressure.
+  corrected: My boss put a lot of pressure on me.
+  counterExample: It gave me a lot of pleasure.

@@ -36,7 +36,7 @@
 
 - id: high-demand
   patternId: adjectiveCollocation
-  match: '[big|large|tall] demand|pressure|cost~|price~|salary|salaries|income|standard~|expectations $|,|for|of|on|and|AUX'
+  match: '[big|large|tall] demand|cost~|price~|salary|salaries|income|standard~|expectations $|,|for|of|on|and|AUX'
   suggestion: high
   message: This noun usually goes with “high”.
   phrase:

@@ -40,7 +40,7 @@
 
 - id: do-a-favor
   patternId: verbCollocation
-  match: '[make~|give~] @objectPronoun a|an ADJ? favor'
+  match: '[make~|give~] @objectPronoun a|an <adjectives>? favor'
   suggestion: do~
   message: You “do” someone a favour.
   phrase:
@@ -69,6 +69,7 @@
   match:
     - '[make~] a|an ADV? good|great|excellent|amazing|fantastic|bad|terrible|wonderful job @phraseEnd&!of'
     - '[make~] good|great|excellent work @phraseEnd'
+    - '[make~ a] good|great|excellent work @phraseEnd'
   suggestion: do~
   unless: 'make~ _+ @resultAdjective @phraseEnd'
   message: You “do” a good job or good work.
@@ -114,7 +115,7 @@
 
 - id: do-a-survey
   patternId: verbCollocation
-  match: '[make~] a|an ADJ? survey|investigation|audit|analysis|inspection @phraseEnd'
+  match: '[make~] a|an <adjectives>? survey|investigation|audit|analysis|inspection @phraseEnd'
   suggestion: carry~ out
   unless: 'make~ _+ @resultAdjective @phraseEnd'
   message: Surveys, audits and analyses are usually “carried out”.
@@ -138,7 +139,7 @@
 - id: do-an-internship
   patternId: verbCollocation
   match:
-    - '[make~|realize~] a|an|@possessive ADJ? internship|phd|doctorate|apprenticeship|mba @phraseEnd'
+    - '[make~|realize~] a|an|@possessive <adjectives>? internship|phd|doctorate|apprenticeship|mba @phraseEnd'
     - "[make~] a|@possessive master 's"
   suggestion: do~
   unless: 'make~ _+ @resultAdjective @phraseEnd'

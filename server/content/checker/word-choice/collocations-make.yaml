@@ -35,7 +35,7 @@
 
 - id: make-a-choice
   patternId: verbCollocation
-  match: '[take~] a|an ADJ? choice @phraseEnd'
+  match: '[take~] a|an <adjectives>? choice @phraseEnd'
   suggestion: make~
   message: You can take a decision, but you always “make” a choice.
   example: You need to take a choice today.
@@ -70,7 +70,7 @@
 
 - id: make-a-call
   patternId: verbCollocation
-  match: '[do~] a|an ADJ? phone call @phraseEnd'
+  match: '[do~] @premodifier+ phone call~ @phraseEnd'
   suggestion: make~
   unless: '@questionOpener do|does|did'
   message: You “make” a phone call.
@@ -112,10 +112,10 @@
 
 - id: make-a-complaint
   patternId: verbCollocation
-  match: '[do~|put~] a|an ADJ? complaint @phraseEnd'
+  match: '[do~|put~] a|an <adjectives>? complaint @phraseEnd'
   suggestion: make~
   unless:
-    - 'put~ a|an ADJ? complaint in|on|into|to'
+    - 'put~ a|an <adjectives>? complaint in|on|into|to'
     - '@questionOpener do|does|did'
   message: You “make” a complaint.
   phrase:
@@ -152,7 +152,7 @@
 
 - id: make-an-offer
   patternId: verbCollocation
-  match: '[do~] @objectPronoun? a|an ADJ? offer|promise|request @phraseEnd'
+  match: '[do~] @objectPronoun? a|an <adjectives>? offer|promise|request @phraseEnd'
   suggestion: make~
   unless: '@questionOpener do|does|did'
   message: Offers, promises and requests go with “make”.
@@ -188,7 +188,7 @@
 
 - id: make-an-exception
   patternId: verbCollocation
-  match: '[do~] a|an ADJ? exception|excuse|announcement|statement @phraseEnd'
+  match: '[do~] a|an <adjectives>? exception|excuse|announcement|statement @phraseEnd'
   suggestion: make~
   unless: '@questionOpener do|does|did'
   message: Exceptions, excuses and announcements all go with “make”.
@@ -201,7 +201,7 @@
 
 - id: make-an-impression
   patternId: verbCollocation
-  match: '[do~|cause~] a|an ADJ? impression on|at|in|during|$'
+  match: '[do~|cause~] a|an <adjectives>? impression on|at|in|during|$'
   suggestion: make~
   unless: '@questionOpener do|does|did'
   message: You “make” an impression on someone.
@@ -214,7 +214,7 @@
 
 - id: make-a-contribution
   patternId: verbCollocation
-  match: '[do~|give~|bring~] a|an ADJ? contribution @phraseEnd'
+  match: '[do~|give~|bring~] a|an <adjectives>? contribution @phraseEnd'
   suggestion: make~
   unless: '@questionOpener do|does|did'
   message: You “make” a contribution to something.
@@ -237,7 +237,7 @@
 
 - id: make-a-profit
   patternId: verbCollocation
-  match: '[do~|win~|gain~] a|an ADJ? profit @phraseEnd'
+  match: '[do~|win~|gain~] a|an <adjectives>? profit @phraseEnd'
   suggestion: make~
   unless: '@questionOpener do|does|did'
   message: A business “makes” a profit.
@@ -288,7 +288,7 @@
 
 - id: make-a-sacrifice
   patternId: verbCollocation
-  match: '[do~] a|an ADJ? effort|sacrifice|commitment|compromise by|for|to|on|$'
+  match: '[do~] a|an <adjectives>? effort|sacrifice|commitment|compromise by|for|to|on|$'
   suggestion: make~
   unless: '@questionOpener do|does|did'
   message: Sacrifices, commitments and compromises go with “make”.

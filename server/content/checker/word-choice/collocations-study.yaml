@@ -49,7 +49,7 @@
 - id: pose-a-question
   patternId: verbCollocation
   match:
-    - '[do~|make~] a|an ADJ? research question @phraseEnd'
+    - '[do~|make~] a|an <adjectives>? research question @phraseEnd'
     - '[do~] the following question~'
   suggestion: ask~
   message: You “ask” or “pose” a question.
@@ -74,7 +74,7 @@
 
 - id: draw-a-distinction
   patternId: verbCollocation
-  match: '[put~|do~] a|an ADJ? distinction|parallel|analogy between|with'
+  match: '[put~|do~] a|an <adjectives>? distinction|parallel|analogy between|with'
   suggestion: draw~
   message: You “draw” a distinction or a parallel.
   phrase:
@@ -98,7 +98,7 @@
 
 - id: develop-skills
   patternId: verbCollocation
-  match: '[increase~|raise~|rise~|enlarge~|elevate~] @possessive ADJ? NOUN? skills @phraseEnd'
+  match: '[increase~|raise~|rise~|enlarge~|elevate~] @possessive <adjectives>? NOUN? skills @phraseEnd'
   suggestion: improve~
   message: You “improve” or “develop” skills.
   phrase:
@@ -122,7 +122,7 @@
 
 - id: earn-a-degree
   patternId: verbCollocation
-  match: '[make~|win~] a|an|@possessive ADJ? degree|diploma|master|mba in|at'
+  match: '[make~|win~] a|an|@possessive <adjectives>? degree|diploma|master|mba in|at'
   suggestion: do~
   message: You “do” a degree while you study, and “get” it at the end.
   phrase:
@@ -268,7 +268,7 @@
 
 - id: give-an-answer
   patternId: verbCollocation
-  match: '[make~|do~|say~] me|us|you|them a|an|the ADJ? answer|explanation|overview|estimate|opportunity|warning @phraseEnd'
+  match: '[make~|do~|say~] me|us|you|them a|an|the <adjectives>? answer|explanation|overview|estimate|opportunity|warning @phraseEnd'
   suggestion: give~
   message: You “give” someone an answer or an explanation.
   phrase:
@@ -280,7 +280,7 @@
 
 - id: have-an-argument
   patternId: verbCollocation
-  match: '[make~|do~] a|an ADJ? fight|quarrel|debate|dispute with'
+  match: '[make~|do~] a|an <adjectives>? fight|quarrel|debate|dispute with'
   suggestion: have~
   message: You “have” a fight or a debate with someone.
   phrase:
@@ -289,3 +289,36 @@
   example: I made a long debate with him.
   corrected: I had a long debate with him.
   counterExample: We won a debate.
+
+- id: attach-importance
+  patternId: verbCollocation
+  match: '[give~|put~] a? lot? of? great|much|more|less|little|high? importance to'
+  suggestion: attach~
+  message: The usual phrase is “attach importance to”.
+  phrase:
+    term: attach importance to
+    definition: to think that something matters
+  example: They give great importance to safety.
+  corrected: They attach great importance to safety.
+  counterExample: They stress the importance of safety.
+
+- id: have-effects-on
+  patternId: verbCollocation
+  match: '[bring~|give~|make~ (a|an|many|some? ADJ effect~|impact~|influence~) to]'
+  suggestion: 'have~ $1 on'
+  message: Something “has an effect on” someone.
+  phrase:
+    term: have an effect on
+    definition: to change or influence
+  example: It can bring negative effects to children.
+  corrected: It can have negative effects on children.
+  counterExample: It brings good news to us.
+
+- id: high-level-of
+  patternId: adjectiveCollocation
+  match: 'have~ a ADJ level [in] @language'
+  suggestion: of
+  message: You have a level “of” English.
+  example: She has a high level in English.
+  corrected: She has a high level of English.
+  counterExample: She has a degree in English.

@@ -13,7 +13,7 @@
 
 - id: take-a-break
   patternId: verbCollocation
-  match: '[make~|do~] a|an ADJ? break|pause $|,|and|now|at|after|every|before|between'
+  match: '[make~|do~] a|an <adjectives>? break|pause $|,|and|now|at|after|every|before|between'
   suggestion: take~
   message: You “take” a break.
   phrase:
@@ -25,7 +25,7 @@
 
 - id: take-a-walk
   patternId: verbCollocation
-  match: '[make~|give~] a|an ADJ? walk|nap|stroll @phraseEnd'
+  match: '[make~|give~] a|an <adjectives>? walk|nap|stroll @phraseEnd'
   suggestion: take~
   unless: 'make~ _+ @resultAdjective @phraseEnd'
   message: You “take” a walk or a nap.
@@ -48,7 +48,7 @@
 
 - id: take-a-risk
   patternId: verbCollocation
-  match: '[make~|do~] a|an ADJ? risk @phraseEnd'
+  match: '[make~|do~] a|an <adjectives>? risk @phraseEnd'
   suggestion: take~
   unless: 'make~ _+ @resultAdjective @phraseEnd'
   message: You “take” a risk.
@@ -62,7 +62,7 @@
 - id: take-a-step
   patternId: verbCollocation
   match:
-    - '[do~] a|an|the ADJ? step forward|back|toward|towards'
+    - '[do~] a|an|the <adjectives>? step forward|back|toward|towards'
     - '[make~] a step back'
   suggestion: take~
   unless: '@questionOpener do|does|did'
@@ -88,7 +88,7 @@
 
 - id: take-a-look
   patternId: verbCollocation
-  match: '[give~|throw~|make~] a|an ADJ? look at'
+  match: '[give~|throw~|make~] a|an <adjectives>? look at'
   suggestion: take~
   message: You “take” or “have” a look at something.
   phrase:
@@ -144,8 +144,10 @@
 
 - id: have-a-meeting
   patternId: verbCollocation
-  match: '[make~] a|an ADJ? meeting with|about|on|to|tomorrow|today|next|$'
+  match: '[make~|do~] a|an <adjectives>? meeting with|about|on|to|tomorrow|today|next|$'
   suggestion: have~
+  unless:
+    - '@questionOpener do|does|did'
   message: You “have” or “hold” a meeting.
   phrase:
     term: hold a meeting
@@ -156,7 +158,7 @@
 
 - id: have-a-party
   patternId: verbCollocation
-  match: '[make~|do~|celebrate~] a|an ADJ? birthday|farewell? party|barbecue|picnic @phraseEnd'
+  match: '[make~|do~|celebrate~] a|an <adjectives>? birthday|farewell? party|barbecue|picnic @phraseEnd'
   suggestion: have~
   unless:
     - 'party of'
@@ -193,7 +195,7 @@
 
 - id: have-a-discussion
   patternId: verbCollocation
-  match: '[make~|do~] a|an ADJ? discussion|conversation|chat @phraseEnd'
+  match: '[make~|do~] a|an <adjectives>? discussion|conversation|chat @phraseEnd'
   suggestion: have~
   unless: 'make~ _+ @resultAdjective @phraseEnd'
   message: You “have” a discussion or a conversation.
@@ -218,7 +220,7 @@
 
 - id: have-a-dream
   patternId: verbCollocation
-  match: '[see~|make~] a|an ADJ? dream|nightmare @phraseEnd'
+  match: '[see~|make~] a|an <adjectives>? dream|nightmare @phraseEnd'
   suggestion: have~
   unless: 'make~ _+ @resultAdjective @phraseEnd'
   message: In English you “have” a dream.
@@ -228,7 +230,7 @@
 
 - id: have-an-accident
   patternId: verbCollocation
-  match: '[make~|do~] a|an ADJ? car? accident @phraseEnd'
+  match: '[make~|do~] a|an <adjectives>? car? accident @phraseEnd'
   suggestion: have~
   unless: 'make~ _+ @resultAdjective @phraseEnd'
   message: You “have” an accident.
@@ -239,7 +241,7 @@
 - id: have-an-effect
   patternId: verbCollocation
   rewrites:
-    '[make~|give~|bring~|do~] a|an ADJ? effect|influence on': have~
+    '[make~|give~|bring~|do~] a|an <adjectives>? effect|influence on': have~
     '[give~|bring~ (a|an? ADJ? impact|effect|influence) to]': have~ $1 on
   message: Things “have” an effect on something.
   phrase:
@@ -272,9 +274,11 @@
 - id: give-a-talk
   patternId: verbCollocation
   match:
-    - '[hold~] a|an|@possessive ADJ? speech|presentation on|about'
-    - '[say~|tell~] a|an ADJ? speech'
+    - '[hold~] a|an|@possessive <adjectives>? speech|presentation on|about'
+    - '[say~|tell~|do~] a|an <adjectives>? speech'
   suggestion: give~
+  unless:
+    - '@questionOpener do|does|did'
   message: The speaker “gives” a talk or a presentation.
   phrase:
     term: give a talk
@@ -307,7 +311,7 @@
 
 - id: give-an-opinion
   patternId: verbCollocation
-  match: '[say~|tell~] @possessive ADJ? opinion~ @phraseEnd'
+  match: '[say~|tell~] @possessive <adjectives>? opinion~ @phraseEnd'
   suggestion: give~
   message: You “give” or “share” your opinion.
   example: Everyone can say their opinion.
@@ -339,7 +343,7 @@
 
 - id: pay-a-visit
   patternId: verbCollocation
-  match: '[do~] a|an ADJ? visit|trip to'
+  match: '[do~] a|an <adjectives>? visit|trip to'
   suggestion: make~
   unless: '@questionOpener do|does|did'
   message: You “make” a visit or a trip.
@@ -349,7 +353,7 @@
 
 - id: pay-a-compliment
   patternId: verbCollocation
-  match: '[make~|do~|say~|tell~] @objectPronoun a|an ADJ? compliment'
+  match: '[make~|do~|say~|tell~] @objectPronoun a|an <adjectives>? compliment'
   suggestion: pay~
   message: You “pay” someone a compliment.
   phrase:

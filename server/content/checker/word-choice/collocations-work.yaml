@@ -12,7 +12,7 @@
 
 - id: miss-a-deadline
   patternId: verbCollocation
-  match: '[lose~] the|@possessive|a ADJ? deadline|bus|train|flight|plane|class|meeting|lecture @phraseEnd'
+  match: '[lose~] the|@possessive|a <adjectives>? deadline|bus|train|flight|plane|class|meeting|lecture @phraseEnd'
   suggestion: miss~
   unless: 'train of'
   message: If you are too late for something, you “miss” it.
@@ -41,7 +41,7 @@
   patternId: verbCollocation
   match:
     - '[get~|obtain~] @possessive|this|these ADJ? goal~|objective~|target~|aims $|,|and|by'
-    - '[arrive~ to|at] @possessive ADJ? goal~|objective~'
+    - '[arrive~ to|at] @possessive <adjectives>? goal~|objective~'
   suggestion: achieve~
   message: You “achieve” or “reach” a goal.
   phrase:
@@ -54,8 +54,8 @@
 - id: reach-an-agreement
   patternId: verbCollocation
   match:
-    - '[arrive~|get~ to] a|an ADJ? agreement|consensus @phraseEnd'
-    - '[find~] a|an ADJ? agreement with|on'
+    - '[arrive~|get~ to] a|an <adjectives>? agreement|consensus @phraseEnd'
+    - '[find~] a|an <adjectives>? agreement with|on'
   suggestion: reach~
   message: You “reach” an agreement.
   phrase:
@@ -79,7 +79,7 @@
 
 - id: solve-a-problem
   patternId: verbCollocation
-  match: '[arrange~|repair~|regulate~] the|this|that|these|our|a ADJ? problem~|issue~ @phraseEnd'
+  match: '[arrange~|repair~|regulate~] the|this|that|these|our|a <adjectives>? problem~|issue~ @phraseEnd'
   suggestion: fix~
   message: You “fix” or “solve” a problem.
   example: We need to arrange this problem today.
@@ -102,7 +102,7 @@
 - id: earn-money
   patternId: verbCollocation
   match:
-    - '[win~|gain~] a|an ADJ? salary|wage|living|income @phraseEnd'
+    - '[win~|gain~] a|an <adjectives>? salary|wage|living|income @phraseEnd'
     - '[gain~] more|much|enough|some? money @phraseEnd'
   suggestion: earn~
   message: You “earn” money by working. You “win” it in a lottery.
@@ -242,7 +242,7 @@
 
 - id: place-an-order
   patternId: verbCollocation
-  match: '[do~|pass~|realize~] a|an|the|@possessive ADJ? order for|with|online|$|yesterday|last'
+  match: '[do~|pass~|realize~] a|an|the|@possessive <adjectives>? order for|with|online|$|yesterday|last'
   suggestion: place~
   unless:
     - 'for approval|review|processing'
@@ -284,7 +284,7 @@
 
 - id: turn-on-a-device
   patternId: verbCollocation
-  match: '[open~] the|@possessive light~|tv|television|radio|microphone|mic|heating @phraseEnd'
+  match: '[open~] the|@possessive light~|tv|television|radio|microphone|mic|camera|heating @phraseEnd'
   suggestion: turn~ on
   message: Lights and devices are “turned on”.
   example: Could you open the lights?
@@ -293,7 +293,7 @@
 
 - id: turn-off-a-device
   patternId: verbCollocation
-  match: '[close~] the|@possessive light~|tv|television|radio|microphone|mic|heating|phone @phraseEnd'
+  match: '[close~] the|@possessive light~|tv|television|radio|microphone|mic|camera|heating|phone @phraseEnd'
   suggestion: turn~ off
   message: Lights and devices are “turned off”.
   example: Please close your microphone.
@@ -314,7 +314,7 @@
 
 - id: follow-rules
   patternId: verbCollocation
-  match: '[accomplish~|fulfill~] the|these|all|@possessive ADJ? rules|instructions|guidelines @phraseEnd'
+  match: '[accomplish~|fulfill~] the|these|all|@possessive <adjectives>? rules|instructions|guidelines @phraseEnd'
   suggestion: follow~
   message: You “follow” rules and instructions.
   example: Everyone must accomplish the rules.
@@ -325,7 +325,7 @@
   patternId: verbCollocation
   match:
     - '[make~|do~] a|an|many|more? ADJ? crimes|fraud|murder @phraseEnd'
-    - '[make~|do~] a|an ADJ? crime @phraseEnd'
+    - '[make~|do~] a|an <adjectives>? crime @phraseEnd'
   suggestion: commit~
   unless: 'make~ _+ @resultAdjective @phraseEnd'
   message: People “commit” crimes.
@@ -338,7 +338,7 @@
 
 - id: go-on-a-diet
   patternId: verbCollocation
-  match: '[make~] a|an ADJ? diet @phraseEnd'
+  match: '[make~] a|an <adjectives>? diet @phraseEnd'
   suggestion: go~ on
   unless: 'make~ _+ @resultAdjective @phraseEnd'
   message: You “go on” a diet.
@@ -367,7 +367,7 @@
 
 - id: put-pressure
   patternId: verbCollocation
-  match: '[give~|make~ (a? lot? of? much|more|great? pressure) to|on]'
+  match: '[give~|make~ (a? lot? of? much|more|great|big? pressure) to|on]'
   suggestion: put~ $1 on
   message: You “put” pressure on someone.
   phrase:
@@ -411,7 +411,7 @@
   patternId: verbCollocation
   match:
     - '[say~] the truth|difference $|,|between|to|and'
-    - '[say~] a|an ADJ? lie|joke|story $|,|to|and'
+    - '[say~] a|an <adjectives>? lie|joke|story $|,|to|and'
     - '[say~] lies|jokes $|,|to'
   suggestion: tell~
   message: You “tell” the truth, a lie, a joke or a story.
@@ -433,7 +433,7 @@
 
 - id: pose-a-threat
   patternId: verbCollocation
-  match: '[suppose~|bring~] a|an ADJ? threat|danger|risk to'
+  match: '[suppose~|bring~] a|an <adjectives>? threat|danger|risk to'
   suggestion: pose~
   message: Something dangerous “poses” a threat or a risk.
   phrase:

@@ -63,7 +63,7 @@
 - id: rise-raise
   patternId: confusedWords
   rewrites:
-    '[rise~] the|@possessive|a ADJ? price~|salary|salaries|tax~|question~|issue~|hand~|rate~|concern~|standard~|fee~ @phraseEnd': raise~
+    '[rise~] the|@possessive|a <adjectives>? price~|salary|salaries|tax~|question~|issue~|hand~|rate~|concern~|standard~|quality|level|awareness|bar|fee~ @phraseEnd': raise~
     'to [rise] prices|money|taxes|funds|salaries|wages': raise
   unless: 'DET|ADJ rise'
   message: Things “rise” by themselves. You “raise” them.
@@ -86,7 +86,7 @@
 
 - id: arise-raise
   patternId: confusedWords
-  match: '[arise~] a|an|some|many|several|the ADJ? question~|issue~|concern~|doubts @phraseEnd'
+  match: '[arise~] a|an|some|many|several|the <adjectives>? question~|issue~|concern~|doubts @phraseEnd'
   suggestion: raise~
   message: Questions “arise”. Something “raises” them.
   example: This arises an important question.
@@ -151,7 +151,7 @@
 - id: hope-wish
   patternId: confusedWords
   match:
-    - 'i|we [hope] you a|an ADJ? day|weekend|trip|holiday|year|week'
+    - 'i|we [hope] you a|an <adjectives>? day|weekend|trip|holiday|year|week'
     - 'i|we [hope] you good luck'
     - 'i|we [hope] you all the best'
   suggestion: wish

@@ -249,7 +249,7 @@
 
 - id: amount-number
   patternId: confusedWords
-  match: 'the|a ADJ? [amount] of people|students|employees|users|customers|cars|errors|participants|visitors|applications'
+  match: 'the|a <adjectives>? [amount] of people|students|employees|users|customers|cars|errors|participants|visitors|applications'
   suggestion: number
   unless:
     - "people|students|users|customers 's"
@@ -317,7 +317,7 @@
 
 - id: as-like-comparison
   patternId: confusedWords
-  match: 'look~|sound~|seem~|feel~ [as] a|an ADJ? NOUN @phraseEnd'
+  match: 'look~|sound~|seem~|feel~ [as] a|an <adjectives>? NOUN @phraseEnd'
   suggestion: like
   unless: 'feel~ as'
   message: After “look” or “sound”, compare with “like”.
@@ -362,7 +362,7 @@
   patternId: confusedWords
   rewrites:
     'spelling|grammar|typing [fault~]': mistake~
-    'make~ a|an|many|some ADJ? [(fault~)] @phraseEnd': mistake~1
+    'make~ a|an|many|some <adjectives>? [(fault~)] @phraseEnd': mistake~1
   message: “Fault” is about blame or a defect. A slip is a “mistake”.
   example: I found two spelling faults.
   corrected: I found two spelling mistakes.

@@ -179,7 +179,7 @@
 
 - id: make-a-review
   patternId: verbCollocation
-  match: '[make~] a|an ADJ? review|check|follow-up|update|demo|workshop|translation @phraseEnd'
+  match: '[make~] a|an <adjectives>? review|check|follow-up|update|demo|workshop|translation @phraseEnd'
   suggestion: do~
   unless: 'make~ a check out|payable|for|to'
   message: Pieces of work like this usually go with “do”.

@@ -1,6 +1,6 @@
 - id: become-get
   patternId: falseFriend
-  match: 'i|we have|will? not? [become~] a|an|the|your|no|some ADJ? email~|answer|reply|discount|refund|invoice|feedback|message|letter|salary @phraseEnd'
+  match: 'i|we have|will? not? [become~] a|an|the|your|no|some <adjectives>? email~|answer|reply|discount|refund|invoice|feedback|message|letter|salary @phraseEnd'
   suggestion: get~
   message: “Become” means turn into. When something is sent to you, you “get” it.
   example: I became an email from the bank.

@@ -117,7 +117,7 @@
   patternId: falseFriend
   match:
     - '[sensible] data|information|topic~|issue~|skin|documents'
-    - 'be~ ADV? [sensible] to noise|light|criticism|changes|price|temperature|errors'
+    - 'be~ ADV? [sensible] to ADJ? noise|light|criticism|changes|price|temperature|errors'
   suggestion: sensitive
   message: “Sensible” means wise. Private or easily affected things are “sensitive”.
   phrase:
@@ -140,7 +140,7 @@
   patternId: falseFriend
   match:
     - 'for being so? [comprehensive] with me|us'
-    - 'you|thanks for your [comprehension]'
+    - 'you|thanks|advance for your [comprehension]'
   suggestion: understanding
   message: “Comprehensive” means complete. A patient reader is “understanding”.
   phrase:
@@ -384,7 +384,7 @@
 
 - id: society-company
   patternId: falseFriend
-  match: 'work~ for|in|at a|an ADJ? software|insurance|consulting|private|multinational [society]'
+  match: 'work~ for|in|at a|an <adjectives>? software|insurance|consulting|private|multinational [society]'
   suggestion: company
   message: A business is a “company”.
   example: I work for a software society.
@@ -393,7 +393,7 @@
 
 - id: fabric-factory
   patternId: falseFriend
-  match: 'work~ in|at a|the ADJ? car|shoe? [fabric] @phraseEnd'
+  match: 'work~ in|at a|the <adjectives>? car|shoe? [fabric] @phraseEnd'
   suggestion: factory
   message: “Fabric” is cloth. Things are made in a “factory”.
   example: My father works in a car fabric.
@@ -482,7 +482,7 @@
 
 - id: conference-lecture
   patternId: falseFriend
-  match: 'give~ a|an ADJ? [conference] on|about'
+  match: 'give~ a|an <adjectives>? [conference] on|about'
   suggestion: talk
   message: A “conference” is the whole event. One speaker gives a “talk”.
   example: She gave a conference on climate.
@@ -703,7 +703,7 @@
 
 - id: elaborate-prepare
   patternId: falseFriend
-  match: '[elaborate~] a|an ADJ? report|plan|document|proposal|budget|list|strategy|questionnaire'
+  match: '[elaborate~] a|an <adjectives>? report|plan|document|proposal|budget|list|strategy|questionnaire'
   suggestion: prepare~
   message: “Elaborate” means to add detail. You “prepare” or “draw up” a document.
   phrase:

@@ -268,11 +268,9 @@
 
 - id: stay-at-disposal
   patternId: literalTranslation
-  match:
-    - 'i|we [stay|remain at your entire|full? disposal|disposition] for any|further|more'
-    - 'i|we [stay|remain at your entire|full? disposal|disposition] $|if|should'
-  suggestion: would be happy to help
-  unless: 'disposal|disposition for'
+  rewrites:
+    'i|we [stay|remain at your entire|full? disposal|disposition for] any|further|more': would be happy to help with
+    'i|we [stay|remain at your entire|full? disposal|disposition] $|if|should': would be happy to help
   message: This is a translated formula. English emails just offer help.
   phrase:
     term: happy to help
@@ -853,3 +851,36 @@
   example: My cousin brother lives in Pune.
   corrected: My cousin lives in Pune.
   counterExample: My cousin’s brother lives in Pune.
+
+- id: do-my-possible
+  patternId: literalTranslation
+  match: 'do~ @possessive [possible] $|,|to'
+  suggestion: best
+  message: The English phrase is “do your best”.
+  phrase:
+    term: do your best
+    definition: to try as hard as you can
+  example: I did my possible.
+  corrected: I did my best.
+  counterExample: I listed my possible dates.
+
+- id: going-on-well
+  patternId: literalTranslation
+  match: 'project|work|everything|things|it be~ going [on] well|fine|smoothly|badly'
+  suggestion: ''
+  message: Things “go well”. “Go on” means “happen” or “continue”.
+  example: The project is going on well.
+  corrected: The project is going well.
+  counterExample: What is going on here?
+
+- id: ahead-of-time
+  patternId: literalTranslation
+  match: 'finish~|reach~|complete~|deliver~ <object>? [before the? time] $|,'
+  suggestion: ahead of schedule
+  message: Earlier than planned is “ahead of schedule”.
+  phrase:
+    term: ahead of schedule
+    definition: earlier than planned
+  example: We finished before the time.
+  corrected: We finished ahead of schedule.
+  counterExample: It was before the time of email.

@@ -13,7 +13,7 @@
 
 - id: hold-an-event
   patternId: verbCollocation
-  match: '[make~|do~] a|an|the ADJ? election~|referendum|conference|workshop|seminar|webinar $|,|ADP|next|last'
+  match: '[make~|do~] a|an|the <adjectives>? election~|referendum|conference|workshop|seminar|webinar $|,|ADP|next|last'
   suggestion: hold~
   unless: 'make~ the _ ADJ'
   message: An organiser “holds” an event.
@@ -50,7 +50,7 @@
   match:
     - '[make~|do~] the initiative|lead|blame $|,|to|ADP'
     - '[make~|do~] some|any|all? ADJ* precautions|measures to|against|$'
-    - '[make~|do~|give~] a|the ADJ? nap|shower|holiday|vacation $|,|ADP'
+    - '[make~|do~|give~] a|the <adjectives>? nap|shower|holiday|vacation $|,|ADP'
   suggestion: take~
   unless: '^ do~'
   message: English uses “take” with this noun.
@@ -83,7 +83,7 @@
 
 - id: reach-a-consensus
   patternId: verbCollocation
-  match: '[get~|take~] a|an|the ADJ? conclusion|consensus|compromise $|,|ADP|that'
+  match: '[get~|take~] a|an|the <adjectives>? conclusion|consensus|compromise $|,|ADP|that'
   suggestion: reach~
   message: You “reach” a conclusion, a consensus or a compromise.
   example: We could not get a consensus.
@@ -102,7 +102,7 @@
 
 - id: miss-an-event
   patternId: verbCollocation
-  match: '[lose~] the|my|our|his|her|a|an ADJ? train|bus|flight|plane|meeting|class|deadline|call|lecture|appointment $|,|ADP|because|and|this|yesterday'
+  match: '[lose~] the|my|our|his|her|a|an <adjectives>? train|bus|flight|plane|meeting|class|deadline|call|lecture|appointment $|,|ADP|because|and|this|yesterday'
   suggestion: miss~
   message: If you are too late for something, you “miss” it.
   example: I lost my flight this morning.
@@ -125,8 +125,8 @@
 - id: high-with-measure
   patternId: adjectiveCollocation
   rewrites:
-    '[big|large|strong|tall] quality|priority|temperature~|speed|probability|accuracy|unemployment|inflation|rate~ $|,|ADP|AUX': high
-    '[small|little|weak] quality|priority|temperature~|speed|accuracy|unemployment|inflation $|,|ADP|AUX': low
+    '[big|large|strong|tall] quality|priority|temperature~|speed|probability|accuracy|unemployment|inflation|rate~ @phraseEnd|AUX': high
+    '[small|little|weak] quality|priority|temperature~|speed|accuracy|unemployment|inflation @phraseEnd|AUX': low
   unless: 'a little'
   message: Levels and rates are “high” or “low”.
   example: This bug has big priority.
@@ -137,7 +137,7 @@
   patternId: verbCollocation
   match:
     - '[cover~|complete~|full] a|the|this|these|that ADJ* NOUN? gap~ in'
-    - '[cover~|complete~] a|the|this ADJ? vacancy|vacancies'
+    - '[cover~|complete~] a|the|this <adjectives>? vacancy|vacancies'
   suggestion: fill~
   message: You “fill” a gap or a vacancy.
   example: Our paper covers a gap in the research.
@@ -148,10 +148,10 @@
   patternId: verbCollocation
   rewrites:
     '[give~|put~] some|new|more? light on': shed~
-    '[make~|do~] a|the|this ADJ? hypothesis|theory that': propose~
+    '[make~|do~] a|the|this <adjectives>? hypothesis|theory that': propose~
     '[make~|do~|give~] emphasis|importance on': place~
-    '[make~|do~] a|an ADJ? influence|effect on': have~
-    '[take~|get~] a|an|the ADJ? advantage over': gain~
+    '[make~|do~] a|an <adjectives>? influence|effect on': have~
+    '[take~|get~] a|an|the <adjectives>? advantage over': gain~
     '[make~|do~] the|a? ADJ? foundation~|groundwork for': lay~
     '[open~|make~] the way for': pave~
   message: 'Academic English has a fixed verb for this noun: shed light on, place emphasis on, lay the groundwork for.'

@@ -127,6 +127,12 @@ describe('two faults side by side', () => {
   });
 });
 
+describe('suggestions', () => {
+  it('keeps the tense of the replaced verb, whatever the form of its subject', async () => {
+    expect(await correctWriting('Unemployment raised sharply.')).toBe('Unemployment rose sharply.');
+  });
+});
+
 describe('spelling', () => {
   it.each([
     ['We recieved your mesage.', 'We received your message.'],
@@ -136,6 +142,16 @@ describe('spelling', () => {
     ['Unfortunatly, we are late.', 'Unfortunately, we are late.'],
   ])('corrects %j', async (text, expected) => {
     expect(await correctWriting(text)).toBe(expected);
+  });
+
+  it('leaves an unknown word alone when it is far from any correction', async () => {
+    expect(await checkWriting('The plant responds to the lysate.')).toEqual([]);
+  });
+
+  it('offers a distant correction when the paragraph has another misspelling', async () => {
+    expect(await correctWriting('We recieved as much as posssbale.')).toBe(
+      'We received as much as possible.',
+    );
   });
 
   it('makes one item of a misspelling and a grammar fault in the same word', async () => {
