@@ -1,13 +1,12 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
 import type { CoachMessage } from '@/api/coach';
 import { AppText } from '@/components/AppText';
 import { PartnerBubble, UserBubble } from '@/components/ChatBubble';
-import { ErrorState } from '@/components/EmptyState';
 import { ErrorNotice } from '@/components/Notice';
+import { QueryContent } from '@/components/QueryContent';
 import { LIST_CONTENT_STYLE } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { SPACING } from '@/theme/tokens';
 
@@ -31,12 +30,12 @@ export function ChatHistory({ pendingText, onAsk }: ChatHistoryProps): ReactElem
   }, [pendingText]);
 
   if (pendingText === null && !query.data) {
-    return query.isError && !query.isFetching ? (
-      <ErrorState error={query.error} onRetry={() => void query.refetch()} />
-    ) : (
-      <View style={LIST_CONTENT_STYLE}>
-        <Skeleton heights={SKELETON_HEIGHTS} />
-      </View>
+    return (
+      <ScrollView contentContainerStyle={styles.placeholder}>
+        <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
+          {() => null}
+        </QueryContent>
+      </ScrollView>
     );
   }
   if (pendingText === null && query.data?.length === 0) {
@@ -78,6 +77,7 @@ function PendingExchange({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  placeholder: { ...LIST_CONTENT_STYLE, flexGrow: 1 },
   content: {
     flexGrow: 1,
     justifyContent: 'flex-end',

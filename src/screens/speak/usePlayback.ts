@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { type ConversationTurn, fetchConversation } from '@/api/conversations';
@@ -28,6 +28,7 @@ export interface Playback {
 export function usePlayback(voice?: SpeechOptions, conversationId?: string | null): Playback {
   const { audioPlayer, speechSynthesizer, appLifecycle } = useServices();
   const { api } = useUserScope();
+  const navigation = useNavigation();
   const showToast = useToast();
   const [activeUtterance, setActiveUtterance] = useState<ActiveUtterance | null>(null);
   const isAppActiveRef = useRef(true);
@@ -52,7 +53,8 @@ export function usePlayback(voice?: SpeechOptions, conversationId?: string | nul
   );
 
   function playUtterance(utterance: Utterance, rate = 1): void {
-    if (!isAppActiveRef.current) {
+    // A toast's Retry can be pressed after the screen has closed.
+    if (!isAppActiveRef.current || !navigation.isFocused()) {
       return;
     }
     const { id, text, audioUrl } = utterance;

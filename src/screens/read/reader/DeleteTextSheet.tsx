@@ -8,7 +8,7 @@ import { ErrorNotice } from '@/components/Notice';
 import { useToast } from '@/hooks/useToast';
 import { useUserScope } from '@/hooks/useUserScope';
 
-import { forgetArticle } from './forgetArticle';
+import { evictArticle } from './evictArticle';
 
 interface DeleteTextSheetProps {
   articleId: string;
@@ -22,7 +22,7 @@ export function DeleteTextSheet({ articleId, onCancel }: DeleteTextSheetProps): 
   const deletion = useMutation({
     mutationFn: () => deletePastedText(userScope.api, articleId),
     async onSuccess() {
-      await forgetArticle(userScope, articleId);
+      await evictArticle(userScope, articleId);
       showToast({ message: 'Text deleted' });
       navigation.goBack();
     },

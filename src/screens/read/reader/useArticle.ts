@@ -6,7 +6,7 @@ import { useUserScope } from '@/hooks/useUserScope';
 import type { CachedArticle } from '@/stores/articleCache';
 import type { UserScope } from '@/stores/userScope';
 
-import { forgetArticle } from './forgetArticle';
+import { evictArticle } from './evictArticle';
 
 /**
  * Opens the offline copy at once if there is one, and refreshes it for the next visit, so that the
@@ -38,7 +38,7 @@ async function downloadArticle(userScope: UserScope, articleId: string): Promise
     return article;
   } catch (error) {
     if (hasErrorCode(error, 'articleNotFound')) {
-      await forgetArticle(userScope, articleId);
+      await evictArticle(userScope, articleId);
     }
     throw error;
   }
