@@ -1527,7 +1527,6 @@ phraseLinks:
   following the: this BE after the
   following a: this BE after a
   during: this BE during
-  contrary to: this BE contrary to
   amid: this BE at a time of
   in the hope that: the hope BE that
   on the grounds that: the reason given BE that
@@ -1565,8 +1564,17 @@ asideLinks:
   partly because of: this BE partly because of
   mainly because of: this BE mainly because of
   largely because of: this BE mostly because of
+  one that: this one
   evidence that: this BE evidence that
   a sign that: this BE a sign that
+
+# The same, for phrases that stand alone only if they open the sentence.
+comparisonLinks:
+  like: this BE also true of
+  in common with: this BE also true of
+  as with: this BE also true of
+  based on: this BE based on
+  contrary to: this BE contrary to
 
 purposeLinks:
   in order to: the aim BE to

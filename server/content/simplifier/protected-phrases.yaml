@@ -9,6 +9,7 @@
 - at large
 - at liberty
 - attend to
+- become known as
 - begin with
 - best known as
 - better known
@@ -38,11 +39,13 @@
 - contain the outbreak
 - contain the spread
 - contain the virus
+- could eventually
 - cross section
 - defeat the purpose
 - due to be
 - endangered species
 - entirely new
+- entirely of
 - equal opportunity
 - escape velocity
 - essential oil
@@ -94,6 +97,8 @@
 - location of
 - massive black hole
 - massive star
+- may eventually
+- might eventually
 - mitigating circumstances
 - mitigating factor
 - model organism
@@ -176,7 +181,9 @@
 - where appropriate
 - widely considered to
 - widely known
+- will eventually
 - within the hour
 - within the law
 - within the limit
 - within the range
+- would eventually

@@ -166,3 +166,9 @@
 - name: a repeated infinitive
   input: The tax is likely to raise the price of fuel and to slow the growth of trade.
   output: The tax is likely to raise the price of fuel. It is likely to slow the growth of trade.
+- name: an interval
+  input: Two days after the big storm, the town opened a new shelter for all the families on the coast.
+  output: The town opened a new shelter for all the families on the coast. This was two days after the big storm.
+- name: a leading comparison
+  input: Like most small towns, Avonby has lost a lot of shops and banks over the last twenty years.
+  output: Avonby has lost a lot of shops and banks over the last twenty years. This is also true of most small towns.

@@ -66,7 +66,6 @@
     monumental: huge
     mounting: growing
     nascent: new
-    nationwide: national
     neighboring: nearby
     neighbouring: nearby
     notable: important
@@ -92,7 +91,6 @@
     principal: main
     prior: earlier
     prolonged: long
-    prospective: possible
     provisional: temporary
     pulmonary: lung
     purported: supposed
@@ -275,7 +273,6 @@
     the largest: the biggest
     thrilled to: very happy to
     toxic to: poisonous to
-    unable to: not able to
     unacceptable: not acceptable
     unaffected by: not affected by
     unavailable: not available

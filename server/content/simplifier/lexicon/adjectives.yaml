@@ -109,7 +109,6 @@
     dismal: gloomy
     disparate: different
     dissimilar: different
-    distinctive: special
     distraught: very upset
     distressing: upsetting
     diverse: varied
@@ -124,7 +123,6 @@
     efficacious: effective
     effortless: easy
     egregious: shocking
-    elaborate: detailed
     elated: delighted
     elongated: long
     eminent: respected
@@ -161,8 +159,6 @@
     forthright: direct
     fortuitous: lucky
     fortunate: lucky
-    frail: weak
-    frantic: desperate
     fraudulent: dishonest
     frightening: scary
     frigid: very cold
@@ -186,7 +182,6 @@
     hasty: quick
     hazardous: dangerous
     hectic: busy
-    hefty: large
     heinous: terrible
     hideous: ugly
     horrendous: terrible
@@ -240,7 +235,6 @@
     lacklustre: dull
     languid: slow
     laudable: admirable
-    lavish: expensive
     legible: readable
     lengthy: long
     lethal: deadly
@@ -262,7 +256,6 @@
     mediocre: average
     menacing: threatening
     meticulous: careful
-    mighty: powerful
     miniscule: tiny
     minuscule: tiny
     misguided: mistaken
@@ -287,7 +280,6 @@
     onerous: demanding
     optimal: ideal
     optimistic: hopeful
-    optimum: ideal
     opulent: luxurious
     outdated: old-fashioned
     outlandish: odd
@@ -295,7 +287,6 @@
     palpable: obvious
     paramount: vital
     peculiar: odd
-    perceptive: sharp
     perilous: dangerous
     pernicious: harmful
     perpetual: constant
@@ -318,7 +309,6 @@
     preposterous: absurd
     prestigious: respected
     prevalent: common
-    pristine: perfect
     problematic: difficult
     prodigious: huge
     proficient: skilled
@@ -361,7 +351,6 @@
     sluggish: slow
     soiled: dirty
     sombre: gloomy
-    sophisticated: advanced
     sorrowful: sad
     spacious: roomy
     spectacular: amazing
@@ -383,12 +372,10 @@
     succinct: short
     sullen: moody
     sumptuous: luxurious
-    superb: excellent
     superfluous: unnecessary
     surreptitious: secret
     swift: quick
     taciturn: quiet
-    tangible: real
     tattered: torn
     tedious: boring
     tenacious: determined
@@ -440,7 +427,6 @@
     verbose: wordy
     versatile: flexible
     viable: workable
-    vibrant: lively
     vigilant: watchful
     vigorous: strong
     vital: very important
@@ -449,7 +435,6 @@
     voracious: greedy
     wary: careful
     wealthy: rich
-    weary: tired
     wholesome: healthy
     wondrous: wonderful
     worrisome: worrying

@@ -36,14 +36,12 @@
     assumption: belief
     attendee: guest
     attorney: lawyer
-    attribute: quality
     automobile: car
     aviator: pilot
     backlash: angry reaction
     benefactor: donor
     beverage: drink
     blaze: fire
-    blueprint: plan
     blunder: mistake
     boulder: large rock
     brawl: fight
@@ -57,7 +55,6 @@
     characteristic: feature
     chasm: gap
     clergyman: priest
-    cohort: group
     collision: crash
     commencement: start
     compendium: collection
@@ -74,7 +71,6 @@
     conundrum: puzzle
     corporation: company
     corpse: dead body
-    correspondent: reporter
     counterfeit: fake
     crevice: crack
     critique: review
@@ -83,11 +79,9 @@
     defect: fault
     deity: god
     delineation: outline
-    deluge: flood
     detainee: prisoner
     detractor: critic
     dignitary: official
-    dilemma: hard choice
     disagreement: argument
     disciple: follower
     discrepancy: difference
@@ -104,17 +98,13 @@
     emotion: feeling
     employee: worker
     emporium: shop
-    encampment: camp
     enhancement: improvement
     enigma: mystery
-    ensemble: group
     enthusiast: fan
     entrepreneur: business owner
     epoch: era
     error: mistake
     excursion: trip
-    expedition: trip
-    exterior: outside
     facet: side
     facsimile: copy
     fallacy: false idea
@@ -127,7 +117,6 @@
     fluctuation: change
     foe: enemy
     fortress: fort
-    fragment: piece
     framework: system
     gadget: device
     gratuity: tip
@@ -138,7 +127,6 @@
     hindrance: obstacle
     homicide: killing
     hue: colour
-    hurdle: problem
     hypothesis: idea
     imitation: copy
     impediment: barrier
@@ -162,7 +150,6 @@
     insurgent: rebel
     insurrection: revolt
     intermission: break
-    iteration: version
     itinerary: travel plan
     journey: trip
     juncture: point
@@ -197,7 +184,6 @@
     modification: change
     moniker: name
     moratorium: temporary ban
-    motif: theme
     motion picture: film
     motorist: driver
     narrative: story
@@ -237,7 +223,6 @@
     pitfall: danger
     pledge: promise
     ploy: trick
-    portion: part
     precaution: safety step
     predicament: problem
     prerequisite: requirement
@@ -262,7 +247,6 @@
     region: area
     remainder: rest
     remark: comment
-    remnant: trace
     rendezvous: meeting
     rendition: version
     repercussion: effect
@@ -270,7 +254,6 @@
     reply: answer
     residence: home
     restriction: limit
-    retailer: store
     reverie: daydream
     rift: split
     roadway: road
@@ -290,7 +273,6 @@
     stipulation: condition
     storey: floor
     stratagem: trick
-    strategy: plan
     tactic: method
     tale: story
     tariff: import tax
@@ -306,7 +288,6 @@
     tome: book
     topic: subject
     trait: feature
-    trajectory: path
     transformation: change
     transition: change
     tussle: fight
@@ -321,7 +302,6 @@
     vestige: trace
     viewpoint: view
     vocalist: singer
-    vocation: calling
     vow: promise
     voyage: journey
     vulnerability: weakness
@@ -346,7 +326,6 @@
     adversity: hardship
     affection: love
     affluence: wealth
-    agony: great pain
     agriculture: farming
     altitude: height
     amazement: surprise
@@ -356,11 +335,9 @@
     animosity: hatred
     apparel: clothing
     armaments: weapons
-    assignments: tasks
     assistance: help
     astonishment: surprise
     attire: clothing
-    authorization: permission
     avarice: greed
     beverages: drinks
     bewilderment: confusion
@@ -374,7 +351,6 @@
     citizenry: people
     colleagues: co-workers
     commencement: start
-    commerce: trade
     complications: problems
     comprehension: understanding
     confidentiality: privacy
@@ -403,9 +379,7 @@
     evaluations: reviews
     expansion: growth
     expenditure: spending
-    expertise: skill
     fatalities: deaths
-    fatigue: tiredness
     fervour: passion
     findings: results
     firearms: guns
@@ -424,7 +398,6 @@
     implications: effects
     imprisonment: time in prison
     incarceration: imprisonment
-    indicators: signs
     indignation: anger
     infancy: early childhood
     ingenuity: cleverness
@@ -446,7 +419,6 @@
     malice: ill will
     mayhem: chaos
     melancholy: sadness
-    merchandise: goods
     mirth: laughter
     misconduct: bad behaviour
     motives: reasons
@@ -478,7 +450,6 @@
     queries: questions
     rainfall: rain
     rancour: bitterness
-    recruitment: hiring
     regulations: rules
     reign: rule
     reimbursement: repayment
@@ -509,8 +480,6 @@
     temerity: nerve
     tenacity: determination
     termination: end
-    terrain: land
-    timber: wood
     toil: hard work
     tranquillity: calm
     transparency: openness
@@ -518,11 +487,9 @@
     trepidation: fear
     turmoil: chaos
     unrest: trouble
-    usage: use
     utilization: use
     valour: courage
     variations: differences
-    vegetation: plant life
     velocity: speed
     veracity: truth
     verbiage: wording

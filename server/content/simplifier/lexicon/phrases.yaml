@@ -446,17 +446,23 @@
     a large portion of: much of
     a large proportion of: a large part of
     a lengthy period: a long time
+    a major impact: a big effect
+    a negative effect: a bad effect
+    a negative impact: a bad effect
     a number of different: several
     a number of other: several other
     a number of reasons: several reasons
     a number of ways: several ways
     a period of time: a time
     a portion of: part of
+    a positive effect: a good effect
+    a positive impact: a good effect
     a prolonged period: a long time
     a proportion of: some of
     a range of different: different
     a reduced risk: a lower risk
     a reduction in: a drop in
+    a significant impact: a big effect
     a significant portion of: much of
     a total of: ''
     a variety of different: different
@@ -488,12 +494,14 @@
     an individual who: a person who
     an innovation: a new idea
     an insight into: an understanding of
+    an integral part: a key part
     an opportunity: a chance
     an opportunity for: a chance for
     an opportunity to: a chance to
     and also: and
     and consequently: and so
     and hence: and so
+    and thereby: and so
     and therefore: and so
     and thus: and so
     any and all: all
@@ -519,6 +527,7 @@
     at a rapid pace: quickly
     at an earlier date: earlier
     at an early stage: early
+    at an increasing rate: faster and faster
     at first glance: at first
     at increased risk: at higher risk
     at that point in time: then
@@ -602,6 +611,7 @@
     further research: more research
     future plans: plans
     general consensus: agreement
+    give rise to: lead to
     had previously: had earlier
     has the ability to: can
     has the capability to: can
@@ -655,6 +665,10 @@
     in that same year: that year
     in the beginning of: at the start of
     in the central part of: in the middle of
+    in the coming days: in the next few days
+    in the coming months: in the next few months
+    in the coming weeks: in the next few weeks
+    in the coming years: in the next few years
     in the early part of: early in
     in the eastern part of: in the east of
     in the field of: in
@@ -739,6 +753,7 @@
     most well known: best known
     most well-known: best-known
     much of the time: often
+    negative effects: bad effects
     new employment: new work
     no further: no more
     null and void: invalid
@@ -756,6 +771,7 @@
     on a yearly basis: every year
     on an annual basis: every year
     on an ongoing basis: all the time
+    on an unprecedented scale: on a scale never seen before
     on many occasions: many times
     on numerous occasions: many times
     on several occasions: several times
@@ -788,6 +804,7 @@
     place of residence: home
     point in time: point
     popularly known as: often called
+    positive effects: good effects
     power consumption: power use
     previously known as: once called
     recent developments: recent events
@@ -895,6 +912,7 @@
     to a large extent: largely
     to all intents and purposes: in effect
     to some extent: partly
+    to the fullest extent: fully
     toward the end of: near the end of
     towards the end of: near the end of
     two decades: twenty years
@@ -988,7 +1006,6 @@
     consists primarily of: is mostly
     constitutes: is
     debuted: first appeared
-    denotes: means
     departed: left
     developed into: became
     emerged: appeared

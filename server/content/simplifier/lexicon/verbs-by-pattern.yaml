@@ -74,7 +74,6 @@
     initiate: start
     inspect: check
     instigate: start
-    intercept: stop
     jettison: drop
     lessen: reduce
     leverage: use
@@ -99,7 +98,6 @@
     reassess: review
     rebut: deny
     reconsider: rethink
-    recruit: hire
     redress: correct
     reinforce: strengthen
     reinstate: bring back
@@ -156,7 +154,6 @@
     attend: go to
     await: wait for
     comprehend: understand
-    comprise: include
     confront: face
     contemplate: consider
     crave: long for
@@ -225,10 +222,12 @@
     characterize by: mark by
     christen: name
     classify as: class as
+    commend for: praise for
     compel to: force to
     complete: finish
     compose of: make up of
     comprise of: make up of
+    conduct in: carry out in
     confer on: give to
     consider to: think to
     construct: build
@@ -241,7 +240,11 @@
     derive from: take from
     describe as: call
     designate as: name as
+    detect in: find in
+    distribute among: share among
+    distribute to: give out to
     divide into: split into
+    eliminate from: remove from
     employ to: use to
     endow with: give
     equip with: fit with
@@ -252,18 +255,24 @@
     examine: study
     exclude from: leave out of
     expel from: throw out of
+    extract from: take from
     fabricate from: make from
     form from: make from
     found by: start by
     hospitalize: take to hospital
+    identify in: find in
+    implement in: carry out in
     imprison: jail
     incorporate into: add to
     injure: hurt
+    insert into: put into
     intend as: mean as
     intend for: mean for
     intend to: mean to
     inter: bury
     issue to: give to
+    maintain at: keep at
+    maintain in: keep in
     observe: see
     observe by: see by
     observe in: see in
@@ -280,6 +289,7 @@
     produce for: make for
     produce from: make from
     produce in: make in
+    prohibit from: ban from
     project to: expect to
     provide with: give
     recognize as: see as
@@ -287,11 +297,13 @@
     regard as: see as
     require for: need for
     restrict to: limit to
+    retain in: keep in
     select as: choose as
     separate into: split into
     succeed by: follow by
     transfer to: move to
     transform into: turn into
+    transmit to: send to
     transport to: take to
     utilize: use
     view as: see as
@@ -422,7 +434,6 @@
     contain: have
     decrease: lower
     demand: ask for
-    denote: mean
     depict: show
     display: show
     exceed: go over

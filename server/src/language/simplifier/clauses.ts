@@ -86,7 +86,7 @@ function measureOpener(words: Word[]): number {
   const isTimePhrase = isYear(first)
     ? commaIndex === 1
     : commaIndex === 2 && isOneOf(second, GRAMMAR.timeUnits);
-  return isTimePhrase || canStartOpener(first) ? commaIndex + 1 : 0;
+  return isTimePhrase || startsWithInterval(words) || canStartOpener(first) ? commaIndex + 1 : 0;
 }
 
 function startsSecondNounPhrase(word: Word, previous: Word | undefined): boolean {
@@ -116,6 +116,18 @@ function startsWithQuantity([first, second, third]: Word[]): boolean {
     !isYear(second) &&
     hasTag(third, 'NOUN', 'NUM', 'SYM') &&
     !isOneOf(third, GRAMMAR.timeUnits)
+  );
+}
+
+/** `Two days after…` and `A few weeks before…` */
+export function startsWithInterval(words: Word[]): boolean {
+  const unitIndex = words.findIndex(
+    (word) => !hasTag(word, 'NUM') && !isOneOf(word, ['a', 'few', 'several', 'just']),
+  );
+  return (
+    unitIndex > 0 &&
+    isOneOf(words[unitIndex], GRAMMAR.timeUnits) &&
+    isOneOf(words[unitIndex + 1], ['after', 'before'])
   );
 }
 

@@ -34,7 +34,7 @@ function describeSpeaker(description: string): string | null {
   }
   const isRole =
     isOneOf(first, ['a', 'an', 'the']) ||
-    (hasTag(first, 'NOUN', 'PROPN', 'ADJ') && containsAny(rest, ['of', 'for', 'at']));
+    (hasTag(first, 'NOUN', 'PROPN', 'ADJ') && containsAny(rest, ['of', 'for', 'at', 'to', 'with']));
   const isClause = countFiniteVerbs(words) > 0 && !containsAny(words, ['who', 'that']);
   return isRole && !isClause ? `is ${description}` : null;
 }

@@ -62,6 +62,7 @@ export const GRAMMAR = readContentFile(
     clauseLinks: rewritesSchema,
     phraseLinks: rewritesSchema,
     asideLinks: rewritesSchema,
+    comparisonLinks: rewritesSchema,
     purposeLinks: rewritesSchema,
     participleLinks: rewritesSchema,
     leadingClauseLinks: rewritesSchema,

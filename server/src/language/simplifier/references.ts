@@ -7,6 +7,7 @@ import {
   hasTag,
   isComma,
   isOneOf,
+  isVerbal,
   joinWords,
   type Word,
 } from './words';
@@ -117,7 +118,7 @@ export function findFinalName(words: Word[]): string | null {
   const name = words.slice(beforeIndex + 1);
   const before = words[beforeIndex];
   const isVerbComplement =
-    hasTag(before, 'VERB') ||
+    isVerbal(before) ||
     (hasTag(before, 'ADP') && hasTag(words[beforeIndex - 1], 'VERB')) ||
     isOneOf(before, ['by']);
   return name.length > 0 && isVerbComplement ? joinWords(name) : null;

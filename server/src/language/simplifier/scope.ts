@@ -25,7 +25,16 @@ export function hasFinalAttribution(words: Word[]): boolean {
   const ending = words.slice(commaIndex + 1);
   const isTag =
     ending.length <= MAX_ATTRIBUTION_WORD_COUNT && [ending[0], ending.at(-1)].some(isReportingVerb);
-  return commaIndex > 0 && (isTag || ending[0]?.normal === 'according');
+  // In `…, said the group, which…` a description of the speaker follows the tag.
+  const hasInvertedTag = words.some(
+    (word, index) =>
+      isOneOf(word, ['said', 'says']) &&
+      isComma(words[index - 1]) &&
+      hasTag(words[index + 1], 'DET', 'PROPN') &&
+      !containsAny(words.slice(index), ['that']) &&
+      countFiniteVerbs(words.slice(0, index - 1)) > 1,
+  );
+  return commaIndex > 0 && (isTag || hasInvertedTag || ending[0]?.normal === 'according');
 }
 
 /** True if what follows `words` may still be reported or conditional. */

@@ -45,6 +45,19 @@ describe('simplifySentence', () => {
     ['a claim that may have ended', 'The minister said the plan was late, but the cost was low.'],
     ['a claim with a condition', 'She said the match is off and we stay at home if it rains.'],
     ['a claim after a semicolon', 'She said that the north was dry; the south had heavy rain.'],
+    ['a mass use of a count noun', 'They blamed human error.'],
+    [
+      'a claim before a described speaker',
+      'Prices are up but pay is flat, said the group, which is in Leeds.',
+    ],
+    [
+      'a relative clause after an aside',
+      'They found a bird—called the sand owl—that is new to the island.',
+    ],
+    [
+      'a noun phrase after and',
+      'The firm is making a new map – and one it hopes will help many users.',
+    ],
     ['a hedged opener', 'Presumably, the shop opened early and it sold all the bread.'],
     ['two nouns before a verb', 'The town helps to make sure teachers and parents are told first.'],
     ['a passive of allow', 'They were allowed time to rest.'],

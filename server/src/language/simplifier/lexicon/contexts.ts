@@ -9,7 +9,7 @@ import { VERB_CONTEXTS } from './verb-contexts';
 const CONTEXTS = {
   ...VERB_CONTEXTS,
   ...MODIFIER_CONTEXTS,
-  countNoun: isHeadNoun,
+  countNoun: (match) => isHeadNoun(match) && isCounted(match),
   fixedNoun: isHeadNoun,
   beforeNumber: ({ after }) => hasTag(after[0], 'NUM', 'SYM') || isOneOf(after[0], ['half']),
   beforeName: ({ after }) => after.slice(0, 2).some((word) => hasCapital(word) || word.isQuoted),
@@ -42,6 +42,12 @@ function isHeadNoun({ before, first, after: [next] }: Match): boolean {
   const isInCompound =
     hasTag(next, 'NOUN', 'PROPN') || precedesMistaggedNoun || hasTag(before.at(-1), 'NOUN');
   return hasTag(first, 'NOUN') && !isInCompound;
+}
+
+/** A singular with no determiner is a mass noun, which the plain word may not be: `human error`. */
+function isCounted({ before, first }: Match): boolean {
+  const determiner = before.findLast((word) => !hasTag(word, 'ADJ', 'ADV', 'PROPN'));
+  return first.normal !== first.lemma || hasTag(determiner, 'DET', 'PRON', 'NUM', 'PART');
 }
 
 function isMainVerbWithComplement(match: Match): boolean {

@@ -37,7 +37,7 @@ function modifiesNoun(match: Match): boolean {
   }
   if (
     isPastForm(first) &&
-    (hasTag(previous, 'ADP', 'VERB', 'PART', 'NUM') ||
+    (hasTag(previous, 'ADP', 'SCONJ', 'VERB', 'PART', 'NUM') ||
       isOneOf(match.before.at(-1), ['more', 'most']))
   ) {
     return hasTag(after[0], 'NOUN', 'ADJ');

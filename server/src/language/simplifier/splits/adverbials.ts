@@ -1,4 +1,11 @@
-import { type Clause, countFiniteVerbs, isAuxiliary, isPastForm, parseClause } from '../clauses';
+import {
+  type Clause,
+  countFiniteVerbs,
+  isAuxiliary,
+  isPastForm,
+  parseClause,
+  startsWithInterval,
+} from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { conjugateBe, referToSubject } from '../references';
 import { hasSingleVerbGroup, isAssertion, isFact } from '../scope';
@@ -23,9 +30,15 @@ type AdverbialRule = (phrase: Word[], clause: Clause) => string | null;
 const MIN_ADVERBIAL_WORD_COUNT = 5;
 const MIN_MAIN_WORD_COUNT = 6;
 const MIN_LEADING_SPLIT_WORD_COUNT = 16;
+const DURATION_VERBS = ['spend', 'take', 'last', 'wait', 'stay', 'live'];
 const REQUIREMENT_WORDS = ['must', 'need', 'needs', 'should', 'can', 'require', 'requires'];
 
-const ADVERBIAL_RULES: AdverbialRule[] = [stateCircumstance, stateMeans, statePurpose];
+const ADVERBIAL_RULES: AdverbialRule[] = [
+  stateCircumstance,
+  stateInterval,
+  stateMeans,
+  statePurpose,
+];
 
 /** Gives a long last phrase a sentence of its own, if it can only modify the main verb. */
 export function splitFinalAdverbial(boundary: Boundary): string | null {
@@ -56,7 +69,11 @@ export function splitLeadingAdverbial(words: Word[]): string[] | null {
   // A pronoun may refer to a noun of the opener, and must not come before it.
   const mayReferToOpener = containsAny(mainWords, [...GRAMMAR.anaphoricPronouns, 'this', 'these']);
   const isShort = words.length < MIN_LEADING_SPLIT_WORD_COUNT;
-  const sentence = mayReferToOpener || isShort ? null : stateAdverbial(phrase, clause);
+  const comparison = isAssertion(mainWords)
+    ? findLink(GRAMMAR.comparisonLinks, phrase, clause.isPast)
+    : null;
+  const sentence =
+    mayReferToOpener || isShort ? null : (comparison?.sentence ?? stateAdverbial(phrase, clause));
   return sentence === null ? null : [joinWords(mainWords), sentence];
 }
 
@@ -64,7 +81,13 @@ export function splitLeadingAdverbial(words: Word[]): string[] | null {
 export function splitFinalComment(boundary: Boundary): string | null {
   const { left, leftClause, right } = boundary;
   const link = findLink(GRAMMAR.asideLinks, right, leftClause.isPast);
-  return link !== null && isFinalAside(boundary) && isFact(left) && !left.slice(-3).some(isComma)
+  // In the present tense, `followed by` ranks things and tells no sequence.
+  const isRanking = link?.phrase === 'followed by' && !leftClause.isPast;
+  return link !== null &&
+    !isRanking &&
+    isFinalAside(boundary) &&
+    isFact(left) &&
+    !left.slice(-3).some(isComma)
     ? link.sentence
     : null;
 }
@@ -83,6 +106,15 @@ function stateCircumstance(phrase: Word[], { predicate, isPast }: Clause): strin
   const link = findLink(GRAMMAR.phraseLinks, phrase, isPast);
   const needsPast = isOneOf(phrase[0], ['after', 'as', 'following', 'during']);
   return link !== null && isFact(predicate) && (isPast || !needsPast) ? link.sentence : null;
+}
+
+/** `two days after B` becomes `This was two days after B`. */
+function stateInterval(phrase: Word[], { predicate, isPast }: Clause): string | null {
+  // In `spent two days after the war`, the interval is the object.
+  const hasDurationVerb = predicate.some((word) => DURATION_VERBS.includes(word.lemma));
+  return startsWithInterval(phrase) && isPast && isFact(predicate) && !hasDurationVerb
+    ? `this was ${embedWords(phrase)}`
+    : null;
 }
 
 /** `by sharing…` becomes `They did this by sharing…` */

@@ -58,7 +58,10 @@ export function showsNumber(verb: Word): boolean {
   );
 }
 
-function referToThing({ left, leftClause: { predicate } }: Boundary, verb: Word): string | null {
+function referToThing(
+  { left, leftClause: { subject, predicate } }: Boundary,
+  verb: Word,
+): string | null {
   const describesClause = GRAMMAR.resultVerbs.includes(verb.lemma);
   // After a negation, `this` would be read as the negated fact, not as the noun.
   if (containsAny(predicate, GRAMMAR.negations) && !describesClause) {
@@ -68,9 +71,13 @@ function referToThing({ left, leftClause: { predicate } }: Boundary, verb: Word)
   if (name !== null) {
     return name;
   }
-  // `This` before an action would be read as the whole clause, so a name becomes `it`.
+  // `This` before an action would be read as the whole clause, so a name becomes `it`,
+  // unless that is the subject's pronoun.
   const singular =
     hasCapital(left.at(-1)) && !describesClause && verb.lemma !== 'be' ? 'it' : 'this';
+  if (singular === 'it' && isOneOf(subject[0], ['it'])) {
+    return null;
+  }
   if (showsNumber(verb)) {
     return verb.normal.endsWith('s') ? singular : 'these';
   }

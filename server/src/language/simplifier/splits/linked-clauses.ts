@@ -2,7 +2,16 @@ import { type Clause, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { conjugateBe, referToSubject } from '../references';
 import { hasOpenScope, hasReport, isReportingVerb } from '../scope';
-import { containsAny, hasTag, isComma, isOneOf, isVerbal, joinWords, type Word } from '../words';
+import {
+  containsAny,
+  hasTag,
+  isComma,
+  isDash,
+  isOneOf,
+  isVerbal,
+  joinWords,
+  type Word,
+} from '../words';
 import type { Boundary } from './boundaries';
 import { isLeadingLinkDetachable, isLinkDetachable } from './link-conditions';
 import { findLink } from './links';
@@ -14,7 +23,10 @@ export function splitJuxtaposedClause({ separator, left, right }: Boundary): str
   }
   const introducesList =
     hasTag(left.at(-1), 'VERB', 'ADP') || left.some((word) => word.text === ':');
-  const isLinked = hasTag(right[0], 'CCONJ', 'SCONJ') && !isOneOf(right[0], ['if']);
+  // After the dash that closes an aside, `that` opens a relative clause.
+  const isLinked =
+    (hasTag(right[0], 'CCONJ', 'SCONJ') && !isOneOf(right[0], ['if'])) ||
+    (isOneOf(right[0], ['that']) && left.some(isDash));
   const clause = isLinked ? null : parseClause(right);
   return clause === null || clause.subject.some(isComma) || introducesList
     ? null
@@ -31,7 +43,9 @@ export function splitLinkedClause(boundary: Boundary): string | null {
   // After `and`, the commas of a subject may be those of a list. Otherwise a pair holds an aside.
   const commaCount = clause.subject.filter(isComma).length;
   const hasAside = link.phrase !== 'and' && commaCount === 2 && isComma(clause.subject.at(-1));
-  if (commaCount > 0 && !hasAside) {
+  // `and one it hopes will help` is a noun phrase with a relative clause.
+  const isNounPhrase = containsAny(clause.subject.slice(1, 2), GRAMMAR.subjectPronouns);
+  if ((commaCount > 0 && !hasAside) || isNounPhrase) {
     return null;
   }
   return !continuesScope(boundary, clause) && isLinkDetachable(link.phrase, boundary, clause)

@@ -174,10 +174,10 @@ function conjugateLike(
     return conjugateBe(isPlural, isPast);
   }
   const forms = conjugateVerb(lemma);
-  if (
-    isOneOf(verb, ['has', 'have']) &&
-    findLeadingVerb(predicate.slice(predicate.indexOf(verb) + 1))
-  ) {
+  const secondVerb = predicate
+    .slice(predicate.indexOf(verb) + 1)
+    .find((word) => !hasTag(word, 'ADV', 'ADJ', 'ADP', 'SCONJ'));
+  if (isOneOf(verb, ['has', 'have']) && isVerbal(secondVerb)) {
     return `${isPlural ? 'have' : 'has'} ${forms.participle}`;
   }
   if (isPast) {
