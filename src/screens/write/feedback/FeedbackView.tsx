@@ -15,6 +15,7 @@ import { FeedbackActions } from './FeedbackActions';
 import { HighlightedText } from './HighlightedText';
 import { ItemPanel } from './ItemPanel';
 import { ScoreCard } from './ScoreCard';
+import { UsedPhrases } from './UsedPhrases';
 import { useItemReview } from './useItemReview';
 import { useTextSharing } from './useTextSharing';
 
@@ -68,6 +69,7 @@ export function FeedbackView({
         contentContainerStyle={styles.content}
       >
         <ScoreCard feedback={feedback} />
+        <UsedPhrases body={feedback.body} />
         <HighlightedText
           feedback={feedback}
           selectedItem={selectedItem}
