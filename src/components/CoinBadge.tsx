@@ -12,7 +12,7 @@ interface CoinBadgeProps {
 }
 
 export function CoinBadge({ coins, isReward = false }: CoinBadgeProps): ReactElement {
-  const shownCoins = formatNumber(useCountUp(coins));
+  const shownCoins = formatNumber(useCountUp(coins, isReward ? 0 : coins));
   const description = formatCount(coins, 'coin');
 
   return (

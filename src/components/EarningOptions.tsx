@@ -12,7 +12,7 @@ import { Column } from './Stack';
 const EARNING_OPTIONS = [
   {
     routeName: 'Personas',
-    title: 'Have a chat',
+    title: 'Have a conversation',
     subtitle: `${CONVERSATION_LIMITS.minRewardedUserTurnCount} turns or more`,
     coins: COIN_REWARDS.conversation,
     icon: PRACTICE_ICONS.speaking,

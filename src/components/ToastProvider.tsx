@@ -84,7 +84,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     borderRadius: RADII.button,
     backgroundColor: colors.primary,
-    boxShadow: SHADOWS.primary,
+    // The ring separates the toast from a tab's title, which has nearly the same color.
+    boxShadow: `${SHADOWS.primary}, 0 0 0 ${SPACING.small}px ${colors.background}`,
   },
   message: { flex: 1, paddingHorizontal: SPACING.section, paddingVertical: SPACING.tight },
   action: {

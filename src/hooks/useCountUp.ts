@@ -5,9 +5,9 @@ const STEP_MILLISECONDS = 40;
 const STEP_FRACTION = 0.2;
 
 /** Returns an integer that rises to `target` in steps. A decrease shows at once. */
-export function useCountUp(target: number): number {
+export function useCountUp(target: number, initialValue = target): number {
   const isMotionReduced = useReducedMotion();
-  const [value, setValue] = useState(target);
+  const [value, setValue] = useState(initialValue);
 
   useEffect(() => {
     if (isMotionReduced || value === target) {

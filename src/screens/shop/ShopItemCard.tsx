@@ -15,6 +15,7 @@ import { formatCount } from '@/wording/formatCount';
 
 const PICTURE_SIZE = 52;
 const OPEN_LABELS = { persona: 'Talk', gamePack: 'Play' };
+const OPEN_ICONS = { persona: 'mic-outline', gamePack: 'game-controller-outline' } as const;
 
 interface ShopItemCardProps {
   item: ShopItem;
@@ -49,7 +50,7 @@ export function ShopItemCard({ item, onUnlock }: ShopItemCardProps): ReactElemen
         <Button
           isCompact
           variant="secondary"
-          icon={item.isUnlocked ? 'play-outline' : 'lock-open-outline'}
+          icon={item.isUnlocked ? OPEN_ICONS[item.itemType] : 'lock-open-outline'}
           label={label}
           accessibilityLabel={`${label}: ${item.title}`}
           onPress={item.isUnlocked ? openItem : onUnlock}

@@ -68,7 +68,12 @@ export function TermPanel({
         onPress={onSimplify}
         style={styles.button}
       />
-      <Button icon="add" label="Add" onPress={addTerm} style={[styles.button, styles.addButton]} />
+      <Button
+        icon={savedStatus ? 'bookmark' : 'bookmark-outline'}
+        label="Add"
+        onPress={addTerm}
+        style={[styles.button, styles.addButton]}
+      />
     </Row>
   );
 

@@ -44,15 +44,22 @@ export function IssueRow({
           {index + 1}
         </AppText>
       </View>
-      <Column isFlexible>
-        <RowContent title={title} subtitle={detail} />
+      <Column gap="none" isFlexible>
+        <Row gap="none">
+          <AppText variant="rowTitle" style={styles.issueTitle}>
+            {title}
+          </AppText>
+          {phrase && (
+            <Row gap="none" style={styles.issueActions}>
+              {kind === 'stress' && <DrillButton variant="plain" phrase={phrase} />}
+              <AddPhraseButton variant="plain" phrase={phrase} source={source} />
+            </Row>
+          )}
+        </Row>
+        <AppText variant="caption" color="textSecondary">
+          {detail}
+        </AppText>
       </Column>
-      {phrase && (
-        <Column gap="small">
-          <AddPhraseButton phrase={phrase} source={source} />
-          {kind === 'stress' && <DrillButton phrase={phrase} />}
-        </Column>
-      )}
     </Row>
   );
 }
@@ -77,11 +84,17 @@ export function PhraseRow({ phrase, source }: PhraseRowProps): ReactElement {
   );
 }
 
-function DrillButton({ phrase: { term, example } }: { phrase: ConversationPhrase }): ReactElement {
+interface DrillButtonProps {
+  phrase: ConversationPhrase;
+  variant?: 'plain';
+}
+
+function DrillButton({ phrase: { term, example }, variant }: DrillButtonProps): ReactElement {
   const navigation = useNavigation();
 
   return (
     <IconButton
+      variant={variant}
       icon="mic-outline"
       label={`Say it: ${term}`}
       onPress={() => navigation.navigate('PronunciationDrill', { text: example || term })}
@@ -91,10 +104,12 @@ function DrillButton({ phrase: { term, example } }: { phrase: ConversationPhrase
 
 const styles = StyleSheet.create({
   issue: { alignItems: 'flex-start' },
+  issueTitle: { flex: 1 },
+  // The touch targets overflow the title's line, which leaves the full width to the detail.
+  issueActions: { marginVertical: -SPACING.sibling },
   rank: {
     minWidth: 30,
     minHeight: 30,
-    marginTop: SPACING.tight,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.badge,
