@@ -36,7 +36,10 @@ export async function useEveryFeature(
     conversationId: await holdConversation(server, learner, marker),
     ...(await playGameItem(learner, marker)),
   };
-  await learner.api.post('/coach').send({ text: `What does ${marker} mean?` }).expect(200);
+  await learner.api
+    .post('/coach')
+    .send({ text: `What does ${marker} mean?` })
+    .expect(200);
   const { body: shop } = await learner.api.get('/shop').expect(200);
   const { itemType, itemId } = shop.items.find(
     ({ coinCost }: { coinCost: number }) => coinCost === 30,

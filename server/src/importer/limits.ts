@@ -5,7 +5,7 @@ const MEBIBYTE = 1024 * 1024;
 export interface LoadLimits {
   maxBytes: number;
   /** Covers the whole request, the body included. */
-  timeoutMs: number;
+  timeoutMilliseconds: number;
 }
 
 export interface ImportLimits {
@@ -14,8 +14,8 @@ export interface ImportLimits {
 }
 
 export const IMPORT_LIMITS: ImportLimits = {
-  input: { maxBytes: 64 * MEBIBYTE, timeoutMs: 30_000 },
-  linkedPage: { maxBytes: 5 * MEBIBYTE, timeoutMs: 15_000 },
+  input: { maxBytes: 64 * MEBIBYTE, timeoutMilliseconds: 30_000 },
+  linkedPage: { maxBytes: 5 * MEBIBYTE, timeoutMilliseconds: 15_000 },
 };
 
 export const MAX_HTML_ELEMENT_COUNT = 50_000;

@@ -20,18 +20,20 @@ export async function loadDocument(
   limits: LoadLimits,
   fetchUrl: typeof fetch,
 ): Promise<LoadedDocument> {
-  const signal = AbortSignal.timeout(limits.timeoutMs);
+  const signal = AbortSignal.timeout(limits.timeoutMilliseconds);
   try {
-    if (resolveWebUrl(location)) return await download(location, limits, signal, fetchUrl);
+    if (resolveWebUrl(location)) return await downloadDocument(location, limits, signal, fetchUrl);
     return { text: await readText(createReadStream(location, { signal }), limits) };
   } catch (error) {
     if (error instanceof ImportError) throw error;
-    const cause = signal.aborted ? `timed out after ${limits.timeoutMs} ms` : describeError(error);
+    const cause = signal.aborted
+      ? `timed out after ${limits.timeoutMilliseconds} ms`
+      : describeError(error);
     throw new ImportError('unreachable', cause);
   }
 }
 
-async function download(
+async function downloadDocument(
   url: string,
   limits: LoadLimits,
   signal: AbortSignal,

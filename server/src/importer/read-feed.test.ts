@@ -121,7 +121,7 @@ describe('importing a feed', () => {
   });
 
   it.each([
-    ['unreachable', '/stalled', { timeoutMs: 100 }],
+    ['unreachable', '/stalled', { timeoutMilliseconds: 100 }],
     ['too large', '/page', { maxBytes: 100 }],
   ])('reports "%s" for %s with the limit %o', async (reason, pagePath, limit) => {
     const location = writeTemporaryFile(createRss(createSummaryItem(publisher.url + pagePath)));

@@ -63,7 +63,9 @@ function scoreProminence(word: AlignedWord, frames: readonly ProsodyFrame[]): nu
 function weighFeature(deviation: number, featureIndex: number): number {
   if (Number.isNaN(deviation)) return 0;
   const standardScore = deviation / (STRESS_MODEL.scales[featureIndex] ?? 1);
-  return (STRESS_MODEL.weights[featureIndex] ?? 0) * clip(standardScore, MAX_STANDARD_SCORE);
+  return (
+    (STRESS_MODEL.weights[featureIndex] ?? 0) * clampMagnitude(standardScore, MAX_STANDARD_SCORE)
+  );
 }
 
 function getOffsetNames({ phones, isBeforePause }: AlignedWord, vowel: AlignedPhone): string[] {
@@ -104,7 +106,7 @@ function measurePitchFeatures(pitches: readonly number[]): number[] {
   return [
     calculateMedian(pitches),
     calculateQuantile(pitches, PEAK_PITCH_QUANTILE),
-    clip(slope, MAX_PITCH_SLOPE),
+    clampMagnitude(slope, MAX_PITCH_SLOPE),
   ];
 }
 
@@ -116,6 +118,6 @@ function getLogDuration({ start, end }: AlignedPhone, maxSeconds: number): numbe
   return Math.log(Math.min((end - start) / FRAMES_PER_SECOND, maxSeconds));
 }
 
-function clip(value: number, maxMagnitude: number): number {
+function clampMagnitude(value: number, maxMagnitude: number): number {
   return Math.max(-maxMagnitude, Math.min(maxMagnitude, value));
 }

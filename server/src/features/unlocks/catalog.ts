@@ -4,8 +4,10 @@ import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/api-error';
 import { PERSONA_TINTS } from '../../language/dialogue/persona-definitions';
+import { runUserTransaction } from '../accounts/user-transaction';
 import { listPersonas } from '../personas/service';
-import { getUnlockedItemIds } from './service';
+import { requireProfile } from '../profiles/service';
+import { getUnlockedItemIds, unlockItem } from './service';
 
 const commonFields = {
   itemId: z.string(),
@@ -57,8 +59,21 @@ export async function listShopItems(context: ServerContext, userId: string): Pro
     .sort((first, second) => first.coinCost - second.coinCost);
 }
 
+/** Unlocks an item at its listed cost, and returns the balance afterwards. */
+export function buyItem(
+  context: ServerContext,
+  userId: string,
+  item: { itemType: UnlockItemType; itemId: string },
+): Promise<number> {
+  const coinCost = requireCoinCost(context, item.itemType, item.itemId);
+  return runUserTransaction(context, userId, async (transaction) => {
+    await unlockItem(transaction, { ...item, coinCost });
+    return (await requireProfile(transaction.database, userId)).coins;
+  });
+}
+
 /** Returns the price of an item, or throws a 404. */
-export function requireCoinCost(
+function requireCoinCost(
   { content }: ServerContext,
   itemType: UnlockItemType,
   itemId: string,

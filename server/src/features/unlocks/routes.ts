@@ -3,10 +3,7 @@ import { z } from 'zod';
 
 import { defineRoute } from '../../http/define-route';
 import { contentIdSchema } from '../../http/schemas';
-import { runUserTransaction } from '../accounts/user-transaction';
-import { requireProfile } from '../profiles/service';
-import { listShopItems, requireCoinCost, shopItemSchema } from './catalog';
-import { unlockItem } from './service';
+import { buyItem, listShopItems, shopItemSchema } from './catalog';
 
 const listShopItemsRoute = defineRoute(
   {
@@ -31,14 +28,7 @@ const unlockItemRoute = defineRoute(
     response: z.object({ coins: z.int().describe('The balance after the unlock') }),
     errors: { 404: 'No such item', 409: 'The balance is too low, or there is no profile' },
   },
-  ({ context, user, body }) => {
-    const coinCost = requireCoinCost(context, body.itemType, body.itemId);
-    return runUserTransaction(context, user.id, async (transaction) => {
-      await unlockItem(transaction, { ...body, coinCost });
-      const { coins } = await requireProfile(transaction.database, user.id);
-      return { coins };
-    });
-  },
+  async ({ context, user, body }) => ({ coins: await buyItem(context, user.id, body) }),
 );
 
 export const unlockRoutes = [listShopItemsRoute, unlockItemRoute];
