@@ -7,6 +7,9 @@ import { openPersonas, startInterview, typeAnswer } from './speakingSteps';
 const WRITTEN_SENTENCE = 'The launch date depends of the security review.';
 const SPOKEN_SENTENCE = 'My start date depends of my current project.';
 
+// A denial would replace the Type instead button with its own panel.
+test.use({ permissions: ['microphone'] });
+
 test('a mistake in a draft and in a conversation becomes the next practice', async ({
   page,
   learner,
