@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type Toast, ToastContext } from '@/hooks/useToast';
+import { type Toast, ToastContext, ToastVisibilityContext } from '@/hooks/useToast';
 import { MAX_FONT_SCALES, MaxFontScaleContext } from '@/theme/fontScale';
 import { createStylesHook } from '@/theme/theme';
 import { DURATIONS, MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING } from '@/theme/tokens';
@@ -30,7 +30,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <ToastVisibilityContext value={toast !== null}>{children}</ToastVisibilityContext>
       <MaxFontScaleContext value={MAX_FONT_SCALES.bar}>
         {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
       </MaxFontScaleContext>
@@ -84,8 +84,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     borderRadius: RADII.button,
     backgroundColor: colors.primary,
-    // The ring separates the toast from a tab's title, which has nearly the same color.
-    boxShadow: `${SHADOWS.primary}, 0 0 0 ${SPACING.small}px ${colors.background}`,
+    boxShadow: SHADOWS.primary,
   },
   message: { flex: 1, paddingHorizontal: SPACING.section, paddingVertical: SPACING.tight },
   action: {

@@ -9,6 +9,7 @@ import { useClockValue } from '@/hooks/useClockValue';
 import { useCountUp } from '@/hooks/useCountUp';
 import { usePendingCoins } from '@/hooks/usePractice';
 import { useStreak } from '@/hooks/useStreak';
+import { useTabTitleColor } from '@/hooks/useToast';
 import { formatCount, formatNumber } from '@/wording/formatCount';
 
 import { getGreeting } from './getGreeting';
@@ -21,6 +22,7 @@ export function HomeHeader(): ReactElement {
   const navigation = useNavigation();
   const isWide = useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH;
   const greeting = useClockValue(getGreeting);
+  const greetingColor = useTabTitleColor();
   const { streakDays } = useStreak();
   const coins = useCoinBalance();
   const shownCoins = formatNumber(useCountUp(coins));
@@ -29,7 +31,12 @@ export function HomeHeader(): ReactElement {
 
   return (
     <Row gap="small">
-      <AppText role="heading" variant={isWide ? 'statistic' : 'heading'} style={styles.greeting}>
+      <AppText
+        role="heading"
+        variant={isWide ? 'statistic' : 'heading'}
+        color={greetingColor}
+        style={styles.greeting}
+      >
         {greeting}
       </AppText>
       <StatisticPill
