@@ -158,7 +158,7 @@ export function suggestGame(game: Game, patternId: string | null = null): Sugges
     headline: `Play ${title}`,
     reason,
     title,
-    subtitle: `${GAME_LIMITS.roundItemCount} items${patternId ? ' on this point' : ''}`,
+    subtitle: `${GAME_LIMITS.roundItemCount} questions${patternId ? ' on this point' : ''}`,
     minutes: GAME_MINUTES,
     target: { practiceType: 'game', game, patternId },
   };

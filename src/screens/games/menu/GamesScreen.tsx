@@ -47,7 +47,7 @@ export function GamesScreen({ navigation }: ScreenProps<'Games'>): ReactElement 
           onPress={() => navigation.navigate('GameRound', { game })}
         />
       ))}
-      {(menu || isOnline) && <SectionHeading title="Packs" />}
+      {(menu || isOnline) && <SectionHeading title="Game packs" />}
       {menu?.packs.map((pack) => (
         <PackCard key={pack.id} pack={pack} />
       ))}

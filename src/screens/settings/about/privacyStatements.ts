@@ -12,7 +12,7 @@ export interface PrivacyStatement {
 export const STORAGE_STATEMENTS: PrivacyStatement[] = [
   {
     title: 'In your account',
-    text: 'Your email, level, goals and time zone; your words, drafts, feedback and pasted texts; your conversations, Coach chat and what each persona remembers; your games, streak and coins. Your password is kept only as a one-way hash.',
+    text: 'Your email, level, goals and time zone; your words, drafts, feedback and pasted texts; your conversations, Coach chat and what each speaking partner remembers; your games, streak and coins. Your password is kept only as a one-way hash.',
     icon: 'person-outline',
     tint: 'blue',
   },
