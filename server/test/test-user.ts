@@ -22,20 +22,20 @@ export async function createUser(serverUrl: string): Promise<TestUser> {
   const credentials = { email: `${randomUUID()}@example.com`, password: TEST_PASSWORD };
   const api = supertest.agent(serverUrl);
 
-  async function authenticate(path: string): Promise<TokenPair> {
+  async function requestTokens(path: string): Promise<TokenPair> {
     const { body: tokens } = await api.post(path).send(credentials).expect(200);
     api.auth(tokens.accessToken, { type: 'bearer' });
     return tokens;
   }
 
   const user: TestUser = {
-    ...(await authenticate('/auth/signup')),
+    ...(await requestTokens('/auth/signup')),
     id: (await api.get('/me')).body.id,
     email: credentials.email,
     api,
     getCoinBalance: async () => (await api.get('/me').expect(200)).body.profile.coins,
     async logIn() {
-      Object.assign(user, await authenticate('/auth/login'));
+      Object.assign(user, await requestTokens('/auth/login'));
     },
   };
   return user;

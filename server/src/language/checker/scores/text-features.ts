@@ -58,11 +58,14 @@ export function measureTextFeatures(draft: DraftText): TextFeatures {
     repeatedTrigramRatio: measureRepeatedTrigrams(words),
     preciseWordRatio: measureRatio(frequencies, (zipf) => zipf < MAX_PRECISE_ZIPF),
     unknownWordRatio: measureRatio(frequencies, (zipf) => zipf === UNSEEN_WORD_ZIPF),
-    vagueWordRatio: divide(countPhrases(words, SCORE_WORDS.vagueWords), words.length),
+    vagueWordRatio: calculateRatio(countPhrases(words, SCORE_WORDS.vagueWords), words.length),
     functionWordRatio: measureRatio(words, (word) => !isContentWord(word)),
-    unlikelyPairRatio: divide(countUnlikelyPairs(draft.body), words.length),
-    complexGrammarRatio: divide(countPhrases(words, SCORE_WORDS.complexGrammar), words.length),
-    connectorRatio: divide(countPhrases(words, STRUCTURE_MARKERS.connectors), words.length),
+    unlikelyPairRatio: calculateRatio(countUnlikelyPairs(draft.body), words.length),
+    complexGrammarRatio: calculateRatio(
+      countPhrases(words, SCORE_WORDS.complexGrammar),
+      words.length,
+    ),
+    connectorRatio: calculateRatio(countPhrases(words, STRUCTURE_MARKERS.connectors), words.length),
     uppercaseWordRatio: measureRatio(writtenWords, (word) => UPPERCASE_WORD.test(word)),
     addressesReader: containsPhrase(words, SCORE_WORDS.secondPerson),
     hasCourtesy: containsPhrase(words, SCORE_WORDS.courtesy),
@@ -86,7 +89,7 @@ function measureSentences(sentences: OutlineSentence[]): SentenceFeatures {
   return {
     sentenceCount: sentences.length,
     meanSentenceLength: meanLength,
-    sentenceLengthVariation: divide(Math.sqrt(variance), meanLength),
+    sentenceLengthVariation: calculateRatio(Math.sqrt(variance), meanLength),
     openerDiversity: measureDiversity(openers, OPENER_WINDOW_SENTENCES),
     exclamationRatio: measureRatio(sentences, ({ text }) => text.endsWith('!')),
   };
@@ -96,12 +99,12 @@ function measureSentences(sentences: OutlineSentence[]): SentenceFeatures {
 function measureDiversity(words: string[], maxWindowSize: number): number {
   const windowSize = Math.min(maxWindowSize, words.length);
   const distinctCounts = listWindows(words, windowSize).map((window) => new Set(window).size);
-  return divide(calculateMean(distinctCounts), windowSize);
+  return calculateRatio(calculateMean(distinctCounts), windowSize);
 }
 
 function measureRepeatedTrigrams(words: string[]): number {
   const trigrams = listWindows(words, 3).map((window) => window.join(' '));
-  return divide(trigrams.length - new Set(trigrams).size, trigrams.length);
+  return calculateRatio(trigrams.length - new Set(trigrams).size, trigrams.length);
 }
 
 /** Counts neighbors such as `the of` or `they the`, which are frequent only in scrambled text. */
@@ -128,14 +131,14 @@ function listWindows<Value>(values: Value[], size: number): Value[][] {
 }
 
 function measureRatio<Value>(values: Value[], predicate: (value: Value) => boolean): number {
-  return divide(values.filter(predicate).length, values.length);
+  return calculateRatio(values.filter(predicate).length, values.length);
 }
 
 function calculateMean(values: number[]): number {
   const total = values.reduce((sum, value) => sum + value, 0);
-  return divide(total, values.length);
+  return calculateRatio(total, values.length);
 }
 
-function divide(numerator: number, denominator: number): number {
+function calculateRatio(numerator: number, denominator: number): number {
   return denominator === 0 ? 0 : numerator / denominator;
 }
