@@ -2,10 +2,14 @@
 - before, prior / after, following
 - early, ahead / late, behind, delay
 - more, most, many, lot, plenty, load / less, least, fewer, few
+- much, lot, plenty, load, extensive, excessive / little
+- front / behind
+- by / after
 - next / last, previous
 - always, often, usually, frequently / rarely, seldom
 - first / second, last, final
-- rise, increase, grow, raise, soar, improve, recover / fall, decrease, drop, decline, down
+- rise, increase, grow, raise, soar, improve, recover, double, expand, ramp up, go up / fall, decrease, drop, decline, down, reduce, cut, dip, shrink, flat
+- sharp, sharply, steep, dramatically, significantly / slight, slightly, gradual
 - start, begin, commence, launch, open / stop, end, finish, close, conclude
 - arrange, schedule, book, confirm / cancel
 - accept, approve, agree, support, favor / reject, refuse, decline, disagree, oppose, dismiss
@@ -22,22 +26,53 @@
 - like, love, enjoy / hate, dislike
 - good, great, excellent, perfect, fine / bad, poor, awful, terrible, difficult, mess
 - well / badly, poorly
-- happy, satisfied, pleased / unhappy, dissatisfied, angry
-- easy, simple / hard, difficult
+- happy, satisfied, pleased, delighted / unhappy, dissatisfied, angry, furious, disappointed, worried
+- easy, simple / hard, difficult, complicated, complex
+- clear / confusing, unclear, vague
+- honest, true / false, dishonest
+- solve, resolve, fix / cause, create, introduce
+- improve, boost, help / damage, harm, hurt
+- calm, defuse / escalate, worse
+- surprise / expected, predictable
+- join / leave, resign
+- marry / separate, break up
+- hand out, distribute / collect, take back
+- exceed, beyond / within
+- promote / demote, fire
+- fair / unfair
+- save / waste
+- occasionally, sometimes / always, daily, every
+- stay, remain / leave
+- full / empty
+- near, close / far
+- praise, thank / complain
+- remind / forbid
+- underestimate / exaggerate
+- convenient, suit / inconvenient
+- quiet, lower / louder, turn up
+- hot, heat / cold
+- sensitive / harmless
+- urgent / trivial
+- key, major, central / minor
+- serious, major / minor, tiny, negligible
+- flexible / fixed, rigid
+- reliable, coherent / unreliable, incoherent
+- specify, state / conceal, vague
+- ill, sick, unwell / well, healthy
 - cheap / expensive, costly, pricey
 - big, large / small, tiny
 - high / low
-- wide, broad / narrow, limited
-- tight / generous, relaxed, flexible, unlimited
+- wide, broad / narrow, limited, small
+- tight / generous, relaxed, flexible, unlimited, huge, large
 - strong / weak
 - heavy / light
 - long / short
 - fast, quick, sharply / slow, slowly, gradually
 - new / old
 - right, correct / wrong, incorrect
-- busy / free
+- busy / free, lazy
 - calm / panic, nervous, stressed
-- bored, boring / interested, interesting, excited
+- bored, boring, dull / interested, interesting, excited, enjoyable, fascinating
 - friendly / unfriendly, rude
 - majority / minority
 - inside, within / outside

@@ -2,13 +2,13 @@
 
 # Words that frame a message, or are too general to carry its meaning.
 framing: >-
-  able, absolutely, actually, afraid, already, also, anymore, anyone, anything, anyway, apologize,
+  able, absolutely, actually, afraid, already, also, anymore, anyone, anything, anyway, apologize, ask, finally, lately, recently, terribly, exceptionally, incredibly, greatly, genuinely, deeply,
   apology, apparently, appear, appreciate, aware, basically, be, believe, bit, certain, certainly,
   chance, clearly, come, completely, could, currently, dear, definitely, do, entire, entirely, even,
   ever, extremely, fairly, far, feel, fyi, generally, get, give, glad, go, gonna, gotta, grateful, guess,
   guy, happen, happy, have, hello, hey, hi, honestly, hope, indeed, inform, just, kind, kindly,
-  know, let, like, little, look, lot, make, mate, matter, may, maybe, mind, more, much, must, need,
-  note, now, oh, ok, okay, one, others, people, perhaps, person, personally, please, possible, possibly, pretty, probably,
+  know, let, like, little, look, lot, make, many, mate, matter, may, maybe, mean, mind, more, much, must, need,
+  note, now, oh, ok, okay, one, others, people, perhaps, presently, person, personally, please, possible, possibly, pretty, probably,
   put, quick, quickly, quite, rather, really, regard, regret, regrettably, right, sadly, seem, several,
   shall, simply, sincerely, slightly, so, someone, something, somewhat, sorry, sound, still, stuff,
   super, sure, take, thank, thanks, then, there, thing, think, too, totally, truly, unable,
@@ -16,9 +16,9 @@ framing: >-
 
 negations: >-
   not, no, never, nobody, none, nothing, neither, nope, dunno, without, unable, unlikely, impossible,
-  unclear, unsure, unknown, unavailable, unpaid, unconvinced, unhappy, dissatisfied, incorrect,
+  unclear, unsure, unknown, unavailable, unpaid, unconvinced, unhappy, unaware, displeased, stumped, dissatisfied, incorrect,
   unfair, unacceptable, unnecessary, unrealistic, unreasonable, unsuitable, unsuccessful, uncertain,
-  inconvenient, insufficient, inadequate, irrelevant, inaccurate, fail, lack, doubt, decline, refuse, disagree, avoid
+  inconvenient, insufficient, inadequate, irrelevant, inaccurate, fail, forget, neglect, lack, doubt, decline, refuse, disagree, avoid
 
 # Words that a negation can replace: `is broken`, `is not working`.
 implicitNegations: >-
@@ -34,8 +34,12 @@ formulas: >-
 
 # Words that turn a statement around. An answer may use one only where a reference has its like.
 reversals: >-
-  after, against, avoid, barely, before, cancel, deny, despite, fail, few, forget, hardly, hate,
-  ignore, instead, less, lose, postpone, quit, rarely, refuse, reject, seldom, stop, unless
+  abandon, avoid, barely, cancel, damage, delete, deny, despite, destroy, dread, fail,
+  few, forget, hardly, hate, hide, ignore, less, leave out, lose, nobody, none, postpone, quit, rarely, refuse,
+  reject, remove, resign, rule out, scrap, seldom, skip, steal, stop, tear up, turn down, unless, withdraw, worse
+
+# One of these after a verb gives it a new meaning: `turn down`.
+particles: away, back, down, off, out, over, through, up
 
 # Changing or dropping one of these changes the facts, as it does for a name or a number.
 times: >-
@@ -54,7 +58,7 @@ auxiliaries: can, could, did, do, does, may, might, must, shall, should, will, w
 beforePrepositionTo: >-
   accustomed, addition, alternative, approach, back, close, comes, commit, commitment, committed,
   contribute, contributed, dedicated, down, due, forward, key, lead, leads, led, object, open,
-  opposed, owing, prior, regard, similar, thanks, used, view
+  opposed, owing, prior, regard, similar, thanks, up, used, view, way, myself, ourselves
 
 # After one of these, `if` or `when` opens a question and may take `will`: `tell me when you will`.
 beforeQuestion: ask, check, confirm, know, me, see, sure, us, wonder, wondering

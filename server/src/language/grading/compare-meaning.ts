@@ -1,21 +1,22 @@
-import { GRADING_WORDS, OPPOSITES, SYNONYM_GROUPS } from './grading-words';
-import { type Concept, hasConcept, isNegation, type ParsedSentence } from './parse-sentence';
+import { hasContradiction, hasSamePolarity } from './find-contradiction';
+import { hasConcept, hasStem, type ParsedSentence } from './parse-sentence';
 
-/** The cost of losing a concept. A shared one is in every reference, and a usual one in most. */
-const LOSS_COSTS = { sharedNoun: 100, usual: 75, optional: 30 };
-const ADDITION_COST = 25;
-/** Reached by losing a shared noun, or by replacing a usual concept. */
-const CHANGED_MEANING_COST = 100;
+/** The cost of losing a concept. An essential one is in nearly every reference. */
+const LOSS_COSTS = { essential: 4, other: 2 };
+const MIN_ESSENTIAL_SHARE = 0.9;
+/** The cost of a concept that no reference has. A new verb or adjective changes the most. */
+const ADDITION_COSTS = { predicate: 2, other: 1 };
+/** Reached by replacing one concept with an unknown verb or adjective, for example. */
+const CHANGED_MEANING_COST = 4;
+/** A reference is close if its similarity to the answer is within this of the highest. */
+const SIMILARITY_MARGIN = 0.15;
+const MIN_SIMILARITY = 0.3;
 
 /** `references` are the prompt and the accepted answers, which all mean the same. */
 export function isMeaningKept(answer: ParsedSentence, references: ParsedSentence[]): boolean {
   return (
-    hasSameFacts(answer, references) &&
-    !hasOpposite(answer, references) &&
-    !hasNewReversal(answer, references) &&
-    !hasLostNegation(answer, references) &&
-    !hasSwappedRoles(answer, references) &&
-    references.some(
+    !hasContradiction(answer, references) &&
+    listClosestReferences(answer, references).some(
       (reference) =>
         hasSamePolarity(answer, reference) &&
         calculateCost(answer, reference, references) < CHANGED_MEANING_COST,
@@ -23,83 +24,25 @@ export function isMeaningKept(answer: ParsedSentence, references: ParsedSentence
   );
 }
 
-/** The numbers and times that every reference has must stay. */
-function hasSameFacts(answer: ParsedSentence, references: ParsedSentence[]): boolean {
-  const referenceFacts = references.map(listFacts);
-  const answerFacts = listFacts(answer);
-  return referenceFacts
-    .flat()
-    .filter((fact) => referenceFacts.every((facts) => facts.includes(fact)))
-    .every((fact) => answerFacts.includes(fact));
-}
-
-function listFacts({ tokens }: ParsedSentence): string[] {
-  return tokens
-    .filter(
-      ({ lemma, partOfSpeech }) =>
-        GRADING_WORDS.times.has(lemma) || (partOfSpeech === 'NUM' && lemma !== 'one'),
-    )
-    .map(({ lemma }) => lemma);
-}
-
-function hasSamePolarity(first: ParsedSentence, second: ParsedSentence): boolean {
-  const isFirstNegated = first.tokens.some(isNegation);
-  if (isFirstNegated === second.tokens.some(isNegation)) {
-    return true;
-  }
-  const [negated, affirmed] = isFirstNegated ? [first, second] : [second, first];
-  return GRADING_WORDS.implicitNegations.some(
-    (word) => affirmed.lemmas.has(word) && !negated.lemmas.has(word),
+/** A distant reference is left out, because a short or idiomatic one would match any answer. */
+function listClosestReferences(
+  answer: ParsedSentence,
+  references: ParsedSentence[],
+): ParsedSentence[] {
+  const highestSimilarity = Math.max(
+    ...references.map((reference) => calculateSimilarity(answer, reference)),
   );
+  const threshold = Math.max(highestSimilarity - SIMILARITY_MARGIN, MIN_SIMILARITY);
+  return references.filter((reference) => calculateSimilarity(answer, reference) >= threshold);
 }
 
-function hasOpposite(answer: ParsedSentence, references: ParsedSentence[]): boolean {
-  const isSwapped = (words: string[], opposites: string[]): boolean =>
-    hasAnyLemma(references, words) &&
-    !hasAnyLemma(references, opposites) &&
-    hasAnyLemma([answer], opposites) &&
-    !hasAnyLemma([answer], words);
-  return OPPOSITES.some(([first, second]) => isSwapped(first, second) || isSwapped(second, first));
-}
-
-function hasNewReversal(answer: ParsedSentence, references: ParsedSentence[]): boolean {
-  return GRADING_WORDS.reversals
-    .filter((word) => answer.lemmas.has(word))
-    .some((word) => {
-      const synonyms = SYNONYM_GROUPS.filter((group) => group.includes(word)).flat();
-      return !hasAnyLemma(references, [word, ...synonyms]);
-    });
-}
-
-/** Returns whether an answer with no negation uses a word that the references always negate. */
-function hasLostNegation(answer: ParsedSentence, references: ParsedSentence[]): boolean {
-  const isAlwaysNegated = (concept: Concept): boolean => {
-    const uses = listUses(concept, references);
-    return concept.partOfSpeech !== 'NOUN' && uses.length > 0 && uses.every((use) => use.isNegated);
-  };
-  const hasNegation =
-    answer.tokens.some(isNegation) || hasAnyLemma([answer], GRADING_WORDS.implicitNegations);
-  return !hasNegation && answer.concepts.some(isAlwaysNegated);
-}
-
-/** Returns whether the speaker and the listener trade places: `you owe me`, `I owe you`. */
-function hasSwappedRoles(answer: ParsedSentence, references: ParsedSentence[]): boolean {
-  return answer.concepts
-    .filter((concept) => isPredicate(concept) && concept.person !== undefined)
-    .some((verb) => {
-      const uses = listUses(verb, references).filter(isPredicate);
-      return uses.length > 0 && uses.every(({ person }) => person && person !== verb.person);
-    });
-}
-
-function isPredicate({ partOfSpeech }: Concept): boolean {
-  return partOfSpeech === 'VERB' || partOfSpeech === 'ADJ';
-}
-
-function listUses({ stems }: Concept, references: ParsedSentence[]): Concept[] {
-  return references
-    .flatMap(({ concepts }) => concepts)
-    .filter((use) => use.stems.some((stem) => stems.includes(stem)));
+/** Returns the share of the words of both sentences that the other one has too. */
+function calculateSimilarity(first: ParsedSentence, second: ParsedSentence): number {
+  const sharedTokens = [
+    ...first.tokens.filter(({ lemma }) => second.lemmas.has(lemma)),
+    ...second.tokens.filter(({ lemma }) => first.lemmas.has(lemma)),
+  ];
+  return sharedTokens.length / (first.tokens.length + second.tokens.length);
 }
 
 /** Adds what `answer` loses from `reference` to what it has that none of `references` has. */
@@ -108,32 +51,18 @@ function calculateCost(
   reference: ParsedSentence,
   references: ParsedSentence[],
 ): number {
-  const getLossCost = (concept: Concept): number => {
-    const useCount = references.filter((other) => hasConcept(other, concept)).length;
-    if (concept.partOfSpeech === 'NOUN' && useCount === references.length) {
-      return LOSS_COSTS.sharedNoun;
-    }
-    return useCount > references.length / 2 ? LOSS_COSTS.usual : LOSS_COSTS.optional;
-  };
-  // A word that is copied from the reference cannot also stand for another of its words.
-  const newWording = {
-    stems: new Set([...answer.stems].filter((stem) => !reference.stems.has(stem))),
-    concepts: answer.concepts.filter(
-      ({ stems }) => !stems.every((stem) => reference.stems.has(stem)),
-    ),
-  };
-  const lossCost = reference.concepts
-    .filter((concept) => !concept.stems.some((stem) => answer.stems.has(stem)))
-    .filter((concept) => !hasConcept(newWording, concept))
-    .reduce((cost, concept) => cost + getLossCost(concept), 0);
-  const additions = answer.concepts.filter(
-    (concept) => !references.some((other) => hasConcept(other, concept)),
-  );
-  return lossCost + additions.length * ADDITION_COST;
-}
-
-function hasAnyLemma(sentences: ParsedSentence[], terms: string[]): boolean {
-  return sentences.some(({ lemmas, stems }) =>
-    terms.some((term) => lemmas.has(term) || stems.has(term)),
-  );
+  const removedConcepts = reference.concepts.filter((concept) => !hasStem(answer, concept));
+  const addedConcepts = answer.concepts.filter((concept) => !hasStem(reference, concept));
+  const lossCosts = removedConcepts
+    .filter((concept) => !hasConcept(addedConcepts, concept))
+    .map((concept) => {
+      const useCount = references.filter(({ concepts }) => hasConcept(concepts, concept)).length;
+      const isEssential = useCount >= references.length * MIN_ESSENTIAL_SHARE;
+      return isEssential ? LOSS_COSTS.essential : LOSS_COSTS.other;
+    });
+  const additionCosts = addedConcepts
+    .filter((concept) => !hasConcept(removedConcepts, concept))
+    .filter((concept) => !references.some((other) => hasStem(other, concept)))
+    .map(({ isPredicate }) => (isPredicate ? ADDITION_COSTS.predicate : ADDITION_COSTS.other));
+  return [...lossCosts, ...additionCosts].reduce((total, cost) => total + cost, 0);
 }

@@ -3,7 +3,7 @@ import { diffArrays } from 'diff';
 import type { Token } from '../text/tokenize';
 import { GRADING_WORDS } from './grading-words';
 import { containsWords } from './normalize-answer';
-import { listLemmas, type ParsedSentence } from './parse-sentence';
+import { listLemmas, listWordPairs, type ParsedSentence } from './parse-sentence';
 import type { RewriteTask } from './rewrite-task';
 
 /** An answer that differs from an accepted one by more words is worded in its own way. */
@@ -56,10 +56,6 @@ function removeNumber(pair: string): string {
   return NUMBER_ENDINGS.reduce((text, [ending, plain]) => text.replace(ending, plain), pair);
 }
 
-function listWordPairs({ tokens }: ParsedSentence): string[] {
-  return tokens.slice(1).map(({ text }, index) => `${tokens[index]?.text} ${text}`);
-}
-
 function isFaultyCopy(
   task: RewriteTask,
   answer: ParsedSentence,
@@ -70,6 +66,10 @@ function isFaultyCopy(
     .sort((first, second) => countChangedWords(first) - countChangedWords(second));
   if (countChangedWords(closestEdits) > MAX_CHANGED_WORD_COUNT) {
     return isScrambled(task, answer);
+  }
+  const acceptedPairs = acceptedAnswers.flatMap(listWordPairs);
+  if (listWordPairs(answer).every((pair) => acceptedPairs.includes(pair))) {
+    return false;
   }
   // Edits one word apart may belong together: `allows you to export`, `lets you export`.
   const followsClosely = (index: number): boolean =>
@@ -103,7 +103,8 @@ function countChangedWords(edits: Edit[]): number {
 function isSlip(task: RewriteTask, edit: Edit): boolean {
   const changedTokens = [...edit.removed, ...edit.added];
   if (changedTokens.length === 1) {
-    return changedTokens.every(({ normal }) => GRADING_WORDS.grammar.has(normal));
+    const addsArticle = edit.added.some(({ partOfSpeech }) => partOfSpeech === 'DET');
+    return !addsArticle && changedTokens.every(({ normal }) => GRADING_WORDS.grammar.has(normal));
   }
   return isFormChange(edit) || isWrongCorrection(task, edit);
 }

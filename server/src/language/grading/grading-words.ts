@@ -13,6 +13,7 @@ export const GRADING_WORDS = readContentFile(
     implicitNegations: wordListSchema,
     formulas: wordListSchema,
     reversals: wordListSchema,
+    particles: wordSetSchema,
     times: wordSetSchema,
     grammar: wordSetSchema,
     auxiliaries: wordSetSchema,

@@ -7,6 +7,8 @@ import { normalizeAnswer } from './normalize-answer';
 import { getStem, type Thesaurus } from './thesaurus';
 
 const CONTENT_TAGS: PartOfSpeech[] = ['NOUN', 'PROPN', 'VERB', 'ADJ', 'ADV'];
+/** The tagger takes many verbs before a particle for nouns: `the report rules out`. */
+const VERB_TAGS: PartOfSpeech[] = ['VERB', 'NOUN'];
 /** How far a particle may be from its verb: `put the meeting off`. */
 const MAX_PARTICLE_DISTANCE = 3;
 /** How far a negation or a subject may be from its word. */
@@ -20,7 +22,8 @@ export interface Concept {
   stems: string[];
   /** The stems of the words that can stand for it, its own included. */
   relatedStems: string[];
-  partOfSpeech: PartOfSpeech;
+  /** Whether it is a verb or an adjective. */
+  isPredicate: boolean;
   /** Whether a negation comes shortly before it. */
   isNegated: boolean;
   /** The grammatical person of the pronoun shortly before it, if there is one. */
@@ -29,9 +32,9 @@ export interface Concept {
 
 export interface ParsedSentence {
   tokens: Token[];
-  /** Every base form that a word could have, since tags are unreliable in a faulty sentence. */
+  /** Every base form that a word or two-word verb could have, since tags are unreliable in a faulty sentence. */
   lemmas: Set<string>;
-  /** The stems of `lemmas` and of `concepts`. */
+  /** The stems of `lemmas`. */
   stems: Set<string>;
   concepts: Concept[];
 }
@@ -41,23 +44,28 @@ export function parseSentence(thesaurus: Thesaurus, text: string): ParsedSentenc
     numberToWords.toWords(Number(digits)).replace('-', ' '),
   );
   const tokens = tokenizeText(words.replace(FORMULA, ''));
-  const lemmas = new Set(tokens.flatMap(listLemmas));
+  const lemmas = new Set(
+    tokens.flatMap((token, index) => [
+      ...listLemmas(token),
+      ...listTwoWordVerbs(token, tokens.slice(index + 1)),
+    ]),
+  );
   const concepts = tokens.flatMap((_, index) => createConcept(thesaurus, tokens, index) ?? []);
-  const stems = new Set([
-    ...[...lemmas].map(getStem),
-    ...concepts.flatMap((concept) => concept.stems),
-  ]);
+  const stems = new Set([...lemmas].map(getStem));
   return { tokens, lemmas, stems, concepts };
 }
 
-/** Returns whether `sentence` holds `concept` or a word that can stand for it. */
-export function hasConcept(
-  sentence: Pick<ParsedSentence, 'stems' | 'concepts'>,
-  { stems, relatedStems }: Concept,
-): boolean {
-  return (
-    relatedStems.some((stem) => sentence.stems.has(stem)) ||
-    sentence.concepts.some((other) => stems.some((stem) => other.relatedStems.includes(stem)))
+/** Returns whether `sentence` holds a form of the word of `concept`. */
+export function hasStem(sentence: ParsedSentence, { stems }: Concept): boolean {
+  return stems.some((stem) => sentence.stems.has(stem));
+}
+
+/** Returns whether `concepts` hold `concept` or a word that can stand for it. */
+export function hasConcept(concepts: Concept[], { stems, relatedStems }: Concept): boolean {
+  return concepts.some(
+    (other) =>
+      other.stems.some((stem) => relatedStems.includes(stem)) ||
+      stems.some((stem) => other.relatedStems.includes(stem)),
   );
 }
 
@@ -67,6 +75,10 @@ export function isNegation(token: Token): boolean {
 
 export function listLemmas({ lemma, normal }: Token): string[] {
   return [...new Set([lemma, normal, ...listBaseForms(normal).map((form) => form.lemma)])];
+}
+
+export function listWordPairs({ tokens }: ParsedSentence): string[] {
+  return tokens.slice(1).map(({ text }, index) => `${tokens[index]?.text} ${text}`);
 }
 
 function createConcept(thesaurus: Thesaurus, tokens: Token[], index: number): Concept | null {
@@ -79,7 +91,7 @@ function createConcept(thesaurus: Thesaurus, tokens: Token[], index: number): Co
   return {
     stems: terms.map(getStem),
     relatedStems: terms.flatMap((term) => thesaurus.listRelatedStems(term)),
-    partOfSpeech: token.partOfSpeech === 'PROPN' ? 'NOUN' : token.partOfSpeech,
+    isPredicate: token.partOfSpeech === 'VERB' || token.partOfSpeech === 'ADJ',
     isNegated: precedingTokens.some(isNegation),
     person: precedingTokens.flatMap(({ normal }) => PERSONS.get(normal) ?? []).at(-1),
   };
@@ -91,13 +103,21 @@ function listTerms(token: Token, followingTokens: Token[]): string[] {
 }
 
 function isContentWord({ lemma, normal, partOfSpeech }: Token): boolean {
-  const { framing } = GRADING_WORDS;
-  return CONTENT_TAGS.includes(partOfSpeech) && !framing.has(lemma) && !framing.has(normal);
+  const { framing, particles } = GRADING_WORDS;
+  return (
+    CONTENT_TAGS.includes(partOfSpeech) &&
+    !particles.has(normal) &&
+    !framing.has(lemma) &&
+    !framing.has(normal)
+  );
 }
 
 function listTwoWordVerbs(verb: Token, followingTokens: Token[]): string[] {
-  return followingTokens
-    .slice(0, MAX_PARTICLE_DISTANCE)
-    .flatMap((particle) => listLemmas(verb).map((lemma) => `${lemma} ${particle.text}`))
-    .filter((term) => SYNONYM_GROUPS.some((group) => group.includes(term)));
+  return followingTokens.slice(0, MAX_PARTICLE_DISTANCE).flatMap(({ text }, index) => {
+    const isPhrasalVerb =
+      index === 0 && VERB_TAGS.includes(verb.partOfSpeech) && GRADING_WORDS.particles.has(text);
+    return listLemmas(verb)
+      .map((lemma) => `${lemma} ${text}`)
+      .filter((term) => isPhrasalVerb || SYNONYM_GROUPS.some((group) => group.includes(term)));
+  });
 }

@@ -63,6 +63,8 @@ describe('a fix', () => {
     ['has a bare verb after “be”', 'We are not discuss the new budget on Friday.'],
     ['has a verb that disagrees', 'We is unable to go over the new budget on Friday.'],
     ['drops the negation', 'We can discuss the new budget on Friday.'],
+    ['has a base form after “have”', 'We have not discuss the new budget on Friday.'],
+    ['has a plural after “a”', 'We can’t talk about a new budgets on Friday.'],
     ['changes the day', 'We can’t discuss the new budget on Monday.'],
     ['changes the topic', 'We can’t discuss the new logo on Friday.'],
     ['changes the action', 'We can’t approve the new budget on Friday.'],
@@ -71,6 +73,45 @@ describe('a fix', () => {
     ['is in another language', 'No podemos hablar del presupuesto el viernes.'],
   ])('is refused when it %s', async (_, answer) => {
     expect(await gradeRewrite({ task: FIX_TASK, answer })).toMatchObject({ isCorrect: false });
+  });
+});
+
+describe('a fix with several accepted answers', () => {
+  const task: RewriteTask = {
+    prompt: 'Phone to me when the parcel arrives.',
+    faults: ['Phone to me'],
+    acceptedAnswers: [
+      'Phone me when the parcel arrives.',
+      'Give me a ring once the parcel is delivered.',
+      'Call me as soon as the parcel has turned up.',
+    ],
+    targetTone: null,
+  };
+
+  it('is accepted when it combines their wordings', async () => {
+    const verdict = await gradeRewrite({
+      task,
+      answer: 'Give me a ring when the parcel turns up.',
+    });
+
+    expect(verdict.isCorrect).toBe(true);
+  });
+
+  it.each([
+    [
+      'drops an article that they all have',
+      'Once parcel is delivered, please give me a ring.',
+      /article/,
+    ],
+    [
+      'has “will” in a time clause',
+      'Give me a ring as soon as the parcel will turn up.',
+      /present tense/,
+    ],
+    ['changes who is called', 'I will call you when the parcel arrives.', /not sure/],
+    ['has an unknown verb in place of theirs', 'Phone me when the parcel explodes.', /not sure/],
+  ])('is refused when it %s', async (_, answer, expectedReason) => {
+    expect((await gradeRewrite({ task, answer })).reason).toMatch(expectedReason);
   });
 });
 
@@ -86,6 +127,14 @@ describe('a tone shift', () => {
     const verdict = await gradeRewrite({ task: FORMAL_TASK, answer: 'Fix the invoice, dude.' });
 
     expect(verdict.reason).toBe('“dude” sounds too casual here.');
+  });
+
+  it('names a phrasal verb that was only split', async () => {
+    const answer = 'Could you please sort the invoice out?';
+
+    const verdict = await gradeRewrite({ task: FORMAL_TASK, answer });
+
+    expect(verdict.reason).toBe('“sort out” sounds too casual here.');
   });
 
   it('names a formal word that is left', async () => {

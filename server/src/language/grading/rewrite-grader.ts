@@ -5,6 +5,7 @@ import { hasSlip } from './find-slip';
 import { GRADING_WORDS } from './grading-words';
 import { matchAnswer } from './match-answer';
 import { containsWords, normalizeAnswer } from './normalize-answer';
+import { hasWrongNounForm } from './noun-forms';
 import { parseSentence } from './parse-sentence';
 import { CORRECT_VERDICT, createRefusal, type RewriteTask, type Verdict } from './rewrite-task';
 import { Thesaurus } from './thesaurus';
@@ -45,7 +46,7 @@ export function createRewriteGrader(checker: Pick<Checker, 'checkText'>): Rewrit
 function describeRemainingFault(task: RewriteTask, answer: string): string | null {
   const { faults, acceptedAnswers, targetTone } = task;
   const isUnacceptable = (words: string): boolean =>
-    containsWords(answer, words) &&
+    (containsWords(answer, words) || containsSplitVerb(answer, words)) &&
     !acceptedAnswers.some((acceptedAnswer) => containsWords(acceptedAnswer, words));
 
   if (!targetTone) {
@@ -55,6 +56,16 @@ function describeRemainingFault(task: RewriteTask, answer: string): string | nul
   const wrongTone = OPPOSITE_TONES[targetTone];
   const marker = [...faults, ...GRADING_WORDS[wrongTone]].find(isUnacceptable);
   return marker ? `“${marker}” sounds too ${wrongTone} here.` : null;
+}
+
+/** Returns whether `words` are a verb and a particle that `answer` splits: `mix the terms up`. */
+function containsSplitVerb(answer: string, words: string): boolean {
+  const [verb = '', particle = '', ...otherWords] = normalizeAnswer(words).split(' ');
+  return (
+    otherWords.length === 0 &&
+    GRADING_WORDS.particles.has(particle) &&
+    [verb, particle].every((word) => containsWords(answer, word))
+  );
 }
 
 /** Returns a word that every accepted answer removes, if `answer` keeps it and adds no new word. */
@@ -94,13 +105,13 @@ function describeDeparture(thesaurus: Thesaurus, task: RewriteTask, answer: stri
   const parsedAnswer = parseSentence(thesaurus, answer);
   const acceptedAnswers = task.acceptedAnswers.map((text) => parseSentence(thesaurus, text));
   if (!isMeaningKept(parsedAnswer, [parseSentence(thesaurus, task.prompt), ...acceptedAnswers])) {
-    return 'Your sentence seems to say something different.';
+    return 'We’re not sure that this keeps the meaning. Compare it with the example.';
   }
-  if (
-    hasWrongVerbForm(parsedAnswer.tokens) &&
-    !acceptedAnswers.some(({ tokens }) => hasWrongVerbForm(tokens))
-  ) {
+  if (hasWrongVerbForm(parsedAnswer, acceptedAnswers)) {
     return 'One of the verbs seems to be in the wrong form.';
+  }
+  if (hasWrongNounForm(parsedAnswer, acceptedAnswers)) {
+    return 'Check your nouns: an article or a plural seems to be wrong.';
   }
   return hasSlip(task, parsedAnswer, acceptedAnswers)
     ? 'A small word seems to be missing or in the wrong form.'

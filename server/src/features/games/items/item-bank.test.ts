@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { containsWords, normalizeAnswer } from '../../../language/grading/normalize-answer';
 import { createConfusionItems } from './confusion-items';
 import { loadItemBank } from './item-bank';
+import { readParaphrases } from './paraphrases';
 
 const { items, itemsByPackId, patterns, confusions } = loadItemBank();
 const allItems = [items, ...itemsByPackId.values()].flat();
@@ -33,6 +34,18 @@ describe('the item bank', () => {
       });
 
     expect(invalidItems).toEqual([]);
+  });
+
+  it('has an item for every prompt that has paraphrases', () => {
+    const prompts = rewriteItems.map(({ prompt }) => prompt);
+
+    expect([...readParaphrases().keys()].filter((prompt) => !prompts.includes(prompt))).toEqual([]);
+  });
+
+  it('has at least three accepted answers for every rewrite', () => {
+    const sparseItems = rewriteItems.filter(({ acceptedAnswers }) => acceptedAnswers.length < 3);
+
+    expect(sparseItems.map(({ prompt }) => prompt)).toEqual([]);
   });
 
   it('has no example answer that keeps a fault', () => {

@@ -8,6 +8,7 @@ import { readGamePacks } from '../packs';
 import { type Confusion, readConfusions } from './confusion-items';
 import { createCorrectionItems } from './correction-items';
 import type { GameItem, LeveledItem } from './game-item';
+import { addParaphrases, readParaphrases } from './paraphrases';
 import { createPhraseItems } from './phrase-items';
 import { readPackItems, readWrittenItems } from './written-items';
 
@@ -26,9 +27,13 @@ export interface ItemBank {
 export function loadItemBank(): ItemBank {
   const confusions = readConfusions();
   const ruleExamples = loadRuleExamples();
+  const paraphrases = readParaphrases();
+  const phraseItems = createPhraseItems(readPhrases(), confusions);
   return {
-    items: [...GAMES.flatMap(readWrittenItems), ...createPhraseItems(readPhrases(), confusions)],
-    itemsByPackId: new Map(readGamePacks().map((pack) => [pack.id, readPackItems(pack)])),
+    items: addParaphrases([...GAMES.flatMap(readWrittenItems), ...phraseItems], paraphrases),
+    itemsByPackId: new Map(
+      readGamePacks().map((pack) => [pack.id, addParaphrases(readPackItems(pack), paraphrases)]),
+    ),
     ruleItems: ruleExamples.flatMap(createRuleItems),
     confusions,
     patterns: loadPatterns(),

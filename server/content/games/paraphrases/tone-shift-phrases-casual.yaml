@@ -1,0 +1,421 @@
+Sales recovered in the spring.:
+  - Sales picked up in the spring.
+  - Sales picked up again in spring.
+  - Sales went back up in the spring.
+  - Sales came back in spring.
+  - Sales got better in the spring.
+  - Sales got back on track in the spring.
+  - Sales shot back up in the spring.
+  - Sales turned around in the spring.
+  - Sales made a comeback in the spring.
+  - Sales perked up in the spring.
+  - Sales picked back up in the spring.
+I need to revise my statistics.:
+  - I need to go over my stats.
+  - I have to freshen up my statistics.
+  - I have got to read up on my stats.
+  - I should polish up my statistics.
+  - I need to refresh my stats.
+  - I have got to review my stats.
+  - I need to work on my stats.
+  - I have got to swot up on my stats.
+Continue, I’m listening.:
+  - Go on, I’m listening.
+  - Keep going, I’m all ears.
+  - Go ahead, I’m listening.
+  - Keep talking, I’m all ears.
+  - Tell me more, I’m listening.
+  - Go on, you’ve got my attention.
+  - Don’t stop, I’m listening.
+  - Keep on going, I’m with you.
+View this video.:
+  - Have a look at this video!
+  - Take a look at this clip!
+  - Watch this video!
+  - You’ve got to see this clip!
+  - Give this video a watch.
+  - Hey, look at this video.
+  - You should watch this video.
+  - Take a peek at this video.
+  - Go and have a look at this video.
+We all contributed for her present.:
+  - We all pitched in for her present.
+  - Everyone put money in to buy her gift.
+  - We all clubbed together for her present.
+  - Everyone threw in some cash to buy her gift.
+  - We all put in a bit for her present.
+  - We all split the cost of her present.
+  - We all gave some money towards her present.
+Something urgent has arisen.:
+  - Something urgent has cropped up.
+  - Something urgent just came up.
+  - Something urgent has popped up.
+  - Something urgent has happened.
+  - Something urgent has turned up.
+  - Something urgent’s come up, sorry.
+You can always rely on me.:
+  - You can always lean on me.
+  - You can always bank on me.
+  - You can always turn to me.
+  - You can always trust me.
+  - I’ve always got your back.
+  - I’m always here for you.
+  - I’ll always be there for you.
+  - You can count on me any time.
+  - You know you can always depend on me.
+  - I’ll never let you down.
+I’m reducing my consumption of coffee.:
+  - I’m cutting back on coffee.
+  - I’m going easy on coffee.
+  - I’m easing off coffee.
+  - I’m drinking less coffee.
+  - I’m trying to have less coffee.
+  - I’m not drinking as much coffee.
+  - I’m trying to cut down on coffee.
+  - I’m slowing down on coffee.
+  - I’m laying off the coffee.
+I’ll examine the logs after lunch.:
+  - I’ll have a look at the logs after lunch.
+  - I’ll go through the logs after lunch.
+  - I’ll check the logs after lunch.
+  - I’ll look over the logs after lunch.
+  - I’ll dive into the logs after lunch.
+  - I’ll check out the logs after lunch.
+  - I’ll poke around in the logs after lunch.
+  - I’ll look into the logs after lunch.
+  - I’ll look through the logs after lunch.
+  - I’ll take a good look at the logs after lunch.
+Our lawyer will prepare the contract.:
+  - Our lawyer will put together the contract.
+  - Our lawyer is going to write up the contract.
+  - Our lawyer will sort out the contract.
+  - Our lawyer will do the contract.
+  - Our lawyer will draft the contract.
+  - Our lawyer’s gonna write the contract.
+He withdrew after his first year.:
+  - He quit after his first year.
+  - He left after year one.
+  - He packed it in after his first year.
+  - He gave up after year one.
+  - He pulled out after his first year.
+  - He dropped out of college after his first year.
+  - He quit the course after his first year.
+  - He bailed after his first year.
+  - He left uni after his first year.
+The deal collapsed at the last minute.:
+  - The deal fell apart at the last minute.
+  - The deal went south at the last second.
+  - The deal broke down right at the end.
+  - The deal went belly up at the last minute.
+  - The deal was off at the last second.
+  - The deal went down the drain at the last minute.
+  - The deal tanked at the last minute.
+  - The deal fell flat at the last minute.
+  - The deal didn’t go through at the last minute.
+I’m substituting for Dana this week.:
+  - I’m covering for Dana this week.
+  - I’m standing in for Dana this week.
+  - I’m subbing for Dana this week.
+  - I’m taking over from Dana this week.
+  - I’m doing Dana’s job this week.
+  - I’m taking Dana’s place this week.
+  - I’m stepping in for Dana this week.
+  - I’m covering Dana’s work this week.
+I just discovered that I passed.:
+  - I just heard I passed!
+  - I just learned I passed!
+  - I just got the news I passed!
+  - I just saw I passed!
+  - Turns out I passed!
+  - Guess what, I passed!
+  - I’ve just been told that I passed.
+  - I just got word that I passed.
+  - I only just found out that I passed.
+  - Just got word that I passed!
+Please make contact if anything changes.:
+  - Let me know if anything changes.
+  - Give me a shout if things change.
+  - Drop me a line if anything changes.
+  - Just reach out if things change.
+  - Message us if anything changes.
+  - Give me a call if anything changes.
+  - Text me if anything changes.
+  - Keep me posted if anything changes.
+  - Ping me if anything changes.
+We disposed of the old sofa.:
+  - We threw out the old sofa.
+  - We chucked out our old couch.
+  - We ditched the old sofa.
+  - We dumped our old couch.
+  - We binned the old sofa.
+  - We threw away the old sofa.
+  - We tossed out the old sofa.
+  - We got shot of the old sofa.
+  - We got rid of that old couch of ours.
+They conceded and extended the warranty.:
+  - They caved and extended the warranty.
+  - They backed down and gave us a longer warranty.
+  - They caved in and made the warranty longer.
+  - They gave way and extended the warranty.
+  - They finally gave in and agreed to extend the warranty.
+  - They folded and added time to the warranty.
+  - They relented and agreed to extend the warranty.
+  - They came round and added time to the warranty.
+The launch will proceed as planned.:
+  - The launch is going ahead as planned.
+  - The launch is still on like we planned.
+  - The launch is happening on schedule.
+  - The launch is still going to happen as planned.
+  - The launch will go on as planned.
+  - The launch will still take place just like we said.
+  - We’re going ahead with the launch as planned.
+  - The launch is still going ahead like we planned.
+Let’s examine the answers together.:
+  - Let’s go over the answers together.
+  - Let’s look at the answers together.
+  - Let’s check the answers together.
+  - Let’s run through the answers together.
+  - Let’s have a look at the answers together.
+  - Let’s take a look at the answers together.
+  - Let’s work through the answers together.
+  - Let’s talk through the answers together.
+The tutor distributed the reading list.:
+  - The tutor gave out the reading list.
+  - The teacher passed round the reading list.
+  - The tutor passed out the reading list.
+  - The teacher gave everyone the reading list.
+  - The tutor sent round the reading list.
+  - The tutor shared the reading list.
+  - The tutor handed round the reading list.
+  - The tutor gave us the reading list.
+  - The tutor dished out the reading list.
+I haven’t received a response from the supplier yet.:
+  - The supplier hasn’t got back to me yet.
+  - The supplier hasn’t replied yet.
+  - The supplier hasn’t answered yet.
+  - The supplier hasn’t written back yet.
+  - I still haven’t heard anything from the supplier.
+  - Still no word from the supplier.
+  - I’m still waiting to hear from the supplier.
+  - I haven’t had a reply from the supplier.
+  - Nothing back from the supplier yet.
+  - I’ve had no answer from the supplier so far.
+Record any questions as you read.:
+  - Write down any questions while you read.
+  - Note down any questions you have as you’re reading.
+  - Scribble down any questions as you go.
+  - Make a note of any questions while you read.
+  - Just write any questions that come up while you’re reading.
+  - Take down any questions you think of while you’re reading.
+  - Put down any questions that come up while you’re reading.
+The report presents three options.:
+  - The report sets out three options.
+  - The report goes through three choices.
+  - The report gives three options.
+  - The report spells out three choices.
+  - The report comes up with three options.
+  - The report runs through three options.
+  - The report shows three options.
+  - The report talks about three options.
+  - The report puts forward three options.
+  - The report lists three options.
+  - The report walks you through three options.
+We’ve secured three speakers.:
+  - We’ve got three speakers.
+  - We’ve booked three speakers.
+  - We’ve landed three speakers.
+  - We’ve sorted three speakers.
+  - We’ve locked in three speakers.
+  - We’ve got three speakers lined up.
+  - We’ve got three speakers on board.
+  - We’ve managed to get three speakers.
+  - We’ve signed up three speakers.
+  - We’ve bagged three speakers.
+  - We’ve found three speakers.
+Thanks for reporting this, we’re investigating it.:
+  - Thanks for letting us know, we’re checking it out.
+  - Thanks for flagging this, we’re on it.
+  - Thanks for the heads-up, we’re digging into it.
+  - Thanks for telling us, we’re taking a look.
+  - Thanks for pointing this out, we’re having a look.
+  - Thanks for bringing this up, we’re working on it.
+  - Thanks for the report, we’re getting to the bottom of it.
+I mishandled the booking.:
+  - I screwed up the booking.
+  - I botched the reservation.
+  - I made a mess of the booking.
+  - I mucked up the reservation.
+  - I bungled the booking.
+  - I got the booking wrong.
+  - I really messed up the booking.
+  - I made a hash of the booking.
+  - I blew the booking.
+  - I goofed up the booking.
+  - I totally goofed up the booking.
+Shall we proceed to the next item?:
+  - Shall we go on to the next one?
+  - Can we get on to the next thing?
+  - Ready to jump to the next point?
+  - Shall we move to the next item?
+  - Let’s crack on with the next item.
+  - Should we go to the next item?
+  - Want to move along to the next topic?
+  - How about we head to the next item?
+  - OK to carry on with the next topic?
+Marta identified a gap in the plan.:
+  - Marta spotted a hole in the plan.
+  - Marta found a gap in the plan.
+  - Marta picked up on something missing in the plan.
+  - Marta noticed a hole in the plan.
+  - Marta flagged a gap in the plan.
+  - Marta saw a gap in the plan.
+  - Marta came across a flaw in the plan.
+  - Marta called out a weak spot in the plan.
+  - Marta caught a gap in the plan.
+  - Marta spotted something missing from the plan.
+Two sponsors have withdrawn.:
+  - Two sponsors have dropped out.
+  - A couple of sponsors have backed out.
+  - Two of our sponsors have bailed.
+  - Two sponsors have walked away.
+  - A couple of sponsors have quit.
+  - Two sponsors have backed off.
+  - Two sponsors have pulled the plug.
+  - Two sponsors are out.
+  - Two sponsors have left.
+  - Two sponsors have jumped ship.
+I can’t tolerate this noise.:
+  - I can’t stand this noise.
+  - I can’t take this racket any more.
+  - I can’t bear this noise.
+  - I can’t deal with this racket any more.
+  - I can’t handle this noise.
+  - This noise is driving me crazy.
+  - This noise is doing my head in.
+  - This noise is too much for me.
+  - I can’t cope with this noise.
+  - I’ve had enough of this noise.
+  - I’m sick of this noise.
+We’ve exhausted our supply of milk.:
+  - We’re out of milk.
+  - We’re all out of milk.
+  - There’s no milk left.
+  - We’ve used up all the milk.
+  - The milk’s all gone.
+  - We don’t have any more milk.
+  - We’ve finished the milk.
+  - We’ve got no more milk.
+  - We’re completely out of milk.
+  - We drank all the milk.
+  - We’ve gone through all the milk.
+They reduced their hiring plans.:
+  - They cut back on their hiring plans.
+  - They cut their plans to hire.
+  - They dialled back their hiring plans.
+  - They trimmed their plans to hire.
+  - They cut down their hiring plans.
+  - They’re not planning to hire as many people now.
+  - They toned down their hiring plans.
+  - They pared back their hiring plans.
+  - They pulled back on their hiring plans.
+  - They slashed their hiring plans.
+Energy prices rose sharply last winter.:
+  - Energy prices went through the roof last winter.
+  - Energy bills skyrocketed last winter.
+  - Energy costs went way up last winter.
+  - Energy prices jumped last winter.
+  - Energy bills went up a lot last winter.
+  - Energy prices spiked last winter.
+  - Energy prices soared last winter.
+  - Energy prices rocketed last winter.
+  - Energy prices went sky-high last winter.
+  - Energy prices went up like crazy last winter.
+Two hundred people registered.:
+  - Two hundred people put their names down.
+  - 200 people signed up.
+  - Two hundred people joined.
+  - 200 people have signed on.
+  - We got two hundred sign-ups.
+  - Two hundred people have signed up.
+  - Two hundred folks signed up.
+  - Two hundred people put themselves down.
+I’ll attend to the booking today.:
+  - I’ll take care of the booking today.
+  - I’ll deal with the reservation today.
+  - I’ll handle the booking today.
+  - I’ll see to the reservation today.
+  - I’ll do the booking today.
+  - I’ll get the booking sorted today.
+  - I’ll get the booking done today.
+  - I’ll sort the booking today.
+  - I’ll look after the booking today.
+  - I’ll fix the booking today.
+  - I’ll get on with the booking today.
+  - I’ll get the booking squared away today.
+The chair will resign in June.:
+  - The chair is quitting in June.
+  - The chair is leaving in June.
+  - The chair will stand down in June.
+  - The chair is stepping aside in June.
+  - The chair will call it quits in June.
+  - The chair’s going to quit in June.
+  - The chair is packing it in in June.
+  - The chair is bowing out in June.
+  - The chair will give up the job in June.
+Let’s adhere to the plan.:
+  - Let’s keep to the plan.
+  - Let’s follow the plan.
+  - Let’s stick with the plan.
+  - Let’s go with the plan.
+  - Let’s stay with the plan.
+  - Let’s not change the plan.
+  - Let’s just do what we planned.
+  - Let’s stay on track with the plan.
+  - Let’s keep following the plan.
+I can’t undertake another project right now.:
+  - I can’t handle another project at the moment.
+  - I can’t do one more project just now.
+  - I can’t fit in another project right now.
+  - I can’t pick up one more project at the moment.
+  - I can’t start another project just now.
+  - I’m too busy for another project right now.
+  - I don’t have time for another project right now.
+  - I can’t manage another project right now.
+  - I can’t squeeze in any more projects right now.
+  - I have no room for another project right now.
+  - I’ve got no room for another project right now.
+We collaborated with a local charity.:
+  - We worked with a local charity.
+  - We joined forces with a local charity.
+  - We got together with a local charity.
+  - We partnered up with a local charity.
+  - We paired up with a local charity.
+  - We linked up with a local charity.
+  - We partnered with a local charity.
+  - We did something together with a local charity.
+  - We worked together with a local charity.
+We’re evaluating a new chat tool.:
+  - We’re testing out a new chat tool.
+  - We’re checking out a new chat app.
+  - We’re trying a new chat tool.
+  - We’re playing around with a new chat app.
+  - We’re giving a new chat tool a go.
+  - We’re giving a new chat tool a try.
+  - We’re giving a new chat tool a spin.
+  - We’re testing a new chat tool.
+  - We’re having a go with a new chat tool.
+  - We’re taking a look at a new chat tool.
+  - We’re test-driving a new chat tool.
+I can’t establish what went wrong.:
+  - I can’t figure out what went wrong.
+  - I can’t tell what the problem was.
+  - I can’t see what went wrong.
+  - I can’t put my finger on what the problem was.
+  - I have no idea what went wrong.
+  - I don’t know what went wrong.
+  - I haven’t got a clue what went wrong.
+  - I can’t get my head around what went wrong.
+  - I don’t get what went wrong.
+  - I can’t understand what went wrong.
+  - I am not sure what went wrong.
+  - I’m stumped about what went wrong.
