@@ -44,6 +44,9 @@ module.exports = defineConfig(
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          // The domain package is a link into this repository, which the resolver calls internal.
+          pathGroups: [{ pattern: '@offcuff/domain', group: 'external' }],
+          pathGroupsExcludedImportTypes: [],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },

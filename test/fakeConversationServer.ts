@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { COIN_REWARDS, CONVERSATION_LIMITS } from '@offcuff/domain';
+
 import type {
   ConversationDetail,
   ConversationGoal,
@@ -8,7 +10,6 @@ import type {
   TurnTips,
 } from '@/api/conversations';
 import type { Schema } from '@/api/types';
-import { COIN_REWARDS, CONVERSATION_LIMITS } from '@offcuff/domain';
 
 import type { TestDevice } from './renderApp';
 import { createPersona, createSummary, createTips, createTurn } from './speakingFixtures';

@@ -1,7 +1,8 @@
+import { COIN_REWARDS } from '@offcuff/domain';
+
 import type { Mutation, MutationResult, SyncRecord } from '@/api/sync';
 import { getRecordKey } from '@/sync/localRecord';
 import type { RecordData, RecordType } from '@/sync/recordSchemas';
-import { COIN_REWARDS } from '@offcuff/domain';
 
 import type { FakeBackend } from './fakeBackend';
 

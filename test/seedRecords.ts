@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { createInitialSchedule, type ReviewSchedule } from '@offcuff/domain';
+
 import type { DraftFields } from '@/stores/draftStore';
 import { getToday } from '@/stores/getToday';
 import { getWordId } from '@/stores/wordStore';
 import type { RecordData } from '@/sync/recordSchemas';
 import { createRecordStorage } from '@/sync/recordStorage';
 import { getUserKeyPrefix } from '@/sync/userStorage';
-import { createInitialSchedule, type ReviewSchedule } from '@offcuff/domain';
 
 import type { TestRecord } from './fakeSyncServer';
 import type { TestDevice } from './renderApp';

@@ -1,5 +1,6 @@
-import type { CapturedAudio } from '@/platform/services';
 import { encodeWav } from '@offcuff/domain';
+
+import type { CapturedAudio } from '@/platform/services';
 
 import { type ApiClient, unwrapResponse } from './client';
 import type { Schema } from './types';

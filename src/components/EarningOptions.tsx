@@ -1,8 +1,8 @@
+import { COIN_REWARDS, CONVERSATION_LIMITS } from '@offcuff/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
-import { COIN_REWARDS, CONVERSATION_LIMITS } from '@offcuff/domain';
 
 import { CoinBadge } from './CoinBadge';
 import { IconBox } from './IconBox';

@@ -1,8 +1,8 @@
+import { type Goal, GOALS } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 
 import type { TintName } from '@/theme/colors';
 import { GOAL_LABELS } from '@/wording/labels';
-import { type Goal, GOALS } from '@offcuff/domain';
 
 import type { IconName } from './Icon';
 import { IconBox } from './IconBox';

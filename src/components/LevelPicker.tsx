@@ -1,6 +1,5 @@
-import type { ReactElement } from 'react';
-
 import { type Level, LEVELS } from '@offcuff/domain';
+import type { ReactElement } from 'react';
 
 import { OptionCard } from './OptionCard';
 import { Column } from './Stack';

@@ -1,10 +1,10 @@
+import { getTermKey } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useSaveWord } from '@/hooks/useSaveWord';
 import { useWordsByTermKey } from '@/hooks/useWords';
 import type { NewWord } from '@/stores/wordStore';
-import { getTermKey } from '@offcuff/domain';
 
 import { Button } from './Button';
 import { IconButton } from './IconButton';

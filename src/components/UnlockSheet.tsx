@@ -1,3 +1,4 @@
+import { formatCoinShortfall } from '@offcuff/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { useCoinBalance } from '@/hooks/useAccount';
@@ -5,7 +6,6 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePendingCoins } from '@/hooks/usePractice';
 import { type UnlockableItem, useUnlock } from '@/hooks/useUnlock';
 import { formatCount, formatNumber } from '@/wording/formatCount';
-import { formatCoinShortfall } from '@offcuff/domain';
 
 import { AppText } from './AppText';
 import { Button } from './Button';

@@ -1,6 +1,7 @@
+import type { DraftStatus } from '@offcuff/domain';
+
 import type { Draft } from '@/stores/draftStore';
 import { applyItemStates, getDraftStatus } from '@/stores/feedbackStore';
-import type { DraftStatus } from '@offcuff/domain';
 
 import { useDrafts } from './useDrafts';
 import { useRecords } from './useRecords';

@@ -1,5 +1,6 @@
-import { selectPendingCoins } from '@/stores/practiceStore';
 import type { LocalDate } from '@offcuff/domain';
+
+import { selectPendingCoins } from '@/stores/practiceStore';
 
 import { useRecords, useRecordState } from './useRecords';
 

@@ -1,5 +1,6 @@
-import { getToday } from '@/stores/getToday';
 import type { LocalDate } from '@offcuff/domain';
+
+import { getToday } from '@/stores/getToday';
 
 import { useClockValue } from './useClockValue';
 

@@ -1,9 +1,9 @@
+import type { DraftType, Game, Scenario } from '@offcuff/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ConversationSummary } from '@/api/conversations';
 import type { ConversationTarget } from '@/stores/conversation/conversationSession';
-import type { DraftType, Game, Scenario } from '@offcuff/domain';
 
 export type TabParamList = {
   Home: undefined;

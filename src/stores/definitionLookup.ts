@@ -1,8 +1,9 @@
+import { fillEmptyWordFields } from '@offcuff/domain';
+
 import type { ApiClient } from '@/api/client';
 import { defineTerm } from '@/api/dictionary';
 import type { LocalRecord } from '@/sync/localRecord';
 import type { RecordStore } from '@/sync/recordStore';
-import { fillEmptyWordFields } from '@offcuff/domain';
 
 import { parseWordContent } from './wordInput';
 

@@ -1,8 +1,9 @@
+import { countWords } from '@offcuff/domain';
+
 import type { LocalRecord } from '@/sync/localRecord';
 import type { RecordData } from '@/sync/recordSchemas';
 import type { RecordMap, RecordState } from '@/sync/recordState';
 import type { RecordStore } from '@/sync/recordStore';
-import { countWords } from '@offcuff/domain';
 
 import { memoizeLastCall } from './memoizeLastCall';
 import { compareStrings } from './wordEntry';

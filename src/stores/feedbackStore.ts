@@ -1,7 +1,8 @@
+import type { DraftStatus, FeedbackItemState } from '@offcuff/domain';
+
 import type { Feedback } from '@/api/writing';
 import type { RecordMap } from '@/sync/recordState';
 import type { RecordStore } from '@/sync/recordStore';
-import type { DraftStatus, FeedbackItemState } from '@offcuff/domain';
 
 import { getCorrectedText } from './feedbackText';
 

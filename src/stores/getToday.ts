@@ -1,5 +1,6 @@
-import type { Clock } from '@/platform/services';
 import { getLocalDate, type LocalDate } from '@offcuff/domain';
+
+import type { Clock } from '@/platform/services';
 
 export function getToday(clock: Clock): LocalDate {
   return getLocalDate(clock.getNow(), clock.getTimeZone());

@@ -1,7 +1,8 @@
+import { COIN_REWARDS, type DevicePracticeType, getPracticeRecordId } from '@offcuff/domain';
+
 import type { Clock } from '@/platform/services';
 import { listSendableRecords, type RecordState } from '@/sync/recordState';
 import type { RecordStore } from '@/sync/recordStore';
-import { COIN_REWARDS, type DevicePracticeType, getPracticeRecordId } from '@offcuff/domain';
 
 import { getToday } from './getToday';
 

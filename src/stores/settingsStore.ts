@@ -1,8 +1,9 @@
+import { SETTINGS_RECORD_ID } from '@offcuff/domain';
+
 import type { Clock } from '@/platform/services';
 import type { RecordData } from '@/sync/recordSchemas';
 import type { RecordState } from '@/sync/recordState';
 import type { RecordStore } from '@/sync/recordStore';
-import { SETTINGS_RECORD_ID } from '@offcuff/domain';
 
 export type Settings = RecordData<'settings'>;
 

@@ -1,5 +1,6 @@
-import type { RecordData } from '@/sync/recordSchemas';
 import { createInitialSchedule, type ReviewSchedule } from '@offcuff/domain';
+
+import type { RecordData } from '@/sync/recordSchemas';
 
 import {
   countWordsByStatus,

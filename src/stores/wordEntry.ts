@@ -1,4 +1,3 @@
-import type { RecordData } from '@/sync/recordSchemas';
 import {
   createInitialSchedule,
   getTermKey,
@@ -8,6 +7,8 @@ import {
   type WordSourceType,
   type WordStatus,
 } from '@offcuff/domain';
+
+import type { RecordData } from '@/sync/recordSchemas';
 
 /** A word with its review schedule and its latest use, which sync as three records. */
 export interface WordEntry extends RecordData<'word'>, ReviewSchedule {

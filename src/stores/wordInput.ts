@@ -1,4 +1,3 @@
-import type { RecordData } from '@/sync/recordSchemas';
 import {
   getTermKey,
   SYNC_LIMITS,
@@ -6,6 +5,8 @@ import {
   WORD_LIMITS,
   type WordSourceType,
 } from '@offcuff/domain';
+
+import type { RecordData } from '@/sync/recordSchemas';
 
 // The server would replace these, and then derive a different id from the term.
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;

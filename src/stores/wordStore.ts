@@ -1,8 +1,3 @@
-import { v5 as createUuidV5 } from 'uuid';
-
-import type { Clock } from '@/platform/services';
-import type { LocalRecord } from '@/sync/localRecord';
-import type { RecordStore, WriteRecord } from '@/sync/recordStore';
 import {
   createInitialSchedule,
   getTermKey,
@@ -10,6 +5,11 @@ import {
   type ReviewAnswer,
   scheduleNextReview,
 } from '@offcuff/domain';
+import { v5 as createUuidV5 } from 'uuid';
+
+import type { Clock } from '@/platform/services';
+import type { LocalRecord } from '@/sync/localRecord';
+import type { RecordStore, WriteRecord } from '@/sync/recordStore';
 
 import { getToday } from './getToday';
 import {

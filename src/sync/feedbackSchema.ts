@@ -1,6 +1,5 @@
-import { z } from 'zod';
-
 import { FEEDBACK_CATEGORIES, FEEDBACK_ITEM_STATES } from '@offcuff/domain';
+import { z } from 'zod';
 
 const categorySchema = z.enum(FEEDBACK_CATEGORIES);
 

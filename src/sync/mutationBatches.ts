@@ -1,5 +1,6 @@
-import type { Mutation } from '@/api/sync';
 import { SYNC_LIMITS } from '@offcuff/domain';
+
+import type { Mutation } from '@/api/sync';
 
 import type { LocalRecord } from './localRecord';
 

@@ -1,6 +1,3 @@
-import { z } from 'zod';
-
-import type { SyncRecord } from '@/api/sync';
 import {
   AUDIENCES,
   DEVICE_PRACTICE_TYPES,
@@ -11,6 +8,9 @@ import {
   WORD_SOURCE_TYPES,
   WORD_STATUSES,
 } from '@offcuff/domain';
+import { z } from 'zod';
+
+import type { SyncRecord } from '@/api/sync';
 
 import { feedbackSchema } from './feedbackSchema';
 

@@ -1,5 +1,6 @@
-import type { IconName } from '@/components/Icon';
 import type { FeedbackCategory, Game, PracticeType, WordStatus } from '@offcuff/domain';
+
+import type { IconName } from '@/components/Icon';
 
 import type { TintName } from './colors';
 

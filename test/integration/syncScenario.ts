@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import fc from 'fast-check';
-
 import { LEVELS } from '@offcuff/domain';
+import fc from 'fast-check';
 
 import { deliverRequest, dropReply, dropRequest, type SyncDevice } from './syncDevice';
 

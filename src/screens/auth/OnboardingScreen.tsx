@@ -1,3 +1,4 @@
+import { COIN_REWARDS } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 
@@ -10,7 +11,6 @@ import { ScrollScreen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
 import { SectionHeading } from '@/components/SectionHeading';
 import { useSession } from '@/hooks/useSession';
-import { COIN_REWARDS } from '@offcuff/domain';
 
 import { useOnboardingForm } from './useOnboardingForm';
 

@@ -1,3 +1,4 @@
+import { PASSWORD_RESET_LIMITS } from '@offcuff/domain';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
@@ -7,7 +8,6 @@ import { FormTextField } from '@/components/FormTextField';
 import { useSession } from '@/hooks/useSession';
 import { useErrorToast, useToast } from '@/hooks/useToast';
 import type { ScreenProps } from '@/navigation/routes';
-import { PASSWORD_RESET_LIMITS } from '@offcuff/domain';
 
 import { AuthLayout } from './AuthLayout';
 import { PasswordField } from './credentialFields';

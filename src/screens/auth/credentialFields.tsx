@@ -1,9 +1,9 @@
+import { ACCOUNT_LIMITS } from '@offcuff/domain';
 import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { FormTextField, type FormTextFieldProps } from '@/components/FormTextField';
 import { IconButton } from '@/components/IconButton';
-import { ACCOUNT_LIMITS } from '@offcuff/domain';
 
 type FieldProps<Values extends FieldValues> = Omit<FormTextFieldProps<Values>, 'label'> & {
   label?: string;

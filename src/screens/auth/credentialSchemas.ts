@@ -1,6 +1,5 @@
-import { z } from 'zod';
-
 import { ACCOUNT_LIMITS, EMAIL_PATTERN, PASSWORD_RESET_LIMITS } from '@offcuff/domain';
+import { z } from 'zod';
 
 const { maxEmailLength, minPasswordLength, maxPasswordLength } = ACCOUNT_LIMITS;
 const { codeLength } = PASSWORD_RESET_LIMITS;

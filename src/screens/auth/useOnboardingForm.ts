@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { GOALS, LEVELS } from '@offcuff/domain';
 import { useMutation } from '@tanstack/react-query';
 import { type Control, useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -6,7 +7,6 @@ import { z } from 'zod';
 import { type Account, ACCOUNT_QUERY_KEY, createProfile } from '@/api/account';
 import { useServices } from '@/hooks/useServices';
 import { useUserScope } from '@/hooks/useUserScope';
-import { GOALS, LEVELS } from '@offcuff/domain';
 
 const onboardingSchema = z.object({
   level: z.enum(LEVELS, 'Choose your level.'),

@@ -1,3 +1,4 @@
+import { COACH_LIMITS } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -8,7 +9,6 @@ import { Column, Row } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatNumber } from '@/wording/formatCount';
-import { COACH_LIMITS } from '@offcuff/domain';
 
 import { useCoachMessages } from './useCoachMessages';
 import type { ComposerState } from './useComposer';

@@ -1,7 +1,7 @@
+import { COACH_LIMITS } from '@offcuff/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { CoachMessage } from '@/api/coach';
-import { COACH_LIMITS } from '@offcuff/domain';
 import { createCoachMessage, REVIEW_SUGGESTION } from '@test/coachFixtures';
 import { createErrorResponse } from '@test/fakeBackend';
 import { createSignedInDevice, renderApp, type TestDevice } from '@test/renderApp';

@@ -1,7 +1,7 @@
+import type { Game } from '@offcuff/domain';
 import { act, screen } from '@testing-library/react-native';
 
 import type { AnswerResult, GameItem, GameMenu } from '@/api/games';
-import type { Game } from '@offcuff/domain';
 import { createErrorResponse } from '@test/fakeBackend';
 import { createSignedInDevice, renderApp } from '@test/renderApp';
 import { fillField, openKeyboard, pressButton } from '@test/userActions';

@@ -1,3 +1,4 @@
+import { addDaysToDate, type LocalDate } from '@offcuff/domain';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
@@ -10,7 +11,6 @@ import { useStreak } from '@/hooks/useStreak';
 import { useToday } from '@/hooks/useToday';
 import { createStylesHook } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
-import { addDaysToDate, type LocalDate } from '@offcuff/domain';
 
 const DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
 const MARK_SIZE = 32;

@@ -1,3 +1,4 @@
+import type { PracticeType } from '@offcuff/domain';
 import { useQuery } from '@tanstack/react-query';
 
 import { ACCOUNT_QUERY_KEY } from '@/api/account';
@@ -12,7 +13,6 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
 import { useUserScope } from '@/hooks/useUserScope';
 import { PERSISTED_QUERY } from '@/stores/queryCache';
-import type { PracticeType } from '@offcuff/domain';
 
 export type HomeSuggestion = Pick<CoachSuggestion, 'headline' | 'reason' | 'minutes' | 'target'>;
 

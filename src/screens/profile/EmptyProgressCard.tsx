@@ -1,3 +1,4 @@
+import type { PracticeType } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
@@ -5,7 +6,6 @@ import { Button } from '@/components/Button';
 import { IconBox } from '@/components/IconBox';
 import { Column, Row } from '@/components/Stack';
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
-import type { PracticeType } from '@offcuff/domain';
 
 import { ProgressCard } from './ProgressCard';
 

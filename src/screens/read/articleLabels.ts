@@ -1,5 +1,6 @@
-import type { TextSource } from '@/api/reading';
 import type { Level } from '@offcuff/domain';
+
+import type { TextSource } from '@/api/reading';
 
 export const SOURCE_LABELS: Record<TextSource, string> = {
   news: 'News',

@@ -1,3 +1,4 @@
+import type { CoinReason } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +12,6 @@ import type { TintName } from '@/theme/colors';
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
 import { SPACING } from '@/theme/tokens';
 import { formatNumber } from '@/wording/formatCount';
-import type { CoinReason } from '@offcuff/domain';
 
 const REASONS: Record<CoinReason, { label: string; icon: IconName; tint: TintName }> = {
   welcome: { label: 'Welcome gift', icon: 'gift-outline', tint: 'gold' },

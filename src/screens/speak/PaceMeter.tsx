@@ -1,3 +1,4 @@
+import { TARGET_WPM } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 import { type DimensionValue, View } from 'react-native';
 
@@ -5,7 +6,6 @@ import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Stack';
 import { createStylesHook } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
-import { TARGET_WPM } from '@offcuff/domain';
 
 import { describePace } from './speakWording';
 

@@ -1,6 +1,7 @@
+import { type Scenario, TARGET_WPM } from '@offcuff/domain';
+
 import type { Persona } from '@/api/personas';
 import { SCENARIO_LABELS } from '@/wording/labels';
-import { type Scenario, TARGET_WPM } from '@offcuff/domain';
 
 export function formatConversationTitle(scenario: Scenario, persona: Persona | undefined): string {
   const label = scenario === 'custom' ? 'Conversation' : SCENARIO_LABELS[scenario];

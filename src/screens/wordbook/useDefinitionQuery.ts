@@ -1,10 +1,10 @@
+import { countWords, WORD_LIMITS } from '@offcuff/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { defineTerm } from '@/api/dictionary';
 import type { Schema } from '@/api/types';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUserScope } from '@/hooks/useUserScope';
-import { countWords, WORD_LIMITS } from '@offcuff/domain';
 
 /** Looks `term` up. It stays idle while offline, and for a term that the server would refuse. */
 export function useDefinitionQuery(term: string): UseQueryResult<Schema<'TermDefinition'>> {

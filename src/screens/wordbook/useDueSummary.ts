@@ -1,7 +1,8 @@
+import { isReviewDue } from '@offcuff/domain';
+
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/hooks/useWords';
 import { findNextReviewDate } from '@/stores/wordEntry';
-import { isReviewDue } from '@offcuff/domain';
 
 import { formatReviewDate } from './wordbookWording';
 

@@ -1,9 +1,9 @@
+import { countDaysBetween, type LocalDate, type WordSourceType } from '@offcuff/domain';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { WordEntry } from '@/stores/wordEntry';
 import { formatCount } from '@/wording/formatCount';
-import { countDaysBetween, type LocalDate, type WordSourceType } from '@offcuff/domain';
 
 const DAYS_PER_YEAR = 365;
 

@@ -1,5 +1,6 @@
-import type { Draft } from '@/stores/draftStore';
 import type { Audience, DraftType } from '@offcuff/domain';
+
+import type { Draft } from '@/stores/draftStore';
 
 const OPENING_WORD_COUNT = 6;
 

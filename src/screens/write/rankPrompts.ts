@@ -1,6 +1,7 @@
+import { LEVELS } from '@offcuff/domain';
+
 import type { WritingPrompt } from '@/api/writing';
 import type { Settings } from '@/stores/settingsStore';
-import { LEVELS } from '@offcuff/domain';
 
 const USED_PENALTY = 10;
 const OTHER_GOAL_PENALTY = 1.5;

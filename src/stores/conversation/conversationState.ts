@@ -1,3 +1,5 @@
+import { CONVERSATION_LIMITS } from '@offcuff/domain';
+
 import type {
   ConversationDetail,
   ConversationGoal,
@@ -6,7 +8,6 @@ import type {
   TurnTips,
 } from '@/api/conversations';
 import type { Schema } from '@/api/types';
-import { CONVERSATION_LIMITS } from '@offcuff/domain';
 
 export type ConnectionStatus = 'connecting' | 'connected' | 'reconnecting' | 'disconnected';
 

@@ -1,3 +1,4 @@
+import { COIN_REWARDS, GAMES } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 
 import { CoinBadge } from '@/components/CoinBadge';
@@ -12,7 +13,6 @@ import { useCoinBalance } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ScreenProps } from '@/navigation/routes';
 import { GAME_LABELS } from '@/wording/labels';
-import { COIN_REWARDS, GAMES } from '@offcuff/domain';
 
 import { GAME_DETAILS } from './gameDetails';
 import { MistakesCard } from './MistakesCard';

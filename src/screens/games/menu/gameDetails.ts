@@ -1,7 +1,8 @@
+import type { Game } from '@offcuff/domain';
+
 import type { IconName } from '@/components/Icon';
 import type { TintName } from '@/theme/colors';
 import { GAME_ICONS } from '@/theme/semanticTints';
-import type { Game } from '@offcuff/domain';
 
 export const GAME_DETAILS: Record<Game, { icon: IconName; tint: TintName; summary: string }> = {
   fixSentence: { ...GAME_ICONS.fixSentence, summary: 'Rewrite an awkward sentence.' },

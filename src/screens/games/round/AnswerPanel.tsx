@@ -1,3 +1,4 @@
+import { COIN_REWARDS, type Game } from '@offcuff/domain';
 import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +9,6 @@ import { DockedPanel } from '@/components/DockedPanel';
 import { SavePhraseButton } from '@/components/SavePhraseButton';
 import { Column, Row } from '@/components/Stack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { COIN_REWARDS, type Game } from '@offcuff/domain';
 
 import { createNewWord } from './createNewWord';
 import type { GradedAnswer } from './roundState';

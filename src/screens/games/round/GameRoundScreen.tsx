@@ -1,3 +1,4 @@
+import type { Game } from '@offcuff/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
@@ -10,7 +11,6 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
 import type { ScreenProps } from '@/navigation/routes';
 import { GAME_LABELS } from '@/wording/labels';
-import type { Game } from '@offcuff/domain';
 
 import { ItemView } from './ItemView';
 import { RoundHeader } from './RoundHeader';

@@ -1,3 +1,4 @@
+import { type Game, GAME_PROMPT_GAP } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 
@@ -9,7 +10,6 @@ import { Column, Row } from '@/components/Stack';
 import { createStylesHook } from '@/theme/theme';
 import { FONTS, SPACING } from '@/theme/tokens';
 import { GAME_LABELS } from '@/wording/labels';
-import { type Game, GAME_PROMPT_GAP } from '@offcuff/domain';
 
 const SOURCE_ICONS: Partial<Record<GameItem['source'], IconName>> = {
   library: 'newspaper-outline',

@@ -1,3 +1,4 @@
+import type { Game } from '@offcuff/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -5,7 +6,6 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { GameItem } from '@/api/games';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ScrollScreen } from '@/components/Screen';
-import type { Game } from '@offcuff/domain';
 
 import { AnswerPanel } from './AnswerPanel';
 import { GradingFailureNotice } from './GradingFailureNotice';

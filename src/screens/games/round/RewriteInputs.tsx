@@ -1,3 +1,4 @@
+import { GAME_LIMITS } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,7 +8,6 @@ import { Button } from '@/components/Button';
 import { Row } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
 import { FONTS } from '@/theme/tokens';
-import { GAME_LIMITS } from '@offcuff/domain';
 
 import { OutcomeCard } from './OutcomeCard';
 import type { GradedAnswer } from './roundState';

@@ -1,3 +1,4 @@
+import type { Game } from '@offcuff/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,7 +14,6 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column, Row } from '@/components/Stack';
 import { FONTS } from '@/theme/tokens';
 import { GAME_LABELS } from '@/wording/labels';
-import type { Game } from '@offcuff/domain';
 
 import { createNewWord } from './createNewWord';
 import { OutcomeIcon } from './OutcomeIcon';

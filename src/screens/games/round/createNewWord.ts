@@ -1,7 +1,8 @@
+import type { Game } from '@offcuff/domain';
+
 import type { AnswerResult } from '@/api/games';
 import type { NewWord } from '@/stores/wordStore';
 import { GAME_LABELS } from '@/wording/labels';
-import type { Game } from '@offcuff/domain';
 
 /** The wordbook has no source for games, so their phrases count as writing. */
 export function createNewWord(game: Game, phrase: AnswerResult['phrase']): NewWord {

@@ -1,5 +1,6 @@
-import type { AnswerResult } from '@/api/games';
 import { COIN_REWARDS } from '@offcuff/domain';
+
+import type { AnswerResult } from '@/api/games';
 
 export interface GradedAnswer extends AnswerResult {
   itemId: string;

@@ -1,10 +1,10 @@
+import { TARGET_WPM } from '@offcuff/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { ProgressPoint } from '@/api/progress';
 import { Badge } from '@/components/Badge';
 import { formatCount } from '@/wording/formatCount';
-import { TARGET_WPM } from '@offcuff/domain';
 
 import { EmptyProgressCard } from '../EmptyProgressCard';
 import { ProgressCard } from '../ProgressCard';

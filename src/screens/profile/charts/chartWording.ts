@@ -1,8 +1,8 @@
+import type { LocalDate } from '@offcuff/domain';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { ProgressPoint } from '@/api/progress';
-import type { LocalDate } from '@offcuff/domain';
 
 export function formatChartDate(date: LocalDate): string {
   return format(parseISO(date), 'd MMM');

@@ -1,3 +1,4 @@
+import type { Level } from '@offcuff/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,7 +14,6 @@ import { useUserScope } from '@/hooks/useUserScope';
 import { findPosition } from '@/stores/readingStore';
 import type { TintName } from '@/theme/colors';
 import { joinLabels } from '@/wording/joinLabels';
-import type { Level } from '@offcuff/domain';
 
 import { LEVEL_LABELS, SOURCE_LABELS } from '../articleLabels';
 

@@ -1,3 +1,4 @@
+import { READING_LIMITS } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -10,7 +11,6 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import type { ScreenProps } from '@/navigation/routes';
 import { FONTS } from '@/theme/tokens';
 import { formatCount, formatNumber } from '@/wording/formatCount';
-import { READING_LIMITS } from '@offcuff/domain';
 
 import { usePasteForm } from './usePasteForm';
 

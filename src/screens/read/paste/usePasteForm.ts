@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { countWords, READING_LIMITS } from '@offcuff/domain';
 import { useMutation } from '@tanstack/react-query';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -6,7 +7,6 @@ import { z } from 'zod';
 import { ARTICLE_LIST_QUERY_KEY, savePastedText } from '@/api/reading';
 import { useUserScope } from '@/hooks/useUserScope';
 import { formatCount } from '@/wording/formatCount';
-import { countWords, READING_LIMITS } from '@offcuff/domain';
 
 const { maxPastedWordCount, maxPastedTextLength } = READING_LIMITS;
 

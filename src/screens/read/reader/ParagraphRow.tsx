@@ -1,3 +1,4 @@
+import type { TextSpan } from '@offcuff/domain';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,7 +6,6 @@ import type { ArticleParagraph } from '@/api/reading';
 import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Stack';
 import { FONTS, SPACING } from '@/theme/tokens';
-import type { TextSpan } from '@offcuff/domain';
 
 import { type ArticleIndex, getSpanText } from './articleIndex';
 import type { SelectHandler, Selection } from './selection';

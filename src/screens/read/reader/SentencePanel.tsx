@@ -1,3 +1,4 @@
+import type { TextSpan } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +9,6 @@ import { DockedPanel } from '@/components/DockedPanel';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Stack';
 import { SPACING } from '@/theme/tokens';
-import type { TextSpan } from '@offcuff/domain';
 
 import {
   type ArticleIndex,

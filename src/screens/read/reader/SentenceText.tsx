@@ -1,10 +1,10 @@
+import type { TextSpan } from '@offcuff/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { type GestureResponderEvent, Text, type TextStyle } from 'react-native';
 
 import { useWordsByTermKey } from '@/hooks/useWords';
 import { WORD_STATUS_TINTS } from '@/theme/semanticTints';
 import { useTheme } from '@/theme/theme';
-import type { TextSpan } from '@offcuff/domain';
 
 import { type ArticleIndex, containsSpan, getSpanText, getTargetSpans } from './articleIndex';
 import { type Segment, segmentSentence } from './segmentSentence';

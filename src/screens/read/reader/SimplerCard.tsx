@@ -1,3 +1,4 @@
+import { countWords, READING_LIMITS } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, Text } from 'react-native';
 
@@ -9,7 +10,6 @@ import { ErrorNotice } from '@/components/Notice';
 import { Row } from '@/components/Stack';
 import { useColor } from '@/theme/theme';
 import { FONTS, MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '@/theme/tokens';
-import { countWords, READING_LIMITS } from '@offcuff/domain';
 
 import { useScaledText } from './textSize';
 import type { SimplifyState } from './useSimplifications';

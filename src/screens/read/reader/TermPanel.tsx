@@ -1,3 +1,4 @@
+import { getTermKey } from '@offcuff/domain';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,7 +14,6 @@ import { WORD_STATUS_TINTS } from '@/theme/semanticTints';
 import { formatCount } from '@/wording/formatCount';
 import { joinLabels } from '@/wording/joinLabels';
 import { WORD_STATUS_LABELS } from '@/wording/labels';
-import { getTermKey } from '@offcuff/domain';
 
 import { type ArticleIndex, getSpanText, type TapTarget } from './articleIndex';
 import { MissingDefinition } from './MissingDefinition';

@@ -1,5 +1,6 @@
-import type { Article } from '@/api/reading';
 import { findWords, getTermKey, type TextSpan, type WordSpan } from '@offcuff/domain';
+
+import type { Article } from '@/api/reading';
 
 export type Phrase = Article['phrases'][number];
 export type GlossaryEntry = Article['glossary'][number];

@@ -1,10 +1,10 @@
+import { countWords, READING_LIMITS } from '@offcuff/domain';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { type Simplification, simplifySentence } from '@/api/reading';
 import { useUserScope } from '@/hooks/useUserScope';
 import type { CachedArticle } from '@/stores/articleCache';
-import { countWords, READING_LIMITS } from '@offcuff/domain';
 
 export type SimplifyState = { isHidden: boolean } & (
   | { status: 'loading' }

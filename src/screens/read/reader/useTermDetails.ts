@@ -1,8 +1,8 @@
+import { getTermKey } from '@offcuff/domain';
 import { useQuery } from '@tanstack/react-query';
 
 import { defineTerm } from '@/api/dictionary';
 import { useUserScope } from '@/hooks/useUserScope';
-import { getTermKey } from '@offcuff/domain';
 
 import {
   type ArticleIndex,

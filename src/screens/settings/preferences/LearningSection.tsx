@@ -1,3 +1,4 @@
+import { GOALS } from '@offcuff/domain';
 import { type ReactElement, useState } from 'react';
 
 import { Divider } from '@/components/Divider';
@@ -6,7 +7,6 @@ import { LEVEL_OPTIONS } from '@/components/LevelPicker';
 import { SyncNotice } from '@/components/SyncNotice';
 import { useSettings } from '@/hooks/useSettings';
 import { GOAL_LABELS } from '@/wording/labels';
-import { GOALS } from '@offcuff/domain';
 
 import { SettingsCard, SettingsRow } from '../SettingsCard';
 import { type LearningField, LearningSheet } from './LearningSheet';

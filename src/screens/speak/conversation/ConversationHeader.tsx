@@ -1,3 +1,4 @@
+import type { Scenario } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 
 import type { ConversationGoal } from '@/api/conversations';
@@ -14,7 +15,6 @@ import {
   listGoals,
 } from '@/stores/conversation/conversationState';
 import { SCENARIO_LABELS } from '@/wording/labels';
-import type { Scenario } from '@offcuff/domain';
 
 import type { ConversationExit } from './useConversationExit';
 

@@ -1,3 +1,4 @@
+import { CONVERSATION_LIMITS } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +7,6 @@ import { Column, Row } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
 import { canTakeTurn } from '@/stores/conversation/conversationState';
 import { formatNumber } from '@/wording/formatCount';
-import { CONVERSATION_LIMITS } from '@offcuff/domain';
 
 import { HintButton } from './HintButton';
 import type { AnswerInput } from './useAnswerInput';

@@ -1,3 +1,4 @@
+import { CONVERSATION_LIMITS } from '@offcuff/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -9,7 +10,6 @@ import {
   type ConversationTarget,
 } from '@/stores/conversation/conversationSession';
 import type { ConversationState } from '@/stores/conversation/conversationState';
-import { CONVERSATION_LIMITS } from '@offcuff/domain';
 
 import { type Playback, usePlayback } from '../usePlayback';
 import { type Recorder, useRecorder } from '../useRecorder';

@@ -1,3 +1,4 @@
+import { countWords, PRONUNCIATION_LIMITS } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -14,7 +15,6 @@ import { Row } from '@/components/Stack';
 import { useMicrophonePermission } from '@/hooks/useMicrophonePermission';
 import type { ScreenProps } from '@/navigation/routes';
 import { SPACING } from '@/theme/tokens';
-import { countWords, PRONUNCIATION_LIMITS } from '@offcuff/domain';
 
 import { MicrophoneDeniedPanel } from '../MicrophoneDeniedPanel';
 import { RecordControl } from '../RecordControl';

@@ -1,10 +1,10 @@
+import { PRONUNCIATION_LIMITS } from '@offcuff/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { checkPronunciation, type PronunciationReport } from '@/api/pronunciation';
 import { useUserScope } from '@/hooks/useUserScope';
 import type { CapturedAudio } from '@/platform/services';
-import { PRONUNCIATION_LIMITS } from '@offcuff/domain';
 
 import { type Playback, usePlayback } from '../usePlayback';
 import { type Recorder, useRecorder } from '../useRecorder';

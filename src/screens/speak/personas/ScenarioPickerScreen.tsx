@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { CONVERSATION_LIMITS, type Scenario, SCENARIOS } from '@offcuff/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -23,7 +24,6 @@ import type { ScreenProps } from '@/navigation/routes';
 import { SPACING } from '@/theme/tokens';
 import { formatNumber } from '@/wording/formatCount';
 import { SCENARIO_LABELS } from '@/wording/labels';
-import { CONVERSATION_LIMITS, type Scenario, SCENARIOS } from '@offcuff/domain';
 
 import { PersonaLoader } from '../PersonaLoader';
 import { formatPersonaStyle } from '../speakWording';

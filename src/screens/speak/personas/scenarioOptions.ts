@@ -1,6 +1,7 @@
+import type { Scenario } from '@offcuff/domain';
+
 import type { IconName } from '@/components/Icon';
 import type { TintName } from '@/theme/colors';
-import type { Scenario } from '@offcuff/domain';
 
 interface ScenarioOption {
   icon: IconName;

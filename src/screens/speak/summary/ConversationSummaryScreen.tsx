@@ -1,3 +1,4 @@
+import { COIN_REWARDS, CONVERSATION_LIMITS } from '@offcuff/domain';
 import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
@@ -9,7 +10,6 @@ import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { usePersona } from '@/hooks/usePersonas';
 import type { ScreenProps } from '@/navigation/routes';
-import { COIN_REWARDS, CONVERSATION_LIMITS } from '@offcuff/domain';
 
 import { MemoryNotes } from '../MemoryNotes';
 import { SampleNotice } from '../SampleNotice';

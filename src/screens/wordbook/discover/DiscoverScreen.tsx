@@ -1,3 +1,4 @@
+import { type Goal, GOALS, LEVELS } from '@offcuff/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -14,7 +15,6 @@ import { Column } from '@/components/Stack';
 import { useSettings } from '@/hooks/useSettings';
 import { useUserScope } from '@/hooks/useUserScope';
 import { GOAL_LABELS } from '@/wording/labels';
-import { type Goal, GOALS, LEVELS } from '@offcuff/domain';
 
 import { PhraseCard } from './PhraseCard';
 

@@ -1,3 +1,4 @@
+import { getTermKey } from '@offcuff/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,7 +12,6 @@ import { useSaveWord } from '@/hooks/useSaveWord';
 import { useWordsByTermKey } from '@/hooks/useWords';
 import { SPACING } from '@/theme/tokens';
 import { capitalizeText } from '@/wording/capitalizeText';
-import { getTermKey } from '@offcuff/domain';
 
 import { ExampleText } from '../ExampleText';
 

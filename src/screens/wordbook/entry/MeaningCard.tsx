@@ -1,3 +1,4 @@
+import { getTermKey } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +9,6 @@ import { ListenButton } from '@/components/ListenButton';
 import { Column, Row } from '@/components/Stack';
 import type { WordEntry } from '@/stores/wordEntry';
 import { capitalizeText } from '@/wording/capitalizeText';
-import { getTermKey } from '@offcuff/domain';
 
 import { ExampleText } from '../ExampleText';
 import { StatusBadge } from '../StatusBadge';

@@ -1,3 +1,4 @@
+import { countWords, PRONUNCIATION_LIMITS } from '@offcuff/domain';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
@@ -14,7 +15,6 @@ import { useWord } from '@/hooks/useWords';
 import type { ScreenProps } from '@/navigation/routes';
 import type { WordEntry } from '@/stores/wordEntry';
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
-import { countWords, PRONUNCIATION_LIMITS } from '@offcuff/domain';
 
 import { MeaningCard } from './MeaningCard';
 import { ProgressCard } from './ProgressCard';

@@ -1,9 +1,9 @@
+import { trimTerm } from '@offcuff/domain';
 import { useEffect, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
 import type { Schema } from '@/api/types';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { trimTerm } from '@offcuff/domain';
 
 import { useDefinitionQuery } from '../useDefinitionQuery';
 import type { WordValues } from './useWordForm';

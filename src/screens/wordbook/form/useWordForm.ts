@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { getTermKey, WORD_LIMITS } from '@offcuff/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -8,7 +9,6 @@ import { useUserScope } from '@/hooks/useUserScope';
 import type { WordEntry } from '@/stores/wordEntry';
 import type { AddWordResult, EditWordResult } from '@/stores/wordStore';
 import { formatNumber } from '@/wording/formatCount';
-import { getTermKey, WORD_LIMITS } from '@offcuff/domain';
 
 const NO_TERM_MESSAGE = 'Type a word or a phrase.';
 

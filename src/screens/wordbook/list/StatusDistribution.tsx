@@ -1,3 +1,4 @@
+import { WORD_STATUSES, type WordStatus } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,7 +7,6 @@ import { Column, Row } from '@/components/Stack';
 import { createStylesHook } from '@/theme/theme';
 import { formatNumber } from '@/wording/formatCount';
 import { WORD_STATUS_LABELS } from '@/wording/labels';
-import { WORD_STATUSES, type WordStatus } from '@offcuff/domain';
 
 const BAR_HEIGHT = 8;
 

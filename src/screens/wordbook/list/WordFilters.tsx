@@ -1,3 +1,4 @@
+import { WORD_LIMITS, WORD_SOURCE_TYPES, WORD_STATUSES } from '@offcuff/domain';
 import { type ReactElement, useState } from 'react';
 
 import { ChipGroup } from '@/components/ChipGroup';
@@ -6,7 +7,6 @@ import { Column, Row } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
 import type { WordFilter } from '@/stores/wordEntry';
 import { WORD_STATUS_LABELS } from '@/wording/labels';
-import { WORD_LIMITS, WORD_SOURCE_TYPES, WORD_STATUSES } from '@offcuff/domain';
 
 import { WORD_SOURCE_LABELS } from '../wordbookWording';
 

@@ -1,3 +1,4 @@
+import { scheduleNextReview } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
@@ -8,7 +9,6 @@ import { useToday } from '@/hooks/useToday';
 import type { WordEntry } from '@/stores/wordEntry';
 import { createStylesHook, useTheme } from '@/theme/theme';
 import { RADII, SHADOWS, SPACING } from '@/theme/tokens';
-import { scheduleNextReview } from '@offcuff/domain';
 
 import { formatInterval } from '../wordbookWording';
 import { ANSWER_OPTIONS, ANSWERS } from './answerOptions';

@@ -1,3 +1,4 @@
+import { WORD_LIMITS } from '@offcuff/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -15,7 +16,6 @@ import { Statistic } from '@/components/Statistic';
 import { usePendingCoins } from '@/hooks/usePractice';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { formatCount } from '@/wording/formatCount';
-import { WORD_LIMITS } from '@offcuff/domain';
 
 import { useDueSummary } from '../useDueSummary';
 import { ANSWER_OPTIONS, ANSWERS } from './answerOptions';

@@ -1,6 +1,7 @@
+import type { ReviewAnswer } from '@offcuff/domain';
+
 import type { HapticEffect } from '@/platform/services';
 import type { TintName } from '@/theme/colors';
-import type { ReviewAnswer } from '@offcuff/domain';
 
 export const ANSWERS: ReviewAnswer[] = ['forgot', 'unsure', 'know'];
 

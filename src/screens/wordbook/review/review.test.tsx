@@ -1,6 +1,6 @@
+import { getPracticeRecordId } from '@offcuff/domain';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { getPracticeRecordId } from '@offcuff/domain';
 import { createSignedInDevice, renderApp } from '@test/renderApp';
 import { seedRecord, seedWord } from '@test/seedRecords';
 import { pressButton } from '@test/userActions';

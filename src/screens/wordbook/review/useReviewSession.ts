@@ -1,3 +1,4 @@
+import { type ReviewAnswer, WORD_LIMITS } from '@offcuff/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -7,7 +8,6 @@ import { useUserScope } from '@/hooks/useUserScope';
 import { useWords } from '@/hooks/useWords';
 import { listDueWords, type WordEntry } from '@/stores/wordEntry';
 import type { UndoAction } from '@/stores/wordStore';
-import { type ReviewAnswer, WORD_LIMITS } from '@offcuff/domain';
 
 import { ANSWER_OPTIONS } from './answerOptions';
 import { type CardAnswer, listRemainingIds } from './reviewQueue';

@@ -1,3 +1,4 @@
+import { countWords, DRAFT_LIMITS } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 import { type Control, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, Text } from 'react-native';
@@ -9,7 +10,6 @@ import { Column, Row } from '@/components/Stack';
 import type { DraftFields } from '@/stores/draftStore';
 import { FONTS } from '@/theme/tokens';
 import { formatNumber } from '@/wording/formatCount';
-import { countWords, DRAFT_LIMITS } from '@offcuff/domain';
 
 import { isCheckableWordCount } from './draftSchema';
 

@@ -1,3 +1,4 @@
+import { DRAFT_LIMITS } from '@offcuff/domain';
 import { type ReactElement, useRef } from 'react';
 import { type Control, Controller } from 'react-hook-form';
 import { StyleSheet, type TextInput } from 'react-native';
@@ -7,7 +8,6 @@ import { Divider } from '@/components/Divider';
 import { BareTextInput } from '@/components/TextField';
 import type { DraftFields } from '@/stores/draftStore';
 import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '@/theme/tokens';
-import { DRAFT_LIMITS } from '@offcuff/domain';
 
 interface DraftInputsProps {
   control: Control<DraftFields>;

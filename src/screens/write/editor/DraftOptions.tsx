@@ -1,3 +1,4 @@
+import { DRAFT_TYPES, type DraftType } from '@offcuff/domain';
 import { type ReactElement, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
@@ -11,7 +12,6 @@ import { Row } from '@/components/Stack';
 import type { DraftFields } from '@/stores/draftStore';
 import { createStylesHook } from '@/theme/theme';
 import { RADII, SPACING } from '@/theme/tokens';
-import { DRAFT_TYPES, type DraftType } from '@offcuff/domain';
 
 import { DRAFT_TYPE_LABELS, formatAudience } from '../labels';
 import { useWritingPrompts } from '../useWritingPrompts';

@@ -1,3 +1,4 @@
+import { AUDIENCES, DRAFT_LIMITS } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 import { type Control, Controller } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -8,7 +9,6 @@ import { SectionHeading } from '@/components/SectionHeading';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import type { DraftFields } from '@/stores/draftStore';
-import { AUDIENCES, DRAFT_LIMITS } from '@offcuff/domain';
 
 import { AUDIENCE_LABELS } from '../labels';
 

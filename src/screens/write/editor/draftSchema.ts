@@ -1,7 +1,7 @@
+import { AUDIENCES, countWords, DRAFT_LIMITS, DRAFT_TYPES } from '@offcuff/domain';
 import { z } from 'zod';
 
 import { formatNumber } from '@/wording/formatCount';
-import { AUDIENCES, countWords, DRAFT_LIMITS, DRAFT_TYPES } from '@offcuff/domain';
 
 const { minWordCount, maxWordCount, maxCheckedBodyLength, maxTitleLength, maxPromptLength } =
   DRAFT_LIMITS;

@@ -1,9 +1,9 @@
+import { countWords } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 
 import type { Feedback } from '@/api/writing';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import type { Draft } from '@/stores/draftStore';
-import { countWords } from '@offcuff/domain';
 
 import { isCheckableWordCount } from '../editor/draftSchema';
 import { useCheckDraft } from '../useFeedback';

@@ -1,3 +1,4 @@
+import { FEEDBACK_CATEGORIES, type FeedbackCategory } from '@offcuff/domain';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,7 +10,6 @@ import { Column, Row } from '@/components/Stack';
 import { CATEGORY_TINTS } from '@/theme/semanticTints';
 import { SPACING } from '@/theme/tokens';
 import { CATEGORY_LABELS } from '@/wording/labels';
-import { FEEDBACK_CATEGORIES, type FeedbackCategory } from '@offcuff/domain';
 
 import { ScoreRing } from './ScoreRing';
 import { ScoreSheet } from './ScoreSheet';

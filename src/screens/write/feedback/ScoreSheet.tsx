@@ -1,3 +1,4 @@
+import type { FeedbackCategory } from '@offcuff/domain';
 import { Fragment, type ReactElement } from 'react';
 
 import type { Feedback } from '@/api/writing';
@@ -8,7 +9,6 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Sheet } from '@/components/Sheet';
 import { CATEGORY_TINTS } from '@/theme/semanticTints';
 import { CATEGORY_LABELS } from '@/wording/labels';
-import type { FeedbackCategory } from '@offcuff/domain';
 
 const DEPTH_DESCRIPTIONS = {
   quick:

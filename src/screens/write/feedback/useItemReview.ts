@@ -1,3 +1,4 @@
+import { countWords, type FeedbackItemState, trimTerm } from '@offcuff/domain';
 import { useEffect, useState } from 'react';
 
 import type { Feedback, FeedbackItem } from '@/api/writing';
@@ -7,7 +8,6 @@ import { useUserScope } from '@/hooks/useUserScope';
 import type { Draft } from '@/stores/draftStore';
 import { getCorrectedSentence } from '@/stores/feedbackText';
 import type { NewWord } from '@/stores/wordStore';
-import { countWords, type FeedbackItemState, trimTerm } from '@offcuff/domain';
 
 const STALE_MESSAGE = 'You’ve edited this draft. Check it again first.';
 

@@ -1,3 +1,4 @@
+import type { DraftStatus } from '@offcuff/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,7 +15,6 @@ import type { TintName } from '@/theme/colors';
 import { SPACING } from '@/theme/tokens';
 import { formatCount } from '@/wording/formatCount';
 import { joinLabels } from '@/wording/joinLabels';
-import type { DraftStatus } from '@offcuff/domain';
 
 import { DRAFT_TYPE_LABELS, formatDraftTitle } from '../labels';
 

@@ -1,3 +1,4 @@
+import { DRAFT_TYPES, type DraftType } from '@offcuff/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,7 +10,6 @@ import { IconBox } from '@/components/IconBox';
 import { Row } from '@/components/Stack';
 import type { TintName } from '@/theme/colors';
 import { SPACING } from '@/theme/tokens';
-import { DRAFT_TYPES, type DraftType } from '@offcuff/domain';
 
 import { DRAFT_TYPE_LABELS } from '../labels';
 
