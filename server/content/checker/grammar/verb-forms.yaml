@@ -2,7 +2,7 @@
   patternId: verbForm
   match:
     - '@modal&AUX not? @midAdverb? [(:thirdPerson|:past|:participle|:gerund)]'
-    - '^ @whWord? @modal @subjectPronoun please|@midAdverb? [(:thirdPerson&VERB|:past|:gerund&VERB)]'
+    - '^|, @whWord? @modal @subjectPronoun please|@midAdverb? [(:thirdPerson&VERB|:past|:gerund&VERB)]'
   suggestion: '$1.base'
   unless:
     - '@modal not? @midAdverb? :base|@modal'
@@ -105,6 +105,7 @@
     '@baseFormSubject [am|are (@midAdverb?) (agree|disagree|think|believe|need|want|know|have|belong|depend|understand|hope|prefer)]': '$1 $2'
     'he|she|it [is&!:contracted (@midAdverb?) (agree~|disagree|depend|depends|belong|belongs|means|seems|consist|consists|need|needs|want|wants)] !that&!to|to&PART': '$1 $2.thirdPerson'
     '@baseFormSubject [am|are not (agree|disagree|understand|know|think|believe|have)]': do not $1
+    'NOUN&:plural|people [are (@midAdverb?) (agree|disagree|belong|depend)]': '$1 $2'
     'he|she [is not (agree|understand|know)]': does not $1
     '[are] you agree': do
     '[was|were (agree|disagree)]': '$1.past'

@@ -34,6 +34,7 @@ describe('correct text', () => {
     'See https://example.com/teh/informations?i=1 or write to i.recieve@example.com.',
     'Run `he go teh` and open config_loader.py first.',
     'Hi Sam,\n\nthanks again\n\nBest regards,\nAna',
+    'Write it to System.Console or Serilog.Logger first.',
     'The lysate was incubated with a ligase.',
     'The moth Manduca sexta feeds on Nicotiana attenuata.',
     'We cache it in redis and test it with pytest. npm installs the rest.',

@@ -6,6 +6,7 @@ const LITERAL_PATTERNS = [
   /(?<![\w.+-])[\w.+-]*@[\w-]+(?:\.[\w-]+)*/u, // email address or mention
   /(?<![\w./-])[\w./-]+\.(?:com|org|net|io|dev|gov|edu|uk|[jt]sx?|py|json|ya?ml|md|pdf|docx?|xlsx?|csv|txt|png)\b/u, // host or file
   /\b\w+_\w+\b|\b[a-z]+[A-Z]\w*|#\w+|(?<!\S)--?[a-z][\w-]*/u, // identifier, hashtag or flag
+  /\b[A-Z]\w+(?:\.[A-Z]\w{4,})+/u, // qualified name; a short second part may open a sentence
   /(?<![\w.])[\w.]+\((?!e?s\))[^\s()]*\)/u, // function call
   /(?<!\S)(?:[~.]{0,2}\/\w|[A-Z]:\\|\w+=)\S*[^\s.,;:!?)”"]/u, // path or assignment
   /\S{40,}/u, // hash or key
