@@ -7,26 +7,19 @@
     additional: extra
     aforementioned: above
     aforesaid: above
-    ambitious: bold
     annual: yearly
-    approximate: rough
     assorted: different
     best-known: most famous
     burgeoning: growing
     celebrated: famous
     challenging: difficult
     colloquial: informal
-    concurrent: parallel
     considerable: great
     customary: usual
     cutting-edge: very modern
-    defunct: former
-    designated: chosen
     differing: different
-    distinct: separate
     distinguished: respected
     dwindling: shrinking
-    elderly: older
     enduring: lasting
     enhanced: better
     ensuing: following
@@ -35,16 +28,13 @@
     escalating: growing
     esteemed: respected
     eventual: final
-    exterior: outer
     famed: famous
     far-reaching: broad
     fictional: made-up
-    finest: best
     fledgling: new
     foremost: leading
     forthcoming: coming
     habitual: usual
-    high-profile: well-known
     iconic: famous
     imminent: coming
     impending: coming
@@ -52,31 +42,20 @@
     inaugural: first
     indigenous: native
     initial: first
-    integral: essential
     interim: temporary
     large: big
     larger: bigger
     largest: biggest
-    legendary: famous
-    lofty: high
-    mammoth: huge
     miniature: tiny
     miscellaneous: various
     modern-day: modern
-    monumental: huge
-    mounting: growing
-    nascent: new
     neighboring: nearby
     neighbouring: nearby
     notable: important
-    noted: famous
-    novel: new
     ongoing: continuing
-    ostensible: apparent
     overarching: overall
     overseas: foreign
     pecuniary: financial
-    pharmaceutical: drug
     potential: possible
     pre-eminent: leading
     preceding: previous
@@ -85,13 +64,11 @@
     preliminary: early
     present-day: modern
     pressing: urgent
-    prevailing: main
     previous: earlier
     primary: main
     principal: main
     prior: earlier
     prolonged: long
-    provisional: temporary
     pulmonary: lung
     purported: supposed
     putative: supposed
@@ -102,7 +79,6 @@
     resultant: resulting
     revised: updated
     salutary: helpful
-    seasoned: experienced
     significant: major
     sizable: big
     sole: only
@@ -112,16 +88,12 @@
     sundry: various
     supplemental: extra
     supplementary: extra
-    sweeping: broad
-    ultimate: final
     upcoming: coming
     utmost: greatest
     varying: different
-    veteran: experienced
     wealthiest: richest
     well-known: famous
     world-renowned: world-famous
-    youthful: young
 
 - context: predicativeAdjective
   example:
@@ -132,7 +104,6 @@
     absent from: missing from
     abundant: common
     abundant in: common in
-    accessible to: open to
     accountable for: responsible for
     accustomed to: used to
     adept at: good at
@@ -145,9 +116,6 @@
     anxious about: worried about
     apparent: clear
     apparent that: clear that
-    appealing to: attractive to
-    applicable: relevant
-    applicable to: relevant to
     apprehensive about: worried about
     appropriate for: right for
     attributable to: due to
@@ -160,7 +128,6 @@
     cognizant of: aware of
     commensurate with: in line with
     comparable to: similar to
-    competent to: able to
     compulsory: required
     concerned about: worried about
     conducive to: good for
@@ -169,7 +136,6 @@
     contingent on: dependent on
     contingent upon: dependent on
     critical for: very important for
-    critical to: very important to
     crucial for: very important for
     crucial to: very important to
     deceased: dead
@@ -185,11 +151,9 @@
     dissimilar to: different from
     distinct from: different from
     eager to: keen to
-    eligible to: allowed to
     endemic to: found only in
     enthusiastic about: excited about
     equivalent to: equal to
-    essential: very important
     essential for: needed for
     essential to: very important to
     evident from: clear from
@@ -204,22 +168,15 @@
     furious about: very angry about
     harmful for: bad for
     harmful to: bad for
-    hesitant to: slow to
     identical: the same
     identical to: the same as
     imminent: coming soon
-    imperative: very important
-    imperative to: vital to
     inadequate: not good enough
-    inclined to: likely to
     incomplete: not complete
     inconsistent with: not in line with
     indicative of: a sign of
     indigenous to: native to
     ineffective: not effective
-    ineligible to: not allowed to
-    inevitable: certain
-    inferior to: worse than
     influential in: important in
     instrumental in: important in
     insufficient: not enough
@@ -229,7 +186,6 @@
     large: big
     larger: bigger
     larger than: bigger than
-    liable to: likely to
     mandatory: required
     mindful of: aware of
     more difficult: harder
@@ -250,10 +206,8 @@
     probable that: likely that
     proficient in: good at
     prohibited: not allowed
-    prominent in: important in
     punctual: on time
     reliant on: dependent on
-    reluctant to: unwilling to
     reminiscent of: similar to
     renowned as: famous as
     renowned for: famous for
@@ -265,11 +219,7 @@
     sufficient for: enough for
     sufficient to: enough to
     suitable for: right for
-    superior to: better than
-    supportive of: in favour of
     susceptible to: easily affected by
-    synonymous with: the same as
-    tantamount to: the same as
     the largest: the biggest
     thrilled to: very happy to
     toxic to: poisonous to
@@ -279,7 +229,6 @@
     unaware: not aware
     unaware of: not aware of
     uncertain: not certain
-    unchanged: the same
     unclear: not clear
     underway: in progress
     unfamiliar with: not familiar with
@@ -295,8 +244,6 @@
     unwilling to: not willing to
     vital for: very important for
     vital to: very important to
-    vulnerable to: at risk from
-    wary of: careful about
     well-known: famous
     widespread: common
 
@@ -319,9 +266,7 @@
     a huge number of: very many
     a large amount of: a lot of
     a large number of: many
-    a limited number of: a few
     a majority of: most
-    a minority of: a few
     a multitude of: many
     a myriad of: many
     a number of: several
@@ -334,10 +279,9 @@
     a small amount of: a little
     a small number of: a few
     a small quantity of: a little
-    a string of: several
     a substantial amount of: a lot of
     a substantial number of: many
-    a variety of: different
+    a variety of: various
     a vast number of: very many
     a wealth of: a lot of
     a wide array of: many kinds of

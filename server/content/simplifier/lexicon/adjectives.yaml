@@ -11,7 +11,6 @@
     adverse: harmful
     affable: friendly
     affluent: wealthy
-    agile: quick
     alarming: worrying
     ambiguous: unclear
     amiable: friendly
@@ -21,7 +20,6 @@
     appalling: terrible
     apprehensive: worried
     appropriate: suitable
-    archaic: old-fashioned
     ardent: passionate
     arduous: hard
     arid: dry
@@ -30,24 +28,19 @@
     astute: clever
     atrocious: terrible
     atypical: unusual
-    audacious: bold
     auspicious: promising
-    authentic: real
     avid: keen
     baffling: confusing
     banal: dull
     barbaric: cruel
-    belligerent: aggressive
     beneficial: helpful
     benevolent: kind
     bewildered: confused
     bewildering: confusing
-    bizarre: odd
     blatant: obvious
     bogus: fake
     breathtaking: amazing
     brief: short
-    brisk: quick
     calamitous: terrible
     candid: honest
     capricious: unpredictable
@@ -57,23 +50,17 @@
     celebrated: famous
     circumspect: careful
     clandestine: secret
-    coarse: rough
     cogent: convincing
-    coherent: clear
     colossal: huge
     comical: funny
     commendable: admirable
     commonplace: common
-    competent: capable
     comprehensible: understandable
     comprehensive: thorough
     concise: short
-    confidential: secret
     congenial: pleasant
     conspicuous: noticeable
     contentious: controversial
-    continual: constant
-    conventional: traditional
     convoluted: complicated
     cordial: friendly
     costly: expensive
@@ -81,18 +68,14 @@
     courteous: polite
     covert: secret
     credible: believable
-    crippling: very damaging
     crucial: very important
     cumbersome: awkward
     cursory: quick
     customary: usual
-    daunting: scary
-    dazzling: amazing
     defective: faulty
     deleterious: harmful
     delightful: lovely
     deplorable: terrible
-    desolate: empty
     destitute: very poor
     detrimental: harmful
     devastating: terrible
@@ -100,26 +83,20 @@
     dilapidated: run-down
     diligent: hard-working
     diminutive: tiny
-    dire: terrible
     disastrous: terrible
     discernible: noticeable
     disconcerting: worrying
     discourteous: rude
     disgraceful: shameful
-    dismal: gloomy
-    disparate: different
     dissimilar: different
     distraught: very upset
     distressing: upsetting
     diverse: varied
-    dormant: inactive
     drab: dull
     drastic: extreme
     dreadful: terrible
     dreary: dull
-    dubious: doubtful
     durable: long-lasting
-    eccentric: odd
     efficacious: effective
     effortless: easy
     egregious: shocking
@@ -127,25 +104,19 @@
     elongated: long
     eminent: respected
     enormous: huge
-    ephemeral: short-lived
     equitable: fair
-    erratic: unpredictable
     erroneous: wrong
     evident: clear
     excruciating: very painful
-    exemplary: excellent
     exhaustive: thorough
     exhilarating: exciting
     exorbitant: excessive
     expeditious: quick
     exquisite: beautiful
-    extraneous: unnecessary
     exuberant: lively
     fallacious: 'false'
     fascinating: very interesting
     fatal: deadly
-    favorable: good
-    favourable: good
     fearless: brave
     feasible: possible
     feeble: weak
@@ -155,31 +126,20 @@
     flagrant: obvious
     flawless: perfect
     flimsy: weak
-    formidable: powerful
     forthright: direct
-    fortuitous: lucky
     fortunate: lucky
-    fraudulent: dishonest
     frightening: scary
-    frigid: very cold
-    frugal: thrifty
-    fruitful: useful
-    futile: useless
-    gallant: brave
+    futile: pointless
     gargantuan: huge
     gaunt: thin
     genuine: real
     ghastly: terrible
     gigantic: huge
-    gratuitous: needless
-    grave: serious
     gregarious: sociable
     grievous: serious
-    grotesque: ugly
     gruelling: exhausting
     gruesome: horrible
     haphazard: random
-    hasty: quick
     hazardous: dangerous
     hectic: busy
     heinous: terrible
@@ -194,13 +154,11 @@
     immense: huge
     impartial: fair
     impeccable: perfect
-    imperative: vital
     impolite: rude
     impoverished: poor
     improbable: unlikely
     imprudent: unwise
     impudent: rude
-    inaccurate: wrong
     inadvertent: accidental
     inappropriate: unsuitable
     incessant: constant
@@ -210,16 +168,13 @@
     indispensable: essential
     indolent: lazy
     industrious: hard-working
-    inept: clumsy
     inexpensive: cheap
     influential: important
     infrequent: rare
     ingenious: clever
     innocuous: harmless
-    innovative: new
     inordinate: excessive
     inquisitive: curious
-    insignificant: minor
     insolent: rude
     intelligible: understandable
     intrepid: brave
@@ -240,20 +195,12 @@
     lethal: deadly
     lethargic: tired
     lifelike: realistic
-    lofty: high
-    lucid: clear
     lucrative: profitable
-    ludicrous: silly
-    luminous: bright
-    lurid: shocking
     magnificent: wonderful
     malevolent: evil
     marvellous: wonderful
     marvelous: wonderful
     massive: huge
-    meager: small
-    meagre: small
-    mediocre: average
     menacing: threatening
     meticulous: careful
     miniscule: tiny
@@ -262,13 +209,11 @@
     moist: damp
     momentous: very important
     monotonous: boring
-    monstrous: terrible
     motionless: still
     mournful: sad
     mundane: ordinary
     nebulous: vague
     nefarious: wicked
-    negligent: careless
     negligible: tiny
     notable: important
     noteworthy: important
@@ -278,38 +223,27 @@
     odious: hateful
     ominous: threatening
     onerous: demanding
-    optimal: ideal
     optimistic: hopeful
     opulent: luxurious
-    outdated: old-fashioned
     outlandish: odd
-    overt: open
-    palpable: obvious
     paramount: vital
-    peculiar: odd
     perilous: dangerous
     pernicious: harmful
-    perpetual: constant
     perplexing: confusing
     pertinent: relevant
     pervasive: widespread
     petite: small
-    phenomenal: amazing
     phony: fake
     picturesque: pretty
     pivotal: key
-    placid: calm
     plausible: believable
     pleasurable: enjoyable
     poignant: moving
     potent: powerful
     pragmatic: practical
-    precarious: unsafe
     precise: exact
     preposterous: absurd
-    prestigious: respected
     prevalent: common
-    problematic: difficult
     prodigious: huge
     proficient: skilled
     profound: deep
@@ -321,32 +255,22 @@
     quintessential: typical
     rapid: fast
     relentless: constant
-    reluctant: unwilling
     remarkable: amazing
     renowned: famous
     reprehensible: shameful
     repugnant: disgusting
-    resilient: tough
     resolute: determined
     reticent: reserved
     rigorous: thorough
-    robust: strong
     rudimentary: basic
-    ruthless: cruel
     sagacious: wise
-    salient: important
     satisfactory: acceptable
-    sceptical: doubtful
     scrupulous: careful
-    sedentary: inactive
-    sensational: amazing
     serene: calm
     severe: serious
     shrewd: clever
-    sinister: evil
     sizable: large
     sizeable: large
-    skeptical: doubtful
     slender: thin
     sluggish: slow
     soiled: dirty
@@ -357,18 +281,13 @@
     speedy: quick
     splendid: wonderful
     sporadic: occasional
-    spurious: 'false'
-    staggering: shocking
     startling: surprising
     steadfast: firm
-    stern: strict
     straightforward: simple
     strenuous: hard
     stringent: strict
-    stunning: amazing
     stupendous: amazing
     sturdy: strong
-    sublime: wonderful
     succinct: short
     sullen: moody
     sumptuous: luxurious
@@ -379,39 +298,29 @@
     tattered: torn
     tedious: boring
     tenacious: determined
-    tenuous: weak
     tepid: lukewarm
     thrilling: exciting
     thriving: successful
     timid: shy
     tiresome: annoying
     tranquil: calm
-    transient: short-lived
     transitory: short-lived
-    treacherous: dangerous
     tremendous: huge
     trivial: minor
     troublesome: difficult
     ubiquitous: very common
     unambiguous: clear
     unanticipated: unexpected
-    unassuming: modest
     unblemished: perfect
     uncommon: rare
     unconventional: unusual
-    undesirable: unwanted
-    uneasy: worried
     unequivocal: clear
-    unfavorable: bad
-    unfavourable: bad
     unforeseen: unexpected
     unintentional: accidental
     unjust: unfair
     unlawful: illegal
     unorthodox: unusual
-    unpleasant: nasty
     unremarkable: ordinary
-    unsatisfactory: poor
     unscrupulous: dishonest
     unsettling: worrying
     unsightly: ugly
@@ -419,25 +328,14 @@
     untrue: 'false'
     unwarranted: unjustified
     unwise: foolish
-    uppermost: top
-    vacant: empty
-    vague: unclear
     valiant: brave
     vast: huge
     verbose: wordy
-    versatile: flexible
-    viable: workable
     vigilant: watchful
-    vigorous: strong
     vital: very important
     vociferous: loud
     voluminous: large
-    voracious: greedy
-    wary: careful
     wealthy: rich
-    wholesome: healthy
     wondrous: wonderful
     worrisome: worrying
-    worthwhile: useful
     wretched: miserable
-    zealous: eager

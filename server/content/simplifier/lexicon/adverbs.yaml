@@ -5,7 +5,6 @@
   counterExample: The rapidly rising price fell.
   replacements:
     abruptly: suddenly
-    accurately: correctly
     additionally: also
     adversely: badly
     afresh: again
@@ -13,7 +12,6 @@
     anew: again
     annually: yearly
     appropriately: properly
-    aptly: suitably
     candidly: honestly
     cautiously: carefully
     ceaselessly: constantly
@@ -24,39 +22,29 @@
     concisely: briefly
     consequently: therefore
     continually: constantly
-    conventionally: usually
     courageously: bravely
     courteously: politely
     covertly: secretly
     currently: now
     customarily: usually
-    diligently: carefully
-    discreetly: quietly
     doubtless: surely
     effortlessly: easily
-    emphatically: strongly
     enormously: greatly
     entirely: completely
     erroneously: wrongly
     essentially: basically
-    eventually: finally
-    evidently: clearly
     exclusively: only
     expeditiously: quickly
     explicitly: clearly
     fervently: passionately
-    fiercely: strongly
     formerly: once
-    fortuitously: luckily
     frantically: desperately
     frequently: often
-    furiously: angrily
     genuinely: really
     gradually: slowly
     grudgingly: unwillingly
     habitually: usually
     hastily: quickly
-    hitherto: previously
     hurriedly: quickly
     illicitly: illegally
     immensely: greatly
@@ -67,7 +55,6 @@
     indubitably: certainly
     infrequently: rarely
     instantaneously: instantly
-    instantly: immediately
     intermittently: occasionally
     invariably: always
     jointly: together
@@ -75,7 +62,6 @@
     largely: mostly
     lately: recently
     manifestly: clearly
-    markedly: clearly
     merely: only
     meticulously: carefully
     mistakenly: wrongly
@@ -91,29 +77,21 @@
     partially: partly
     particularly: especially
     patently: clearly
-    peculiarly: oddly
     perpetually: constantly
-    persistently: constantly
-    plainly: clearly
     potentially: possibly
     precisely: exactly
     predominantly: mostly
     predominately: mostly
-    presently: now
     primarily: mainly
     principally: mainly
     profoundly: deeply
-    prominently: clearly
     promptly: quickly
     prudently: wisely
     purportedly: supposedly
     rapidly: quickly
     readily: easily
-    reluctantly: unwillingly
     resolutely: firmly
-    rigorously: strictly
     routinely: regularly
-    savagely: cruelly
     seldom: rarely
     solely: only
     speedily: quickly
@@ -125,21 +103,17 @@
     succinctly: briefly
     surreptitiously: secretly
     swiftly: quickly
-    thoroughly: fully
     thrice: three times
     tremendously: greatly
     typically: usually
     undoubtedly: certainly
-    unequivocally: clearly
     unintentionally: accidentally
     unjustly: unfairly
     unlawfully: illegally
     unquestionably: certainly
     utterly: completely
     vehemently: strongly
-    vigorously: strongly
     wholly: fully
-    wrongfully: wrongly
 
 - context: degreeAdverb
   example:
@@ -147,11 +121,9 @@
     output: The test is very long.
   counterExample: The test is extremely well made.
   replacements:
-    acutely: very
     awfully: very
     comparatively: fairly
     decidedly: clearly
-    deeply: very
     eminently: very
     enormously: very
     entirely: completely
@@ -164,21 +136,15 @@
     hugely: very
     immensely: very
     incredibly: very
-    intensely: very
     marginally: slightly
-    mildly: slightly
     moderately: fairly
     overly: too
     practically: almost
-    profoundly: very
-    reasonably: fairly
     relatively: fairly
     remarkably: very
     seemingly: apparently
     severely: seriously
     somewhat: rather
-    strikingly: very
-    supremely: very
     terribly: very
     tremendously: very
     unduly: too
@@ -197,12 +163,9 @@
     dramatically: much
     drastically: much
     fractionally: slightly
-    increasingly: steadily
-    infinitely: much
     marginally: slightly
     markedly: much
     modestly: slightly
-    noticeably: clearly
     progressively: steadily
     significantly: much
     somewhat: slightly
@@ -215,15 +178,11 @@
     output: It costs about 50 euros.
   counterExample: It is approximately correct.
   replacements:
-    a maximum of: up to
-    a minimum of: at least
     a period of: ''
     approximately: about
     at the age of: at age
     circa: about
     in excess of: more than
-    in the region of: about
-    in the vicinity of: about
     nearly: almost
     of the order of: about
     on the order of: about
@@ -242,19 +201,17 @@
     dramatically: greatly
     drastically: greatly
     exclusively: only
-    formally: officially
     generally: usually
     gradually: slowly
-    gravely: badly
+    gravely: seriously
     initially: first
     likewise: also
     nevertheless: still
     nonetheless: still
     normally: usually
     originally: first
-    presently: now
     promptly: quickly
-    severely: badly
+    severely: seriously
     significantly: greatly
     substantially: greatly
     thereafter: later
@@ -266,19 +223,14 @@
     output: The plan worked.
   counterExample: The plan did not actually work.
   replacements:
-    absolutely: ''
     actually: ''
     basically: ''
-    definitely: ''
     duly: ''
-    genuinely: ''
     in actual fact: ''
     in fact: ''
     indeed: ''
-    literally: ''
     of course: ''
     quite simply: ''
-    totally: ''
     truly: ''
 
 - context: clauseEnd
@@ -291,7 +243,6 @@
     annually: each year
     concurrently: at the same time
     considerably: a lot
-    continuously: all the time
     deliberately: on purpose
     dramatically: a lot
     drastically: a lot

@@ -40,10 +40,7 @@
     output: They use a new method.
   counterExample: They employ ten nurses.
   replacements:
-    adopt: take up
-    deploy: use
     employ: use
-    exploit: use
 
 - context: transitiveVerb
   collocates: [fuel, energy, power, electricity, resource, oxygen, memory]
@@ -96,7 +93,6 @@
   counterExample: The change produced results.
   replacements:
     create: make
-    fabricate: make
     produce: make
     synthesize: make
 
@@ -109,7 +105,6 @@
   counterExample: We performed a song.
   replacements:
     conduct: do
-    execute: do
     perform: do
     undertake: do
 
@@ -305,17 +300,6 @@
     assume: take
 
 - context: activeVerb
-  collocates: [injury, damage, loss, wound]
-  example:
-    input: She sustained injuries.
-    output: She had injuries.
-  counterExample: She sustained the pace.
-  replacements:
-    experience: have
-    incur: have
-    sustain: have
-
-- context: activeVerb
   collocates: [attention, support, access, approval, recognition, experience, permission]
   example:
     input: It gained attention.
@@ -335,10 +319,8 @@
   counterExample: They made a slight mess.
   replacements:
     dramatic: big
-    marginal: small
     marked: clear
     modest: small
-    radical: big
     slight: small
 
 - context: preposition
@@ -435,8 +417,6 @@
     output: Rain stopped us from playing.
   counterExample: Soap prevents disease.
   replacements:
-    bar: ban
-    dissuade: discourage
     preclude: stop
     prevent: stop
 
@@ -610,7 +590,6 @@
     output: It shows the problem.
   counterExample: It highlights the word.
   replacements:
-    expose: show
     highlight: show
     underline: show
 
@@ -622,15 +601,6 @@
   counterExample: She submitted her will to fate.
   replacements:
     submit: send in
-
-- context: activeVerb
-  collocates: [career, degree, course, policy, goal, strategy, interest, dream, path]
-  example:
-    input: She pursued her dream.
-    output: She followed her dream.
-  counterExample: She pursued the thief.
-  replacements:
-    pursue: follow
 
 - context: activeVerb
   collocates: [offer, proposal, request, application, invitation, bid, appeal]
@@ -724,7 +694,6 @@
     output: We see the value.
   counterExample: We recognise the face.
   replacements:
-    appreciate: see
     recognize: see
 
 - context: activeVerb
@@ -747,16 +716,6 @@
     extensive: major
 
 - context: attributiveAdjective
-  collocates: [area, community, population, life, region]
-  example:
-    input: They live in rural areas.
-    output: They live in country areas.
-  counterExample: They study rural sociology.
-  replacements:
-    rural: country
-    urban: city
-
-- context: attributiveAdjective
   collocates: [power, force, role, culture, player, group, position]
   example:
     input: It is the dominant force.
@@ -766,28 +725,6 @@
     dominant: leading
 
 - context: attributiveAdjective
-  collocates:
-    [
-      information,
-      answer,
-      figure,
-      number,
-      data,
-      picture,
-      prediction,
-      estimate,
-      measurement,
-      result,
-      record,
-    ]
-  example:
-    input: We need accurate figures.
-    output: We need correct figures.
-  counterExample: He is an accurate shooter.
-  replacements:
-    accurate: correct
-
-- context: attributiveAdjective
   collocates: [evidence, argument, case, reason]
   example:
     input: They have compelling evidence.
@@ -795,7 +732,6 @@
   counterExample: It is a compelling film.
   replacements:
     compelling: strong
-    conclusive: clear
     overwhelming: very strong
     persuasive: strong
 
@@ -983,4 +919,3 @@
   counterExample: They preserve fruit.
   replacements:
     preserve: keep
-    sustain: keep up

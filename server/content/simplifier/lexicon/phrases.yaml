@@ -38,9 +38,7 @@
     constructed from: made from
     constructed of: made of
     currently: now
-    deemed: seen as
     deemed to be: seen as
-    deprived of: denied
     detected: found
     dubbed: called
     elected as: elected
@@ -59,14 +57,9 @@
     headed by: led by
     headquartered in: based in
     hindered by: held back by
-    identified in: found in
     in a position to: able to
     in attendance: present
     in close proximity to: close to
-    in operation: running
-    in opposition to: against
-    in possession of: holding
-    in receipt of: getting
     in the vicinity of: near
     induced by: caused by
     informed about: told about
@@ -100,7 +93,6 @@
     notified of: told about
     now known as: now called
     obliged to: required to
-    of assistance: helpful
     of benefit: helpful
     of great importance: very important
     of importance: important
@@ -114,10 +106,7 @@
     overseen by: managed by
     partly due to: partly because of
     penned by: written by
-    plagued by: troubled by
-    poised to: ready to
     populated by: home to
-    prepared to: ready to
     primarily due to: mainly because of
     primarily used: mainly used
     projected to: expected to
@@ -140,23 +129,19 @@
     slated to: due to
     sometimes known as: sometimes called
     sparked by: started by
-    subjected to: put through
     succeeded by: followed by
     superseded by: replaced by
-    supportive of: in favour of
     termed: called
     thought of as: seen as
     triggered by: caused by
     under construction: being built
     undertaken by: done by
-    urged to: asked to
     used for the purpose of: used for
     used throughout: used all over
     used to refer to: used to mean
     viewed as: seen as
     well known for: famous for
-    widely considered: often seen as
-    widely regarded as: often seen as
+    widely regarded as: widely seen as
 
 - context: opener
   example:
@@ -178,7 +163,6 @@
     at present ,: now,
     basically ,: ''
     be that as it may ,: even so,
-    besides ,: also,
     by contrast ,: but
     by the same token ,: in the same way,
     concurrently ,: at the same time,
@@ -188,9 +172,7 @@
     crucially ,: importantly,
     currently ,: now,
     despite this ,: even so,
-    essentially ,: ''
     eventually ,: in the end,
-    evidently ,: clearly,
     firstly ,: first,
     following this ,: after this,
     for this reason ,: so
@@ -204,7 +186,6 @@
     hence ,: so
     henceforth ,: from now on,
     historically ,: in the past,
-    hitherto ,: until now,
     however ,: but
     importantly ,: ''
     in actual fact ,: in fact,
@@ -220,7 +201,6 @@
     in the interim ,: meanwhile,
     in the meantime ,: meanwhile,
     indeed ,: ''
-    inevitably ,: of course,
     initially: at first
     initially ,: at first,
     interestingly ,: ''
@@ -241,30 +221,24 @@
     nonetheless ,: still,
     normally ,: usually,
     notably ,: ''
-    notwithstanding ,: even so,
     nowadays ,: today,
     obviously ,: ''
     of course ,: ''
-    on the other hand ,: but
     originally ,: at first,
-    overall ,: in general,
     predictably ,: as expected,
     presently ,: now,
     previously ,: before that,
     prior to this ,: before this,
     regarding: as for
     regrettably ,: sadly,
-    remarkably ,: surprisingly,
     secondly ,: second,
     significantly ,: ''
     simultaneously ,: at the same time,
-    specifically ,: more exactly,
     subsequently: later
     subsequently ,: later,
     that being said ,: even so,
     the fact is that: ''
     the fact of the matter is that: ''
-    the truth is that: ''
     thereafter ,: after that,
     therefore ,: so
     thereupon: then
@@ -277,7 +251,6 @@
     typically ,: usually,
     ultimately ,: in the end,
     undoubtedly ,: certainly,
-    unexpectedly ,: surprisingly,
     unfortunately ,: sadly,
     unsurprisingly ,: as expected,
     what is more ,: also,
@@ -306,16 +279,12 @@
     in spite of the fact that: although
     in the event that: if
     in view of the fact that: because
-    inasmuch as: since
-    insofar as: as far as
     must ensure: must make sure
     notwithstanding the fact that: although
     on condition that: if
     on the condition that: if
-    on the grounds that: because
     owing to the fact that: because
     provided that: as long as
-    providing that: as long as
     to ensure: to make sure
     until such time as: until
     whereas: while
@@ -332,34 +301,28 @@
     a majority of: most of
     aboard: on board
     adjacent to: next to
-    akin to: like
     amidst: amid
     amongst: among
     as a consequence of: because of
     as a means of: as a way of
     as a result of: because of
-    as a substitute for: instead of
     as opposed to: rather than
     at the behest of: at the request of
     at the commencement of: at the start of
     at the conclusion of: at the end of
-    at the expense of: at the cost of
     at the outset of: at the start of
     atop: on top of
     beneath: under
-    beyond the scope of: outside
     by means of: using
     by reason of: because of
     by virtue of: because of
     due to: because of
     during the course of: during
     for the duration of: throughout
-    for the purposes of: for
     in accordance with: in line with
     in addition to: besides
     in advance of: before
     in association with: together with
-    in breach of: against
     in close proximity to: close to
     in collaboration with: together with
     in combination with: together with
@@ -369,7 +332,6 @@
     in conjunction with: along with
     in contrast to: unlike
     in contrast with: unlike
-    in contravention of: against
     in cooperation with: together with
     in coordination with: together with
     in excess of: more than
@@ -379,21 +341,17 @@
     in partnership with: together with
     in place of: instead of
     in proximity to: near
-    in regard to: about
     in spite of: despite
     in tandem with: along with
     in the absence of: without
     in the aftermath of: after
     in the course of: during
-    in the direction of: towards
-    in the event of: in case of
     in the lead-up to: before
     in the light of: because of
     in the midst of: in the middle of
     in the run-up to: before
     in the vicinity of: near
     in the wake of: after
-    in violation of: against
     inside of: inside
     irrespective of: regardless of
     notwithstanding: despite
@@ -406,7 +364,6 @@
     pertaining to: about
     previous to: before
     prior to: before
-    pursuant to: under
     subsequent to: after
     the bulk of: most of
     the entirety of: all of
@@ -417,9 +374,6 @@
     underneath: under
     upon: on
     via: through
-    vis-à-vis: in relation to
-    with reference to: about
-    with regard to: about
     with the aid of: with the help of
     with the exception of: except for
     within the confines of: inside
@@ -438,7 +392,6 @@
     a decrease of: a fall of
     a different location: a different place
     a fortnight: two weeks
-    a fraction of: a small part of
     a genre of: a kind of
     a good many: many
     a great many: many
@@ -447,7 +400,6 @@
     a large proportion of: a large part of
     a lengthy period: a long time
     a major impact: a big effect
-    a negative effect: a bad effect
     a negative impact: a bad effect
     a number of different: several
     a number of other: several other
@@ -455,10 +407,8 @@
     a number of ways: several ways
     a period of time: a time
     a portion of: part of
-    a positive effect: a good effect
     a positive impact: a good effect
     a prolonged period: a long time
-    a proportion of: some of
     a range of different: different
     a reduced risk: a lower risk
     a reduction in: a drop in
@@ -466,7 +416,6 @@
     a significant portion of: much of
     a total of: ''
     a variety of different: different
-    a variety of other: other
     a variety of ways: different ways
     a victory: a win
     a wide variety of: many different
@@ -478,7 +427,6 @@
     afterward: later
     afterwards: later
     albeit: though
-    alcohol consumption: drinking
     all of a sudden: suddenly
     all of the: all the
     also known as: also called
@@ -492,8 +440,6 @@
     an increase of: a rise of
     an increased risk: a higher risk
     an individual who: a person who
-    an innovation: a new idea
-    an insight into: an understanding of
     an integral part: a key part
     an opportunity: a chance
     an opportunity for: a chance for
@@ -511,22 +457,17 @@
     are currently: are now
     are required to be: must be
     are unable to: cannot
-    are under way: have started
-    are underway: have started
     around the globe: around the world
     as anticipated: as expected
-    as required: as needed
     as to how: how
     as to whether: whether
     as to why: why
     as well as this: also
     as yet: so far
-    at a faster rate: faster
     at a later date: later
     at a later stage: later
     at a rapid pace: quickly
     at an earlier date: earlier
-    at an early stage: early
     at an increasing rate: faster and faster
     at first glance: at first
     at increased risk: at higher risk
@@ -539,12 +480,10 @@
     at this point in time: now
     at times: sometimes
     both of the: both
-    brand new: new
     but rather: but
     by and large: mostly
     by the use of: by using
     came to be called: was later called
-    centuries ago: hundreds of years ago
     collectively known as: together called
     combined together: combined
     commonly known as: often called
@@ -552,19 +491,14 @@
     completely destroyed: destroyed
     consisting of: made up of
     consists of: is made up of
-    conventional wisdom: common belief
     currently known as: now called
     days previously: days earlier
     each and every: every
-    economic downturn: economic slowdown
-    en masse: all together
     en route to: on the way to
     end result: result
     energy consumption: energy use
     final outcome: result
     financial assistance: financial help
-    financial resources: money
-    first and foremost: above all
     first began: began
     first started: started
     five decades: fifty years
@@ -573,8 +507,6 @@
     for a period of time: for a while
     for a short period: for a short time
     for a variety of reasons: for different reasons
-    for centuries: for hundreds of years
-    for decades: for many years
     for instance: for example
     for millennia: for thousands of years
     for the construction of: for building
@@ -590,9 +522,7 @@
     for the production of: for making
     for the promotion of: for promoting
     for the protection of: for protecting
-    for the provision of: for providing
     for the purchase of: for buying
-    for the purpose of: for
     for the removal of: for removing
     for the storage of: for storing
     for the time being: for now
@@ -611,19 +541,15 @@
     further research: more research
     future plans: plans
     general consensus: agreement
-    give rise to: lead to
     had previously: had earlier
     has the ability to: can
     has the capability to: can
-    has the capacity to: can
     has the potential to: could
     have the ability to: can
-    have the capacity to: can
     have the potential to: could
     he was required to: he had to
     health care professionals: health workers
     healthcare professionals: health workers
-    heretofore: until now
     highly likely: very likely
     human beings: people
     if necessary: if needed
@@ -636,17 +562,12 @@
     in a bid to: to try to
     in a similar fashion: in a similar way
     in a similar manner: in a similar way
-    in a timely fashion: on time
-    in a timely manner: on time
-    in abundance: in large amounts
     in addition to this: also
     in all likelihood: very probably
     in all probability: very probably
     in an attempt to: to try to
     in an effort to: to try to
     in case of emergency: in an emergency
-    in due course: in time
-    in isolation: alone
     in its entirety: in full
     in jeopardy: in danger
     in many cases: often
@@ -660,10 +581,8 @@
     in recent times: recently
     in some cases: sometimes
     in some instances: in some cases
-    in succession: in a row
     in such a manner: in such a way
     in that same year: that year
-    in the beginning of: at the start of
     in the central part of: in the middle of
     in the coming days: in the next few days
     in the coming months: in the next few months
@@ -682,21 +601,16 @@
     in the near term: in the short term
     in the northern part of: in the north of
     in the not too distant future: soon
-    in the process of being: being
-    in the realm of: in
     in the same manner: in the same way
     in the same year: that year
     in the southern part of: in the south of
-    in the sphere of: in
     in the western part of: in the west of
     in their entirety: in full
     in this manner: in this way
-    in unison: together
     increases in: rises in
     increasingly more: more and more
     individuals who: people who
     initially known as: first called
-    insight into: understanding of
     inter alia: among other things
     is able to: can
     is capable of being: can be
@@ -704,29 +618,19 @@
     is dependent on: depends on
     is dependent upon: depends on
     is in need of: needs
-    is indicative of: shows
     is not able to: cannot
     is presently: is now
     is required to be: must be
     is unable to: cannot
-    is under way: has started
-    is underway: has started
     joined together: joined
     later on: later
-    latest developments: latest events
-    law enforcement officers: police officers
-    law enforcement officials: police
     less significant: less important
     living organisms: living things
     local residents: local people
-    many different: many
     may be required to: may have to
     means of transportation: way to travel
     medical practitioners: doctors
-    members of the public: people
     merged together: merged
-    method of: way of
-    methods of: ways of
     mixed together: mixed
     months previously: months earlier
     more commonly: more often
@@ -735,12 +639,10 @@
     more difficult: harder
     more effectively: better
     more frequently: more often
-    more numerous: more common
     more quickly: faster
     more rapid: faster
     more rapidly: faster
     more readily: more easily
-    more severe: worse
     more significant: more important
     more wealthy: richer
     most commonly: most often
@@ -748,13 +650,9 @@
     most frequently: most often
     most notably: especially
     most prominent: best-known
-    most severe: worst
     most significant: most important
     most well known: best known
     most well-known: best-known
-    much of the time: often
-    negative effects: bad effects
-    new employment: new work
     no further: no more
     null and void: invalid
     off of: off
@@ -766,11 +664,9 @@
     on a permanent basis: permanently
     on a regular basis: regularly
     on a temporary basis: temporarily
-    on a voluntary basis: by choice
     on a weekly basis: every week
     on a yearly basis: every year
     on an annual basis: every year
-    on an ongoing basis: all the time
     on an unprecedented scale: on a scale never seen before
     on many occasions: many times
     on numerous occasions: many times
@@ -787,14 +683,11 @@
     paid employment: paid work
     past experience: experience
     past history: history
-    per annum: a year
+    per annum: per year
     per capita: per person
     per day: a day
-    per diem: per day
     per hour: an hour
-    per minute: a minute
     per month: a month
-    per second: a second
     per week: a week
     per year: a year
     period of time: period
@@ -802,19 +695,12 @@
     persons: people
     place of employment: workplace
     place of residence: home
-    point in time: point
     popularly known as: often called
-    positive effects: good effects
     power consumption: power use
     previously known as: once called
-    recent developments: recent events
-    reduction in: drop in
     resulting in: leading to
-    return back: return
-    revert back: go back
     second largest: second biggest
     senior citizens: older people
-    several different: several
     she was required to: she had to
     shortly after: soon after
     shortly afterwards: soon after
@@ -827,23 +713,17 @@
     soon thereafter: soon after
     still continue: continue
     still continues: continues
-    still remains: remains
-    sum total: total
     than anticipated: than expected
     that same day: that day
     that same month: that month
     that same year: that year
-    the absence of: the lack of
     the advent of: the arrival of
     the appropriate: the right
-    the assumption that: the idea that
     the beginning of: the start of
     the best opportunity: the best chance
     the construction of: the building of
     the decline in: the fall in
     the decrease in: the fall in
-    the degree to which: how far
-    the demise of: the end of
     the eastern portion of: the east of
     the elderly: older people
     the emergence of: the rise of
@@ -856,45 +736,34 @@
     the following season: the next season
     the following week: the next week
     the following year: the next year
-    the general population: the public
     the general public: the public
     the greater part of: most of
     the hypothesis that: the idea that
     the impact of: the effect of
     the impacts of: the effects of
     the increase in: the rise in
-    the last decade: the last ten years
     the legislation: the law
-    the local population: local people
     the majority of the: most of the
     the manner in which: how
-    the next decade: the next ten years
     the northern portion of: the north of
     the only opportunity: the only chance
     the onset of: the start of
     the opportunity to: the chance to
     the past decade: the past ten years
     the past few: the last few
-    the perception that: the idea that
     the probability of: the chance of
     the probability that: the chance that
-    the prospect of: the chance of
-    the provision of: the supply of
     the reason why: the reason
     the remainder: the rest
     the same exact: the same
     the same location: the same place
     the second-largest: the second-biggest
-    the sheer: the
     the southern portion of: the south of
     the third-largest: the third-biggest
     the utilization of: the use of
-    the utmost: the greatest
-    the vicinity: the area
     the western portion of: the west of
     these organisms: these living things
     third largest: third biggest
-    this assumption: this idea
     this legislation: this law
     this location: this place
     three decades: thirty years
@@ -916,7 +785,6 @@
     toward the end of: near the end of
     towards the end of: near the end of
     two decades: twenty years
-    under the name of: under the name
     up until: until
     varieties of: kinds of
     various different: different
@@ -939,18 +807,12 @@
     when required: when needed
     whenever possible: when possible
     where necessary: where needed
-    whereby: by which
-    wherein: where
     wherever possible: where possible
     whilst: while
     will be required to: will have to
-    with a view to: with the aim of
-    with caution: carefully
     with ease: easily
     with the intention of: with the aim of
     with the objective of: with the aim of
-    with the result that: so
-    with the use of: using
     within its: in its
     within the: in the
     within their: in their
@@ -969,7 +831,6 @@
   counterExample: They felt entitled to more.
   replacements:
     are named: are called
-    by the name of: called
     dubbed: called
     entitled: called
     is named: is called
@@ -989,11 +850,8 @@
     appeared to be: seemed to be
     are derived from: come from
     are equipped with: have
-    argued that: said that
     became involved in: got involved in
-    boasts: has
     came to be known as: became known as
-    ceased to exist: ended
     collided with: hit
     commenced: started
     commented: said
@@ -1008,7 +866,6 @@
     debuted: first appeared
     departed: left
     developed into: became
-    emerged: appeared
     emerged as: became
     encompassed: covered
     encompasses: covers
@@ -1016,7 +873,6 @@
     explained that: said that
     features: has
     functions as: works as
-    gave birth to: had
     has a tendency to: tends to
     is believed to: is thought to
     is composed of: is made of
@@ -1030,7 +886,6 @@
     lacks: does not have
     lies at: is at
     lies between: is between
-    lies in: is in
     lies near: is near
     lies on: is on
     made her debut: first appeared
@@ -1049,21 +904,14 @@
     proved to be: turned out to be
     proves to be: turns out to be
     remained: stayed
-    remained a: was still a
     remains: is still
     remarked: said
     reported that: said that
-    represented a: was a
-    represented an: was an
-    represents a: is a
-    represents an: is an
-    represents one: is one
     resembles: looks like
     resided: lived
     resides: lives
     served as: was
     serves as: is
-    sought refuge: looked for safety
     stated: said
     suffered from: had
     suffers from: has

@@ -5,26 +5,19 @@
   counterExample: The Reside In Leeds scheme opened.
   replacements:
     abide by: follow
-    abstain from: avoid
     achieve fame: become famous
-    acknowledge that: accept that
     adhere to: stick to
     advocate for: push for
-    affirm that: confirm that
     agree upon: agree on
     allege that: claim that
-    allude to: hint at
     anticipate that: expect that
     arise from: come from
-    ascribe to: put down to
-    assert that: say that
+    assert that: claim that
     assess how: check how
     assess whether: check whether
     assist in: help in
     assist with: help with
-    attest to: show
     bear a resemblance to: resemble
-    bear in mind: remember
     believe that: think that
     bring about: cause
     bring an end to: end
@@ -35,14 +28,12 @@
     call upon: call on
     capitalize on: make use of
     carry out an investigation into: investigate
-    cater for: serve
-    cater to: serve
     caution that: warn that
     claim the lives of: kill
     collaborate on: work together on
     collaborate with: work with
     come into being: begin
-    come into effect: start
+    come into effect: take effect
     come into existence: begin
     come into force: take effect
     come to an end: end
@@ -56,13 +47,10 @@
     concur with: agree with
     conduct an investigation into: investigate
     conform to: follow
-    consult with: talk to
     contend that: argue that
-    contend with: deal with
     converse with: talk with
     cooperate with: work with
     cope with: deal with
-    correspond to: match
     crack down on: act against
     culminate in: end in
     culminate with: end with
@@ -86,18 +74,13 @@
     distinguish between: tell the difference between
     draw upon: use
     dwell in: live in
-    dwell on: keep thinking about
-    dwell upon: think about
     elaborate on: say more about
     emanate from: come from
     embark on: start
     embark upon: start
-    emerge from: come out of
     emigrate to: move to
     emphasize that: stress that
     engage in: take part in
-    enrol in: join
-    enroll in: join
     ensure that: make sure that
     enter into an agreement: make an agreement
     enter into force: take effect
@@ -111,10 +94,8 @@
     exert pressure on: put pressure on
     explore how: look at how
     explore whether: look at whether
-    extend from: stretch from
     fall into disuse: stop being used
     fend off: fight off
-    foresee that: expect that
     function as: work as
     gain independence: become independent
     gain popularity: become popular
@@ -122,7 +103,6 @@
     give consideration to: consider
     give rise to: lead to
     grapple with: struggle with
-    grieve for: mourn
     grow in popularity: become more popular
     hail from: come from
     have a preference for: prefer
@@ -138,17 +118,14 @@
     illustrate how: show how
     illustrate that: show that
     immigrate to: move to
-    impinge on: affect
     imply that: suggest that
     indicate that: show that
-    infer that: conclude that
     inquire about: ask about
     inquire into: look into
     insist upon: insist on
     investigate how: study how
     investigate whether: study whether
     liaise with: work with
-    lose their lives: die
     maintain that: argue that
     make a contribution to: contribute to
     make an appearance in: appear in
@@ -158,8 +135,6 @@
     make mention of: mention
     make reference to: mention
     make use of: use
-    object to: oppose
-    observe that: note that
     opine that: say that
     opt for: choose
     originate from: come from
@@ -172,15 +147,12 @@
     pertain to: relate to
     place emphasis on: stress
     play host to: host
-    plead with: beg
     pledge that: promise that
     pose a danger to: threaten
     pose a threat to: threaten
     posit that: suggest that
-    preside over: lead
     presume that: assume that
     proceed with: go ahead with
-    proclaim that: say that
     provide assistance to: help
     provide protection for: protect
     provide support for: support
@@ -194,15 +166,12 @@
     recognize that: accept that
     refrain from: avoid
     relocate to: move to
-    rely on: depend on
-    rely upon: depend on
+    rely upon: rely on
     remark that: say that
     request that: ask that
     reside at: live at
     reside in: live in
     reside with: live with
-    resign from: leave
-    resort to: turn to
     result from: come from
     result in: lead to
     reveal how: show how
@@ -210,21 +179,16 @@
     reveal what: show what
     reveal why: show why
     revert to: go back to
-    revolve around: centre on
     rise to fame: become famous
     rise to prominence: become well known
     shed light on: help explain
-    signal that: show that
     signify that: mean that
-    specialize in: focus on
-    speculate that: guess that
     state that: say that
     stave off: hold off
     stem from: come from
     strive for: work for
     take into account: consider
     take into consideration: consider
-    take possession of: take
     take up residence in: move to
     theorize that: suggest that
     transition from: move from
@@ -233,9 +197,7 @@
     usher in: bring in
     vie for: compete for
     vow that: promise that
-    ward off: keep away
     withdraw from: pull out of
-    wrestle with: struggle with
     yearn for: long for
 
 - context: prepositionalVerb
@@ -249,9 +211,7 @@
     conclude with: end with
     decrease to: fall to
     derive from: come from
-    emerge in: appear in
     expand to: grow to
-    flee from: run from
     flee to: escape to
     focus upon: focus on
     increase from: rise from
@@ -263,7 +223,6 @@
     remain in: stay in
     remain on: stay on
     remain there: stay there
-    remain with: stay with
     return from: come back from
     return to: go back to
     travel to: go to

@@ -3,7 +3,6 @@ import { matchLetterCase } from '../../text/letter-case';
 import {
   hasCapital,
   hasTag,
-  isOneOf,
   joinWords,
   parseWords,
   startSentence,
@@ -108,8 +107,9 @@ function selectForm({ text, participleText }: Replacement, match: Match): string
   return form === 'past' ? text : participleText;
 }
 
+/** Tests `text`, since a replaced phrase keeps the tags of its first word: `a number of`. */
 function repairArticle(word: Word | undefined, nextText: string): void {
-  if (word !== undefined && isOneOf(word, ['a', 'an']) && hasTag(word, 'DET')) {
+  if (word !== undefined && /^an?$/i.test(word.text) && hasTag(word, 'DET')) {
     word.text = matchLetterCase(chooseIndefiniteArticle(nextText), word.text);
   }
 }
