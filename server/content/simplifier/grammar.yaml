@@ -1516,6 +1516,14 @@ phraseLinks:
   because of: this BE because of
   due to: this BE because of
   owing to: this BE because of
+  on account of: this BE because of
+  in light of: this BE because of
+  in the light of: this BE because of
+  with the help of: this BE with the help of
+  in return for: this BE in return for
+  in exchange for: this BE in exchange for
+  in preparation for: this BE in preparation for
+  in recognition of: this BE in recognition of
   as a result of: this BE because of
   thanks to: this BE thanks to
   despite: this BE despite

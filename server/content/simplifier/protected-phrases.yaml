@@ -1,5 +1,6 @@
 # Fixed terms and idioms. No word inside one is replaced, in any inflection.
 - adverse event
+- adverse reaction
 - adverse weather
 - all manner of
 - all of the sudden
@@ -58,6 +59,8 @@
 - establish themselves
 - establish whether
 - external affairs
+- fatal error
+- fatal flaw
 - first amendment
 - first author
 - first nation
@@ -83,6 +86,7 @@
 - in residence
 - in the beginning
 - in transition
+- increasingly not
 - indigenous people
 - indigenous peoples
 - initial public offering
@@ -92,9 +96,11 @@
 - large number
 - large part
 - large scale
+- large sum
 - lead author
 - linear transformation
 - location of
+- margin of error
 - massive black hole
 - massive star
 - may eventually
@@ -124,6 +130,7 @@
 - pain threshold
 - partially ordered
 - permit holder
+- potential difference
 - potential energy
 - previous day
 - previous month
@@ -158,6 +165,7 @@
 - severe weather
 - significant other
 - skeletal remains
+- standard error
 - statistically significant
 - statute of limitations
 - stock option
@@ -171,6 +179,8 @@
 - the liberty of
 - the manner of
 - thousands upon
+- trial and error
+- unnecessary to
 - upon arrival
 - vital organ
 - vital sign

@@ -172,3 +172,9 @@
 - name: a leading comparison
   input: Like most small towns, Avonby has lost a lot of shops and banks over the last twenty years.
   output: Avonby has lost a lot of shops and banks over the last twenty years. This is also true of most small towns.
+- name: a comma splice
+  input: We left the hotel very early, we had a long way to go.
+  output: We left the hotel very early. We had a long way to go.
+- name: a purpose before a pronoun
+  input: To help the poorest families in the town, they opened a new shelter near the old station.
+  output: They opened a new shelter near the old station. The aim was to help the poorest families in the town.

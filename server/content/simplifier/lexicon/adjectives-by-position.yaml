@@ -14,7 +14,6 @@
     celebrated: famous
     challenging: difficult
     colloquial: informal
-    considerable: great
     customary: usual
     cutting-edge: very modern
     differing: different
@@ -64,7 +63,6 @@
     preliminary: early
     present-day: modern
     pressing: urgent
-    previous: earlier
     primary: main
     principal: main
     prior: earlier
@@ -79,7 +77,6 @@
     resultant: resulting
     revised: updated
     salutary: helpful
-    significant: major
     sizable: big
     sole: only
     state-of-the-art: very modern
@@ -106,11 +103,13 @@
     abundant in: common in
     accountable for: responsible for
     accustomed to: used to
+    acquainted with: familiar with
     adept at: good at
     adequate: good enough
     adjacent to: next to
     advantageous to: good for
     akin to: similar to
+    alarmed by: worried by
     amenable to: open to
     analogous to: similar to
     anxious about: worried about
@@ -118,6 +117,7 @@
     apparent that: clear that
     apprehensive about: worried about
     appropriate for: right for
+    astonished by: amazed by
     attributable to: due to
     averse to: against
     beneficial: helpful
@@ -148,6 +148,7 @@
     difficult: hard
     difficult for: hard for
     difficult to: hard to
+    dissatisfied with: not happy with
     dissimilar to: different from
     distinct from: different from
     eager to: keen to
@@ -160,6 +161,7 @@
     evident in: clear in
     evident that: clear that
     exempt from: free from
+    fascinated by: very interested in
     fearful of: afraid of
     feasible to: possible to
     forbidden: not allowed
@@ -172,8 +174,10 @@
     identical to: the same as
     imminent: coming soon
     inadequate: not good enough
+    incapable of being: not able to be
     incomplete: not complete
     inconsistent with: not in line with
+    inconvenient: not convenient
     indicative of: a sign of
     indigenous to: native to
     ineffective: not effective
@@ -182,12 +186,14 @@
     insufficient: not enough
     insufficient to: not enough to
     integral to: very important to
+    invisible to: not visible to
     irrelevant: not relevant
     large: big
     larger: bigger
     larger than: bigger than
     mandatory: required
     mindful of: aware of
+    mindful that: aware that
     more difficult: harder
     most difficult: hardest
     necessary for: needed for
@@ -213,8 +219,6 @@
     renowned for: famous for
     replete with: full of
     rife with: full of
-    sceptical about: unsure about
-    skeptical about: unsure about
     sufficient: enough
     sufficient for: enough for
     sufficient to: enough to
@@ -223,24 +227,39 @@
     the largest: the biggest
     thrilled to: very happy to
     toxic to: poisonous to
+    unable to: not able to
     unacceptable: not acceptable
+    unaccustomed to: not used to
     unaffected by: not affected by
+    unaffordable: too expensive
     unavailable: not available
     unaware: not aware
     unaware of: not aware of
+    unaware that: not aware that
     uncertain: not certain
     unclear: not clear
-    underway: in progress
+    unconnected to: not connected to
+    unconvinced: not convinced
     unfamiliar with: not familiar with
+    unfit for: not fit for
+    unhappy with: not happy with
+    unimportant: not important
+    uninterested in: not interested in
     unknown: not known
     unlikely to: not likely to
     unnecessary: not needed
     unpopular: not popular
+    unprepared for: not ready for
+    unproven: not proven
+    unrealistic: not realistic
     unrelated to: not related to
+    unreliable: not reliable
     unsafe: not safe
     unsuccessful: not successful
     unsuitable for: not right for
+    unsuited to: not suited to
     unsure: not sure
+    unsure of: not sure of
     unwilling to: not willing to
     vital for: very important for
     vital to: very important to

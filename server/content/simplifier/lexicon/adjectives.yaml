@@ -23,6 +23,7 @@
     ardent: passionate
     arduous: hard
     arid: dry
+    astonished: amazed
     astonishing: amazing
     astounding: amazing
     astute: clever
@@ -30,6 +31,7 @@
     atypical: unusual
     auspicious: promising
     avid: keen
+    baffled: confused
     baffling: confusing
     banal: dull
     barbaric: cruel
@@ -88,6 +90,7 @@
     disconcerting: worrying
     discourteous: rude
     disgraceful: shameful
+    dishonourable: shameful
     dissimilar: different
     distraught: very upset
     distressing: upsetting
@@ -104,6 +107,7 @@
     elongated: long
     eminent: respected
     enormous: huge
+    enraged: furious
     equitable: fair
     erroneous: wrong
     evident: clear
@@ -117,17 +121,20 @@
     fallacious: 'false'
     fascinating: very interesting
     fatal: deadly
+    fatigued: tired
     fearless: brave
     feasible: possible
     feeble: weak
     ferocious: fierce
     fervent: passionate
     fictitious: made-up
+    filthy: very dirty
     flagrant: obvious
     flawless: perfect
     flimsy: weak
     forthright: direct
     fortunate: lucky
+    frightened: scared
     frightening: scary
     futile: pointless
     gargantuan: huge
@@ -144,6 +151,7 @@
     hectic: busy
     heinous: terrible
     hideous: ugly
+    hilarious: very funny
     horrendous: terrible
     horrific: terrible
     humorous: funny
@@ -169,7 +177,6 @@
     indolent: lazy
     industrious: hard-working
     inexpensive: cheap
-    influential: important
     infrequent: rare
     ingenious: clever
     innocuous: harmless
@@ -183,6 +190,7 @@
     invaluable: very useful
     irate: angry
     irksome: annoying
+    irritated: annoyed
     jovial: cheerful
     joyous: happy
     jubilant: joyful
@@ -215,6 +223,7 @@
     nebulous: vague
     nefarious: wicked
     negligible: tiny
+    never-ending: endless
     notable: important
     noteworthy: important
     noxious: harmful
@@ -227,8 +236,10 @@
     opulent: luxurious
     outlandish: odd
     paramount: vital
+    perceptible: noticeable
     perilous: dangerous
     pernicious: harmful
+    perplexed: confused
     perplexing: confusing
     pertinent: relevant
     pervasive: widespread
@@ -244,6 +255,7 @@
     precise: exact
     preposterous: absurd
     prevalent: common
+    priceless: very valuable
     prodigious: huge
     proficient: skilled
     profound: deep
@@ -255,7 +267,6 @@
     quintessential: typical
     rapid: fast
     relentless: constant
-    remarkable: amazing
     renowned: famous
     reprehensible: shameful
     repugnant: disgusting
@@ -299,6 +310,8 @@
     tedious: boring
     tenacious: determined
     tepid: lukewarm
+    terrified: very scared
+    terrifying: very scary
     thrilling: exciting
     thriving: successful
     timid: shy
@@ -308,6 +321,7 @@
     tremendous: huge
     trivial: minor
     troublesome: difficult
+    truthful: honest
     ubiquitous: very common
     unambiguous: clear
     unanticipated: unexpected
@@ -327,15 +341,16 @@
     unspeakable: terrible
     untrue: 'false'
     unwarranted: unjustified
+    unwell: ill
     unwise: foolish
     valiant: brave
     vast: huge
     verbose: wordy
     vigilant: watchful
-    vital: very important
     vociferous: loud
     voluminous: large
     wealthy: rich
+    weary: tired
     wondrous: wonderful
     worrisome: worrying
     wretched: miserable

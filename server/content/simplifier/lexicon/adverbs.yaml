@@ -15,6 +15,7 @@
     candidly: honestly
     cautiously: carefully
     ceaselessly: constantly
+    cheerfully: happily
     chiefly: mainly
     colloquially: informally
     commonly: often
@@ -35,8 +36,8 @@
     essentially: basically
     exclusively: only
     expeditiously: quickly
-    explicitly: clearly
     fervently: passionately
+    flawlessly: perfectly
     formerly: once
     frantically: desperately
     frequently: often
@@ -48,19 +49,23 @@
     hurriedly: quickly
     illicitly: illegally
     immensely: greatly
+    impeccably: perfectly
     inadvertently: accidentally
     incessantly: constantly
     incorrectly: wrongly
     increasingly: more and more
+    indisputably: certainly
     indubitably: certainly
     infrequently: rarely
     instantaneously: instantly
     intermittently: occasionally
     invariably: always
     jointly: together
+    joyfully: happily
     judiciously: wisely
     largely: mostly
     lately: recently
+    lawfully: legally
     manifestly: clearly
     merely: only
     meticulously: carefully
@@ -94,6 +99,7 @@
     routinely: regularly
     seldom: rarely
     solely: only
+    sorrowfully: sadly
     speedily: quickly
     sporadically: occasionally
     staunchly: strongly
@@ -105,8 +111,11 @@
     swiftly: quickly
     thrice: three times
     tremendously: greatly
+    truthfully: honestly
     typically: usually
     undoubtedly: certainly
+    unfailingly: always
+    unhurriedly: slowly
     unintentionally: accidentally
     unjustly: unfairly
     unlawfully: illegally
@@ -181,12 +190,16 @@
     a period of: ''
     approximately: about
     at the age of: at age
+    by the year: by
     circa: about
     in excess of: more than
+    in the year: in
     nearly: almost
     of the order of: about
     on the order of: about
     roughly: about
+    since the year: since
+    until the year: until
     upwards of: more than
     virtually: almost
 
@@ -239,8 +252,10 @@
     output: They spoke at the same time.
   counterExample: They simultaneously spoke.
   replacements:
+    accidentally: by accident
     adequately: well enough
     annually: each year
+    beforehand: before
     concurrently: at the same time
     considerably: a lot
     deliberately: on purpose
@@ -251,8 +266,12 @@
     excessively: too much
     globally: around the world
     gradually: bit by bit
+    hereafter: from now on
+    immediately: right away
     initially: at first
     intentionally: on purpose
+    manually: by hand
+    mistakenly: by mistake
     nationwide: across the country
     periodically: from time to time
     previously: before
@@ -263,4 +282,6 @@
     sufficiently: enough
     temporarily: for a time
     thereafter: after that
+    unintentionally: by accident
+    voluntarily: by choice
     worldwide: around the world

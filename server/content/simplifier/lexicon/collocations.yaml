@@ -919,3 +919,139 @@
   counterExample: They preserve fruit.
   replacements:
     preserve: keep
+
+- context: attributiveAdjective
+  collocates: [study, work, research, version, report, attempt, estimate, experiment, finding, experience, generation, episode, edition, model, album]
+  example:
+    input: It matches previous studies.
+    output: It matches earlier studies.
+  counterExample: We met the previous weekend.
+  replacements:
+    previous: earlier
+
+- context: activeVerb
+  collocates: [progress, level, change, performance, quality, activity, movement, development, growth, situation, effect, trend]
+  example:
+    input: They monitor progress closely.
+    output: They track progress closely.
+  counterExample: They monitor the exam.
+  replacements:
+    monitor: track
+
+- context: activeVerb
+  collocates: [control, order, contact, balance, level, position, standard, relationship, stability, temperature, speed, link, record]
+  example:
+    input: They maintain contact.
+    output: They keep contact.
+  counterExample: They maintain the roads.
+  replacements:
+    maintain: keep
+
+- context: activeVerb
+  collocates: [emission, waste, pollution, spending, crime, poverty, debt, time, consumption, use, traffic, inflation, unemployment, deficit]
+  example:
+    input: They reduced waste.
+    output: They cut waste.
+  counterExample: They reduced the sauce.
+  replacements:
+    reduce: cut
+
+- context: activeVerb
+  collocates: [price, tax, rate, wage, fee, limit, level, risk, temperature, pressure, cost, chance]
+  example:
+    input: They increased the price.
+    output: They raised the price.
+  counterExample: They increased their lead.
+  replacements:
+    increase: raise
+
+- context: activeVerb
+  collocates: [advice, help, support, permission, approval, assistance, information, view, feedback]
+  example:
+    input: She sought his advice.
+    output: She asked for his advice.
+  counterExample: She sought revenge.
+  replacements:
+    seek: ask for
+
+- context: activeVerb
+  collocates: [skill, knowledge, land, licence, license, reputation, nickname, taste, right, property, information, citizenship]
+  example:
+    input: She acquired new skills.
+    output: She gained new skills.
+  counterExample: She acquired the firm.
+  replacements:
+    acquire: gain
+
+- context: activeVerb
+  collocates: [data, information, evidence, signature, sample, list]
+  example:
+    input: They compiled the evidence.
+    output: They collected the evidence.
+  counterExample: They compiled the program.
+  replacements:
+    compile: collect
+
+- context: activeVerb
+  collocates: [reaction, response, war, crisis, protest, attack, alarm, debate, explosion, collapse, release]
+  example:
+    input: It triggered a crisis.
+    output: It set off a crisis.
+  counterExample: It triggered her.
+  replacements:
+    trigger: set off
+
+- context: activeVerb
+  collocates: [plan, scheme, rule, tax, fee, project, policy, law, idea, charge, limit, target]
+  example:
+    input: They scrapped the plan.
+    output: They dropped the plan.
+  counterExample: They scrapped the car.
+  replacements:
+    scrap: drop
+    ditch: drop
+
+- context: activeVerb
+  collocates: [limit, target, budget, threshold, maximum]
+  example:
+    input: They exceeded the limit.
+    output: They went over the limit.
+  counterExample: They exceeded our hopes.
+  replacements:
+    exceed: go over
+
+- context: attributiveAdjective
+  collocates: [people, person, man, woman, patient, couple, parent, resident, relative, population]
+  example:
+    input: They help elderly patients.
+    output: They help older patients.
+  counterExample: They offer elderly care.
+  replacements:
+    elderly: older
+
+- context: attributiveAdjective
+  collocates: [goal, aim, decision, result, outcome, objective, purpose, fate]
+  example:
+    input: It is the ultimate goal.
+    output: It is the final goal.
+  counterExample: It is the ultimate holiday.
+  replacements:
+    ultimate: final
+
+- context: attributiveAdjective
+  collocates: [method, approach, way, idea, technique, solution, treatment, drug, design]
+  example:
+    input: It is a novel approach.
+    output: It is a new approach.
+  counterExample: It is a novel prize.
+  replacements:
+    novel: new
+
+- context: attributiveAdjective
+  collocates: [type, kind, group, species, category, form, stage, phase, part, area, region]
+  example:
+    input: There are two distinct groups.
+    output: There are two separate groups.
+  counterExample: There is a distinct smell.
+  replacements:
+    distinct: separate

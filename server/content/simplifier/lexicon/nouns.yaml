@@ -10,9 +10,12 @@
     adherent: follower
     adjustment: change
     adolescent: teenager
+    advertisement: ad
+    aeroplane: plane
     aficionado: fan
     aide: assistant
     ailment: illness
+    airplane: plane
     allegation: claim
     alteration: change
     altercation: fight
@@ -26,6 +29,7 @@
     automobile: car
     aviator: pilot
     beverage: drink
+    bicycle: bike
     blunder: mistake
     brawl: fight
     burglary: break-in
@@ -34,6 +38,7 @@
     cataclysm: disaster
     catastrophe: disaster
     characteristic: feature
+    coastline: coast
     collision: crash
     commencement: start
     component: part
@@ -48,21 +53,27 @@
     corporation: company
     corpse: dead body
     crevice: crack
+    daybreak: dawn
     debacle: disaster
     defect: fault
     deity: god
     detractor: critic
+    difficulty: problem
+    disadvantage: downside
     discrepancy: difference
     disparity: gap
     domicile: home
     drawback: downside
     dwelling: home
     dwelling place: home
+    eatery: restaurant
     edifice: building
     educator: teacher
     emblem: symbol
     emotion: feeling
     employee: worker
+    endeavor: effort
+    endeavour: effort
     enhancement: improvement
     enigma: mystery
     enthusiast: fan
@@ -73,10 +84,13 @@
     feat: achievement
     festivity: celebration
     fiasco: disaster
+    firearm: gun
     flaw: fault
     fluctuation: change
     foe: enemy
+    footpath: path
     fortress: fort
+    fragment: piece
     gadget: device
     grievance: complaint
     hazard: danger
@@ -98,7 +112,10 @@
     journey: trip
     juncture: point
     laboratory: lab
+    laborer: worker
+    labourer: worker
     laceration: cut
+    lavatory: toilet
     lawsuit: court case
     layperson: non-expert
     legislator: lawmaker
@@ -119,6 +136,8 @@
     modification: change
     moniker: name
     motion picture: film
+    motive: reason
+    motorcar: car
     motorist: driver
     nation: country
     notification: notice
@@ -158,6 +177,7 @@
     purveyor: seller
     quandary: problem
     quantity: amount
+    query: question
     ramification: effect
     rationale: reason
     receptacle: container
@@ -174,8 +194,10 @@
     reverie: daydream
     roadway: road
     ruse: trick
+    seafarer: sailor
     section: part
     segment: part
+    shoreline: shore
     shortcoming: weakness
     signatory: signer
     skirmish: fight
@@ -184,13 +206,19 @@
     stipulation: condition
     storey: floor
     stratagem: trick
+    surname: last name
     tale: story
+    tavern: pub
     technique: method
     telephone: phone
+    television set: TV
     tempest: storm
     tenet: belief
     thoroughfare: road
     throng: crowd
+    time frame: time period
+    timeframe: time period
+    timescale: time period
     timetable: schedule
     tome: book
     topic: subject
@@ -206,6 +234,7 @@
     vocalist: singer
     voyage: journey
     wager: bet
+    wristwatch: watch
     wrongdoer: criminal
     zenith: peak
 
@@ -218,11 +247,10 @@
     abolition: end
     acclaim: praise
     acrimony: bitterness
-    adolescence: teenage years
     adversity: hardship
     affluence: wealth
     agriculture: farming
-    altitude: height
+    ailments: illnesses
     amazement: surprise
     anguish: pain
     animosity: hatred
@@ -256,22 +284,30 @@
     enjoyment: pleasure
     enmity: hatred
     expenditure: spending
+    expenditures: costs
+    expertise: expert knowledge
     fatalities: deaths
+    fatigue: tiredness
     fervour: passion
     findings: results
     firearms: guns
+    foliage: leaves
     foodstuffs: foods
     fortitude: courage
     garments: clothes
     gratitude: thanks
     guidance: advice
+    hostilities: fighting
+    humankind: humanity
     hypertension: high blood pressure
     implications: effects
     imprisonment: time in prison
     indignation: anger
+    infants: babies
     ingenuity: cleverness
     inhabitants: residents
     innovations: new ideas
+    insomnia: trouble sleeping
     inspections: checks
     instances: cases
     jubilation: joy
@@ -283,13 +319,17 @@
     locations: places
     longevity: long life
     magnitude: size
+    mankind: humanity
+    matrimony: marriage
     mayhem: chaos
     melancholy: sadness
+    merchandise: goods
     mirth: laughter
     motives: reasons
     motorists: drivers
     negotiations: talks
     nourishment: food
+    nuptials: wedding
     objectives: goals
     opulence: luxury
     pandemonium: chaos
@@ -315,9 +355,11 @@
     remuneration: pay
     renown: fame
     scarcity: shortage
+    schooling: education
     serenity: calm
     severity: seriousness
     siblings: brothers and sisters
+    signage: signs
     significance: importance
     slumber: sleep
     snowfall: snow
@@ -326,16 +368,22 @@
     specialists: experts
     sustenance: food
     tenacity: determination
+    toddlers: small children
     toil: hard work
     tranquillity: calm
     transportation: transport
     trepidation: fear
+    usage: use
     utilization: use
     valour: courage
     variations: differences
+    vegetation: plants
     velocity: speed
     victories: wins
     vigour: energy
+    warfare: war
+    wastage: waste
     weaponry: weapons
+    wedlock: marriage
     wrath: anger
     zeal: passion

@@ -405,6 +405,7 @@
     a number of other: several other
     a number of reasons: several reasons
     a number of ways: several ways
+    a period of several: several
     a period of time: a time
     a portion of: part of
     a positive impact: a good effect
@@ -414,25 +415,35 @@
     a reduction in: a drop in
     a significant impact: a big effect
     a significant portion of: much of
+    a similar number of: about the same number of
+    a small proportion of: a small share of
+    a substantial proportion of: a large part of
+    a sum of money: an amount of money
     a total of: ''
     a variety of different: different
     a variety of ways: different ways
     a victory: a win
+    a wide range of different: many different
     a wide variety of: many different
     absolutely essential: essential
     across the globe: around the world
     ad infinitum: forever
     added bonus: bonus
     advance planning: planning
+    after her death: after she died
+    after his death: after he died
     afterward: later
     afterwards: later
     albeit: though
     all of a sudden: suddenly
     all of the: all the
+    all over the globe: all over the world
     also known as: also called
     also referred to as: also called
     also termed: also called
     alternatively known as: also called
+    am able to: can
+    am unable to: cannot
     amongst: among
     an absence of: a lack of
     an extended period: a long time
@@ -453,8 +464,16 @@
     any and all: all
     any further: any more
     are able to: can
+    are also able to: can also
     are capable of being: can be
     are currently: are now
+    are currently being: are being
+    are no longer able to: can no longer
+    are not able to: cannot
+    are now able to: can now
+    are obliged to: have to
+    are only able to: can only
+    are permitted to: are allowed to
     are required to be: must be
     are unable to: cannot
     around the globe: around the world
@@ -462,6 +481,7 @@
     as to how: how
     as to whether: whether
     as to why: why
+    as well as being: besides being
     as well as this: also
     as yet: so far
     at a later date: later
@@ -476,14 +496,20 @@
     at the outset: at the start
     at the present moment: now
     at the present time: now
+    at the time of her death: when she died
+    at the time of his death: when he died
     at this moment in time: now
     at this point in time: now
     at times: sometimes
+    before her death: before she died
+    before his death: before he died
     both of the: both
     but rather: but
     by and large: mostly
     by the use of: by using
     came to be called: was later called
+    closely resemble: look a lot like
+    closely resembles: looks a lot like
     collectively known as: together called
     combined together: combined
     commonly known as: often called
@@ -491,17 +517,28 @@
     completely destroyed: destroyed
     consisting of: made up of
     consists of: is made up of
+    continues to be: is still
+    critically important: very important
     currently known as: now called
     days previously: days earlier
+    during her childhood: as a child
+    during her lifetime: during her life
+    during his childhood: as a child
+    during his lifetime: during his life
+    during their lifetime: during their life
     each and every: every
+    each one of: each of
     en route to: on the way to
     end result: result
     energy consumption: energy use
+    every single: every
+    exactly identical: exactly the same
     final outcome: result
     financial assistance: financial help
     first began: began
     first started: started
     five decades: fifty years
+    for a considerable time: for a long time
     for a long period: for a long time
     for a number of years: for years
     for a period of time: for a while
@@ -509,6 +546,7 @@
     for a variety of reasons: for different reasons
     for instance: for example
     for millennia: for thousands of years
+    for some considerable time: for a long time
     for the construction of: for building
     for the creation of: for creating
     for the detection of: for finding
@@ -533,6 +571,7 @@
     forthwith: at once
     four decades: forty years
     free of charge: free
+    from all over the globe: from all over the world
     from the outset: from the start
     fuel consumption: fuel use
     full-time employment: full-time work
@@ -550,7 +589,9 @@
     he was required to: he had to
     health care professionals: health workers
     healthcare professionals: health workers
+    heavily influenced: strongly influenced
     highly likely: very likely
+    highly unlikely: very unlikely
     human beings: people
     if necessary: if needed
     if required: if needed
@@ -562,26 +603,41 @@
     in a bid to: to try to
     in a similar fashion: in a similar way
     in a similar manner: in a similar way
+    in a variety of ways: in different ways
     in addition to this: also
     in all likelihood: very probably
     in all probability: very probably
     in an attempt to: to try to
     in an effort to: to try to
+    in between the: between the
     in case of emergency: in an emergency
+    in certain circumstances: in some cases
+    in her youth: when she was young
+    in his youth: when he was young
     in its entirety: in full
     in jeopardy: in danger
     in many cases: often
     in many instances: in many cases
     in most cases: usually
     in most instances: in most cases
+    in numerous ways: in many ways
     in order for: for
     in order to: to
     in peril: in danger
     in perpetuity: forever
+    in recent days: in the last few days
+    in recent decades: in the last few decades
+    in recent months: in the last few months
     in recent times: recently
+    in recent weeks: in the last few weeks
+    in recent years: in the last few years
     in some cases: sometimes
+    in some circumstances: in some cases
     in some instances: in some cases
+    in spite of this: even so
+    in subsequent years: in later years
     in such a manner: in such a way
+    in such circumstances: in such cases
     in that same year: that year
     in the central part of: in the middle of
     in the coming days: in the next few days
@@ -595,6 +651,7 @@
     in the initial stages: at first
     in the later part of: late in
     in the latter part of: late in
+    in the long term: in the long run
     in the majority of cases: usually
     in the meantime: meanwhile
     in the near future: soon
@@ -604,25 +661,36 @@
     in the same manner: in the same way
     in the same year: that year
     in the southern part of: in the south of
+    in the surrounding area: in the area around
     in the western part of: in the west of
     in their entirety: in full
+    in these circumstances: in this situation
     in this manner: in this way
+    in various ways: in different ways
     increases in: rises in
     increasingly more: more and more
     individuals who: people who
     initially known as: first called
     inter alia: among other things
     is able to: can
+    is also able to: can also
     is capable of being: can be
     is currently: is now
+    is currently being: is being
     is dependent on: depends on
     is dependent upon: depends on
     is in need of: needs
+    is no longer able to: can no longer
     is not able to: cannot
+    is now able to: can now
+    is obliged to: has to
+    is only able to: can only
+    is permitted to: is allowed to
     is presently: is now
     is required to be: must be
     is unable to: cannot
     joined together: joined
+    large sums of money: a lot of money
     later on: later
     less significant: less important
     living organisms: living things
@@ -655,6 +723,8 @@
     most well-known: best-known
     no further: no more
     null and void: invalid
+    of their own accord: by choice
+    of vital importance: very important
     off of: off
     often referred to as: often called
     on a case-by-case basis: case by case
@@ -676,10 +746,14 @@
     one another: each other
     one of a number of: one of several
     one of the largest: one of the biggest
+    one of the most well-known: one of the best-known
     opportunities to: chances to
     originally called: first called
     originally known as: first called
     other organisms: other living things
+    over recent months: over the last few months
+    over recent years: over the last few years
+    over the past decade: over the past ten years
     paid employment: paid work
     past experience: experience
     past history: history
@@ -698,6 +772,11 @@
     popularly known as: often called
     power consumption: power use
     previously known as: once called
+    prior to that: before that
+    regardless of how: no matter how
+    regardless of what: no matter what
+    regardless of where: no matter where
+    regardless of whether: no matter whether
     resulting in: leading to
     second largest: second biggest
     senior citizens: older people
@@ -711,6 +790,7 @@
     some sort of: some kind of
     sometimes referred to as: sometimes called
     soon thereafter: soon after
+    sparsely populated: thinly populated
     still continue: continue
     still continues: continues
     than anticipated: than expected
@@ -728,6 +808,7 @@
     the elderly: older people
     the emergence of: the rise of
     the entire: the whole
+    the exact same: the same
     the extent to which: how far
     the first ever: the first
     the following day: the next day
@@ -751,6 +832,14 @@
     the opportunity to: the chance to
     the past decade: the past ten years
     the past few: the last few
+    the preceding year: the year before
+    the previous day: the day before
+    the previous evening: the evening before
+    the previous month: the month before
+    the previous night: the night before
+    the previous season: the season before
+    the previous week: the week before
+    the previous year: the year before
     the probability of: the chance of
     the probability that: the chance that
     the reason why: the reason
@@ -759,6 +848,7 @@
     the same location: the same place
     the second-largest: the second-biggest
     the southern portion of: the south of
+    the subsequent year: the next year
     the third-largest: the third-biggest
     the utilization of: the use of
     the western portion of: the west of
@@ -785,13 +875,20 @@
     toward the end of: near the end of
     towards the end of: near the end of
     two decades: twenty years
+    under certain circumstances: in some cases
+    until her death: until she died
+    until his death: until he died
     up until: until
     varieties of: kinds of
     various different: different
     various other: other
+    vast sums of money: a lot of money
     very unique: unique
+    vitally important: very important
     was formerly: was once
+    was no longer able to: could no longer
     was not able to: could not
+    was obliged to: had to
     was previously: was once
     was required to be: had to be
     was unable to: could not
@@ -800,6 +897,9 @@
     went on to be: was later
     went on to play: later played
     went on to win: later won
+    were no longer able to: could no longer
+    were not able to: could not
+    were obliged to: had to
     were previously: were once
     were required to be: had to be
     were unable to: could not
@@ -809,6 +909,7 @@
     where necessary: where needed
     wherever possible: where possible
     whilst: while
+    widely known: well known
     will be required to: will have to
     with ease: easily
     with the intention of: with the aim of
@@ -998,3 +1099,30 @@
   counterExample: It is a law, which is good.
   replacements:
     which: that
+
+- context: beforePair
+  example:
+    input: It is sold in both France and Spain.
+    output: It is sold in France and Spain.
+  counterExample: She sold both cars and a van.
+  replacements:
+    both: ''
+
+- context: passiveRelative
+  example:
+    input: They sell tools that are made in Leeds.
+    output: They sell tools made in Leeds.
+  counterExample: Tools that are made in Leeds sell well.
+  replacements:
+    that are: ''
+    that is: ''
+    that was: ''
+    that were: ''
+    which are: ''
+    which is: ''
+    which was: ''
+    which were: ''
+    who are: ''
+    who is: ''
+    who was: ''
+    who were: ''

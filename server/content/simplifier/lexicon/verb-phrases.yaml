@@ -17,6 +17,7 @@
     assess whether: check whether
     assist in: help in
     assist with: help with
+    attach importance to: value
     bear a resemblance to: resemble
     believe that: think that
     bring about: cause
@@ -27,7 +28,9 @@
     calculate whether: work out whether
     call upon: call on
     capitalize on: make use of
+    carry out an analysis of: analyse
     carry out an investigation into: investigate
+    carry out research into: study
     caution that: warn that
     claim the lives of: kill
     collaborate on: work together on
@@ -36,16 +39,21 @@
     come into effect: take effect
     come into existence: begin
     come into force: take effect
+    come to a close: end
+    come to a halt: stop
     come to an end: end
     come to prominence: become well known
     come to the conclusion that: conclude that
     commence operations: start work
+    commence with: start with
     compensate for: make up for
     comply with: follow
     concede that: admit that
     concentrate on: focus on
     concur with: agree with
     conduct an investigation into: investigate
+    conduct research into: study
+    conduct research on: study
     conform to: follow
     contend that: argue that
     converse with: talk with
@@ -72,6 +80,7 @@
     discover that: find that
     dispose of: get rid of
     distinguish between: tell the difference between
+    draw to a close: end
     draw upon: use
     dwell in: live in
     elaborate on: say more about
@@ -94,15 +103,21 @@
     exert pressure on: put pressure on
     explore how: look at how
     explore whether: look at whether
+    express concern about: show concern about
     fall into disuse: stop being used
     fend off: fight off
     function as: work as
+    gain access to: get access to
+    gain entry to: get into
     gain independence: become independent
     gain popularity: become popular
     gain prominence: become well known
+    give a description of: describe
+    give an explanation of: explain
     give consideration to: consider
     give rise to: lead to
     grapple with: struggle with
+    grind to a halt: stop
     grow in popularity: become more popular
     hail from: come from
     have a preference for: prefer
@@ -119,20 +134,30 @@
     illustrate that: show that
     immigrate to: move to
     imply that: suggest that
-    indicate that: show that
+    indicate that: suggest that
     inquire about: ask about
     inquire into: look into
+    inquire whether: ask whether
     insist upon: insist on
     investigate how: study how
     investigate whether: study whether
+    lay claim to: claim
     liaise with: work with
     maintain that: argue that
+    make a comparison of: compare
     make a contribution to: contribute to
+    make a decision about: decide about
+    make a decision on: decide on
+    make adjustments to: adjust
+    make an announcement that: announce that
     make an appearance in: appear in
     make an application for: apply for
     make an assessment of: assess
     make appearances in: appear in
+    make changes to: change
+    make improvements to: improve
     make mention of: mention
+    make preparations for: prepare for
     make reference to: mention
     make use of: use
     opine that: say that
@@ -144,6 +169,11 @@
     participate in: take part in
     pass away: die
     pave the way for: prepare the way for
+    pay tribute to: honour
+    perform better: do better
+    perform poorly: do badly
+    perform well: do well
+    perform worse: do worse
     pertain to: relate to
     place emphasis on: stress
     play host to: host
@@ -153,24 +183,29 @@
     posit that: suggest that
     presume that: assume that
     proceed with: go ahead with
+    propose that: suggest that
     provide assistance to: help
     provide protection for: protect
     provide support for: support
     put an end to: end
     put emphasis on: stress
     quarrel with: argue with
+    reach a decision on: decide on
+    reach an agreement on: agree on
     reach the conclusion that: conclude that
     recall how: remember how
     recall that: remember that
     reckon that: think that
-    recognize that: accept that
     refrain from: avoid
+    relocate from: move from
     relocate to: move to
+    rely heavily on: depend heavily on
     rely upon: rely on
     remark that: say that
     request that: ask that
     reside at: live at
     reside in: live in
+    reside outside: live outside
     reside with: live with
     result from: come from
     result in: lead to
@@ -181,6 +216,11 @@
     revert to: go back to
     rise to fame: become famous
     rise to prominence: become well known
+    seek advice: ask for advice
+    seek approval: ask for approval
+    seek help: ask for help
+    seek permission: ask for permission
+    set foot in: enter
     shed light on: help explain
     signify that: mean that
     state that: say that
@@ -195,6 +235,8 @@
     transition to: move to
     transpire that: turn out that
     usher in: bring in
+    verify that: confirm that
+    verify whether: check whether
     vie for: compete for
     vow that: promise that
     withdraw from: pull out of

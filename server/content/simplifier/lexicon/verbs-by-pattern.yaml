@@ -16,16 +16,13 @@
     cease: stop
     combat: fight
     commemorate: honour
-    condemn: strongly criticise
     conduct: carry out
     constrain: limit
     contravene: break
-    convert: change
     curb: limit
     deem: consider
     defeat: beat
     demonstrate: show
-    denounce: strongly criticise
     detect: find
     diminish: reduce
     discover: find
@@ -47,14 +44,12 @@
     hinder: slow
     impede: slow
     incorporate: include
-    indicate: show
     inhibit: limit
     initiate: start
     inspect: check
     instigate: start
     jettison: drop
     lessen: reduce
-    monitor: track
     notify: inform
     omit: leave out
     oversee: manage
@@ -85,7 +80,7 @@
     undermine: weaken
     underscore: highlight
     undertake: carry out
-    verify: check
+    verify: confirm
     withstand: resist
 
 - context: activeVerb
@@ -96,7 +91,6 @@
   replacements:
     abut: border
     accomplish: achieve
-    acquire: get
     adjoin: border
     afflict: affect
     assist: help
@@ -333,8 +327,6 @@
     generate: create
     identify: find
     implement: put in place
-    increase: raise
-    indicate: show
     obtain: get
     purchase: buy
     request: ask for

@@ -20,7 +20,6 @@
     amass: gather
     ameliorate: improve
     annihilate: destroy
-    ascend: climb
     ascertain: find out
     assail: attack
     astonish: amaze

@@ -32,6 +32,11 @@ describe('simplifySentence', () => {
     ['inflects a participle', 'They have selected a site.', 'They have chosen a site.'],
     ['repairs the article', 'It was an enormous house.', 'It was a huge house.'],
     [
+      'keeps a replaced quantifier before a replaced noun',
+      'There were a number of fatalities.',
+      'There were several deaths.',
+    ],
+    [
       'keeps a hedge, a number and a negation',
       'It may not cost approximately $3,000.',
       'It may not cost about $3,000.',
@@ -67,6 +72,8 @@ describe('simplifySentence', () => {
     ['a list', 'He left with some bread, an iron pot, and a knife taken from the cook.'],
     ['a restrictive clause', 'We need a tool that works on every phone in the office.'],
     ['a subject with no referent', 'Nobody left the ward at six and took the last bus home.'],
+    ['a list of places', 'It is a town where buses run late, where shops close at six.'],
+    ['examples of the subject', 'Many tests followed the crash, including a scan of the left knee.'],
     ['a question', 'Did the shop open early on Monday, and did anyone come?'],
     ['a limiting remark', 'We share the records (with consent) every year.'],
     ['a name', 'She works for Enormous Purchase Ltd.'],

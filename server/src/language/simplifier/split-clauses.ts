@@ -17,6 +17,7 @@ import {
   splitSubjectAside,
 } from './splits/inner-asides';
 import {
+  splitCommaSplice,
   splitJuxtaposedClause,
   splitLeadingClause,
   splitLeadingConcession,
@@ -49,7 +50,7 @@ import {
 
 const MIN_SPLIT_WORD_COUNT = 9;
 
-const CLAUSE_RULES: BoundaryRule[] = [splitJuxtaposedClause, splitLinkedClause, splitSecondReport];
+const CLAUSE_RULES: BoundaryRule[] = [splitJuxtaposedClause, splitCommaSplice, splitLinkedClause, splitSecondReport];
 const PHRASE_RULES: BoundaryRule[] = [
   splitSecondPredicate,
   splitSecondInfinitive,

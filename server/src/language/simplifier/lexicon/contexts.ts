@@ -1,4 +1,4 @@
-import { countFiniteVerbs, parseClause } from '../clauses';
+import { countFiniteVerbs, isPastForm, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { containsAny, hasCapital, hasTag, isComma, isGerund, isOneOf, isVerbal } from '../words';
 import { followsBe, hasObject, isMainVerb, type Match } from './match';
@@ -19,6 +19,8 @@ const CONTEXTS = {
   inObjectList: isInObjectList,
   restrictivePronoun: ({ before, after }) =>
     hasTag(before.at(-1), 'NOUN') && isVerbal(after[0]) && !containsAny(before, ['that']),
+  beforePair: isBeforePair,
+  passiveRelative: isPassiveRelative,
   opener: ({ before }) => before.length === 0,
   conjunction: ({ after }) => parseClause(after)?.opener.length === 0,
   preposition: (match) =>
@@ -62,6 +64,32 @@ function isBetweenNouns(match: Match): boolean {
     (hasTag(previous, 'NOUN', 'PROPN') || isComma(previous)) &&
     hasObject(match) &&
     !isGerund(match.after[0])
+  );
+}
+
+/** True in `in both France and Spain`. In `both cars and a van`, the word counts the cars. */
+function isBeforePair({ before, after: [first, link, second] }: Match): boolean {
+  const isPair =
+    isOneOf(link, ['and']) &&
+    hasTag(first, 'PROPN', 'ADJ', 'NOUN') &&
+    first?.partOfSpeech === second?.partOfSpeech;
+  return isPair && hasTag(before.at(-1), 'ADP', 'AUX', 'VERB') && !containsAny(before, GRAMMAR.negations);
+}
+
+/** Only after the main verb: in a subject, the bare participle would be read as that verb. */
+function isPassiveRelative({ before, after: [participle, ...rest] }: Match): boolean {
+  const isPassive =
+    participle !== undefined && hasTag(participle, 'VERB') && isPastForm(participle);
+  const hasSecondPredicate = rest.some(
+    (word, index) => hasTag(word, 'CCONJ') && hasTag(rest[index + 1], 'VERB', 'AUX', 'ADV'),
+  );
+  return (
+    isPassive &&
+    hasTag(before.at(-1), 'NOUN') &&
+    hasTag(rest[0], 'ADP', 'PART') &&
+    parseClause(before) !== null &&
+    countFiniteVerbs(rest) === 0 &&
+    !hasSecondPredicate
   );
 }
 

@@ -32,7 +32,11 @@ export function splitFinalExamples(boundary: Boundary): string | null {
     return null;
   }
   const examples = right.slice(marker.split(' ').length);
-  if (hasTag(examples[0], 'ADP', 'SCONJ', 'ADV', 'PART')) {
+  // In `Many tests followed the crash, including…`, the examples belong to the subject.
+  const mayDescribeSubject =
+    isOneOf(leftClause.subject[0], [...GRAMMAR.quantifiers, 'multiple', 'numerous', 'various']) &&
+    !isPluralNoun(left.at(-1));
+  if (mayDescribeSubject || hasTag(examples[0], 'ADP', 'SCONJ', 'ADV', 'PART')) {
     return null;
   }
   // After `…reaction to the stories`, the examples may belong to either noun.

@@ -34,7 +34,7 @@ const LINK_CONDITIONS = new Map<string, LinkCondition>([
   ['before', datesEvent],
   ['when', datesEvent],
   ['until', lastsUntilEvent],
-  ['where', (boundary) => isAssertion(boundary.left) && isFinalAside(boundary)],
+  ['where', describesFinalPlace],
   [
     'in which',
     (boundary) =>
@@ -118,6 +118,16 @@ function datesEvent(boundary: Boundary, rightClause: Clause): boolean {
     (modifiesMainVerb(boundary) || (isPunctuated(boundary) && countFiniteVerbs(left) === 1)) &&
     left.length >= MIN_EVENT_WORD_COUNT &&
     runsToEnd(right)
+  );
+}
+
+/** In `where A, where B and where C`, the clauses are items of one list. */
+function describesFinalPlace(boundary: Boundary): boolean {
+  const { left, right } = boundary;
+  return (
+    isAssertion(left) &&
+    isFinalAside(boundary) &&
+    !containsAny([...left, ...right.slice(1)], ['where'])
   );
 }
 

@@ -16,6 +16,8 @@ import type { Boundary } from './boundaries';
 import { isLeadingLinkDetachable, isLinkDetachable } from './link-conditions';
 import { findLink } from './links';
 
+const MIN_SPLICED_PREDICATE_WORD_COUNT = 5;
+
 /** `A; B` and `A: B` become `A. B.` */
 export function splitJuxtaposedClause({ separator, left, right }: Boundary): string | null {
   if (separator === 'comma' || separator === 'none' || hasOpenScope(left)) {
@@ -31,6 +33,21 @@ export function splitJuxtaposedClause({ separator, left, right }: Boundary): str
   return clause === null || clause.subject.some(isComma) || introducesList
     ? null
     : joinWords(right);
+}
+
+/** `We left early, we had a long way to go` becomes `We left early. We had a long way to go.` */
+export function splitCommaSplice({ separator, left, leftClause, right }: Boundary): string | null {
+  const clause = separator === 'comma' ? parseClause(right) : null;
+  // The same pronoun rules out a reporting tag (`, she said`) and a fronted clause.
+  const repeatsSubject =
+    isOneOf(right[0], GRAMMAR.subjectPronouns) &&
+    right[0]?.normal === left[0]?.normal &&
+    clause?.subject.length === 1;
+  const isCompleteClause =
+    clause !== null && clause.predicate.length >= MIN_SPLICED_PREDICATE_WORD_COUNT;
+  return repeatsSubject && isCompleteClause && !hasOpenScope(left) && !leftClause.predicate.some(isComma)
+    ? joinWords(right)
+    : null;
 }
 
 /** `A, but B` becomes `A. But B.`, and likewise for every entry of `clauseLinks`. */
