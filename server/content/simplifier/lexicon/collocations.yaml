@@ -921,7 +921,24 @@
     preserve: keep
 
 - context: attributiveAdjective
-  collocates: [study, work, research, version, report, attempt, estimate, experiment, finding, experience, generation, episode, edition, model, album]
+  collocates:
+    [
+      study,
+      work,
+      research,
+      version,
+      report,
+      attempt,
+      estimate,
+      experiment,
+      finding,
+      experience,
+      generation,
+      episode,
+      edition,
+      model,
+      album,
+    ]
   example:
     input: It matches previous studies.
     output: It matches earlier studies.
@@ -930,7 +947,21 @@
     previous: earlier
 
 - context: activeVerb
-  collocates: [progress, level, change, performance, quality, activity, movement, development, growth, situation, effect, trend]
+  collocates:
+    [
+      progress,
+      level,
+      change,
+      performance,
+      quality,
+      activity,
+      movement,
+      development,
+      growth,
+      situation,
+      effect,
+      trend,
+    ]
   example:
     input: They monitor progress closely.
     output: They track progress closely.
@@ -939,7 +970,22 @@
     monitor: track
 
 - context: activeVerb
-  collocates: [control, order, contact, balance, level, position, standard, relationship, stability, temperature, speed, link, record]
+  collocates:
+    [
+      control,
+      order,
+      contact,
+      balance,
+      level,
+      position,
+      standard,
+      relationship,
+      stability,
+      temperature,
+      speed,
+      link,
+      record,
+    ]
   example:
     input: They maintain contact.
     output: They keep contact.
@@ -948,7 +994,23 @@
     maintain: keep
 
 - context: activeVerb
-  collocates: [emission, waste, pollution, spending, crime, poverty, debt, time, consumption, use, traffic, inflation, unemployment, deficit]
+  collocates:
+    [
+      emission,
+      waste,
+      pollution,
+      spending,
+      crime,
+      poverty,
+      debt,
+      time,
+      consumption,
+      use,
+      traffic,
+      inflation,
+      unemployment,
+      deficit,
+    ]
   example:
     input: They reduced waste.
     output: They cut waste.
@@ -975,7 +1037,21 @@
     seek: ask for
 
 - context: activeVerb
-  collocates: [skill, knowledge, land, licence, license, reputation, nickname, taste, right, property, information, citizenship]
+  collocates:
+    [
+      skill,
+      knowledge,
+      land,
+      licence,
+      license,
+      reputation,
+      nickname,
+      taste,
+      right,
+      property,
+      information,
+      citizenship,
+    ]
   example:
     input: She acquired new skills.
     output: She gained new skills.
@@ -993,7 +1069,8 @@
     compile: collect
 
 - context: activeVerb
-  collocates: [reaction, response, war, crisis, protest, attack, alarm, debate, explosion, collapse, release]
+  collocates:
+    [reaction, response, war, crisis, protest, attack, alarm, debate, explosion, collapse, release]
   example:
     input: It triggered a crisis.
     output: It set off a crisis.

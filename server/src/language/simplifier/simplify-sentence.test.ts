@@ -73,7 +73,10 @@ describe('simplifySentence', () => {
     ['a restrictive clause', 'We need a tool that works on every phone in the office.'],
     ['a subject with no referent', 'Nobody left the ward at six and took the last bus home.'],
     ['a list of places', 'It is a town where buses run late, where shops close at six.'],
-    ['examples of the subject', 'Many tests followed the crash, including a scan of the left knee.'],
+    [
+      'examples of the subject',
+      'Many tests followed the crash, including a scan of the left knee.',
+    ],
     ['a question', 'Did the shop open early on Monday, and did anyone come?'],
     ['a limiting remark', 'We share the records (with consent) every year.'],
     ['a name', 'She works for Enormous Purchase Ltd.'],

@@ -50,7 +50,12 @@ import {
 
 const MIN_SPLIT_WORD_COUNT = 9;
 
-const CLAUSE_RULES: BoundaryRule[] = [splitJuxtaposedClause, splitCommaSplice, splitLinkedClause, splitSecondReport];
+const CLAUSE_RULES: BoundaryRule[] = [
+  splitJuxtaposedClause,
+  splitCommaSplice,
+  splitLinkedClause,
+  splitSecondReport,
+];
 const PHRASE_RULES: BoundaryRule[] = [
   splitSecondPredicate,
   splitSecondInfinitive,

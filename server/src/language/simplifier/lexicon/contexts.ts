@@ -73,7 +73,9 @@ function isBeforePair({ before, after: [first, link, second] }: Match): boolean 
     isOneOf(link, ['and']) &&
     hasTag(first, 'PROPN', 'ADJ', 'NOUN') &&
     first?.partOfSpeech === second?.partOfSpeech;
-  return isPair && hasTag(before.at(-1), 'ADP', 'AUX', 'VERB') && !containsAny(before, GRAMMAR.negations);
+  return (
+    isPair && hasTag(before.at(-1), 'ADP', 'AUX', 'VERB') && !containsAny(before, GRAMMAR.negations)
+  );
 }
 
 /** Only after the main verb: in a subject, the bare participle would be read as that verb. */

@@ -1,13 +1,6 @@
 import { chooseIndefiniteArticle } from '../../text/indefinite-article';
 import { matchLetterCase } from '../../text/letter-case';
-import {
-  hasCapital,
-  hasTag,
-  joinWords,
-  parseWords,
-  startSentence,
-  type Word,
-} from '../words';
+import { hasCapital, hasTag, joinWords, parseWords, startSentence, type Word } from '../words';
 import { fitsContext } from './contexts';
 import { findReplacements, isProtected, type Replacement } from './lexicon';
 import { classifyPastForm, type Match } from './match';

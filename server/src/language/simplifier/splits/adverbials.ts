@@ -69,7 +69,11 @@ export function splitLeadingAdverbial(words: Word[]): string[] | null {
   // A pronoun may refer to a noun of the opener, and must not come before it.
   // The subject cannot refer to a noun of a `to` or `by` phrase, since it is that phrase's agent.
   const isControlled = isOneOf(phrase[0], ['to', 'by']) && isVerbal(phrase[1]);
-  const mayReferToOpener = containsAny(isControlled ? clause.predicate : mainWords, [...GRAMMAR.anaphoricPronouns, 'this', 'these']);
+  const mayReferToOpener = containsAny(isControlled ? clause.predicate : mainWords, [
+    ...GRAMMAR.anaphoricPronouns,
+    'this',
+    'these',
+  ]);
   const isShort = words.length < MIN_LEADING_SPLIT_WORD_COUNT;
   const comparison = isAssertion(mainWords)
     ? findLink(GRAMMAR.comparisonLinks, phrase, clause.isPast)

@@ -45,7 +45,10 @@ export function splitCommaSplice({ separator, left, leftClause, right }: Boundar
     clause?.subject.length === 1;
   const isCompleteClause =
     clause !== null && clause.predicate.length >= MIN_SPLICED_PREDICATE_WORD_COUNT;
-  return repeatsSubject && isCompleteClause && !hasOpenScope(left) && !leftClause.predicate.some(isComma)
+  return repeatsSubject &&
+    isCompleteClause &&
+    !hasOpenScope(left) &&
+    !leftClause.predicate.some(isComma)
     ? joinWords(right)
     : null;
 }
