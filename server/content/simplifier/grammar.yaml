@@ -630,6 +630,14 @@ emptyNouns:
     time,
     situation,
     condition,
+    reality,
+    world,
+    future,
+    environment,
+    culture,
+    society,
+    atmosphere,
+    life,
   ]
 
 # A subject with one of these heads can be called “it”.

@@ -322,7 +322,6 @@
     trivial: minor
     troublesome: difficult
     truthful: honest
-    ubiquitous: very common
     unambiguous: clear
     unanticipated: unexpected
     unblemished: perfect

@@ -19,7 +19,6 @@
     allegation: claim
     alteration: change
     altercation: fight
-    anecdote: story
     appellation: name
     aspect: part
     aspiration: hope
@@ -103,7 +102,6 @@
     infant: baby
     inferno: huge fire
     infraction: offence
-    inhabitant: resident
     inmate: prisoner
     instructor: teacher
     insurgent: rebel
@@ -266,7 +264,6 @@
     brevity: shortness
     candor: honesty
     candour: honesty
-    capabilities: abilities
     categories: groups
     cessation: end
     citizenry: people
@@ -305,7 +302,6 @@
     indignation: anger
     infants: babies
     ingenuity: cleverness
-    inhabitants: residents
     innovations: new ideas
     insomnia: trouble sleeping
     inspections: checks
@@ -323,7 +319,6 @@
     matrimony: marriage
     mayhem: chaos
     melancholy: sadness
-    merchandise: goods
     mirth: laughter
     motives: reasons
     motorists: drivers

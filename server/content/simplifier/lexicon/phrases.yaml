@@ -1100,14 +1100,6 @@
   replacements:
     which: that
 
-- context: beforePair
-  example:
-    input: It is sold in both France and Spain.
-    output: It is sold in France and Spain.
-  counterExample: She sold both cars and a van.
-  replacements:
-    both: ''
-
 - context: passiveRelative
   example:
     input: They sell tools that are made in Leeds.

@@ -38,7 +38,6 @@
     expel: force out
     finalize: finish
     foster: encourage
-    generate: create
     halt: stop
     hamper: slow
     hinder: slow
@@ -110,7 +109,6 @@
     entail: involve
     feature: include
     garner: get
-    generate: create
     induce: cause
     influence: affect
     inhabit: live in
@@ -324,7 +322,6 @@
     decrease: lower
     depict: show
     display: show
-    generate: create
     identify: find
     implement: put in place
     obtain: get

@@ -216,7 +216,8 @@ function isReducedRelative(words: Word[], index: number): boolean {
   }
   const next = words[index + 1];
   const { past, participle } = conjugateVerb(word.lemma);
-  const isParticipleOnly = word.normal === participle && participle !== past;
+  const isParticipleOnly =
+    word.normal === 'born' || (word.normal === participle && participle !== past);
   if (isParticipleOnly || isOneOf(next, ['by']) || isOneOf(word, GRAMMAR.stateParticiples)) {
     return true;
   }

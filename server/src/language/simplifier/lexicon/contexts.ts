@@ -19,7 +19,6 @@ const CONTEXTS = {
   inObjectList: isInObjectList,
   restrictivePronoun: ({ before, after }) =>
     hasTag(before.at(-1), 'NOUN') && isVerbal(after[0]) && !containsAny(before, ['that']),
-  beforePair: isBeforePair,
   passiveRelative: isPassiveRelative,
   opener: ({ before }) => before.length === 0,
   conjunction: ({ after }) => parseClause(after)?.opener.length === 0,
@@ -64,17 +63,6 @@ function isBetweenNouns(match: Match): boolean {
     (hasTag(previous, 'NOUN', 'PROPN') || isComma(previous)) &&
     hasObject(match) &&
     !isGerund(match.after[0])
-  );
-}
-
-/** True in `in both France and Spain`. In `both cars and a van`, the word counts the cars. */
-function isBeforePair({ before, after: [first, link, second] }: Match): boolean {
-  const isPair =
-    isOneOf(link, ['and']) &&
-    hasTag(first, 'PROPN', 'ADJ', 'NOUN') &&
-    first?.partOfSpeech === second?.partOfSpeech;
-  return (
-    isPair && hasTag(before.at(-1), 'ADP', 'AUX', 'VERB') && !containsAny(before, GRAMMAR.negations)
   );
 }
 

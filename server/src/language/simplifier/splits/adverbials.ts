@@ -75,9 +75,11 @@ export function splitLeadingAdverbial(words: Word[]): string[] | null {
     'these',
   ]);
   const isShort = words.length < MIN_LEADING_SPLIT_WORD_COUNT;
-  const comparison = isAssertion(mainWords)
-    ? findLink(GRAMMAR.comparisonLinks, phrase, clause.isPast)
-    : null;
+  // `Like ants leaving a nest` is a simile, not a claim about ants.
+  const comparison =
+    isAssertion(mainWords) && !phrase.some(isVerbal)
+      ? findLink(GRAMMAR.comparisonLinks, phrase, clause.isPast)
+      : null;
   const sentence =
     mayReferToOpener || isShort ? null : (comparison?.sentence ?? stateAdverbial(phrase, clause));
   return sentence === null ? null : [joinWords(mainWords), sentence];

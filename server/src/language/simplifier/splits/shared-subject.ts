@@ -31,6 +31,8 @@ import type { Boundary } from './boundaries';
 
 const MAX_LIST_ITEM_WORD_COUNT = 2;
 const MIN_FIRST_PREDICATE_WORD_COUNT = 3;
+/** Each is the past tense of one verb and the base form of another. */
+const PAST_HOMOGRAPHS = ['saw', 'found', 'wound', 'lay', 'fell', 'ground', 'bore'];
 
 /** `The staff cut prices and hired help` becomes `The staff cut prices. They hired help.` */
 export function splitSecondPredicate(boundary: Boundary): string | null {
@@ -207,7 +209,8 @@ function isFinitePast(
   const hasParticiple = predicate.some(
     (word) => word !== verb && isVerbal(word) && isPastForm(word),
   );
-  if (!isPast || isOneOf(verb, ['had', 'did']) || isOneOf(next, ['by'])) {
+  const mayBeInfinitive = isOneOf(secondVerb, PAST_HOMOGRAPHS) && containsAny(predicate, ['to']);
+  if (!isPast || mayBeInfinitive || isOneOf(verb, ['had', 'did']) || isOneOf(next, ['by'])) {
     return false;
   }
   const isPastOnly =
