@@ -227,7 +227,6 @@
     the largest: the biggest
     thrilled to: very happy to
     toxic to: poisonous to
-    unable to: not able to
     unacceptable: not acceptable
     unaccustomed to: not used to
     unaffected by: not affected by

@@ -259,7 +259,6 @@
     prodigious: huge
     proficient: skilled
     profound: deep
-    prominent: important
     prosperous: wealthy
     protracted: long
     prudent: wise

@@ -261,7 +261,6 @@
     deliberately: on purpose
     dramatically: a lot
     drastically: a lot
-    elsewhere: in other places
     eventually: in the end
     excessively: too much
     globally: around the world

@@ -1049,7 +1049,6 @@
     derived from: taken from
     dubbed: called
     equipped with: with
-    featuring: with
     in conjunction with: with
     known as: called
     located at: at

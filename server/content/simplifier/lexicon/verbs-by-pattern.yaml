@@ -123,7 +123,6 @@
     receive: get
     resemble: look like
     retain: keep
-    reveal: show
     signify: mean
     undergo: go through
     undermine: weaken

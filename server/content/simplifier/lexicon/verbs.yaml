@@ -184,7 +184,6 @@
     rebuff: reject
     rebuke: criticise
     recollect: remember
-    reconstruct: rebuild
     rectify: fix
     recuperate: recover
     refine: improve

@@ -82,6 +82,7 @@ describe('simplifySentence', () => {
       'Like ants leaving a nest, the workers pour out of the old steel plant at six every day.',
     ],
     ['a base form that looks like a past tense', 'He was told to hold the log and saw at the end.'],
+    ['a purpose with so', 'We put a map on the wall, so people can see the way out.'],
     ['a question', 'Did the shop open early on Monday, and did anyone come?'],
     ['a limiting remark', 'We share the records (with consent) every year.'],
     ['a name', 'She works for Enormous Purchase Ltd.'],

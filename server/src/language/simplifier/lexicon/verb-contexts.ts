@@ -4,7 +4,7 @@ import { containsAny, hasTag, isGerund, isOneOf, isVerbal } from '../words';
 import { getPreviousWord, hasObject, isPassive, type Match } from './match';
 
 const MAX_OBJECT_WORD_COUNT = 7;
-const COMPLEMENT_PREPOSITIONS = ['to', 'with', 'into', 'from'];
+const COMPLEMENT_PREPOSITIONS = ['to', 'with', 'into', 'from', 'as'];
 
 /** The contexts whose entries are base forms of verbs, and match in every inflection. */
 export const VERB_CONTEXTS = {

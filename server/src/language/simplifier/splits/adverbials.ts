@@ -47,9 +47,11 @@ export function splitFinalAdverbial(boundary: Boundary): string | null {
     (separator === 'comma' ? countFiniteVerbs(left) === 1 : hasSingleVerbGroup(leftClause)) &&
     !hasTag(left.at(-1), 'ADV', 'ADP', 'ADJ') &&
     !isOneOf(left.at(-1), GRAMMAR.timeUnits);
+  // In `has rules, set by law, to protect us`, the infinitive describes the noun before the aside.
+  const followsAside = separator === 'comma' && leftClause.predicate.some(isComma);
   // In `met people using the app`, it may be the people who use it.
   const isComplement =
-    (isOneOf(right[0], ['to']) && takesInfinitive(left)) ||
+    (isOneOf(right[0], ['to']) && (takesInfinitive(left) || followsAside)) ||
     (isOneOf(right[0], ['using', 'during', 'following']) &&
       separator === 'none' &&
       hasTag(left.at(-1), 'NOUN'));

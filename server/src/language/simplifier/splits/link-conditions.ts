@@ -139,11 +139,11 @@ function lastsUntilEvent(boundary: Boundary): boolean {
   );
 }
 
-/** Before a modal, a bare `so` gives a purpose: `so we can talk`. */
+/** `so` gives a purpose before `can` (`so we can talk`) and, with no comma, before any modal. */
 function givesResultWithSo(boundary: Boundary, { subject, verb }: Clause): boolean {
   const isResult =
     isAssertion(boundary.left) && hasTag(subject[0], 'PRON') && !isOneOf(verb, GRAMMAR.modals);
-  return isPunctuated(boundary) || isResult;
+  return (isPunctuated(boundary) || isResult) && !isOneOf(verb, ['can', 'could']);
 }
 
 /** Before a state, `as` gives a reason. Before an event it may give a time or a comparison. */

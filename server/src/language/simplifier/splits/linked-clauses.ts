@@ -1,4 +1,4 @@
-import { type Clause, parseClause } from '../clauses';
+import { type Clause, findLeadingVerb, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { conjugateBe, referToSubject } from '../references';
 import { hasOpenScope, hasReport, isReportingVerb } from '../scope';
@@ -65,12 +65,23 @@ export function splitLinkedClause(boundary: Boundary): string | null {
   const hasAside = link.phrase !== 'and' && commaCount === 2 && isComma(clause.subject.at(-1));
   // `and one it hopes will help` is a noun phrase with a relative clause.
   const isNounPhrase = containsAny(clause.subject.slice(1, 2), GRAMMAR.subjectPronouns);
-  if ((commaCount > 0 && !hasAside) || isNounPhrase) {
+  if ((commaCount > 0 && !hasAside) || isNounPhrase || resumesMainClause(boundary)) {
     return null;
   }
   return !continuesScope(boundary, clause) && isLinkDetachable(link.phrase, boundary, clause)
     ? link.sentence
     : null;
+}
+
+/** In `It opened in May, although few came, and closed in June`, the linked clause is an aside. */
+function resumesMainClause({ right }: Boundary): boolean {
+  const hasSecondPredicate = right.some(
+    (word, index) =>
+      isComma(word) &&
+      hasTag(right[index + 1], 'CCONJ') &&
+      findLeadingVerb(right.slice(index + 2)) !== undefined,
+  );
+  return hasSecondPredicate && !hasTag(right[0], 'CCONJ');
 }
 
 /** A writer who opens a report with `that` repeats it to continue, so a comma alone closes it. */
