@@ -178,3 +178,6 @@
 - name: a purpose before a pronoun
   input: To help the poorest families in the town, they opened a new shelter near the old station.
   output: They opened a new shelter near the old station. The aim was to help the poorest families in the town.
+- name: a present verb that ends in -ed
+  input: The farmers need more water because the summer is very dry.
+  output: The farmers need more water. This is because the summer is very dry.

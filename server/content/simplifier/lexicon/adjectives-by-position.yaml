@@ -320,7 +320,6 @@
     large amounts of: a lot of
     large numbers of: many
     large quantities of: a lot of
-    multiple: several
     myriad: many
     numerous: many
     sufficient: enough

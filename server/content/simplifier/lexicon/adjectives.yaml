@@ -43,10 +43,8 @@
     bogus: fake
     breathtaking: amazing
     brief: short
-    calamitous: terrible
     candid: honest
     capricious: unpredictable
-    catastrophic: terrible
     cautious: careful
     ceaseless: constant
     celebrated: famous
@@ -80,12 +78,10 @@
     deplorable: terrible
     destitute: very poor
     detrimental: harmful
-    devastating: terrible
     difficult: hard
     dilapidated: run-down
     diligent: hard-working
     diminutive: tiny
-    disastrous: terrible
     discernible: noticeable
     disconcerting: worrying
     discourteous: rude
@@ -310,7 +306,6 @@
     tenacious: determined
     tepid: lukewarm
     terrified: very scared
-    terrifying: very scary
     thrilling: exciting
     thriving: successful
     timid: shy

@@ -266,7 +266,6 @@
     candour: honesty
     categories: groups
     cessation: end
-    citizenry: people
     commencement: start
     comprehension: understanding
     consternation: alarm
@@ -288,13 +287,11 @@
     fervour: passion
     findings: results
     firearms: guns
-    foliage: leaves
     foodstuffs: foods
     fortitude: courage
     garments: clothes
     gratitude: thanks
     guidance: advice
-    hostilities: fighting
     humankind: humanity
     hypertension: high blood pressure
     implications: effects
@@ -311,7 +308,6 @@
     largesse: generosity
     lethargy: tiredness
     likelihood: chance
-    livestock: farm animals
     locations: places
     longevity: long life
     magnitude: size
@@ -324,7 +320,6 @@
     motorists: drivers
     negotiations: talks
     nourishment: food
-    nuptials: wedding
     objectives: goals
     opulence: luxury
     pandemonium: chaos
@@ -335,7 +330,6 @@
     personnel: staff
     perspectives: views
     perspiration: sweat
-    populace: people
     proficiency: skill
     propensity: tendency
     prosperity: wealth
@@ -354,7 +348,6 @@
     serenity: calm
     severity: seriousness
     siblings: brothers and sisters
-    signage: signs
     significance: importance
     slumber: sleep
     snowfall: snow
@@ -372,13 +365,11 @@
     utilization: use
     valour: courage
     variations: differences
-    vegetation: plants
     velocity: speed
     victories: wins
     vigour: energy
     warfare: war
     wastage: waste
-    weaponry: weapons
     wedlock: marriage
     wrath: anger
     zeal: passion

@@ -110,7 +110,6 @@
     primarily due to: mainly because of
     primarily used: mainly used
     projected to: expected to
-    prompted by: caused by
     referred to as: called
     regarded as: seen as
     reported to be: said to be
@@ -133,7 +132,6 @@
     superseded by: replaced by
     termed: called
     thought of as: seen as
-    triggered by: caused by
     under construction: being built
     undertaken by: done by
     used for the purpose of: used for

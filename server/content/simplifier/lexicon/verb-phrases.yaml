@@ -47,7 +47,6 @@
     commence operations: start work
     commence with: start with
     compensate for: make up for
-    comply with: follow
     concede that: admit that
     concentrate on: focus on
     concur with: agree with
@@ -210,7 +209,6 @@
     result from: come from
     result in: lead to
     reveal how: show how
-    reveal that: show that
     reveal what: show what
     reveal why: show why
     revert to: go back to

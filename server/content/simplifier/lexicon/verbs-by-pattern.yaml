@@ -163,7 +163,6 @@
     create for: make for
     create from: make from
     derive from: take from
-    describe as: call
     designate as: name as
     detect in: find in
     distribute among: share among

@@ -242,8 +242,9 @@ export function isPastForm(verb: Word): boolean {
   if (isAuxiliary(verb)) {
     return isOneOf(verb, GRAMMAR.pastAuxiliaries);
   }
+  // `need` and `succeed` are base forms, whereas `agreed` differs from its lemma.
   return (
-    verb.normal.endsWith('ed') || (verb.normal !== verb.lemma && !/(?:s|ing)$/.test(verb.normal))
+    /[^e]ed$/.test(verb.normal) || (verb.normal !== verb.lemma && !/(?:s|ing)$/.test(verb.normal))
   );
 }
 

@@ -48,11 +48,17 @@ function findBoundary(words: Word[], index: number): Boundary | null {
   const hasCompletePredicate =
     leftClause !== null &&
     leftClause.predicate.length > 1 &&
+    !mayBeList(leftClause) &&
     !hasTag(left.at(-1), 'AUX', 'DET', 'CCONJ', 'SCONJ', 'PART') &&
     !(hasTag(left.at(-1), 'ADJ') && isOneOf(left.at(-2), ['a', 'an']));
   return hasCompletePredicate && !hasUnclosedAside && !hasUnfinishedClause(left)
     ? { separator, left, leftClause, right }
     : null;
+}
+
+/** In `a new menu, improved coffee`, the word after the only comma is no verb. */
+function mayBeList({ subject, verb }: Clause): boolean {
+  return isComma(subject.at(-1)) && subject.filter(isComma).length === 1 && hasTag(verb, 'VERB');
 }
 
 function getSeparator(words: Word[], index: number): Boundary['separator'] | null {

@@ -23,7 +23,10 @@ export function joinsClauses(boundary: Boundary, rightClause: Clause): boolean {
   }
   const mayContinueSubordinate =
     countFiniteVerbs(left) > 1 &&
-    left.some((word) => isOneOf(word, GRAMMAR.subordinators) && !isOneOf(word, RELATIVE_PRONOUNS));
+    left.some(
+      (word) =>
+        isOneOf(word, [...GRAMMAR.subordinators, 'than']) && !isOneOf(word, RELATIVE_PRONOUNS),
+    );
   const startsClause = hasPronounSubject || startsWithNounSubject(boundary, rightClause);
   return startsClause && !isInterjected && !mayContinueSubordinate;
 }

@@ -88,11 +88,13 @@ function isPlainContrast({ left }: Boundary, { opener }: Clause): boolean {
   );
 }
 
+/** An `or` after the reason may offer an alternative to the main clause. */
 function givesReasonWithBecause(boundary: Boundary): boolean {
   const { left } = boundary;
   return (
     isAssertion(left) &&
     !containsAny(left, ['why', 'reason']) &&
+    !containsAny(boundary.right, ['or']) &&
     (isPunctuated(boundary) ||
       (countFiniteVerbs(left) === 1 &&
         !hasTag(left.at(-1), 'ADV') &&
