@@ -63,6 +63,7 @@ export default defineConfig(
   },
   {
     rules: {
+      curly: 'error',
       eqeqeq: 'error',
       'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
       'no-nested-ternary': 'error',

@@ -67,11 +67,21 @@ async function replayPractice(
   history: DemoHistory,
   daysAgo: number,
 ): Promise<void> {
-  if (history.reviewDaysAgo.includes(daysAgo)) await learner.reviewDueWords();
-  if (history.readingDaysAgo.includes(daysAgo)) await learner.completePractice('reading');
-  for (const terms of selectDay(history.savedTerms, daysAgo)) await learner.saveTerms(terms);
-  for (const draft of selectDay(history.drafts, daysAgo)) await learner.writeDraft(draft);
-  for (const round of selectDay(history.rounds, daysAgo)) await learner.playRound(round);
+  if (history.reviewDaysAgo.includes(daysAgo)) {
+    await learner.reviewDueWords();
+  }
+  if (history.readingDaysAgo.includes(daysAgo)) {
+    await learner.completePractice('reading');
+  }
+  for (const terms of selectDay(history.savedTerms, daysAgo)) {
+    await learner.saveTerms(terms);
+  }
+  for (const draft of selectDay(history.drafts, daysAgo)) {
+    await learner.writeDraft(draft);
+  }
+  for (const round of selectDay(history.rounds, daysAgo)) {
+    await learner.playRound(round);
+  }
   for (const conversation of selectDay(history.conversations, daysAgo)) {
     await learner.holdConversation(conversation);
   }

@@ -12,7 +12,9 @@ let affectedArticleCount = 0;
 
 async function inspectArticle(article: LibraryArticleInput): Promise<'imported'> {
   const text = [article.title, ...article.paragraphs].join('\n');
-  if (MARKUP_OR_GARBLED_TEXT.test(text)) affectedArticleCount += 1;
+  if (MARKUP_OR_GARBLED_TEXT.test(text)) {
+    affectedArticleCount += 1;
+  }
   return 'imported';
 }
 

@@ -57,8 +57,12 @@ async function requestHints(
     .type('audio/wav')
     .set('X-Reference-Text', encodeURIComponent(text))
     .send(Buffer.from(encodeWav([recording.samples], recording.sampleRate)));
-  if (response.status === 422) return null;
-  if (!response.ok) throw new Error(`POST /ai/pronunciation failed, status=${response.status}`);
+  if (response.status === 422) {
+    return null;
+  }
+  if (!response.ok) {
+    throw new Error(`POST /ai/pronunciation failed, status=${response.status}`);
+  }
   return response.body.stressHints.map(({ wordIndex }: { wordIndex: number }) => wordIndex);
 }
 
@@ -80,7 +84,9 @@ async function evaluateStress(
     analyzed.push(hintIndexes !== null);
     for (const [wordIndex, word] of words.entries()) {
       const outcomes = word.stress_error ? hintsOnErrors : hintsOnCorrectWords;
-      if (word.syllable_count > 1) outcomes.push(hintIndexes?.includes(wordIndex) ?? false);
+      if (word.syllable_count > 1) {
+        outcomes.push(hintIndexes?.includes(wordIndex) ?? false);
+      }
     }
     const otherText = clips.at(clipIndex - 1)?.text ?? text;
     refusedWithOtherText.push((await requestHints(learner, recording, otherText)) === null);

@@ -43,7 +43,9 @@ export class ConversationClient {
   /** Resolves with the result, or rejects with the `SocketError` of a refusal. */
   async request<Result>(eventName: string, payload: unknown): Promise<Result> {
     const result = await this.socket.emitWithAck(eventName, payload);
-    if (result.error) throw Object.assign(new Error(result.error.message), result.error);
+    if (result.error) {
+      throw Object.assign(new Error(result.error.message), result.error);
+    }
     return result;
   }
 
@@ -92,7 +94,9 @@ export class ConversationClient {
     turnId: string = randomUUID(),
   ): Promise<{ turnId: string; chunkCount: number }> {
     const chunks = splitIntoChunks(samples, turnId);
-    for (const chunk of chunks) await this.request('audio:chunk', chunk);
+    for (const chunk of chunks) {
+      await this.request('audio:chunk', chunk);
+    }
     return { turnId, chunkCount: chunks.length };
   }
 
@@ -108,7 +112,9 @@ export class ConversationClient {
 
   private addEvent(name: string, payload: unknown): void {
     this.events.push({ name, payload });
-    for (const listener of this.listeners) listener();
+    for (const listener of this.listeners) {
+      listener();
+    }
     this.listeners.clear();
   }
 }

@@ -16,7 +16,9 @@ export class FakeMailer implements Mailer {
 
   async sendMail(mail: Mail): Promise<void> {
     const failure = this.queuedFailures.shift();
-    if (failure) throw failure;
+    if (failure) {
+      throw failure;
+    }
     this.mails.push(mail);
   }
 }

@@ -21,7 +21,9 @@ export class FakeSpeaker implements Speaker {
   async synthesizeSpeech(text: string, voice: string): Promise<Buffer> {
     this.requests.push({ text, voice });
     const failure = this.queuedFailures.shift();
-    if (failure) throw failure;
+    if (failure) {
+      throw failure;
+    }
     return SILENT_MP3;
   }
 }

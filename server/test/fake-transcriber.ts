@@ -45,7 +45,9 @@ export class FakeTranscriber implements Transcriber {
     this.transcribedSeconds += seconds;
 
     const result = this.queuedResults.shift() ?? this.composeSampleText(seconds);
-    if (result instanceof ProviderError) throw result;
+    if (result instanceof ProviderError) {
+      throw result;
+    }
     return result;
   }
 

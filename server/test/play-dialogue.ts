@@ -32,7 +32,9 @@ interface PlayedDialogue {
 
 export function getPersona(personaId: string): PersonaDefinition {
   const persona = personas.find(({ id }) => id === personaId);
-  if (!persona) throw new Error(`unknown personaId=${personaId}`);
+  if (!persona) {
+    throw new Error(`unknown personaId=${personaId}`);
+  }
   return persona;
 }
 

@@ -14,5 +14,7 @@ await runDatabaseCommand(async (database) => {
     saveArticle: (article) => saveImportedArticle(database, article),
   });
   const counts = await printProgress(progressEvents, console.log);
-  if (counts.failed > 0) process.exitCode = 1;
+  if (counts.failed > 0) {
+    process.exitCode = 1;
+  }
 });

@@ -10,7 +10,9 @@ const { database } = server.context;
 
 async function createChat(texts: string[]): Promise<string> {
   const learner = await server.createLearner();
-  for (const text of texts) await learner.api.post('/coach').send({ text }).expect(200);
+  for (const text of texts) {
+    await learner.api.post('/coach').send({ text }).expect(200);
+  }
   return learner.id;
 }
 

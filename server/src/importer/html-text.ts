@@ -20,9 +20,13 @@ export function parseHtmlDocument(html: string): Document {
 
 /** Removes everything but prose from `root`, and returns the text of its block elements. */
 export function extractParagraphs(root: Element): string[] {
-  for (const element of root.querySelectorAll(NON_PROSE_SELECTOR)) element.remove();
+  for (const element of root.querySelectorAll(NON_PROSE_SELECTOR)) {
+    element.remove();
+  }
   for (const element of root.querySelectorAll('p, li')) {
-    if (isNavigationLink(element)) element.remove();
+    if (isNavigationLink(element)) {
+      element.remove();
+    }
   }
   return renderText(root)
     .split('\n')
@@ -32,7 +36,9 @@ export function extractParagraphs(root: Element): string[] {
 
 /** Returns the paragraphs of a field that may hold either HTML or plain text. */
 export function convertToParagraphs(content: string): string[] {
-  if (MARKUP.test(content)) return extractParagraphs(parseHtmlDocument(content).body);
+  if (MARKUP.test(content)) {
+    return extractParagraphs(parseHtmlDocument(content).body);
+  }
   return splitParagraphs(content.replace(ENTITY, decodeEntity));
 }
 
@@ -50,7 +56,9 @@ function decodeEntity(entity: string): string {
 }
 
 function renderText(node: Node): string {
-  if (node.nodeName === '#text') return (node.textContent ?? '').replace(/\s+/g, ' ');
+  if (node.nodeName === '#text') {
+    return (node.textContent ?? '').replace(/\s+/g, ' ');
+  }
   const text = Array.from(node.childNodes, renderText).join('');
   return BLOCK_ELEMENT.test(node.nodeName) ? `\n${text}\n` : text;
 }

@@ -21,6 +21,8 @@ export class ImportError extends Error {
 
 /** Returns the message of the innermost cause, since `fetch` itself only says "fetch failed". */
 export function describeError(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
+  if (!(error instanceof Error)) {
+    return String(error);
+  }
   return error.cause instanceof Error ? describeError(error.cause) : error.message || error.name;
 }

@@ -22,10 +22,14 @@ export async function loadDocument(
 ): Promise<LoadedDocument> {
   const signal = AbortSignal.timeout(limits.timeoutMilliseconds);
   try {
-    if (resolveWebUrl(location)) return await downloadDocument(location, limits, signal, fetchUrl);
+    if (resolveWebUrl(location)) {
+      return await downloadDocument(location, limits, signal, fetchUrl);
+    }
     return { text: await readText(createReadStream(location, { signal }), limits) };
   } catch (error) {
-    if (error instanceof ImportError) throw error;
+    if (error instanceof ImportError) {
+      throw error;
+    }
     const cause = signal.aborted
       ? `timed out after ${limits.timeoutMilliseconds} ms`
       : describeError(error);
@@ -57,7 +61,9 @@ async function readText(
   let byteCount = 0;
   for await (const chunk of stream) {
     byteCount += chunk.length;
-    if (byteCount > maxBytes) throw new ImportError('too large', `over ${maxBytes} bytes`);
+    if (byteCount > maxBytes) {
+      throw new ImportError('too large', `over ${maxBytes} bytes`);
+    }
     chunks.push(chunk);
   }
   return decodeBuffer(Buffer.concat(chunks), {

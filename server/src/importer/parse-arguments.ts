@@ -23,8 +23,12 @@ const defaultsSchema = z.object({
 export function parseImportArguments(args: string[], workingDirectory: string): ImportInput[] {
   const { values, positionals } = splitArguments(args);
   const defaults = defaultsSchema.safeParse(values);
-  if (!defaults.success) throw new ConfigError(`${z.prettifyError(defaults.error)}\n${USAGE}`);
-  if (positionals.length === 0) return readFeedList();
+  if (!defaults.success) {
+    throw new ConfigError(`${z.prettifyError(defaults.error)}\n${USAGE}`);
+  }
+  if (positionals.length === 0) {
+    return readFeedList();
+  }
 
   return positionals.map((location) => ({
     location: resolveWebUrl(location) ?? path.resolve(workingDirectory, location),

@@ -10,7 +10,9 @@ export async function printProgress(
   const counts: OutcomeCounts = { imported: 0, updated: 0, unchanged: 0, skipped: 0, failed: 0 };
   for await (const { location, itemNumber, itemCount, result } of progressEvents) {
     counts[result.outcome] += 1;
-    if (itemNumber === 1) printLine(location);
+    if (itemNumber === 1) {
+      printLine(location);
+    }
     const position = result.outcome === 'failed' ? '' : `  [${itemNumber}/${itemCount}] `;
     const cause = 'reason' in result ? ` (${result.reason}: ${result.detail})` : '';
     printLine(`${position}${result.outcome}: ${result.label}${cause}`);

@@ -15,13 +15,18 @@ import { IMPORT_LIMITS } from './limits';
 const PAGE = `<html><head><title>Page title</title></head><body>${SAMPLE_HTML}</body></html>`;
 
 const publisher = await startLoopbackServer((request, response) => {
-  if (request.url === '/feed') response.end(createRss(createSummaryItem('/page')));
-  else if (request.url === '/page') response.end(PAGE);
-  else if (request.url === '/latin1') {
+  if (request.url === '/feed') {
+    response.end(createRss(createSummaryItem('/page')));
+  } else if (request.url === '/page') {
+    response.end(PAGE);
+  } else if (request.url === '/latin1') {
     response.setHeader('Content-Type', 'text/html; charset=ISO-8859-1');
     response.end(Buffer.from(PAGE, 'latin1'));
-  } else if (request.url === '/stalled') response.write('<html>');
-  else response.writeHead(404).end();
+  } else if (request.url === '/stalled') {
+    response.write('<html>');
+  } else {
+    response.writeHead(404).end();
+  }
 });
 afterAll(() => publisher.stop());
 

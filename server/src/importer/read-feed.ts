@@ -55,9 +55,13 @@ async function loadEntryContent(
 ): Promise<ArticleCandidate> {
   const paragraphs = convertToParagraphs(entry.content ?? entry.summary ?? '');
   const text = paragraphs.join('\n');
-  if (countWords(text) >= MIN_DETECTABLE_WORD_COUNT) assertEnglish(text);
+  if (countWords(text) >= MIN_DETECTABLE_WORD_COUNT) {
+    assertEnglish(text);
+  }
 
-  if (url && isExcerpt(text)) return readPage(await loadPage(url));
+  if (url && isExcerpt(text)) {
+    return readPage(await loadPage(url));
+  }
   // Some publishers put their whole page template into the entry.
   if (entry.content?.includes('<div')) {
     return { paragraphs: readPage({ text: entry.content }).paragraphs };

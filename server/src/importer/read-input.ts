@@ -23,9 +23,12 @@ export async function readInput(
   const text = document.text.trimStart();
 
   if (!text.startsWith('<')) {
-    if (text.startsWith('['))
+    if (text.startsWith('[')) {
       throw new ImportError('malformed', 'expected JSON Lines, not an array');
-    if (/^\s*\{/m.test(text)) return readJsonLines(document.text, input);
+    }
+    if (/^\s*\{/m.test(text)) {
+      return readJsonLines(document.text, input);
+    }
     throw new ImportError('malformed', 'expected RSS, Atom, HTML or JSON Lines');
   }
   if (FEED_ROOT_NAMES.includes(getRootElementName(text))) {

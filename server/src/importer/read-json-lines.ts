@@ -20,7 +20,9 @@ const recordSchema = z.object({
 /** Returns one item per line of `text` that is not blank. */
 export function readJsonLines(text: string, input: ImportInput): ImportItem[] {
   return text.split(/\r\n?|\n/).flatMap((line, index) => {
-    if (line.trim() === '') return [];
+    if (line.trim() === '') {
+      return [];
+    }
     return { label: `line ${index + 1}`, loadCandidate: async () => readRecord(line, input) };
   });
 }

@@ -15,7 +15,9 @@ export function removeBoilerplate(paragraphs: string[]): string[] {
     (paragraph) => !BARE_URL.test(paragraph) && !SYNDICATION_NOTICE.test(paragraph),
   );
   const firstProseIndex = candidates.findIndex(isProse);
-  if (firstProseIndex === -1) return [];
+  if (firstProseIndex === -1) {
+    return [];
+  }
 
   const content = candidates.slice(firstProseIndex);
   const endMatterIndex = content.findIndex((paragraph) => END_MATTER_HEADING.test(paragraph));

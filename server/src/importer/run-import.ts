@@ -54,6 +54,8 @@ async function importItem(item: ImportItem, options: ImportOptions): Promise<Imp
 
 /** Rethrows anything but an ImportError. */
 function getFailure(error: unknown): { reason: SkipReason; detail: string } {
-  if (!(error instanceof ImportError)) throw error;
+  if (!(error instanceof ImportError)) {
+    throw error;
+  }
   return { reason: error.reason, detail: error.message };
 }

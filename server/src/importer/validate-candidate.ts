@@ -19,12 +19,18 @@ export function validateCandidate(candidate: ArticleCandidate): LibraryArticleIn
   const body = paragraphs.join('\n\n');
   assertLength(body);
   assertEnglish(body);
-  if (!title) throw new ImportError('malformed', 'title is missing');
+  if (!title) {
+    throw new ImportError('malformed', 'title is missing');
+  }
   if (GARBLED_CHARACTERS.test([title, author, body].join('\n'))) {
     throw new ImportError('garbled', 'the text is not in its declared encoding; save it as UTF-8');
   }
-  if (!publisher) throw new ImportError('no credit', 'publisher is missing; pass --publisher');
-  if (!license) throw new ImportError('no credit', 'license is missing; pass --license');
+  if (!publisher) {
+    throw new ImportError('no credit', 'publisher is missing; pass --publisher');
+  }
+  if (!license) {
+    throw new ImportError('no credit', 'license is missing; pass --license');
+  }
 
   return {
     title: truncateText(title, READING_LIMITS.maxTitleLength),
@@ -39,7 +45,9 @@ export function validateCandidate(candidate: ArticleCandidate): LibraryArticleIn
 }
 
 export function assertEnglish(text: string): void {
-  if (!isEnglishText(text)) throw new ImportError('not English', 'detected another language');
+  if (!isEnglishText(text)) {
+    throw new ImportError('not English', 'detected another language');
+  }
 }
 
 function assertLength(body: string): void {
@@ -67,7 +75,9 @@ function parsePublicationDate(dateText: string): string {
 
 function parseCalendarDate(dateText: string): Date | undefined {
   const yearFirstDate = YEAR_FIRST_DATE.exec(dateText)?.[0];
-  if (yearFirstDate) return new Date(yearFirstDate.replaceAll('/', '-'));
+  if (yearFirstDate) {
+    return new Date(yearFirstDate.replaceAll('/', '-'));
+  }
   return MONTH_NAME.test(dateText)
     ? new Date(`${dateText.replace(/\d+:\d+.*/, '')} UTC`)
     : undefined;

@@ -52,22 +52,32 @@ export class Aligner {
 
   /** Returns one entry per word, or null if no path through `words` fits the 16 kHz `samples`. */
   alignWords(samples: Float32Array, words: readonly string[]): AlignedWord[] | null {
-    if (words.length === 0 || words.length > MAX_WORD_COUNT) return null;
+    if (words.length === 0 || words.length > MAX_WORD_COUNT) {
+      return null;
+    }
 
     const { decoder } = this;
     for (const word of words) {
-      if (!decoder.lookup_word(word)) decoder.add_words([word, guessPronunciation(word)]);
+      if (!decoder.lookup_word(word)) {
+        decoder.add_words([word, guessPronunciation(word)]);
+      }
     }
     decoder.set_align_text(words.join(' '));
     decoder.start();
     decoder.process_audio(samples, false, true);
     decoder.stop();
-    if (decoder.get_text().match(/\S+/g)?.length !== words.length) return null;
+    if (decoder.get_text().match(/\S+/g)?.length !== words.length) {
+      return null;
+    }
 
     const segments = this.readWordSegments();
-    if (segments === null) return null;
+    if (segments === null) {
+      return null;
+    }
     return segments.flatMap((segment, index) => {
-      if (!isWord(segment)) return [];
+      if (!isWord(segment)) {
+        return [];
+      }
       const phones = (segment.w ?? []).map(convertToAlignedPhone);
       return [{ phones, isBeforePause: !isWord(segments[index + 1]) }];
     });
@@ -78,7 +88,9 @@ export class Aligner {
       return this.decoder.get_alignment({ align_level: 1 }).w ?? null;
     } catch (error) {
       // The library parses an empty string as JSON when its phone-level pass finds no path.
-      if (error instanceof SyntaxError) return null;
+      if (error instanceof SyntaxError) {
+        return null;
+      }
       throw error;
     }
   }

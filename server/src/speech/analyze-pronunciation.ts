@@ -39,7 +39,9 @@ export function analyzeReading(
 ): PronunciationResult {
   const samples = resampleAudio(audio.samples, audio.sampleRate, ANALYSIS_SAMPLE_RATE);
   const speechRanges = findSpeechRanges(measureFrameLevels(samples, ANALYSIS_SAMPLE_RATE));
-  if (speechRanges.length === 0) return 'noSpeech';
+  if (speechRanges.length === 0) {
+    return 'noSpeech';
+  }
 
   const { start, end } = getEnclosingRange(speechRanges);
   const frameLength = getFrameLength(ANALYSIS_SAMPLE_RATE);
@@ -51,7 +53,9 @@ export function analyzeReading(
     words: findSpokenWords(text),
     minMargin: DRILL_STRESS_MARGIN,
   });
-  if (stressHints === null) return 'textMismatch';
+  if (stressHints === null) {
+    return 'textMismatch';
+  }
 
   const { speakingSeconds, pauseCount } = measureSpeechTiming(speechRanges);
   return { wpm: calculateWpm(countWords(text), speakingSeconds), pauseCount, stressHints };
@@ -65,7 +69,9 @@ export function findClearestStressError(
   const hints: StressHint[] = [];
   let analyzedSampleCount = 0;
   for (const { text, samples } of segments) {
-    if (analyzedSampleCount >= MAX_ANALYZED_TURN_SAMPLES) break;
+    if (analyzedSampleCount >= MAX_ANALYZED_TURN_SAMPLES) {
+      break;
+    }
     analyzedSampleCount += samples.length;
     const input = { samples, words: findSpokenWords(text), minMargin: CONVERSATION_STRESS_MARGIN };
     hints.push(...(analyzeStress(aligner, input) ?? []));

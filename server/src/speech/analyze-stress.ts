@@ -37,13 +37,17 @@ export function analyzeStress(
     floatSamples,
     words.map(({ text }) => text),
   );
-  if (!alignedWords || !matchesAudio(alignedWords, samples)) return null;
+  if (!alignedWords || !matchesAudio(alignedWords, samples)) {
+    return null;
+  }
 
   const frames = measureProsody(floatSamples);
   return words.flatMap(({ text: word, wordIndex }, index): StressHint[] => {
     const alignedWord = alignedWords[index];
     const stressedIndex = getStressedSyllableIndex(word);
-    if (!alignedWord || stressedIndex === null) return [];
+    if (!alignedWord || stressedIndex === null) {
+      return [];
+    }
 
     const margin = measureStressMargin(alignedWord, stressedIndex, frames);
     const display = margin > minMargin ? formatStress(word) : null;

@@ -35,7 +35,9 @@ const CLAUSE_BREAK_PATTERN = /[,;:—–…-]|\.\./;
 export function findFillers(text: string): Filler[] {
   const terms = findTerms(text);
   return terms.flatMap(({ text: kind, start, end }, index): Filler[] => {
-    if (kind === 'um' || kind === 'uh') return [{ kind, start, end }];
+    if (kind === 'um' || kind === 'uh') {
+      return [{ kind, start, end }];
+    }
 
     const previousTerm = terms[index - 1];
     const nextTerm = terms[index + 1];
@@ -81,15 +83,23 @@ function findTerms(text: string): Term[] {
 }
 
 function normalizeWord(word: string): string {
-  if (ACRONYM_PATTERN.test(word)) return word;
+  if (ACRONYM_PATTERN.test(word)) {
+    return word;
+  }
   const lowercaseWord = word.toLowerCase().replaceAll('’', "'");
-  if (UM_PATTERN.test(lowercaseWord)) return 'um';
+  if (UM_PATTERN.test(lowercaseWord)) {
+    return 'um';
+  }
   return UH_PATTERN.test(lowercaseWord) ? 'uh' : lowercaseWord;
 }
 
 /** Returns what a rule's `before` or `after` list is compared with. */
 function describeNeighbor(neighbor: Term | undefined, separator: string): string {
-  if (!neighbor || SENTENCE_BREAK_PATTERN.test(separator)) return '.';
-  if (CLAUSE_BREAK_PATTERN.test(separator)) return ',';
+  if (!neighbor || SENTENCE_BREAK_PATTERN.test(separator)) {
+    return '.';
+  }
+  if (CLAUSE_BREAK_PATTERN.test(separator)) {
+    return ',';
+  }
   return neighbor.text === 'uh' ? 'um' : neighbor.text;
 }

@@ -38,7 +38,9 @@ export function resampleAudio(
   inputRate: number,
   outputRate: number,
 ): Int16Array {
-  if (inputRate === outputRate) return samples;
+  if (inputRate === outputRate) {
+    return samples;
+  }
 
   const step = inputRate / outputRate;
   const radius = Math.max(1, step);

@@ -7,7 +7,9 @@ const MAX_APERIODICITY = 0.2;
 
 /** Estimates the pitch in hertz at `offset` with YIN (de Cheveigné and Kawahara, 2002). Null if unvoiced. */
 export function estimatePitch(samples: Float32Array, offset: number): number | null {
-  if (offset + WINDOW_LENGTH + MAX_LAG > samples.length) return null;
+  if (offset + WINDOW_LENGTH + MAX_LAG > samples.length) {
+    return null;
+  }
 
   let differenceSum = 0;
   let bestAperiodicity = MAX_APERIODICITY;

@@ -27,7 +27,9 @@ export function removeStressDigit(phone: string): string {
  */
 export function getStressedSyllableIndex(word: string): number | null {
   const variantVowels = getPronunciations(word).map((phones) => phones.filter(isVowel));
-  if (variantVowels.some((vowels) => vowels.length < 2)) return null;
+  if (variantVowels.some((vowels) => vowels.length < 2)) {
+    return null;
+  }
 
   const stressedIndexes = new Set(
     variantVowels.flatMap((vowels) =>

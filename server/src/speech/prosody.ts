@@ -50,7 +50,9 @@ function measureEnergy(samples: Float32Array, offset: number): number {
 }
 
 function convertToSemitones(frequency: number | null, medianFrequency: number): number | null {
-  if (frequency === null) return null;
+  if (frequency === null) {
+    return null;
+  }
   const semitones = SEMITONES_PER_OCTAVE * Math.log2(frequency / medianFrequency);
   return Math.abs(semitones) > MAX_SEMITONES_FROM_MEDIAN ? null : semitones;
 }

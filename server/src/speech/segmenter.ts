@@ -42,7 +42,9 @@ export class SpeechSegmenter {
   /** Returns the speech after the last cut, or null if there is none. */
   flushAudio(): Int16Array | null {
     const ranges = this.findPendingSpeech();
-    if (ranges.length === 0) return null;
+    if (ranges.length === 0) {
+      return null;
+    }
     return this.cutSegment(getEnclosingRange(ranges), this.frameLevels.length);
   }
 

@@ -40,7 +40,9 @@ export function findSpokenWords(text: string): SpokenWord[] {
 /** Returns space-separated phones without stress digits, from CMUdict or else from the letters. */
 export function guessPronunciation(word: string): string {
   const [phones] = getPronunciations(word);
-  if (phones) return phones.map(removeStressDigit).join(' ');
+  if (phones) {
+    return phones.map(removeStressDigit).join(' ');
+  }
 
   const soundedLetters = word.replace(/(?<=...)e$/, '').replace(/([^eo])\1/g, '$1');
   const letterGroups = soundedLetters.match(LETTER_GROUP_PATTERN) ?? [];
@@ -48,7 +50,9 @@ export function guessPronunciation(word: string): string {
 }
 
 function expandPart(part: string): string[] {
-  if (/^\d/.test(part)) return spellNumber(part).split(/[^a-z]+/);
+  if (/^\d/.test(part)) {
+    return spellNumber(part).split(/[^a-z]+/);
+  }
   const word = part.toLowerCase();
   const isSpelledOut = ACRONYM_PATTERN.test(part) && getPronunciations(word).length === 0;
   return isSpelledOut ? [...word] : [word];
@@ -56,11 +60,17 @@ function expandPart(part: string): string[] {
 
 function spellNumber(numeral: string): string {
   const year = YEAR_PATTERN.exec(numeral);
-  if (year) return year.slice(1).map(spellNumber).join(' ');
+  if (year) {
+    return year.slice(1).map(spellNumber).join(' ');
+  }
 
   const [integer = '', fraction] = numeral.replace(/[^\d.]/g, '').split('.');
-  if (integer.length > MAX_NUMBER_DIGITS) return spellDigits(integer);
-  if (/[a-z]$/i.test(numeral)) return numberToWords.toWordsOrdinal(integer);
+  if (integer.length > MAX_NUMBER_DIGITS) {
+    return spellDigits(integer);
+  }
+  if (/[a-z]$/i.test(numeral)) {
+    return numberToWords.toWordsOrdinal(integer);
+  }
   const integerWords = numberToWords.toWords(integer);
   return fraction ? `${integerWords} point ${spellDigits(fraction)}` : integerWords;
 }

@@ -24,7 +24,9 @@ export function findGeneralStressTip(
     .find(
       (candidate) => DIFFICULT_STRESS_WORDS.has(candidate) && !excludedWords.includes(candidate),
     );
-  if (word === undefined) return null;
+  if (word === undefined) {
+    return null;
+  }
 
   const display = formatStress(word);
   return display === null ? null : { word, display };

@@ -61,7 +61,9 @@ function scoreProminence(word: AlignedWord, frames: readonly ProsodyFrame[]): nu
 }
 
 function weighFeature(deviation: number, featureIndex: number): number {
-  if (Number.isNaN(deviation)) return 0;
+  if (Number.isNaN(deviation)) {
+    return 0;
+  }
   const standardScore = deviation / (STRESS_MODEL.scales[featureIndex] ?? 1);
   return (
     (STRESS_MODEL.weights[featureIndex] ?? 0) * clampMagnitude(standardScore, MAX_STANDARD_SCORE)
@@ -70,11 +72,17 @@ function weighFeature(deviation: number, featureIndex: number): number {
 
 function getOffsetNames({ phones, isBeforePause }: AlignedWord, vowel: AlignedPhone): string[] {
   const names = [vowel.phone];
-  if (vowel === phones.find(isAlignedVowel)) names.push('firstSyllable');
+  if (vowel === phones.find(isAlignedVowel)) {
+    names.push('firstSyllable');
+  }
   if (vowel === phones.findLast(isAlignedVowel)) {
     names.push('lastSyllable');
-    if (isBeforePause) names.push('lastSyllablePrepausal');
-    if (vowel === phones.at(-1)) names.push('lastSyllableOpen');
+    if (isBeforePause) {
+      names.push('lastSyllablePrepausal');
+    }
+    if (vowel === phones.at(-1)) {
+      names.push('lastSyllableOpen');
+    }
   }
   return names;
 }

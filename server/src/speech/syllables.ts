@@ -31,10 +31,14 @@ const SYLLABLE_SEPARATOR = '·';
 export function formatStress(word: string): string | null {
   const stressedIndex = getStressedSyllableIndex(word);
   const [phones] = getPronunciations(word);
-  if (stressedIndex === null || !phones) return null;
+  if (stressedIndex === null || !phones) {
+    return null;
+  }
 
   const syllables = splitSyllables(word, phones);
-  if (!syllables[stressedIndex]) return null;
+  if (!syllables[stressedIndex]) {
+    return null;
+  }
   return syllables
     .map((syllable, index) => (index === stressedIndex ? syllable.toUpperCase() : syllable))
     .filter((syllable) => syllable !== '')

@@ -65,12 +65,16 @@ export class TurnTranscription {
    */
   async finish(): Promise<SpokenTurn | null> {
     const lastSamples = this.segmenter.flushAudio();
-    if (lastSamples) this.addSegment(lastSamples);
+    if (lastSamples) {
+      this.addSegment(lastSamples);
+    }
     await Promise.all(this.segments.map((segment) => this.requestTranscript(segment)));
 
     const segments = this.getLeadingTranscribedSegments();
     const timing = this.segmenter.measureTiming();
-    if (segments.length === 0 || timing.speakingSeconds === 0) return null;
+    if (segments.length === 0 || timing.speakingSeconds === 0) {
+      return null;
+    }
     return { ...timing, text: joinTranscripts(segments), segments };
   }
 
@@ -96,14 +100,18 @@ export class TurnTranscription {
   }
 
   private async transcribeSegment(segment: Segment): Promise<void> {
-    if (this.isCanceled) return;
+    if (this.isCanceled) {
+      return;
+    }
     segment.text = await this.options.transcriber.transcribeAudio(segment.samples);
     this.reportPartialTranscript();
   }
 
   private reportPartialTranscript(): void {
     const text = joinTranscripts(this.getLeadingTranscribedSegments());
-    if (this.isCanceled || text === this.reportedText) return;
+    if (this.isCanceled || text === this.reportedText) {
+      return;
+    }
     this.reportedText = text;
     this.options.onPartialTranscript(text);
   }
@@ -112,8 +120,12 @@ export class TurnTranscription {
   private getLeadingTranscribedSegments(): SpokenSegment[] {
     const spokenSegments: SpokenSegment[] = [];
     for (const { text, samples } of this.segments) {
-      if (text === null) break;
-      if (countWords(text) > 0) spokenSegments.push({ text, samples });
+      if (text === null) {
+        break;
+      }
+      if (countWords(text) > 0) {
+        spokenSegments.push({ text, samples });
+      }
     }
     return spokenSegments;
   }

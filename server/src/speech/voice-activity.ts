@@ -43,7 +43,9 @@ export function findSpeechRanges(frameLevels: readonly number[]): FrameRange[] {
     MIN_SPEECH_LEVEL,
   );
   const ranges = findRunsAbove(frameLevels, threshold);
-  if (countFrames(ranges) < MIN_TOTAL_SPEECH_FRAMES) return [];
+  if (countFrames(ranges) < MIN_TOTAL_SPEECH_FRAMES) {
+    return [];
+  }
 
   const { start, end } = getEnclosingRange(ranges);
   return isSteady(frameLevels.slice(start, end)) ? [] : ranges;
@@ -75,8 +77,12 @@ function findRunsAbove(frameLevels: readonly number[], threshold: number): Frame
   const runs: FrameRange[] = [];
   let start = 0;
   for (let index = 0; index <= frameLevels.length; index += 1) {
-    if ((frameLevels[index] ?? MIN_LEVEL) > threshold) continue;
-    if (index - start >= MIN_RUN_FRAMES) runs.push({ start, end: index });
+    if ((frameLevels[index] ?? MIN_LEVEL) > threshold) {
+      continue;
+    }
+    if (index - start >= MIN_RUN_FRAMES) {
+      runs.push({ start, end: index });
+    }
     start = index + 1;
   }
   return runs;

@@ -55,8 +55,11 @@ function groupSentences(sentences: TextSpan[]): TextSpan[][] {
   const groups: TextSpan[][] = [];
   for (const sentence of sentences) {
     const group = groups.at(-1);
-    if (group?.[0] && sentence.end - group[0].start <= MAX_PARAGRAPH_LENGTH) group.push(sentence);
-    else groups.push([sentence]);
+    if (group?.[0] && sentence.end - group[0].start <= MAX_PARAGRAPH_LENGTH) {
+      group.push(sentence);
+    } else {
+      groups.push([sentence]);
+    }
   }
   return groups;
 }

@@ -25,7 +25,9 @@ export const cursorSchema = z
       const [levelGroup, publishedAt, id] = result.data;
       return { levelGroup, publishedAt: new Date(publishedAt), id };
     }
-    if (text !== '') context.addIssue('Expected the nextCursor of an earlier page');
+    if (text !== '') {
+      context.addIssue('Expected the nextCursor of an earlier page');
+    }
     return undefined;
   });
 

@@ -60,7 +60,9 @@ export async function saveLibraryArticle(
     ...options,
     publishedAt: new Date(publishedAt ?? storedRow?.publishedAt ?? Date.now()),
   };
-  if (storedRow && isDeepStrictEqual({ ...storedRow, ...row }, storedRow)) return 'unchanged';
+  if (storedRow && isDeepStrictEqual({ ...storedRow, ...row }, storedRow)) {
+    return 'unchanged';
+  }
 
   await database
     .insert(articles)

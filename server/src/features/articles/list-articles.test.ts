@@ -23,7 +23,9 @@ for (let index = 0; index < ARTICLE_COUNT; index += 1) {
 
 async function listAllPages(learner: TestUser, query = {}): Promise<ArticleSummary[]> {
   const { body } = await learner.api.get('/articles').query(query).expect(200);
-  if (body.nextCursor === null) return body.articles;
+  if (body.nextCursor === null) {
+    return body.articles;
+  }
   return [
     ...body.articles,
     ...(await listAllPages(learner, { ...query, cursor: body.nextCursor })),

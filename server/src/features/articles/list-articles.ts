@@ -34,7 +34,9 @@ export async function listArticles(
 ): Promise<ArticlePage> {
   const rows: (SummaryRow & Cursor)[] = [];
   for (const levelGroup of await listLevelGroups(database, userId, query)) {
-    if (rows.length > PAGE_SIZE) break;
+    if (rows.length > PAGE_SIZE) {
+      break;
+    }
     const condition = buildCondition(userId, levelGroup, query);
     const groupRows = await selectSummaryRows(database, condition, PAGE_SIZE + 1 - rows.length);
     rows.push(...groupRows.map((row) => ({ ...row, levelGroup })));
@@ -49,8 +51,12 @@ async function listLevelGroups(
   userId: string,
   { source, cursor }: ListQuery,
 ): Promise<LevelGroup[]> {
-  if (cursor && cursor.levelGroup !== 'foundation') return [cursor.levelGroup];
-  if (source === 'pasted') return ['all'];
+  if (cursor && cursor.levelGroup !== 'foundation') {
+    return [cursor.levelGroup];
+  }
+  if (source === 'pasted') {
+    return ['all'];
+  }
   const isFoundationFirst = cursor || (await findProfile(database, userId))?.level === 'B1';
   return isFoundationFirst ? ['foundation', 'aboveFoundation'] : ['all'];
 }

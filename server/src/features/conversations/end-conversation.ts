@@ -22,7 +22,9 @@ export async function endConversation(
   conversationId: string,
 ): Promise<Summary> {
   const conversation = await detachSocket(context, userId, conversationId);
-  if (conversation.summary) return conversation.summary;
+  if (conversation.summary) {
+    return conversation.summary;
+  }
 
   const turns = await listAnalyzedTurns(context, conversation);
   const transcriptSummary = await summarizeTranscript(context, conversation, turns);
@@ -40,7 +42,9 @@ export async function endConversation(
       userId,
       conversationId,
     );
-    if (concurrentSummary) return concurrentSummary;
+    if (concurrentSummary) {
+      return concurrentSummary;
+    }
 
     await rememberNotes(context, transaction, conversation.personaId, newMemoryNotes);
     const coinsEarned = await rewardPractice(transaction, transcriptSummary);
@@ -77,7 +81,9 @@ async function listAnalyzedTurns(
   const turns = await listTurns(context.database, conversation.id);
   return Promise.all(
     turns.map(async (turn) => {
-      if (!isAwaitingTips(turn)) return turn;
+      if (!isAwaitingTips(turn)) {
+        return turn;
+      }
       try {
         return { ...turn, tips: await createTips(context, conversation, turn) };
       } catch (error) {
@@ -94,7 +100,9 @@ async function rememberNotes(
   personaId: string,
   newNotes: string[],
 ): Promise<void> {
-  if (newNotes.length === 0) return;
+  if (newNotes.length === 0) {
+    return;
+  }
   const notes = await getMemoryNotes(transaction.database, transaction.userId, personaId);
   await saveMemoryNotes(
     transaction,
@@ -108,7 +116,9 @@ async function rewardPractice(
   transaction: UserTransaction,
   { conversationId, userTurnCount }: TranscriptSummary,
 ): Promise<number> {
-  if (userTurnCount > 0) await recordPractice(transaction, 'speaking');
+  if (userTurnCount > 0) {
+    await recordPractice(transaction, 'speaking');
+  }
   return userTurnCount >= CONVERSATION_LIMITS.minRewardedUserTurnCount
     ? awardCoins(transaction, 'conversation', conversationId)
     : 0;

@@ -37,7 +37,9 @@ export async function startConversation(
   const scenarioContext = request.scenarioContext || null;
   const { timeZone } = await requireProfile(database, userId);
   const persona = await requireUnlockedPersona(context, userId, personaId);
-  if (!persona.scenarios.includes(scenario)) throw createRefusal('scenarioUnsupported');
+  if (!persona.scenarios.includes(scenario)) {
+    throw createRefusal('scenarioUnsupported');
+  }
 
   const today = getLocalDate(clock.getNow(), timeZone);
   const [terms, memoryNotes, earlierConversations] = await Promise.all([
@@ -87,7 +89,9 @@ export async function resumeConversation(
     .set({ status: 'active', socketId, updatedAt: clock.getNow() })
     .where(and(eq(conversations.id, conversationId), ne(conversations.status, 'ended')))
     .returning();
-  if (!conversation) throw createRefusal('conversationEnded');
+  if (!conversation) {
+    throw createRefusal('conversationEnded');
+  }
   return conversation;
 }
 
@@ -116,8 +120,12 @@ export async function requireOpenConversation(
   conversationId: string,
 ): Promise<Conversation> {
   const conversation = await requireConversation(database, userId, conversationId);
-  if (conversation.status === 'ended') throw createRefusal('conversationEnded');
-  if (conversation.socketId !== socketId) throw createRefusal('conversationMoved');
+  if (conversation.status === 'ended') {
+    throw createRefusal('conversationEnded');
+  }
+  if (conversation.socketId !== socketId) {
+    throw createRefusal('conversationMoved');
+  }
   return conversation;
 }
 

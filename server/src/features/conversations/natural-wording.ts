@@ -63,7 +63,9 @@ function widenShortSpan(text: string, correction: Correction, sentenceSpan: Text
     .filter((token) => doSpansOverlap(token, correction))
     .map(({ partOfSpeech }) => partOfSpeech);
   const hasContentWord = correctedTags.some((tag) => CONTENT_TAGS.includes(tag));
-  if (hasContentWord && suggestion.length >= MIN_SELF_CONTAINED_LENGTH) return correction;
+  if (hasContentWord && suggestion.length >= MIN_SELF_CONTAINED_LENGTH) {
+    return correction;
+  }
 
   const previousToken = tokens.findLast((token) => token.start < start);
   const nextTokens = tokens.filter((token) => token.end > end).slice(0, MAX_ADDED_TOKEN_COUNT);

@@ -137,7 +137,9 @@ describe('with a language model', () => {
     await nextClient.resumeConversation(client.conversationId);
     await expect.poll(() => pendingResponses.length).toBe(2);
 
-    for (const respond of pendingResponses) respond(OUTPUT);
+    for (const respond of pendingResponses) {
+      respond(OUTPUT);
+    }
 
     const [first, second] = [
       await client.takeEvent('turn:reply'),

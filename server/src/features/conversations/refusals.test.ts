@@ -214,7 +214,9 @@ describe('limits', () => {
     const { client } = await beginConversation(server);
     const longChunk = { ...chunk, pcmData: Buffer.alloc(120 * BYTES_PER_SECOND) };
     const sendRecordings = async (): Promise<void> => {
-      for (let count = 0; count < 20; count += 1) await client.request('audio:chunk', longChunk);
+      for (let count = 0; count < 20; count += 1) {
+        await client.request('audio:chunk', longChunk);
+      }
     };
 
     await expect(sendRecordings()).rejects.toMatchObject({ code: 'rateLimited' });

@@ -29,7 +29,9 @@ export function getRequestOrigin({ config }: ServerContext, { headers }: Incomin
 
 /** Returns a signed URL for a persona's turn, or null if there is no audio to serve. */
 export function createAudioUrl(context: ServerContext, origin: string, turn: Turn): string | null {
-  if (!context.providers.speaker || turn.speaker !== 'persona') return null;
+  if (!context.providers.speaker || turn.speaker !== 'persona') {
+    return null;
+  }
   const { conversationId, id: turnId } = turn;
   const expiresAt = context.clock.getNow().getTime() + URL_LIFETIME_MILLISECONDS;
   const signature = signGrant(context, { conversationId, turnId, expiresAt });
@@ -58,8 +60,12 @@ export async function getReplyAudio(
     )
     .where(and(eq(turns.conversationId, grant.conversationId), eq(turns.id, grant.turnId)));
   const { speaker } = context.providers;
-  if (!row || !speaker) throw createRefusal('conversationNotFound');
-  if (row.mp3Data) return row.mp3Data;
+  if (!row || !speaker) {
+    throw createRefusal('conversationNotFound');
+  }
+  if (row.mp3Data) {
+    return row.mp3Data;
+  }
 
   await context.rateLimiter.consumeRequest('ai', row.userId);
   const { voice } = requirePersona(context, row.personaId);

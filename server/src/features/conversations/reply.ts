@@ -74,7 +74,9 @@ async function composeReply(
     const input = { level, scenarioContext, memoryNotes, transcript, remainingReplyCount };
     return createImprovisedReply(providers.languageModel, setting, state, input);
   }
-  if (!answeredTurn) return createGuidedOpening(setting, state, memoryNotes);
+  if (!answeredTurn) {
+    return createGuidedOpening(setting, state, memoryNotes);
+  }
   const answerText = removeFillers(answeredTurn.text);
   return createGuidedReply(setting, state, { answerText, memoryNotes, remainingReplyCount });
 }

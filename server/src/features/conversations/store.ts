@@ -29,7 +29,9 @@ export async function requireConversation(
     .select()
     .from(conversations)
     .where(and(eq(conversations.id, conversationId), eq(conversations.userId, userId)));
-  if (!conversation) throw createRefusal('conversationNotFound');
+  if (!conversation) {
+    throw createRefusal('conversationNotFound');
+  }
   return conversation;
 }
 

@@ -86,7 +86,9 @@ async function suggestPhrases(
 
 async function addMissingDefinition({ workers }: ServerContext, issue: Issue): Promise<Issue> {
   const { phrase } = issue;
-  if (!phrase || phrase.definition !== '') return issue;
+  if (!phrase || phrase.definition !== '') {
+    return issue;
+  }
   const { senses } = await workers.dictionary.runTask('defineTerm', {
     term: phrase.term,
     sentence: phrase.example,

@@ -41,8 +41,9 @@ async function typeWords(client: ConversationClient, text: string): Promise<Tips
 describe('spoken turns', () => {
   it('acceptance check 8: six spoken turns give a pace, top issues and 15 coins', async () => {
     const { learner, client } = await beginConversation(server);
-    for (let count = 0; count < 6; count += 1)
+    for (let count = 0; count < 6; count += 1) {
       await speakWords(client, `${SEVEN_WORDS} We should know more by next Friday.`, 6);
+    }
 
     const summary = await client.endConversation();
 

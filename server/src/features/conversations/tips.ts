@@ -111,7 +111,9 @@ async function findStress(
   turn: Turn,
   segments: SpokenSegment[],
 ): Promise<Tips['stress']> {
-  if (turn.isSample) return null;
+  if (turn.isSample) {
+    return null;
+  }
   const hint =
     segments.length > 0 ? await workers.speech.runTask('findTurnStressHint', segments) : null;
   const note = hint ?? findGeneralStressTip(turn.text);

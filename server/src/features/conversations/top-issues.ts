@@ -58,7 +58,9 @@ function findWordingIssues(turns: UserTurn[]): Issue[] {
 
 function describeFrequency(spokenCount: number, writtenCount = 0): string {
   const times = formatFrequency(spokenCount);
-  if (writtenCount === 0) return spokenCount > 1 ? `It came up ${times}.` : '';
+  if (writtenCount === 0) {
+    return spokenCount > 1 ? `It came up ${times}.` : '';
+  }
   const similarCount = writtenCount === 1 ? 'one' : writtenCount;
   return `${capitalizeText(times)} here, and ${similarCount} like it in your writing.`;
 }
@@ -67,7 +69,9 @@ function findFillerIssue(turns: UserTurn[]): Issue[] {
   const fillers = turns.flatMap(({ text }) => findFillers(text));
   const [mostFrequent] = rankByFrequency(fillers, ({ kind }) => kind);
   const minFillerCount = Math.max(MIN_FILLER_COUNT, countTurnWords(turns) * MIN_FILLERS_PER_WORD);
-  if (!mostFrequent || fillers.length < minFillerCount) return [];
+  if (!mostFrequent || fillers.length < minFillerCount) {
+    return [];
+  }
 
   const { kind } = mostFrequent.item;
   const openingCount = fillers.filter(
@@ -87,7 +91,9 @@ function findStressIssue(turns: UserTurn[]): Issue[] {
     tips?.stress?.isFromAudio ? [{ ...tips.stress, text }] : [],
   );
   const [mostFrequent] = rankByFrequency(hints, ({ word }) => getTermKey(word));
-  if (!mostFrequent) return [];
+  if (!mostFrequent) {
+    return [];
+  }
 
   const { word, display, text } = mostFrequent.item;
   const sentence = splitSentences(text).find((candidate) =>
@@ -100,7 +106,9 @@ function findStressIssue(turns: UserTurn[]): Issue[] {
 
 function findPaceIssue(turns: UserTurn[]): Issue[] {
   const wpm = calculateAverageWpm(turns);
-  if (wpm === null || (wpm >= TARGET_WPM.min && wpm <= TARGET_WPM.max)) return [];
+  if (wpm === null || (wpm >= TARGET_WPM.min && wpm <= TARGET_WPM.max)) {
+    return [];
+  }
 
   const target = `Aim for ${TARGET_WPM.min}–${TARGET_WPM.max}.`;
   const advice =
@@ -118,7 +126,9 @@ function findPaceIssue(turns: UserTurn[]): Issue[] {
 
 function findShortAnswerIssue(turns: UserTurn[]): Issue[] {
   const isBrief = countTurnWords(turns) < turns.length * MIN_WORDS_PER_TURN;
-  if (turns.length < MIN_TURN_COUNT_FOR_LENGTH || !isBrief) return [];
+  if (turns.length < MIN_TURN_COUNT_FOR_LENGTH || !isBrief) {
+    return [];
+  }
   const detail = 'Add a reason or an example to each one.';
   return [{ kind: 'shortAnswers', title: 'Your answers were brief', detail, phrase: null }];
 }

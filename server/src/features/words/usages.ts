@@ -29,11 +29,15 @@ export async function findTermUsages(
   text: string,
   terms: string[],
 ): Promise<TermUsage[]> {
-  if (terms.length === 0) return [];
+  if (terms.length === 0) {
+    return [];
+  }
   const matches = await workers.dictionary.runTask('findTermUsages', { text, terms });
   const sentences = splitSentences(text);
   return matches.flatMap(({ term, spans: [firstSpan] }) => {
-    if (!firstSpan) return [];
+    if (!firstSpan) {
+      return [];
+    }
     const { start, end } = findSentenceSpan(sentences, firstSpan);
     return [{ term, sentence: text.slice(start, end) }];
   });

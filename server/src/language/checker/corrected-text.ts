@@ -28,7 +28,9 @@ export function mapToOriginalText(
     const correctedLength = correction.suggestion?.length ?? originalLength;
     const correctedStart = correction.start + endShift;
     const correctedSpan = { start: correctedStart, end: correctedStart + correctedLength };
-    if (correctedSpan.start >= item.end) break;
+    if (correctedSpan.start >= item.end) {
+      break;
+    }
     endShift += correctedLength - originalLength;
     if (doSpansOverlap(correctedSpan, item)) {
       start = Math.min(start, correctedSpan.start);

@@ -23,7 +23,9 @@ export function isEnglishText(text: string): boolean {
   // An unknown word with a capital may be a name, which counts for neither side.
   const unknownCount = words.filter((word) => !isKnownWord(word) && !isCapitalized(word)).length;
   const knownShare = knownCount / Math.max(knownCount + unknownCount, 1);
-  if (knownShare >= MIN_KNOWN_SHARE) return true;
+  if (knownShare >= MIN_KNOWN_SHARE) {
+    return true;
+  }
   return knownShare >= MIN_KNOWN_SHARE_WITH_ENGLISH_TRIGRAMS && franc(maskedText) === 'eng';
 }
 

@@ -25,7 +25,9 @@ export function findTypographyItems(paragraph: string): CheckerItem[] {
   return typographyRules.flatMap((rule) =>
     [...paragraph.matchAll(rule.regex)].flatMap((match) => {
       // A product name such as `npm` keeps its lowercase letter.
-      if (rule.isCapitalized && !isDictionaryWord(match[0])) return [];
+      if (rule.isCapitalized && !isDictionaryWord(match[0])) {
+        return [];
+      }
       const text = rule.replacement.replace(
         /\$(\d)/g,
         (_group, digit) => match[Number(digit)] ?? '',

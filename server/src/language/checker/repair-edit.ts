@@ -55,7 +55,9 @@ function coverContractions(text: string, edit: TextEdit): TextEdit {
 
 /** When the first word is deleted, the next one joins the edit to receive the capital. */
 function coverNewOpener(text: string, edit: TextEdit): TextEdit {
-  if (edit.suggestion !== '') return edit;
+  if (edit.suggestion !== '') {
+    return edit;
+  }
   const following = readAfter(text, edit, /^[, ]*[\p{L}\p{N}'-]+/u);
   return { ...edit, end: edit.end + following.length, suggestion: following.replace(/^[, ]+/, '') };
 }
@@ -67,7 +69,9 @@ function repairArticles(text: string, edit: TextEdit): TextEdit {
   );
   const oldArticle = readBefore(text, edit, /(?<!\S)an? $|(?<=^|[.!?] )An? $/);
   const newArticle = chooseIndefiniteArticle(suggestion + followingText);
-  if (!oldArticle || oldArticle.trim().toLowerCase() === newArticle) return { ...edit, suggestion };
+  if (!oldArticle || oldArticle.trim().toLowerCase() === newArticle) {
+    return { ...edit, suggestion };
+  }
   const casedArticle = isCapitalized(oldArticle) ? capitalizeText(newArticle) : newArticle;
   return {
     ...edit,

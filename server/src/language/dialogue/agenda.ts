@@ -125,7 +125,9 @@ function createContextQuestions(
       text: template.text.split('{term}').join(term),
     }));
     const [pairing] = sortByLeastRecent(pairings, history, ({ text }) => text);
-    if (!pairing) return [];
+    if (!pairing) {
+      return [];
+    }
     unusedTemplates.delete(pairing.template);
     return [{ ...pairing.template, text: pairing.text, subject: CONTEXT_SUBJECT }];
   });
@@ -137,7 +139,11 @@ function interleaveQuestions(first: AgendaQuestion[], second: AgendaQuestion[]):
 
 function createIntroduction(plan: ScenarioPlan, { role, terms }: ScenarioContext): string | null {
   const [term] = terms;
-  if (role && plan.roleIntroduction) return plan.roleIntroduction.split('{role}').join(role);
-  if (term && plan.termIntroduction) return plan.termIntroduction.split('{term}').join(term);
+  if (role && plan.roleIntroduction) {
+    return plan.roleIntroduction.split('{role}').join(role);
+  }
+  if (term && plan.termIntroduction) {
+    return plan.termIntroduction.split('{term}').join(term);
+  }
   return null;
 }

@@ -23,7 +23,9 @@ export function answerQuestion(
   const line = answer.hasSignal('memoryRequest')
     ? findRequestedNote(content, answer.questionTokens, [...memoryNotes, ...reply.state.newNotes])
     : topic && persona.answers[topic];
-  if (!line || !reply.addLine([line])) reply.addLine(persona.lines.deflection);
+  if (!line || !reply.addLine([line])) {
+    reply.addLine(persona.lines.deflection);
+  }
 }
 
 /** Returns the newest note of the kind that the question names, or of any kind for "about me". */

@@ -96,7 +96,9 @@ function readOccupation(
 ): string | null {
   const words = readNounPhrase(tokens, startIndex).filter((token) => !isDeterminer(token));
   const isOccupation = occupations.includes(words.at(-1)?.normal ?? '');
-  if (!isOccupation || evaluativeAdjectives.includes(words[0]?.normal ?? '')) return null;
+  if (!isOccupation || evaluativeAdjectives.includes(words[0]?.normal ?? '')) {
+    return null;
+  }
   const occupation = formatForListener(words);
   return `${chooseIndefiniteArticle(occupation)} ${occupation}`;
 }
@@ -108,11 +110,17 @@ function readActivity(tokens: Token[], startIndex: number, vocabulary: Vocabular
   const word = tokens[wordIndex]?.text.toLowerCase() ?? '';
   const activity = isInfinitive ? conjugateVerb(word).gerund : word;
   const isGerund = activity.endsWith('ing') && !activity.endsWith('thing');
-  if (!isGerund && !vocabulary.pastimes.includes(activity)) return null;
-  if (vocabulary.incompleteActivities.includes(activity)) return null;
+  if (!isGerund && !vocabulary.pastimes.includes(activity)) {
+    return null;
+  }
+  if (vocabulary.incompleteActivities.includes(activity)) {
+    return null;
+  }
 
   const object = readSpecificNounPhrase(tokens, wordIndex + 1, vocabulary);
-  if (object) return `${activity} ${object}`;
+  if (object) {
+    return `${activity} ${object}`;
+  }
   const nextTag = tokens[wordIndex + 1]?.partOfSpeech ?? 'PUNCT';
   return TAGS_AFTER_PHRASE.includes(nextTag) ? activity : null;
 }

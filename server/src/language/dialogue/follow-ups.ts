@@ -52,7 +52,9 @@ function findMissingElement(
 ): FollowUp | undefined {
   const { plannedQuestion, followUpKinds } = reply.state;
   const expected = plannedQuestion?.expects;
-  if (!expected || followUpKinds.length > 0) return undefined;
+  if (!expected || followUpKinds.length > 0) {
+    return undefined;
+  }
 
   const isStory = expected === 'example' || expected === 'result';
   const elements = isStory && persona.insistsOn ? [expected, persona.insistsOn] : [expected];
@@ -62,8 +64,12 @@ function findMissingElement(
 }
 
 function hasElement(answer: Answer, element: AnswerElement): boolean {
-  if (element === 'figure') return answer.hasFigure;
-  if (element === 'reason' && answer.statementWordCount > MAX_UNREASONED_WORD_COUNT) return true;
+  if (element === 'figure') {
+    return answer.hasFigure;
+  }
+  if (element === 'reason' && answer.statementWordCount > MAX_UNREASONED_WORD_COUNT) {
+    return true;
+  }
   return answer.hasSignal(element);
 }
 
@@ -73,7 +79,9 @@ function findSubjectFollowUp(
   answer: Answer,
 ): FollowUp | undefined {
   const { followUpKinds, usedLines, earlierLines } = reply.state;
-  if (followUpKinds.includes('subject')) return undefined;
+  if (followUpKinds.includes('subject')) {
+    return undefined;
+  }
 
   const text = findSubjectQuestions(content, scenario, answer.tokens)
     .filter((questions) => !questions.some((question) => usedLines.includes(question)))

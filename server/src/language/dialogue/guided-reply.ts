@@ -32,7 +32,9 @@ export function createGuidedReply(
   const isFarewell = isRemark ? answer.hasSignal('farewell') : answer.endsWithSignal('farewell');
 
   if (!answer.isIntelligible || (isRemark && answer.hasSignal('repeatRequest'))) {
-    if (repeatOpenQuestion(setting, reply, answer)) return reply.buildReply();
+    if (repeatOpenQuestion(setting, reply, answer)) {
+      return reply.buildReply();
+    }
   } else if (isFarewell && reply.addLine(lines.farewell)) {
     return reply.buildReply();
   } else if (isRemark && answer.hasSignal('timeRequest') && reply.addLine(lines.waiting)) {
@@ -43,7 +45,9 @@ export function createGuidedReply(
     reply.addLine(lines.sympathy);
   } else if (answer.statementWordCount === 0) {
     answerQuestion(setting, reply, answer, input.memoryNotes);
-    if (returnToOpenQuestion(setting, reply, input.remainingReplyCount)) return reply.buildReply();
+    if (returnToOpenQuestion(setting, reply, input.remainingReplyCount)) {
+      return reply.buildReply();
+    }
   } else if (respondToAnswer(setting, reply, answer, input)) {
     return reply.buildReply();
   }
@@ -62,7 +66,9 @@ function repeatOpenQuestion(
     reply,
     answer.isIntelligible ? persona.lines.repeat : persona.lines.unintelligible,
   );
-  if (!isRepeated) reply.addLine(persona.lines.unsure);
+  if (!isRepeated) {
+    reply.addLine(persona.lines.unsure);
+  }
   return isRepeated;
 }
 
@@ -80,7 +86,9 @@ function returnToOpenQuestion(
 
 function askAgain(reply: ReplyBuilder, introductions: string[]): boolean {
   const { openQuestion, followUpKinds } = reply.state;
-  if (!openQuestion || followUpKinds.includes('repeat')) return false;
+  if (!openQuestion || followUpKinds.includes('repeat')) {
+    return false;
+  }
   reply.addLine(introductions);
   reply.addText(openQuestion.text);
   reply.askFollowUp('repeat', openQuestion.text, openQuestion.phrase);
@@ -103,7 +111,9 @@ function respondToAnswer(
   const isChallenge = followUp && followUp.kind !== 'subject' && followUp.kind !== 'probe';
 
   if (answer.questionTokens.length > 0) {
-    if (isPersonal) reply.addLine(lines[reaction]);
+    if (isPersonal) {
+      reply.addLine(lines[reaction]);
+    }
     answerQuestion(setting, reply, answer, memoryNotes);
   } else if (followUp?.kind === 'tooShort') {
     reply.addLine(isPersonal ? lines[reaction] : lines.tooShort);
@@ -111,7 +121,9 @@ function respondToAnswer(
     reply.addLine(lines.neutral);
   }
 
-  if (followUp) reply.askFollowUp(followUp.kind, followUp.text, followUp.phrase);
+  if (followUp) {
+    reply.askFollowUp(followUp.kind, followUp.text, followUp.phrase);
+  }
   return followUp !== undefined;
 }
 
@@ -119,9 +131,15 @@ function chooseReaction(answer: Answer, state: DialogueState): LineKind {
   const isPositive = answer.hasSignal('positive');
   const isNegative = answer.hasSignal('negative');
   const askedFor = state.followUpKinds.at(-1) ?? state.plannedQuestion?.expects;
-  if (isPositive !== isNegative) return isPositive ? 'positive' : 'negative';
-  if (answer.hasSignal('greeting')) return 'greeting';
-  if (askedFor === 'figure' && answer.hasFigure) return 'figure';
+  if (isPositive !== isNegative) {
+    return isPositive ? 'positive' : 'negative';
+  }
+  if (answer.hasSignal('greeting')) {
+    return 'greeting';
+  }
+  if (askedFor === 'figure' && answer.hasFigure) {
+    return 'figure';
+  }
   return answer.statementWordCount >= MIN_DETAILED_WORD_COUNT ? 'detailed' : 'neutral';
 }
 

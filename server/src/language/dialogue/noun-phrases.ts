@@ -25,8 +25,12 @@ export function isPossessive(token: Token | undefined): boolean {
 /** Returns the determiner, modifiers and nouns that start at `startIndex`; empty if there are none. */
 export function readNounPhrase(tokens: Token[], startIndex: number): Token[] {
   let endIndex = isDeterminer(tokens[startIndex]) ? startIndex + 1 : startIndex;
-  while (isModifier(tokens, endIndex)) endIndex += 1;
-  while (isNoun(tokens[endIndex]) || isCompoundParticiple(tokens, endIndex)) endIndex += 1;
+  while (isModifier(tokens, endIndex)) {
+    endIndex += 1;
+  }
+  while (isNoun(tokens[endIndex]) || isCompoundParticiple(tokens, endIndex)) {
+    endIndex += 1;
+  }
 
   const phrase = tokens.slice(startIndex, endIndex);
   const isComplete = isNoun(phrase.at(-1)) && tokens[endIndex]?.normal !== "'s";
@@ -37,7 +41,9 @@ export function readNounPhrase(tokens: Token[], startIndex: number): Token[] {
 export function readName(tokens: Token[], startIndex: number): Token[] {
   const nameIndex = tokens[startIndex]?.normal === 'the' ? startIndex + 1 : startIndex;
   let endIndex = nameIndex;
-  while (isNamePart(tokens[endIndex])) endIndex += 1;
+  while (isNamePart(tokens[endIndex])) {
+    endIndex += 1;
+  }
 
   const nameLength = endIndex - nameIndex;
   const modifiesNoun = isNoun(tokens[endIndex]) || tokens[endIndex]?.normal === "'s";
@@ -49,7 +55,9 @@ export function readName(tokens: Token[], startIndex: number): Token[] {
 export function formatForListener(phrase: Token[]): string {
   return phrase
     .map((token) => {
-      if (isPossessive(token)) return 'your';
+      if (isPossessive(token)) {
+        return 'your';
+      }
       return isDeterminer(token) ? token.normal : token.text;
     })
     .join(' ');
@@ -61,7 +69,9 @@ function isQuotable({ text, normal }: Token): boolean {
 
 function isModifier(tokens: Token[], index: number): boolean {
   const token = tokens[index];
-  if (!token || !isQuotable(token)) return false;
+  if (!token || !isQuotable(token)) {
+    return false;
+  }
   const isParticiple = token.partOfSpeech === 'VERB' && token.normal.endsWith('ed');
   const followsSubject = TAGS_BEFORE_VERB.has(tokens[index - 1]?.partOfSpeech);
   // The tagger often reads the first of two adjectives as an adverb.

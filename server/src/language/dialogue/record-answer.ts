@@ -31,7 +31,9 @@ export function recordAnswer(
 
 /** Returns the notes to remember: the learner's facts, or else what the conversation was about. */
 export function listConversationNotes({ newNotes, coveredSubjects }: DialogueState): string[] {
-  if (newNotes.length > 0 || coveredSubjects.length === 0) return newNotes;
+  if (newNotes.length > 0 || coveredSubjects.length === 0) {
+    return newNotes;
+  }
   return [
     `You talked about ${coveredSubjects.slice(0, MAX_NOTED_SUBJECT_COUNT).join(', and about ')}.`,
   ];

@@ -23,7 +23,9 @@ export class ReplyBuilder {
   /** Says one unused alternative. Returns false, saying nothing, if there is none. */
   addLine(alternatives: string[]): boolean {
     const line = this.findUnusedLine(alternatives);
-    if (line === undefined) return false;
+    if (line === undefined) {
+      return false;
+    }
     this.sentences.push(line);
     this.state = { ...this.state, usedLines: [...this.state.usedLines, line] };
     return true;
@@ -41,7 +43,9 @@ export class ReplyBuilder {
   }
 
   askPlannedQuestion(question: AgendaQuestion): void {
-    if (this.state.introduction) this.addText(this.state.introduction);
+    if (this.state.introduction) {
+      this.addText(this.state.introduction);
+    }
     this.addText(question.text);
     this.state = markQuestionAsked(this.state, question);
   }

@@ -52,7 +52,9 @@ function listCandidates(tokens: Token[], vocabulary: Vocabulary): Candidate[] {
   let introducer: Candidate['introducer'] = null;
   let index = 0;
   while (index < tokens.length) {
-    if (cueEndIndexes.includes(index)) introducer = 'termCue';
+    if (cueEndIndexes.includes(index)) {
+      introducer = 'termCue';
+    }
     const phrase = readNounPhrase(tokens, index);
     const word = tokens[index]?.normal ?? '';
     if (phrase.length > 0) {
@@ -103,8 +105,12 @@ function scoreTerm({ tokens, introducer }: Candidate): number {
 /** In an advert, `our` is the employer's; elsewhere it is the learner's. */
 function formatTerm({ tokens, startsSentence }: Candidate, isAdvert: boolean): string {
   const words = tokens.map((token, index) => {
-    if (isPossessive(token) && !(isAdvert && token.normal === 'our')) return 'your';
-    if (isDeterminer(token)) return 'the';
+    if (isPossessive(token) && !(isAdvert && token.normal === 'our')) {
+      return 'your';
+    }
+    if (isDeterminer(token)) {
+      return 'the';
+    }
     return index === 0 && startsSentence && isCommonWord(token)
       ? token.text.toLowerCase()
       : token.text;

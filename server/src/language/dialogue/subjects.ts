@@ -36,16 +36,24 @@ function readMention(subject: Subject, tokens: Token[], cueMatch: CueMatch): str
 
 /** Returns `the payments migration` for the head of `a big payments migration`, or ''. */
 function readDefinitePhrase(tokens: Token[], headIndex: number): string {
-  if (isNoun(tokens[headIndex + 1])) return '';
+  if (isNoun(tokens[headIndex + 1])) {
+    return '';
+  }
 
   let nounIndex = headIndex;
-  while (isNoun(tokens[nounIndex - 1])) nounIndex -= 1;
+  while (isNoun(tokens[nounIndex - 1])) {
+    nounIndex -= 1;
+  }
   let determinerIndex = nounIndex - 1;
-  while (tokens[determinerIndex]?.partOfSpeech === 'ADJ') determinerIndex -= 1;
+  while (tokens[determinerIndex]?.partOfSpeech === 'ADJ') {
+    determinerIndex -= 1;
+  }
 
   // Without a determiner the learner means the kind of thing, not a particular one.
   const determiner = tokens[determinerIndex];
-  if (!isDeterminer(determiner)) return '';
+  if (!isDeterminer(determiner)) {
+    return '';
+  }
   const nouns = formatForListener(tokens.slice(nounIndex, headIndex + 1));
   return `${isPossessive(determiner) ? 'your' : 'the'} ${nouns}`;
 }

@@ -11,7 +11,9 @@ export function tokenizeWords(text: string): Token[] {
   const tokens = tokenizeText(text);
   return tokens.flatMap((token, index): Token[] => {
     const compound = compounds.find(({ start, end }) => start <= token.start && token.end <= end);
-    if (compound) return compound.start === token.start ? [compound] : [];
+    if (compound) {
+      return compound.start === token.start ? [compound] : [];
+    }
 
     const followsWord = /[\p{L},]/u.test(tokens[index - 1]?.text ?? '');
     const isName = followsWord && token.partOfSpeech === 'VERB' && isCapitalized(token.text);

@@ -22,7 +22,9 @@ export function estimateDifficulty(text: string): Level {
     RARE_WORD_RATIO_WEIGHT * getRareWordRatio(words) +
     SENTENCE_LENGTH_WEIGHT * wordsPerSentence;
 
-  if (score <= MAX_B1_SCORE) return 'B1';
+  if (score <= MAX_B1_SCORE) {
+    return 'B1';
+  }
   return score <= MAX_B2_SCORE ? 'B2' : 'C1';
 }
 

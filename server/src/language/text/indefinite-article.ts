@@ -11,8 +11,12 @@ export function chooseIndefiniteArticle(nextText: string): 'a' | 'an' {
 }
 
 function startsWithVowelSound(text: string): boolean {
-  if (INITIALISM.test(text)) return LETTER_NAME_WITH_VOWEL_SOUND.test(text);
+  if (INITIALISM.test(text)) {
+    return LETTER_NAME_WITH_VOWEL_SOUND.test(text);
+  }
   const lowercaseText = text.toLowerCase();
-  if (SILENT_H.test(lowercaseText) || NUMBER_WITH_VOWEL_SOUND.test(text)) return true;
+  if (SILENT_H.test(lowercaseText) || NUMBER_WITH_VOWEL_SOUND.test(text)) {
+    return true;
+  }
   return /^[aeioué]/.test(lowercaseText) && !VOWEL_LETTER_WITH_CONSONANT_SOUND.test(lowercaseText);
 }

@@ -50,26 +50,40 @@ export function pluralizeNoun(lemma: string): string {
 
 /** Returns the `-ed` form of `lemma`, whether or not the verb is regular. */
 export function buildRegularPast(lemma: string): string {
-  if (lemma.endsWith('e')) return `${lemma}d`;
-  if (CONSONANT_AND_Y.test(lemma)) return `${lemma.slice(0, -1)}ied`;
+  if (lemma.endsWith('e')) {
+    return `${lemma}d`;
+  }
+  if (CONSONANT_AND_Y.test(lemma)) {
+    return `${lemma.slice(0, -1)}ied`;
+  }
   return `${getSuffixStem(lemma)}ed`;
 }
 
 function buildGerund(lemma: string): string {
-  if (lemma.endsWith('ie')) return `${lemma.slice(0, -2)}ying`;
-  if (lemma !== 'be' && /[^eoy]e$/.test(lemma)) return `${lemma.slice(0, -1)}ing`;
+  if (lemma.endsWith('ie')) {
+    return `${lemma.slice(0, -2)}ying`;
+  }
+  if (lemma !== 'be' && /[^eoy]e$/.test(lemma)) {
+    return `${lemma.slice(0, -1)}ing`;
+  }
   return `${getSuffixStem(lemma)}ing`;
 }
 
 function appendS(lemma: string): string {
-  if (CONSONANT_AND_Y.test(lemma)) return `${lemma.slice(0, -1)}ies`;
+  if (CONSONANT_AND_Y.test(lemma)) {
+    return `${lemma.slice(0, -1)}ies`;
+  }
   return /(?:[sxz]|[cs]h)$/.test(lemma) ? `${lemma}es` : `${lemma}s`;
 }
 
 /** Doubling depends on stress (`preferring`, `offering`), so the more frequent spelling decides. */
 function getSuffixStem(lemma: string): string {
-  if (/[aeiou].*ic$/.test(lemma)) return `${lemma}k`;
-  if (!SHORT_FINAL_SYLLABLE.test(lemma)) return lemma;
+  if (/[aeiou].*ic$/.test(lemma)) {
+    return `${lemma}k`;
+  }
+  if (!SHORT_FINAL_SYLLABLE.test(lemma)) {
+    return lemma;
+  }
   const doubledStem = lemma + lemma.slice(-1);
   const isDoubled =
     SINGLE_SYLLABLE.test(lemma) || getStemFrequency(doubledStem) > getStemFrequency(lemma);

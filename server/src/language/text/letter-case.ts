@@ -8,6 +8,8 @@ export function isCapitalized(text: string): boolean {
 
 /** Returns `replacement` in capitals or with an initial capital if `original` is written so. */
 export function matchLetterCase(replacement: string, original: string): string {
-  if (/^\p{Lu}{2}\P{Ll}*$/u.test(original)) return replacement.toUpperCase();
+  if (/^\p{Lu}{2}\P{Ll}*$/u.test(original)) {
+    return replacement.toUpperCase();
+  }
   return isCapitalized(original) ? capitalizeText(replacement) : replacement;
 }

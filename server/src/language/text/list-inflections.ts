@@ -16,7 +16,9 @@ export function listInflections(text: string): Inflection[] {
   for (const token of tokenizeText(text)) {
     const key = getTermKey(token.text);
     const isInflected = INFLECTED_TAGS.includes(token.partOfSpeech) && token.lemma !== token.normal;
-    if (isInflected && !baseFormsByKey.has(key)) baseFormsByKey.set(key, token.lemma);
+    if (isInflected && !baseFormsByKey.has(key)) {
+      baseFormsByKey.set(key, token.lemma);
+    }
   }
   return Array.from(baseFormsByKey, ([key, baseForm]) => ({ key, baseForm }));
 }

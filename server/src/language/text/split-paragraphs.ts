@@ -37,8 +37,11 @@ export function splitParagraphs(text: string): string[] {
   const paragraphs: string[][] = [];
   let previousLine = '';
   for (const line of lines) {
-    if (isContinuation(previousLine, line, wrapWidth)) paragraphs.at(-1)?.push(line);
-    else if (line !== '') paragraphs.push([line]);
+    if (isContinuation(previousLine, line, wrapWidth)) {
+      paragraphs.at(-1)?.push(line);
+    } else if (line !== '') {
+      paragraphs.push([line]);
+    }
     previousLine = line;
   }
   return paragraphs.map(joinLines);
@@ -54,8 +57,12 @@ export function getWrapWidth(lines: string[]): number {
 
 /** True if `line` continues the paragraph of `previousLine`. Both must be trimmed. */
 export function isContinuation(previousLine: string, line: string, wrapWidth: number): boolean {
-  if (previousLine === '' || line === '' || LIST_MARKER.test(line)) return false;
-  if (/^\p{Ll}/u.test(line) && !hasFinalPunctuation(previousLine)) return true;
+  if (previousLine === '' || line === '' || LIST_MARKER.test(line)) {
+    return false;
+  }
+  if (/^\p{Ll}/u.test(line) && !hasFinalPunctuation(previousLine)) {
+    return true;
+  }
   const [firstWord = ''] = line.split(' ', 1);
   return `${previousLine} ${firstWord}`.length > wrapWidth * FULL_LINE_RATIO;
 }

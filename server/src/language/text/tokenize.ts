@@ -59,7 +59,9 @@ export function tokenizeText(text: string): Token[] {
   let searchOffset = 0;
   return winkTokens.out().flatMap((tokenText, index): Token[] => {
     const start = normalizedText.indexOf(tokenText, searchOffset);
-    if (start < 0 || tokenText.trim() === '') return [];
+    if (start < 0 || tokenText.trim() === '') {
+      return [];
+    }
     const end = start + tokenText.length;
     searchOffset = end;
     const normal = normals[index] ?? tokenText.toLowerCase();

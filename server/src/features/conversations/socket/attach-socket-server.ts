@@ -67,7 +67,9 @@ async function admitSocket(context: ServerContext, socket: ConversationSocket): 
 
   const room = getUserRoom(user.id);
   const socketCount = socket.nsp.adapter.rooms.get(room)?.size ?? 0;
-  if (socketCount >= MAX_SOCKETS_PER_USER) throw createRefusal('tooManySockets');
+  if (socketCount >= MAX_SOCKETS_PER_USER) {
+    throw createRefusal('tooManySockets');
+  }
   socket.data = { userId: user.id, accessToken };
   await socket.join(room);
 }

@@ -72,8 +72,9 @@ export class EventDispatcher {
           await this.consumeBytes(payload);
           const request = parseInput(schema, payload, 'payload');
           await this.enqueueTask(async () => {
-            if (shouldCheckToken)
+            if (shouldCheckToken) {
               await authenticateAccessToken(this.context, this.socket.data.accessToken);
+            }
             await handleEvent(request, acknowledge);
           });
         } catch (error) {
@@ -110,6 +111,8 @@ export class EventDispatcher {
     } else {
       this.socket.emit('error', error);
     }
-    if (status === 401) this.socket.disconnect(true);
+    if (status === 401) {
+      this.socket.disconnect(true);
+    }
   }
 }

@@ -85,10 +85,14 @@ export class SocketSession {
     const conversation = await resumeConversation(this.context, this.participant, conversationId);
     await this.attachConversation(conversation.id);
     const turns = await listTurns(this.context.database, conversation.id);
-    for (const { id } of turns) this.addStoredTurnId(id);
+    for (const { id } of turns) {
+      this.addStoredTurnId(id);
+    }
     acknowledge(createDetail(this.context, this.origin, conversation, turns));
 
-    for (const turn of turns.filter(isAwaitingTips)) this.startTips(conversation, turn, []);
+    for (const turn of turns.filter(isAwaitingTips)) {
+      this.startTips(conversation, turn, []);
+    }
     const lastTurn = turns.at(-1);
     if (lastTurn?.speaker !== 'persona') {
       await this.continueConversation(conversation, lastTurn ?? null);
@@ -97,7 +101,9 @@ export class SocketSession {
 
   async receiveAudioChunk(chunk: AudioChunk, acknowledge: Acknowledge<object>): Promise<void> {
     this.requireConversationId();
-    if (!this.findStoredTurnId(chunk.turnId)) await this.turnInput.appendChunk(chunk);
+    if (!this.findStoredTurnId(chunk.turnId)) {
+      await this.turnInput.appendChunk(chunk);
+    }
     acknowledge({});
   }
 
@@ -109,12 +115,18 @@ export class SocketSession {
       this.requireConversationId(),
     );
     const storedTurnId = this.findStoredTurnId(request.turnId);
-    if (storedTurnId) return this.repeatTurn(conversation, storedTurnId, acknowledge);
-    if (isPersonaNext(conversation)) throw createRefusal('replyPending');
+    if (storedTurnId) {
+      return this.repeatTurn(conversation, storedTurnId, acknowledge);
+    }
+    if (isPersonaNext(conversation)) {
+      throw createRefusal('replyPending');
+    }
 
     const { newTurn, segments } = await this.turnInput.completeTurn(request);
     const appended = await appendTurn(context, conversation, newTurn);
-    if (!appended) throw createRefusal('conversationMoved');
+    if (!appended) {
+      throw createRefusal('conversationMoved');
+    }
     this.turnInput.discardRecording();
     this.addStoredTurnId(appended.turn.id);
     acknowledge(this.createTurnEndResult(appended.conversation, appended.turn));
@@ -146,7 +158,9 @@ export class SocketSession {
       this.conversationId = conversationId;
     }
     // The disconnect handler may have run before this conversation was known.
-    if (this.socket.disconnected) await this.detachConversation();
+    if (this.socket.disconnected) {
+      await this.detachConversation();
+    }
   }
 
   /** Acknowledges a stored turn again, and sends its reply if this socket has not had it. */
@@ -156,9 +170,13 @@ export class SocketSession {
     acknowledge: Acknowledge<TurnEndResult>,
   ): Promise<void> {
     const turn = await findTurn(this.context.database, conversation.id, turnId);
-    if (turn?.speaker !== 'user') throw createRefusal('turnIdTaken');
+    if (turn?.speaker !== 'user') {
+      throw createRefusal('turnIdTaken');
+    }
     const reply = await findTurnByIndex(this.context.database, conversation.id, turn.turnIndex + 1);
-    if (!reply) await this.context.rateLimiter.consumeRequest('ai', this.participant.userId);
+    if (!reply) {
+      await this.context.rateLimiter.consumeRequest('ai', this.participant.userId);
+    }
     acknowledge(this.createTurnEndResult(conversation, turn));
     if (reply) {
       this.sendReply(reply, turn);
@@ -177,11 +195,15 @@ export class SocketSession {
       return;
     }
     const reply = await replyToTurn(this.context, conversation, answeredTurn);
-    if (reply) this.sendReply(reply, answeredTurn);
+    if (reply) {
+      this.sendReply(reply, answeredTurn);
+    }
   }
 
   private sendReply(reply: Turn, answeredTurn: Turn | null): void {
-    if (this.sentReplyIds.has(reply.id)) return;
+    if (this.sentReplyIds.has(reply.id)) {
+      return;
+    }
     this.sentReplyIds.add(reply.id);
     this.addStoredTurnId(reply.id);
     this.socket.emit('turn:reply', {
@@ -211,7 +233,9 @@ export class SocketSession {
     // Tips in progress have the audio, which a later analysis would lack.
     await Promise.all(this.pendingTips);
     const summary = await endConversation(this.context, this.participant.userId, conversationId);
-    if (conversationId === this.conversationId) this.turnInput.discardRecording();
+    if (conversationId === this.conversationId) {
+      this.turnInput.discardRecording();
+    }
     return summary;
   }
 
@@ -231,7 +255,9 @@ export class SocketSession {
   }
 
   private requireConversationId(): string {
-    if (!this.conversationId) throw createRefusal('noConversation');
+    if (!this.conversationId) {
+      throw createRefusal('noConversation');
+    }
     return this.conversationId;
   }
 }

@@ -40,7 +40,9 @@ export class TurnInput {
       return { newTurn: { id: turnId, speaker: 'user', text }, segments: [] };
     }
     this.requireTranscriber();
-    if (!chunkCount) throw createRefusal('noSpeech');
+    if (!chunkCount) {
+      throw createRefusal('noSpeech');
+    }
 
     const recording = this.requireRecording(turnId);
     const { text: transcript, speakingSeconds, segments } = await recording.finish(chunkCount);
@@ -60,13 +62,17 @@ export class TurnInput {
   }
 
   private requireRecording(turnId: string): TurnRecording {
-    if (this.recording?.turnId !== turnId) throw createRefusal('chunkOutOfOrder');
+    if (this.recording?.turnId !== turnId) {
+      throw createRefusal('chunkOutOfOrder');
+    }
     return this.recording;
   }
 
   private requireTranscriber(): Transcriber {
     const { transcriber } = this.context.providers;
-    if (!transcriber) throw createRefusal('transcriberUnavailable');
+    if (!transcriber) {
+      throw createRefusal('transcriberUnavailable');
+    }
     return transcriber;
   }
 }

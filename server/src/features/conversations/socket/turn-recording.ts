@@ -34,10 +34,18 @@ export class TurnRecording {
 
   /** Ignores a chunk that it already has. */
   appendChunk({ chunkIndex, sampleRate, pcmData }: AudioChunk): void {
-    if (this.refusal) throw this.refusal;
-    if (chunkIndex < this.chunkCount) return;
-    if (chunkIndex > this.chunkCount) throw createRefusal('chunkOutOfOrder');
-    if (sampleRate !== this.sampleRate) this.refuse(createRefusal('sampleRateChanged'));
+    if (this.refusal) {
+      throw this.refusal;
+    }
+    if (chunkIndex < this.chunkCount) {
+      return;
+    }
+    if (chunkIndex > this.chunkCount) {
+      throw createRefusal('chunkOutOfOrder');
+    }
+    if (sampleRate !== this.sampleRate) {
+      this.refuse(createRefusal('sampleRateChanged'));
+    }
 
     const chunkSeconds = pcmData.length / Int16Array.BYTES_PER_ELEMENT / sampleRate;
     // Whole seconds, because a client that stops at the limit overshoots by part of a chunk.
@@ -53,12 +61,20 @@ export class TurnRecording {
 
   /** Rejects with a `ProviderError` if transcription fails; another call then retries it. */
   async finish(expectedChunkCount: number): Promise<SpokenTurn> {
-    if (this.refusal) throw this.refusal;
-    if (expectedChunkCount !== this.chunkCount) throw createRefusal('chunkOutOfOrder');
+    if (this.refusal) {
+      throw this.refusal;
+    }
+    if (expectedChunkCount !== this.chunkCount) {
+      throw createRefusal('chunkOutOfOrder');
+    }
     const spokenTurn = await this.transcription.finish();
     // A canceled transcription resolves with only its first segments, which must not become a turn.
-    if (this.refusal) throw this.refusal;
-    if (!spokenTurn) throw createRefusal('noSpeech');
+    if (this.refusal) {
+      throw this.refusal;
+    }
+    if (!spokenTurn) {
+      throw createRefusal('noSpeech');
+    }
     return spokenTurn;
   }
 

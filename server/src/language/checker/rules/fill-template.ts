@@ -30,8 +30,12 @@ export function fillTemplate(template: string, match: PatternMatch, words: Word[
 function joinWords(words: Word[], conversionName: string | undefined): string {
   const texts = words.map((word, index) => {
     const previousWord = words[index - 1];
-    if (previousWord) return (previousWord.end < word.start ? ' ' : '') + word.text;
-    if (conversionName) return convertWord(word, conversionName);
+    if (previousWord) {
+      return (previousWord.end < word.start ? ' ' : '') + word.text;
+    }
+    if (conversionName) {
+      return convertWord(word, conversionName);
+    }
     return getMovableText(word, words[1]);
   });
   return texts.join('');
@@ -39,13 +43,17 @@ function joinWords(words: Word[], conversionName: string | undefined): string {
 
 function convertWord(word: Word, conversionName: string): string {
   const convert = WORD_CONVERSIONS[conversionName];
-  if (!convert) throw new Error(`Unknown word conversion .${conversionName}`);
+  if (!convert) {
+    throw new Error(`Unknown word conversion .${conversionName}`);
+  }
   return convert(word);
 }
 
 /** Returns `word` as it is written away from its sentence start and from its contraction. */
 function getMovableText(word: Word, nextWord: Word | undefined): string {
-  if (CONTRACTION_PART.test(word.lowercase) && nextWord?.start !== word.end) return word.normal;
+  if (CONTRACTION_PART.test(word.lowercase) && nextWord?.start !== word.end) {
+    return word.normal;
+  }
   const keepsCapitals =
     word.isName || word.partOfSpeech === 'PROPN' || /^I$|.\p{Lu}/u.test(word.text);
   return keepsCapitals ? word.text : word.lowercase;

@@ -35,7 +35,9 @@ function fitsContext({ draftTypes, audiences }: RuleDefinition, context: DraftCo
 
 function findAllowedMatches(rule: CompiledRule, words: Word[]): PatternMatch[] {
   const matches = findMatches(rule.pattern, words);
-  if (matches.length === 0 || !fitsSentence(rule, words)) return [];
+  if (matches.length === 0 || !fitsSentence(rule, words)) {
+    return [];
+  }
   const exceptions = rule.unless.flatMap((pattern) => findMatches(pattern, words));
   return matches.filter(
     (match) =>
@@ -63,8 +65,12 @@ function createItem(
     .filter(({ text }) => text !== '');
   const start = highlightedWords[0]?.start;
   const end = highlightedWords.at(-1)?.end;
-  if (start === undefined || end === undefined) return null;
-  if (definition.category === 'grammar' && altersName(highlightedWords, suggestion)) return null;
+  if (start === undefined || end === undefined) {
+    return null;
+  }
+  if (definition.category === 'grammar' && altersName(highlightedWords, suggestion)) {
+    return null;
+  }
 
   const item = {
     category: definition.category,
@@ -73,7 +79,9 @@ function createItem(
     patternId: definition.patternId,
     phrase: definition.phrase ?? null,
   };
-  if (suggestion === undefined) return { ...item, start, end, suggestion: null };
+  if (suggestion === undefined) {
+    return { ...item, start, end, suggestion: null };
+  }
   const edit = { start, end, suggestion: fillTemplate(suggestion, match, words) };
   const repairedEdit = repairEdit(sentence, edit);
   const changesText =

@@ -20,7 +20,9 @@ export function findSentenceItems(
   /** True if `item` is no longer raised once `rival` is accepted. */
   function isSupersededBy(item: CheckerItem, rival: CheckerItem): boolean {
     const reach = { start: item.start - MAX_RIVAL_GAP, end: item.end + MAX_RIVAL_GAP };
-    if (doSpansOverlap(item, rival) || !doSpansOverlap(reach, rival)) return false;
+    if (doSpansOverlap(item, rival) || !doSpansOverlap(reach, rival)) {
+      return false;
+    }
     const remainingItems = findRuleItems(ruleIndex, applyItems(text, [rival]), context);
     return !remainingItems.some(({ ruleId }) => ruleId === item.ruleId);
   }
@@ -28,7 +30,9 @@ export function findSentenceItems(
   const canRecheck = text.length <= MAX_RECHECKED_SENTENCE_LENGTH;
   const items: CheckerItem[] = [];
   for (const item of findRuleItems(ruleIndex, text, context)) {
-    if (!canRecheck || !items.some((rival) => isSupersededBy(item, rival))) items.push(item);
+    if (!canRecheck || !items.some((rival) => isSupersededBy(item, rival))) {
+      items.push(item);
+    }
   }
   return items.map((item) => ({ ...item, start: start + item.start, end: start + item.end }));
 }

@@ -24,14 +24,18 @@ export function findMatches(pattern: TokenPattern, words: Word[]): PatternMatch[
     next: Continuation,
   ): boolean {
     const element = elements[elementIndex];
-    if (!element) return next(wordIndex);
+    if (!element) {
+      return next(wordIndex);
+    }
     if (element.kind === 'mark') {
       marks[element.name] = wordIndex;
       return matchFrom(elements, elementIndex + 1, wordIndex, next);
     }
     if (element.kind === 'word') {
       for (let count = countRun(element, words, wordIndex); count >= element.minCount; count--) {
-        if (matchFrom(elements, elementIndex + 1, wordIndex + count, next)) return true;
+        if (matchFrom(elements, elementIndex + 1, wordIndex + count, next)) {
+          return true;
+        }
       }
       return false;
     }
@@ -69,7 +73,9 @@ function countRun(
 ): number {
   for (let count = 0; count < maxCount; count += 1) {
     const word = words[startIndex + count];
-    if (!word || !condition.test(word)) return count;
+    if (!word || !condition.test(word)) {
+      return count;
+    }
   }
   return maxCount;
 }

@@ -44,7 +44,9 @@ export function loadRuleDefinitions(): RuleDefinition[] {
       .flat()
       .map((rule) => {
         const category = patterns.get(rule.patternId)?.category;
-        if (!category) throw new Error(`Rule ${rule.id} has unknown patternId ${rule.patternId}`);
+        if (!category) {
+          throw new Error(`Rule ${rule.id} has unknown patternId ${rule.patternId}`);
+        }
         const regionNote = rule.region ? `This is standard in ${rule.region}. ` : '';
         return { ...rule, directory, category, message: regionNote + rule.message };
       }),

@@ -27,7 +27,9 @@ export function createRuleIndex(definitions: RuleDefinition[]): RuleIndex {
   for (const [priority, compiledRule] of definitions.flatMap(compileRule).entries()) {
     const rule = { ...compiledRule, priority };
     const anchors = chooseAnchors(rule.requiredConditions);
-    if (!anchors) unanchoredRules.push(rule);
+    if (!anchors) {
+      unanchoredRules.push(rule);
+    }
     for (const anchor of anchors ?? []) {
       rulesByAnchor.set(anchor, [...(rulesByAnchor.get(anchor) ?? []), rule]);
     }

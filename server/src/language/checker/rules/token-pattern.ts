@@ -39,9 +39,15 @@ export function parseTokenPattern(source: string): TokenPattern {
   const inflectedPartIndex = findInflectedPartIndex(parts);
   let captureNumber = 0;
   return parts.flatMap((part, index): TokenPattern => {
-    if (part === '(') captureNumber += 1;
-    if (part === '(' || part === ')') return [{ kind: 'mark', name: part + captureNumber }];
-    if (part === '[' || part === ']') return [{ kind: 'mark', name: part }];
+    if (part === '(') {
+      captureNumber += 1;
+    }
+    if (part === '(' || part === ')') {
+      return [{ kind: 'mark', name: part + captureNumber }];
+    }
+    if (part === '[' || part === ']') {
+      return [{ kind: 'mark', name: part }];
+    }
     const element = parseElement(part);
     return index === inflectedPartIndex
       ? [{ kind: 'mark', name: INFLECTION_MARK }, element]
@@ -61,7 +67,9 @@ function parseElement(source: string): PatternElement {
   const [, body = source, quantifier = ''] = QUANTIFIED_ELEMENT.exec(source) ?? [];
   const repetition = REPETITIONS[quantifier] ?? ONCE;
   const sequenceName = /^<(\w+)>$/.exec(body)?.[1];
-  if (!sequenceName) return { kind: 'word', condition: parseWordCondition(body), ...repetition };
+  if (!sequenceName) {
+    return { kind: 'word', condition: parseWordCondition(body), ...repetition };
+  }
   return { kind: 'sequence', alternatives: parseSequence(sequenceName), ...repetition };
 }
 
@@ -69,7 +77,9 @@ const sequencesByName = new Map<string, TokenPattern[]>();
 
 function parseSequence(name: string): TokenPattern[] {
   const sources = sequenceSources[name];
-  if (!sources) throw new Error(`Unknown sequence <${name}>`);
+  if (!sources) {
+    throw new Error(`Unknown sequence <${name}>`);
+  }
   const alternatives =
     sequencesByName.get(name) ??
     sources.map((source) => parseTokenPattern(source).filter(({ kind }) => kind !== 'mark'));

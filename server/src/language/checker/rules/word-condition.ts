@@ -53,7 +53,9 @@ function combineAlternatives(alternatives: Alternative[]): WordCondition {
 }
 
 function parseConjunction(source: string): Alternative {
-  if (!source.includes('&')) return parseAtom(source);
+  if (!source.includes('&')) {
+    return parseAtom(source);
+  }
   const atoms = source.split('&').map(parseAtom);
   return {
     test: (word) => atoms.every(({ test }) => test(word)),
@@ -63,9 +65,13 @@ function parseConjunction(source: string): Alternative {
 
 function parseAtom(source: string): Alternative {
   const [, prefix, name = ''] = /^([!@:])(.+)$/.exec(source) ?? [];
-  if (prefix === '@') return parseClass(name);
+  if (prefix === '@') {
+    return parseClass(name);
+  }
   const test = prefix === undefined ? findSymbolTest(source) : findPrefixedTest(prefix, name);
-  if (test) return { test, spellings: null };
+  if (test) {
+    return { test, spellings: null };
+  }
 
   const literals = source.endsWith('~') ? listInflections(source.slice(0, -1)) : [source];
   return createLiteralCondition(literals.map((literal) => literal.toLowerCase()));
@@ -80,9 +86,15 @@ function createLiteralCondition(literals: string[]): Alternative {
 }
 
 function findSymbolTest(source: string): WordTest | undefined {
-  if (UNIVERSAL_TAG.test(source)) return (word) => word.partOfSpeech === source;
-  if (source === '_') return (word) => word.text !== '';
-  if (source === SENTENCE_START) return (word) => word.text === '' && word.normal === source;
+  if (UNIVERSAL_TAG.test(source)) {
+    return (word) => word.partOfSpeech === source;
+  }
+  if (source === '_') {
+    return (word) => word.text !== '';
+  }
+  if (source === SENTENCE_START) {
+    return (word) => word.text === '' && word.normal === source;
+  }
   if (source === SENTENCE_END) {
     return (word) =>
       word.text === '' ? word.normal === source : FINAL_PUNCTUATION.test(word.text);
@@ -96,13 +108,17 @@ function findPrefixedTest(prefix: string, name: string): WordTest {
     return (word) => !test(word);
   }
   const test = WORD_FEATURES[name];
-  if (!test) throw new Error(`Unknown word feature :${name}`);
+  if (!test) {
+    throw new Error(`Unknown word feature :${name}`);
+  }
   return test;
 }
 
 function parseClass(name: string): WordCondition {
   const source = classSources.get(name);
-  if (!source) throw new Error(`Unknown word class @${name}`);
+  if (!source) {
+    throw new Error(`Unknown word class @${name}`);
+  }
   return parseWordCondition(source.trim().split(/\s+/).join('|'));
 }
 

@@ -19,11 +19,15 @@ export async function findSpellingItems(
   isKnownWord: DictionaryLookup,
 ): Promise<CheckerItem[]> {
   const misspellings = findMisspellings(paragraph).filter((word) => !mayBeIntended(word));
-  if (!misspellings.some(isEvident)) return [];
+  if (!misspellings.some(isEvident)) {
+    return [];
+  }
 
   const unknownWords: (Misspelling & WordSpan)[] = [];
   for (const word of misspellings) {
-    if (isCertain(word) || !(await isKnownWord(word.text.toLowerCase()))) unknownWords.push(word);
+    if (isCertain(word) || !(await isKnownWord(word.text.toLowerCase()))) {
+      unknownWords.push(word);
+    }
   }
   return unknownWords.some(isEvident) ? unknownWords.map(createItem) : [];
 }
@@ -39,10 +43,14 @@ function findMisspellings(paragraph: string): (Misspelling & WordSpan)[] {
     !sentenceStarts.has(word.start);
 
   return words.flatMap((word, index) => {
-    if (isName(word) || /.\p{Lu}/u.test(word.text)) return [];
+    if (isName(word) || /.\p{Lu}/u.test(word.text)) {
+      return [];
+    }
     const previousWord = words[index - 1]?.text.toLowerCase() ?? '';
     const candidate = findCorrection(word.text, { previousWord, paragraphWords });
-    if (!candidate) return [];
+    if (!candidate) {
+      return [];
+    }
     const followsName = isName(words[index - 1]);
     return [{ ...word, candidate, followsName, precedesName: isName(words[index + 1]) }];
   });
@@ -51,7 +59,9 @@ function findMisspellings(paragraph: string): (Misspelling & WordSpan)[] {
 function findCorrection(word: string, context: SpellingContext): SpellingCandidate | undefined {
   const lowercase = word.toLowerCase();
   const listedCorrection = findListedCorrection(lowercase);
-  if (listedCorrection) return { text: listedCorrection, distance: 0 };
+  if (listedCorrection) {
+    return { text: listedCorrection, distance: 0 };
+  }
   const isSuspect = CHECKED_WORD.test(word) && !isAcceptedSpelling(lowercase);
   return isSuspect ? suggestSpelling(lowercase, context) : undefined;
 }

@@ -18,7 +18,9 @@ export async function createHarperDictionary(): Promise<DictionaryLookup> {
 
   return async (word) => {
     const lints = await linter.lint(word, { language: 'plaintext' });
-    for (const lint of lints) lint.free();
+    for (const lint of lints) {
+      lint.free();
+    }
     return lints.length === 0;
   };
 }

@@ -42,7 +42,9 @@ export function isEvident({ text, candidate }: Misspelling): boolean {
 /** True if the word looks like a name, a part of one, a loanword or a new derivation. */
 export function mayBeIntended(misspelling: Misspelling): boolean {
   const { text, candidate, followsName, precedesName } = misspelling;
-  if (candidate.distance === 0) return false;
+  if (candidate.distance === 0) {
+    return false;
+  }
   const isSlip = candidate.distance <= MAX_SLIP_DISTANCE;
   if (isCapitalized(text)) {
     const minLength = isCommonInWriting(candidate.text)
@@ -50,7 +52,9 @@ export function mayBeIntended(misspelling: Misspelling): boolean {
       : MIN_LONG_WORD_LENGTH;
     return !isSlip || text.length < minLength || precedesName || isCorpusWord(text);
   }
-  if (candidate.distance <= MAX_TINY_SLIP_DISTANCE && isCertain(misspelling)) return false;
+  if (candidate.distance <= MAX_TINY_SLIP_DISTANCE && isCertain(misspelling)) {
+    return false;
+  }
   const isLoanword = LOANWORD_ENDING.test(text) && text.at(-1) !== candidate.text.at(-1);
   const isNameParticle = precedesName && text.length <= MAX_SHORT_WORD_LENGTH;
   return isLoanword || isNameParticle || (!isSlip && (followsName || isCoinage(text)));

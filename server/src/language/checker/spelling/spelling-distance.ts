@@ -55,17 +55,23 @@ export function listSimilarLetters(letter: string): string[] {
 }
 
 function getExtraLetterCost(typed: string, index: number): number {
-  if (typed[index] === typed[index - 1]) return DOUBLED_LETTER_COST;
+  if (typed[index] === typed[index - 1]) {
+    return DOUBLED_LETTER_COST;
+  }
   return VOWELS.includes(typed.charAt(index)) ? EXTRA_VOWEL_COST : FULL_COST;
 }
 
 function getOmissionCost(intended: string, index: number): number {
-  if (intended[index] === intended[index - 1]) return DOUBLED_LETTER_COST;
+  if (intended[index] === intended[index - 1]) {
+    return DOUBLED_LETTER_COST;
+  }
   return VOWELS.includes(intended.charAt(index)) ? OMITTED_VOWEL_COST : OMITTED_CONSONANT_COST;
 }
 
 function getSubstitutionCost(typedLetter: string, intendedLetter: string): number {
-  if (typedLetter === intendedLetter) return 0;
+  if (typedLetter === intendedLetter) {
+    return 0;
+  }
   const soundsSimilar = SIMILAR_SOUNDS.some(
     (letters) => letters.includes(typedLetter) && letters.includes(intendedLetter),
   );

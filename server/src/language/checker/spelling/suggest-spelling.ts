@@ -63,7 +63,9 @@ export function suggestSpelling(
   context: SpellingContext,
 ): SpellingCandidate | undefined {
   const irregularForm = findIrregularForm(word, context.previousWord);
-  if (irregularForm) return { text: irregularForm, distance: WRONG_ENDING_DISTANCE };
+  if (irregularForm) {
+    return { text: irregularForm, distance: WRONG_ENDING_DISTANCE };
+  }
   return candidateCache
     .memo(word)
     .map((candidate) => ({ candidate, score: scoreCandidate(word, candidate, context) }))

@@ -41,7 +41,9 @@ export function isDictionaryWord(word: string): boolean {
 export function estimateWrittenFrequency(word: string): number {
   const spokenZipf = getZipfFrequency(word);
   const weights = findLexiconEntry(word)?.weights;
-  if (!weights || spokenZipf >= MIN_GRAMMAR_WORD_ZIPF) return spokenZipf;
+  if (!weights || spokenZipf >= MIN_GRAMMAR_WORD_ZIPF) {
+    return spokenZipf;
+  }
   const proseCount = weights.NOUN + weights.VERB + weights.ADJ + weights.ADV;
   return (spokenZipf + Math.log10(proseCount) + PROSE_CORPUS_ZIPF_OFFSET) / 2;
 }
@@ -49,7 +51,9 @@ export function estimateWrittenFrequency(word: string): number {
 /** True for British spellings, workplace jargon and words that Harper's dictionary lacks. */
 export function isAcceptedSpelling(word: string): boolean {
   const { acceptedWords } = spellingContent;
-  if (isDictionaryWord(word)) return true;
+  if (isDictionaryWord(word)) {
+    return true;
+  }
   const americanWord = americanSpellings.reduce(
     (result, { pattern, american }) => result.replace(pattern, american),
     word,
@@ -64,7 +68,9 @@ export function isAcceptedSpelling(word: string): boolean {
 /** True for a word built from known parts, such as `deprioritize`, `elicitor` or `codepath`. */
 export function isCoinage(word: string): boolean {
   const stems = [PRODUCTIVE_PREFIX, PRODUCTIVE_SUFFIX].map((affix) => word.replace(affix, ''));
-  if (stems.some((stem) => stem !== word && isAcceptedSpelling(stem))) return true;
+  if (stems.some((stem) => stem !== word && isAcceptedSpelling(stem))) {
+    return true;
+  }
   return Array.from(word).some(
     (_letter, index) => isCompoundPart(word.slice(0, index)) && isCompoundPart(word.slice(index)),
   );

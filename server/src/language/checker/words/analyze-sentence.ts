@@ -52,7 +52,9 @@ function createBoundary(normal: string, offset: number): Word {
 }
 
 function splitCannot(token: Token): Token[] {
-  if (token.normal !== 'cannot') return [token];
+  if (token.normal !== 'cannot') {
+    return [token];
+  }
   const modalText = token.text.slice(0, 'can'.length);
   const middle = token.start + modalText.length;
   return [
@@ -84,7 +86,9 @@ function joinCompounds(tokens: Token[]): Token[] {
 /** The tagger was trained on correct text, so the lexicon overrules its implausible tags. */
 function correctTag(word: Word, nextToken: Token | undefined): PartOfSpeech {
   const { entry, partOfSpeech } = word;
-  if (!entry || word.isName) return partOfSpeech;
+  if (!entry || word.isName) {
+    return partOfSpeech;
+  }
   const commonestClass = OPEN_CLASSES.reduce((best, candidate) =>
     entry.weights[candidate] > entry.weights[best] ? candidate : best,
   );

@@ -44,7 +44,9 @@ function readLemmas(): Map<string, LexiconEntry> {
   const lemmas = new Map<string, LexiconEntry>();
   for (const [, lemma, type, count] of readFileSync(indexPath, 'latin1').matchAll(SENSE_LINE)) {
     const openClass = CLASSES_BY_SYNSET_TYPE[type ?? ''];
-    if (!lemma || !openClass) continue;
+    if (!lemma || !openClass) {
+      continue;
+    }
     getOrAddEntry(lemmas, lemma).weights[openClass] += Number(count) + UNATTESTED_SENSE_WEIGHT;
   }
   return lemmas;
@@ -77,10 +79,16 @@ function buildLexicon(): Map<string, LexiconEntry> {
     entries.set(lemma, { ...createEntry(), weights: { ...weights, VERB: 0 } });
   }
   for (const [lemma, { weights }] of lemmas) {
-    if (lemma.length < MIN_INFLECTED_LEMMA_LENGTH) continue;
-    if (weights.VERB > 0) addVerb(entries, lemma, weights.VERB);
+    if (lemma.length < MIN_INFLECTED_LEMMA_LENGTH) {
+      continue;
+    }
+    if (weights.VERB > 0) {
+      addVerb(entries, lemma, weights.VERB);
+    }
     const canPluralize = lemma.length > MIN_INFLECTED_LEMMA_LENGTH && weights.NOUN > 0;
-    if (canPluralize && !/[^sui]s$/.test(lemma)) addPlural(entries, lemma, weights.NOUN);
+    if (canPluralize && !/[^sui]s$/.test(lemma)) {
+      addPlural(entries, lemma, weights.NOUN);
+    }
   }
   return entries;
 }
@@ -94,7 +102,9 @@ export function findLexiconEntry(word: string): LexiconEntry | undefined {
 
 /** Returns the share, from 0 to 1, of the uses of `entry` that belong to `openClass`. */
 export function getClassShare(entry: LexiconEntry | undefined, openClass: OpenClass): number {
-  if (!entry) return 0;
+  if (!entry) {
+    return 0;
+  }
   const { NOUN, VERB, ADJ, ADV } = entry.weights;
   return entry.weights[openClass] / (NOUN + VERB + ADJ + ADV);
 }

@@ -31,12 +31,16 @@ export function isPlural({ entry, lowercase }: Word): boolean {
 }
 
 function isSingular({ entry, lowercase }: Word): boolean {
-  if (!entry || entry.singular || entry.weights.NOUN === 0) return false;
+  if (!entry || entry.singular || entry.weights.NOUN === 0) {
+    return false;
+  }
   return !/[^sui]s$/.test(lowercase);
 }
 
 function isComparative({ lowercase, lemma, partOfSpeech }: Word): boolean {
-  if (lowercase === 'worse' || lowercase === 'better') return true;
+  if (lowercase === 'worse' || lowercase === 'better') {
+    return true;
+  }
   const isModifier = partOfSpeech === 'ADJ' || partOfSpeech === 'ADV';
   const stems = [lemma, lowercase.slice(0, -'er'.length)];
   const hasAdjectiveStem = stems.some(

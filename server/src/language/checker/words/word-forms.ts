@@ -75,12 +75,16 @@ export const WORD_CONVERSIONS: Record<string, (word: Word) => string> = {
 
 /** Returns `lemma` in the number or verb form of `model`, which follows `precedingWords`. */
 export function inflectLike(lemma: string, model: Word, precedingWords: Word[]): string {
-  if (!model.entry && model.lemma !== 'be') return inflectBySuffix(lemma, model);
+  if (!model.entry && model.lemma !== 'be') {
+    return inflectBySuffix(lemma, model);
+  }
   const isVerb = model.lemma === 'be' || getVerbForms(model).length > 0;
   if (!isVerb || (model.partOfSpeech === 'NOUN' && isPlural(model))) {
     return isPlural(model) ? pluralizeNoun(lemma) : lemma;
   }
-  if (lemma === 'be' && model.lemma === 'be') return model.normal;
+  if (lemma === 'be' && model.lemma === 'be') {
+    return model.normal;
+  }
   const previousWord = precedingWords.findLast(
     ({ partOfSpeech, normal }) => partOfSpeech !== 'ADV' && normal !== 'not',
   );
@@ -91,8 +95,12 @@ export function inflectLike(lemma: string, model: Word, precedingWords: Word[]):
 /** For a model that is not an English word, such as `planificated`. */
 function inflectBySuffix(lemma: string, { lowercase }: Word): string {
   const { past, gerund, thirdPerson } = conjugateVerb(lemma);
-  if (lowercase.endsWith('ed')) return past;
-  if (lowercase.endsWith('ing')) return gerund;
+  if (lowercase.endsWith('ed')) {
+    return past;
+  }
+  if (lowercase.endsWith('ing')) {
+    return gerund;
+  }
   return /[^s]s$/.test(lowercase) ? thirdPerson : lemma;
 }
 
@@ -104,8 +112,14 @@ function chooseVerbForm(model: Word, previousWord: Word | undefined): VerbForm {
 
 function conjugateBe(form: VerbForm, subject: Word | undefined): string {
   const isPluralSubject = subject && (PLURAL_SUBJECTS.has(subject.normal) || isPlural(subject));
-  if (form === 'base' && subject?.normal === 'i') return 'am';
-  if (form === 'base' && isPluralSubject) return 'are';
-  if (form === 'past' && isPluralSubject) return 'were';
+  if (form === 'base' && subject?.normal === 'i') {
+    return 'am';
+  }
+  if (form === 'base' && isPluralSubject) {
+    return 'are';
+  }
+  if (form === 'past' && isPluralSubject) {
+    return 'were';
+  }
   return conjugateVerb('be')[form];
 }
