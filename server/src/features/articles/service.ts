@@ -27,11 +27,14 @@ type SampledRow = Pick<
   'id' | 'title' | 'publisher' | 'body' | 'paragraphs'
 >;
 
-interface SampleOptions {
-  level: Level;
-  count: number;
+interface WordCountRange {
   minWordCount?: number;
   maxWordCount?: number;
+}
+
+interface SampleOptions extends WordCountRange {
+  level: Level;
+  count: number;
 }
 
 export async function listNewestArticles(
@@ -58,7 +61,7 @@ export async function isLibrarySentence(
 /** Returns up to `count` random sentences. The cost does not depend on the library's size. */
 export async function sampleLibrarySentences(
   database: Database,
-  { level, count, minWordCount = 8, maxWordCount = 24 }: SampleOptions,
+  { level, count, ...wordCountRange }: SampleOptions,
 ): Promise<LibrarySentence[]> {
   const rows = await sampleArticleRows(database, level);
   const sentences = rows
@@ -70,9 +73,19 @@ export async function sampleLibrarySentences(
         publisher: row.publisher,
       })),
     )
-    .filter(({ text }) => SELF_CONTAINED_SENTENCE.test(text))
-    .filter(({ text }) => countWords(text) >= minWordCount && countWords(text) <= maxWordCount);
+    .filter(({ text }) => isSampleSentence(text, wordCountRange));
   return shuffleItems(sentences).slice(0, count);
+}
+
+/** Returns whether `text` can be shown without its article. */
+export function isSampleSentence(
+  text: string,
+  { minWordCount = 8, maxWordCount = 24 }: WordCountRange,
+): boolean {
+  const wordCount = countWords(text);
+  return (
+    SELF_CONTAINED_SENTENCE.test(text) && wordCount >= minWordCount && wordCount <= maxWordCount
+  );
 }
 
 /** Ids are hashes, so the rows on both sides of a random id are a random sample. */

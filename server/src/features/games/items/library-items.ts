@@ -7,7 +7,7 @@ import type { GameItem } from './game-item';
 
 /** About one sentence in ten holds a confusion. */
 const SAMPLED_SENTENCE_COUNT = 100;
-const MAX_WORD_COUNTS: Record<Level, number> = { B1: 16, B2: 20, C1: 22 };
+export const MAX_WORD_COUNTS: Record<Level, number> = { B1: 16, B2: 20, C1: 22 };
 
 /** Returns `fixSentence` and `pickNatural` items from random library sentences of `level`. */
 export async function sampleLibraryItems(
