@@ -2,6 +2,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { type ReactElement, useState } from 'react';
 
 import { ConfirmSheet } from './ConfirmSheet';
+import { Presence } from './Presence';
 
 interface DiscardGuardProps {
   /** Whether the screen holds text that is not saved. */
@@ -15,7 +16,7 @@ export function DiscardGuard({
   isActive,
   title,
   message = 'What you typed hasn’t been saved yet.',
-}: DiscardGuardProps): ReactElement | null {
+}: DiscardGuardProps): ReactElement {
   const navigation = useNavigation();
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
 
@@ -28,16 +29,18 @@ export function DiscardGuard({
   });
 
   return (
-    leaveAction && (
-      <ConfirmSheet
-        title={title}
-        message={message}
-        confirmLabel="Discard"
-        cancelLabel="Keep it"
-        isDestructive
-        onConfirm={() => navigation.dispatch(leaveAction)}
-        onCancel={() => setLeaveAction(null)}
-      />
-    )
+    <Presence>
+      {leaveAction && (
+        <ConfirmSheet
+          title={title}
+          message={message}
+          confirmLabel="Discard"
+          cancelLabel="Keep it"
+          isDestructive
+          onConfirm={() => navigation.dispatch(leaveAction)}
+          onCancel={() => setLeaveAction(null)}
+        />
+      )}
+    </Presence>
   );
 }

@@ -1,7 +1,12 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
@@ -9,11 +14,14 @@ import { createStylesHook } from '@/theme/theme';
 import { DURATIONS, RADII, SHADOWS, SPACING } from '@/theme/tokens';
 
 import { FixedBar } from './FixedBar';
+import { useIsExiting } from './Presence';
 
-const ENTRY_OFFSET = 320;
 const DISMISS_DISTANCE = 70;
 /** In points per second. A flick dismisses the panel over any distance. */
 const DISMISS_VELOCITY = 800;
+
+const ENTRY_TIMING = { duration: DURATIONS.reveal, easing: Easing.out(Easing.cubic) };
+const EXIT_TIMING = { duration: DURATIONS.exit, easing: Easing.in(Easing.quad) };
 
 interface DockedPanelProps {
   /** Called on a drag down and on Android's back button. Without it, the panel has no handle. */
@@ -35,21 +43,22 @@ export function DockedPanel({
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.section;
   const maxHeight = useWindowDimensions().height * maxHeightRatio;
-  const offset = useSharedValue(ENTRY_OFFSET);
+  const isExiting = useIsExiting();
+  const offset = useSharedValue(maxHeight);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   useEffect(() => {
-    offset.set(withTiming(0, { duration: DURATIONS.reveal }));
-  }, [offset]);
+    offset.set(isExiting ? withTiming(maxHeight, EXIT_TIMING) : withTiming(0, ENTRY_TIMING));
+  }, [isExiting, maxHeight, offset]);
 
-  useAndroidBackButton(onDismiss);
+  useAndroidBackButton(isExiting ? undefined : onDismiss);
 
   const dragGesture = Gesture.Pan()
     .enabled(onDismiss !== undefined)
     .runOnJS(true)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {
-      offset.set(withTiming(0, { duration: DURATIONS.reveal }));
+      offset.set(withTiming(0, ENTRY_TIMING));
       if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) {
         onDismiss?.();
       }
@@ -57,8 +66,9 @@ export function DockedPanel({
 
   return (
     <Animated.View
+      aria-hidden={isExiting}
       onAccessibilityEscape={onDismiss}
-      style={[styles.panel, { maxHeight, paddingBottom }, slideStyle]}
+      style={[styles.panel, { maxHeight, paddingBottom }, isExiting && styles.exiting, slideStyle]}
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.handleArea}>
@@ -86,6 +96,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     // The line marks the edge in the dark theme, where the shadow cannot be seen.
     boxShadow: `0 -1px 0 ${colors.border}, ${SHADOWS.sheet}`,
   },
+  // Out of the layout, so that the screen takes its final shape while the panel slides over it.
+  exiting: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   handleArea: { height: 24, alignItems: 'center', justifyContent: 'center' },
   handle: { width: 38, height: 4, borderRadius: 2, backgroundColor: colors.border },
   content: { gap: SPACING.sibling, paddingHorizontal: SPACING.card, paddingBottom: SPACING.small },

@@ -7,9 +7,7 @@ import { SPACING } from '@/theme/tokens';
 
 import { ErrorNotice } from './Notice';
 import { LIST_CONTENT_STYLE } from './Screen';
-import { Skeleton } from './Skeleton';
-
-const NEXT_PAGE_SKELETON_HEIGHTS = [64];
+import { Skeleton, SkeletonTile } from './Skeleton';
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -27,7 +25,9 @@ export function PagedList<Item>({ query, ...listProps }: PagedListProps<Item>): 
       {query.isFetchNextPageError && !query.isFetching ? (
         <ErrorNotice error={query.error} onRetry={loadNextPage} />
       ) : (
-        <Skeleton heights={NEXT_PAGE_SKELETON_HEIGHTS} />
+        <Skeleton>
+          <SkeletonTile />
+        </Skeleton>
       )}
     </View>
   ) : null;

@@ -6,13 +6,16 @@ import { Skeleton } from './Skeleton';
 
 interface QueryContentProps<Data> {
   query: UseQueryResult<Data>;
-  skeletonHeights: readonly number[];
+  /** A `Skeleton` in the shape of `children`. */
+  skeleton?: ReactNode;
+  skeletonHeights?: readonly number[];
   children(data: Data): ReactNode;
 }
 
 /** Shows a query's data, even stale. Until there is any, it shows a skeleton or the error. */
 export function QueryContent<Data>({
   query,
+  skeleton,
   skeletonHeights,
   children,
 }: QueryContentProps<Data>): ReactNode {
@@ -22,5 +25,5 @@ export function QueryContent<Data>({
   if (query.isError && !query.isFetching) {
     return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
   }
-  return <Skeleton heights={skeletonHeights} />;
+  return skeleton ?? <Skeleton heights={skeletonHeights} />;
 }

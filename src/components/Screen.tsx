@@ -12,6 +12,8 @@ import { createStylesHook } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
 
 import { FixedBar } from './FixedBar';
+import { Presence } from './Presence';
+import { ToastOutlet } from './ToastOutlet';
 
 /** Room under the caret for the rest of its field, and for the field's hint or error. */
 const CARET_CLEARANCE = 48;
@@ -41,8 +43,10 @@ export function Screen({ header, footer, panel, children }: ScreenProps): ReactE
     >
       {header && <FixedBar style={styles.header}>{header}</FixedBar>}
       <View style={styles.body}>{children}</View>
+      <ToastOutlet />
       {footer && <FixedBar style={styles.footer}>{footer}</FixedBar>}
-      {panel || <View style={{ height: bottomInset }} />}
+      {!panel && <View style={{ height: bottomInset }} />}
+      <Presence>{panel}</Presence>
     </KeyboardAvoidingView>
   );
 }
@@ -83,6 +87,7 @@ export function FormScreen({ header, footer, children }: Omit<ScreenProps, 'pane
         offset={{ opened: bottom }}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
+        <ToastOutlet />
         <FixedBar style={styles.footer}>{footer}</FixedBar>
       </KeyboardStickyView>
     </View>
@@ -96,7 +101,8 @@ export const LIST_CONTENT_STYLE = {
 } as const;
 
 const useStyles = createStylesHook(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+  // A panel that slides out is clipped at the screen's edge.
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   header: {
     gap: SPACING.sibling,
     paddingHorizontal: SPACING.screen,

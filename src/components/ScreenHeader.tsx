@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useTabTitleColor } from '@/hooks/useToast';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 
 import { AppText } from './AppText';
@@ -48,11 +47,9 @@ export function ScreenHeader({
 
 /** The header of a tab's root screen. */
 export function TabHeader({ title, children }: HeaderProps): ReactElement {
-  const titleColor = useTabTitleColor();
-
   return (
     <Row gap="small" isWrapping style={styles.tabHeader}>
-      <AppText role="heading" variant="title" color={titleColor} style={styles.tabTitle}>
+      <AppText role="heading" variant="title" style={styles.tabTitle}>
         {title}
       </AppText>
       {children}

@@ -1,8 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_FONT_SCALES, MaxFontScaleContext } from '@/theme/fontScale';
@@ -11,6 +11,7 @@ import { DURATIONS } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { DockedPanel } from './DockedPanel';
+import { useIsExiting } from './Presence';
 
 interface SheetProps {
   title: string;
@@ -19,7 +20,10 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A modal sheet, open while it is rendered. The backdrop, a drag and Android's back close it. */
+/**
+ * A modal sheet, open while it is rendered. The backdrop, a drag and Android's back close it.
+ * Render it inside a `Presence`, which lets it slide out.
+ */
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -34,14 +38,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>
-        <Animated.View entering={FadeIn.duration(DURATIONS.reveal)} style={styles.backdrop}>
-          <Pressable
-            role="button"
-            aria-label="Close"
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
-        </Animated.View>
+        <Backdrop onPress={onClose} />
         <KeyboardAvoidingView
           behavior="padding"
           // The keyboard covers the bottom inset, which the panel already pads.
@@ -58,6 +55,28 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+function Backdrop({ onPress }: { onPress(): void }): ReactElement {
+  const styles = useStyles();
+  const isExiting = useIsExiting();
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withTiming(isExiting ? 0 : 1, { duration: DURATIONS.exit }));
+  }, [isExiting, opacity]);
+
+  return (
+    <Animated.View aria-hidden={isExiting} style={[styles.backdrop, fadeStyle]}>
+      <Pressable
+        role="button"
+        aria-label="Close"
+        onPress={onPress}
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
   );
 }
 

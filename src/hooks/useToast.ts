@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 
 import { formatError } from '@/api/errors';
 
@@ -13,7 +13,7 @@ export interface Toast {
 type ShowToast = (toast: Toast | null) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
-export const ToastVisibilityContext = createContext(false);
+export const VisibleToastContext = createContext<Toast | null>(null);
 
 export function useToast(): ShowToast {
   return useRequiredContext(ToastContext, 'ToastContext');
@@ -23,9 +23,4 @@ export function useToast(): ShowToast {
 export function useErrorToast(): (error: unknown) => void {
   const showToast = useToast();
   return (error) => showToast({ message: formatError(error) });
-}
-
-/** A toast covers only part of a tab's title, so the rest is painted in the background color. */
-export function useTabTitleColor(): 'text' | 'background' {
-  return use(ToastVisibilityContext) ? 'background' : 'text';
 }

@@ -53,4 +53,4 @@ export const SHADOWS = {
 
 export const MIN_TOUCH_SIZE = 44;
 
-export const DURATIONS = { reveal: 220, fill: 700 } as const;
+export const DURATIONS = { reveal: 220, exit: 180, stagger: 90, fill: 700 } as const;

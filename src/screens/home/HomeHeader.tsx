@@ -9,7 +9,6 @@ import { useClockValue } from '@/hooks/useClockValue';
 import { useCountUp } from '@/hooks/useCountUp';
 import { usePendingCoins } from '@/hooks/usePractice';
 import { useStreak } from '@/hooks/useStreak';
-import { useTabTitleColor } from '@/hooks/useToast';
 import { formatCount, formatNumber } from '@/wording/formatCount';
 
 import { getGreeting } from './getGreeting';
@@ -22,7 +21,6 @@ export function HomeHeader(): ReactElement {
   const navigation = useNavigation();
   const isWide = useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH;
   const greeting = useClockValue(getGreeting);
-  const greetingColor = useTabTitleColor();
   const { streakDays } = useStreak();
   const coins = useCoinBalance();
   const shownCoins = formatNumber(useCountUp(coins));
@@ -34,7 +32,7 @@ export function HomeHeader(): ReactElement {
       <AppText
         role="heading"
         variant={isWide ? 'statistic' : 'heading'}
-        color={greetingColor}
+
         style={styles.greeting}
       >
         {greeting}

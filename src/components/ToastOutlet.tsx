@@ -1,0 +1,66 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, use } from 'react';
+
+import { type Toast, useToast, VisibleToastContext } from '@/hooks/useToast';
+import { createStylesHook } from '@/theme/theme';
+import { MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { FixedBar } from './FixedBar';
+import { PressableSurface } from './PressableSurface';
+import { Reveal } from './Reveal';
+
+/** Gives the toast a row of its own in a screen's layout, so that it covers no control. */
+export function ToastOutlet(): ReactElement | null {
+  const toast = use(VisibleToastContext);
+  return toast && <ToastRow key={toast.message} toast={toast} />;
+}
+
+function ToastRow({ toast: { message, action } }: { toast: Toast }): ReactElement | null {
+  const styles = useStyles();
+  const showToast = useToast();
+
+  if (!useIsFocused()) {
+    return null;
+  }
+  return (
+    <Reveal>
+      <FixedBar style={styles.toast}>
+        <AppText variant="label" color="onPrimary" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <PressableSurface
+            isFlat
+            style={styles.action}
+            onPress={() => {
+              showToast(null);
+              action.onPress();
+            }}
+          >
+            <AppText variant="label" color="onPrimary" style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </PressableSurface>
+        )}
+      </FixedBar>
+    </Reveal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  toast: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    marginHorizontal: SPACING.screen,
+    marginVertical: SPACING.small,
+    borderRadius: RADII.card,
+    backgroundColor: colors.primary,
+    boxShadow: SHADOWS.primary,
+  },
+  message: { flexShrink: 1, paddingHorizontal: SPACING.card, paddingVertical: SPACING.small },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.card },
+  actionLabel: { textDecorationLine: 'underline' },
+}));
