@@ -50,6 +50,7 @@ export function createFakeServices(backend: FakeBackend): FakeServices {
     speechSynthesizer: { speakText: jest.fn(async () => undefined), stopSpeaking: jest.fn() },
     sharing: {
       copyText: jest.fn(async () => undefined),
+      readCopiedText: jest.fn(async () => ''),
       shareText: jest.fn(async () => undefined),
     },
     fileSharing: { shareFile: jest.fn(async () => undefined), deleteSharedFiles: jest.fn() },

@@ -8,6 +8,8 @@ import { useRecords } from './useRecords';
 
 export interface DraftWithStatus extends Draft {
   status: DraftStatus;
+  /** The suggestions of its latest check that are neither accepted nor ignored. */
+  openItemCount: number;
 }
 
 /** Returns the drafts with their status, the most recently edited first. */
@@ -16,8 +18,9 @@ export function useDraftStatuses(): DraftWithStatus[] {
   const itemStates = useRecords('feedbackItemState');
 
   return useDrafts().map((draft) => {
-    const feedback = feedbackRecords.get(draft.id)?.data ?? null;
-    const status = getDraftStatus(draft.body, feedback && applyItemStates(feedback, itemStates));
-    return { ...draft, status };
+    const storedFeedback = feedbackRecords.get(draft.id)?.data ?? null;
+    const feedback = storedFeedback && applyItemStates(storedFeedback, itemStates);
+    const openItemCount = feedback?.items.filter(({ state }) => state === 'open').length ?? 0;
+    return { ...draft, status: getDraftStatus(draft.body, feedback), openItemCount };
   });
 }

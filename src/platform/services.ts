@@ -61,6 +61,8 @@ export interface SpeechSynthesizer {
 
 export interface Sharing {
   copyText(text: string): Promise<void>;
+  /** Resolves with an empty string if the clipboard holds no text, or the user refuses access. */
+  readCopiedText(): Promise<string>;
   shareText(text: string): Promise<void>;
 }
 

@@ -1,4 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
 import type { Sharing } from './services';
@@ -7,6 +7,7 @@ export const sharing: Sharing = {
   async copyText(text) {
     await setStringAsync(text);
   },
+  readCopiedText: () => getStringAsync(),
   async shareText(text) {
     await Share.share({ message: text });
   },

@@ -7,13 +7,12 @@ import type { Phrase } from '@/api/phrases';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { ExampleText } from '@/components/ExampleText';
 import { Column, Row } from '@/components/Stack';
 import { useSaveWord } from '@/hooks/useSaveWord';
 import { useWordsByTermKey } from '@/hooks/useWords';
 import { SPACING } from '@/theme/tokens';
 import { capitalizeText } from '@/wording/capitalizeText';
-
-import { ExampleText } from '../ExampleText';
 
 const KIND_LABELS: Record<Phrase['kind'], string> = {
   phrasalVerb: 'phrasal verb',

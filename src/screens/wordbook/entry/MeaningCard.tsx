@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
+import { ExampleText } from '@/components/ExampleText';
 import { ListenButton } from '@/components/ListenButton';
 import { Column, Row } from '@/components/Stack';
 import type { WordEntry } from '@/stores/wordEntry';
 import { capitalizeText } from '@/wording/capitalizeText';
 
-import { ExampleText } from '../ExampleText';
 import { StatusBadge } from '../StatusBadge';
 import { TermHeading } from '../TermHeading';
 import { useDefinitionQuery } from '../useDefinitionQuery';

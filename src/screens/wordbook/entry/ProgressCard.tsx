@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
+import { ExampleText } from '@/components/ExampleText';
 import { IconBox } from '@/components/IconBox';
 import { RowContent } from '@/components/RowContent';
 import { useToday } from '@/hooks/useToday';
 import type { WordEntry } from '@/stores/wordEntry';
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
 
-import { ExampleText } from '../ExampleText';
 import { formatReviewDate, formatUseCount } from '../wordbookWording';
 
 /** When the entry is next reviewed, and how the learner has used it. */

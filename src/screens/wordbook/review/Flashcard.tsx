@@ -5,6 +5,7 @@ import Animated, { FadeInDown, LinearTransition } from 'react-native-reanimated'
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
+import { ExampleText } from '@/components/ExampleText';
 import { ListenButton } from '@/components/ListenButton';
 import { Row } from '@/components/Stack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -12,7 +13,6 @@ import type { WordEntry } from '@/stores/wordEntry';
 import { DURATIONS, SPACING } from '@/theme/tokens';
 import { capitalizeText } from '@/wording/capitalizeText';
 
-import { ExampleText } from '../ExampleText';
 import { StatusBadge } from '../StatusBadge';
 import { TermHeading } from '../TermHeading';
 import { describeSource, NO_DEFINITION_TEXT } from '../wordbookWording';

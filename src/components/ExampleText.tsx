@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { FONTS } from '@/theme/tokens';
+import { splitByTerm } from '@/wording/splitByTerm';
 
-import { splitByTerm } from './splitByTerm';
+import { AppText } from './AppText';
 
 interface ExampleTextProps {
   sentence: string;
