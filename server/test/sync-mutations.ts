@@ -70,6 +70,10 @@ export function createPracticeMutation(type: DevicePracticeType, date: LocalDate
   return { type: 'practice', id: getPracticeRecordId(data), data, updatedAt: 1 };
 }
 
+export function createFinishedArticleMutation(articleId: string): TestMutation {
+  return { type: 'finishedArticle', id: articleId, data: {}, updatedAt: 1 };
+}
+
 export async function sendMutations(
   user: TestUser,
   mutations: unknown[],

@@ -5,6 +5,7 @@ import { FAULTY_EMAIL, requestCheck } from './feedback-requests';
 import { answerItem, startRound } from './game-requests';
 import {
   createDraftMutation,
+  createFinishedArticleMutation,
   createScheduleMutation,
   createWordMutation,
   sendMutations,
@@ -40,6 +41,7 @@ export async function useEveryFeature(
     .post('/coach')
     .send({ text: `What does ${marker} mean?` })
     .expect(200);
+  await learner.api.post('/coach').send({ text: 'I have an interview next week' }).expect(200);
   const { body: shop } = await learner.api.get('/shop').expect(200);
   const { itemType, itemId } = shop.items.find(
     ({ coinCost }: { coinCost: number }) => coinCost === 30,
@@ -68,6 +70,7 @@ async function readPastedText(learner: TestUser, marker: string): Promise<string
     .post('/pasted-texts')
     .send({ title: marker, body: `${sentence} `.repeat(5) })
     .expect(200);
+  await sendMutations(learner, [createFinishedArticleMutation(article.id)]);
   await learner.api.post('/ai/simplify').send({ sentence, articleId: article.id }).expect(200);
   await learner.api.post('/ai/define').send({ term: 'commence', sentence }).expect(200);
   return article.id;

@@ -11,6 +11,7 @@ import { type ArticleCache, loadArticleCache } from './articleCache';
 import { createQueryClient, persistQueries } from './queryCache';
 import { loadReadingStore, type ReadingStore } from './readingStore';
 import { loadSyncedStores, type SyncedStores } from './syncedStores';
+import { syncFinishedArticles } from './syncFinishedArticles';
 
 /** Everything that lives for one sign-in. Nothing in it is reachable from another account. */
 export interface UserScope extends SyncedStores {
@@ -44,6 +45,8 @@ export async function createUserScope(
     // Synced practice changes the coins and the streak.
     onRecordsChanged: () => void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY }),
   });
+  const reading = await loadReadingStore(storage, getUserKeyPrefix(userId));
+  syncFinishedArticles(reading, syncedStores.records);
   syncedStores.sync.start();
 
   return {
@@ -54,7 +57,7 @@ export async function createUserScope(
     storage,
     queryClient,
     articleCache: await loadArticleCache(storage, getUserKeyPrefix(userId)),
-    reading: await loadReadingStore(storage, getUserKeyPrefix(userId)),
+    reading,
     appearance: await loadAppearanceStore(storage, getUserKeyPrefix(userId)),
     dispose() {
       syncedStores.sync.stop();

@@ -53,6 +53,7 @@ export const RECORD_SCHEMAS = {
   feedback: feedbackSchema,
   feedbackItemState: z.object({ state: z.enum(FEEDBACK_ITEM_STATES) }),
   practice: z.object({ type: z.enum(DEVICE_PRACTICE_TYPES), date: z.iso.date() }),
+  finishedArticle: z.object({}),
   settings: z.object({ level: z.enum(LEVELS), goals: z.array(z.enum(GOALS)) }),
   timeZone: z.object({ timeZone: z.string() }),
 } satisfies ServerSchemas;

@@ -5,8 +5,7 @@ import { and, asc, desc, eq, gte, isNull, lt } from 'drizzle-orm';
 
 import { shuffleItems } from '../../collections/shuffle-items';
 import type { Database } from '../../db/database';
-import type { ArticleSummary, Paragraph } from './schemas';
-import { createSummary, selectSummaryRows } from './summaries';
+import type { Paragraph } from './schemas';
 import { articles } from './tables';
 
 const SAMPLED_ARTICLE_COUNT = 12;
@@ -35,14 +34,6 @@ interface WordCountRange {
 interface SampleOptions extends WordCountRange {
   level: Level;
   count: number;
-}
-
-export async function listNewestArticles(
-  database: Database,
-  { level, count }: { level: Level; count: number },
-): Promise<ArticleSummary[]> {
-  const rows = await selectSummaryRows(database, and(isInLibrary, eq(articles.cefr, level)), count);
-  return rows.map(createSummary);
 }
 
 /** Returns whether `sentence` is a stored sentence of a library article, not of a pasted text. */

@@ -1,6 +1,15 @@
 import { LEVELS } from '@offcuff/domain';
 import { isNull } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { defineInstant } from '../../db/columns';
 import { defineUserId } from '../accounts/tables';
@@ -34,4 +43,11 @@ export const articles = pgTable(
     index().on(table.cefr, table.id).where(isNull(table.userId)),
     index().on(table.userId, table.publishedAt, table.id),
   ],
+);
+
+/** `articleId` is no foreign key, because an offline device can report an article that is gone. */
+export const finishedArticles = pgTable(
+  'finished_articles',
+  { userId: defineUserId().notNull(), articleId: uuid().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.articleId] })],
 );

@@ -2,7 +2,7 @@ import { getCurrentStreak, getLocalDate } from '@offcuff/domain';
 
 import type { ServerContext } from '../../context';
 import type { LearnerSummary } from '../../language/coach/learner-summary';
-import { listNewestArticles } from '../articles/service';
+import { listUnfinishedArticles } from '../articles/finished-articles';
 import { listRecentRounds } from '../games/history';
 import { listPersonas } from '../personas/service';
 import { getPracticeTotals } from '../practice/totals';
@@ -30,7 +30,7 @@ export async function loadLearnerSummary(
       getWordbookStatistics(database, userId, today),
       listTermsToUse(database, userId, { today, count: 1 }),
       listPersonas(context, userId),
-      listNewestArticles(database, { level, count: ARTICLE_COUNT }),
+      listUnfinishedArticles(database, { userId, level, count: ARTICLE_COUNT }),
     ]);
   const hasUnusedTerm = wordbook.usedCount < wordbook.totalCount;
 

@@ -1,3 +1,4 @@
+import { finishedArticleHandler } from '../articles/finished-articles';
 import { draftHandler } from '../drafts/draft-records';
 import { scheduleHandler } from '../words/schedule-records';
 import { usageHandler } from '../words/usage-records';
@@ -18,6 +19,7 @@ export const RECORD_HANDLERS: RecordHandler[] = [
   feedbackHandler,
   itemStateHandler,
   practiceHandler,
+  finishedArticleHandler,
 ];
 
 export function findRecordHandler(type: string): RecordHandler | undefined {

@@ -62,6 +62,14 @@ describe('the Reader', () => {
     );
   });
 
+  it('reports the finished article, so that the Coach does not suggest it', async () => {
+    const { backend } = await openReader(createAnnotatedArticle());
+
+    await pressButton('Finish');
+
+    await waitFor(() => expect(backend.sync.listData('finishedArticle')).toHaveLength(1));
+  });
+
   it('leaves by the Back button while a sheet is open', async () => {
     await openReader(createAnnotatedArticle());
     await tapWord('figures');
