@@ -34,11 +34,11 @@ interface WordEntryParts extends Pick<WordEntry, 'id' | 'usage' | 'isPending' | 
 
 export function createWordEntry({ word, schedule, ...fields }: WordEntryParts): WordEntry {
   return {
+    termKey: getTermKey(word.term),
+    searchTexts: { term: foldSearchText(word.term), definition: foldSearchText(word.definition) },
     ...fields,
     ...word,
     ...(schedule ?? createInitialSchedule(word.addedDate)),
-    termKey: getTermKey(word.term),
-    searchTexts: { term: foldSearchText(word.term), definition: foldSearchText(word.definition) },
   };
 }
 

@@ -1,7 +1,7 @@
 import { countWords, DRAFT_LIMITS } from '@offcuff/domain';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
-import { selectExcludedColumns } from '../../db/upsert';
+import { upsertRows } from '../../db/upsert';
 import { recordUuidSchema } from '../sync/field-schemas';
 import { defineRecordHandler } from '../sync/record-handler';
 import { deleteFeedback } from '../writing/feedback-store';
@@ -25,17 +25,12 @@ export const draftHandler = defineRecordHandler({
     return new Map(rows.map((row) => [row.id, row]));
   },
   resolveMutation: resolveDraftMutation,
-  async saveRecords({ database, userId }, records) {
-    await database
-      .insert(writingDrafts)
-      .values(
-        records.map(({ id, data }) => ({ ...data, userId, id, wordCount: countWords(data.body) })),
-      )
-      .onConflictDoUpdate({
-        target: [writingDrafts.userId, writingDrafts.id],
-        set: selectExcludedColumns(writingDrafts),
-      });
-  },
+  saveRecords: ({ database, userId }, records) =>
+    upsertRows(
+      database,
+      writingDrafts,
+      records.map(({ id, data }) => ({ ...data, userId, id, wordCount: countWords(data.body) })),
+    ),
   async deleteRecords(transaction, ids) {
     await transaction.database.delete(writingDrafts).where(matchDrafts(transaction.userId, ids));
     await deleteFeedback(transaction, ids);

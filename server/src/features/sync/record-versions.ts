@@ -1,7 +1,7 @@
 import { and, eq, gt, inArray, lte } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
-import { selectExcludedColumns } from '../../db/upsert';
+import { upsertRows } from '../../db/upsert';
 import type { UserTransaction } from '../accounts/user-transaction';
 import { recordVersions } from './tables';
 
@@ -27,17 +27,15 @@ export async function markRecordsChanged(
     .onConflictDoUpdate({ target: PRIMARY_KEY, set: { version } });
 }
 
-export async function saveRecordVersions(
+export function saveRecordVersions(
   { database, userId }: UserTransaction,
   rows: RecordVersion[],
 ): Promise<void> {
-  if (rows.length === 0) {
-    return;
-  }
-  await database
-    .insert(recordVersions)
-    .values(rows.map((row) => ({ ...row, userId })))
-    .onConflictDoUpdate({ target: PRIMARY_KEY, set: selectExcludedColumns(recordVersions) });
+  return upsertRows(
+    database,
+    recordVersions,
+    rows.map((row) => ({ ...row, userId })),
+  );
 }
 
 export function findRecordVersions(

@@ -2,7 +2,7 @@ import { EASE, MAX_INTERVAL_DAYS, WORD_LIMITS, WORD_STATUSES } from '@offcuff/do
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { selectExcludedColumns } from '../../db/upsert';
+import { upsertRows } from '../../db/upsert';
 import { recordDateSchema, recordUuidSchema } from '../sync/field-schemas';
 import { defineRecordHandler } from '../sync/record-handler';
 import { reviewSchedules } from './tables';
@@ -29,15 +29,12 @@ export const scheduleHandler = defineRecordHandler({
     const rows = await database.select().from(reviewSchedules).where(matchSchedules(userId, ids));
     return new Map(rows.map((row) => [row.wordId, row]));
   },
-  async saveRecords({ database, userId }, records) {
-    await database
-      .insert(reviewSchedules)
-      .values(records.map(({ id, data }) => ({ ...data, userId, wordId: id })))
-      .onConflictDoUpdate({
-        target: [reviewSchedules.userId, reviewSchedules.wordId],
-        set: selectExcludedColumns(reviewSchedules),
-      });
-  },
+  saveRecords: ({ database, userId }, records) =>
+    upsertRows(
+      database,
+      reviewSchedules,
+      records.map(({ id, data }) => ({ ...data, userId, wordId: id })),
+    ),
   async deleteRecords({ database, userId }, ids) {
     await database.delete(reviewSchedules).where(matchSchedules(userId, ids));
   },

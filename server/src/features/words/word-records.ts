@@ -8,7 +8,7 @@ import {
 import { and, eq, inArray } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { selectExcludedColumns } from '../../db/upsert';
+import { upsertRows } from '../../db/upsert';
 import { defineText } from '../../http/schemas';
 import {
   defineRecordHandler,
@@ -62,22 +62,12 @@ export const wordHandler = defineRecordHandler({
       : 'The term isn’t valid.';
   },
   resolveMutation: resolveWordMutation,
-  async saveRecords({ database, userId }, records) {
-    await database
-      .insert(wordEntries)
-      .values(
-        records.map(({ id, data }) => ({
-          ...data,
-          userId,
-          id,
-          createdAt: new Date(data.createdAt),
-        })),
-      )
-      .onConflictDoUpdate({
-        target: [wordEntries.userId, wordEntries.id],
-        set: selectExcludedColumns(wordEntries),
-      });
-  },
+  saveRecords: ({ database, userId }, records) =>
+    upsertRows(
+      database,
+      wordEntries,
+      records.map(({ id, data }) => ({ ...data, userId, id, createdAt: new Date(data.createdAt) })),
+    ),
   async deleteRecords(transaction, ids) {
     await deleteTermUsages(transaction, ids);
     await transaction.database
