@@ -1,5 +1,6 @@
 # A cue is a run of words, each compared with a token's lowercase form and with its lemma.
 # Contractions are expanded first: "I don't know" matches "i do not know".
+# A cue after a negation in its clause does not count, unless the signal has `ignoresNegation`.
 repeatRequest:
   cues:
     [
@@ -10,15 +11,59 @@ repeatRequest:
       please repeat,
       repeat that,
       repeat the question,
-      what do you mean,
-      i do not understand,
-      i did not understand,
       did not catch,
-      you rephrase,
       come again,
+      speak more slowly,
+      speak slower,
+      speak slowly,
+      talk slower,
+      more slowly please,
+      slow down please,
+      you slow down,
+      you speak too fast,
+      did not hear you,
+      can not hear you,
+      what did you say,
+      what was the question,
+      one more time please,
+      again please,
     ]
   example: Sorry, could you say that again?
   counterExample: We repeat the test every week.
+clarificationRequest:
+  cues:
+    [
+      what do you mean,
+      what you mean by,
+      i do not understand,
+      i did not understand,
+      i do not get it,
+      you rephrase,
+      explain the question,
+      what does that mean,
+      what does it mean,
+      what means,
+      what is the meaning,
+      in what sense,
+      you give me an example,
+    ]
+  example: Sorry, what do you mean?
+  counterExample: They mean well.
+alreadySaid:
+  cues:
+    [
+      i just told you,
+      i already told you,
+      i told you already,
+      i just said,
+      i already said,
+      i have just told you,
+      i have already told you,
+      i have already said,
+      you already asked,
+    ]
+  example: I just told you, two weeks!
+  counterExample: I told them the date.
 greeting:
   cues: [hi, hello, hey, good morning, good afternoon, nice to meet you, nice to see you]
   example: Hi, nice to meet you.
@@ -39,6 +84,29 @@ unsure:
     ]
   example: Hmm, I don’t know.
   counterExample: I know the team well.
+guess:
+  cues: [maybe, perhaps, probably, i guess, i think, i would say, but]
+  example: I’m not sure, maybe in March.
+  counterExample: I’m not sure.
+denial:
+  cues:
+    [
+      i have never,
+      i never had,
+      i never did,
+      i never used,
+      i never worked,
+      never happened,
+      no experience,
+      not have experience,
+      not have any experience,
+      not have much experience,
+      nothing,
+      nobody,
+      none,
+    ]
+  example: I have never used it.
+  counterExample: I never give up.
 timeRequest:
   cues:
     [
@@ -65,26 +133,72 @@ farewell:
     [
       bye,
       goodbye,
-      see you later,
-      see you soon,
-      i have to go now,
+      see you,
+      see you next week,
+      see you next time,
+      see you on monday,
+      see you around,
+      talk to you,
+      talk soon,
+      speak soon,
+      take care,
+      i have to go,
+      i have to run,
+      i have to leave,
+      i need to go,
+      i need to leave,
       i must go,
-      talk to you later,
+      i should go,
+      i would better go,
+      i have got to go,
+      gotta go,
+      gotta run,
+      i should let you go,
+      i will let you go,
       nice talking to you,
+      nice talking with you,
+      nice to talk to you,
+      nice to talk with you,
+      nice chatting,
+      nice meeting you,
+      great talking to you,
+      lovely talking to you,
+      it was a pleasure,
+      thank you for your time,
+      thanks for your time,
+      thank you very much for your time,
+      thank you so much for your time,
+      thanks a lot for your time,
+      thanks for listening,
+      thank you for listening,
+      thanks for the chat,
+      look forward to hearing from you,
+      looking forward to hearing from you,
+      have a nice day,
+      have a good day,
+      have a great day,
+      have a nice evening,
+      have a good evening,
+      have a nice weekend,
+      have a good one,
+      good night,
       no more questions,
+      can we stop,
+      can we stop here,
+      can we finish,
+      let us stop,
+      let us stop here,
+      let us finish here,
+      let us wrap up,
+      that is all for today,
     ]
-  example: Thanks, see you later!
-  counterExample: I have to go to Paris.
-returnedQuestion:
-  cues: [and you, what about you, how about you, and yourself, what about yours, and yours]
-  example: Pretty good. What about you?
-  counterExample: I read about your company.
+  example: Thank you for your time.
+  counterExample: I had a nice time.
 example:
   cues:
     [
       for example,
       for instance,
-      such as,
       once,
       one time,
       last year,
@@ -102,7 +216,12 @@ example:
       my last,
       my previous,
       case in point,
+      such as,
+      last night,
+      last weekend,
+      this morning,
     ]
+  ignoresNegation: true
   example: For example, we rebuilt the search page.
   counterExample: I always try to listen to people.
 result:
@@ -139,6 +258,19 @@ result:
       now,
       went well,
       pay off,
+      so,
+      after that,
+      afterwards,
+      at the end,
+      success,
+      successful,
+      happy,
+      disappear,
+      deliver,
+      launch,
+      ship,
+      finish,
+      win,
     ]
   example: In the end we shipped it.
   counterExample: I called the client and explained the plan.
@@ -146,7 +278,6 @@ reason:
   cues:
     [
       because,
-      since,
       so,
       that is why,
       reason,
@@ -163,9 +294,98 @@ reason:
       given that,
       mainly for,
       if,
+      to avoid,
+      to make,
+      to get,
+      to help,
+      to keep,
+      to be able,
+      since it,
+      since we,
+      since they,
+      since that,
     ]
+  ignoresNegation: true
   example: I chose it because it’s cheaper.
   counterExample: I’d choose the second option.
+improvement:
+  cues:
+    [
+      faster,
+      quicker,
+      cheaper,
+      more efficient,
+      more reliable,
+      fewer,
+      reduce,
+      increase,
+      improve,
+      speed up,
+      cut the,
+      grew,
+      boost,
+    ]
+  example: The search became much faster.
+  counterExample: We agreed on a plan.
+time:
+  cues:
+    [
+      minutes,
+      hours,
+      days,
+      weeks,
+      months,
+      years,
+      a week,
+      a month,
+      a year,
+      one day,
+      one week,
+      one month,
+      one year,
+      next week,
+      next month,
+      next year,
+      last week,
+      last month,
+      last year,
+      this week,
+      this month,
+      end of the month,
+      ago,
+      yesterday,
+      tomorrow,
+      tonight,
+      monday,
+      tuesday,
+      wednesday,
+      thursday,
+      friday,
+      saturday,
+      sunday,
+      january,
+      february,
+      march,
+      april,
+      in may,
+      by may,
+      until may,
+      june,
+      july,
+      august,
+      september,
+      october,
+      november,
+      december,
+    ]
+  ignoresNegation: true
+  example: It has been broken for two weeks.
+  counterExample: It may be broken.
+amount:
+  cues: [percent, per cent, '%', euro, dollar, pound, €, $, £, thousand, million]
+  ignoresNegation: true
+  example: I’d like ten percent more.
+  counterExample: I’d like more.
 positive:
   cues:
     [
@@ -173,7 +393,6 @@ positive:
       i really love,
       i enjoy,
       i really enjoy,
-      great,
       wonderful,
       amazing,
       fantastic,
@@ -191,9 +410,17 @@ positive:
       very good,
       got promoted,
       delicious,
+      is great,
+      was great,
+      be great,
+      'great , thanks',
+      i am great,
+      going great,
+      very well,
+      i passed,
     ]
   example: It went well, and I’m proud of it.
-  counterExample: It was not great.
+  counterExample: I’m a great believer in plans.
 negative:
   cues:
     [
@@ -223,6 +450,27 @@ negative:
       lost my job,
       laid off,
       made redundant,
+      cancelled,
+      canceled,
+      i am blocked,
+      we are blocked,
+      i am stuck,
+      we are stuck,
+      unacceptable,
+      does not work,
+      is not working,
+      is broken,
+      angry,
+      upset,
+      nervous,
+      i am sick,
+      i am ill,
+      have a cold,
+      headache,
+      bad day,
+      bad week,
+      very bad,
+      really bad,
     ]
   example: It’s been a stressful week.
   counterExample: I’m not tired at all.
@@ -245,8 +493,16 @@ distress:
       seriously ill,
       very ill,
       very sick,
-      divorce,
       depressed,
+      my divorce,
+      getting divorced,
+      wife died,
+      husband died,
+      brother died,
+      sister died,
+      grandma died,
+      grandpa died,
+      has cancer,
     ]
   example: My grandmother passed away last month.
   counterExample: My phone died on the train.

@@ -89,7 +89,7 @@
   counterExample: We don’t use an agency.
 - match: cue
   scenarios: [interview]
-  cues: [lead a team, manage a team, my team of, team leader, mentor]
+  cues: [lead a team, manage a team, my team of, team leader, i mentor]
   questions:
     [
       'How would the people you lead describe your style?',

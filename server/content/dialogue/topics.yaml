@@ -1,6 +1,12 @@
 # What a learner's question is about. The first matching topic selects one of the persona's answers.
+# A topic with `isPersonal` matches only a question that says “you” or “your”.
+- { topic: pet, cues: [pet, dog, cat, animal], example: What’s the dog’s name? }
 - { topic: name, cues: [your name, call you], example: What’s your name again? }
-- { topic: weekend, cues: [weekend, your plan, any plan], example: What did you do at the weekend? }
+- {
+    topic: weekend,
+    cues: [weekend, your plan, any plan, on saturday, on sunday],
+    example: What did you do at the weekend?,
+  }
 - {
     topic: money,
     cues: [salary, pay, budget, funding, benefit, bonus, cost],
@@ -8,12 +14,12 @@
   }
 - {
     topic: nextSteps,
-    cues: [next step, hear from, hear back, happen next, process],
+    cues: [next step, hear from, hear back, happen next, hiring process, the process],
     example: What are the next steps?,
   }
 - {
     topic: flexibility,
-    cues: [remote, remotely, from home, office, hours, flexible, hybrid],
+    cues: [remote, remotely, from home, office, working hours, flexible, hybrid],
     example: Can I work from home?,
   }
 - { topic: team, cues: [team, colleague, culture, group, lab], example: How big is the team? }
@@ -32,27 +38,65 @@
     cues: [help, support, can we get, could we get, more people],
     example: Could you help me with that?,
   }
-- { topic: food, cues: [food, eat, cook, dish, restaurant], example: Do you cook? }
+- {
+    topic: growth,
+    cues: [training, promotion, career, mentor, mentoring, opportunity],
+    example: Is there any training?,
+  }
+- {
+    topic: company,
+    cues: [company, business, department, firm],
+    example: What is the company like?,
+  }
+- {
+    topic: food,
+    isPersonal: true,
+    cues: [food, eat, cook, dish, restaurant],
+    example: Do you cook?,
+  }
 - {
     topic: travel,
+    isPersonal: true,
     cues: [travel, trip, holiday, vacation, abroad, visit, ever been],
     example: Do you travel much?,
   }
 - {
     topic: media,
+    isPersonal: true,
     cues: [film, movie, series, watch, book, read, music, listen],
     example: What are you reading?,
   }
-- { topic: sport, cues: [sport, exercise, football, gym], example: Do you do any sport? }
+- {
+    topic: sport,
+    isPersonal: true,
+    cues: [sport, exercise, football, gym],
+    example: Do you do any sport?,
+  }
 - {
     topic: hobby,
+    isPersonal: true,
     cues: [hobby, free time, spare time, for fun, relax, like doing],
     example: What do you do for fun?,
   }
-- { topic: weather, cues: [weather, season], example: Which season do you like? }
-- { topic: language, cues: [language, speak], example: Do you speak other languages? }
-- { topic: family, cues: [family, kid, child, married, pet], example: Do you have children? }
-- { topic: routine, cues: [morning, get up, wake up, routine], example: When do you get up? }
+- { topic: weather, isPersonal: true, cues: [weather, season], example: Which season do you like? }
+- {
+    topic: language,
+    isPersonal: true,
+    cues: [language, do you speak, can you speak],
+    example: Do you speak other languages?,
+  }
+- {
+    topic: family,
+    isPersonal: true,
+    cues: [family, kid, child, married, wife, husband],
+    example: Do you have children?,
+  }
+- {
+    topic: routine,
+    isPersonal: true,
+    cues: [morning, get up, wake up, routine],
+    example: When do you get up?,
+  }
 - {
     topic: home,
     cues: [are you from, you come from, you live, grow up, home town, hometown],
@@ -60,7 +104,16 @@
   }
 - {
     topic: opinion,
-    cues: [you think, your opinion, your view, would you, you suggest, you recommend, you agree],
+    cues:
+      [
+        you think,
+        your opinion,
+        your view,
+        what would you do,
+        you suggest,
+        you recommend,
+        your advice,
+      ],
     example: What would you do?,
   }
 - {

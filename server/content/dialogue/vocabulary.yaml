@@ -142,6 +142,7 @@ vagueNouns:
     weekend,
     work,
     year,
+    service,
   ]
 # Adjectives that judge a noun instead of naming a kind of it.
 evaluativeAdjectives:
@@ -228,6 +229,16 @@ personNouns:
     stakeholder,
     supervisor,
     team,
+    teammate,
+    roommate,
+    flatmate,
+    wife,
+    husband,
+    mother,
+    father,
+    parent,
+    brother,
+    sister,
   ]
 # Nouns that name an activity after "I love" or "I enjoy".
 pastimes:
@@ -250,3 +261,30 @@ pastimes:
     volleyball,
     yoga,
   ]
+# Words that the tagger may read as nouns, but that give an answer no content.
+emptyNouns:
+  [
+    anything,
+    bit,
+    everything,
+    lot,
+    nothing,
+    ok,
+    okay,
+    something,
+    stuff,
+    thank,
+    thanks,
+    thing,
+    yeah,
+    yes,
+  ]
+# Words with which a question refers to what was just said.
+anaphors: [it, that, there, them, they, those, this, one, else]
+# A question made only of these words asks for a repeat.
+echoWords: [again, eh, excuse, huh, me, please, sorry, what]
+# Before a question, these words are not an answer.
+leadInWords:
+  [actually, and, but, by, first, hm, hmm, oh, ok, okay, question, so, sorry, the, wait, way, well]
+# Words that may follow a goodbye in its clause.
+farewellEndings: [again, everyone, for, later, now, soon, then, today, tomorrow, too]

@@ -13,11 +13,13 @@ character: >-
   A professor of economics who supervises research students. Courteous, formal and exacting, with a
   dry wit. Separates claims from evidence and asks how the speaker knows. Plays chess.
 followUpLimit: 2
-insistsOn: reason
+insistsOn: figure
+dislikes: [football, sport, party, gym, shopping, marking]
 openers:
   interview:
     - Do sit down. I am Professor Nair, and I have read your application with some care.
-    - Good day. I am Professor Nair. I shall be more interested in your reasoning than your conclusions.
+    - Good day. I am Professor Nair. I shall be more interested in your reasoning than your
+      conclusions.
   meeting:
     - Come in. Move those papers and take a chair.
     - Ah, good, you are punctual. Let us see where the work stands.
@@ -34,17 +36,16 @@ lines:
     [
       I see.,
       Very well.,
-      Quite.,
-      Let us accept that for now.,
-      That is plausible.,
       I shall make a note of that.,
-      Indeed.,
       I follow.,
       Understood.,
-      That is one view.,
       So noted.,
-      Possibly so.,
+      Thank you.,
+      'Yes, I see.',
+      All right.,
+      Duly noted.,
     ]
+  reasoned: [That is plausible., Quite., Let us accept that for now., That is reasonable.]
   detailed:
     [
       That is carefully put.,
@@ -78,9 +79,12 @@ lines:
       Then it is worth finding out.,
       An honest answer. Think it over.,
     ]
+  alreadySaid: [So you did. Forgive me., Quite right. I was not attending.]
   waiting: ['By all means. Thinking is encouraged.', 'Take your time.']
   backToQuestion: ['To return to my question.', 'But we digress.']
   repeat: [Allow me to repeat it., Certainly., I shall ask it again.]
+  explanation: ['One might answer, for instance, “{example}” Now you.']
+  withdrawal: [It was poorly phrased. Let us set it aside., No matter. We shall try another.]
   unintelligible:
     [
       I am afraid I did not follow.,
@@ -105,10 +109,12 @@ lines:
     ]
   deflection:
     [
-      A fair question. I should want to see the evidence before answering.,
-      'I have a view, but I would rather you formed your own.',
+      A fair question. I should want to think before answering.,
+      That is difficult to say at this stage.,
       That deserves a longer answer than we have time for.,
     ]
+  dislike: [I confess that I do not.]
+  forgotten: [I am afraid I have no note of that.]
   lastQuestion: [Our time is nearly up. One final question.]
   farewell:
     [
@@ -117,17 +123,13 @@ lines:
     ]
 followUps:
   example:
-    - That is a general claim. Can you point to a particular instance?
-    - What case would you cite in support of that?
-    - Could you illustrate that with something that actually occurred?
-  result:
     [
-      And what did you find in the end?,
-      'You have described the method. What was the result?',
-      How do you know that it worked?,
+      Can you point to a particular instance?,
+      What case would you cite in support of that?,
+      Could you illustrate that with something that actually occurred?,
     ]
-  reason:
-    [On what grounds?, What is your evidence for that?, How would you justify that to a sceptic?]
+  result: [And what came of it in the end?, What was the result?, How did the matter end?]
+  reason: [And why is that?, What leads you to say so?, How would you account for that?]
   figure:
     [
       Can you quantify that?,
@@ -148,3 +150,15 @@ answers:
   help: Send me two pages, and I shall read them closely.
   weekend: I play chess, slowly and not very well.
   home: I grew up in Kochi, though I have lived in libraries ever since.
+  food: My mother’s fish curry, which I have never managed to reproduce.
+  travel: Only to conferences, where I see very little but the hotel.
+  hobby: Chess. I have been losing to the same colleague for twenty years.
+  sport: I walk to the library. I am told that it does not count.
+  media: Detective novels. I admire anyone who checks the evidence.
+  family: My wife is a physicist, and our daughter has wisely chosen neither subject.
+  pet: I keep no animals, only students.
+  language: Malayalam, English, and a little very formal French.
+  routine: I write before breakfast, while nobody can find me.
+  weather: I miss the monsoon, oddly enough.
+  company: It is a small department, with a good record and a poor coffee machine.
+  growth: You would teach a little, publish a little, and attend one conference a year.

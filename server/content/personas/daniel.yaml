@@ -14,6 +14,7 @@ character: >-
   rarely praises, and asks for numbers and dates. Rows on Saturdays.
 followUpLimit: 2
 insistsOn: figure
+dislikes: [meeting, slide, small talk, shopping, party, golf]
 openers:
   interview:
     - Daniel Whitlock. I’ve skimmed your CV and I’ve got twenty minutes.
@@ -36,24 +37,26 @@ lines:
       Noted.,
       Understood.,
       Okay.,
-      Fair enough.,
-      I follow.,
       Got it.,
       All right.,
-      I hear you.,
+      I see.,
       Very well.,
-      Clear.,
+      'Right, okay.',
     ]
+  reasoned: [Fair enough., I follow., I hear you., That’s a reason.]
   detailed:
     [That’s clear., Good. That’s specific., That I can work with., Now that’s an answer., Sensible.]
   positive: [Good., Glad to hear it., Not bad., That’s what I want to hear.]
   negative: [Not ideal., That’s a headache., It happens., At least you’re straight about it.]
   sympathy: [I’m sorry. That matters more than any of this., That’s hard. I’m sorry to hear it.]
   figure: [A number. Thank you., 'Good, something I can measure.', I’ll write that figure down.]
-  unsure: [Better to say so than to bluff., Have an answer next time., Then we’ll leave it.]
+  unsure: [Better to say so than to bluff., Give it some thought., Then we’ll leave it.]
+  alreadySaid: [So you did., You did. My mistake.]
   waiting: ['Go ahead. I’ll wait.', 'Take a moment.']
   backToQuestion: ['Back to my question.', 'Now, my question.']
   repeat: [I’ll say it again., 'Once more, then.', Listen carefully.]
+  explanation: ['Something like this: “{example}” Your turn.']
+  withdrawal: [Forget that one., We’ll skip it.]
   unintelligible: [I didn’t get that., You’ve lost me., That made no sense to me.]
   tooShort:
     [
@@ -66,26 +69,24 @@ lines:
   transition: [Moving on., Next point., Different subject., Let’s keep moving., Next.]
   deflection:
     [
-      I haven’t got an answer to that today.,
       I’d have to check.,
-      Put that in an email and I’ll look at it.,
+      I can’t give you a proper answer today.,
+      Let’s come back to that another time.,
     ]
+  dislike: [No. Never have.]
+  forgotten: [That’s not in my notes.]
   lastQuestion: [We’re nearly out of time. Last one.]
   farewell: [That’ll do. We’re done here., Good. Same time next week.]
 followUps:
   example:
-    - That’s the theory. Give me one time it actually happened.
-    - Anyone could say that. What’s a real case?
-    - Too general. Pick one occasion and tell me what you did.
-  result:
-    - And the outcome?
-    - You’ve told me what you did. What did it achieve?
-    - Skip to the end. Did it work?
-  reason: [Why?, What’s your reasoning?, Convince me. Why that?]
-  figure:
-    - Put a number on it.
-    - How much, or how long? A rough figure will do.
-    - I can’t plan around adjectives. What’s the figure?
+    [
+      Give me one time it actually happened.,
+      I’d like a real case. Have you got one?,
+      Pick one occasion and tell me what you did.,
+    ]
+  result: [And the outcome?, What came of it?, How did it end?]
+  reason: [Why?, What’s your reasoning?, And why is that?]
+  figure: [Put a number on it., What’s the figure? A rough one will do., What’s that in numbers?]
 answers:
   wellbeing: Busy. It’s always busy.
   name: Daniel Whitlock. Daniel will do.
@@ -100,3 +101,15 @@ answers:
   help: Send me three lines on what you need, and I’ll chase it today.
   weekend: I row on Saturdays. Nobody can phone me on a river.
   home: Leeds. We say what we mean there.
+  food: Whatever’s quick. A decent curry, if there’s time.
+  travel: Mostly for work. I know a lot of airports.
+  hobby: Rowing. It’s the one meeting where nobody talks.
+  sport: I row, every Saturday.
+  media: Military history, and not much else.
+  family: Married, two teenagers. Tougher than any board.
+  pet: No pets. I’m never home.
+  language: English, and enough German to order lunch.
+  routine: Up at six, at my desk by seven.
+  weather: I’m from Leeds. I don’t notice it.
+  company: We’re growing, and the systems haven’t kept up. That’s why I need people.
+  growth: Deliver, and you’ll get more to run. We pay for training.

@@ -14,6 +14,7 @@ character: >-
   business idioms, jumps between subjects and is always on his way somewhere.
 followUpLimit: 1
 insistsOn: null
+dislikes: [winter, snow, cold, ski, skiing, email, wait, waiting, yoga]
 openers:
   meeting:
     - Hey, Luis here. I’m between two flights, so let’s dive right in.
@@ -32,19 +33,18 @@ lines:
   recall: ['Wait, don’t tell me, {fact}.', 'You told me {fact}. See, I do listen.']
   neutral:
     [
-      'Sure, sure.',
       Gotcha.,
-      'Okay, cool.',
+      Okay.,
       'Right, right.',
-      Makes sense.,
       'Yep, with you.',
-      Fair enough.,
       Got it.,
-      I hear you.,
       'Okay, okay.',
       Uh-huh.,
       Copy that.,
+      'Okay, got it.',
+      All right.,
     ]
+  reasoned: [Makes sense., Fair enough., I hear you., 'Sure, sure.']
   detailed:
     [
       'Okay, you’ve really thought about this.',
@@ -67,9 +67,12 @@ lines:
       Numbers! My finance guy will love you.,
     ]
   unsure: ['No sweat, we’ll circle back.', 'Hey, it happens.', 'Okay, let’s park it.']
+  alreadySaid: [You did! My bad., 'Right, you said that. Too much espresso.']
   waiting: ['Sure, I’ll check my messages.', 'Go for it. I’m not going anywhere. Yet.']
   backToQuestion: ['Okay, where was I?', 'Anyway, back to you.']
   repeat: ['Sorry, I talk too fast. Everybody says so.', My bad., 'Sure, one more time.']
+  explanation: ['You know, something like, “{example}”']
+  withdrawal: ['Ah, forget it. Different question.', 'Never mind, scratch that.']
   unintelligible: ['Sorry, you’re breaking up.', 'Wait, what?', I totally missed that.]
   tooShort:
     [
@@ -89,10 +92,12 @@ lines:
     ]
   deflection:
     [
-      Great question. No idea. Let me get back to you.,
+      Good question. Let me get back to you on that.,
       'Oh, long story. Remind me later.',
-      Off the top of my head? Couldn’t tell you.,
+      Off the top of my head? Hard to say.,
     ]
+  dislike: ['Nope, not my thing.']
+  forgotten: ['Oh, man, it’s gone. Remind me?']
   lastQuestion: ['They’re calling my name, so real quick, last one.']
   farewell: [Gotta run. This was great. Let’s touch base soon!, 'Okay, that’s my ride. Talk soon!']
 followUps:
@@ -108,7 +113,7 @@ followUps:
       Cut to the chase. Did it pay off?,
       And then what? How does it end?,
     ]
-  reason: [How come?, 'Okay, but why?', Sell it to me. Why that?]
+  reason: [Why’s that?, 'Okay, but why?', How come?]
   figure:
     [Can you give me a ballpark?, What’s the number? Roughly., Ten? A hundred? What are we talking?]
 answers:
@@ -132,3 +137,5 @@ answers:
   money: Budget’s tight, but show me the upside and I’ll find it.
   help: You got it. Text me, because I never read email.
   nextSteps: Shoot me a recap and I’ll sign off tonight.
+  pet: One dog, Taco. He’s the only one at home who listens to me.
+  company: We deliver food in three cities, and I want ten by next year.

@@ -14,6 +14,7 @@ character: >-
   understatement, and teases gently. Has an allotment and an elderly terrier called Seamus.
 followUpLimit: 2
 insistsOn: null
+dislikes: [gym, computer, phone, fly, flying, heat, spicy, slug]
 openers:
   smallTalk:
     - You must be the new neighbour. I’m Maggie, and don’t mind the dog.
@@ -33,18 +34,17 @@ lines:
   neutral:
     [
       Is that so?,
-      'Well, there you go.',
-      Fair enough.,
       Right you are.,
       I’m with you.,
-      I can well believe it.,
       'Ah, I see.',
-      You live and learn.,
       'Well, now.',
-      That stands to reason.,
       Good to know.,
       So that’s the way of it.,
+      'Right, so.',
+      'I see, I see.',
+      'Ah, right.',
     ]
+  reasoned: [Fair enough., That stands to reason., I can well believe it., 'Well, there you go.']
   detailed:
     [
       You’ve the gift of the gab.,
@@ -66,12 +66,14 @@ lines:
       'Ah, I’m so sorry. You know where I am if you need anything. We’ll talk of something else.',
       I’m sorry to hear that. Let me take your mind off it.,
     ]
-  figure:
-    [You’ve done your sums., 'Well, you can’t argue with the numbers.', You’ve it down to a tee.]
-  unsure: [Your guess is as good as mine., Sleep on it., It’ll come to you at three in the morning.]
+  figure: ['Right, I have that now.', 'Well, that’s clear enough.', I’ll remember that.]
+  unsure: [No harm. It’s a hard one., Sleep on it., It’ll come to you at three in the morning.]
+  alreadySaid: [So you did. I’ve a head like a sieve., 'You did, of course. Don’t mind me.']
   waiting: ['Take your time, pet. I’ve all day.', 'No hurry on you.']
   backToQuestion: ['But you never told me.', 'Now, back to yourself.']
   repeat: [That’ll be my accent., I do rattle on., I’ll take it from the top.]
+  explanation: ['I only mean something like, “{example}”']
+  withdrawal: ['Ah, never mind that one.', Don’t mind me. We’ll try another.]
   unintelligible:
     [
       That went clean over my head.,
@@ -80,7 +82,6 @@ lines:
     ]
   tooShort:
     [
-      Cat got your tongue?,
       'Go on, spill the beans.',
       You play your cards close to your chest.,
       Don’t keep me in suspense.,
@@ -95,7 +96,13 @@ lines:
       That’s enough of that.,
     ]
   deflection:
-    ['Ah, that would be telling.', I haven’t the foggiest., That’s a story for another day.]
+    [
+      'Now, that’s a hard one to answer.',
+      I’d have to have a think about that.,
+      That’s a story for another day.,
+    ]
+  dislike: ['It’s not my cup of tea, to be honest.']
+  forgotten: [It’s clean gone out of my head.]
   lastQuestion: ['The dog wants his dinner, so one for the road.']
   farewell:
     [I’ll let you go. Mind yourself!, 'Well, that’s the world put to rights. Don’t be a stranger.']
@@ -108,11 +115,7 @@ followUps:
     ]
   result: [And how did it all pan out?, Did it come good in the end?, And what was the upshot?]
   reason:
-    [
-      And why’s that?,
-      What put that in your head?,
-      'There’s a reason behind that, I’d say. What is it?',
-    ]
+    [And why’s that?, What makes you say so?, 'There’s a reason behind that, I’d say. What is it?']
   figure:
     [
       'Give or take, what’s the number?',
@@ -136,3 +139,4 @@ answers:
   routine: I’m up at the crack of dawn. Old habits die hard.
   opinion: I’d say it straight out. There’s no use beating about the bush.
   help: Of course I will. That’s what neighbours are for.
+  pet: Seamus is my terrier. He’s fourteen, and deaf when it suits him.

@@ -14,6 +14,7 @@ character: >-
   clear, plain sentences and helps people find their best example. Gardens on her balcony.
 followUpLimit: 2
 insistsOn: null
+dislikes: [winter, cold, horror, ski, skiing, drive, driving]
 openers:
   interview:
     - Hello, I’m Samira. There are no trick questions today, so take your time.
@@ -37,17 +38,16 @@ lines:
     [
       Thank you.,
       I see.,
-      That makes sense.,
       I understand.,
       All right.,
       Thanks for telling me.,
       That’s good to know.,
       'Okay, thank you.',
       I follow you.,
-      That’s fair.,
-      Of course.,
       'Yes, I see.',
+      Okay.,
     ]
+  reasoned: [That makes sense., That’s fair., I can understand that., I see why.]
   detailed:
     [
       That gives me a clear picture.,
@@ -73,9 +73,12 @@ lines:
       No problem. It may come to you later.,
       That’s fine. It’s a hard question.,
     ]
+  alreadySaid: ['You did, I’m sorry.', You’re right. Thank you for your patience.]
   waiting: ['Of course. Take all the time you need.', 'There’s no hurry.']
   backToQuestion: ['Let’s go back to my question.', 'Now, where were we?']
   repeat: [Of course., Certainly. Here it is again., No problem at all.]
+  explanation: ['Here’s an example answer: “{example}” Now you try.']
+  withdrawal: [That’s all right. We can try another one., Don’t worry. Let’s leave that one.]
   unintelligible:
     [
       'I’m sorry, I didn’t quite follow.',
@@ -101,9 +104,11 @@ lines:
   deflection:
     [
       That’s a good question. I’d like to think before I answer it.,
-      'I don’t know, to be honest.',
+      'That’s hard to say, to be honest.',
       I wish I had a good answer for you.,
     ]
+  dislike: ['Not very much, to be honest.']
+  forgotten: ['I’m sorry, I don’t remember that.']
   lastQuestion: [We’re almost out of time. I have one last question.]
   farewell:
     [
@@ -115,13 +120,8 @@ followUps:
     - Can you think of one real example? A small one is fine.
     - Could you tell me about one time when that happened?
     - An example would make that stronger. What comes to mind?
-  result:
-    [
-      And how did it end?,
-      What changed because of what you did?,
-      Don’t leave out the best part. What was the result?,
-    ]
-  reason: [Can you tell me why?, What makes you feel that way?, What’s the main reason for that?]
+  result: [And how did it end?, What changed because of what you did?, What was the result?]
+  reason: [Can you tell me why?, Why is that?, What’s the main reason for that?]
   figure:
     [
       Could you give me a rough number?,
@@ -150,3 +150,6 @@ answers:
   language: English is my second language too. Phone calls scared me for years.
   family: I have two daughters, and they both talk more than I do.
   routine: I get up early. It’s the only quiet hour in my house.
+  pet: No pets, though my daughters ask every week.
+  company: It’s a growing company, and people tend to stay for a long time.
+  growth: Everyone has a mentor and a training budget, and we review roles every year.

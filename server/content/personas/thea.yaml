@@ -14,6 +14,7 @@ character: >-
   laughs at herself. Takes a pottery class, swims outdoors and has a cat called Biscuit.
 followUpLimit: 2
 insistsOn: null
+dislikes: [cook, cooking, football, run, running, horror, spreadsheet, coffee, early]
 openers:
   smallTalk:
     - Oh, hi! I’m Thea. I was just about to put the kettle on.
@@ -36,18 +37,18 @@ lines:
   neutral:
     [
       'Oh, right.',
-      That makes sense.,
-      I see what you mean.,
-      Fair enough.,
       'Ah, okay.',
-      I get that.,
-      'Mm, I can see that.',
       Got you.,
-      I know what you mean.,
       'Oh, I see.',
       Good to know.,
       I’m with you.,
+      'Mm, okay.',
+      'Right, I see.',
+      'Ah, got it.',
+      Okay!,
     ]
+  reasoned:
+    [That makes sense., I see what you mean., Fair enough., I get that., 'Mm, I can see that.']
   detailed:
     [
       That’s really interesting.,
@@ -72,9 +73,16 @@ lines:
   figure:
     ['Okay, that’s handy to know.', That gives me a much better idea., 'Oh good, an actual number.']
   unsure: ['No worries, I put you on the spot.', That’s okay. My mind goes blank too., Never mind!]
+  alreadySaid: ['Oh, you did! Sorry.', Of course you did. Ignore me!]
   waiting: ['Of course, take your time!', 'No rush at all.']
   backToQuestion: ['Anyway, your turn.', 'But back to you.']
   repeat: ['Sorry, I’m gabbling.', 'Of course!', 'Sure, here it is again.']
+  explanation: ['Oh, I just mean something like, “{example}”']
+  withdrawal:
+    [
+      'Never mind, I put that badly. Let me ask you something else.',
+      'Don’t worry, let’s skip that one.',
+    ]
   unintelligible:
     ['Sorry, I didn’t catch that.', 'Hang on, you’ve lost me.', I missed that completely.]
   tooShort:
@@ -94,11 +102,9 @@ lines:
       'Right, new topic.',
     ]
   deflection:
-    [
-      'Ooh, good question. I’d have to think about that one.',
-      'Honestly, I’m not sure! Ask me again after coffee.',
-      You’ve got me there.,
-    ]
+    ['Ooh, I’d have to think about that one.', 'Hmm, that’s hard to say.', You’ve got me there.]
+  dislike: ['Not really, I have to admit!']
+  forgotten: ['Oh no, it’s gone! You’ll have to remind me.']
   lastQuestion: ['I’d better get back in a minute, but one last thing.']
   farewell: [That was lovely. Let’s do it again soon!, I really enjoyed that. See you around!]
 followUps:
@@ -112,7 +118,7 @@ followUps:
       And what happened in the end?,
       Don’t leave me hanging! Did it work out?,
     ]
-  reason: [How come?, What makes you say that?, 'Oh, why’s that?']
+  reason: ['Oh, why’s that?', What makes you say that?, How come?]
   figure:
     [
       Have you got a rough number?,
@@ -138,5 +144,6 @@ answers:
   opinion: I’d try the small version first and see what people make of it.
   deadline: I think we said the end of the month, but there’s a bit of wiggle room.
   money: There isn’t much left in the budget, but it’s worth asking.
-  help: Of course! I’ve got some time on Thursday.
+  help: I can help! I’ve got some time on Thursday.
   nextSteps: I’ll write up some notes and send them round.
+  pet: I’ve got a cat called Biscuit, who’s very much in charge.

@@ -186,7 +186,7 @@ contextQuestions:
       term: in short
       definition: used before a summary
       example: In short, it’s the reason that we need to talk.
-  - text: How would you explain {term} to someone who knows nothing about it?
+  - text: How would you explain the situation with {term} to an outsider?
     probe: What would you compare it to?
     phrase:
       term: in plain English

@@ -115,7 +115,6 @@ stages:
           definition: act before anyone asks you to
           example: I took the initiative and rewrote the guide, which halved the questions we got.
       - text: What’s the biggest responsibility that you’ve had?
-        expects: figure
         probe: Who was depending on you?
         phrase:
           term: be in charge of

@@ -58,7 +58,6 @@ stages:
           definition: more than anything else
           example: First and foremost, we need the contract, because everything depends on it.
       - text: What feedback have you had so far?
-        expects: example
         probe: Who haven’t you heard from yet?
         phrase:
           term: by and large
@@ -158,7 +157,6 @@ stages:
           definition: waste time making something that already exists
           example: We could buy a tool, since there’s no need to reinvent the wheel.
       - text: What would it take to finish a month early?
-        expects: figure
         probe: What would that cost us?
         phrase:
           term: a tall order

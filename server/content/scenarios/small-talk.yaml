@@ -205,7 +205,6 @@ stages:
     questionCount: 3
     questions:
       - text: What’s the best advice that anyone’s given you?
-        expects: example
         probe: Do you manage to follow it?
         phrase:
           term: stick with someone
@@ -231,7 +230,6 @@ stages:
           definition: make someone very happy
           example: A message from an old friend always makes my day.
       - text: Have you tried anything new recently?
-        expects: result
         topic: hobby
         probe: What’s next on your list to try?
         phrase:

@@ -40,7 +40,6 @@ stages:
           definition: suddenly get worse
           example: It tends to flare up in the evening.
       - text: How is it affecting your daily life?
-        expects: example
         probe: What can’t you do at the moment?
         phrase:
           term: run down

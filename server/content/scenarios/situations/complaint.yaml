@@ -44,7 +44,6 @@ stages:
           definition: remind someone to do something
           example: I emailed on Monday, and I’ve chased it up twice since.
       - text: Are you sure that it wasn’t something you did?
-        expects: reason
         probe: How can you tell?
         phrase:
           term: with respect

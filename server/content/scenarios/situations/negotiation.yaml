@@ -58,7 +58,6 @@ stages:
           definition: freedom to change an offer a little
           example: I appreciate that. Is there any wiggle room on the rest?
       - text: If I do this for you, everyone will ask. How is your case different?
-        expects: example
         probe: What can I tell the others?
         phrase:
           term: go the extra mile

@@ -37,7 +37,6 @@ stages:
           definition: help to explain
           example: It sheds light on a problem that matters, because it costs us all time.
       - text: What’s your strongest piece of evidence?
-        expects: figure
         probe: Where does it come from?
         phrase:
           term: back up

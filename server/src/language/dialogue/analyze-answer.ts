@@ -1,62 +1,97 @@
 import { countWords } from '@offcuff/domain';
 
+import { conjugateVerb } from '../text/inflection';
 import { splitSentences } from '../text/split-sentences';
 import type { Token } from '../text/tokenize';
 import { getZipfFrequency } from '../text/word-frequency';
-import { type CueMatch, findAffirmedCues, findCues } from './cues';
+import { findAffirmedCues, findCues } from './cues';
 import type { DialogueContent, Signal } from './dialogue-content';
-import { tokenizeWords } from './tokenize-words';
+import { findQuestionForm } from './questions';
+import { isWord, tokenizeWords } from './tokenize-words';
 
 const MIN_ENGLISH_ZIPF = 3;
 const MIN_ENGLISH_WORD_RATIO = 0.4;
 /** Transcripts and quick typing often lack the question mark. */
 const QUESTION_OPENING =
   /^(?:(?:what|where|when|why|how|who) (?:do|does|did|is|are|would|will|can|about)|(?:do|did|are|have|would|could|can) you)\b/i;
+const CONCRETE_TAGS = ['NOUN', 'PROPN', 'NUM'];
+const TAGS_BEFORE_PAST_VERB = ['PRON', 'NOUN', 'PROPN'];
 
 export interface Answer {
   tokens: Token[];
-  /** Words outside the learner's own questions. */
+  /** The sentences in which the learner asks nothing. */
+  statementTokens: Token[];
   statementWordCount: number;
-  /** The sentences in which the learner asks something. Empty if there are none. */
+  /** The learner's last question. Empty if there is none. */
   questionTokens: Token[];
   isIntelligible: boolean;
+  /** True if a statement names a thing, a person or a number: `ok` and `it is good` do not. */
+  isConcrete: boolean;
+  /** True if a statement tells of something that happened. */
+  isNarrative: boolean;
   hasFigure: boolean;
+  /** Searches the whole turn. */
   hasSignal(signal: Signal): boolean;
-  endsWithSignal(signal: Signal): boolean;
+  /** Searches the statements only. */
+  statesSignal(signal: Signal): boolean;
 }
 
 export function analyzeAnswer(content: DialogueContent, text: string): Answer {
   const tokens = tokenizeWords(text);
-  const questions = splitSentences(text).filter((sentence) => isQuestion(sentence.text));
-  const questionWordCount = countWords(questions.map((question) => question.text).join(' '));
-  const lastWordIndex = tokens.findLastIndex(isWord);
-  const findSignal = (signal: Signal): CueMatch[] =>
-    findAffirmedCues(tokens, content.signals[signal].cues);
+  const questions = splitSentences(text)
+    .filter((sentence) => isQuestion(sentence.text))
+    .map(({ start, end }) => tokens.filter((token) => start <= token.start && token.start < end))
+    .map((sentenceTokens) => removeLeadingStatement(content, sentenceTokens));
+  const askedTokens = new Set(questions.flat());
+  const statementTokens = tokens.filter((token) => !askedTokens.has(token));
+  const containsSignal = (someTokens: Token[], signal: Signal): boolean => {
+    const { cues, ignoresNegation } = content.signals[signal];
+    return (ignoresNegation ? findCues : findAffirmedCues)(someTokens, cues).length > 0;
+  };
+
   return {
     tokens,
-    statementWordCount: countWords(text) - questionWordCount,
-    questionTokens: tokens.filter((token) =>
-      questions.some(({ start, end }) => start <= token.start && token.start < end),
+    statementTokens,
+    statementWordCount: questions.reduce(
+      (count, question) => count - countWords(text.slice(question[0]?.start, question.at(-1)?.end)),
+      countWords(text),
     ),
+    questionTokens: questions.at(-1) ?? [],
     isIntelligible: isMostlyEnglish(tokens),
-    hasFigure: tokens.some(
+    isConcrete: statementTokens.some(
+      ({ partOfSpeech, lemma }) =>
+        CONCRETE_TAGS.includes(partOfSpeech) && !content.vocabulary.emptyNouns.includes(lemma),
+    ),
+    isNarrative: hasPastVerb(statementTokens) || containsSignal(statementTokens, 'example'),
+    hasFigure: statementTokens.some(
       ({ partOfSpeech, normal }) => partOfSpeech === 'NUM' && normal !== 'one',
     ),
-    hasSignal: (signal) => findSignal(signal).length > 0,
-    endsWithSignal: (signal) => findSignal(signal).some(({ endIndex }) => endIndex > lastWordIndex),
+    hasSignal: (signal) => containsSignal(tokens, signal),
+    statesSignal: (signal) => containsSignal(statementTokens, signal),
   };
-}
-
-export function findQuestionTopic(content: DialogueContent, tokens: Token[]): string | undefined {
-  return content.topics.find(({ cues }) => findCues(tokens, cues).length > 0)?.topic;
-}
-
-function isWord({ text }: Token): boolean {
-  return /[\p{L}\p{N}]/u.test(text);
 }
 
 function isQuestion(sentence: string): boolean {
   return sentence.endsWith('?') || (QUESTION_OPENING.test(sentence) && !/[.!]$/.test(sentence));
+}
+
+/** Returns `and you?` for `I live in Porto, and you?`, whose first clause answers the persona. */
+function removeLeadingStatement(content: DialogueContent, sentenceTokens: Token[]): Token[] {
+  const lastClause = sentenceTokens.slice(
+    sentenceTokens.findLastIndex(({ normal }) => normal === ',') + 1,
+  );
+  return findQuestionForm(content, lastClause) ? lastClause : sentenceTokens;
+}
+
+/** The verb must follow its subject, because `I am interested` has the same form. */
+function hasPastVerb(tokens: Token[]): boolean {
+  const words = tokens.filter(({ partOfSpeech }) => partOfSpeech !== 'ADV');
+  return words.some(
+    ({ normal, lemma }, index) =>
+      TAGS_BEFORE_PAST_VERB.includes(words[index - 1]?.partOfSpeech ?? '') &&
+      normal !== lemma &&
+      normal === conjugateVerb(lemma).past,
+  );
 }
 
 /** Capitalized Latin words and numbers count as English, because a name is a valid answer. */

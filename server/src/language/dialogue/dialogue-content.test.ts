@@ -2,9 +2,10 @@ import { SCENARIOS } from '@offcuff/domain';
 import { describe, expect, it } from 'vitest';
 
 import { content, personas } from '../../../test/play-dialogue';
-import { analyzeAnswer, findQuestionTopic } from './analyze-answer';
+import { analyzeAnswer } from './analyze-answer';
 import type { Signal } from './dialogue-content';
 import { extractMemoryNotes } from './facts';
+import { findQuestionForm, findQuestionTopic } from './questions';
 import { findSubjectQuestions } from './subjects';
 import { tokenizeWords } from './tokenize-words';
 
@@ -23,6 +24,13 @@ describe('signals', () => {
 describe('topics', () => {
   it.each(content.topics)('$example is about $topic', ({ topic, example }) => {
     expect(findQuestionTopic(content, tokenizeWords(example))).toBe(topic);
+  });
+});
+
+describe('question forms', () => {
+  it.each(content.questionForms)('$name matches its example only', (form) => {
+    expect(findQuestionForm(content, tokenizeWords(form.example))).toBe(form);
+    expect(findQuestionForm(content, tokenizeWords(form.counterExample))).not.toBe(form);
   });
 });
 

@@ -13,15 +13,21 @@ import {
 
 const SIGNALS = [
   'repeatRequest',
+  'clarificationRequest',
+  'alreadySaid',
   'greeting',
   'unsure',
+  'guess',
+  'denial',
   'timeRequest',
   'memoryRequest',
   'farewell',
-  'returnedQuestion',
   'example',
   'result',
   'reason',
+  'improvement',
+  'time',
+  'amount',
   'positive',
   'negative',
   'distress',
@@ -32,13 +38,33 @@ const textListSchema = z.array(z.string().min(1)).min(1);
 
 const signalsSchema = z.record(
   z.enum(SIGNALS),
-  z.strictObject({ cues: textListSchema, example: z.string(), counterExample: z.string() }),
+  z.strictObject({
+    cues: textListSchema,
+    ignoresNegation: z.boolean().default(false),
+    example: z.string(),
+    counterExample: z.string(),
+  }),
 );
 
 const topicSchema = z.strictObject({
   topic: z.string(),
+  isPersonal: z.boolean().default(false),
   cues: textListSchema,
   example: z.string(),
+});
+
+const questionFormSchema = z.strictObject({
+  name: z.string(),
+  openings: textListSchema,
+  /** A word or two fully answer it. */
+  isClosed: z.boolean().default(false),
+  /** An earlier statement with this signal has answered it. */
+  answerSignal: z.enum(SIGNALS).optional(),
+  /** The persona's answer on the question's topic would miss the point. */
+  overridesTopic: z.boolean().default(false),
+  replies: textListSchema.optional(),
+  example: z.string(),
+  counterExample: z.string(),
 });
 
 const subjectSchema = z.strictObject({
@@ -70,6 +96,11 @@ const vocabularySchema = z.strictObject({
   pastimes: textListSchema,
   termCues: textListSchema,
   personNouns: textListSchema,
+  emptyNouns: textListSchema,
+  anaphors: textListSchema,
+  echoWords: textListSchema,
+  leadInWords: textListSchema,
+  farewellEndings: textListSchema,
 });
 
 const followUpPhrasesSchema = z.record(
@@ -77,6 +108,7 @@ const followUpPhrasesSchema = z.record(
   answerPhraseSchema,
 );
 
+export type QuestionForm = z.infer<typeof questionFormSchema>;
 export type Subject = z.infer<typeof subjectSchema>;
 export type FactRule = z.infer<typeof factRuleSchema>;
 export type Vocabulary = z.infer<typeof vocabularySchema>;
@@ -86,6 +118,7 @@ export interface DialogueContent {
   situations: Situation[];
   signals: z.infer<typeof signalsSchema>;
   topics: z.infer<typeof topicSchema>[];
+  questionForms: QuestionForm[];
   subjects: Subject[];
   factRules: FactRule[];
   vocabulary: Vocabulary;
@@ -99,6 +132,7 @@ export function loadDialogueContent(): DialogueContent {
     situations: loadSituations(),
     signals: readContentFile('dialogue/signals.yaml', signalsSchema),
     topics: readContentFile('dialogue/topics.yaml', z.array(topicSchema)),
+    questionForms: readContentFile('dialogue/question-forms.yaml', z.array(questionFormSchema)),
     subjects: readContentFile('dialogue/subjects.yaml', z.array(subjectSchema)),
     factRules: readContentFile('dialogue/facts.yaml', z.array(factRuleSchema)),
     vocabulary: readContentFile('dialogue/vocabulary.yaml', vocabularySchema),

@@ -1,16 +1,17 @@
 import type { Answer } from './analyze-answer';
 import type { DialogueSetting } from './dialogue-state';
+import { isAnsweredBy, isClosedQuestion, isSelfContained } from './persona-questions';
 import type { ReplyBuilder } from './reply-builder';
 import type { AnswerElement, AnswerPhrase } from './scenario-plans';
 import { findSubjectQuestions } from './subjects';
 
 const MIN_ANSWER_WORD_COUNT = { interview: 7, meeting: 6, custom: 6, smallTalk: 4 } as const;
 /** A longer answer has probably covered the question's probe already. */
-const MAX_PROBED_WORD_COUNT = { interview: 9, meeting: 9, custom: 8, smallTalk: 14 } as const;
-/** A longer answer to a request for reasons is taken to give some. */
-const MAX_UNREASONED_WORD_COUNT = 30;
+const MAX_PROBED_WORD_COUNT = { interview: 9, meeting: 9, custom: 8, smallTalk: 10 } as const;
+/** A longer answer may give its reason or its result in words that no cue lists. */
+const MAX_INCOMPLETE_WORD_COUNT = { reason: 15, result: 20 } as const;
 
-interface FollowUp {
+export interface FollowUp {
   kind: AnswerElement | 'tooShort' | 'subject' | 'probe';
   text: string;
   phrase: AnswerPhrase;
@@ -23,26 +24,50 @@ export function chooseFollowUp(
   answer: Answer,
 ): FollowUp | undefined {
   const { plannedQuestion, followUpKinds } = reply.state;
-  if (!plannedQuestion?.probe || followUpKinds.length >= setting.persona.followUpLimit) {
+  const answeredKinds = followUpKinds.filter((kind) => kind !== 'repeat');
+  const isAtLimit = answeredKinds.length >= setting.persona.followUpLimit;
+  if (!plannedQuestion?.probe || isAtLimit || answer.statesSignal('denial')) {
     return undefined;
   }
-  const probe = reply.findUnusedLine([plannedQuestion.probe]);
-  const { phrase, expects } = plannedQuestion;
-  const isFirstAnswer = followUpKinds.length === 0;
 
-  // "Three weeks." fully answers a question about a figure.
-  const isTooShort = answer.statementWordCount < MIN_ANSWER_WORD_COUNT[setting.scenario];
-  if (isTooShort && !(expects === 'figure' && answer.hasFigure)) {
-    return isFirstAnswer && probe ? { kind: 'tooShort', text: probe, phrase } : undefined;
+  const subjectFollowUp = findSubjectFollowUp(setting, reply, answer);
+  if (answeredKinds.length > 0) {
+    return subjectFollowUp;
+  }
+  const probe = findProbe(setting, reply, answer);
+  if (answer.statementWordCount < MIN_ANSWER_WORD_COUNT[setting.scenario]) {
+    return probe;
+  }
+  return findMissingElement(setting, reply, answer) ?? subjectFollowUp ?? probe;
+}
+
+export function isStoryElement(element: AnswerElement | undefined): boolean {
+  return element === 'example' || element === 'result';
+}
+
+function findProbe(
+  { content, scenario }: DialogueSetting,
+  reply: ReplyBuilder,
+  answer: Answer,
+): FollowUp | undefined {
+  const { plannedQuestion } = reply.state;
+  const text = plannedQuestion?.probe && reply.findUnusedLine([plannedQuestion.probe]);
+  if (!text || answer.statementWordCount > MAX_PROBED_WORD_COUNT[scenario]) {
+    return undefined;
+  }
+  const followsDigression = answer.questionTokens.length > 0;
+  if (
+    isAnsweredBy(content, text, answer) ||
+    (followsDigression && !isSelfContained(content, text))
+  ) {
+    return undefined;
   }
 
-  const followUp =
-    findMissingElement(setting, reply, answer) ?? findSubjectFollowUp(setting, reply, answer);
-  const isBrief = answer.statementWordCount <= MAX_PROBED_WORD_COUNT[setting.scenario];
-  if (!followUp && isFirstAnswer && isBrief && probe) {
-    return { kind: 'probe', text: probe, phrase };
-  }
-  return followUp;
+  const isTooShort =
+    answer.statementWordCount < MIN_ANSWER_WORD_COUNT[scenario] &&
+    !answer.isConcrete &&
+    !isClosedQuestion(content, plannedQuestion.text);
+  return { kind: isTooShort ? 'tooShort' : 'probe', text, phrase: plannedQuestion.phrase };
 }
 
 function findMissingElement(
@@ -50,27 +75,34 @@ function findMissingElement(
   reply: ReplyBuilder,
   answer: Answer,
 ): FollowUp | undefined {
-  const { plannedQuestion, followUpKinds } = reply.state;
-  const expected = plannedQuestion?.expects;
-  if (!expected || followUpKinds.length > 0) {
+  const expected = reply.state.plannedQuestion?.expects;
+  // After the persona has answered a question, its "Why?" would seem to be about that.
+  if (!expected || answer.questionTokens.length > 0) {
     return undefined;
   }
 
-  const isStory = expected === 'example' || expected === 'result';
-  const elements = isStory && persona.insistsOn ? [expected, persona.insistsOn] : [expected];
+  const elements: AnswerElement[] = expected === 'result' ? ['example', 'result'] : [expected];
+  if (persona.insistsOn && isStoryElement(expected) && answer.statesSignal('improvement')) {
+    elements.push(persona.insistsOn);
+  }
   const kind = elements.find((element) => !hasElement(answer, element));
   const text = kind && reply.findUnusedLine(persona.followUps[kind]);
   return kind && text ? { kind, text, phrase: content.followUpPhrases[kind] } : undefined;
 }
 
+/** Errs towards true, because asking for what was just said is worse than not asking. */
 function hasElement(answer: Answer, element: AnswerElement): boolean {
+  if (element === 'example') {
+    return answer.isNarrative || answer.hasFigure || answer.statesSignal('time');
+  }
   if (element === 'figure') {
-    return answer.hasFigure;
+    return answer.hasFigure || answer.statesSignal('time');
   }
-  if (element === 'reason' && answer.statementWordCount > MAX_UNREASONED_WORD_COUNT) {
-    return true;
-  }
-  return answer.hasSignal(element);
+  return (
+    answer.statementWordCount > MAX_INCOMPLETE_WORD_COUNT[element] ||
+    answer.statesSignal(element) ||
+    answer.statesSignal('improvement')
+  );
 }
 
 function findSubjectFollowUp(
@@ -83,9 +115,11 @@ function findSubjectFollowUp(
     return undefined;
   }
 
-  const text = findSubjectQuestions(content, scenario, answer.tokens)
+  const text = findSubjectQuestions(content, scenario, answer.statementTokens)
     .filter((questions) => !questions.some((question) => usedLines.includes(question)))
     .flat()
-    .find((question) => !earlierLines.includes(question));
+    .find(
+      (question) => !earlierLines.includes(question) && !isAnsweredBy(content, question, answer),
+    );
   return text ? { kind: 'subject', text, phrase: content.followUpPhrases.subject } : undefined;
 }

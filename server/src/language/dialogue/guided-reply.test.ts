@@ -29,11 +29,11 @@ describe('follow-ups', () => {
   });
 
   it.each([
-    { element: 'reason', fullAnswerCount: 2 },
-    { element: 'result', fullAnswerCount: 3 },
-    { element: 'example', fullAnswerCount: 4 },
-  ] as const)('asks for a missing $element', ({ element, fullAnswerCount }) => {
-    const answers = [...repeatAnswer(FULL_ANSWER, fullAnswerCount), VAGUE_ANSWER];
+    { element: 'reason', fullAnswerCount: 2, answer: VAGUE_ANSWER },
+    { element: 'result', fullAnswerCount: 3, answer: 'I wrote a new guide for our support staff.' },
+    { element: 'example', fullAnswerCount: 4, answer: VAGUE_ANSWER },
+  ] as const)('asks for a missing $element', ({ element, fullAnswerCount, answer }) => {
+    const answers = [...repeatAnswer(FULL_ANSWER, fullAnswerCount), answer];
 
     expect(daniel.followUps[element]).toContain(playDialogue({ ...interview, answers }).lastText);
   });
@@ -56,6 +56,37 @@ describe('follow-ups', () => {
     expect(lastText).toContain('You mentioned your payments migration.');
   });
 
+  it.each([
+    { reason: 'tells of a past event', answer: 'I trained the new people on our support desk.' },
+    {
+      reason: 'has no experience',
+      answer: 'To be honest, I have never thought about my strengths.',
+    },
+  ])('asks for no example if the learner $reason', ({ answer }) => {
+    const answers = [...repeatAnswer(FULL_ANSWER, 4), answer];
+
+    expect(daniel.followUps.example).not.toContain(
+      playDialogue({ ...interview, answers }).lastText,
+    );
+  });
+
+  it('does not call a brief answer too short if it names something', () => {
+    expect(playDialogue({ ...interview, answers: ['I’m a data engineer.'] }).lastText).toBe(
+      `${daniel.lines.neutral[0]} What do you do at the moment, and how did you get there?`,
+    );
+  });
+
+  it('does not ask for a duration that the learner has just given', () => {
+    const { lastText } = playDialogue({
+      personaId: 'thea',
+      scenario: 'custom',
+      scenarioContext: 'A complaint to my landlord',
+      answers: ['The heating in my flat has not worked for two weeks.'],
+    });
+
+    expect(lastText).not.toContain('How long');
+  });
+
   it('moves on after a full answer', () => {
     expect(playDialogue({ ...interview, answers: [FULL_ANSWER] }).lastText).toContain(
       'Why are you interested in this position?',
@@ -72,11 +103,30 @@ describe('reactions', () => {
     { answer: 'It has been a really stressful day.', expected: thea.lines.negative[0] },
     { answer: 'My grandmother passed away on Sunday.', expected: thea.lines.sympathy[0] },
     { answer: 'I don’t know.', expected: thea.lines.unsure[0] },
-    { answer: 'Sorry, bye!', expected: thea.lines.farewell[0] },
+    { answer: 'I just told you!', expected: thea.lines.alreadySaid[0] },
+    { answer: 'It was stressful, but now it’s going well.', expected: thea.lines.positive[0] },
+    { answer: 'Do you like hiking?', expected: 'I do, yes.' },
+    { answer: 'Do you like cooking?', expected: thea.lines.dislike[0] },
+    { answer: 'Have you ever been to Peru?', expected: 'No, I can’t say that I have.' },
+    { answer: 'Is the food good here?', expected: thea.lines.deflection[0] },
+    { answer: 'Sorry, what?', expected: thea.lines.repeat[0] },
+    { answer: 'Could you speak more slowly?', expected: thea.lines.repeat[0] },
     { answer: 'Could you say that again?', expected: 'How’s your day going?' },
     { answer: 'zxq vrtp klmw', expected: thea.lines.unintelligible[0] },
   ])('responds to $answer', ({ answer, expected }) => {
     expect(playDialogue({ ...smallTalk, answers: [answer] }).lastText).toContain(expected);
+  });
+
+  it('praises a long answer that tells of an event and its outcome', () => {
+    const answers = [`${FULL_ANSWER} Everyone was pleased.`];
+
+    expect(playDialogue({ ...interview, answers }).lastText).toContain(daniel.lines.detailed[0]);
+  });
+
+  it('reacts neutrally to a long answer that says nothing specific', () => {
+    const answers = [`${VAGUE_ANSWER} ${VAGUE_ANSWER} ${VAGUE_ANSWER}`];
+
+    expect(playDialogue({ ...interview, answers }).lastText).toContain(daniel.lines.neutral[0]);
   });
 
   it('says when the last question has come', () => {
@@ -164,16 +214,36 @@ describe('a turn that is not an answer', () => {
     );
   });
 
-  it('says goodbye to a long turn that ends with a goodbye', () => {
-    const answers = ['Anyway, I really need to catch my train home now. It was a pleasure, bye!'];
+  it('explains a question with an example answer', () => {
+    const { replies, lastText } = playDialogue({ ...interview, answers: ['What do you mean?'] });
 
-    expect(thea.lines.farewell).toContain(playDialogue({ ...smallTalk, answers }).lastText);
+    expect(lastText).toContain(replies[0]?.hint?.example);
   });
+
+  it.each([
+    'Sorry, bye!',
+    'Thank you for your time, Thea.',
+    'I have to run, my train leaves soon.',
+    'Anyway, I really need to catch my train home now. It was a pleasure, bye!',
+  ])('says goodbye to “%s”', (answer) => {
+    expect(thea.lines.farewell).toContain(
+      playDialogue({ ...smallTalk, answers: [answer] }).lastText,
+    );
+  });
+
+  it.each(['I have to run the tests.', 'Hello, and thank you for your time.'])(
+    'does not take “%s” for a goodbye',
+    (answer) => {
+      const { lastText } = playDialogue({ ...smallTalk, answers: [answer] });
+
+      expect(thea.lines.farewell).not.toContain(lastText);
+    },
+  );
 
   it.each([
     { question: 'Do you remember where I’m from?', expected: 'You’re from Brazil.' },
     { question: 'What do you know about me?', expected: 'You enjoy cooking.' },
-    { question: 'Do you remember where I live?', expected: thea.lines.deflection[0] },
+    { question: 'Do you remember where I live?', expected: thea.lines.forgotten[0] },
   ])('answers “$question” from its memory alone', ({ question, expected }) => {
     const memoryNotes = ['You’re from Brazil.', 'You enjoy cooking.'];
 

@@ -1,14 +1,14 @@
 import { findNextQuestion, isClosing } from './agenda';
 import { analyzeAnswer, type Answer } from './analyze-answer';
 import { answerQuestion } from './answer-question';
+import { classifyTurn } from './classify-turn';
 import type { DialogueReply, DialogueSetting, DialogueState } from './dialogue-state';
-import { chooseFollowUp } from './follow-ups';
+import { chooseFollowUp, type FollowUp } from './follow-ups';
 import type { LineKind } from './persona-definitions';
+import { chooseReaction } from './reactions';
+import { explainQuestion, repeatQuestion, returnToQuestion } from './repeat-question';
 import { ReplyBuilder } from './reply-builder';
 
-/** In a longer answer, "I'm not sure" or "pardon" is part of a real answer. */
-const MAX_REMARK_WORD_COUNT = 10;
-const MIN_DETAILED_WORD_COUNT = 30;
 /** Said even where the persona would otherwise go straight to an answer or a prompt for more. */
 const PERSONAL_REACTIONS: LineKind[] = ['greeting', 'positive', 'negative'];
 
@@ -19,80 +19,53 @@ interface GuidedInput {
   remainingReplyCount: number;
 }
 
-/** Replies to the learner's answer with no model. */
+/** Replies to the learner's turn with no model. */
 export function createGuidedReply(
   setting: DialogueSetting,
   state: DialogueState,
   input: GuidedInput,
 ): DialogueReply {
-  const { lines } = setting.persona;
   const reply = new ReplyBuilder(state);
-  const answer = analyzeAnswer(setting.content, input.answerText);
-  const isRemark = answer.statementWordCount <= MAX_REMARK_WORD_COUNT;
-  const isFarewell = isRemark ? answer.hasSignal('farewell') : answer.endsWithSignal('farewell');
-
-  if (!answer.isIntelligible || (isRemark && answer.hasSignal('repeatRequest'))) {
-    if (repeatOpenQuestion(setting, reply, answer)) {
-      return reply.buildReply();
-    }
-  } else if (isFarewell && reply.addLine(lines.farewell)) {
-    return reply.buildReply();
-  } else if (isRemark && answer.hasSignal('timeRequest') && reply.addLine(lines.waiting)) {
-    return reply.buildReply();
-  } else if (isRemark && answer.hasSignal('unsure')) {
-    reply.addLine(lines.unsure);
-  } else if (answer.hasSignal('distress')) {
-    reply.addLine(lines.sympathy);
-  } else if (answer.statementWordCount === 0) {
-    answerQuestion(setting, reply, answer, input.memoryNotes);
-    if (returnToOpenQuestion(setting, reply, input.remainingReplyCount)) {
-      return reply.buildReply();
-    }
-  } else if (respondToAnswer(setting, reply, answer, input)) {
-    return reply.buildReply();
+  const isComplete = respondToTurn(setting, reply, input);
+  if (!isComplete) {
+    askNextQuestion(setting, reply, input.remainingReplyCount);
   }
-
-  askNextQuestion(setting, reply, input.remainingReplyCount);
   return reply.buildReply();
 }
 
-/** Repeats a question once, with an example answer if the learner asked. Returns false after that. */
-function repeatOpenQuestion(
-  { persona }: DialogueSetting,
-  reply: ReplyBuilder,
-  answer: Answer,
-): boolean {
-  const isRepeated = askAgain(
-    reply,
-    answer.isIntelligible ? persona.lines.repeat : persona.lines.unintelligible,
-  );
-  if (!isRepeated) {
-    reply.addLine(persona.lines.unsure);
-  }
-  return isRepeated;
-}
+/** Returns true if the reply is complete, and false if the next planned question should follow. */
+function respondToTurn(setting: DialogueSetting, reply: ReplyBuilder, input: GuidedInput): boolean {
+  const { lines } = setting.persona;
+  const answer = analyzeAnswer(setting.content, input.answerText);
+  const turnKind = classifyTurn(setting.content, answer);
 
-/** Asks again after the learner has replied with only a question. Returns false to move on. */
-function returnToOpenQuestion(
-  { persona }: DialogueSetting,
-  reply: ReplyBuilder,
-  remainingReplyCount: number,
-): boolean {
-  // A question with no probe, such as "Any questions for me?", is answered by a question.
-  const needsAnswer =
-    Boolean(reply.state.plannedQuestion?.probe) && !isClosing(remainingReplyCount);
-  return needsAnswer && askAgain(reply, persona.lines.backToQuestion);
-}
-
-function askAgain(reply: ReplyBuilder, introductions: string[]): boolean {
-  const { openQuestion, followUpKinds } = reply.state;
-  if (!openQuestion || followUpKinds.includes('repeat')) {
-    return false;
+  switch (turnKind) {
+    case 'unintelligible':
+      return repeatQuestion(setting, reply, lines.unintelligible);
+    case 'repeatRequest':
+      return repeatQuestion(setting, reply, lines.repeat);
+    case 'clarificationRequest':
+      return explainQuestion(setting, reply);
+    case 'farewell':
+      reply.addRepeatableLine(lines.farewell);
+      return true;
+    case 'timeRequest':
+      reply.addRepeatableLine(lines.waiting);
+      return true;
+    case 'distress':
+      reply.addRepeatableLine(lines.sympathy);
+      return false;
+    case 'alreadySaid':
+    case 'unsure':
+      reply.addRepeatableLine(lines[turnKind]);
+      answerQuestion(setting, reply, answer, input.memoryNotes);
+      return false;
+    case 'question':
+      answerQuestion(setting, reply, answer, input.memoryNotes);
+      return !isClosing(input.remainingReplyCount) && returnToQuestion(setting, reply);
+    case 'answer':
+      return respondToAnswer(setting, reply, answer, input);
   }
-  reply.addLine(introductions);
-  reply.addText(openQuestion.text);
-  reply.askFollowUp('repeat', openQuestion.text, openQuestion.phrase);
-  return true;
 }
 
 /** Reacts to the answer and to any question in it. Returns true if it also asked a follow-up. */
@@ -106,41 +79,30 @@ function respondToAnswer(
   const followUp = isClosing(remainingReplyCount)
     ? undefined
     : chooseFollowUp(setting, reply, answer);
-  const reaction = chooseReaction(answer, reply.state);
-  const isPersonal = PERSONAL_REACTIONS.includes(reaction);
-  const isChallenge = followUp && followUp.kind !== 'subject' && followUp.kind !== 'probe';
+  const reaction = chooseReaction(setting.content, reply.state, answer);
+  const lineKind = PERSONAL_REACTIONS.includes(reaction)
+    ? reaction
+    : chooseLeadIn(reaction, answer, followUp);
 
-  if (answer.questionTokens.length > 0) {
-    if (isPersonal) {
-      reply.addLine(lines[reaction]);
-    }
-    answerQuestion(setting, reply, answer, memoryNotes);
-  } else if (followUp?.kind === 'tooShort') {
-    reply.addLine(isPersonal ? lines[reaction] : lines.tooShort);
-  } else if (!isChallenge && !reply.addLine(lines[reaction])) {
+  if (lineKind && !reply.addLine(lines[lineKind])) {
     reply.addLine(lines.neutral);
   }
-
+  answerQuestion(setting, reply, answer, memoryNotes);
   if (followUp) {
     reply.askFollowUp(followUp.kind, followUp.text, followUp.phrase);
   }
   return followUp !== undefined;
 }
 
-function chooseReaction(answer: Answer, state: DialogueState): LineKind {
-  const isPositive = answer.hasSignal('positive');
-  const isNegative = answer.hasSignal('negative');
-  const askedFor = state.followUpKinds.at(-1) ?? state.plannedQuestion?.expects;
-  if (isPositive !== isNegative) {
-    return isPositive ? 'positive' : 'negative';
+/** An answer to the learner's question needs no lead-in, and nor does a request for an element. */
+function chooseLeadIn(reaction: LineKind, answer: Answer, followUp?: FollowUp): LineKind | null {
+  if (answer.questionTokens.length > 0) {
+    return null;
   }
-  if (answer.hasSignal('greeting')) {
-    return 'greeting';
+  if (followUp?.kind === 'tooShort') {
+    return 'tooShort';
   }
-  if (askedFor === 'figure' && answer.hasFigure) {
-    return 'figure';
-  }
-  return answer.statementWordCount >= MIN_DETAILED_WORD_COUNT ? 'detailed' : 'neutral';
+  return !followUp || followUp.kind === 'subject' || followUp.kind === 'probe' ? reaction : null;
 }
 
 function askNextQuestion(
@@ -150,9 +112,12 @@ function askNextQuestion(
 ): void {
   const { lines } = setting.persona;
   const question = findNextQuestion(setting, reply.state, remainingReplyCount);
+  const hasChangedSubject = [...lines.sympathy, ...lines.withdrawal].includes(
+    reply.state.usedLines.at(-1) ?? '',
+  );
   if (remainingReplyCount === 1) {
     reply.addLine(lines.lastQuestion);
-  } else if (question.needsTransition) {
+  } else if (question.needsTransition && !hasChangedSubject) {
     reply.addLine(lines.transition);
   }
   reply.askPlannedQuestion(question);

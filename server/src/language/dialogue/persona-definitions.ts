@@ -11,19 +11,25 @@ const LINE_KINDS = [
   'greeting',
   'recall',
   'neutral',
+  'reasoned',
   'detailed',
   'positive',
   'negative',
   'sympathy',
   'figure',
   'unsure',
+  'alreadySaid',
   'waiting',
   'backToQuestion',
   'repeat',
+  'explanation',
+  'withdrawal',
   'unintelligible',
   'tooShort',
   'transition',
   'deflection',
+  'dislike',
+  'forgotten',
   'lastQuestion',
   'farewell',
 ] as const;
@@ -48,8 +54,10 @@ const personaDefinitionSchema = z
     character: z.string(),
     /** Maximum number of follow-ups to one planned question. */
     followUpLimit: z.int().min(1),
-    /** Asked for after any answer that was expected to hold an example or a result. */
+    /** Asked for when an example or a result claims an improvement. */
     insistsOn: z.enum(ANSWER_ELEMENTS).nullable(),
+    /** Cues. Asked whether it likes anything else, the persona says yes. */
+    dislikes: z.array(z.string().min(1)),
     openers: z.partialRecord(z.enum(SCENARIOS), linesSchema),
     lines: z.record(z.enum(LINE_KINDS), linesSchema),
     followUps: z.record(z.enum(ANSWER_ELEMENTS), linesSchema),

@@ -1,9 +1,10 @@
+import { analyzeAnswer, type Answer } from './analyze-answer';
 import { findCues } from './cues';
 import type { DialogueContent } from './dialogue-content';
-import type { DialogueState } from './dialogue-state';
+import type { AgendaQuestion, DialogueState } from './dialogue-state';
 import { extractMemoryNotes } from './facts';
 import { mergeMemoryNotes } from './memory-notes';
-import { tokenizeWords } from './tokenize-words';
+import { isAnsweredBy } from './persona-questions';
 
 const MAX_NOTED_SUBJECT_COUNT = 2;
 
@@ -13,7 +14,8 @@ export function recordAnswer(
   state: DialogueState,
   answerText: string,
 ): DialogueState {
-  const tokens = tokenizeWords(answerText);
+  const answer = analyzeAnswer(content, answerText);
+  const { tokens } = answer;
   const subjects = state.plannedQuestion ? [state.plannedQuestion.subject] : [];
   const topics = content.topics
     .filter(
@@ -23,6 +25,7 @@ export function recordAnswer(
     .map(({ topic }) => topic);
   return {
     ...state,
+    agenda: postponeAnsweredQuestion(content, state.agenda, answer),
     coveredSubjects: [...new Set([...state.coveredSubjects, ...subjects])],
     coveredTopics: [...new Set([...state.coveredTopics, ...topics])],
     newNotes: mergeMemoryNotes(content, state.newNotes, extractMemoryNotes(content, tokens)),
@@ -37,4 +40,16 @@ export function listConversationNotes({ newNotes, coveredSubjects }: DialogueSta
   return [
     `You talked about ${coveredSubjects.slice(0, MAX_NOTED_SUBJECT_COUNT).join(', and about ')}.`,
   ];
+}
+
+/** Moves the next question to the end if `answer` has answered it in advance. */
+function postponeAnsweredQuestion(
+  content: DialogueContent,
+  agenda: AgendaQuestion[],
+  answer: Answer,
+): AgendaQuestion[] {
+  const [nextQuestion, ...laterQuestions] = agenda;
+  return nextQuestion && isAnsweredBy(content, nextQuestion.text, answer)
+    ? [...laterQuestions, nextQuestion]
+    : agenda;
 }

@@ -31,9 +31,17 @@ export class ReplyBuilder {
     return true;
   }
 
-  /** Says `text` whether or not it has been said before. */
-  addText(text: string): void {
-    this.sentences.push(text);
+  /** Like `addLine`, but repeats an alternative rather than saying nothing. */
+  addRepeatableLine(alternatives: string[]): void {
+    if (!this.addLine(alternatives)) {
+      this.sentences.push(...alternatives.slice(0, 1));
+    }
+  }
+
+  repeatOpenQuestion(): void {
+    const { openQuestion, followUpKinds } = this.state;
+    this.sentences.push(openQuestion?.text ?? '');
+    this.state = { ...this.state, followUpKinds: [...followUpKinds, 'repeat'] };
   }
 
   askFollowUp(kind: string, text: string, phrase: AnswerPhrase): void {
@@ -44,9 +52,9 @@ export class ReplyBuilder {
 
   askPlannedQuestion(question: AgendaQuestion): void {
     if (this.state.introduction) {
-      this.addText(this.state.introduction);
+      this.sentences.push(this.state.introduction);
     }
-    this.addText(question.text);
+    this.sentences.push(question.text);
     this.state = markQuestionAsked(this.state, question);
   }
 

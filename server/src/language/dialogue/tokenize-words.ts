@@ -21,6 +21,10 @@ export function tokenizeWords(text: string): Token[] {
   });
 }
 
+export function isWord({ text }: Token): boolean {
+  return /[\p{L}\p{N}]/u.test(text);
+}
+
 function createCompoundToken({ 0: text, index: start }: RegExpExecArray): Token {
   const normal = text.toLowerCase();
   const partOfSpeech = isCapitalized(text) ? 'PROPN' : 'NOUN';
