@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { chooseCorrection, type Correction, describeCorrection } from './natural-wording';
+import { type Correction, describeCorrection, rankCorrections } from './natural-wording';
 
 function createCorrection(text: string, original: string, suggestion: string): Correction {
   const start = text.indexOf(original);
@@ -24,22 +24,31 @@ describe('describeCorrection', () => {
   ])('quotes enough of “%s” to be understood', (text, original, suggestion, expected) => {
     const wording = describeCorrection(text, createCorrection(text, original, suggestion));
 
-    expect(`${wording?.original} → ${wording?.suggestion}`).toBe(expected);
+    expect(`${wording.original} → ${wording.suggestion}`).toBe(expected);
   });
 
   it('returns only the corrected sentence', () => {
     const text = 'Hello. It depends of the date. Thanks.';
 
-    expect(describeCorrection(text, createCorrection(text, 'of', 'on'))?.sentence).toBe(
+    expect(describeCorrection(text, createCorrection(text, 'of', 'on')).sentence).toBe(
       'It depends on the date.',
     );
   });
 });
 
-describe('chooseCorrection', () => {
+describe('rankCorrections', () => {
   it('skips advice that has no rewrite', () => {
     const advice = { ...createCorrection('It is good.', 'good', ''), suggestion: null };
 
-    expect(chooseCorrection([advice])).toBeUndefined();
+    expect(rankCorrections([advice])).toEqual([]);
+  });
+
+  it('puts a correction that teaches a phrase first', () => {
+    const text = 'I need informations, and we did a mistake.';
+    const plain = createCorrection(text, 'informations', 'information');
+    const phrase = { term: 'make a mistake', definition: 'do something wrong' };
+    const teaching = { ...createCorrection(text, 'did', 'made'), phrase };
+
+    expect(rankCorrections([plain, teaching])).toEqual([teaching, plain]);
   });
 });

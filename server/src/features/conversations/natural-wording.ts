@@ -5,7 +5,7 @@ import { applyItems } from '../../language/checker/corrected-text';
 import { findSentenceSpan } from '../../language/text/find-sentence-span';
 import { splitSentences } from '../../language/text/split-sentences';
 import { tokenizeText } from '../../language/text/tokenize';
-import type { Tips } from './schemas';
+import type { Wording } from './schemas';
 
 /** A shorter correction, such as `of` to `on`, means nothing without the word next to it. */
 const MIN_SELF_CONTAINED_LENGTH = 5;
@@ -16,29 +16,28 @@ const CONTENT_TAGS = [...NOUN_TAGS, 'VERB', 'ADJ', 'ADV'];
 
 export type Correction = CheckerItem & { suggestion: string };
 
-/** Returns the one correction worth showing: one that teaches a phrase, or else the first. */
-export function chooseCorrection(items: CheckerItem[]): Correction | undefined {
+/** Returns the items with a rewrite. The first is the one to show at once: one that teaches a phrase. */
+export function rankCorrections(items: CheckerItem[]): Correction[] {
   const corrections = items.filter((item): item is Correction => item.suggestion !== null);
-  return corrections.find(({ phrase }) => phrase !== null) ?? corrections[0];
+  const firstCorrections = corrections.filter(({ phrase }) => phrase !== null).slice(0, 1);
+  return [...new Set([...firstCorrections, ...corrections])];
 }
 
-/** Returns the items with a rewrite that share a sentence with `correction`, itself included. */
-export function listSentenceCorrections(
-  text: string,
-  items: CheckerItem[],
-  correction: Correction,
-): CheckerItem[] {
-  const { start, end } = findSentenceSpan(splitSentences(text), correction);
-  return items.filter((item) => item.suggestion !== null && item.start >= start && item.end <= end);
+/** Identifies a turn's correction in the mistake history. `rank` is its index in `rankCorrections`. */
+export function createOccurrenceKey(turnId: string, rank: number): string {
+  return rank === 0 ? turnId : `${turnId}:${rank}`;
 }
 
-/** Explains `correction`. Its sentence is a model to copy, so it has all of `sentenceCorrections`. */
+/** Explains `correction`. Its sentence is a model to copy, so it has all of `corrections` applied. */
 export function describeCorrection(
   text: string,
   correction: Correction,
-  sentenceCorrections: CheckerItem[] = [correction],
-): Tips['naturalWording'] {
+  corrections: Correction[] = [correction],
+): Wording {
   const sentenceSpan = findSentenceSpan(splitSentences(text), correction);
+  const sentenceCorrections = corrections
+    .filter(({ start, end }) => start >= sentenceSpan.start && end <= sentenceSpan.end)
+    .sort((first, second) => first.start - second.start);
   const quotedSpan = widenShortSpan(text, correction, sentenceSpan);
   const applyWithin = ({ start, end }: TextSpan, items: CheckerItem[]): string =>
     applyItems(text.slice(0, end), items).slice(start).trim();

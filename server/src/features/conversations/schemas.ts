@@ -15,6 +15,14 @@ export const hintSchema = z
   })
   .meta({ id: 'AnswerHint' });
 
+const wordingSchema = z.object({
+  original: z.string(),
+  suggestion: z.string().describe('Replaces `original`; empty if it should be left out'),
+  sentence: z.string().describe('The corrected sentence'),
+  message: z.string(),
+  phrase: phraseSchema.nullable(),
+});
+
 const tipsSchema = z
   .object({
     turnId: z.uuid(),
@@ -28,15 +36,11 @@ const tipsSchema = z
         isFromAudio: z.boolean().describe('False for a general tip, which claims no error'),
       })
       .nullable(),
-    naturalWording: z
-      .object({
-        original: z.string(),
-        suggestion: z.string().describe('Replaces `original`; empty if it should be left out'),
-        sentence: z.string().describe('The corrected sentence'),
-        message: z.string(),
-        phrase: phraseSchema.nullable(),
-      })
-      .nullable(),
+    naturalWording: wordingSchema.nullable().describe('The correction to show at once'),
+    otherWordings: z
+      .array(wordingSchema)
+      .optional()
+      .describe('The turn’s other corrections. Absent from turns stored by 0.1.0'),
     usedGoalTerms: z.array(z.string()),
     isSample: z.boolean().describe('True if the transcript does not come from the audio'),
   })
@@ -76,6 +80,10 @@ export const summarySchema = z
     averageWpm: z.int().nullable().describe('Null if every turn was typed'),
     fillerCount: z.int(),
     topIssues: z.array(issueSchema),
+    otherCorrections: z
+      .array(issueSchema)
+      .optional()
+      .describe('Wording issues beyond `topIssues`. Absent from summaries stored by 0.1.0'),
     suggestedPhrases: z.array(phraseSchema),
     usedGoalTerms: z.array(z.string()),
     coinsEarned: z.int(),
@@ -108,6 +116,7 @@ export const conversationDetailSchema = conversationOverviewSchema
   })
   .meta({ id: 'ConversationDetail' });
 
+export type Wording = z.infer<typeof wordingSchema>;
 export type Tips = z.infer<typeof tipsSchema>;
 export type TurnView = z.infer<typeof turnSchema>;
 export type GoalView = z.infer<typeof goalSchema>;

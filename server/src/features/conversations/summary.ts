@@ -9,7 +9,7 @@ import { listSavedTerms } from '../words/service';
 import { findTermUsages } from '../words/usages';
 import type { Issue, Summary } from './schemas';
 import type { Conversation, Turn } from './store';
-import { calculateAverageWpm, findTopIssues } from './top-issues';
+import { calculateAverageWpm, type RankedIssues, rankIssues } from './top-issues';
 
 const SUGGESTED_PHRASE_COUNT = 3;
 
@@ -24,8 +24,8 @@ export async function summarizeTranscript(
   const { id: conversationId, personaId, scenario } = conversation;
   const userTurns = turns.filter(({ speaker }) => speaker === 'user');
   const farewells = requirePersona(context, personaId).lines.farewell;
-  const [topIssues, suggestedPhrases] = await Promise.all([
-    listTopIssues(context, conversation, userTurns),
+  const [issues, suggestedPhrases] = await Promise.all([
+    listIssues(context, conversation, userTurns),
     userTurns.length > 0 ? suggestPhrases(context, conversation, turns) : [],
   ]);
 
@@ -36,7 +36,7 @@ export async function summarizeTranscript(
     userTurnCount: userTurns.length,
     averageWpm: calculateAverageWpm(userTurns),
     fillerCount: userTurns.flatMap(({ text }) => findFillers(text)).length,
-    topIssues,
+    ...issues,
     suggestedPhrases,
     usedGoalTerms: listUsedGoalTerms(turns),
     farewell: farewells[userTurns.length % farewells.length] ?? '',
@@ -48,17 +48,17 @@ export function listUsedGoalTerms(turns: Turn[]): string[] {
   return [...new Set(turns.flatMap(({ tips }) => tips?.usedGoalTerms ?? []))];
 }
 
-async function listTopIssues(
+async function listIssues(
   context: ServerContext,
   { id, userId }: Conversation,
   userTurns: Turn[],
-): Promise<Issue[]> {
-  // The occurrence key of a spoken mistake is the id of its turn.
-  const writtenCountsByTurnId = await countWrittenOccurrences(context.database, userId, id);
-  const issues = findTopIssues(
-    userTurns.map((turn) => ({ ...turn, writtenCount: writtenCountsByTurnId.get(turn.id) })),
-  );
-  return Promise.all(issues.map((issue) => addMissingDefinition(context, issue)));
+): Promise<RankedIssues> {
+  const writtenCounts = await countWrittenOccurrences(context.database, userId, id);
+  const { topIssues, otherCorrections } = rankIssues(userTurns, writtenCounts);
+  return {
+    topIssues: await Promise.all(topIssues.map((issue) => addMissingDefinition(context, issue))),
+    otherCorrections,
+  };
 }
 
 /** Suggests phrases that suit the questions asked and that the learner has neither used nor saved. */

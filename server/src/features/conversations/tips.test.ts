@@ -171,7 +171,7 @@ describe('tips', () => {
     expect(tips.naturalWording?.sentence).toBe('It depends on the review, but I agree with you.');
   });
 
-  it('records only the mistakes of the sentence that it shows', async () => {
+  it('records the mistakes of every sentence', async () => {
     const { client } = await beginConversation(server);
 
     await typeWords(client, 'It depends of the review. I am agree with you.');
@@ -179,7 +179,21 @@ describe('tips', () => {
     const rows = await server.context.database.select().from(mistakes);
     expect(rows.filter(({ sourceId }) => sourceId === client.conversationId)).toMatchObject([
       { sourceType: 'speaking' },
+      { sourceType: 'speaking' },
     ]);
+  });
+
+  it('lists in the summary the corrections that are not top issues', async () => {
+    const { client } = await beginConversation(server);
+    await typeWords(
+      client,
+      'It depends of the review. I am agree with you. We did a mistake. I need more informations.',
+    );
+
+    const { topIssues, otherCorrections } = await client.endConversation();
+
+    expect(topIssues).toHaveLength(3);
+    expect(otherCorrections).toMatchObject([{ title: 'informations → information' }]);
   });
 
   it('says in the summary that the same kind of mistake occurred in writing', async () => {

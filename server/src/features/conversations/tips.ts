@@ -2,7 +2,6 @@ import { countWords } from '@offcuff/domain';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
-import type { CheckerItem } from '../../language/checker/checker-item';
 import { findFillers, removeFillers } from '../../speech/fillers';
 import { calculateWpm } from '../../speech/pace';
 import { findGeneralStressTip } from '../../speech/stress-tips';
@@ -11,10 +10,10 @@ import { runUserTransaction } from '../accounts/user-transaction';
 import { recordMistakes } from '../mistakes/service';
 import { findTermUsages, recordTermUsages, type TermUsage } from '../words/usages';
 import {
-  chooseCorrection,
   type Correction,
+  createOccurrenceKey,
   describeCorrection,
-  listSentenceCorrections,
+  rankCorrections,
 } from './natural-wording';
 import type { Tips } from './schemas';
 import { type Conversation, findTurn, type Turn } from './store';
@@ -24,9 +23,7 @@ interface TurnAnalysis {
   tips: Tips;
   /** The turn without its fillers. The spans of `corrections` refer to it. */
   text: string;
-  correction: Correction | undefined;
-  /** All those in the sentence of `correction`. */
-  corrections: CheckerItem[];
+  corrections: Correction[];
   usages: TermUsage[];
 }
 
@@ -40,7 +37,7 @@ export async function createTips(
   turn: Turn,
   segments: SpokenSegment[] = [],
 ): Promise<Tips> {
-  const { tips, text, correction, corrections, usages } = await analyzeTurn(
+  const { tips, text, corrections, usages } = await analyzeTurn(
     context,
     conversation,
     turn,
@@ -60,10 +57,9 @@ export async function createTips(
     // A sample transcript is not what the learner said, so it stays out of their history.
     if (!turn.isSample) {
       const source = { sourceType: 'speaking', sourceId: conversation.id } as const;
-      const occurrences = corrections.map((item) => ({
-        ...item,
-        // The summary finds the mistake that the tips explain by the id of its turn.
-        occurrenceKey: item === correction ? turn.id : `${turn.id}:${item.start}`,
+      const occurrences = corrections.map((correction, rank) => ({
+        ...correction,
+        occurrenceKey: createOccurrenceKey(turn.id, rank),
       }));
       await recordMistakes(transaction, source, text, occurrences);
       await recordTermUsages(transaction, { ...source, usages });
@@ -89,8 +85,10 @@ async function analyzeTurn(
     findTermUsages(context, text, goalTerms),
     findStress(context, turn, segments),
   ]);
-  const correction = chooseCorrection(items);
-  const corrections = correction ? listSentenceCorrections(text, items, correction) : [];
+  const corrections = rankCorrections(items);
+  const [naturalWording = null, ...otherWordings] = corrections.map((correction) =>
+    describeCorrection(text, correction, corrections),
+  );
   const { speakingSeconds } = turn;
 
   const tips = {
@@ -99,11 +97,12 @@ async function analyzeTurn(
     fillerCount: findFillers(turn.text).length,
     pronNotes: stress?.isFromAudio ? [`Check the stress: ${stress.display}`] : [],
     stress,
-    naturalWording: correction ? describeCorrection(text, correction, corrections) : null,
+    naturalWording,
+    otherWordings,
     usedGoalTerms: [...new Set(usages.map(({ term }) => term))],
     isSample: turn.isSample,
   };
-  return { tips, text, correction, corrections, usages };
+  return { tips, text, corrections, usages };
 }
 
 async function findStress(

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import type { Tips } from './schemas';
-import { calculateAverageWpm, findTopIssues, type UserTurn } from './top-issues';
+import type { Issue, Tips } from './schemas';
+import { calculateAverageWpm, rankIssues, type UserTurn } from './top-issues';
 
 const FLUENT_TEXT = 'We develop tools for small shops, and I lead the team.';
 const WORDING = {
@@ -31,6 +31,10 @@ function createTurn(
   return { text, speakingSeconds, tips: { ...noTips, ...tips } };
 }
 
+function findTopIssues(turns: UserTurn[]): Issue[] {
+  return rankIssues(turns).topIssues;
+}
+
 describe('calculateAverageWpm', () => {
   it('divides total words by total seconds, leaving out typed turns', () => {
     const turns = [
@@ -43,7 +47,7 @@ describe('calculateAverageWpm', () => {
   });
 });
 
-describe('findTopIssues', () => {
+describe('rankIssues', () => {
   it('invents no issue for fluent turns', () => {
     expect(findTopIssues([createTurn(FLUENT_TEXT, 5), createTurn(FLUENT_TEXT, 5)])).toEqual([]);
   });
@@ -91,7 +95,13 @@ describe('findTopIssues', () => {
     expect(findTopIssues(turns)).toMatchObject([{ kind: 'shortAnswers' }]);
   });
 
-  it('returns at most three', () => {
+  it('reads tips stored by 0.1.0, which have no otherWordings', () => {
+    const turn = createTurn(FLUENT_TEXT, null, { naturalWording: WORDING });
+
+    expect(rankIssues([turn]).otherCorrections).toEqual([]);
+  });
+
+  it('returns at most three top issues', () => {
     const turn = createTurn('Um, we develop it.', 10, { naturalWording: WORDING, stress: STRESS });
 
     expect(findTopIssues([turn, turn, turn])).toHaveLength(3);

@@ -6,6 +6,7 @@ import { capitalizeText } from '../../language/text/letter-case';
 import { splitSentences } from '../../language/text/split-sentences';
 import { findFillers } from '../../speech/fillers';
 import { calculateWpm } from '../../speech/pace';
+import { createOccurrenceKey } from './natural-wording';
 import type { Issue } from './schemas';
 import type { Turn } from './store';
 
@@ -15,9 +16,13 @@ const MIN_FILLERS_PER_WORD = 0.01;
 const MIN_TURN_COUNT_FOR_LENGTH = 3;
 const MIN_WORDS_PER_TURN = 8;
 
-export interface UserTurn extends Pick<Turn, 'text' | 'speakingSeconds' | 'tips'> {
-  /** How often the user's drafts had the pattern of this turn's mistake, if they had it. */
-  writtenCount?: number;
+export type UserTurn = Pick<Turn, 'text' | 'speakingSeconds' | 'tips'>;
+/** By occurrence key of a spoken mistake, how often the user's drafts had the same pattern. */
+type WrittenCounts = ReadonlyMap<string, number>;
+
+export interface RankedIssues {
+  topIssues: Issue[];
+  otherCorrections: Issue[];
 }
 
 /** Returns total words over total seconds of the spoken turns, or null if all were typed. */
@@ -28,9 +33,12 @@ export function calculateAverageWpm(turns: UserTurn[]): number | null {
 }
 
 /** Returns only issues that occurred, one of each kind before a second wording. */
-export function findTopIssues(turns: UserTurn[]): Issue[] {
-  const wordingIssues = findWordingIssues(turns);
-  return [
+export function rankIssues(
+  turns: UserTurn[],
+  writtenCounts: WrittenCounts = new Map(),
+): RankedIssues {
+  const wordingIssues = findWordingIssues(turns, writtenCounts);
+  const topIssues = [
     ...wordingIssues.slice(0, 1),
     ...findFillerIssue(turns),
     ...findStressIssue(turns),
@@ -38,11 +46,20 @@ export function findTopIssues(turns: UserTurn[]): Issue[] {
     ...wordingIssues.slice(1),
     ...findShortAnswerIssue(turns),
   ].slice(0, MAX_ISSUE_COUNT);
+  return {
+    topIssues,
+    otherCorrections: wordingIssues.filter((issue) => !topIssues.includes(issue)),
+  };
 }
 
-function findWordingIssues(turns: UserTurn[]): Issue[] {
-  const wordings = turns.flatMap(({ tips, writtenCount }) =>
-    tips?.naturalWording ? [{ ...tips.naturalWording, writtenCount }] : [],
+function findWordingIssues(turns: UserTurn[], writtenCounts: WrittenCounts): Issue[] {
+  const wordings = turns.flatMap(({ tips }) =>
+    tips?.naturalWording
+      ? [tips.naturalWording, ...(tips.otherWordings ?? [])].map((wording, rank) => ({
+          ...wording,
+          writtenCount: writtenCounts.get(createOccurrenceKey(tips.turnId, rank)),
+        }))
+      : [],
   );
   return rankByFrequency(wordings, ({ original }) => getTermKey(original)).map(
     ({ item: { original, suggestion, sentence, message, phrase, writtenCount }, count }) => ({
