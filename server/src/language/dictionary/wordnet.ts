@@ -21,6 +21,14 @@ export interface WordNetSense {
   isOffensive: boolean;
 }
 
+export interface WordNetRelations {
+  /** Synonyms, broader words, similar adjectives and verbs with a similar sense. */
+  similarWords: string[];
+  antonyms: string[];
+  /** Whether its most common noun sense is a kind of person. */
+  isPerson: boolean;
+}
+
 interface Synset {
   words: string[];
   pointers: { symbol: string; offset: number; partOfSpeech: WordNetPartOfSpeech }[];
@@ -44,6 +52,10 @@ const PARTS_OF_SPEECH_BY_CODE: Record<string, WordNetPartOfSpeech> = {
 };
 const POINTER_SYMBOLS = { hypernym: '@', instance: '@i', similar: '&', topic: ';c', usage: ';u' };
 const RELATED_SYMBOLS = [POINTER_SYMBOLS.hypernym, POINTER_SYMBOLS.similar, POINTER_SYMBOLS.topic];
+const SIMILAR_SYMBOLS = [POINTER_SYMBOLS.hypernym, POINTER_SYMBOLS.similar, '^', '$'];
+const ANTONYM_SYMBOL = '!';
+/** Sense 1 of a noun in the lexicographer file `noun.person`. */
+const FIRST_SENSE_OF_PERSON = /%1:18:\S+ \d+ 1 /;
 const OFFENSIVE_USAGES = ['obscenity', 'ethnic slur', 'disparagement'];
 /** WordNet leaves some obscene synsets unlabeled. */
 const OFFENSIVE_SYNONYM = /^(?:cunt|fuck|asshole|whore)/;
@@ -61,8 +73,32 @@ export class WordNet {
 
   /** Returns every sense of the lowercase, uninflected `lemma`. */
   findSenses(lemma: string): WordNetSense[] {
-    const lines = findLinesByPrefix(this.senseIndex, `${lemma.replaceAll(' ', '_')}%`);
-    return lines.map((line) => this.parseSense(lemma, line));
+    return this.findIndexLines(lemma).map((line) => this.parseSense(lemma, line));
+  }
+
+  /** Reads only the senses of `lemma` up to `maxSenseNumber`, in each part of speech. */
+  findRelations(lemma: string, maxSenseNumber: number): WordNetRelations {
+    const lines = this.findIndexLines(lemma);
+    const synsets = lines
+      .map((line) => SENSE_INDEX_LINE.exec(line)?.groups ?? {})
+      .filter(({ senseNumber }) => Number(senseNumber) <= maxSenseNumber)
+      .map(({ type = '', offset }) => this.readSynset(parsePartOfSpeech(type), Number(offset)));
+    return {
+      similarWords: synsets.flatMap((synset) => [
+        ...synset.words,
+        ...this.listLinkedWords(synset, SIMILAR_SYMBOLS),
+      ]),
+      antonyms: synsets.flatMap((synset) => this.listLinkedWords(synset, [ANTONYM_SYMBOL])),
+      isPerson: lines.some((line) => FIRST_SENSE_OF_PERSON.test(line)),
+    };
+  }
+
+  hasLemma(lemma: string): boolean {
+    return this.findIndexLines(lemma).length > 0;
+  }
+
+  private findIndexLines(lemma: string): string[] {
+    return findLinesByPrefix(this.senseIndex, `${lemma.replaceAll(' ', '_')}%`);
   }
 
   private parseSense(lemma: string, indexLine: string): WordNetSense {
