@@ -23,6 +23,21 @@ test('a round pays 2 coins for each right answer', async ({ page, learner }) => 
   expect(profile).toMatchObject({ coins: 50 + 2 * correctCount, streakDays: 1 });
 });
 
+test('the answer panel leaves the sentence and the answer in view on a small phone', async ({
+  page,
+  learner: _,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openGames(page);
+  await startGame(page, 'Tone shift');
+  await getField(page, 'Your version').fill('The garden looks lovely in spring.');
+
+  await getButton(page, 'Check').click();
+
+  await expect(getButton(page, 'Next')).toBeInViewport({ ratio: 1 });
+  await expect(getText(page, 'The garden looks lovely in spring.')).toBeInViewport({ ratio: 1 });
+});
+
 test('a mistake from a draft returns in a game and accepts a rewording', async ({
   page,
   learner,

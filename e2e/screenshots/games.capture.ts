@@ -1,3 +1,4 @@
+import { SERVER_URL } from '../environment';
 import { expect, getButton, getField, getText, test } from '../fixtures';
 import {
   checkFaultyEmail,
@@ -9,7 +10,9 @@ import {
   startGame,
 } from '../gameSteps';
 import { captureScreen } from './captureScreen';
+import { SERVER_FAILURE } from './serverFailure';
 
+const MENU_URL = `${SERVER_URL}/games`;
 const ANSWERS_URL = '**/games/*/answers';
 
 test('the menu and a fix', async ({ page, learner }) => {
@@ -77,6 +80,17 @@ test('a tone shift', async ({ page, learner: _ }) => {
   await captureScreen(page, 'games-tone-shown');
 });
 
+test('packs that are loading or have failed', async ({ page, learner: _ }) => {
+  await page.route(MENU_URL, () => undefined);
+  await openGames(page);
+  await captureScreen(page, 'games-menu-loading');
+
+  await page.route(MENU_URL, (route) => route.fulfill(SERVER_FAILURE));
+  await page.reload();
+  await openGames(page);
+  await captureScreen(page, 'games-menu-error');
+});
+
 test('loading and offline', async ({ page, learner: _ }) => {
   await openGames(page);
   await page.route('**/ai/games', () => undefined);
@@ -84,8 +98,19 @@ test('loading and offline', async ({ page, learner: _ }) => {
   await captureScreen(page, 'games-loading');
 
   await getButton(page, 'Close').click();
+  await page.route('**/ai/games', (route) => route.fulfill(SERVER_FAILURE));
+  await startGame(page, 'Tone shift');
+  await captureScreen(page, 'games-error');
+
+  await getButton(page, 'Close').click();
   await page.unroute('**/ai/games');
+  await startGame(page, 'Pick the natural phrase');
+  await expect(getOptions(page)).toHaveCount(3);
   await page.context().setOffline(true);
+  await getOptions(page).first().click();
+  await captureScreen(page, 'games-pick-offline');
+
+  await getButton(page, 'Close').click();
   await captureScreen(page, 'games-menu-offline');
   await startGame(page, 'Tone shift');
   await captureScreen(page, 'games-offline');

@@ -2,6 +2,7 @@ import type { Game } from '@offcuff/domain';
 import { act, screen } from '@testing-library/react-native';
 
 import type { AnswerResult, GameItem, GameMenu } from '@/api/games';
+import { FONTS } from '@/theme/tokens';
 import { createErrorResponse } from '@test/fakeBackend';
 import { createSignedInDevice, renderApp } from '@test/renderApp';
 import { fillField, openKeyboard, pressButton } from '@test/userActions';
@@ -191,6 +192,14 @@ describe('a rewrite', () => {
 
     expect(await screen.findByText('That says something else.')).toBeOnTheScreen();
     expect(screen.getByText(NATURAL_SENTENCE)).toBeOnTheScreen();
+  });
+
+  it('shows in bold what the example answer changes', async () => {
+    await openRound('fixSentence');
+
+    await pressButton('Show answer');
+
+    expect(await screen.findByText('made')).toHaveStyle({ fontFamily: FONTS.serifBold });
   });
 
   it('can be retried after the grader fails', async () => {

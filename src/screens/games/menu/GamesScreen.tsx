@@ -8,7 +8,7 @@ import { ErrorNotice, OfflineNotice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeading } from '@/components/SectionHeading';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton, SkeletonTile } from '@/components/Skeleton';
 import { useCoinBalance } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ScreenProps } from '@/navigation/routes';
@@ -20,7 +20,6 @@ import { PackCard } from './PackCard';
 import { useGameMenuQuery } from './useGameMenu';
 
 const REWARD_SUMMARY = `Earn ${COIN_REWARDS.gameItem} coins per right answer`;
-const PACK_SKELETON_HEIGHTS = [96, 96, 96];
 
 export function GamesScreen({ navigation }: ScreenProps<'Games'>): ReactElement {
   const { data: menu, error, isFetching, refetch } = useGameMenuQuery();
@@ -51,7 +50,11 @@ export function GamesScreen({ navigation }: ScreenProps<'Games'>): ReactElement 
       {menu?.packs.map((pack) => (
         <PackCard key={pack.id} pack={pack} />
       ))}
-      {!menu && isOnline && isFetching && <Skeleton heights={PACK_SKELETON_HEIGHTS} />}
+      {!menu && isOnline && isFetching && (
+        <Skeleton count={3}>
+          <SkeletonTile iconSize={0} hasButton />
+        </Skeleton>
+      )}
       {!menu && isOnline && !isFetching && error && (
         <ErrorNotice error={error} onRetry={() => void refetch()} />
       )}

@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { GamePack } from '@/api/games';
 import { AppText } from '@/components/AppText';
 import { PressableCard } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { IconBox } from '@/components/IconBox';
 import { LockIndicator } from '@/components/LockIndicator';
+import { Presence } from '@/components/Presence';
 import { RowContent } from '@/components/RowContent';
+import { Row } from '@/components/Stack';
 import { UnlockSheet } from '@/components/UnlockSheet';
 import { formatCount } from '@/wording/formatCount';
 import { GAME_LABELS } from '@/wording/labels';
@@ -28,18 +32,27 @@ export function PackCard({ pack }: { pack: GamePack }): ReactElement {
         }
       >
         <RowContent title={title} subtitle={description} trailing={<LockIndicator item={pack} />} />
-        <AppText variant="label" color={tint}>
-          {GAME_LABELS[game]} · {formatCount(itemCount, 'question')}
-        </AppText>
+        <Row gap="small">
+          <Icon name={icon} size={16} color={tint} />
+          <AppText variant="caption" color="textMuted" style={styles.details}>
+            {GAME_LABELS[game]} · {formatCount(itemCount, 'question')}
+          </AppText>
+        </Row>
       </PressableCard>
-      {isUnlocking && (
-        <UnlockSheet
-          item={{ itemType: 'gamePack', itemId: id, title, description, coinCost }}
-          leading={<IconBox icon={icon} tint={tint} size={56} />}
-          onUnlocked={() => setIsUnlocking(false)}
-          onClose={() => setIsUnlocking(false)}
-        />
-      )}
+      <Presence>
+        {isUnlocking && (
+          <UnlockSheet
+            item={{ itemType: 'gamePack', itemId: id, title, description, coinCost }}
+            leading={<IconBox icon={icon} tint={tint} size={56} />}
+            onUnlocked={() => setIsUnlocking(false)}
+            onClose={() => setIsUnlocking(false)}
+          />
+        )}
+      </Presence>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { flex: 1 },
+});

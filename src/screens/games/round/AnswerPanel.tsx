@@ -6,15 +6,18 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { CoinBadge } from '@/components/CoinBadge';
 import { DockedPanel } from '@/components/DockedPanel';
+import { Icon } from '@/components/Icon';
 import { SavePhraseButton } from '@/components/SavePhraseButton';
-import { Column, Row } from '@/components/Stack';
+import { Row } from '@/components/Stack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { createNewWord } from './createNewWord';
+import { ExampleAnswer } from './ExampleAnswer';
 import type { GradedAnswer } from './roundState';
 
 interface AnswerPanelProps {
   game: Game;
+  prompt: string;
   gradedAnswer: GradedAnswer;
   isLastItem: boolean;
   onNext(): void;
@@ -22,6 +25,7 @@ interface AnswerPanelProps {
 
 export function AnswerPanel({
   game,
+  prompt,
   gradedAnswer,
   isLastItem,
   onNext,
@@ -30,7 +34,7 @@ export function AnswerPanel({
   const { title, color } = describeOutcome(game, gradedAnswer);
   const hasExample = game !== 'pickNatural' && answer.trim() !== expectedAnswer;
 
-  useAnnouncement(title);
+  useAnnouncement(`${title}. ${reason ?? explanation}`);
 
   const actions = (
     <Row>
@@ -50,25 +54,21 @@ export function AnswerPanel({
   return (
     <DockedPanel footer={actions}>
       <Row>
-        <AppText role="heading" variant="heading" color={color} style={styles.title}>
+        <AppText role="heading" variant="heading" color={color} style={styles.text}>
           {title}
         </AppText>
         {isCorrect && <CoinBadge coins={COIN_REWARDS.gameItem} isReward />}
       </Row>
       {reason && <AppText>{reason}</AppText>}
-      {hasExample && (
-        <Column gap="none">
-          <AppText variant="overline" color="textMuted">
-            Example answer
-          </AppText>
-          <AppText variant="prose">{expectedAnswer}</AppText>
-        </Column>
-      )}
+      {hasExample && <ExampleAnswer prompt={prompt} expectedAnswer={expectedAnswer} />}
       <AppText color="textSecondary">{explanation}</AppText>
-      <AppText variant="caption" color="textSecondary">
-        <AppText variant="label">{phrase.term}</AppText>
-        {phrase.definition !== explanation && `: ${phrase.definition}`}
-      </AppText>
+      <Row gap="small">
+        <Icon name="bookmark-outline" size={15} color="textSecondary" />
+        <AppText variant="caption" color="textSecondary" style={styles.text}>
+          <AppText variant="label">{phrase.term}</AppText>
+          {phrase.definition !== explanation && `: ${phrase.definition}`}
+        </AppText>
+      </Row>
     </DockedPanel>
   );
 }
@@ -86,7 +86,7 @@ function describeOutcome(
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
+  text: { flex: 1 },
   secondaryAction: { flexShrink: 1 },
   primaryAction: { flexGrow: 1 },
 });

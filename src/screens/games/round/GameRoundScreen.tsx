@@ -5,10 +5,11 @@ import { type ReactElement, useState } from 'react';
 import { hasErrorCode } from '@/api/errors';
 import type { GameRound } from '@/api/games';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { EmptyState, ErrorState } from '@/components/EmptyState';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton, SkeletonText } from '@/components/Skeleton';
 import type { ScreenProps } from '@/navigation/routes';
 import { GAME_LABELS } from '@/wording/labels';
 
@@ -17,8 +18,6 @@ import { RoundHeader } from './RoundHeader';
 import { RoundResultView } from './RoundResultView';
 import type { GradedAnswer } from './roundState';
 import { useRoundQuery } from './useRound';
-
-const SKELETON_HEIGHTS = [64, 104, 64, 64];
 
 export function GameRoundScreen({ navigation, route }: ScreenProps<'GameRound'>): ReactElement {
   const { game } = route.params;
@@ -39,9 +38,24 @@ export function GameRoundScreen({ navigation, route }: ScreenProps<'GameRound'>)
       {query.error && !query.isFetching ? (
         <RoundError error={query.error} onRetry={() => void query.refetch()} />
       ) : (
-        <Skeleton heights={SKELETON_HEIGHTS} />
+        <ItemSkeleton />
       )}
     </ScrollScreen>
+  );
+}
+
+function ItemSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonText variant="overline" width="40%" />
+      <SkeletonText variant="statistic" width="80%" />
+      <Card>
+        <SkeletonText variant="prose" lineCount={2} />
+      </Card>
+      <Card variant="tile">
+        <SkeletonText variant="prose" width="70%" />
+      </Card>
+    </Skeleton>
   );
 }
 

@@ -1,6 +1,6 @@
 import { type Game, GAME_PROMPT_GAP } from '@offcuff/domain';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { Text, type TextStyle } from 'react-native';
 
 import type { GameItem } from '@/api/games';
 import { AppText } from '@/components/AppText';
@@ -8,7 +8,7 @@ import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { createStylesHook } from '@/theme/theme';
-import { FONTS, SPACING } from '@/theme/tokens';
+import { SPACING } from '@/theme/tokens';
 import { GAME_LABELS } from '@/wording/labels';
 
 const SOURCE_ICONS: Partial<Record<GameItem['source'], IconName>> = {
@@ -25,7 +25,7 @@ interface ItemPromptProps {
 }
 
 export function ItemPrompt({ game, item, gapText }: ItemPromptProps): ReactElement {
-  const { situation, prompt, options, targetTone, source, origin } = item;
+  const { situation, targetTone, source, origin } = item;
   const sourceIcon = SOURCE_ICONS[source];
 
   return (
@@ -42,11 +42,7 @@ export function ItemPrompt({ game, item, gapText }: ItemPromptProps): ReactEleme
         </AppText>
       </Column>
       <Card>
-        {options ? (
-          <GapSentence prompt={prompt} gapText={gapText} />
-        ) : (
-          <AppText variant="prose">{prompt}</AppText>
-        )}
+        <Sentence item={item} gapText={gapText} />
         {origin && sourceIcon && (
           <Row gap="tight">
             <Icon name={sourceIcon} size={14} color="textMuted" />
@@ -62,21 +58,28 @@ export function ItemPrompt({ game, item, gapText }: ItemPromptProps): ReactEleme
   );
 }
 
-/** Leaves room for the field above the keyboard of a small phone. */
-export function CompactPrompt({ prompt }: { prompt: string }): ReactElement {
-  return (
-    <AppText color="textSecondary" style={useStyles().compactPrompt}>
-      {prompt}
-    </AppText>
-  );
+/** The sentence alone, which leaves a small phone room for the keyboard or the answer panel. */
+export function CompactPrompt({ item, gapText }: Omit<ItemPromptProps, 'game'>): ReactElement {
+  return <Sentence item={item} gapText={gapText} style={useStyles().compactPrompt} />;
 }
 
-function GapSentence({ prompt, gapText }: { prompt: string; gapText?: string }): ReactElement {
+interface SentenceProps extends Omit<ItemPromptProps, 'game'> {
+  style?: TextStyle;
+}
+
+function Sentence({ item: { prompt, options }, gapText, style }: SentenceProps): ReactElement {
   const styles = useStyles();
+  if (!options) {
+    return (
+      <AppText variant="prose" style={style}>
+        {prompt}
+      </AppText>
+    );
+  }
   const [before, after] = prompt.split(GAME_PROMPT_GAP);
 
   return (
-    <AppText variant="prose" aria-label={`${before}${gapText ?? 'blank'}${after}`}>
+    <AppText variant="prose" aria-label={`${before}${gapText ?? 'blank'}${after}`} style={style}>
       {before}
       <Text style={gapText ? styles.filledGap : styles.emptyGap}>
         {gapText ?? GAME_PROMPT_GAP.repeat(2)}
@@ -87,7 +90,7 @@ function GapSentence({ prompt, gapText }: { prompt: string; gapText?: string }):
 }
 
 const useStyles = createStylesHook(({ colors, tints }) => ({
-  compactPrompt: { marginHorizontal: SPACING.tight, fontFamily: FONTS.serif },
+  compactPrompt: { marginHorizontal: SPACING.tight, fontSize: 16, lineHeight: 24 },
   emptyGap: { color: colors.textMuted, backgroundColor: colors.panel },
   filledGap: {
     color: tints.green.foreground,

@@ -6,6 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { GameItem } from '@/api/games';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ScrollScreen } from '@/components/Screen';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { AnswerPanel } from './AnswerPanel';
 import { GradingFailureNotice } from './GradingFailureNotice';
@@ -37,6 +38,8 @@ export function ItemView(props: ItemViewProps): ReactElement {
   const pendingAnswer = submission.isPending ? submission.variables : undefined;
   const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
   const isWriting = !item.options && !gradedAnswer;
+  const isShortWindow = useIsShortWindow();
+  const isCompact = gradedAnswer ? isShortWindow : isWriting && isKeyboardOpen;
 
   function submitAnswer(answer: string): void {
     Keyboard.dismiss();
@@ -64,13 +67,19 @@ export function ItemView(props: ItemViewProps): ReactElement {
     failureNotice
   );
   const panel = gradedAnswer && (
-    <AnswerPanel game={game} gradedAnswer={gradedAnswer} isLastItem={isLastItem} onNext={onNext} />
+    <AnswerPanel
+      game={game}
+      prompt={item.prompt}
+      gradedAnswer={gradedAnswer}
+      isLastItem={isLastItem}
+      onNext={onNext}
+    />
   );
 
   return (
     <ScrollScreen header={header} footer={footer} panel={panel}>
-      {isWriting && isKeyboardOpen ? (
-        <CompactPrompt prompt={item.prompt} />
+      {isCompact ? (
+        <CompactPrompt item={item} gapText={gradedAnswer?.expectedAnswer} />
       ) : (
         <ItemPrompt game={game} item={item} gapText={gradedAnswer?.expectedAnswer} />
       )}
@@ -79,6 +88,7 @@ export function ItemView(props: ItemViewProps): ReactElement {
           options={item.options}
           pendingAnswer={pendingAnswer}
           gradedAnswer={gradedAnswer}
+          isCompact={isCompact}
           onSelect={submitAnswer}
         />
       )}

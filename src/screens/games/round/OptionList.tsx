@@ -15,6 +15,8 @@ interface OptionListProps {
   options: string[];
   pendingAnswer: string | undefined;
   gradedAnswer: GradedAnswer | undefined;
+  /** Leaves out the graded options that were neither chosen nor right. */
+  isCompact: boolean;
   onSelect(option: string): void;
 }
 
@@ -22,13 +24,19 @@ export function OptionList({
   options,
   pendingAnswer,
   gradedAnswer,
+  isCompact,
   onSelect,
 }: OptionListProps): ReactElement {
   const spinnerColor = useColor('text');
+  const shownOptions = isCompact
+    ? options.filter(
+        (option) => option === gradedAnswer?.answer || option === gradedAnswer?.expectedAnswer,
+      )
+    : options;
 
   return (
     <Column role="group" aria-label="Options" gap="section">
-      {options.map((option) =>
+      {shownOptions.map((option) =>
         gradedAnswer ? (
           <GradedOption key={option} option={option} gradedAnswer={gradedAnswer} />
         ) : (

@@ -8,11 +8,12 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CoinBadge } from '@/components/CoinBadge';
 import { Divider } from '@/components/Divider';
+import { ExampleText } from '@/components/ExampleText';
+import { Reveal } from '@/components/Reveal';
 import { SavePhraseButton } from '@/components/SavePhraseButton';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column, Row } from '@/components/Stack';
-import { FONTS } from '@/theme/tokens';
 import { GAME_LABELS } from '@/wording/labels';
 
 import { createNewWord } from './createNewWord';
@@ -40,29 +41,35 @@ export function RoundResultView({ game, answers, onRestart }: RoundResultViewPro
       header={<ScreenHeader title="Round complete" leadingAction="close" />}
       footer={footer}
     >
-      <Card variant="featured">
-        <AppText variant="overline" color="onFeaturedAccent">
-          {GAME_LABELS[game]}
-        </AppText>
-        <Row isWrapping style={styles.score}>
-          <AppText role="heading" variant="display" color="onFeatured">
-            {`${correctCount} of ${answers.length} right`}
+      <Reveal>
+        <Card variant="featured">
+          <AppText variant="overline" color="onFeaturedAccent">
+            {GAME_LABELS[game]}
           </AppText>
-          {correctCount > 0 && <CoinBadge coins={calculateRoundCoins(answers)} isReward />}
-        </Row>
-        <AppText color="onFeaturedSecondary">{describeScore(correctCount, answers.length)}</AppText>
-      </Card>
-      <Card>
-        <AppText role="heading" variant="heading">
-          Phrases to keep
-        </AppText>
-        {answers.map((answer, index) => (
-          <Fragment key={answer.itemId}>
-            {index > 0 && <Divider />}
-            <RecapRow game={game} answer={answer} />
-          </Fragment>
-        ))}
-      </Card>
+          <Row isWrapping style={styles.score}>
+            <AppText role="heading" variant="display" color="onFeatured">
+              {`${correctCount} of ${answers.length} right`}
+            </AppText>
+            {correctCount > 0 && <CoinBadge coins={calculateRoundCoins(answers)} isReward />}
+          </Row>
+          <AppText color="onFeaturedSecondary">
+            {describeScore(correctCount, answers.length)}
+          </AppText>
+        </Card>
+      </Reveal>
+      <Reveal order={1}>
+        <Card>
+          <AppText role="heading" variant="heading">
+            Phrases to keep
+          </AppText>
+          {answers.map((answer, index) => (
+            <Fragment key={answer.itemId}>
+              {index > 0 && <Divider />}
+              <RecapRow game={game} answer={answer} />
+            </Fragment>
+          ))}
+        </Card>
+      </Reveal>
     </ScrollScreen>
   );
 }
@@ -71,16 +78,16 @@ function RecapRow({ game, answer }: { game: Game; answer: GradedAnswer }): React
   const { term, example } = answer.phrase;
 
   return (
-    <Row>
-      <OutcomeIcon isCorrect={answer.isCorrect} />
-      <Column gap="none" isFlexible>
-        <AppText variant="rowTitle">{term}</AppText>
-        <AppText color="textSecondary" style={styles.example}>
-          {example}
+    <Column gap="none">
+      <Row gap="small">
+        <OutcomeIcon isCorrect={answer.isCorrect} />
+        <AppText variant="rowTitle" style={styles.term}>
+          {term}
         </AppText>
-      </Column>
-      <SavePhraseButton phrase={createNewWord(game, answer.phrase)} />
-    </Row>
+        <SavePhraseButton variant="plain" phrase={createNewWord(game, answer.phrase)} />
+      </Row>
+      <ExampleText sentence={example} term={term} />
+    </Column>
   );
 }
 
@@ -95,7 +102,7 @@ function describeScore(correctCount: number, itemCount: number): string {
 
 const styles = StyleSheet.create({
   score: { justifyContent: 'space-between' },
-  example: { fontFamily: FONTS.serif },
+  term: { flex: 1 },
   done: { flexGrow: 1 },
   playAgain: { flexGrow: 2 },
 });
