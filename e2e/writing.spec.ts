@@ -1,5 +1,12 @@
-import { expect, getButton, getField, getText, test } from './fixtures';
-import { checkDraft, FIFTEEN_WORD_EMAIL, SIXTY_WORD_EMAIL, writeEmail } from './writingSteps';
+import { expect, getButton, getField, getText, openTab, test } from './fixtures';
+import { seedWords } from './wordbookSteps';
+import {
+  checkDraft,
+  FIFTEEN_WORD_EMAIL,
+  openWritingTasks,
+  SIXTY_WORD_EMAIL,
+  writeEmail,
+} from './writingSteps';
 
 test('Acceptance check 2: writing feedback', async ({ page, learner: _ }) => {
   await writeEmail(page, SIXTY_WORD_EMAIL);
@@ -26,9 +33,7 @@ test('a draft written offline survives a restart', async ({ page, learner: _ }) 
   await expect(getText(page, 'Saved')).toBeVisible();
 
   await page.reload();
-  await getButton(page, /^Write/)
-    .last()
-    .click();
+  await openWritingTasks(page);
   await getButton(page, /^Launch date/).click();
 
   await expect(getField(page, 'Your text')).toHaveValue(FIFTEEN_WORD_EMAIL);
@@ -46,4 +51,15 @@ test('ignored advice does not return after another check', async ({ page, learne
 
   await expect(page.getByRole('link', { name: 'revert' })).toBeVisible();
   await expect(page.getByRole('link', { name: 'about' })).toHaveCount(0);
+});
+
+test('a suggested phrase counts as used once its draft is checked', async ({ page, learner }) => {
+  await seedWords(page, learner.api, [{ term: 'bring up', definition: 'To mention.' }]);
+  await openTab(page, 'Home');
+  await writeEmail(page, SIXTY_WORD_EMAIL.replace('Best', 'I brought it up with Kim.\n\nBest'));
+  await expect(getButton(page, 'Try to use: bring up, used')).toBeVisible();
+
+  await checkDraft(page);
+
+  await expect(getText(page, 'From your wordbook')).toBeVisible();
 });

@@ -12,11 +12,15 @@ Ana`;
 export const FIFTEEN_WORD_EMAIL =
   'Hi Sam,\n\nI would like to discuss about the launch. We found two serious problems';
 
-/** From Home, opens a new email and types `body`. */
-export async function writeEmail(page: Page, body: string): Promise<void> {
+export async function openWritingTasks(page: Page): Promise<void> {
   await getButton(page, /^Write/)
     .last()
     .click();
+}
+
+/** From Home, opens a new email and types `body`. */
+export async function writeEmail(page: Page, body: string): Promise<void> {
+  await openWritingTasks(page);
   await getButton(page, 'New email').click();
   await getField(page, 'Title').fill('Launch date');
   await getField(page, 'Your text').fill(body);

@@ -1,11 +1,19 @@
-import { expect, getButton, getField, getText, test } from '../fixtures';
-import { checkDraft, FIFTEEN_WORD_EMAIL, SIXTY_WORD_EMAIL, writeEmail } from '../writingSteps';
+import { expect, getButton, getField, getText, openTab, test } from '../fixtures';
+import { seedWords } from '../wordbookSteps';
+import {
+  checkDraft,
+  FIFTEEN_WORD_EMAIL,
+  openWritingTasks,
+  SIXTY_WORD_EMAIL,
+  writeEmail,
+} from '../writingSteps';
 import { captureScreen } from './captureScreen';
+import { SAMPLE_ESSAY, SAMPLE_PHRASES } from './writingSamples';
+
+const RESOLVE_DELAY_MILLISECONDS = 500;
 
 test('editor and feedback', async ({ page, learner: _ }) => {
-  await getButton(page, /^Write/)
-    .last()
-    .click();
+  await openWritingTasks(page);
   await expect(getButton(page, 'Write it')).toBeVisible();
   await captureScreen(page, 'write-tasks-empty');
 
@@ -31,6 +39,14 @@ test('editor and feedback', async ({ page, learner: _ }) => {
   await getButton(page, 'Close suggestion').click();
   await captureScreen(page, 'write-feedback-accepted');
 
+  await getButton(page, /^See \d+ suggestions/).click();
+  while (await getButton(page, 'Ignore').isVisible()) {
+    await getButton(page, 'Ignore').click();
+    await page.waitForTimeout(RESOLVE_DELAY_MILLISECONDS);
+  }
+  await expect(getText(page, 'Ignored')).toBeHidden();
+  await captureScreen(page, 'write-feedback-done');
+
   await getButton(page, 'Back').click();
   await expect(getText(page, 'Accepted')).toBeHidden();
   await captureScreen(page, 'write-tasks');
@@ -49,7 +65,46 @@ test('editor offline and over the limit', async ({ page, learner: _ }) => {
   await captureScreen(page, 'write-editor-long');
 });
 
+test('an essay with saved phrases', async ({ page, learner }) => {
+  await seedWords(page, learner.api, SAMPLE_PHRASES);
+  await openTab(page, 'Home');
+  await openWritingTasks(page);
+  await getButton(page, 'New essay').click();
+  await getButton(page, 'Suggest a prompt').click();
+  await getField(page, 'Title').fill(SAMPLE_ESSAY.title);
+  await getField(page, 'Your text').fill(SAMPLE_ESSAY.body);
+  await expect(getButton(page, /^Try to use.*used/)).toBeVisible();
+  await captureScreen(page, 'write-editor-phrases');
+  await getButton(page, /^Try to use/).click();
+  await captureScreen(page, 'write-editor-phrase-sheet');
+  await getButton(page, 'Done').click();
+  await checkDraft(page);
+  await captureScreen(page, 'write-feedback-essay');
+
+  await getButton(page, 'Back').click();
+  await page.context().setOffline(true);
+  await getButton(page, 'New email').click();
+  await getField(page, 'Your text').fill(FIFTEEN_WORD_EMAIL);
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'write-tasks-offline');
+});
+
+test('prompts that are loading', async ({ page, learner: _ }) => {
+  await page.route('**/writing-prompts', () => undefined);
+  await page.evaluate(() => {
+    for (const key of Object.keys(localStorage).filter((name) => name.endsWith('queries'))) {
+      localStorage.removeItem(key);
+    }
+  });
+  await page.reload();
+  await openWritingTasks(page);
+  await captureScreen(page, 'write-tasks-loading');
+  await getButton(page, 'New prompt').click();
+  await captureScreen(page, 'write-editor-loading');
+});
+
 const FEEDBACK_OVERRIDES = {
+  clean: { items: [] },
   checking: { status: 'checking' },
   failed: { status: 'failed' },
   stale: { body: `${SIXTY_WORD_EMAIL}\nProduct team` },

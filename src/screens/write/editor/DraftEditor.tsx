@@ -14,6 +14,7 @@ import { CheckBar } from './CheckBar';
 import { DraftInputs } from './DraftInputs';
 import { DraftOptions } from './DraftOptions';
 import { HideKeyboardButton } from './HideKeyboardButton';
+import { PhraseBar } from './PhraseBar';
 import { SaveFailureGuard, SaveIndicator } from './saveStateViews';
 import { type OpenedDraft, useDraftForm } from './useDraftForm';
 
@@ -61,11 +62,12 @@ export function DraftEditor({ draft }: { draft: OpenedDraft }): ReactElement {
           isEditable={!isPending}
           onBlur={() => void saver.flushSave()}
         />
+        <PhraseBar draftId={draft.id} />
       </Column>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.screen },
+  content: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.small },
 });

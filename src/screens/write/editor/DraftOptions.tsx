@@ -1,14 +1,15 @@
 import { DRAFT_TYPES, type DraftType } from '@offcuff/domain';
 import { type ReactElement, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/AppText';
 import { ChipGroup } from '@/components/ChipGroup';
 import { IconButton } from '@/components/IconButton';
+import { Presence } from '@/components/Presence';
 import { PressableSurface } from '@/components/PressableSurface';
 import { Row } from '@/components/Stack';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { DraftFields } from '@/stores/draftStore';
 import { createStylesHook } from '@/theme/theme';
 import { RADII, SPACING } from '@/theme/tokens';
@@ -18,18 +19,19 @@ import { useWritingPrompts } from '../useWritingPrompts';
 import { PromptSheet } from './PromptSheet';
 
 const TYPE_OPTIONS = DRAFT_TYPES.map((value) => ({ value, label: DRAFT_TYPE_LABELS[value] }));
-const MAX_PROMPT_LINE_COUNT = 4;
+const PROMPT_LINE_COUNTS = { tallWindow: 4, shortWindow: 2 };
 
 /** The draft's type, prompt and audience. They shrink while the keyboard is open. */
 export function DraftOptions({ form }: { form: UseFormReturn<DraftFields> }): ReactElement {
   const styles = useStyles();
   const { control, setValue } = form;
   const [type, prompt, audience] = useWatch({ control, name: ['type', 'prompt', 'audience'] });
-  const typePrompts =
-    useWritingPrompts().data?.filter((candidate) => candidate.type === type) ?? [];
+  const { data: prompts = [] } = useWritingPrompts();
+  const typePrompts = prompts.filter((candidate) => candidate.type === type);
+  // A suggestion must not replace a prompt that the learner typed.
+  const isOwnPrompt = prompt !== null && !prompts.some(({ text }) => text === prompt);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  // Larger text shows fewer lines, which keeps the room for the draft.
-  const promptLineCount = Math.round(MAX_PROMPT_LINE_COUNT / useWindowDimensions().fontScale);
+  const promptLineCount = PROMPT_LINE_COUNTS[useIsShortWindow() ? 'shortWindow' : 'tallWindow'];
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function selectType(nextType: DraftType): void {
@@ -63,7 +65,15 @@ export function DraftOptions({ form }: { form: UseFormReturn<DraftFields> }): Re
             {prompt ?? (type === 'email' ? 'Add a prompt or a reader' : 'Add a prompt')}
           </AppText>
         </PressableSurface>
-        {typePrompts.length > 0 && (
+        {isOwnPrompt && (
+          <IconButton
+            variant="plain"
+            icon="create-outline"
+            label="Edit the prompt"
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+        {!isOwnPrompt && typePrompts.length > 0 && (
           <IconButton
             variant="plain"
             icon="shuffle"
@@ -72,13 +82,15 @@ export function DraftOptions({ form }: { form: UseFormReturn<DraftFields> }): Re
           />
         )}
       </Row>
-      {isSheetOpen && (
-        <PromptSheet
-          control={control}
-          hasAudience={type === 'email'}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+      <Presence>
+        {isSheetOpen && (
+          <PromptSheet
+            control={control}
+            hasAudience={type === 'email'}
+            onClose={() => setIsSheetOpen(false)}
+          />
+        )}
+      </Presence>
     </>
   );
 }

@@ -1,17 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
+import { Card } from '@/components/Card';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonText } from '@/components/Skeleton';
 import { useUserScope } from '@/hooks/useUserScope';
 import type { ScreenProps } from '@/navigation/routes';
 import type { DraftFields } from '@/stores/draftStore';
 
 import { useWritingPrompts } from '../useWritingPrompts';
 import { DraftEditor } from './DraftEditor';
-
-const SKELETON_HEIGHTS = [36, 64, 380];
 
 export function EditorScreen({ route }: ScreenProps<'Editor'>): ReactElement {
   const { draftId, promptId, type = 'email' } = route.params;
@@ -33,7 +32,14 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>): ReactElement {
   if (needsPrompt && !isFetched) {
     return (
       <ScrollScreen header={<ScreenHeader title="New draft" />}>
-        <Skeleton heights={SKELETON_HEIGHTS} />
+        <Skeleton>
+          <SkeletonBlock height={36} width="65%" />
+          <SkeletonBlock height={64} />
+          <Card>
+            <SkeletonText variant="heading" width="40%" />
+            <SkeletonText variant="prose" lineCount={6} />
+          </Card>
+        </Skeleton>
       </ScrollScreen>
     );
   }

@@ -41,6 +41,17 @@ it('offers a button that hides the keyboard', async () => {
   expect(dismissKeyboard).toHaveBeenCalled();
 });
 
+it('offers no suggestion that would replace the learner’s own prompt', async () => {
+  await openEditor();
+  await screen.findByRole('button', { name: 'Suggest a prompt' });
+  await pressButton(/Add a prompt/);
+
+  await fillField('Prompt', 'Compare two theories of memory.');
+  await pressButton('Done');
+
+  expect(screen.queryByRole('button', { name: 'Suggest a prompt' })).toBeNull();
+});
+
 describe('the word counter', () => {
   it.each([
     [15, '15/20', true],
@@ -146,6 +157,17 @@ describe('the draft list', () => {
     await pressButton(/^Launch/);
 
     expect(await screen.findByDisplayValue(DRAFT_BODY)).toBeOnTheScreen();
+  });
+
+  it('counts the suggestions that are still open', async () => {
+    const id = randomUUID();
+
+    await openScreen({ name: 'WritingTasks' }, ({ backend }) => {
+      backend.sync.setRecord({ type: 'draft', id, data: createDraft() });
+      backend.sync.setRecord({ type: 'feedback', id, data: createFeedback() });
+    });
+
+    expect(await screen.findByText('2 to review')).toBeOnTheScreen();
   });
 
   it('deletes a draft after a confirmation', async () => {

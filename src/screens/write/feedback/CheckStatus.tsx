@@ -8,17 +8,20 @@ import type { Draft } from '@/stores/draftStore';
 import { isCheckableWordCount } from '../editor/draftSchema';
 import { useCheckDraft } from '../useFeedback';
 
+const ALL_RESOLVED = { title: 'All done', message: 'No suggestions left.' };
+const NO_SUGGESTIONS = { title: 'No suggestions', message: 'We found nothing to change.' };
+
 interface CheckStatusProps {
   draft: Draft;
-  status: Feedback['status'];
+  feedback: Feedback;
   isStale: boolean;
   pollError: Error | null;
 }
 
-/** Says why the feedback is not final, and offers the check that would make it so. */
+/** Says where the check stands, and offers another where it would change the result. */
 export function CheckStatus({
   draft,
-  status,
+  feedback: { status, items },
   isStale,
   pollError,
 }: CheckStatusProps): ReactElement | null {
@@ -66,5 +69,16 @@ export function CheckStatus({
       />
     );
   }
-  return null;
+  if (items.some(({ state }) => state === 'open')) {
+    return null;
+  }
+  const hasAcceptedItems = items.some(({ state }) => state === 'accepted');
+  return (
+    <Notice
+      tint="green"
+      icon="checkmark-circle-outline"
+      {...(items.length > 0 ? ALL_RESOLVED : NO_SUGGESTIONS)}
+      action={hasAcceptedItems ? createAction('Update scores') : undefined}
+    />
+  );
 }

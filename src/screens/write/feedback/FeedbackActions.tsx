@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import type { Feedback, FeedbackItem } from '@/api/writing';
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Stack';
 import { formatCount } from '@/wording/formatCount';
 
@@ -14,50 +13,36 @@ interface FeedbackActionsProps {
   onEdit(): void;
 }
 
+/** Leads to the open suggestions, and to the finished text once there are none. */
 export function FeedbackActions({
-  feedback: { items, status },
+  feedback,
   onSelectItem,
   onCopy,
   onEdit,
 }: FeedbackActionsProps): ReactElement {
-  const openItems = items.filter(({ state }) => state === 'open');
-  const hasOpenItems = openItems.length > 0;
-  const completionText =
-    items.length > 0
-      ? { title: 'All done', message: 'You’ve been through every suggestion.' }
-      : { title: 'No suggestions', message: 'We found nothing to change.' };
+  const openItems = feedback.items.filter(({ state }) => state === 'open');
 
   return (
-    <>
-      {hasOpenItems && (
+    <Row>
+      <Button label="Edit" icon="create-outline" variant="secondary" onPress={onEdit} />
+      {openItems.length > 0 ? (
         <Button
           label={`See ${formatCount(openItems.length, 'suggestion')}`}
           onPress={() => onSelectItem(openItems[0])}
+          style={styles.primaryAction}
         />
-      )}
-      {!hasOpenItems && status === 'reviewed' && (
-        <Notice tint="green" icon="checkmark-circle-outline" {...completionText} />
-      )}
-      <Row isWrapping>
-        <Button
-          label="Edit"
-          icon="create-outline"
-          variant="secondary"
-          onPress={onEdit}
-          style={styles.action}
-        />
+      ) : (
         <Button
           label="Copy text"
           icon="copy-outline"
-          variant={hasOpenItems ? 'secondary' : 'primary'}
           onPress={onCopy}
-          style={styles.action}
+          style={styles.primaryAction}
         />
-      </Row>
-    </>
+      )}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
+  primaryAction: { flex: 1 },
 });

@@ -46,7 +46,7 @@ export function FeedbackView({
         {feedback.coinsEarned > 0 && <CoinBadge coins={feedback.coinsEarned} isReward />}
         <IconButton icon="share-outline" label="Share" onPress={shareText} />
       </ScreenHeader>
-      <CheckStatus draft={draft} status={feedback.status} isStale={isStale} pollError={pollError} />
+      <CheckStatus draft={draft} feedback={feedback} isStale={isStale} pollError={pollError} />
     </>
   );
   const panel = selectedItem && (
@@ -68,7 +68,7 @@ export function FeedbackView({
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
         contentContainerStyle={styles.content}
       >
-        <ScoreCard feedback={feedback} />
+        <ScoreCard feedback={feedback} onSelectItem={review.selectItem} />
         <UsedPhrases body={feedback.body} />
         <HighlightedText
           feedback={feedback}

@@ -2,9 +2,10 @@ import { FEEDBACK_CATEGORIES, type FeedbackCategory } from '@offcuff/domain';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Feedback } from '@/api/writing';
+import type { Feedback, FeedbackItem } from '@/api/writing';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { Presence } from '@/components/Presence';
 import { PressableSurface } from '@/components/PressableSurface';
 import { Column, Row } from '@/components/Stack';
 import { CATEGORY_TINTS } from '@/theme/semanticTints';
@@ -14,7 +15,12 @@ import { CATEGORY_LABELS } from '@/wording/labels';
 import { ScoreRing } from './ScoreRing';
 import { ScoreSheet } from './ScoreSheet';
 
-export function ScoreCard({ feedback }: { feedback: Feedback }): ReactElement {
+interface ScoreCardProps {
+  feedback: Feedback;
+  onSelectItem(item: FeedbackItem): void;
+}
+
+export function ScoreCard({ feedback, onSelectItem }: ScoreCardProps): ReactElement {
   const [explainedCategory, setExplainedCategory] = useState<FeedbackCategory | null>(null);
 
   return (
@@ -45,13 +51,16 @@ export function ScoreCard({ feedback }: { feedback: Feedback }): ReactElement {
       <AppText variant="caption" color="textMuted" align="center">
         {feedback.isFullReview ? 'Full review' : 'Quick check'} · tap a score to see why
       </AppText>
-      {explainedCategory && (
-        <ScoreSheet
-          feedback={feedback}
-          category={explainedCategory}
-          onClose={() => setExplainedCategory(null)}
-        />
-      )}
+      <Presence>
+        {explainedCategory && (
+          <ScoreSheet
+            feedback={feedback}
+            category={explainedCategory}
+            onSelectItem={onSelectItem}
+            onClose={() => setExplainedCategory(null)}
+          />
+        )}
+      </Presence>
     </Column>
   );
 }
@@ -59,5 +68,6 @@ export function ScoreCard({ feedback }: { feedback: Feedback }): ReactElement {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.small, paddingVertical: SPACING.screen },
   rings: { alignItems: 'flex-start' },
-  score: { flex: 1, alignItems: 'center', gap: SPACING.small },
+  // Each takes its label's width first, so that the longest stays on one line on a small phone.
+  score: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: SPACING.small },
 });

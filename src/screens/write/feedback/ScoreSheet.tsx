@@ -1,13 +1,16 @@
 import type { FeedbackCategory } from '@offcuff/domain';
 import { Fragment, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import type { Feedback } from '@/api/writing';
+import type { Feedback, FeedbackItem } from '@/api/writing';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Divider } from '@/components/Divider';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Sheet } from '@/components/Sheet';
+import { Row } from '@/components/Stack';
 import { CATEGORY_TINTS } from '@/theme/semanticTints';
+import { formatCount } from '@/wording/formatCount';
 import { CATEGORY_LABELS } from '@/wording/labels';
 
 const DEPTH_DESCRIPTIONS = {
@@ -19,17 +22,43 @@ const DEPTH_DESCRIPTIONS = {
 interface ScoreSheetProps {
   feedback: Feedback;
   category: FeedbackCategory;
+  onSelectItem(item: FeedbackItem): void;
   onClose(): void;
 }
 
-export function ScoreSheet({ feedback, category, onClose }: ScoreSheetProps): ReactElement {
+export function ScoreSheet({
+  feedback,
+  category,
+  onSelectItem,
+  onClose,
+}: ScoreSheetProps): ReactElement {
   const score = feedback.scores[category];
+  const openItems = feedback.items.filter(
+    (item) => item.category === category && item.state === 'open',
+  );
+  const [firstItem] = openItems;
+
+  const footer = firstItem ? (
+    <Row>
+      <Button label="Done" variant="secondary" onPress={onClose} />
+      <Button
+        label={`See ${formatCount(openItems.length, 'suggestion')}`}
+        onPress={() => {
+          onClose();
+          onSelectItem(firstItem);
+        }}
+        style={styles.primaryAction}
+      />
+    </Row>
+  ) : (
+    <Button label="Done" onPress={onClose} />
+  );
 
   return (
     <Sheet
       title={`${CATEGORY_LABELS[category]}: ${score} out of 100`}
       onClose={onClose}
-      footer={<Button label="Done" onPress={onClose} />}
+      footer={footer}
     >
       <ProgressBar label="Score" progress={score / 100} color={CATEGORY_TINTS[category]} />
       {feedback.scoreReasons[category].map((reason) => (
@@ -44,3 +73,7 @@ export function ScoreSheet({ feedback, category, onClose }: ScoreSheetProps): Re
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  primaryAction: { flex: 1 },
+});

@@ -171,9 +171,24 @@ describe('the corrected text', () => {
     expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('we have'));
   });
 
-  it('can be copied', async () => {
+  it('can be scored again once every suggestion is resolved', async () => {
+    const { backend } = await openFeedback();
+    await resolveItem('Accept');
+    await pressButton('Ignore');
+
+    await pressButton('Update scores');
+
+    await waitFor(() =>
+      expect(backend.findRequests('POST', '/ai/feedback')).toMatchObject([
+        { body: { body: DRAFT_BODY.replace('we has', 'we have') } },
+      ]),
+    );
+  });
+
+  it('can be copied once every suggestion is resolved', async () => {
     const { services } = await openFeedback();
-    await pressButton('Close suggestion');
+    await resolveItem('Ignore');
+    await pressButton('Ignore');
 
     await pressButton('Copy text');
 
@@ -188,5 +203,16 @@ describe('a score', () => {
     await pressButton('Grammar score: 71');
 
     expect(screen.getByText('Two slips.')).toBeOnTheScreen();
+  });
+
+  it('leads to the suggestions of its category', async () => {
+    const feedback = createFeedback();
+    feedback.items[1].category = 'tone';
+    await openFeedback({ feedback });
+    await pressButton('Tone score: 93');
+
+    await pressButton('See 1 suggestion');
+
+    expect(screen.getByText('2 of 2')).toBeOnTheScreen();
   });
 });

@@ -1,24 +1,31 @@
 import type { DraftStatus } from '@offcuff/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { PressableSurface } from '@/components/PressableSurface';
-import { Row } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import type { DraftWithStatus } from '@/hooks/useDraftStatuses';
 import { useRelativeDate } from '@/hooks/useRelativeDate';
 import type { TintName } from '@/theme/colors';
-import { SPACING } from '@/theme/tokens';
+import { FONTS, MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 import { formatCount } from '@/wording/formatCount';
 import { joinLabels } from '@/wording/joinLabels';
 
 import { DRAFT_TYPE_LABELS, formatDraftTitle } from '../labels';
 
-const STATUS_BADGES: Record<DraftStatus, { label: string; tint: TintName }> = {
+const EXCERPT_LENGTH = 120;
+
+interface StatusBadge {
+  label: string;
+  tint: TintName;
+}
+
+const STATUS_BADGES: Record<DraftStatus, StatusBadge> = {
   draft: { label: 'Draft', tint: 'blue' },
   checking: { label: 'Checking', tint: 'gold' },
   reviewed: { label: 'Checked', tint: 'green' },
@@ -38,6 +45,7 @@ export function DraftRow({ draft, onDelete }: DraftRowProps): ReactElement {
     formatCount(draft.wordCount, 'word'),
     useRelativeDate(draft.updatedAt),
   ];
+  const excerpt = draft.body.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ').trim();
   const routeName = draft.status === 'draft' ? 'Editor' : 'Feedback';
 
   return (
@@ -47,34 +55,45 @@ export function DraftRow({ draft, onDelete }: DraftRowProps): ReactElement {
         style={styles.summary}
         onPress={() => navigation.navigate(routeName, { draftId: draft.id })}
       >
-        <AppText variant="rowTitle" numberOfLines={2}>
-          {title}
-        </AppText>
+        <Column gap="none" style={styles.text}>
+          <AppText variant="rowTitle" numberOfLines={2}>
+            {title}
+          </AppText>
+          {draft.title.trim() !== '' && excerpt !== '' && (
+            <AppText color="textSecondary" numberOfLines={1} style={styles.excerpt}>
+              {excerpt}
+            </AppText>
+          )}
+        </Column>
         <Row gap="small" isWrapping>
-          <Badge {...STATUS_BADGES[draft.status]} />
+          <Badge {...describeStatus(draft)} />
           <AppText variant="caption" color="textSecondary">
             {joinLabels(details)}
           </AppText>
         </Row>
       </PressableSurface>
-      <IconButton
-        variant="plain"
-        icon="trash-outline"
-        label={`Delete ${title}`}
-        onPress={onDelete}
-      />
+      <View style={styles.deleteButton}>
+        <IconButton
+          variant="plain"
+          icon="trash-outline"
+          label={`Delete ${title}`}
+          onPress={onDelete}
+        />
+      </View>
     </Card>
   );
 }
 
+function describeStatus({ status, openItemCount }: DraftWithStatus): StatusBadge {
+  return status === 'reviewed' && openItemCount > 0
+    ? { label: `${openItemCount} to review`, tint: 'plum' }
+    : STATUS_BADGES[status];
+}
+
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 0,
-    marginTop: SPACING.sibling,
-    padding: 0,
-    paddingRight: SPACING.tight,
-  },
-  summary: { flex: 1, gap: SPACING.small, padding: SPACING.section, paddingRight: 0 },
+  card: { marginTop: SPACING.sibling, padding: 0 },
+  summary: { gap: SPACING.small, padding: SPACING.section },
+  text: { paddingRight: MIN_TOUCH_SIZE - SPACING.sibling },
+  excerpt: { fontFamily: FONTS.serif },
+  deleteButton: { position: 'absolute', top: SPACING.tight, right: SPACING.tight },
 });

@@ -6,14 +6,12 @@ import type { WritingPrompt } from '@/api/writing';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonText } from '@/components/Skeleton';
 import { Column, Row } from '@/components/Stack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { DRAFT_TYPE_LABELS, formatAudience } from '../labels';
 import { useWritingPrompts } from '../useWritingPrompts';
-
-const CARD_HEIGHT = 200;
 
 /** Renders nothing if the prompts cannot be loaded, since free writing needs none. */
 export function PromptSuggestions(): ReactElement | null {
@@ -23,7 +21,7 @@ export function PromptSuggestions(): ReactElement | null {
   useAnnouncement(skippedCount > 0 ? prompt?.text : undefined);
 
   if (!prompt) {
-    return isLoading ? <Skeleton heights={[CARD_HEIGHT]} /> : null;
+    return isLoading ? <PromptCardSkeleton /> : null;
   }
   return <PromptCard prompt={prompt} onSkip={() => setSkippedCount(skippedCount + 1)} />;
 }
@@ -54,6 +52,19 @@ function PromptCard({ prompt, onSkip }: { prompt: WritingPrompt; onSkip(): void 
         <Button variant="textOnFeatured" icon="shuffle" label="Another" onPress={onSkip} />
       </Row>
     </Card>
+  );
+}
+
+function PromptCardSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <Card>
+        <SkeletonText variant="overline" width="50%" />
+        <SkeletonText variant="statistic" width="65%" />
+        <SkeletonText lineCount={2} />
+        <SkeletonBlock height={48} />
+      </Card>
+    </Skeleton>
   );
 }
 

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { CoinBadge } from '@/components/CoinBadge';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { EmptyState } from '@/components/EmptyState';
+import { Presence } from '@/components/Presence';
 import { LIST_CONTENT_STYLE, Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeading } from '@/components/SectionHeading';
@@ -50,23 +51,25 @@ export function WritingTasksScreen(): ReactElement {
         ListEmptyComponent={NoDrafts}
         renderItem={({ item }) => <DraftRow draft={item} onDelete={() => setDraftToDelete(item)} />}
       />
-      {draftToDelete && (
-        <ConfirmSheet
-          isDestructive
-          title="Delete this draft?"
-          message={`“${formatDraftTitle(draftToDelete)}” and its feedback will be deleted from all your devices.`}
-          confirmLabel="Delete draft"
-          onConfirm={() => deleteDraft(draftToDelete)}
-          onCancel={() => setDraftToDelete(null)}
-        />
-      )}
+      <Presence>
+        {draftToDelete && (
+          <ConfirmSheet
+            isDestructive
+            title="Delete this draft?"
+            message={`“${formatDraftTitle(draftToDelete)}” and its feedback will be deleted from all your devices.`}
+            confirmLabel="Delete draft"
+            onConfirm={() => deleteDraft(draftToDelete)}
+            onCancel={() => setDraftToDelete(null)}
+          />
+        )}
+      </Presence>
     </Screen>
   );
 }
 
 function NewDraftOptions(): ReactElement {
   return (
-    <Column>
+    <Column gap="section">
       <DraftTypeTiles />
       <PromptSuggestions />
       <SectionHeading title="Your drafts" />
