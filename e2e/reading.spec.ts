@@ -9,6 +9,7 @@ import {
   scrollUntilVisible,
   tapWord,
 } from './readingSteps';
+import { PAPER_TEXT, PAPER_TITLE } from './samplePaper';
 
 test.beforeEach(({ page, learner: _ }) => openLibrary(page));
 
@@ -69,6 +70,27 @@ test('Continue reading returns to the saved position after a restart', async ({ 
   await getButton(page, /^Continue reading/).click();
 
   await expect(getWord(page, 'Gradualism')).toBeInViewport();
+});
+
+test('the progress bar fills as the article scrolls to its end', async ({ page }) => {
+  await openArticle(page);
+
+  await scrollUntilVisible(page, getWord(page, 'hangover'));
+  await page.mouse.wheel(0, 2000);
+
+  await expect(page.getByRole('progressbar', { name: 'Read so far' })).toHaveAttribute(
+    'aria-valuenow',
+    '100',
+  );
+});
+
+test('Contents jumps to a section of a paper pasted from a PDF', async ({ page }) => {
+  await pasteText(page, PAPER_TITLE, PAPER_TEXT);
+
+  await getButton(page, 'Contents').click();
+  await getButton(page, '3 Results').click();
+
+  await expect(getWord(page, 'outperformed')).toBeInViewport();
 });
 
 test('Finish counts for the streak', async ({ page, learner }) => {

@@ -8,14 +8,14 @@ import {
   scrollUntilVisible,
   tapWord,
 } from '../readingSteps';
+import { PAPER_TEXT, PAPER_TITLE } from '../samplePaper';
 import { captureScreen } from './captureScreen';
+import { SERVER_FAILURE } from './serverFailure';
 
 const LIST_URL = new RegExp(`^${SERVER_URL}/articles(\\?|$)`);
 const ARTICLE_URL = `${SERVER_URL}/articles/*`;
-const SERVER_FAILURE = {
-  status: 500,
-  json: { code: 'internal', message: 'Something went wrong on our side.' },
-};
+const DEFINE_URL = `${SERVER_URL}/ai/define`;
+const SIMPLIFY_URL = `${SERVER_URL}/ai/simplify`;
 
 // Home would otherwise download the newest articles, and no Reader would have to load one.
 test.beforeEach(async ({ page }) => {
@@ -81,6 +81,44 @@ test('a pasted text', async ({ page, learner: _ }) => {
   await captureScreen(page, 'read-unchanged');
   await getButton(page, 'Delete text').click();
   await captureScreen(page, 'read-delete');
+});
+
+test('a paper from a PDF', async ({ page, learner }) => {
+  for (const title of ['Seminar notes', 'Email from the admissions office']) {
+    await learner.api.post('/pasted-texts', {
+      data: { title, body: `${title}: we met on Monday.` },
+    });
+  }
+  await openLibrary(page);
+  await getButton(page, 'Paste a text').click();
+  await getField(page, 'Text').fill(PAPER_TEXT);
+  await page.context().setOffline(true);
+  await getButton(page, 'Start reading').click();
+  await captureScreen(page, 'read-paste-offline');
+  await page.context().setOffline(false);
+  await getButton(page, 'Start reading').click();
+  await expect(page.getByRole('heading', { name: PAPER_TITLE })).toBeVisible();
+  await captureScreen(page, 'read-paper');
+  await getButton(page, 'Contents').click();
+  await captureScreen(page, 'read-contents');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'read-library-pasted');
+});
+
+test('a slow and a failing dictionary', async ({ page, learner: _ }) => {
+  await openLibrary(page);
+  await pasteText(page, 'Note', 'The team met Zorblat on Monday. Nobody expected the news.');
+  await tapWord(page, 'Zorblat');
+  await captureScreen(page, 'read-word-unknown');
+  await page.route(DEFINE_URL, (route) => route.fulfill(SERVER_FAILURE));
+  await tapWord(page, 'team');
+  await captureScreen(page, 'read-word-error');
+  await page.route(DEFINE_URL, () => undefined);
+  await page.route(SIMPLIFY_URL, () => undefined);
+  await getButton(page, 'Simplify sentence').click();
+  await tapWord(page, 'news');
+  await captureScreen(page, 'read-word-loading');
 });
 
 test('loading and failures', async ({ page, learner: _ }) => {

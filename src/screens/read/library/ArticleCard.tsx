@@ -7,8 +7,9 @@ import { useStore } from 'zustand';
 import type { ArticleSummary } from '@/api/reading';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
-import { PressableCard } from '@/components/Card';
+import { Card, PressableCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { Skeleton, SkeletonText } from '@/components/Skeleton';
 import { Column, Row } from '@/components/Stack';
 import { useUserScope } from '@/hooks/useUserScope';
 import { findPosition } from '@/stores/readingStore';
@@ -33,7 +34,7 @@ export function ArticleCard({ article }: { article: ArticleSummary }): ReactElem
   const origin = article.isExplainer ? 'Offcuff explainer' : article.publisher;
   const overline = joinLabels([SOURCE_LABELS[article.source], origin]);
   const level = LEVEL_LABELS[article.cefr];
-  const duration = joinLabels([`${article.minutes} min read`, isFinished && 'Finished']);
+  const duration = `${article.minutes} min read`;
 
   return (
     <PressableCard
@@ -42,6 +43,7 @@ export function ArticleCard({ article }: { article: ArticleSummary }): ReactElem
         overline,
         level,
         duration,
+        isFinished && 'Finished',
         isSavedOffline && 'Saved offline',
       ])}
       onPress={() => navigation.navigate('Reader', { articleId: article.id })}
@@ -60,10 +62,23 @@ export function ArticleCard({ article }: { article: ArticleSummary }): ReactElem
           <AppText variant="caption" color="textSecondary">
             {duration}
           </AppText>
+          {isFinished && <Badge icon="checkmark" label="Finished" tint="green" />}
         </Row>
         {isSavedOffline && <Icon name="cloud-done-outline" size={18} color="textMuted" />}
       </Row>
     </PressableCard>
+  );
+}
+
+export function ArticleCardSkeleton({ count }: { count: number }): ReactElement {
+  return (
+    <Skeleton count={count}>
+      <Card>
+        <SkeletonText variant="overline" width="50%" />
+        <SkeletonText variant="heading" width="90%" />
+        <SkeletonText width="35%" />
+      </Card>
+    </Skeleton>
   );
 }
 

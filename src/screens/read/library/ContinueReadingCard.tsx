@@ -8,10 +8,12 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Column, Row } from '@/components/Stack';
 import type { ReadingPosition } from '@/stores/readingStore';
 
+import { formatTimeLeft } from '../articleLabels';
+
 export function ContinueReadingCard({ position }: { position: ReadingPosition }): ReactElement {
   const navigation = useNavigation();
   const { articleId, title, minutes, progress } = position;
-  const timeLeft = `${Math.max(1, Math.round(minutes * (1 - progress)))} min left`;
+  const timeLeft = formatTimeLeft(minutes, progress);
 
   return (
     <PressableCard

@@ -10,29 +10,37 @@ import { useUserScope } from '@/hooks/useUserScope';
 import { SPACING } from '@/theme/tokens';
 
 import { ContinueReadingCard } from './ContinueReadingCard';
+import { RecentPastedTexts } from './RecentPastedTexts';
 import type { Library } from './useLibrary';
 
 interface LibraryHeaderProps {
   library: Library;
   source: TextSource | undefined;
+  onSelectSource(source: TextSource): void;
 }
 
-export function LibraryHeader({ library, source }: LibraryHeaderProps): ReactElement | null {
+export function LibraryHeader({
+  library,
+  source,
+  onSelectSource,
+}: LibraryHeaderProps): ReactElement {
   const lastPosition = useStore(useUserScope().reading.state, ({ positions }) =>
     positions.find((position) => !position.isFinished),
   );
   const position = source === undefined ? lastPosition : undefined;
   // With no articles, the placeholder shows the error instead.
   const error = library.articles.length > 0 ? library.error : null;
-  if (!position && !error) {
-    return null;
-  }
 
   return (
-    <Column gap="section" style={styles.header}>
-      {error && <ListErrorNotice error={error} onRetry={library.refreshList} />}
-      {position && <ContinueReadingCard position={position} />}
-    </Column>
+    <>
+      {(error ?? position) && (
+        <Column gap="section" style={styles.header}>
+          {error && <ListErrorNotice error={error} onRetry={library.refreshList} />}
+          {position && <ContinueReadingCard position={position} />}
+        </Column>
+      )}
+      {source === undefined && <RecentPastedTexts onShowAll={() => onSelectSource('pasted')} />}
+    </>
   );
 }
 

@@ -5,13 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import type { TextSource } from '@/api/reading';
 import { Button } from '@/components/Button';
 import { EmptyState, ErrorState } from '@/components/EmptyState';
-import { Skeleton } from '@/components/Skeleton';
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
 import { SPACING } from '@/theme/tokens';
 
+import { ArticleCardSkeleton } from './ArticleCard';
 import type { Library } from './useLibrary';
-
-const SKELETON_HEIGHTS = [116, 140, 116, 140, 116];
 
 const NO_ARTICLES = {
   title: 'Nothing here yet',
@@ -31,7 +29,7 @@ interface LibraryPlaceholderProps {
 export function LibraryPlaceholder({ library, source }: LibraryPlaceholderProps): ReactElement {
   const navigation = useNavigation();
   if (library.isLoading && !library.error) {
-    return <Skeleton heights={SKELETON_HEIGHTS} />;
+    return <ArticleCardSkeleton count={5} />;
   }
 
   return (

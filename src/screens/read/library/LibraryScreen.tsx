@@ -8,12 +8,12 @@ import { IconButton } from '@/components/IconButton';
 import { ErrorNotice } from '@/components/Notice';
 import { LIST_CONTENT_STYLE, Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Skeleton } from '@/components/Skeleton';
+import { useOfflineDownloads } from '@/hooks/useOfflineDownloads';
 import type { ScreenProps } from '@/navigation/routes';
 import { SPACING } from '@/theme/tokens';
 
 import { SOURCE_LABELS } from '../articleLabels';
-import { ArticleCard } from './ArticleCard';
+import { ArticleCard, ArticleCardSkeleton } from './ArticleCard';
 import { LibraryHeader } from './LibraryHeader';
 import { LibraryPlaceholder } from './LibraryPlaceholder';
 import { useLibrary } from './useLibrary';
@@ -25,11 +25,11 @@ const FILTERS: { value: TextSource | undefined; label: string }[] = [
   { value: 'business', label: SOURCE_LABELS.business },
   { value: 'academic', label: SOURCE_LABELS.academic },
 ];
-const NEXT_PAGE_SKELETON_HEIGHTS = [116];
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
   const [source, setSource] = useState<TextSource>();
   const library = useLibrary(source);
+  useOfflineDownloads(library.firstPageIds);
 
   const header = (
     <>
@@ -46,7 +46,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
   const footer = library.nextPageError ? (
     <ErrorNotice error={library.nextPageError} onRetry={library.retryNextPage} />
   ) : (
-    <>{library.isLoadingNextPage && <Skeleton heights={NEXT_PAGE_SKELETON_HEIGHTS} />}</>
+    <>{library.isLoadingNextPage && <ArticleCardSkeleton count={1} />}</>
   );
 
   return (
@@ -61,7 +61,9 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
             <ArticleCard article={item} />
           </View>
         )}
-        ListHeaderComponent={<LibraryHeader library={library} source={source} />}
+        ListHeaderComponent={
+          <LibraryHeader library={library} source={source} onSelectSource={setSource} />
+        }
         ListEmptyComponent={<LibraryPlaceholder library={library} source={source} />}
         ListFooterComponent={footer}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -113,6 +113,41 @@ describe('the Library', () => {
   });
 });
 
+describe('the learner’s own texts', () => {
+  const pastedTexts = ['Paper', 'Report', 'Notes'].map((title) =>
+    createAnnotatedArticle({ title, source: 'pasted' }),
+  );
+
+  it('come first in All, up to two of them', async () => {
+    await openLibrary(await createReadingDevice([beesArticle, ...pastedTexts]));
+    await screen.findByRole('button', { name: /^Bees.*Saved offline/ });
+
+    const titles = screen.getAllByText(/^(?:Bees|Paper|Report|Notes)$/);
+
+    expect(titles.map(({ props }) => props.children)).toEqual(['Paper', 'Report', 'Bees']);
+  });
+
+  it('are all listed after See all', async () => {
+    await openLibrary(await createReadingDevice(pastedTexts));
+
+    await pressButton('See all your texts');
+
+    expect(await screen.findByRole('button', { name: /^Notes.*Saved offline/ })).toBeOnTheScreen();
+  });
+
+  it('stay in All offline once they have been opened', async () => {
+    const device = await createReadingDevice([beesArticle, ...pastedTexts]);
+    await openLibrary(device);
+    await screen.findByRole('button', { name: /^Bees.*Saved offline/ });
+    await pressButton(/^Paper/);
+    await screen.findByText('corroborated');
+
+    await restartOffline(device);
+
+    expect(screen.getByRole('button', { name: /^Paper/ })).toBeOnTheScreen();
+  });
+});
+
 describe('the Library offline', () => {
   it('opens an article that was downloaded but never read', async () => {
     await restartOffline(await openFullLibrary());

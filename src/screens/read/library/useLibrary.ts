@@ -11,7 +11,6 @@ import {
   type TextSource,
 } from '@/api/reading';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useOfflineDownloads } from '@/hooks/useOfflineDownloads';
 import { useSettings } from '@/hooks/useSettings';
 import { useUserScope } from '@/hooks/useUserScope';
 
@@ -22,6 +21,7 @@ const OFFLINE_ERROR = new ConnectionError('the device is offline');
 export interface Library {
   /** The server's list. Until it arrives, and whenever it cannot, the offline copies. */
   articles: ArticleSummary[];
+  firstPageIds: string[] | undefined;
   isLoading: boolean;
   error: Error | null;
   isRefreshing: boolean;
@@ -42,9 +42,9 @@ export function useLibrary(source: TextSource | undefined): Library {
     queryFn: ({ pageParam }) => fetchArticlePage(api, { source, cursor: pageParam }),
     ...CURSOR_PAGING,
   });
-  useOfflineDownloads(query.data?.pages[0]?.articles.map(({ id }) => id));
 
   const cachedArticles = useStore(articleCache.index).entries.map(({ summary }) => summary);
+  const firstPageIds = query.data?.pages[0]?.articles.map(({ id }) => id);
   const listError = query.isFetchNextPageError ? null : query.error;
   const error = isOnline ? listError : OFFLINE_ERROR;
   const pages = error instanceof ConnectionError ? undefined : query.data?.pages;
@@ -53,6 +53,7 @@ export function useLibrary(source: TextSource | undefined): Library {
     articles:
       pages?.flatMap((page) => page.articles) ??
       listOfflineArticles(cachedArticles, source, isFoundationFirst),
+    firstPageIds,
     isLoading: query.isPending,
     error,
     isRefreshing,

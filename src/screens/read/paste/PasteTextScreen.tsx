@@ -21,6 +21,18 @@ export function PasteTextScreen({ navigation }: ScreenProps<'PasteText'>): React
   const form = usePasteForm((articleId) => navigation.replace('Reader', { articleId }));
   const height = useWindowDimensions().height * BODY_HEIGHT_RATIO;
 
+  const header = (
+    <ScreenHeader title="New text" leadingAction="close">
+      <Button
+        isCompact
+        variant="secondary"
+        icon="clipboard-outline"
+        label="Paste"
+        accessibilityLabel="Paste what you copied"
+        onPress={form.pasteCopiedText}
+      />
+    </ScreenHeader>
+  );
   const footer = (
     <>
       {form.submitError && <ErrorNotice error={form.submitError} />}
@@ -29,10 +41,7 @@ export function PasteTextScreen({ navigation }: ScreenProps<'PasteText'>): React
   );
 
   return (
-    <FormScreen
-      header={<ScreenHeader title="Paste a text" leadingAction="close" />}
-      footer={footer}
-    >
+    <FormScreen header={header} footer={footer}>
       <FormTextField
         control={form.control}
         name="body"

@@ -45,6 +45,23 @@ describe('pasting a text', () => {
     expect(screen.getByLabelText('Text')).toHaveDisplayValue(pastedText.body);
   });
 
+  it('adds what was copied to the end of the text', async () => {
+    const { services } = await fillForm('Page one.');
+    jest.mocked(services.sharing.readCopiedText).mockResolvedValue('Page two.');
+
+    await pressButton('Paste what you copied');
+
+    expect(screen.getByLabelText('Text')).toHaveDisplayValue('Page one. Page two.');
+  });
+
+  it('says so when nothing was copied', async () => {
+    await fillForm('Page one.');
+
+    await pressButton('Paste what you copied');
+
+    expect(await screen.findByText(/^Nothing to paste/)).toBeOnTheScreen();
+  });
+
   it('asks before discarding the text', async () => {
     await fillForm(pastedText.body);
 

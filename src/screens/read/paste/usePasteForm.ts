@@ -5,6 +5,8 @@ import { type Control, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { ARTICLE_LIST_QUERY_KEY, savePastedText } from '@/api/reading';
+import { useServices } from '@/hooks/useServices';
+import { useErrorToast, useToast } from '@/hooks/useToast';
 import { useUserScope } from '@/hooks/useUserScope';
 import { formatCount } from '@/wording/formatCount';
 
@@ -24,6 +26,8 @@ type PasteValues = z.output<typeof pasteSchema>;
 interface PasteForm {
   control: Control<PasteValues>;
   wordCount: number;
+  /** Adds to the text, so that a PDF can be copied a page at a time. */
+  pasteCopiedText(): void;
   submitForm(): void;
   isSubmitting: boolean;
   submitError: Error | null;
@@ -31,7 +35,10 @@ interface PasteForm {
 
 export function usePasteForm(onSaved: (articleId: string) => void): PasteForm {
   const { api, queryClient, articleCache } = useUserScope();
-  const { control, handleSubmit } = useForm({
+  const { sharing } = useServices();
+  const showToast = useToast();
+  const showErrorToast = useErrorToast();
+  const { control, getValues, setValue, handleSubmit } = useForm({
     resolver: zodResolver(pasteSchema),
     defaultValues: { title: '', body: '' },
     mode: 'onChange',
@@ -45,9 +52,19 @@ export function usePasteForm(onSaved: (articleId: string) => void): PasteForm {
     },
   });
 
+  function appendText(text: string): void {
+    if (text.trim() === '') {
+      showToast({ message: 'Nothing to paste. Copy some text first.' });
+      return;
+    }
+    const body = `${getValues('body').trimEnd()}\n${text}`.trimStart();
+    setValue('body', body, { shouldValidate: true });
+  }
+
   return {
     control,
     wordCount: countWords(useWatch({ control, name: 'body' })),
+    pasteCopiedText: () => void sharing.readCopiedText().then(appendText, showErrorToast),
     submitForm: () =>
       void handleSubmit((values) => mutate(values, { onSuccess: ({ id }) => onSaved(id) }))(),
     isSubmitting: isPending,

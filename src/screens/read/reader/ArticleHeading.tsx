@@ -9,13 +9,14 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { PressableSurface } from '@/components/PressableSurface';
-import { Column } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useUserScope } from '@/hooks/useUserScope';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 import { joinLabels } from '@/wording/joinLabels';
 
 import { SOURCE_LABELS } from '../articleLabels';
+import { DeleteTextButton } from './DeleteTextButton';
 
 /** The title and the credit, which some licences require at the top. */
 export function ArticleHeading({ article }: { article: Article }): ReactElement {
@@ -31,9 +32,12 @@ export function ArticleHeading({ article }: { article: Article }): ReactElement 
       <AppText role="heading" variant="proseTitle">
         {article.title}
       </AppText>
-      <AppText variant="caption" color="textSecondary">
-        {formatCredit(article)}
-      </AppText>
+      <Row>
+        <AppText variant="caption" color="textSecondary" style={styles.credit}>
+          {formatCredit(article)}
+        </AppText>
+        {article.source === 'pasted' && <DeleteTextButton articleId={article.id} />}
+      </Row>
       {article.url && <OriginalLink url={article.url} />}
       {!hasFinishedAnArticle && (
         <Notice
@@ -80,6 +84,7 @@ function formatCredit({
 
 const styles = StyleSheet.create({
   heading: { paddingBottom: SPACING.section },
+  credit: { flex: 1 },
   link: {
     alignSelf: 'flex-start',
     flexDirection: 'row',

@@ -1,52 +1,50 @@
-import { type ReactElement, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef, useState } from 'react';
 
-import { IconButton } from '@/components/IconButton';
+import type { ArticleParagraph } from '@/api/reading';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { Column } from '@/components/Stack';
 import type { CachedArticle } from '@/stores/articleCache';
 
 import { createArticleIndex } from './articleIndex';
 import { ParagraphList } from './ParagraphList';
+import { ReaderHeader } from './ReaderHeader';
 import { type ReaderPanel, ReaderPanels } from './ReaderPanels';
+import { useReadingProgress } from './useReadingProgress';
 import { useSimplifications } from './useSimplifications';
 
 export function ArticleReader({ cachedArticle }: { cachedArticle: CachedArticle }): ReactElement {
-  const index = createArticleIndex(cachedArticle.article);
+  const { article } = cachedArticle;
+  const index = createArticleIndex(article);
   const simplifications = useSimplifications(cachedArticle);
+  const progress = useReadingProgress(article);
+  const listRef = useRef<FlashListRef<ArticleParagraph>>(null);
   const [panel, setPanel] = useState<ReaderPanel>();
 
-  const header = (
-    <ScreenHeader>
-      <Column isFlexible />
-      {cachedArticle.article.source === 'pasted' && (
-        <IconButton
-          icon="trash-outline"
-          label="Delete text"
-          onPress={() => setPanel({ type: 'deletion' })}
-        />
-      )}
-      <IconButton
-        icon="text-outline"
-        label="Text size"
-        onPress={() => setPanel({ type: 'textSize' })}
-      />
-    </ScreenHeader>
-  );
+  function scrollToParagraph(paragraphIndex: number): void {
+    setPanel(undefined);
+    void listRef.current?.scrollToIndex({ index: paragraphIndex });
+  }
+
   const openPanels = panel && (
     <ReaderPanels
       index={index}
       panel={panel}
       onOpen={setPanel}
       onSimplify={simplifications.showSimplification}
+      onSelectParagraph={scrollToParagraph}
       onClose={() => setPanel(undefined)}
     />
   );
 
   return (
-    <Screen header={header} panel={openPanels}>
+    <Screen
+      header={<ReaderHeader article={article} progressStore={progress.store} onOpen={setPanel} />}
+      panel={openPanels}
+    >
       <ParagraphList
+        listRef={listRef}
         index={index}
+        progress={progress}
         selection={panel && 'sentence' in panel ? panel : undefined}
         simplifications={simplifications}
         onSelect={setPanel}

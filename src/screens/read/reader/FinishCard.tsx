@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Article } from '@/api/reading';
 import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconBox } from '@/components/IconBox';
@@ -13,8 +14,11 @@ import { useServices } from '@/hooks/useServices';
 import { useErrorToast, useToast } from '@/hooks/useToast';
 import { useUserScope } from '@/hooks/useUserScope';
 import { useWords } from '@/hooks/useWords';
+import { WORD_STATUS_TINTS } from '@/theme/semanticTints';
 import { SPACING } from '@/theme/tokens';
 import { formatCount } from '@/wording/formatCount';
+
+const MAX_SHOWN_WORD_COUNT = 12;
 
 export function FinishCard({ article }: { article: Article }): ReactElement {
   const navigation = useNavigation();
@@ -22,7 +26,7 @@ export function FinishCard({ article }: { article: Article }): ReactElement {
   const { haptics } = useServices();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
-  const savedWordCount = useWords().filter(({ sourceId }) => sourceId === article.id).length;
+  const savedWords = useWords().filter(({ sourceId }) => sourceId === article.id);
 
   const finishing = useMutation({
     mutationFn: () => practice.completePractice('reading'),
@@ -42,12 +46,19 @@ export function FinishCard({ article }: { article: Article }): ReactElement {
         <Column gap="none" isFlexible>
           <AppText variant="rowTitle">You’ve reached the end</AppText>
           <AppText variant="caption" color="textSecondary">
-            {savedWordCount > 0
-              ? `You saved ${formatCount(savedWordCount, 'word')} along the way.`
+            {savedWords.length > 0
+              ? `You saved ${formatCount(savedWords.length, 'word')} along the way.`
               : 'Finishing counts towards your streak.'}
           </AppText>
         </Column>
       </Row>
+      {savedWords.length > 0 && (
+        <Row gap="small" isWrapping>
+          {savedWords.slice(0, MAX_SHOWN_WORD_COUNT).map(({ id, term, status }) => (
+            <Badge key={id} label={term} tint={WORD_STATUS_TINTS[status]} />
+          ))}
+        </Row>
+      )}
       <Button label="Finish" isLoading={finishing.isPending} onPress={finishing.mutate} />
     </Card>
   );

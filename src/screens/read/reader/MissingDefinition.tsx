@@ -3,17 +3,19 @@ import type { ReactElement } from 'react';
 import { ConnectionError } from '@/api/errors';
 import { AppText } from '@/components/AppText';
 import { ErrorNotice, OfflineNotice } from '@/components/Notice';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton, SkeletonText } from '@/components/Skeleton';
 
 import type { TermDetails } from './useTermDetails';
-
-const SKELETON_HEIGHTS = [18, 18];
 
 /** Says why a term has no definition to show. It can be added in every case. */
 export function MissingDefinition({ details }: { details: TermDetails }): ReactElement {
   const { isLoading, error, retryLookup } = details;
   if (isLoading) {
-    return <Skeleton heights={SKELETON_HEIGHTS} />;
+    return (
+      <Skeleton>
+        <SkeletonText lineCount={2} />
+      </Skeleton>
+    );
   }
   if (error instanceof ConnectionError) {
     return (

@@ -1,59 +1,46 @@
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
-import { type ReactElement, useRef, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type RefObject, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Article, ArticleParagraph } from '@/api/reading';
 import { LIST_CONTENT_STYLE } from '@/components/Screen';
 import { useServices } from '@/hooks/useServices';
-import { useUserScope } from '@/hooks/useUserScope';
-import { findPosition } from '@/stores/readingStore';
 import { SPACING } from '@/theme/tokens';
 
 import { ArticleHeading } from './ArticleHeading';
-import { type ArticleIndex, getSpanText } from './articleIndex';
+import { type ArticleIndex, getParagraphText } from './articleIndex';
 import { FinishCard } from './FinishCard';
 import { ParagraphRow } from './ParagraphRow';
 import type { Selection } from './selection';
+import type { ReadingProgress } from './useReadingProgress';
 import type { Simplifications } from './useSimplifications';
 
 /** The space that stays visible between a touch and the panel that it opens. */
 const TOUCH_CLEARANCE = 48;
 
 interface ParagraphListProps {
+  listRef: RefObject<FlashListRef<ArticleParagraph> | null>;
   index: ArticleIndex;
+  progress: ReadingProgress;
   selection: Selection | undefined;
   simplifications: Simplifications;
   onSelect(selection: Selection): void;
 }
 
-/** Mounts only the paragraphs near the screen, and saves the position as they scroll past. */
+/** Mounts only the paragraphs near the screen. */
 export function ParagraphList({
+  listRef,
   index,
+  progress,
   selection,
   simplifications,
   onSelect,
 }: ParagraphListProps): ReactElement {
   const { article } = index;
-  const { reading } = useUserScope();
   const { haptics } = useServices();
   const frameRef = useRef<View>(null);
-  const listRef = useRef<FlashListRef<ArticleParagraph>>(null);
   /** The last touch's `pageY` plus the scroll offset at that time. */
   const touchOffsetRef = useRef<number>(undefined);
-  const [initialIndex] = useState(() => {
-    const position = findPosition(reading.state.getState(), article.id);
-    const paragraphIndex = position && !position.isFinished ? position.paragraphIndex : 0;
-    // Scrolling to the first paragraph would hide the title.
-    return Math.min(paragraphIndex, article.paragraphs.length - 1) || undefined;
-  });
-
-  function savePosition({ viewableItems }: { viewableItems: ViewToken<ArticleParagraph>[] }): void {
-    const paragraphIndex = viewableItems[0]?.index;
-    if (typeof paragraphIndex === 'number') {
-      const offset = article.paragraphs[paragraphIndex]?.sentences[0]?.start ?? 0;
-      reading.savePosition(article, { paragraphIndex, progress: offset / article.body.length });
-    }
-  }
 
   function selectText(newSelection: Selection, pageY?: number): void {
     const scrollOffset = listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
@@ -83,7 +70,7 @@ export function ParagraphList({
       <FlashList
         ref={listRef}
         data={article.paragraphs}
-        initialScrollIndex={initialIndex}
+        initialScrollIndex={progress.initialIndex}
         renderItem={({ item }) =>
           isTitleParagraph(article, item) ? null : (
             <ParagraphRow
@@ -99,7 +86,8 @@ export function ParagraphList({
         }
         ListHeaderComponent={<ArticleHeading article={article} />}
         ListFooterComponent={<FinishCard article={article} />}
-        onViewableItemsChanged={savePosition}
+        onViewableItemsChanged={progress.savePosition}
+        onScroll={progress.trackScroll}
         contentContainerStyle={styles.content}
       />
     </View>
@@ -112,7 +100,7 @@ function isTitleParagraph(article: Article, paragraph: ArticleParagraph): boolea
   return (
     paragraph === firstParagraph &&
     secondParagraph !== undefined &&
-    paragraph.sentences.map((span) => getSpanText(article, span)).join(' ') === article.title
+    getParagraphText(article, paragraph) === article.title
   );
 }
 

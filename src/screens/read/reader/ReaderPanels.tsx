@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 
 import { type ArticleIndex, getSpanText, type TapTarget } from './articleIndex';
-import { DeleteTextSheet } from './DeleteTextSheet';
+import { ContentsPanel } from './ContentsPanel';
 import type { Selection } from './selection';
 import { SentencePanel } from './SentencePanel';
 import { TermPanel } from './TermPanel';
 import { TextSizePanel } from './TextSizePanel';
 
-export type ReaderPanel = Selection | { type: 'textSize' } | { type: 'deletion' };
+export type ReaderPanel = Selection | { type: 'textSize' } | { type: 'contents' };
 
 interface ReaderPanelsProps {
   index: ArticleIndex;
   panel: ReaderPanel;
   onOpen(panel: ReaderPanel): void;
   onSimplify(sentence: string): void;
+  onSelectParagraph(paragraphIndex: number): void;
   onClose(): void;
 }
 
@@ -22,13 +23,14 @@ export function ReaderPanels({
   panel,
   onOpen,
   onSimplify,
+  onSelectParagraph,
   onClose,
 }: ReaderPanelsProps): ReactElement {
   if (panel.type === 'textSize') {
     return <TextSizePanel onClose={onClose} />;
   }
-  if (panel.type === 'deletion') {
-    return <DeleteTextSheet articleId={index.article.id} onCancel={onClose} />;
+  if (panel.type === 'contents') {
+    return <ContentsPanel article={index.article} onSelect={onSelectParagraph} onClose={onClose} />;
   }
 
   const sharedProps = {

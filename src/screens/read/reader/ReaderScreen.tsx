@@ -5,14 +5,13 @@ import { Button } from '@/components/Button';
 import { EmptyState, ErrorState } from '@/components/EmptyState';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton, SkeletonText } from '@/components/Skeleton';
+import { Column } from '@/components/Stack';
 import type { ScreenProps } from '@/navigation/routes';
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
 
 import { ArticleReader } from './ArticleReader';
 import { useArticle } from './useArticle';
-
-const SKELETON_HEIGHTS = [16, 64, 18, 168, 140, 168];
 
 export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): ReactElement {
   const { articleId } = route.params;
@@ -24,7 +23,7 @@ export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): Reac
   const isMissing = hasErrorCode(error, 'articleNotFound');
   return (
     <ScrollScreen header={<ScreenHeader />}>
-      {isFetching && <Skeleton heights={SKELETON_HEIGHTS} />}
+      {isFetching && <ArticleSkeleton />}
       {!isFetching && !isMissing && <ErrorState error={error} onRetry={() => void refetch()} />}
       {!isFetching && isMissing && (
         <EmptyState
@@ -36,5 +35,20 @@ export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): Reac
         </EmptyState>
       )}
     </ScrollScreen>
+  );
+}
+
+function ArticleSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <Column gap="small">
+        <SkeletonText variant="overline" width="40%" />
+        <SkeletonText variant="proseTitle" lineCount={2} width="45%" />
+        <SkeletonText variant="caption" width="70%" />
+      </Column>
+      <SkeletonText variant="prose" lineCount={7} />
+      <SkeletonText variant="prose" lineCount={6} width="35%" />
+      <SkeletonText variant="prose" lineCount={5} width="80%" />
+    </Skeleton>
   );
 }

@@ -1,14 +1,14 @@
 import { countWords, READING_LIMITS } from '@offcuff/domain';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import type { Simplification } from '@/api/reading';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { ErrorNotice } from '@/components/Notice';
+import { Skeleton, SkeletonText } from '@/components/Skeleton';
 import { Row } from '@/components/Stack';
-import { useColor } from '@/theme/theme';
 import { FONTS, MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '@/theme/tokens';
 
 import { useScaledText } from './textSize';
@@ -26,7 +26,6 @@ interface SimplerCardProps {
 
 /** The outcome of Simplify, shown under its sentence. */
 export function SimplerCard({ sentence, state, onRetry, onHide }: SimplerCardProps): ReactElement {
-  const spinnerColor = useColor('textMuted');
   const isUnchanged = state.status === 'ready' && state.result.simplifiedSentence === sentence;
   const hasNoRewrite = isUnchanged || state.status === 'tooLong';
 
@@ -41,10 +40,9 @@ export function SimplerCard({ sentence, state, onRetry, onHide }: SimplerCardPro
         </Row>
       </Row>
       {state.status === 'loading' && (
-        <Row>
-          <ActivityIndicator color={spinnerColor} />
-          <AppText color="textSecondary">Finding plainer words…</AppText>
-        </Row>
+        <Skeleton>
+          <SkeletonText lineCount={2} />
+        </Skeleton>
       )}
       {state.status === 'tooLong' && (
         <AppText color="textSecondary">

@@ -1,6 +1,6 @@
 import { findWords, getTermKey, type TextSpan, type WordSpan } from '@offcuff/domain';
 
-import type { Article } from '@/api/reading';
+import type { Article, ArticleParagraph } from '@/api/reading';
 
 export type Phrase = Article['phrases'][number];
 export type GlossaryEntry = Article['glossary'][number];
@@ -30,6 +30,10 @@ export function createArticleIndex(article: Article): ArticleIndex {
 
 export function getSpanText(article: Article, { start, end }: TextSpan): string {
   return article.body.slice(start, end);
+}
+
+export function getParagraphText(article: Article, { sentences }: ArticleParagraph): string {
+  return sentences.map((span) => getSpanText(article, span)).join(' ');
 }
 
 export function containsSpan(outerSpan: TextSpan, innerSpan: TextSpan): boolean {

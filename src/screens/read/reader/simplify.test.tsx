@@ -134,6 +134,17 @@ describe('Simplify', () => {
     expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
   });
 
+  it('repeats a request that had no connection when the connection returns', async () => {
+    const { services } = await openReader(createAnnotatedArticle());
+    await act(async () => services.setOnline(false));
+    await simplifySentenceOf('corroborated');
+    await screen.findByText('Needs connection');
+
+    await act(async () => services.setOnline(true));
+
+    expect(await screen.findByText(SIMPLER_SENTENCE)).toBeOnTheScreen();
+  });
+
   it('keeps a result readable offline after a restart', async () => {
     const article = createAnnotatedArticle();
     const device = await openReader(article);

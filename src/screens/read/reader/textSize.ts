@@ -5,7 +5,7 @@ import { useUserScope } from '@/hooks/useUserScope';
 import type { TextSize } from '@/stores/readingStore';
 import { TYPOGRAPHY } from '@/theme/tokens';
 
-const TEXT_SCALES: Record<TextSize, number> = {
+export const TEXT_SCALES: Record<TextSize, number> = {
   small: 0.9,
   medium: 1,
   large: 1.18,

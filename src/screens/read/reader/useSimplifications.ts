@@ -1,8 +1,10 @@
 import { countWords, READING_LIMITS } from '@offcuff/domain';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { ConnectionError } from '@/api/errors';
 import { type Simplification, simplifySentence } from '@/api/reading';
+import { useServices } from '@/hooks/useServices';
 import { useUserScope } from '@/hooks/useUserScope';
 import type { CachedArticle } from '@/stores/articleCache';
 
@@ -19,9 +21,13 @@ export interface Simplifications {
   hideSimplification(sentence: string): void;
 }
 
-/** Results are saved with the article's offline copy, so each sentence is requested once. */
+/**
+ * Results are saved with the article's offline copy, so each sentence is requested once. A request
+ * that had no connection is repeated when the connection returns.
+ */
 export function useSimplifications({ article, simplifications }: CachedArticle): Simplifications {
   const { api, articleCache } = useUserScope();
+  const { connectivity } = useServices();
   const [statesBySentence, setStatesBySentence] = useState(
     () =>
       new Map<string, SimplifyState>(
@@ -53,6 +59,19 @@ export function useSimplifications({ article, simplifications }: CachedArticle):
       (error: unknown) => setState(sentence, { status: 'failed', error, isHidden: false }),
     );
   }
+
+  const retryOfflineRequests = useEffectEvent(() => {
+    for (const [sentence, state] of statesBySentence) {
+      if (state.status === 'failed' && state.error instanceof ConnectionError && !state.isHidden) {
+        requestSimplification(sentence);
+      }
+    }
+  });
+
+  useEffect(
+    () => connectivity.subscribe((isOnline) => isOnline && retryOfflineRequests()),
+    [connectivity],
+  );
 
   return {
     statesBySentence,
