@@ -1465,18 +1465,6 @@ linkedNouns:
 # An opener that ties its sentence to the previous one, and so stays in front.
 connectives: [however, also, but, and, yet, meanwhile, moreover, furthermore, instead, still, now]
 
-# A verb, its object and “link” can become “plainVerb” and the object.
-verbPatterns:
-  - verbs: [allow, enable, permit]
-    link: to
-    plainVerb: let
-  - verbs: [cause, compel]
-    link: to
-    plainVerb: make
-  - verbs: [provide, supply, furnish]
-    link: with
-    plainVerb: give
-
 # The link after a clause, and the opener of the new sentence. The first match wins.
 # BE stands for “is” or “was”.
 clauseLinks:

@@ -7,9 +7,11 @@
 - annual general meeting
 - annual report
 - as appropriate
+- assisted suicide
 - at large
 - at liberty
 - attend to
+- attorney general
 - become known as
 - begin with
 - best known as
@@ -57,10 +59,10 @@
 - establish itself
 - establish that
 - establish themselves
-- establish whether
 - external affairs
 - fatal error
 - fatal flaw
+- femme fatale
 - first amendment
 - first author
 - first nation
@@ -68,9 +70,8 @@
 - fundamental frequency
 - generally considered to
 - generally speaking
-- generate electricity
-- generate power
 - genetic modification
+- genetically modified
 - genuine article
 - graphic novel
 - hazard light
@@ -85,6 +86,7 @@
 - in consequence
 - in residence
 - in the beginning
+- in the region of
 - in transition
 - increasingly not
 - indigenous people
@@ -182,6 +184,7 @@
 - trial and error
 - unnecessary to
 - upon arrival
+- vast majority
 - vital organ
 - vital sign
 - well established

@@ -1,111 +1,80 @@
 - context: attributiveAdjective
-  example:
-    input: It was the initial plan.
-    output: It was the first plan.
-  counterExample: The reaction was only initial.
+  examples:
+    It was the initial plan.: It was the first plan.
+  counterExamples:
+    - The reaction was only initial.
   replacements:
     additional: extra
     aforementioned: above
     aforesaid: above
-    annual: yearly
     assorted: different
     best-known: most famous
     burgeoning: growing
-    celebrated: famous
     challenging: difficult
     colloquial: informal
-    customary: usual
     cutting-edge: very modern
     differing: different
-    distinguished: respected
     dwindling: shrinking
     enduring: lasting
-    enhanced: better
     ensuing: following
     entire: whole
     erstwhile: former
     escalating: growing
     esteemed: respected
-    eventual: final
     famed: famous
     far-reaching: broad
-    fictional: made-up
-    fledgling: new
     foremost: leading
-    forthcoming: coming
     habitual: usual
-    iconic: famous
-    imminent: coming
-    impending: coming
-    improved: better
     inaugural: first
-    indigenous: native
-    initial: first
-    interim: temporary
     large: big
     larger: bigger
     largest: biggest
-    miniature: tiny
     miscellaneous: various
     modern-day: modern
-    neighboring: nearby
-    neighbouring: nearby
-    notable: important
-    ongoing: continuing
-    overarching: overall
-    overseas: foreign
     pecuniary: financial
     potential: possible
     pre-eminent: leading
     preceding: previous
     predominant: main
     preeminent: leading
-    preliminary: early
     present-day: modern
     pressing: urgent
-    primary: main
-    principal: main
-    prior: earlier
     prolonged: long
-    pulmonary: lung
     purported: supposed
     putative: supposed
-    renal: kidney
-    renowned: famous
     requisite: necessary
-    residual: remaining
     resultant: resulting
     revised: updated
     salutary: helpful
-    sizable: big
     sole: only
     state-of-the-art: very modern
-    subsequent: later
-    substantial: large
     sundry: various
     supplemental: extra
     supplementary: extra
-    upcoming: coming
     utmost: greatest
     varying: different
     wealthiest: richest
-    well-known: famous
     world-renowned: world-famous
+  exceptions:
+    additional: non
+    entire: entire
+    inaugural: address, ball, speech
+    large: very
+    potential: energy
+    sole: custody, discretion, ownership, responsibility, right, trader
 
 - context: predicativeAdjective
-  example:
-    input: The food was sufficient.
-    output: The food was enough.
-  counterExample: They had a sufficient reason.
+  examples:
+    The food was sufficient.: The food was enough.
+  counterExamples:
+    - They had a sufficient reason.
   replacements:
     absent from: missing from
-    abundant: common
     abundant in: common in
     accountable for: responsible for
     accustomed to: used to
     acquainted with: familiar with
     adept at: good at
-    adequate: good enough
     adjacent to: next to
     advantageous to: good for
     akin to: similar to
@@ -116,7 +85,6 @@
     apparent: clear
     apparent that: clear that
     apprehensive about: worried about
-    appropriate for: right for
     astonished by: amazed by
     attributable to: due to
     averse to: against
@@ -126,12 +94,10 @@
     challenging: hard
     characteristic of: typical of
     cognizant of: aware of
-    commensurate with: in line with
     comparable to: similar to
     compulsory: required
     concerned about: worried about
     conducive to: good for
-    consistent with: in line with
     contiguous with: next to
     contingent on: dependent on
     contingent upon: dependent on
@@ -151,12 +117,12 @@
     dissatisfied with: not happy with
     dissimilar to: different from
     distinct from: different from
-    eager to: keen to
     endemic to: found only in
     enthusiastic about: excited about
     equivalent to: equal to
     essential for: needed for
     essential to: very important to
+    evident: clear
     evident from: clear from
     evident in: clear in
     evident that: clear that
@@ -172,11 +138,9 @@
     harmful to: bad for
     identical: the same
     identical to: the same as
-    imminent: coming soon
     inadequate: not good enough
     incapable of being: not able to be
     incomplete: not complete
-    inconsistent with: not in line with
     inconvenient: not convenient
     indicative of: a sign of
     indigenous to: native to
@@ -199,7 +163,7 @@
     necessary for: needed for
     obligatory: required
     oblivious to: unaware of
-    ongoing: still going on
+    optimistic: hopeful
     optimistic about: hopeful about
     permissible: allowed
     permitted: allowed
@@ -222,7 +186,6 @@
     sufficient: enough
     sufficient for: enough for
     sufficient to: enough to
-    suitable for: right for
     susceptible to: easily affected by
     the largest: the biggest
     thrilled to: very happy to
@@ -255,21 +218,23 @@
     unreliable: not reliable
     unsafe: not safe
     unsuccessful: not successful
-    unsuitable for: not right for
     unsuited to: not suited to
     unsure: not sure
     unsure of: not sure of
     unwilling to: not willing to
     vital for: very important for
     vital to: very important to
-    well-known: famous
-    widespread: common
+  exceptions:
+    large: too
+    optimistic: overly, too
+    unclear: exactly
+    unknown: to
 
 - context: quantifier
-  example:
-    input: Numerous firms closed.
-    output: Many firms closed.
-  counterExample: The numerous firms closed.
+  examples:
+    Numerous shops closed.: Many shops closed.
+  counterExamples:
+    - The numerous shops closed.
   replacements:
     a broad range of: many different
     a considerable amount of: a lot of
@@ -299,27 +264,39 @@
     a small quantity of: a little
     a substantial amount of: a lot of
     a substantial number of: many
-    a variety of: various
+    a variety of: different
     a vast number of: very many
     a wealth of: a lot of
     a wide array of: many kinds of
     a wide range of: many different
     a wide variety of: many kinds of
-    abundant: plenty of
     additional: more
-    adequate: enough
+    adequate:
+      enough:
+        food, funding, information, money, protection, resource, sleep, space, staff, supply, time,
+        water
     ample: plenty of
     an abundance of: plenty of
-    an array of: many
     an increasing number of: more and more
+    considerable:
+      a lot of:
+        attention, damage, debate, effort, evidence, experience, interest, money, support, time,
+        uncertainty, work
     copious: plenty of
-    further: more
+    further:
+      more:
+        action, analysis, attack, change, cut, damage, delay, detail, discussion, evidence, growth,
+        help, increase, information, investigation, job, loss, problem, question, research, rise,
+        study, talk, test, testing, time, training, work
     growing numbers of: more and more
     increasing numbers of: more and more
     innumerable: countless
     large amounts of: a lot of
     large numbers of: many
     large quantities of: a lot of
+    minimal:
+      very little: damage, effect, effort, impact, risk, training
+    multiple: several
     myriad: many
     numerous: many
     sufficient: enough
@@ -328,3 +305,8 @@
     the vast majority of: almost all
     various: different
     vast amounts of: a lot of
+  exceptions:
+    a range of: different, other
+    a variety of: different, other
+    further: be, is
+    multiple: choice, myeloma, sclerosis

@@ -1,14 +1,13 @@
 - context: adjective
-  example:
-    input: It was an arduous climb.
-    output: It was a hard climb.
-  counterExample: It was a more arduous climb.
+  examples:
+    It was an arduous climb.: It was a hard climb.
+  counterExamples:
+    - It was a more arduous climb.
   replacements:
     abrupt: sudden
     abysmal: terrible
     adept: skilled
     advantageous: helpful
-    adverse: harmful
     affable: friendly
     affluent: wealthy
     alarming: worrying
@@ -19,7 +18,6 @@
     antiquated: old-fashioned
     appalling: terrible
     apprehensive: worried
-    appropriate: suitable
     ardent: passionate
     arduous: hard
     arid: dry
@@ -39,15 +37,16 @@
     benevolent: kind
     bewildered: confused
     bewildering: confusing
+    bizarre: strange
     blatant: obvious
     bogus: fake
     breathtaking: amazing
     brief: short
     candid: honest
     capricious: unpredictable
+    catastrophic: terrible
     cautious: careful
     ceaseless: constant
-    celebrated: famous
     circumspect: careful
     clandestine: secret
     cogent: convincing
@@ -56,7 +55,6 @@
     commendable: admirable
     commonplace: common
     comprehensible: understandable
-    comprehensive: thorough
     concise: short
     congenial: pleasant
     conspicuous: noticeable
@@ -67,11 +65,8 @@
     courageous: brave
     courteous: polite
     covert: secret
-    credible: believable
     crucial: very important
-    cumbersome: awkward
     cursory: quick
-    customary: usual
     defective: faulty
     deleterious: harmful
     delightful: lovely
@@ -90,9 +85,7 @@
     dissimilar: different
     distraught: very upset
     distressing: upsetting
-    diverse: varied
     drab: dull
-    drastic: extreme
     dreadful: terrible
     dreary: dull
     durable: long-lasting
@@ -100,13 +93,11 @@
     effortless: easy
     egregious: shocking
     elated: delighted
-    elongated: long
     eminent: respected
     enormous: huge
     enraged: furious
     equitable: fair
     erroneous: wrong
-    evident: clear
     excruciating: very painful
     exhaustive: thorough
     exhilarating: exciting
@@ -139,7 +130,6 @@
     ghastly: terrible
     gigantic: huge
     gregarious: sociable
-    grievous: serious
     gruelling: exhausting
     gruesome: horrible
     haphazard: random
@@ -154,7 +144,6 @@
     illicit: illegal
     illustrious: famous
     imaginative: creative
-    immaculate: spotless
     immense: huge
     impartial: fair
     impeccable: perfect
@@ -164,7 +153,6 @@
     imprudent: unwise
     impudent: rude
     inadvertent: accidental
-    inappropriate: unsuitable
     incessant: constant
     inconceivable: unthinkable
     inconsequential: unimportant
@@ -220,7 +208,6 @@
     nefarious: wicked
     negligible: tiny
     never-ending: endless
-    notable: important
     noteworthy: important
     noxious: harmful
     obsolete: outdated
@@ -228,7 +215,6 @@
     odious: hateful
     ominous: threatening
     onerous: demanding
-    optimistic: hopeful
     opulent: luxurious
     outlandish: odd
     paramount: vital
@@ -243,7 +229,6 @@
     phony: fake
     picturesque: pretty
     pivotal: key
-    plausible: believable
     pleasurable: enjoyable
     poignant: moving
     potent: powerful
@@ -254,14 +239,11 @@
     priceless: very valuable
     prodigious: huge
     proficient: skilled
-    profound: deep
     prosperous: wealthy
     protracted: long
     prudent: wise
     puzzling: confusing
     quintessential: typical
-    rapid: fast
-    relentless: constant
     renowned: famous
     reprehensible: shameful
     repugnant: disgusting
@@ -270,14 +252,11 @@
     rigorous: thorough
     rudimentary: basic
     sagacious: wise
-    satisfactory: acceptable
     scrupulous: careful
     serene: calm
-    severe: serious
     shrewd: clever
     sizable: large
     sizeable: large
-    slender: thin
     sluggish: slow
     soiled: dirty
     sombre: gloomy
@@ -290,7 +269,6 @@
     startling: surprising
     steadfast: firm
     straightforward: simple
-    strenuous: hard
     stringent: strict
     stupendous: amazing
     sturdy: strong
@@ -312,8 +290,6 @@
     tiresome: annoying
     tranquil: calm
     transitory: short-lived
-    tremendous: huge
-    trivial: minor
     troublesome: difficult
     truthful: honest
     unambiguous: clear
@@ -347,3 +323,21 @@
     wondrous: wonderful
     worrisome: worrying
     wretched: miserable
+  exceptions:
+    beneficial: mutually, owner
+    brief: glimpse, minute
+    catastrophic: failure
+    costly: mistake
+    crucial: absolutely, more, most
+    difficult: child, man, people, person, woman
+    dissimilar: not
+    fatal: attraction, blow, femme, injury, mistake
+    genuine: attempt
+    hazardous: material, waste
+    lethal: force, injection
+    massive: attack, body, enough, galaxy, hole, less, object, particle, planet, star, stroke
+    potent: symbol
+    precise: be, less, more, most, very
+    sluggish: economy
+    uncommon: not
+    vast: majority, number

@@ -1,8 +1,8 @@
 - context: adverb
-  example:
-    input: Prices rose rapidly.
-    output: Prices rose quickly.
-  counterExample: The rapidly rising price fell.
+  examples:
+    Prices rose rapidly.: Prices rose quickly.
+  counterExamples:
+    - The rapidly rising price fell.
   replacements:
     abruptly: suddenly
     additionally: also
@@ -10,7 +10,6 @@
     afresh: again
     amicably: peacefully
     anew: again
-    annually: yearly
     appropriately: properly
     candidly: honestly
     cautiously: carefully
@@ -34,11 +33,15 @@
     entirely: completely
     erroneously: wrongly
     essentially: basically
+    eventually:
+      finally: agreed, became, came, decided, found, got, led, made, reached, returned, took, won
     exclusively: only
     expeditiously: quickly
     fervently: passionately
     flawlessly: perfectly
-    formerly: once
+    formally: officially
+    formerly:
+      once: a, an, called, known, owned, the
     frantically: desperately
     frequently: often
     genuinely: really
@@ -46,6 +49,8 @@
     grudgingly: unwillingly
     habitually: usually
     hastily: quickly
+    heavily:
+      badly: damaged
     hurriedly: quickly
     illicitly: illegally
     immensely: greatly
@@ -53,19 +58,23 @@
     inadvertently: accidentally
     incessantly: constantly
     incorrectly: wrongly
-    increasingly: more and more
+    increasingly:
+      more and more:
+        aware, clear, common, competitive, complex, concerned, dangerous, dependent, difficult,
+        expensive, frustrated, important, interested, likely, popular, sophisticated, unlikely,
+        worried
     indisputably: certainly
     indubitably: certainly
     infrequently: rarely
     instantaneously: instantly
     intermittently: occasionally
     invariably: always
-    jointly: together
     joyfully: happily
     judiciously: wisely
     largely: mostly
     lately: recently
     lawfully: legally
+    mainly: mostly
     manifestly: clearly
     merely: only
     meticulously: carefully
@@ -84,17 +93,16 @@
     patently: clearly
     perpetually: constantly
     potentially: possibly
-    precisely: exactly
+    precisely:
+      exactly: because, how, the, what, when, where, why
     predominantly: mostly
     predominately: mostly
     primarily: mainly
     principally: mainly
     profoundly: deeply
-    promptly: quickly
     prudently: wisely
     purportedly: supposedly
     rapidly: quickly
-    readily: easily
     resolutely: firmly
     routinely: regularly
     seldom: rarely
@@ -123,12 +131,24 @@
     utterly: completely
     vehemently: strongly
     wholly: fully
+  exceptions:
+    commonly: known
+    continually: the
+    entirely: almost
+    eventually: can, could, may, might, will, would
+    exclusively: almost, not, speak, speaking
+    largely: due
+    lately: of
+    nearly: very
+    overseas: from
+    potentially: can, could
+    solely: responsible
 
 - context: degreeAdverb
-  example:
-    input: The test is extremely long.
-    output: The test is very long.
-  counterExample: The test is extremely well made.
+  examples:
+    The test is extremely long.: The test is very long.
+  counterExamples:
+    - The test is extremely well made.
   replacements:
     awfully: very
     comparatively: fairly
@@ -137,7 +157,6 @@
     enormously: very
     entirely: completely
     exceedingly: very
-    exceptionally: very
     excessively: too
     extraordinarily: very
     extremely: very
@@ -146,26 +165,30 @@
     immensely: very
     incredibly: very
     marginally: slightly
-    moderately: fairly
     overly: too
     practically: almost
     relatively: fairly
-    remarkably: very
-    seemingly: apparently
     severely: seriously
-    somewhat: rather
     terribly: very
     tremendously: very
     unduly: too
     utterly: completely
     virtually: almost
     vitally: very
+  exceptions:
+    highly:
+      acclaimed, anticipated, charged, classified, developed, educated, enriched, flawed, held,
+      inflected, paid, placed, prized, publicized, qualified, ranked, rated, recommended, regarded,
+      respected, rooted, specialized, trained, valued
+    relatively: few, intact, little, more, prime, unchanged, unknown
+    utterly: the
+    virtually: all, every, no
 
 - context: comparativeAdverb
-  example:
-    input: It is considerably colder.
-    output: It is much colder.
-  counterExample: It grew considerably and fast.
+  examples:
+    It is considerably colder.: It is much colder.
+  counterExamples:
+    - It grew considerably and fast.
   replacements:
     appreciably: noticeably
     considerably: much
@@ -177,22 +200,28 @@
     modestly: slightly
     progressively: steadily
     significantly: much
-    somewhat: slightly
     substantially: much
     vastly: much
 
 - context: beforeNumber
-  example:
-    input: It costs approximately 50 euros.
-    output: It costs about 50 euros.
-  counterExample: It is approximately correct.
+  examples:
+    It costs approximately 50 euros.: It costs about 50 euros.
+  counterExamples:
+    - It is approximately correct.
   replacements:
+    a further: another
+    a mere: only
+    a minimum of: at least
     a period of: ''
+    a total of: ''
+    an additional: another
+    an estimated: about
     approximately: about
     at the age of: at age
     by the year: by
     circa: about
     in excess of: more than
+    in the region of: about
     in the year: in
     nearly: almost
     of the order of: about
@@ -202,39 +231,48 @@
     until the year: until
     upwards of: more than
     virtually: almost
+  exceptions:
+    a total of: for, from, of, out, to
 
 - context: beforeVerb
-  example:
-    input: It was originally built in May.
-    output: It was first built in May.
-  counterExample: It was blue originally.
+  examples:
+    It was originally built in May.: It was first built in May.
+  counterExamples:
+    - It was blue originally.
   replacements:
     considerably: greatly
     continuously: constantly
     dramatically: greatly
     drastically: greatly
-    exclusively: only
     generally: usually
-    gradually: slowly
     gravely: seriously
-    initially: first
+    initially:
+      first:
+        believed, built, described, designed, developed, introduced, planned, proposed, published,
+        released, reported, thought, used
     likewise: also
     nevertheless: still
     nonetheless: still
     normally: usually
-    originally: first
-    promptly: quickly
+    originally:
+      first: aired, broadcast, built, called, created, designed, developed, introduced, known, made,
+        named, opened, proposed, published, recorded, released, shown, used, written
     severely: seriously
     significantly: greatly
     substantially: greatly
     thereafter: later
     virtually: almost
+  exceptions:
+    generally:
+      accepted, agree, agreed, believed, conceded, considered, estimated, known, recognized,
+      regarded, thought
+    significantly: affected, associated, correlated, decreased, differ, increased, not, reduced, statistically
 
 - context: filler
-  example:
-    input: The plan actually worked.
-    output: The plan worked.
-  counterExample: The plan did not actually work.
+  examples:
+    The plan actually worked.: The plan worked.
+  counterExamples:
+    - The plan did not actually work.
   replacements:
     actually: ''
     basically: ''
@@ -244,31 +282,36 @@
     indeed: ''
     of course: ''
     quite simply: ''
-    truly: ''
+    successfully:
+      '':
+        achieve, complete, create, deploy, develop, establish, finish, install, land, launch, pass,
+        reach, win
 
 - context: clauseEnd
-  example:
-    input: They spoke simultaneously.
-    output: They spoke at the same time.
-  counterExample: They simultaneously spoke.
+  examples:
+    They spoke simultaneously.: They spoke at the same time.
+  counterExamples:
+    - They simultaneously spoke.
   replacements:
     accidentally: by accident
     adequately: well enough
     annually: each year
     beforehand: before
+    briefly: for a short time
     concurrently: at the same time
     considerably: a lot
+    constantly: all the time
     deliberately: on purpose
     dramatically: a lot
     drastically: a lot
     eventually: in the end
     excessively: too much
     globally: around the world
-    gradually: bit by bit
     hereafter: from now on
     immediately: right away
     initially: at first
     intentionally: on purpose
+    internationally: around the world
     manually: by hand
     mistakenly: by mistake
     nationwide: across the country
@@ -284,3 +327,8 @@
     unintentionally: by accident
     voluntarily: by choice
     worldwide: around the world
+  exceptions:
+    globally: by
+    immediately: after, before, in, with
+    significantly: differ, not
+    sufficiently: to

@@ -1,8 +1,8 @@
 - context: countNoun
-  example:
-    input: They sold the residences.
-    output: They sold the homes.
-  counterExample: She has a residence permit.
+  examples:
+    They sold the automobiles.: They sold the cars.
+  counterExamples:
+    - She has an automobile licence.
   replacements:
     abode: home
     accolade: award
@@ -10,17 +10,20 @@
     adherent: follower
     adjustment: change
     adolescent: teenager
+    advert: ad
     advertisement: ad
     aeroplane: plane
     aficionado: fan
-    aide: assistant
     ailment: illness
     airplane: plane
     allegation: claim
     alteration: change
     altercation: fight
+    amendment:
+      change: proposed, to
     appellation: name
-    aspect: part
+    aspect:
+      part: important, key, of
     aspiration: hope
     assailant: attacker
     assertion: claim
@@ -36,9 +39,9 @@
     calamity: disaster
     cataclysm: disaster
     catastrophe: disaster
-    characteristic: feature
+    characteristic:
+      feature: common, distinctive, important, key, main, physical, unique
     coastline: coast
-    collision: crash
     commencement: start
     component: part
     concept: idea
@@ -54,21 +57,24 @@
     crevice: crack
     daybreak: dawn
     debacle: disaster
-    defect: fault
+    decline:
+      fall: in, sharp, slight, steep
+    decrease:
+      fall: in
     deity: god
     detractor: critic
-    difficulty: problem
-    disadvantage: downside
+    dilemma:
+      hard choice: ethical, moral
     discrepancy: difference
     disparity: gap
     domicile: home
-    drawback: downside
     dwelling: home
     dwelling place: home
     eatery: restaurant
     edifice: building
     educator: teacher
-    emblem: symbol
+    element:
+      part: central, crucial, essential, important, key, main, major, vital
     emotion: feeling
     employee: worker
     endeavor: effort
@@ -76,7 +82,8 @@
     enhancement: improvement
     enigma: mystery
     enthusiast: fan
-    error: mistake
+    error:
+      mistake: costly, factual, grammatical, major, make, serious, spelling
     excursion: trip
     facsimile: copy
     fatality: death
@@ -85,23 +92,32 @@
     fiasco: disaster
     firearm: gun
     flaw: fault
-    fluctuation: change
     foe: enemy
     footpath: path
     fortress: fort
     fragment: piece
     gadget: device
+    glitch: fault
     grievance: complaint
     hazard: danger
     hindrance: obstacle
     hue: colour
-    hypothesis: idea
+    image:
+      picture: clear, color, colour, detailed, digital, high-resolution, satellite, sharp
+    impact:
+      effect:
+        big, biggest, direct, economic, environmental, greater, huge, immediate, lasting, long-term,
+        major, negative, overall, positive, possible, potential, real, serious, significant, social
     impediment: barrier
     inception: start
+    increase:
+      rise: big, further, huge, in, large, of, rapid, sharp, slight, small, steady
     indication: sign
     infant: baby
     inferno: huge fire
     infraction: offence
+    initiative:
+      project: government, joint, major, new
     inmate: prisoner
     instructor: teacher
     insurgent: rebel
@@ -114,27 +130,26 @@
     labourer: worker
     laceration: cut
     lavatory: toilet
-    lawsuit: court case
     layperson: non-expert
     legislator: lawmaker
-    limitation: limit
     locale: place
     locality: area
+    location:
+      place: another, different, new, other, remote, safe, same, secret, single, specific
     malady: illness
     manner: way
-    manufacturer: maker
     mariner: sailor
     medication: medicine
     melody: tune
+    method:
+      way: best, cheapest, easiest, simplest
     misapprehension: misunderstanding
-    misconception: wrong idea
     misgiving: doubt
     mishap: accident
     mixture: mix
     modification: change
     moniker: name
     motion picture: film
-    motive: reason
     motorcar: car
     motorist: driver
     nation: country
@@ -142,15 +157,21 @@
     notion: idea
     novice: beginner
     objective: goal
-    obligation: duty
-    occurrence: event
+    obligation:
+      duty: legal, moral
     odor: smell
     odour: smell
     omen: sign
-    onset: start
     onslaught: attack
-    option: choice
+    opportunity:
+      chance: another, every, first, good, great, last, only, perfect, rare, real, second, to
+    option:
+      choice:
+        another, best, better, cheaper, different, few, good, many, no, only, other, several, three,
+        two
     orator: speaker
+    organization:
+      group: charitable, environmental, non-profit, religious, terrorist, voluntary
     outcome: result
     pact: deal
     pastime: hobby
@@ -164,22 +185,27 @@
     pitfall: danger
     pledge: promise
     ploy: trick
+    portion:
+      part: eastern, large, lower, northern, of, small, southern, upper, western
     predicament: problem
     prerequisite: requirement
     prohibition: ban
     proponent: supporter
-    proportion: share
+    proportion:
+      share: of
+    proposal: plan
     proprietor: owner
     protagonist: main character
     purchaser: buyer
     purveyor: seller
     quandary: problem
     quantity: amount
-    query: question
     ramification: effect
     rationale: reason
     receptacle: container
     recollection: memory
+    reduction:
+      drop: in
     refrigerator: fridge
     region: area
     remainder: rest
@@ -187,119 +213,153 @@
     rendezvous: meeting
     repercussion: effect
     replica: copy
-    residence: home
+    residence:
+      home: family, her, his, official, private, their
     restriction: limit
+    retailer: store
     reverie: daydream
     roadway: road
+    ruling: decision
     ruse: trick
     seafarer: sailor
-    section: part
-    segment: part
+    section:
+      part: eastern, large, lower, middle, northern, of, small, southern, upper, western
     shoreline: shore
     shortcoming: weakness
-    signatory: signer
     skirmish: fight
     sojourn: stay
     statute: law
     stipulation: condition
-    storey: floor
     stratagem: trick
+    strategy:
+      plan: clear, long-term, national, new
+    surge:
+      jump: in
     surname: last name
     tale: story
     tavern: pub
     technique: method
     telephone: phone
     television set: TV
-    tempest: storm
     tenet: belief
     thoroughfare: road
     throng: crowd
-    time frame: time period
-    timeframe: time period
-    timescale: time period
     timetable: schedule
     tome: book
     topic: subject
     trait: feature
-    transformation: change
+    transition:
+      change: from, gradual, smooth
     tussle: fight
     uprising: revolt
     upsurge: sharp rise
     vendor: seller
-    venue: place
+    vessel:
+      ship: cargo, merchant, naval
     vestige: trace
-    viewpoint: view
     vocalist: singer
     voyage: journey
     wager: bet
     wristwatch: watch
     wrongdoer: criminal
     zenith: peak
+  exceptions:
+    aspect: all
+    attorney: district, general, of
+    bicycle: by
+    component: principal
+    concept: of
+    consequence: a, as, no
+    decline: of
+    emotion: show
+    employee: of
+    error: of
+    increase: on
+    indication: any, every
+    initiative: own
+    manner: bedside, her, his, mild, their
+    method: for, of
+    nation: first, indian
+    objective: military, their
+    obligation: meet
+    opportunity: equal
+    option: for, on
+    phase: gas, in, liquid, lunar, of, out, solid
+    portion: generous
+    proportion: as, in
+    proposal: marriage, of, research
+    quantity: numerical, unknown
+    region: administrative, autonomous, brain, coding, electoral
+    remark: closing, opening
+    residence: in, of
+    retailer: to
+    ruling: class, party
+    section: cross, thin
+    strategy: for, of
+    technique: her, his
+    telephone: by
+    topic: off, on
+    voyage: maiden
 
 - context: fixedNoun
-  example:
-    input: They asked for assistance.
-    output: They asked for help.
-  counterExample: The assistance dog sat down.
+  examples:
+    They asked for assistance.: They asked for help.
+  counterExamples:
+    - The assistance dog sat down.
   replacements:
-    abolition: end
-    acclaim: praise
     acrimony: bitterness
     adversity: hardship
     affluence: wealth
     agriculture: farming
-    ailments: illnesses
     amazement: surprise
     anguish: pain
     animosity: hatred
+    anxieties: worries
     apparel: clothing
     armaments: weapons
     assistance: help
     astonishment: surprise
     attire: clothing
     avarice: greed
-    beverages: drinks
     bewilderment: confusion
     bravery: courage
     brevity: shortness
     candor: honesty
     candour: honesty
-    categories: groups
     cessation: end
-    commencement: start
     comprehension: understanding
     consternation: alarm
     dearth: lack
-    deterioration: decline
-    devastation: destruction
     difficulties: problems
-    discussions: talks
     dissemination: spread
     efficacy: effectiveness
     elation: joy
+    employment:
+      work: find, full-time, paid, part-time, seek
     enjoyment: pleasure
     enmity: hatred
     expenditure: spending
     expenditures: costs
-    expertise: expert knowledge
-    fatalities: deaths
-    fatigue: tiredness
+    expenses: costs
     fervour: passion
     findings: results
-    firearms: guns
     foodstuffs: foods
     fortitude: courage
+    funding:
+      money: additional, enough, extra, federal, more, public
     garments: clothes
     gratitude: thanks
     guidance: advice
+    households:
+      homes: million
     humankind: humanity
     hypertension: high blood pressure
-    implications: effects
     imprisonment: time in prison
     indignation: anger
-    infants: babies
+    individuals:
+      people: elderly, healthy, older, vulnerable, wealthy, young
     ingenuity: cleverness
-    innovations: new ideas
+    inhabitants: people
     insomnia: trouble sleeping
     inspections: checks
     instances: cases
@@ -309,48 +369,43 @@
     lethargy: tiredness
     likelihood: chance
     locations: places
-    longevity: long life
-    magnitude: size
     mankind: humanity
     matrimony: marriage
     mayhem: chaos
-    melancholy: sadness
+    measures:
+      steps: take, taken, took
     mirth: laughter
-    motives: reasons
-    motorists: drivers
     negotiations: talks
     nourishment: food
-    objectives: goals
     opulence: luxury
+    pace:
+      speed: faster, rapid, slow, slower, steady
     pandemonium: chaos
     paucity: lack
     penchant: liking
     penury: poverty
     perseverance: determination
     personnel: staff
-    perspectives: views
     perspiration: sweat
     proficiency: skill
-    propensity: tendency
-    prosperity: wealth
     prowess: skill
-    rainfall: rain
+    pupils: students
+    rainfall:
+      rain: heavy, torrential
     rancour: bitterness
     regulations: rules
-    reign: rule
     reimbursement: repayment
     relocation: move
+    remnants: remains
     remorse: regret
     remuneration: pay
     renown: fame
     scarcity: shortage
-    schooling: education
     serenity: calm
     severity: seriousness
     siblings: brothers and sisters
     significance: importance
     slumber: sleep
-    snowfall: snow
     solace: comfort
     sorrow: sadness
     specialists: experts
@@ -359,17 +414,46 @@
     toddlers: small children
     toil: hard work
     tranquillity: calm
-    transportation: transport
     trepidation: fear
+    types:
+      kinds: of
     usage: use
     utilization: use
     valour: courage
-    variations: differences
     velocity: speed
     victories: wins
     vigour: energy
-    warfare: war
     wastage: waste
     wedlock: marriage
+    woes: problems
     wrath: anger
+    youngsters: young people
     zeal: passion
+  exceptions:
+    agriculture: of
+    assistance: public
+    expenses: her, his, my, their, travel
+    findings: her, his, inquiry
+    funding: of
+    guidance: under
+    likelihood: all
+    personnel: military
+    pupils: dilated, eye
+    significance: statistical
+
+- context: compoundNoun
+  examples:
+    They sued the car manufacturer.: They sued the car maker.
+  counterExamples:
+    - It blocks a blood vessel.
+  replacements:
+    increase:
+      rise: pay, price, rate, tax, temperature, wage
+    manufacturer: maker
+    reduction:
+      cut: cost, price, rate, tax
+    sector:
+      industry: airline, banking, construction, energy, farm, manufacturing, mining, oil, retail,
+        technology, telecoms, tourism
+    vessel:
+      boat: fishing

@@ -1,144 +1,133 @@
 - context: transitiveVerb
-  example:
-    input: They conducted a survey.
-    output: They carried out a survey.
-  counterExample: The wire conducts well.
+  examples:
+    They halted the work.: They stopped the work.
+  counterExamples:
+    - They demonstrated in Leeds.
   replacements:
-    abolish: end
-    aid: help
-    allocate: assign
+    amend: change
     analyze: study
-    anticipate: expect
     assist: help
-    attain: reach
     author: write
-    authorize: approve
     cease: stop
     combat: fight
-    commemorate: honour
-    conduct: carry out
     constrain: limit
     contravene: break
     curb: limit
     deem: consider
-    defeat: beat
     demonstrate: show
-    detect: find
-    diminish: reduce
     discover: find
     display: show
-    eliminate: remove
-    emit: give off
-    enact: pass
+    donate: give
     endorse: support
     engender: cause
     evade: avoid
-    evaluate: assess
     exhibit: show
-    expel: force out
-    finalize: finish
-    foster: encourage
     halt: stop
-    hamper: slow
-    hinder: slow
-    impede: slow
-    incorporate: include
-    inhibit: limit
     initiate: start
     inspect: check
     instigate: start
     jettison: drop
     lessen: reduce
-    notify: inform
+    manufacture: make
     omit: leave out
-    oversee: manage
-    permit: allow
+    oust: force out
+    pinpoint: find
     proclaim: declare
     prohibit: ban
-    protract: extend
-    reassess: review
-    reconsider: rethink
-    reinforce: strengthen
     reinstate: bring back
     remedy: fix
-    renovate: fix up
     repair: fix
     repeal: cancel
-    request: ask for
     restrict: limit
     retain: keep
-    retrieve: get back
-    revise: update
     showcase: show
+    slash: cut
     spearhead: lead
-    tackle: deal with
     thwart: block
-    transfer: move
-    transform: change
-    transport: carry
-    undermine: weaken
-    underscore: highlight
-    undertake: carry out
     verify: confirm
-    withstand: resist
+  exceptions:
+    analyze: blood, by, sample
+    assist: in, suicide
+    combat: mission, operation, role, troop
+    deem: as, that
+    demonstrate: against, outside
+    discover: herself, himself, themselves
+    donate: kidney, organ
+    evade: tax
+    exhibit: at, in
+    halt: at
+    manufacture: case, consent, crisis, evidence, industry, job, output, plant, process, sector
+    prohibit: to
+    repair: relation, relationship
+    retain: attorney, by, lawyer
+    slash: face, throat, tyre, wrist
 
 - context: activeVerb
-  example:
-    input: She obtained a visa.
-    output: She got a visa.
-  counterExample: A visa was obtained.
+  examples:
+    She obtained a visa.: She got a visa.
+  counterExamples:
+    - A visa was obtained.
   replacements:
+    abolish: end
     abut: border
     accomplish: achieve
     adjoin: border
     afflict: affect
     assist: help
-    attain: reach
-    attempt: try
     attend: go to
     await: wait for
+    calculate: work out
     comprehend: understand
-    contemplate: consider
+    deceive: trick
+    defeat: beat
     depart: leave
-    detect: find
-    eliminate: remove
+    diminish: reduce
     emphasize: stress
     enable: allow
-    encompass: cover
-    encounter: come across
+    endanger: threaten
     entail: involve
-    feature: include
-    garner: get
-    induce: cause
-    influence: affect
+    impair: weaken
+    incorporate: include
     inhabit: live in
     initiate: start
     investigate: look into
+    mimic: copy
     obtain: get
-    permit: allow
     possess: have
     precede: come before
     presage: predict
     procure: get
     receive: get
+    recollect: remember
     resemble: look like
     retain: keep
     signify: mean
-    undergo: go through
-    undermine: weaken
-    underpin: support
     utilize: use
-    witness: see
+  exceptions:
+    abolish: assembly, council, job, office, post
+    attend: physician
+    await: her, him, me, them, trial, us, you
+    deceive: herself, himself, themselves
+    defeat: amendment, bill, motion, object, proposal, purpose
+    depart: life
+    enable: with
+    incorporate: in, into, it, them
+    investigate: crime, death, murder, police
+    possess: cannabis, cocaine, drug, firearm, gun, of, weapon
+    precede: her, him
+    receive: end, guest, visitor
+    resemble: closely, more, most, strongly
 
 - context: passiveVerb
-  example:
-    input: The law was enacted in May.
-    output: The law was passed in May.
-  counterExample: They staged in May.
+  examples:
+    The law was enacted in May.: The law was passed in May.
+  counterExamples:
+    - They staged in May.
   replacements:
     acquit of: clear of
     affix to: attach to
-    anticipate to: expect to
+    allocate to: give to
+    anticipate: expect
     appoint as: name as
     associate with: link with
     authorize to: allow to
@@ -146,6 +135,7 @@
     believe to: think to
     bestow on: give to
     bestow upon: give to
+    categorize as: class as
     characterize by: mark by
     classify as: class as
     commend for: praise for
@@ -155,31 +145,28 @@
     comprise of: make up of
     conduct in: carry out in
     consider to: think to
-    construct: build
     convert into: turn into
     convert to: change to
     convict of: find guilty of
-    create by: make by
-    create for: make for
     create from: make from
     derive from: take from
-    designate as: name as
     detect in: find in
     distribute among: share among
     distribute to: give out to
     divide into: split into
+    earmark for: set aside for
     employ to: use to
     equip with: fit with
     establish by: set up by
     establish in: set up in
     establish on: set up on
     establish to: set up to
+    estimate to: think to
     exclude from: leave out of
     expel from: throw out of
     extract from: take from
     fabricate from: make from
     form from: make from
-    found by: start by
     hospitalize: take to hospital
     imprison: jail
     incorporate into: add to
@@ -187,7 +174,6 @@
     insert into: put into
     intend as: mean as
     intend for: mean for
-    intend to: mean to
     inter: bury
     issue to: give to
     maintain at: keep at
@@ -201,10 +187,8 @@
     place on: put on
     portray as: show as
     portray by: play by
-    produce by: make by
-    produce for: make for
+    predict to: expect to
     produce from: make from
-    produce in: make in
     prohibit from: ban from
     provide with: give
     recognize as: see as
@@ -219,15 +203,23 @@
     transfer to: move to
     transform into: turn into
     transmit to: send to
+    transport by: carry by
+    transport from: carry from
     transport to: take to
-    utilize: use
     view as: see as
+  exceptions:
+    award: for, to, with
+    complete: application, by, form, pass, questionnaire, survey
+    convert to: catholicism, christianity, islam, judaism
+    derive from: name, word
+    recognize as: formally, legally, officially
+    regard as: to
 
 - context: intransitiveVerb
-  example:
-    input: The noise ceased at night.
-    output: The noise stopped at night.
-  counterExample: It never ceases to amaze me.
+  examples:
+    The noise ceased at night.: The noise stopped at night.
+  counterExamples:
+    - It never ceases to amaze me.
   replacements:
     acquiesce: give in
     capitulate: give in
@@ -245,12 +237,7 @@
     ensue: follow
     flee: run away
     flourish: do well
-    function: work
     improve: get better
-    increase: grow
-    intensify: get stronger
-    migrate: move
-    occur: happen
     participate: take part
     persevere: keep going
     persist: continue
@@ -261,17 +248,30 @@
     relocate: move
     reply: answer
     resign: step down
+    resume: start again
     retaliate: fight back
-    skyrocket: rise sharply
+    skyrocket: rise fast
     vacillate: hesitate
     vanish: disappear
     worsen: get worse
+  exceptions:
+    cease: being
+    convene: by
+    decrease: in
+    depart: from
+    ensue: from
+    flee: abroad, back, into, to
+    improve: at, how, on, upon, what
+    participate: in
+    persist: in, with
+    reply: by, directly, with
+    resign: herself, himself, to
 
 - context: infinitiveVerb
-  example:
-    input: We attempted to call.
-    output: We tried to call.
-  counterExample: They proceeded to the gate.
+  examples:
+    We attempted to call.: We tried to call.
+  counterExamples:
+    - They proceeded to the gate.
   replacements:
     appear to: seem to
     aspire to: hope to
@@ -289,7 +289,6 @@
     have a tendency to: tend to
     have an obligation to: have to
     have the intention to: plan to
-    intend to: plan to
     make a commitment to: promise to
     make a decision to: decide to
     make an attempt to: try to
@@ -308,25 +307,28 @@
     yearn to: long to
 
 - context: simpleObjectVerb
-  example:
-    input: The job requires a degree.
-    output: The job needs a degree.
-  counterExample: The job requires us to travel.
+  examples:
+    The job requires a degree.: The job needs a degree.
+  counterExamples:
+    - The job requires us to travel.
   replacements:
-    assist: help
-    commence: start
-    compose: write
-    contain: have
     decrease: lower
-    depict: show
-    display: show
-    identify: find
-    implement: put in place
-    obtain: get
-    purchase: buy
+    locate: find
     request: ask for
     require: need
-    retain: keep
-    select: choose
     symbolize: stand for
-    undertake: do
+  exceptions:
+    locate: at, in, near, on
+    require: act, law, regulation, rule, section
+
+- context: linkingVerb
+  examples:
+    Prices will remain high.: Prices will stay high.
+  counterExamples:
+    - Only two rooms remain.
+  replacements:
+    remain: stay
+  exceptions:
+    remain:
+      able, likely, one, possible, responsible, unable, unanswered, uncertain, unclear, unknown,
+      unlikely, unresolved, unsolved

@@ -1,8 +1,8 @@
 - context: verb
-  example:
-    input: Staff utilised the tool.
-    output: Staff used the tool.
-  counterExample: They joined the Assist programme.
+  examples:
+    Staff utilised the tool.: Staff used the tool.
+  counterExamples:
+    - They joined the Assist programme.
   replacements:
     abbreviate: shorten
     abduct: kidnap
@@ -11,7 +11,6 @@
     accelerate: speed up
     acclimatize: adjust
     accomplish: achieve
-    accumulate: build up
     adorn: decorate
     aggravate: worsen
     alleviate: ease
@@ -25,7 +24,6 @@
     astonish: amaze
     astound: amaze
     avert: prevent
-    awaken: wake
     baffle: confuse
     befuddle: confuse
     begin: start
@@ -36,7 +34,6 @@
     bewilder: confuse
     bolster: strengthen
     brandish: wave
-    broaden: widen
     burgeon: grow
     castigate: criticise
     chastise: scold
@@ -45,7 +42,6 @@
     clamber: climb
     coerce: force
     collaborate: work together
-    collide: crash
     commence: begin
     commend: praise
     comprehend: understand
@@ -57,53 +53,42 @@
     congregate: gather
     construct: build
     construe: interpret
-    contaminate: pollute
     convalesce: recover
     corroborate: confirm
     curtail: limit
-    deceive: trick
     decelerate: slow down
     deduce: work out
     demolish: knock down
     depict: show
-    deplete: use up
     deride: mock
     despise: hate
     deteriorate: get worse
     detest: hate
-    devastate: destroy
     devise: create
-    diminish: decrease
     disband: break up
     discard: throw away
     disclose: reveal
     discontinue: stop
     disintegrate: fall apart
-    dismantle: take apart
     dispatch: send
     disregard: ignore
     disseminate: spread
     divulge: reveal
     dupe: trick
-    dwindle: shrink
     elucidate: explain
     encircle: surround
-    endanger: threaten
     enhance: improve
-    enlarge: expand
     enquire: ask
     enrage: anger
     enumerate: list
     envisage: imagine
     envision: imagine
     eradicate: wipe out
-    erect: build
     eschew: avoid
     espouse: support
     evince: show
     exacerbate: worsen
     exasperate: annoy
-    excavate: dig up
     exhale: breathe out
     exhilarate: excite
     exhume: dig up
@@ -117,8 +102,7 @@
     feign: fake
     flabbergast: amaze
     flourish: do well
-    fluctuate: vary
-    fortify: strengthen
+    fluctuate: go up and down
     frighten: scare
     gratify: please
     heighten: increase
@@ -126,7 +110,6 @@
     hoodwink: trick
     hurl: throw
     imitate: copy
-    impair: weaken
     imperil: threaten
     implore: beg
     incarcerate: jail
@@ -140,12 +123,9 @@
     laud: praise
     liberate: free
     loathe: hate
-    manufacture: make
     mesmerize: fascinate
-    mimic: copy
     misconstrue: misunderstand
     mitigate: reduce
-    modernize: update
     modify: change
     mollify: calm
     necessitate: require
@@ -157,16 +137,14 @@
     occur during: happen during
     occur if: happen if
     occur when: happen when
-    oust: remove
     outlaw: ban
-    overthrow: remove
     perish: die
     perpetrate: commit
     perplex: confuse
     peruse: read
     pilfer: steal
     placate: calm
-    plummet: fall sharply
+    plummet: fall fast
     ponder: consider
     postpone: delay
     proliferate: spread
@@ -179,23 +157,18 @@
     quiver: shake
     ratify: approve
     raze: destroy
-    reaffirm: confirm
     reappear: come back
     rebuff: reject
     rebuke: criticise
     recollect: remember
     rectify: fix
     recuperate: recover
-    refine: improve
-    regain: get back
-    regulate: control
     reimburse: repay
     reiterate: repeat
     relinquish: give up
     relocate: move
     remunerate: pay
     replenish: refill
-    reply: answer
     repudiate: reject
     rescind: cancel
     reside: live
@@ -232,3 +205,20 @@
     venerate: honour
     vex: annoy
     weep: cry
+  exceptions:
+    accelerate: electron, particle, proton, toward, towards
+    aggravate: assault, burglary
+    alter: ego
+    concur: with
+    construct: argument, conspiracy, identity, narrative, scale, sentence, theory
+    deteriorate: into, to
+    disclose: to
+    dispatch: ball, penalty
+    enhance: degradation, risk
+    modify: after, genetically
+    obstruct: justice
+    purchase: department, manager, of, power
+    select: committee, for
+    summarize: in
+    terminate: at, employee, in, worker
+    thrive: on

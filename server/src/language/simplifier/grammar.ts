@@ -56,9 +56,6 @@ export const GRAMMAR = readContentFile(
     separableParticles: wordListSchema,
     linkedNouns: wordListSchema,
     connectives: wordListSchema,
-    verbPatterns: z.array(
-      z.strictObject({ verbs: wordListSchema, link: z.string(), plainVerb: z.string() }),
-    ),
     clauseLinks: rewritesSchema,
     phraseLinks: rewritesSchema,
     asideLinks: rewritesSchema,

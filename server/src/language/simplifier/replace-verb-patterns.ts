@@ -1,3 +1,6 @@
+import { z } from 'zod';
+
+import { readContentFile } from '../../content-files';
 import { conjugateVerb, type VerbForms } from '../text/inflection';
 import { isPastForm } from './clauses';
 import { GRAMMAR } from './grammar';
@@ -13,9 +16,34 @@ import {
   type Word,
 } from './words';
 
-const MAX_OBJECT_WORD_COUNT = 6;
+const verbPatternSchema = z.strictObject({
+  verbs: z.array(z.string()),
+  link: z.string(),
+  complement: z.enum(['infinitive', 'gerund', 'noun']),
+  plainVerb: z.string(),
+  keepsLink: z.boolean(),
+  example: z.strictObject({ input: z.string(), output: z.string() }),
+  counterExample: z.string(),
+});
 
-/** `It enables us to pay` becomes `It lets us pay`: the plain verb needs no link after its object. */
+type VerbPattern = z.infer<typeof verbPatternSchema>;
+
+export const VERB_PATTERNS = readContentFile(
+  'simplifier/verb-patterns.yaml',
+  z.array(verbPatternSchema),
+);
+
+const COMPLEMENT_TESTS = {
+  // Only a main verb: `made it be` is clumsy.
+  infinitive: (word) => hasTag(word, 'VERB') && word.normal === word.lemma,
+  gerund: isGerund,
+  noun: (word) => hasTag(word, 'DET', 'NOUN', 'ADJ', 'NUM'),
+} satisfies Record<VerbPattern['complement'], (word: Word) => boolean>;
+
+const MAX_OBJECT_WORD_COUNT = 6;
+const OPENING_QUOTATION_MARK = /^["“‘]$/;
+
+/** Replaces a verb together with the link after its object: `enables us to pay` becomes `lets us pay`. */
 export function replaceVerbPattern(statement: string): string {
   const words = parseWords(statement);
   return words.map((_, index) => rewriteAt(words, index)).find(Boolean) ?? statement;
@@ -23,7 +51,7 @@ export function replaceVerbPattern(statement: string): string {
 
 function rewriteAt(words: Word[], index: number): string | null {
   const verb = words[index];
-  const pattern = GRAMMAR.verbPatterns.find(({ verbs }) => verbs.includes(verb?.lemma ?? ''));
+  const pattern = VERB_PATTERNS.find(({ verbs }) => verbs.includes(verb?.lemma ?? ''));
   if (
     verb === undefined ||
     pattern === undefined ||
@@ -39,34 +67,42 @@ function rewriteAt(words: Word[], index: number): string | null {
   const complement = after.slice(linkIndex + 1);
   const previous = words[findPreviousIndex(words, index)];
   const isPassive = isPastForm(verb) && previous?.lemma === 'be';
-  if (isPassive || !isShortObject(object) || !isComplement(complement, pattern.link)) {
+  if (
+    isPassive ||
+    !isShortObject(object) ||
+    ownsLink(object, pattern) ||
+    !isComplement(complement, pattern)
+  ) {
     return null;
   }
   const text = conjugateVerb(pattern.plainVerb)[getVerbForm(verb, previous)];
-  return joinWords([...words.slice(0, index), { ...verb, text }, ...object, ...complement]);
+  const rest = pattern.keepsLink ? after : [...object, ...complement];
+  return joinWords([...words.slice(0, index), { ...verb, text }, ...rest]);
 }
 
 function isShortObject(words: Word[]): boolean {
   return (
     words.length <= MAX_OBJECT_WORD_COUNT &&
     hasTag(words.at(-1), 'NOUN', 'PROPN', 'PRON') &&
-    words.every((word) => hasTag(word, 'DET', 'ADJ', 'NOUN', 'PROPN', 'PRON', 'NUM')) &&
-    !words.some((word) => GRAMMAR.infinitiveHeads.includes(word.lemma)) &&
-    !containsAny(words, GRAMMAR.linkedNouns)
+    words.every((word) => hasTag(word, 'DET', 'ADJ', 'NOUN', 'PROPN', 'PRON', 'NUM'))
   );
 }
 
-/** A repeated link (`to pay and to leave`) would be left behind, and `made it be` is clumsy. */
-function isComplement(words: Word[], link: string): boolean {
+/** The link may belong to a noun of the object: `allowed time to rest`, `provided links with`. */
+function ownsLink(object: Word[], { link }: VerbPattern): boolean {
+  const ownsInfinitive =
+    link === 'to' && object.some((word) => GRAMMAR.infinitiveHeads.includes(word.lemma));
+  return ownsInfinitive || containsAny(object, GRAMMAR.linkedNouns);
+}
+
+/** A repeated link (`to pay and to leave`) would be left behind when the first one goes. */
+function isComplement(words: Word[], { link, complement, keepsLink }: VerbPattern): boolean {
   const repeatsLink = words.some(
-    (word, index) => word.normal === link && hasTag(words[index - 1], 'CCONJ', 'PUNCT'),
+    (word, index) =>
+      word.normal === link && (complement === 'noun' || hasTag(words[index - 1], 'CCONJ', 'PUNCT')),
   );
-  const [first] = words;
-  const hasExpectedTag =
-    link === 'to'
-      ? hasTag(first, 'VERB') && first?.normal === first?.lemma
-      : hasTag(first, 'DET', 'NOUN', 'ADJ');
-  return hasExpectedTag && !repeatsLink;
+  const first = words.find((word) => !OPENING_QUOTATION_MARK.test(word.text));
+  return first !== undefined && COMPLEMENT_TESTS[complement](first) && (keepsLink || !repeatsLink);
 }
 
 function getVerbForm(verb: Word, previous: Word | undefined): keyof VerbForms {

@@ -1,20 +1,25 @@
 import { countFiniteVerbs, isPastForm, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
+import { isPluralNoun } from '../references';
 import { containsAny, hasCapital, hasTag, isComma, isGerund, isOneOf, isVerbal } from '../words';
 import { followsBe, hasObject, isMainVerb, type Match } from './match';
 import { MODIFIER_CONTEXTS } from './modifier-contexts';
+import { COUNT_NOUN_CONTEXTS, isLoneNoun } from './noun-contexts';
+import { takeNounPhrase } from './noun-phrases';
 import { VERB_CONTEXTS } from './verb-contexts';
 
-/** Each group of the lexicon names one of these, and gives an example and a counter-example of it. */
+/** Each group of the lexicon names one of these, and gives examples and counter-examples of it. */
 const CONTEXTS = {
   ...VERB_CONTEXTS,
   ...MODIFIER_CONTEXTS,
-  countNoun: (match) => isHeadNoun(match) && isCounted(match),
-  fixedNoun: isHeadNoun,
+  ...COUNT_NOUN_CONTEXTS,
+  fixedNoun: isLoneNoun,
+  beforeGerund: ({ after }) => isGerund(after[0]),
   beforeNumber: ({ after }) => hasTag(after[0], 'NUM', 'SYM') || isOneOf(after[0], ['half']),
   beforeName: ({ after }) => after.slice(0, 2).some((word) => hasCapital(word) || word.isQuoted),
   afterBe: followsBe,
   mainVerb: isMainVerbWithComplement,
+  singularMainVerb: (match) => isMainVerbWithComplement(match) && hasSingularSubject(match),
   betweenNouns: isBetweenNouns,
   inObjectList: isInObjectList,
   restrictivePronoun: ({ before, after }) =>
@@ -35,26 +40,21 @@ export function fitsContext(context: ContextName, match: Match): boolean {
   return CONTEXTS[context](match);
 }
 
-/** A noun inside a compound is often half of a technical term. */
-function isHeadNoun({ before, first, after: [next] }: Match): boolean {
-  // A bare verb cannot agree with a singular noun, so it is a mistagged noun: `residence permit`.
-  const precedesMistaggedNoun =
-    hasTag(next, 'VERB') && next?.normal === next?.lemma && first.normal === first.lemma;
-  const isInCompound =
-    hasTag(next, 'NOUN', 'PROPN') || precedesMistaggedNoun || hasTag(before.at(-1), 'NOUN');
-  return hasTag(first, 'NOUN') && !isInCompound;
-}
-
-/** A singular with no determiner is a mass noun, which the plain word may not be: `human error`. */
-function isCounted({ before, first }: Match): boolean {
-  const determiner = before.findLast((word) => !hasTag(word, 'ADJ', 'ADV', 'PROPN'));
-  return first.normal !== first.lemma || hasTag(determiner, 'DET', 'PRON', 'NUM', 'PART');
-}
-
 function isMainVerbWithComplement(match: Match): boolean {
   const [next] = match.after;
   const hasComplement = next !== undefined && next.normal !== 'to';
   return hasComplement && !hasTag(match.before.at(-1), 'ADJ', 'DET') && isMainVerb(match);
+}
+
+/** `was` can replace a past tense only after a singular subject: `the camps served as bases`. */
+function hasSingularSubject({ before, first, after }: Match): boolean {
+  const subject = parseClause([...before, first, ...after])?.subject ?? [];
+  const head = takeNounPhrase(subject).at(-1);
+  const isSingularNoun =
+    hasTag(head, 'NOUN', 'PROPN') && !isPluralNoun(head) && head?.normal.endsWith('s') === false;
+  return (
+    isOneOf(subject[0], ['he', 'she', 'it']) || (isSingularNoun && !containsAny(subject, ['and']))
+  );
 }
 
 function isBetweenNouns(match: Match): boolean {

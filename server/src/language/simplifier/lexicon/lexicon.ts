@@ -1,43 +1,53 @@
 import { z } from 'zod';
 
-import { readContentDirectory, readContentFile } from '../../../content-files';
-import { conjugateVerb, pluralizeNoun, type VerbForms } from '../../text/inflection';
+import { groupItems } from '../../../collections/group-items';
+import { readContentDirectory } from '../../../content-files';
+import { pluralizeNoun } from '../../text/inflection';
 import type { Word } from '../words';
 import { CONTEXT_NAMES, type ContextName } from './contexts';
-import { VERB_CONTEXTS } from './verb-contexts';
+import { type EntryForm, inflectEntry } from './inflect-entry';
+import { getMatchKey } from './match-key';
 
-const lexiconFileSchema = z.array(
-  z.strictObject({
-    context: z.enum(CONTEXT_NAMES),
-    collocates: z.array(z.string()).optional(),
-    example: z.strictObject({ input: z.string(), output: z.string() }),
-    counterExample: z.string(),
-    replacements: z.record(z.string(), z.string()),
-  }),
+/** Adds the plurals, since the tagger gives no lemma to a noun that starts the sentence. */
+const lemmaListSchema = z.string().transform((text) =>
+  text
+    .split(/,\s+/)
+    .flatMap((lemma) => [lemma, pluralizeNoun(lemma)])
+    .map(getMatchKey),
 );
 
-/** One inflected form of a lexicon entry. */
-export interface Replacement {
+const lexiconGroupSchema = z.strictObject({
+  context: z.enum(CONTEXT_NAMES),
+  examples: z.record(z.string(), z.string()),
+  counterExamples: z.array(z.string()).min(1),
+  /** By hard term: its plain term, or several plain terms, each with the collocates that it suits. */
+  replacements: z.record(z.string(), z.union([z.string(), z.record(z.string(), lemmaListSchema)])),
+  /** By hard term: the collocates with which it has another sense. */
+  exceptions: z.record(z.string(), lemmaListSchema).default({}),
+});
+
+type LexiconGroup = z.infer<typeof lexiconGroupSchema>;
+
+/** One inflected form of a lexicon entry, with its conditions. */
+export interface Replacement extends EntryForm {
   context: ContextName;
-  /** If set, one of these lemmas must follow closely. */
-  collocates?: string[];
-  /** The match keys of the words to replace. */
-  keys: string[];
-  text: string;
-  /** Set when the matched form is both a past tense and a participle, but `text` is only the past. */
-  participleText?: string;
+  requiredCollocates?: string[];
+  excludedCollocates?: string[];
 }
 
-export const LEXICON_GROUPS = readContentDirectory('simplifier/lexicon', lexiconFileSchema).flat();
+export const LEXICON_GROUPS = readContentDirectory(
+  'simplifier/lexicon',
+  z.array(lexiconGroupSchema),
+).flat();
 
-const PROTECTED_PHRASES = readContentFile(
-  'simplifier/protected-phrases.yaml',
-  z.array(z.string()),
-).map((phrase) => phrase.split(' ').map(getMatchKey));
+const replacementsByFirstKey = new Map(
+  groupItems(
+    LEXICON_GROUPS.flatMap(listReplacements).sort(compareSpecificity),
+    ({ keys }) => keys[0] ?? '',
+  ),
+);
 
-const replacementsByFirstKey = indexReplacements();
-
-/** Returns the replacements whose words start at `index`, longest first. */
+/** Returns the replacements whose words start at `index`, the most specific first. */
 export function findReplacements(words: Word[], index: number): Replacement[] {
   const candidates = replacementsByFirstKey.get(getMatchKey(words[index]?.text ?? '')) ?? [];
   return candidates.filter(({ keys }) =>
@@ -45,74 +55,25 @@ export function findReplacements(words: Word[], index: number): Replacement[] {
   );
 }
 
-/** True if the word at `index` is part of a fixed term, in any inflection. */
-export function isProtected(words: Word[], index: number): boolean {
-  const matchesKey = (word: Word | undefined, key: string): boolean =>
-    word !== undefined && (getMatchKey(word.text) === key || getMatchKey(word.lemma) === key);
-  return PROTECTED_PHRASES.some((keys) =>
-    keys.some((_, position) =>
-      keys.every((key, offset) => matchesKey(words[index - position + offset], key)),
-    ),
-  );
-}
-
-/** Folds case and the British `-ise` spelling, so that one entry serves both dialects. */
-function getMatchKey(text: string): string {
-  return text.toLowerCase().replace(/([iy])s(e[ds]?|ing|ations?)$/, '$1z$2');
-}
-
-function indexReplacements(): Map<string, Replacement[]> {
-  const replacements = LEXICON_GROUPS.flatMap(({ context, collocates, replacements: entries }) =>
-    Object.entries(entries)
-      .flatMap(([hard, plain]) => inflectEntry(context, hard, plain))
-      .map((replacement) => ({ ...replacement, collocates })),
-  ).sort((first, second) => second.keys.length - first.keys.length);
-  const index = new Map<string, Replacement[]>();
-  for (const replacement of replacements) {
-    const [firstKey = ''] = replacement.keys;
-    index.set(firstKey, [...(index.get(firstKey) ?? []), replacement]);
-  }
-  return index;
-}
-
-function inflectEntry(context: ContextName, hard: string, plain: string): Replacement[] {
-  const createReplacement = (hardForm: string, text: string): Replacement => ({
-    context,
-    keys: hardForm.split(' ').map(getMatchKey),
-    text,
+function listReplacements({ context, replacements, exceptions }: LexiconGroup): Replacement[] {
+  return Object.entries(replacements).flatMap(([hardTerm, plainTerms]) => {
+    const choices: [string, string[]?][] =
+      typeof plainTerms === 'string' ? [[plainTerms]] : Object.entries(plainTerms);
+    return choices.flatMap(([plainTerm, requiredCollocates]) =>
+      inflectEntry(context, hardTerm, plainTerm).map((form) => ({
+        ...form,
+        context,
+        requiredCollocates,
+        excludedCollocates: exceptions[hardTerm],
+      })),
+    );
   });
-  if (context === 'countNoun') {
-    return [
-      createReplacement(hard, plain),
-      createReplacement(pluralizePhrase(hard), pluralizePhrase(plain)),
-    ];
-  }
-  if (!(context in VERB_CONTEXTS)) {
-    return [createReplacement(hard, plain)];
-  }
-  const hardForms = conjugatePhrase(hard);
-  const plainForms = conjugatePhrase(plain);
-  const inflect = (form: keyof VerbForms): Replacement =>
-    createReplacement(hardForms[form], plainForms[form]);
-  const presentForms = [inflect('base'), inflect('thirdPerson'), inflect('gerund')];
-  return hardForms.past === hardForms.participle && plainForms.past !== plainForms.participle
-    ? [...presentForms, { ...inflect('past'), participleText: plainForms.participle }]
-    : [...presentForms, inflect('past'), inflect('participle')];
 }
 
-function pluralizePhrase(phrase: string): string {
-  return phrase.replace(/\S+$/, pluralizeNoun);
-}
-
-function conjugatePhrase(phrase: string): VerbForms {
-  const [verb = '', ...rest] = phrase.split(' ');
-  const forms = conjugateVerb(verb);
-  const append = (form: string): string => [form, ...rest].join(' ');
-  return {
-    base: phrase,
-    thirdPerson: append(forms.thirdPerson),
-    past: append(forms.past),
-    participle: append(forms.participle),
-    gerund: append(forms.gerund),
-  };
+/** Orders longer phrases first, and then the entries that name their collocates. */
+function compareSpecificity(first: Replacement, second: Replacement): number {
+  return (
+    second.keys.length - first.keys.length ||
+    Number(second.requiredCollocates !== undefined) - Number(first.requiredCollocates !== undefined)
+  );
 }

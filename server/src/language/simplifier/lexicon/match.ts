@@ -11,6 +11,7 @@ export interface Match {
 }
 
 const BE_FORMS = ['am', 'is', 'are', 'was', 'were', 'be', 'been', 'being'];
+const NON_OBJECT_PRONOUNS = ['that', 'which', 'who', 'i', 'he', 'she', 'we', 'they', 'there'];
 
 /** Returns the word before the match, skipping adverbs. */
 export function getPreviousWord({ before }: Match): Word | undefined {
@@ -24,7 +25,7 @@ export function followsBe(match: Match): boolean {
 export function hasObject({ after: [next] }: Match): boolean {
   return (
     hasTag(next, 'DET', 'NOUN', 'PROPN', 'PRON', 'ADJ', 'NUM', 'SYM') &&
-    !isOneOf(next, ['that', 'which', 'who'])
+    !isOneOf(next, NON_OBJECT_PRONOUNS)
   );
 }
 

@@ -2,40 +2,27 @@ import { GRAMMAR } from '../grammar';
 import { isPluralNoun } from '../references';
 import { containsAny, hasTag, isOneOf, type Word } from '../words';
 import { followsBe, type Match } from './match';
+import { modifiesNoun } from './verb-contexts';
 
 /** Shorter adjectives take `-er` and `-est`, so `more` cannot precede them. */
 const MIN_LONG_ADJECTIVE_LENGTH = 7;
 /** These cannot precede a mass noun: `many information`. */
 const COUNT_QUANTIFIER = /(?:many|several|few|different|countless)$/;
-/** `highly` and `deeply` can modify these, but `very` cannot. */
-const UNGRADED_ADJECTIVES = [
-  'acclaimed',
-  'rated',
-  'regarded',
-  'paid',
-  'ranked',
-  'trained',
-  'rooted',
-  'held',
-  'recommended',
-  'anticipated',
-  'publicized',
-  'flawed',
-];
 
 /** The contexts of adjectives and adverbs. */
 export const MODIFIER_CONTEXTS = {
   adjective: (match) => isAdjective(match) && !hasTag(match.after[0], 'ADP', 'PART'),
   attributiveAdjective: (match) => isAdjective(match) && startsNoun(match.after[0]),
+  participleAdjective: (match) =>
+    (hasTag(match.first, 'ADJ') || modifiesNoun(match)) &&
+    !hasTag(match.before.at(-1), 'ADV') &&
+    startsNoun(match.after[0]),
   predicativeAdjective: (match) =>
     isAdjective(match) && followsBe(match) && !hasTag(match.after[0], 'NOUN', 'ADJ'),
   quantifier: isQuantifier,
   adverb: isAdverb,
   degreeAdverb: (match) =>
-    acceptsDegree(match) &&
-    hasTag(match.after[0], 'ADJ') &&
-    !isComparative(match.after[0]) &&
-    !isOneOf(match.after[0], UNGRADED_ADJECTIVES),
+    acceptsDegree(match) && hasTag(match.after[0], 'ADJ') && !isComparative(match.after[0]),
   comparativeAdverb: ({ after }) => isComparative(after[0]),
   beforeVerb: (match) => isAdverb(match) && hasTag(match.after[0], 'VERB'),
   clauseEnd: (match) => acceptsDegree(match) && endsClause(match),

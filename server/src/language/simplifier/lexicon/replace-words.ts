@@ -1,16 +1,18 @@
 import { chooseIndefiniteArticle } from '../../text/indefinite-article';
+import { pluralizeNoun } from '../../text/inflection';
 import { matchLetterCase } from '../../text/letter-case';
 import { hasCapital, hasTag, joinWords, parseWords, startSentence, type Word } from '../words';
+import { fitsCollocates } from './collocates';
 import { fitsContext } from './contexts';
-import { findReplacements, isProtected, type Replacement } from './lexicon';
+import { findReplacements, type Replacement } from './lexicon';
 import { classifyPastForm, type Match } from './match';
+import { isProtected } from './protected-phrases';
 
 interface Edit {
   wordCount: number;
   text: string;
 }
 
-const COLLOCATE_WINDOW = 4;
 const MIN_DISTINCTIVE_WORD_LENGTH = 4;
 
 /** Replaces the hard words and phrases of one sentence from the lexicon. */
@@ -51,8 +53,9 @@ function findEdit(words: Word[], index: number, first: Word, output: Word[]): Ed
     if (
       isFixed ||
       !fitsContext(replacement.context, match) ||
-      !hasCollocate(replacement, match) ||
-      repeatsNeighbor(replacement.text, [...output.slice(-2), ...match.after.slice(0, 2)])
+      !fitsCollocates(replacement, match) ||
+      repeatsNeighbor(replacement.text, [...output.slice(-2), ...match.after.slice(0, 2)]) ||
+      mergesNouns(replacement.text, first, [...output, ...match.after])
     ) {
       continue;
     }
@@ -72,13 +75,6 @@ function isFixedWord(words: Word[], index: number): boolean {
   return isName || word?.isQuoted === true || isProtected(words, index);
 }
 
-function hasCollocate({ collocates }: Replacement, { after }: Match): boolean {
-  return (
-    collocates === undefined ||
-    after.slice(0, COLLOCATE_WINDOW).some((word) => collocates.includes(word.lemma))
-  );
-}
-
 /** Prevents `help and help` from `help and assist`: the writer meant two different things. */
 function repeatsNeighbor(plainText: string, neighbors: Word[]): boolean {
   const stem = plainText.slice(0, MIN_DISTINCTIVE_WORD_LENGTH);
@@ -86,6 +82,16 @@ function repeatsNeighbor(plainText: string, neighbors: Word[]): boolean {
     (word) =>
       word.text === plainText ||
       (stem.length === MIN_DISTINCTIVE_WORD_LENGTH && word.text.startsWith(stem)),
+  );
+}
+
+/** Prevents `a country of four countries` from `a country of four nations`. */
+function mergesNouns(plainText: string, first: Word, otherWords: Word[]): boolean {
+  return (
+    hasTag(first, 'NOUN') &&
+    otherWords.some(
+      ({ lemma }) => lemma !== first.lemma && [lemma, pluralizeNoun(lemma)].includes(plainText),
+    )
   );
 }
 

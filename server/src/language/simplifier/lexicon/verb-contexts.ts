@@ -1,7 +1,8 @@
-import { isPastForm } from '../clauses';
+import { isPastForm, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { containsAny, hasTag, isGerund, isOneOf, isVerbal } from '../words';
 import { getPreviousWord, hasObject, isPassive, type Match } from './match';
+import { isNoun } from './noun-phrases';
 
 const MAX_OBJECT_WORD_COUNT = 7;
 const COMPLEMENT_PREPOSITIONS = ['to', 'with', 'into', 'from', 'as'];
@@ -16,20 +17,42 @@ export const VERB_CONTEXTS = {
     isActiveVerb(match) && hasObject(match) && !hasSecondComplement(match),
   intransitiveVerb: (match) =>
     isActiveVerb(match) && !hasObject(match) && !isOneOf(match.after[0], ['to']),
+  clauseVerb: (match) => isActiveVerb(match) && precedesClause(match),
+  linkingVerb: (match) => isActiveVerb(match) && precedesPredicate(match),
   prepositionalVerb: (match) => isActiveVerb(match) && !isVerbal(match.after[0]),
   infinitiveVerb: (match) => isActiveVerb(match) && isVerbal(match.after[0]),
 } satisfies Record<string, (match: Match) => boolean>;
 
 function isVerb(match: Match): boolean {
-  return hasTag(match.first, 'VERB') && !modifiesNoun(match) && !strandsPronoun(match);
+  return (
+    hasTag(match.first, 'VERB') &&
+    !isInCompound(match) &&
+    !modifiesNoun(match) &&
+    !strandsPronoun(match)
+  );
 }
 
 function isActiveVerb(match: Match): boolean {
   return isVerb(match) && !isPassive(match);
 }
 
+/** A base form cannot agree with a singular noun, so it is a mistagged noun: `the January transfer window`. */
+function isInCompound({ before, first, after }: Match): boolean {
+  const previous = before.at(-1);
+  const followsSingularNoun = isNoun(previous) && previous?.normal.endsWith('s') === false;
+  return followsSingularNoun && first.normal === first.lemma && hasTag(after[0], 'NOUN');
+}
+
+function precedesClause({ after }: Match): boolean {
+  return isOneOf(after[0], ['that']) || parseClause(after)?.opener.length === 0;
+}
+
+function precedesPredicate({ after: [next, afterNext] }: Match): boolean {
+  return hasTag(next, 'ADJ') && !isNoun(afterNext);
+}
+
 /** Detects a participle used as an adjective: `the reduced price`, `in reduced numbers`. */
-function modifiesNoun(match: Match): boolean {
+export function modifiesNoun(match: Match): boolean {
   const { first, after } = match;
   const previous = getPreviousWord(match);
   if (isOneOf(previous, ['a', 'an', 'the', "'s", ...GRAMMAR.possessives])) {
@@ -42,7 +65,9 @@ function modifiesNoun(match: Match): boolean {
   ) {
     return hasTag(after[0], 'NOUN', 'ADJ');
   }
-  return (isPastForm(first) || isGerund(first)) && hasTag(previous, 'ADJ');
+  // In `a healthy and thriving town`, the conjunction joins two adjectives.
+  const modifier = hasTag(previous, 'CCONJ') ? match.before.at(-2) : previous;
+  return (isPastForm(first) || isGerund(first)) && hasTag(modifier, 'ADJ');
 }
 
 /** `set up it` is ungrammatical: a pronoun has to precede the particle. */

@@ -1,0 +1,244 @@
+- context: attributiveAdjective
+  examples:
+    It played a critical role.: It played a key role.
+    They made a slight adjustment.: They made a small change.
+    They felt intense heat.: They felt strong heat.
+    It is a fundamental question.: It is a basic question.
+    It caused extensive damage.: It caused major damage.
+    It is the dominant force.: It is the leading force.
+  counterExamples:
+    - It got a critical review.
+    - They made a slight mess.
+    - She is an intense person.
+    - It needs fundamental reform.
+    - It has extensive gardens.
+    - It is a dominant gene.
+  replacements:
+    abnormal:
+      unusual: activity, behavior, behaviour, pattern
+    adjacent:
+      nearby: area, building, land, street, town
+    adverse:
+      bad: condition, publicity, weather
+      harmful: consequence, effect, impact
+    agricultural:
+      farm:
+        animal, equipment, export, laborer, labourer, land, machinery, produce, product, production,
+        subsidy, worker
+    alternative:
+      different: approach, explanation, method, route, view, way
+    appropriate:
+      proper: action, care, level, procedure, training, treatment
+    cardiac:
+      heart: disease, failure, muscle, problem, surgery
+    central:
+      key: component, element, factor, part, role, step
+    chronic:
+      long-term: condition, disease, illness, pain, problem
+    comparable:
+      similar: figure, level, period, product, rate, result, size, study
+    compelling:
+      strong: argument, case, evidence, reason
+    complex:
+      difficult: challenge, issue, job, problem, question, situation, task
+    comprehensive:
+      full: account, assessment, list, picture, range, report, review, set
+    confidential:
+      private: data, datum, detail, information
+      secret: document, file, memo, report
+    consecutive:
+      straight: day, defeat, game, loss, month, quarter, season, victory, week, win, year
+    considerable:
+      great: difficulty, effort, importance, influence, interest, power, pressure, skill, success
+      large: amount, number, part, proportion, sum
+    contemporary:
+      modern: art, culture, dance, life, music, society, world
+    conventional:
+      normal: approach, car, engine, method, treatment, way
+    critical:
+      key: component, element, factor, part, role, step
+    demanding:
+      difficult: challenge, issue, job, problem, question, situation, task
+    dense:
+      thick: cloud, fog, forest, jungle, smoke, undergrowth, vegetation
+    devastating:
+      terrible:
+        blow, consequence, disease, earthquake, effect, fire, flood, impact, loss, storm, tsunami,
+        war
+    distinct:
+      separate: area, category, form, group, kind, part, phase, region, species, stage, type
+    dominant:
+      leading: culture, force, group, player, position, power, role
+    dramatic:
+      big: adjustment, amount, change, decline, decrease, difference, drop, effect, fall, growth,
+        impact, improvement, increase, reduction, rise, shift
+    elderly:
+      older: couple, man, parent, patient, people, person, population, relative, resident, woman
+    essential:
+      key: component, element, factor, feature, ingredient, part, role, step
+    extensive:
+      major: change, coverage, damage, experience, knowledge, research, review, testing, use, work
+    external:
+      outside: advice, expert, force, help, influence, investor, pressure, source, support, world
+    favorable:
+      good: condition, impression, result, review, weather
+    favourable:
+      good: condition, impression, result, review, weather
+    fierce:
+      strong: competition, critic, criticism, opposition, resistance, wind
+    fiscal:
+      financial: year
+    fundamental:
+      basic: assumption, concept, difference, fact, flaw, idea, law, need, part, principle, problem,
+        property, question, right, rule, skill, truth, understanding, unit
+    global:
+      world: economy, leader, market, population, power, price, trade
+    harsh:
+      tough: condition, criticism, measure, penalty, punishment, sentence, treatment, winter, word
+    ideal:
+      perfect: candidate, condition, location, opportunity, place, solution, time, way
+    initial:
+      first:
+        attack, attempt, contact, decision, design, dose, draft, estimate, experiment, goal, idea,
+        impression, meeting, offer, phase, plan, proposal, reaction, release, report, response,
+        result, stage, step, study, target, test, trial, version
+    instrumental:
+      key: component, element, factor, part, role, step
+    integral:
+      key: component, element, factor, part, role, step
+    intense:
+      strong: competition, criticism, desire, earthquake, emotion, feeling, heat, interest, light,
+        opposition, pressure, smell, storm, wind
+    legitimate:
+      fair: concern, criticism, question
+    marked:
+      clear: adjustment, amount, change, decrease, difference, effect, improvement, increase, rise
+    minor:
+      small: adjustment, change, detail, difference, problem
+    modest:
+      small: adjustment, amount, change, decrease, difference, effect, gain, growth, improvement,
+        increase, number, profit, reduction, rise, size, sum
+    notable:
+      important: change, difference, example, exception, feature
+    novel:
+      new: approach, design, drug, idea, method, solution, technique, treatment, way
+    outstanding:
+      excellent: achievement, example, performance, player, result, service, work
+      unpaid: bill, debt, loan
+    overall:
+      total: amount, cost, number, population, size, spending
+    overseas:
+      foreign: aid, buyer, company, customer, investment, investor, market, student, visitor, worker
+    overwhelming:
+      huge: majority, success
+      very strong: evidence, support
+    persuasive:
+      strong: argument, case, evidence, reason
+    preliminary:
+      early:
+        analysis, data, datum, estimate, evidence, figure, finding, report, research, result, stage,
+        study, test, work
+    premature:
+      early: death, end
+    previous:
+      earlier:
+        agreement, album, analysis, attempt, book, data, datum, decision, edition, effort, episode,
+        estimate, evidence, experience, experiment, film, finding, forecast, generation, model,
+        record, report, research, result, statement, study, survey, test, theory, trial, version,
+        work
+    primary:
+      main:
+        aim, cause, concern, driver, factor, focus, function, goal, interest, job, language, means,
+        method, objective, problem, purpose, reason, responsibility, role, target, task, use
+    principal:
+      main:
+        aim, cause, character, city, concern, factor, feature, goal, objective, problem, product,
+        purpose, reason, river, role, source, supplier, task, town
+    prior:
+      earlier: research, study, version, work
+    prominent:
+      leading: activist, businessman, critic, expert, figure, lawyer, member, politician, role, scientist
+    prospective:
+      future: employer, student, tenant
+    pulmonary:
+      lung: cancer, disease, function
+    rapid:
+      fast: change, growth, pace, rate, rise, spread
+      quick: action, progress, recovery, response, succession
+    renal:
+      kidney: disease, failure, function
+    robust:
+      strong: demand, economy, evidence, growth, performance, recovery, sale
+    severe:
+      serious:
+        blow, burn, case, consequence, crisis, damage, depression, difficulty, disease, disruption,
+        drought, effect, flooding, illness, impact, infection, injury, poverty, problem, reaction,
+        risk, shortage, symptom, threat
+    significant:
+      big: challenge, change, component, element, factor, impact, loss, part, problem, role, step,
+        threat
+      large: amount, chunk, number, part, portion, proportion, share, sum
+      important: achievement, contribution, development, discovery, event, issue, milestone, site
+    slight:
+      small: adjustment, amount, change, decrease, difference, effect, improvement, increase, rise
+    sophisticated:
+      advanced:
+        computer, device, equipment, method, model, software, system, technique, technology, tool,
+        weapon
+    subsequent:
+      later: album, analysis, attempt, book, decade, edition, episode, event, film, generation,
+        investigation, report, research, season, study, version, work, year
+    substantial:
+      large:
+        amount, increase, investment, loss, majority, number, part, portion, profit, proportion,
+        reduction, rise, share, sum
+      big: change, difference, effect, impact, improvement
+    sweeping:
+      major: change, reform
+    tremendous:
+      huge: amount, effort, energy, growth, impact, increase, number, opportunity, potential, power,
+        pressure, success
+    ultimate:
+      final: aim, decision, fate, goal, objective, outcome, purpose, result
+    underlying:
+      basic: assumption, cause, idea, issue, principle, problem, reason
+    vital:
+      key: component, element, factor, ingredient, part, role, step
+    well-known:
+      famous: actor, artist, author, brand, figure, landmark, name, painting, singer, song, writer
+  exceptions:
+    alternative: any, no
+    comprehensive: most
+    previous: no
+
+- context: participleAdjective
+  examples:
+    They face increased costs.: They face higher costs.
+  counterExamples:
+    - The shop has increased sales.
+  replacements:
+    declining:
+      falling:
+        amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
+        output, population, pressure, price, production, profit, rate, revenue, risk, sale, speed,
+        spending, tax, temperature, unemployment, wage
+    elevated:
+      high: level, pressure, rate, risk, temperature
+    emerging:
+      new: field, technology, threat
+    expanding:
+      growing: business, economy, industry, market, population
+    improved:
+      better: access, efficiency, performance, quality, service, understanding, version
+    increased:
+      higher:
+        amount, cost, demand, fee, level, number, pressure, price, production, profit, rate, risk,
+        sale, speed, spending, tax, temperature, wage
+    increasing:
+      growing:
+        amount, concern, demand, evidence, importance, interest, number, popularity, population,
+        pressure, problem, threat, use
+    reduced:
+      lower:
+        amount, cost, demand, fee, level, number, pressure, price, production, profit, rate, risk,
+        sale, speed, spending, tax, temperature, wage

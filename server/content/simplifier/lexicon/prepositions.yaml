@@ -1,0 +1,182 @@
+- context: preposition
+  examples:
+    We met prior to the vote.: We met before the vote.
+  counterExamples:
+    - The delay was due to the vote.
+  replacements:
+    a majority of: most of
+    adjacent to: next to
+    alongside:
+      next to: building, line, river, road
+    amidst: amid
+    amongst: among
+    as a consequence of: because of
+    as a means of: as a way of
+    as a result of: because of
+    as opposed to: rather than
+    at the behest of: at the request of
+    at the commencement of: at the start of
+    at the conclusion of: at the end of
+    at the outset of: at the start of
+    atop: on top of
+    beneath: under
+    by means of: using
+    by reason of: because of
+    by virtue of: because of
+    due to: because of
+    during the course of: during
+    for the duration of: throughout
+    in addition to: besides
+    in advance of: before
+    in association with: together with
+    in close proximity to: close to
+    in collaboration with: together with
+    in combination with: together with
+    in comparison to: compared to
+    in comparison with: compared with
+    in conjunction with: together with
+    in contrast to: unlike
+    in contrast with: unlike
+    in cooperation with: together with
+    in coordination with: together with
+    in excess of: more than
+    in exchange for: in return for
+    in lieu of: instead of
+    in light of: because of
+    in partnership with: together with
+    in place of: instead of
+    in proximity to: near
+    in spite of: despite
+    in tandem with: along with
+    in the aftermath of: after
+    in the course of: during
+    in the lead-up to: before
+    in the midst of: in the middle of
+    in the run-up to: before
+    in the vicinity of: near
+    in the wake of: after
+    inside of: inside
+    irrespective of: regardless of
+    notwithstanding: despite
+    on account of: because of
+    on the outskirts of: on the edge of
+    on the subject of: about
+    outside of: outside
+    over the course of: over
+    owing to: because of
+    pertaining to: about
+    previous to: before
+    prior to: before
+    subsequent to: after
+    the bulk of: most of
+    the entirety of: all of
+    the majority of: most of
+    the remainder of: the rest of
+    the vast majority of: almost all of
+    under the auspices of: with the support of
+    underneath: under
+    upon: on
+    via: through
+    with the aid of: with the help of
+    with the exception of: except for
+    within the confines of: inside
+  exceptions:
+    due to: be, is
+    in addition to: and
+    upon: came, chance, come, happen, happened, put, set, stumble, thrust
+    via: italy
+
+- context: betweenNouns
+  examples:
+    We grow crops such as rice.: We grow crops like rice.
+  counterExamples:
+    - The noise was such as to wake us.
+  replacements:
+    accompanied by: along with
+    adjacent to: next to
+    as opposed to: rather than
+    associated with: linked to
+    composed of: made of
+    comprised of: made up of
+    comprising: made up of
+    concerning: about
+    consisting of: made up of
+    containing: with
+    coupled with: together with
+    equipped with: with
+    known as: called
+    located at: at
+    located in: in
+    located near: near
+    located on: on
+    located within: in
+    most notably: especially
+    originating from: coming from
+    originating in: from
+    pertaining to: about
+    possessing: with
+    referred to as: called
+    regarded as: seen as
+    regarding: about
+    residing at: living at
+    residing in: living in
+    situated at: at
+    situated in: in
+    situated near: near
+    situated on: on
+    such as: like
+    termed: called
+    that is called: called
+    that is known as: called
+    that is located in: in
+    utilizing: using
+    which is called: called
+    which is known as: called
+    which is located in: in
+    who are aged: aged
+  exceptions:
+    associated with: cost, expense
+    containing: media, medium, solution
+    regarding: as
+
+- context: preposition
+  examples:
+    He left following the war.: He left after the war.
+    It spread throughout the region.: It spread all over the area.
+    It rained throughout the summer.: It rained all through the summer.
+    It grew during the summer.: It grew in the summer.
+  counterExamples:
+    - He left following the river.
+    - It rained throughout the match.
+    - It spread throughout the house.
+    - She slept during the film.
+  replacements:
+    during:
+      in: autumn, century, decade, era, period, season, spring, summer, winter, year
+    following:
+      after:
+        accident, acquisition, announcement, appointment, approval, arrest, arrival, assassination,
+        attack, battle, birth, breakup, closure, collapse, completion, construction, consultation,
+        coup, crash, creation, crisis, death, decision, defeat, departure, destruction, disaster,
+        discovery, dissolution, divorce, earthquake, election, end, establishment, expiry, failure,
+        fall, fire, flood, formation, graduation, injury, inquiry, introduction, invasion,
+        investigation, launch, loss, marriage, meeting, merger, opening, outbreak, protest,
+        publication, referendum, release, removal, resignation, retirement, return, review,
+        revolution, rise, scandal, signing, storm, strike, success, surgery, surrender, treatment,
+        trial, victory, vote, war, withdrawal
+    throughout:
+      all over:
+        africa, america, area, asia, body, city, continent, country, empire, europe, island, land,
+        nation, region, state, world
+      all through: career, century, day, decade, night, period, season, summer, war, winter
+    upon:
+      after:
+        accident, acquisition, announcement, appointment, approval, arrest, arrival, assassination,
+        attack, battle, birth, breakup, closure, collapse, completion, construction, consultation,
+        coup, crash, creation, crisis, death, decision, defeat, departure, destruction, disaster,
+        discovery, dissolution, divorce, earthquake, election, end, establishment, expiry, failure,
+        fall, fire, flood, formation, graduation, injury, inquiry, introduction, invasion,
+        investigation, launch, loss, marriage, meeting, merger, opening, outbreak, protest,
+        publication, referendum, release, removal, resignation, retirement, return, review,
+        revolution, rise, scandal, signing, storm, strike, success, surgery, surrender, treatment,
+        trial, victory, vote, war, withdrawal

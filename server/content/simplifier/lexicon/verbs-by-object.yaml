@@ -1,0 +1,481 @@
+- context: transitiveVerb
+  examples:
+    We must address the problem.: We must deal with the problem.
+    They achieved their goal.: They reached their goal.
+    They employ a new method.: They use a new method.
+    Cars consume fuel.: Cars use fuel.
+    Pandas consume plants.: Pandas eat plants.
+    We performed a test.: We did a test.
+    The trials were conducted in May.: The trials were carried out in May.
+  counterExamples:
+    - She addressed the crowd.
+    - They achieved very little.
+    - They employ ten nurses.
+    - Fire consumed the barn.
+    - Pandas consume our attention.
+    - We performed a song.
+    - They address the problem child.
+  replacements:
+    abandon:
+      give up: attempt, career, effort, fight, hope, idea, search, struggle
+      drop: plan, policy, project, proposal, scheme
+    achieve:
+      reach: agreement, aim, goal, height, level, objective, peak, position, speed, target
+    address:
+      deal with:
+        cause, challenge, complaint, concern, crisis, difficulty, gap, inequality, issue, matter,
+        need, poverty, problem, question, risk, shortage, situation, threat, weakness
+    administer:
+      give: dose, drug, injection, medicine, treatment, vaccine
+      run: fund, program, programme, scheme
+    allocate:
+      set aside: fund, funding, money, time
+    breach:
+      break:
+        agreement, ban, ceasefire, code, contract, guideline, law, order, regulation, requirement,
+        rule, sanction, standard, term, treaty
+    complete:
+      finish: book, building, construction, course, degree, education, investigation, job, journey,
+        mission, novel, project, race, review, season, study, task, tour, training, work
+    conduct:
+      do: analysis, business, check, experiment, research, search, study, survey, test, work
+      carry out:
+        assessment, attack, audit, inquiry, inspection, interview, investigation, operation, poll,
+        raid, review, trial
+    consume:
+      use: electricity, energy, fuel, memory, oxygen, power, resource
+      eat: calorie, diet, fish, food, fruit, insect, meal, meat, plant, prey, salt, sugar, vegetable
+      drink: alcohol, beer, coffee, milk, tea, wine
+    deploy:
+      send: force, officer, police, ship, soldier, troop
+    detain:
+      hold: activist, journalist, man, people, person, protester, suspect, woman
+    detect:
+      find:
+        abnormality, bacteria, cancer, chemical, difference, disease, error, evidence, fault, fraud,
+        infection, leak, mutation, planet, problem, sign, trace, tumor, tumour, virus
+    eliminate:
+      remove: barrier, duplication, error, hazard, need, possibility, risk, tariff, threat, uncertainty
+      end: abuse, corruption, discrimination, hunger, poverty, violence
+      cut: job, position, waste
+    emit:
+      give off: dioxide, fume, gas, heat, light, methane, radiation, smell, smoke
+    employ:
+      use:
+        approach, device, mechanism, method, model, strategy, system, tactic, technique, technology,
+        term, tool
+    enact:
+      pass: act, bill, law, legislation, statute
+    erect:
+      build: barrier, building, church, fence, house, monument, temple, tower, wall
+      put up: sign, statue, tent
+    establish:
+      set up: agency, bank, base, business, camp, center, centre, charity, club, college, colony,
+        commission, committee, company, council, court, firm, foundation, fund, government, group,
+        headquarters, hospital, institute, institution, museum, network, office, organization,
+        program, programme, project, scheme, school, system, team, university
+    generate:
+      make: electricity, energy, heat, money, power, profit
+      create: demand, excitement, growth, image, interest, job, waste, wealth
+    identify:
+      find: area, cause, danger, difference, factor, flaw, gap, gene, mutation, need, opportunity,
+        pattern, problem, risk, saving, site, solution, source, way, weakness
+    implement:
+      carry out: change, decision, measure, plan, policy, program, programme, project, proposal,
+        recommendation, reform, strategy
+    impose:
+      bring in: ban, curfew, restriction, rule, sanction, tariff
+    increase:
+      raise: age, awareness, cost, fee, level, limit, pay, pressure, price, rate, salary, tax,
+        temperature, wage
+    issue:
+      give: advice, guidance, instruction, order, warning
+    launch:
+      start:
+        business, campaign, career, initiative, inquiry, investigation, program, programme, project,
+        review, scheme, search, service, war
+    observe:
+      see: behavior, behaviour, change, decrease, difference, effect, increase, pattern, phenomenon,
+        trend
+    perform:
+      do: analysis, assessment, calculation, check, duty, exercise, experiment, job, operation,
+        procedure, scan, search, study, surgery, task, test, trick, work
+    produce:
+      make:
+        antibody, beer, car, cheese, chemical, chip, copy, device, drug, enzyme, fuel, good, honey,
+        hormone, insulin, map, material, milk, molecule, noise, part, plastic, product, protein,
+        sound, steel, toy, vaccine, vehicle, weapon, wine
+      cause: damage, effect, flooding, reaction, symptom
+    provide:
+      give: access, account, advice, answer, assistance, chance, clue, comfort, confirmation, data,
+        datum, description, detail, estimate, evidence, example, explanation, feedback, guidance,
+        help, hope, idea, indication, information, insight, money, opportunity, overview, picture,
+        proof, protection, reason, relief, summary, support, training, update, warning
+      offer: alternative, benefit, choice, education, glimpse, option, service, solution, view, way
+    reduce:
+      cut: amount, bill, borrowing, budget, capacity, consumption, cost, crime, debt, deficit,
+        emission, fee, inflation, loss, number, output, pollution, poverty, price, production, rate,
+        sentence, size, spending, staff, tax, time, traffic, unemployment, use, wage, waste,
+        workforce
+      lower: chance, cholesterol, demand, level, likelihood, pressure, risk, speed, temperature
+    reject:
+      turn down: appeal, application, bid, deal, invitation, offer, plan, proposal, request
+    replicate:
+      repeat: experiment, study, success
+    resolve:
+      solve: crisis, mystery, problem
+      settle: conflict, difference, dispute, issue, matter
+    sack:
+      fire: boss, coach, employee, executive, manager, staff, worker
+    scrap:
+      drop: charge, fee, idea, limit, plan, policy, project, proposal, requirement, rule, scheme,
+        target, tax
+    seize:
+      take: chance, city, control, land, opportunity, power, territory, town
+    submit:
+      send in: application, bid, entry, form, plan, proposal, report, request
+    tackle:
+      deal with:
+        behavior, behaviour, cause, challenge, concern, crisis, debt, deficit, difficulty, issue,
+        problem, question, shortage, subject, task, threat, topic
+      fight: abuse, blaze, corruption, crime, disease, fire, fraud, inequality, obesity, piracy,
+        pollution, poverty, racism, spam, terrorism, violence
+    transmit:
+      send: data, datum, image, information, message, picture, signal
+      spread: disease, infection, virus
+    undertake:
+      do: analysis, research, study, task, training, work
+      carry out: assessment, investigation, project, reform, repair, review, survey
+    violate:
+      break: agreement, ban, ceasefire, code, contract, guideline, law, order, promise, regulation,
+        requirement, rule, sanction, standard, term, treaty
+  exceptions:
+    allocate: to
+    deploy: against
+    identify: as, with
+    impose: on, upon
+    increase: of, with
+    issue: with
+    produce: by
+    provide: with
+    reduce: to
+
+- context: activeVerb
+  examples:
+    The plant produces cars.: The plant makes cars.
+    We established the cause.: We found the cause.
+    She completed her degree.: She finished her degree.
+    He assumed control.: He took control.
+    It gained attention.: It got attention.
+    They established a company.: They set up a company.
+  counterExamples:
+    - The change produced results.
+    - Price determines demand.
+    - She completed the form.
+    - He assumed the worst.
+    - It gained weight.
+    - They established the facts.
+  replacements:
+    absorb:
+      take in:
+        carbon, dioxide, energy, heat, information, light, moisture, nutrient, oxygen, sunlight,
+        water
+    accomplish:
+      reach: aim, goal, objective, target
+    achieve:
+      get: grade, result, score
+    acquire:
+      gain: experience, knowledge, reputation, skill
+      buy: business, company, firm, share, stake
+      get: citizenship, information, licence, license, nickname, weapon
+    activate:
+      switch on: alarm, device, gene, system
+    adjust:
+      change: behavior, behaviour, level, plan, position, price, rate, schedule, setting, size
+    adopt:
+      take: approach, attitude, line, position, stance, view
+      use: method, strategy, tactic, technique
+      pass: resolution
+    assemble:
+      put together: coalition, collection, group, team
+    assess:
+      judge: ability, effectiveness, performance, quality, success, value
+      study: effect, impact
+    assume:
+      take: command, control, leadership, office, position, power, responsibility, role, throne, title
+    attain:
+      reach: age, goal, height, intensity, level, maturity, peak, rank, speed, status, strength, target
+    attract:
+      get: access, approval, attention, experience, permission, recognition, support
+    axe:
+      cut: job, service
+    boost:
+      improve:
+        confidence, economy, efficiency, growth, health, morale, performance, productivity, safety,
+        security
+      raise: capacity, demand, earnings, export, income, level, number, output, price, production,
+        productivity, profit, rate, revenue, sale, share, spending, turnout
+    compile:
+      collect: data, evidence, information, list, sample, signature
+    confront:
+      face: challenge, concern, crisis, difficulty, fact, fear, issue, problem, reality, shortage,
+        threat, truth
+    consult:
+      talk to: adviser, doctor, expert, lawyer, solicitor, specialist
+    contain:
+      have: amount, calorie, chapter, chemical, clause, detail, element, error, fat, gene, image,
+        information, ingredient, level, mistake, number, picture, protein, reference, room, salt,
+        song, sugar, track, vitamin, word
+    decline:
+      turn down: appeal, application, bid, invitation, offer, proposal, request
+    devastate:
+      destroy: area, city, community, crop, forest, home, town, village
+    develop:
+      create: app, device, drug, method, model, product, robot, software, technique, tool, vaccine
+      get: allergy, asthma, cancer, dementia, diabetes, disease, illness, infection, symptom, virus
+    dispense:
+      give out: aid, blanket, copy, food, leaflet, mask, money, supply, water
+    distribute:
+      give out: aid, blanket, copy, food, leaflet, mask, money, supply, water
+    ditch:
+      drop: charge, fee, idea, law, limit, plan, policy, project, rule, scheme, target, tax
+    elevate:
+      raise: demand, income, level, number, output, price, production, profit, rate, sale, spending
+    embrace:
+      accept: change, idea, technology
+    encounter:
+      run into: difficulty, obstacle, problem, trouble
+      meet: opposition, resistance
+    endure:
+      go through: hardship, ordeal, pain, period
+    establish:
+      find: age, cause, identity, origin, reason, source
+      build: relation, relationship, reputation
+    examine:
+      look at: case, change, claim, data, datum, difference, effect, evidence, impact, issue, link,
+        possibility, problem, question, relationship, role, way
+    exceed:
+      go over: budget, limit, maximum, target, threshold
+      beat: expectation, forecast, record
+    execute:
+      carry out: attack, order, plan, strategy, task
+    exploit:
+      take advantage of: flaw, gap, hole, loophole, opportunity, vulnerability, weakness
+    explore:
+      look at:
+        effect, idea, issue, link, option, possibility, question, relationship, role, theme, topic,
+        way
+    express:
+      show: anger, concern, confidence, disappointment, emotion, frustration, gratitude, interest,
+        support, surprise, sympathy, willingness
+      give: opinion, view
+    facilitate:
+      help: communication, cooperation, development, growth, learning, recovery, trade
+    feature:
+      have: camera, character, design, engine, scene, screen, song, system, track
+    finance:
+      pay for:
+        campaign, construction, deal, operation, program, programme, project, purchase, research,
+        study, takeover, war
+    forecast:
+      expect: drop, fall, growth, increase, loss, profit, rise
+    foster:
+      encourage: collaboration, competition, cooperation, creativity, development, growth, innovation
+    fulfil:
+      meet: condition, criterion, demand, need, obligation, requirement, standard
+    fulfill:
+      meet: condition, criterion, demand, need, obligation, requirement, standard
+    gain:
+      get:
+        access, advantage, approval, attention, entry, experience, information, insight, permission,
+        recognition, support, understanding
+      win: independence, respect, seat, trust, vote
+    hamper:
+      slow: development, effort, growth, investigation, progress, recovery, rescue, search, work
+    highlight:
+      show:
+        benefit, challenge, concern, crisis, danger, difference, difficulty, extent, fact, failure,
+        gap, importance, issue, need, problem, risk, role, shortage, threat, value, weakness
+    hinder:
+      slow: development, effort, growth, progress, recovery, work
+    illustrate:
+      show: danger, difference, difficulty, effect, extent, importance, need, point, power, problem
+    impede:
+      slow: development, flow, growth, progress, recovery
+    induce:
+      cause: change, death, effect, pain, reaction, response, sleep, stress
+    influence:
+      affect: ability, behavior, behaviour, choice, climate, decision, development, growth, health,
+        outcome, price, rate, result, weather
+    infringe:
+      break: agreement, ban, ceasefire, contract, law, promise, regulation, rule, sanction, term, treaty
+    install:
+      put in: camera, equipment, heating, kitchen, lift, pipe, toilet
+    issue:
+      make: apology, appeal, plea, statement, threat
+    lure:
+      attract: buyer, customer, investor, shopper, tourist, visitor
+    maintain:
+      keep: balance, contact, control, focus, grip, lead, level, link, momentum, order, pace, peace,
+        position, presence, rate, record, relationship, secrecy, share, silence, speed, stability,
+        standard, temperature, tie, weight
+    minimize:
+      limit: cost, damage, danger, effect, harm, impact, loss, risk, waste
+    monitor:
+      track: change, growth, movement, performance, progress, trend
+      check: health, level, pressure, quality, temperature
+      watch: situation
+    obscure:
+      hide: face, fact, sun, truth
+    observe:
+      follow: custom, guideline, rule, tradition
+    occupy:
+      take up: room, space
+    operate:
+      run: bus, business, company, flight, hotel, network, route, school, service, shop, station,
+        store, train
+    outline:
+      set out: detail, plan, policy, proposal, reason, step, strategy, vision
+    pledge:
+      promise: aid, help, money, support
+    portray:
+      play: character, role
+    pose:
+      create: difficulty, problem
+    predict:
+      expect: decline, drop, fall, growth, increase, rise, slowdown
+    preserve:
+      keep: balance, order, peace
+      protect: culture, environment, forest, freedom, habitat, heritage, right, species, wildlife
+    promote:
+      support: cooperation, democracy, development, growth, health, learning, peace, trade
+      encourage: competition, use
+    prompt:
+      cause:
+        anger, complaint, concern, controversy, criticism, debate, fear, outcry, outrage, panic,
+        protest, riot, row, speculation, worry
+      lead to: call, change, inquiry, investigation, question, review
+    provoke:
+      cause:
+        anger, complaint, concern, controversy, criticism, debate, fear, outcry, outrage, panic,
+        protest, reaction, riot, row, speculation, worry
+    recall:
+      remember: childhood, day, detail, event, experience, incident, moment, name, time
+    recruit:
+      hire: employee, engineer, nurse, staff, teacher, worker
+    reflect:
+      show: belief, change, concern, desire, difference, fact, importance, lack
+    regain:
+      get back: confidence, control, freedom, independence, power, sight, title, trust
+    regulate:
+      control: activity, appetite, expression, flow, growth, level, pressure, sleep, temperature
+    reinforce:
+      strengthen: belief, idea, impression, message, position, view, wall
+    restore:
+      bring back: calm, confidence, democracy, order, peace, stability, trust
+    revise:
+      change: estimate, figure, forecast, law, plan, policy, rule, theory, view
+    satisfy:
+      meet: condition, criterion, demand, need, obligation, requirement, standard
+    secure:
+      get: access, approval, attention, contract, deal, experience, funding, job, loan, money,
+        permission, place, recognition, release, support
+      win: majority, seat, victory
+    seek:
+      ask for:
+        advice, approval, assistance, comment, compensation, damages, feedback, guidance, help,
+        information, permission, support, view
+      look for:
+        alternative, answer, buyer, employment, food, job, opportunity, partner, shelter, solution,
+        way, work
+    shed:
+      cut: job
+    spark:
+      cause:
+        anger, complaint, concern, controversy, crisis, criticism, debate, fear, outcry, outrage,
+        panic, protest, riot, row, speculation, violence, worry
+      start: blaze, fire, war
+    spur:
+      encourage: demand, development, growth, innovation, investment, spending
+    stimulate:
+      encourage: debate, demand, development, growth, innovation, interest, investment, spending
+    surpass:
+      beat: expectation, record
+    sustain:
+      suffer: burn, casualty, damage, injury, loss, wound
+      support: life
+    synthesize:
+      make:
+        car, cheese, chemical, copy, device, enzyme, film, good, hormone, map, model, molecule, oil,
+        part, product, protein, sound, steel, toy, version, video, wine
+    transfer:
+      move: data, datum, file, fund, money, operation, patient, prisoner, production
+    trigger:
+      set off:
+        alarm, attack, collapse, crisis, debate, explosion, protest, reaction, release, response,
+        war
+      cause: accident, anger, change, complaint, concern, controversy, criticism, debate, disease,
+        earthquake, fall, fear, landslide, outcry, outrage, panic, protest, recession, speculation,
+        symptom, tsunami, worry
+    undergo:
+      have:
+        chemotherapy, examination, operation, procedure, scan, surgery, test, therapy, transplant,
+        treatment
+      go through: change, crisis, period, phase, process, training, transformation, transition
+    underline:
+      show: danger, difference, fact, gap, importance, need, problem, risk, role, value
+    undermine:
+      weaken:
+        argument, authority, confidence, credibility, democracy, economy, effort, position, support,
+        trust
+    underscore:
+      show: danger, difficulty, fact, importance, need, problem, risk
+    unveil:
+      present: budget, design, manifesto, plan, policy, proposal, strategy
+      show: device, handset, model, phone, product, prototype
+    withdraw:
+      pull out: force, soldier, troop
+      take out: cash, money
+    witness:
+      see: accident, attack, birth, change, decline, event, growth, incident, increase, rise
+    yield:
+      give: answer, clue, evidence, information, insight, result
+  exceptions:
+    develop: of, with
+
+- context: simpleObjectVerb
+  examples:
+    They provide advice.: They give advice.
+    It provides a service.: It offers a service.
+  counterExamples:
+    - They provide tents.
+    - It provides a dam.
+  replacements:
+    supply:
+      give:
+        access, account, advice, answer, assistance, care, chance, clue, data, description, detail,
+        estimate, evidence, example, explanation, feedback, funding, guidance, help, information,
+        insight, money, opportunity, overview, proof, protection, reason, support, training, value,
+        warning
+
+- context: prepositionalVerb
+  examples:
+    They complied with the rules.: They followed the rules.
+  counterExamples:
+    - She embarked on a ferry.
+  replacements:
+    comply with:
+      follow:
+        agreement, ban, code, guideline, instruction, law, legislation, order, policy, regulation,
+        request, requirement, rule, standard, treaty
+    contribute to:
+      add to: confusion, congestion, cost, feeling, pollution, pressure, problem, sense, stress, warming
+    embark on:
+      start: campaign, career, course, journey, mission, plan, program, programme, project, series,
+        study, tour
+    engage in:
+      take part in: activity, conversation, debate, dialogue, discussion, protest, sport, talk
+    recover from:
+      get over: flu, illness, shock
+    respond to:
+      answer: e-mail, email, letter, message, query, question, survey
