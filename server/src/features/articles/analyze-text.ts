@@ -2,7 +2,7 @@ import { countWords, type Level, READING_LIMITS, type TextSpan } from '@offcuff/
 
 import { estimateDifficulty } from '../../language/difficulty/estimate-difficulty';
 import { estimateReadingMinutes } from '../../language/difficulty/estimate-reading-minutes';
-import { hasFinalPunctuation } from '../../language/text/split-paragraphs';
+import { hasFinalPunctuation, isSectionHeading } from '../../language/text/split-paragraphs';
 import { splitSentences } from '../../language/text/split-sentences';
 import type { Paragraph } from './schemas';
 
@@ -30,7 +30,9 @@ export function analyzeText(paragraphTexts: string[]): AnalyzedText {
   const paragraphs = paragraphTexts.flatMap((text, index) => {
     const sentences = findSentenceSpans(text, offset);
     offset += text.length + PARAGRAPH_SEPARATOR.length;
-    const isHeading = sentences.length === 1 && looksLikeHeading(text, paragraphTexts[index + 1]);
+    const isHeading =
+      isSectionHeading(text) ||
+      (sentences.length === 1 && looksLikeHeading(text, paragraphTexts[index + 1]));
     return groupSentences(sentences).map((group) => ({ isHeading, sentences: group }));
   });
   return {

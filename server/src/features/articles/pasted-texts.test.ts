@@ -38,6 +38,15 @@ describe('a pasted text', () => {
     ]);
   });
 
+  it('keeps a long title line whole', async () => {
+    const learner = await server.createLearner();
+    const title = 'How distributed software teams learn from the failures of their own releases';
+
+    await pasteText(learner, { body: `${title}\n\nThe team met again on Monday.` });
+
+    expect(await listTitles(learner, { source: 'pasted' })).toEqual([title]);
+  });
+
   it('is saved once when it is sent twice', async () => {
     const learner = await server.createLearner();
 

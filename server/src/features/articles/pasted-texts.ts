@@ -5,7 +5,11 @@ import type { ServerContext } from '../../context';
 import { requireFirstRow } from '../../db/rows';
 import { ApiError } from '../../http/api-error';
 import { isEnglishText } from '../../language/checker/detect-english';
-import { normalizeLine, splitParagraphs } from '../../language/text/split-paragraphs';
+import {
+  hasFinalPunctuation,
+  normalizeLine,
+  splitParagraphs,
+} from '../../language/text/split-paragraphs';
 import { truncateText } from '../../language/text/truncate-text';
 import { runUserTransaction } from '../accounts/user-transaction';
 import { createArticleId } from './library-writer';
@@ -31,8 +35,7 @@ export async function savePastedText(
   assertReadableText(paragraphs.join('\n'));
   const text = await context.workers.annotator.runTask('analyzeText', paragraphs);
   const id = createArticleId(userId, text.body);
-  const title =
-    normalizeLine(input.title ?? '') || truncateText(paragraphs[0] ?? '', MAX_DERIVED_TITLE_LENGTH);
+  const title = normalizeLine(input.title ?? '') || deriveTitle(paragraphs);
 
   return runUserTransaction(context, userId, async ({ database, now }) => {
     const otherTexts = and(eq(articles.userId, userId), ne(articles.id, id));
@@ -57,6 +60,15 @@ export async function deletePastedText(
 ): Promise<void> {
   await runUserTransaction(context, userId, ({ database }) =>
     database.delete(articles).where(and(eq(articles.id, articleId), eq(articles.userId, userId))),
+  );
+}
+
+/** An opening line that is not a sentence is the text's own title, and is kept whole. */
+function deriveTitle([firstParagraph = '', secondParagraph]: string[]): string {
+  const isTitle = secondParagraph !== undefined && !hasFinalPunctuation(firstParagraph);
+  return truncateText(
+    firstParagraph,
+    isTitle ? READING_LIMITS.maxTitleLength : MAX_DERIVED_TITLE_LENGTH,
   );
 }
 

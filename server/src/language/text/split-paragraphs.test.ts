@@ -27,6 +27,31 @@ describe('splitParagraphs', () => {
       'Please bring the following things with you:\n- a pen\n2. a notebook',
       ['Please bring the following things with you:', '- a pen', '2. a notebook'],
     ],
+    [
+      'keeps a numbered heading apart from a full line',
+      'The whole team agreed to meet again.\n2.1 Next steps\nNobody was happy about the plan.',
+      [
+        'The whole team agreed to meet again.',
+        '2.1 Next steps',
+        'Nobody was happy about the plan.',
+      ],
+    ],
+    [
+      'keeps a section name apart from a full title',
+      'How software teams learn from failure\nAbstract\nWe asked them.',
+      ['How software teams learn from failure', 'Abstract', 'We asked them.'],
+    ],
+    [
+      'joins a wrapped line that starts with a number',
+      'The whole team agreed to interview the\n12 Canadian students who had taken\npart.',
+      ['The whole team agreed to interview the 12 Canadian students who had taken part.'],
+    ],
+    [
+      'removes a page number from the middle of a sentence',
+      'The whole team agreed to meet again on the\n\n14\n\nfirst Monday.',
+      ['The whole team agreed to meet again on the first Monday.'],
+    ],
+    ['keeps a number between short lines', 'Apples\n3\nPears', ['Apples', '3', 'Pears']],
     ['removes a hyphen that a wrap added', 'an inter-\nnational team', ['an international team']],
     ['keeps the hyphen of a compound', 'a well-\nknown team', ['a well-known team']],
   ])('%s', (_title, text, expectedParagraphs) => {

@@ -13,6 +13,12 @@ const LINE_BREAK = /\r\n?|[\n\v\f\u0085\u2028\u2029]/;
 const INVISIBLE_CHARACTERS = /[\p{Cc}\p{Cs}\u00AD\u200B\u2060\uFEFF]/gu;
 const LIGATURES = /[\uFB00-\uFB06]/g;
 const LIST_MARKER = /^(?:[-–•*]|\d{1,2}[.)]|[a-z]\)) /;
+/** A number on a line of its own, in the middle of a wrapped sentence. */
+const PAGE_NUMBER = /(?<=.{30}[\p{L},-])\n+\d{1,3}(?=\n+\p{Ll})\n+/gu;
+const SECTION_NUMBER = /^\d{1,2}(?:\.\d{1,2}\.?){0,3} (?=\p{Lu})/u;
+const SECTION_NAME =
+  /^(?:\d{1,2}\. )?(?:abstract|introduction|background|related work|methods?|methodology|results|discussion|conclusions?|limitations|acknowledge?ments|references)$/i;
+const MAX_SECTION_HEADING_LENGTH = 70;
 const FINAL_PUNCTUATION = /[.!?…:]["”’')\]]*$/;
 
 /** Returns `text` on one line, in NFC, without control characters, ligatures or extra spaces. */
@@ -30,19 +36,34 @@ export function hasFinalPunctuation(text: string): boolean {
   return FINAL_PUNCTUATION.test(text);
 }
 
-/** Returns the normalized paragraphs of plain `text`, with hard line wraps repaired. */
+/** True for the heading of a paper's section, such as `Abstract` or `2.1 Participants`. */
+export function isSectionHeading(line: string): boolean {
+  const isNumbered =
+    SECTION_NUMBER.test(line) &&
+    line.length <= MAX_SECTION_HEADING_LENGTH &&
+    !hasFinalPunctuation(line);
+  return isNumbered || (SECTION_NAME.test(line) && line !== line.toLowerCase());
+}
+
+/** Returns the normalized paragraphs of plain `text`, with hard line wraps and page breaks repaired. */
 export function splitParagraphs(text: string): string[] {
-  const lines = text.split(LINE_BREAK).map(normalizeLine);
+  const lines = text
+    .split(LINE_BREAK)
+    .map(normalizeLine)
+    .join('\n')
+    .replace(PAGE_NUMBER, '\n')
+    .split('\n');
   const wrapWidth = getWrapWidth(lines);
   const paragraphs: string[][] = [];
   let previousLine = '';
-  for (const line of lines) {
-    if (isContinuation(previousLine, line, wrapWidth)) {
+  for (const [index, line] of lines.entries()) {
+    const isHeading = isSectionHeading(line) && !/^\p{Ll}/u.test(lines[index + 1] ?? '');
+    if (!isHeading && isContinuation(previousLine, line, wrapWidth)) {
       paragraphs.at(-1)?.push(line);
     } else if (line !== '') {
       paragraphs.push([line]);
     }
-    previousLine = line;
+    previousLine = isHeading ? '' : line;
   }
   return paragraphs.map(joinLines);
 }
