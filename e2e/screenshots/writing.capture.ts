@@ -91,7 +91,7 @@ test('an essay with saved phrases', async ({ page, learner }) => {
 
 test('prompts that are loading', async ({ page, learner: _ }) => {
   await page.route('**/writing-prompts', () => undefined);
-  await page.evaluate(() => {
+  await page.addInitScript(() => {
     for (const key of Object.keys(localStorage).filter((name) => name.endsWith('queries'))) {
       localStorage.removeItem(key);
     }

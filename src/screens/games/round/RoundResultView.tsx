@@ -14,6 +14,7 @@ import { SavePhraseButton } from '@/components/SavePhraseButton';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column, Row } from '@/components/Stack';
+import { SPACING } from '@/theme/tokens';
 import { GAME_LABELS } from '@/wording/labels';
 
 import { createNewWord } from './createNewWord';
@@ -79,7 +80,7 @@ function RecapRow({ game, answer }: { game: Game; answer: GradedAnswer }): React
 
   return (
     <Column gap="none">
-      <Row gap="small">
+      <Row gap="small" style={styles.recapHeading}>
         <OutcomeIcon isCorrect={answer.isCorrect} />
         <AppText variant="rowTitle" style={styles.term}>
           {term}
@@ -102,6 +103,7 @@ function describeScore(correctCount: number, itemCount: number): string {
 
 const styles = StyleSheet.create({
   score: { justifyContent: 'space-between' },
+  recapHeading: { marginTop: -SPACING.small, marginRight: -SPACING.sibling },
   term: { flex: 1 },
   done: { flexGrow: 1 },
   playAgain: { flexGrow: 2 },

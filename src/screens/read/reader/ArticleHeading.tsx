@@ -32,7 +32,7 @@ export function ArticleHeading({ article }: { article: Article }): ReactElement 
       <AppText role="heading" variant="proseTitle">
         {article.title}
       </AppText>
-      <Row>
+      <Row style={article.source === 'pasted' && styles.rowWithButton}>
         <AppText variant="caption" color="textSecondary" style={styles.credit}>
           {formatCredit(article)}
         </AppText>
@@ -84,6 +84,8 @@ function formatCredit({
 
 const styles = StyleSheet.create({
   heading: { paddingBottom: SPACING.section },
+  // The button's touch target is larger than its icon, which lines up with the text's edge.
+  rowWithButton: { marginVertical: -SPACING.small, marginRight: -SPACING.sibling },
   credit: { flex: 1 },
   link: {
     alignSelf: 'flex-start',

@@ -8,7 +8,7 @@ import type { TintName } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { DURATIONS } from '@/theme/tokens';
 
-const SIZE = 58;
+const SIZE = 54;
 const STROKE_WIDTH = 6;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
