@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
 import { loadPhraseLexicon } from '../phrases/phrase-lexicon';
-import { readWordEntries } from './curated-senses';
 import { Dictionary } from './dictionary';
 import { findTermWord } from './sentence-context';
+import { readContentWordEntries, readFunctionWordEntries } from './word-entries';
 
 const dictionary = new Dictionary(loadPhraseLexicon());
 
@@ -40,7 +40,7 @@ describe('sense ranking', () => {
   it.each([
     ['record', 'We record every call.', 'make a record'],
     ['left', 'She left early.', 'go away'],
-    ['bank', 'We pulled the canoe onto the river bank.', 'sloping land'],
+    ['bank', 'We pulled the canoe onto the river bank.', 'side of a river'],
     ['bank', 'The bank closed my account.', 'money'],
     ['can', 'I can swim.', 'be able'],
     ['can', 'Open a can of soup.', 'container'],
@@ -49,6 +49,16 @@ describe('sense ranking', () => {
     ['push back', 'We pushed it back.', 'later time'],
   ])('puts the right sense of “%s” first in “%s”', (term, sentence, expectedText) => {
     expect(listDefinitions(term, sentence)[0]).toContain(expectedText);
+  });
+
+  it('leaves out WordNet’s senses of a part of speech that we define', () => {
+    expect(listDefinitions('prudent')).toEqual(['sensible and careful to avoid risk']);
+  });
+
+  it('keeps WordNet’s senses of a part of speech that we do not define', () => {
+    const { senses } = dictionary.defineTerm({ term: 'plant', sentence: 'We plant trees.' });
+
+    expect(senses[0]?.partOfSpeech).toBe('verb');
   });
 
   it('returns at most three senses', () => {
@@ -101,9 +111,7 @@ describe('unlisted words', () => {
 });
 
 describe('content/dictionary', () => {
-  const entries = ['function-words.yaml', 'modern-words.yaml'].flatMap((fileName) => [
-    ...readWordEntries(fileName).values(),
-  ]);
+  const entries = [...readFunctionWordEntries(), ...readContentWordEntries()];
 
   it.each(entries)('defines $term as written in its example', ({ term, definition, example }) => {
     const writtenTerm = findTermWord(example, term)?.text ?? term;

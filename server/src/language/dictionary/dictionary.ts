@@ -3,12 +3,8 @@ import { countWords, getTermKey, trimTerm, WORD_LIMITS } from '@offcuff/domain';
 import type { PhraseLexicon } from '../phrases/phrase-lexicon';
 import { tokenizeText } from '../text/tokenize';
 import { listCompoundSenses } from './compound-senses';
-import {
-  listFunctionWordSenses,
-  listModernWordSenses,
-  listPhraseSenses,
-  readWordEntries,
-} from './curated-senses';
+import { listFunctionWordSenses, listPhraseSenses } from './curated-senses';
+import { LemmaIndex } from './lemma-index';
 import { getPronunciation } from './pronunciation';
 import { rankSenses } from './rank-senses';
 import type { CandidateSense } from './sense';
@@ -25,17 +21,18 @@ import {
   type TermLookup,
   type TermQuery,
 } from './term-definition';
-import { WordNet } from './wordnet';
-import { listWordNetSenses } from './wordnet-senses';
+import { readFunctionWordEntries } from './word-entries';
+import { listWordSenses } from './word-senses';
 
 const MAX_RANKED_SENSE_COUNT = 15;
 const MIN_MAIN_PHRASE_SHARE = 0.5;
 
 /** Our phrases and words, then WordNet. It holds about 30 MB, so create one per thread. */
 export class Dictionary {
-  private readonly wordNet = new WordNet();
-  private readonly functionWords = readWordEntries('function-words.yaml');
-  private readonly modernWords = readWordEntries('modern-words.yaml');
+  private readonly lemmas = new LemmaIndex();
+  private readonly functionWords = new Map(
+    readFunctionWordEntries().map((entry) => [getTermKey(entry.term), entry]),
+  );
 
   constructor(readonly lexicon: PhraseLexicon) {}
 
@@ -74,8 +71,7 @@ export class Dictionary {
     const candidates = [
       ...listPhraseSenses(this.lexicon, key, context),
       ...listFunctionWordSenses(this.functionWords, key, context),
-      ...listModernWordSenses(this.modernWords, key),
-      ...listWordNetSenses(this.wordNet, key, context),
+      ...listWordSenses(this.lemmas, key, context),
     ];
     return rankSenses(candidates, context);
   }

@@ -1,6 +1,6 @@
 import { findWords, getTermKey, type WordSpan } from '@offcuff/domain';
 
-import { SUBJECT_PRONOUNS } from '../phrases/word-classes';
+import { ARTICLES, SUBJECT_PRONOUNS } from '../phrases/word-classes';
 import { tokenizeText, type PartOfSpeech, type Token } from '../text/tokenize';
 import { listBaseForms } from './base-forms';
 import type { SensePartOfSpeech } from './sense';
@@ -64,6 +64,10 @@ function findPartOfSpeech(tokens: Token[], word: WordSpan): SensePartOfSpeech | 
   const followsSubject = SUBJECT_PRONOUNS.has(tokens[index - 1]?.normal ?? '');
   if (tag === 'ADJ' && followsSubject && word.text.endsWith('ed')) {
     return 'verb';
+  }
+  // It also takes most participles for verbs: `an isolated case`, `the setting`.
+  if (tag === 'VERB' && ARTICLES.has(tokens[index - 1]?.normal ?? '')) {
+    return tokens[index + 1]?.partOfSpeech === 'NOUN' ? 'adjective' : 'noun';
   }
   return tag && PARTS_OF_SPEECH_BY_TAG[tag];
 }
