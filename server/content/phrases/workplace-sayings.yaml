@@ -1486,3 +1486,187 @@
   register: formal
   level: C1
   goals: [work, study]
+
+- term: rope in
+  kind: phrasalVerb
+  partOfSpeech: verb
+  isSeparable: true
+  definition: to persuade someone to help with something
+  example: We roped in two designers to help.
+  register: informal
+  level: C1
+  goals: [work]
+
+- term: shore up
+  kind: phrasalVerb
+  partOfSpeech: verb
+  isSeparable: true
+  definition: to support something that is weak
+  example: The loan shored up the company’s finances.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: stand in for
+  kind: phrasalVerb
+  partOfSpeech: verb
+  definition: to do someone’s job while they are away
+  example: Can you stand in for me on Friday?
+  register: neutral
+  level: B2
+  goals: [work]
+
+- term: talk over
+  kind: phrasalVerb
+  partOfSpeech: verb
+  isSeparable: true
+  definition: to discuss something fully before deciding
+  example: Let’s talk it over tomorrow.
+  register: neutral
+  level: B2
+  goals: [work]
+
+- term: golden handshake
+  kind: jargon
+  partOfSpeech: noun
+  definition: a large payment to someone who is leaving a job
+  example: The director left with a golden handshake.
+  register: informal
+  level: C1
+  goals: [work]
+
+- term: sell like hot cakes
+  kind: idiom
+  partOfSpeech: verb
+  definition: to sell very quickly
+  example: The new model is selling like hot cakes.
+  register: informal
+  level: B2
+  goals: [work]
+
+- term: smooth sailing
+  variants: [plain sailing]
+  kind: idiom
+  partOfSpeech: noun
+  definition: progress with no problems
+  example: After the first week it was smooth sailing.
+  register: informal
+  level: C1
+  goals: [work]
+
+- term: the whole nine yards
+  kind: idiom
+  partOfSpeech: phrase
+  definition: everything that is possible or available
+  example: They want training, support, the whole nine yards.
+  register: informal
+  level: C1
+  goals: [work]
+
+- term: twist someone’s arm
+  kind: idiom
+  partOfSpeech: verb
+  definition: to persuade someone who is unwilling
+  example: I had to twist his arm to get him to speak.
+  register: informal
+  level: C1
+  goals: [work]
+
+- term: sign on the dotted line
+  kind: idiom
+  partOfSpeech: verb
+  definition: to agree formally by signing a contract
+  example: Read it all before you sign on the dotted line.
+  register: informal
+  level: C1
+  goals: [work]
+
+- term: top-down
+  kind: jargon
+  partOfSpeech: adjective
+  definition: decided by the most senior people
+  example: Staff disliked the top-down approach.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: bottom-up
+  kind: jargon
+  partOfSpeech: adjective
+  definition: starting with ordinary staff or with the details
+  example: We prefer bottom-up planning.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: save face
+  kind: idiom
+  partOfSpeech: verb
+  definition: to avoid losing people’s respect
+  example: The compromise let both sides save face.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: set the bar
+  kind: idiom
+  partOfSpeech: verb
+  definition: to fix the standard that others must reach
+  example: Her talk set the bar for the rest of us.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: level up
+  kind: phrasalVerb
+  partOfSpeech: verb
+  definition: to improve to a higher standard
+  example: I want to level up my writing.
+  register: informal
+  level: C1
+  goals: [work]
+
+- term: carrot and stick
+  kind: idiom
+  partOfSpeech: noun
+  definition: a mix of rewards and punishments
+  example: The new policy is all carrot and stick.
+  register: neutral
+  level: C1
+  goals: [work]
+
+- term: dead end
+  kind: idiom
+  partOfSpeech: noun
+  definition: a point from which no progress is possible
+  example: The talks reached a dead end.
+  register: neutral
+  level: B2
+  goals: [work]
+
+- term: needle in a haystack
+  kind: idiom
+  partOfSpeech: noun
+  definition: something that is almost impossible to find
+  example: That bug was a needle in a haystack.
+  register: informal
+  level: C1
+  goals: [work]
+
+- term: time-consuming
+  kind: collocation
+  partOfSpeech: adjective
+  definition: taking a lot of time
+  example: Checking by hand is time-consuming.
+  register: neutral
+  level: B2
+  goals: [work]
+
+- term: white paper
+  kind: jargon
+  partOfSpeech: noun
+  definition: an official report that explains a problem and proposes a solution
+  example: We published a white paper on data security.
+  register: formal
+  level: C1
+  goals: [work]
