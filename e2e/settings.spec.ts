@@ -43,6 +43,7 @@ test('Acceptance check 12: deleting my data signs out, and the same email starts
 
   await submitCredentials(page, 'Create account', learner);
   await page.getByRole('radio', { name: 'B2' }).click();
+  await getButton(page, 'Continue').click();
   await page.getByRole('checkbox', { name: 'Study' }).click();
   await getButton(page, 'Start with 50 coins').click();
   await expect(page.getByLabel(/^50 coins/).first()).toBeVisible();

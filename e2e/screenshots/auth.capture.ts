@@ -22,6 +22,7 @@ test('sign-up and onboarding', async ({ page }) => {
   await getButton(page, 'Back').click();
   await submitCredentials(page, 'Create account', generateCredentials());
   await page.getByRole('radio', { name: 'C1' }).click();
+  await getButton(page, 'Continue').click();
   await page.getByRole('checkbox', { name: 'Work' }).click();
   await captureScreen(page, 'auth-onboarding');
 });

@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: SPACING.large,
   },
-  text: { maxWidth: 300 },
+  text: { maxWidth: 300, marginBottom: SPACING.tight },
 });

@@ -6,6 +6,7 @@ import type { AnyLocalRecord } from '@/sync/localRecord';
 
 import { ConfirmSheet } from './ConfirmSheet';
 import { ErrorNotice, Notice } from './Notice';
+import { Presence } from './Presence';
 
 /** Names an edit that the server refused, with the reason, and offers to discard it. */
 export function RejectedEditNotice({ record }: { record: AnyLocalRecord }): ReactElement {
@@ -25,20 +26,22 @@ export function RejectedEditNotice({ record }: { record: AnyLocalRecord }): Reac
         message={record.rejectionReason ?? ''}
         action={{ label: 'Discard', onPress: () => setIsConfirming(true) }}
       />
-      {isConfirming && (
-        <ConfirmSheet
-          title="Discard this change?"
-          message="It’s only on this phone, so it will be lost. Anything that synced earlier is kept."
-          confirmLabel="Discard change"
-          cancelLabel="Keep it"
-          isDestructive
-          isLoading={discard.isPending}
-          onConfirm={() => discard.mutate()}
-          onCancel={() => setIsConfirming(false)}
-        >
-          {discard.isError && <ErrorNotice error={discard.error} />}
-        </ConfirmSheet>
-      )}
+      <Presence>
+        {isConfirming && (
+          <ConfirmSheet
+            title="Discard this change?"
+            message="It’s only on this phone, so it will be lost. Anything that synced earlier is kept."
+            confirmLabel="Discard change"
+            cancelLabel="Keep it"
+            isDestructive
+            isLoading={discard.isPending}
+            onConfirm={() => discard.mutate()}
+            onCancel={() => setIsConfirming(false)}
+          >
+            {discard.isError && <ErrorNotice error={discard.error} />}
+          </ConfirmSheet>
+        )}
+      </Presence>
     </>
   );
 }

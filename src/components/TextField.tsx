@@ -86,7 +86,6 @@ export function TextField({
       {footnote ? (
         <AppText
           role={errorMessage ? 'alert' : undefined}
-
           variant="caption"
           color={errorMessage ? 'red' : 'textMuted'}
           style={styles.caption}

@@ -1,5 +1,6 @@
 import { formatCoinShortfall } from '@offcuff/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useCoinBalance } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -14,12 +15,13 @@ import { ErrorNotice, OfflineNotice } from './Notice';
 import { ProgressBar } from './ProgressBar';
 import { Sheet } from './Sheet';
 import { Column, Row } from './Stack';
+import { UnlockSuccess } from './UnlockSuccess';
 
 interface UnlockSheetProps {
   item: UnlockableItem;
   /** A picture of the item. */
   leading?: ReactNode;
-  /** Called once the balance and the item's list show the unlock. */
+  /** Called after the success mark, once the balance and the item's list show the unlock. */
   onUnlocked(): void;
   onClose(): void;
 }
@@ -34,13 +36,21 @@ export function UnlockSheet({
   const isOnline = useIsOnline();
   const balance = useCoinBalance() + usePendingCoins();
   const unlock = useUnlock(item);
+  const isMotionReduced = useReducedMotion();
   // The sheet keeps its figures from the tap until it closes, although the balance falls meanwhile.
   const [balanceAtTap, setBalanceAtTap] = useState(balance);
   const shownBalance = unlock.isPending || unlock.isSuccess ? balanceAtTap : balance;
 
   const cancelButton = <Button label="Not now" variant="secondary" onPress={onClose} />;
 
-  // Both branches return a `Sheet`, so that a change of balance does not replace the native modal.
+  // Every branch returns a `Sheet`, so that a change of state does not replace the native modal.
+  if (unlock.isSuccess && !isMotionReduced) {
+    return (
+      <Sheet title="It’s yours" onClose={onUnlocked}>
+        <UnlockSuccess title={item.title} picture={leading} onFinished={onUnlocked} />
+      </Sheet>
+    );
+  }
   if (shownBalance < item.coinCost) {
     return (
       <Sheet
@@ -69,7 +79,7 @@ export function UnlockSheet({
         isLoading={unlock.isPending}
         onPress={() => {
           setBalanceAtTap(balance);
-          unlock.mutate(undefined, { onSuccess: onUnlocked });
+          unlock.mutate(undefined, { onSuccess: isMotionReduced ? onUnlocked : undefined });
         }}
       />
       {cancelButton}

@@ -36,7 +36,6 @@ export function TabNavigator(): ReactElement {
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarAccessibilityLabel: `${route.name} tab`,
-
         tabBarStyle: { height, paddingTop: 3 },
         tabBarLabel: ({ focused }) => (
           <AppText

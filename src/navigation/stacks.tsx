@@ -39,6 +39,8 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createNativeStackNavigator<StackParamList>();
 
 const SCREEN_OPTIONS = { headerShown: false };
+/** For a screen that has Close in place of Back. */
+const FLOW_OPTIONS = { animation: 'slide_from_bottom' } as const;
 
 export function SignedOutStack(): ReactElement {
   return (
@@ -70,7 +72,7 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="Editor" component={EditorScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />
       <Stack.Screen name="Games" component={GamesScreen} />
-      <Stack.Screen name="GameRound" component={GameRoundScreen} />
+      <Stack.Screen name="GameRound" component={GameRoundScreen} options={FLOW_OPTIONS} />
       <Stack.Screen name="Library" component={LibraryScreen} />
       <Stack.Screen name="PasteText" component={PasteTextScreen} />
       <Stack.Screen name="Reader" component={ReaderScreen} />
@@ -82,9 +84,9 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="Transcript" component={TranscriptScreen} />
       <Stack.Screen name="PronunciationDrill" component={PronunciationDrillScreen} />
       <Stack.Screen name="Word" component={WordScreen} />
-      <Stack.Screen name="WordForm" component={WordFormScreen} />
+      <Stack.Screen name="WordForm" component={WordFormScreen} options={FLOW_OPTIONS} />
       <Stack.Screen name="Discover" component={DiscoverScreen} />
-      <Stack.Screen name="Review" component={ReviewScreen} />
+      <Stack.Screen name="Review" component={ReviewScreen} options={FLOW_OPTIONS} />
       <Stack.Screen name="Shop" component={ShopScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -5,8 +5,7 @@ import { QueryContent } from '@/components/QueryContent';
 import { ScrollScreen } from '@/components/Screen';
 import { useAccountQuery } from '@/hooks/useAccount';
 import { useSession } from '@/hooks/useSession';
-
-const HOME_SKELETON_HEIGHTS = [44, 200, 120, 120, 70];
+import { HomeSkeleton } from '@/screens/home/HomeSkeletons';
 
 /** Shown after a sign-in until the account has been fetched once on this device. */
 export function AccountLoadingScreen(): ReactElement {
@@ -18,7 +17,7 @@ export function AccountLoadingScreen(): ReactElement {
 
   return (
     <ScrollScreen footer={footer}>
-      <QueryContent query={accountQuery} skeletonHeights={HOME_SKELETON_HEIGHTS}>
+      <QueryContent query={accountQuery} skeleton={<HomeSkeleton />}>
         {() => null}
       </QueryContent>
     </ScrollScreen>

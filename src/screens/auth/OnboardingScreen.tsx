@@ -5,23 +5,50 @@ import { Controller } from 'react-hook-form';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { GoalPicker } from '@/components/GoalPicker';
+import { IconButton } from '@/components/IconButton';
 import { LevelPicker } from '@/components/LevelPicker';
 import { ErrorNotice, Notice } from '@/components/Notice';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Reveal } from '@/components/Reveal';
 import { ScrollScreen } from '@/components/Screen';
-import { TabHeader } from '@/components/ScreenHeader';
-import { SectionHeading } from '@/components/SectionHeading';
+import { Column, Row } from '@/components/Stack';
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSession } from '@/hooks/useSession';
 
 import { useOnboardingForm } from './useOnboardingForm';
 
+const STEPS = {
+  level: {
+    progress: 0.5,
+    title: 'What’s your level?',
+    subtitle: 'It sets your articles and games. You can change it later.',
+    actionLabel: 'Continue',
+  },
+  goals: {
+    progress: 1,
+    title: 'What’s it for?',
+    subtitle: 'Choose one or more. They shape what your coach suggests.',
+    actionLabel: `Start with ${COIN_REWARDS.welcome} coins`,
+  },
+};
+
 export function OnboardingScreen(): ReactElement {
   const { signOut } = useSession();
-  const { control, submitForm, isSubmitting, validationMessage, submitError } = useOnboardingForm();
+  const { control, step, goBack, submitStep, isSubmitting, validationMessage, submitError } =
+    useOnboardingForm();
+  const { progress, title, subtitle, actionLabel } = STEPS[step];
+  useAndroidBackButton(goBack);
+  useAnnouncement(title);
 
   const header = (
-    <TabHeader title="Make it yours">
+    <Row gap="section">
+      {goBack && <IconButton icon="chevron-back" label="Back" onPress={goBack} />}
+      <Column isFlexible>
+        <ProgressBar label="Set-up progress" progress={progress} />
+      </Column>
       <Button label="Sign out" variant="text" isCompact onPress={() => void signOut()} />
-    </TabHeader>
+    </Row>
   );
   const footer = (
     <>
@@ -29,31 +56,35 @@ export function OnboardingScreen(): ReactElement {
         <Notice tint="red" icon="alert-circle-outline" message={validationMessage} />
       )}
       {submitError && <ErrorNotice error={submitError} />}
-      <Button
-        label={`Start with ${COIN_REWARDS.welcome} coins`}
-        isLoading={isSubmitting}
-        onPress={submitForm}
-      />
+      <Button label={actionLabel} isLoading={isSubmitting} onPress={submitStep} />
     </>
   );
 
   return (
     <ScrollScreen header={header} footer={footer}>
-      <SectionHeading title="Your level" />
-      <Controller
-        control={control}
-        name="level"
-        render={({ field }) => <LevelPicker level={field.value} onChange={field.onChange} />}
-      />
-      <SectionHeading title="Your goals · choose one or more" />
-      <Controller
-        control={control}
-        name="goals"
-        render={({ field }) => <GoalPicker goals={field.value} onChange={field.onChange} />}
-      />
-      <AppText variant="caption" color="textMuted" align="center">
-        You can change both later in Settings.
-      </AppText>
+      <Reveal key={step}>
+        <Column gap="large">
+          <Column gap="tight">
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            <AppText color="textSecondary">{subtitle}</AppText>
+          </Column>
+          {step === 'level' ? (
+            <Controller
+              control={control}
+              name="level"
+              render={({ field }) => <LevelPicker level={field.value} onChange={field.onChange} />}
+            />
+          ) : (
+            <Controller
+              control={control}
+              name="goals"
+              render={({ field }) => <GoalPicker goals={field.value} onChange={field.onChange} />}
+            />
+          )}
+        </Column>
+      </Reveal>
     </ScrollScreen>
   );
 }

@@ -29,7 +29,7 @@ describe('sign-up', () => {
 
     await submitCredentials('Create account', 'ana@example.com', 'long enough');
 
-    expect(await screen.findByText('Make it yours')).toBeOnTheScreen();
+    expect(await screen.findByText('What’s your level?')).toBeOnTheScreen();
   });
 
   it('explains a short password beside its field', async () => {
@@ -102,7 +102,8 @@ describe('onboarding', () => {
     const { backend } = await openOnboarding();
 
     await userEvent.press(screen.getByRole('radio', { name: /C1/ }));
-    await userEvent.press(screen.getByRole('checkbox', { name: /Work/ }));
+    await pressButton('Continue');
+    await userEvent.press(await screen.findByRole('checkbox', { name: /Work/ }));
     await userEvent.press(screen.getByRole('checkbox', { name: /Exams/ }));
     await pressButton('Start with 50 coins');
     await screen.findByLabelText('Home tab');
@@ -112,10 +113,29 @@ describe('onboarding', () => {
     ]);
   });
 
+  it('asks for a level when none is chosen', async () => {
+    await openOnboarding();
+
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Choose your level.')).toBeOnTheScreen();
+  });
+
+  it('keeps the level after going back to it', async () => {
+    await openOnboarding();
+    await userEvent.press(screen.getByRole('radio', { name: /B2/ }));
+    await pressButton('Continue');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('radio', { name: /B2/ })).toBeChecked();
+  });
+
   it('asks for a goal when none is chosen', async () => {
     await openOnboarding();
 
     await userEvent.press(screen.getByRole('radio', { name: /B2/ }));
+    await pressButton('Continue');
     await pressButton('Start with 50 coins');
 
     expect(await screen.findByText('Choose at least one goal.')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { GOALS, LEVELS } from '@offcuff/domain';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -17,7 +18,10 @@ type OnboardingValues = z.output<typeof onboardingSchema>;
 
 interface OnboardingForm {
   control: Control<OnboardingValues>;
-  submitForm(): void;
+  step: keyof OnboardingValues;
+  /** Undefined on the first step. */
+  goBack: (() => void) | undefined;
+  submitStep(): void;
   isSubmitting: boolean;
   validationMessage: string | undefined;
   submitError: Error | null;
@@ -29,8 +33,14 @@ export function useOnboardingForm(): OnboardingForm {
   const {
     control,
     handleSubmit,
+    trigger,
     formState: { errors },
-  } = useForm({ resolver: zodResolver(onboardingSchema), defaultValues: { goals: [] } });
+  } = useForm({
+    resolver: zodResolver(onboardingSchema),
+    defaultValues: { goals: [] },
+    mode: 'onChange',
+  });
+  const [step, setStep] = useState<keyof OnboardingValues>('level');
 
   const { mutate, isPending, error } = useMutation({
     mutationFn: (values: OnboardingValues) =>
@@ -43,11 +53,20 @@ export function useOnboardingForm(): OnboardingForm {
     },
   });
 
+  async function submitLevel(): Promise<void> {
+    if (await trigger('level')) {
+      setStep('goals');
+    }
+  }
+  const submitGoals = handleSubmit((values) => mutate(values));
+
   return {
     control,
-    submitForm: () => void handleSubmit((values) => mutate(values))(),
+    step,
+    goBack: step === 'goals' ? () => setStep('level') : undefined,
+    submitStep: () => void (step === 'level' ? submitLevel() : submitGoals()),
     isSubmitting: isPending,
-    validationMessage: errors.level?.message ?? errors.goals?.message,
+    validationMessage: errors[step]?.message,
     submitError: error,
   };
 }

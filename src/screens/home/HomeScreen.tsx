@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ScrollScreen } from '@/components/Screen';
+import { StreakCard } from '@/components/StreakCard';
 import { SyncNotice } from '@/components/SyncNotice';
 
 import { HomeHeader } from './HomeHeader';
@@ -8,7 +9,6 @@ import { PracticeTiles } from './PracticeTiles';
 import { SuggestionCard } from './SuggestionCard';
 import { useDashboard } from './useDashboard';
 import { useOfflineContent } from './useOfflineContent';
-import { WeekStrip } from './WeekStrip';
 import { WordbookRow } from './WordbookRow';
 
 export function HomeScreen(): ReactElement {
@@ -21,7 +21,7 @@ export function HomeScreen(): ReactElement {
       <SuggestionCard suggestion={suggestion} />
       <PracticeTiles dashboard={dashboard} />
       <WordbookRow />
-      <WeekStrip />
+      <StreakCard />
     </ScrollScreen>
   );
 }

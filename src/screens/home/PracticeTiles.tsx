@@ -9,9 +9,11 @@ import { PressableCard } from '@/components/Card';
 import { IconBox } from '@/components/IconBox';
 import { Column, Row } from '@/components/Stack';
 import { useDraftStatuses } from '@/hooks/useDraftStatuses';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUserScope } from '@/hooks/useUserScope';
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
 
+import { needsConnection } from './offlinePractice';
 import { describeGames, describeReading, describeSpeaking, describeWriting } from './tileSubtitles';
 
 const TILES = [
@@ -23,6 +25,7 @@ const TILES = [
 
 export function PracticeTiles({ dashboard }: { dashboard?: Dashboard }): ReactElement {
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const drafts = useDraftStatuses();
   const positions = useStore(useUserScope().reading.state, (state) => state.positions);
   const subtitles = {
@@ -34,23 +37,27 @@ export function PracticeTiles({ dashboard }: { dashboard?: Dashboard }): ReactEl
 
   return (
     <Row isWrapping style={styles.grid}>
-      {TILES.map(({ title, practiceType, routeName }) => (
-        <PressableCard
-          key={title}
-          variant="tile"
-          aria-label={`${title}, ${subtitles[practiceType]}`}
-          onPress={() => navigation.navigate(routeName)}
-          style={styles.tile}
-        >
-          <IconBox {...PRACTICE_ICONS[practiceType]} />
-          <Column gap="none">
-            <AppText variant="rowTitle">{title}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {subtitles[practiceType]}
-            </AppText>
-          </Column>
-        </PressableCard>
-      ))}
+      {TILES.map(({ title, practiceType, routeName }) => {
+        const isAvailable = isOnline || !needsConnection(practiceType);
+        const subtitle = isAvailable ? subtitles[practiceType] : 'Needs connection';
+        return (
+          <PressableCard
+            key={title}
+            variant="tile"
+            aria-label={`${title}, ${subtitle}`}
+            onPress={() => navigation.navigate(routeName)}
+            style={styles.tile}
+          >
+            <IconBox {...PRACTICE_ICONS[practiceType]} />
+            <Column gap="none">
+              <AppText variant="rowTitle">{title}</AppText>
+              <AppText variant="caption" color={isAvailable ? 'textSecondary' : 'gold'}>
+                {subtitle}
+              </AppText>
+            </Column>
+          </PressableCard>
+        );
+      })}
     </Row>
   );
 }

@@ -3,20 +3,18 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Skeleton } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { useOpenPractice } from '@/hooks/useOpenPractice';
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
 
-import type { HomeSuggestion } from './useDashboard';
-
-const SKELETON_HEIGHTS = [206];
+import { SuggestionSkeleton } from './HomeSkeletons';
+import type { HomeSuggestion } from './offlinePractice';
 
 export function SuggestionCard({ suggestion }: { suggestion?: HomeSuggestion }): ReactElement {
   const openPractice = useOpenPractice();
 
   if (!suggestion) {
-    return <Skeleton heights={SKELETON_HEIGHTS} />;
+    return <SuggestionSkeleton />;
   }
   const { headline, reason, minutes, target } = suggestion;
   return (

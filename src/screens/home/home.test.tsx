@@ -8,6 +8,8 @@ import { createSignedInDevice, renderApp, type TestDevice } from '@test/renderAp
 import { seedDraft, seedWord } from '@test/seedRecords';
 import { pressButton } from '@test/userActions';
 
+import { WRITING_SUGGESTION } from './offlinePractice';
+
 /** A Friday morning, after a four-day streak that ended on Thursday. */
 async function createReturningDevice(dashboard: Partial<Dashboard> = {}): Promise<TestDevice> {
   const device = await createSignedInDevice();
@@ -43,15 +45,17 @@ describe('the Coach card', () => {
   });
 
   it('is still there after an offline restart', async () => {
-    const device = await createReturningDevice();
+    const device = await createReturningDevice({
+      suggestion: { ...REVIEW_SUGGESTION, ...WRITING_SUGGESTION, headline: 'Write to Sam' },
+    });
     await renderApp(device);
-    await screen.findByText('Review 8 words');
+    await screen.findByText('Write to Sam');
     screen.unmount();
 
     device.services.setOnline(false);
     await renderApp(device);
 
-    expect(await screen.findByText('Review 8 words')).toBeVisible();
+    expect(await screen.findByText('Write to Sam')).toBeVisible();
   });
 
   it('suggests writing while offline, in place of a game', async () => {
@@ -64,6 +68,17 @@ describe('the Coach card', () => {
     act(() => device.services.setOnline(false));
 
     expect(await screen.findByText('Keep your English moving')).toBeVisible();
+  });
+
+  it('counts the words that are due on this phone while offline', async () => {
+    const device = await createReturningDevice();
+    await seedWord(device, { term: 'push back' });
+    await renderApp(device);
+    await screen.findByText('Review 8 words');
+
+    act(() => device.services.setOnline(false));
+
+    expect(await screen.findByText('Review 1 word')).toBeVisible();
   });
 
   it('is fetched again when Home regains focus', async () => {
@@ -116,6 +131,23 @@ describe('Home', () => {
     await pressButton(/^Read,/);
 
     expect(await screen.findByRole('button', { name: /^Bees.*Saved offline/ })).toBeVisible();
+  });
+
+  it('says which tiles need a connection while offline', async () => {
+    const device = await createReturningDevice();
+    await renderApp(device);
+    await screen.findByText('Review 8 words');
+
+    act(() => device.services.setOnline(false));
+
+    expect(await screen.findByRole('button', { name: 'Speak, Needs connection' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Write, Emails and essays' })).toBeVisible();
+  });
+
+  it('says that the streak needs practice today', async () => {
+    await renderApp(await createReturningDevice());
+
+    expect(await screen.findByText('Practise to keep it')).toBeVisible();
   });
 
   it('shows no streak after a missed day', async () => {

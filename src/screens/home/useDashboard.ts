@@ -1,36 +1,29 @@
-import type { PracticeType } from '@offcuff/domain';
 import { useQuery } from '@tanstack/react-query';
 
 import { ACCOUNT_QUERY_KEY } from '@/api/account';
-import {
-  type CoachSuggestion,
-  type Dashboard,
-  DASHBOARD_QUERY_KEY,
-  fetchDashboard,
-} from '@/api/coach';
+import { type Dashboard, DASHBOARD_QUERY_KEY, fetchDashboard } from '@/api/coach';
 import { useAccountQuery } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
+import { useToday } from '@/hooks/useToday';
 import { useUserScope } from '@/hooks/useUserScope';
+import { useWords } from '@/hooks/useWords';
 import { PERSISTED_QUERY } from '@/stores/queryCache';
+import { listDueWords } from '@/stores/wordEntry';
 
-export type HomeSuggestion = Pick<CoachSuggestion, 'headline' | 'reason' | 'minutes' | 'target'>;
-
-const ONLINE_PRACTICE_TYPES: PracticeType[] = ['speaking', 'game'];
-
-/** Shown when no stored card can be followed. Writing always works offline. */
-const FALLBACK_SUGGESTION: HomeSuggestion = {
-  headline: 'Keep your English moving',
-  reason: 'Write a short email. What you write shows your coach what to work on next.',
-  minutes: 5,
-  target: { practiceType: 'writing', draftType: 'email', promptId: null },
-};
+import {
+  chooseOfflineSuggestion,
+  type HomeSuggestion,
+  needsConnection,
+  WRITING_SUGGESTION,
+} from './offlinePractice';
 
 /** `suggestion` is undefined only while a returning learner's first card is loading. */
 export function useDashboard(): { dashboard?: Dashboard; suggestion?: HomeSuggestion } {
   const { api } = useUserScope();
   const isOnline = useIsOnline();
   const isNewLearner = !useAccountQuery().data?.profile?.lastActiveDate;
+  const offlineSuggestion = chooseOfflineSuggestion(listDueWords(useWords(), useToday()).length);
   const { data: dashboard, isFetched } = useQuery({
     ...PERSISTED_QUERY,
     queryKey: DASHBOARD_QUERY_KEY,
@@ -41,11 +34,13 @@ export function useDashboard(): { dashboard?: Dashboard; suggestion?: HomeSugges
 
   if (dashboard) {
     const { suggestion } = dashboard;
-    const isAvailable = isOnline || !ONLINE_PRACTICE_TYPES.includes(suggestion.target.practiceType);
-    return { dashboard, suggestion: isAvailable ? suggestion : FALLBACK_SUGGESTION };
+    const { practiceType } = suggestion.target;
+    // A stored review card still counts the words that have been reviewed offline since.
+    const isReplaced = !isOnline && (needsConnection(practiceType) || practiceType === 'review');
+    return { dashboard, suggestion: isReplaced ? offlineSuggestion : suggestion };
   }
   if (isNewLearner) {
-    return { suggestion: { ...FALLBACK_SUGGESTION, headline: 'Start your first practice' } };
+    return { suggestion: { ...WRITING_SUGGESTION, headline: 'Start your first practice' } };
   }
-  return isFetched ? { suggestion: FALLBACK_SUGGESTION } : {};
+  return isFetched ? { suggestion: offlineSuggestion } : {};
 }

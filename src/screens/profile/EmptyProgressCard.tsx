@@ -1,39 +1,23 @@
 import type { PracticeType } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { IconBox } from '@/components/IconBox';
-import { Column, Row } from '@/components/Stack';
+import { LinkCard } from '@/components/LinkCard';
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
 
-import { ProgressCard } from './ProgressCard';
-
 interface EmptyProgressCardProps {
+  /** The practice that fills the chart. */
   title: string;
+  /** What the chart will show. */
+  subtitle: string;
   practiceType: PracticeType;
-  message: string;
-  action?: { label: string; onPress(): void };
+  onPress(): void;
 }
 
-/** Says what a card will show, and what fills it. */
+/** Takes the place of a chart that has no data yet. */
 export function EmptyProgressCard({
-  title,
   practiceType,
-  message,
-  action,
+  ...linkProps
 }: EmptyProgressCardProps): ReactElement {
-  return (
-    <ProgressCard title={title}>
-      <Row gap="section">
-        <IconBox {...PRACTICE_ICONS[practiceType]} />
-        <Column isFlexible>
-          <AppText variant="caption" color="textSecondary">
-            {message}
-          </AppText>
-        </Column>
-      </Row>
-      {action && <Button isCompact variant="secondary" {...action} />}
-    </ProgressCard>
-  );
+  return <LinkCard {...linkProps} leading={<IconBox {...PRACTICE_ICONS[practiceType]} />} />;
 }

@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { Card } from '@/components/Card';
 import { IconBox } from '@/components/IconBox';
 import { IconButton } from '@/components/IconButton';
 import { LinkCard } from '@/components/LinkCard';
-import { ErrorNotice } from '@/components/Notice';
+import { ErrorNotice, OfflineNotice } from '@/components/Notice';
 import { QueryContent } from '@/components/QueryContent';
 import { ScrollScreen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
+import { Skeleton, SkeletonBlock, SkeletonRow, SkeletonText } from '@/components/Skeleton';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
+import { CHART_HEIGHT } from './charts/chartLayout';
 import { PaceCard } from './charts/PaceCard';
 import { WordbookGrowthCard } from './charts/WordbookGrowthCard';
 import { WritingCard } from './charts/WritingCard';
@@ -16,10 +20,23 @@ import { RecurringMistakesCard } from './mistakes/RecurringMistakesCard';
 import { ProfileStatistics } from './ProfileStatistics';
 import { useProgress } from './useProgress';
 
-const SKELETON_HEIGHTS = [210, 180];
+const SKELETON = (
+  <Skeleton>
+    <Card>
+      <SkeletonRow iconSize={0} />
+      <SkeletonBlock height={CHART_HEIGHT} />
+    </Card>
+    <Card>
+      <SkeletonText variant="heading" />
+      <SkeletonRow iconSize={0} hasButton />
+      <SkeletonRow iconSize={0} hasButton />
+    </Card>
+  </Skeleton>
+);
 
 export function ProfileScreen(): ReactElement {
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const query = useProgress();
   const header = (
     <TabHeader title="Profile">
@@ -33,11 +50,14 @@ export function ProfileScreen(): ReactElement {
 
   return (
     <ScrollScreen header={header}>
-      {query.isRefetchError && (
+      {!isOnline && query.data && (
+        <OfflineNotice title="Offline" message="Your charts will update later." />
+      )}
+      {isOnline && query.isRefetchError && (
         <ErrorNotice error={query.error} onRetry={() => void query.refetch()} />
       )}
       <ProfileStatistics />
-      <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
+      <QueryContent query={query} skeleton={SKELETON}>
         {({ issueRates, mistakeGroups, speakingPaces, wordbookSizes }) => (
           <>
             <WritingCard points={issueRates} />

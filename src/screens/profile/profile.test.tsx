@@ -27,12 +27,12 @@ async function openProfile(progress: Partial<Progress> = {}): Promise<TestDevice
 }
 
 describe('Profile', () => {
-  it.each(['Check a draft', 'Start a conversation', 'Find phrases in an article'])(
+  it.each(['Check a draft', 'Start a conversation', 'Find phrases to learn'])(
     'offers a new learner "%s" in place of a chart',
-    async (name) => {
+    async (title) => {
       await openProfile();
 
-      expect(await screen.findByRole('button', { name })).toBeVisible();
+      expect(await screen.findByRole('button', { name: new RegExp(`^${title}`) })).toBeVisible();
     },
   );
 
@@ -47,6 +47,13 @@ describe('Profile', () => {
     expect(
       await screen.findByLabelText('Issues per 100 words: 6.1 on 1 Mar, 3.2 on 12 Mar'),
     ).toBeVisible();
+  });
+
+  it('shows a first draft’s figure in place of a trend', async () => {
+    await openProfile({ issueRates: [{ date: '2026-03-01', value: 6.1 }] });
+
+    expect(await screen.findByText('6.1')).toBeVisible();
+    expect(screen.queryByRole('img')).toBeNull();
   });
 
   it('shows one conversation’s pace against the target', async () => {
@@ -98,6 +105,6 @@ describe('Profile', () => {
 
     await pressButton('Retry');
 
-    expect(await screen.findByText('Recurring mistakes')).toBeVisible();
+    expect(await screen.findByText('Check a draft')).toBeVisible();
   });
 });

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EarningOptions } from '@/components/EarningOptions';
 import { Icon } from '@/components/Icon';
+import { Presence } from '@/components/Presence';
 import { Sheet } from '@/components/Sheet';
 import { Column, Row } from '@/components/Stack';
 import { useCoinBalance } from '@/hooks/useAccount';
@@ -41,15 +42,17 @@ export function BalanceCard(): ReactElement {
           ? `+${formatCount(pendingCoins, 'coin')} pending until your practice syncs.`
           : 'Earned by practising, never bought.'}
       </AppText>
-      {isSheetOpen && (
-        <Sheet
-          title="Ways to earn coins"
-          onClose={closeSheet}
-          footer={<Button label="Not now" variant="secondary" onPress={closeSheet} />}
-        >
-          <EarningOptions onNavigate={closeSheet} />
-        </Sheet>
-      )}
+      <Presence>
+        {isSheetOpen && (
+          <Sheet
+            title="Ways to earn coins"
+            onClose={closeSheet}
+            footer={<Button label="Not now" variant="secondary" onPress={closeSheet} />}
+          >
+            <EarningOptions onNavigate={closeSheet} />
+          </Sheet>
+        )}
+      </Presence>
     </Card>
   );
 }

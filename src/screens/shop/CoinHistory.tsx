@@ -4,16 +4,26 @@ import { StyleSheet, View } from 'react-native';
 
 import { CURSOR_PAGING } from '@/api/cursorPaging';
 import { fetchCoinHistoryPage, SHOP_QUERY_KEY } from '@/api/shop';
+import { Card } from '@/components/Card';
 import { GroupedRow } from '@/components/GroupedRow';
 import { PagedList } from '@/components/PagedList';
 import { QueryContent } from '@/components/QueryContent';
+import { Skeleton, SkeletonRow } from '@/components/Skeleton';
 import { useCoinBalance } from '@/hooks/useAccount';
 import { useUserScope } from '@/hooks/useUserScope';
 import { SPACING } from '@/theme/tokens';
 
 import { CoinTxnRow } from './CoinTxnRow';
 
-const SKELETON_HEIGHTS = [250];
+const SKELETON = (
+  <Skeleton>
+    <Card>
+      <SkeletonRow />
+      <SkeletonRow />
+      <SkeletonRow />
+    </Card>
+  </Skeleton>
+);
 
 export function CoinHistory({ listHeader }: { listHeader: ReactElement }): ReactElement {
   const { api } = useUserScope();
@@ -39,7 +49,7 @@ export function CoinHistory({ listHeader }: { listHeader: ReactElement }): React
       ListHeaderComponent={<View style={styles.listHeader}>{listHeader}</View>}
       ListEmptyComponent={
         // A loaded history is never empty, because it starts with the welcome coins.
-        <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
+        <QueryContent query={query} skeleton={SKELETON}>
           {() => null}
         </QueryContent>
       }

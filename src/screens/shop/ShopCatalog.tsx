@@ -2,15 +2,25 @@ import { useQuery } from '@tanstack/react-query';
 import { Fragment, type ReactElement, useState } from 'react';
 
 import { fetchShopItems, SHOP_QUERY_KEY, type ShopItem } from '@/api/shop';
+import { Card } from '@/components/Card';
+import { Presence } from '@/components/Presence';
 import { QueryContent } from '@/components/QueryContent';
 import { SectionHeading } from '@/components/SectionHeading';
+import { Skeleton, SkeletonRow, SkeletonText } from '@/components/Skeleton';
 import { UnlockSheet } from '@/components/UnlockSheet';
 import { useUserScope } from '@/hooks/useUserScope';
 import { PERSISTED_QUERY } from '@/stores/queryCache';
 
-import { ShopItemCard, ShopItemPicture } from './ShopItemCard';
+import { PICTURE_SIZE, ShopItemCard, ShopItemPicture } from './ShopItemCard';
 
-const SKELETON_HEIGHTS = [112, 112, 112];
+const SKELETON = (
+  <Skeleton count={3}>
+    <Card variant="tile">
+      <SkeletonRow iconSize={PICTURE_SIZE} />
+      <SkeletonText variant="display" width="30%" />
+    </Card>
+  </Skeleton>
+);
 const SECTIONS = [
   { itemType: 'persona', title: 'Speaking partners' },
   { itemType: 'gamePack', title: 'Game packs' },
@@ -28,7 +38,7 @@ export function ShopCatalog(): ReactElement {
 
   return (
     <>
-      <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
+      <QueryContent query={query} skeleton={SKELETON}>
         {(items) =>
           SECTIONS.map(({ itemType, title }) => (
             <Fragment key={itemType}>
@@ -46,14 +56,16 @@ export function ShopCatalog(): ReactElement {
           ))
         }
       </QueryContent>
-      {selectedItem && (
-        <UnlockSheet
-          item={selectedItem}
-          leading={<ShopItemPicture item={selectedItem} />}
-          onUnlocked={closeSheet}
-          onClose={closeSheet}
-        />
-      )}
+      <Presence>
+        {selectedItem && (
+          <UnlockSheet
+            item={selectedItem}
+            leading={<ShopItemPicture item={selectedItem} />}
+            onUnlocked={closeSheet}
+            onClose={closeSheet}
+          />
+        )}
+      </Presence>
     </>
   );
 }

@@ -10,10 +10,11 @@ import { IconBox } from '@/components/IconBox';
 import { PersonaPortrait } from '@/components/PersonaPortrait';
 import { RowContent } from '@/components/RowContent';
 import { Row } from '@/components/Stack';
+import { useCoinBalance } from '@/hooks/useAccount';
 import { GAME_ICONS } from '@/theme/semanticTints';
 import { formatCount } from '@/wording/formatCount';
 
-const PICTURE_SIZE = 52;
+export const PICTURE_SIZE = 52;
 const OPEN_LABELS = { persona: 'Talk', gamePack: 'Play' };
 const OPEN_ICONS = { persona: 'mic-outline', gamePack: 'game-controller-outline' } as const;
 
@@ -24,6 +25,8 @@ interface ShopItemCardProps {
 
 export function ShopItemCard({ item, onUnlock }: ShopItemCardProps): ReactElement {
   const navigation = useNavigation();
+  const balance = useCoinBalance();
+  const isAffordable = !item.isUnlocked && item.coinCost <= balance;
   const label = item.isUnlocked ? OPEN_LABELS[item.itemType] : 'Unlock';
 
   function openItem(): void {
@@ -49,7 +52,7 @@ export function ShopItemCard({ item, onUnlock }: ShopItemCardProps): ReactElemen
         )}
         <Button
           isCompact
-          variant="secondary"
+          variant={isAffordable ? 'primary' : 'secondary'}
           icon={item.isUnlocked ? OPEN_ICONS[item.itemType] : 'lock-open-outline'}
           label={label}
           accessibilityLabel={`${label}: ${item.title}`}

@@ -2,20 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonRow } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
-
-const SKELETON_HEIGHTS = [124, 50, 320];
+import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 
 /** Invites a first word, unless this device's first pull may still bring some. */
 export function EmptyWordbook(): ReactElement {
   const navigation = useNavigation();
   const { hasSynced, isSyncing } = useSyncStatus();
   if (!hasSynced && isSyncing) {
-    return <Skeleton heights={SKELETON_HEIGHTS} />;
+    return <WordbookSkeleton />;
   }
 
   return (
@@ -38,5 +38,23 @@ export function EmptyWordbook(): ReactElement {
         />
       </Column>
     </EmptyState>
+  );
+}
+
+function WordbookSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <Card>
+        <SkeletonRow iconSize={0} hasButton />
+      </Card>
+      <SkeletonBlock height={MIN_TOUCH_SIZE} />
+      <Card>
+        <Column gap="large">
+          <SkeletonRow iconSize={0} />
+          <SkeletonRow iconSize={0} />
+          <SkeletonRow iconSize={0} />
+        </Column>
+      </Card>
+    </Skeleton>
   );
 }

@@ -10,7 +10,6 @@ import { EmptyProgressCard } from '../EmptyProgressCard';
 import { ProgressCard } from '../ProgressCard';
 import { LineChart } from './LineChart';
 
-const TITLE = 'Speaking pace';
 const UNIT = 'Words a minute';
 
 export function PaceCard({ points }: { points: ProgressPoint[] }): ReactElement {
@@ -21,16 +20,16 @@ export function PaceCard({ points }: { points: ProgressPoint[] }): ReactElement 
   if (wpm === undefined) {
     return (
       <EmptyProgressCard
-        title={TITLE}
+        title="Start a conversation"
+        subtitle="See how natural your speaking pace is"
         practiceType="speaking"
-        message={`Answer aloud in a conversation to see your pace against the ${min}–${max} words a minute target.`}
-        action={{ label: 'Start a conversation', onPress: () => navigation.navigate('Personas') }}
+        onPress={() => navigation.navigate('Personas')}
       />
     );
   }
   return (
     <ProgressCard
-      title={TITLE}
+      title="Speaking pace"
       subtitle={`${UNIT}, ${formatCount(points.length, 'conversation')}`}
       badge={<Badge tint={wpm >= min && wpm <= max ? 'green' : 'gold'} label={`${wpm} wpm`} />}
     >

@@ -11,8 +11,6 @@ import { EmptyProgressCard } from '../EmptyProgressCard';
 import { ProgressCard } from '../ProgressCard';
 import { LineChart } from './LineChart';
 
-const TITLE = 'Wordbook';
-
 export function WordbookGrowthCard({ points }: { points: ProgressPoint[] }): ReactElement {
   const navigation = useNavigation();
   const knownCount = countWordsByStatus(useWords()).known;
@@ -22,19 +20,16 @@ export function WordbookGrowthCard({ points }: { points: ProgressPoint[] }): Rea
   if (totalCount === 0) {
     return (
       <EmptyProgressCard
-        title={TITLE}
+        title="Find phrases to learn"
+        subtitle="See your wordbook grow each week"
         practiceType="review"
-        message="Save phrases as you read, write and speak, and see your wordbook grow each week."
-        action={{
-          label: 'Find phrases in an article',
-          onPress: () => navigation.navigate('Library'),
-        }}
+        onPress={() => navigation.navigate('Discover')}
       />
     );
   }
   return (
     <ProgressCard
-      title={TITLE}
+      title="Wordbook"
       subtitle={`${formatCount(totalCount, 'word')} saved, ${formatNumber(knownCount)} known`}
       badge={
         addedCount > 0 && <Badge tint="green" label={`+${formatNumber(addedCount)} this week`} />

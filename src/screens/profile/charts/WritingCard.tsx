@@ -6,6 +6,7 @@ import { Badge } from '@/components/Badge';
 
 import { EmptyProgressCard } from '../EmptyProgressCard';
 import { ProgressCard } from '../ProgressCard';
+import { FirstValue } from './FirstValue';
 import { LineChart } from './LineChart';
 
 const UNIT = 'Issues per 100 words';
@@ -17,25 +18,30 @@ export function WritingCard({ points }: { points: ProgressPoint[] }): ReactEleme
   if (firstRate === undefined || lastRate === undefined) {
     return (
       <EmptyProgressCard
-        title="Writing"
+        title="Check a draft"
+        subtitle="See your writing improve, draft by draft"
         practiceType="writing"
-        message="Check a draft, then watch your issues per 100 words fall from one to the next."
-        action={{ label: 'Check a draft', onPress: () => navigation.navigate('WritingTasks') }}
+        onPress={() => navigation.navigate('WritingTasks')}
       />
     );
   }
-  const isFirstDraft = points.length === 1;
+  if (points.length === 1) {
+    return (
+      <ProgressCard title="Writing" subtitle={`${UNIT}, first draft`}>
+        <FirstValue value={lastRate} tint="blue" message="Check another draft to see your trend." />
+      </ProgressCard>
+    );
+  }
   const badge = (
     <Badge
       tint={lastRate < firstRate ? 'green' : 'blue'}
-      label={isFirstDraft ? `${lastRate}` : `${firstRate} → ${lastRate}`}
-      accessibilityLabel={isFirstDraft ? undefined : `From ${firstRate} to ${lastRate}`}
+      label={`${firstRate} → ${lastRate}`}
+      accessibilityLabel={`From ${firstRate} to ${lastRate}`}
     />
   );
-  const period = isFirstDraft ? 'first draft' : `last ${points.length} drafts`;
 
   return (
-    <ProgressCard title="Writing" subtitle={`${UNIT}, ${period}`} badge={badge}>
+    <ProgressCard title="Writing" subtitle={`${UNIT}, last ${points.length} drafts`} badge={badge}>
       <LineChart points={points} unit={UNIT} tint="blue" />
     </ProgressCard>
   );

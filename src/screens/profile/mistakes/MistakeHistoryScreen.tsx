@@ -6,11 +6,16 @@ import { QueryContent } from '@/components/QueryContent';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeading } from '@/components/SectionHeading';
+import { Skeleton, SkeletonTile } from '@/components/Skeleton';
 
 import { useProgress } from '../useProgress';
 import { MistakeRows } from './MistakeRows';
 
-const SKELETON_HEIGHTS = [200, 140];
+const SKELETON = (
+  <Skeleton count={3}>
+    <SkeletonTile iconSize={0} hasButton />
+  </Skeleton>
+);
 
 const SECTIONS: { status: MistakeGroup['status']; title: string }[] = [
   { status: 'recurring', title: 'Recurring' },
@@ -22,7 +27,7 @@ const SECTIONS: { status: MistakeGroup['status']; title: string }[] = [
 export function MistakeHistoryScreen(): ReactElement {
   return (
     <ScrollScreen header={<ScreenHeader title="Your mistakes" />}>
-      <QueryContent query={useProgress()} skeletonHeights={SKELETON_HEIGHTS}>
+      <QueryContent query={useProgress()} skeleton={SKELETON}>
         {({ mistakeGroups }) =>
           SECTIONS.map(({ status, title }) => {
             const groups = mistakeGroups.filter((group) => group.status === status);

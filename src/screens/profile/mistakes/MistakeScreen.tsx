@@ -5,10 +5,12 @@ import { fetchMistakeDetail, type MistakeGroup } from '@/api/progress';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { QueryContent } from '@/components/QueryContent';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Skeleton, SkeletonRow, SkeletonText } from '@/components/Skeleton';
 import { Row } from '@/components/Stack';
 import { useOpenPractice } from '@/hooks/useOpenPractice';
 import { useUserScope } from '@/hooks/useUserScope';
@@ -19,7 +21,15 @@ import { CATEGORY_LABELS } from '@/wording/labels';
 import { describeAbsence, describeFrequency } from './mistakeWording';
 import { OccurrenceCard } from './OccurrenceCard';
 
-const SKELETON_HEIGHTS = [24, 150, 150];
+const SKELETON = (
+  <Skeleton count={3}>
+    <Card>
+      <SkeletonText variant="overline" width="40%" />
+      <SkeletonText variant="prose" lineCount={2} />
+      <SkeletonRow iconSize={0} />
+    </Card>
+  </Skeleton>
+);
 
 export function MistakeScreen({ route }: ScreenProps<'Mistake'>): ReactElement {
   const { patternId, title } = route.params;
@@ -40,7 +50,7 @@ export function MistakeScreen({ route }: ScreenProps<'Mistake'>): ReactElement {
 
   return (
     <ScrollScreen header={<ScreenHeader title={title} />} footer={footer}>
-      <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
+      <QueryContent query={query} skeleton={SKELETON}>
         {({ group, occurrences }) => (
           <>
             <GroupSummary group={group} />

@@ -8,34 +8,33 @@ import { EmptyProgressCard } from '../EmptyProgressCard';
 import { ProgressCard } from '../ProgressCard';
 import { MistakeRows } from './MistakeRows';
 
-const TITLE = 'Recurring mistakes';
 const SHOWN_COUNTS = { recurring: 2, fixed: 1 };
 
-export function RecurringMistakesCard({ groups }: { groups: MistakeGroup[] }): ReactElement {
+export function RecurringMistakesCard({ groups }: { groups: MistakeGroup[] }): ReactElement | null {
   const navigation = useNavigation();
   const shownGroups = (['recurring', 'fixed'] as const).flatMap((status) =>
     groups.filter((group) => group.status === status).slice(0, SHOWN_COUNTS[status]),
   );
-  const historyAction = {
-    label: 'See all your mistakes',
-    onPress: () => navigation.navigate('MistakeHistory'),
-  };
+  const openHistory = (): void => navigation.navigate('MistakeHistory');
 
+  if (groups.length === 0) {
+    return null;
+  }
   if (shownGroups.length === 0) {
     return (
       <EmptyProgressCard
-        title={TITLE}
+        title="See your mistakes"
+        subtitle="None has come up twice so far"
         practiceType="game"
-        message="None so far. If the same mistake comes up twice in your writing or speech, you can practise it here."
-        action={groups.length > 0 ? historyAction : undefined}
+        onPress={openHistory}
       />
     );
   }
   return (
-    <ProgressCard title={TITLE}>
+    <ProgressCard title="Recurring mistakes">
       <MistakeRows groups={shownGroups} />
       {groups.length > shownGroups.length && (
-        <Button isCompact variant="secondary" {...historyAction} />
+        <Button isCompact variant="secondary" label="See all your mistakes" onPress={openHistory} />
       )}
     </ProgressCard>
   );

@@ -7,6 +7,7 @@ import { QueryContent } from '@/components/QueryContent';
 import { RowContent } from '@/components/RowContent';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Skeleton, SkeletonText } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { useCapabilitiesQuery } from '@/hooks/useCapabilities';
 
@@ -17,7 +18,12 @@ import {
   STORAGE_STATEMENTS,
 } from './privacyStatements';
 
-const SKELETON_HEIGHTS = [72, 72, 72];
+const SKELETON = (
+  <Skeleton count={3}>
+    <SkeletonText variant="rowTitle" width="40%" />
+    <SkeletonText lineCount={2} />
+  </Skeleton>
+);
 const ICON_SIZE = 32;
 
 export function PrivacyScreen(): ReactElement {
@@ -29,7 +35,7 @@ export function PrivacyScreen(): ReactElement {
         <StatementList statements={STORAGE_STATEMENTS} />
       </SettingsCard>
       <SettingsCard title="Where it’s sent">
-        <QueryContent query={capabilitiesQuery} skeletonHeights={SKELETON_HEIGHTS}>
+        <QueryContent query={capabilitiesQuery} skeleton={SKELETON}>
           {(capabilities) => <StatementList statements={listTransferStatements(capabilities)} />}
         </QueryContent>
       </SettingsCard>

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/Button';
 import { Divider } from '@/components/Divider';
 import { IconBox } from '@/components/IconBox';
+import { Presence } from '@/components/Presence';
 import { RowContent } from '@/components/RowContent';
 import { Column } from '@/components/Stack';
 import { useAccountQuery } from '@/hooks/useAccount';
@@ -43,8 +44,8 @@ export function AccountSection(): ReactElement {
           />
         </Column>
       </SettingsCard>
-      {openSheet === 'export' && <ExportSheet onClose={closeSheet} />}
-      {openSheet === 'delete' && <DeleteDataSheet onClose={closeSheet} />}
+      <Presence>{openSheet === 'export' && <ExportSheet onClose={closeSheet} />}</Presence>
+      <Presence>{openSheet === 'delete' && <DeleteDataSheet onClose={closeSheet} />}</Presence>
     </>
   );
 }

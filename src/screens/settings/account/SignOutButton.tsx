@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ErrorNotice } from '@/components/Notice';
+import { Presence } from '@/components/Presence';
 import { useSession } from '@/hooks/useSession';
 import { useUserScope } from '@/hooks/useUserScope';
 import { formatCount } from '@/wording/formatCount';
@@ -40,18 +41,20 @@ export function SignOutButton(): ReactElement {
         isLoading={isPending}
         onPress={() => mutate({ isConfirmed: false })}
       />
-      {unsyncedEditCount > 0 && (
-        <ConfirmSheet
-          title={formatCount(unsyncedEditCount, 'change hasn’t synced', 'changes haven’t synced')}
-          message="Unsynced changes are only on this phone. If you sign out, they’ll wait here and sync when you next sign in on it."
-          confirmLabel="Sign out anyway"
-          cancelLabel="Stay signed in"
-          isDestructive
-          isLoading={isPending}
-          onConfirm={() => mutate({ isConfirmed: true })}
-          onCancel={() => setUnsyncedEditCount(0)}
-        />
-      )}
+      <Presence>
+        {unsyncedEditCount > 0 && (
+          <ConfirmSheet
+            title={formatCount(unsyncedEditCount, 'change hasn’t synced', 'changes haven’t synced')}
+            message="Unsynced changes are only on this phone. If you sign out, they’ll wait here and sync when you next sign in on it."
+            confirmLabel="Sign out anyway"
+            cancelLabel="Stay signed in"
+            isDestructive
+            isLoading={isPending}
+            onConfirm={() => mutate({ isConfirmed: true })}
+            onCancel={() => setUnsyncedEditCount(0)}
+          />
+        )}
+      </Presence>
     </>
   );
 }

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Divider } from '@/components/Divider';
 import { IconBox } from '@/components/IconBox';
 import { LEVEL_OPTIONS } from '@/components/LevelPicker';
+import { Presence } from '@/components/Presence';
 import { SyncNotice } from '@/components/SyncNotice';
 import { useSettings } from '@/hooks/useSettings';
 import { GOAL_LABELS } from '@/wording/labels';
@@ -38,13 +39,15 @@ export function LearningSection(): ReactElement | null {
           onPress={() => setEditedField('goals')}
         />
       </SettingsCard>
-      {editedField && (
-        <LearningSheet
-          field={editedField}
-          savedSettings={settings}
-          onClose={() => setEditedField(null)}
-        />
-      )}
+      <Presence>
+        {editedField && (
+          <LearningSheet
+            field={editedField}
+            savedSettings={settings}
+            onClose={() => setEditedField(null)}
+          />
+        )}
+      </Presence>
     </>
   );
 }

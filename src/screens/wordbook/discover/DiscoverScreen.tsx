@@ -5,20 +5,31 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { CURSOR_PAGING } from '@/api/cursorPaging';
 import { fetchPhrasePage } from '@/api/phrases';
+import { Card } from '@/components/Card';
 import { ChipGroup } from '@/components/ChipGroup';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { QueryContent } from '@/components/QueryContent';
 import { LIST_CONTENT_STYLE, Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Skeleton, SkeletonRow, SkeletonText } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { useSettings } from '@/hooks/useSettings';
 import { useUserScope } from '@/hooks/useUserScope';
+import { PERSISTED_QUERY } from '@/stores/queryCache';
 import { GOAL_LABELS } from '@/wording/labels';
 
 import { PhraseCard } from './PhraseCard';
 
-const SKELETON_HEIGHTS = [150, 150, 150, 150];
+const SKELETON = (
+  <Skeleton count={4}>
+    <Card>
+      <SkeletonRow iconSize={0} hasButton />
+      <SkeletonText lineCount={2} />
+    </Card>
+  </Skeleton>
+);
+const STALE_MILLISECONDS = 24 * 60 * 60 * 1000;
 const GOAL_OPTIONS = [
   { value: undefined, label: 'My goals' },
   ...GOALS.map((value) => ({ value, label: GOAL_LABELS[value] })),
@@ -35,7 +46,9 @@ export function DiscoverScreen(): ReactElement {
     queryFn: ({ pageParam }) => fetchPhrasePage(api, { goal, level, cursor: pageParam }),
     ...CURSOR_PAGING,
     select: ({ pages }) => pages.flatMap(({ phrases }) => phrases),
-    staleTime: Infinity,
+    staleTime: STALE_MILLISECONDS,
+    // Only the learner's own list is kept for offline use.
+    ...(goal === undefined && level === settings?.level && PERSISTED_QUERY),
   });
 
   const header = (
@@ -65,7 +78,7 @@ export function DiscoverScreen(): ReactElement {
         />
       ) : (
         <ScrollView contentContainerStyle={[LIST_CONTENT_STYLE, styles.placeholder]}>
-          <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
+          <QueryContent query={query} skeleton={SKELETON}>
             {() => (
               <EmptyState
                 icon="compass-outline"

@@ -48,3 +48,13 @@ it('needs a connection for a list that is not loaded yet', async () => {
 
   expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
 });
+
+it('keeps the learner’s own list for an offline restart', async () => {
+  const device = await openDiscover();
+  await screen.unmountAsync();
+  device.services.setOnline(false);
+
+  await renderApp(device, { name: 'Discover' });
+
+  expect(await screen.findByRole('button', { name: 'Add push back' })).toBeOnTheScreen();
+});

@@ -8,17 +8,22 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CoinBadge } from '@/components/CoinBadge';
 import { Divider } from '@/components/Divider';
-import { IconBox } from '@/components/IconBox';
 import { ErrorNotice } from '@/components/Notice';
+import { Reveal } from '@/components/Reveal';
 import { RowContent } from '@/components/RowContent';
-import { Column, Row } from '@/components/Stack';
+import { Row } from '@/components/Stack';
 import { Statistic } from '@/components/Statistic';
+import { StreakCard } from '@/components/StreakCard';
+import { SuccessMark } from '@/components/SuccessMark';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePendingCoins } from '@/hooks/usePractice';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { SPACING } from '@/theme/tokens';
 import { formatCount } from '@/wording/formatCount';
 
 import { useDueSummary } from '../useDueSummary';
 import { ANSWER_OPTIONS, ANSWERS } from './answerOptions';
+import { ReviewedWords } from './ReviewedWords';
 import { type CardAnswer, countFirstAnswers } from './reviewQueue';
 import type { ReviewReward } from './useReviewReward';
 
@@ -30,11 +35,12 @@ interface FinishedSummaryProps {
 export function FinishedSummary({ answers, reward }: FinishedSummaryProps): ReactElement {
   const { dueCount, nextReviewText } = useDueSummary();
   const counts = countFirstAnswers(answers);
+  useAnnouncement('Review complete');
 
   return (
-    <Column gap="large" style={styles.container}>
-      <Column gap="small" style={styles.heading}>
-        <IconBox icon="checkmark-done" tint="green" size={64} />
+    <>
+      <Reveal style={styles.heading}>
+        <SuccessMark />
         <AppText role="heading" variant="title" align="center">
           Review complete
         </AppText>
@@ -45,23 +51,31 @@ export function FinishedSummary({ answers, reward }: FinishedSummaryProps): Reac
               : `Your next review is ${nextReviewText}.`}
           </AppText>
         )}
-      </Column>
-      <Card>
-        <Row>
-          {ANSWERS.map((answer) => (
-            <Statistic
-              key={answer}
-              value={counts[answer]}
-              label={ANSWER_OPTIONS[answer].label}
-              color={ANSWER_OPTIONS[answer].tint}
-            />
-          ))}
-        </Row>
-        <Divider />
-        {reward.error && <ErrorNotice error={reward.error} onRetry={reward.retryReward} />}
-        {reward.coins !== undefined && <RewardRow coins={reward.coins} />}
-      </Card>
-    </Column>
+      </Reveal>
+      <Reveal order={1}>
+        <Card variant="tile">
+          <Row>
+            {ANSWERS.map((answer) => (
+              <Statistic
+                key={answer}
+                value={counts[answer]}
+                label={ANSWER_OPTIONS[answer].label}
+                color={ANSWER_OPTIONS[answer].tint}
+              />
+            ))}
+          </Row>
+          <Divider />
+          {reward.error && <ErrorNotice error={reward.error} onRetry={reward.retryReward} />}
+          {reward.coins !== undefined && <RewardRow coins={reward.coins} />}
+        </Card>
+      </Reveal>
+      <Reveal order={2}>
+        <StreakCard />
+      </Reveal>
+      <Reveal order={3}>
+        <ReviewedWords answers={answers} />
+      </Reveal>
+    </>
   );
 }
 
@@ -96,6 +110,5 @@ function RewardRow({ coins }: { coins: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center' },
-  heading: { alignItems: 'center' },
+  heading: { alignItems: 'center', gap: SPACING.small, paddingVertical: SPACING.small },
 });

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import Animated, { FadeInDown, LinearTransition } from 'react-native-reanimated';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { ExampleText } from '@/components/ExampleText';
 import { ListenButton } from '@/components/ListenButton';
+import { Reveal } from '@/components/Reveal';
 import { Row } from '@/components/Stack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { WordEntry } from '@/stores/wordEntry';
@@ -29,22 +30,24 @@ export function Flashcard({ card, isRevealed, onReveal }: FlashcardProps): React
   useAnnouncement(card.term);
 
   return (
-    <Card style={styles.card}>
-      <Row style={styles.topRow}>
-        <StatusBadge status={card.status} />
-        <ListenButton text={card.term} />
-      </Row>
-      {/* Screen readers read the text as it is, and reveal with the "Show answer" button. */}
-      <Pressable accessible={false} onPress={onReveal} style={styles.face}>
-        <Animated.View layout={LinearTransition.duration(DURATIONS.reveal)}>
-          <TermHeading term={card.term} align="center" />
-        </Animated.View>
-        {isRevealed && <CardAnswerText card={card} />}
-      </Pressable>
-      <AppText variant="caption" color="textSecondary" align="center" numberOfLines={2}>
-        {isRevealed ? describeSource(card) : 'Recall the meaning, then tap the card'}
-      </AppText>
-    </Card>
+    <Reveal style={styles.card}>
+      <Card style={styles.card}>
+        <Row style={styles.topRow}>
+          <StatusBadge status={card.status} />
+          <ListenButton text={card.term} />
+        </Row>
+        {/* Screen readers read the text as it is, and reveal with the "Show answer" button. */}
+        <Pressable accessible={false} onPress={onReveal} style={styles.face}>
+          <Animated.View layout={LinearTransition.duration(DURATIONS.reveal)}>
+            <TermHeading term={card.term} align="center" />
+          </Animated.View>
+          {isRevealed && <CardAnswerText card={card} />}
+        </Pressable>
+        <AppText variant="caption" color="textSecondary" align="center" numberOfLines={2}>
+          {isRevealed ? describeSource(card) : 'Recall the meaning, then tap the card'}
+        </AppText>
+      </Card>
+    </Reveal>
   );
 }
 
@@ -55,7 +58,7 @@ function CardAnswerText({ card }: { card: WordEntry }): ReactElement {
   useAnnouncement(meaning);
 
   return (
-    <Animated.View entering={FadeInDown.duration(DURATIONS.reveal)} style={styles.answer}>
+    <Reveal style={styles.answer}>
       <Divider />
       <AppText
         variant={isLong ? 'body' : 'rowTitle'}
@@ -66,7 +69,7 @@ function CardAnswerText({ card }: { card: WordEntry }): ReactElement {
         {meaning}
       </AppText>
       {example !== '' && <ExampleText sentence={example} term={term} align="center" />}
-    </Animated.View>
+    </Reveal>
   );
 }
 

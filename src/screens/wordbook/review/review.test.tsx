@@ -117,6 +117,24 @@ describe('finishing', () => {
     expect(await screen.findByLabelText('5 coins earned')).toBeOnTheScreen();
   });
 
+  it('lists each word with its new status', async () => {
+    await startReview(['rein in']);
+
+    await answerCard('Know');
+
+    await screen.findByText('Review complete');
+    expect(screen.getByText('rein in')).toBeOnTheScreen();
+    expect(screen.getByText('Half-known')).toBeOnTheScreen();
+  });
+
+  it('shows the streak that the review started', async () => {
+    await startReview(['rein in']);
+
+    await answerCard('Know');
+
+    expect(await screen.findByRole('heading', { name: '1-day streak' })).toBeOnTheScreen();
+  });
+
   it('shows the coins as pending while offline', async () => {
     const device = await startReview(['rein in']);
     await act(async () => device.services.setOnline(false));

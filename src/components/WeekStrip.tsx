@@ -4,22 +4,25 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { Column, Row } from '@/components/Stack';
-import { useStreak } from '@/hooks/useStreak';
-import { useToday } from '@/hooks/useToday';
+import { useFocusedValue } from '@/hooks/useFocusedValue';
 import { createStylesHook } from '@/theme/theme';
-import { SPACING } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Pulse } from './Pulse';
+import { Column, Row } from './Stack';
 
 const DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
-const MARK_SIZE = 32;
+const MARK_SIZE = 30;
+
+interface WeekStripProps {
+  practiceDates: LocalDate[];
+  today: LocalDate;
+}
 
 /** The last seven days, ending today, so that a streak stays in view on a Monday. */
-export function WeekStrip(): ReactElement {
+export function WeekStrip({ practiceDates, today }: WeekStripProps): ReactElement {
   const styles = useStyles();
-  const today = useToday();
-  const { practiceDates } = useStreak();
 
   return (
     <Row gap="none" style={styles.strip}>
@@ -44,6 +47,7 @@ interface DayMarkProps {
 function DayMark({ date, isToday, hasPractice }: DayMarkProps): ReactElement {
   const styles = useStyles();
   const weekday = format(parseISO(date), 'EEEE');
+  const isMarked = useFocusedValue(hasPractice);
   const emptyStyle = isToday ? styles.openMark : styles.missedMark;
 
   return (
@@ -54,9 +58,12 @@ function DayMark({ date, isToday, hasPractice }: DayMarkProps): ReactElement {
       gap="tight"
       style={styles.day}
     >
-      <View style={[styles.mark, hasPractice ? styles.completedMark : emptyStyle]}>
-        {hasPractice && <Icon name="checkmark" size={18} color="green" />}
-      </View>
+      <Pulse value={Number(isMarked)}>
+        {' '}
+        <View style={[styles.mark, isMarked ? styles.completedMark : emptyStyle]}>
+          {isMarked && <Icon name="checkmark" size={18} color="green" />}
+        </View>
+      </Pulse>
       <AppText variant="badge" color={isToday ? 'text' : 'textMuted'}>
         {weekday.charAt(0)}
       </AppText>
@@ -65,7 +72,7 @@ function DayMark({ date, isToday, hasPractice }: DayMarkProps): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors, tints }) => ({
-  strip: { justifyContent: 'space-between', paddingHorizontal: SPACING.small },
+  strip: { justifyContent: 'space-between' },
   day: { alignItems: 'center' },
   mark: {
     width: MARK_SIZE,
