@@ -8,6 +8,7 @@ import {
   test,
 } from '../fixtures';
 import { captureScreen } from './captureScreen';
+import { stallRequests } from './requestStates';
 
 test('sign-up and onboarding', async ({ page }) => {
   await page.goto('/');
@@ -22,9 +23,13 @@ test('sign-up and onboarding', async ({ page }) => {
   await getButton(page, 'Back').click();
   await submitCredentials(page, 'Create account', generateCredentials());
   await page.getByRole('radio', { name: 'C1' }).click();
+  await captureScreen(page, 'auth-onboarding-level');
   await getButton(page, 'Continue').click();
   await page.getByRole('checkbox', { name: 'Work' }).click();
-  await captureScreen(page, 'auth-onboarding');
+  await captureScreen(page, 'auth-onboarding-goals');
+  await page.context().setOffline(true);
+  await getButton(page, 'Start with 50 coins').click();
+  await captureScreen(page, 'auth-onboarding-offline');
 });
 
 test('refused sign-in', async ({ page }) => {
@@ -35,7 +40,7 @@ test('refused sign-in', async ({ page }) => {
 });
 
 test('an account that loads slowly, then fails', async ({ page }) => {
-  await page.route(`${SERVER_URL}/me`, () => undefined);
+  await stallRequests(page, `${SERVER_URL}/me`);
   await page.goto('/');
   await submitCredentials(page, 'Create account', generateCredentials());
   await expect(page.getByLabel('Loading')).toBeVisible();

@@ -1,6 +1,7 @@
 import { expect, getButton, getText, test } from '../fixtures';
 import { openShop } from '../shopSteps';
 import { captureScreen } from './captureScreen';
+import { stallRequests } from './requestStates';
 
 test('shop and unlocking', async ({ page, learner: _ }) => {
   await openShop(page);
@@ -17,8 +18,10 @@ test('shop and unlocking', async ({ page, learner: _ }) => {
   await captureScreen(page, 'shop-unlock-offline');
   await page.context().setOffline(false);
   await getButton(page, 'Unlock for 30 coins').click();
-  await expect(getText(page, 'Job interviews unlocked')).toBeVisible();
+  await expect(getButton(page, 'Play: Job interviews')).toBeVisible();
+  await expect(getText(page, 'It’s yours')).toBeHidden();
   await expect(getText(page, 'Job interviews unlocked')).toBeHidden();
+  await captureScreen(page, 'shop-unlocked');
   await page.getByRole('radio', { name: 'History' }).click();
   await expect(getText(page, 'Welcome gift')).toBeVisible();
   await captureScreen(page, 'shop-history');
@@ -28,9 +31,11 @@ test('shop and unlocking', async ({ page, learner: _ }) => {
 
 test('shop loading and failed', async ({ page, learner: _ }) => {
   const shopRequests = /\/(shop|coins\/history)$/;
-  await page.route(shopRequests, () => undefined);
+  await stallRequests(page, shopRequests);
   await openShop(page);
   await captureScreen(page, 'shop-loading');
+  await page.getByRole('radio', { name: 'History' }).click();
+  await captureScreen(page, 'shop-history-loading');
 
   await page.route(shopRequests, (route) => route.abort());
   await page.reload();

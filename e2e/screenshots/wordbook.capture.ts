@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, getButton, getField, getText, openTab, test } from '../fixtures';
+import { expect, getButton, getField, getText, openTab, signIn, test } from '../fixtures';
 import { addWord, answerCard, deleteWordOnServer, seedWords } from '../wordbookSteps';
 import { SIXTY_WORD_EMAIL } from '../writingSteps';
 import { captureScreen } from './captureScreen';
+import { DEMO_CREDENTIALS } from './demoAccount';
+import { stallRequests } from './requestStates';
 import { LONG_WORD, SAMPLE_WORDS } from './wordbookSamples';
 
 test('list and entry', async ({ page, learner }) => {
@@ -68,6 +70,13 @@ test('review', async ({ page, learner }) => {
   await captureScreen(page, 'review-nothing-due');
 });
 
+test('the first sync', async ({ page }) => {
+  await stallRequests(page, '**/sync/pull*');
+  await signIn(page, DEMO_CREDENTIALS);
+  await openTab(page, 'Wordbook');
+  await captureScreen(page, 'wordbook-list-loading');
+});
+
 test('long text', async ({ page, learner }) => {
   await seedWords(page, learner.api, [LONG_WORD]);
   await captureScreen(page, 'wordbook-list-long');
@@ -77,6 +86,8 @@ test('long text', async ({ page, learner }) => {
   await getButton(page, 'Review').click();
   await getButton(page, 'Show answer').click();
   await captureScreen(page, 'review-long');
+  await getButton(page, /^Know/).click();
+  await captureScreen(page, 'review-finished-long');
 });
 
 test('a word that another device deleted', async ({ page, learner }) => {
@@ -97,7 +108,7 @@ test('Discover', async ({ page, learner: _ }) => {
   await expect(getText(page, 'Added to your wordbook')).toBeHidden();
   await captureScreen(page, 'discover-list');
 
-  await page.route('**/phrases?*', () => undefined);
+  await stallRequests(page, '**/phrases?*');
   await page.getByRole('radio', { name: 'B2' }).click();
   await captureScreen(page, 'discover-loading');
   await page.route('**/phrases?*', (route) => route.abort());

@@ -59,7 +59,6 @@ function DayMark({ date, isToday, hasPractice }: DayMarkProps): ReactElement {
       style={styles.day}
     >
       <Pulse value={Number(isMarked)}>
-        {' '}
         <View style={[styles.mark, isMarked ? styles.completedMark : emptyStyle]}>
           {isMarked && <Icon name="checkmark" size={18} color="green" />}
         </View>
