@@ -9,5 +9,10 @@ export async function stallRequests(page: Page, url: UrlPattern): Promise<void> 
 
 /** Answers the requests to `url` with a server error. */
 export async function failRequests(page: Page, url: UrlPattern): Promise<void> {
-  await page.route(url, (route) => route.fulfill({ status: 500, json: {} }));
+  await page.route(url, (route) =>
+    route.fulfill({
+      status: 500,
+      json: { code: 'internal', message: 'Something went wrong. Try again.' },
+    }),
+  );
 }
