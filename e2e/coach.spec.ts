@@ -45,7 +45,7 @@ test('a chat survives a restart, and its card opens the rehearsal', async ({
   await openTab(page, 'Coach');
   await getField(page, 'Ask your coach').fill('i have a job intervew on friday');
   await getButton(page, 'Send').click();
-  await expect(getText(page, /let’s rehearse it/)).toBeVisible();
+  await expect(getText(page, /Your interview is .*Friday/)).toBeVisible();
 
   await page.reload();
   await openTab(page, 'Coach');

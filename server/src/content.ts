@@ -6,8 +6,8 @@ import { type GamePack, readGamePacks } from './features/games/packs';
 import { type Persona, readPersonas } from './features/personas/service';
 import { readSimplifyContent, type SimplifyContent } from './features/simplify/content';
 import { readWritingPrompts, type WritingPrompt } from './features/writing-prompts/service';
-import { type IntentContent, loadIntentContent } from './language/coach/intent-content';
-import { loadWordContrasts, type WordContrast } from './language/coach/word-contrasts';
+import { type IntentContent, loadIntentContent } from './language/coach/intents/intent-content';
+import { loadWordNotes, type WordNotes } from './language/coach/word-notes';
 import { type DialogueContent, loadDialogueContent } from './language/dialogue/dialogue-content';
 import type { Phrase } from './language/phrases/phrase-entries';
 
@@ -15,7 +15,7 @@ import type { Phrase } from './language/phrases/phrase-entries';
 export interface Content {
   personas: Persona[];
   coachIntents: IntentContent;
-  wordContrasts: WordContrast[];
+  wordNotes: WordNotes;
   dialogue: DialogueContent;
   gamePacks: GamePack[];
   itemBank: ItemBank;
@@ -28,7 +28,7 @@ export function readContent(): Content {
   return {
     personas: readPersonas(),
     coachIntents: loadIntentContent(),
-    wordContrasts: loadWordContrasts(),
+    wordNotes: loadWordNotes(),
     dialogue: loadDialogueContent(),
     gamePacks: readGamePacks(),
     itemBank: loadItemBank(),

@@ -33,6 +33,7 @@ export function createSummary(overrides: Partial<LearnerSummary> = {}): LearnerS
     personas: [{ id: 'thea', shortName: 'Thea', scenarios: ['meeting', 'smallTalk', 'interview'] }],
     articles: [{ id: 'article', title: 'Why prices rise', minutes: 4 }],
     writingPrompts: [],
+    events: [],
     ...overrides,
   };
 }

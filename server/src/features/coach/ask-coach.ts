@@ -4,17 +4,12 @@ import { COACH_LIMITS } from '@offcuff/domain';
 
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/api-error';
-import { detectIntent } from '../../language/coach/detect-intent';
-import { answerIntent } from '../../language/coach/replies/answer-intent';
-import { generateModelReply } from '../../language/coach/replies/model-reply';
-import type { Reply } from '../../language/coach/replies/reply';
 import { runUserTransaction } from '../accounts/user-transaction';
 import type { Profile } from '../profiles/service';
-import { loadLearnerSummary } from './load-summary';
-import { findReply, listCoachMessages, saveExchange } from './messages';
+import { composeReply } from './compose-reply';
+import { saveEventChange } from './events';
+import { findReply, saveExchange } from './messages';
 import type { CoachMessage, CoachRequest } from './schemas';
-
-const CONTEXT_MESSAGE_COUNT = 10;
 
 /** Stores nothing if the reply fails, so that a retry leaves one copy of the message. */
 export async function askCoach(
@@ -30,11 +25,17 @@ export async function askCoach(
   if (storedReply) {
     return storedReply;
   }
-  const reply = await composeReply(context, profile, text);
+  const { reply, eventChanges } = await composeReply(context, profile, text);
 
   return runUserTransaction(context, userId, async (transaction) => {
     const concurrentReply = await findReply(transaction.database, userId, requestId);
-    return concurrentReply ?? saveExchange(transaction, { requestId, text }, reply);
+    if (concurrentReply) {
+      return concurrentReply;
+    }
+    for (const change of eventChanges) {
+      await saveEventChange(transaction, change);
+    }
+    return saveExchange(transaction, { requestId, text }, reply);
   });
 }
 
@@ -47,33 +48,4 @@ function validateMessage(text: string): void {
     const limit = maxMessageLength.toLocaleString('en-GB');
     throw new ApiError(400, 'messageTooLong', `Keep your message to ${limit} characters.`);
   }
-}
-
-async function composeReply(
-  context: ServerContext,
-  profile: Profile,
-  text: string,
-): Promise<Reply> {
-  const { database, content, providers, workers } = context;
-  const [summary, page] = await Promise.all([
-    loadLearnerSummary(context, profile),
-    listCoachMessages(database, profile.authUserId),
-  ]);
-  const recentMessages = page.messages.slice(0, CONTEXT_MESSAGE_COUNT);
-
-  if (providers.languageModel) {
-    const messages = recentMessages.toReversed().map(({ role, text }) => ({ role, text }));
-    return generateModelReply(providers.languageModel, summary, { messages, message: text });
-  }
-  const previousText = recentMessages.find(({ role }) => role === 'user')?.text;
-  return answerIntent({
-    intent: detectIntent(content.coachIntents, text, previousText),
-    summary,
-    offeredSuggestions: recentMessages.flatMap(({ suggestion }) => suggestion ?? []),
-    wordContrasts: content.wordContrasts,
-    tools: {
-      defineTerm: (term) => workers.dictionary.runTask('defineTerm', { term }),
-      checkText: (text) => workers.checker.runTask('checkText', { text, mode: 'writing' }),
-    },
-  });
 }

@@ -36,6 +36,18 @@ describe('the Coach with a language model', () => {
     });
   });
 
+  it('remembers an event, and gives it to the model', async () => {
+    const learner = await server.createLearner();
+    languageModel.respondWith(() => ({ text: 'Noted.', cardId: null }));
+    await learner.api.post('/coach').send({ text: 'I have an interview tomorrow' });
+
+    await learner.api.post('/coach').send({ text: 'Any advice?' });
+
+    expect(languageModel.requests.at(-1)?.input).toMatchObject({
+      learner: { upcomingEvents: [{ name: 'interview' }] },
+    });
+  });
+
   it('fails when the model chooses a card that was not offered', async () => {
     const learner = await server.createLearner();
     languageModel.respondWith(() => ({ text: 'Talk to Luis.', cardId: 'luis' }));

@@ -1,27 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
 import { COACH_LIMITS } from '@offcuff/domain';
+import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
+import { askCoach, listMessages } from '../../../test/coach-requests';
 import { requestCheck } from '../../../test/feedback-requests';
 import { setUpTestServer } from '../../../test/set-up-test-server';
-import { createWordMutation, sendMutations } from '../../../test/sync-mutations';
-import type { TestUser } from '../../../test/test-user';
-import type { CoachMessage, CoachMessagePage } from './schemas';
+import {
+  createFinishedArticleMutation,
+  createWordMutation,
+  sendMutations,
+} from '../../../test/sync-mutations';
 
 const server = await setUpTestServer({ shouldLoadContent: true });
-
-async function askCoach(
-  learner: TestUser,
-  text: string,
-  requestId?: string,
-): Promise<CoachMessage> {
-  return (await learner.api.post('/coach').send({ text, requestId }).expect(200)).body;
-}
-
-async function listMessages(learner: TestUser, cursor?: string | null): Promise<CoachMessagePage> {
-  return (await learner.api.get('/coach/messages').query({ cursor }).expect(200)).body;
-}
 
 describe('the built-in Coach', () => {
   it.each([
@@ -39,6 +31,9 @@ describe('the built-in Coach', () => {
     ['How do I pronounce develop?', 'de·VEL·op'],
     ['How do I pronounce flurbish?', 'couldn’t find'],
     ['When do I use the present perfect?', 'time up to now'],
+    ['another word for problem', '“Issue” is softer'],
+    ['teach me an idiom', 'For example'],
+    ['I am living here since many years', 'I can check the sentence'],
     ['Who won the match last night?', 'can’t answer that one'],
   ])('answers a new learner’s "%s" with "%s"', async (question, expectedText) => {
     const reply = await askCoach(await server.createLearner(), question);
@@ -96,6 +91,57 @@ describe('the built-in Coach', () => {
     const secondReply = await askCoach(learner, 'Something else, please');
 
     expect(secondReply.suggestion?.title).not.toBe(firstReply.suggestion?.title);
+  });
+
+  it('answers both questions of one message', async () => {
+    const reply = await askCoach(
+      await server.createLearner(),
+      'my coins? and what does touch base mean',
+    );
+
+    expect(reply.text).toMatch(/You have 50 coins.*to talk briefly/s);
+  });
+
+  it('offers only what fits the time that the learner has', async () => {
+    const reply = await askCoach(await server.createLearner(), 'I only have 3 minutes');
+
+    expect(reply.suggestion?.minutes).toBeLessThanOrEqual(3);
+  });
+
+  it('does not offer an article that the learner has finished', async () => {
+    const learner = await server.createLearner();
+    const { body: dashboard } = await learner.api.get('/coach/dashboard').expect(200);
+    const [finishedId, nextId] = dashboard.newestArticleIds;
+    await sendMutations(learner, [createFinishedArticleMutation(finishedId)]);
+
+    const reply = await askCoach(learner, 'Give me something to read');
+
+    expect(reply.suggestion?.target).toMatchObject({ articleId: nextId });
+  });
+});
+
+describe('a follow-up question', () => {
+  it.each([
+    ['What next?', 'why?', 'Writing gives you time'],
+    ['Is this right: it depends of you', 'why?', 'Prepositions seldom translate'],
+    ['What does touch base mean?', 'and in an email?', '“Touch base” is informal'],
+    ['Can I say we are gonna ship it', 'and in an email?', 'going to ship it'],
+    ['What does cut corners mean?', 'another example', 'Write a sentence of your own'],
+  ])('after "%s", "%s" is answered with "%s"', async (question, followUp, expectedText) => {
+    const learner = await server.createLearner();
+    await askCoach(learner, question);
+
+    expect((await askCoach(learner, followUp)).text).toContain(expectedText);
+  });
+
+  it('is answered after a reply that release 0.1.0 stored', async () => {
+    const learner = await server.createLearner();
+    const { suggestion } = await askCoach(await server.createLearner(), 'What next?');
+    await server.context.database.execute(sql`
+      insert into coach_messages (user_id, request_id, role, text, suggestion, created_at)
+      values (${learner.id}, ${randomUUID()}, 'coach', 'Try this.', ${JSON.stringify(suggestion)}, now())`);
+
+    expect((await askCoach(learner, 'why?')).text).toContain(suggestion?.reason);
   });
 });
 

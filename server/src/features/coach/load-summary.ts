@@ -10,6 +10,7 @@ import type { Profile } from '../profiles/service';
 import { loadPracticeHistory } from '../progress/practice-history';
 import { listTermsToUse } from '../words/service';
 import { getWordbookStatistics } from '../words/statistics';
+import { listEvents } from './events';
 
 const ROUND_COUNT = 20;
 const ARTICLE_COUNT = 6;
@@ -22,7 +23,7 @@ export async function loadLearnerSummary(
   const { authUserId: userId, level, goals, coins, timeZone } = profile;
   const now = clock.getNow();
   const today = getLocalDate(now, timeZone);
-  const [history, practiceTotals, rounds, wordbook, [termToUse], personas, articles] =
+  const [history, practiceTotals, rounds, wordbook, [termToUse], personas, articles, events] =
     await Promise.all([
       loadPracticeHistory(context, userId),
       getPracticeTotals(database, userId),
@@ -31,6 +32,7 @@ export async function loadLearnerSummary(
       listTermsToUse(database, userId, { today, count: 1 }),
       listPersonas(context, userId),
       listUnfinishedArticles(database, { userId, level, count: ARTICLE_COUNT }),
+      listEvents(database, userId),
     ]);
   const hasUnusedTerm = wordbook.usedCount < wordbook.totalCount;
 
@@ -48,6 +50,7 @@ export async function loadLearnerSummary(
     unusedTerm: hasUnusedTerm ? (termToUse ?? null) : null,
     personas: personas.filter(({ isUnlocked }) => isUnlocked),
     articles,
+    events,
     writingPrompts: content.writingPrompts,
   };
 }

@@ -1,5 +1,6 @@
 import { defineRoute } from '../../http/define-route';
 import { numericCursorQuerySchema } from '../../http/schemas';
+import { askAboutOutcome } from './ask-about-outcome';
 import { askCoach } from './ask-coach';
 import { getDashboard } from './dashboard';
 import { listCoachMessages } from './messages';
@@ -47,7 +48,12 @@ const listCoachMessagesRoute = defineRoute(
     query: numericCursorQuerySchema,
     response: coachMessagePageSchema,
   },
-  ({ context, user, query }) => listCoachMessages(context.database, user.id, query.cursor),
+  async ({ context, user, query }) => {
+    if (!query.cursor) {
+      await askAboutOutcome(context, user.id);
+    }
+    return listCoachMessages(context.database, user.id, query.cursor);
+  },
 );
 
 export const coachRoutes = [getDashboardRoute, askCoachRoute, listCoachMessagesRoute];

@@ -1,7 +1,7 @@
 import { bigint, date, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { defineInstant } from '../../db/columns';
-import type { ReplyContext } from '../../language/coach/reply-context';
+import type { ReplyContext } from '../../language/coach/intents/intent';
 import type { Suggestion } from '../../language/coach/suggestion';
 import { defineUserId } from '../accounts/tables';
 import { COACH_ROLES } from './schemas';
@@ -16,7 +16,7 @@ export const coachMessages = pgTable(
     role: text({ enum: COACH_ROLES }).notNull(),
     text: text().notNull(),
     suggestion: jsonb().$type<Suggestion>(),
-    /** Null for a learner's message, and for a reply that release 0.1.0 or a model wrote. */
+    /** Null for a learner's message, and for a reply that release 0.1.0 wrote. */
     context: jsonb().$type<ReplyContext>(),
     createdAt: defineInstant().notNull(),
   },

@@ -40,11 +40,13 @@ const GAME_ACTIVITIES: Record<Game, { title: string; reason: string }> = {
 };
 
 const GOAL_SCENARIOS: Record<Goal, Scenario[]> = {
-  work: ['meeting', 'interview'],
-  study: ['meeting', 'smallTalk'],
+  work: ['meeting', 'smallTalk'],
+  study: ['smallTalk', 'meeting'],
   dailyLife: ['smallTalk'],
   exams: ['interview'],
 };
+
+const ESSAY_GOALS: Goal[] = ['study', 'exams'];
 
 const PUNCTUATION_PATTERN_IDS = new Set([
   'capitalLetter',
@@ -68,19 +70,30 @@ export function suggestFreeWriting(draftType: DraftType): Suggestion {
 }
 
 /** Suggests a prompt of the learner's level for one of `goals`, or free writing if there is none. */
-export function suggestPrompt(summary: LearnerSummary, goals = summary.goals): Suggestion {
+export function suggestPrompt(
+  summary: LearnerSummary,
+  { goals = summary.goals, skipCount = 0 }: { goals?: Goal[]; skipCount?: number } = {},
+): Suggestion {
+  const needsEssays = goals.some((goal) => ESSAY_GOALS.includes(goal));
   const prompts = summary.writingPrompts.filter(
-    (prompt) => prompt.level === summary.level && prompt.goals.some((goal) => goals.includes(goal)),
+    (prompt) =>
+      prompt.level === summary.level &&
+      prompt.goals.some((goal) => goals.includes(goal)) &&
+      (needsEssays || prompt.type !== 'essay'),
   );
-  const prompt = selectNext(summary, 'writing', prompts);
+  const prompt = selectNext(summary, 'writing', prompts, skipCount);
   if (!prompt) {
     return suggestFreeWriting(goals.includes('exams') ? 'essay' : 'email');
   }
+  const lastPractice = describeLastPractice(summary, 'writing', 'had a draft checked');
+  return { ...suggestWritingPrompt(prompt), reason: `${lastPractice} Your task: ${prompt.text}` };
+}
+
+export function suggestWritingPrompt(prompt: LearnerSummary['writingPrompts'][number]): Suggestion {
   const activity = suggestFreeWriting(prompt.type);
   return {
     ...activity,
     headline: `${activity.title}: ${prompt.title}`,
-    reason: `${describeLastPractice(summary, 'writing', 'had a draft checked')} This one suits your goals and level.`,
     subtitle: prompt.title,
     target: { practiceType: 'writing', draftType: prompt.type, promptId: prompt.id },
   };
@@ -98,14 +111,16 @@ export function findPartner(
   return recentPartners[0] ?? candidates[0];
 }
 
-function selectScenario(summary: LearnerSummary): Scenario {
-  const scenarios = summary.goals.flatMap((goal) => GOAL_SCENARIOS[goal]);
-  return selectNext(summary, 'speaking', scenarios) ?? 'smallTalk';
+/** Takes the scenarios that serve the learner's goals in turn. */
+export function suggestNextConversation(summary: LearnerSummary, skipCount = 0): Suggestion | null {
+  const scenarios = [...new Set(summary.goals.flatMap((goal) => GOAL_SCENARIOS[goal]))];
+  const scenario = selectNext(summary, 'speaking', scenarios, skipCount) ?? 'smallTalk';
+  return suggestConversation(summary, scenario);
 }
 
 export function suggestConversation(
   summary: LearnerSummary,
-  scenario = selectScenario(summary),
+  scenario: Scenario,
 ): Suggestion | null {
   const partner = findPartner(summary, scenario);
   if (!partner) {
@@ -122,8 +137,8 @@ export function suggestConversation(
   };
 }
 
-export function suggestArticle(summary: LearnerSummary): Suggestion | null {
-  const article = selectNext(summary, 'reading', summary.articles);
+export function suggestArticle(summary: LearnerSummary, skipCount = 0): Suggestion | null {
+  const article = summary.articles[skipCount % summary.articles.length];
   if (!article) {
     return null;
   }
@@ -190,8 +205,9 @@ function selectNext<Item>(
   { practiceTotals }: LearnerSummary,
   practiceType: PracticeType,
   items: Item[],
+  skipCount: number,
 ): Item | undefined {
-  return items[(practiceTotals[practiceType]?.dayCount ?? 0) % items.length];
+  return items[((practiceTotals[practiceType]?.dayCount ?? 0) + skipCount) % items.length];
 }
 
 function describeLastPractice(

@@ -8,6 +8,7 @@ import type {
   Scenario,
 } from '@offcuff/domain';
 
+import type { LearnerEvent } from './events/learner-event';
 import type { MistakeGroup } from './mistake-groups';
 
 export interface PracticeTotal {
@@ -34,8 +35,22 @@ export interface LearnerSummary {
   unusedTerm: { term: string; addedDate: LocalDate } | null;
   /** Only those that the learner can talk to. */
   personas: { id: string; shortName: string; scenarios: Scenario[] }[];
+  /** Only those that the learner has not finished. */
   articles: { id: string; title: string; minutes: number }[];
-  writingPrompts: { id: string; type: DraftType; title: string; goals: Goal[]; level: Level }[];
+  writingPrompts: {
+    id: string;
+    type: DraftType;
+    title: string;
+    text: string;
+    goals: Goal[];
+    level: Level;
+  }[];
+  /** Soonest first. */
+  events: LearnerEvent[];
+}
+
+export function listUpcomingEvents({ events, today }: LearnerSummary): LearnerEvent[] {
+  return events.filter(({ endDate }) => endDate >= today);
 }
 
 export function hasPracticed({ practiceTotals }: LearnerSummary): boolean {

@@ -7,16 +7,25 @@ import {
   suggestFreeWriting,
   suggestGame,
   suggestMistakePractice,
+  suggestNextConversation,
   suggestPrompt,
   suggestReview,
 } from './activities';
-import { findLatestWpm, hasPracticed, type LearnerSummary } from './learner-summary';
+import { suggestPreparation } from './events/suggest-preparation';
+import {
+  findLatestWpm,
+  hasPracticed,
+  type LearnerSummary,
+  listUpcomingEvents,
+} from './learner-summary';
 import type { MistakeGroup } from './mistake-groups';
 import type { Suggestion } from './suggestion';
 import { formatPastDate } from './wording';
 
 const PRIORITIES = {
-  firstPractice: 200,
+  nearEvent: 150,
+  firstPractice: 120,
+  distantEvent: 110,
   unpracticedMistake: 100,
   review: 55,
   perDueWord: 2,
@@ -28,6 +37,8 @@ const PRIORITIES = {
   goalMatch: 8,
   completedToday: -60,
 };
+const MAX_NEAR_EVENT_DAY_COUNT = 7;
+const DISTANT_EVENT_INTERVAL_DAYS = 3;
 const MAX_COUNTED_DUE_WORDS = 20;
 const MAX_COUNTED_IDLE_DAYS = 8;
 const MAX_MISTAKE_SUGGESTION_COUNT = 3;
@@ -48,6 +59,7 @@ interface Candidate {
 /** Returns the activities that are open to the learner, the most useful first. */
 export function rankSuggestions(summary: LearnerSummary): [Suggestion, ...Suggestion[]] {
   const candidates = [
+    ...listEventCandidates(summary),
     createFirstPracticeCandidate(summary),
     ...listMistakeCandidates(summary),
     ...listTargetedCandidates(summary).map((candidate) => demoteIfCompleted(summary, candidate)),
@@ -57,6 +69,21 @@ export function rankSuggestions(summary: LearnerSummary): [Suggestion, ...Sugges
     .sort((first, second) => second.priority - first.priority)
     .flatMap(({ suggestion }) => suggestion ?? []);
   return [bestSuggestion, ...otherSuggestions];
+}
+
+/** An event leads every day of its last week, and every third day before that. */
+function listEventCandidates(summary: LearnerSummary): Candidate[] {
+  return listUpcomingEvents(summary).map((event) => {
+    const dayCount = countDaysBetween(summary.today, event.startDate);
+    const isNear = dayCount <= MAX_NEAR_EVENT_DAY_COUNT;
+    const suggestion = suggestPreparation(summary, event);
+    const isDue = isNear || dayCount % DISTANT_EVENT_INTERVAL_DAYS === 0;
+    const isCompleted = suggestion && countIdleDays(summary, suggestion.target.practiceType) === 0;
+    return {
+      suggestion: isDue && !isCompleted ? suggestion : null,
+      priority: isNear ? PRIORITIES.nearEvent : PRIORITIES.distantEvent,
+    };
+  });
 }
 
 function createFirstPracticeCandidate(summary: LearnerSummary): Candidate {
@@ -142,7 +169,7 @@ function listRoutineCandidates(summary: LearnerSummary): Candidate[] {
   const goalPracticeTypes = summary.goals.flatMap((goal) => GOAL_PRACTICE_TYPES[goal]);
   const suggestions = [
     suggestPrompt(summary),
-    suggestConversation(summary),
+    suggestNextConversation(summary),
     suggestArticle(summary),
     suggestNextGame(summary),
   ];
@@ -158,9 +185,12 @@ function listRoutineCandidates(summary: LearnerSummary): Candidate[] {
     });
 }
 
-export function suggestNextGame({ rounds: [lastRound] }: LearnerSummary): Suggestion {
-  const nextGame = lastRound && GAMES[(GAMES.indexOf(lastRound.game) + 1) % GAMES.length];
-  return suggestGame(nextGame ?? 'pickNatural');
+export function suggestNextGame(
+  { rounds: [lastRound] }: LearnerSummary,
+  skipCount = 0,
+): Suggestion {
+  const lastIndex = GAMES.indexOf(lastRound?.game ?? 'fixSentence');
+  return suggestGame(GAMES[(lastIndex + 1 + skipCount) % GAMES.length] ?? 'pickNatural');
 }
 
 function demoteIfCompleted(

@@ -4,7 +4,8 @@ import { groupItems } from '../../collections/group-items';
 import { formatFrequency } from '../text/format-frequency';
 import type { MistakeGroup, MistakeOccurrence } from './mistake-groups';
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
+
 const MAX_QUOTE_COUNT = 2;
 const MAX_QUOTE_LENGTH = 40;
 const QUOTE_VERBS = { writing: 'wrote', speaking: 'said' };
@@ -21,14 +22,16 @@ export function formatList(items: string[]): string {
   return LIST_FORMAT.format(items);
 }
 
+export function formatWeekday(date: LocalDate): string {
+  return WEEKDAY_FORMAT.format(new Date(date));
+}
+
 /** Returns `today`, `yesterday`, `on Tuesday` or `12 days ago`. */
 export function formatPastDate(date: LocalDate, today: LocalDate): string {
   const dayCount = Math.max(0, countDaysBetween(date, today));
   return (
     RECENT_DAY_NAMES[dayCount] ??
-    (dayCount < DAYS_PER_WEEK
-      ? `on ${WEEKDAY_FORMAT.format(new Date(date))}`
-      : `${dayCount} days ago`)
+    (dayCount < DAYS_PER_WEEK ? `on ${formatWeekday(date)}` : `${dayCount} days ago`)
   );
 }
 

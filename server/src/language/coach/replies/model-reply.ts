@@ -5,7 +5,7 @@ import { readContentText } from '../../../content-files';
 import type { LanguageModel } from '../../../providers/language-model';
 import { truncateText } from '../../text/truncate-text';
 import { suggestConversation, suggestFreeWriting, suggestPrompt } from '../activities';
-import { calculateIssueRate, type LearnerSummary } from '../learner-summary';
+import { calculateIssueRate, type LearnerSummary, listUpcomingEvents } from '../learner-summary';
 import { rankSuggestions } from '../planner';
 import type { Suggestion } from '../suggestion';
 import type { Reply } from './reply';
@@ -60,7 +60,7 @@ function listOfferedSuggestions(summary: LearnerSummary): Suggestion[] {
     ...SCENARIOS.flatMap((scenario) => suggestConversation(summary, scenario) ?? []),
     suggestFreeWriting('email'),
     suggestFreeWriting('essay'),
-    suggestPrompt(summary, ['exams']),
+    suggestPrompt(summary, { goals: ['exams'] }),
   ];
 }
 
@@ -74,6 +74,7 @@ function describeLearner(summary: LearnerSummary): Record<string, unknown> {
     coins,
     practiceTotals,
     wordbook,
+    upcomingEvents: listUpcomingEvents(summary),
     issuesPer100WordsNewestFirst: summary.drafts.map((draft) => calculateIssueRate([draft])),
     conversationsNewestFirst: summary.conversations.map(({ averageWpm, fillerCount }) => ({
       averageWpm,

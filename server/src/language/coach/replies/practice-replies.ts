@@ -1,16 +1,23 @@
 import type { DraftType, Scenario } from '@offcuff/domain';
 
-import { findPartner, suggestConversation, suggestFreeWriting, suggestPrompt } from '../activities';
+import {
+  findPartner,
+  suggestConversation,
+  suggestFreeWriting,
+  suggestGame,
+  suggestPrompt,
+} from '../activities';
 import type { LearnerSummary } from '../learner-summary';
 import { rankSuggestions } from '../planner';
 import type { Suggestion } from '../suggestion';
-import { describeEvidence, joinParagraphs } from '../wording';
+import { describeEvidence, formatCount, joinParagraphs } from '../wording';
 import { describePace, formatTitles, listGroups } from './describe-progress';
-import type { Reply } from './reply';
+import type { Question, Reply } from './reply';
+
+const DEFAULT_SPARE_MINUTES = 5;
 
 const REHEARSAL_INVITATIONS: Record<Scenario, (partnerName: string) => string> = {
-  interview: (name) =>
-    `Then let’s rehearse it. Paste the job advert and ${name} will ask about it.`,
+  interview: (name) => `Let’s rehearse it. Paste the job advert and ${name} will ask about it.`,
   meeting: (name) =>
     `Let’s warm up for it. With ${name} you can practise giving an update and disagreeing politely.`,
   smallTalk: (name) =>
@@ -29,16 +36,27 @@ export function presentSuggestion(suggestion: Suggestion | null): Reply {
   return { text: `${suggestion.headline}. ${suggestion.reason}`, suggestion };
 }
 
-/** Offers the best activity that is not among `offeredSuggestions`. */
-export function answerAlternative(
-  summary: LearnerSummary,
-  offeredSuggestions: Suggestion[],
-): Reply {
+/** Offers the best activity that the latest replies have not offered. */
+export function answerAlternative({ summary, previousReplies }: Question): Reply {
   const suggestions = rankSuggestions(summary);
-  const offeredTitles = offeredSuggestions.map(({ title }) => title);
+  const offeredTitles = previousReplies.map(({ suggestion }) => suggestion?.title);
   return presentSuggestion(
     suggestions.find(({ title }) => !offeredTitles.includes(title)) ?? suggestions[0],
   );
+}
+
+/** Offers the best activity that fits the minutes in the question's subject. */
+export function answerShortTime({ summary, intent }: Question): Reply {
+  const minutes = Number.parseInt(intent.subjects[0] ?? '') || DEFAULT_SPARE_MINUTES;
+  const suggestions = rankSuggestions(summary).filter(
+    (suggestion) => suggestion.minutes <= minutes,
+  );
+  const suggestion =
+    suggestions[intent.repeatCount % suggestions.length] ?? suggestGame('pickNatural');
+  return {
+    text: `This takes about ${formatCount(suggestion.minutes, 'minute')}. ${presentSuggestion(suggestion).text}`,
+    suggestion,
+  };
 }
 
 export function answerRehearsal(summary: LearnerSummary, scenario: Scenario): Reply {
@@ -73,7 +91,7 @@ export function answerExam(summary: LearnerSummary): Reply {
     describeMistakeToWatch(summary, 'writingCount'),
     'For the speaking test, ask me for an interview.',
   );
-  return { text, suggestion: suggestPrompt(summary, ['exams']) };
+  return { text, suggestion: suggestPrompt(summary, { goals: ['exams'] }) };
 }
 
 function describeMistakeToWatch(

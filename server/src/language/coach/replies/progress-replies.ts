@@ -2,17 +2,15 @@ import { COIN_REWARDS, CONVERSATION_LIMITS, TARGET_WPM } from '@offcuff/domain';
 
 import {
   suggestArticle,
-  suggestConversation,
   suggestGame,
   suggestMistakePractice,
+  suggestNextConversation,
   suggestPrompt,
   suggestReview,
 } from '../activities';
-import type { GrammarTopic } from '../intent-content';
 import { findLatestWpm, hasPracticed, type LearnerSummary } from '../learner-summary';
-import type { MistakeGroup } from '../mistake-groups';
 import { rankSuggestions } from '../planner';
-import { describeEvidence, formatCount, joinParagraphs, joinSentences } from '../wording';
+import { formatCount, joinParagraphs, joinSentences } from '../wording';
 import {
   describeFixedMistakes,
   describePace,
@@ -55,55 +53,15 @@ export function answerWritingProgress(summary: LearnerSummary): Reply {
   return { text, suggestion: group ? suggestMistakePractice(group) : suggestPrompt(summary) };
 }
 
-export function answerMistakes(summary: LearnerSummary): Reply {
-  const [topGroup, ...otherGroups] = listGroups(summary, 'recurring');
-  if (topGroup) {
-    const text = joinParagraphs(
-      `Your most common one is ${formatTitles([topGroup])}. ${describeEvidence(topGroup)}`,
-      joinSentences(
-        otherGroups.length > 0 && `Also watch ${formatTitles(otherGroups)}.`,
-        describeFixedMistakes(summary),
-      ),
-    );
-    return { text, suggestion: suggestMistakePractice(topGroup) };
-  }
-  const [latestGroup] = listGroups(summary, 'seenOnce');
-  if (latestGroup) {
-    const text = `Nothing keeps coming back, which is good news. Your latest slip was ${formatTitles([latestGroup])}. ${describeEvidence(latestGroup)}`;
-    return { text, suggestion: suggestMistakePractice(latestGroup) };
-  }
-  const hasEvidence = summary.drafts.length + summary.conversations.length > 0;
-  const text = hasEvidence
-    ? joinSentences(
-        'I see no repeated mistakes in your recent work.',
-        describeFixedMistakes(summary),
-        'Try something harder.',
-      )
-    : 'I haven’t seen your English yet. Check a draft or have a conversation, and I’ll keep track of anything that repeats.';
-  return { text, suggestion: suggestPrompt(summary) };
-}
-
-export function answerTopic(summary: LearnerSummary, { rule, patternIds }: GrammarTopic): Reply {
-  const group = summary.mistakeGroups.find(({ patternId }) => patternIds.includes(patternId));
-  if (group) {
-    return {
-      text: joinParagraphs(rule, describeTopicHistory(group)),
-      suggestion: suggestMistakePractice(group),
-    };
-  }
-  return {
-    text: joinParagraphs(
-      rule,
-      'That hasn’t come up in your recent work, but this round practises it.',
+export function answerLevel(summary: LearnerSummary): Reply {
+  const text = joinParagraphs(
+    `Your practice is set to ${summary.level}, the level that you chose. If it feels too easy or too hard, change it in Settings, behind the gear on Profile.`,
+    joinSentences(
+      'I can’t assess your level or say how long the next one will take.',
+      describeWriting(summary),
     ),
-    suggestion: suggestGame('fixSentence', patternIds[0]),
-  };
-}
-
-function describeTopicHistory(group: MistakeGroup): string {
-  return group.status === 'fixed'
-    ? `You seem to have fixed ${formatTitles([group])}. A round will keep it that way.`
-    : joinSentences(describeEvidence(group), group.occurrences[0]?.message);
+  );
+  return { text, suggestion: null };
 }
 
 export function answerPace(summary: LearnerSummary): Reply {
@@ -119,7 +77,7 @@ export function answerPace(summary: LearnerSummary): Reply {
           fillerCount > 0 &&
             `You used ${formatCount(fillerCount, 'filler')}, such as “um”. A silent pause does the same job.`,
         );
-  return { text, suggestion: suggestConversation(summary) };
+  return { text, suggestion: suggestNextConversation(summary) };
 }
 
 export function answerWords(summary: LearnerSummary): Reply {
@@ -137,7 +95,7 @@ export function answerWords(summary: LearnerSummary): Reply {
     describeWordbook(summary),
     unusedTerm && `You haven’t used “${unusedTerm.term}” yet, so try it in your next conversation.`,
   );
-  const fallback = unusedTerm ? suggestConversation(summary) : suggestArticle(summary);
+  const fallback = unusedTerm ? suggestNextConversation(summary) : suggestArticle(summary);
   return { text, suggestion: suggestReview(summary) ?? fallback };
 }
 
@@ -162,7 +120,7 @@ export function answerCoins(summary: LearnerSummary): Reply {
     `You have ${formatCount(summary.coins, 'coin')} to spend on speaking partners and game packs.`,
     `You earn ${draft} for a checked draft, ${conversation} for a conversation of ${CONVERSATION_LIMITS.minRewardedUserTurnCount} turns, ${review} for a daily review and ${gameItem} for each right answer in a game.`,
   );
-  return { text, suggestion: suggestConversation(summary) };
+  return { text, suggestion: suggestNextConversation(summary) };
 }
 
 export function answerDiscouragement(summary: LearnerSummary): Reply {

@@ -1,16 +1,20 @@
 type WordClasses = Record<string, string[]>;
 
 const ANY_WORD = '(?:\\S+ )';
+const NUMBER = '\\d\\S*';
 
 const PLACEHOLDER_PATTERNS: Record<string, string> = {
   '*': `${ANY_WORD}{0,5}`,
+  _: ANY_WORD,
+  '_?': `${ANY_WORD}?`,
+  '{word}': `(${ANY_WORD})`,
   '{term}': `(${ANY_WORD}{1,7}?)`,
   '{sentence}': `(${ANY_WORD}+)`,
 };
 
 /**
- * Compiles a cue of `content/coach/intents.yaml`. The result matches text in which every word is
- * lowercase and followed by one space, and has one group per `{term}` or `{sentence}`.
+ * Compiles a cue of `content/coach/intents/`. The result matches text in which every word is
+ * lowercase and followed by one space, and has one group per element in braces.
  */
 export function compileCue(cue: string, wordClasses: WordClasses): RegExp {
   const elements = cue.split(' ').map((element) => compileElement(element, wordClasses));
@@ -24,6 +28,9 @@ function compileElement(element: string, wordClasses: WordClasses): string {
   if (element === '$') {
     return `${compileChoice('@closing', wordClasses)}*$`;
   }
+  if (element.startsWith('{@')) {
+    return `(${compileChoice(element.slice(1, -1), wordClasses)})`;
+  }
   const choice = element.replace(/[?*]$/, '');
   const quantifier = element.slice(choice.length);
   return PLACEHOLDER_PATTERNS[element] ?? compileChoice(choice, wordClasses) + quantifier;
@@ -33,7 +40,7 @@ function compileChoice(choice: string, wordClasses: WordClasses): string {
   const words = choice.split('|').flatMap((alternative) => {
     const classWords = alternative.startsWith('@')
       ? wordClasses[alternative.slice(1)]
-      : [alternative];
+      : [alternative === '#' ? NUMBER : alternative];
     if (!classWords) {
       throw new Error(`Unknown word class ${alternative} in a Coach cue`);
     }

@@ -1,7 +1,7 @@
 import { findWords, type WordSpan } from '@offcuff/domain';
 
-import { measureSpellingDistance } from '../checker/spelling/spelling-distance';
-import { getZipfFrequency } from '../text/word-frequency';
+import { measureSpellingDistance } from '../../checker/spelling/spelling-distance';
+import { getZipfFrequency } from '../../text/word-frequency';
 import type { IntentContent } from './intent-content';
 
 /** A word that is at least this frequent is taken as meant. */
@@ -14,11 +14,19 @@ const MAX_LENGTH_DIFFERENCE = 2;
  * corrected. Each span still refers to what was typed.
  */
 export function normalizeMessage(content: IntentContent, message: string): WordSpan[] {
-  return findWords(message).flatMap((word) => {
-    const text = word.text.toLowerCase().replace(/['’ʼ´]/g, '');
-    const texts = content.expansions.get(text) ?? [correctSpelling(content.cueWords, text)];
-    return texts.map((normalizedText) => ({ ...word, text: normalizedText }));
-  });
+  return findWords(message).flatMap((word) =>
+    normalizeWord(content, word.text).map((text) => ({ ...word, text })),
+  );
+}
+
+/** Normalizes the same words, and keeps the digits and punctuation that a date is written with. */
+export function normalizeSpelling(content: IntentContent, message: string): string {
+  return message.replace(/\b\p{L}+\b/gu, (word) => normalizeWord(content, word).join(' '));
+}
+
+function normalizeWord({ expansions, cueWords }: IntentContent, word: string): string[] {
+  const text = word.toLowerCase().replace(/['’ʼ´]/g, '');
+  return expansions.get(text) ?? [correctSpelling(cueWords, text)];
 }
 
 function correctSpelling(cueWords: Set<string>, word: string): string {

@@ -1,0 +1,48 @@
+import { describe, expect, it } from 'vitest';
+
+import { parseDateRange } from './parse-dates';
+
+const WEDNESDAY = '2027-01-27';
+
+describe('parseDateRange', () => {
+  it.each([
+    ['tomorrow', '2027-01-28'],
+    ['the day after tomorrow', '2027-01-29'],
+    ['this afternoon', WEDNESDAY],
+    ['on friday at 3pm', '2027-01-29'],
+    ['on monday', '2027-02-01'],
+    ['on wednesday', '2027-02-03'],
+    ['thursday next week', '2027-02-04'],
+    ['next week on thursday', '2027-02-04'],
+    ['in two weeks', '2027-02-10'],
+    ['on 3 march', '2027-03-03'],
+    ['march 3rd', '2027-03-03'],
+    ['on 3/4', '2027-04-03'],
+    ['on the 5th', '2027-02-05'],
+    ['on the 3rd of march', '2027-03-03'],
+    ['moved from friday to monday', '2027-02-01'],
+    ['on monday, not tomorrow', '2027-02-01'],
+  ])('reads "%s" as %s', (text, date) => {
+    expect(parseDateRange(text, WEDNESDAY)).toEqual({ startDate: date, endDate: date });
+  });
+
+  it.each([
+    ['next week', '2027-02-01', '2027-02-07'],
+    ['this week', '2027-01-25', '2027-01-31'],
+    ['next month', '2027-02-01', '2027-02-28'],
+    ['in april', '2027-04-01', '2027-04-30'],
+  ])('reads "%s" as the period from %s to %s', (text, startDate, endDate) => {
+    expect(parseDateRange(text, WEDNESDAY)).toEqual({ startDate, endDate });
+  });
+
+  it.each([
+    'for 10 minutes',
+    'right now',
+    'at 3pm',
+    'i may have one soon',
+    'on the 45th',
+    'in 99999 years',
+  ])('finds no date in "%s"', (text) => {
+    expect(parseDateRange(text, WEDNESDAY)).toBeUndefined();
+  });
+});

@@ -1,0 +1,89 @@
+import type { LocalDate, WordSpan } from '@offcuff/domain';
+
+import { parseDateRange } from '../events/parse-dates';
+import type { Suggestion } from '../suggestion';
+import type { Intent, ReplyContext } from './intent';
+import type { Condition, IntentContent } from './intent-content';
+import { normalizeMessage, normalizeSpelling } from './normalize-message';
+
+const QUOTATION = /["“«]([^"“”«»]+)["”»]|(?<![\p{L}\p{N}])['‘](.+?)['’](?![\p{L}\p{N}])/gu;
+const FINAL_PUNCTUATION = /^[.!]/;
+
+export interface PreviousReply {
+  text: string;
+  context: ReplyContext | null;
+  suggestion: Suggestion | null;
+}
+
+export interface ChatState {
+  today: LocalDate;
+  /** The Coach's latest replies, newest first. */
+  previousReplies: PreviousReply[];
+}
+
+/** Returns the first rule that `message` satisfies, read as a single request. */
+export function matchIntent(content: IntentContent, message: string, chat: ChatState): Intent {
+  const words = normalizeMessage(content, message);
+  const normalizedText = words.map(({ text }) => `${text} `).join('');
+  const findCue = (cues: RegExp[]): RegExp | undefined =>
+    cues.find((cue) => cue.test(normalizedText));
+  const dateRange = parseDateRange(normalizeSpelling(content, message), chat.today);
+  const intent: Intent = {
+    id: 'unknown',
+    subjects: [],
+    repeatCount: 0,
+    eventName: content.eventNames.findLast(({ cues }) => findCue(cues))?.name,
+    topic: content.topics.find((topic) => words.some(({ text }) => topic.words.includes(text))),
+    dateRange: dateRange && dateRange.endDate >= chat.today ? dateRange : undefined,
+  };
+  const conditions = evaluateConditions(message, intent, chat);
+
+  for (const { id, requires, cues, advice } of content.rules) {
+    const isApplicable = requires.every((condition) => conditions[condition]);
+    const match = isApplicable && findCue(cues)?.exec(normalizedText);
+    if (match) {
+      return { ...intent, id, advice, subjects: extractSubjects(message, words, match) };
+    }
+  }
+  return intent;
+}
+
+export function listQuotations(message: string): string[] {
+  return [...message.matchAll(QUOTATION)]
+    .map(([, doubleQuoted, singleQuoted]) => (doubleQuoted ?? singleQuoted ?? '').trim())
+    .filter((quotation) => quotation !== '');
+}
+
+function evaluateConditions(
+  message: string,
+  { dateRange, eventName }: Intent,
+  { today, previousReplies: [lastReply] }: ChatState,
+): Record<Condition, boolean> {
+  return {
+    date: dateRange !== undefined,
+    laterDate: dateRange !== undefined && dateRange.startDate > today,
+    eventName: eventName !== undefined,
+    quotation: listQuotations(message).length > 0,
+    lastSubject: Boolean(lastReply?.context?.subjects.length),
+    lastCard: Boolean(lastReply?.suggestion),
+    lastEvent: lastReply?.context?.eventName !== undefined,
+    outcomeQuestion: lastReply?.context?.id === 'outcomeQuestion',
+  };
+}
+
+/** Quotation marks show the subject more exactly than a cue can. */
+function extractSubjects(message: string, words: WordSpan[], match: RegExpExecArray): string[] {
+  const groupRanges = match.indices?.slice(1) ?? [];
+  const quotations = listQuotations(message);
+  if (quotations.length > 0 && quotations.length >= groupRanges.length) {
+    return quotations;
+  }
+  const getWordIndex = (offset: number): number =>
+    match.input.slice(0, offset).split(' ').length - 1;
+  return groupRanges.map(([startOffset, endOffset] = [0, 0]) => {
+    const start = words[getWordIndex(startOffset)]?.start;
+    const end = words[getWordIndex(endOffset) - 1]?.end;
+    const punctuation = FINAL_PUNCTUATION.exec(message.slice(end))?.[0] ?? '';
+    return message.slice(start, end) + punctuation;
+  });
+}
