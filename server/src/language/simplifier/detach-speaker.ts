@@ -1,5 +1,5 @@
-import { countFiniteVerbs, findLeadingVerb } from './clauses';
 import type { AnnotatedText } from './detach-notes';
+import { countFiniteVerbs, findLeadingVerb } from './verbs';
 import { containsAny, hasTag, isOneOf, joinWords, parseWords } from './words';
 
 const NAME = String.raw`(?<name>\p{Lu}[\p{L}.'’-]*(?: \p{Lu}[\p{L}.'’-]*)+)`;

@@ -1,5 +1,6 @@
-import { type Clause, countFiniteVerbs } from './clauses';
+import type { Clause } from './clauses';
 import { GRAMMAR } from './grammar';
+import { countFiniteVerbs } from './verbs';
 import { containsAny, hasTag, isAdverbial, isComma, isOneOf, isVerbal, type Word } from './words';
 
 const MAX_ATTRIBUTION_WORD_COUNT = 8;

@@ -2,42 +2,34 @@ import { countWords } from '@offcuff/domain';
 
 import { GRAMMAR } from './grammar';
 import { hasFinalAttribution } from './scope';
-import { splitFinalAdverbial, splitFinalComment, splitLeadingAdverbial } from './splits/adverbials';
+import { splitAbsolutePhrase } from './splits/absolute-phrases';
 import { type BoundaryRule, splitAtBoundary, type SplitRule } from './splits/boundaries';
+import { splitClassification } from './splits/classifications';
 import { splitCorrelative } from './splits/correlatives';
-import { splitFinalAppositive, splitFinalExamples, splitFinalList } from './splits/final-asides';
-import { splitFinalRelative } from './splits/final-relatives';
-import { splitFinding } from './splits/findings';
+import { splitFinalExamples, splitInnerExamples } from './splits/examples';
+import { splitFinalAdverbial, splitFinalComment } from './splits/final-adverbials';
+import { splitFinalAppositive } from './splits/final-appositives';
 import {
-  splitInnerClause,
-  splitInnerExamples,
-  splitInnerList,
-  splitNameAside,
-  splitNounAside,
-  splitSubjectAside,
-} from './splits/inner-asides';
-import {
-  splitCommaSplice,
-  splitJuxtaposedClause,
-  splitLeadingClause,
-  splitLeadingConcession,
-  splitLinkedClause,
-} from './splits/linked-clauses';
-import {
-  splitAbsolutePhrase,
-  splitEarlierAction,
   splitFinalParticiple,
   splitFinalPastParticiple,
   splitLinkedParticiple,
-  splitLeadingParticiple,
-} from './splits/participles';
-import { splitReport, splitSecondReport, splitSource } from './splits/reported-speech';
-import { splitClassification, splitIndefiniteModifier } from './splits/restrictive-modifiers';
-import {
-  splitSecondInfinitive,
-  splitSecondPredicate,
-  splitVerbSeries,
-} from './splits/shared-subject';
+} from './splits/final-participles';
+import { splitFinalRelative } from './splits/final-relatives';
+import { splitFinding } from './splits/findings';
+import { splitInnerClause, splitNounAside } from './splits/inner-asides';
+import { splitCommaSplice, splitJuxtaposedClause } from './splits/juxtaposed-clauses';
+import { splitLeadingAdverbial } from './splits/leading-adverbials';
+import { splitLeadingClause, splitLeadingConcession } from './splits/leading-clauses';
+import { splitEarlierAction, splitLeadingParticiple } from './splits/leading-participles';
+import { splitLinkedClause } from './splits/linked-clauses';
+import { splitFinalList, splitInnerList } from './splits/lists';
+import { splitReport, splitSecondReport } from './splits/reported-speech';
+import { splitIndefiniteModifier } from './splits/restrictive-modifiers';
+import { splitSecondInfinitive } from './splits/second-infinitives';
+import { splitSecondPredicate } from './splits/second-predicates';
+import { splitSource } from './splits/sources';
+import { splitNameAside, splitSubjectAside } from './splits/subject-asides';
+import { splitVerbSeries } from './splits/verb-series';
 import {
   embedPart,
   isComma,

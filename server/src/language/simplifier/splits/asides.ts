@@ -1,13 +1,8 @@
 import { isCapitalized } from '../../text/letter-case';
-import {
-  type Clause,
-  countFiniteVerbs,
-  findLeadingVerb,
-  isFiniteVerb,
-  isPastForm,
-} from '../clauses';
-import { conjugateBe, type Reference } from '../references';
+import type { Clause } from '../clauses';
+import type { Reference } from '../references';
 import { isReportingVerb } from '../scope';
+import { conjugateBe, countFiniteVerbs, findLeadingVerb, isFiniteVerb, isPastForm } from '../verbs';
 import {
   containsAny,
   hasCapital,
@@ -18,7 +13,7 @@ import {
   joinWords,
   type Word,
 } from '../words';
-import { describeWithParticiple } from './participles';
+import { describeWithParticiple } from './finite-phrases';
 
 /** The words between a pair of commas, dashes or parentheses, and those around the pair. */
 export interface Aside {
@@ -98,4 +93,8 @@ function isAppositive(content: Word[], reference: Reference): boolean {
     isRole || isOneOf(first, DETERMINERS) || joinWords(content).startsWith('one of ');
   const isClause = countFiniteVerbs(content) > 0 && !containsAny(content, ['who', 'that', 'which']);
   return isNounPhrase && !isClause && !content.some(isComma) && !reference.isPlural;
+}
+
+export function startsWithVerb(words: Word[]): boolean {
+  return findLeadingVerb(words) !== undefined;
 }

@@ -1,4 +1,5 @@
-import { type Clause, countFiniteVerbs, hasUnfinishedClause, parseClause } from '../clauses';
+import { type Clause, hasUnfinishedClause, parseClause } from '../clauses';
+import { countFiniteVerbs } from '../verbs';
 import { hasTag, isComma, isDash, isOneOf, isVerbal, joinWords, type Word } from '../words';
 
 /** A point at which a sentence may divide: an independent clause, and the words after it. */
@@ -109,3 +110,5 @@ export function isFinalAside({ separator, right }: Boundary): boolean {
 export function isPunctuated({ separator }: Boundary): boolean {
   return separator !== 'none';
 }
+
+export type StatementSplitter = (statement: string) => string[];

@@ -1,7 +1,8 @@
-import { type Clause, countFiniteVerbs, isAuxiliary } from '../clauses';
+import type { Clause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { isPluralNoun } from '../references';
 import { isReportingVerb } from '../scope';
+import { countFiniteVerbs, isAuxiliary } from '../verbs';
 import { containsAny, hasTag, isComma, isOneOf, isVerbal } from '../words';
 import { type Boundary, isPunctuated } from './boundaries';
 

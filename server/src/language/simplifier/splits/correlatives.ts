@@ -1,6 +1,7 @@
-import { isAuxiliary, parseClause } from '../clauses';
+import { parseClause } from '../clauses';
 import { referToClauseSubject } from '../references';
 import { isAssertion } from '../scope';
+import { isAuxiliary } from '../verbs';
 import { isComma, isVerbal, joinWords, startsWithPhrase, type Word } from '../words';
 
 /** `It sells not only tea but also cake` becomes `It sells tea. It also sells cake.` */

@@ -1,7 +1,9 @@
-import { findLeadingVerb, isAuxiliary, isPastForm, parseClause } from '../clauses';
+import { findFinalName, findPersonName, referToFinalNoun } from '../antecedents';
+import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
-import { findFinalName, isPluralNoun, referToFinalNoun } from '../references';
+import { isPluralNoun } from '../references';
 import { hasOpenScope } from '../scope';
+import { findLeadingVerb, isAuxiliary, showsNumber } from '../verbs';
 import { containsAny, hasCapital, hasTag, isOneOf, joinWords, type Word } from '../words';
 import { type Boundary, isFinalAside } from './boundaries';
 
@@ -43,19 +45,6 @@ function referToPerson(left: Word[], verb: Word): string | null {
   return isPlural
     ? 'they'
     : (findFinalName(left) ?? referToFinalNoun(left) ?? findPersonName(left));
-}
-
-/** `who` rules out a place or a firm, so only a name after a preposition is in doubt. */
-function findPersonName(words: Word[]): string | null {
-  const beforeIndex = words.findLastIndex((word) => !hasCapital(word));
-  const name = words.slice(beforeIndex + 1);
-  return name.length > 1 && hasTag(words[beforeIndex], 'NOUN', 'AUX') ? joinWords(name) : null;
-}
-
-export function showsNumber(verb: Word): boolean {
-  return (
-    !isOneOf(verb, [...GRAMMAR.modals, 'had', 'did']) && (isAuxiliary(verb) || !isPastForm(verb))
-  );
 }
 
 function referToThing(

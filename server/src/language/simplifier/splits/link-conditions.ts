@@ -1,14 +1,15 @@
-import { type Clause, countFiniteVerbs, isAuxiliary, isPastForm } from '../clauses';
+import type { Clause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { isPluralNoun } from '../references';
 import { hasSingleVerbGroup, isAssertion, isFact, isReportingVerb } from '../scope';
+import { countFiniteVerbs, isAuxiliary, isPastForm } from '../verbs';
 import { containsAny, hasTag, isComma, isGerund, isOneOf } from '../words';
 import { type Boundary, isFinalAside, isPunctuated, runsToEnd } from './boundaries';
 import { joinsClauses } from './coordination';
 
 type LinkCondition = (boundary: Boundary, rightClause: Clause) => boolean;
 
-const MIN_CLAUSE_PREDICATE_LENGTH = 3;
+export const MIN_CLAUSE_PREDICATE_LENGTH = 3;
 const MIN_EVENT_WORD_COUNT = 7;
 
 /** When the clause after each link can stand alone. A link that is not listed needs punctuation. */
@@ -44,27 +45,6 @@ const LINK_CONDITIONS = new Map<string, LinkCondition>([
 
 export function isLinkDetachable(link: string, boundary: Boundary, rightClause: Clause): boolean {
   return (LINK_CONDITIONS.get(link) ?? isPunctuated)(boundary, rightClause);
-}
-
-/** A link of time needs two past events. `While` needs one tense, and `since` no perfect. */
-export function isLeadingLinkDetachable(link: string, first: Clause, second: Clause): boolean {
-  if (['after', 'when', 'once', 'as'].includes(link)) {
-    const isComment =
-      link === 'as' &&
-      (first.predicate.length < MIN_CLAUSE_PREDICATE_LENGTH ||
-        first.predicate.some(isReportingVerb));
-    return (
-      first.isPast &&
-      second.isPast &&
-      !isComment &&
-      isFact(first.predicate) &&
-      !isOneOf(second.verb, GRAMMAR.modals)
-    );
-  }
-  if (link === 'since') {
-    return !containsAny(second.predicate, ['has', 'have', 'had']);
-  }
-  return !link.startsWith('whil') || first.isPast === second.isPast;
 }
 
 function isPastFact({ left, leftClause }: Boundary): boolean {

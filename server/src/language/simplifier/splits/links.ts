@@ -1,4 +1,4 @@
-import { conjugateBe } from '../references';
+import { conjugateBe } from '../verbs';
 import { joinWords, startsWithPhrase, type Word } from '../words';
 
 interface Link {

@@ -1,7 +1,8 @@
-import { isPastForm, parseClause } from '../clauses';
+import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { referToSubject } from '../references';
 import { hasFinalAttribution, isFact, isReportingVerb } from '../scope';
+import { isPastForm } from '../verbs';
 import {
   containsAny,
   embedPart,
@@ -12,13 +13,10 @@ import {
   isOneOf,
   isVerbal,
   joinWords,
-  startSentence,
   startsWithPhrase,
   type Word,
 } from '../words';
-import type { Boundary } from './boundaries';
-
-type StatementSplitter = (statement: string) => string[];
+import type { Boundary, StatementSplitter } from './boundaries';
 
 interface Report {
   opener: Word[];
@@ -27,7 +25,6 @@ interface Report {
   claim: Word[];
 }
 
-const MIN_SOURCE_WORD_COUNT = 4;
 const LEADING_LINK = /^(?:But|So) /;
 
 /** `She said that A and that B` becomes `She said that A. She also said that B.` */
@@ -122,31 +119,4 @@ function isClaimVerb(word: Word): boolean {
 
 function hasSameTense(word: Word | undefined, verb: Word): boolean {
   return word !== undefined && isVerbal(word) && isPastForm(word) === isPastForm(verb);
-}
-
-/** `According to a new study, A` and `A, according to a new study` gain `This is according to…` */
-export function splitSource(words: Word[], splitStatement: StatementSplitter): string[] | null {
-  const isLeading = startsWithPhrase(words, 'according to');
-  const commaIndex = isLeading ? words.findIndex(isComma) : words.findLastIndex(isComma);
-  const before = words.slice(0, commaIndex);
-  const after = words.slice(commaIndex + 1);
-  const [source, claim] = isLeading ? [before, after] : [after, before];
-  const clause = commaIndex === -1 ? null : parseClause(claim);
-  // A comma may continue the source's name, and a pronoun may refer to the source.
-  const dependsOnSource =
-    isLeading &&
-    (clause?.opener.length !== 0 ||
-      clause.subject.some(isComma) ||
-      containsAny(claim, GRAMMAR.anaphoricPronouns));
-  if (
-    clause === null ||
-    dependsOnSource ||
-    !startsWithPhrase(source, 'according to') ||
-    source.length < MIN_SOURCE_WORD_COUNT
-  ) {
-    return null;
-  }
-  const parts = splitStatement(startSentence(joinWords(claim)));
-  const subject = parts.length > 1 ? 'all this' : 'this';
-  return [...parts, `${subject} is according to ${joinWords(source.slice(2))}`];
 }

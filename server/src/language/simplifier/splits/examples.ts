@@ -1,7 +1,8 @@
-import { countFiniteVerbs, parseClause } from '../clauses';
+import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
-import { conjugateBe, findFinalName, isPluralNoun } from '../references';
-import { hasOpenScope, isFact } from '../scope';
+import { isPluralNoun } from '../references';
+import { hasOpenScope, isAssertion, isReportingVerb } from '../scope';
+import { countFiniteVerbs } from '../verbs';
 import {
   containsAny,
   hasTag,
@@ -10,8 +11,44 @@ import {
   isVerbal,
   joinWords,
   startsWithPhrase,
+  type Word,
 } from '../words';
+import { type Aside, findAsides, startsWithVerb } from './asides';
 import { type Boundary, isFinalAside, runsToEnd } from './boundaries';
+import { hasOneNoun } from './subject-asides';
+
+/** `Some birds, such as owls, hunt at night` gains `These birds include owls.` */
+export function splitInnerExamples(words: Word[]): string[] | null {
+  return findAsides(words, startsWithVerb).map(detachExamples).find(Boolean) ?? null;
+}
+
+function detachExamples({ before, content, after }: Aside): string[] | null {
+  const marker = GRAMMAR.exampleMarkers.find((phrase) => startsWithPhrase(content, phrase));
+  const clause = parseClause([...before, ...after]);
+  const head = before.at(-1);
+  if (marker === undefined || clause === null || !isPluralNoun(head) || after.length === 0) {
+    return null;
+  }
+  const examples = content.slice(marker.split(' ').length);
+  const isNounList =
+    !hasTag(examples[0], 'ADP', 'SCONJ', 'ADV', 'PART') &&
+    !isVerbal(examples[0]) &&
+    (countFiniteVerbs(examples) === 0 || containsAny(examples, ['that', 'who']));
+  if (
+    !isNounList ||
+    !isAssertion(before) ||
+    before.some(isReportingVerb) ||
+    isComma(after[0]) ||
+    !hasOneNoun(clause.subject)
+  ) {
+    return null;
+  }
+  const verb = clause.isPast ? 'included' : 'include';
+  return [
+    `${joinWords(before)} ${joinWords(after)}`,
+    `these ${head?.text.toLowerCase()} ${verb} ${joinWords(examples)}`,
+  ];
+}
 
 /** `A, including B and C` becomes `A. These include B and C.` */
 export function splitFinalExamples(boundary: Boundary): string | null {
@@ -52,47 +89,4 @@ export function splitFinalExamples(boundary: Boundary): string | null {
     return `${isPlural ? 'these' : 'this'} included ${joinWords(examples)}`;
   }
   return `${isPlural ? 'these include' : 'this includes'} ${joinWords(examples)}`;
-}
-
-/** `They met Ada Ray, a chemist` becomes `They met Ada Ray. Ada Ray was a chemist.` */
-export function splitFinalAppositive(boundary: Boundary): string | null {
-  const { left, leftClause, right } = boundary;
-  const mayBeList =
-    right.some(isComma) ||
-    (containsAny(right, ['and', 'or']) && !hasTag(left.at(-1), 'PROPN')) ||
-    leftClause.predicate.some(isComma);
-  if (
-    !isOneOf(right[0], ['a', 'an', 'the']) ||
-    mayBeList ||
-    !isFinalAside(boundary) ||
-    !isFact(left)
-  ) {
-    return null;
-  }
-  const head = right.find(
-    (word, index) => hasTag(word, 'NOUN') && !hasTag(right[index + 1], 'NOUN'),
-  );
-  if (head === undefined || isPluralNoun(head) || parseClause(right) !== null) {
-    return null;
-  }
-  const describesThing = isOneOf(head, GRAMMAR.inanimateNouns) && hasTag(left.at(-1), 'PROPN');
-  const subject =
-    describesThing || isOneOf(head, GRAMMAR.summaryNouns) ? 'this' : findFinalName(left);
-  return subject === null
-    ? null
-    : `${subject} ${conjugateBe(false, leftClause.isPast)} ${joinWords(right)}`;
-}
-
-/** `It has two parts: A and B` becomes `It has two parts. These are A and B.` */
-export function splitFinalList({ separator, left, leftClause, right }: Boundary): string | null {
-  const announcesList =
-    isPluralNoun(left.at(-1)) &&
-    left.slice(-3).some((word) => hasTag(word, 'NUM') || isOneOf(word, ['several']));
-  const isList =
-    containsAny(right, ['and']) &&
-    hasTag(right[0], 'DET', 'NOUN', 'PROPN', 'ADJ') &&
-    !right.some(isVerbal);
-  return (separator === 'colon' || separator === 'dash') && announcesList && isList && isFact(left)
-    ? `these ${conjugateBe(true, leftClause.isPast)} ${joinWords(right)}`
-    : null;
 }

@@ -1,0 +1,83 @@
+import { GRAMMAR } from '../grammar';
+import { isPluralNoun, type Reference, referToSubject } from '../references';
+import { isAssertion, isFact } from '../scope';
+import { findLeadingVerb } from '../verbs';
+import { hasTag, isComma, isGerund, isOneOf, isVerbal, joinWords } from '../words';
+import { type Boundary, isFinalAside, runsToEnd } from './boundaries';
+import { makeFinite } from './finite-phrases';
+import { findLink } from './links';
+
+const CLAUSE_REFERENCE: Reference = { text: 'this', isPlural: false };
+
+/** `A, making B` becomes `A. This made B.` */
+export function splitFinalParticiple(boundary: Boundary): string | null {
+  const { left, leftClause, right } = boundary;
+  const participle = findLeadingVerb(right);
+  if (
+    participle === undefined ||
+    !isGerund(participle) ||
+    !isFinalAside(boundary) ||
+    !isAssertion(left)
+  ) {
+    return null;
+  }
+  if (GRAMMAR.resultVerbs.includes(participle.lemma)) {
+    return makeFinite(CLAUSE_REFERENCE, right, leftClause);
+  }
+  const reference = GRAMMAR.subjectVerbs.includes(participle.lemma)
+    ? referToSubject(leftClause.subject)
+    : null;
+  return reference && makeFinite(reference, right, leftClause);
+}
+
+/** `She left before finding work` becomes `She left. Then she found work.` See `participleLinks`. */
+export function splitLinkedParticiple(boundary: Boundary): string | null {
+  const { separator, left, leftClause, right } = boundary;
+  const link = findLink(GRAMMAR.participleLinks, right, leftClause.isPast);
+  const reference = referToSubject(leftClause.subject);
+  if (
+    link === null ||
+    reference === null ||
+    !isGerund(link.rest[0]) ||
+    link.rest[0]?.lemma === 'have'
+  ) {
+    return null;
+  }
+  const modifiesMainVerb =
+    !leftClause.predicate.some(isGerund) &&
+    !hasTag(left.at(-1), 'ADV') &&
+    !isOneOf(left.at(-1), GRAMMAR.timeUnits);
+  // `She fell while running` gives the background of an event, not a second event.
+  const isTenseClear =
+    link.phrase === 'while' ? !leftClause.isPast || separator === 'comma' : leftClause.isPast;
+  const clause = makeFinite(reference, link.rest, leftClause);
+  return clause !== null && isTenseClear && modifiesMainVerb && isFact(left) && runsToEnd(right)
+    ? `${link.opener} ${clause}`
+    : null;
+}
+
+/** `They met at the mill, built in 1820` becomes `They met at the mill. This was built in 1820.` */
+export function splitFinalPastParticiple(boundary: Boundary): string | null {
+  const { left, leftClause, right } = boundary;
+  const participle = findLeadingVerb(right);
+  const describesThing =
+    isOneOf(participle, GRAMMAR.eventParticiples) &&
+    !isOneOf(participle, GRAMMAR.personParticiples);
+  const hasCircumstance =
+    participle !== undefined && isOneOf(right[right.indexOf(participle) + 1], ['in', 'by', 'on']);
+  // After a passive, the participle may be the next item of a list: `built in May, opened in June`.
+  const mayBeList =
+    leftClause.predicate.some((word) => word !== leftClause.verb && isVerbal(word)) ||
+    right.some(isComma);
+  if (
+    !describesThing ||
+    !hasCircumstance ||
+    mayBeList ||
+    !isFinalAside(boundary) ||
+    !isFact(left) ||
+    hasTag(left.at(-1), 'NUM')
+  ) {
+    return null;
+  }
+  return `${isPluralNoun(left.at(-1)) ? 'these were' : 'this was'} ${joinWords(right)}`;
+}

@@ -1,0 +1,101 @@
+import { conjugateVerb } from '../../text/inflection';
+import type { Clause } from '../clauses';
+import { GRAMMAR } from '../grammar';
+import { hasSingleVerbGroup } from '../scope';
+import { isAuxiliary, isPastForm } from '../verbs';
+import {
+  containsAny,
+  hasTag,
+  isAdverbial,
+  isComma,
+  isGerund,
+  isOneOf,
+  isVerbal,
+  type Word,
+} from '../words';
+
+/** Each is the past tense of one verb and the base form of another. */
+const PAST_HOMOGRAPHS = ['saw', 'found', 'wound', 'lay', 'fell', 'ground', 'bore'];
+
+/** Returns `plans to` for `plans to cut prices and hire help`, if `secondVerb` depends on it. */
+export function findSharedVerbs(
+  secondVerb: Word,
+  next: Word | undefined,
+  clause: Clause,
+): Word[] | null {
+  const { predicate } = clause;
+  const endIndex = predicate.findIndex(
+    (word, index) =>
+      !isVerbal(word) &&
+      !isAdverbial(word) &&
+      !(word.normal === 'to' && isVerbal(predicate[index + 1])),
+  );
+  const verbIndex = predicate.slice(0, endIndex).findLastIndex(isVerbal);
+  const firstVerb = predicate[verbIndex];
+  const sharedWords = predicate.slice(0, verbIndex).filter((word) => !hasTag(word, 'ADV'));
+  const isOnlyChain =
+    hasSingleVerbGroup({ ...clause, predicate: predicate.slice(verbIndex) }) &&
+    !predicate.some(isComma) &&
+    !containsAny(predicate, [...GRAMMAR.negations, 'perhaps', 'possibly', 'probably']);
+  if (firstVerb === undefined || sharedWords.length === 0 || !isOnlyChain) {
+    return null;
+  }
+  const hasObject = hasTag(next, 'DET', 'PRON', 'NOUN', 'ADJ');
+  if (isGerund(firstVerb)) {
+    return isGerund(secondVerb) && hasTag(next, 'DET', 'PRON') ? sharedWords : null;
+  }
+  if (!isPastForm(firstVerb)) {
+    const areBaseForms = [firstVerb, secondVerb].every((verb) => verb.normal === verb.lemma);
+    return areBaseForms && hasObject && !isAuxiliary(secondVerb) ? sharedWords : null;
+  }
+  // A passive has no object, and a perfect with none may be a passive of another kind.
+  const isSameVoice =
+    sharedWords.at(-1)?.lemma === 'be'
+      ? isOneOf(next, ['by']) ||
+        (isOneOf(secondVerb, GRAMMAR.eventParticiples) && hasTag(next, 'ADP'))
+      : hasTag(next, 'DET', 'PRON');
+  return isSameVoice && secondVerb.normal === conjugateVerb(secondVerb.lemma).participle
+    ? sharedWords
+    : null;
+}
+
+export function isFinite(secondVerb: Word, next: Word | undefined, clause: Clause): boolean {
+  const { predicate, verb } = clause;
+  if (isAuxiliary(secondVerb)) {
+    const mayBeInfinitive =
+      isOneOf(secondVerb, ['have', 'do']) && containsAny(predicate, ['to', ...GRAMMAR.modals]);
+    return !mayBeInfinitive;
+  }
+  if (isPastForm(secondVerb)) {
+    return isFinitePast(secondVerb, next, clause);
+  }
+  if (secondVerb.normal === secondVerb.lemma) {
+    const isPluralPresent = verb.normal === verb.lemma && !isAuxiliary(verb);
+    return isPluralPresent && hasSingleVerbGroup(clause) && hasTag(next, 'DET', 'PRON');
+  }
+  const mayBePluralNoun = predicate.some(isComma) && !hasTag(next, 'DET');
+  return (
+    [verb, secondVerb].every((word) => word.normal.endsWith('s') && !isPastForm(word)) &&
+    !mayBePluralNoun
+  );
+}
+
+/** After a passive, an `-ed` verb is a second participle unless it has an object. */
+function isFinitePast(
+  secondVerb: Word,
+  next: Word | undefined,
+  { isPast, predicate, verb }: Clause,
+): boolean {
+  const hasParticiple = predicate.some(
+    (word) => word !== verb && isVerbal(word) && isPastForm(word),
+  );
+  const mayBeInfinitive = isOneOf(secondVerb, PAST_HOMOGRAPHS) && containsAny(predicate, ['to']);
+  if (!isPast || mayBeInfinitive || isOneOf(verb, ['had', 'did']) || isOneOf(next, ['by'])) {
+    return false;
+  }
+  const isPastOnly =
+    secondVerb.normal !== conjugateVerb(secondVerb.lemma).participle || secondVerb.lemma === 'die';
+  return (
+    isPastOnly || hasTag(next, 'DET', 'PRON') || (!hasParticiple && !hasTag(next, 'NOUN', 'ADJ'))
+  );
+}
