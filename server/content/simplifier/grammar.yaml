@@ -132,6 +132,8 @@ reportingVerbs:
     acknowledge,
     stress,
     mean,
+    anticipate,
+    indicate,
   ]
 
 # Base forms. The clause after one of these can be divided, if each part repeats the verb.
@@ -204,20 +206,15 @@ resultVerbs:
     lower,
     limit,
     let,
-    kill,
-    injure,
     destroy,
     damage,
     represent,
     highlight,
-    link,
-    connect,
     form,
     threaten,
     boost,
     drive,
     push,
-    send,
     turn,
     open,
     pave,
@@ -225,7 +222,6 @@ resultVerbs:
     cut,
     save,
     cost,
-    earn,
     expose,
     reveal,
     confirm,
@@ -262,7 +258,6 @@ resultVerbs:
     protect,
     keep,
     require,
-    wound,
     strand,
     displace,
     inspire,
@@ -274,6 +269,10 @@ resultVerbs:
     restore,
     extend,
     expand,
+    kill,
+    injure,
+    wound,
+    earn,
   ]
 
 # Base forms. After a comma, the participle has the subject of the clause: “, saying…”.
@@ -293,7 +292,6 @@ subjectVerbs:
     state,
     become,
     win,
-    earn,
     score,
     reach,
     receive,
@@ -340,7 +338,6 @@ subjectVerbs:
     stress,
     emphasize,
     emphasise,
-    point,
     acknowledge,
     conclude,
     predict,
@@ -352,7 +349,6 @@ subjectVerbs:
     opt,
     prefer,
     rely,
-    depend,
     carry,
     hold,
     collect,
@@ -404,6 +400,8 @@ subjectVerbs:
     invest,
     target,
     attack,
+    link,
+    connect,
   ]
 
 # Participles that describe the subject as it is, and those that tell an event in its past.
@@ -543,7 +541,6 @@ partitiveNouns:
     kind,
     type,
     sort,
-    series,
     set,
     amount,
     rest,
@@ -558,6 +555,7 @@ partitiveNouns:
     handful,
     bulk,
     share,
+    series,
   ]
 
 # As an appositive, one of these sums up the whole clause: “, a move that…”.
@@ -848,6 +846,50 @@ inanimateNouns:
     vaccine,
     vehicle,
     vessel,
+    archive,
+    centre,
+    episode,
+    series,
+    single,
+    soundtrack,
+    monument,
+    tunnel,
+    highway,
+    index,
+    review,
+    journal,
+    quiz,
+    fleet,
+    rate,
+    price,
+    cost,
+    size,
+    era,
+    period,
+    observatory,
+    ballcourt,
+    tile,
+    polygraph,
+    record,
+    disorder,
+    infection,
+    enzyme,
+    molecule,
+    sensor,
+    robot,
+    computer,
+    conference,
+    contest,
+    race,
+    match,
+    league,
+    protocol,
+    temple,
+    sculpture,
+    statue,
+    painting,
+    play,
+    opera,
   ]
 
 # These open a clause as well as a phrase.
@@ -885,6 +927,31 @@ intensionalWords:
     await,
     imagine,
     help,
+    one,
+    compare,
+    liken,
+    say,
+    plan,
+    hope,
+    aim,
+    try,
+    intend,
+    attempt,
+    decide,
+    agree,
+    promise,
+    propose,
+    expect,
+    wish,
+    urge,
+    ask,
+    call,
+    how,
+    difficult,
+    hard,
+    possible,
+    important,
+    going,
   ]
 
 # Base forms. The passive of one of these, with its agent, can be made active.
@@ -1017,6 +1084,56 @@ actionVerbs:
     translate,
     visit,
     voice,
+    contest,
+    observe,
+    recognise,
+    rebuild,
+    renovate,
+    demolish,
+    sack,
+    fire,
+    interview,
+    question,
+    examine,
+    test,
+    analyze,
+    measure,
+    map,
+    explore,
+    settle,
+    inhabit,
+    administer,
+    provide,
+    supply,
+    collect,
+    distribute,
+    broadcast,
+    cover,
+    remix,
+    arrange,
+    score,
+    choreograph,
+    sculpt,
+    carve,
+    endorse,
+    back,
+    oppose,
+    condemn,
+    welcome,
+    protect,
+    defend,
+    seize,
+    annex,
+    bomb,
+    hit,
+    sink,
+    note,
+    cite,
+    coordinate,
+    evaluate,
+    assess,
+    monitor,
+    overrule,
   ]
 
 monthsAndDays:
@@ -1455,6 +1572,12 @@ infinitiveHeads:
     hope,
     manage,
     refuse,
+    use,
+    serve,
+    act,
+    fight,
+    recommendation,
+    restriction,
   ]
 
 separableParticles: [up, out, off, down, back, away, together, in, on, over]
@@ -1464,6 +1587,149 @@ linkedNouns:
   [access, contact, comparison, connection, damage, link, links, assistance, support, problems]
 # An opener that ties its sentence to the previous one, and so stays in front.
 connectives: [however, also, but, and, yet, meanwhile, moreover, furthermore, instead, still, now]
+
+# Base forms. The clause after one of these is taken as true, so it is not a claim.
+knowledgeVerbs: [know, realize, recognize, remember]
+# The capitalized words after one of these are a person’s name.
+personTitles:
+  [
+    dr,
+    professor,
+    minister,
+    president,
+    senator,
+    secretary,
+    spokesman,
+    spokeswoman,
+    spokesperson,
+    chairman,
+    director,
+    leader,
+    researcher,
+    scientist,
+    author,
+    coach,
+    mayor,
+    governor,
+    ambassador,
+    commissioner,
+    officer,
+    executive,
+    manager,
+  ]
+# Base forms. “As” before one of these means “at the same time as”.
+changeVerbs:
+  [
+    become,
+    grow,
+    rise,
+    fall,
+    increase,
+    decline,
+    climb,
+    drop,
+    spread,
+    move,
+    approach,
+    continue,
+    progress,
+    develop,
+    subside,
+  ]
+# Base forms. What is true of two objects of one of these is true of each.
+listingVerbs: [include, involve, contain, feature, offer, cover]
+# Base forms. After a phrase of place, one of these may come before its subject.
+locationVerbs: [be, lie, stand, sit]
+# A sentence that starts with one of these may have its subject after its verb.
+locationPrepositions: [among, amongst, behind, beside, beneath, near, opposite]
+# After a passive and “by”, one of these names who acted.
+agentNouns:
+  [
+    team,
+    teams,
+    group,
+    groups,
+    people,
+    police,
+    government,
+    company,
+    companies,
+    army,
+    troops,
+    students,
+    staff,
+    experts,
+    critics,
+    officials,
+    fans,
+    public,
+    council,
+    committee,
+    court,
+    band,
+  ]
+# Base forms. What one of these reports is probable, but not proved.
+evidenceVerbs: [suggest, indicate]
+# After one of these, as after one of placeNouns, “where” can become “There”.
+spaceNouns:
+  [
+    country,
+    state,
+    room,
+    classroom,
+    office,
+    home,
+    house,
+    kitchen,
+    laboratory,
+    lab,
+    camp,
+    farm,
+    factory,
+    port,
+    prison,
+    court,
+    site,
+    field,
+    forest,
+    desert,
+    sea,
+    ocean,
+    coast,
+    beach,
+    cave,
+    ground,
+    soil,
+    mud,
+    sand,
+    surface,
+    brain,
+    liver,
+    stomach,
+    nucleus,
+    capital,
+    border,
+    studio,
+    shop,
+    market,
+  ]
+# An aside that starts with one of these and a preposition describes the noun before it.
+asideAdjectives:
+  [
+    famous,
+    notable,
+    separate,
+    native,
+    responsible,
+    popular,
+    rich,
+    common,
+    visible,
+    adjacent,
+    close,
+    similar,
+    home,
+  ]
 
 # The link after a clause, and the opener of the new sentence. The first match wins.
 # BE stands for “is” or “was”.
@@ -1505,7 +1771,6 @@ clauseLinks:
   in which: in it,
   when: this was when
   before: this was before
-  until: this went on until
 
 # The link before a phrase, and the opener of the new sentence.
 phraseLinks:
@@ -1530,10 +1795,14 @@ phraseLinks:
   after: this BE after
   following the: this BE after the
   following a: this BE after a
-  during: this BE during
-  amid: this BE at a time of
   in the hope that: the hope BE that
   on the grounds that: the reason given BE that
+  in support of: this BE in support of
+  in breach of: this BE against
+  in violation of: this BE against
+  in contravention of: this BE against
+  at the request of: this BE at the request of
+  at a cost of: the cost BE
 
 # The same, for phrases that stand alone only after a comma or a dash.
 asideLinks:
@@ -1568,7 +1837,6 @@ asideLinks:
   partly because of: this BE partly because of
   mainly because of: this BE mainly because of
   largely because of: this BE mostly because of
-  one that: this one
   evidence that: this BE evidence that
   a sign that: this BE a sign that
 
@@ -1579,6 +1847,9 @@ comparisonLinks:
   as with: this BE also true of
   based on: this BE based on
   contrary to: this BE contrary to
+  unlike: this BE not true of
+  in addition to: this BE in addition to
+  instead of: this BE instead of
 
 purposeLinks:
   in order to: the aim BE to
@@ -1608,3 +1879,15 @@ leadingClauseLinks:
   once: then
   as: at the same time,
   since: so
+# The link before a second predicate, and the opener of the new sentence.
+predicateLinks:
+  and then: then
+  and so: so
+  and thus: so
+  and therefore: so
+  and in doing so: in doing so,
+  and yet: but
+  and: ''
+  but: but
+  yet: but
+  then: then

@@ -96,13 +96,13 @@
   output: She said that the plan was late. She also said that the cost was high.
 - name: a finding
   input: The second trial showed that a short walk after every meal lowers the level of sugar in the blood of most older people.
-  output: A short walk after every meal lowers the level of sugar in the blood of most older people. The second trial showed this.
+  output: A short walk after every meal lowers the level of sugar in the blood of most older people. This is what the second trial showed.
 - name: a quotation, inside its marks
   input: “The shop opened early on Monday, but nobody came before noon,” she said.
   output: “The shop opened early on Monday. But nobody came before noon,” she said.
 - name: a reported claim, attributing each part
   input: The minister said the plan was late and the cost was too high.
-  output: The minister said that the plan was late. The minister said that the cost was too high.
+  output: The minister said that the plan was late. The minister also said that the cost was too high.
 - name: a claim before its attribution
   input: The plan was late, but the cost was still quite low, she said.
   output: She said that the plan was late. But she said that the cost was still quite low.
@@ -127,9 +127,6 @@
 - name: a leading time clause
   input: When the rain stopped at noon, the players came back out.
   output: The rain stopped at noon. At that point, the players came back out.
-- name: a final time clause
-  input: The family left the farm in the hills when the river flooded it.
-  output: The family left the farm in the hills. This was when the river flooded it.
 - name: a verbless concession
   input: Although very small, the town has two schools and a bank.
   output: The town is very small. But it has two schools and a bank.
@@ -181,3 +178,69 @@
 - name: a present verb that ends in -ed
   input: The farmers need more water because the summer is very dry.
   output: The farmers need more water. This is because the summer is very dry.
+- name: a final date and its event
+  input: The family kept the farm until 1990, when the river flooded it.
+  output: The family kept the farm until 1990. This was when the river flooded it.
+- name: a list in the subject of a leading clause
+  input: Although bread, milk and tea are cheap now, most shops are full.
+  output: Bread, milk and tea are cheap now. But most shops are full.
+- name: a clause after a known fact
+  input: We know that the road is bad but the town has no money.
+  output: We know that the road is bad. But the town has no money.
+- name: a clause with a gerund subject
+  input: Fixing the old roof took a year, and the cost was high.
+  output: Fixing the old roof took a year. The cost was high.
+- name: a predicate after then
+  input: She worked in a bank for ten years, then moved to Leeds.
+  output: She worked in a bank for ten years. Then she moved to Leeds.
+- name: a predicate after a relative clause of the complement
+  input: Owls are birds that can see at night and are hard to see.
+  output: Owls are birds that can see at night. They are hard to see.
+- name: a participle after a past tense with no ending
+  input: A truck hit a wall near the school, causing a long wait.
+  output: A truck hit a wall near the school. This caused a long wait.
+- name: an absolute phrase in the progressive
+  input: The town is growing fast, with two banks moving to the main street.
+  output: The town is growing fast. Two banks are moving to the main street.
+- name: a leading absolute phrase
+  input: With prices rising fast, many young people are leaving home.
+  output: Prices are rising fast. Many young people are leaving home.
+- name: a leading appositive
+  input: A keen dancer, she teaches a class at the club on Fridays.
+  output: She is a keen dancer. She teaches a class at the club on Fridays.
+- name: an affiliation
+  input: Dr Ada Ray of the University of Leeds says the water is safe.
+  output: Dr Ada Ray says the water is safe. Ada Ray is from the University of Leeds.
+- name: an affiliation between commas
+  input: Ada Ray, from the Avon Farmers Club, says the water is safe.
+  output: Ada Ray says the water is safe. Ada Ray is from the Avon Farmers Club.
+- name: an adjective phrase in the subject
+  input: The town, famous for its old bridge, has two small hotels.
+  output: The town is famous for its old bridge. It has two small hotels.
+- name: an aside after a counted subject
+  input: Two of the dogs, called Max and Rex, are in the barn.
+  output: Two of the dogs are called Max and Rex. They are in the barn.
+- name: an aside before a relative clause
+  input: They found a bird—called the sand owl—that is new to the island.
+  output: They found a bird. This bird is new to the island. The bird is called the sand owl.
+- name: examples with no comma
+  input: The shop sells many hot drinks such as tea and coffee.
+  output: The shop sells many hot drinks. Examples include tea and coffee.
+- name: a second object
+  input: The course covers the history of the town, and the story of its old port.
+  output: The course covers the history of the town. The course also covers the story of its old port.
+- name: an object after as well as
+  input: The firm sells tea and cake, as well as fresh bread from local farms.
+  output: The firm sells tea and cake. It also sells fresh bread from local farms.
+- name: a probable finding, keeping its hedge
+  input: The second trial suggests that a short walk after every meal lowers the level of sugar in the blood of most older people.
+  output: A short walk after every meal lowers the level of sugar in the blood of most older people. At least, this is what the second trial suggests.
+- name: a scientific name
+  input: The barn owl (Tyto alba) is a species of owl.
+  output: The barn owl is a species of owl. Its scientific name is Tyto alba.
+- name: a clause in brackets
+  input: The club meets in the old school (the hall is too small).
+  output: The club meets in the old school. The hall is too small.
+- name: a leading contrast
+  input: Unlike most small towns, Avonby has kept its two shops and its three banks on the main street.
+  output: Avonby has kept its two shops and its three banks on the main street. This is not true of most small towns.

@@ -10,7 +10,7 @@ export interface SimplifyContent {
 }
 
 /** Increment when a change under `src/language/simplifier/` alters the output. */
-const RULES_VERSION = 3;
+const RULES_VERSION = 4;
 
 export function readSimplifyContent(): SimplifyContent {
   const prompt = readContentText('prompts/simplify.md');

@@ -1,7 +1,20 @@
+import { conjugateVerb } from '../text/inflection';
 import { GRAMMAR } from './grammar';
 import { canStartSubject, findSubjectIndex, startsWithQuantity } from './openers';
+import { isPluralNoun } from './references';
 import { isFiniteVerb, isPastForm, isReducedRelative, opensSubordinateClause } from './verbs';
-import { findPreviousIndex, hasTag, isOneOf, isVerbal, type Word } from './words';
+import {
+  containsAny,
+  findPreviousIndex,
+  hasCapital,
+  hasTag,
+  isAdverbial,
+  isComma,
+  isGerund,
+  isOneOf,
+  isVerbal,
+  type Word,
+} from './words';
 
 /** An independent clause, in three consecutive parts. */
 export interface Clause {
@@ -19,14 +32,10 @@ export function parseClause(words: Word[]): Clause | null {
   const subjectIndex = findSubjectIndex(words);
   const verbIndex = findMainVerbIndex(words, subjectIndex);
   const verb = words[verbIndex];
-  const subjectWords = words.slice(subjectIndex);
+
   if (
     verb === undefined ||
-    !(
-      canStartSubject(subjectWords[0]) ||
-      startsWithThat(subjectWords) ||
-      startsWithQuantity(subjectWords)
-    ) ||
+    !isSubject(words.slice(subjectIndex, verbIndex)) ||
     hasStrongPunctuation(words.slice(0, verbIndex))
   ) {
     return null;
@@ -37,12 +46,44 @@ export function parseClause(words: Word[]): Clause | null {
     subject: words.slice(subjectIndex, predicateIndex),
     predicate: words.slice(predicateIndex),
     verb,
-    isPast: isPastForm(verb),
+    isPast: isPastForm(verb) || isUninflectedPast(words[predicateIndex - 1], verb),
   };
 }
 
-function startsWithThat([first, second]: Word[]): boolean {
-  return isOneOf(first, ['that']) && isVerbal(second);
+function isSubject(words: Word[]): boolean {
+  return (
+    canStartSubject(words[0]) ||
+    isDemonstrativeSubject(words) ||
+    startsWithQuantity(words) ||
+    isGerundSubject(words)
+  );
+}
+
+/** Inside a sentence, `that` before a noun opens a subordinate clause. */
+function isDemonstrativeSubject([first, ...rest]: Word[]): boolean {
+  const canFollowThat = (word: Word): boolean =>
+    isAdverbial(word) || (hasCapital(first) && hasTag(word, 'NOUN') && !isPluralNoun(word));
+  return isOneOf(first, ['that']) && rest.every(canFollowThat);
+}
+
+/** `Cutting the cost` is a subject, whereas `Using it they` is an opener and a subject. */
+function isGerundSubject(words: Word[]): boolean {
+  return (
+    isGerund(words[0]) &&
+    hasCapital(words[0]) &&
+    !words.some(isComma) &&
+    !containsAny(words, GRAMMAR.subjectPronouns)
+  );
+}
+
+/** After a singular subject, `hit` and `cut` can only be past. */
+function isUninflectedPast(subjectEnd: Word | undefined, verb: Word): boolean {
+  const isSingular =
+    isOneOf(subjectEnd, ['he', 'she', 'it', 'this']) ||
+    (hasTag(subjectEnd, 'NOUN', 'PROPN') &&
+      !subjectEnd?.normal.endsWith('s') &&
+      !isOneOf(subjectEnd, GRAMMAR.irregularPlurals));
+  return isSingular && hasTag(verb, 'VERB') && conjugateVerb(verb.lemma).past === verb.normal;
 }
 
 function hasStrongPunctuation(words: Word[]): boolean {

@@ -1,9 +1,12 @@
 import { isCapitalized } from '../text/letter-case';
 import type { PartOfSpeech, Token } from '../text/tokenize';
+import { isCorpusWord, isUsuallyCapitalized } from '../text/word-frequency';
 import { GRAMMAR } from './grammar';
 
 const ARTICLES = ['the', 'a', 'an'];
 const RELATIVE_PRONOUNS = ['who', 'which'];
+/** Surnames that are also common nouns are short: `Wood`, `Baker`, `Bishop`. */
+const MAX_SURNAME_HOMOGRAPH_LENGTH = 6;
 
 /** Corrects the tagger's frequent errors that would hide a clause's verb or invent one. */
 export function correctTags(tokens: Token[]): Token[] {
@@ -20,11 +23,13 @@ function findCorrectTag(
   following: Token[],
 ): PartOfSpeech | null {
   if (previous === undefined) {
-    return findFirstWordTag(token);
+    return findFirstWordTag(token, following[0]);
   }
   if (isCapitalized(token.text)) {
     const isOpenClass = ['NOUN', 'VERB', 'ADJ'].includes(token.partOfSpeech);
-    return isOpenClass && isCapitalized(previous.text) && previous.start > 0 ? 'PROPN' : null;
+    const continuesName = isCapitalized(previous.text) && previous.start > 0;
+    const startsName = previous.partOfSpeech === 'VERB' && following[0]?.partOfSpeech === 'PROPN';
+    return isOpenClass && (continuesName || startsName) ? 'PROPN' : null;
   }
   if (token.partOfSpeech === 'ADV') {
     return previous.normal === 'the' && following[0]?.partOfSpeech === 'AUX' ? 'NOUN' : null;
@@ -34,29 +39,41 @@ function findCorrectTag(
       ? 'NOUN'
       : null;
   }
+
   return isHiddenVerb(previous, token, following) ? 'VERB' : null;
 }
 
 /** The capital of a first word makes the tagger prefer a proper noun. */
-function findFirstWordTag({ normal }: Token): PartOfSpeech | null {
+function findFirstWordTag(
+  { normal, partOfSpeech }: Token,
+  next: Token | undefined,
+): PartOfSpeech | null {
   if (GRAMMAR.clauseOpeners.includes(normal)) {
     return 'SCONJ';
   }
-  return [...GRAMMAR.eventParticiples, ...GRAMMAR.stateParticiples].includes(normal)
-    ? 'VERB'
+  if ([...GRAMMAR.eventParticiples, ...GRAMMAR.stateParticiples].includes(normal)) {
+    return 'VERB';
+  }
+  const mayBeSurname =
+    normal.length <= MAX_SURNAME_HOMOGRAPH_LENGTH && next?.partOfSpeech !== 'NOUN';
+  const isCommonWord = !mayBeSurname && isCorpusWord(normal) && !isUsuallyCapitalized(normal);
+  return partOfSpeech === 'PROPN' && isCommonWord && !isCapitalized(next?.text ?? '')
+    ? 'NOUN'
     : null;
 }
 
 function isHiddenVerb(previous: Token, token: Token, following: Token[]): boolean {
-  if (token.partOfSpeech === 'NOUN') {
-    return isVerbTaggedAsNoun(previous, token, following);
+  const isRegularPast =
+    /[^e]ed$/.test(token.normal) &&
+    (token.partOfSpeech === 'ADJ' ||
+      (token.partOfSpeech === 'NOUN' && token.normal !== token.lemma));
+  if (isRegularPast) {
+    return (
+      (RELATIVE_PRONOUNS.includes(previous.normal) || isNoun(previous)) &&
+      following[0]?.partOfSpeech !== 'NOUN'
+    );
   }
-  return (
-    token.partOfSpeech === 'ADJ' &&
-    token.normal.endsWith('ed') &&
-    (RELATIVE_PRONOUNS.includes(previous.normal) || isNoun(previous)) &&
-    following[0]?.partOfSpeech !== 'NOUN'
-  );
+  return token.partOfSpeech === 'NOUN' && isVerbTaggedAsNoun(previous, token, following);
 }
 
 function isVerbTaggedAsNoun(previous: Token, token: Token, [next, afterNext]: Token[]): boolean {
@@ -71,7 +88,10 @@ function isVerbTaggedAsNoun(previous: Token, token: Token, [next, afterNext]: To
     next?.normal === 'to' &&
     afterNext?.partOfSpeech === 'VERB';
   if (previous.normal === 'and') {
-    return takesClause;
+    return takesClause || takesInfinitive;
+  }
+  if (previous.normal === 'that') {
+    return takesObject && token.normal.endsWith('s');
   }
   // A bracket or the point of `et al.` ends a subject whose number is unknown.
   if ([...RELATIVE_PRONOUNS, ')', '.'].includes(previous.normal)) {
@@ -81,6 +101,6 @@ function isVerbTaggedAsNoun(previous: Token, token: Token, [next, afterNext]: To
   return isNoun(previous) && agrees && (takesObject || takesInfinitive || takesClause);
 }
 
-function isNoun({ partOfSpeech }: Token): boolean {
+export function isNoun({ partOfSpeech }: Token): boolean {
   return partOfSpeech === 'NOUN' || partOfSpeech === 'PROPN';
 }

@@ -1,3 +1,4 @@
+import { isCorpusWord } from '../text/word-frequency';
 import { parseClause } from './clauses';
 import { GRAMMAR } from './grammar';
 import { findComplementHead, isPluralNoun } from './references';
@@ -18,6 +19,7 @@ const DATE = String.raw`(?:\d\d? \p{L}+ |\p{L}+ \d\d?, )?\d{4}`;
 const DATE_RANGE = new RegExp(`^(${DATE}) ?[–—-]? ?(${DATE})$`, 'u');
 const PERSON_SUFFIX = /(?:[eo]r|ist|ian|ess|man|wright|poet|ect)$/;
 const NATIVE_NAME = new RegExp(`^(${GRAMMAR.languages.join('|')}): ([^;:,]+)$`);
+const BINOMIAL = /^[A-Z][a-z]+ [a-z]+$/;
 const ABBREVIATION = /^\p{Lu}{2,6}s?$/u;
 const MINOR_WORD = /^(?:of|for|and|the|on|in|&)$/;
 const FINAL_MEASURE = new RegExp(
@@ -29,6 +31,7 @@ const FIGURE_REFERENCE = /^(?:see )?((?:Figure|Table) \w+)$/;
 const NOTE_RULES: NoteRule[] = [
   describeLifeDates,
   describeNativeName,
+  describeScientificName,
   describeAbbreviation,
   describeConversion,
   describeCitation,
@@ -97,7 +100,8 @@ function getInitials(text: string): string {
 /** `5 miles (8 km)` */
 function describeConversion(before: string, content: string): string | null {
   const measure = FINAL_MEASURE.exec(before)?.[0];
-  const isRange = /\d (?:to|and|[–-]) \S+ \S+$/.test(before);
+  // The measure may end a range (`5 to 8 km`) or a compound (`5 feet 8 inches`).
+  const isRange = /\d (?:to|and|[–-]|feet|ft) \S+ \S+$/.test(before);
   return measure !== undefined && !isRange && FINAL_MEASURE.exec(content)?.index === 0
     ? `Here, ${measure} is ${content}.`
     : null;
@@ -115,11 +119,24 @@ function describeCitation(_: string, content: string, after: string): string | n
 
 /** `most birds (including owls and crows)` */
 function describeExamples(before: string, content: string): string | null {
-  const head = parseWords(before).at(-1);
+  const words = parseWords(before);
+  const head = words.at(-1);
   const examples = parseWords(content).slice(1);
   const isList =
     content.startsWith('including ') && hasTag(examples[0], 'DET', 'NOUN', 'PROPN', 'ADJ');
-  return isList && isPluralNoun(head)
+  // After a verb or a preposition, the examples may belong to an earlier noun.
+  const isOnlyNoun = !words.some((word) => hasTag(word, 'VERB', 'ADP'));
+  return isList && isOnlyNoun && isPluralNoun(head)
     ? `These ${head?.text} include ${joinWords(examples)}.`
+    : null;
+}
+
+/** `The barn owl (Tyto alba) is a species of…` */
+function describeScientificName(before: string, content: string, after: string): string | null {
+  const isBinomial = BINOMIAL.test(content) && !content.split(' ').every(isCorpusWord);
+  return isBinomial &&
+    /^ is an? .*\b(?:species|family|genus)\b/.test(after) &&
+    !before.includes(',')
+    ? `Its scientific name is ${content}.`
     : null;
 }

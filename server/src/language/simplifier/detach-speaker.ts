@@ -1,4 +1,5 @@
 import type { AnnotatedText } from './detach-notes';
+import { isAffiliation } from './splits/affiliations';
 import { countFiniteVerbs, findLeadingVerb } from './verbs';
 import { containsAny, hasTag, isOneOf, joinWords, parseWords } from './words';
 
@@ -10,6 +11,10 @@ const SPEECH_VERB = '(?:said|says|told|tells|added|adds|wrote|writes)';
 const SPEAKER_PATTERNS = [
   new RegExp(String.raw`(?<=^${NAME}), ${DESCRIPTION},(?= ${SPEECH_VERB}\b)`, 'u'),
   new RegExp(String.raw`(?<=,["”]?,? ${SPEECH_VERB} ${NAME}), ${DESCRIPTION}(?=\.$)`, 'u'),
+  new RegExp(
+    String.raw`(?<=,["”],? ${SPEECH_VERB} ${NAME}), (?<description>who [^"“”;:]+)(?=\.$)`,
+    'u',
+  ),
 ];
 
 /** `“No,” said Ada Ray, a chemist.` becomes `“No,” said Ada Ray.` and `Ada Ray is a chemist.` */
@@ -17,7 +22,7 @@ export function detachSpeakerDescription(text: string): AnnotatedText {
   for (const pattern of SPEAKER_PATTERNS) {
     const { name, description } = pattern.exec(text)?.groups ?? {};
     // The pattern also takes `But Ada Ray` for a name.
-    const isName = name !== undefined && hasTag(parseWords(name)[0], 'PROPN');
+    const isName = name !== undefined && hasTag(parseWords(name)[0], 'PROPN', 'NOUN', 'VERB');
     const predicate = isName && description !== undefined ? describeSpeaker(description) : null;
     if (predicate !== null) {
       return { mainText: text.replace(pattern, ''), notes: [`${name} ${predicate}.`] };
@@ -31,6 +36,9 @@ function describeSpeaker(description: string): string | null {
   const [first, ...rest] = words;
   if (isOneOf(first, ['who'])) {
     return findLeadingVerb(rest) === undefined ? null : joinWords(rest);
+  }
+  if (isAffiliation(words)) {
+    return `is from ${joinWords(rest)}`;
   }
   const isRole =
     isOneOf(first, ['a', 'an', 'the']) ||

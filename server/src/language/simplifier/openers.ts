@@ -1,6 +1,6 @@
 import { GRAMMAR } from './grammar';
 import { countFiniteVerbs, isPastForm } from './verbs';
-import { hasTag, isComma, isGerund, isOneOf, type Word } from './words';
+import { containsAny, hasTag, isComma, isGerund, isOneOf, type Word } from './words';
 
 /** Skips the introductory phrases: `However, in 1990, the…`, and `In 1990 the…`. */
 export function findSubjectIndex(words: Word[]): number {
@@ -33,6 +33,13 @@ function measureOpener(words: Word[]): number {
       0,
       firstPhrase.findIndex((word, index) => startsSecondNounPhrase(word, firstPhrase[index - 1])),
     );
+  }
+  if (
+    isGerund(first) &&
+    countFiniteVerbs(firstPhrase) > 0 &&
+    !containsAny(firstPhrase, GRAMMAR.subordinators)
+  ) {
+    return 0;
   }
   const isTimePhrase = isYear(first)
     ? commaIndex === 1
@@ -78,7 +85,7 @@ export function startsWithInterval(words: Word[]): boolean {
   );
 }
 
-function isYear(word: Word | undefined): boolean {
+export function isYear(word: Word | undefined): boolean {
   return /^\d{4}$/.test(word?.text ?? '');
 }
 

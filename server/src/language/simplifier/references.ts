@@ -6,6 +6,7 @@ import {
   hasCapital,
   hasTag,
   isComma,
+  isGerund,
   isOneOf,
   joinWords,
   type Word,
@@ -19,11 +20,13 @@ export interface Reference {
 
 const MAX_REPEATED_WORD_COUNT = 4;
 const PLURAL_REFERENCE: Reference = { text: 'they', isPlural: true };
+const ABSTRACT_NOUN_SUFFIX = /.{3}(?:[st]ion|ment|ness|ity|ism|ogy|[ae]nce)$/;
+const APOSTROPHE = /^['’]$/;
 
 /** Returns a reference to `subject`, or null if it has none, as `nobody` and `each tree` have not. */
 export function referToSubject(subject: Word[]): Reference | null {
   const [first] = subject;
-  if (first === undefined || containsAny(subject, GRAMMAR.nonReferringWords)) {
+  if (first === undefined || isGerund(first) || containsAny(subject, GRAMMAR.nonReferringWords)) {
     return null;
   }
   if (subject.length === 1 && isOneOf(first, [...GRAMMAR.subjectPronouns, 'this', 'these'])) {
@@ -32,38 +35,78 @@ export function referToSubject(subject: Word[]): Reference | null {
       isPlural: isOneOf(first, ['i', 'we', 'you', 'they', 'these']),
     };
   }
-  if (/ et al\.?$/.test(joinWords(subject))) {
+  if (isPluralSubject(subject)) {
     return PLURAL_REFERENCE;
   }
-  const headPhrase = getHeadPhrase(subject);
-  const head = headPhrase.at(-1);
-  if (!hasTag(head, 'NOUN', 'PROPN') || isOneOf(head, GRAMMAR.partitiveNouns)) {
-    return null;
-  }
-  if (isPluralNoun(head) || (containsAny(headPhrase, ['and']) && !headPhrase.every(isNameWord))) {
-    return PLURAL_REFERENCE;
-  }
-  // `Groups` at the start of a sentence is tagged like `James`, so its number is unknown.
-  const mayBePlural = subject.length === 1 && /[^s]s$/.test(first.text);
-  if (mayBePlural || subject.some((word) => hasTag(word, 'CCONJ') || isComma(word))) {
-    return null;
-  }
-  // A capitalized `Park` or `Law` may be a surname.
-  const isThing =
-    isOneOf(head, GRAMMAR.organizationNouns) ||
-    (isOneOf(head, GRAMMAR.inanimateNouns) && !hasCapital(head));
-  const text = isThing ? 'it' : repeatSubject(subject, headPhrase);
+  const text = isSingularSubject(subject) ? referToSingular(subject) : null;
   return text === null ? null : { text, isPlural: false };
 }
 
-/** Like `referToSubject`, but `Avon is a river` also shows that its subject is an `it`. */
+function isPluralSubject(subject: Word[]): boolean {
+  const headPhrase = getHeadPhrase(subject);
+  const head = headPhrase.at(-1);
+  const isCoordinated = containsAny(headPhrase, ['and']) && !headPhrase.every(isNameWord);
+  // `Two of the genes`, but not `One of the genes`.
+  const isCountedPart =
+    headPhrase.length === 1 &&
+    hasTag(head, 'NUM') &&
+    !isOneOf(head, ['one']) &&
+    isPluralNoun(subject.at(-1));
+  return (
+    / et al\.?$/.test(joinWords(subject)) ||
+    isCountedPart ||
+    (isReferringNoun(head) && (isPluralNoun(head) || isCoordinated))
+  );
+}
+
+function isSingularSubject(subject: Word[]): boolean {
+  // `Groups` at the start of a sentence is tagged like `James`, so its number is unknown.
+  const mayBePlural = subject.length === 1 && /[^s]s$/.test(joinWords(subject));
+  return (
+    isReferringNoun(getHeadPhrase(subject).at(-1)) &&
+    !mayBePlural &&
+    !subject.some((word) => hasTag(word, 'CCONJ') || isComma(word))
+  );
+}
+
+function isReferringNoun(word: Word | undefined): boolean {
+  return hasTag(word, 'NOUN', 'PROPN') && !isOneOf(word, GRAMMAR.partitiveNouns);
+}
+
+function referToSingular(subject: Word[]): string | null {
+  const head = getHeadPhrase(subject).at(-1);
+  // With no article, a capitalized `Park` or `Law` may be a surname.
+  const mayBeSurname = hasCapital(head) && !isOneOf(subject[0], ['the']);
+  const isThing =
+    isOneOf(head, GRAMMAR.organizationNouns) ||
+    (isOneOf(head, [...GRAMMAR.inanimateNouns, ...GRAMMAR.placeNouns]) && !mayBeSurname) ||
+    (hasTag(head, 'NOUN') && ABSTRACT_NOUN_SUFFIX.test(head?.normal ?? ''));
+  return isThing ? 'it' : (findNameAfterTitle(subject) ?? repeatSubject(subject, head));
+}
+
+/** Returns `Ada Ray` for `Farming Minister Ada Ray`. */
+export function findNameAfterTitle(subject: Word[]): string | null {
+  const titleIndex = subject.findLastIndex((word) => isOneOf(word, GRAMMAR.personTitles));
+  const name = subject.slice(titleIndex + 1);
+  return titleIndex !== -1 && name.length > 1 && name.every(hasCapital) ? joinWords(name) : null;
+}
+
+/** Like `referToSubject`, with the evidence of the predicate: `A and B are…`, `Avon is a river`. */
 export function referToClauseSubject(clause: Clause): Reference | null {
-  const reference = referToSubject(clause.subject);
+  const { subject, verb } = clause;
+  const reference = referToSubject(subject);
+  const isPluralName =
+    hasCapital(subject.at(-1)) &&
+    isOneOf(verb, GRAMMAR.pluralAuxiliaries) &&
+    !containsAny(subject, GRAMMAR.nonReferringWords);
+  if (reference === null) {
+    return isPluralName ? PLURAL_REFERENCE : null;
+  }
   const isThing = isOneOf(findComplementHead(clause), [
     ...GRAMMAR.inanimateNouns,
     ...GRAMMAR.placeNouns,
   ]);
-  return reference?.isPlural === false && isThing ? { text: 'it', isPlural: false } : reference;
+  return !reference.isPlural && isThing ? { text: 'it', isPlural: false } : reference;
 }
 
 /** Returns `river` for `Avon is a long river in Wales`, and undefined for any other kind of clause. */
@@ -79,20 +122,19 @@ function getHeadPhrase(subject: Word[]): Word[] {
   const endIndex = subject.findIndex(
     (word, index) =>
       index > 0 &&
-      (hasTag(word, 'ADP', 'PUNCT', 'PRON', 'SCONJ') ||
+      ((hasTag(word, 'ADP', 'PUNCT', 'PRON', 'SCONJ') && !APOSTROPHE.test(word.text)) ||
         isOneOf(word, ['to', 'that', 'which']) ||
         (hasTag(word, 'VERB') && hasTag(subject[index - 1], 'NOUN', 'PROPN'))),
   );
   return endIndex === -1 ? subject : subject.slice(0, endIndex);
 }
 
-function repeatSubject(subject: Word[], headPhrase: Word[]): string | null {
+function repeatSubject(subject: Word[], head: Word | undefined): string | null {
   const isIndefinite = isOneOf(subject[0], ['a', 'an', 'one', 'another']);
   const outerWords = subject.filter((word) => !word.isNested || word.isQuoted);
   if (!isIndefinite && outerWords.length <= MAX_REPEATED_WORD_COUNT) {
     return embedWords(outerWords);
   }
-  const head = headPhrase.at(-1);
   return hasTag(head, 'NOUN') && !hasCapital(head) ? `the ${head?.text}` : null;
 }
 

@@ -15,7 +15,10 @@ export function hasReport(words: Word[]): boolean {
   return outerWords.some((word, index) => {
     const rest = outerWords.slice(index + 1);
     const opensComplement =
-      word.normal === 'that' && !hasTag(rest[0], 'VERB', 'AUX', 'ADV') && rest[0]?.normal !== 'of';
+      word.normal === 'that' &&
+      !hasTag(rest[0], 'VERB', 'AUX', 'ADV') &&
+      rest[0]?.normal !== 'of' &&
+      !GRAMMAR.knowledgeVerbs.includes(outerWords[index - 1]?.lemma ?? '');
     return (opensComplement || isReportingVerb(word)) && countFiniteVerbs(rest) > 0;
   });
 }
@@ -72,5 +75,12 @@ function isAttributive(words: Word[], index: number): boolean {
   return (
     (hasTag(previous, 'DET', 'ADJ') || isOneOf(previous, GRAMMAR.possessives)) &&
     hasTag(words[index + 1], 'NOUN', 'ADJ')
+  );
+}
+
+/** True if a noun after `words` may stand for a whole kind, or for something that does not exist. */
+export function hasIntensionalWord(words: Word[]): boolean {
+  return words.some((word) =>
+    [word.lemma, word.normal].some((form) => GRAMMAR.intensionalWords.includes(form)),
   );
 }

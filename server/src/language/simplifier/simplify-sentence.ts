@@ -5,7 +5,7 @@ import { detachSpeakerDescription } from './detach-speaker';
 import { keepsNumbersAndNegation } from './fidelity';
 import { replaceWords } from './lexicon/replace-words';
 import { removeRestatements } from './remove-restatements';
-import { reorderWords } from './reorder-words';
+import { reorderStatements } from './reorder-words';
 import { replaceVerbPattern } from './replace-verb-patterns';
 import { splitClauses } from './split-clauses';
 import { parseWords } from './words';
@@ -54,7 +54,7 @@ function simplifyStatement(text: string): string {
   const punctuation = text.slice(statement.length);
   const parts = punctuation.includes('?')
     ? [statement]
-    : splitClauses(removeRestatements(statement)).map(reorderWords);
+    : reorderStatements(splitClauses(removeRestatements(statement)));
   return parts.map(replaceVerbPattern).map(replaceWords).reduce(joinStatements) + punctuation;
 }
 

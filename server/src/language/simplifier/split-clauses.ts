@@ -2,7 +2,8 @@ import { countWords } from '@offcuff/domain';
 
 import { GRAMMAR } from './grammar';
 import { hasFinalAttribution } from './scope';
-import { splitAbsolutePhrase } from './splits/absolute-phrases';
+import { splitAbsolutePhrase, splitLeadingAbsolutePhrase } from './splits/absolute-phrases';
+import { splitAffiliation } from './splits/affiliations';
 import { type BoundaryRule, splitAtBoundary, type SplitRule } from './splits/boundaries';
 import { splitClassification } from './splits/classifications';
 import { splitCorrelative } from './splits/correlatives';
@@ -19,6 +20,7 @@ import { splitFinding } from './splits/findings';
 import { splitInnerClause, splitNounAside } from './splits/inner-asides';
 import { splitCommaSplice, splitJuxtaposedClause } from './splits/juxtaposed-clauses';
 import { splitLeadingAdverbial } from './splits/leading-adverbials';
+import { splitLeadingAppositive } from './splits/leading-appositives';
 import { splitLeadingClause, splitLeadingConcession } from './splits/leading-clauses';
 import { splitEarlierAction, splitLeadingParticiple } from './splits/leading-participles';
 import { splitLinkedClause } from './splits/linked-clauses';
@@ -26,6 +28,7 @@ import { splitFinalList, splitInnerList } from './splits/lists';
 import { splitReport, splitSecondReport } from './splits/reported-speech';
 import { splitIndefiniteModifier } from './splits/restrictive-modifiers';
 import { splitSecondInfinitive } from './splits/second-infinitives';
+import { splitSecondObject } from './splits/second-objects';
 import { splitSecondPredicate } from './splits/second-predicates';
 import { splitSource } from './splits/sources';
 import { splitNameAside, splitSubjectAside } from './splits/subject-asides';
@@ -41,6 +44,10 @@ import {
 } from './words';
 
 const MIN_SPLIT_WORD_COUNT = 9;
+const CONTRAST = /^but /i;
+/** The openers that refer to the end of the previous sentence, and those that refer to its subject. */
+const ENDING_REFERENCE = /^(?:this|these|examples|there,|in it,) /;
+const SUBJECT_REFERENCE = /^(?:but |then |so )?(?:it|they) /;
 
 const CLAUSE_RULES: BoundaryRule[] = [
   splitJuxtaposedClause,
@@ -60,19 +67,18 @@ const PHRASE_RULES: BoundaryRule[] = [
   splitLinkedParticiple,
   splitFinalComment,
   splitFinalList,
+  splitSecondObject,
   splitClassification,
   splitFinalPastParticiple,
   splitIndefiniteModifier,
 ];
 
 /** These keep every part of a claim attributed to its source. */
-const ATTRIBUTION_RULES: SplitRule[] = [
-  (words) => splitSource(words, splitClauses),
-  (words) => splitReport(words, splitClauses),
-];
+const ATTRIBUTION_RULES: SplitRule[] = [splitSource, splitReport];
 
 /** In order of precedence: a rule may assume that the larger structures above it are absent. */
 const SPLIT_RULES: SplitRule[] = [
+  splitAffiliation,
   ...ATTRIBUTION_RULES,
   splitLeadingClause,
   splitLeadingConcession,
@@ -81,6 +87,8 @@ const SPLIT_RULES: SplitRule[] = [
   splitSubjectAside,
   splitNameAside,
   splitLeadingParticiple,
+  splitLeadingAppositive,
+  splitLeadingAbsolutePhrase,
   splitEarlierAction,
   splitInnerExamples,
   splitNounAside,
@@ -101,12 +109,28 @@ export function splitClauses(statement: string): string[] {
     return [statement];
   }
   for (const rule of hasFinalAttribution(words) ? ATTRIBUTION_RULES : SPLIT_RULES) {
-    const parts = rule(words);
+    const parts = rule(words, splitClauses);
     if (parts?.every((part) => countWords(part) < wordCount)) {
-      return parts.flatMap((part) => splitClauses(startSentence(part.trim())));
+      return parts.flatMap((part, index) =>
+        splitPart(startSentence(part.trim()), parts[index + 1]),
+      );
     }
   }
   return [statement];
+}
+
+/** Divides `part` further, unless `nextPart` would lose its antecedent or repeat a `But`. */
+function splitPart(part: string, nextPart = ''): string[] {
+  const subparts = splitClauses(part);
+  const keepsEnding = subparts.at(-1)?.split(' ').at(-1) === part.split(' ').at(-1);
+  const addsSubject = /, (?:which|who) /.test(part);
+  const losesAntecedent =
+    (ENDING_REFERENCE.test(nextPart) && !keepsEnding) ||
+    (SUBJECT_REFERENCE.test(nextPart) && addsSubject);
+  const repeatsContrast = subparts.some(
+    (subpart, index) => CONTRAST.test(subpart) && CONTRAST.test(subparts[index + 1] ?? nextPart),
+  );
+  return losesAntecedent || repeatsContrast ? [part] : subparts;
 }
 
 /** Splits the opener of `However, by doing B, A`, and keeps `However,` in front of `A`. */
@@ -114,7 +138,7 @@ function splitAfterConnective(words: Word[]): string[] | null {
   const connective = words.slice(0, isComma(words[1]) ? 2 : 1);
   const rest = words.slice(connective.length);
   const parts = isOneOf(words[0], GRAMMAR.connectives)
-    ? (splitSource(rest, splitClauses) ?? splitLeadingAdverbial(rest))
+    ? (splitSource(rest, splitClauses) ?? splitLeadingAdverbial(rest, splitClauses))
     : null;
   const [firstPart, ...otherParts] = parts ?? [];
   return firstPart === undefined

@@ -5,6 +5,7 @@ import {
   hasTag,
   isAdverbial,
   isComma,
+  isGerund,
   isOneOf,
   isVerbal,
   type Word,
@@ -49,12 +50,22 @@ export function isReducedRelative(words: Word[], index: number): boolean {
   const { past, participle } = conjugateVerb(word.lemma);
   const isParticipleOnly =
     word.normal === 'born' || (word.normal === participle && participle !== past);
-  if (isParticipleOnly || isOneOf(next, ['by']) || isOneOf(word, GRAMMAR.stateParticiples)) {
+  const isAttributive =
+    hasTag(previous, 'NUM') && hasTag(next, 'NOUN') && word.normal === participle;
+  if (
+    isParticipleOnly ||
+    isAttributive ||
+    isOneOf(next, ['by']) ||
+    isOneOf(word, GRAMMAR.stateParticiples)
+  ) {
     return true;
   }
   const rest = words.slice(index);
   const endIndex = rest.findIndex(
-    (_, offset) => isComma(rest[offset]) || opensSubordinateClause(rest, offset),
+    (candidate, offset) =>
+      isComma(candidate) ||
+      opensSubordinateClause(rest, offset) ||
+      (isGerund(candidate) && GRAMMAR.reportingVerbs.includes(candidate.lemma)),
   );
   const phrase = endIndex === -1 ? rest : rest.slice(0, endIndex);
   return hasTag(next, 'ADP', 'PART') && countFiniteVerbs(phrase) > 0;
@@ -91,7 +102,11 @@ export function isPastForm(verb: Word): boolean {
 
 /** Returns the verb that `words` start with, after any adverbs. */
 export function findLeadingVerb(words: Word[]): Word | undefined {
-  const word = words.find((candidate) => !isAdverbial(candidate));
+  const word = words.find(
+    (candidate) =>
+      !isAdverbial(candidate) ||
+      isOneOf(candidate, [...GRAMMAR.subordinators, ...GRAMMAR.quantifiers]),
+  );
   return isVerbal(word) ? word : undefined;
 }
 
@@ -106,4 +121,16 @@ export function conjugateBe(isPlural: boolean, isPast: boolean): string {
     return isPlural ? 'were' : 'was';
   }
   return isPlural ? 'are' : 'is';
+}
+
+export function hasPresentVerb(words: Word[]): boolean {
+  return words.some((word, index) => isFiniteVerb(words, index) && !isPastForm(word));
+}
+
+export function hasInfinitive(words: Word[]): boolean {
+  return words.some((word, index) => word.normal === 'to' && isVerbal(words[index + 1]));
+}
+
+export function isTensedVerb(verb: Word | undefined): boolean {
+  return verb !== undefined && (isAuxiliary(verb) || isPastForm(verb));
 }

@@ -75,6 +75,11 @@ export function joinWords(words: Word[]): string {
     .trim();
 }
 
+/** Joins the phrases of a new sentence, any of which may be empty. */
+export function joinParts(...parts: string[]): string {
+  return parts.filter(Boolean).join(' ');
+}
+
 export function hasTag(
   word: Pick<Word, 'partOfSpeech'> | undefined,
   ...tags: PartOfSpeech[]

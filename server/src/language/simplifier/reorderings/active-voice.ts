@@ -10,6 +10,7 @@ import {
   isComma,
   isOneOf,
   isVerbal,
+  joinParts,
   joinWords,
   startSentence,
   type Word,
@@ -51,15 +52,16 @@ export function makeActive(words: Word[]): string | null {
   }
   const subject = embedWords(clause.subject);
   const object = OBJECT_FORMS.get(subject.toLowerCase()) ?? subject;
-  const parts = [
-    joinWords(clause.opener),
-    joinWords(agent),
-    verb,
-    object,
-    joinWords(circumstance),
-    joinWords(tail),
-  ];
-  return startSentence(parts.filter(Boolean).join(' '));
+  return startSentence(
+    joinParts(
+      joinWords(clause.opener),
+      joinWords(agent),
+      verb,
+      object,
+      joinWords(circumstance),
+      joinWords(tail),
+    ),
+  );
 }
 
 function conjugateActive(auxiliary: Word, participle: Word, agent: Word[]): string | null {
@@ -91,7 +93,7 @@ function findAgent(words: Word[]): Word[] {
       (hasTag(word, 'ADP') && word.normal !== 'of'),
   );
   const isActor =
-    agent.some(hasCapital) ||
+    agent.some((word) => hasCapital(word) || isOneOf(word, GRAMMAR.agentNouns)) ||
     (isPluralNoun(agent.at(-1)) && /(?:er|or|ist|ian)s$/.test(agent.at(-1)?.normal ?? ''));
   return isNounPhrase && isActor && !isOneOf(agent.at(-1), GRAMMAR.monthsAndDays) ? agent : [];
 }
@@ -100,6 +102,7 @@ function isMovable(subject: Word[]): boolean {
   return (
     subject.length <= MAX_MOVED_WORD_COUNT &&
     !hasTag(subject[0], 'NUM') &&
+    !isOneOf(subject.at(-1), ['this', 'these']) &&
     !subject.some((word) => isComma(word) || isVerbal(word))
   );
 }

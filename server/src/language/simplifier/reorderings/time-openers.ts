@@ -1,7 +1,9 @@
 import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
+import { isYear } from '../openers';
 import { hasSingleVerbGroup, isAssertion } from '../scope';
 import {
+  containsAny,
   embedWords,
   hasTag,
   isComma,
@@ -12,31 +14,52 @@ import {
   type Word,
 } from '../words';
 
-const MIN_MOVED_OPENER_WORD_COUNT = 4;
+/** After a longer clause, the phrase would seem to modify its last noun. */
+const MAX_MAIN_WORD_COUNT = 18;
 
 /** `During the long winter of 1963, ice closed the port` becomes `Ice closed the port during…` */
-export function moveLongOpener(words: Word[]): string | null {
+export function moveTimeOpener(words: Word[]): string | null {
   const clause = parseClause(words);
-  const opener = clause?.opener.filter((word) => !isComma(word)) ?? [];
-  const isTimePhrase =
-    isOneOf(opener[0], GRAMMAR.movablePrepositions) &&
-    !opener.some(isVerbal) &&
-    opener.some(
-      (word) =>
-        /^\d{4}$/.test(word.text) ||
-        isOneOf(word, [...GRAMMAR.timeUnits, ...GRAMMAR.monthsAndDays]) ||
-        isOneOf(word, ['during', 'after', 'before']),
-    );
-  if (clause === null || !isTimePhrase || opener.length < MIN_MOVED_OPENER_WORD_COUNT) {
+  const opener =
+    (isComma(clause?.opener.at(-1)) ? clause?.opener.slice(0, -1) : clause?.opener) ?? [];
+  if (clause === null || !isTimePhrase(opener) || !isAssertion(words)) {
     return null;
   }
   const mainWords = [...clause.subject, ...clause.predicate];
-  // A pronoun may refer to a noun of the opener, and must not come before it.
-  const refersToOpener = mainWords.some(
-    (word) => hasTag(word, 'PRON') || isOneOf(word, ['this', 'these']),
-  );
-  const hasOneComma = words.filter(isComma).length <= 1;
-  return hasOneComma && !refersToOpener && hasSingleVerbGroup(clause) && isAssertion(words)
+  const isSimpleClause =
+    mainWords.length <= MAX_MAIN_WORD_COUNT &&
+    hasSingleVerbGroup(clause) &&
+    !mainWords.some((word) => isComma(word) || isTimeWord(word));
+  // `at the age of 12 in 1881` would join two numbers.
+  const endsInNumber = /\d/.test(mainWords.at(-1)?.text ?? '');
+  return isSimpleClause && !endsInNumber && !refersToOpener(mainWords, opener)
     ? startSentence(`${joinWords(mainWords)} ${embedWords(opener)}`)
     : null;
+}
+
+function isTimePhrase(words: Word[]): boolean {
+  const isOnePhrase = words.every((word, index) => !isComma(word) || isYear(words[index + 1]));
+  return (
+    isOneOf(words[0], GRAMMAR.movablePrepositions) &&
+    isOnePhrase &&
+    !containsAny(words, ['this', 'that']) &&
+    !words.some(isVerbal) &&
+    words.some(isTimeWord)
+  );
+}
+
+function isTimeWord(word: Word): boolean {
+  return (
+    !word.isNested &&
+    (isYear(word) ||
+      isOneOf(word, [...GRAMMAR.timeUnits, ...GRAMMAR.monthsAndDays, 'during', 'after', 'before']))
+  );
+}
+
+/** A pronoun may refer to a noun of the opener, and must not come before it. */
+function refersToOpener(mainWords: Word[], opener: Word[]): boolean {
+  const hasNoun = opener.some((word) => hasTag(word, 'NOUN', 'PROPN') && !isTimeWord(word));
+  return (
+    hasNoun && mainWords.some((word) => hasTag(word, 'PRON') || isOneOf(word, ['this', 'these']))
+  );
 }

@@ -1,8 +1,9 @@
 import { isCapitalized } from '../../text/letter-case';
 import type { Clause } from '../clauses';
+import { GRAMMAR } from '../grammar';
 import type { Reference } from '../references';
 import { isReportingVerb } from '../scope';
-import { conjugateBe, countFiniteVerbs, findLeadingVerb, isFiniteVerb, isPastForm } from '../verbs';
+import { conjugateBe, countFiniteVerbs, findLeadingVerb, hasPresentVerb } from '../verbs';
 import {
   containsAny,
   hasCapital,
@@ -13,6 +14,7 @@ import {
   joinWords,
   type Word,
 } from '../words';
+import { isAffiliation } from './affiliations';
 import { describeWithParticiple } from './finite-phrases';
 
 /** The words between a pair of commas, dashes or parentheses, and those around the pair. */
@@ -68,16 +70,22 @@ export function describeAside(
   if (isOneOf(first, ['or']) && rest.every(hasCapital)) {
     return `${conjugateBe(reference.isPlural, false)} also called ${joinWords(rest)}`;
   }
+  if (isAffiliation(content) && isCapitalized(reference.text)) {
+    return `${conjugateBe(reference.isPlural, false)} from ${joinWords(rest)}`;
+  }
   if (findLeadingVerb(content) !== undefined) {
-    return containsAny(content, ['which', 'who'])
+    // Only after a name does a further relative clause still describe the subject.
+    const isNaming = isOneOf(first, ['called', 'named']);
+    return containsAny(content, ['which', 'who']) && !isNaming
       ? null
       : describeWithParticiple(content, clause, reference);
   }
-  const hasPresentVerb = content.some(
-    (word, index) => isFiniteVerb(content, index) && !isPastForm(word),
-  );
+
   // Someone who `said` something in the news still holds the post.
-  const isPast = clause.isPast && !hasPresentVerb && !isReportingVerb(clause.verb);
+  const isPast = clause.isPast && !hasPresentVerb(content) && !isReportingVerb(clause.verb);
+  if (isAdjectivePhrase(content)) {
+    return `${conjugateBe(reference.isPlural, isPast)} ${joinWords(content)}`;
+  }
   return isAppositive(content, reference)
     ? `${conjugateBe(false, isPast)} ${joinWords(content)}`
     : null;
@@ -97,4 +105,14 @@ function isAppositive(content: Word[], reference: Reference): boolean {
 
 export function startsWithVerb(words: Word[]): boolean {
   return findLeadingVerb(words) !== undefined;
+}
+
+/** `famous for its bridges`, `quite separate from the rest` */
+export function isAdjectivePhrase(content: Word[]): boolean {
+  const [adjective, preposition] = content.filter((word) => !hasTag(word, 'ADV'));
+  return (
+    isOneOf(adjective, GRAMMAR.asideAdjectives) &&
+    hasTag(preposition, 'ADP', 'PART') &&
+    countFiniteVerbs(content) === 0
+  );
 }

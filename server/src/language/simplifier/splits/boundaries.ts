@@ -1,6 +1,17 @@
 import { type Clause, hasUnfinishedClause, parseClause } from '../clauses';
-import { countFiniteVerbs } from '../verbs';
-import { hasTag, isComma, isDash, isOneOf, isVerbal, joinWords, type Word } from '../words';
+import { GRAMMAR } from '../grammar';
+import { hasSingleVerbGroup, isFact } from '../scope';
+import { countFiniteVerbs, hasInfinitive } from '../verbs';
+import {
+  hasTag,
+  isComma,
+  isDash,
+  isOneOf,
+  isVerbal,
+  joinWords,
+  startsWithPhrase,
+  type Word,
+} from '../words';
 
 /** A point at which a sentence may divide: an independent clause, and the words after it. */
 export interface Boundary {
@@ -14,7 +25,7 @@ export interface Boundary {
 export type BoundaryRule = (boundary: Boundary) => string | null;
 
 /** Returns the texts of the sentences that replace `words`, or null to leave them as they are. */
-export type SplitRule = (words: Word[]) => string[] | null;
+export type SplitRule = (words: Word[], splitStatement: StatementSplitter) => string[] | null;
 
 const MIN_PART_WORD_COUNT = 3;
 
@@ -94,6 +105,9 @@ export function runsToEnd(words: Word[]): boolean {
 
 /** After a comma, a list item, a year, a place or a further modifier continues the phrase. */
 function continuesPhrase(before: Word[], after: Word[]): boolean {
+  if (startsWithPhrase(after, 'and to')) {
+    return hasInfinitive(before) && isVerbal(after[2]);
+  }
   if (isOneOf(after[0], ['and', 'or'])) {
     return before.some(isComma) && countFiniteVerbs(after.slice(1)) === 0 && !isVerbal(after[1]);
   }
@@ -109,6 +123,20 @@ export function isFinalAside({ separator, right }: Boundary): boolean {
 
 export function isPunctuated({ separator }: Boundary): boolean {
   return separator !== 'none';
+}
+
+export function isPastFact({ left, leftClause }: Boundary): boolean {
+  return isFact(left) && leftClause.isPast;
+}
+
+/** An adverb or a duration before the link belongs to it: `partly because`, `two days after`. */
+export function modifiesMainVerb({ left, leftClause }: Boundary): boolean {
+  const previous = left.at(-1);
+  return (
+    hasSingleVerbGroup(leftClause) &&
+    !hasTag(previous, 'ADV') &&
+    !isOneOf(previous, ['long', ...GRAMMAR.timeUnits])
+  );
 }
 
 export type StatementSplitter = (statement: string) => string[];

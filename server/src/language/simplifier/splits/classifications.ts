@@ -54,6 +54,8 @@ function isLocation(words: Word[]): boolean {
 
 function isSubjectRelative(words: Word[]): boolean {
   return (
-    isOneOf(words[0], ['that', 'which', 'who']) && findLeadingVerb(words.slice(1)) !== undefined
+    isOneOf(words[0], ['that', 'which', 'who']) &&
+    words[1]?.hasSpaceBefore === true &&
+    findLeadingVerb(words.slice(1)) !== undefined
   );
 }

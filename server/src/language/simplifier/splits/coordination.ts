@@ -16,7 +16,8 @@ export function joinsClauses(boundary: Boundary, rightClause: Clause): boolean {
   const isInterjected =
     hasTag(left.at(-1), 'VERB') && hasTag(subject[0], 'PRON') && right.some(isComma);
   const hasPronounSubject =
-    opener.length === 0 && isOneOf(subject[0], [...GRAMMAR.subjectPronouns, 'there', 'this']);
+    opener.every((word) => hasTag(word, 'ADV')) &&
+    isOneOf(subject[0], [...GRAMMAR.subjectPronouns, 'there', 'this']);
   if (isPunctuated(boundary)) {
     const mayBeList =
       leftClause.predicate.some(isComma) && !isAuxiliary(verb) && !hasPronounSubject;

@@ -1,7 +1,7 @@
 import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { isPluralNoun } from '../references';
-import { hasOpenScope, isAssertion, isReportingVerb } from '../scope';
+import { hasIntensionalWord, hasOpenScope, isAssertion, isFact, isReportingVerb } from '../scope';
 import { countFiniteVerbs } from '../verbs';
 import {
   containsAny,
@@ -23,15 +23,15 @@ export function splitInnerExamples(words: Word[]): string[] | null {
 }
 
 function detachExamples({ before, content, after }: Aside): string[] | null {
-  const marker = GRAMMAR.exampleMarkers.find((phrase) => startsWithPhrase(content, phrase));
+  const marker = findExampleMarker(content);
   const clause = parseClause([...before, ...after]);
   const head = before.at(-1);
-  if (marker === undefined || clause === null || !isPluralNoun(head) || after.length === 0) {
+  if (marker === undefined || clause?.predicate.length !== after.length || !isPluralNoun(head)) {
     return null;
   }
   const examples = content.slice(marker.split(' ').length);
   const isNounList =
-    !hasTag(examples[0], 'ADP', 'SCONJ', 'ADV', 'PART') &&
+    canStartExamples(examples[0]) &&
     !isVerbal(examples[0]) &&
     (countFiniteVerbs(examples) === 0 || containsAny(examples, ['that', 'who']));
   if (
@@ -53,16 +53,11 @@ function detachExamples({ before, content, after }: Aside): string[] | null {
 /** `A, including B and C` becomes `A. These include B and C.` */
 export function splitFinalExamples(boundary: Boundary): string | null {
   const { left, leftClause, right } = boundary;
-  const marker = GRAMMAR.exampleMarkers.find((phrase) => startsWithPhrase(right, phrase));
-  const isAside =
-    isFinalAside(boundary) ||
-    (marker === 'including' &&
-      runsToEnd(right) &&
-      countFiniteVerbs(right) === 0 &&
-      isPluralNoun(left.at(-1)));
+  const marker = findExampleMarker(right);
+  const isDetachable = isFinalAside(boundary) || addsExamplesWithoutComma(boundary);
   if (
     marker === undefined ||
-    !isAside ||
+    !isDetachable ||
     hasOpenScope(left) ||
     containsAny(left, GRAMMAR.negations)
   ) {
@@ -73,20 +68,48 @@ export function splitFinalExamples(boundary: Boundary): string | null {
   const mayDescribeSubject =
     isOneOf(leftClause.subject[0], [...GRAMMAR.quantifiers, 'multiple', 'numerous', 'various']) &&
     !isPluralNoun(left.at(-1));
-  if (mayDescribeSubject || hasTag(examples[0], 'ADP', 'SCONJ', 'ADV', 'PART')) {
+  if (mayDescribeSubject || !canStartExamples(examples[0])) {
     return null;
   }
-  // After `…reaction to the stories`, the examples may belong to either noun.
+  const opener = marker === 'such as' ? 'examples include' : introduceParts(boundary);
+  return `${opener} ${joinWords(examples)}`;
+}
+
+function findExampleMarker(words: Word[]): string | undefined {
+  return GRAMMAR.exampleMarkers.find((phrase) => startsWithPhrase(words, phrase));
+}
+
+function canStartExamples(word: Word | undefined): boolean {
+  return !hasTag(word, 'ADP', 'SCONJ', 'ADV', 'PART');
+}
+
+/** `sells many drinks such as tea` is complete before its examples, unlike `avoids words such as…` */
+function addsExamplesWithoutComma({ separator, left, right }: Boundary): boolean {
+  const isDescribed = hasTag(left.at(-2), 'ADJ', 'NUM') || isOneOf(right[0], ['including']);
+  // A later preposition or verb may belong to the main clause.
+  const isPlainList = !right
+    .slice(2)
+    .some((word) => isVerbal(word) || (hasTag(word, 'ADP') && word.normal !== 'of'));
+  return (
+    separator === 'none' &&
+    isPluralNoun(left.at(-1)) &&
+    isDescribed &&
+    isPlainList &&
+    runsToEnd(right) &&
+    isFact(left) &&
+    !hasIntensionalWord(left)
+  );
+}
+
+/** After `…reaction to the stories`, the parts may belong to either noun, and `this` covers both. */
+function introduceParts({ left, leftClause }: Boundary): string {
   const hasCompetingNoun = leftClause.predicate.some(
     (word) => hasTag(word, 'ADP') && word.normal !== 'of',
   );
-  // `such as` gives examples of the noun before it, which `This includes` would not show.
-  if (marker === 'such as' && isPluralNoun(left.at(-1))) {
-    return `examples of these ${left.at(-1)?.text} include ${joinWords(examples)}`;
-  }
-  const isPlural = isPluralNoun(left.at(-1)) && !hasCompetingNoun;
+  const isPlural =
+    isPluralNoun(left.at(-1)) && !isOneOf(left.at(-1), GRAMMAR.measureUnits) && !hasCompetingNoun;
   if (leftClause.isPast) {
-    return `${isPlural ? 'these' : 'this'} included ${joinWords(examples)}`;
+    return isPlural ? 'these included' : 'this included';
   }
-  return `${isPlural ? 'these include' : 'this includes'} ${joinWords(examples)}`;
+  return isPlural ? 'these include' : 'this includes';
 }

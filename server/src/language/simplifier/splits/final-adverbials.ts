@@ -1,7 +1,7 @@
 import { GRAMMAR } from '../grammar';
-import { hasSingleVerbGroup, isFact } from '../scope';
-import { countFiniteVerbs } from '../verbs';
-import { hasTag, isComma, isOneOf, isVerbal, type Word } from '../words';
+import { hasSingleVerbGroup, isAssertion, isFact } from '../scope';
+import { countFiniteVerbs, findLeadingVerb, isTensedVerb } from '../verbs';
+import { containsAny, hasTag, isComma, isOneOf, isVerbal, type Word } from '../words';
 import { stateAdverbial } from './adverbials';
 import { type Boundary, isFinalAside, runsToEnd } from './boundaries';
 import { findLink } from './links';
@@ -10,22 +10,58 @@ const MIN_MAIN_WORD_COUNT = 6;
 
 /** Gives a long last phrase a sentence of its own, if it can only modify the main verb. */
 export function splitFinalAdverbial(boundary: Boundary): string | null {
-  const { separator, left, leftClause, right } = boundary;
-  const modifiesMainVerb =
-    (separator === 'comma' ? countFiniteVerbs(left) === 1 : hasSingleVerbGroup(leftClause)) &&
+  const { left, leftClause, right } = boundary;
+  const isDetachable =
+    left.length >= MIN_MAIN_WORD_COUNT &&
+    isAssertion(left) &&
+    followsMainVerb(boundary) &&
+    !completesLeft(boundary) &&
+    isOnePhrase(right);
+  return isDetachable ? stateAdverbial(right, leftClause) : null;
+}
+
+function followsMainVerb({ separator, left, leftClause }: Boundary): boolean {
+  const hasOneVerb =
+    separator === 'comma' ? countFiniteVerbs(left) === 1 : hasSingleVerbGroup(leftClause);
+  return (
+    hasOneVerb &&
+    separator !== 'semicolon' &&
+    separator !== 'dash' &&
     !hasTag(left.at(-1), 'ADV', 'ADP', 'ADJ') &&
-    !isOneOf(left.at(-1), GRAMMAR.timeUnits);
-  // In `has rules, set by law, to protect us`, the infinitive describes the noun before the aside.
-  const followsAside = separator === 'comma' && leftClause.predicate.some(isComma);
-  // In `met people using the app`, it may be the people who use it.
-  const isComplement =
-    (isOneOf(right[0], ['to']) && (takesInfinitive(left) || followsAside)) ||
-    (isOneOf(right[0], ['using', 'during', 'following']) &&
-      separator === 'none' &&
-      hasTag(left.at(-1), 'NOUN'));
-  return left.length >= MIN_MAIN_WORD_COUNT && modifiesMainVerb && !isComplement && runsToEnd(right)
-    ? stateAdverbial(right, leftClause)
-    : null;
+    !isOneOf(left.at(-1), [...GRAMMAR.timeUnits, 'time'])
+  );
+}
+
+/** True if the phrase may belong to the verb or to the noun before it, not to the whole clause. */
+function completesLeft({ separator, left, leftClause: { predicate }, right }: Boundary): boolean {
+  if (isOneOf(right[0], ['to'])) {
+    // In `has rules, set by law, to protect us`, the infinitive describes the noun before the aside.
+    return (
+      takesInfinitive(left) || predicate.some(isComma) || containsAny(predicate, ['for', 'as'])
+    );
+  }
+  if (separator !== 'none') {
+    return false;
+  }
+  // `met people using the app`, `people with injuries due to falls`, `fell by 2% after A and by…`
+  const mayDescribeNoun =
+    isOneOf(right[0], ['using', 'following']) ||
+    (isOneOf(right[0], ['due', 'after']) && containsAny(predicate, ['with', 'and', 'after', 'by']));
+  // `was renamed as part of…`
+  const isComplement = isOneOf(right[0], ['as']) && isVerbal(left.at(-1));
+  return mayDescribeNoun || isComplement || containsAny(predicate, ['only']);
+}
+
+/** In `…due to the drought and was closed`, the main clause resumes after the phrase. */
+function isOnePhrase(words: Word[]): boolean {
+  const resumesMainClause = words.some(
+    (word, index) =>
+      hasTag(word, 'CCONJ') &&
+      countFiniteVerbs(words.slice(index)) +
+        Number(isTensedVerb(findLeadingVerb(words.slice(index + 1)))) >
+        0,
+  );
+  return runsToEnd(words) && !resumesMainClause;
 }
 
 /** An infinitive after a verb or noun that takes one (`asked them to`) is not a purpose. */

@@ -1,37 +1,54 @@
-import { findFinalName } from '../antecedents';
+import { findFinalName, findPersonName } from '../antecedents';
 import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { isPluralNoun } from '../references';
 import { isFact } from '../scope';
-import { conjugateBe } from '../verbs';
-import { containsAny, hasTag, isComma, isOneOf, joinWords } from '../words';
+import { conjugateBe, hasPresentVerb } from '../verbs';
+import { containsAny, hasTag, isComma, isOneOf, joinWords, type Word } from '../words';
 import { type Boundary, isFinalAside } from './boundaries';
 
 /** `They met Ada Ray, a chemist` becomes `They met Ada Ray. Ada Ray was a chemist.` */
 export function splitFinalAppositive(boundary: Boundary): string | null {
   const { left, leftClause, right } = boundary;
-  const mayBeList =
-    right.some(isComma) ||
-    (containsAny(right, ['and', 'or']) && !hasTag(left.at(-1), 'PROPN')) ||
-    leftClause.predicate.some(isComma);
-  if (
-    !isOneOf(right[0], ['a', 'an', 'the']) ||
-    mayBeList ||
-    !isFinalAside(boundary) ||
-    !isFact(left)
-  ) {
+  const head = findAppositiveHead(right);
+  if (head === undefined || mayBeListItem(boundary) || !isFinalAside(boundary) || !isFact(left)) {
     return null;
   }
-  const head = right.find(
-    (word, index) => hasTag(word, 'NOUN') && !hasTag(right[index + 1], 'NOUN'),
+  const isThing =
+    isOneOf(head, [...GRAMMAR.inanimateNouns, ...GRAMMAR.placeNouns]) &&
+    hasTag(left.at(-1), 'PROPN');
+  const name = findFinalName(left) ?? findPersonName(left);
+  const subject = isOneOf(head, GRAMMAR.summaryNouns)
+    ? 'this'
+    : (name ?? (isThing ? 'this' : null));
+  // A description holds now if its own verb is present: `a firm that makes toys`.
+  const isPast = leftClause.isPast && !hasPresentVerb(right);
+  return subject === null ? null : `${subject} ${conjugateBe(false, isPast)} ${joinWords(right)}`;
+}
+
+/** Returns the head of a singular noun phrase with an article, and undefined for other `words`. */
+function findAppositiveHead(words: Word[]): Word | undefined {
+  const head = words.find(
+    (word, index) => hasTag(word, 'NOUN') && !hasTag(words[index + 1], 'NOUN'),
   );
-  if (head === undefined || isPluralNoun(head) || parseClause(right) !== null) {
-    return null;
-  }
-  const describesThing = isOneOf(head, GRAMMAR.inanimateNouns) && hasTag(left.at(-1), 'PROPN');
-  const subject =
-    describesThing || isOneOf(head, GRAMMAR.summaryNouns) ? 'this' : findFinalName(left);
-  return subject === null
-    ? null
-    : `${subject} ${conjugateBe(false, leftClause.isPast)} ${joinWords(right)}`;
+  const isNounPhrase =
+    isOneOf(words[0], ['a', 'an', 'the']) &&
+    !containsAny(words, ['latter', 'former']) &&
+    parseClause(words) === null;
+  return isNounPhrase && !isPluralNoun(head) && !isOneOf(head, GRAMMAR.timeUnits)
+    ? head
+    : undefined;
+}
+
+/** `…Ada Ray, the mayor and a nurse` names three people. A comma between adjectives is no sign. */
+function mayBeListItem({ left, leftClause, right }: Boundary): boolean {
+  const hasListComma = right.some(
+    (word, index) => isComma(word) && !hasTag(right[index - 1], 'ADJ'),
+  );
+  const hasSecondItem = right.some(
+    (word, index) =>
+      hasTag(word, 'CCONJ') &&
+      (!hasTag(left.at(-1), 'PROPN') || hasTag(right[index + 1], 'DET', 'PROPN', 'PRON')),
+  );
+  return hasListComma || hasSecondItem || leftClause.predicate.some(isComma);
 }

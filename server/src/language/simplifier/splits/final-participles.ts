@@ -2,7 +2,7 @@ import { GRAMMAR } from '../grammar';
 import { isPluralNoun, type Reference, referToSubject } from '../references';
 import { isAssertion, isFact } from '../scope';
 import { findLeadingVerb } from '../verbs';
-import { hasTag, isComma, isGerund, isOneOf, isVerbal, joinWords } from '../words';
+import { hasCapital, hasTag, isComma, isGerund, isOneOf, isVerbal, joinWords } from '../words';
 import { type Boundary, isFinalAside, runsToEnd } from './boundaries';
 import { makeFinite } from './finite-phrases';
 import { findLink } from './links';
@@ -21,12 +21,17 @@ export function splitFinalParticiple(boundary: Boundary): string | null {
   ) {
     return null;
   }
-  if (GRAMMAR.resultVerbs.includes(participle.lemma)) {
+  // In `leaving Egypt in May`, it is the subject that leaves.
+  const isDeparture = participle.lemma === 'leave' && hasCapital(right[1]);
+  if (GRAMMAR.resultVerbs.includes(participle.lemma) && !isDeparture) {
     return makeFinite(CLAUSE_REFERENCE, right, leftClause);
   }
-  const reference = GRAMMAR.subjectVerbs.includes(participle.lemma)
-    ? referToSubject(leftClause.subject)
-    : null;
+  // In `…, winning them the prize`, it is the event that wins it.
+  const reference =
+    GRAMMAR.subjectVerbs.includes(participle.lemma) &&
+    !(isOneOf(right[1], GRAMMAR.objectPronouns) && hasTag(right[2], 'DET', 'NUM'))
+      ? referToSubject(leftClause.subject)
+      : null;
   return reference && makeFinite(reference, right, leftClause);
 }
 

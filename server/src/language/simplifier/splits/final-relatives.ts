@@ -4,13 +4,17 @@ import { GRAMMAR } from '../grammar';
 import { isPluralNoun } from '../references';
 import { hasOpenScope } from '../scope';
 import { findLeadingVerb, isAuxiliary, showsNumber } from '../verbs';
-import { containsAny, hasCapital, hasTag, isOneOf, joinWords, type Word } from '../words';
+import { containsAny, hasCapital, hasTag, isComma, isOneOf, joinWords, type Word } from '../words';
 import { type Boundary, isFinalAside } from './boundaries';
+
+const MAX_LIST_ITEM_LENGTH = 5;
 
 /** `A, which helps` becomes `A. This helps.` `This` can stand for a noun or for the whole clause. */
 export function splitFinalRelative(boundary: Boundary): string | null {
   const { left, right } = boundary;
-  if (!isFinalAside(boundary)) {
+  // In `A, B, which helps, C and D`, the clause describes one item of a list.
+  const isInList = right.some(isComma) && left.slice(-MAX_LIST_ITEM_LENGTH).some(isComma);
+  if (!isFinalAside(boundary) || isInList) {
     return null;
   }
   const [pronoun, ...predicate] = right;
@@ -56,9 +60,9 @@ function referToThing(
   if (containsAny(predicate, GRAMMAR.negations) && !describesClause) {
     return null;
   }
-  const name = describesClause || isAuxiliary(verb) ? null : findFinalName(left);
-  if (name !== null) {
-    return name;
+  const antecedent = describesClause || isAuxiliary(verb) ? null : findFinalName(left);
+  if (antecedent !== null) {
+    return antecedent;
   }
   // `This` before an action would be read as the whole clause, so a name becomes `it`,
   // unless that is the subject's pronoun.

@@ -3,7 +3,7 @@ import type { Clause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import type { Reference } from '../references';
 import { isReportingVerb } from '../scope';
-import { conjugateBe, countFiniteVerbs, findLeadingVerb } from '../verbs';
+import { conjugateBe, countFiniteVerbs, findLeadingVerb, hasInfinitive } from '../verbs';
 import {
   containsAny,
   embedWords,
@@ -12,6 +12,7 @@ import {
   isGerund,
   isOneOf,
   isVerbal,
+  joinParts,
   joinWords,
   type Word,
 } from '../words';
@@ -29,14 +30,12 @@ export function makeFinite(subject: Reference, phrase: Word[], mainClause: Claus
   // In `writing letters is rare`, the `-ing` phrase is the subject of a clause.
   const isSubject =
     countFiniteVerbs(rest) > 0 &&
-    !containsAny(rest, GRAMMAR.subordinators) &&
+    !containsAny(rest, [...GRAMMAR.subordinators, ...GRAMMAR.clausePrepositions]) &&
     !isReportingVerb(participle);
   // What someone was helped to do has happened, but what someone plans to do has no tense yet.
   const hasOpenInfinitive =
     !GRAMMAR.implicativeVerbs.includes(mainClause.verb.lemma) &&
-    mainClause.predicate.some(
-      (word, wordIndex) => word.normal === 'to' && isVerbal(mainClause.predicate[wordIndex + 1]),
-    );
+    hasInfinitive(mainClause.predicate);
   const hasOtherVerb = countFiniteVerbs(mainClause.predicate) > 0 || hasOpenInfinitive;
   if (
     participle === undefined ||
@@ -48,9 +47,7 @@ export function makeFinite(subject: Reference, phrase: Word[], mainClause: Claus
     return null;
   }
   const verb = conjugateLike(participle.lemma, subject.isPlural, mainClause);
-  return [subject.text, joinWords(phrase.slice(0, index)), verb, joinWords(rest)]
-    .filter(Boolean)
-    .join(' ');
+  return joinParts(subject.text, joinWords(phrase.slice(0, index)), verb, joinWords(rest));
 }
 
 function conjugateLike(
@@ -74,6 +71,9 @@ function conjugateLike(
   if (isPast) {
     return forms.past;
   }
+  if (verb.lemma === 'be' && isGerund(secondVerb)) {
+    return `${conjugateBe(isPlural, false)} ${forms.gerund}`;
+  }
   return isPlural ? forms.base : forms.thirdPerson;
 }
 
@@ -87,7 +87,7 @@ export function describeWithParticiple(
   const isEvent = isOneOf(participle, GRAMMAR.eventParticiples);
   if (
     (!isEvent && !isOneOf(participle, GRAMMAR.stateParticiples)) ||
-    containsAny(phrase, ['since'])
+    containsAny(phrase, ['since', 'annually', 'every', 'each'])
   ) {
     return null;
   }

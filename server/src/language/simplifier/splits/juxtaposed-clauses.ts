@@ -1,7 +1,7 @@
 import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { hasOpenScope } from '../scope';
-import { hasTag, isComma, isDash, isOneOf, joinWords } from '../words';
+import { containsAny, hasTag, isComma, isDash, isOneOf, joinWords } from '../words';
 import type { Boundary } from './boundaries';
 
 const MIN_SPLICED_PREDICATE_WORD_COUNT = 5;
@@ -12,10 +12,12 @@ export function splitJuxtaposedClause({ separator, left, right }: Boundary): str
     return null;
   }
   const introducesList =
-    hasTag(left.at(-1), 'VERB', 'ADP') || left.some((word) => word.text === ':');
+    (hasTag(left.at(-1), 'VERB', 'ADP') && !isOneOf(left.at(-2), ['to'])) ||
+    left.some((word) => word.text === ':');
   // After the dash that closes an aside, `that` opens a relative clause.
   const isLinked =
-    (hasTag(right[0], 'CCONJ', 'SCONJ') && !isOneOf(right[0], ['if'])) ||
+    ((hasTag(right[0], 'CCONJ', 'SCONJ') || isOneOf(right[0], ['where'])) &&
+      !isOneOf(right[0], ['if'])) ||
     (isOneOf(right[0], ['that']) && left.some(isDash));
   const clause = isLinked ? null : parseClause(right);
   return clause === null || clause.subject.some(isComma) || introducesList
@@ -36,7 +38,7 @@ export function splitCommaSplice({ separator, left, leftClause, right }: Boundar
   return repeatsSubject &&
     isCompleteClause &&
     !hasOpenScope(left) &&
-    !leftClause.predicate.some(isComma)
+    !containsAny(leftClause.predicate, [',', ';'])
     ? joinWords(right)
     : null;
 }

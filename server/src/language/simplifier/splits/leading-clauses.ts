@@ -1,16 +1,15 @@
-import { type Clause, parseClause } from '../clauses';
+import { type Clause, hasUnfinishedClause, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { referToSubject } from '../references';
-import { isFact, isReportingVerb } from '../scope';
-import { conjugateBe } from '../verbs';
+import { isFact } from '../scope';
+import { conjugateBe, countFiniteVerbs } from '../verbs';
 import { containsAny, hasTag, isComma, isOneOf, isVerbal, joinWords, type Word } from '../words';
-import { MIN_CLAUSE_PREDICATE_LENGTH } from './link-conditions';
 import { findLink } from './links';
 
 /** `Although A, B` becomes `A. But B.`, and likewise for every entry of `leadingClauseLinks`. */
 export function splitLeadingClause(words: Word[]): string[] | null {
   const link = findLink(GRAMMAR.leadingClauseLinks, words, false);
-  const commaIndex = link?.rest.findIndex(isComma) ?? -1;
+  const commaIndex = link === null ? -1 : findClosingCommaIndex(link.rest);
   if (link === null || commaIndex === -1) {
     return null;
   }
@@ -22,7 +21,8 @@ export function splitLeadingClause(words: Word[]): string[] | null {
     return null;
   }
   // The comma may be inside a list, and a pronoun may point forward to the second subject.
-  const isCommaAmbiguous = [...secondClause.opener, ...secondClause.subject].some(isComma);
+  const isCommaAmbiguous =
+    hasUnfinishedClause(first) || [...secondClause.opener, ...secondClause.subject].some(isComma);
   const pointsForward =
     isOneOf(firstClause.subject[0], GRAMMAR.anaphoricPronouns) &&
     !hasTag(secondClause.subject[0], 'PRON');
@@ -31,6 +31,13 @@ export function splitLeadingClause(words: Word[]): string[] | null {
     isLeadingLinkDetachable(link.phrase, firstClause, secondClause)
     ? [joinWords(first), `${link.opener} ${joinWords(second)}`]
     : null;
+}
+
+/** A comma before the first verb is inside the subject. */
+function findClosingCommaIndex(words: Word[]): number {
+  return words.findIndex(
+    (word, index) => isComma(word) && countFiniteVerbs(words.slice(0, index)) > 0,
+  );
 }
 
 /** `Although small, the car is safe` becomes `The car is small. But the car is safe.` */
@@ -42,7 +49,7 @@ export function splitLeadingConcession(words: Word[]): string[] | null {
     complement.some((word) => hasTag(word, 'ADJ')) &&
     hasTag(complement[0], 'ADJ', 'ADV', 'PART') &&
     !complement.some(
-      (word) => isVerbal(word) || isComma(word) || isOneOf(word, GRAMMAR.pastAdverbs),
+      (word) => isVerbal(word) || isComma(word) || isOneOf(word, [...GRAMMAR.pastAdverbs, 'with']),
     );
   if (
     clause === null ||
@@ -63,15 +70,18 @@ export function splitLeadingConcession(words: Word[]): string[] | null {
 
 /** A link of time needs two past events. `While` needs one tense, and `since` no perfect. */
 function isLeadingLinkDetachable(link: string, first: Clause, second: Clause): boolean {
-  if (['after', 'when', 'once', 'as'].includes(link)) {
-    const isComment =
-      link === 'as' &&
-      (first.predicate.length < MIN_CLAUSE_PREDICATE_LENGTH ||
-        first.predicate.some(isReportingVerb));
+  if (link === 'as') {
+    // Before any other verb, `as` may give a reason or a comment.
+    return (
+      GRAMMAR.changeVerbs.includes(first.verb.lemma) &&
+      first.isPast === second.isPast &&
+      isFact([...first.predicate, second.verb])
+    );
+  }
+  if (['after', 'when', 'once'].includes(link)) {
     return (
       first.isPast &&
       second.isPast &&
-      !isComment &&
       isFact(first.predicate) &&
       !isOneOf(second.verb, GRAMMAR.modals)
     );

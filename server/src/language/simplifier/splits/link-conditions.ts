@@ -1,15 +1,28 @@
 import type { Clause } from '../clauses';
 import { GRAMMAR } from '../grammar';
-import { isPluralNoun } from '../references';
-import { hasSingleVerbGroup, isAssertion, isFact, isReportingVerb } from '../scope';
-import { countFiniteVerbs, isAuxiliary, isPastForm } from '../verbs';
-import { containsAny, hasTag, isComma, isGerund, isOneOf } from '../words';
-import { type Boundary, isFinalAside, isPunctuated, runsToEnd } from './boundaries';
+import { isYear } from '../openers';
+import { isAssertion, isFact } from '../scope';
+import { countFiniteVerbs, isPastForm } from '../verbs';
+import { containsAny, hasCapital, hasTag, isOneOf } from '../words';
+import {
+  type Boundary,
+  isFinalAside,
+  isPastFact,
+  isPunctuated,
+  modifiesMainVerb,
+  runsToEnd,
+} from './boundaries';
+import {
+  givesReasonWithAs,
+  givesReasonWithBecause,
+  givesReasonWithSince,
+  givesResult,
+  givesResultWithSo,
+} from './causal-links';
 import { joinsClauses } from './coordination';
 
 type LinkCondition = (boundary: Boundary, rightClause: Clause) => boolean;
 
-export const MIN_CLAUSE_PREDICATE_LENGTH = 3;
 const MIN_EVENT_WORD_COUNT = 7;
 
 /** When the clause after each link can stand alone. A link that is not listed needs punctuation. */
@@ -21,44 +34,27 @@ const LINK_CONDITIONS = new Map<string, LinkCondition>([
   ['although', () => true],
   ['even though', () => true],
   ['whereas', () => true],
-  [
-    'while',
-    (boundary, { subject }) =>
-      isPunctuated(boundary) || (isFact(boundary.left) && !hasTag(subject[0], 'PRON')),
-  ],
+  ['while', contrastsWithWhile],
   ['because', givesReasonWithBecause],
   ['since', givesReasonWithSince],
   ['as', givesReasonWithAs],
   ['so', givesResultWithSo],
   ['so that', givesResult],
-  ['after', datesEvent],
-  ['before', datesEvent],
-  ['when', datesEvent],
-  ['until', lastsUntilEvent],
-  ['where', describesFinalPlace],
+  ['after', followsEvent],
   [
-    'in which',
-    (boundary) =>
-      isFact(boundary.left) && isFinalAside(boundary) && !isPluralNoun(boundary.left.at(-1)),
+    'before',
+    (boundary, rightClause) =>
+      boundary.separator === 'comma' && followsEvent(boundary, rightClause),
   ],
+  ['when', describesFinalDate],
+  ['where', describesFinalPlace],
+  ['in which', describesFinalThing],
 ]);
+
+const MAX_PLACE_WORD_COUNT = 4;
 
 export function isLinkDetachable(link: string, boundary: Boundary, rightClause: Clause): boolean {
   return (LINK_CONDITIONS.get(link) ?? isPunctuated)(boundary, rightClause);
-}
-
-function isPastFact({ left, leftClause }: Boundary): boolean {
-  return isFact(left) && leftClause.isPast;
-}
-
-/** An adverb or a duration before the link belongs to it: `partly because`, `two days after`. */
-function modifiesMainVerb({ left, leftClause }: Boundary): boolean {
-  const previous = left.at(-1);
-  return (
-    hasSingleVerbGroup(leftClause) &&
-    !hasTag(previous, 'ADV') &&
-    !isOneOf(previous, ['long', ...GRAMMAR.timeUnits])
-  );
 }
 
 /** `not from A but from B` and `not only A but B` are one statement. */
@@ -68,91 +64,70 @@ function isPlainContrast({ left }: Boundary, { opener }: Clause): boolean {
   );
 }
 
-/** An `or` after the reason may offer an alternative to the main clause. */
-function givesReasonWithBecause(boundary: Boundary): boolean {
-  const { left } = boundary;
-  return (
-    isAssertion(left) &&
-    !containsAny(left, ['why', 'reason']) &&
-    !containsAny(boundary.right, ['or']) &&
-    (isPunctuated(boundary) ||
-      (countFiniteVerbs(left) === 1 &&
-        !hasTag(left.at(-1), 'ADV') &&
-        !isOneOf(left.at(-2), ['so'])))
-  );
-}
-
-/** After a perfect tense, `since` gives a time. */
-function givesReasonWithSince(boundary: Boundary): boolean {
-  const isPerfect = containsAny(boundary.leftClause.predicate, ['has', 'have', 'had']);
-  return isPunctuated(boundary) && isAssertion(boundary.left) && !isPerfect;
-}
-
-/** `He was five when…` and `It was May when…` say nothing without the clause. */
-function datesEvent(boundary: Boundary, rightClause: Clause): boolean {
-  const { left, leftClause, right } = boundary;
+/** `He was five after…` and `He only saw it after…` say nothing without the clause. */
+function followsEvent(boundary: Boundary, rightClause: Clause): boolean {
+  const { separator, left, leftClause, right } = boundary;
   const isEvent = leftClause.predicate.some((word) => hasTag(word, 'VERB') && isPastForm(word));
+  const isAttached =
+    separator === 'none'
+      ? modifiesMainVerb(boundary)
+      : separator === 'comma' && countFiniteVerbs(left) === 1;
   return (
     isEvent &&
+    isAttached &&
     isPastFact(boundary) &&
     rightClause.isPast &&
     !isOneOf(leftClause.verb, ['had']) &&
-    (modifiesMainVerb(boundary) || (isPunctuated(boundary) && countFiniteVerbs(left) === 1)) &&
+    !containsAny(left, ['only']) &&
     left.length >= MIN_EVENT_WORD_COUNT &&
     runsToEnd(right)
   );
 }
 
-/** In `where A, where B and where C`, the clauses are items of one list. */
-function describesFinalPlace(boundary: Boundary): boolean {
-  const { left, right } = boundary;
+/** `…in 1901, when B`. With no date, `when` may give a condition or complete the verb. */
+function describesFinalDate(boundary: Boundary, rightClause: Clause): boolean {
+  const last = boundary.left.at(-1);
+  const endsInDate = isYear(last) || isOneOf(last, [...GRAMMAR.monthsAndDays, 'ago']);
   return (
+    endsInDate &&
+    isPastFact(boundary) &&
+    rightClause.isPast &&
+    countFiniteVerbs(boundary.left) === 1 &&
+    runsToEnd(boundary.right)
+  );
+}
+
+/** `In it` needs a thing, not a time or an idea. */
+function describesFinalThing(boundary: Boundary): boolean {
+  return (
+    isFact(boundary.left) &&
+    isFinalAside(boundary) &&
+    isOneOf(boundary.left.at(-1), GRAMMAR.inanimateNouns)
+  );
+}
+
+/** After a semicolon, `while` opens the next sentence. With no comma, it may give the background. */
+function contrastsWithWhile({ separator, left }: Boundary, { subject }: Clause): boolean {
+  if (separator === 'none') {
+    return isFact(left) && isOneOf(subject[0], ['others', 'other', 'another']);
+  }
+  return separator === 'comma' && !containsAny(left, ['until']);
+}
+
+/** `There` needs one place. In `where A and where B`, the clauses are items of one list. */
+function describesFinalPlace(boundary: Boundary, { subject }: Clause): boolean {
+  const { left, right } = boundary;
+  const last = left.at(-1);
+  const isPlace =
+    (hasCapital(last) && !isOneOf(last, GRAMMAR.monthsAndDays)) ||
+    isOneOf(last, [...GRAMMAR.placeNouns, ...GRAMMAR.spaceNouns]);
+  const endsInList = containsAny(left.slice(-MAX_PLACE_WORD_COUNT), ['and', 'or']);
+  return (
+    isPlace &&
+    !endsInList &&
     isAssertion(left) &&
     isFinalAside(boundary) &&
+    !isOneOf(subject[0], ['there']) &&
     !containsAny([...left, ...right.slice(1)], ['where'])
-  );
-}
-
-function lastsUntilEvent(boundary: Boundary): boolean {
-  return (
-    isPastFact(boundary) &&
-    modifiesMainVerb(boundary) &&
-    boundary.left.length >= MIN_EVENT_WORD_COUNT
-  );
-}
-
-/** `so` gives a purpose before `can` (`so we can talk`) and, with no comma, before any modal. */
-function givesResultWithSo(boundary: Boundary, { subject, verb }: Clause): boolean {
-  const isResult =
-    isAssertion(boundary.left) && hasTag(subject[0], 'PRON') && !isOneOf(verb, GRAMMAR.modals);
-  return (isPunctuated(boundary) || isResult) && !isOneOf(verb, ['can', 'could']);
-}
-
-/** Before a state, `as` gives a reason. Before an event it may give a time or a comparison. */
-function givesReasonWithAs(
-  boundary: Boundary,
-  { opener, subject, verb, predicate, isPast }: Clause,
-): boolean {
-  const isHabit =
-    !isPast &&
-    !isAuxiliary(verb) &&
-    isOneOf(subject[0], ['it', 'they']) &&
-    predicate.length >= MIN_CLAUSE_PREDICATE_LENGTH;
-  const isState =
-    opener.length === 0 &&
-    (isHabit || (isAuxiliary(verb) && hasTag(predicate[1], 'ADJ', 'ADV', 'DET', 'PART')));
-  const isPlainClause = !boundary.right.some(
-    (word) => isComma(word) || isReportingVerb(word) || isGerund(word),
-  );
-  return isPunctuated(boundary) && isAssertion(boundary.left) && isState && isPlainClause;
-}
-
-/** `so that it may…` is a wish, which `That way` would turn into a result. */
-function givesResult(boundary: Boundary): boolean {
-  const followsAction = modifiesMainVerb(boundary) && boundary.leftClause.verb.lemma !== 'be';
-  return (
-    isAssertion(boundary.left) &&
-    (isPunctuated(boundary) || followsAction) &&
-    !containsAny(boundary.right, ['may', 'might'])
   );
 }

@@ -2,7 +2,7 @@ import { type Clause, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { hasReport, isReportingVerb } from '../scope';
 import { findLeadingVerb } from '../verbs';
-import { containsAny, hasTag, isComma } from '../words';
+import { containsAny, hasTag, isComma, isOneOf } from '../words';
 import type { Boundary } from './boundaries';
 import { isLinkDetachable } from './link-conditions';
 import { findLink } from './links';
@@ -38,11 +38,26 @@ function resumesMainClause({ right }: Boundary): boolean {
   return hasSecondPredicate && !hasTag(right[0], 'CCONJ');
 }
 
+/** True if a hedge, a condition, a reason or a report before the link may also cover `clause`. */
+function continuesScope(boundary: Boundary, clause: Clause): boolean {
+  const { left, leftClause, right } = boundary;
+  const isHedged = containsAny(leftClause.opener, GRAMMAR.hedges);
+  const isSecondReason =
+    isOneOf(left[0], ['this']) && containsAny(left, ['because']) && isOneOf(right[0], ['and']);
+  return (
+    isHedged ||
+    isSecondReason ||
+    containsAny(left, GRAMMAR.conditions) ||
+    continuesReport(boundary, clause)
+  );
+}
+
 /** A writer who opens a report with `that` repeats it to continue, so a comma alone closes it. */
-function continuesScope({ separator, left, leftClause, right }: Boundary, clause: Clause): boolean {
+function continuesReport({ separator, left, right }: Boundary, clause: Clause): boolean {
+  const followsTag = isReportingVerb(left.at(-1)) && left.some(isComma);
   const closesReport =
     hasTag(right[0], 'CCONJ') &&
-    ((separator !== 'none' && containsAny(left, ['that'])) || isReportingVerb(clause.verb));
-  const isHedged = containsAny(leftClause.opener, GRAMMAR.hedges);
-  return isHedged || containsAny(left, GRAMMAR.conditions) || (hasReport(left) && !closesReport);
+    ((separator !== 'none' && !followsTag && containsAny(left, ['that'])) ||
+      isReportingVerb(clause.verb));
+  return (hasReport(left) || followsTag) && !closesReport;
 }

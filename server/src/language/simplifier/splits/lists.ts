@@ -15,7 +15,9 @@ function detachList({ before, content, after }: Aside): string[] | null {
   const clause = parseClause([...before, ...after]);
   const isNameList =
     content.some((word) => isOneOf(word, [',', 'and'])) &&
-    content.every((word) => hasCapital(word) || hasTag(word, 'PUNCT', 'CCONJ'));
+    hasCapital(content[0]) &&
+    hasCapital(content.at(-1)) &&
+    !content.some(isVerbal);
   if (
     clause?.predicate.length !== after.length ||
     !isNameList ||

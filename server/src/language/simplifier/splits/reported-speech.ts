@@ -12,11 +12,13 @@ import {
   isDash,
   isOneOf,
   isVerbal,
+  joinParts,
   joinWords,
   startsWithPhrase,
   type Word,
 } from '../words';
-import type { Boundary, StatementSplitter } from './boundaries';
+import { type Boundary, splitAtBoundary } from './boundaries';
+import { splitLinkedClause } from './linked-clauses';
 
 interface Report {
   opener: Word[];
@@ -25,7 +27,8 @@ interface Report {
   claim: Word[];
 }
 
-const LEADING_LINK = /^(?:But|So) /;
+/** The sentence of a second clause, unless its opener cannot follow `said that`. */
+const SECOND_CLAIM = /^(?!so |there,|in it,|that way,)(?:(but|meanwhile,) )?(.+)$/;
 
 /** `She said that A and that B` becomes `She said that A. She also said that B.` */
 export function splitSecondReport({ left, leftClause, right }: Boundary): string | null {
@@ -42,24 +45,33 @@ export function splitSecondReport({ left, leftClause, right }: Boundary): string
 }
 
 /** Splits the claim of `She said A but B` or `A but B, she said`, and attributes every part. */
-export function splitReport(words: Word[], splitStatement: StatementSplitter): string[] | null {
+export function splitReport(words: Word[]): string[] | null {
   const report = hasFinalAttribution(words) ? parseFinalReport(words) : parseLeadingReport(words);
   const reference = report && referToSubject(report.speaker);
   if (report === null || reference === null || !isDivisibleClaim(report.claim)) {
     return null;
   }
   const { opener, speaker, verbGroup, claim } = report;
-  const [firstPart = '', ...otherParts] = splitStatement(joinWords(claim));
-  if (otherParts.length === 0 || !isFact([...opener, ...speaker, ...verbGroup.slice(0, -1)])) {
+  const [firstPart, secondPart] = splitAtBoundary(claim, [splitLinkedClause]) ?? [];
+  const [, link = '', secondClaim] = SECOND_CLAIM.exec(secondPart?.trim() ?? '') ?? [];
+  if (
+    firstPart === undefined ||
+    secondClaim === undefined ||
+    !isFact([...opener, ...speaker, ...verbGroup.slice(0, -1)])
+  ) {
     return null;
   }
   const verbText = `${joinWords(verbGroup)} that`;
+  const isAddition = link === '' && verbGroup.length === 1 && !secondClaim.startsWith('this ');
   return [
-    `${joinWords([...opener, ...speaker])} ${verbText} ${embedPart(firstPart, words)}`,
-    ...otherParts.map((part) => {
-      const link = LEADING_LINK.exec(part)?.[0] ?? '';
-      return `${link}${reference.text} ${verbText} ${embedPart(part.slice(link.length), words)}`;
-    }),
+    joinParts(joinWords([...opener, ...speaker]), verbText, embedPart(firstPart, words)),
+    joinParts(
+      link === 'but' ? link : '',
+      reference.text,
+      isAddition ? 'also' : '',
+      verbText,
+      secondClaim,
+    ),
   ];
 }
 
@@ -90,7 +102,7 @@ function parseLeadingReport(words: Word[]): Report | null {
     (word, index) =>
       hasTag(word, 'CCONJ') &&
       (isComma(claim[index - 1]) ||
-        claim.slice(index + 1).some(isClaimVerb) ||
+        claim.slice(index + 1).some(isReportingVerb) ||
         hasSameTense(claim[index + 1], clause.verb)),
   );
   return isActive && !mayLeaveClaim && parseClause(claim) !== null

@@ -1,8 +1,8 @@
 import { GRAMMAR } from '../grammar';
 import { isPluralNoun } from '../references';
-import { isFact } from '../scope';
-import { findLeadingVerb, showsNumber } from '../verbs';
-import { hasTag, isComma, isGerund, isOneOf, isVerbal, joinWords, type Word } from '../words';
+import { hasIntensionalWord, isFact } from '../scope';
+import { findLeadingVerb, hasInfinitive, showsNumber } from '../verbs';
+import { containsAny, hasTag, isGerund, isOneOf, joinWords, type Word } from '../words';
 import { type Boundary, runsToEnd } from './boundaries';
 import { describeWithParticiple } from './finite-phrases';
 
@@ -50,10 +50,14 @@ export function splitIndefiniteModifier({
 
 /** In `hired staff who were keen and opened a shop`, either subject may have opened it. */
 function mayResumeMainClause(words: Word[]): boolean {
-  return words.some(
-    (word, index) =>
-      (hasTag(word, 'CCONJ') && isVerbal(words[index + 1])) ||
-      (isComma(word) && isOneOf(words[index + 1], ['who'])),
+  return (
+    containsAny(words.slice(1), ['who']) ||
+    words.some(
+      (word, index) =>
+        hasTag(word, 'CCONJ') &&
+        (hasTag(words[index + 1], 'VERB', 'AUX', 'NUM') ||
+          isOneOf(words[index + 1], ['that', 'a', 'an'])),
+    )
   );
 }
 
@@ -66,16 +70,12 @@ function endsWithNewReferent(words: Word[]): boolean {
       isOneOf(words[beforeIndex], ['with', 'into', 'several']) ||
       hasTag(words[beforeIndex], 'NUM')
     : isOneOf(words[beforeIndex], ['a', 'an']);
-  const isIntensional = words.some(
-    (word, index) =>
-      [word.lemma, word.normal].some((form) => GRAMMAR.intensionalWords.includes(form)) ||
-      (word.normal === 'to' && isVerbal(words[index + 1])),
-  );
+  const isIntensional = hasIntensionalWord(words) || (hasInfinitive(words) && isPluralNoun(head));
   return (
     hasTag(head, 'NOUN') &&
     isIndefinite &&
     !isIntensional &&
     !hasTag(words[beforeIndex - 1], 'AUX', 'PUNCT') &&
-    !isOneOf(head, [...GRAMMAR.summaryNouns, ...GRAMMAR.emptyNouns])
+    !isOneOf(head, [...GRAMMAR.summaryNouns, ...GRAMMAR.emptyNouns, ...GRAMMAR.timeUnits])
   );
 }

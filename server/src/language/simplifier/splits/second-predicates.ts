@@ -1,9 +1,20 @@
+import type { Clause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { referToClauseSubject } from '../references';
 import { hasOpenScope, hasReport, isReportingVerb } from '../scope';
 import { countFiniteVerbs, findLeadingVerb } from '../verbs';
-import { containsAny, hasTag, isComma, isOneOf, joinWords, type Word } from '../words';
+import {
+  containsAny,
+  hasTag,
+  isComma,
+  isOneOf,
+  isVerbal,
+  joinParts,
+  joinWords,
+  type Word,
+} from '../words';
 import type { Boundary } from './boundaries';
+import { findLink } from './links';
 import { findSharedVerbs, isFinite } from './second-verbs';
 
 const MAX_LIST_ITEM_WORD_COUNT = 2;
@@ -12,22 +23,25 @@ const MIN_FIRST_PREDICATE_WORD_COUNT = 3;
 /** `The staff cut prices and hired help` becomes `The staff cut prices. They hired help.` */
 export function splitSecondPredicate(boundary: Boundary): string | null {
   const { leftClause, right } = boundary;
-  const [link, ...predicate] = right;
-  const verb = findLeadingVerb(predicate);
-  if (!isOneOf(link, ['and', 'but']) || verb === undefined || !endsMainPredicate(boundary, verb)) {
+  const link = findLink(GRAMMAR.predicateLinks, right, leftClause.isPast);
+  const verb = link === null ? undefined : findLeadingVerb(link.rest);
+  const lacksComma = link?.phrase === 'then' && boundary.separator !== 'comma';
+  if (link === null || verb === undefined || lacksComma || !endsMainPredicate(boundary, verb)) {
     return null;
   }
   const reference = referToClauseSubject(leftClause);
-  const next = predicate[predicate.indexOf(verb) + 1];
+  const next = link.rest[link.rest.indexOf(verb) + 1];
   const sharedWords =
     findSharedVerbs(verb, next, leftClause) ?? (isFinite(verb, next, leftClause) ? [] : null);
   if (reference === null || sharedWords === null) {
     return null;
   }
-  const opener = link?.normal === 'but' ? 'but' : '';
-  return [opener, reference.text, joinWords(sharedWords), joinWords(predicate)]
-    .filter(Boolean)
-    .join(' ');
+  return joinParts(link.opener, reference.text, expandWords(sharedWords), joinWords(link.rest));
+}
+
+/** A clitic such as `’re` cannot follow a new subject. */
+function expandWords(words: Word[]): string {
+  return joinParts(...words.map((word) => (/['’]/.test(word.text) ? word.normal : word.text)));
 }
 
 function endsMainPredicate({ separator, left, leftClause }: Boundary, secondVerb: Word): boolean {
@@ -59,6 +73,21 @@ function endsMainPredicate({ separator, left, leftClause }: Boundary, secondVerb
     predicate.length >= MIN_FIRST_PREDICATE_WORD_COUNT &&
     !containsAny(predicate, ['both', 'either', 'only']) &&
     !containsAny(opener, GRAMMAR.hedges) &&
-    (isOnlyPredicate || closesSubordinateClauses || repeatsMainVerb)
+    (isOnlyPredicate || closesSubordinateClauses || repeatsMainVerb || describesSubject(leftClause))
+  );
+}
+
+/** In `Owls are birds that hunt and…`, a second verb is true of the subject in either clause. */
+function describesSubject({ subject, verb, predicate }: Clause): boolean {
+  const pronounIndex = predicate.findIndex((word) => isOneOf(word, ['that', 'which', 'who']));
+  const complement = predicate.slice(1, Math.max(0, pronounIndex));
+  const relative = predicate.slice(pronounIndex + 1);
+  return (
+    isOneOf(verb, ['is', 'are']) &&
+    complement.length > 0 &&
+    complement.every((word) => hasTag(word, 'DET', 'ADJ', 'NOUN')) &&
+    isVerbal(relative[0]) &&
+    !containsAny(relative, GRAMMAR.subordinators) &&
+    !containsAny(subject, ['there', 'it', 'a', 'an'])
   );
 }

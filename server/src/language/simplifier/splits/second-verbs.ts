@@ -1,7 +1,7 @@
 import { conjugateVerb } from '../../text/inflection';
 import type { Clause } from '../clauses';
 import { GRAMMAR } from '../grammar';
-import { hasSingleVerbGroup } from '../scope';
+import { hasSingleVerbGroup, isReportingVerb } from '../scope';
 import { isAuxiliary, isPastForm } from '../verbs';
 import {
   containsAny,
@@ -37,16 +37,26 @@ export function findSharedVerbs(
     hasSingleVerbGroup({ ...clause, predicate: predicate.slice(verbIndex) }) &&
     !predicate.some(isComma) &&
     !containsAny(predicate, [...GRAMMAR.negations, 'perhaps', 'possibly', 'probably']);
-  if (firstVerb === undefined || sharedWords.length === 0 || !isOnlyChain) {
+  // `The aim is to do A and B` names one aim.
+  const isVerbGroup =
+    (isAuxiliary(sharedWords[0]) || containsAny(sharedWords, ['to'])) &&
+    !(sharedWords[0]?.lemma === 'be' && isOneOf(sharedWords[1], ['to']));
+  if (firstVerb === undefined || !isVerbGroup || !isOnlyChain) {
     return null;
   }
-  const hasObject = hasTag(next, 'DET', 'PRON', 'NOUN', 'ADJ');
+  const hasObject =
+    hasTag(next, 'DET', 'PRON', 'NOUN', 'ADJ') ||
+    (isOneOf(next, ['to']) && GRAMMAR.infinitiveVerbs.includes(secondVerb.normal));
   if (isGerund(firstVerb)) {
     return isGerund(secondVerb) && hasTag(next, 'DET', 'PRON') ? sharedWords : null;
   }
   if (!isPastForm(firstVerb)) {
     const areBaseForms = [firstVerb, secondVerb].every((verb) => verb.normal === verb.lemma);
-    return areBaseForms && hasObject && !isAuxiliary(secondVerb) ? sharedWords : null;
+    // In `We want to help and believe…`, the second verb is finite.
+    const mayBeFinite =
+      isAuxiliary(secondVerb) ||
+      (GRAMMAR.reportingVerbs.includes(secondVerb.lemma) && containsAny(sharedWords, ['to']));
+    return areBaseForms && hasObject && !mayBeFinite ? sharedWords : null;
   }
   // A passive has no object, and a perfect with none may be a passive of another kind.
   const isSameVoice =
@@ -72,6 +82,9 @@ export function isFinite(secondVerb: Word, next: Word | undefined, clause: Claus
   if (secondVerb.normal === secondVerb.lemma) {
     const isPluralPresent = verb.normal === verb.lemma && !isAuxiliary(verb);
     return isPluralPresent && hasSingleVerbGroup(clause) && hasTag(next, 'DET', 'PRON');
+  }
+  if (isReportingVerb(secondVerb) && secondVerb.normal.endsWith('s') && isOneOf(next, ['that'])) {
+    return true;
   }
   const mayBePluralNoun = predicate.some(isComma) && !hasTag(next, 'DET');
   return (

@@ -3,11 +3,13 @@ import { GRAMMAR } from '../grammar';
 import {
   containsAny,
   isComma,
+  isOneOf,
   joinWords,
   startSentence,
   startsWithPhrase,
   type Word,
 } from '../words';
+import { findAsides, startsWithVerb } from './asides';
 import type { StatementSplitter } from './boundaries';
 
 const MIN_SOURCE_WORD_COUNT = 4;
@@ -29,6 +31,7 @@ export function splitSource(words: Word[], splitStatement: StatementSplitter): s
   if (
     clause === null ||
     dependsOnSource ||
+    hasWritersAside(claim) ||
     !startsWithPhrase(source, 'according to') ||
     source.length < MIN_SOURCE_WORD_COUNT
   ) {
@@ -37,4 +40,11 @@ export function splitSource(words: Word[], splitStatement: StatementSplitter): s
   const parts = splitStatement(startSentence(joinWords(claim)));
   const subject = parts.length > 1 ? 'all this' : 'this';
   return [...parts, `${subject} is according to ${joinWords(source.slice(2))}`];
+}
+
+/** `All this` would credit the source with a `, which…,` that the writer added. */
+function hasWritersAside(claim: Word[]): boolean {
+  return findAsides(claim, startsWithVerb).some(({ content }) =>
+    isOneOf(content[0], ['which', 'who']),
+  );
 }

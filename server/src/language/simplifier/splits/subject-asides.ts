@@ -46,7 +46,7 @@ export function hasOneNoun(subject: Word[]): boolean {
   return (
     isName ||
     (hasTag(subject.at(-1), 'NOUN', 'PROPN', 'PUNCT') &&
-      !subject.some((word) => hasTag(word, 'ADP', 'VERB')))
+      !subject.slice(hasTag(subject[0], 'NUM') ? 2 : 0).some((word) => hasTag(word, 'ADP', 'VERB')))
   );
 }
 
@@ -65,7 +65,7 @@ function detachRole({ before, content, after }: Aside): string[] | null {
     subject.length >= MIN_ROLE_WORD_COUNT &&
     !hasCapital(subject.at(-1)) &&
     !isPluralNoun(subject.at(-1)) &&
-    !subject.some((word) => isComma(word) || isVerbal(word)) &&
+    !subject.some((word) => isComma(word) || isVerbal(word) || isOneOf(word, ['from'])) &&
     (isOneOf(subject[0], ['the']) || containsAny(subject, ["'s", '’s']));
   const name = joinWords(content);
   const be = conjugateBe(false, isPast && !isReportingVerb(verb));

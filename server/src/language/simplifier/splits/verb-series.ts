@@ -13,7 +13,7 @@ export function splitVerbSeries({ separator, left, leftClause, right }: Boundary
       verb !== undefined &&
       hasTag(verb, 'VERB') &&
       isPastForm(verb) &&
-      hasTag(right[index + 1], 'DET', 'PRON', 'NUM')
+      (hasTag(right[index + 1], 'DET', 'PRON', 'NUM') || isComma(right[index - 2]))
     );
   };
   const linkIndex = right.findIndex(

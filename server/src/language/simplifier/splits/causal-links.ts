@@ -1,0 +1,84 @@
+import type { Clause } from '../clauses';
+import { GRAMMAR } from '../grammar';
+import { isAssertion, isReportingVerb } from '../scope';
+import { countFiniteVerbs, isAuxiliary } from '../verbs';
+import { containsAny, hasTag, isComma, isGerund, isOneOf, type Word } from '../words';
+import { type Boundary, isPastFact, isPunctuated, modifiesMainVerb } from './boundaries';
+
+const MIN_CLAUSE_PREDICATE_LENGTH = 3;
+
+/** An `or` after the reason may offer an alternative to the main clause. */
+export function givesReasonWithBecause(boundary: Boundary): boolean {
+  const { left } = boundary;
+  return (
+    isAssertion(left) &&
+    !containsAny(left, ['why', 'reason']) &&
+    !containsAny(boundary.right, ['or']) &&
+    !isOneOf(boundary.right[1], ['of']) &&
+    !isReportingVerb(left.at(-1)) &&
+    boundary.separator !== 'dash' &&
+    (isPunctuated(boundary) ||
+      (countFiniteVerbs(left) === 1 &&
+        !hasTag(left.at(-1), 'ADV') &&
+        !isOneOf(left.at(-2), ['so'])))
+  );
+}
+
+/** After a perfect tense, `since` gives a time. */
+export function givesReasonWithSince(boundary: Boundary): boolean {
+  const isPerfect = containsAny(boundary.leftClause.predicate, ['has', 'have', 'had']);
+  return isPunctuated(boundary) && isAssertion(boundary.left) && !isPerfect;
+}
+
+/** Before a state, `as` gives a reason. Before an event it may give a time or a comparison. */
+export function givesReasonWithAs(
+  boundary: Boundary,
+  { opener, subject, verb, predicate, isPast }: Clause,
+): boolean {
+  const isHabit =
+    !isPast &&
+    !isAuxiliary(verb) &&
+    isOneOf(subject[0], ['it', 'they']) &&
+    predicate.length >= MIN_CLAUSE_PREDICATE_LENGTH;
+  const isState =
+    opener.length === 0 &&
+    (isHabit ||
+      (isAuxiliary(verb) && hasTag(findComplementStart(predicate), 'ADJ', 'DET', 'PART')));
+  const isPlainClause = !boundary.right.some(
+    (word) => isComma(word) || isReportingVerb(word) || isGerund(word),
+  );
+  return (
+    isPunctuated(boundary) &&
+    isAssertion(boundary.left) &&
+    !isReportingVerb(boundary.left.at(-1)) &&
+    isState &&
+    isPlainClause
+  );
+}
+
+function findComplementStart(predicate: Word[]): Word | undefined {
+  return predicate.slice(1).find((word) => !hasTag(word, 'ADV'));
+}
+
+/** `so` gives a purpose before `can` (`so we can talk`) and, with no comma, before any modal. */
+export function givesResultWithSo(
+  boundary: Boundary,
+  { subject, verb, predicate }: Clause,
+): boolean {
+  const mayBePurpose = isOneOf(verb, ['can', 'could']) && !isOneOf(predicate[1], ['be']);
+  // In `so great was the noise that…`, `so` gives a degree.
+  const isDegree = subject.every((word) => hasTag(word, 'ADJ'));
+  const isPastResult =
+    isPastFact(boundary) && hasTag(subject[0], 'PRON') && !isOneOf(verb, GRAMMAR.modals);
+  return (isPunctuated(boundary) || isPastResult) && !mayBePurpose && !isDegree;
+}
+
+/** `so that it may…` is a wish, which `That way` would turn into a result. */
+export function givesResult(boundary: Boundary): boolean {
+  const followsAction = modifiesMainVerb(boundary) && boundary.leftClause.verb.lemma !== 'be';
+  return (
+    isAssertion(boundary.left) &&
+    (isPunctuated(boundary) || followsAction) &&
+    !containsAny(boundary.right, ['may', 'might'])
+  );
+}
