@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Page } from '@playwright/test';
+
 import { expect, getButton, getField, getText, openTab, test } from './fixtures';
 import { skipToSentence } from './gameSteps';
 import { openPersonas, startInterview, typeAnswer } from './speakingSteps';
 
 const WRITTEN_SENTENCE = 'The launch date depends of the security review.';
 const SPOKEN_SENTENCE = 'My start date depends of my current project.';
+
+async function sendMessage(page: Page, text: string): Promise<void> {
+  await getField(page, 'Ask your coach').fill(text);
+  await getButton(page, 'Send').click();
+}
 
 // A denial would replace the Type instead button with its own panel.
 test.use({ permissions: ['microphone'] });
@@ -43,8 +50,7 @@ test('a chat survives a restart, and its card opens the rehearsal', async ({
   learner: _,
 }) => {
   await openTab(page, 'Coach');
-  await getField(page, 'Ask your coach').fill('i have a job intervew on friday');
-  await getButton(page, 'Send').click();
+  await sendMessage(page, 'i have a job intervew on friday');
   await expect(getText(page, /Your interview is .*Friday/)).toBeVisible();
 
   await page.reload();
@@ -52,4 +58,21 @@ test('a chat survives a restart, and its card opens the rehearsal', async ({
   await getButton(page, /Interview with Daniel/).click();
 
   await expect(page.getByRole('radio', { name: 'Interview' })).toBeChecked();
+});
+
+test('an upcoming event leads the card on Home until it is cancelled', async ({
+  page,
+  learner: _,
+}) => {
+  await openTab(page, 'Coach');
+  await sendMessage(page, 'my presentation is tomorow');
+  await expect(getText(page, /^Noted/)).toBeVisible();
+  await openTab(page, 'Home');
+  await expect(page.getByRole('heading', { name: 'Run through it aloud' })).toBeVisible();
+
+  await openTab(page, 'Coach');
+  await sendMessage(page, 'they called it off');
+  await expect(getText(page, /out of the plan/)).toBeVisible();
+  await openTab(page, 'Home');
+  await expect(page.getByRole('heading', { name: 'Start your first practice' })).toBeVisible();
 });

@@ -11,6 +11,7 @@ import { Column } from '@/components/Stack';
 import { SPACING } from '@/theme/tokens';
 
 import { CoachWelcome } from './CoachWelcome';
+import { DayHeading } from './DayHeading';
 import { MessageRow } from './MessageRow';
 import { useCoachMessages } from './useCoachMessages';
 
@@ -50,7 +51,12 @@ export function ChatHistory({ pendingText, onAsk }: ChatHistoryProps): ReactElem
       inverted
       data={query.data}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <MessageRow message={item} />}
+      renderItem={({ item, index }) => (
+        <Column>
+          <DayHeading message={item} earlierMessage={query.data?.[index + 1]} />
+          <MessageRow message={item} />
+        </Column>
+      )}
       ListHeaderComponent={pendingText === null ? null : <PendingExchange text={pendingText} />}
       ListFooterComponent={
         query.isFetchNextPageError ? (

@@ -11,7 +11,7 @@ import { SPACING } from '@/theme/tokens';
 
 const STARTER_QUESTIONS = [
   { text: 'What should I practise first?', icon: 'compass-outline', tint: 'blue' },
-  { text: 'I have an interview soon.', icon: 'briefcase-outline', tint: 'red' },
+  { text: 'I have an interview next week.', icon: 'briefcase-outline', tint: 'red' },
   { text: 'What does “push back” mean?', icon: 'book-outline', tint: 'gold' },
   { text: 'Can I say “I am agree”?', icon: 'checkmark-done-outline', tint: 'green' },
 ] as const;
@@ -26,7 +26,7 @@ export function CoachWelcome({ onAsk }: { onAsk(text: string): void }): ReactEle
       <PartnerBubble>
         <AppText>
           Hello! I follow what you write, say and save here, so I can tell you what to work on. I
-          can also explain a phrase or check a sentence.
+          can also explain a phrase, check a sentence or help you get ready for a big day.
         </AppText>
       </PartnerBubble>
       <SectionHeading title="Try asking" />

@@ -2,7 +2,6 @@ import { COACH_LIMITS } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { Chip, ChipScrollView } from '@/components/ChipGroup';
 import { IconButton } from '@/components/IconButton';
 import { ErrorNotice, OfflineNotice } from '@/components/Notice';
 import { Column, Row } from '@/components/Stack';
@@ -10,18 +9,12 @@ import { TextField } from '@/components/TextField';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatNumber } from '@/wording/formatCount';
 
+import { QuickReplies } from './QuickReplies';
 import { useCoachMessages } from './useCoachMessages';
 import type { ComposerState } from './useComposer';
 
 const SINGLE_LINE_HEIGHT = 48;
 const MAX_INPUT_HEIGHT = 120;
-const QUICK_REPLIES = [
-  'How am I doing?',
-  'What’s due today?',
-  'What next?',
-  'My common mistakes',
-  'Is this sentence natural?',
-];
 
 const TOO_LONG_MESSAGE = `Keep your message to ${formatNumber(COACH_LIMITS.maxMessageLength)} characters.`;
 
@@ -39,8 +32,8 @@ export function Composer({ composer }: { composer: ComposerState }): ReactElemen
       {!isOnline && messages && (
         <OfflineNotice message="Your coach can answer when you’re back online." />
       )}
-      {isOnline && length === 0 && Boolean(messages?.length) && (
-        <QuickReplies onSelect={sendMessage} />
+      {isOnline && length === 0 && messages?.[0] && (
+        <QuickReplies lastMessage={messages[0]} onSelect={sendMessage} />
       )}
       <Row>
         <Column isFlexible>
@@ -64,17 +57,5 @@ export function Composer({ composer }: { composer: ComposerState }): ReactElemen
         />
       </Row>
     </Column>
-  );
-}
-
-function QuickReplies({ onSelect }: { onSelect(text: string): void }): ReactElement {
-  return (
-    <ChipScrollView>
-      <Row gap="small">
-        {QUICK_REPLIES.map((text) => (
-          <Chip key={text} label={text} onPress={() => onSelect(text)} />
-        ))}
-      </Row>
-    </ChipScrollView>
   );
 }

@@ -53,6 +53,23 @@ describe('the Coach chat', () => {
     expect(await screen.findByText('You’re doing well.')).toBeVisible();
   });
 
+  it('offers the follow-ups of the last message', async () => {
+    await openCoach(await createChatDevice([{ ...EARLIER_MESSAGE, followUps: ['Why?'] }]));
+
+    await pressButton('Why?');
+
+    expect(await screen.findByLabelText('You: Why?')).toBeVisible();
+  });
+
+  it('dates only the first message of a day', async () => {
+    const createdAt = '2020-03-04T12:00:00';
+    const messages = ['2', '1'].map((id) => createCoachMessage({ id, createdAt }));
+
+    await openCoach(await createChatDevice(messages));
+
+    expect(await screen.findAllByText('4 Mar 2020')).toHaveLength(1);
+  });
+
   it('offers questions to a learner with no messages', async () => {
     await openCoach(await createChatDevice([]));
 

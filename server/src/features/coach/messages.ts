@@ -4,6 +4,7 @@ import type { Database } from '../../db/database';
 import { deleteOldestRows } from '../../db/delete-oldest-rows';
 import { createPage } from '../../db/paging';
 import { requireFirstRow } from '../../db/rows';
+import { listFollowUps } from '../../language/coach/replies/list-follow-ups';
 import { replaceInvalidCharacters } from '../../language/text/invalid-characters';
 import type { UserTransaction } from '../accounts/user-transaction';
 import type { CoachMessage, CoachMessagePage } from './schemas';
@@ -93,5 +94,5 @@ export async function saveReply(
 
 function createMessageView(row: MessageRow): CoachMessage {
   const { id, role, text, suggestion, createdAt } = row;
-  return { id: String(id), role, text, suggestion, createdAt: createdAt.toISOString() };
+  return { id: String(id), role, text, suggestion, followUps: listFollowUps(row), createdAt: createdAt.toISOString() };
 }
