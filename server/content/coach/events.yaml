@@ -111,7 +111,7 @@
       advice: Give each answer a reason and an example.
 
 - names:
-    interview: ['interview|interviewing', 'phone screen|screening']
+    interview: ['interview|interviewing', 'phone screen|screening', 'final|second|next round']
   rehearsal:
     activity: interview
     headline: Rehearse the interview

@@ -13,7 +13,7 @@
 - words: articles
   rule: 'Use “a” for one of many and “the” when your listener knows which one. Plural and uncountable nouns take neither when you mean them in general.'
   patternIds: [missingArticle, extraArticle, articleChoice]
-- words: tense tenses perfect continuous
+- words: tense tenses perfect continuous simple
   rule: 'Use the past simple for a finished time (“I moved in 2019”), the present perfect for time up to now (“I’ve lived here since 2019”), and the continuous for something in progress.'
   patternIds: [tenseChoice, verbForm, irregularForm, stativeVerb]
 - words: conditional conditionals

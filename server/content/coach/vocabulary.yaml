@@ -1,6 +1,6 @@
 # Words that a cue of intents/ or events.yaml can name as @className.
 wordClasses:
-  preamble: hi hello hey coach please ok okay so and also sorry can could you tell me i want to know wonder if quick question but um hmm oh well wait just actually would like
+  preamble: ah ooh oops wow really hi hello hey coach please ok okay so and also sorry can could you tell me i want to know wonder if quick question but um hmm oh well wait just actually would like
   closing: please thanks coach exactly here then now again though actually really lol
   this: this it that these
   text: sentence sentences phrase one text line wording english
@@ -16,7 +16,7 @@ wordClasses:
   event: interview exam test ielts toefl toeic presentation talk pitch demo viva defence defense meeting call essay thesis paper report assignment dissertation deadline
   determiner: a an my the our another this
   calendar: today tonight tomorrow monday tuesday wednesday thursday friday saturday sunday january february march april may june july august september october november december morning afternoon evening day days week weeks month next this coming one two three four five six ten
-  dateLink: wait it is will be on in at by for the of a after due not no instead mean meant now maybe probably sorry actually am pm
+  dateLink: oops i wait it is will be on in at by for the of a after due not no instead mean meant now maybe probably sorry actually am pm
   move: move moved moving reschedule rescheduled postpone postponed delayed extended shifted change changed push pushed brought
   cancel: cancel cancelled canceled scrapped forget remove delete
   good: good well great fine amazing awesome brilliant perfect excellent fantastic passed nailed aced smoothly success happy offer hired accepted
@@ -36,7 +36,7 @@ wordClasses:
   writing: write writing draft drafts
   reading: read reading news article
   vocabulary: word words vocabulary wordbook phrases idioms flashcards cards idiom expressions
-  practise: practise practice practising practicing learn study train improve work focus start begin do try
+  practise: practise practice practising practicing learn study train improve work focus start begin do try prepare
   progress: progress progressing improving improved improvement better stats statistics results score scores level performance
 
 # Chat abbreviations and contractions, written without apostrophes.
@@ -73,6 +73,8 @@ expansions:
   vocab: vocabulary
   nxt: next
   2day: today
+  rn: now
+  wdym: what do you mean
   tmrw: tomorrow
   tmr: tomorrow
   tmw: tomorrow

@@ -4,9 +4,10 @@
 #   _, _? and *                  any one word, at most one, and up to five
 #   {word}, {term}, {sentence}   what the question is about; {@className} is one word of that class
 #   ^ and $                      the start and the end, ignoring @preamble and @closing words
-# `requires` limits a rule to a message that has a `date`, a `laterDate` than today, an `eventName`
-# or a `quotation`, or that follows a reply with a `lastSubject`, a `lastCard` or a `lastEvent`, or
-# the Coach's `outcomeQuestion`. The test asks every example, and expects its rule.
+# `requires` limits a rule to a message that has a `date`, a `laterDate` than today, an `eventName`,
+# a `quotation` or only `familiarWords` (cue words and the commonest words of English), or that
+# follows a reply with a `lastSubject`, a `lastCard` or a `lastEvent`, or an `outcomeQuestion`.
+# The test asks every example, and expects its rule.
 
 - id: moveEvent
   requires: [lastEvent, date]
@@ -52,7 +53,7 @@
     - '^ why is|was|does|do|should|did * @this|i|you _? @correct|@acceptable|better|@this? one? $'
     - '^ why do|did|should you|i * @this one? $'
     - 'how will|does|would|can @this help|useful'
-    - '^ what is the point|rule|reason $'
+    - '^ what is the point|rule|reason|benefit $'
     - '^ what for $'
     - '^ i? still? do not get|understand @this|why? explain? $'
     - '^ explain @this? more|why|better? $'
@@ -62,12 +63,18 @@
     - can you explain more
     - I still don't understand
 
+- id: why
+  requires: [lastCard]
+  cues: ['^ why should|must|do i|we|you', '^ why _ $']
+  examples:
+    - why do I need a game
+
 - id: example
   cues:
     - '^ * example|examples sentence|sentences? of|with|for? @this? $'
     - 'use|put @this in a|an sentence|example|context $'
     - '^ how do|to|can|would i|you? use @this $'
-    - '^ in a sentence $'
+    - '^ in a? sentence|context $'
   examples:
     - got an example?
     - how do I use it
@@ -81,6 +88,8 @@
     - '^ can|could|should i say|use|write @this in|to|with|at * $'
     - '^ make|say? @this? a? more? @formal version|way? $'
     - '^ formal or informal|casual $'
+    - '^ do people|natives * say|use @this * $'
+    - '^ is @this common $'
   examples:
     - what about in an essay?
     - does it sound rude?
@@ -123,10 +132,28 @@
     - '^ give|show|teach? me? a|one|any|some? another|more|different|next one $'
     - '^ give|show|teach? me? one|any|some? another|more|others $'
     - '^ what|anything else $'
+    - '^ i? already? know @this one? already? $'
   examples:
     - one more
     - give me another
     - anything else?
+
+- id: another
+  requires: [lastSubject]
+  cues: ['^ next $']
+  examples:
+    - next please
+
+- id: alternative
+  requires: [lastCard]
+  cues:
+    - 'not want|like|feel like? to? @speaking|@writing|@reading|play|games|review'
+    - 'can not @speaking|@writing now|here|today|right'
+    - '^ no|not @speaking|@writing|@reading|game|games $'
+    - '^ @this? is? too long|boring|much $'
+  examples:
+    - I can't talk right now
+    - no writing please
 
 - id: alternative
   cues:

@@ -48,6 +48,7 @@
       'called * off',
       'not happening',
       '^ never mind $',
+      'not going to? go? anymore',
     ]
   examples:
     - actually, cancel that
@@ -79,11 +80,17 @@
   examples:
     - I got the job!
 
+- id: eventWentBadly
+  cues: ['rejected me', 'got|was rejected', 'not get the job|offer', '^ i failed $']
+  examples:
+    - I didn't get the job
+
 - id: pastEvent
   requires: [eventName]
   cues:
     - 'had|finished|gave|took|submitted|handed in? @determiner _? @event'
     - '@event went|was'
+    - 'back|out from|of @determiner _? @event'
     - '@event is over|done|finished'
   examples:
     - I had my interview yesterday
@@ -93,6 +100,7 @@
     - 'when|day is my|the _? @event'
     - 'days|long * until|till|before|to my|the _? @event'
     - 'coming up $'
+    - 'days|long * left $'
     - 'my upcoming? events|dates|deadlines|schedule|calendar'
     - 'remember|remind * my|the _? @event $'
   examples:

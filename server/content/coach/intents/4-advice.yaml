@@ -88,6 +88,8 @@
     - 'less|too direct|blunt|rude|formal'
     - 'be|sound|sounding|being more? @formal|@casual|@abrupt'
     - 'say no'
+    - 'apologise|apologize|complain'
+    - 'how * ask|tell @determiner @superior|colleague'
   advice:
     area: tone
     text: Tone is mostly in how you ask. “Could you send it today?” lands better than “Send it today”, and “I’m afraid I can’t this week” better than “No”. This game practises exactly that.
@@ -135,7 +137,12 @@
     - How is my pronounciation?
 
 - id: advice
-  cues: ['listening', 'not|hard|difficult to? understand|follow * natives|native|people|colleagues']
+  cues:
+    [
+      'listening',
+      'people|speakers|natives|they|colleagues speak|talk too|so|very fast|quickly',
+      'not|hard|difficult to? understand|follow * natives|native|people|colleagues',
+    ]
   advice:
     area: listening
     text: 'There’s no listening exercise here, but your speaking partners answer aloud. When someone loses you, ask for the part you missed: “Sorry, what was the last bit?”'

@@ -9,6 +9,7 @@
     - 'something|anything|a really|very? quick|short|fast one|exercise|practice|session? $'
     - 'something|anything really|very? quick|short|fast'
     - 'busy|hurry|rush'
+    - '^ a? quick|short one $'
   examples:
     - I have 5 minutes
     - I only have ten minutes
@@ -23,6 +24,8 @@
     - 'not|never * improving|progressing|improve'
     - 'no progress|improvement'
     - 'i hate english|this'
+    - 'i suck'
+    - 'better than me'
   examples:
     - I feel stuck and want to give up
     - my english is so bad
@@ -99,7 +102,11 @@
 
 - id: mistakes
   cues:
-    - '@mistake'
+    - 'mistake|mistakes|weakness|weaknesses'
+    - 'my|common|typical|what|which * @mistake'
+    - '^ @mistake $'
+    - 'i * careful|watch with|about|out|for'
+    - 'what * need|have to improve $'
     - 'bad|worst at'
     - 'i always|usually|often|keep? fail|failing|struggle'
     - 'my * problem|problems|grammar'
@@ -162,7 +169,7 @@
     - 'how good|well|bad am|is|do i|my'
     - 'am i * good|ok|well|better'
     - 'how is my english|week'
-    - 'my|any|making|show|the @progress'
+    - 'my|any|make|made|making|show|the @progress'
     - 'am|have|did i @progress|improve'
     - '^ @progress $'
     - 'summary|recap|overview'
@@ -190,6 +197,11 @@
   examples:
     - how can i improve my writting
 
+- id: speaking
+  cues: ['have a chat', 'chat with']
+  examples:
+    - can I have a chat with someone
+
 - id: reading
   cues: ['@reading']
   examples:
@@ -212,7 +224,7 @@
     - 'improve my english'
     - 'want|like|us|something|ready to? @practise|go'
     - 'bored|ready $'
-    - '^ next|start|yes|sure|ok|okay $'
+    - '^ next|start|yes|sure $'
   examples:
     - What should I work on this week?
     - wat shud i do now

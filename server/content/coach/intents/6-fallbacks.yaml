@@ -7,7 +7,7 @@
     - was this week good?
 
 - id: checkSentence
-  cues: ['^ {sentence} correct|natural|right|ok|okay $']
+  cues: ['^ {sentence} correct|natural|right $']
   examples:
     - I am living here since 2019. correct?
 
@@ -23,7 +23,7 @@
   cues:
     [
       'thanks|thank|cheers',
-      '^ great|cool|nice|perfect|awesome $',
+      '^ ok|okay|great|cool|nice|perfect|awesome $',
       '^ got it $',
       '^ i see|understand $',
       'makes sense',
@@ -59,6 +59,23 @@
     text: I can’t translate or word it for you. Have a go in English and ask me “Is this natural?”, and I’ll check it.
   examples:
     - how to say that I am late
+
+# With no word from another subject in the message, a keyword or two is enough.
+- id: progress
+  requires: [familiarWords]
+  cues:
+    [
+      'progress|improvement|improved|improving',
+      'how was|did|many * i|my * @practise|@speaking|@writing',
+    ]
+  examples:
+    - have I made much progress
+
+- id: next
+  requires: [familiarWords]
+  cues: ['what|how * to|i|we|should * @practise', 'help|want|need * @practise']
+  examples:
+    - what is a good thing to do now
 
 - id: possibleTerm
   cues:

@@ -134,6 +134,25 @@ describe('a follow-up question', () => {
     expect((await askCoach(learner, followUp)).text).toContain(expectedText);
   });
 
+  it.each([
+    'What next?',
+    'Can I say I am agree?',
+    'What does push back mean?',
+    'Teach me a phrase',
+  ])('is understood if the reply to "%s" offered it', async (question) => {
+    const learner = await server.createLearner();
+    const { followUps = [] } = await askCoach(learner, question);
+    const texts = [];
+
+    for (const followUp of followUps) {
+      await askCoach(learner, question);
+      texts.push((await askCoach(learner, followUp)).text);
+    }
+
+    expect(texts).toHaveLength(2);
+    expect(texts.join()).not.toContain('I can’t answer');
+  });
+
   it('is answered after a reply that release 0.1.0 stored', async () => {
     const learner = await server.createLearner();
     const { suggestion } = await askCoach(await server.createLearner(), 'What next?');

@@ -94,5 +94,12 @@ export async function saveReply(
 
 function createMessageView(row: MessageRow): CoachMessage {
   const { id, role, text, suggestion, createdAt } = row;
-  return { id: String(id), role, text, suggestion, followUps: listFollowUps(row), createdAt: createdAt.toISOString() };
+  return {
+    id: String(id),
+    role,
+    text,
+    suggestion,
+    followUps: listFollowUps(row),
+    createdAt: createdAt.toISOString(),
+  };
 }

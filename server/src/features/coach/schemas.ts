@@ -22,7 +22,10 @@ export const coachMessageSchema = z
     role: z.enum(COACH_ROLES),
     text: z.string(),
     suggestion: suggestionSchema.nullable(),
-    followUps: z.array(z.string()).optional().describe('Messages that can be sent next with one tap'),
+    followUps: z
+      .array(z.string())
+      .optional()
+      .describe('Messages that can be sent next with one tap'),
     createdAt: z.iso.datetime(),
   })
   .meta({ id: 'CoachMessage' });

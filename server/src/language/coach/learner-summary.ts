@@ -27,7 +27,12 @@ export interface LearnerSummary {
   /** Has no entry for a type that the learner has never completed. */
   practiceTotals: Partial<Record<PracticeType, PracticeTotal>>;
   drafts: { wordCount: number; itemCount: number }[];
-  conversations: { personaId: string; averageWpm: number | null; fillerCount: number }[];
+  conversations: {
+    personaId: string;
+    scenario: Scenario;
+    averageWpm: number | null;
+    fillerCount: number;
+  }[];
   rounds: { game: Game; patternId: string | null; playedAt: Date }[];
   mistakeGroups: MistakeGroup[];
   wordbook: { totalCount: number; knownCount: number; strugglingCount: number; dueCount: number };

@@ -1,3 +1,4 @@
+import type { PracticeType } from '@offcuff/domain';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -15,10 +16,19 @@ const mistakeGroups = createGroups([
   createOccurrence({ sourceType: 'speaking' }),
 ]);
 const wordbook = { totalCount: 30, knownCount: 0, strugglingCount: 30, dueCount: 12 };
+const unusedTerm = { term: 'push back', addedDate: '2027-03-09' };
 const { practiceTotals } = createSummary();
 
 function getBestSuggestion(overrides: Partial<LearnerSummary>): Suggestion {
   return rankSuggestions(createSummary(overrides))[0];
+}
+
+function createTotals(type: PracticeType, lastDate: string): LearnerSummary['practiceTotals'] {
+  return { ...practiceTotals, [type]: { lastDate, dayCount: 1 } };
+}
+
+function createEvents(date: string): LearnerSummary['events'] {
+  return [{ name: 'interview', startDate: date, endDate: date }];
 }
 
 function createRounds(playedAt: string): LearnerSummary['rounds'] {
@@ -65,7 +75,12 @@ describe('rankSuggestions', () => {
         createOccurrence({ patternId }),
       ]);
 
-      expect(getBestSuggestion({ mistakeGroups: groups })).toMatchObject({
+      expect(
+        getBestSuggestion({
+          mistakeGroups: groups,
+          practiceTotals: createTotals('writing', '2027-03-10'),
+        }),
+      ).toMatchObject({
         headline: groups[0]?.title,
         target: { practiceType: 'writing' },
       });
@@ -74,7 +89,7 @@ describe('rankSuggestions', () => {
 
   it('asks the learner to use a saved term', () => {
     expect(
-      getBestSuggestion({ unusedTerm: { term: 'push back', addedDate: '2027-03-09' } }),
+      getBestSuggestion({ unusedTerm, practiceTotals: createTotals('speaking', '2027-03-08') }),
     ).toMatchObject({
       headline: 'Use “push back” in a meeting',
       reason: expect.stringContaining('You saved it on Tuesday'),
@@ -85,9 +100,50 @@ describe('rankSuggestions', () => {
     [95, 'Pick up your pace'],
     [190, 'Slow down a little'],
   ])('answers a pace of %i wpm with "%s"', (averageWpm, headline) => {
-    const conversations = [{ personaId: 'thea', averageWpm, fillerCount: 0 }];
+    const suggestion = getBestSuggestion({
+      conversations: [{ personaId: 'thea', scenario: 'meeting', averageWpm, fillerCount: 0 }],
+      practiceTotals: createTotals('speaking', '2027-03-10'),
+    });
 
-    expect(getBestSuggestion({ conversations }).headline).toBe(headline);
+    expect(suggestion.headline).toBe(headline);
+  });
+
+  it('stops asking for a term after one conversation', () => {
+    const suggestion = getBestSuggestion({
+      unusedTerm,
+      practiceTotals: createTotals('speaking', '2027-03-10'),
+    });
+
+    expect(suggestion.headline).not.toContain('push back');
+  });
+
+  it('puts an event of the coming week before a recurring mistake', () => {
+    const events = createEvents('2027-03-13');
+
+    expect(getBestSuggestion({ events, mistakeGroups }).headline).toBe('Rehearse the interview');
+  });
+
+  it('moves on from an event once the step of the day is done', () => {
+    const suggestion = getBestSuggestion({
+      events: createEvents('2027-03-13'),
+      practiceTotals: createTotals('speaking', TODAY),
+    });
+
+    expect(suggestion.reason).not.toContain('interview');
+  });
+
+  it('prepares for a distant event on one day in three', () => {
+    const reasons = ['2027-04-01', '2027-04-02', '2027-04-03'].map(
+      (date) => getBestSuggestion({ events: createEvents(date) }).reason,
+    );
+
+    expect(reasons.filter((reason) => reason.includes('Your interview'))).toHaveLength(1);
+  });
+
+  it('ignores an event that is over', () => {
+    expect(getBestSuggestion({ events: createEvents('2027-03-11') }).reason).not.toContain(
+      'interview',
+    );
   });
 
   it('prefers the type of practice that was left longest', () => {
@@ -111,9 +167,9 @@ describe('rankSuggestions', () => {
 
   it('chooses a prompt for the goals and the level', () => {
     const writingPrompts: LearnerSummary['writingPrompts'] = [
-      { id: 'other-goal', type: 'email', title: 'A', goals: ['work'], level: 'B1' },
-      { id: 'other-level', type: 'essay', title: 'B', goals: ['exams'], level: 'C1' },
-      { id: 'matching', type: 'essay', title: 'C', goals: ['exams'], level: 'B1' },
+      { id: 'other-goal', type: 'email', title: 'A', text: '', goals: ['work'], level: 'B1' },
+      { id: 'other-level', type: 'essay', title: 'B', text: '', goals: ['exams'], level: 'C1' },
+      { id: 'matching', type: 'essay', title: 'C', text: '', goals: ['exams'], level: 'B1' },
     ];
 
     expect(

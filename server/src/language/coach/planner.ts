@@ -1,9 +1,7 @@
-import { countDaysBetween, GAMES, type Goal, type PracticeType, TARGET_WPM } from '@offcuff/domain';
+import { countDaysBetween, GAMES, type Goal, type PracticeType } from '@offcuff/domain';
 
 import {
-  findPartner,
   suggestArticle,
-  suggestConversation,
   suggestFreeWriting,
   suggestGame,
   suggestMistakePractice,
@@ -12,15 +10,10 @@ import {
   suggestReview,
 } from './activities';
 import { suggestPreparation } from './events/suggest-preparation';
-import {
-  findLatestWpm,
-  hasPracticed,
-  type LearnerSummary,
-  listUpcomingEvents,
-} from './learner-summary';
+import { hasPracticed, type LearnerSummary, listUpcomingEvents } from './learner-summary';
 import type { MistakeGroup } from './mistake-groups';
 import type { Suggestion } from './suggestion';
-import { formatPastDate } from './wording';
+import { suggestPacePractice, suggestTermUse } from './targeted-conversations';
 
 const PRIORITIES = {
   nearEvent: 150,
@@ -36,11 +29,13 @@ const PRIORITIES = {
   perIdleDay: 5,
   goalMatch: 8,
   completedToday: -60,
+  completedYesterday: -35,
 };
 const MAX_NEAR_EVENT_DAY_COUNT = 7;
 const DISTANT_EVENT_INTERVAL_DAYS = 3;
 const MAX_COUNTED_DUE_WORDS = 20;
-const MAX_COUNTED_IDLE_DAYS = 8;
+const MAX_COUNTED_IDLE_DAYS = 10;
+const MIN_UNTRIED_IDLE_DAYS = 2;
 const MAX_MISTAKE_SUGGESTION_COUNT = 3;
 const MISTAKE_REPEAT_INTERVAL_MILLISECONDS = 3 * 24 * 60 * 60 * 1000;
 
@@ -61,9 +56,10 @@ export function rankSuggestions(summary: LearnerSummary): [Suggestion, ...Sugges
   const candidates = [
     ...listEventCandidates(summary),
     createFirstPracticeCandidate(summary),
-    ...listMistakeCandidates(summary),
-    ...listTargetedCandidates(summary).map((candidate) => demoteIfCompleted(summary, candidate)),
-    ...listRoutineCandidates(summary).map((candidate) => demoteIfCompleted(summary, candidate)),
+    ...[...listMistakeCandidates(summary), ...listTargetedCandidates(summary)].map((candidate) =>
+      demoteIfRecent(summary, candidate),
+    ),
+    ...listRoutineCandidates(summary),
   ];
   const [bestSuggestion = suggestPrompt(summary), ...otherSuggestions] = candidates
     .sort((first, second) => second.priority - first.priority)
@@ -105,22 +101,20 @@ function listMistakeCandidates(summary: LearnerSummary): Candidate[] {
     .map((group) => createMistakeCandidate(summary, group));
 }
 
-/** A pattern leads until it has been practiced, and again as soon as it recurs. */
+/** A pattern leads until it has been practiced, and again three days later if it has recurred. */
 function createMistakeCandidate(summary: LearnerSummary, group: MistakeGroup): Candidate {
   const suggestion = suggestMistakePractice(group);
   if (suggestion.target.practiceType !== 'game') {
-    return demoteIfCompleted(summary, { suggestion, priority: PRIORITIES.practicedMistake });
+    return { suggestion, priority: PRIORITIES.practicedMistake };
   }
   const playedAt = summary.rounds.find(({ patternId }) => patternId === group.patternId)?.playedAt;
-  if (!playedAt || playedAt < group.lastSeenAt) {
-    const hasPlayedToday = countIdleDays(summary, 'game') === 0;
-    return {
-      suggestion,
-      priority: hasPlayedToday ? PRIORITIES.practicedMistake : PRIORITIES.unpracticedMistake,
-    };
-  }
-  const isDue = summary.now.getTime() - playedAt.getTime() > MISTAKE_REPEAT_INTERVAL_MILLISECONDS;
-  return { suggestion: isDue ? suggestion : null, priority: PRIORITIES.practicedMistake };
+  const hasRecurred = !playedAt || playedAt < group.lastSeenAt;
+  const isDue =
+    !playedAt || summary.now.getTime() - playedAt.getTime() > MISTAKE_REPEAT_INTERVAL_MILLISECONDS;
+  return {
+    suggestion: hasRecurred || isDue ? suggestion : null,
+    priority: hasRecurred && isDue ? PRIORITIES.unpracticedMistake : PRIORITIES.practicedMistake,
+  };
 }
 
 function listTargetedCandidates(summary: LearnerSummary): Candidate[] {
@@ -133,35 +127,6 @@ function listTargetedCandidates(summary: LearnerSummary): Candidate[] {
     { suggestion: suggestTermUse(summary), priority: PRIORITIES.unusedTerm },
     { suggestion: suggestPacePractice(summary), priority: PRIORITIES.pace },
   ];
-}
-
-function suggestTermUse(summary: LearnerSummary): Suggestion | null {
-  const { unusedTerm, goals, today } = summary;
-  const scenario = goals.includes('work') ? 'meeting' : 'smallTalk';
-  const conversation = suggestConversation(summary, scenario);
-  const partner = findPartner(summary, scenario);
-  if (!unusedTerm || !conversation || !partner) {
-    return null;
-  }
-  return {
-    ...conversation,
-    headline: `Use “${unusedTerm.term}” in a ${scenario === 'meeting' ? 'meeting' : 'chat'}`,
-    reason: `You saved it ${formatPastDate(unusedTerm.addedDate, today)} and haven’t used it yet. Try it on ${partner.shortName}.`,
-    subtitle: `Try to use “${unusedTerm.term}”`,
-  };
-}
-
-function suggestPacePractice(summary: LearnerSummary): Suggestion | null {
-  const wpm = findLatestWpm(summary);
-  const conversation = suggestConversation(summary, 'smallTalk');
-  if (wpm === null || !conversation || (wpm >= TARGET_WPM.min && wpm <= TARGET_WPM.max)) {
-    return null;
-  }
-  return {
-    ...conversation,
-    headline: wpm < TARGET_WPM.min ? 'Pick up your pace' : 'Slow down a little',
-    reason: `You last spoke at ${wpm} words a minute. Aim for ${TARGET_WPM.min}–${TARGET_WPM.max} in an easy chat.`,
-  };
 }
 
 /** Keeps every kind of practice in use: the longer one has been left, the higher it ranks. */
@@ -177,9 +142,10 @@ function listRoutineCandidates(summary: LearnerSummary): Candidate[] {
     .filter((suggestion) => suggestion !== null)
     .map((suggestion) => {
       const { practiceType } = suggestion.target;
+      const idleDayCount = countIdleDays(summary, practiceType);
       const priority =
         PRIORITIES.routine +
-        countIdleDays(summary, practiceType) * PRIORITIES.perIdleDay +
+        (idleDayCount === 0 ? PRIORITIES.completedToday : idleDayCount * PRIORITIES.perIdleDay) +
         (goalPracticeTypes.includes(practiceType) ? PRIORITIES.goalMatch : 0);
       return { suggestion, priority };
     });
@@ -193,18 +159,22 @@ export function suggestNextGame(
   return suggestGame(GAMES[(lastIndex + 1 + skipCount) % GAMES.length] ?? 'pickNatural');
 }
 
-function demoteIfCompleted(
-  summary: LearnerSummary,
-  { suggestion, priority }: Candidate,
-): Candidate {
-  const isCompleted = suggestion && countIdleDays(summary, suggestion.target.practiceType) === 0;
-  return { suggestion, priority: isCompleted ? priority + PRIORITIES.completedToday : priority };
+/** Someone who practices once a day should not get the same type every day. */
+function demoteIfRecent(summary: LearnerSummary, { suggestion, priority }: Candidate): Candidate {
+  const demotions = [PRIORITIES.completedToday, PRIORITIES.completedYesterday];
+  const demotion = suggestion && demotions[countIdleDays(summary, suggestion.target.practiceType)];
+  return { suggestion, priority: priority + (demotion ?? 0) };
 }
 
-/** A type that was never completed counts as half of the maximum, so that it outranks no real need. */
+/** A type that was never completed has been idle for about as long as the learner has practiced. */
 function countIdleDays({ practiceTotals, today }: LearnerSummary, type: PracticeType): number {
   const lastDate = practiceTotals[type]?.lastDate;
-  return lastDate
-    ? Math.min(Math.max(0, countDaysBetween(lastDate, today)), MAX_COUNTED_IDLE_DAYS)
-    : MAX_COUNTED_IDLE_DAYS / 2;
+  const sessionCount = Object.values(practiceTotals).reduce(
+    (sum, { dayCount }) => sum + dayCount,
+    0,
+  );
+  const dayCount = lastDate
+    ? countDaysBetween(lastDate, today)
+    : Math.max(sessionCount, MIN_UNTRIED_IDLE_DAYS);
+  return Math.min(Math.max(0, dayCount), MAX_COUNTED_IDLE_DAYS);
 }

@@ -12,6 +12,7 @@ const CONDITIONS = [
   'laterDate',
   'eventName',
   'quotation',
+  'familiarWords',
   'lastSubject',
   'lastCard',
   'lastEvent',

@@ -4,7 +4,7 @@ import { parseDateRange } from '../events/parse-dates';
 import type { Suggestion } from '../suggestion';
 import type { Intent, ReplyContext } from './intent';
 import type { Condition, IntentContent } from './intent-content';
-import { normalizeMessage, normalizeSpelling } from './normalize-message';
+import { isFamiliarWord, normalizeMessage, normalizeSpelling } from './normalize-message';
 
 const QUOTATION = /["“«]([^"“”«»]+)["”»]|(?<![\p{L}\p{N}])['‘](.+?)['’](?![\p{L}\p{N}])/gu;
 const FINAL_PUNCTUATION = /^[.!]/;
@@ -36,7 +36,11 @@ export function matchIntent(content: IntentContent, message: string, chat: ChatS
     topic: content.topics.find((topic) => words.some(({ text }) => topic.words.includes(text))),
     dateRange: dateRange && dateRange.endDate >= chat.today ? dateRange : undefined,
   };
-  const conditions = evaluateConditions(message, intent, chat);
+  const conditions: Record<Condition, boolean> = {
+    ...evaluateConditions(intent, chat),
+    quotation: listQuotations(message).length > 0,
+    familiarWords: words.every(({ text }) => isFamiliarWord(content, text)),
+  };
 
   for (const { id, requires, cues, advice } of content.rules) {
     const isApplicable = requires.every((condition) => conditions[condition]);
@@ -55,15 +59,13 @@ export function listQuotations(message: string): string[] {
 }
 
 function evaluateConditions(
-  message: string,
   { dateRange, eventName }: Intent,
   { today, previousReplies: [lastReply] }: ChatState,
-): Record<Condition, boolean> {
+): Record<Exclude<Condition, 'quotation' | 'familiarWords'>, boolean> {
   return {
     date: dateRange !== undefined,
     laterDate: dateRange !== undefined && dateRange.startDate > today,
     eventName: eventName !== undefined,
-    quotation: listQuotations(message).length > 0,
     lastSubject: Boolean(lastReply?.context?.subjects.length),
     lastCard: Boolean(lastReply?.suggestion),
     lastEvent: lastReply?.context?.eventName !== undefined,

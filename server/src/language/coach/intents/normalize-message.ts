@@ -6,6 +6,8 @@ import type { IntentContent } from './intent-content';
 
 /** A word that is at least this frequent is taken as meant. */
 const MIN_REAL_WORD_ZIPF = 3;
+/** A word that is at least this frequent says nothing about the subject of a message. */
+const MIN_FAMILIAR_WORD_ZIPF = 5.5;
 const MAX_DISTANCE_PER_LETTER = 0.25;
 const MAX_LENGTH_DIFFERENCE = 2;
 
@@ -22,6 +24,10 @@ export function normalizeMessage(content: IntentContent, message: string): WordS
 /** Normalizes the same words, and keeps the digits and punctuation that a date is written with. */
 export function normalizeSpelling(content: IntentContent, message: string): string {
   return message.replace(/\b\p{L}+\b/gu, (word) => normalizeWord(content, word).join(' '));
+}
+
+export function isFamiliarWord({ cueWords }: IntentContent, word: string): boolean {
+  return cueWords.has(word) || getZipfFrequency(word) >= MIN_FAMILIAR_WORD_ZIPF;
 }
 
 function normalizeWord({ expansions, cueWords }: IntentContent, word: string): string[] {

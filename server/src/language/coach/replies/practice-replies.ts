@@ -36,12 +36,15 @@ export function presentSuggestion(suggestion: Suggestion | null): Reply {
   return { text: `${suggestion.headline}. ${suggestion.reason}`, suggestion };
 }
 
-/** Offers the best activity that the latest replies have not offered. */
+/** Offers the best activity that is new, and of another type than the one that was turned down. */
 export function answerAlternative({ summary, previousReplies }: Question): Reply {
-  const suggestions = rankSuggestions(summary);
   const offeredTitles = previousReplies.map(({ suggestion }) => suggestion?.title);
+  const declinedType = previousReplies[0]?.suggestion?.target.practiceType;
+  const suggestions = rankSuggestions(summary).filter(
+    ({ target }) => target.practiceType !== declinedType,
+  );
   return presentSuggestion(
-    suggestions.find(({ title }) => !offeredTitles.includes(title)) ?? suggestions[0],
+    suggestions.find(({ title }) => !offeredTitles.includes(title)) ?? suggestions[0] ?? null,
   );
 }
 

@@ -10,7 +10,13 @@ const MAX_COMPARED_COUNT = 2;
 /** People type a chat message without them, so they are corrected but not remarked on. */
 const UNREMARKED_PATTERN_IDS = ['capitalLetter', 'spacing', 'questionMark'];
 /** Faults of typing, which do not show that a message was sent to be checked. */
-const TYPING_PATTERN_IDS = ['spelling', 'apostrophe', 'missingComma', 'commaSplice'];
+const TYPING_PATTERN_IDS = [
+  'spelling',
+  'soundAlikeWord',
+  'apostrophe',
+  'missingComma',
+  'commaSplice',
+];
 
 export const SENTENCE_REQUEST: Reply = {
   text: 'Send me the sentence, and I’ll take a look.',
