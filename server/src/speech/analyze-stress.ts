@@ -3,7 +3,7 @@ import { ANALYSIS_SAMPLE_RATE, convertToFloatSamples } from './pcm';
 import { getStressedSyllableIndex } from './pronunciations';
 import { measureProsody } from './prosody';
 import type { SpokenWord } from './spoken-words';
-import { calculateMean } from './statistics';
+import { calculateMean, calculateMedian } from './statistics';
 import { measureStressMargin } from './stress';
 import type { StressNote } from './stress-tips';
 import { formatStress } from './syllables';
@@ -23,7 +23,7 @@ interface StressAnalysisInput {
 }
 
 /** Nearly all learners who read the given text score higher; most who say another, lower. */
-const MIN_MATCH_SCORE = -0.0047;
+const MIN_MATCH_SCORE = -0.00445;
 /** The aligner takes extra speech for silence, so a short text fits somewhere in any long recording. */
 const MIN_ALIGNED_SPEECH_SHARE = 0.35;
 
@@ -64,10 +64,17 @@ function matchesAudio(alignedWords: readonly AlignedWord[], samples: Int16Array)
   );
 }
 
-/** Averages the score per frame with that per phone, where a skipped phone weighs more. */
+/**
+ * Averages three acoustic scores per frame: the overall one; the mean over phones, where a skipped
+ * phone weighs more; and their median. An accent lowers some phones, and another text most of them.
+ */
 function calculateMatchScore(phones: readonly AlignedPhone[]): number {
   const meanScore = calculateMean(phones.map(({ score }) => score));
   const meanFrameCount = countFrames(phones) / phones.length;
   const scoresPerFrame = phones.map(({ score, start, end }) => score / (end - start));
-  return calculateMean([meanScore / meanFrameCount, calculateMean(scoresPerFrame)]);
+  return calculateMean([
+    meanScore / meanFrameCount,
+    calculateMean(scoresPerFrame),
+    calculateMedian(scoresPerFrame),
+  ]);
 }
