@@ -63,7 +63,23 @@
   example: By the way, did you watch the match?
   counterExample: What did you watch?
 - name: returned
-  openings: [and you, what about you, how about you, and yourself, what about yours, and yours]
+  openings:
+    [
+      and you,
+      what about you,
+      how about you,
+      and yourself,
+      what about yours,
+      and yours,
+      how about yours,
+      how about yourself,
+      what about yourself,
+      how is yours,
+      how was yours,
+      you ?,
+      yours ?,
+      yourself ?,
+    ]
   replies: ['Much the same, to be honest.', 'Not so different, really.']
   example: Pretty good. What about you?
   counterExample: I read about your company.
@@ -111,6 +127,24 @@
     ['It’s possible, but I couldn’t say for certain.', 'I think so, though I could be wrong.']
   example: Do you think it will work?
   counterExample: What do you think?
+- name: instruction
+  openings:
+    [
+      where should i start,
+      where should i begin,
+      where do i start,
+      what do you want to know,
+      what would you like to know,
+      what should i say,
+      how much detail,
+      should i start with,
+      should i talk about,
+      do you mean,
+    ]
+  overridesTopic: true
+  replies: [That’s up to you., Whatever you think matters most.]
+  example: Where should I start?
+  counterExample: Where should I park?
 - name: recital
   openings:
     [
@@ -155,6 +189,12 @@
       do you agree,
       would you like,
       do you want,
+      deal,
+      agreed,
+      do we have a deal,
+      is that acceptable,
+      is that possible,
+      would that work,
     ]
   isClosed: true
   replies: [That might work. Let me think it over., 'Possibly, yes. Let’s keep it in mind.']
@@ -195,20 +235,29 @@
   isClosed: true
   example: Who have you spoken to?
   counterExample: Describe someone who helped you.
+- name: possession
+  openings: [do you have, have you got]
+  isClosed: true
+  replies: ['No, I’m afraid not.', 'Not at the moment, no.']
+  example: Do you have a garden?
+  counterExample: What do you have in mind?
+- name: existence
+  openings: [is there, are there]
+  isClosed: true
+  replies: ['I believe so, though I don’t know the details.']
+  example: Is there a canteen?
+  counterExample: Who is there?
 - name: polar
   openings:
     [
-      do you have,
       do you need,
       do you know,
-      do you mean,
       do you live,
       do you work,
       did you,
       have you,
       are you,
       were you,
-      is there,
       is it,
       is that,
       does it,

@@ -25,8 +25,9 @@ repeatRequest:
       can not hear you,
       what did you say,
       what was the question,
-      one more time please,
       again please,
+      one more time,
+      once more,
     ]
   example: Sorry, could you say that again?
   counterExample: We repeat the test every week.
@@ -104,6 +105,19 @@ denial:
       nothing,
       nobody,
       none,
+      have not used,
+      have not done,
+      have not worked,
+      have not had,
+      have not tried,
+      never used,
+      never worked,
+      never tried,
+      not familiar,
+      between jobs,
+      unemployed,
+      looking for a job,
+      not have a job,
     ]
   example: I have never used it.
   counterExample: I never give up.
@@ -191,6 +205,46 @@ farewell:
       let us finish here,
       let us wrap up,
       that is all for today,
+      catch you later,
+      need to get back to work,
+      have to get back to work,
+      should get back to work,
+      hope to hear from you,
+      i really enjoyed this,
+      enjoyed our conversation,
+      enjoyed our chat,
+      enjoyed talking to you,
+      was nice to meet you,
+      was lovely to meet you,
+      was great to meet you,
+      was good to see you,
+      was nice to see you,
+      until next time,
+      i should get going,
+      i need to get going,
+      i am off,
+      all the best,
+      thank you for the interview,
+      thanks for the interview,
+      thanks for the meeting,
+      thank you for the meeting,
+      thank you for the conversation,
+      no other questions,
+      no further questions,
+      not have other questions,
+      not have any more questions,
+      enjoy the rest of your day,
+      enjoy your day,
+      enjoy your evening,
+      enjoy your weekend,
+      enjoy the conference,
+      enjoy the party,
+      have a good trip,
+      have a good week,
+      have a great weekend,
+      have a lovely day,
+      talk later,
+      speak later,
     ]
   example: Thank you for your time.
   counterExample: I had a nice time.
@@ -271,6 +325,7 @@ result:
       ship,
       finish,
       win,
+      still,
     ]
   example: In the end we shipped it.
   counterExample: I called the client and explained the plan.
@@ -308,6 +363,12 @@ reason:
   ignoresNegation: true
   example: I chose it because it’s cheaper.
   counterExample: I’d choose the second option.
+# Unlike `reason`, it has only cues that cannot mean anything else.
+cause:
+  cues: [because, that is why, the reason, due to, otherwise]
+  ignoresNegation: true
+  example: I didn’t go because it rained.
+  counterExample: I’ll go if it’s dry.
 improvement:
   cues:
     [
@@ -377,12 +438,34 @@ time:
       october,
       november,
       december,
+      today,
+      immediately,
+      right away,
+      as soon as possible,
     ]
   ignoresNegation: true
   example: It has been broken for two weeks.
   counterExample: It may be broken.
 amount:
-  cues: [percent, per cent, '%', euro, dollar, pound, €, $, £, thousand, million]
+  cues:
+    [
+      percent,
+      per cent,
+      '%',
+      euro,
+      dollar,
+      pound,
+      €,
+      $,
+      £,
+      thousand,
+      million,
+      more days,
+      more weeks,
+      extra days,
+      extra week,
+      days off,
+    ]
   ignoresNegation: true
   example: I’d like ten percent more.
   counterExample: I’d like more.
@@ -418,6 +501,8 @@ positive:
       going great,
       very well,
       i passed,
+      get married,
+      got engaged,
     ]
   example: It went well, and I’m proud of it.
   counterExample: I’m a great believer in plans.
@@ -471,6 +556,11 @@ negative:
       bad week,
       very bad,
       really bad,
+      was broken,
+      did not sleep,
+      can not sleep,
+      can not work,
+      hurts,
     ]
   example: It’s been a stressful week.
   counterExample: I’m not tired at all.

@@ -31,7 +31,7 @@
   counterExample: I worked at night.
 - match: nounPhrase
   scenarios: [interview, meeting, custom]
-  cues: [outage, bug, delay, incident, conflict, shortage, backlog, error, failure]
+  cues: [outage, bug, delay, incident, conflict, shortage, backlog, failure]
   questions:
     [
       'What was behind {mention}?',

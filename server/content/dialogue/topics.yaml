@@ -9,7 +9,7 @@
   }
 - {
     topic: money,
-    cues: [salary, pay, budget, funding, benefit, bonus, cost],
+    cues: [salary, pay, budget, funding, benefit, bonus, cost, the range, compensation],
     example: What is the salary range?,
   }
 - {
@@ -118,7 +118,18 @@
   }
 - {
     topic: identity,
-    cues: [what do you do, your job, who are you, for a living, you work],
+    cues:
+      [
+        what do you do,
+        your job,
+        who are you,
+        for a living,
+        you work,
+        are you a,
+        are you an,
+        you been a,
+        you been working,
+      ],
     example: What do you do?,
   }
 - {

@@ -150,14 +150,14 @@ answers:
   help: Send me two pages, and I shall read them closely.
   weekend: I play chess, slowly and not very well.
   home: I grew up in Kochi, though I have lived in libraries ever since.
-  food: My mother’s fish curry, which I have never managed to reproduce.
-  travel: Only to conferences, where I see very little but the hotel.
-  hobby: Chess. I have been losing to the same colleague for twenty years.
+  food: I am devoted to my mother’s fish curry, which I have never managed to reproduce.
+  travel: I travel only to conferences, where I see very little but the hotel.
+  hobby: I play chess. I have been losing to the same colleague for twenty years.
   sport: I walk to the library. I am told that it does not count.
-  media: Detective novels. I admire anyone who checks the evidence.
+  media: I keep to detective novels. I admire anyone who checks the evidence.
   family: My wife is a physicist, and our daughter has wisely chosen neither subject.
   pet: I keep no animals, only students.
-  language: Malayalam, English, and a little very formal French.
+  language: I speak Malayalam, English, and a little very formal French.
   routine: I write before breakfast, while nobody can find me.
   weather: I miss the monsoon, oddly enough.
   company: It is a small department, with a good record and a poor coffee machine.

@@ -92,23 +92,23 @@ answers:
   name: Daniel Whitlock. Daniel will do.
   identity: I run operations here. Forty people, one budget.
   role: You’d own one area from start to finish. In six months I’d expect a result that I can measure.
-  team: Eight people. They argue in the meeting, and never after it.
+  team: There are eight of us. We argue in the meeting, and never after it.
   nextSteps: You’ll hear from me by Friday, either way.
   money: There’s some room in the budget, but you’d have to make the case.
-  flexibility: Two days in the office. Beyond that, I care about results.
+  flexibility: I want people in two days a week. Beyond that, I care about results.
   opinion: I’d take the simplest option that keeps the date.
-  deadline: End of the month. I’d prefer sooner.
+  deadline: I need it by the end of the month. I’d prefer sooner.
   help: Send me three lines on what you need, and I’ll chase it today.
   weekend: I row on Saturdays. Nobody can phone me on a river.
-  home: Leeds. We say what we mean there.
-  food: Whatever’s quick. A decent curry, if there’s time.
-  travel: Mostly for work. I know a lot of airports.
-  hobby: Rowing. It’s the one meeting where nobody talks.
+  home: I’m from Leeds. We say what we mean there.
+  food: I eat whatever’s quick. A decent curry, if there’s time.
+  travel: I travel for work, mostly. I know a lot of airports.
+  hobby: I row. It’s the one meeting where nobody talks.
   sport: I row, every Saturday.
-  media: Military history, and not much else.
+  media: I read military history, and not much else.
   family: Married, two teenagers. Tougher than any board.
   pet: No pets. I’m never home.
-  language: English, and enough German to order lunch.
+  language: I speak English, and enough German to order lunch.
   routine: Up at six, at my desk by seven.
   weather: I’m from Leeds. I don’t notice it.
   company: We’re growing, and the systems haven’t kept up. That’s why I need people.

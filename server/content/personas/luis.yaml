@@ -121,17 +121,17 @@ answers:
   name: Luis! Luis Ortega. I’d give you a card, but I lost them.
   identity: I run a food delivery company. Well, it runs me.
   weekend: Weekends? My kid’s soccer, a barbecue, and about ninety emails.
-  home: Miami, born and raised. I freeze anywhere else.
-  food: Cuban sandwich, no contest. Now I’m hungry.
-  travel: Mexico City. I went for two days and stayed for nine.
+  home: I’m Miami, born and raised. I freeze anywhere else.
+  food: I live on Cuban sandwiches. Now I’m hungry.
+  travel: I’m always on a plane. Mexico City’s my favourite. I went for two days and stayed for nine.
   hobby: I bought a guitar, a drone and a kayak. They’re all still in the box.
-  media: Podcasts, at double speed. It explains a lot.
+  media: I only do podcasts, at double speed. It explains a lot.
   sport: I play padel. Badly, but very loudly.
-  weather: Hot. The hotter the better.
+  weather: I like it hot. The hotter the better.
   language: I grew up with Spanish and English, usually in the same sentence.
-  family: Two kids, one dog, zero quiet.
+  family: I’ve got a wife, two kids, one dog and zero quiet.
   routine: Up at five, and on the phone by five past.
-  team: Thirty people, and all of them are more organised than me.
+  team: I’ve got thirty people, and all of them are more organised than me.
   opinion: I say ship it and fix it on the fly.
   deadline: Yesterday! Okay, realistically, two weeks.
   money: Budget’s tight, but show me the upside and I’ll find it.

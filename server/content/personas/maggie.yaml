@@ -127,15 +127,15 @@ answers:
   name: Maggie. Only the bank calls me Margaret.
   identity: I was a nurse for forty years. Now I just diagnose the neighbours.
   weekend: When you’re retired, every day’s a Saturday. I spend mine on the allotment.
-  home: Galway. I came over for six months, and that was thirty years ago.
-  food: Brown bread, warm, with more butter than I’d have allowed a patient.
+  home: I’m from Galway. I came over for six months, and that was thirty years ago.
+  food: I’m happiest with warm brown bread, and more butter than I’d have allowed a patient.
   travel: I went to Sicily once and I haven’t stopped going on about it.
   hobby: I grow vegetables. The slugs are very grateful.
   media: I love a murder mystery. I always have it solved by the second chapter.
   sport: The dog walks me twice a day.
   weather: I like a bit of rain. It keeps me from getting homesick.
   language: I had Irish at school, but it’s gone very rusty.
-  family: Three grown-up sons and a terrier called Seamus. The terrier visits most.
+  family: I’ve three grown-up sons and a terrier called Seamus. The terrier visits most.
   routine: I’m up at the crack of dawn. Old habits die hard.
   opinion: I’d say it straight out. There’s no use beating about the bush.
   help: Of course I will. That’s what neighbours are for.

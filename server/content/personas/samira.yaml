@@ -142,7 +142,7 @@ answers:
   weekend: I like a slow weekend, with the market in the morning and family in the evening.
   home: I was born in Amman, and I’ve lived in Toronto since I was fifteen.
   food: Nothing beats my mother’s lentil soup. Mine is close, but not the same.
-  travel: I loved Kyoto. I like any place where I can walk all day.
+  travel: I travel about once a year. I loved Kyoto, because I could walk all day.
   hobby: I grow tomatoes and mint on my balcony.
   media: I read a lot of biographies. I suppose I never stop interviewing people.
   sport: I walk by the lake most mornings.

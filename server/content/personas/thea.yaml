@@ -132,7 +132,7 @@ answers:
   weekend: My weekends are usually a cold swim and then a very long breakfast.
   home: I’m from Bristol, and I still live there. It’s all hills, but I love it.
   food: I’d eat dumplings every day if I could. My own cooking is mostly toast.
-  travel: Lisbon’s my favourite so far. I basically lived on custard tarts.
+  travel: I get away when I can. Lisbon’s my favourite so far. I basically lived on custard tarts.
   hobby: I’ve taken up pottery. Everyone I know is getting a wonky bowl.
   media: I’m hooked on a baking show, and I’ve been halfway through the same novel since spring.
   sport: I swim outdoors. It’s awful for two minutes and then it’s wonderful.

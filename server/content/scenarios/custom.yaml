@@ -1,4 +1,5 @@
 termIntroduction: So this is about {term}.
+rolePlayEnding: Let’s step out of the role play and plan the real conversation.
 stages:
   - subject: a situation you wanted to rehearse
     questionCount: 1

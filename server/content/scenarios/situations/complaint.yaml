@@ -30,9 +30,9 @@ stages:
   - subject: how to get a problem fixed
     questionCount: 5
     questions:
-      - text: How long has this been going on?
+      - text: When did the problem start?
         expects: figure
-        probe: When did you first notice it?
+        probe: What did you do when you noticed it?
         phrase:
           term: on and off
           definition: sometimes, but not all the time

@@ -45,7 +45,7 @@ stages:
           term: ballpark figure
           definition: a rough number
           example: As a ballpark figure, I was thinking of ten per cent.
-      - text: This isn’t a good time. Why can’t it wait six months?
+      - text: This isn’t a good time. Why can’t it wait?
         probe: What changes if it does wait?
         phrase:
           term: put off

@@ -40,17 +40,17 @@ export function createDialogueState(
   const spareQuestions = middleStages.flatMap((stage) =>
     rankQuestions(stage).slice(stage.questionCount),
   );
+  const middleQuestions = middleStages.flatMap((stage) =>
+    selectQuestions(stage).map((question, index) => ({
+      ...question,
+      needsTransition: index === 0,
+    })),
+  );
   const agenda = [
     ...(situation?.stages ?? plan.stages.slice(0, 1)).flatMap(selectQuestions),
-    ...interleaveQuestions(
-      createContextQuestions(plan, context.terms, history),
-      middleStages.flatMap((stage) =>
-        selectQuestions(stage).map((question, index) => ({
-          ...question,
-          needsTransition: index === 0,
-        })),
-      ),
-    ),
+    ...(situation
+      ? addOpeningTransition(middleQuestions, plan.rolePlayEnding)
+      : interleaveQuestions(createContextQuestions(plan, context.terms, history), middleQuestions)),
     ...sortByLeastRecent(spareQuestions, history, ({ text }) => text),
   ];
 
@@ -131,6 +131,10 @@ function createContextQuestions(
     unusedTemplates.delete(pairing.template);
     return [{ ...pairing.template, text: pairing.text, subject: CONTEXT_SUBJECT }];
   });
+}
+
+function addOpeningTransition(questions: AgendaQuestion[], transition?: string): AgendaQuestion[] {
+  return questions.map((question, index) => (index === 0 ? { ...question, transition } : question));
 }
 
 function interleaveQuestions(first: AgendaQuestion[], second: AgendaQuestion[]): AgendaQuestion[] {

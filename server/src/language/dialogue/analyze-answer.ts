@@ -6,7 +6,7 @@ import type { Token } from '../text/tokenize';
 import { getZipfFrequency } from '../text/word-frequency';
 import { findAffirmedCues, findCues } from './cues';
 import type { DialogueContent, Signal } from './dialogue-content';
-import { findQuestionForm } from './questions';
+import { findQuestionForm, findQuestionTopic } from './questions';
 import { isWord, tokenizeWords } from './tokenize-words';
 
 const MIN_ENGLISH_ZIPF = 3;
@@ -38,10 +38,7 @@ export interface Answer {
 
 export function analyzeAnswer(content: DialogueContent, text: string): Answer {
   const tokens = tokenizeWords(text);
-  const questions = splitSentences(text)
-    .filter((sentence) => isQuestion(sentence.text))
-    .map(({ start, end }) => tokens.filter((token) => start <= token.start && token.start < end))
-    .map((sentenceTokens) => removeLeadingStatement(content, sentenceTokens));
+  const questions = findQuestions(content, text, tokens);
   const askedTokens = new Set(questions.flat());
   const statementTokens = tokens.filter((token) => !askedTokens.has(token));
   const containsSignal = (someTokens: Token[], signal: Signal): boolean => {
@@ -63,12 +60,29 @@ export function analyzeAnswer(content: DialogueContent, text: string): Answer {
         CONCRETE_TAGS.includes(partOfSpeech) && !content.vocabulary.emptyNouns.includes(lemma),
     ),
     isNarrative: hasPastVerb(statementTokens) || containsSignal(statementTokens, 'example'),
-    hasFigure: statementTokens.some(
-      ({ partOfSpeech, normal }) => partOfSpeech === 'NUM' && normal !== 'one',
-    ),
+    hasFigure: statementTokens.some(isFigure),
     hasSignal: (signal) => containsSignal(tokens, signal),
     statesSignal: (signal) => containsSignal(statementTokens, signal),
   };
+}
+
+/** `one` is more often a pronoun than a number. */
+export function isFigure({ partOfSpeech, normal }: Token): boolean {
+  return partOfSpeech === 'NUM' && normal !== 'one';
+}
+
+/** Leaves out a rhetorical question: one of no known form or topic, after which the learner goes on. */
+function findQuestions(content: DialogueContent, text: string, tokens: Token[]): Token[][] {
+  return splitSentences(text)
+    .filter((sentence) => isQuestion(sentence.text))
+    .map(({ start, end }) => tokens.filter((token) => start <= token.start && token.start < end))
+    .map((sentenceTokens) => removeLeadingStatement(content, sentenceTokens))
+    .filter(
+      (question) =>
+        question.at(-1) === tokens.at(-1) ||
+        findQuestionForm(content, question) !== undefined ||
+        findQuestionTopic(content, question) !== undefined,
+    );
 }
 
 function isQuestion(sentence: string): boolean {

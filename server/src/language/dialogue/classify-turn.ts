@@ -60,8 +60,11 @@ export function classifyTurn(content: DialogueContent, answer: Answer): TurnKind
 function isFarewell({ signals, vocabulary }: DialogueContent, answer: Answer): boolean {
   const isTrailingWord = ({ normal, partOfSpeech }: Token): boolean =>
     partOfSpeech === 'PROPN' || vocabulary.farewellEndings.includes(normal);
+  const opensWithGreeting = findExactCues(answer.tokens, signals.greeting.cues).some(
+    ({ startIndex }) => startIndex === 0,
+  );
   return (
-    !answer.hasSignal('greeting') &&
+    !opensWithGreeting &&
     findExactCues(answer.tokens, signals.farewell.cues).some(({ endIndex }) => {
       const laterTokens = answer.tokens.slice(endIndex).filter((token) => !isTrailingWord(token));
       const [nextToken] = laterTokens;

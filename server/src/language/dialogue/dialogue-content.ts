@@ -25,6 +25,7 @@ const SIGNALS = [
   'example',
   'result',
   'reason',
+  'cause',
   'improvement',
   'time',
   'amount',

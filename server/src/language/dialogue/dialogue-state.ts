@@ -9,6 +9,8 @@ export interface AgendaQuestion extends Question {
   subject: string;
   /** True if the persona should signal a change of subject first. */
   needsTransition?: boolean;
+  /** Said instead of one of the persona's own transitions. */
+  transition?: string;
 }
 
 /** Plain JSON, stored with the conversation, so that any process can produce the next reply. */

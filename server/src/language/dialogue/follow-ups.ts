@@ -1,6 +1,11 @@
 import type { Answer } from './analyze-answer';
 import type { DialogueSetting } from './dialogue-state';
-import { isAnsweredBy, isClosedQuestion, isSelfContained } from './persona-questions';
+import {
+  isAnsweredBy,
+  isAnticipatedBy,
+  isClosedQuestion,
+  isSelfContained,
+} from './persona-questions';
 import type { ReplyBuilder } from './reply-builder';
 import type { AnswerElement, AnswerPhrase } from './scenario-plans';
 import { findSubjectQuestions } from './subjects';
@@ -55,11 +60,9 @@ function findProbe(
   if (!text || answer.statementWordCount > MAX_PROBED_WORD_COUNT[scenario]) {
     return undefined;
   }
+  const isRedundant = isAnsweredBy(content, text, answer) || isAnticipatedBy(text, answer);
   const followsDigression = answer.questionTokens.length > 0;
-  if (
-    isAnsweredBy(content, text, answer) ||
-    (followsDigression && !isSelfContained(content, text))
-  ) {
+  if (isRedundant || (followsDigression && !isSelfContained(content, text))) {
     return undefined;
   }
 

@@ -84,7 +84,29 @@ describe('follow-ups', () => {
       answers: ['The heating in my flat has not worked for two weeks.'],
     });
 
-    expect(lastText).not.toContain('How long');
+    expect(lastText).not.toContain('When did');
+  });
+
+  it('does not probe for what the answer has anticipated', () => {
+    const answers = [
+      'We are slowly rebuilding the whole of the old checkout for the shop.',
+      'Depends on the bank.',
+    ];
+
+    const { lastText } = playDialogue({ personaId: 'luis', scenario: 'meeting', answers });
+
+    expect(lastText).toContain('What’s gone better than you expected?');
+  });
+
+  it('says when a role play is over', () => {
+    const { replies } = playDialogue({
+      personaId: 'thea',
+      scenario: 'custom',
+      scenarioContext: 'A complaint to my landlord',
+      answers: repeatAnswer(FULL_ANSWER, 6),
+    });
+
+    expect(replies.map(({ text }) => text).join(' ')).toContain('step out of the role play');
   });
 
   it('moves on after a full answer', () => {
@@ -109,6 +131,7 @@ describe('reactions', () => {
     { answer: 'Do you like cooking?', expected: thea.lines.dislike[0] },
     { answer: 'Have you ever been to Peru?', expected: 'No, I can’t say that I have.' },
     { answer: 'Is the food good here?', expected: thea.lines.deflection[0] },
+    { answer: 'My day? Long and slow.', expected: thea.lines.neutral[0] },
     { answer: 'Sorry, what?', expected: thea.lines.repeat[0] },
     { answer: 'Could you speak more slowly?', expected: thea.lines.repeat[0] },
     { answer: 'Could you say that again?', expected: 'How’s your day going?' },

@@ -117,6 +117,8 @@ function askNextQuestion(
   );
   if (remainingReplyCount === 1) {
     reply.addLine(lines.lastQuestion);
+  } else if (question.transition) {
+    reply.addLine([question.transition]);
   } else if (question.needsTransition && !hasChangedSubject) {
     reply.addLine(lines.transition);
   }

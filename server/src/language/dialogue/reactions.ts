@@ -1,4 +1,4 @@
-import type { Answer } from './analyze-answer';
+import { type Answer, isFigure } from './analyze-answer';
 import { findAffirmedCues } from './cues';
 import type { DialogueContent } from './dialogue-content';
 import type { DialogueState } from './dialogue-state';
@@ -6,6 +6,7 @@ import { isStoryElement } from './follow-ups';
 import type { LineKind } from './persona-definitions';
 
 const MIN_DETAILED_WORD_COUNT = 25;
+const YEAR = /^(?:19|20)\d\d$/;
 
 /** Returns the kind of line that suits `answer`. Without clear evidence it is `neutral`. */
 export function chooseReaction(
@@ -29,7 +30,7 @@ export function chooseReaction(
   if (isDetailed(answer)) {
     return 'detailed';
   }
-  return answer.isConcrete && answer.statesSignal('reason') ? 'reasoned' : 'neutral';
+  return answer.isConcrete && answer.statesSignal('cause') ? 'reasoned' : 'neutral';
 }
 
 /** The words after the last `but` carry the speaker's point. */
@@ -46,12 +47,15 @@ function findSentiment(
   return sentiments.length === 1 ? sentiments[0] : undefined;
 }
 
-/** Length alone earns no praise: the answer must tell of an event, with a figure or an outcome. */
+/** Length alone earns no praise: the answer must tell of an event, with a quantity or a gain. */
 function isDetailed(answer: Answer): boolean {
+  const hasQuantity = answer.statementTokens.some(
+    (token) => isFigure(token) && !YEAR.test(token.text),
+  );
   return (
     answer.statementWordCount >= MIN_DETAILED_WORD_COUNT &&
     answer.isNarrative &&
-    (answer.hasFigure || answer.statesSignal('result')) &&
+    (hasQuantity || answer.statesSignal('improvement')) &&
     !answer.statesSignal('unsure') &&
     !answer.statesSignal('negative')
   );

@@ -25,7 +25,7 @@ export function recordAnswer(
     .map(({ topic }) => topic);
   return {
     ...state,
-    agenda: postponeAnsweredQuestion(content, state.agenda, answer),
+    agenda: postponeAnsweredQuestions(content, state.agenda, answer),
     coveredSubjects: [...new Set([...state.coveredSubjects, ...subjects])],
     coveredTopics: [...new Set([...state.coveredTopics, ...topics])],
     newNotes: mergeMemoryNotes(content, state.newNotes, extractMemoryNotes(content, tokens)),
@@ -42,14 +42,17 @@ export function listConversationNotes({ newNotes, coveredSubjects }: DialogueSta
   ];
 }
 
-/** Moves the next question to the end if `answer` has answered it in advance. */
-function postponeAnsweredQuestion(
+/** Moves to the end those questions of the next stage that `answer` has answered in advance. */
+function postponeAnsweredQuestions(
   content: DialogueContent,
   agenda: AgendaQuestion[],
   answer: Answer,
 ): AgendaQuestion[] {
-  const [nextQuestion, ...laterQuestions] = agenda;
-  return nextQuestion && isAnsweredBy(content, nextQuestion.text, answer)
-    ? [...laterQuestions, nextQuestion]
-    : agenda;
+  const answeredQuestions = agenda.filter(
+    ({ subject, text }) => subject === agenda[0]?.subject && isAnsweredBy(content, text, answer),
+  );
+  return [
+    ...agenda.filter((question) => !answeredQuestions.includes(question)),
+    ...answeredQuestions,
+  ];
 }

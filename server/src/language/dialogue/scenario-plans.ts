@@ -36,6 +36,8 @@ const stageSchema = z.strictObject({
 const planSchema = z.strictObject({
   roleIntroduction: z.string().includes('{role}').optional(),
   termIntroduction: z.string().includes('{term}').optional(),
+  /** Said between a situation's last question and the plan's own. */
+  rolePlayEnding: z.string().optional(),
   /** The first stage opens the conversation and the last one closes it. */
   stages: z.array(stageSchema).min(3),
   contextQuestions: z.array(questionSchema.extend({ text: z.string().includes('{term}') })),
