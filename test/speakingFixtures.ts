@@ -3,6 +3,25 @@ import { randomUUID } from 'node:crypto';
 import type { ConversationSummary, ConversationTurn, TurnTips } from '@/api/conversations';
 import type { Persona } from '@/api/personas';
 
+export const TWO_CORRECTIONS: Partial<TurnTips> = {
+  naturalWording: {
+    original: 'depends of',
+    suggestion: 'depends on',
+    sentence: 'It depends on the date.',
+    message: '',
+    phrase: null,
+  },
+  otherWordings: [
+    {
+      original: 'am agree',
+      suggestion: 'agree',
+      sentence: 'I agree with you.',
+      message: '',
+      phrase: null,
+    },
+  ],
+};
+
 export function createPersona(overrides: Partial<Persona> = {}): Persona {
   return {
     id: 'daniel',

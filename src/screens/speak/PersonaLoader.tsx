@@ -7,7 +7,7 @@ import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { usePersonasQuery } from '@/hooks/usePersonas';
 
-const SKELETON_HEIGHTS = [110, 70, 70];
+import { PersonaListSkeleton } from './SpeakSkeletons';
 
 interface PersonaLoaderProps {
   personaId: string;
@@ -25,7 +25,7 @@ export function PersonaLoader({ personaId, children }: PersonaLoaderProps): Reac
 
   return (
     <ScrollScreen header={<ScreenHeader title="Speak" />}>
-      <QueryContent query={personasQuery} skeletonHeights={SKELETON_HEIGHTS}>
+      <QueryContent query={personasQuery} skeleton={<PersonaListSkeleton count={1} />}>
         {() => (
           <EmptyState
             icon="person-outline"

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
@@ -9,7 +9,7 @@ import { FONTS, SPACING } from '@/theme/tokens';
 import { splitAtEmphasis } from './splitAtEmphasis';
 
 interface TipRowProps {
-  label: string;
+  label?: string;
   text: string;
   /** The part of `text` to set in bold. */
   emphasis?: string;
@@ -21,18 +21,20 @@ export function TipRow({ label, text, emphasis = '', children }: TipRowProps): R
   const { before, emphasized, after } = splitAtEmphasis(text, emphasis);
 
   return (
-    <Row gap="none" style={styles.row}>
+    <Row gap="none">
       <Column gap="none" isFlexible>
-        <AppText variant="caption" color="textSecondary">
-          {label}
-        </AppText>
+        {label && (
+          <AppText variant="caption" color="textSecondary">
+            {label}
+          </AppText>
+        )}
         <AppText>
           {before}
           <Text style={styles.emphasis}>{emphasized}</Text>
           {after}
         </AppText>
       </Column>
-      {children}
+      {children && <View style={styles.action}>{children}</View>}
     </Row>
   );
 }
@@ -67,6 +69,6 @@ export function StressTipRow({
 
 const styles = StyleSheet.create({
   // Aligns the icon, rather than its touch target, with the card's edge.
-  row: { marginRight: -SPACING.sibling },
+  action: { marginRight: -SPACING.sibling },
   emphasis: { fontFamily: FONTS.bold },
 });

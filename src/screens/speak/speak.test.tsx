@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import type { TurnTips } from '@/api/conversations';
 import { createErrorResponse } from '@test/fakeBackend';
 import { FakeConversationServer } from '@test/fakeConversationServer';
 import { createSignedInDevice, renderApp, type TestDevice } from '@test/renderApp';
-import { createSummary, createTurn } from '@test/speakingFixtures';
+import { createSummary, createTips, TWO_CORRECTIONS, createTurn } from '@test/speakingFixtures';
 import { fillField, pressButton } from '@test/userActions';
 
 let device: TestDevice;
@@ -129,6 +130,15 @@ describe('the summary', () => {
     expect(await screen.findByText('We had to scale back the launch.')).toBeVisible();
   });
 
+  it('lists the corrections beyond the top issues', async () => {
+    const title = 'informations → information';
+    const otherCorrections = [{ kind: 'wording' as const, title, detail: '', phrase: null }];
+
+    await openSummary(createSummary({ otherCorrections }));
+
+    expect(await screen.findByText(title)).toBeVisible();
+  });
+
   it('shows what the persona will remember', async () => {
     await openSummary();
 
@@ -143,8 +153,8 @@ describe('the summary', () => {
 });
 
 describe('past conversations', () => {
-  async function openTranscript() {
-    server.turns = [createTurn(), createTurn({ speaker: 'user', text: 'I led the launch.' })];
+  async function openTranscript(tips: TurnTips | null = null) {
+    server.turns = [createTurn(), createTurn({ speaker: 'user', text: 'I led the launch.', tips })];
     device.backend.setHandler('GET', '/conversations', () => ({
       conversations: [server.createDetail()],
       nextCursor: null,
@@ -156,6 +166,12 @@ describe('past conversations', () => {
   it('keep their transcript', async () => {
     await openTranscript();
     expect(await screen.findByText('I led the launch.')).toBeVisible();
+  });
+
+  it('show every corrected sentence of a turn', async () => {
+    await openTranscript(createTips(TWO_CORRECTIONS));
+
+    expect(await screen.findByText('I agree with you.')).toBeVisible();
   });
 
   it('get their missing reply when resumed', async () => {
@@ -197,6 +213,13 @@ describe('the drill', () => {
     expect(await screen.findByText('A little fast')).toBeVisible();
     expect(screen.getByText('2 pauses')).toBeVisible();
     expect(screen.getByText('de·VEL·op')).toBeVisible();
+  });
+
+  it('underlines the word whose stress to check', async () => {
+    await openDrill();
+    await recordText();
+
+    expect(await screen.findByText('develop')).toHaveStyle({ textDecorationLine: 'underline' });
   });
 
   it('uploads a WAV file with the percent-encoded text', async () => {

@@ -40,7 +40,8 @@ export function ConversationFooter({
   const keyboard = useKeyboardState();
   const hasRoomForTips =
     !keyboard.isVisible || (height - keyboard.height) / fontScale >= MIN_HEIGHT_ABOVE_KEYBOARD;
-  const tips = getLatestTips(state);
+  // An error needs the room, and is about a later turn than the tips.
+  const tips = state.error === null ? getLatestTips(state) : null;
   const isTyping = input.mode === 'text';
   const isUsersTurn = canTakeTurn(state);
 
@@ -54,7 +55,9 @@ export function ConversationFooter({
             source={{ sourceId: state.conversationId, sourceTitle: title }}
             playback={playback}
             isPlaybackDisabled={recorder.status !== 'idle'}
-            isCollapsible={isTyping || height / fontScale < MIN_HEIGHT_FOR_FULL_TIPS}
+            layout={
+              isTyping || height / fontScale < MIN_HEIGHT_FOR_FULL_TIPS ? 'collapsible' : 'live'
+            }
           />
         </ScrollView>
       )}

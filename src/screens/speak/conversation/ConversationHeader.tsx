@@ -1,5 +1,6 @@
 import type { Scenario } from '@offcuff/domain';
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { ConversationGoal } from '@/api/conversations';
 import type { Persona } from '@/api/personas';
@@ -8,12 +9,12 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { PersonaPortrait } from '@/components/PersonaPortrait';
 import { RowContent } from '@/components/RowContent';
-import { Row } from '@/components/Stack';
 import {
   type ConversationState,
   countUserTurns,
   listGoals,
 } from '@/stores/conversation/conversationState';
+import { SPACING } from '@/theme/tokens';
 import { SCENARIO_LABELS } from '@/wording/labels';
 
 import type { ConversationExit } from './useConversationExit';
@@ -56,7 +57,12 @@ export function ConversationHeader({
 
 function GoalRow({ goals }: { goals: ConversationGoal[] }): ReactElement {
   return (
-    <Row isWrapping gap="small">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.goalScroller}
+      contentContainerStyle={styles.goals}
+    >
       <AppText variant="caption" color="textSecondary">
         Try to use
       </AppText>
@@ -69,6 +75,12 @@ function GoalRow({ goals }: { goals: ConversationGoal[] }): ReactElement {
           accessibilityLabel={isUsed ? `${term}, used` : undefined}
         />
       ))}
-    </Row>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  // A goal that does not fit runs off the screen's edge, which shows that the row scrolls.
+  goalScroller: { flexGrow: 0, marginHorizontal: -SPACING.screen },
+  goals: { alignItems: 'center', gap: SPACING.small, paddingHorizontal: SPACING.screen },
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Persona } from '@/api/personas';
+import { Presence } from '@/components/Presence';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/navigation/routes';
 import type { ConversationTarget } from '@/stores/conversation/conversationSession';
@@ -64,7 +65,9 @@ function LiveConversation({ persona, target }: LiveConversationProps): ReactElem
       panel={panel}
     >
       <LiveTranscript persona={persona} conversation={conversation} />
-      {exit.isConfirming && <ExitSheet exit={exit} hasUnsentAnswer={hasUnsentAnswer} />}
+      <Presence>
+        {exit.isConfirming && <ExitSheet exit={exit} hasUnsentAnswer={hasUnsentAnswer} />}
+      </Presence>
     </Screen>
   );
 }

@@ -3,7 +3,9 @@ import { type ReactElement, useState } from 'react';
 import type { ConversationGoal, ConversationTurn } from '@/api/conversations';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { Divider } from '@/components/Divider';
 import { IconButton } from '@/components/IconButton';
+import { Presence } from '@/components/Presence';
 import { RowContent } from '@/components/RowContent';
 import { Sheet } from '@/components/Sheet';
 import { type ConversationState, listGoals } from '@/stores/conversation/conversationState';
@@ -26,9 +28,11 @@ export function HintButton({ state, variant }: HintButtonProps): ReactElement {
         isDisabled={!hint}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && hint && (
-        <HintSheet hint={hint} goals={listGoals(state)} onClose={() => setIsOpen(false)} />
-      )}
+      <Presence>
+        {isOpen && hint && (
+          <HintSheet hint={hint} goals={listGoals(state)} onClose={() => setIsOpen(false)} />
+        )}
+      </Presence>
     </>
   );
 }
@@ -51,9 +55,12 @@ function HintSheet({ hint, goals, onClose }: HintSheetProps): ReactElement {
     >
       <AppText variant="prose">“{hint.example}”</AppText>
       {phrases.length > 0 && (
-        <AppText role="heading" variant="overline" color="textMuted">
-          Try to use
-        </AppText>
+        <>
+          <Divider />
+          <AppText role="heading" variant="overline" color="textMuted">
+            Try to use
+          </AppText>
+        </>
       )}
       {phrases.map(({ term, definition }) => (
         <RowContent key={term} title={term} subtitle={definition} />

@@ -9,6 +9,7 @@ import { isAwaitingReply, type PendingTurn } from '@/stores/conversation/convers
 import { SPACING } from '@/theme/tokens';
 import { joinLabels } from '@/wording/joinLabels';
 
+import { ConversationIntro } from './ConversationIntro';
 import { TurnBubble } from '../TurnBubble';
 import type { Conversation } from './useConversation';
 
@@ -31,6 +32,7 @@ export function LiveTranscript({ persona, conversation }: LiveTranscriptProps): 
       onLayout={scrollToEnd}
       contentContainerStyle={styles.content}
     >
+      <ConversationIntro persona={persona} />
       {state.turns.map((turn) => (
         <TurnBubble
           key={turn.id}

@@ -57,7 +57,7 @@ export function ReportCard({ report, wordCount, onListen }: ReportCardProps): Re
         <RowContent
           leading={<IconBox icon="checkmark" tint="green" />}
           title="No stress slips heard"
-          subtitle="Offcuff points out only the clear ones."
+          subtitle="Only clear ones are flagged."
         />
       )}
     </Card>

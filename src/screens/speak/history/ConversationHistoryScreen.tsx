@@ -18,6 +18,7 @@ import { PersonaPortrait } from '@/components/PersonaPortrait';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen, ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Skeleton, SkeletonTile } from '@/components/Skeleton';
 import { usePersona } from '@/hooks/usePersonas';
 import { useRelativeDate } from '@/hooks/useRelativeDate';
 import { useUserScope } from '@/hooks/useUserScope';
@@ -28,7 +29,11 @@ import { joinLabels } from '@/wording/joinLabels';
 
 import { formatConversationTitle } from '../speakWording';
 
-const SKELETON_HEIGHTS = [74, 74, 74];
+const SKELETON = (
+  <Skeleton count={5}>
+    <SkeletonTile />
+  </Skeleton>
+);
 
 export function ConversationHistoryScreen({
   navigation,
@@ -45,7 +50,7 @@ export function ConversationHistoryScreen({
   if (!query.data?.length) {
     return (
       <ScrollScreen header={header}>
-        <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
+        <QueryContent query={query} skeleton={SKELETON}>
           {() => (
             <EmptyState
               icon="chatbubbles-outline"

@@ -19,13 +19,12 @@ import { usePersona } from '@/hooks/usePersonas';
 import { useUserScope } from '@/hooks/useUserScope';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { TranscriptSkeleton } from '../SpeakSkeletons';
 import { formatConversationTitle } from '../speakWording';
 import { TipsCard } from '../TipsCard';
 import { TurnBubble } from '../TurnBubble';
 import { usePlayback } from '../usePlayback';
 import { useRefreshSpeakingData } from '../useRefreshSpeakingData';
-
-const SKELETON_HEIGHTS = [80, 60, 80, 60];
 
 export function TranscriptScreen({ route }: ScreenProps<'Transcript'>): ReactElement {
   const { conversationId } = route.params;
@@ -45,7 +44,7 @@ export function TranscriptScreen({ route }: ScreenProps<'Transcript'>): ReactEle
       header={<ScreenHeader title={title} />}
       footer={detail && <TranscriptActions detail={detail} />}
     >
-      <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
+      <QueryContent query={query} skeleton={<TranscriptSkeleton />}>
         {({ turns }) =>
           turns.map((turn) => (
             <Fragment key={turn.id}>
@@ -54,7 +53,9 @@ export function TranscriptScreen({ route }: ScreenProps<'Transcript'>): ReactEle
                 personaName={persona?.shortName ?? 'Partner'}
                 playback={playback}
               />
-              {turn.tips && <TipsCard tips={turn.tips} source={source} playback={playback} />}
+              {turn.tips && (
+                <TipsCard layout="review" tips={turn.tips} source={source} playback={playback} />
+              )}
             </Fragment>
           ))
         }

@@ -12,12 +12,17 @@ import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/Notice';
 import { QueryContent } from '@/components/QueryContent';
 import { Sheet } from '@/components/Sheet';
+import { Skeleton, SkeletonText } from '@/components/Skeleton';
 import { useToast } from '@/hooks/useToast';
 import { useUserScope } from '@/hooks/useUserScope';
 
 import { MemoryNotes } from '../MemoryNotes';
 
-const SKELETON_HEIGHTS = [22, 22, 22];
+const SKELETON = (
+  <Skeleton count={2}>
+    <SkeletonText width="75%" />
+  </Skeleton>
+);
 
 interface MemorySheetProps {
   persona: Persona;
@@ -75,7 +80,7 @@ export function MemorySheet({
           : 'These notes shape your next talk.'}
       </AppText>
       {!isConfirming && (
-        <QueryContent query={notesQuery} skeletonHeights={SKELETON_HEIGHTS}>
+        <QueryContent query={notesQuery} skeleton={SKELETON}>
           {(notes) => <MemoryNotes notes={[...notes].reverse()} />}
         </QueryContent>
       )}

@@ -4,6 +4,7 @@ import type { Persona } from '@/api/personas';
 import { CoinBadge } from '@/components/CoinBadge';
 import { IconButton } from '@/components/IconButton';
 import { PersonaPortrait } from '@/components/PersonaPortrait';
+import { Presence } from '@/components/Presence';
 import { QueryContent } from '@/components/QueryContent';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -13,11 +14,10 @@ import { usePersonasQuery } from '@/hooks/usePersonas';
 import type { UnlockableItem } from '@/hooks/useUnlock';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { PersonaListSkeleton } from '../SpeakSkeletons';
 import { formatPersonaStyle } from '../speakWording';
 import { MemorySheet } from './MemorySheet';
 import { PersonaCard } from './PersonaCard';
-
-const SKELETON_HEIGHTS = [130, 130, 130, 130];
 
 export function PersonasScreen({ navigation }: ScreenProps<'Personas'>): ReactElement {
   const personasQuery = usePersonasQuery();
@@ -43,7 +43,7 @@ export function PersonasScreen({ navigation }: ScreenProps<'Personas'>): ReactEl
 
   return (
     <ScrollScreen header={header}>
-      <QueryContent query={personasQuery} skeletonHeights={SKELETON_HEIGHTS}>
+      <QueryContent query={personasQuery} skeleton={<PersonaListSkeleton count={5} />}>
         {(personas) =>
           personas.map((persona) => (
             <PersonaCard
@@ -57,17 +57,21 @@ export function PersonasScreen({ navigation }: ScreenProps<'Personas'>): ReactEl
           ))
         }
       </QueryContent>
-      {memoryPersona && (
-        <MemorySheet persona={memoryPersona} onClose={() => setMemoryPersona(null)} />
-      )}
-      {personaToUnlock && (
-        <UnlockSheet
-          item={convertToUnlockableItem(personaToUnlock)}
-          leading={<PersonaPortrait persona={personaToUnlock} size={60} />}
-          onUnlocked={() => openScenarios(personaToUnlock)}
-          onClose={() => setPersonaToUnlock(null)}
-        />
-      )}
+      <Presence>
+        {memoryPersona && (
+          <MemorySheet persona={memoryPersona} onClose={() => setMemoryPersona(null)} />
+        )}
+      </Presence>
+      <Presence>
+        {personaToUnlock && (
+          <UnlockSheet
+            item={convertToUnlockableItem(personaToUnlock)}
+            leading={<PersonaPortrait persona={personaToUnlock} size={60} />}
+            onUnlocked={() => openScenarios(personaToUnlock)}
+            onClose={() => setPersonaToUnlock(null)}
+          />
+        )}
+      </Presence>
     </ScrollScreen>
   );
 }

@@ -5,7 +5,10 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CoinBadge } from '@/components/CoinBadge';
+import { IconBox } from '@/components/IconBox';
 import { Notice } from '@/components/Notice';
+import { Reveal } from '@/components/Reveal';
+import { RowContent } from '@/components/RowContent';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { usePersona } from '@/hooks/usePersonas';
@@ -25,6 +28,7 @@ export function ConversationSummaryScreen({
 }: ScreenProps<'ConversationSummary'>): ReactElement {
   const { summary } = route.params;
   const { userTurnCount, coinsEarned, topIssues, suggestedPhrases, newMemoryNotes } = summary;
+  const { otherCorrections = [] } = summary;
   const persona = usePersona(summary.personaId);
   const title = formatConversationTitle(summary.scenario, persona);
   const source = { sourceId: summary.conversationId, sourceTitle: title };
@@ -37,34 +41,47 @@ export function ConversationSummaryScreen({
 
   return (
     <ScrollScreen header={header} footer={<Button label="Done" onPress={navigation.goBack} />}>
-      <SummaryStatistics title={title} persona={persona} summary={summary} />
+      <Reveal>
+        <SummaryStatistics title={title} persona={persona} summary={summary} />
+      </Reveal>
       {summary.isSample && <SampleNotice />}
       {userTurnCount < minRewardedUserTurnCount && (
         <Notice
           tint="gold"
           icon="disc"
-          message={`Take ${minRewardedUserTurnCount} turns next time to earn ${COIN_REWARDS.conversation} coins.`}
+          message={`Take ${minRewardedUserTurnCount} turns to earn ${COIN_REWARDS.conversation} coins.`}
         />
       )}
       {userTurnCount > 0 && (
-        <Section title="Top issues">
+        <Section title="Top issues" order={1}>
           {topIssues.map((issue, index) => (
-            <IssueRow key={issue.title} issue={issue} index={index} source={source} />
+            <IssueRow key={issue.title} issue={issue} rank={index + 1} source={source} />
           ))}
           {topIssues.length === 0 && (
-            <AppText color="textSecondary">Nothing stood out this time. Nicely done.</AppText>
+            <RowContent
+              leading={<IconBox icon="checkmark" tint="green" />}
+              title="Nicely done"
+              subtitle="Nothing stood out this time."
+            />
           )}
         </Section>
       )}
+      {otherCorrections.length > 0 && (
+        <Section title="More corrections" order={2}>
+          {otherCorrections.map((issue) => (
+            <IssueRow key={issue.title} issue={issue} source={source} />
+          ))}
+        </Section>
+      )}
       {suggestedPhrases.length > 0 && (
-        <Section title="Phrases to keep">
+        <Section title="Phrases to keep" order={3}>
           {suggestedPhrases.map((phrase) => (
             <PhraseRow key={phrase.term} phrase={phrase} source={source} />
           ))}
         </Section>
       )}
       {persona && newMemoryNotes.length > 0 && (
-        <Section title={`${persona.shortName} will remember`}>
+        <Section title={`${persona.shortName} will remember`} order={4}>
           <MemoryNotes notes={newMemoryNotes} />
         </Section>
       )}
@@ -72,13 +89,21 @@ export function ConversationSummaryScreen({
   );
 }
 
-function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+interface SectionProps {
+  title: string;
+  order: number;
+  children: ReactNode;
+}
+
+function Section({ title, order, children }: SectionProps): ReactElement {
   return (
-    <Card>
-      <AppText role="heading" variant="heading">
-        {title}
-      </AppText>
-      {children}
-    </Card>
+    <Reveal order={order}>
+      <Card>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        {children}
+      </Card>
+    </Reveal>
   );
 }

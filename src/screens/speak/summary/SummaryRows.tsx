@@ -25,13 +25,14 @@ const ISSUE_TINTS: Record<Issue['kind'], TintName> = {
 
 interface IssueRowProps {
   issue: Issue;
-  index: number;
+  /** The position among the top issues, from 1. Other issues have none. */
+  rank?: number;
   source: PhraseSource;
 }
 
 export function IssueRow({
   issue: { kind, title, detail, phrase },
-  index,
+  rank,
   source,
 }: IssueRowProps): ReactElement {
   const tint = ISSUE_TINTS[kind];
@@ -39,11 +40,13 @@ export function IssueRow({
 
   return (
     <Row style={styles.issue}>
-      <View style={[styles.rank, { backgroundColor }]}>
-        <AppText variant="label" color={tint}>
-          {index + 1}
-        </AppText>
-      </View>
+      {rank !== undefined && (
+        <View style={[styles.rank, { backgroundColor }]}>
+          <AppText variant="label" color={tint}>
+            {rank}
+          </AppText>
+        </View>
+      )}
       <Column gap="none" isFlexible>
         <Row gap="none">
           <AppText variant="rowTitle" style={styles.issueTitle}>
