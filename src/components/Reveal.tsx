@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, {
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withDelay,
   withTiming,
@@ -16,7 +17,7 @@ interface RevealProps extends ViewProps {
 
 /** Fades and lifts its children into place when it mounts. */
 export function Reveal({ order = 0, style, ...viewProps }: RevealProps): ReactElement {
-  const progress = useSharedValue(0);
+  const progress = useSharedValue(useReducedMotion() ? 1 : 0);
   const revealStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * SPACING.sibling }],
