@@ -5,6 +5,7 @@ import { expect, getButton, getText, test } from '../fixtures';
 import { holdRecordButton, MICROPHONE_LAUNCH_OPTIONS } from '../speakingSteps';
 import { seedWords } from '../wordbookSteps';
 import { captureScreen } from './captureScreen';
+import { stallRequests } from './requestStates';
 
 const PRONUNCIATION_URL = `${SERVER_URL}/ai/pronunciation`;
 const SENTENCE = 'I had to push back, because we need longer to develop the export.';
@@ -39,7 +40,7 @@ test.describe('with the microphone allowed', () => {
     await recordWithReport(page, { wpm: 98, pauseCount: 0, stressHints: [] });
     await captureScreen(page, 'speak-drill-clean');
 
-    await page.route(PRONUNCIATION_URL, () => undefined);
+    await stallRequests(page, PRONUNCIATION_URL);
     await holdRecordButton(page, 1000);
     await captureScreen(page, 'speak-drill-checking');
   });

@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { SERVER_URL } from '../environment';
 import { expect, getButton, getField, getText, openTab, test } from '../fixtures';
@@ -12,6 +12,7 @@ import {
 } from '../speakingSteps';
 import { seedWords } from '../wordbookSteps';
 import { captureScreen } from './captureScreen';
+import { failRequests, stallRequests } from './requestStates';
 
 const TYPED_ANSWERS = [
   'I work as a data engineer, and I lead the payments migration.',
@@ -21,11 +22,6 @@ const TYPED_ANSWERS = [
 
 const FAULTY_ANSWER =
   'I am working here since 2020. It depends of the client. I am agree with my team. Last year we did a mistake. Now I need more informations.';
-
-const SERVER_FAILURE = {
-  status: 500,
-  json: { code: 'internal', message: 'Something went wrong on our side.' },
-};
 
 const GOAL_WORDS = [
   { term: 'push back', definition: 'To object politely.' },
@@ -211,15 +207,13 @@ test('a faultless answer, then a failing server', async ({ page, learner: _learn
   await getButton(page, 'Past conversations').click();
 
   const detailUrl = `${SERVER_URL}/conversations/*`;
-  const heldRequest = new Promise<Route>(
-    (resolve) => void page.route(detailUrl, resolve, { times: 1 }),
-  );
+  await failRequests(page, detailUrl);
   await getButton(page, /^Interview with Daniel/).click();
-  await captureScreen(page, 'speak-transcript-loading');
-  await page.route(detailUrl, (route) => route.fulfill(SERVER_FAILURE));
-  await (await heldRequest).fulfill(SERVER_FAILURE);
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'speak-transcript-error');
+  await stallRequests(page, detailUrl);
+  await getButton(page, 'Retry').click();
+  await captureScreen(page, 'speak-transcript-loading');
 });
 
 test('a long custom context', async ({ page, learner: _learner }) => {
@@ -231,8 +225,8 @@ test('a long custom context', async ({ page, learner: _learner }) => {
 });
 
 test('loading', async ({ page, learner: _learner }) => {
-  await page.route(`${SERVER_URL}/personas`, () => undefined);
-  await page.route(`${SERVER_URL}/conversations*`, () => undefined);
+  await stallRequests(page, `${SERVER_URL}/personas`);
+  await stallRequests(page, `${SERVER_URL}/conversations*`);
   await openPersonas(page);
   await captureScreen(page, 'speak-personas-loading');
   await getButton(page, 'Past conversations').click();
