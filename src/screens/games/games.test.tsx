@@ -145,6 +145,17 @@ describe('Pick the natural phrase', () => {
     expect(await screen.findByText(NATURAL_SENTENCE)).toBeOnTheScreen();
   });
 
+  it('sends a choice that was made offline when the connection returns', async () => {
+    const { services } = await openRound('pickNatural');
+    await act(async () => services.setOnline(false));
+    await pressButton('made');
+    await screen.findByText('Waiting');
+
+    await act(async () => services.setOnline(true));
+
+    expect(await screen.findByText('That’s the one')).toBeOnTheScreen();
+  });
+
   it('saves the phrase to the wordbook', async () => {
     await openRound('pickNatural');
     await pressButton('made');

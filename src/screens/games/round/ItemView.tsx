@@ -3,10 +3,12 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { ConnectionError } from '@/api/errors';
 import type { GameItem } from '@/api/games';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ScrollScreen } from '@/components/Screen';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useOnReconnect } from '@/hooks/useOnReconnect';
 
 import { AnswerPanel } from './AnswerPanel';
 import { GradingFailureNotice } from './GradingFailureNotice';
@@ -36,6 +38,8 @@ export function ItemView(props: ItemViewProps): ReactElement {
   const [text, setText] = useState(initialText);
   const hasNewText = text.trim() !== '' && text.trim() !== initialText;
   const pendingAnswer = submission.isPending ? submission.variables : undefined;
+  const unsentAnswer =
+    submission.error instanceof ConnectionError ? submission.variables : undefined;
   const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
   const isWriting = !item.options && !gradedAnswer;
   const isShortWindow = useIsShortWindow();
@@ -45,6 +49,9 @@ export function ItemView(props: ItemViewProps): ReactElement {
     Keyboard.dismiss();
     submission.mutate(answer);
   }
+
+  // A rewrite is not sent again, because the learner may be editing it.
+  useOnReconnect(() => item.options && unsentAnswer && submitAnswer(unsentAnswer));
 
   const failureNotice = submission.isError && (
     <GradingFailureNotice
@@ -87,6 +94,7 @@ export function ItemView(props: ItemViewProps): ReactElement {
         <OptionList
           options={item.options}
           pendingAnswer={pendingAnswer}
+          unsentAnswer={unsentAnswer}
           gradedAnswer={gradedAnswer}
           isCompact={isCompact}
           onSelect={submitAnswer}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
 import { Card, PressableCard } from '@/components/Card';
 import { RowContent } from '@/components/RowContent';
 import { Column } from '@/components/Stack';
@@ -14,6 +15,8 @@ import type { GradedAnswer } from './roundState';
 interface OptionListProps {
   options: string[];
   pendingAnswer: string | undefined;
+  /** A choice that could not be sent for lack of a connection. */
+  unsentAnswer: string | undefined;
   gradedAnswer: GradedAnswer | undefined;
   /** Leaves out the graded options that were neither chosen nor right. */
   isCompact: boolean;
@@ -23,6 +26,7 @@ interface OptionListProps {
 export function OptionList({
   options,
   pendingAnswer,
+  unsentAnswer,
   gradedAnswer,
   isCompact,
   onSelect,
@@ -49,7 +53,12 @@ export function OptionList({
           >
             <RowContent
               title={option}
-              trailing={option === pendingAnswer && <ActivityIndicator color={spinnerColor} />}
+              trailing={
+                <>
+                  {option === pendingAnswer && <ActivityIndicator color={spinnerColor} />}
+                  {option === unsentAnswer && <Badge label="Waiting" tint="gold" />}
+                </>
+              }
             />
           </PressableCard>
         ),

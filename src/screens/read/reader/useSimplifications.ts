@@ -1,10 +1,10 @@
 import { countWords, READING_LIMITS } from '@offcuff/domain';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { ConnectionError } from '@/api/errors';
 import { type Simplification, simplifySentence } from '@/api/reading';
-import { useServices } from '@/hooks/useServices';
+import { useOnReconnect } from '@/hooks/useOnReconnect';
 import { useUserScope } from '@/hooks/useUserScope';
 import type { CachedArticle } from '@/stores/articleCache';
 
@@ -27,7 +27,6 @@ export interface Simplifications {
  */
 export function useSimplifications({ article, simplifications }: CachedArticle): Simplifications {
   const { api, articleCache } = useUserScope();
-  const { connectivity } = useServices();
   const [statesBySentence, setStatesBySentence] = useState(
     () =>
       new Map<string, SimplifyState>(
@@ -60,18 +59,13 @@ export function useSimplifications({ article, simplifications }: CachedArticle):
     );
   }
 
-  const retryOfflineRequests = useEffectEvent(() => {
+  useOnReconnect(() => {
     for (const [sentence, state] of statesBySentence) {
       if (state.status === 'failed' && state.error instanceof ConnectionError && !state.isHidden) {
         requestSimplification(sentence);
       }
     }
   });
-
-  useEffect(
-    () => connectivity.subscribe((isOnline) => isOnline && retryOfflineRequests()),
-    [connectivity],
-  );
 
   return {
     statesBySentence,

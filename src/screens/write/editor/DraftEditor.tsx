@@ -2,7 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { ErrorNotice } from '@/components/Notice';
+import { ConnectionError } from '@/api/errors';
+import { ErrorNotice, OfflineNotice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column } from '@/components/Stack';
@@ -22,7 +23,7 @@ import { type OpenedDraft, useDraftForm } from './useDraftForm';
 export function DraftEditor({ draft }: { draft: OpenedDraft }): ReactElement {
   const navigation = useNavigation();
   const { form, saver } = useDraftForm(draft);
-  const { mutate: checkDraft, isPending, error } = useCheckDraft(draft.id);
+  const { mutate: checkDraft, isPending, error, reset: clearError } = useCheckDraft(draft.id);
 
   async function saveAndCheck(fields: DraftFields): Promise<void> {
     Keyboard.dismiss();
@@ -48,7 +49,11 @@ export function DraftEditor({ draft }: { draft: OpenedDraft }): ReactElement {
   const footer = (
     <>
       <SaveFailureGuard saver={saver} />
-      {error && <ErrorNotice error={error} onRetry={submitForm} />}
+      {error instanceof ConnectionError ? (
+        <OfflineNotice message="Your draft is saved. Check it when you’re back online." />
+      ) : (
+        error && <ErrorNotice error={error} onRetry={submitForm} />
+      )}
       <CheckBar control={form.control} isChecking={isPending} onCheck={submitForm} />
     </>
   );
@@ -60,6 +65,7 @@ export function DraftEditor({ draft }: { draft: OpenedDraft }): ReactElement {
         <DraftInputs
           control={form.control}
           isEditable={!isPending}
+          onFocus={() => error && clearError()}
           onBlur={() => void saver.flushSave()}
         />
         <PhraseBar draftId={draft.id} />

@@ -12,10 +12,16 @@ import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '@/theme/tokens';
 interface DraftInputsProps {
   control: Control<DraftFields>;
   isEditable: boolean;
+  onFocus(): void;
   onBlur(): void;
 }
 
-export function DraftInputs({ control, isEditable, onBlur }: DraftInputsProps): ReactElement {
+export function DraftInputs({
+  control,
+  isEditable,
+  onFocus,
+  onBlur,
+}: DraftInputsProps): ReactElement {
   const bodyInputRef = useRef<TextInput>(null);
 
   return (
@@ -33,6 +39,7 @@ export function DraftInputs({ control, isEditable, onBlur }: DraftInputsProps): 
             enterKeyHint="next"
             submitBehavior="submit"
             onChangeText={field.onChange}
+            onFocus={onFocus}
             onBlur={onBlur}
             onSubmitEditing={() => bodyInputRef.current?.focus()}
             style={styles.title}
@@ -52,6 +59,7 @@ export function DraftInputs({ control, isEditable, onBlur }: DraftInputsProps): 
             value={field.value}
             readOnly={!isEditable}
             onChangeText={field.onChange}
+            onFocus={onFocus}
             onBlur={onBlur}
             style={styles.body}
           />

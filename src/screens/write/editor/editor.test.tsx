@@ -132,6 +132,18 @@ describe('Check', () => {
     expect(screen.getByDisplayValue(DRAFT_BODY)).toBeOnTheScreen();
   });
 
+  it('drops its error when the learner returns to the text', async () => {
+    const { services } = await openEditor();
+    await fillField('Your text', DRAFT_BODY);
+    await act(async () => services.setOnline(false));
+    await pressButton('Check');
+    await screen.findByText('Needs connection');
+
+    await fillField('Your text', `${DRAFT_BODY} Thanks.`);
+
+    await waitFor(() => expect(screen.queryByText('Needs connection')).toBeNull());
+  });
+
   it('shows why the server refused the text', async () => {
     const { backend } = await openEditor();
     backend.setHandler('POST', '/ai/feedback', () =>

@@ -11,9 +11,10 @@ import { SavePhraseButton } from '@/components/SavePhraseButton';
 import { Column, Row } from '@/components/Stack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { CATEGORY_TINTS } from '@/theme/semanticTints';
-import { FONTS, SPACING } from '@/theme/tokens';
+import { SPACING } from '@/theme/tokens';
 import { CATEGORY_LABELS } from '@/wording/labels';
 
+import { Rewrite } from './Rewrite';
 import type { ItemReview } from './useItemReview';
 
 const STATE_SUFFIXES = { open: '', accepted: ' · accepted', ignored: ' · ignored' };
@@ -61,31 +62,11 @@ export function ItemPanel(props: ItemPanelProps): ReactElement {
       </Row>
       <Column gap="small">
         {item.suggestion !== null && (
-          <Rewrite original={body.slice(item.start, item.end)} suggestion={item.suggestion} />
+          <Rewrite body={body} item={item} suggestion={item.suggestion} />
         )}
         <AppText color="textSecondary">{item.message}</AppText>
       </Column>
     </DockedPanel>
-  );
-}
-
-function Rewrite({ original, suggestion }: { original: string; suggestion: string }): ReactElement {
-  const isDeletion = suggestion.trim() === '';
-
-  return (
-    <Column gap="none">
-      <AppText
-        variant="heading"
-        color="textMuted"
-        aria-label={`You wrote: ${original}`}
-        style={styles.original}
-      >
-        {original.trim()}
-      </AppText>
-      <AppText variant="heading">
-        {isDeletion ? 'Leave it out' : suggestion.trim().replace(/\n+/g, ' ¶ ')}
-      </AppText>
-    </Column>
   );
 }
 
@@ -133,6 +114,5 @@ function ItemActions({ item, review, isStale }: ItemPanelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  original: { fontFamily: FONTS.regular, textDecorationLine: 'line-through' },
   action: { flexGrow: 1, paddingHorizontal: SPACING.sibling },
 });

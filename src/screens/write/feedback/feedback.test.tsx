@@ -41,6 +41,12 @@ describe('a suggestion', () => {
     expect(screen.getByText('Write “discuss”.')).toBeOnTheScreen();
   });
 
+  it('quotes a single word with the words around it', async () => {
+    await openFeedback();
+
+    expect(screen.getByLabelText('You wrote: 🎉🎉 we has a date')).toBeOnTheScreen();
+  });
+
   it('rewrites the draft when accepted, and leaves the emoji whole', async () => {
     await openFeedback();
 
