@@ -53,6 +53,7 @@ describe('splitParagraphs', () => {
     ],
     ['keeps a number between short lines', 'Apples\n3\nPears', ['Apples', '3', 'Pears']],
     ['removes a hyphen that a wrap added', 'an inter-\nnational team', ['an international team']],
+    ['joins the parts of a rare word', 'no no-\ntifications', ['no notifications']],
     ['keeps the hyphen of a compound', 'a well-\nknown team', ['a well-known team']],
   ])('%s', (_title, text, expectedParagraphs) => {
     expect(splitParagraphs(text)).toEqual(expectedParagraphs);

@@ -1,6 +1,6 @@
 import { stripVTControlCharacters } from 'node:util';
 
-import { getZipfFrequency } from './word-frequency';
+import { getZipfFrequency, isCorpusWord } from './word-frequency';
 
 /** A longer line was not wrapped by an email client, an editor or a PDF page. */
 const MAX_WRAP_WIDTH = 130;
@@ -92,7 +92,13 @@ function joinLines(lines: string[]): string {
   return lines
     .join('\n')
     .replace(/(?<!\p{L})(\p{L}+)-\n(?=(\p{L}+))/gu, (_match, prefix: string, suffix: string) =>
-      getZipfFrequency(prefix + suffix) >= MIN_UNHYPHENATED_ZIPF ? prefix : `${prefix}-`,
+      isSplitWord(prefix, suffix) ? prefix : `${prefix}-`,
     )
     .replaceAll('\n', ' ');
+}
+
+/** False for a compound such as `well-known`, whose second part is a word of its own. */
+function isSplitWord(prefix: string, suffix: string): boolean {
+  const isSuffixFragment = /^\p{Ll}/u.test(suffix) && !isCorpusWord(suffix);
+  return isSuffixFragment || getZipfFrequency(prefix + suffix) >= MIN_UNHYPHENATED_ZIPF;
 }
