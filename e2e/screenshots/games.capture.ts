@@ -36,8 +36,14 @@ test('the menu and a fix', async ({ page, learner }) => {
   await getButton(page, 'Check').click();
   await captureScreen(page, 'games-not-graded');
 
-  await page.unroute(ANSWERS_URL);
+  await page.route(ANSWERS_URL, (route) =>
+    route.fulfill({ status: 409, json: { code: 'roundExpired', message: 'Expired' } }),
+  );
   await getButton(page, 'Retry').click();
+  await captureScreen(page, 'games-expired');
+
+  await page.unroute(ANSWERS_URL);
+  await getButton(page, 'Check').click();
   await expect(getText(page, 'That works')).toBeVisible();
   await captureScreen(page, 'games-fix-right');
 });
@@ -101,6 +107,13 @@ test('loading and offline', async ({ page, learner: _ }) => {
   await page.route('**/ai/games', (route) => route.fulfill(SERVER_FAILURE));
   await startGame(page, 'Tone shift');
   await captureScreen(page, 'games-error');
+
+  await getButton(page, 'Close').click();
+  await page.route('**/ai/games', (route) =>
+    route.fulfill({ status: 403, json: { code: 'packLocked', message: 'Locked' } }),
+  );
+  await startGame(page, 'Tone shift');
+  await captureScreen(page, 'games-locked');
 
   await getButton(page, 'Close').click();
   await page.unroute('**/ai/games');

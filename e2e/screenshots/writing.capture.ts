@@ -89,6 +89,18 @@ test('an essay with saved phrases', async ({ page, learner }) => {
   await captureScreen(page, 'write-tasks-offline');
 });
 
+test('a draft that cannot be saved', async ({ page, learner: _ }) => {
+  await writeEmail(page, FIFTEEN_WORD_EMAIL);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('storage is full', 'QuotaExceededError');
+    };
+  });
+  await getField(page, 'Your text').fill(SIXTY_WORD_EMAIL);
+  await expect(getText(page, 'Not saved')).toBeVisible();
+  await captureScreen(page, 'write-editor-unsaved');
+});
+
 test('prompts that are loading', async ({ page, learner: _ }) => {
   await page.route('**/writing-prompts', () => undefined);
   await page.addInitScript(() => {

@@ -5,7 +5,7 @@ const MAX_GAP_WORD_COUNT = 3;
 const REGULAR_ENDING = /^.?(?:s|es|ed|ing)$/;
 const CLAUSE_BOUNDARY = /[.!?;\n]/;
 /** In a term such as `keep someone posted`, these stand for other words. */
-const PLACEHOLDER_KEYS = new Set(['someone', "someone's", 'somebody', 'something', 'your']);
+const PLACEHOLDER_KEYS = new Set(['someone', "someone's", 'somebody', 'something', 'your', 'its']);
 
 /** The irregular verbs that phrasal verbs and idioms most often start with. */
 const IRREGULAR_FORMS = new Map([

@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
+import { MAX_FONT_SCALES, MaxFontScaleContext } from '@/theme/fontScale';
 import { createStylesHook } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
 import { GAME_LABELS } from '@/wording/labels';
@@ -60,7 +61,13 @@ export function ItemPrompt({ game, item, gapText }: ItemPromptProps): ReactEleme
 
 /** The sentence alone, which leaves a small phone room for the keyboard or the answer panel. */
 export function CompactPrompt({ item, gapText }: Omit<ItemPromptProps, 'game'>): ReactElement {
-  return <Sentence item={item} gapText={gapText} style={useStyles().compactPrompt} />;
+  const styles = useStyles();
+
+  return (
+    <MaxFontScaleContext value={MAX_FONT_SCALES.bar}>
+      <Sentence item={item} gapText={gapText} style={styles.compactPrompt} />
+    </MaxFontScaleContext>
+  );
 }
 
 interface SentenceProps extends Omit<ItemPromptProps, 'game'> {

@@ -39,7 +39,12 @@ export function LibraryHeader({
           {position && <ContinueReadingCard position={position} />}
         </Column>
       )}
-      {source === undefined && <RecentPastedTexts onShowAll={() => onSelectSource('pasted')} />}
+      {source === undefined && (
+        <RecentPastedTexts
+          continuedId={position?.articleId}
+          onShowAll={() => onSelectSource('pasted')}
+        />
+      )}
     </>
   );
 }

@@ -11,9 +11,18 @@ import { useLibrary } from './useLibrary';
 
 const MAX_SHOWN_COUNT = 2;
 
+interface RecentPastedTextsProps {
+  /** The text that Continue reading already shows. */
+  continuedId: string | undefined;
+  onShowAll(): void;
+}
+
 /** The learner's newest texts, above the library's articles, where no import can bury them. */
-export function RecentPastedTexts({ onShowAll }: { onShowAll(): void }): ReactElement | null {
-  const { articles } = useLibrary('pasted');
+export function RecentPastedTexts({
+  continuedId,
+  onShowAll,
+}: RecentPastedTextsProps): ReactElement | null {
+  const articles = useLibrary('pasted').articles.filter(({ id }) => id !== continuedId);
   if (articles.length === 0) {
     return null;
   }

@@ -135,12 +135,13 @@ describe('the learner’s own texts', () => {
     expect(await screen.findByRole('button', { name: /^Notes.*Saved offline/ })).toBeOnTheScreen();
   });
 
-  it('stay in All offline once they have been opened', async () => {
+  it('stay in All offline once they have been read', async () => {
     const device = await createReadingDevice([beesArticle, ...pastedTexts]);
     await openLibrary(device);
     await screen.findByRole('button', { name: /^Bees.*Saved offline/ });
     await pressButton(/^Paper/);
-    await screen.findByText('corroborated');
+    await pressButton('Finish');
+    await screen.findByRole('button', { name: /^Paper.*Finished/ });
 
     await restartOffline(device);
 

@@ -32,11 +32,15 @@ export function ArticleHeading({ article }: { article: Article }): ReactElement 
       <AppText role="heading" variant="proseTitle">
         {article.title}
       </AppText>
-      <Row style={article.source === 'pasted' && styles.rowWithButton}>
+      <Row>
         <AppText variant="caption" color="textSecondary" style={styles.credit}>
           {formatCredit(article)}
         </AppText>
-        {article.source === 'pasted' && <DeleteTextButton articleId={article.id} />}
+        {article.source === 'pasted' && (
+          <Row style={styles.deleteButton}>
+            <DeleteTextButton articleId={article.id} />
+          </Row>
+        )}
       </Row>
       {article.url && <OriginalLink url={article.url} />}
       {!hasFinishedAnArticle && (
@@ -85,7 +89,7 @@ function formatCredit({
 const styles = StyleSheet.create({
   heading: { paddingBottom: SPACING.section },
   // The button's touch target is larger than its icon, which lines up with the text's edge.
-  rowWithButton: { marginVertical: -SPACING.small, marginRight: -SPACING.sibling },
+  deleteButton: { marginVertical: -SPACING.small, marginRight: -SPACING.sibling },
   credit: { flex: 1 },
   link: {
     alignSelf: 'flex-start',

@@ -12,11 +12,9 @@ import { type ArticleIndex, getParagraphText } from './articleIndex';
 import { FinishCard } from './FinishCard';
 import { ParagraphRow } from './ParagraphRow';
 import type { Selection } from './selection';
+import { useAutoScroll } from './useAutoScroll';
 import type { ReadingProgress } from './useReadingProgress';
 import type { Simplifications } from './useSimplifications';
-
-/** The space that stays visible between a touch and the panel that it opens. */
-const TOUCH_CLEARANCE = 48;
 
 interface ParagraphListProps {
   listRef: RefObject<FlashListRef<ArticleParagraph> | null>;
@@ -39,34 +37,18 @@ export function ParagraphList({
   const { article } = index;
   const { haptics } = useServices();
   const frameRef = useRef<View>(null);
-  /** The last touch's `pageY` plus the scroll offset at that time. */
-  const touchOffsetRef = useRef<number>(undefined);
+  const autoScroll = useAutoScroll({ listRef, frameRef, selection });
 
   function selectText(newSelection: Selection, pageY?: number): void {
-    const scrollOffset = listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
-    touchOffsetRef.current = pageY === undefined ? undefined : pageY + scrollOffset;
+    autoScroll.recordTouch(pageY);
     if (newSelection.type === 'sentence') {
       haptics.playEffect('selection');
     }
     onSelect(newSelection);
   }
 
-  /** A panel shortens the list as it opens or grows, which could hide the touched word. */
-  function revealTouch(): void {
-    const touchOffset = touchOffsetRef.current;
-    if (!selection || touchOffset === undefined) {
-      return;
-    }
-    frameRef.current?.measureInWindow((_x, top, _width, height) => {
-      const offset = touchOffset + TOUCH_CLEARANCE - (top + height);
-      if (listRef.current && offset > listRef.current.getAbsoluteLastScrollOffset()) {
-        listRef.current.scrollToOffset({ offset, animated: true });
-      }
-    });
-  }
-
   return (
-    <View ref={frameRef} onLayout={revealTouch} style={styles.frame}>
+    <View ref={frameRef} onLayout={autoScroll.revealTouch} style={styles.frame}>
       <FlashList
         ref={listRef}
         data={article.paragraphs}
@@ -81,6 +63,7 @@ export function ParagraphList({
               }
               simplifications={simplifications}
               onSelect={selectText}
+              onCardLayout={autoScroll.revealCard}
             />
           )
         }
@@ -88,6 +71,7 @@ export function ParagraphList({
         ListFooterComponent={<FinishCard article={article} />}
         onViewableItemsChanged={progress.savePosition}
         onScroll={progress.trackScroll}
+        onScrollBeginDrag={autoScroll.stopRevealing}
         contentContainerStyle={styles.content}
       />
     </View>

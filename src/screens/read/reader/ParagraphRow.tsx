@@ -22,13 +22,14 @@ interface ParagraphRowProps {
   selection: Selection | undefined;
   simplifications: Simplifications;
   onSelect: SelectHandler;
+  onCardLayout(sentence: TextSpan, card: View, isFinal: boolean): void;
 }
 
 /** Sentences that flow together. A run ends early where a card follows its last sentence. */
 interface SentenceRun {
   firstSentence: TextSpan;
   sentences: TextSpan[];
-  card?: { sentence: string; state: SimplifyState };
+  card?: { span: TextSpan; sentence: string; state: SimplifyState };
 }
 
 export function ParagraphRow({
@@ -37,6 +38,7 @@ export function ParagraphRow({
   selection,
   simplifications,
   onSelect,
+  onCardLayout,
 }: ParagraphRowProps): ReactElement {
   const textStyle = useScaledText('prose');
 
@@ -72,7 +74,9 @@ export function ParagraphRow({
         </View>
         {card && (
           <SimplerCard
-            {...card}
+            sentence={card.sentence}
+            state={card.state}
+            onLayout={(view) => onCardLayout(card.span, view, card.state.status !== 'loading')}
             onRetry={() => simplifications.showSimplification(card.sentence)}
             onHide={() => simplifications.hideSimplification(card.sentence)}
           />
@@ -103,7 +107,7 @@ function listSentenceRuns(
     const sentence = getSpanText(article, span);
     const state = statesBySentence.get(sentence);
     openRun.sentences.push(span);
-    openRun.card = state && !state.isHidden ? { sentence, state } : undefined;
+    openRun.card = state && !state.isHidden ? { span, sentence, state } : undefined;
   }
   return runs;
 }

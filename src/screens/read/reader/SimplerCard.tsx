@@ -1,6 +1,6 @@
 import { countWords, READING_LIMITS } from '@offcuff/domain';
-import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 
 import type { Simplification } from '@/api/reading';
 import { AppText } from '@/components/AppText';
@@ -20,39 +20,54 @@ const HIDE_BUTTON_MARGIN = (TYPOGRAPHY.overline.lineHeight - MIN_TOUCH_SIZE) / 2
 interface SimplerCardProps {
   sentence: string;
   state: SimplifyState;
+  onLayout(card: View): void;
   onRetry(): void;
   onHide(): void;
 }
 
 /** The outcome of Simplify, shown under its sentence. */
-export function SimplerCard({ sentence, state, onRetry, onHide }: SimplerCardProps): ReactElement {
+export function SimplerCard({
+  sentence,
+  state,
+  onLayout,
+  onRetry,
+  onHide,
+}: SimplerCardProps): ReactElement {
+  const viewRef = useRef<View>(null);
   const isUnchanged = state.status === 'ready' && state.result.simplifiedSentence === sentence;
   const hasNoRewrite = isUnchanged || state.status === 'tooLong';
 
   return (
-    <Card variant="tile" style={styles.card}>
-      <Row style={styles.header}>
-        <AppText variant="overline" color="textMuted" style={styles.heading}>
-          {hasNoRewrite ? 'Left as it is' : 'Simpler'}
-        </AppText>
-        <Row style={styles.hideButton}>
-          <IconButton variant="plain" icon="close" label="Hide simpler version" onPress={onHide} />
+    <View ref={viewRef} onLayout={() => viewRef.current && onLayout(viewRef.current)}>
+      <Card variant="tile" style={styles.card}>
+        <Row style={styles.header}>
+          <AppText variant="overline" color="textMuted" style={styles.heading}>
+            {hasNoRewrite ? 'Left as it is' : 'Simpler'}
+          </AppText>
+          <Row style={styles.hideButton}>
+            <IconButton
+              variant="plain"
+              icon="close"
+              label="Hide simpler version"
+              onPress={onHide}
+            />
+          </Row>
         </Row>
-      </Row>
-      {state.status === 'loading' && (
-        <Skeleton>
-          <SkeletonText lineCount={2} />
-        </Skeleton>
-      )}
-      {state.status === 'tooLong' && (
-        <AppText color="textSecondary">
-          {`Simplify works on sentences of up to ${READING_LIMITS.maxSimplifyWordCount} words, and this one has ${countWords(sentence)}. You can still tap any word in it.`}
-        </AppText>
-      )}
-      {state.status === 'failed' && <ErrorNotice error={state.error} onRetry={onRetry} />}
-      {state.status === 'ready' &&
-        (isUnchanged ? <HardWords {...state.result} /> : <SimplifiedText {...state.result} />)}
-    </Card>
+        {state.status === 'loading' && (
+          <Skeleton>
+            <SkeletonText lineCount={2} />
+          </Skeleton>
+        )}
+        {state.status === 'tooLong' && (
+          <AppText color="textSecondary">
+            {`Simplify works on sentences of up to ${READING_LIMITS.maxSimplifyWordCount} words, and this one has ${countWords(sentence)}. You can still tap any word in it.`}
+          </AppText>
+        )}
+        {state.status === 'failed' && <ErrorNotice error={state.error} onRetry={onRetry} />}
+        {state.status === 'ready' &&
+          (isUnchanged ? <HardWords {...state.result} /> : <SimplifiedText {...state.result} />)}
+      </Card>
+    </View>
   );
 }
 

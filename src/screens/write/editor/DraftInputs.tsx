@@ -1,13 +1,16 @@
 import { DRAFT_LIMITS } from '@offcuff/domain';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { type Control, Controller } from 'react-hook-form';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { BareTextInput } from '@/components/TextField';
 import type { DraftFields } from '@/stores/draftStore';
+import { MAX_FONT_SCALES } from '@/theme/fontScale';
 import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '@/theme/tokens';
+
+import { useEditorDensity } from './useEditorDensity';
 
 interface DraftInputsProps {
   control: Control<DraftFields>;
@@ -23,30 +26,35 @@ export function DraftInputs({
   onBlur,
 }: DraftInputsProps): ReactElement {
   const bodyInputRef = useRef<TextInput>(null);
+  const [isBodyFocused, setIsBodyFocused] = useState(false);
+  const isTitleHidden = useEditorDensity() === 'minimal' && isBodyFocused;
 
   return (
     <Card style={styles.card}>
-      <Controller
-        control={control}
-        name="title"
-        render={({ field }) => (
-          <BareTextInput
-            aria-label="Title"
-            placeholder="Title"
-            value={field.value}
-            maxLength={DRAFT_LIMITS.maxTitleLength}
-            readOnly={!isEditable}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onChangeText={field.onChange}
-            onFocus={onFocus}
-            onBlur={onBlur}
-            onSubmitEditing={() => bodyInputRef.current?.focus()}
-            style={styles.title}
-          />
-        )}
-      />
-      <Divider />
+      <View style={isTitleHidden && styles.hidden}>
+        <Controller
+          control={control}
+          name="title"
+          render={({ field }) => (
+            <BareTextInput
+              aria-label="Title"
+              placeholder="Title"
+              value={field.value}
+              maxLength={DRAFT_LIMITS.maxTitleLength}
+              readOnly={!isEditable}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onChangeText={field.onChange}
+              onFocus={onFocus}
+              onBlur={onBlur}
+              onSubmitEditing={() => bodyInputRef.current?.focus()}
+              style={styles.title}
+            />
+          )}
+        />
+        <Divider />
+      </View>
       <Controller
         control={control}
         name="body"
@@ -59,8 +67,14 @@ export function DraftInputs({
             value={field.value}
             readOnly={!isEditable}
             onChangeText={field.onChange}
-            onFocus={onFocus}
-            onBlur={onBlur}
+            onFocus={() => {
+              setIsBodyFocused(true);
+              onFocus();
+            }}
+            onBlur={() => {
+              setIsBodyFocused(false);
+              onBlur();
+            }}
             style={styles.body}
           />
         )}
@@ -71,6 +85,7 @@ export function DraftInputs({
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: 0, paddingTop: SPACING.small, paddingBottom: SPACING.tight },
+  hidden: { display: 'none' },
   title: {
     minHeight: MIN_TOUCH_SIZE,
     fontFamily: TYPOGRAPHY.heading.fontFamily,

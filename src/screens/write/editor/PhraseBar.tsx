@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
@@ -8,20 +7,19 @@ import { ChipScrollView } from '@/components/ChipGroup';
 import { FixedBar } from '@/components/FixedBar';
 import { Presence } from '@/components/Presence';
 import { PressableSurface } from '@/components/PressableSurface';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
 import { PhraseSheet } from './PhraseSheet';
+import { useEditorDensity } from './useEditorDensity';
 import { usePhraseSuggestions } from './usePhraseSuggestions';
 
 /** Offers phrases from the learner's wordbook, and ticks each one that the draft uses. */
 export function PhraseBar({ draftId }: { draftId: string }): ReactElement | null {
   const suggestions = usePhraseSuggestions(draftId);
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isShortWindow = useIsShortWindow();
+  const density = useEditorDensity();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { phrases } = suggestions;
-  if (phrases.length === 0 || (isKeyboardVisible && isShortWindow)) {
+  if (phrases.length === 0 || density === 'minimal') {
     return null;
   }
   const spokenTerms = phrases.map(({ term, isUsed }) => (isUsed ? `${term}, used` : term));

@@ -41,6 +41,16 @@ it('offers a button that hides the keyboard', async () => {
   expect(dismissKeyboard).toHaveBeenCalled();
 });
 
+it('leaves only the text above the keyboard when there is little room', async () => {
+  await openEditor();
+  fireEvent(await screen.findByLabelText('Your text'), 'focus');
+
+  await openKeyboard();
+
+  expect(screen.queryByLabelText('Title')).toBeNull();
+  expect(screen.queryByText('Add a prompt or a reader')).toBeNull();
+});
+
 it('offers no suggestion that would replace the learner’s own prompt', async () => {
   await openEditor();
   await screen.findByRole('button', { name: 'Suggest a prompt' });

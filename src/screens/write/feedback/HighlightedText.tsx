@@ -5,6 +5,7 @@ import {
   StyleSheet,
   Text,
   type TextStyle,
+  useWindowDimensions,
   View,
 } from 'react-native';
 
@@ -18,8 +19,9 @@ import { FONTS, SPACING, TYPOGRAPHY } from '@/theme/tokens';
 
 import { findItemPosition, splitIntoLines } from './splitIntoLines';
 
-/** Space kept below the selected highlight: three lines of text. */
+/** Space kept below the selected highlight: three lines, or this share of a shorter viewport. */
 const HIGHLIGHT_MARGIN = 3 * TYPOGRAPHY.prose.lineHeight;
+const MAX_MARGIN_RATIO = 0.7;
 
 interface HighlightedTextProps {
   feedback: Feedback;
@@ -65,13 +67,16 @@ function Line({
   const position = findItemPosition(line, selectedItem?.id);
   const highlightTop = layout && position !== null && cardTop + layout.y + layout.height * position;
 
+  const { fontScale } = useWindowDimensions();
+  const margin = Math.min(HIGHLIGHT_MARGIN * fontScale, viewportHeight * MAX_MARGIN_RATIO);
+
   useEffect(() => {
     if (highlightTop) {
       scrollViewRef.current?.scrollTo({
-        y: Math.max(0, highlightTop + HIGHLIGHT_MARGIN - viewportHeight),
+        y: Math.max(0, highlightTop + margin - viewportHeight),
       });
     }
-  }, [highlightTop, scrollViewRef, viewportHeight]);
+  }, [highlightTop, margin, scrollViewRef, viewportHeight]);
 
   return (
     <AppText variant="prose" onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}>

@@ -73,7 +73,8 @@ export function ItemPanel(props: ItemPanelProps): ReactElement {
 function ItemActions({ item, review, isStale }: ItemPanelProps): ReactElement {
   const hasSuggestion = item.suggestion !== null;
   const phrase = review.createPhrase(item);
-  const isWide = useWindowDimensions().width >= MIN_THREE_LABEL_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_THREE_LABEL_WIDTH;
 
   return (
     <Row gap="small" isWrapping>

@@ -7,8 +7,8 @@ import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Stack';
 import { FONTS } from '@/theme/tokens';
 
-const LAST_TWO_WORDS = /(?:\S{1,30} ){0,2}\S{0,30}$/;
-const FIRST_TWO_WORDS = /^\S{0,30}(?: \S{1,30}){0,2}/;
+const PREVIOUS_WORD = /(?:\S{1,30} )?\S{0,30}$/;
+const NEXT_WORD = /^\S{0,30}(?: \S{1,30})?/;
 
 interface RewriteProps {
   body: string;
@@ -52,9 +52,9 @@ function quoteItem(
   }
   const start = item.start + spanText.indexOf(original);
   return {
-    before: LAST_TWO_WORDS.exec(body.slice(item.sentenceStart, start))?.[0] ?? '',
+    before: PREVIOUS_WORD.exec(body.slice(item.sentenceStart, start))?.[0] ?? '',
     original,
-    after: FIRST_TWO_WORDS.exec(body.slice(start + original.length, item.sentenceEnd))?.[0] ?? '',
+    after: NEXT_WORD.exec(body.slice(start + original.length, item.sentenceEnd))?.[0] ?? '',
   };
 }
 
