@@ -16,6 +16,7 @@ const VARIANT_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 1.6,
   rowTitle: 1.6,
   button: 1.6,
+  badge: 1.6,
 };
 
 interface AppTextProps extends TextProps {

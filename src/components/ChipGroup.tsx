@@ -90,7 +90,11 @@ const useStyles = createStylesHook(({ colors }) => ({
   scrollContent: { paddingHorizontal: SPACING.screen },
   row: { flexDirection: 'row', columnGap: SPACING.small },
   wrapping: { flexWrap: 'wrap' },
-  touchTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  touchTarget: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingVertical: SPACING.tight / 2,
+  },
   chip: {
     paddingHorizontal: SPACING.section,
     paddingVertical: SPACING.small,

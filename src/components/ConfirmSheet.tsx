@@ -13,7 +13,7 @@ interface ConfirmSheetProps {
   isLoading?: boolean;
   onConfirm(): void;
   onCancel(): void;
-  /** Shown under the message, for instance the error of a failed attempt. */
+  /** Shown above the buttons, where it cannot scroll away, for instance the error of a failed attempt. */
   children?: ReactNode;
 }
 
@@ -30,6 +30,7 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactElement {
   const buttons = (
     <>
+      {children}
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'primary'}
@@ -43,7 +44,6 @@ export function ConfirmSheet({
   return (
     <Sheet title={title} onClose={onCancel} footer={buttons}>
       <AppText color="textSecondary">{message}</AppText>
-      {children}
     </Sheet>
   );
 }

@@ -3,8 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
+import { formatCount } from '@/wording/formatCount';
 
-import { CoinBadge } from './CoinBadge';
+import { Badge } from './Badge';
 import { IconBox } from './IconBox';
 import { LinkCard } from './LinkCard';
 import { Column } from './Stack';
@@ -52,7 +53,14 @@ export function EarningOptions({ onNavigate }: { onNavigate(): void }): ReactEle
           title={title}
           subtitle={subtitle}
           leading={<IconBox {...icon} />}
-          trailing={<CoinBadge coins={coins} isReward />}
+          trailing={
+            <Badge
+              tint="gold"
+              icon="disc"
+              label={`+${coins}`}
+              accessibilityLabel={`earns ${formatCount(coins, 'coin')}`}
+            />
+          }
           onPress={() => {
             onNavigate();
             navigation.navigate(routeName);

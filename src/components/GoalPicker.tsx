@@ -10,10 +10,10 @@ import { OptionCard } from './OptionCard';
 import { Column } from './Stack';
 
 const GOAL_OPTIONS: Record<Goal, { subtitle: string; icon: IconName; tint: TintName }> = {
-  work: { subtitle: 'Emails, meetings, interviews', icon: 'briefcase-outline', tint: 'blue' },
-  study: { subtitle: 'Essays, papers, seminars', icon: 'school-outline', tint: 'green' },
-  dailyLife: { subtitle: 'Small talk, friends, errands', icon: 'cafe-outline', tint: 'red' },
-  exams: { subtitle: 'Writing and speaking tasks', icon: 'ribbon-outline', tint: 'plum' },
+  work: { subtitle: 'Emails and meetings', icon: 'briefcase-outline', tint: 'blue' },
+  study: { subtitle: 'Essays and seminars', icon: 'school-outline', tint: 'green' },
+  dailyLife: { subtitle: 'Small talk and errands', icon: 'cafe-outline', tint: 'red' },
+  exams: { subtitle: 'Writing and speaking', icon: 'ribbon-outline', tint: 'plum' },
 };
 
 interface GoalPickerProps {

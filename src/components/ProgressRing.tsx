@@ -37,7 +37,7 @@ export function ProgressRing({ progress, tint, size, children }: ProgressRingPro
 
   return (
     <View style={[styles.ring, { width: size, height: size }]}>
-      <View style={styles.drawing}>
+      <View aria-hidden style={styles.drawing}>
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={colors.track} />
           <AnimatedCircle

@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+
 import { AppText } from './AppText';
 import { Column, Row } from './Stack';
 
 export interface RowContentProps {
   title: string;
   subtitle?: string;
+  /** A decorative picture, which gives its room to the text at large text sizes. */
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Truncates the title and the subtitle, for text that the user wrote. */
@@ -19,9 +22,11 @@ export function RowContent({
   trailing,
   maxLineCount,
 }: RowContentProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
+
   return (
     <Row gap="section">
-      {leading}
+      {!isNarrow && leading}
       <Column gap="none" isFlexible>
         <AppText variant="rowTitle" numberOfLines={maxLineCount}>
           {title}

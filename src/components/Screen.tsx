@@ -51,13 +51,26 @@ export function Screen({ header, footer, panel, children }: ScreenProps): ReactE
   );
 }
 
+interface ScrollScreenProps extends ScreenProps {
+  /** A new value shows `children` afresh, from the top. */
+  contentKey?: string | number;
+}
+
 /** A screen whose children are a scrolling column. */
-export function ScrollScreen({ children, ...screenProps }: ScreenProps): ReactElement {
+export function ScrollScreen({
+  contentKey,
+  children,
+  ...screenProps
+}: ScrollScreenProps): ReactElement {
   const styles = useStyles();
 
   return (
     <Screen {...screenProps}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+      <ScrollView
+        key={contentKey}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
         {children}
       </ScrollView>
     </Screen>

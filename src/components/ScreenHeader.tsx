@@ -8,6 +8,9 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 
+/** A larger title would not fit beside two buttons on a narrow screen. */
+const MAX_TAB_TITLE_FONT_SCALE = 1.2;
+
 interface HeaderProps {
   title?: string;
   /** Trailing badges and buttons. */
@@ -48,8 +51,13 @@ export function ScreenHeader({
 /** The header of a tab's root screen. */
 export function TabHeader({ title, children }: HeaderProps): ReactElement {
   return (
-    <Row gap="small" isWrapping style={styles.tabHeader}>
-      <AppText role="heading" variant="title" style={styles.tabTitle}>
+    <Row gap="small" style={styles.tabHeader}>
+      <AppText
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={MAX_TAB_TITLE_FONT_SCALE}
+        style={styles.tabTitle}
+      >
         {title}
       </AppText>
       {children}
@@ -59,6 +67,6 @@ export function TabHeader({ title, children }: HeaderProps): ReactElement {
 
 const styles = StyleSheet.create({
   title: { flex: 1, marginLeft: 2 },
-  tabHeader: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
-  tabTitle: { flexGrow: 1 },
+  tabHeader: { minHeight: MIN_TOUCH_SIZE },
+  tabTitle: { flex: 1 },
 });

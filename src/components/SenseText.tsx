@@ -36,7 +36,7 @@ interface SenseOptionsProps {
 /** Lets the learner choose the sense that Add saves. */
 export function SenseOptions({ senses, selectedIndex, onSelect }: SenseOptionsProps): ReactElement {
   return (
-    <Column role="radiogroup" aria-label="Meaning to save">
+    <Column gap="none" role="radiogroup" aria-label="Meaning to save">
       {senses.map((sense, index) => (
         <PressableSurface
           key={index}
@@ -62,5 +62,10 @@ export function SenseOptions({ senses, selectedIndex, onSelect }: SenseOptionsPr
 const styles = StyleSheet.create({
   definition: { fontSize: 16, lineHeight: 23 },
   example: { fontSize: 15, lineHeight: 23 },
-  option: { flexDirection: 'row', gap: SPACING.sibling, minHeight: MIN_TOUCH_SIZE },
+  option: {
+    flexDirection: 'row',
+    gap: SPACING.sibling,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.sibling,
+  },
 });

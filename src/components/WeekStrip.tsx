@@ -8,7 +8,7 @@ import { useFocusedValue } from '@/hooks/useFocusedValue';
 import { createStylesHook } from '@/theme/theme';
 
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { CheckMark } from './CheckMark';
 import { Pulse } from './Pulse';
 import { Column, Row } from './Stack';
 
@@ -60,7 +60,7 @@ function DayMark({ date, isToday, hasPractice }: DayMarkProps): ReactElement {
     >
       <Pulse value={Number(isMarked)}>
         <View style={[styles.mark, isMarked ? styles.completedMark : emptyStyle]}>
-          {isMarked && <Icon name="checkmark" size={18} color="green" />}
+          {isMarked && <CheckMark size={MARK_SIZE / 2} color="card" />}
         </View>
       </Pulse>
       <AppText variant="badge" color={isToday ? 'text' : 'textMuted'}>
@@ -80,7 +80,7 @@ const useStyles = createStylesHook(({ colors, tints }) => ({
     justifyContent: 'center',
     borderRadius: MARK_SIZE / 2,
   },
-  completedMark: { backgroundColor: tints.green.background },
+  completedMark: { backgroundColor: tints.green.foreground },
   missedMark: { borderWidth: 2, borderColor: colors.track },
   openMark: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.textSecondary },
 }));

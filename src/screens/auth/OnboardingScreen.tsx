@@ -22,13 +22,15 @@ const STEPS = {
   level: {
     progress: 0.5,
     title: 'What’s your level?',
-    subtitle: 'It sets your articles and games. You can change it later.',
+    subtitle: 'You can change it later in Settings.',
+    note: null,
     actionLabel: 'Continue',
   },
   goals: {
     progress: 1,
-    title: 'What’s it for?',
-    subtitle: 'Choose one or more. They shape what your coach suggests.',
+    title: 'What are your goals?',
+    subtitle: 'Choose one or more.',
+    note: 'Practice earns coins, which unlock more speaking partners and games.',
     actionLabel: `Start with ${COIN_REWARDS.welcome} coins`,
   },
 };
@@ -37,7 +39,7 @@ export function OnboardingScreen(): ReactElement {
   const { signOut } = useSession();
   const { control, step, goBack, submitStep, isSubmitting, validationMessage, submitError } =
     useOnboardingForm();
-  const { progress, title, subtitle, actionLabel } = STEPS[step];
+  const { progress, title, subtitle, note, actionLabel } = STEPS[step];
   useAndroidBackButton(goBack);
   useAnnouncement(title);
 
@@ -61,8 +63,8 @@ export function OnboardingScreen(): ReactElement {
   );
 
   return (
-    <ScrollScreen header={header} footer={footer}>
-      <Reveal key={step}>
+    <ScrollScreen contentKey={step} header={header} footer={footer}>
+      <Reveal>
         <Column gap="large">
           <Column gap="tight">
             <AppText role="heading" variant="title">
@@ -82,6 +84,11 @@ export function OnboardingScreen(): ReactElement {
               name="goals"
               render={({ field }) => <GoalPicker goals={field.value} onChange={field.onChange} />}
             />
+          )}
+          {note && (
+            <AppText variant="caption" color="textMuted" align="center">
+              {note}
+            </AppText>
           )}
         </Column>
       </Reveal>

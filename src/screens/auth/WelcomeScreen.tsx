@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Logo } from '@/components/Logo';
 import { Notice } from '@/components/Notice';
+import { Reveal } from '@/components/Reveal';
 import { ScrollScreen } from '@/components/Screen';
 import { Column, Row } from '@/components/Stack';
 import { useSession } from '@/hooks/useSession';
@@ -57,8 +58,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             Practise the emails, interviews and small talk that your week is made of.
           </AppText>
         </Column>
-        <CorrectionExample />
-        <PersonaPreview />
+        <Reveal order={1}>
+          <CorrectionExample />
+        </Reveal>
+        <Reveal order={2}>
+          <PersonaPreview />
+        </Reveal>
       </Column>
     </ScrollScreen>
   );

@@ -9,6 +9,7 @@ import { PressableCard } from '@/components/Card';
 import { IconBox } from '@/components/IconBox';
 import { Column, Row } from '@/components/Stack';
 import { useDraftStatuses } from '@/hooks/useDraftStatuses';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUserScope } from '@/hooks/useUserScope';
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
@@ -26,6 +27,7 @@ const TILES = [
 export function PracticeTiles({ dashboard }: { dashboard?: Dashboard }): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowWindow();
   const drafts = useDraftStatuses();
   const positions = useStore(useUserScope().reading.state, (state) => state.positions);
   const subtitles = {
@@ -46,7 +48,7 @@ export function PracticeTiles({ dashboard }: { dashboard?: Dashboard }): ReactEl
             variant="tile"
             aria-label={`${title}, ${subtitle}`}
             onPress={() => navigation.navigate(routeName)}
-            style={styles.tile}
+            style={isNarrow ? styles.fullWidthTile : styles.tile}
           >
             <IconBox {...PRACTICE_ICONS[practiceType]} />
             <Column gap="none">
@@ -65,4 +67,5 @@ export function PracticeTiles({ dashboard }: { dashboard?: Dashboard }): ReactEl
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   tile: { flexGrow: 1, flexBasis: '40%' },
+  fullWidthTile: { width: '100%' },
 });

@@ -8,10 +8,12 @@ import { IconBox } from '@/components/IconBox';
 import { LinkCard } from '@/components/LinkCard';
 import { PressableSurface } from '@/components/PressableSurface';
 import { RowContent } from '@/components/RowContent';
+import { TitleRow } from '@/components/TitleRow';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/hooks/useWords';
 import { listDueWords } from '@/stores/wordEntry';
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
+import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { formatCount, formatNumber } from '@/wording/formatCount';
 
 export function WordbookRow(): ReactElement {
@@ -29,11 +31,14 @@ export function WordbookRow(): ReactElement {
     return <LinkCard {...rowProps} onPress={openWordbook} />;
   }
   return (
-    <Card variant="tile" style={styles.card}>
-      <PressableSurface isFlat onPress={openWordbook} style={styles.link}>
-        <RowContent {...rowProps} />
-      </PressableSurface>
-      <Button isCompact label="Review" onPress={() => navigation.navigate('Review')} />
+    <Card variant="tile">
+      <TitleRow
+        trailing={<Button isCompact label="Review" onPress={() => navigation.navigate('Review')} />}
+      >
+        <PressableSurface isFlat onPress={openWordbook} style={styles.link}>
+          <RowContent {...rowProps} />
+        </PressableSurface>
+      </TitleRow>
     </Card>
   );
 }
@@ -48,6 +53,5 @@ function describeWordbook(totalCount: number, dueCount: number): string {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
-  link: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

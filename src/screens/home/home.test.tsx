@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Dashboard } from '@/api/coach';
 import { createDashboard, MISTAKE_TARGET, REVIEW_SUGGESTION } from '@test/coachFixtures';
@@ -8,8 +9,6 @@ import { createSignedInDevice, renderApp, type TestDevice } from '@test/renderAp
 import { seedDraft, seedWord } from '@test/seedRecords';
 import { pressButton } from '@test/userActions';
 
-import { WRITING_SUGGESTION } from './offlinePractice';
-
 /** A Friday morning, after a four-day streak that ended on Thursday. */
 async function createReturningDevice(dashboard: Partial<Dashboard> = {}): Promise<TestDevice> {
   const device = await createSignedInDevice();
@@ -17,6 +16,13 @@ async function createReturningDevice(dashboard: Partial<Dashboard> = {}): Promis
   device.backend.account.profile = createProfile({ streakDays: 4, lastActiveDate: '2026-03-12' });
   device.backend.setHandler('GET', '/coach/dashboard', () => createDashboard(dashboard));
   return device;
+}
+
+async function finishReview(): Promise<void> {
+  await pressButton('Review');
+  await pressButton('Show answer');
+  await pressButton(/^Know/);
+  await pressButton('Done');
 }
 
 describe('the Coach card', () => {
@@ -45,17 +51,15 @@ describe('the Coach card', () => {
   });
 
   it('is still there after an offline restart', async () => {
-    const device = await createReturningDevice({
-      suggestion: { ...REVIEW_SUGGESTION, ...WRITING_SUGGESTION, headline: 'Write to Sam' },
-    });
+    const device = await createReturningDevice();
     await renderApp(device);
-    await screen.findByText('Write to Sam');
+    await screen.findByText('Review 8 words');
     screen.unmount();
 
     device.services.setOnline(false);
     await renderApp(device);
 
-    expect(await screen.findByText('Write to Sam')).toBeVisible();
+    expect(await screen.findByText('Review 8 words')).toBeVisible();
   });
 
   it('suggests writing while offline, in place of a game', async () => {
@@ -70,15 +74,29 @@ describe('the Coach card', () => {
     expect(await screen.findByText('Keep your English moving')).toBeVisible();
   });
 
-  it('counts the words that are due on this phone while offline', async () => {
-    const device = await createReturningDevice();
+  it('suggests the words that are due while offline, in place of a game', async () => {
+    const device = await createReturningDevice({
+      suggestion: { ...REVIEW_SUGGESTION, headline: 'Prepositions', target: MISTAKE_TARGET },
+    });
     await seedWord(device, { term: 'push back' });
     await renderApp(device);
-    await screen.findByText('Review 8 words');
+    await screen.findByText('Prepositions');
 
     act(() => device.services.setOnline(false));
 
     expect(await screen.findByText('Review 1 word')).toBeVisible();
+  });
+
+  it('stops suggesting a review that was finished offline', async () => {
+    const device = await createReturningDevice();
+    await seedWord(device, { term: 'push back' });
+    await renderApp(device);
+    await screen.findByText('Review 8 words');
+    act(() => device.services.setOnline(false));
+
+    await finishReview();
+
+    expect(await screen.findByText('Keep your English moving')).toBeVisible();
   });
 
   it('is fetched again when Home regains focus', async () => {
@@ -144,6 +162,19 @@ describe('Home', () => {
     expect(screen.getByRole('button', { name: 'Write, Emails and essays' })).toBeVisible();
   });
 
+  it('announces going offline once, although other tabs are mounted', async () => {
+    const device = await createReturningDevice();
+    await renderApp(device);
+    await userEvent.press(screen.getByLabelText('Wordbook tab'));
+    await userEvent.press(screen.getByLabelText('Home tab'));
+    const announceMessage = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await act(async () => device.services.setOnline(false));
+
+    await screen.findByText('Offline');
+    expect(announceMessage).toHaveBeenCalledTimes(1);
+  });
+
   it('says that the streak needs practice today', async () => {
     await renderApp(await createReturningDevice());
 
@@ -166,10 +197,7 @@ describe('Home', () => {
     await screen.findByLabelText(/^4-day streak/);
     act(() => device.services.setOnline(false));
 
-    await pressButton('Review');
-    await pressButton('Show answer');
-    await pressButton(/^Know/);
-    await pressButton('Done');
+    await finishReview();
 
     expect(await screen.findByLabelText(/^5-day streak/)).toBeVisible();
     expect(screen.getByLabelText('Today: practised')).toBeVisible();

@@ -33,6 +33,6 @@ export function describeReading(
 
 export function describeGames(dashboard: Dashboard | undefined): string {
   return dashboard?.mistakeItemCount
-    ? `${dashboard.mistakeItemCount} from your work`
+    ? `${formatCount(dashboard.mistakeItemCount, 'mistake')} to fix`
     : 'Five quick questions';
 }

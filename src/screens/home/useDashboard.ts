@@ -3,8 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { ACCOUNT_QUERY_KEY } from '@/api/account';
 import { type Dashboard, DASHBOARD_QUERY_KEY, fetchDashboard } from '@/api/coach';
 import { useAccountQuery } from '@/hooks/useAccount';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
+import { useStreak } from '@/hooks/useStreak';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useToday } from '@/hooks/useToday';
 import { useUserScope } from '@/hooks/useUserScope';
 import { useWords } from '@/hooks/useWords';
@@ -21,9 +22,12 @@ import {
 /** `suggestion` is undefined only while a returning learner's first card is loading. */
 export function useDashboard(): { dashboard?: Dashboard; suggestion?: HomeSuggestion } {
   const { api } = useUserScope();
-  const isOnline = useIsOnline();
-  const isNewLearner = !useAccountQuery().data?.profile?.lastActiveDate;
-  const offlineSuggestion = chooseOfflineSuggestion(listDueWords(useWords(), useToday()).length);
+  const { isOnline, hasSyncFailed, pendingCount } = useSyncStatus();
+  const { practiceDates } = useStreak();
+  const isNewLearner =
+    !useAccountQuery().data?.profile?.lastActiveDate && practiceDates.length === 0;
+  const today = useToday();
+  const offlineSuggestion = chooseOfflineSuggestion(listDueWords(useWords(), today).length);
   const { data: dashboard, isFetched } = useQuery({
     ...PERSISTED_QUERY,
     queryKey: DASHBOARD_QUERY_KEY,
@@ -34,9 +38,10 @@ export function useDashboard(): { dashboard?: Dashboard; suggestion?: HomeSugges
 
   if (dashboard) {
     const { suggestion } = dashboard;
-    const { practiceType } = suggestion.target;
-    // A stored review card still counts the words that have been reviewed offline since.
-    const isReplaced = !isOnline && (needsConnection(practiceType) || practiceType === 'review');
+    const hasUnsyncedEdits = pendingCount > 0 && (!isOnline || hasSyncFailed);
+    // The stored card predates unsynced practice, so it may ask for what has just been done.
+    const isOutdated = hasUnsyncedEdits && practiceDates.includes(today);
+    const isReplaced = isOutdated || (!isOnline && needsConnection(suggestion.target.practiceType));
     return { dashboard, suggestion: isReplaced ? offlineSuggestion : suggestion };
   }
   if (isNewLearner) {

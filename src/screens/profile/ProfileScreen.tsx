@@ -9,6 +9,7 @@ import { ErrorNotice, OfflineNotice } from '@/components/Notice';
 import { QueryContent } from '@/components/QueryContent';
 import { ScrollScreen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
+import { SectionHeading } from '@/components/SectionHeading';
 import { Skeleton, SkeletonBlock, SkeletonRow, SkeletonText } from '@/components/Skeleton';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -60,6 +61,9 @@ export function ProfileScreen(): ReactElement {
       <QueryContent query={query} skeleton={SKELETON}>
         {({ issueRates, mistakeGroups, speakingPaces, wordbookSizes }) => (
           <>
+            {issueRates.length + speakingPaces.length === 0 && (
+              <SectionHeading title="Start tracking your progress" />
+            )}
             <WritingCard points={issueRates} />
             <RecurringMistakesCard groups={mistakeGroups} />
             <PaceCard points={speakingPaces} />

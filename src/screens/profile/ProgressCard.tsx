@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/Stack';
+import { Column } from '@/components/Stack';
+import { TitleRow } from '@/components/TitleRow';
 
 interface ProgressCardProps {
   title: string;
@@ -20,14 +21,11 @@ export function ProgressCard({
   return (
     <Card>
       <Column gap="none">
-        <Row>
-          <Column isFlexible>
-            <AppText role="heading" variant="heading">
-              {title}
-            </AppText>
-          </Column>
-          {badge}
-        </Row>
+        <TitleRow trailing={badge}>
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+        </TitleRow>
         {subtitle ? (
           <AppText variant="caption" color="textSecondary">
             {subtitle}

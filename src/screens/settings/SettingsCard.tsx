@@ -31,9 +31,7 @@ interface SettingsRowProps extends Omit<RowContentProps, 'trailing'> {
 }
 
 export function SettingsRow({ isExternal, onPress, ...rowProps }: SettingsRowProps): ReactElement {
-  const icon = (
-    <Icon name={isExternal ? 'open-outline' : 'chevron-forward'} size={18} color="textMuted" />
-  );
+  const icon = <Icon name={isExternal ? 'open-outline' : 'chevron-forward'} size={18} />;
   return (
     <PressableSurface
       isFlat

@@ -13,8 +13,8 @@ export function SettingsScreen(): ReactElement {
     <ScrollScreen header={<ScreenHeader title="Settings" />}>
       <LearningSection />
       <DeviceSection />
-      <AccountSection />
       <AboutSection />
+      <AccountSection />
     </ScrollScreen>
   );
 }

@@ -21,9 +21,10 @@ const SKELETON = (
     </Card>
   </Skeleton>
 );
+/** Game packs cost less, so a new learner first sees what the welcome coins can buy. */
 const SECTIONS = [
-  { itemType: 'persona', title: 'Speaking partners' },
   { itemType: 'gamePack', title: 'Game packs' },
+  { itemType: 'persona', title: 'Speaking partners' },
 ] as const;
 
 export function ShopCatalog(): ReactElement {

@@ -24,7 +24,7 @@ export function RecurringMistakesCard({ groups }: { groups: MistakeGroup[] }): R
     return (
       <EmptyProgressCard
         title="See your mistakes"
-        subtitle="None has come up twice so far"
+        subtitle="None has recurred so far"
         practiceType="game"
         onPress={openHistory}
       />

@@ -1,10 +1,12 @@
 import { type Goal, GOALS, LEVELS } from '@offcuff/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { CURSOR_PAGING } from '@/api/cursorPaging';
 import { fetchPhrasePage } from '@/api/phrases';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ChipGroup } from '@/components/ChipGroup';
 import { EmptyState } from '@/components/EmptyState';
@@ -17,8 +19,10 @@ import { Column } from '@/components/Stack';
 import { useSettings } from '@/hooks/useSettings';
 import { useUserScope } from '@/hooks/useUserScope';
 import { PERSISTED_QUERY } from '@/stores/queryCache';
+import { formatCount } from '@/wording/formatCount';
 import { GOAL_LABELS } from '@/wording/labels';
 
+import { useDueSummary } from '../useDueSummary';
 import { PhraseCard } from './PhraseCard';
 
 const SKELETON = (
@@ -38,6 +42,9 @@ const LEVEL_OPTIONS = LEVELS.map((value) => ({ value, label: value }));
 
 export function DiscoverScreen(): ReactElement {
   const { api } = useUserScope();
+  const navigation = useNavigation();
+  const { dueCount } = useDueSummary();
+  const [initialDueCount] = useState(dueCount);
   const settings = useSettings();
   const [goal, setGoal] = useState<Goal>();
   const [level, setLevel] = useState(settings?.level);
@@ -66,8 +73,15 @@ export function DiscoverScreen(): ReactElement {
     </>
   );
 
+  const footer = dueCount > initialDueCount && (
+    <Button
+      label={`Review ${formatCount(dueCount, 'word')}`}
+      onPress={() => navigation.navigate('Review', undefined, { pop: true })}
+    />
+  );
+
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={footer}>
       {query.data?.length ? (
         <PagedList
           // A new filter starts at the top.

@@ -8,7 +8,8 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ExampleText } from '@/components/ExampleText';
-import { Column, Row } from '@/components/Stack';
+import { Column } from '@/components/Stack';
+import { TitleRow } from '@/components/TitleRow';
 import { useSaveWord } from '@/hooks/useSaveWord';
 import { useWordsByTermKey } from '@/hooks/useWords';
 import { SPACING } from '@/theme/tokens';
@@ -27,38 +28,36 @@ export function PhraseCard({ phrase }: { phrase: Phrase }): ReactElement {
   const navigation = useNavigation();
   const saveWord = useSaveWord();
   const savedEntry = useWordsByTermKey().get(getTermKey(term));
+  const saveButton = savedEntry ? (
+    <Button
+      isCompact
+      variant="text"
+      icon="bookmark"
+      label="Saved"
+      accessibilityLabel={`Saved: open ${term}`}
+      onPress={() => navigation.navigate('Word', { wordId: savedEntry.id })}
+    />
+  ) : (
+    <Button
+      isCompact
+      variant="secondary"
+      icon="bookmark-outline"
+      label="Add"
+      accessibilityLabel={`Add ${term}`}
+      onPress={() => saveWord({ term, definition, example, sourceType: 'manual' })}
+    />
+  );
 
   return (
     <Card style={styles.card}>
-      <Row>
-        <Column gap="none" isFlexible>
-          <AppText role="heading" variant="heading">
-            {term}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {`${KIND_LABELS[kind]} · ${register}`}
-          </AppText>
-        </Column>
-        {savedEntry ? (
-          <Button
-            isCompact
-            variant="text"
-            icon="bookmark"
-            label="Saved"
-            accessibilityLabel={`Saved: open ${term}`}
-            onPress={() => navigation.navigate('Word', { wordId: savedEntry.id })}
-          />
-        ) : (
-          <Button
-            isCompact
-            variant="secondary"
-            icon="bookmark-outline"
-            label="Add"
-            accessibilityLabel={`Add ${term}`}
-            onPress={() => saveWord({ term, definition, example, sourceType: 'manual' })}
-          />
-        )}
-      </Row>
+      <TitleRow trailing={saveButton}>
+        <AppText role="heading" variant="heading">
+          {term}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {register === 'neutral' ? KIND_LABELS[kind] : `${KIND_LABELS[kind]} · ${register}`}
+        </AppText>
+      </TitleRow>
       <Column gap="tight">
         <AppText>{capitalizeText(definition)}</AppText>
         <ExampleText sentence={example} term={term} />

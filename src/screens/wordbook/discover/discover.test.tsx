@@ -58,3 +58,12 @@ it('keeps the learner’s own list for an offline restart', async () => {
 
   expect(await screen.findByRole('button', { name: 'Add push back' })).toBeOnTheScreen();
 });
+
+it('offers a review of the phrases that were added', async () => {
+  await openDiscover();
+  await pressButton('Add rein in');
+
+  await pressButton('Review 1 word');
+
+  expect(await screen.findByRole('button', { name: 'Show answer' })).toBeOnTheScreen();
+});

@@ -41,7 +41,9 @@ export function WordScreen({ navigation, route }: ScreenProps<'Word'>): ReactEle
           {...PRACTICE_ICONS.review}
           title="This word isn’t here any more"
           message="It was deleted or renamed, maybe on another device."
-        />
+        >
+          <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
+        </EmptyState>
       </ScrollScreen>
     );
   }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/Stack';
+import { TitleRow } from '@/components/TitleRow';
 import { countWordsByStatus, type WordEntry } from '@/stores/wordEntry';
 import { formatCount, formatNumber } from '@/wording/formatCount';
 
@@ -14,29 +14,29 @@ import { StatusDistribution } from './StatusDistribution';
 export function DueCard({ entries }: { entries: WordEntry[] }): ReactElement {
   const navigation = useNavigation();
   const { dueCount, nextReviewText } = useDueSummary();
+  const reviewButton = (
+    <Button
+      label="Review"
+      variant={dueCount > 0 ? 'primary' : 'secondary'}
+      onPress={() => navigation.navigate('Review')}
+    />
+  );
 
   return (
     <Card>
-      <Row>
-        <Column gap="none" isFlexible>
-          <AppText role="heading" variant="statistic">
-            {dueCount > 0 ? `${formatNumber(dueCount)} due today` : 'Nothing due'}
-          </AppText>
+      <TitleRow trailing={reviewButton}>
+        <AppText role="heading" variant="statistic">
+          {dueCount > 0 ? `${formatNumber(dueCount)} due today` : 'Nothing due'}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {describeTotals(entries)}
+        </AppText>
+        {dueCount === 0 && (
           <AppText variant="caption" color="textSecondary">
-            {describeTotals(entries)}
+            {`Next review ${nextReviewText}`}
           </AppText>
-          {dueCount === 0 && (
-            <AppText variant="caption" color="textSecondary">
-              {`Next review ${nextReviewText}`}
-            </AppText>
-          )}
-        </Column>
-        <Button
-          label="Review"
-          variant={dueCount > 0 ? 'primary' : 'secondary'}
-          onPress={() => navigation.navigate('Review')}
-        />
-      </Row>
+        )}
+      </TitleRow>
       <StatusDistribution counts={countWordsByStatus(entries)} />
     </Card>
   );
@@ -45,5 +45,5 @@ export function DueCard({ entries }: { entries: WordEntry[] }): ReactElement {
 function describeTotals(entries: WordEntry[]): string {
   const total = formatCount(entries.length, 'word');
   const usedCount = entries.filter(({ usage }) => usage !== null).length;
-  return usedCount > 0 ? `${total} · ${formatNumber(usedCount)} used in real practice` : total;
+  return usedCount > 0 ? `${total} · ${formatNumber(usedCount)} used in practice` : total;
 }

@@ -26,7 +26,7 @@ export function StatusDistribution({
           <View key={status} style={[styles.mark, styles[status], { flexGrow: counts[status] }]} />
         ))}
       </Row>
-      <Row gap="small" isWrapping>
+      <Row isWrapping style={styles.legend}>
         {statuses.map((status) => (
           <Row key={status} gap="tight">
             <View style={[styles.mark, styles[status]]} />
@@ -42,6 +42,7 @@ export function StatusDistribution({
 
 const useStyles = createStylesHook(({ colors, tints }) => ({
   mark: { width: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
+  legend: { rowGap: 0 },
   known: { backgroundColor: tints.green.foreground },
   halfKnown: { backgroundColor: colors.onFeaturedAccent },
   struggling: { backgroundColor: tints.red.foreground },

@@ -103,7 +103,7 @@ function RewardRow({ coins }: { coins: number }): ReactElement {
   return (
     <RowContent
       title="Daily review"
-      subtitle={isPending ? 'Pending until you’re back online' : 'Counts towards your streak'}
+      subtitle={isPending ? 'Pending until you’re back online' : 'Added to your coins'}
       trailing={<CoinBadge coins={coins} isReward />}
     />
   );

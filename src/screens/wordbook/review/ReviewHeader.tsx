@@ -18,7 +18,7 @@ export function ReviewHeader({ session }: { session: ReviewSession }): ReactElem
   return (
     <ScreenHeader leadingAction="close">
       <Column isFlexible>
-        <ProgressBar label="Review progress" progress={cardNumber / cardCount} />
+        <ProgressBar label="Review progress" progress={completedCount / cardCount} />
       </Column>
       <AppText variant="label" color="textSecondary">
         {`${cardNumber} of ${cardCount}`}

@@ -38,14 +38,9 @@ function SessionView({ onRestart }: { onRestart(): void }): ReactElement {
   );
 
   return (
-    <ScrollScreen header={header} footer={footer}>
+    <ScrollScreen contentKey={answers.length} header={header} footer={footer}>
       {card && (
-        <Flashcard
-          key={answers.length}
-          card={card}
-          isRevealed={session.isRevealed}
-          onReveal={session.revealCard}
-        />
+        <Flashcard card={card} isRevealed={session.isRevealed} onReveal={session.revealCard} />
       )}
       {isFinished && <FinishedSummary answers={answers} reward={reward} />}
       {!card && !isFinished && <NothingDue />}
