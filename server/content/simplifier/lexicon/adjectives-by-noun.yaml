@@ -32,9 +32,9 @@
     cardiac:
       heart: disease, failure, muscle, problem, surgery
     central:
-      key: component, element, factor, part, role, step
+      key: factor, role
     chronic:
-      long-term: condition, disease, illness, pain, problem
+      long-term: condition, illness, pain, problem
     comparable:
       similar: figure, level, period, product, rate, result, size, study
     compelling:
@@ -44,10 +44,8 @@
     comprehensive:
       full: account, assessment, list, picture, range, report, review, set
     confidential:
-      private: data, datum, detail, information
       secret: document, file, memo, report
-    consecutive:
-      straight: day, defeat, game, loss, month, quarter, season, victory, week, win, year
+      private: data, datum, detail, information
     considerable:
       great: difficulty, effort, importance, influence, interest, power, pressure, skill, success
       large: amount, number, part, proportion, sum
@@ -70,14 +68,15 @@
     dominant:
       leading: culture, force, group, player, position, power, role
     dramatic:
-      big: adjustment, amount, change, decline, decrease, difference, drop, effect, fall, growth,
+      big:
+        adjustment, amount, change, decline, decrease, difference, drop, effect, fall, growth,
         impact, improvement, increase, reduction, rise, shift
     elderly:
       older: couple, man, parent, patient, people, person, population, relative, resident, woman
     essential:
       key: component, element, factor, feature, ingredient, part, role, step
     extensive:
-      major: change, coverage, damage, experience, knowledge, research, review, testing, use, work
+      major: change, damage, repair, work
     external:
       outside: advice, expert, force, help, influence, investor, pressure, source, support, world
     favorable:
@@ -89,7 +88,8 @@
     fiscal:
       financial: year
     fundamental:
-      basic: assumption, concept, difference, fact, flaw, idea, law, need, part, principle, problem,
+      basic:
+        assumption, concept, difference, fact, flaw, idea, law, need, part, principle, problem,
         property, question, right, rule, skill, truth, understanding, unit
     global:
       world: economy, leader, market, population, power, price, trade
@@ -107,8 +107,9 @@
     integral:
       key: component, element, factor, part, role, step
     intense:
-      strong: competition, criticism, desire, earthquake, emotion, feeling, heat, interest, light,
-        opposition, pressure, smell, storm, wind
+      strong:
+        competition, criticism, desire, emotion, feeling, interest, opposition, pressure, smell,
+        wind
     legitimate:
       fair: concern, criticism, question
     marked:
@@ -116,7 +117,8 @@
     minor:
       small: adjustment, change, detail, difference, problem
     modest:
-      small: adjustment, amount, change, decrease, difference, effect, gain, growth, improvement,
+      small:
+        adjustment, amount, change, decrease, difference, effect, gain, growth, improvement,
         increase, number, profit, reduction, rise, size, sum
     notable:
       important: change, difference, example, exception, feature
@@ -157,13 +159,14 @@
     prior:
       earlier: research, study, version, work
     prominent:
-      leading: activist, businessman, critic, expert, figure, lawyer, member, politician, role, scientist
+      leading:
+        activist, businessman, critic, expert, figure, lawyer, member, politician, role, scientist
     prospective:
       future: employer, student, tenant
     pulmonary:
       lung: cancer, disease, function
     rapid:
-      fast: change, growth, pace, rate, rise, spread
+      fast: growth, pace, rate
       quick: action, progress, recovery, response, succession
     renal:
       kidney: disease, failure, function
@@ -175,7 +178,8 @@
         drought, effect, flooding, illness, impact, infection, injury, poverty, problem, reaction,
         risk, shortage, symptom, threat
     significant:
-      big: challenge, change, component, element, factor, impact, loss, part, problem, role, step,
+      big:
+        challenge, change, component, element, factor, impact, loss, part, problem, role, step,
         threat
       large: amount, chunk, number, part, portion, proportion, share, sum
       important: achievement, contribution, development, discovery, event, issue, milestone, site
@@ -186,7 +190,8 @@
         computer, device, equipment, method, model, software, system, technique, technology, tool,
         weapon
     subsequent:
-      later: album, analysis, attempt, book, decade, edition, episode, event, film, generation,
+      later:
+        album, analysis, attempt, book, decade, edition, episode, event, film, generation,
         investigation, report, research, season, study, version, work, year
     substantial:
       large:
@@ -196,7 +201,8 @@
     sweeping:
       major: change, reform
     tremendous:
-      huge: amount, effort, energy, growth, impact, increase, number, opportunity, potential, power,
+      huge:
+        amount, effort, energy, growth, impact, increase, number, opportunity, potential, power,
         pressure, success
     ultimate:
       final: aim, decision, fate, goal, objective, outcome, purpose, result
@@ -209,7 +215,12 @@
   exceptions:
     alternative: any, no
     comprehensive: most
+    essential: body
+    global: advisory, leader
     previous: no
+    primary: school
+    prominent: role
+    significant: issue, statistically
 
 - context: participleAdjective
   examples:

@@ -88,7 +88,6 @@
     astonished by: amazed by
     attributable to: due to
     averse to: against
-    beneficial: helpful
     beneficial for: good for
     beneficial to: good for
     challenging: hard
@@ -169,7 +168,6 @@
     permitted: allowed
     pertinent to: relevant to
     preferable to: better than
-    present in: found in
     prevalent among: common among
     prevalent in: common in
     probable: likely
@@ -296,7 +294,6 @@
     large quantities of: a lot of
     minimal:
       very little: damage, effect, effort, impact, risk, training
-    multiple: several
     myriad: many
     numerous: many
     sufficient: enough
@@ -309,4 +306,3 @@
     a range of: different, other
     a variety of: different, other
     further: be, is
-    multiple: choice, myeloma, sclerosis

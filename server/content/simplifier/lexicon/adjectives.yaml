@@ -324,7 +324,7 @@
     worrisome: worrying
     wretched: miserable
   exceptions:
-    beneficial: mutually, owner
+    beneficial: doubly, effect, mutually, owner
     brief: glimpse, minute
     catastrophic: failure
     costly: mistake
@@ -335,7 +335,9 @@
     genuine: attempt
     hazardous: material, waste
     lethal: force, injection
-    massive: attack, body, enough, galaxy, hole, less, object, particle, planet, star, stroke
+    massive:
+      attack, body, enough, galaxy, hole, less, object, particle, planet, potential, power, star,
+      stroke
     potent: symbol
     precise: be, less, more, most, very
     sluggish: economy

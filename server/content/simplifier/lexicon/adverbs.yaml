@@ -33,13 +33,10 @@
     entirely: completely
     erroneously: wrongly
     essentially: basically
-    eventually:
-      finally: agreed, became, came, decided, found, got, led, made, reached, returned, took, won
     exclusively: only
     expeditiously: quickly
     fervently: passionately
     flawlessly: perfectly
-    formally: officially
     formerly:
       once: a, an, called, known, owned, the
     frantically: desperately
@@ -132,10 +129,9 @@
     vehemently: strongly
     wholly: fully
   exceptions:
-    commonly: known
+    commonly: known, most
     continually: the
-    entirely: almost
-    eventually: can, could, may, might, will, would
+    entirely: almost, on
     exclusively: almost, not, speak, speaking
     largely: due
     lately: of
@@ -178,11 +174,11 @@
   exceptions:
     highly:
       acclaimed, anticipated, charged, classified, developed, educated, enriched, flawed, held,
-      inflected, paid, placed, prized, publicized, qualified, ranked, rated, recommended, regarded,
-      respected, rooted, specialized, trained, valued
+      inflected, paid, placed, predatory, prized, publicized, qualified, ranked, rated, recommended,
+      regarded, regimented, respected, rooted, specialized, superfluous, trained, valued
     relatively: few, intact, little, more, prime, unchanged, unknown
     utterly: the
-    virtually: all, every, no
+    virtually: a, all, an, every, no
 
 - context: comparativeAdverb
   examples:
@@ -217,6 +213,8 @@
     an additional: another
     an estimated: about
     approximately: about
+    at a speed of: at
+    at a temperature of: at
     at the age of: at age
     by the year: by
     circa: about
@@ -226,13 +224,18 @@
     nearly: almost
     of the order of: about
     on the order of: about
+    over the age of: over
     roughly: about
     since the year: since
+    under the age of: under
     until the year: until
+    up to a maximum of: up to
     upwards of: more than
     virtually: almost
   exceptions:
-    a total of: for, from, of, out, to
+    a further: ft
+    a total of: %, for, from, of, out, to, with
+    an additional: that
 
 - context: beforeVerb
   examples:
@@ -242,9 +245,17 @@
   replacements:
     considerably: greatly
     continuously: constantly
-    dramatically: greatly
-    drastically: greatly
-    generally: usually
+    dramatically:
+      greatly: alter, change, expand, improve, increase, reduce
+    drastically:
+      greatly: alter, change, improve, increase, reduce
+    eventually:
+      finally: agreed, became, decided, found, reached, won
+    formally:
+      officially: adopt, announce, approve, declare, end, launch, name, open, recognize
+    generally:
+      usually:
+        consist, contain, eat, find, have, last, live, make, need, occur, require, take, use, work
     gravely: seriously
     initially:
       first:
@@ -255,18 +266,24 @@
     nonetheless: still
     normally: usually
     originally:
-      first: aired, broadcast, built, called, created, designed, developed, introduced, known, made,
+      first:
+        aired, broadcast, built, called, created, designed, developed, introduced, known, made,
         named, opened, proposed, published, recorded, released, shown, used, written
+    previously:
+      earlier: announced, denied, said, stated, warned
     severely: seriously
     significantly: greatly
-    substantially: greatly
+    substantially:
+      greatly: alter, change, expand, improve, increase, reduce
     thereafter: later
     virtually: almost
   exceptions:
     generally:
       accepted, agree, agreed, believed, conceded, considered, estimated, known, recognized,
       regarded, thought
-    significantly: affected, associated, correlated, decreased, differ, increased, not, reduced, statistically
+    severely: cut, punish
+    significantly:
+      affected, associated, correlated, decreased, differ, increased, not, reduced, statistically
 
 - context: filler
   examples:
@@ -303,7 +320,6 @@
     constantly: all the time
     deliberately: on purpose
     dramatically: a lot
-    drastically: a lot
     eventually: in the end
     excessively: too much
     globally: around the world
@@ -328,7 +344,10 @@
     voluntarily: by choice
     worldwide: around the world
   exceptions:
+    annually: times
     globally: by
     immediately: after, before, in, with
     significantly: differ, not
+    simultaneously: with
+    substantially: above, below, to
     sufficiently: to

@@ -130,7 +130,6 @@
     due to the fact that: because
     during the time that: while
     for the reason that: because
-    given that: since
     in light of the fact that: because
     in order that: so that
     in spite of the fact that: although
@@ -145,6 +144,9 @@
     whereas: while
     whereupon: and then
     whilst: while
+  exceptions:
+    despite the fact that: 's, also, is, was
+    whereas: that
 
 - context: inObjectList
   examples:

@@ -8,7 +8,6 @@
     accolade: award
     accomplishment: achievement
     adherent: follower
-    adjustment: change
     adolescent: teenager
     advert: ad
     advertisement: ad
@@ -216,7 +215,8 @@
     residence:
       home: family, her, his, official, private, their
     restriction: limit
-    retailer: store
+    retailer:
+      store: big, biggest, high-street, large, largest, major, online
     reverie: daydream
     roadway: road
     ruling: decision
@@ -264,16 +264,18 @@
     wrongdoer: criminal
     zenith: peak
   exceptions:
-    aspect: all
+    aspect: all, ethical, legal, physical, social, technical, where
     attorney: district, general, of
     bicycle: by
-    component: principal
+    component: chemical, principal
     concept: of
-    consequence: a, as, no
+    consequence: a, as, no, severe
     decline: of
+    element: main
     emotion: show
     employee: of
     error: of
+    image: resolution
     increase: on
     indication: any, every
     initiative: own
@@ -282,23 +284,24 @@
     nation: first, indian
     objective: military, their
     obligation: meet
-    opportunity: equal
-    option: for, on
+    opportunity: equal, take, this
+    option: available, for, on
     phase: gas, in, liquid, lunar, of, out, solid
     portion: generous
     proportion: as, in
-    proposal: marriage, of, research
+    proposal: first, marriage, of, research, serious
     quantity: numerical, unknown
     region: administrative, autonomous, brain, coding, electoral
     remark: closing, opening
     residence: in, of
     retailer: to
     ruling: class, party
-    section: cross, thin
+    section: cross, experimental, thin
     strategy: for, of
     technique: her, his
     telephone: by
     topic: off, on
+    transition: smooth
     voyage: maiden
 
 - context: fixedNoun
@@ -332,7 +335,6 @@
     dearth: lack
     difficulties: problems
     dissemination: spread
-    efficacy: effectiveness
     elation: joy
     employment:
       work: find, full-time, paid, part-time, seek
@@ -340,7 +342,8 @@
     enmity: hatred
     expenditure: spending
     expenditures: costs
-    expenses: costs
+    expenses:
+      costs: extra, legal, living, medical, operating
     fervour: passion
     findings: results
     foodstuffs: foods
@@ -360,9 +363,9 @@
       people: elderly, healthy, older, vulnerable, wealthy, young
     ingenuity: cleverness
     inhabitants: people
-    insomnia: trouble sleeping
     inspections: checks
-    instances: cases
+    instances:
+      cases: in, many, several, some, such
     jubilation: joy
     know-how: skill
     largesse: generosity
@@ -396,7 +399,8 @@
     regulations: rules
     reimbursement: repayment
     relocation: move
-    remnants: remains
+    remnants:
+      remains: of
     remorse: regret
     remuneration: pay
     renown: fame
@@ -436,10 +440,12 @@
     findings: her, his, inquiry
     funding: of
     guidance: under
+    inhabitants: early, original, rural
     likelihood: all
     personnel: military
     pupils: dilated, eye
     significance: statistical
+    velocity: angular, incident, radial
 
 - context: compoundNoun
   examples:
@@ -453,7 +459,10 @@
     reduction:
       cut: cost, price, rate, tax
     sector:
-      industry: airline, banking, construction, energy, farm, manufacturing, mining, oil, retail,
+      industry:
+        airline, banking, construction, energy, farm, manufacturing, mining, oil, retail,
         technology, telecoms, tourism
     vessel:
       boat: fishing
+  exceptions:
+    increase: as, toward, towards

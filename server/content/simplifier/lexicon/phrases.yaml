@@ -6,6 +6,7 @@
   replacements:
     ', most notably': ', especially'
     ', notably': ', especially'
+    a combination of: a mix of
     a decade ago: ten years ago
     a decade earlier: ten years earlier
     a decade later: ten years later
@@ -23,6 +24,8 @@
     a lengthy period: a long time
     a major impact: a big effect
     a negative impact: a bad effect
+    a new form of: a new kind of
+    a new type of: a new kind of
     a number of different: several
     a number of other: several other
     a number of reasons: several reasons
@@ -35,13 +38,24 @@
     a range of different: different
     a reduced risk: a lower risk
     a reduction in: a drop in
+    a sense of:
+      a feeling of:
+        achievement, belonging, fear, frustration, guilt, hope, loss, pride, relief, urgency
+    a series of:
+      several:
+        article, attack, book, change, event, experiment, explosion, injury, interview, letter,
+        measure, meeting, problem, question, raid, report, scandal, step, study, talk, test, trial
     a shortage of: a lack of
     a significant impact: a big effect
     a significant portion of: much of
     a similar number of: about the same number of
+    a small fraction of: a small part of
     a small proportion of: a small share of
     a substantial proportion of: a large part of
+    a succession of: a series of
     a sum of money: an amount of money
+    a tiny fraction of: a tiny part of
+    a type of: a kind of
     a variety of different: different
     a variety of ways: different ways
     a victory: a win
@@ -54,9 +68,6 @@
     advance planning: planning
     after her death: after she died
     after his death: after he died
-    afterward: later
-    afterwards: later
-    albeit: though
     alcohol consumption: drinking
     all of a sudden: suddenly
     all of the: all the
@@ -87,11 +98,13 @@
     and thus: and so
     any and all: all
     any further: any more
+    any type of: any kind of
     are able to: can
     are also able to: can also
     are capable of being: can be
     are currently: are now
     are currently being: are being
+    are dependent on: depend on
     are no longer able to: can no longer
     are not able to: cannot
     are now able to: can now
@@ -207,11 +220,14 @@
     further research: more research
     future plans: plans
     general consensus: agreement
+    had yet to be: had not yet been
     has the ability to: can
     has the capability to: can
     has the potential to: could
+    has yet to be: has not yet been
     have the ability to: can
     have the potential to: could
+    have yet to be: have not yet been
     he was required to: he had to
     health care professionals: health workers
     healthcare professionals: health workers
@@ -225,6 +241,7 @@
     immediately following: right after
     impact on: effect on
     in a bid to: to try to
+    in a matter of: in
     in a similar fashion: in a similar way
     in a similar manner: in a similar way
     in a variety of ways: in different ways
@@ -293,7 +310,6 @@
     increasingly more: more and more
     individuals who: people who
     initially known as: first called
-    intend to: plan to
     intends to: plans to
     inter alia: among other things
     is able to: can
@@ -313,9 +329,9 @@
     is presently: is now
     is required to be: must be
     is unable to: cannot
+    is yet to be: has not yet been
     joined together: joined
     large sums of money: a lot of money
-    later on: later
     less significant: less important
     living organisms: living things
     local residents: local people
@@ -367,6 +383,8 @@
     on many occasions: many times
     on numerous occasions: many times
     on several occasions: several times
+    on the brink of: close to
+    on the verge of: close to
     on two occasions: twice
     one another: each other
     one of a number of: one of several
@@ -412,6 +430,7 @@
     shortly before: just before
     shortly thereafter: soon after
     so as to: to
+    some form of: some kind of
     some of the time: sometimes
     some sort of: some kind of
     sometimes referred to as: sometimes called
@@ -423,6 +442,7 @@
     that same day: that day
     that same month: that month
     that same year: that year
+    the absence of: the lack of
     the beginning of: the start of
     the best opportunity: the best chance
     the decline in: the fall in
@@ -431,7 +451,6 @@
     the elderly: older people
     the entire: the whole
     the exact same: the same
-    the extent to which: how far
     the first ever: the first
     the following day: the next day
     the following month: the next month
@@ -439,7 +458,6 @@
     the following season: the next season
     the following week: the next week
     the following year: the next year
-    the forthcoming: the coming
     the general public: the public
     the greater part of: most of
     the hypothesis that: the idea that
@@ -456,8 +474,10 @@
     the opportunity to: the chance to
     the optimal: the best
     the optimum: the best
+    the outbreak of war: the start of war
     the past decade: the past ten years
     the past few: the last few
+    the possibility that: the chance that
     the preceding year: the year before
     the previous day: the day before
     the previous evening: the evening before
@@ -476,13 +496,14 @@
     the southern portion of: the south of
     the subsequent year: the next year
     the third-largest: the third-biggest
-    the upcoming: the coming
     the utilization of: the use of
     the western portion of: the west of
+    the whole of the: the whole
     these organisms: these living things
     third largest: third biggest
     this legislation: this law
     this location: this place
+    this type of: this kind of
     three decades: thirty years
     through the use of: by using
     throughout her life: all her life
@@ -513,6 +534,7 @@
     vast sums of money: a lot of money
     very unique: unique
     vitally important: very important
+    was forced to: had to
     was formerly: was once
     was no longer able to: could no longer
     was not able to: could not
@@ -524,6 +546,7 @@
     went on to be: was later
     went on to play: later played
     went on to win: later won
+    were forced to: had to
     were no longer able to: could no longer
     were not able to: could not
     were obliged to: had to
@@ -541,9 +564,8 @@
     with the intention of: with the aim of
     with the objective of: with the aim of
     within a decade: within ten years
-    within its: in its
+    within a matter of: within
     within the: in the
-    within their: in their
     within these: in these
     within this: in this
     without delay: at once
@@ -552,25 +574,38 @@
     you are required to: you must
     young individuals: young people
   exceptions:
+    a portion of: in
+    a series of: first, in, of, the
     a victory: for
-    all of the: of
+    all of the: and, of
+    but rather: than
+    consisting of: nonspecific
     firms: accountancy, accounting, law, legal, up
     impact on: can, could, may, not, to, will, would
     increases in: it
-    intend to: not
-    later on: in, that, the
+    less significant: statistically
+    more difficult: a
+    more frequently: applied, used
+    more significant: statistically
+    most commonly: the
+    most significant: statistically
+    no further: go, purpose, than
+    one another: to
     per day: mg
-    persons: displaced, missing
+    persons: displaced, interested, missing
+    shortly after: very
+    the absence of: in
     the elderly: couple, lady, man, patient, people, population, woman
     the entire: entire
-    the impact of: asteroid, blast, bullet, collision, comet, crash, meteorite
+    the following day: on
+    the impact of: asteroid, blast, bullet, collision, comet, crash, eliminate, meteorite
     the legislation: of
-    within its: limit
+    varieties of: and
     within the:
       century, confines, day, deadline, decade, first, framework, hour, last, limit, minute, month,
       next, past, range, reach, scope, second, space, week, year
-    within their: limit, mean, means, reach, right, rights
-    within this: century, day, deadline, decade, hour, minute, month, period, range, second, time, week, year
+    within this:
+      century, day, deadline, decade, hour, minute, month, period, range, second, time, week, year
 
 - context: beforeGerund
   examples:
@@ -588,3 +623,8 @@
     methods of: ways of
     prior to: before
     subsequent to: after
+  exceptions:
+    method for: the
+    method of: her, his, its, my, our, the, their
+    methods for: the
+    methods of: her, his, its, my, our, the, their

@@ -144,7 +144,8 @@
     associated with: not
     considered to be: for
     funded by: researcher, scientist
-    similar to: broadly, closely, fairly, how, more, most, quite, rather, remarkably, so, somewhat,
+    similar to:
+      broadly, closely, fairly, how, more, most, quite, rather, remarkably, so, somewhat,
       strikingly, thematically, too, very
 
 - context: beforeName
@@ -190,6 +191,8 @@
     encompassed: covered
     encompasses: covers
     evolved into: became
+    failed to: did not
+    fails to: does not
     functions as: works as
     has a tendency to: tends to
     is believed to: is thought to
@@ -222,7 +225,8 @@
     remains: is still
     reported that: said that
     represents:
-      is: challenge, change, departure, improvement, increase, opportunity, risk, shift, step, threat
+      is:
+        challenge, change, departure, improvement, increase, opportunity, risk, shift, step, threat
     resembles: looks like
     resided: lived
     resides: lives
@@ -239,8 +243,11 @@
     were established: were set up
     were founded: were started
   exceptions:
+    failed to: be, never, not
+    fails to: be, never, not
     lacks: in
     remains: at, in, of, on
+    takes place: at, in, on
 
 - context: singularMainVerb
   examples:
@@ -254,3 +261,64 @@
     represented:
       was: challenge, change, improvement, increase, shift, step, threat
     served as: was
+
+- context: afterSubject
+  examples:
+    The novel was published in 1950.: The novel came out in 1950.
+    Drivers are required to stop.: Drivers have to stop.
+  counterExamples:
+    - The prisoner was released in 1950.
+    - Fuel is required to start it.
+  replacements:
+    are required to:
+      have to:
+        applicant, bank, business, candidate, citizen, company, country, doctor, driver, employee,
+        employer, firm, member, operator, owner, parent, participant, people, player, school,
+        student, teacher, they, user, visitor, worker
+    is home to:
+      has: area, city, country, county, district, island, park, region, state, town, village
+    is required to:
+      has to:
+        applicant, bank, business, candidate, citizen, company, country, doctor, driver, employee,
+        employer, firm, he, member, operator, owner, parent, participant, people, player, school,
+        she, student, teacher, they, user, visitor, worker
+    refers to:
+      means: phrase, term, word
+    was published in:
+      came out in:
+        album, article, book, collection, dvd, edition, film, game, movie, novel, paper, record,
+        report, single, song, soundtrack, study, version, video, volume
+    was released in:
+      came out in:
+        album, book, collection, dvd, edition, film, game, movie, novel, record, report, single,
+        song, soundtrack, version, video, volume
+    was released on:
+      came out on:
+        album, book, collection, dvd, edition, film, game, movie, novel, record, report, single,
+        song, soundtrack, version, video, volume
+    was required to:
+      had to:
+        applicant, bank, business, candidate, citizen, company, country, doctor, driver, employee,
+        employer, firm, member, operator, owner, parent, participant, people, player, school,
+        student, teacher, they, user, visitor, worker
+    were published in:
+      came out in:
+        album, book, collection, dvd, edition, film, game, movie, novel, record, report, single,
+        song, soundtrack, version, video, volume
+    were released in:
+      came out in:
+        album, book, collection, dvd, edition, film, game, movie, novel, record, report, single,
+        song, soundtrack, version, video, volume
+    were required to:
+      had to:
+        applicant, bank, business, candidate, citizen, company, country, doctor, driver, employee,
+        employer, firm, member, operator, owner, parent, participant, people, player, school,
+        student, teacher, they, user, visitor, worker
+    will be released in:
+      will come out in:
+        album, book, collection, dvd, edition, film, game, movie, novel, record, report, single,
+        song, soundtrack, version, video, volume
+    will be released on:
+      will come out on:
+        album, book, collection, dvd, edition, film, game, movie, novel, record, report, single,
+        song, soundtrack, version, video, volume

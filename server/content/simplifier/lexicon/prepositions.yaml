@@ -20,7 +20,6 @@
     at the outset of: at the start of
     atop: on top of
     beneath: under
-    by means of: using
     by reason of: because of
     by virtue of: because of
     due to: because of
@@ -83,7 +82,9 @@
   exceptions:
     due to: be, is
     in addition to: and
-    upon: came, chance, come, happen, happened, put, set, stumble, thrust
+    in exchange for: and
+    upon:
+      came, chance, come, fall, fell, happen, happened, it, put, set, stumble, take, thrust, took
     via: italy
 
 - context: betweenNouns

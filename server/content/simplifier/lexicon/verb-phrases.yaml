@@ -78,7 +78,6 @@
     cooperate with: work with
     cope with: deal with
     crack down on: act against
-    culminate in: end in
     culminate with: end with
     declare that: say that
     declare war upon: declare war on
@@ -174,7 +173,6 @@
     partake in: take part in
     participate in: take part in
     pass away: die
-    pay tribute to: honour
     perform better: do better
     perform poorly: do badly
     perform well: do well
@@ -227,7 +225,6 @@
     specify whether: say whether
     specify which: say which
     stave off: hold off
-    stem from: come from
     strive for: work for
     take into account: consider
     take into consideration: consider
@@ -239,6 +236,9 @@
     vie for: compete for
     vow that: promise that
     yearn for: long for
+  exceptions:
+    adhere to: glass, surface
+    give rise to: that, which
 
 - context: prepositionalVerb
   examples:
@@ -246,7 +246,6 @@
   counterExamples:
     - The book was returned to her.
   replacements:
-    advance to: move on to
     collide with: crash into
     compensate for: make up for
     concentrate on: focus on
@@ -258,7 +257,6 @@
     decrease to: fall to
     derive from: come from
     emerge as: become
-    emerge from: come out of
     expand to: grow to
     flee to: escape to
     focus upon: focus on
@@ -273,11 +271,13 @@
     remain there: stay there
     return from: come back from
     return to: go back to
+    stem from: come from
     travel to: go to
     withdraw from: pull out of
     work alongside: work with
   exceptions:
-    emerge from: as
+    derive from: tensor
+    emerge as: result
     remain in: doubt, effect, existence, force, office, place, question, use
     return to: haunt
     withdraw from: account, bank, circulation

@@ -35,7 +35,8 @@
         agreement, ban, ceasefire, code, contract, guideline, law, order, regulation, requirement,
         rule, sanction, standard, term, treaty
     complete:
-      finish: book, building, construction, course, degree, education, investigation, job, journey,
+      finish:
+        book, building, construction, course, degree, education, investigation, job, journey,
         mission, novel, project, race, review, season, study, task, tour, training, work
     conduct:
       do: analysis, business, check, experiment, research, search, study, survey, test, work
@@ -55,7 +56,8 @@
         abnormality, bacteria, cancer, chemical, difference, disease, error, evidence, fault, fraud,
         infection, leak, mutation, planet, problem, sign, trace, tumor, tumour, virus
     eliminate:
-      remove: barrier, duplication, error, hazard, need, possibility, risk, tariff, threat, uncertainty
+      remove:
+        barrier, duplication, error, hazard, need, possibility, risk, tariff, threat, uncertainty
       end: abuse, corruption, discrimination, hunger, poverty, violence
       cut: job, position, waste
     emit:
@@ -70,7 +72,8 @@
       build: barrier, building, church, fence, house, monument, temple, tower, wall
       put up: sign, statue, tent
     establish:
-      set up: agency, bank, base, business, camp, center, centre, charity, club, college, colony,
+      set up:
+        agency, bank, base, business, camp, center, centre, charity, club, college, colony,
         commission, committee, company, council, court, firm, foundation, fund, government, group,
         headquarters, hospital, institute, institution, museum, network, office, organization,
         program, programme, project, scheme, school, system, team, university
@@ -78,27 +81,32 @@
       make: electricity, energy, heat, money, power, profit
       create: demand, excitement, growth, image, interest, job, waste, wealth
     identify:
-      find: area, cause, danger, difference, factor, flaw, gap, gene, mutation, need, opportunity,
+      find:
+        area, cause, danger, difference, factor, flaw, gap, gene, mutation, need, opportunity,
         pattern, problem, risk, saving, site, solution, source, way, weakness
     implement:
-      carry out: change, decision, measure, plan, policy, program, programme, project, proposal,
+      carry out:
+        change, decision, measure, plan, policy, program, programme, project, proposal,
         recommendation, reform, strategy
     impose:
       bring in: ban, curfew, restriction, rule, sanction, tariff
     increase:
-      raise: age, awareness, cost, fee, level, limit, pay, pressure, price, rate, salary, tax,
+      raise:
+        age, awareness, cost, fee, level, limit, pay, pressure, price, rate, salary, tax,
         temperature, wage
     issue:
       give: advice, guidance, instruction, order, warning
     launch:
       start:
         business, campaign, career, initiative, inquiry, investigation, program, programme, project,
-        review, scheme, search, service, war
+        review, scheme, search, war
     observe:
-      see: behavior, behaviour, change, decrease, difference, effect, increase, pattern, phenomenon,
+      see:
+        behavior, behaviour, change, decrease, difference, effect, increase, pattern, phenomenon,
         trend
     perform:
-      do: analysis, assessment, calculation, check, duty, exercise, experiment, job, operation,
+      do:
+        analysis, assessment, calculation, check, duty, exercise, experiment, job, operation,
         procedure, scan, search, study, surgery, task, test, trick, work
     produce:
       make:
@@ -107,13 +115,15 @@
         sound, steel, toy, vaccine, vehicle, weapon, wine
       cause: damage, effect, flooding, reaction, symptom
     provide:
-      give: access, account, advice, answer, assistance, chance, clue, comfort, confirmation, data,
+      give:
+        access, account, advice, answer, assistance, chance, clue, comfort, confirmation, data,
         datum, description, detail, estimate, evidence, example, explanation, feedback, guidance,
         help, hope, idea, indication, information, insight, money, opportunity, overview, picture,
         proof, protection, reason, relief, summary, support, training, update, warning
       offer: alternative, benefit, choice, education, glimpse, option, service, solution, view, way
     reduce:
-      cut: amount, bill, borrowing, budget, capacity, consumption, cost, crime, debt, deficit,
+      cut:
+        amount, bill, borrowing, budget, capacity, consumption, cost, crime, debt, deficit,
         emission, fee, inflation, loss, number, output, pollution, poverty, price, production, rate,
         sentence, size, spending, staff, tax, time, traffic, unemployment, use, wage, waste,
         workforce
@@ -128,7 +138,8 @@
     sack:
       fire: boss, coach, employee, executive, manager, staff, worker
     scrap:
-      drop: charge, fee, idea, limit, plan, policy, project, proposal, requirement, rule, scheme,
+      drop:
+        charge, fee, idea, limit, plan, policy, project, proposal, requirement, rule, scheme,
         target, tax
     seize:
       take: chance, city, control, land, opportunity, power, territory, town
@@ -138,7 +149,8 @@
       deal with:
         behavior, behaviour, cause, challenge, concern, crisis, debt, deficit, difficulty, issue,
         problem, question, shortage, subject, task, threat, topic
-      fight: abuse, blaze, corruption, crime, disease, fire, fraud, inequality, obesity, piracy,
+      fight:
+        abuse, blaze, corruption, crime, disease, fire, fraud, inequality, obesity, piracy,
         pollution, poverty, racism, spam, terrorism, violence
     transmit:
       send: data, datum, image, information, message, picture, signal
@@ -147,18 +159,20 @@
       do: analysis, research, study, task, training, work
       carry out: assessment, investigation, project, reform, repair, review, survey
     violate:
-      break: agreement, ban, ceasefire, code, contract, guideline, law, order, promise, regulation,
+      break:
+        agreement, ban, ceasefire, code, contract, guideline, law, order, promise, regulation,
         requirement, rule, sanction, standard, term, treaty
   exceptions:
     allocate: to
     deploy: against
     identify: as, with
-    impose: on, upon
-    increase: of, with
-    issue: with
+    impose: by, on, upon
+    increase: of, that, with
+    issue: by, gale, storm, with
     produce: by
     provide: with
     reduce: to
+    scrap: council
 
 - context: activeVerb
   examples:
@@ -196,15 +210,19 @@
       take: approach, attitude, line, position, stance, view
       use: method, strategy, tactic, technique
       pass: resolution
+    amass:
+      build up: collection, debt, fortune, wealth
     assemble:
       put together: coalition, collection, group, team
     assess:
       judge: ability, effectiveness, performance, quality, success, value
       study: effect, impact
     assume:
-      take: command, control, leadership, office, position, power, responsibility, role, throne, title
+      take:
+        command, control, leadership, office, position, power, responsibility, role, throne, title
     attain:
-      reach: age, goal, height, intensity, level, maturity, peak, rank, speed, status, strength, target
+      reach:
+        age, goal, height, intensity, level, maturity, peak, rank, speed, status, strength, target
     attract:
       get: access, approval, attention, experience, permission, recognition, support
     axe:
@@ -213,17 +231,20 @@
       improve:
         confidence, economy, efficiency, growth, health, morale, performance, productivity, safety,
         security
-      raise: capacity, demand, earnings, export, income, level, number, output, price, production,
+      raise:
+        capacity, demand, earnings, export, income, level, number, output, price, production,
         productivity, profit, rate, revenue, sale, share, spending, turnout
     compile:
       collect: data, evidence, information, list, sample, signature
     confront:
-      face: challenge, concern, crisis, difficulty, fact, fear, issue, problem, reality, shortage,
+      face:
+        challenge, concern, crisis, difficulty, fact, fear, issue, problem, reality, shortage,
         threat, truth
     consult:
       talk to: adviser, doctor, expert, lawyer, solicitor, specialist
     contain:
-      have: amount, calorie, chapter, chemical, clause, detail, element, error, fat, gene, image,
+      have:
+        amount, calorie, chapter, chemical, clause, detail, element, error, fat, gene, image,
         information, ingredient, level, mistake, number, picture, protein, reference, room, salt,
         song, sugar, track, vitamin, word
     decline:
@@ -252,13 +273,16 @@
       find: age, cause, identity, origin, reason, source
       build: relation, relationship, reputation
     examine:
-      look at: case, change, claim, data, datum, difference, effect, evidence, impact, issue, link,
+      look at:
+        case, change, claim, data, datum, difference, effect, evidence, impact, issue, link,
         possibility, problem, question, relationship, role, way
     exceed:
       go over: budget, limit, maximum, target, threshold
       beat: expectation, forecast, record
     execute:
       carry out: attack, order, plan, strategy, task
+    exhibit:
+      show: behavior, behaviour, pattern, sign, symptom
     exploit:
       take advantage of: flaw, gap, hole, loophole, opportunity, vulnerability, weakness
     explore:
@@ -266,7 +290,8 @@
         effect, idea, issue, link, option, possibility, question, relationship, role, theme, topic,
         way
     express:
-      show: anger, concern, confidence, disappointment, emotion, frustration, gratitude, interest,
+      show:
+        anger, concern, confidence, disappointment, emotion, frustration, gratitude, interest,
         support, surprise, sympathy, willingness
       give: opinion, view
     facilitate:
@@ -280,7 +305,8 @@
     forecast:
       expect: drop, fall, growth, increase, loss, profit, rise
     foster:
-      encourage: collaboration, competition, cooperation, creativity, development, growth, innovation
+      encourage:
+        collaboration, competition, cooperation, creativity, development, growth, innovation
     fulfil:
       meet: condition, criterion, demand, need, obligation, requirement, standard
     fulfill:
@@ -305,10 +331,12 @@
     induce:
       cause: change, death, effect, pain, reaction, response, sleep, stress
     influence:
-      affect: ability, behavior, behaviour, choice, climate, decision, development, growth, health,
+      affect:
+        ability, behavior, behaviour, choice, climate, decision, development, growth, health,
         outcome, price, rate, result, weather
     infringe:
-      break: agreement, ban, ceasefire, contract, law, promise, regulation, rule, sanction, term, treaty
+      break:
+        agreement, ban, ceasefire, contract, law, promise, regulation, rule, sanction, term, treaty
     install:
       put in: camera, equipment, heating, kitchen, lift, pipe, toilet
     issue:
@@ -316,7 +344,8 @@
     lure:
       attract: buyer, customer, investor, shopper, tourist, visitor
     maintain:
-      keep: balance, contact, control, focus, grip, lead, level, link, momentum, order, pace, peace,
+      keep:
+        balance, contact, control, focus, grip, lead, level, link, momentum, order, pace, peace,
         position, presence, rate, record, relationship, secrecy, share, silence, speed, stability,
         standard, temperature, tie, weight
     minimize:
@@ -332,10 +361,13 @@
     occupy:
       take up: room, space
     operate:
-      run: bus, business, company, flight, hotel, network, route, school, service, shop, station,
+      run:
+        bus, business, company, flight, hotel, network, route, school, service, shop, station,
         store, train
     outline:
       set out: detail, plan, policy, proposal, reason, step, strategy, vision
+    pinpoint:
+      find: cause, gene, location, problem, source
     pledge:
       promise: aid, help, money, support
     portray:
@@ -378,7 +410,8 @@
     satisfy:
       meet: condition, criterion, demand, need, obligation, requirement, standard
     secure:
-      get: access, approval, attention, contract, deal, experience, funding, job, loan, money,
+      get:
+        access, approval, attention, contract, deal, experience, funding, job, loan, money,
         permission, place, recognition, release, support
       win: majority, seat, victory
     seek:
@@ -390,6 +423,8 @@
         way, work
     shed:
       cut: job
+    slash:
+      cut: budget, cost, emission, job, price, rate, spending, tax, workforce
     spark:
       cause:
         anger, complaint, concern, controversy, crisis, criticism, debate, fear, outcry, outrage,
@@ -408,13 +443,16 @@
       make:
         car, cheese, chemical, copy, device, enzyme, film, good, hormone, map, model, molecule, oil,
         part, product, protein, sound, steel, toy, version, video, wine
+    thwart:
+      stop: attack, attempt, plan, plot
     transfer:
       move: data, datum, file, fund, money, operation, patient, prisoner, production
     trigger:
       set off:
         alarm, attack, collapse, crisis, debate, explosion, protest, reaction, release, response,
         war
-      cause: accident, anger, change, complaint, concern, controversy, criticism, debate, disease,
+      cause:
+        accident, anger, change, complaint, concern, controversy, criticism, debate, disease,
         earthquake, fall, fear, landslide, outcry, outrage, panic, protest, recession, speculation,
         symptom, tsunami, worry
     undergo:
@@ -430,6 +468,8 @@
         trust
     underscore:
       show: danger, difficulty, fact, importance, need, problem, risk
+    unearth:
+      dig up: bone, fossil, remains, skeleton
     unveil:
       present: budget, design, manifesto, plan, policy, proposal, strategy
       show: device, handset, model, phone, product, prototype
@@ -441,7 +481,12 @@
     yield:
       give: answer, clue, evidence, information, insight, result
   exceptions:
+    contain: solution
     develop: of, with
+    forecast: will
+    gain: of
+    secure: of
+    seek: out
 
 - context: simpleObjectVerb
   examples:
@@ -469,9 +514,11 @@
         agreement, ban, code, guideline, instruction, law, legislation, order, policy, regulation,
         request, requirement, rule, standard, treaty
     contribute to:
-      add to: confusion, congestion, cost, feeling, pollution, pressure, problem, sense, stress, warming
+      add to:
+        confusion, congestion, cost, feeling, pollution, pressure, problem, sense, stress, warming
     embark on:
-      start: campaign, career, course, journey, mission, plan, program, programme, project, series,
+      start:
+        campaign, career, course, journey, mission, plan, program, programme, project, series,
         study, tour
     engage in:
       take part in: activity, conversation, debate, dialogue, discussion, protest, sport, talk

@@ -21,7 +21,6 @@
     endorse: support
     engender: cause
     evade: avoid
-    exhibit: show
     halt: stop
     initiate: start
     inspect: check
@@ -31,7 +30,6 @@
     manufacture: make
     omit: leave out
     oust: force out
-    pinpoint: find
     proclaim: declare
     prohibit: ban
     reinstate: bring back
@@ -41,26 +39,22 @@
     restrict: limit
     retain: keep
     showcase: show
-    slash: cut
     spearhead: lead
-    thwart: block
     verify: confirm
   exceptions:
-    analyze: blood, by, sample
+    analyze: blood, by, sample, to
     assist: in, suicide
     combat: mission, operation, role, troop
     deem: as, that
     demonstrate: against, outside
     discover: herself, himself, themselves
-    donate: kidney, organ
+    donate: blood, kidney, organ
     evade: tax
-    exhibit: at, in
     halt: at
     manufacture: case, consent, crisis, evidence, industry, job, output, plant, process, sector
     prohibit: to
     repair: relation, relationship
     retain: attorney, by, lawyer
-    slash: face, throat, tyre, wrist
 
 - context: activeVerb
   examples:
@@ -68,7 +62,7 @@
   counterExamples:
     - A visa was obtained.
   replacements:
-    abolish: end
+    abolish: get rid of
     abut: border
     accomplish: achieve
     adjoin: border
@@ -93,6 +87,7 @@
     investigate: look into
     mimic: copy
     obtain: get
+    outlaw: ban
     possess: have
     precede: come before
     presage: predict
@@ -104,9 +99,10 @@
     signify: mean
     utilize: use
   exceptions:
-    abolish: assembly, council, job, office, post
+    abolish: and, assembly, council, job, office, or, post
     attend: physician
     await: her, him, me, them, trial, us, you
+    calculate: and
     deceive: herself, himself, themselves
     defeat: amendment, bill, motion, object, proposal, purpose
     depart: life
@@ -169,7 +165,6 @@
     form from: make from
     hospitalize: take to hospital
     imprison: jail
-    incorporate into: add to
     injure: hurt
     insert into: put into
     intend as: mean as
@@ -179,7 +174,6 @@
     maintain at: keep at
     observe by: see by
     observe in: see in
-    obtain from: take from
     perceive as: see as
     permit to: allow to
     place in: put in
@@ -318,7 +312,8 @@
     require: need
     symbolize: stand for
   exceptions:
-    locate: at, in, near, on
+    locate: at, foot, in, kilometer, kilometre, km, meter, metre, mile, near, on
+    request: any
     require: act, law, regulation, rule, section
 
 - context: linkingVerb

@@ -28,7 +28,8 @@
     emerge:
       appear: crack, pattern, problem, sign, species, symptom, technology, trend
     expand:
-      grow: business, city, company, economy, industry, market, network, population, sector, town, trade
+      grow:
+        business, city, company, economy, industry, market, network, population, sector, town, trade
     expire:
       run out: contract, deal, lease, licence, license, passport, patent, permit, visa, warranty
       end: agreement, ban, ceasefire, offer, term
@@ -53,7 +54,8 @@
     operate:
       work: brain, device, machine, mechanism, process, sensor, system, technology
     slump:
-      fall: amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
+      fall:
+        amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
         output, pressure, price, production, profit, rate, revenue, risk, sale, share, speed,
         spending, tax, temperature, unemployment, wage
     soar:
@@ -62,7 +64,8 @@
         output, pressure, price, production, profit, rate, revenue, risk, sale, share, speed,
         spending, tax, temperature, unemployment, wage
     surge:
-      jump: amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
+      jump:
+        amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
         output, pressure, price, production, profit, rate, revenue, risk, sale, share, speed,
         spending, tax, temperature, unemployment, wage
   exceptions:
@@ -95,13 +98,15 @@
     contend: argue
     demonstrate: show
     determine:
-      find: analysis, investigation, investigator, report, research, researcher, scientist, study, team
+      find:
+        analysis, investigation, investigator, report, research, researcher, scientist, study, team
     discover: find
     emphasize: stress
     ensure: make sure
     hypothesize: suggest
     indicate:
-      suggest: analysis, data, datum, document, evidence, experiment, figure, finding, image,
+      suggest:
+        analysis, data, datum, document, evidence, experiment, figure, finding, image,
         investigation, poll, record, report, research, result, review, scan, statistic, study,
         survey, test, this, work
     opine: say
@@ -110,9 +115,13 @@
     reckon: think
     remark: say
     reveal:
-      show: analysis, data, datum, document, evidence, experiment, figure, finding, image,
+      show:
+        analysis, data, datum, document, evidence, experiment, figure, finding, image,
         investigation, poll, record, report, research, result, review, scan, statistic, study,
         survey, test, work
     speculate: suggest
     state: say
     theorize: suggest
+  exceptions:
+    assert: authority, control, dominance, right
+    concede: defeat, goal, penalty, point, try

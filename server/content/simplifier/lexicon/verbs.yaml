@@ -16,7 +16,6 @@
     alleviate: ease
     alter: change
     amalgamate: merge
-    amass: gather
     ameliorate: improve
     annihilate: destroy
     ascertain: find out
@@ -108,7 +107,6 @@
     heighten: increase
     holler: shout
     hoodwink: trick
-    hurl: throw
     imitate: copy
     imperil: threaten
     implore: beg
@@ -137,7 +135,6 @@
     occur during: happen during
     occur if: happen if
     occur when: happen when
-    outlaw: ban
     perish: die
     perpetrate: commit
     perplex: confuse
@@ -187,17 +184,14 @@
     squander: waste
     startle: surprise
     stymie: block
-    summarize: sum up
     supersede: replace
     supplant: replace
     surmount: overcome
     tarnish: damage
     terminate: end
     thrive: do well
-    thwart: block
     traverse: cross
     tremble: shake
-    unearth: uncover
     unify: unite
     utilize: use
     vanish: disappear
@@ -211,6 +205,7 @@
     alter: ego
     concur: with
     construct: argument, conspiracy, identity, narrative, scale, sentence, theory
+    deduce: not, that
     deteriorate: into, to
     disclose: to
     dispatch: ball, penalty
@@ -219,6 +214,5 @@
     obstruct: justice
     purchase: department, manager, of, power
     select: committee, for
-    summarize: in
     terminate: at, employee, in, worker
     thrive: on

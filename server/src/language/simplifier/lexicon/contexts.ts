@@ -5,7 +5,7 @@ import { containsAny, hasCapital, hasTag, isComma, isGerund, isOneOf, isVerbal }
 import { followsBe, hasObject, isMainVerb, type Match } from './match';
 import { MODIFIER_CONTEXTS } from './modifier-contexts';
 import { COUNT_NOUN_CONTEXTS, isLoneNoun } from './noun-contexts';
-import { takeNounPhrase } from './noun-phrases';
+import { findSubjectPhrase, takeNounPhrase } from './noun-phrases';
 import { VERB_CONTEXTS } from './verb-contexts';
 
 /** Each group of the lexicon names one of these, and gives examples and counter-examples of it. */
@@ -19,6 +19,7 @@ const CONTEXTS = {
   beforeName: ({ after }) => after.slice(0, 2).some((word) => hasCapital(word) || word.isQuoted),
   afterBe: followsBe,
   mainVerb: isMainVerbWithComplement,
+  afterSubject: (match) => findSubjectPhrase(match).length > 0,
   singularMainVerb: (match) => isMainVerbWithComplement(match) && hasSingularSubject(match),
   betweenNouns: isBetweenNouns,
   inObjectList: isInObjectList,
