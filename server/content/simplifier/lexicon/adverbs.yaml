@@ -234,7 +234,7 @@
     virtually: almost
   exceptions:
     a further: ft
-    a total of: %, for, from, of, out, to, with
+    a total of: from, of, out
     an additional: that
 
 - context: beforeVerb

@@ -145,7 +145,7 @@
     whereupon: and then
     whilst: while
   exceptions:
-    despite the fact that: 's, also, is, was
+    despite the fact that: also, is, was
     whereas: that
 
 - context: inObjectList
