@@ -31,6 +31,8 @@
       proper: action, care, level, procedure, training, treatment
     cardiac:
       heart: disease, failure, muscle, problem, surgery
+    catastrophic:
+      terrible: consequence, damage, earthquake, event, fire, flood, flooding
     central:
       key: factor, role
     chronic:
@@ -68,8 +70,7 @@
     dominant:
       leading: culture, force, group, player, position, power, role
     dramatic:
-      big:
-        adjustment, amount, change, decline, decrease, difference, drop, effect, fall, growth,
+      big: adjustment, amount, change, decline, decrease, difference, drop, effect, fall, growth,
         impact, improvement, increase, reduction, rise, shift
     elderly:
       older: couple, man, parent, patient, people, person, population, relative, resident, woman
@@ -88,8 +89,7 @@
     fiscal:
       financial: year
     fundamental:
-      basic:
-        assumption, concept, difference, fact, flaw, idea, law, need, part, principle, problem,
+      basic: assumption, concept, difference, fact, flaw, idea, law, need, part, principle, problem,
         property, question, right, rule, skill, truth, understanding, unit
     global:
       world: economy, leader, market, population, power, price, trade
@@ -97,19 +97,14 @@
       tough: condition, criticism, measure, penalty, punishment, sentence, treatment, winter, word
     ideal:
       perfect: candidate, condition, location, opportunity, place, solution, time, way
-    initial:
-      first:
-        attack, attempt, contact, decision, design, dose, draft, estimate, experiment, goal, idea,
-        impression, meeting, offer, phase, plan, proposal, reaction, release, report, response,
-        result, stage, step, study, target, test, trial, version
     instrumental:
       key: component, element, factor, part, role, step
     integral:
       key: component, element, factor, part, role, step
     intense:
       strong:
-        competition, criticism, desire, emotion, feeling, interest, opposition, pressure, smell,
-        wind
+        competition, criticism, desire, emotion, feeling, heat, interest, opposition, pressure,
+        smell, wind
     legitimate:
       fair: concern, criticism, question
     marked:
@@ -117,11 +112,8 @@
     minor:
       small: adjustment, change, detail, difference, problem
     modest:
-      small:
-        adjustment, amount, change, decrease, difference, effect, gain, growth, improvement,
+      small: adjustment, amount, change, decrease, difference, effect, gain, growth, improvement,
         increase, number, profit, reduction, rise, size, sum
-    notable:
-      important: change, difference, example, exception, feature
     novel:
       new: approach, design, drug, idea, method, solution, technique, treatment, way
     outstanding:
@@ -148,26 +140,14 @@
         estimate, evidence, experience, experiment, film, finding, forecast, generation, model,
         record, report, research, result, statement, study, survey, test, theory, trial, version,
         work
-    primary:
-      main:
-        aim, cause, concern, driver, factor, focus, function, goal, interest, job, language, means,
-        method, objective, problem, purpose, reason, responsibility, role, target, task, use
-    principal:
-      main:
-        aim, cause, character, city, concern, factor, feature, goal, objective, problem, product,
-        purpose, reason, river, role, source, supplier, task, town
     prior:
       earlier: research, study, version, work
     prominent:
-      leading:
-        activist, businessman, critic, expert, figure, lawyer, member, politician, role, scientist
+      leading: activist, businessman, critic, expert, figure, lawyer, member, politician, role, scientist
     prospective:
       future: employer, student, tenant
     pulmonary:
       lung: cancer, disease, function
-    rapid:
-      fast: growth, pace, rate
-      quick: action, progress, recovery, response, succession
     renal:
       kidney: disease, failure, function
     robust:
@@ -178,8 +158,7 @@
         drought, effect, flooding, illness, impact, infection, injury, poverty, problem, reaction,
         risk, shortage, symptom, threat
     significant:
-      big:
-        challenge, change, component, element, factor, impact, loss, part, problem, role, step,
+      big: challenge, change, component, element, factor, impact, loss, part, problem, role, step,
         threat
       large: amount, chunk, number, part, portion, proportion, share, sum
       important: achievement, contribution, development, discovery, event, issue, milestone, site
@@ -190,8 +169,7 @@
         computer, device, equipment, method, model, software, system, technique, technology, tool,
         weapon
     subsequent:
-      later:
-        album, analysis, attempt, book, decade, edition, episode, event, film, generation,
+      later: album, analysis, attempt, book, decade, edition, episode, event, film, generation,
         investigation, report, research, season, study, version, work, year
     substantial:
       large:
@@ -201,8 +179,7 @@
     sweeping:
       major: change, reform
     tremendous:
-      huge:
-        amount, effort, energy, growth, impact, increase, number, opportunity, potential, power,
+      huge: amount, effort, energy, growth, impact, increase, number, opportunity, potential, power,
         pressure, success
     ultimate:
       final: aim, decision, fate, goal, objective, outcome, purpose, result
@@ -210,15 +187,12 @@
       basic: assumption, cause, idea, issue, principle, problem, reason
     vital:
       key: component, element, factor, ingredient, part, role, step
-    well-known:
-      famous: actor, artist, author, brand, figure, landmark, name, painting, singer, song, writer
   exceptions:
     alternative: any, no
     comprehensive: most
     essential: body
     global: advisory, leader
     previous: no
-    primary: school
     prominent: role
     significant: issue, statistically
 

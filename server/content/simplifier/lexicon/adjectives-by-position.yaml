@@ -7,6 +7,7 @@
     additional: extra
     aforementioned: above
     aforesaid: above
+    annual: yearly
     assorted: different
     best-known: most famous
     burgeoning: growing
@@ -21,16 +22,29 @@
     erstwhile: former
     escalating: growing
     esteemed: respected
+    eventual:
+      final: aim, goal, outcome, result
     famed: famous
     far-reaching: broad
+    fictional:
+      made-up: city, country, language, name, town, village
     foremost: leading
     habitual: usual
     inaugural: first
+    indigenous:
+      native: animal, forest, language, plant, species, tree
+    initial: first
     large: big
     larger: bigger
     largest: biggest
     miscellaneous: various
     modern-day: modern
+    neighboring:
+      nearby: area, city, island, town, village
+    neighbouring:
+      nearby: area, city, island, town, village
+    notable:
+      important: building, change, difference, example, exception, feature, figure, work
     pecuniary: financial
     potential: possible
     pre-eminent: leading
@@ -39,9 +53,12 @@
     preeminent: leading
     present-day: modern
     pressing: urgent
+    primary: main
+    principal: main
     prolonged: long
     purported: supposed
     putative: supposed
+    rapid: fast
     requisite: necessary
     resultant: resulting
     revised: updated
@@ -54,14 +71,24 @@
     utmost: greatest
     varying: different
     wealthiest: richest
+    well-known: famous
     world-renowned: world-famous
   exceptions:
     additional: non
+    annual: account, fifth, first, fourth, general, plant, rate, report, second, sixth, th, third
     entire: entire
     inaugural: address, ball, speech
+    initial: capital, condition, cost, expense, letter, offering, value
     large: very
     potential: energy
+    primary: and, campaign, cancer, care, cell, cirrhosis, color, colour, decomposition, education,
+      election, endpoint, forest, health, industry, infection, key, legislation, market, or,
+      prevention, producer, product, production, pupil, school, season, secondary, source, teacher,
+      tumor, tumour, vote
+    principal: amount, dancer, footage, investigator, officer, payment, photography, researcher, scientist
+    rapid: acceptance, cooling, decline, development, eye, recent, series, transit
     sole: custody, discretion, ownership, responsibility, right, trader
+    well-known: effect, example, fact, issue, measure, method, phenomenon, problem, risk
 
 - context: predicativeAdjective
   examples:

@@ -44,7 +44,6 @@
     brief: short
     candid: honest
     capricious: unpredictable
-    catastrophic: terrible
     cautious: careful
     ceaseless: constant
     circumspect: careful
@@ -326,12 +325,13 @@
   exceptions:
     beneficial: doubly, effect, mutually, owner
     brief: glimpse, minute
-    catastrophic: failure
     costly: mistake
     crucial: absolutely, more, most
-    difficult: child, man, people, person, woman
+    difficult: child, man, people, person, terrain, woman
     dissimilar: not
     fatal: attraction, blow, femme, injury, mistake
+    feasible: economically, less, more, most, technically
+    feeble: attempt, effort
     genuine: attempt
     hazardous: material, waste
     lethal: force, injection

@@ -82,12 +82,12 @@
     oftentimes: often
     ordinarily: usually
     ostensibly: apparently
-    overseas: abroad
     overtly: openly
     painstakingly: carefully
     partially: partly
     particularly: especially
     patently: clearly
+    perhaps: maybe
     perpetually: constantly
     potentially: possibly
     precisely:
@@ -136,7 +136,7 @@
     largely: due
     lately: of
     nearly: very
-    overseas: from
+    perhaps: even, more, most, not, surprisingly, unsurprisingly
     potentially: can, could
     solely: responsible
 
@@ -176,7 +176,9 @@
       acclaimed, anticipated, charged, classified, developed, educated, enriched, flawed, held,
       inflected, paid, placed, predatory, prized, publicized, qualified, ranked, rated, recommended,
       regarded, regimented, respected, rooted, specialized, superfluous, trained, valued
-    relatively: few, intact, little, more, prime, unchanged, unknown
+    relatively:
+      few, intact, little, more, prime, unaffected, unchanged, undisturbed, unexplored, unharmed,
+      unknown, unscathed, untouched
     utterly: the
     virtually: a, all, an, every, no
 
@@ -218,6 +220,10 @@
     at the age of: at age
     by the year: by
     circa: about
+    dating back to: from
+    dating from: from
+    dating to: from
+    established in: set up in
     in excess of: more than
     in the region of: about
     in the year: in
@@ -236,6 +242,7 @@
     a further: ft
     a total of: from, of, out
     an additional: that
+    established in: well
 
 - context: beforeVerb
   examples:
@@ -253,22 +260,14 @@
       finally: agreed, became, decided, found, reached, won
     formally:
       officially: adopt, announce, approve, declare, end, launch, name, open, recognize
-    generally:
-      usually:
-        consist, contain, eat, find, have, last, live, make, need, occur, require, take, use, work
+    generally: usually
     gravely: seriously
-    initially:
-      first:
-        believed, built, described, designed, developed, introduced, planned, proposed, published,
-        released, reported, thought, used
+    initially: first
     likewise: also
     nevertheless: still
     nonetheless: still
     normally: usually
-    originally:
-      first:
-        aired, broadcast, built, called, created, designed, developed, introduced, known, made,
-        named, opened, proposed, published, recorded, released, shown, used, written
+    originally: first
     previously:
       earlier: announced, denied, said, stated, warned
     severely: seriously
@@ -279,11 +278,14 @@
     virtually: almost
   exceptions:
     generally:
-      accepted, agree, agreed, believed, conceded, considered, estimated, known, recognized,
-      regarded, thought
+      accepted, agree, agreed, been, believed, conceded, considered, estimated, had, has, have,
+      known, recognized, regarded, saw, thought
+    initially: appeared, had, intended, may, might, not, opted, refused, remained, seemed, stayed, wanted
+    originally:
+      based, belonged, came, consisted, destined, focused, going, had, intended, lived, meant, not,
+      planned, ran, scheduled, set, stood, stretched, supposed
     severely: cut, punish
-    significantly:
-      affected, associated, correlated, decreased, differ, increased, not, reduced, statistically
+    significantly: affected, associated, correlated, decreased, differ, increased, not, reduced, statistically
 
 - context: filler
   examples:
@@ -296,6 +298,7 @@
     duly: ''
     in actual fact: ''
     in fact: ''
+    in turn: ''
     indeed: ''
     of course: ''
     quite simply: ''
@@ -303,6 +306,8 @@
       '':
         achieve, complete, create, deploy, develop, establish, finish, install, land, launch, pass,
         reach, win
+  exceptions:
+    in turn: each
 
 - context: clauseEnd
   examples:
@@ -313,6 +318,7 @@
     accidentally: by accident
     adequately: well enough
     annually: each year
+    as well: too
     beforehand: before
     briefly: for a short time
     concurrently: at the same time
@@ -331,6 +337,7 @@
     manually: by hand
     mistakenly: by mistake
     nationwide: across the country
+    overseas: abroad
     periodically: from time to time
     previously: before
     repeatedly: many times
@@ -345,8 +352,10 @@
     worldwide: around the world
   exceptions:
     annually: times
+    as well: as
     globally: by
     immediately: after, before, in, with
+    overseas: from
     significantly: differ, not
     simultaneously: with
     substantially: above, below, to

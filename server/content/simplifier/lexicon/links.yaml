@@ -8,6 +8,8 @@
     actually ,: ''
     additionally ,: also,
     admittedly ,: it is true that
+    afterward ,: later,
+    afterwards ,: later,
     alas ,: sadly,
     alternatively ,: or
     as a consequence ,: so
@@ -32,7 +34,6 @@
     firstly ,: first,
     following this ,: after this,
     for this reason ,: so
-    formerly ,: in the past,
     fortunately ,: luckily,
     further ,: also,
     furthermore: also,
@@ -41,7 +42,6 @@
     having said that ,: even so,
     hence ,: so
     henceforth ,: from now on,
-    historically ,: in the past,
     however ,: but
     importantly ,: ''
     in actual fact ,: in fact,
@@ -56,6 +56,7 @@
     in summary ,: in short,
     in the interim ,: meanwhile,
     in the meantime ,: meanwhile,
+    in total ,: in all,
     indeed ,: ''
     initially: at first
     initially ,: at first,
@@ -82,6 +83,7 @@
     nowadays ,: today,
     obviously ,: ''
     of course ,: ''
+    on the other hand ,: but
     originally ,: at first,
     predictably ,: as expected,
     presently ,: now,
@@ -182,3 +184,33 @@
     who is: ''
     who was: ''
     who were: ''
+
+- context: possessiveRelative
+  examples:
+    She bought a house that has a garden.: She bought a house with a garden.
+  counterExamples:
+    - She bought a house that has a garden and is cheap.
+  replacements:
+    that contain: with
+    that contains: with
+    that has: with
+    that have: with
+    which contain: with
+    which contains: with
+    which has: with
+    which have: with
+  exceptions:
+    that has: chance, effect, impact, role
+    that have: chance, effect, impact, role
+    which has: chance, effect, impact, role
+    which have: chance, effect, impact, role
+
+- context: correlative
+  examples:
+    It is sold in both France and Spain.: It is sold in France and Spain.
+  counterExamples:
+    - She thanked both sides and the judge.
+  replacements:
+    both: ''
+  exceptions:
+    both: between

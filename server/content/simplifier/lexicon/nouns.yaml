@@ -8,6 +8,8 @@
     accolade: award
     accomplishment: achievement
     adherent: follower
+    adjustment:
+      change: major, make, minor, slight, small, to
     adolescent: teenager
     advert: ad
     advertisement: ad
@@ -18,6 +20,8 @@
     allegation: claim
     alteration: change
     altercation: fight
+    ambition:
+      goal: lifelong, main, ultimate
     amendment:
       change: proposed, to
     appellation: name
@@ -39,13 +43,16 @@
     cataclysm: disaster
     catastrophe: disaster
     characteristic:
-      feature: common, distinctive, important, key, main, physical, unique
+      feature: common, distinctive, important, key, main, of, physical, unique
     coastline: coast
     commencement: start
     component: part
     concept: idea
     conflagration: fire
-    consequence: effect
+    consequence:
+      effect:
+        economic, environmental, health, long-term, negative, of, possible, potential, serious,
+        social, unintended
     consignment: delivery
     constraint: limit
     contraption: device
@@ -140,8 +147,6 @@
     mariner: sailor
     medication: medicine
     melody: tune
-    method:
-      way: best, cheapest, easiest, simplest
     misapprehension: misunderstanding
     misgiving: doubt
     mishap: accident
@@ -170,7 +175,9 @@
         two
     orator: speaker
     organization:
-      group: charitable, environmental, non-profit, religious, terrorist, voluntary
+      group:
+        charitable, environmental, many, non-profit, other, religious, several, such, terrorist,
+        these, voluntary
     outcome: result
     pact: deal
     pastime: hobby
@@ -203,8 +210,6 @@
     rationale: reason
     receptacle: container
     recollection: memory
-    reduction:
-      drop: in
     refrigerator: fridge
     region: area
     remainder: rest
@@ -212,8 +217,7 @@
     rendezvous: meeting
     repercussion: effect
     replica: copy
-    residence:
-      home: family, her, his, official, private, their
+    residence: home
     restriction: limit
     retailer:
       store: big, biggest, high-street, large, largest, major, online
@@ -228,6 +232,7 @@
     shortcoming: weakness
     skirmish: fight
     sojourn: stay
+    stance: position
     statute: law
     stipulation: condition
     stratagem: trick
@@ -257,6 +262,8 @@
     vessel:
       ship: cargo, merchant, naval
     vestige: trace
+    viewpoint:
+      view: different
     vocalist: singer
     voyage: journey
     wager: bet
@@ -267,33 +274,36 @@
     aspect: all, ethical, legal, physical, social, technical, where
     attorney: district, general, of
     bicycle: by
+    characteristic: flow, of, sexual
     component: chemical, principal
-    concept: of
+    concept: of, under
     consequence: a, as, no, severe
     decline: of
     element: main
     emotion: show
-    employee: of
+    employee: and, of
     error: of
+    flaw: character
     image: resolution
     increase: on
     indication: any, every
-    initiative: own
+    initiative: own, the
+    journey: emotional, life, own, personal, spiritual, through
     manner: bedside, her, his, mild, their
-    method: for, of
     nation: first, indian
-    objective: military, their
+    objective: military, of, their
     obligation: meet
     opportunity: equal, take, this
     option: available, for, on
+    organization: her, his, its, of, political, social, the, their
     phase: gas, in, liquid, lunar, of, out, solid
-    portion: generous
+    portion: equal, generous
     proportion: as, in
     proposal: first, marriage, of, research, serious
     quantity: numerical, unknown
     region: administrative, autonomous, brain, coding, electoral
     remark: closing, opening
-    residence: in, of
+    residence: in, of, permanent
     retailer: to
     ruling: class, party
     section: cross, experimental, thin
@@ -301,6 +311,7 @@
     technique: her, his
     telephone: by
     topic: off, on
+    trait: character, personality
     transition: smooth
     voyage: maiden
 
@@ -353,6 +364,8 @@
     garments: clothes
     gratitude: thanks
     guidance: advice
+    guidelines:
+      rules: strict
     households:
       homes: million
     humankind: humanity
@@ -366,9 +379,13 @@
     inspections: checks
     instances:
       cases: in, many, several, some, such
+    items:
+      things: many, other, such, these
     jubilation: joy
     know-how: skill
     largesse: generosity
+    legislation:
+      laws: enact, introduce, pass
     lethargy: tiredness
     likelihood: chance
     locations: places
@@ -380,6 +397,8 @@
     mirth: laughter
     negotiations: talks
     nourishment: food
+    opportunities:
+      chances: few, fewer, many, more, new
     opulence: luxury
     pace:
       speed: faster, rapid, slow, slower, steady
@@ -404,6 +423,8 @@
     remorse: regret
     remuneration: pay
     renown: fame
+    residents:
+      people: elderly, local, many, most, some
     scarcity: shortage
     serenity: calm
     severity: seriousness
@@ -412,7 +433,11 @@
     slumber: sleep
     solace: comfort
     sorrow: sadness
+    sorts:
+      kinds: of
     specialists: experts
+    structures:
+      buildings: historic, tall, wooden
     sustenance: food
     tenacity: determination
     toddlers: small children
@@ -437,13 +462,16 @@
     agriculture: of
     assistance: public
     expenses: her, his, my, their, travel
-    findings: her, his, inquiry
+    findings: her, his, inquiry, report
     funding: of
     guidance: under
     inhabitants: early, original, rural
+    items: of, on
     likelihood: all
+    opportunities: business, equal, investment
     personnel: military
     pupils: dilated, eye
+    regulations: rules
     significance: statistical
     velocity: angular, incident, radial
 
@@ -455,12 +483,14 @@
   replacements:
     increase:
       rise: pay, price, rate, tax, temperature, wage
-    manufacturer: maker
+    manufacturer:
+      maker:
+        aircraft, car, chip, computer, drug, electronics, equipment, handset, hardware, of, phone,
+        steel, toy, vehicle
     reduction:
       cut: cost, price, rate, tax
     sector:
-      industry:
-        airline, banking, construction, energy, farm, manufacturing, mining, oil, retail,
+      industry: airline, banking, construction, energy, farm, manufacturing, mining, oil, retail,
         technology, telecoms, tourism
     vessel:
       boat: fishing

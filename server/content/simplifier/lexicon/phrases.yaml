@@ -18,10 +18,14 @@
     a genre of: a kind of
     a good many: many
     a great many: many
+    a great variety of: many different
     a large part of: much of
     a large portion of: much of
     a large proportion of: a large part of
+    a large range of: many different
+    a large variety of: many different
     a lengthy period: a long time
+    a long period of time: a long time
     a major impact: a big effect
     a negative impact: a bad effect
     a new form of: a new kind of
@@ -39,12 +43,12 @@
     a reduced risk: a lower risk
     a reduction in: a drop in
     a sense of:
-      a feeling of:
-        achievement, belonging, fear, frustration, guilt, hope, loss, pride, relief, urgency
+      a feeling of: achievement, belonging, fear, frustration, guilt, hope, loss, pride, relief, urgency
     a series of:
       several:
         article, attack, book, change, event, experiment, explosion, injury, interview, letter,
         measure, meeting, problem, question, raid, report, scandal, step, study, talk, test, trial
+    a short period of time: a short time
     a shortage of: a lack of
     a significant impact: a big effect
     a significant portion of: much of
@@ -168,14 +172,17 @@
     en route to: on the way to
     end result: result
     energy consumption: energy use
+    ever since then: since then
     every single: every
     exactly identical: exactly the same
     final outcome: result
     financial assistance: financial help
     firms: companies
     first began: began
+    first ever: first
     first started: started
     five decades: fifty years
+    five different: five
     for a considerable time: for a long time
     for a decade: for ten years
     for a long period: for a long time
@@ -210,6 +217,8 @@
     formerly known as: once called
     forthwith: at once
     four decades: forty years
+    four different: four
+    four separate: four
     free of charge: free
     from all over the globe: from all over the world
     from the outset: from the start
@@ -259,6 +268,7 @@
     in jeopardy: in danger
     in many cases: often
     in many instances: in many cases
+    in modern times: today
     in most cases: usually
     in most instances: in most cases
     in numerous ways: in many ways
@@ -297,6 +307,7 @@
     in the near term: in the short term
     in the northern part of: in the north of
     in the not too distant future: soon
+    in the present day: today
     in the same manner: in the same way
     in the same year: that year
     in the southern part of: in the south of
@@ -386,6 +397,7 @@
     on the brink of: close to
     on the verge of: close to
     on two occasions: twice
+    once again: again
     one another: each other
     one of a number of: one of several
     one of the largest: one of the biggest
@@ -429,11 +441,13 @@
     shortly afterwards: soon after
     shortly before: just before
     shortly thereafter: soon after
+    six different: six
     so as to: to
     some form of: some kind of
     some of the time: sometimes
     some sort of: some kind of
     sometimes referred to as: sometimes called
+    soon afterwards: soon after
     soon thereafter: soon after
     still continue: continue
     still continues: continues
@@ -492,10 +506,12 @@
     the remainder: the rest
     the same exact: the same
     the same location: the same place
+    the same time period: the same period
     the second-largest: the second-biggest
     the southern portion of: the south of
     the subsequent year: the next year
     the third-largest: the third-biggest
+    the time period: the period
     the utilization of: the use of
     the western portion of: the west of
     the whole of the: the whole
@@ -505,6 +521,8 @@
     this location: this place
     this type of: this kind of
     three decades: thirty years
+    three different: three
+    three separate: three
     through the use of: by using
     throughout her life: all her life
     throughout his life: all his life
@@ -523,6 +541,7 @@
     toward the end of: near the end of
     towards the end of: near the end of
     two decades: twenty years
+    two separate: two
     under certain circumstances: in some cases
     until her death: until she died
     until his death: until he died
@@ -604,8 +623,7 @@
     within the:
       century, confines, day, deadline, decade, first, framework, hour, last, limit, minute, month,
       next, past, range, reach, scope, second, space, week, year
-    within this:
-      century, day, deadline, decade, hour, minute, month, period, range, second, time, week, year
+    within this: century, day, deadline, decade, hour, minute, month, period, range, second, time, week, year
 
 - context: beforeGerund
   examples:
@@ -628,3 +646,17 @@
     method of: her, his, its, my, our, the, their
     methods for: the
     methods of: her, his, its, my, our, the, their
+
+- context: afterNumber
+  examples:
+    The wall is ten metres in length.: The wall is ten metres long.
+  counterExamples:
+    - The shots vary in length.
+  replacements:
+    in depth: deep
+    in height: high
+    in length: long
+    in width: wide
+    years of age: years old
+  exceptions:
+    years of age: at, by, from, of, over, to, under

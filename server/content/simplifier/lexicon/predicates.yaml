@@ -38,9 +38,17 @@
     constructed of: made of
     currently: now
     deemed to be: seen as
+    derived from:
+      taken from: name, word
     described as a: called a
     described as an: called an
     described as the: called the
+    distributed throughout: found all over
+    due to a: because of a
+    due to an: because of an
+    due to its: because of its
+    due to the: because of the
+    due to their: because of their
     elected as: elected
     endorsed by: supported by
     financed by: paid for by
@@ -76,19 +84,29 @@
     located about: about
     located along: along
     located approximately: about
+    located around: around
     located at: at
     located between: between
+    located east: east
     located in: in
     located inside: inside
+    located just: just
     located near: near
     located next to: next to
+    located north: north
+    located off: off
     located on: on
     located outside: outside
+    located south: south
+    located to the: to the
+    located under: under
+    located west: west
     located within: in
     mainly due to: mainly because of
     mandated to: required to
     manufactured by: made by
     manufactured in: made in
+    named for: named after
     notable for: known for
     noted for: known for
     notified of: told about
@@ -115,6 +133,7 @@
     reported to be: said to be
     required for: needed for
     retained: kept
+    scheduled for: planned for
     similar to: like
     situated about: about
     situated along: along
@@ -123,6 +142,7 @@
     situated in: in
     situated near: near
     situated on: on
+    situated to the: to the
     situated within: in
     sometimes known as: sometimes called
     sparked by: started by
@@ -144,8 +164,7 @@
     associated with: not
     considered to be: for
     funded by: researcher, scientist
-    similar to:
-      broadly, closely, fairly, how, more, most, quite, rather, remarkably, so, somewhat,
+    similar to: broadly, closely, fairly, how, more, most, quite, rather, remarkably, so, somewhat,
       strikingly, thematically, too, very
 
 - context: beforeName
@@ -160,6 +179,7 @@
     known as: called
     referred to as: called
     termed: called
+    the month of: ''
     titled: called
   exceptions:
     entitled: to
@@ -177,6 +197,8 @@
     came to be known as: became known as
     collided with: hit
     commenced: started
+    comprises:
+      is made up of: district, island, member, part, section, volume
     concluded with: ended with
     consist of: are made up of
     consists mainly of: is mostly
@@ -184,6 +206,8 @@
     consists primarily of: is mostly
     constitutes:
       is: breach, crime, offence, risk, threat, violation
+    contained: had
+    contains: has
     developed into: became
     differ from: are different from
     differs from: is different from
@@ -191,6 +215,7 @@
     encompassed: covered
     encompasses: covers
     evolved into: became
+    explained that: said that
     failed to: did not
     fails to: does not
     functions as: works as
@@ -208,11 +233,13 @@
     lies between: is between
     lies near: is near
     lies on: is on
+    lies within: is in
     made her debut: first appeared
     made his debut: first appeared
     made its debut: first appeared
     occurred: happened
     occurs when: happens when
+    originated in: started in
     originates from: comes from
     passed away: died
     played a part in: had a part in
@@ -222,30 +249,36 @@
     possesses: has
     proved to be: turned out to be
     proves to be: turns out to be
+    remained: stayed
     remains: is still
     reported that: said that
     represents:
-      is:
-        challenge, change, departure, improvement, increase, opportunity, risk, shift, step, threat
+      is: challenge, change, departure, improvement, increase, opportunity, risk, shift, step, threat
     resembles: looks like
     resided: lived
     resides: lives
     serves as: is
+    takes its name from: is named after
     takes place: happens
     took place: happened
     was constructed: was built
     was derived from: came from
     was equipped with: had
     was erected: was built
-    was established: was set up
+    was established by: was set up by
+    was established in: was set up in
+    was established on: was set up on
     was founded: was started
     went on to become: later became
-    were established: were set up
+    were established in: were set up in
     were founded: were started
   exceptions:
+    contained: crisis, damage, fire, herself, himself, in, outbreak, spread, threat, violence, virus, within
+    contains: damage, fire, outbreak, spread, threat, virus
     failed to: be, never, not
     fails to: be, never, not
     lacks: in
+    remained: a, an, doubt, effect, existence, one, question, the, to, unclear, unknown, use
     remains: at, in, of, on
     takes place: at, in, on
 
@@ -270,6 +303,8 @@
     - The prisoner was released in 1950.
     - Fuel is required to start it.
   replacements:
+    are produced by:
+      are made by: car, chemical, enzyme, hormone, protein, sound, substance
     are required to:
       have to:
         applicant, bank, business, candidate, citizen, company, country, doctor, driver, employee,
@@ -277,6 +312,8 @@
         student, teacher, they, user, visitor, worker
     is home to:
       has: area, city, country, county, district, island, park, region, state, town, village
+    is produced by:
+      is made by: chemical, enzyme, hormone, protein, sound, substance
     is required to:
       has to:
         applicant, bank, business, candidate, citizen, company, country, doctor, driver, employee,
@@ -284,6 +321,10 @@
         she, student, teacher, they, user, visitor, worker
     refers to:
       means: phrase, term, word
+    was created by:
+      was made by: device, game, machine, map, model, product, robot, sculpture, software, statue, tool
+    was developed by:
+      was made by: device, game, machine, product, robot, software, tool
     was published in:
       came out in:
         album, article, book, collection, dvd, edition, film, game, movie, novel, paper, record,

@@ -2,7 +2,7 @@
   examples:
     We met prior to the vote.: We met before the vote.
   counterExamples:
-    - The delay was due to the vote.
+    - The train is due to leave.
   replacements:
     a majority of: most of
     adjacent to: next to
@@ -23,6 +23,9 @@
     by reason of: because of
     by virtue of: because of
     due to: because of
+    during:
+      in: 1920s, 1930s, 1940s, 1950s, 1960s, 1970s, 1980s, 1990s, 2000s, evening, month, morning,
+        past, war, week
     during the course of: during
     for the duration of: throughout
     in addition to: besides
@@ -72,20 +75,26 @@
     the majority of: most of
     the remainder of: the rest of
     the vast majority of: almost all of
+    throughout:
+      all through: 1990s, book, film, history, life, month, process, series, week, year
     under the auspices of: with the support of
     underneath: under
     upon: on
     via: through
     with the aid of: with the help of
     with the exception of: except for
+    within:
+      in: area, body, building, cell, city, community, company, country, county, district, family,
+        government, group, industry, organisation, organization, park, party, population, region,
+        society, state, system, town
     within the confines of: inside
   exceptions:
     due to: be, is
     in addition to: and
     in exchange for: and
-    upon:
-      came, chance, come, fall, fell, happen, happened, it, put, set, stumble, take, thrust, took
+    upon: came, chance, come, fall, fell, happen, happened, it, put, set, stumble, take, thrust, took
     via: italy
+    within: kilometer, kilometre, km, meter, metre, mile
 
 - context: betweenNouns
   examples:

@@ -17,7 +17,6 @@
     assist with: help with
     attach importance to: value
     bear a resemblance to: resemble
-    believe that: think that
     bring about: cause
     bring an end to: end
     calculate how: work out how
@@ -113,7 +112,6 @@
     exert pressure on: put pressure on
     explore how: look at how
     explore whether: look at whether
-    express concern about: show concern about
     fall into disuse: stop being used
     fend off: fight off
     gain access to: get access to

@@ -34,15 +34,21 @@
       break:
         agreement, ban, ceasefire, code, contract, guideline, law, order, regulation, requirement,
         rule, sanction, standard, term, treaty
+    calculate:
+      work out: age, amount, cost, distance, number, rate, size, value
     complete:
-      finish:
-        book, building, construction, course, degree, education, investigation, job, journey,
+      finish: book, building, construction, course, degree, education, investigation, job, journey,
         mission, novel, project, race, review, season, study, task, tour, training, work
     conduct:
       do: analysis, business, check, experiment, research, search, study, survey, test, work
       carry out:
         assessment, attack, audit, inquiry, inspection, interview, investigation, operation, poll,
         raid, review, trial
+    construct:
+      build:
+        bridge, building, canal, castle, church, dam, facility, factory, fort, highway, house, line,
+        machine, model, nest, pipeline, plant, railway, road, school, ship, stadium, station,
+        structure, temple, tower, tunnel, wall
     consume:
       use: electricity, energy, fuel, memory, oxygen, power, resource
       eat: calorie, diet, fish, food, fruit, insect, meal, meat, plant, prey, salt, sugar, vegetable
@@ -56,8 +62,7 @@
         abnormality, bacteria, cancer, chemical, difference, disease, error, evidence, fault, fraud,
         infection, leak, mutation, planet, problem, sign, trace, tumor, tumour, virus
     eliminate:
-      remove:
-        barrier, duplication, error, hazard, need, possibility, risk, tariff, threat, uncertainty
+      remove: barrier, duplication, error, hazard, need, possibility, risk, tariff, threat, uncertainty
       end: abuse, corruption, discrimination, hunger, poverty, violence
       cut: job, position, waste
     emit:
@@ -72,8 +77,7 @@
       build: barrier, building, church, fence, house, monument, temple, tower, wall
       put up: sign, statue, tent
     establish:
-      set up:
-        agency, bank, base, business, camp, center, centre, charity, club, college, colony,
+      set up: agency, bank, base, business, camp, center, centre, charity, club, college, colony,
         commission, committee, company, council, court, firm, foundation, fund, government, group,
         headquarters, hospital, institute, institution, museum, network, office, organization,
         program, programme, project, scheme, school, system, team, university
@@ -81,18 +85,15 @@
       make: electricity, energy, heat, money, power, profit
       create: demand, excitement, growth, image, interest, job, waste, wealth
     identify:
-      find:
-        area, cause, danger, difference, factor, flaw, gap, gene, mutation, need, opportunity,
+      find: area, cause, danger, difference, factor, flaw, gap, gene, mutation, need, opportunity,
         pattern, problem, risk, saving, site, solution, source, way, weakness
     implement:
-      carry out:
-        change, decision, measure, plan, policy, program, programme, project, proposal,
+      carry out: change, decision, measure, plan, policy, program, programme, project, proposal,
         recommendation, reform, strategy
     impose:
       bring in: ban, curfew, restriction, rule, sanction, tariff
     increase:
-      raise:
-        age, awareness, cost, fee, level, limit, pay, pressure, price, rate, salary, tax,
+      raise: age, awareness, cost, fee, level, limit, pay, pressure, price, rate, salary, tax,
         temperature, wage
     issue:
       give: advice, guidance, instruction, order, warning
@@ -101,12 +102,10 @@
         business, campaign, career, initiative, inquiry, investigation, program, programme, project,
         review, scheme, search, war
     observe:
-      see:
-        behavior, behaviour, change, decrease, difference, effect, increase, pattern, phenomenon,
+      see: behavior, behaviour, change, decrease, difference, effect, increase, pattern, phenomenon,
         trend
     perform:
-      do:
-        analysis, assessment, calculation, check, duty, exercise, experiment, job, operation,
+      do: analysis, assessment, calculation, check, duty, exercise, experiment, job, operation,
         procedure, scan, search, study, surgery, task, test, trick, work
     produce:
       make:
@@ -115,18 +114,15 @@
         sound, steel, toy, vaccine, vehicle, weapon, wine
       cause: damage, effect, flooding, reaction, symptom
     provide:
-      give:
-        access, account, advice, answer, assistance, chance, clue, comfort, confirmation, data,
+      give: access, account, advice, answer, assistance, chance, clue, comfort, confirmation, data,
         datum, description, detail, estimate, evidence, example, explanation, feedback, guidance,
         help, hope, idea, indication, information, insight, money, opportunity, overview, picture,
         proof, protection, reason, relief, summary, support, training, update, warning
       offer: alternative, benefit, choice, education, glimpse, option, service, solution, view, way
     reduce:
-      cut:
-        amount, bill, borrowing, budget, capacity, consumption, cost, crime, debt, deficit,
+      cut: amount, bill, borrowing, budget, capacity, consumption, cost, crime, debt, deficit,
         emission, fee, inflation, loss, number, output, pollution, poverty, price, production, rate,
-        sentence, size, spending, staff, tax, time, traffic, unemployment, use, wage, waste,
-        workforce
+        sentence, spending, staff, tax, time, traffic, unemployment, use, wage, waste, workforce
       lower: chance, cholesterol, demand, level, likelihood, pressure, risk, speed, temperature
     reject:
       turn down: appeal, application, bid, deal, invitation, offer, plan, proposal, request
@@ -138,8 +134,7 @@
     sack:
       fire: boss, coach, employee, executive, manager, staff, worker
     scrap:
-      drop:
-        charge, fee, idea, limit, plan, policy, project, proposal, requirement, rule, scheme,
+      drop: charge, fee, idea, limit, plan, policy, project, proposal, requirement, rule, scheme,
         target, tax
     seize:
       take: chance, city, control, land, opportunity, power, territory, town
@@ -149,9 +144,10 @@
       deal with:
         behavior, behaviour, cause, challenge, concern, crisis, debt, deficit, difficulty, issue,
         problem, question, shortage, subject, task, threat, topic
-      fight:
-        abuse, blaze, corruption, crime, disease, fire, fraud, inequality, obesity, piracy,
+      fight: abuse, blaze, corruption, crime, disease, fire, fraud, inequality, obesity, piracy,
         pollution, poverty, racism, spam, terrorism, violence
+    terminate:
+      end: agreement, contract, employment, lease, pregnancy, program, programme, relationship, service
     transmit:
       send: data, datum, image, information, message, picture, signal
       spread: disease, infection, virus
@@ -159,8 +155,7 @@
       do: analysis, research, study, task, training, work
       carry out: assessment, investigation, project, reform, repair, review, survey
     violate:
-      break:
-        agreement, ban, ceasefire, code, contract, guideline, law, order, promise, regulation,
+      break: agreement, ban, ceasefire, code, contract, guideline, law, order, promise, regulation,
         requirement, rule, sanction, standard, term, treaty
   exceptions:
     allocate: to
@@ -194,10 +189,14 @@
       take in:
         carbon, dioxide, energy, heat, information, light, moisture, nutrient, oxygen, sunlight,
         water
+    accommodate:
+      hold: guest, passenger, people, spectator
     accomplish:
       reach: aim, goal, objective, target
     achieve:
       get: grade, result, score
+      reach: balance, majority, rank, status
+      win: fame, independence, victory
     acquire:
       gain: experience, knowledge, reputation, skill
       buy: business, company, firm, share, stake
@@ -207,7 +206,7 @@
     adjust:
       change: behavior, behaviour, level, plan, position, price, rate, schedule, setting, size
     adopt:
-      take: approach, attitude, line, position, stance, view
+      take: approach, attitude, line, name, position, stance, view
       use: method, strategy, tactic, technique
       pass: resolution
     amass:
@@ -218,37 +217,43 @@
       judge: ability, effectiveness, performance, quality, success, value
       study: effect, impact
     assume:
-      take:
-        command, control, leadership, office, position, power, responsibility, role, throne, title
+      take: command, control, form, leadership, name, office, position, power, responsibility, role,
+        throne, title
     attain:
-      reach:
-        age, goal, height, intensity, level, maturity, peak, rank, speed, status, strength, target
+      reach: age, goal, height, intensity, level, maturity, peak, rank, speed, status, strength, target
     attract:
-      get: access, approval, attention, experience, permission, recognition, support
+      get: attention, support
     axe:
       cut: job, service
     boost:
       improve:
         confidence, economy, efficiency, growth, health, morale, performance, productivity, safety,
         security
-      raise:
-        capacity, demand, earnings, export, income, level, number, output, price, production,
+      raise: capacity, demand, earnings, export, income, level, number, output, price, production,
         productivity, profit, rate, revenue, sale, share, spending, turnout
     compile:
       collect: data, evidence, information, list, sample, signature
+    conclude:
+      end: career, season, speech, tour, visit
     confront:
-      face:
-        challenge, concern, crisis, difficulty, fact, fear, issue, problem, reality, shortage,
+      face: challenge, concern, crisis, difficulty, fact, fear, issue, problem, reality, shortage,
         threat, truth
     consult:
       talk to: adviser, doctor, expert, lawyer, solicitor, specialist
     contain:
       have:
-        amount, calorie, chapter, chemical, clause, detail, element, error, fat, gene, image,
-        information, ingredient, level, mistake, number, picture, protein, reference, room, salt,
-        song, sugar, track, vitamin, word
+        alcohol, amount, article, caffeine, calorie, cell, chapter, chemical, clause, collection,
+        detail, drug, element, error, fat, file, gas, gene, image, information, ingredient, level,
+        library, list, material, mistake, number, page, picture, protein, record, reference, room,
+        salt, song, story, sugar, track, vitamin, water, word
+    create:
+      make:
+        copy, design, device, file, film, hole, image, list, map, model, pattern, picture, product,
+        sound, tool, version, video
     decline:
       turn down: appeal, application, bid, invitation, offer, proposal, request
+    determine:
+      decide: fate, future, outcome, winner
     devastate:
       destroy: area, city, community, crop, forest, home, town, village
     develop:
@@ -267,15 +272,19 @@
     encounter:
       run into: difficulty, obstacle, problem, trouble
       meet: opposition, resistance
+      come across: term, word
     endure:
       go through: hardship, ordeal, pain, period
+    enter:
+      go into: building, city, hospital, house, kitchen, room, town, water
     establish:
       find: age, cause, identity, origin, reason, source
       build: relation, relationship, reputation
+      make: contact
     examine:
-      look at:
-        case, change, claim, data, datum, difference, effect, evidence, impact, issue, link,
+      look at: case, change, claim, data, datum, difference, effect, evidence, impact, issue, link,
         possibility, problem, question, relationship, role, way
+      study: bone, fossil, image, record, remains, sample
     exceed:
       go over: budget, limit, maximum, target, threshold
       beat: expectation, forecast, record
@@ -290,14 +299,15 @@
         effect, idea, issue, link, option, possibility, question, relationship, role, theme, topic,
         way
     express:
-      show:
-        anger, concern, confidence, disappointment, emotion, frustration, gratitude, interest,
-        support, surprise, sympathy, willingness
+      show: anger, confidence, disappointment, emotion, frustration, gratitude, interest, support,
+        surprise, sympathy, willingness
       give: opinion, view
     facilitate:
       help: communication, cooperation, development, growth, learning, recovery, trade
     feature:
-      have: camera, character, design, engine, scene, screen, song, system, track
+      have:
+        building, camera, cast, character, collection, design, display, engine, garden, interface,
+        pool, room, scene, screen, song, system, track
     finance:
       pay for:
         campaign, construction, deal, operation, program, programme, project, purchase, research,
@@ -305,8 +315,7 @@
     forecast:
       expect: drop, fall, growth, increase, loss, profit, rise
     foster:
-      encourage:
-        collaboration, competition, cooperation, creativity, development, growth, innovation
+      encourage: collaboration, competition, cooperation, creativity, development, growth, innovation
     fulfil:
       meet: condition, criterion, demand, need, obligation, requirement, standard
     fulfill:
@@ -316,6 +325,8 @@
         access, advantage, approval, attention, entry, experience, information, insight, permission,
         recognition, support, understanding
       win: independence, respect, seat, trust, vote
+    generate:
+      bring in: income, revenue
     hamper:
       slow: development, effort, growth, investigation, progress, recovery, rescue, search, work
     highlight:
@@ -331,12 +342,10 @@
     induce:
       cause: change, death, effect, pain, reaction, response, sleep, stress
     influence:
-      affect:
-        ability, behavior, behaviour, choice, climate, decision, development, growth, health,
+      affect: ability, behavior, behaviour, choice, climate, decision, development, growth, health,
         outcome, price, rate, result, weather
     infringe:
-      break:
-        agreement, ban, ceasefire, contract, law, promise, regulation, rule, sanction, term, treaty
+      break: agreement, ban, ceasefire, contract, law, promise, regulation, rule, sanction, term, treaty
     install:
       put in: camera, equipment, heating, kitchen, lift, pipe, toilet
     issue:
@@ -344,8 +353,7 @@
     lure:
       attract: buyer, customer, investor, shopper, tourist, visitor
     maintain:
-      keep:
-        balance, contact, control, focus, grip, lead, level, link, momentum, order, pace, peace,
+      keep: balance, contact, control, focus, grip, lead, level, link, momentum, order, pace, peace,
         position, presence, rate, record, relationship, secrecy, share, silence, speed, stability,
         standard, temperature, tie, weight
     minimize:
@@ -361,8 +369,7 @@
     occupy:
       take up: room, space
     operate:
-      run:
-        bus, business, company, flight, hotel, network, route, school, service, shop, station,
+      run: bus, business, company, flight, hotel, network, route, school, service, shop, station,
         store, train
     outline:
       set out: detail, plan, policy, proposal, reason, step, strategy, vision
@@ -391,8 +398,12 @@
       cause:
         anger, complaint, concern, controversy, criticism, debate, fear, outcry, outrage, panic,
         protest, reaction, riot, row, speculation, worry
+    pursue:
+      follow: course, dream, policy, strategy
     recall:
       remember: childhood, day, detail, event, experience, incident, moment, name, time
+    recover:
+      get back: cost, debt, loss, money
     recruit:
       hire: employee, engineer, nurse, staff, teacher, worker
     reflect:
@@ -410,8 +421,7 @@
     satisfy:
       meet: condition, criterion, demand, need, obligation, requirement, standard
     secure:
-      get:
-        access, approval, attention, contract, deal, experience, funding, job, loan, money,
+      get: access, approval, attention, contract, deal, experience, funding, job, loan, money,
         permission, place, recognition, release, support
       win: majority, seat, victory
     seek:
@@ -451,8 +461,7 @@
       set off:
         alarm, attack, collapse, crisis, debate, explosion, protest, reaction, release, response,
         war
-      cause:
-        accident, anger, change, complaint, concern, controversy, criticism, debate, disease,
+      cause: accident, anger, change, complaint, concern, controversy, criticism, debate, disease,
         earthquake, fall, fear, landslide, outcry, outrage, panic, protest, recession, speculation,
         symptom, tsunami, worry
     undergo:
@@ -514,11 +523,9 @@
         agreement, ban, code, guideline, instruction, law, legislation, order, policy, regulation,
         request, requirement, rule, standard, treaty
     contribute to:
-      add to:
-        confusion, congestion, cost, feeling, pollution, pressure, problem, sense, stress, warming
+      add to: confusion, congestion, cost, feeling, pollution, pressure, problem, sense, stress, warming
     embark on:
-      start:
-        campaign, career, course, journey, mission, plan, program, programme, project, series,
+      start: campaign, career, course, journey, mission, plan, program, programme, project, series,
         study, tour
     engage in:
       take part in: activity, conversation, debate, dialogue, discussion, protest, sport, talk

@@ -314,7 +314,7 @@
   exceptions:
     locate: at, foot, in, kilometer, kilometre, km, meter, metre, mile, near, on
     request: any
-    require: act, law, regulation, rule, section
+    require: act, all, law, regulation, rule, section
 
 - context: linkingVerb
   examples:

@@ -28,8 +28,7 @@
     emerge:
       appear: crack, pattern, problem, sign, species, symptom, technology, trend
     expand:
-      grow:
-        business, city, company, economy, industry, market, network, population, sector, town, trade
+      grow: business, city, company, economy, industry, market, network, population, sector, town, trade
     expire:
       run out: contract, deal, lease, licence, license, passport, patent, permit, visa, warranty
       end: agreement, ban, ceasefire, offer, term
@@ -54,8 +53,7 @@
     operate:
       work: brain, device, machine, mechanism, process, sensor, system, technology
     slump:
-      fall:
-        amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
+      fall: amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
         output, pressure, price, production, profit, rate, revenue, risk, sale, share, speed,
         spending, tax, temperature, unemployment, wage
     soar:
@@ -64,8 +62,7 @@
         output, pressure, price, production, profit, rate, revenue, risk, sale, share, speed,
         spending, tax, temperature, unemployment, wage
     surge:
-      jump:
-        amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
+      jump: amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
         output, pressure, price, production, profit, rate, revenue, risk, sale, share, speed,
         spending, tax, temperature, unemployment, wage
   exceptions:
@@ -90,6 +87,7 @@
     allege: claim
     anticipate: expect
     assert: claim
+    believe: think
     caution: warn
     comment: say
     concede: admit
@@ -98,25 +96,26 @@
     contend: argue
     demonstrate: show
     determine:
-      find:
-        analysis, investigation, investigator, report, research, researcher, scientist, study, team
+      find: analysis, investigation, investigator, report, research, researcher, scientist, study, team
     discover: find
     emphasize: stress
     ensure: make sure
+    explain:
+      say: he, she, spokesman, spokeswoman
     hypothesize: suggest
     indicate:
-      suggest:
-        analysis, data, datum, document, evidence, experiment, figure, finding, image,
+      suggest: analysis, data, datum, document, evidence, experiment, figure, finding, image,
         investigation, poll, record, report, research, result, review, scan, statistic, study,
         survey, test, this, work
+    note:
+      say: author, critic, he, reviewer, she
     opine: say
     posit: suggest
     presume: assume
     reckon: think
     remark: say
     reveal:
-      show:
-        analysis, data, datum, document, evidence, experiment, figure, finding, image,
+      show: analysis, data, datum, document, evidence, experiment, figure, finding, image,
         investigation, poll, record, report, research, result, review, scan, statistic, study,
         survey, test, work
     speculate: suggest
@@ -124,4 +123,5 @@
     theorize: suggest
   exceptions:
     assert: authority, control, dominance, right
+    believe: cannot, hard, in
     concede: defeat, goal, penalty, point, try

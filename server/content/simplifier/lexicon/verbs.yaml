@@ -50,7 +50,6 @@
     confer with: talk with
     confiscate: take away
     congregate: gather
-    construct: build
     construe: interpret
     convalesce: recover
     corroborate: confirm
@@ -183,12 +182,10 @@
     spurn: reject
     squander: waste
     startle: surprise
-    stymie: block
     supersede: replace
     supplant: replace
     surmount: overcome
     tarnish: damage
-    terminate: end
     thrive: do well
     traverse: cross
     tremble: shake
@@ -204,7 +201,6 @@
     aggravate: assault, burglary
     alter: ego
     concur: with
-    construct: argument, conspiracy, identity, narrative, scale, sentence, theory
     deduce: not, that
     deteriorate: into, to
     disclose: to
@@ -213,6 +209,5 @@
     modify: after, genetically
     obstruct: justice
     purchase: department, manager, of, power
-    select: committee, for
-    terminate: at, employee, in, worker
+    select: committee, few, for, group
     thrive: on

@@ -5,7 +5,12 @@ import { isPassive, type Match } from './match';
 import { getMatchKey } from './match-key';
 import { findSubjectPhrase, takeNounPhrase } from './noun-phrases';
 
-const SUBJECT_CONTEXTS: ContextName[] = ['intransitiveVerb', 'clauseVerb', 'afterSubject', 'predicativeAdjective'];
+const SUBJECT_CONTEXTS: ContextName[] = [
+  'intransitiveVerb',
+  'clauseVerb',
+  'afterSubject',
+  'predicativeAdjective',
+];
 const NEIGHBOR_CONTEXTS: ContextName[] = [
   'countNoun',
   'compoundNoun',

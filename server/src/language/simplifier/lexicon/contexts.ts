@@ -1,11 +1,12 @@
-import { countFiniteVerbs, isPastForm, parseClause } from '../clauses';
+import { countFiniteVerbs, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { isPluralNoun } from '../references';
-import { containsAny, hasCapital, hasTag, isComma, isGerund, isOneOf, isVerbal } from '../words';
+import { containsAny, hasCapital, hasTag, isComma, isGerund, isOneOf } from '../words';
 import { followsBe, hasObject, isMainVerb, type Match } from './match';
 import { MODIFIER_CONTEXTS } from './modifier-contexts';
 import { COUNT_NOUN_CONTEXTS, isLoneNoun } from './noun-contexts';
 import { findSubjectPhrase, takeNounPhrase } from './noun-phrases';
+import { RELATIVE_CONTEXTS } from './relative-contexts';
 import { VERB_CONTEXTS } from './verb-contexts';
 
 /** Each group of the lexicon names one of these, and gives examples and counter-examples of it. */
@@ -23,9 +24,9 @@ const CONTEXTS = {
   singularMainVerb: (match) => isMainVerbWithComplement(match) && hasSingularSubject(match),
   betweenNouns: isBetweenNouns,
   inObjectList: isInObjectList,
-  restrictivePronoun: ({ before, after }) =>
-    hasTag(before.at(-1), 'NOUN') && isVerbal(after[0]) && !containsAny(before, ['that']),
-  passiveRelative: isPassiveRelative,
+  ...RELATIVE_CONTEXTS,
+  afterNumber: ({ before }) => before.slice(-2).some((word) => hasTag(word, 'NUM')),
+  correlative: isCorrelative,
   opener: ({ before }) => before.length === 0,
   conjunction: ({ after }) => parseClause(after)?.opener.length === 0,
   preposition: (match) =>
@@ -58,29 +59,19 @@ function hasSingularSubject({ before, first, after }: Match): boolean {
   );
 }
 
+/** In `both sides and the judge`, `both` counts a plural and does not pair with `and`. */
+function isCorrelative({ before, after }: Match): boolean {
+  const firstItem = takeNounPhrase(after);
+  const isPaired = firstItem.length > 0 && isOneOf(after[firstItem.length], ['and']);
+  return hasTag(before.at(-1), 'ADP', 'VERB') && isPaired && !isPluralNoun(firstItem.at(-1));
+}
+
 function isBetweenNouns(match: Match): boolean {
   const previous = match.before.at(-1);
   return (
     (hasTag(previous, 'NOUN', 'PROPN') || isComma(previous)) &&
     hasObject(match) &&
     !isGerund(match.after[0])
-  );
-}
-
-/** Only after the main verb: in a subject, the bare participle would be read as that verb. */
-function isPassiveRelative({ before, after: [participle, ...rest] }: Match): boolean {
-  const isPassive =
-    participle !== undefined && hasTag(participle, 'VERB') && isPastForm(participle);
-  const hasSecondPredicate = rest.some(
-    (word, index) => hasTag(word, 'CCONJ') && hasTag(rest[index + 1], 'VERB', 'AUX', 'ADV'),
-  );
-  return (
-    isPassive &&
-    hasTag(before.at(-1), 'NOUN') &&
-    hasTag(rest[0], 'ADP', 'PART') &&
-    parseClause(before) !== null &&
-    countFiniteVerbs(rest) === 0 &&
-    !hasSecondPredicate
   );
 }
 
