@@ -10,7 +10,7 @@ import {
   startGame,
 } from '../gameSteps';
 import { captureScreen } from './captureScreen';
-import { SERVER_FAILURE } from './serverFailure';
+import { failRequests, stallRequests } from './requestStates';
 
 const MENU_URL = `${SERVER_URL}/games`;
 const ANSWERS_URL = '**/games/*/answers';
@@ -87,11 +87,11 @@ test('a tone shift', async ({ page, learner: _ }) => {
 });
 
 test('packs that are loading or have failed', async ({ page, learner: _ }) => {
-  await page.route(MENU_URL, () => undefined);
+  await stallRequests(page, MENU_URL);
   await openGames(page);
   await captureScreen(page, 'games-menu-loading');
 
-  await page.route(MENU_URL, (route) => route.fulfill(SERVER_FAILURE));
+  await failRequests(page, MENU_URL);
   await page.reload();
   await openGames(page);
   await captureScreen(page, 'games-menu-error');
@@ -99,12 +99,12 @@ test('packs that are loading or have failed', async ({ page, learner: _ }) => {
 
 test('loading and offline', async ({ page, learner: _ }) => {
   await openGames(page);
-  await page.route('**/ai/games', () => undefined);
+  await stallRequests(page, '**/ai/games');
   await startGame(page, 'Tone shift');
   await captureScreen(page, 'games-loading');
 
   await getButton(page, 'Close').click();
-  await page.route('**/ai/games', (route) => route.fulfill(SERVER_FAILURE));
+  await failRequests(page, '**/ai/games');
   await startGame(page, 'Tone shift');
   await captureScreen(page, 'games-error');
 

@@ -10,7 +10,7 @@ import {
 } from '../readingSteps';
 import { PAPER_TEXT, PAPER_TITLE } from '../samplePaper';
 import { captureScreen } from './captureScreen';
-import { SERVER_FAILURE } from './serverFailure';
+import { failRequests, stallRequests } from './requestStates';
 
 const LIST_URL = new RegExp(`^${SERVER_URL}/articles(\\?|$)`);
 const ARTICLE_URL = `${SERVER_URL}/articles/*`;
@@ -111,22 +111,22 @@ test('a slow and a failing dictionary', async ({ page, learner: _ }) => {
   await pasteText(page, 'Note', 'The team met Zorblat on Monday. Nobody expected the news.');
   await tapWord(page, 'Zorblat');
   await captureScreen(page, 'read-word-unknown');
-  await page.route(DEFINE_URL, (route) => route.fulfill(SERVER_FAILURE));
+  await failRequests(page, DEFINE_URL);
   await tapWord(page, 'team');
   await captureScreen(page, 'read-word-error');
-  await page.route(DEFINE_URL, () => undefined);
-  await page.route(SIMPLIFY_URL, () => undefined);
+  await stallRequests(page, DEFINE_URL);
+  await stallRequests(page, SIMPLIFY_URL);
   await getButton(page, 'Simplify sentence').click();
   await tapWord(page, 'news');
   await captureScreen(page, 'read-word-loading');
 });
 
 test('loading and failures', async ({ page, learner: _ }) => {
-  await page.route(ARTICLE_URL, () => undefined);
-  await page.route(LIST_URL, () => undefined);
+  await stallRequests(page, ARTICLE_URL);
+  await stallRequests(page, LIST_URL);
   await openLibrary(page);
   await captureScreen(page, 'read-library-loading');
-  await page.route(LIST_URL, (route) => route.fulfill(SERVER_FAILURE));
+  await failRequests(page, LIST_URL);
   await page.getByRole('radio', { name: 'News' }).click();
   await captureScreen(page, 'read-library-error');
 

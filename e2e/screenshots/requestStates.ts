@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { SERVER_FAILURE } from './serverFailure';
-
 type UrlPattern = Parameters<Page['route']>[0];
+
+const SERVER_FAILURE = {
+  status: 500,
+  json: { code: 'internal', message: 'Something went wrong on our side.' },
+};
 
 /** Leaves the requests to `url` unanswered, so that their screen keeps loading. */
 export async function stallRequests(page: Page, url: UrlPattern): Promise<void> {

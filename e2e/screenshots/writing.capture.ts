@@ -8,6 +8,7 @@ import {
   writeEmail,
 } from '../writingSteps';
 import { captureScreen } from './captureScreen';
+import { stallRequests } from './requestStates';
 import { SAMPLE_ESSAY, SAMPLE_PHRASES } from './writingSamples';
 
 const RESOLVE_DELAY_MILLISECONDS = 500;
@@ -102,7 +103,7 @@ test('a draft that cannot be saved', async ({ page, learner: _ }) => {
 });
 
 test('prompts that are loading', async ({ page, learner: _ }) => {
-  await page.route('**/writing-prompts', () => undefined);
+  await stallRequests(page, '**/writing-prompts');
   await page.addInitScript(() => {
     for (const key of Object.keys(localStorage).filter((name) => name.endsWith('queries'))) {
       localStorage.removeItem(key);

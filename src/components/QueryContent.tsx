@@ -2,13 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { ErrorState } from './EmptyState';
-import { Skeleton } from './Skeleton';
 
 interface QueryContentProps<Data> {
   query: UseQueryResult<Data>;
   /** A `Skeleton` in the shape of `children`. */
-  skeleton?: ReactNode;
-  skeletonHeights?: readonly number[];
+  skeleton: ReactNode;
   children(data: Data): ReactNode;
 }
 
@@ -16,7 +14,6 @@ interface QueryContentProps<Data> {
 export function QueryContent<Data>({
   query,
   skeleton,
-  skeletonHeights,
   children,
 }: QueryContentProps<Data>): ReactNode {
   if (query.data !== undefined) {
@@ -25,5 +22,5 @@ export function QueryContent<Data>({
   if (query.isError && !query.isFetching) {
     return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
   }
-  return skeleton ?? <Skeleton heights={skeletonHeights} />;
+  return skeleton;
 }

@@ -20,14 +20,13 @@ const TEXT_BAR_RATIO = 0.8;
 
 interface SkeletonProps {
   /** The shapes of this module, laid out with the `Card`, `Row` and `Column` of the real content. */
-  children?: ReactNode;
+  children: ReactNode;
   /** How many times `children` are drawn, for a list. */
   count?: number;
-  heights?: readonly number[];
 }
 
 /** A pulsing placeholder in the shape of the content that is loading. */
-export function Skeleton({ children, count = 1, heights }: SkeletonProps): ReactElement {
+export function Skeleton({ children, count = 1 }: SkeletonProps): ReactElement {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -45,9 +44,6 @@ export function Skeleton({ children, count = 1, heights }: SkeletonProps): React
       {Array.from({ length: count }, (_, index) => (
         <Column key={index} gap="section">
           {children}
-          {heights?.map((height, blockIndex) => (
-            <SkeletonBlock key={blockIndex} height={height} />
-          ))}
         </Column>
       ))}
     </Animated.View>

@@ -26,7 +26,7 @@ function ToastRow({ toast: { message, action } }: { toast: Toast }): ReactElemen
   return (
     <Reveal>
       <FixedBar style={styles.toast}>
-        <AppText variant="label" color="onPrimary" style={styles.message}>
+        <AppText color="onFeatured" style={styles.message}>
           {message}
         </AppText>
         {action && (
@@ -38,7 +38,7 @@ function ToastRow({ toast: { message, action } }: { toast: Toast }): ReactElemen
               action.onPress();
             }}
           >
-            <AppText variant="label" color="onPrimary" style={styles.actionLabel}>
+            <AppText variant="button" color="onFeaturedAccent">
               {action.label}
             </AppText>
           </PressableSurface>
@@ -53,14 +53,16 @@ const useStyles = createStylesHook(({ colors }) => ({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'center',
     marginHorizontal: SPACING.screen,
     marginVertical: SPACING.small,
-    borderRadius: RADII.card,
-    backgroundColor: colors.primary,
-    boxShadow: SHADOWS.primary,
+    borderRadius: RADII.badge,
+    backgroundColor: colors.featured,
+    boxShadow: SHADOWS.card,
   },
-  message: { flexShrink: 1, paddingHorizontal: SPACING.card, paddingVertical: SPACING.small },
-  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.card },
-  actionLabel: { textDecorationLine: 'underline' },
+  message: { flex: 1, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.small },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.screen,
+  },
 }));

@@ -5,7 +5,7 @@ import { SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { useIsExiting } from './Presence';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { SuccessMark } from './SuccessMark';
 
 const VISIBLE_MILLISECONDS = 1200;
@@ -30,15 +30,16 @@ export function UnlockSuccess({ title, picture, onFinished }: UnlockSuccessProps
   }, [isExiting]);
 
   return (
-    <Column gap="section" style={styles.container}>
+    <Row gap="card" style={styles.container}>
       <SuccessMark>{picture}</SuccessMark>
-      <AppText variant="heading" align="center">
-        {title}
-      </AppText>
-    </Column>
+      <Column gap="none" isFlexible>
+        <AppText variant="heading">{title}</AppText>
+        <AppText color="textSecondary">Ready when you are.</AppText>
+      </Column>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', paddingVertical: SPACING.large },
+  container: { paddingVertical: SPACING.section },
 });

@@ -3,19 +3,19 @@ import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
 import type { CoachMessage } from '@/api/coach';
 import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { PartnerBubble, UserBubble } from '@/components/ChatBubble';
 import { ErrorNotice } from '@/components/Notice';
 import { QueryContent } from '@/components/QueryContent';
 import { LIST_CONTENT_STYLE } from '@/components/Screen';
+import { Skeleton, SkeletonBlock, SkeletonText } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
-import { SPACING } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
 import { CoachWelcome } from './CoachWelcome';
 import { DayHeading } from './DayHeading';
 import { MessageRow } from './MessageRow';
 import { useCoachMessages } from './useCoachMessages';
-
-const SKELETON_HEIGHTS = [44, 110, 68];
 
 interface ChatHistoryProps {
   pendingText: string | null;
@@ -33,7 +33,7 @@ export function ChatHistory({ pendingText, onAsk }: ChatHistoryProps): ReactElem
   if (pendingText === null && !query.data) {
     return (
       <ScrollView contentContainerStyle={styles.placeholder}>
-        <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
+        <QueryContent query={query} skeleton={<ChatSkeleton />}>
           {() => null}
         </QueryContent>
       </ScrollView>
@@ -82,7 +82,22 @@ function PendingExchange({ text }: { text: string }): ReactElement {
   );
 }
 
+function ChatSkeleton(): ReactElement {
+  return (
+    <Skeleton count={2}>
+      <Column style={styles.questionShape}>
+        <SkeletonBlock height={MIN_TOUCH_SIZE} width="60%" />
+      </Column>
+      <Card variant="tile" style={styles.answerShape}>
+        <SkeletonText lineCount={3} />
+      </Card>
+    </Skeleton>
+  );
+}
+
 const styles = StyleSheet.create({
+  questionShape: { alignItems: 'flex-end' },
+  answerShape: { width: '85%' },
   placeholder: { ...LIST_CONTENT_STYLE, flexGrow: 1 },
   content: {
     flexGrow: 1,

@@ -3,9 +3,11 @@ import type { TextStyle } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 
-/** Longer terms take a smaller size, so that a word is not broken on a narrow phone. */
-const MAX_DISPLAY_LENGTH = 12;
-const MAX_TITLE_LENGTH = 15;
+/** The first size that fits is used, so that a word is not broken on a narrow phone. */
+const LARGE_SIZES = [
+  { variant: 'display', maxWordLength: 12, maxTermLength: 20 },
+  { variant: 'title', maxWordLength: 15, maxTermLength: 40 },
+] as const;
 
 interface TermHeadingProps {
   term: string;
@@ -20,9 +22,11 @@ export function TermHeading({ term, align }: TermHeadingProps): ReactElement {
   );
 }
 
-function chooseVariant({ length }: string): 'display' | 'title' | 'statistic' {
-  if (length <= MAX_DISPLAY_LENGTH) {
-    return 'display';
-  }
-  return length <= MAX_TITLE_LENGTH ? 'title' : 'statistic';
+function chooseVariant(term: string): 'display' | 'title' | 'statistic' {
+  const wordLength = Math.max(...term.split(' ').map(({ length }) => length));
+  const size = LARGE_SIZES.find(
+    ({ maxWordLength, maxTermLength }) =>
+      wordLength <= maxWordLength && term.length <= maxTermLength,
+  );
+  return size?.variant ?? 'statistic';
 }
