@@ -60,6 +60,14 @@ export const WEAK_DRAFTS = {
     type: 'prompt',
     body: 'Strategy window banana deliver purple quarterly mountain. Synergy table running ocean budget elephant quickly. Paradigm coffee analyse bridge yellow stakeholder river pencil.',
   },
+  fewWords: {
+    type: 'prompt',
+    body: 'The work is the plan and the plan is work. A plan for work is a team plan, and team work is the plan for a team. Work the plan. If the team is a plan, work is a team for the work plan that is team work.',
+  },
+  fluentNonsense: {
+    type: 'prompt',
+    body: 'The committee of anxious teapots has postponed gravity until further notice. When a staircase forgives the weather, most pencils migrate towards jazz. Honest carpets rarely digest the parliament of Tuesday. A transparent violin was promoted after swallowing three deadlines. Nobody expected the lighthouse to marry an equation.',
+  },
   runOn: {
     type: 'prompt',
     body: 'yesterday i went to the office and i saw my boss and he told me to do the report and i did the report and then i went home and i was very tired and then i had dinner and my friend called me and we talked about many things and then i went to bed and today i went to the office again and it was good',

@@ -18,6 +18,12 @@ courtesy: >-
   apologize, apologies, hope, let me know, let us know, happy to, glad, pleased, delighted,
   look forward, looking forward, wondering, congratulations, welcome, feel free, can you, can we
 
+# Words that tie a sentence to the writer, the reader or an earlier sentence.
+linkingWords: >-
+  i, we, you, he, she, it, they, me, us, him, her, them, my, our, your, his, this, these, those, such,
+  i'm, i'll, i've, i'd, we're, we'll, we've, it's, that's, you're, they're, please, thanks, thank,
+  however, therefore, instead, also, but, so, then, yet
+
 # A word class, then the classes that rarely follow it without punctuation between them.
 wordClasses:
   determiner: the, an, my, your, our, their, its, every

@@ -39,6 +39,20 @@ export const SCORE_FACTORS: ScoreFactor[] = [
     reason: 'Whole phrases repeat. Say each thing once, then add something new.',
   },
   {
+    measureSeverity: ({ lexicalDiversity }) =>
+      scaleBetween(lexicalDiversity, { from: 0.45, to: 0.2 }),
+    weights: { grammar: 0.5, wordChoice: 0.4, tone: 0.5, structure: 0.6 },
+    reason: 'A handful of words make up almost all of this. Add facts, reasons or examples.',
+  },
+  {
+    measureSeverity: ({ sentenceCount, unlinkedSentenceRatio }) =>
+      sentenceCount < MIN_SENTENCES_FOR_VARIETY
+        ? 0
+        : scaleBetween(unlinkedSentenceRatio, { from: 0.6, to: 0.95 }),
+    weights: { wordChoice: 0.4, tone: 0.3, structure: 0.6 },
+    reason: 'The sentences don’t seem to share a topic. Let each one pick up from the last.',
+  },
+  {
     measureSeverity: ({ wordCount, type }) =>
       scaleBetween(wordCount, { from: FULL_EVIDENCE_WORDS[type], to: 0 }),
     weights: { grammar: 0.14, wordChoice: 0.16, tone: 0.1, structure: 0.12 },

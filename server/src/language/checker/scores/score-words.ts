@@ -12,6 +12,7 @@ export const SCORE_WORDS = readContentFile(
     vagueWords: phraseListSchema,
     secondPerson: phraseListSchema,
     courtesy: phraseListSchema,
+    linkingWords: wordSetSchema,
     wordClasses: z.record(z.string(), wordSetSchema),
     unlikelySuccessors: z.record(z.string(), z.array(z.string())),
     functionWords: wordSetSchema,

@@ -5,6 +5,7 @@ import { type DraftText, outlineDraft, type OutlineSentence } from '../structure
 import { containsPhrase, countPhrases, normalizeWords } from '../structure/phrase-list';
 import { STRUCTURE_MARKERS } from '../structure/structure-content';
 import { SCORE_WORDS } from './score-words';
+import { countUnlinkedSentences } from './unlinked-sentences';
 
 /** Each ratio is per word unless its comment names another denominator. */
 export interface TextFeatures {
@@ -31,6 +32,8 @@ export interface TextFeatures {
   uppercaseWordRatio: number;
   /** Per sentence. */
   exclamationRatio: number;
+  /** Per sentence. */
+  unlinkedSentenceRatio: number;
   addressesReader: boolean;
   hasCourtesy: boolean;
 }
@@ -79,6 +82,7 @@ type SentenceFeatures = Pick<
   | 'sentenceLengthVariation'
   | 'openerDiversity'
   | 'exclamationRatio'
+  | 'unlinkedSentenceRatio'
 >;
 
 function measureSentences(sentences: OutlineSentence[]): SentenceFeatures {
@@ -92,6 +96,7 @@ function measureSentences(sentences: OutlineSentence[]): SentenceFeatures {
     sentenceLengthVariation: calculateRatio(Math.sqrt(variance), meanLength),
     openerDiversity: measureDiversity(openers, OPENER_WINDOW_SENTENCES),
     exclamationRatio: measureRatio(sentences, ({ text }) => text.endsWith('!')),
+    unlinkedSentenceRatio: calculateRatio(countUnlinkedSentences(sentences), sentences.length),
   };
 }
 
