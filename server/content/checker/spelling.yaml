@@ -33,6 +33,18 @@ americanSpellings:
 # Misspellings that are rare words, or that are far from the intended word.
 corrections:
   alot: a lot
+  carful: careful
+  therefor: therefore
+  fourty: forty
+  nowaday: nowadays
+  highschool: high school
+  noway: no way
+  freetime: free time
+  greatful: grateful
+  greatfull: grateful
+  definatly: definitely
+  maby: maybe
+  allright: all right
   allways: always
   aswell: as well
   atleast: at least

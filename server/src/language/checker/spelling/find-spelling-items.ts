@@ -5,7 +5,8 @@ import { splitSentences } from '../../text/split-sentences';
 import type { CheckerItem } from '../checker-item';
 import type { DictionaryLookup } from './harper-dictionary';
 import { isCertain, isEvident, mayBeIntended, type Misspelling } from './misspelling';
-import { type SpellingCandidate, type SpellingContext, suggestSpelling } from './suggest-spelling';
+import type { SpellingCandidate, SpellingContext } from './score-candidate';
+import { suggestSpelling } from './suggest-spelling';
 import { findListedCorrection, isAcceptedSpelling } from './vocabulary';
 
 const CHECKED_WORD = /^[A-Za-z][a-z]{2,23}$/;

@@ -1,6 +1,8 @@
 import { isCapitalized } from '../../text/letter-case';
 import { isCorpusWord, isRareWord } from '../../text/word-frequency';
-import { isCommonInWriting, type SpellingCandidate } from './suggest-spelling';
+import { findLexiconEntry, isPlausibleAs } from '../words/lexicon';
+import type { SpellingCandidate } from './score-candidate';
+import { isCommonInWriting } from './suggest-spelling';
 import { isCoinage } from './vocabulary';
 
 /** An unknown word, its likeliest correction and its neighbors. */
@@ -19,7 +21,7 @@ const MAX_ONE_EDIT_DISTANCE = 1;
 const MAX_TWO_SLIP_DISTANCE = 1.4;
 const MAX_SHORT_WORD_LENGTH = 4;
 const MIN_LONG_WORD_LENGTH = 8;
-const MIN_CAPITALIZED_WORD_LENGTH = 7;
+const MIN_CAPITALIZED_WORD_LENGTHS = { noun: 7, otherWord: 6 };
 /** Few English words end like `matcha`, `coli` or `attenuata`. */
 const LOANWORD_ENDING = /[aiou]$/;
 
@@ -47,10 +49,7 @@ export function mayBeIntended(misspelling: Misspelling): boolean {
   }
   const isSlip = candidate.distance <= MAX_SLIP_DISTANCE;
   if (isCapitalized(text)) {
-    const minLength = isCommonInWriting(candidate.text)
-      ? MIN_CAPITALIZED_WORD_LENGTH
-      : MIN_LONG_WORD_LENGTH;
-    return !isSlip || text.length < minLength || precedesName || isCorpusWord(text);
+    return !isSlip || precedesName || resemblesName(misspelling);
   }
   if (candidate.distance <= MAX_TINY_SLIP_DISTANCE && isCertain(misspelling)) {
     return false;
@@ -58,4 +57,15 @@ export function mayBeIntended(misspelling: Misspelling): boolean {
   const isLoanword = LOANWORD_ENDING.test(text) && text.at(-1) !== candidate.text.at(-1);
   const isNameParticle = precedesName && text.length <= MAX_SHORT_WORD_LENGTH;
   return isLoanword || isNameParticle || (!isSlip && (followsName || isCoinage(text)));
+}
+
+/** Names are often short, in the corpus, or near a noun. Few are near `after` or `finally`. */
+function resemblesName({ text, candidate }: Misspelling): boolean {
+  if (!isCommonInWriting(candidate.text)) {
+    return text.length < MIN_LONG_WORD_LENGTH || isCorpusWord(text);
+  }
+  const { noun, otherWord } = MIN_CAPITALIZED_WORD_LENGTHS;
+  const isNearNoun = isPlausibleAs(findLexiconEntry(candidate.text), 'NOUN');
+  const isKnownName = isCorpusWord(text) && text.length < MIN_LONG_WORD_LENGTH;
+  return isKnownName || text.length < (isNearNoun ? noun : otherWord);
 }

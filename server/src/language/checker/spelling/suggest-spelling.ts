@@ -3,20 +3,10 @@ import { LRUCache } from 'lru-cache';
 
 import { buildRegularPast, conjugateVerb, pluralizeNoun } from '../../text/inflection';
 import { getZipfFrequency, listCorpusWords } from '../../text/word-frequency';
-import { findLexiconEntry, getClassShare, type OpenClass } from '../words/lexicon';
+import { findLexiconEntry, getClassShare } from '../words/lexicon';
+import { scoreCandidate, type SpellingCandidate, type SpellingContext } from './score-candidate';
 import { listSimilarLetters, measureSpellingDistance } from './spelling-distance';
-import { estimateWrittenFrequency, isDictionaryWord } from './vocabulary';
-
-export interface SpellingContext {
-  previousWord: string;
-  paragraphWords: Set<string>;
-}
-
-export interface SpellingCandidate {
-  text: string;
-  /** 0 for a listed correction. */
-  distance: number;
-}
+import { estimateWrittenFrequency, isDictionaryWord, MIN_FUNCTION_WORD_ZIPF } from './vocabulary';
 
 const MIN_CANDIDATE_ZIPF = 2;
 const MAX_LENGTH_DIFFERENCE = 2;
@@ -24,24 +14,14 @@ const MAX_SHORT_WORD_LENGTH = 6;
 const MAX_EDIT_COUNTS = { shortWord: 2, longWord: 3 };
 const MIN_COMMON_ZIPF = 3.6;
 const MAX_DISTANCE_PER_LETTER = 0.26;
-const MAX_RARE_WORD_DISTANCE = 0.8;
+const MIN_FAMILIAR_ZIPF = 2.7;
+const MIN_LONG_WORD_LENGTH = 8;
+const MAX_FAMILIAR_WORD_DISTANCES = { shortWord: 0.8, longWord: 1 };
+const MAX_RARE_WORD_DISTANCES = { shortWord: 0, longWord: 0.6 };
 const WRONG_ENDING_DISTANCE = 0.5;
 const MISSING_SPACE_DISTANCE = 1;
 const MIN_SPLIT_PART_ZIPF = 4.3;
-const MIN_FUNCTION_WORD_ZIPF = 5.8;
 const CACHED_WORD_COUNT = 5000;
-
-// Ranking weights, in Zipf units.
-const DISTANCE_WEIGHT = 3.5;
-const REPEATED_WORD_BONUS = 1;
-const EXPECTED_CLASS_BONUS = 0.7;
-const SAME_ENDING_BONUS = 0.6;
-
-const EXPECTED_CLASSES: [previousWord: RegExp, classes: OpenClass[]][] = [
-  [/^(?:to|will|would|can|could|should|must|may|might|i|we|they|he|she|who)$/, ['VERB']],
-  [/^(?:an?|the|my|your|his|its|our|their|of|many|some|every)$/, ['NOUN', 'ADJ']],
-  [/^(?:very|too|so|more|most|quite)$/, ['ADJ', 'ADV']],
-];
 
 /** Each value is indexed by word length. */
 const wordsByOpeningLetter = new Map<string, string[][]>();
@@ -106,11 +86,15 @@ export function isCommonInWriting(text: string): boolean {
   return text.split(' ').every((word) => estimateWrittenFrequency(word) >= MIN_COMMON_ZIPF);
 }
 
-/** A word that is far from a common word, or not very near a rare one, is taken for jargon. */
+/** The rarer `intendedWord` is, the likelier it is that `word` is another rare word, not a slip. */
 function getMaxDistance(word: string, intendedWord: string): number {
-  return isCommonInWriting(intendedWord)
-    ? word.length * MAX_DISTANCE_PER_LETTER
-    : MAX_RARE_WORD_DISTANCE;
+  const frequency = estimateWrittenFrequency(intendedWord);
+  if (frequency >= MIN_COMMON_ZIPF) {
+    return word.length * MAX_DISTANCE_PER_LETTER;
+  }
+  const { shortWord, longWord } =
+    frequency >= MIN_FAMILIAR_ZIPF ? MAX_FAMILIAR_WORD_DISTANCES : MAX_RARE_WORD_DISTANCES;
+  return word.length >= MIN_LONG_WORD_LENGTH ? longWord : shortWord;
 }
 
 /** The intended word starts with the first or second letter typed, or with one that sounds alike. */
@@ -132,29 +116,3 @@ function findSplits(word: string): SpellingCandidate[] {
     .map((parts) => ({ text: parts.join(' '), distance: MISSING_SPACE_DISTANCE }));
 }
 
-function scoreCandidate(
-  word: string,
-  candidate: SpellingCandidate,
-  { previousWord, paragraphWords }: SpellingContext,
-): number {
-  const { text } = candidate;
-  const parts = text.split(' ');
-  const frequency = Math.min(...parts.map(estimateWrittenFrequency)) - (parts.length - 1);
-  const expectedClasses = EXPECTED_CLASSES.find(([pattern]) => pattern.test(previousWord))?.[1];
-  const expectedShare = (expectedClasses ?? []).reduce(
-    (share, openClass) => share + getClassShare(findLexiconEntry(text), openClass),
-    0,
-  );
-  const isRepeated = paragraphWords.has(text) && frequency < MIN_FUNCTION_WORD_ZIPF;
-  return (
-    frequency -
-    candidate.distance * DISTANCE_WEIGHT +
-    expectedShare * EXPECTED_CLASS_BONUS +
-    (isRepeated ? REPEATED_WORD_BONUS : 0) +
-    (getEnding(text) === getEnding(word) ? SAME_ENDING_BONUS : 0)
-  );
-}
-
-function getEnding(word: string): string | undefined {
-  return /(?:ing|ed|ly|(?<!s)s)$/.exec(word)?.[0];
-}

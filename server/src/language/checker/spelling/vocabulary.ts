@@ -17,6 +17,7 @@ const americanSpellings = Object.entries(spellingContent.americanSpellings).map(
   ([british, american]) => ({ pattern: new RegExp(british), american }),
 );
 
+export const MIN_FUNCTION_WORD_ZIPF = 5.8;
 /** WordNet has no pronouns or prepositions; no misspelling is this frequent. */
 const MIN_UNLISTED_WORD_ZIPF = 4;
 const MIN_GRAMMAR_WORD_ZIPF = 5.5;
