@@ -19,10 +19,13 @@ clauseStart:
   - '^'
   - '@subordinator|but|;'
   - '^ <opener> ,'
-  - '^ nowadays|today|now|also|so|and|then|sometimes|however|therefore|unfortunately'
+  - '^ nowadays|today|now|also|so|and|then|sometimes|@sentenceAdverb|first|second'
+  - '^ <opener> , <opener> ,'
+  - '^ first of all ,'
+  - '^ of course ,'
   - ', so'
-  - '@reportingVerb|sure|fact|clear|true|so|afraid|opinion that'
-  - 'i|we think|believe|hope|guess'
+  - '@reportingVerb|sure|fact|clear|true|so|afraid|opinion|doubt|obvious|is|mention~|explain~|state~|told|forget|remember that'
+  - 'i|we|^ think|believe|hope|guess'
 opener:
   - 'ADV ADV?'
   - 'ADP ADP? <nounPhrase> <prepositionalPhrase>?'
@@ -38,6 +41,7 @@ modifiers:
 singularSubject:
   - 'the|a|an|this|each|every|another|@possessive <modifiers> NOUN&:singular&!@collective&!@timeNoun'
   - '@uncountable|@indefinitePronoun'
+  - 'ADJ? @singularMassNoun'
 pluralSubject:
   - 'the|these|those|some|many|most|all|several|both|@possessive|@pluralNumber? <modifiers> NOUN&:plural&!@singularInS&!@timePlural&!@uncountablePlural'
 pastTime:

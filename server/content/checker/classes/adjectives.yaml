@@ -4,4 +4,9 @@ shortAdjective: >-
 mannerAdjective: >-
   quick slow careful clear correct proper fluent efficient effective significant dramatic rapid
   perfect smooth bad easy different independent regular polite professional sharp steady slight
-  gradual automatic immediate
+  gradual automatic immediate normal safe quiet serious honest frequent constant accurate successful
+  comfortable confident calm active positive negative natural
+# Takes “the” or no article, so “a” is the wrong repair before it.
+definiteAdjective: >-
+  same first second third last next only :superlative main other most more enough less little much
+  own following many few several such above previous attached whole final current certain

@@ -24,24 +24,24 @@ profession: >-
   engineer developer programmer designer teacher student doctor nurse lawyer accountant architect
   analyst consultant researcher scientist journalist dentist pilot writer translator economist
   intern freelancer employee expert beginner specialist tester pharmacist artist musician
-  photographer waiter mechanic marketer recruiter
+  photographer waiter mechanic marketer recruiter trainer coach freshman
 # Countable in nearly every use, so the singular needs a determiner.
 countable: >-
-  @profession problem question idea job car meeting report mistake decision solution suggestion
-  proposal project plan example reason opportunity chance computer laptop phone book house
-  apartment company person friend colleague customer client manager product task issue email
-  message letter document presentation appointment interview answer result role factor advantage
-  disadvantage method tool way thing country city team deadline contract invoice meal ticket
-  discount refund copy list link bug feature goal topic article essay survey degree
-  conference workshop candidate option update request complaint summary draft session device
-  website challenge strategy system decision-maker habit skill child error reminder extension
-  scholarship salary budget schedule subject career hobby ad advertisement
-  reader citizen participant member user supplier vendor
+  @profession @alwaysCountable phone customer client manager email answer team contract copy update
+  draft strategy decision-maker skill child error salary budget schedule subject ad reader citizen
+  participant member user supplier vendor position target priority benefit consequence comment
+  definition application technique approach reply word page road street tour flight accident
+  recommendation file sentence video paper unit item step source cause effect activity culture model
+  experiment sample variable requirement material resource change difference test course class
+  university school topic clause office chair door shop bank
 personNoun: >-
   @profession person people man men woman women child children applicant~ patient~ respondent~
-  volunteer~ member~ author~ expert~ doctor~ nurse~ designer~ analyst~ consultant~ intern~ colleague~ manager~ boss friend~
-  client~ customer~ student~ teacher~ employee~ professor~ candidate~ user~ worker~ engineer~
-  developer~ researcher~ participant~ supervisor~ parent~ team someone anyone everyone
+  volunteer~ member~ author~ expert~ doctor~ nurse~ designer~ analyst~ consultant~ intern~
+  colleague~ manager~ boss friend~ client~ customer~ student~ teacher~ employee~ professor~
+  candidate~ user~ worker~ engineer~ developer~ researcher~ participant~ supervisor~ parent~ team
+  someone anyone everyone father mother brother~ sister~ wife husband son~ daughter~ teenager~
+  adult~ tourist~ visitor~ consumer~ citizen~ scientist~ director~ leader~ player~ driver~ kid~ boy~
+  girl~ actor~ singer~ partner~ owner~ guest~ passenger~ fan~ neighbor~ stranger~
 language: >-
   english spanish french german italian portuguese russian chinese japanese korean arabic hindi
   dutch turkish ukrainian vietnamese thai greek swedish mandarin
@@ -52,7 +52,7 @@ country: >-
 uncountablePlural: >-
   advices informations feedbacks equipments furnitures luggages homeworks softwares evidences
   knowledges researches stuffs baggages houseworks hardwares machineries guidances slangs traffics
-  courseworks paperworks pollutions sceneries garbages jewelries clothings documentations
+  courseworks paperworks pollutions sceneries garbages jewelries clothings documentations seafoods
 # Never uncountable, and rarely the first word of a compound noun.
 alwaysCountable: >-
   problem question idea job car meeting mistake decision solution suggestion proposal example
@@ -60,10 +60,31 @@ alwaysCountable: >-
   appointment interview factor advantage disadvantage method tool way thing country city deadline
   invoice meal ticket discount refund list link bug goal topic article essay degree conference
   workshop option request complaint summary challenge habit reminder extension scholarship report
-  plan project reason computer company place
+  plan project reason computer company place product result role message document survey candidate
+  session device website system career hobby advertisement framework algorithm tip feature module
+  component version platform program programme machine vehicle bicycle bike hotel restaurant store
+  building village island museum library factory flat garden beach bridge river tent window desk box
+  bag bottle book magazine newspaper novel story song movie picture photo poem chapter paragraph
+  folder chart diagram graph trip journey event concert festival lesson lecture exam seminar
+  campaign internship vacancy drawback obstacle threat situation outcome trend phenomenon concept
+  aspect attempt quote receipt certificate diploma licence password visa passport gift prize bonus
+  loan fee nightmare episode boy girl neighbor stranger visitor tourist leader partner owner guest
+  passenger fan player actor singer tree illusion
 pluralNoun: NOUN&:plural&!@singularInS
 takesSome: >-
   advice information feedback equipment evidence research homework luggage furniture software
   guidance progress news
 # After a noun, a sign that the noun only modifies another: "a research assistant".
 compoundContinuation: NOUN PROPN ADJ and or :gerund :mostlyNoun
+# Takes no article when it means the thing in general.
+generalNoun: >-
+  technology society nature life science unemployment poverty globalization tourism happiness love
+  health progress inflation obesity corruption patience honesty creativity teamwork mankind humanity
+  advertising
+# Can be a singular subject with no determiner.
+singularMassNoun: >-
+  @uncountable @generalNoun transport transportation internet music water energy experience success
+  stress communication pollution education
+unitSymbol: >-
+  am pm km kg cm mm ml mg min sec hr ft lb mph gb mb kb ms hz percent degree o'clock yen yuan won m
+  p g k h l s mn bn

@@ -21,3 +21,9 @@ intransitiveParticiple: >-
 baseVerb: ':base&:mostlyVerb&!:participle&!@modal&!like'
 # A form that can only be the present tense without -s, when it follows a subject.
 presentVerb: ':base&!:past&!be&!@modal'
+# Its object, if countable and singular, needs a determiner.
+transitiveVerb: >-
+  have~ need~ want~ get~ got find~ buy~ make~ send~ write~ book~ schedule~ arrange~ attend~ create~
+  receive~ prepare~ give~ offer~ propose~ submit~ conduct~ reach~ take~ face~ sign~ hire~ open~
+  start~ launch~ develop~ build~ provide~ add~ design~ choose~ use~ become~ see~ rent~ organize~
+  suggest~ introduce~ present~ require~

@@ -5,6 +5,8 @@
     - '<clauseStart> it|this @midAdverb* [(@presentVerb&:mostlyVerb)] !@auxiliary&!VERB&!of|:participle|:gerund'
     - '<clauseStart> it @midAdverb* [(@presentVerb)]'
     - 'and|that|so|, it @midAdverb* [(@presentVerb&VERB|have|do)]'
+    - '^ _? _? ,? @sentenceAdverb|addition it [(@presentVerb&VERB|have|do)]'
+    - 'the|my second|first|last|other|next one @midAdverb? [(aim|show|need|have|use|seem|contain|allow|focus|do)]'
   suggestion: '$1.thirdPerson'
   unless:
     - '@modal|do~|to not? he|she|it|this _'
@@ -12,6 +14,8 @@
     - '@bareInfinitiveVerb that? he|she|it _'
     - 'he|she|it need|dare not'
     - 'smelt|spelt|spilt'
+    - 'if|when|because|although this :canBeNoun :thirdPerson'
+    - 'this :canBeNoun @midAdverb :thirdPerson'
   unlessSentenceHas: '<pastTime>'
   message: After “he”, “she” or “it”, a present-tense verb ends in -s.
   example: She always check the figures twice.
@@ -27,6 +31,7 @@
   match:
     - 'i|we|they @midAdverb* [(:thirdPerson&!is)]'
     - '<clauseStart> you @midAdverb* [(:thirdPerson&!is&!:canBeNoun|has|does)]'
+    - 'if|when|that|hope|because you [(:thirdPerson&VERB&!is)]'
   suggestion: '$1.base'
   unless: 'NOUN|PROPN i'
   message: After “I”, “you”, “we” or “they”, the verb has no -s.
@@ -78,16 +83,21 @@
     '<clauseStart> NUM percent|% of the|@possessive? ADJ* @pluralNoun [(has|does|:thirdPerson&!is&VERB)]': '$1.base'
     '<clauseStart> NUM percent|% of the|@possessive? ADJ* @pluralNoun [is]': are
     '<clauseStart> NUM percent|% of the|@possessive? ADJ* @pluralNoun [was]': were
-    '<afterClause> <pluralSubject> @midAdverb? [was]': 'were'
-    '<afterClause> <pluralSubject> @midAdverb? [is]': 'are'
+    '<afterClause> <pluralSubject> @midAdverb? [was]': were
+    '<afterClause> <pluralSubject> @midAdverb? [is]': are
     '<afterClause> <pluralSubject> @midAdverb? [(has|does|:thirdPerson&:mostlyVerb&!is)]': '$1.base'
     '<clauseStart> <pluralSubject> who|that|which do? not? VERB <clauseRest> @frequencyAdverb [(:thirdPerson&VERB&!is)]': '$1.base'
-    '^ @personNoun|PROPN and i [has]': 'have'
+    '^ @personNoun|PROPN and i [has]': have
     'reason why <pluralSubject> [(:thirdPerson&!is)] is|was': '$1.base'
-    '<clauseStart> both|many|several|few of them|us|these|those [is]': 'are'
+    '<clauseStart> both|many|several|few of them|us|these|those [is]': are
     '<clauseStart> both|many|several|few|most|some of them|us|these|those [(has|does|:thirdPerson&VERB&!is)]': '$1.base'
     '<clauseStart> most|many|some|all|several of the|@possessive ADJ* @pluralNoun [(has|does|:thirdPerson&:mostlyVerb&!is)]': '$1.base'
-    '^ <pluralSubject> who|that VERB <clauseRest> [has] NOUN|DET|ADJ': 'have'
+    '^ <pluralSubject> who|that VERB <clauseRest> [has] NOUN|DET|ADJ': have
+    '<clauseStart> the|these|many|most|some|all|@possessive? ADJ* people|children <prepositionalPhrase>* @midAdverb? [(has|does|:thirdPerson&VERB&!is)]': '$1.base'
+    '<clauseStart> the|these|many|most|some|all|@possessive? ADJ* people|children <prepositionalPhrase>* @midAdverb? [is]': are
+    'how|why <pluralSubject> [(:thirdPerson&VERB&!is)] $|,': '$1.base'
+    '<clauseStart> most|many|some|all|several of the|@possessive ADJ* @pluralNoun <prepositionalPhrase>? [was]': were
+    '<clauseStart> the? half|most|majority|all of them|us|people [(:thirdPerson&VERB&!is|has|does)]': '$1.base'
   unless:
     - '^ :gerund'
     - 'ADP|:gerund|to @determiner? ADJ* people|children|women|men'
@@ -97,6 +107,8 @@
     - 'quarters|thirds|fifths|lots|loads|tons of'
     - 'ADP|NUM NOUN|ADJ|PROPN* people|children|women|men'
     - '^ windows|teams|payments|operations|accounts|communications|maps|docs|sheets is|has|was'
+    - 'that|because :gerund&VERB'
+    - 'reading|watching <nounPhrase> and <nounPhrase> is'
   message: The subject is plural, so the verb needs its plural form.
   example: The results of the survey is clear.
   corrected: The results of the survey are clear.
@@ -125,6 +137,14 @@
     '^ @possessive|this company|app|product|tool|system|software|platform [(provide|offer|allow|help|support|let|give)] !of&!AUX&!VERB&!$&!,': '$1.thirdPerson'
     '<clauseStart> history|experience|research|technology|education|knowledge|life|advertising|society|science [(tell|teach|show|give|make|help|allow|bring)] @personObject|people': '$1.thirdPerson'
     'when|if|after|once the? user|customer|client [(click|open|try|select|enter|press|submit|log|want)] !of&!AUX&!NOUN': '$1.thirdPerson'
+    '<afterClause> <singularSubject> @midAdverb? [are]': is
+    '<clauseStart> <singularSubject> @midAdverb? [(@presentVerb&VERB&!like)] more|less|NUM|many|some|several|much|people|to&PART|about|how|ADV&:lowercase&!@midAdverb': '$1.thirdPerson'
+    '<afterClause> <singularSubject> @midAdverb? [(@presentVerb&VERB&!like|have|do)] @determiner|@objectPronoun|to|not|more|:participle': '$1.thirdPerson'
+    '<clauseStart> the government|company [(need|want|have)] to': '$1.thirdPerson'
+    '<clauseStart> @indefinitePronoun ADJ [(@presentVerb&VERB)]': '$1.thirdPerson'
+    '<clauseStart> <singularSubject> @midAdverb? [(become)] ADJ|more|very|a|an': '$1.thirdPerson'
+    'worried|afraid|sure|hope|think that <singularSubject> [(@presentVerb&VERB&!like)] it|@determiner|@personObject': '$1.thirdPerson'
+    '<clauseStart> the|this study|paper|article|report|research|lecture|passage|author|professor @midAdverb? [(@presentVerb&VERB&!like)] !AUX&!of': '$1.thirdPerson'
   unless:
     - '@bareInfinitiveVerb that'
     - 'how|why|where|when <singularSubject> do|are <subject>'
@@ -134,6 +154,11 @@
     - ':mostlyNoun use ADP _+ is|was'
     - 'need that <subject> VERB AUX'
     - 'NOUN offer|need|report|request to <nounPhrase> AUX'
+    - 'how much|many _ do'
+    - 'that <singularSubject> :base _* _? is|was|be'
+    - 'how much|many _ do _'
+    - 'the|this NOUN :canBeNoun :past|:thirdPerson&VERB|AUX&!be'
+    - 'more or less'
   unlessSentenceHas: '<pastTime>'
   message: The subject is singular, so the verb needs its singular form.
   example: The quality of the photos are poor.
@@ -185,7 +210,7 @@
     '^ working|living|studying|traveling|travelling|learning|using|having|being|getting|taking|making|spending ADP? <nounPhrase>? ADV? [(have|help|make|give|allow|require|mean|offer)] @objectPronoun|@determiner|many|several|to': '$1.thirdPerson'
     '^ reading|learning|using|having|managing|hiring|reducing|improving|investing|watching|playing ADJ* NOUN&:plural [(improve|help|require|take|make|give)] @objectPronoun|@determiner|time': '$1.thirdPerson'
     '<clauseStart> smoking|advertising|traveling|travelling|reading|exercising|teaching|learning [(cause|help|make|give|improve|lead|affect|reduce|increase|take)] !of&!AUX': '$1.thirdPerson'
-    '^ <opener> , living|working|studying|traveling|travelling ADP <nounPhrase> [(have)]': 'has'
+    '^ <opener> , living|working|studying|traveling|travelling ADP <nounPhrase> [(have)]': has
   unless:
     - '^ NOUN NOUN'
     - 'that|which|who are|were'
@@ -211,6 +236,9 @@
     'there [were] a|an ADJ&!few&!good* @countable&!@collective !NOUN&!and&!,': was
     'there [are] a lot of @massNoun !NOUN': is
     'there [are] too|so much': is
+    'there [is&!:contracted] about|around|over|only|also NUM&!one&!1 ADJ? @pluralNoun&!@timePlural': are
+    'there [was not] any|many ADJ? @pluralNoun !NOUN': weren't
+    'there [is not] any|many ADJ? @pluralNoun !NOUN': aren't
   unless:
     - 'there is|was _? _? _? @uncountablePlural'
     - 'there is|was no|some? ADJ* need|means|point'
@@ -233,6 +261,11 @@
     'a|an|every ADJ* NOUN&:singular&!@collective who|that|which @midAdverb? [(@presentVerb&VERB&:mostlyVerb|have|do)]': '$1.thirdPerson'
     'someone|anyone|everyone|person who @midAdverb? [(@presentVerb&VERB|have|do)]': '$1.thirdPerson'
     'people|those|students|employees who @midAdverb? [(:thirdPerson&!is)]': '$1.base'
+    'the|this first|only|best ADJ* NOUN&:singular&!@collective that|which|who [(@presentVerb&VERB&:mostlyVerb)]': '$1.thirdPerson'
+    '!ADP&!and a|an ADJ* NOUN&:singular&!@collective , which @midAdverb|now? [(@presentVerb&VERB|have)]': '$1.thirdPerson'
+    'a|an ADJ* NOUN&:singular&!@collective who|that|which [are]': is
+    '@pluralNumber|many|several ADJ* @pluralNoun that|which [(:thirdPerson&!is)] @objectPronoun|@determiner': '$1.base'
+    '^ another|the|one ADJ* NOUN&:singular&!@collective that|which [(@presentVerb&VERB&:mostlyVerb)]': '$1.thirdPerson'
   unless:
     - 'ADP|and|to @determiner|DET? ADJ|NOUN|PROPN|NUM|VERB* NOUN that|which'
     - 'NOUN|one of|with|and <nounPhrase> who'

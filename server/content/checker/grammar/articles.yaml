@@ -16,29 +16,42 @@
 - id: article-before-countable
   patternId: missingArticle
   match:
-    - 'have~|need~|want~|got|find~|found|buy~|make~|send~|write~|book~|schedule~|arrange~|get~|attend~|create~|receive~|prepare~ [(@degreeAdverb? ADJ* @alwaysCountable)] $|,|ADP|to|that|because|tomorrow|today|yesterday'
-    - '@finiteBe|be|been @midAdverb|not? [(very? ADJ+ @alwaysCountable)] $|,|ADP|to|that|because|and'
+    - '@transitiveVerb&VERB|have~ [(@degreeAdverb? ADJ* @alwaysCountable)] $|,|ADP|to|that|because|tomorrow|today|yesterday'
+    - '@finiteBe|be|been not|also|still|just|always|definitely? [(very|really|totally|completely? ADJ+ @alwaysCountable)] $|,|ADP|to|that|because|and'
     - 'there is|was [(ADJ* @alwaysCountable)] $|,|ADP'
     - 'such [(ADJ* @alwaysCountable)] $|,|ADP|that|AUX'
     - 'give~|send~|offer~ @personObject [(ADJ* @alwaysCountable|call|hand)] $|,|ADP|to'
     - '@modal|to :base&VERB&!be [(ADJ+ @alwaysCountable)] $|,|ADP|to|that'
-    - 'give~|gave|offer~|propose~|submit~|conduct~|reach~|take~|took|face~|sign~|hire~|open~|start~|launch~|develop~|build~|provide~ [(@degreeAdverb? ADJ* @alwaysCountable&!place&!way)] $|,|ADP|to|that'
     - 'send~|attach~|need~|make~|keep~|have~ @personObject? [(ADJ* copy)] of'
-  suggestion: a $1
+    - 'it|this|that|he|she|i @finiteBe not? [(@alwaysCountable&!place)] $|,|of|for|that'
+    - '@finiteBe not? [(waste)] of'
+    - '@finiteBe|have~ [(very ADJ NOUN&:singular&@countable)] $|,|ADP|and'
+    - '@transitiveVerb&VERB [(very? ADJ+ @alwaysCountable&!place&!way&!thing&!reason)] and|but @subjectPronoun|VERB'
+    - 'earn~|get~|pay~|offer~ [(good|high|low|decent|better|higher salary)] $|,|and|but'
+    - 'is|was not [(@alwaysCountable&!place)] but'
+  suggestion: 'a $1'
   unless:
-    - 'same|first|last|next|only|:superlative|main|other|most|more|enough|less|little|much|own|second|following|many|few|several _? @alwaysCountable'
+    - '@definiteAdjective _? @alwaysCountable'
     - '@determiner ADJ* NOUN? need|find|book|schedule|meeting'
     - 'no|any|one _? @alwaysCountable'
     - 'good reason'
     - 'take~ ADJ? advantage'
     - '@determiner _ car|list|link|plan|report'
     - '@determiner ADJ? :participle'
-    - 'take~|keep~|make~ company|place|way'
+    - 'take~|keep~|make~|give~ company|place|way'
     - 'have~ reason'
     - ':name'
     - 'are|were @midAdverb? very? ADJ+'
     - 'take~ issue'
     - 'a|an ADJ|VERB+ @alwaysCountable'
+    - 'VERB&:gerund|VERB&:participle @alwaysCountable of'
+    - 'become~ ADJ? @profession|leader|partner|owner of|at'
+    - '@determiner ADJ|NOUN|VERB* :gerund NOUN'
+    - ':ordinal place'
+    - 'is|was|am|are @midAdverb? leader|owner|partner of'
+    - '@finiteBe really|totally|completely|very ADJ NOUN AUX'
+    - 'learn~ ADJ* thing'
+    - 'see~|find~ reason'
   message: A singular countable noun needs a word such as “a” or “the” before it.
   example: I have question about the contract.
   corrected: I have a question about the contract.
@@ -73,7 +86,19 @@
     - '^ [(uk|usa|eu|netherlands|internet)] is|has|was|will'
     - 'thank~ you? for [(ADJ? information|update|invitation|opportunity|reminder|reply|response|explanation|clarification)] $|,|to'
     - 'of|in|with|to|from|on [(contract|report|project|client|meeting|document|presentation)] $|yesterday|today|tomorrow'
-  suggestion: the $1
+    - 'of|with|by|via|without|about|for|and|that|because [(internet)] $|,|ADP|AUX|has'
+    - 'of|to|about [(environment|world)] $|,'
+    - 'is|was|are|were [(:superlative&!best&!most&!least|best)] NOUN|one in|of|that|i|we'
+    - "%|percent|most|half|part|rest of [(population|world|country)] !NOUN&!'s"
+    - '^|and [(next|following)] day|morning ,? @subjectPronoun :past'
+    - '^ [(first|second|third|last)] reason|point|problem|thing|step|advantage|difference is|was|i|that'
+    - '^ [(number|price|cost|quality|importance|role|result|amount)] of the|a|this|these|@possessive'
+    - 'for|to|in|at|with [(position|role)] of ADJ|PROPN'
+    - 'give~|send~|have~|find~ _? all [(information|details)] that|you|i|we'
+    - 'sorry|apologies|apologize~|thank~ you? for [(late|quick|prompt|fast|delayed|detailed|kind)] reply|response|answer'
+    - 'sorry|apologies|apologize~ for [(delay|confusion|inconvenience|mistake|misunderstanding)] $|,|and|in'
+    - 'from|in|with|to [(marketing|sales|design|support|finance|engineering|product|development|legal)] team|department $|,|ADP|and'
+  suggestion: 'the $1'
   unless:
     - 'at|with best|worst|highest|lowest'
     - '@finiteBe only'
@@ -82,6 +107,9 @@
     - 'VERB|ADJ|NOUN|PRON to contract|report|project|document|meeting'
     - 'environment&:name'
     - 'best effort'
+    - 'type~|kind~|sort~|form~|level~|system~|branch~|head~|department|ministry|change~|terms|lack|size|density|member~|loss|role|years of environment|government|population|world'
+    - 'access|speed|lack|no|free|phone|tv|television|cable|electricity _? internet'
+    - 'all|some|many|most|both|none|each|one of us'
   message: 'Use “the” when there is only one: the same, the best, the first, the internet.'
   example: We had same problem last year.
   corrected: We had the same problem last year.
@@ -90,32 +118,44 @@
 - id: article-in-set-phrase
   patternId: missingArticle
   rewrites:
-    'in [(near|long|short)] future|run|term $|,|@subjectPronoun': the $1
-    'in [(past|meantime|morning|afternoon|evening)] $|,|@subjectPronoun': the $1
-    'at|by|until|before [(end|beginning|start)] of !day&!business&!play': the $1
-    'at [(moment)] $|,': the $1
-    'on [(other)] hand': the $1
-    'on [(contrary|whole)] ,': the $1
-    'as [(result|consequence)] ,|of': a $1
-    'as [(matter)] of fact': a $1
-    'for [(long)] time !NOUN': a $1
-    'for [(while)] $|,': a $1
-    'take~|have~ [(look)] at': a $1
-    'in [(hurry)]': a $1
-    '!a&!the&!@determiner&!ADJ&!NOUN [(lot)] of': a $1
-    '!a&!the&!@determiner&!ADJ&!NOUN [(couple)] of': a $1
-    'play~ [(important|key|crucial|vital|major|significant|big)] role|part': a $1
-    'have~ [(ADJ)] impact|effect|influence on': a $1
-    'in|for|after|within [(few)] @timePlural': a $1
-    '^|VERB [(few)] @timePlural ago': a $1
-    'have~ [(few)] questions|comments|suggestions about|on|for|regarding': a $1
-    'half [(hour)] ago|$|late': an $1
-    'in [a] near future': 'the'
-    '^|,|but|and [most time] @subjectPronoun': 'most of the time'
+    'in [(near|long|short)] future|run|term $|,|@subjectPronoun': 'the $1'
+    'in [(past|meantime|morning|afternoon|evening)] $|,|@subjectPronoun': 'the $1'
+    'at|by|until|before [(end|beginning|start)] of !day&!business&!play': 'the $1'
+    'at [(moment)] $|,': 'the $1'
+    'on [(other)] hand': 'the $1'
+    'on [(contrary|whole)] ,': 'the $1'
+    'as [(result|consequence)] ,|of': 'a $1'
+    'as [(matter)] of fact': 'a $1'
+    'for [(long)] time !NOUN': 'a $1'
+    'for [(while)] $|,': 'a $1'
+    'take~|have~ [(look)] at': 'a $1'
+    'in [(hurry)]': 'a $1'
+    '!a&!the&!@determiner&!ADJ&!NOUN [(lot)] of': 'a $1'
+    '!a&!the&!@determiner&!ADJ&!NOUN [(couple)] of': 'a $1'
+    'play~ [(important|key|crucial|vital|major|significant|big)] role|part': 'a $1'
+    'have~ [(ADJ)] impact|effect|influence on': 'a $1'
+    'in|for|after|within [(few)] @timePlural': 'a $1'
+    '^|VERB [(few)] @timePlural ago': 'a $1'
+    'have~ [(few)] questions|comments|suggestions about|on|for|regarding': 'a $1'
+    'half [(hour)] ago|$|late': 'an $1'
+    'in [a] near future': the
+    '^|,|but|and [most time] @subjectPronoun': most of the time
     'at [(same)] time': 'the $1'
     'than|from|with [(other)] $': 'the $1'
     'spend~|for [(whole)] day|week|time|year|life': 'the $1'
     'stored|saved|store~|save~ _? _? in [(database|cloud)] $|,|and': 'the $1'
+    'are|were|have~|ask~|and [(few)] questions|things|ideas|reasons|points that|i|we|you|which': 'a $1'
+    '[a (quite|rather)] ADJ NOUN&@countable': '$1 a'
+    'in [a] right|wrong|same way|direction|place': the
+    'have~|do~|get~|finish~|with|hold~ a? [master|masters] degree': master's
+    'have~|do~|get~|finish~|with|hold~ a? [bachelor|bachelors] degree': bachelor's
+    'on [(large)] scale $|,': 'a $1'
+    '@transitiveVerb|on|of [(large|huge|small|great)] amount|number|variety of': 'a $1'
+    'in [(south|north|east|west|center|middle)] of': 'the $1'
+    '^ [in result] ,': as a result
+    '<clauseStart> [the] half of the|them|us|@possessive': ''
+    'play~ also [(important|key|crucial|vital|major|significant|big)] role|part': 'a $1'
+    'from|on|by|until [(:ordinal)] of @month': 'the $1'
   unless:
     - 'have~ little|no|much|more|less|some|any|such|enough|greater|minimal|limited impact|effect|influence'
     - 'a|an|the|first|next|last half'
@@ -127,7 +167,7 @@
 - id: no-article-in-set-phrase
   patternId: extraArticle
   rewrites:
-    'by [the|a] email|car|bus|train|plane|taxi|mistake|chance|hand $|,': ''
+    'by [the|a] email|car|bus|train|plane|taxi|mistake|chance $|,': ''
     'at [the] home|work $|,': ''
     'go~|come~|get~ back? [to the?] home $|,|ADP&!of|early|late': home
     'have~ [the|a] breakfast|lunch|dinner $|,|with|at|together': ''
@@ -143,11 +183,24 @@
     'in [the] charge of !the&!a': ''
     'study~|teach~ [the] economics|mathematics|physics|chemistry|biology|engineering|medicine|psychology $|,|at|and': ''
     'meet~|call~|start~|come~|available|you [on the] next @weekday $|,': ''
+    'after|before|during [the] lunch|breakfast $|,|i|we|and': ''
+    'until|till|by|for|from [the] next @weekday $|,': ''
+    '^ [the] last summer|winter|weekend|@weekday ,? @subjectPronoun :past': ''
+    'at [the] present , ': ''
+    'by [the|a] public transport|transportation': ''
+    'go~|went [to|for] shopping|swimming|skiing|camping|fishing|jogging|sightseeing|hiking $|,|with|every|on|at|in|and': ''
+    'take~ [a] responsibility|action|care|part for|of|in': ''
+    'dear [the] sir|madam|manager|team|editor': ''
+    'is|was|are|am [the] one of the :superlative|most': ''
+    'be~ not? [a|an] @degreeAdverb? suitable|responsible|interested|able|ready|available|afraid|aware for|in|to|of': ''
+    'travel~|go~|went|hours|minutes by [a|the] train|bus|car|plane|taxi and|because|to|from': ''
+    'for [the] these|this|those|that NOUN': ''
   unless:
     - 'hit|struck|run|over by'
     - 'the both of'
     - 'make~ the most'
     - '^ the :name'
+    - 'take~ a part'
   unlessSentenceHas: ':past _* the next'
   message: English uses no article here.
   example: The results are in the Table 2.
@@ -157,24 +210,32 @@
 - id: no-article-for-general-ideas
   patternId: extraArticle
   match:
-    - '^ [the] life|nature|society|happiness|love|education|technology|pollution|unemployment|poverty|globalization|health is|plays|has|can not? very|an|a|become|changed|be|important|essential|hard|short|expensive|one'
     - "in [the] today 's"
     - 'in [the] modern? society $|,'
     - 'in [the] real|everyday|daily life $|,'
-    - '^ [the] climate change|warming AUX|VERB'
     - '^ [the] global warming AUX|VERB'
     - '^ [the] artificial intelligence AUX|VERB'
     - '^ [the] social media AUX|VERB'
-    - '^ [the] patience|honesty|teamwork|creativity|inflation|smoking|obesity|corruption|tourism|science is|has|plays|can'
     - 'about|of|on|in [the] artificial intelligence $|,'
     - 'how|that|because [the] social media|networks VERB|AUX'
     - 'invest~|spend~ _? _? in|on [the] education|healthcare|advertising $|,|and'
+    - '<clauseStart> [the] @generalNoun&!technology&!progress&!advertising&!society&!science&!love&!health AUX|:thirdPerson&VERB'
+    - '^ nowadays|today ,? [the] technology|society|science AUX|:thirdPerson&VERB'
+    - '[the] modern technology|society|life $|,|AUX|has|have|:thirdPerson&VERB'
+    - '[the] public transport|transportation $|,|AUX|has|instead|because'
+    - 'ADP|protect~|love~|enjoy~|destroy~|respect~ [the] nature $|,|AUX'
+    - '[the] mankind|humankind'
+    - 'development|role|benefit~|member~|part|contribute~|contribution|impact|effect~|problem~|important|useful|good of|in|to|on|for [the] society $|,'
+    - 'with the development|progress of [the] technology|society|science ,'
+    - '<clauseStart> [the] climate change AUX|VERB'
+    - '^ [the] education|pollution is|plays very|an|a|one|important|essential'
   suggestion: ''
-  unless: 'the technology|love is|has|can'
   message: When you mean something in general, leave out “the”.
   example: The education is very important for every child.
   corrected: Education is very important for every child.
-  counterExample: The education that I received was excellent.
+  counterExample:
+    - The education that I received was excellent.
+    - The technology has not been tested.
 
 - id: a-or-an
   patternId: articleChoice
@@ -191,6 +252,8 @@
     - 'a unary'
     - 'an html|http|sms|mri|lcd|rna|faq'
     - 'a other'
+    - 'a access|information|advice|equipment|evidence !NOUN'
+    - 'an sms'
   message: 'Use “an” before a vowel sound and “a” before a consonant sound: an hour, a user.'
   example: It took a hour to fix.
   corrected: It took an hour to fix.
@@ -205,6 +268,7 @@
     - '[a|an] best|worst|biggest|largest|highest|same NOUN&!friend&!practice&!seller&!man&!case&!day'
     - '[a|an] most important|popular|common|difficult NOUN'
   suggestion: the
+  unless: 'a worst quality|result~|situation'
   message: Only one thing can be the best or the same, so use “the”.
   example: It was a best decision of the year.
   corrected: It was the best decision of the year.
@@ -213,14 +277,18 @@
 - id: article-before-subject
   patternId: missingArticle
   rewrites:
-    '<clauseStart> [(ADJ* @alwaysCountable|@personNoun&:singular&!people&!someone&!anyone&!everyone&!man&!woman|government|author|lecturer)] is|was|has|will|should|can|said|says|told|asked|needs|wants': the $1
-    '^ such [(ADJ* @alwaysCountable|situation|approach|system|change)] AUX|VERB': a $1
+    '<clauseStart> [(ADJ* @alwaysCountable|@personNoun&:singular&!people&!someone&!anyone&!everyone&!man&!woman|government|author|lecturer)] is|was|has|will|should|can|said|says|told|asked|needs|wants': 'the $1'
+    '^ such [(ADJ* @alwaysCountable|situation|approach|system|change)] AUX|VERB': 'a $1'
+    '<clauseStart> [(professor|lecturer|teacher|author|manager|client|customer|user|guide|government|passage|lecture)] @midAdverb? :thirdPerson&VERB|:past&VERB|@modal': 'the $1'
+    'if|when [(@personNoun&:singular&!@collective&!people&!@indefinitePronoun&!man&!woman&!father&!mother)] do~|has|wants|is|can': 'a $1'
+    '^ [(attached)] file|document|report|list|table is|shows|contains|has': 'the $1'
   unless:
     - 'same|next|last|other|many|few|several|such|more|most|one _? NOUN'
     - ':name'
     - 'that :singular'
     - '^ ADJ&!:mostlyAdjective'
     - 'needs :base $'
+    - ':gerund&NOUN AUX|VERB'
   message: A singular countable noun needs a word such as “the” or “a” before it.
   example: Client asked for a new date.
   corrected: The client asked for a new date.
@@ -234,9 +302,15 @@
     - 'as|with|for|like|without|into|in|on|at [(very? ADJ+ @alwaysCountable&!place&!reason&!company&!way)] $|,|ADP|that|which|where'
     - 'in [(ADJ)] way|manner $|,'
     - 'when i|he|she was [(child|student|teenager|kid)]'
-  suggestion: a $1
+    - 'ADP [(very ADJ @countable)] $|,|ADP|and'
+    - 'according to [(ADJ+ survey|study|report|article|poll)] ,'
+    - 'when i|he|she was [(NOUN? NOUN? student|freshman)] $|,|at|in'
+    - 'as [(@profession|child|teenager)] , i'
+    - 'work~|live~|stay~|study~ in|at|for [(ADJ+ @alwaysCountable&!place)] and|but|because'
+    - 'years|experience|career|started as [(@profession)] $|,'
+  suggestion: 'a $1'
   unless:
-    - 'same|certain|first|last|next|only|:superlative|main|other|most|more|enough|less|little|much|own|second|following|many|few|several|such|above|previous|attached|whole|final|current _? NOUN'
+    - '@definiteAdjective _? NOUN'
     - ':name'
   message: A singular countable noun needs a word such as “a” or “the” before it.
   example: We are looking for simple solution.

@@ -4,6 +4,7 @@
     '^ could|can|would|will|do|did|does|are|is|have|should you|we|i|it|there|they|he|she !,&!please&!if&!kindly+ !,&!please* !,&!please* [(_) .]': '$1?'
     '^ what|where|when|why|how do|does|did|can|should|will|would|are|is @subjectPronoun <upToComma> [(_) .]': '$1?'
     '^ i wonder|wondered if|whether|why|what !,+ !,* [(_) ?]': '$1.'
+    ', is|do|does|are|did not it|you|they|we|he|she [.]': '?'
   unless:
     - '^ do|have it'
     - '-|--|—|:'
@@ -27,3 +28,15 @@
   example: See you on monday.
   corrected: See you on Monday.
   counterExample: See you next week.
+
+- id: no-capital-mid-sentence
+  patternId: capitalLetter
+  rewrites:
+    '^ @sentenceAdverb|first|second|so [, (the&:name|a&:name|if&:name|it&:name&PRON|we&:name|they&:name|there&:name|when&:name|this&:name|in&:name|you&:name|he&:name|she&:name|my&:name)] :lowercase&!:contracted': ', $1.lowercase'
+    '^ for|in|on ADJ|DET|my* NOUN [, (the&:name|if&:name|we&:name|they&:name|there&:name|when&:name|this&:name|you&:name|he&:name|she&:name|my&:name)] :lowercase&!:contracted': ', $1.lowercase'
+    '[(because|and|but|that) (the&:name|if&:name|we&:name|they&:name|there&:name|when&:name|this&:name|you&:name|she&:name)] :lowercase&!:contracted': '$1 $2.lowercase'
+  unless: ':name and|but|that'
+  message: The sentence continues here, so this word has no capital letter.
+  example: However, The price is too high.
+  corrected: However, the price is too high.
+  counterExample: However, The Times disagrees.

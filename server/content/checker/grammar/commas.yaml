@@ -26,6 +26,10 @@
     - '^ [(however|therefore|moreover|furthermore|nevertheless|consequently|unfortunately|secondly|firstly|thirdly)] NOUN|PROPN|@indefinitePronoun|even|not|after|during|on|at|from|because|although|while|to|since'
     - '^ in [(addition|conclusion)] NOUN|ADJ|PROPN'
     - '^ [(yes|no)] that|this|there is'
+    - '^ [(thus|hence|nowadays|finally|besides|meanwhile|fortunately)] even|although|while|because|after|people|more'
+    - '^ what is [(more)] @subjectPronoun|there|the'
+    - '^ that is to [(say)] @subjectPronoun|there|the'
+    - '^ thus|so|and|but|therefore ,? in my [(opinion|view)] @subjectPronoun|there|@determiner'
   suggestion: '$1,'
   unless:
     - 'however many|you|we|they|i|he|she _ _? _? _? ,'
@@ -53,6 +57,10 @@
     - '<sentenceLeadIn> if|when|although <subject> AUX|VERB <clauseRest> [(NOUN&!@personNoun|ADJ)] the|@possessive ADJ* NOUN :thirdPerson&:mostlyVerb'
     - '<sentenceLeadIn> if|when <subject> @midAdverb? AUX|VERB <clauseRest> and|or DET? ADJ? [(NOUN)] i|we|he|she|they|it @modal'
     - '<sentenceLeadIn> if|when|although <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN&!@personNoun|ADJ)] people|students|everyone|nobody @modal|@finiteBe'
+    - '<sentenceLeadIn> if|when|although|though|because|while|as|since|once <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN&!@personNoun&!@timeNoun|ADJ|it|them)] @possessive|the|this|these ADJ* NOUN+ @midAdverb? @modal|has|have|:thirdPerson&VERB|:past&VERB&!:participle'
+    - '<sentenceLeadIn> if|when <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN|ADJ|it|them)] do not :base'
+    - '^ if [(necessary|possible|so|not|needed)] @subjectPronoun|please AUX|VERB'
+    - '^ the more|:comparative <clauseRest> @subjectPronoun AUX? [(VERB|AUX)] the more|less|:comparative'
   suggestion: '$1,'
   unless:
     - '@reportingVerb|sure|wish~|thing~|way|time|reason|what|everything|something|all|how|then|where|moment|day i|we|he|she|they|you|it|there'
@@ -61,6 +69,8 @@
     - '^ when|while AUX'
     - 'how|what|why|where the|@possessive'
     - ':comparative then the|@possessive'
+    - '@possessive own _ these|this|the'
+    - 'all the _ this|these|the'
   message: Put a comma after an opening clause with “if”, “when” or “although”.
   example: When we arrived at the office we called the client.
   corrected: When we arrived at the office, we called the client.
@@ -80,6 +90,9 @@
     - '^ despite|as|regarding|unlike @determiner ADJ* NOUN* [(NOUN)] i|we|he|she|they AUX|VERB'
     - '^ as [(discussed|mentioned|requested|agreed|promised|expected)] @subjectPronoun|please|the'
     - '^ as mentioned|stated|shown|discussed [(above|earlier|before|below)] @subjectPronoun|please|the'
+    - '<sentenceLeadIn> in order to :base <clauseRest> [(NOUN|ADJ)] there|it|the|people|many NOUN* AUX'
+    - '<sentenceLeadIn> by|after|before|while|when|without :gerund <clauseRest> [(NOUN|this|that|it)] it|there @modal|is|are'
+    - '<sentenceLeadIn> as mentioned|stated|shown|discussed|said [(above|earlier|before)] @subjectPronoun|there'
   suggestion: '$1,'
   unless: 'thing~|way|time|reason @personSubject'
   unlessSentenceHas: ','
@@ -127,10 +140,21 @@
     - '^ please [,] :base'
     - '^ although|because [,] <subject> AUX|VERB'
     - 'such as [,] NOUN|ADJ|DET'
+    - '^ people|those|everyone|anyone [,] who'
+    - 'everything|something|anything|thing~ [,] that|what @subjectPronoun'
+    - 'i|we think|hope|believe|guess [,] @subjectPronoun|this|there AUX|VERB'
+    - 'to know|ask|discuss|understand [,] if|whether|what|when|why|how|where'
+    - 'such as [:] _'
+    - 'so ADJ|ADV [,] that @subjectPronoun'
+    - ':comparative|more|less ADJ|NOUN? [,] than'
+    - '^ dear [,] :name'
   suggestion: ''
   unless:
     - ', _? _? _? ,'
     - 'in fact ,'
+    - ', i|we think|hope|believe|guess ,'
+    - 'AUX|VERB|NOUN i|we think|hope|believe|guess ,'
+    - ', if|when !,+ ,'
   message: English uses no comma here.
   example: I think, that we should wait.
   corrected: I think that we should wait.
@@ -159,6 +183,7 @@
     - '^ in a|an ADJ|NOUN [(NOUN)] the ADJ? NOUN AUX'
     - '^ from my own|personal? [(experience|perspective)] @subjectPronoun|there|the|when'
     - '^ in this [(case|way)] NOUN&:mostlyNoun AUX|VERB'
+    - '^ in the case of ADJ [(NOUN)] the|@subjectPronoun|there'
   suggestion: '$1,'
   unless:
     - 'thing~|way|time|reason|moment|day @personSubject'
@@ -176,10 +201,14 @@
     - '[(NOUN|ADJ)] which makes|made it|me|us|them ADJ|ADV'
     - '[(NOUN&:lowercase|ADJ)] especially in|for|when|if|with|during|at'
     - '[(NOUN&:lowercase|ADJ)] whereas'
+    - 'in|to|from|visit~|called|at|was|is [(PROPN)] which is|was|has'
+    - '[(NOUN)] which was|is a|an very? ADJ surprise|shame|pity|mistake|problem|pleasure'
+    - '@possessive [(father|mother|wife|husband)] who'
   suggestion: '$1,'
   unless:
     - 'a|an ADJ* NOUN which makes|made'
     - 'AUX ADV? ADJ especially'
+    - 'the|a|an ADJ|NOUN|PROPN* ADP PROPN which'
   message: This part only adds a comment, so put a comma before it.
   example: The server was down which means that we lost orders.
   corrected: The server was down, which means that we lost orders.
@@ -190,6 +219,8 @@
   rewrites:
     '^ <nounPhrase> [(however)] AUX|VERB': ', $1,'
     'NOUN|ADJ [(for example|instance)] $': ', $1'
+    'NOUN|ADJ [(for example|instance)] the|a|an|@subjectPronoun|if|when|in': ', $1,'
+    ', [(for example|instance)] @subjectPronoun|if|when': '$1,'
   message: Put commas around “however” or “for example” inside a sentence.
   example: The new plan however is cheaper.
   corrected: The new plan, however, is cheaper.
@@ -208,13 +239,17 @@
 
 - id: joined-sentences
   patternId: commaSplice
-  match: '^ i|we|it|this|he|she|they AUX|VERB !,&!SCONJ&!CCONJ&!@whWord&!@reportingVerb&!not+ !,&!SCONJ&!CCONJ&!@whWord&!@reportingVerb* [, (i|we|it|he|she|they|this&PRON)] AUX|VERB&!@reportingVerb&!guess&!suppose&!promise&!add~&!write~&!explain~&!tell~ !,&!CCONJ+ !,&!CCONJ* $'
+  match:
+    - '^ i|we|it|this|he|she|they AUX|VERB !,&!SCONJ&!CCONJ&!@whWord&!@reportingVerb&!not+ !,&!SCONJ&!CCONJ&!@whWord&!@reportingVerb* [, (i|we|it|he|she|they|this&PRON)] AUX|VERB&!@reportingVerb&!guess&!suppose&!promise&!add~&!write~&!explain~&!tell~ !,&!CCONJ+ !,&!CCONJ* $'
+    - '^ the|@possessive|this|these|many|some|most ADJ* NOUN+ <prepositionalPhrase>? AUX|VERB&!@reportingVerb&!:participle&!:gerund !,&!SCONJ&!CCONJ&!@whWord&!@reportingVerb&!not+ !,&!SCONJ&!CCONJ&!@whWord&!@reportingVerb* [, (i|we|it|he|she|they|this&PRON|there)] @midAdverb? AUX|VERB&!@reportingVerb&!guess&!suppose&!add~&!write~&!explain~&!tell~&!warn~ !,&!CCONJ+ !,&!CCONJ* $'
+    - '^ <subject> AUX|VERB !,&!SCONJ+ !,&!SCONJ* [, (that)] is why'
   suggestion: '. $1.capitalized'
   unless:
     - '^ i|we know|think|mean|admit|guess'
     - 'sorry|afraid ,'
     - ';|so'
     - 'tell~ @personObject ,'
+    - 'thing|truth|point|fact|problem|question|reason is ,'
   unlessSentenceHas: '"|“|”|?'
   message: A comma alone cannot join two full sentences. Use a full stop, or add a linking word.
   example: We tested the new version, it works well.

@@ -5,6 +5,7 @@
     - '[most] :superlative&!most&!least'
     - '[more] better|worse|easier|faster|cheaper|bigger|harder !:plural'
     - '[more] better|worse :plural'
+    - '[more] quieter|cleaner|cheaper|simpler|richer|nicer|longer|older|younger|closer than|$|,|and'
   suggestion: ''
   unless: 'more :comparative&!better&!worse NOUN&:plural'
   message: This word is already a comparative or a superlative, so it needs no “more” or “most”.
@@ -42,13 +43,16 @@
     'the same NOUN? [than|like]': as
     'the same [with|to|that] mine|yours|ours|before|last': as
     'as ADJ|ADV|much|many NOUN? [than|like]': as
-    'twice [more (ADJ) than]': as $1 as
+    'twice [more (ADJ) than]': 'as $1 as'
     'be~ not [so] ADJ than': as
     ':comparative|more|less ADJ? in|for|among|at|on <nounPhrase> [as|that|then] in|for|among|at|on': than
     'be~ ADV? :comparative this|last|now|today @timeUnit? [as|that|then] last|before|in|it|yesterday': than
     'more|less|fewer NOUN [as|then] we|i|they|expected|last|before|the|our': than
     'VERB more|less [that] me|him|us|them $': than
     'the [more] ADJ NOUN of all': most
+    ':comparative ADJ? NOUN [that] the|@possessive|those ADJ* NOUN? $': than
+    ':comparative|more|less ADJ? [that] in|before|ever|usual|others|expected': than
+    'be~ the [more] :participle|ADJ of all': most
   unless:
     - ':comparative as a|an|@timeNoun|NOUN|PROPN|the|you|it'
     - 'as well|soon|long like'

@@ -23,7 +23,8 @@
     'for|of|about|with [you are&:contracted] NOUN': your
     'for|of|about|with|in|on [you] help|time|email|reply|message|patience|support|feedback|response|understanding|attention|opinion $|,|and|ADP': your
     '[whose] going|been|coming': who's
-    'manage~|spend~|waste~|enjoy~|use~|lose~|share~|improve~ [there] time|money|skills|work|knowledge': 'their'
+    'manage~|spend~|waste~|enjoy~|use~|lose~|share~|improve~ [there] time|money|skills|work|knowledge': their
+    'show~|sell~|make~|do~|in|of|for|with [there] product~|way|own|free|family|parents|friends|studies|future|life !AUX': their
   unless: 'as|than there'
   message: 'These words sound alike but mean different things: there, their; your, you’re.'
   example: Thank you for you patience.
@@ -77,19 +78,44 @@
     'to|please|@modal [setup] @determiner': set up
     'to|please|@modal [login] to|with|$': log in
     'to|will|please [follow-up] on|with': follow up
-    '^|,|so|and|but [lets] not': "let's"
-    'its|is|was [to] expensive|difficult|late|hard|early $|,|and|to': 'too'
-    'study~|work~|go~|use~|practice~|exercise~ !be&!ADP&!DET* [everyday] while|because|and|in|to': 'every day'
-    '[i m]': "I'm"
-    '@modal not [login]': 'log in'
-    '@modal not [setup] @determiner': 'set up'
-    '@modal not [loose] !and': 'lose'
+    '^|,|so|and|but [lets] not': let's
+    'its|is|was [to] expensive|difficult|late|hard|early $|,|and|to': too
+    'study~|work~|go~|use~|practice~|exercise~ !be&!ADP&!DET* [everyday] while|because|and|in|to': every day
+    '[i m]': I'm
+    '@modal not [login]': log in
+    '@modal not [setup] @determiner': set up
+    '@modal not [loose] !and': lose
+    'the|a|@possessive [hole] world|day|life|family|time|team|year|week|country|story|process': whole
+    'NOUN|, [witch] is|was|are|were|i|we|you|has|can': which
+    'very|so|really|am|was|were [exited] about|to|$|,': excited
+    'very|so|really|an|more|most [exiting] !the': exciting
+    '@possessive|quick|prompt|early [replay] $|,|to|soon': reply
+    'the|my|our|at [fist] time|day|one|thing|step|place|of': first
+    '^ [fist] of all': first
+    'take~|have~|need~|lunch|coffee a? short? [brake] $|,|from|and|at': break
+    'have~|has|had|we|i|was|is [planed]': planned
+    'wear~|buy~|new|@possessive [cloths]': clothes
+    'not|to|@modal [fell] very|so|really|that|like|happy|tired|good|better|comfortable': feel
+    'ADP [theses] @pluralNoun': these
+    'there|they|you|we [where] no|many|some|a|very|so': were
+    '^|, [its] me|ok|okay|just|nothing|called|like|about|so': it's
+    '^|, [it is&:contracted] NOUN&:mostlyNoun&!time&!@timeNoun :past&VERB&!:participle|is|was|has': its
+    '^ [your] sincerely|faithfully|truly': yours
+    '^|, [may be] it|this|that|the|there|because': maybe
+    '!the [fore] the|a|an|me|you|this|example': for
+    'very|so|too|is|are|a [cheep]': cheap
+    'a|wide|great [verity] of': variety
+    'heart|serious|infectious|a [decease~]': disease~
+    'he|she|they|i|we|it [sad] that|to|,': said
+    'tv|television|these|online|the [adds] are|on|for|and': ads
   unless:
     - '!@finiteBe&!have~&!VERB to much|many'
     - 'lead~|led|due|access|apply~|go~|went|talk~|speak~|send~|sent|listen~|close|similar|open|exposed|according|thanks|appeal~|come~|came|give~|gave|happen~|amount~|relate~|refer~|contribute~|belong~|subject|available|known|important|used|seem~ to much|many'
     - ':participle|:past|:gerund|:thirdPerson to much|many'
     - 'the everyday'
     - 'i|we now that'
+    - 'NOUN|PRON|ADJ , may be'
+    - 'NOUN the adds'
   message: These words look or sound alike, but this sentence needs the other one.
   example: We don't want to loose this client.
   corrected: We don't want to lose this client.
@@ -109,6 +135,11 @@
     - '[(will) will] :base'
     - '[(be) be]'
     - '[(with) with]'
+    - '[(than) than]'
+    - '[(for) for]'
+    - '[(can) can] :base'
+    - '[(they) they]'
+    - '[(my) my]'
   suggestion: '$1'
   message: This word appears twice.
   example: Please read the the summary.
@@ -123,3 +154,13 @@
   example: We can not meet on Friday.
   corrected: We cannot meet on Friday.
   counterExample: We can not only meet but also decide.
+
+- id: doubled-intensifier
+  patternId: repeatedWord
+  rewrites:
+    '[very very] ADJ|ADV': very
+    '[really really] ADJ|ADV|VERB': really
+  message: Saying it twice sounds like speech. Once is enough, or choose a stronger word.
+  example: The feedback was very very positive.
+  corrected: The feedback was very positive.
+  counterExample: The feedback was very positive.

@@ -31,7 +31,9 @@
     - 'admit~|confess~ to [(:base&:mostlyVerb)]'
     - 'commitment|dedication|addiction|objection to [(:base&:mostlyVerb)] @determiner|ADJ|:plural'
   suggestion: '$1.gerund'
-  unless: 'they are used to manage|write|get|drive|present|deal'
+  unless:
+    - 'they are used to manage|write|get|drive|present|deal'
+    - 'comes to travel|work|research $|,'
   message: Here “to” is a preposition, so the verb after it takes the -ing form.
   example: I am used to work under pressure.
   corrected: I am used to working under pressure.
@@ -40,11 +42,12 @@
 - id: for-with-base-verb
   patternId: gerundOrInfinitive
   match: '[for (:base&!:participle&:mostlyVerb&!@modal&!be&!like)] @determiner|@objectPronoun|about|ADJ|:plural'
-  suggestion: to $1
+  suggestion: 'to $1'
   unless:
     - 'thank~ you? _? _? for'
     - 'sorry|apologize~|apologies|responsible|grateful|reason~|famous|known|useful|essential|method|tool|way|blame~ for'
     - 'for do not'
+    - 'work~|pay~|look~|ask~|wait~ for'
   message: To give the purpose of an action, use “to” and the base verb.
   example: We ran a survey for understand the problem.
   corrected: We ran a survey to understand the problem.
@@ -59,6 +62,11 @@
     - 'instead of [(:base&VERB)]'
     - 'thank~ you? for [(:base&:mostlyVerb|help|contact|share|reply|answer|reach)] @determiner|@objectPronoun|out'
     - 'without|before|after|of [to (:base&VERB)]'
+    - 'after|before|without|by [(give|take|make|get|go|come|leave|see|think|know|say|buy|pay|choose|read|write|spend|ask|try|lose|eat)]'
+    - 'without [(worry|check|wait|stop|look|use)] $|about|for|at|it'
+    - 'good|bad at|in [to (:base&VERB)]'
+    - 'good|bad|better at [(:base&VERB)] with|@determiner|ADJ|:plural'
+    - '^ how|what about [(:base&VERB)] @determiner'
   suggestion: '$1.gerund'
   unless:
     - 'VERB in|on|about|by|before|after have|do'
@@ -68,6 +76,9 @@
     - 'in turn'
     - 'for|on|after|before|of download|upload|install|commit|merge|deploy|receive|submit|save $|,'
     - 'do not'
+    - 'without fail|pay'
+    - 'in use'
+    - 'advantage|care|rid|sure|use of to'
   message: After a preposition, a verb takes the -ing form.
   example: Please check the figures before send the report.
   corrected: Please check the figures before sending the report.
@@ -96,6 +107,7 @@
     - 'NOUN @subjectPronoun recommend~|suggest~|consider~|enjoy~'
     - 'be~ not? ADV? involved|included|admitted|mentioned to'
     - 'NOUN involved|included|mentioned to'
+    - 'and mind'
   message: This verb is followed by the -ing form, not by “to”.
   example: We should avoid to make the same mistake.
   corrected: We should avoid making the same mistake.
@@ -105,13 +117,15 @@
   patternId: gerundOrInfinitive
   rewrites:
     'worth [to (:base)]': '$1.gerund'
-    'be~ no use|point [to (:base)]': in $1.gerund
+    'be~ no use|point [to (:base)]': 'in $1.gerund'
     'have~ @determiner? difficulty|difficulties|trouble|problems [to (:base&!solve&!fix)]': '$1.gerund'
     'have~ a hard time [to (:base)]': '$1.gerund'
     'spend~ @determiner|much|more|too|NUM? ADJ|much|lot? of? time|@timePlural [to|for (:base&VERB|:gerund)]': '$1.gerund'
     'waste~ @possessive? time [to (:base)]': '$1.gerund'
     'be~ busy [to (:base)]': '$1.gerund'
     'feel~ like [to (:base)]': '$1.gerund'
+    'spend~ @determiner|much|more|too|NUM|a? ADJ|much|lot? of? time|@timePlural [(@presentVerb&:mostlyVerb&!like)] @determiner|@objectPronoun|ADP': '$1.gerund'
+    'risk~&VERB [to (be|become|lose)]': '$1.gerund'
   unless:
     - 'no use to'
     - 'problems to discuss|report|address|raise|consider|tackle|resolve|deal|sort|work $|,|with|out|on|through'
@@ -126,35 +140,35 @@
 - id: preposition-and-gerund
   patternId: gerundOrInfinitive
   rewrites:
-    'interested [to (:base&!know&!hear&!see&!learn&!find&!read&!note)]': in $1.gerund
-    'succeed~|persist~|specialize~ [to (:base&VERB)]': in $1.gerund
-    'insist~ [to (:base)]': on $1.gerund
-    'capable|incapable [to (:base)]': of $1.gerund
-    'responsible [to (:base&VERB)]': for $1.gerund
-    'in charge [to (:base)]': of $1.gerund
-    'apologize~ [to (:base&:mostlyVerb)]': for $1.gerund
-    'be~ thinking [to (:base)]': of $1.gerund
-    'dream~&VERB [to (:base)]': of $1.gerund
-    'prevent~|prohibit~|discourage~ <object> [to (:base)]': from $1.gerund
-    'prevented|prohibited|discouraged|banned [to (:base)]': from $1.gerund
-    'possibility [to (:base)]': of $1.gerund
-    'have~ @determiner? ADJ? experience [to (:base&!share&!do&!handle)]': in $1.gerund
-    'the purpose|idea|habit|risk [to (:base&:mostlyVerb)]': of $1.gerund
-    'be~ good|bad [to (solve|explain|manage|organize|write|speak)] ADJ? :plural': at $1.gerund
-    'thank~ you [to (:base&VERB)]': for $1.gerund
-    '^ thanks [to (:base&:mostlyVerb)]': for $1.gerund
-    'instead [to (:base&VERB)]': of $1.gerund
-    'focus~|concentrate~ [to (:base&:mostlyVerb)]': on $1.gerund
-    'be~ aimed [to (:base)]': at $1.gerund
-    'accuse~ <object> [to (:base)]': of $1.gerund
-    'stop~|keep~ me|us|him|them [to (:base)]': from $1.gerund
-    'be~ fed up [to (:base)]': with $1.gerund
-    'excuse me|us [to (:base)]': for $1.gerund
-    'sorry [for (bother|disturb|be|reply|answer|keep)]': for $1.gerund
-    'congratulations [to (:base&:mostlyVerb)]': on $1.gerund
-    'have~ no intention [to (:base)]': of $1.gerund
-    'in favor [to (:base)]': of $1.gerund
-    'consist~ [to (:base)]': of $1.gerund
+    'interested [to (:base&!know&!hear&!see&!learn&!find&!read&!note)]': 'in $1.gerund'
+    'succeed~|persist~|specialize~ [to (:base&VERB)]': 'in $1.gerund'
+    'insist~ [to (:base)]': 'on $1.gerund'
+    'capable|incapable [to (:base)]': 'of $1.gerund'
+    'responsible [to (:base&VERB)]': 'for $1.gerund'
+    'in charge [to (:base)]': 'of $1.gerund'
+    'apologize~ [to (:base&:mostlyVerb)]': 'for $1.gerund'
+    'be~ thinking [to (:base)]': 'of $1.gerund'
+    'dream~&VERB [to (:base)]': 'of $1.gerund'
+    'prevent~|prohibit~|discourage~ <object> [to (:base)]': 'from $1.gerund'
+    'prevented|prohibited|discouraged|banned [to (:base)]': 'from $1.gerund'
+    'have~ @determiner? ADJ? experience [to (:base&!share&!do&!handle)]': 'in $1.gerund'
+    'the purpose|idea|habit|risk [to (:base&:mostlyVerb)]': 'of $1.gerund'
+    'be~ good|bad [to (solve|explain|manage|organize|write|speak)] ADJ? :plural': 'at $1.gerund'
+    'thank~ you [to (:base&VERB)]': 'for $1.gerund'
+    '^ thanks [to (:base&:mostlyVerb)]': 'for $1.gerund'
+    'instead [to (:base&VERB)]': 'of $1.gerund'
+    'focus~|concentrate~ [to (:base&:mostlyVerb)]': 'on $1.gerund'
+    'be~ aimed [to (:base)]': 'at $1.gerund'
+    'accuse~ <object> [to (:base)]': 'of $1.gerund'
+    'stop~|keep~ me|us|him|them [to (:base)]': 'from $1.gerund'
+    'be~ fed up [to (:base)]': 'with $1.gerund'
+    'excuse me|us [to (:base)]': 'for $1.gerund'
+    'sorry [for (bother|disturb|be|reply|answer|keep)]': 'for $1.gerund'
+    'congratulations [to (:base&:mostlyVerb)]': 'on $1.gerund'
+    'have~ no intention [to (:base)]': 'of $1.gerund'
+    'in favor [to (:base)]': 'of $1.gerund'
+    'consist~ [to (:base)]': 'of $1.gerund'
+    'is|was a|no|the possibility [to (:base)]': 'of $1.gerund'
   unless:
     - 'it be~ good|bad|responsible'
     - 'the experience to'
@@ -178,7 +192,8 @@
     - 'be~ able|unable|willing|ready|eager [(:gerund&VERB)]'
     - 'be~ able|unable [of (:gerund)]'
     - 'ability|decision|attempt|willingness [of|for (:gerund&VERB)]'
-  suggestion: to $1.base
+    - 'can|could not? afford [(:gerund&VERB)]'
+  suggestion: 'to $1.base'
   unless:
     - '@determiner|ADJ|of|:name plan~|promise~|hope~|offer~'
     - 'would like :gerund&:canBeNoun ADP|$'
@@ -204,7 +219,9 @@
     - 'it is not? @degreeAdverb? important|necessary|possible|difficult|easy|better|hard|essential [(@baseVerb)] @determiner|@objectPronoun|ADP'
     - 'allow~|enable~|encourage~|force~|ask~ @personNoun&:plural [(@baseVerb&!have&!do)] @determiner|ADP|ADV'
     - 'have~ [(go|leave|wait|finish|submit|pay)] now|by|before|until'
-  suggestion: to $1
+    - 'know~|learn~|teach~|show~ <object>? how [(:base&VERB&:mostlyVerb|use)] @determiner|@objectPronoun'
+    - 'it is not? @degreeAdverb? important|necessary|possible|difficult|easy|hard|essential for <person> [(@baseVerb)]'
+  suggestion: 'to $1'
   unless: 'what|whatever|all|NOUN @subjectPronoun want~|need~|try~|decide~'
   message: Put “to” before the second verb.
   example: I would like know the price.

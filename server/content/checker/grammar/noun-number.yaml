@@ -2,7 +2,7 @@
   patternId: nounNumber
   rewrites:
     "many|several|various|numerous|few|multiple|these|those|@pluralNumber ADJ* [(@countable|@timeUnit&:singular&!second&!quarter|type|kind|point|place|area|dollar|euro)] !NOUN&!PROPN&!ADJ&!'s&!:gerund&!:plural&!and&!or&!:mostlyNoun&!-": '$1.plural'
-    'many|several|various|numerous|few ADJ* [(NOUN&:singular&:mostlyNoun&!@collective&!@massNoun)] $|,|ADP|AUX|that|which|who': '$1.plural'
+    'many|several|various|numerous|few|@pluralNumber ADJ* [(NOUN&:singular&:known&:mostlyNoun&:lowercase&!@collective&!@massNoun&!@singularMassNoun&!@timeNoun&!@unitSymbol)] $|,|ADP|AUX|that|which|who': '$1.plural'
     'many|several|few|three|four|five [time] !NOUN&!ADJ': times
     'a lot|couple|number|variety of ADJ* [(@countable)] $|,|ADP|to|that|which|who|AUX': '$1.plural'
     'both [(part|party|side|option|case|team|group|method|version|company|country)] $|,|AUX|ADP': '$1.plural'
@@ -15,6 +15,21 @@
     '<clauseStart> [(scientist|researcher|student|expert|customer|employee|teacher|parent)] @midAdverb? think|believe|say|agree|assume|argue|claim|are|have': '$1.plural'
     'at|in|for|of|enjoy~|like~ solving|making|meeting|asking [(problem|friend|decision|mistake|question)] $|,|and': '$1.plural'
     'most|other [(student|employee|customer|driver|parent|teacher|child)] are|were|have|think|want': '$1.plural'
+    'many|several|few|@pluralNumber ADJ* [(@countable|@timeUnit&:singular&!second&!quarter)] and|or @subjectPronoun|one|the|then': '$1.plural'
+    'more and more [(@countable&!@collective)] VERB|AUX|$': '$1.plural'
+    'NUM&:digits&!:year&!1 [(@personNoun&:singular&!@collective&!people|unit|item|page|word|dollar|euro)] $|,|ADP': '$1.plural'
+    'from|in|of|with|between|among different|various [(@countable&!@collective|area|field|background|place)] $|,|ADP': '$1.plural'
+    'from|in|to|with|of other [(country|city|culture|company|student|language)] $|,': '$1.plural'
+    'a lot|number|couple|variety of ADJ* [(place|area|type|kind|point)] $|,|such|to|that|where': '$1.plural'
+    'the number of ADJ? [(@countable&!@collective)] $|,|AUX|in|on|has': '$1.plural'
+    'all|most|both of? the|@possessive [(@alwaysCountable&!way&!place&!company&!country&!city)] are|were|have': '$1.plural'
+    "people|children 's [(life)] $|,|ADP|AUX|easier|better": '$1.plural'
+    'their daily|everyday|own? [(life)] are|were|have': '$1.plural'
+    'finish~|complete~|continue~|during @possessive [(study)] at|in university|college|school|:name': '$1.plural'
+    'several|various|many [(part|tool|step|group|piece)] $|,|and|ADP': '$1.plural'
+    'learn~|try~|do~ new|different|many [(thing)] $|,|and': '$1.plural'
+    'most|many of? [(@personNoun&:singular&!@collective&!people&!@indefinitePronoun|foreigner)] @midAdverb VERB': '$1.plural'
+    'a lot of [(@countable&!@collective&!company&!opportunity&!change&!paper&!work)] such|like|and VERB|as|@subjectPronoun': '$1.plural'
   unless:
     - 'ADP|a|an|the @pluralNumber :singular VERB|:participle'
     - 'NOUN|PROPN|:name|NUM NUM'
@@ -28,6 +43,12 @@
     - 'many music|work|time'
     - 'both NOUN and'
     - 'bacteria|criteria|phenomena|data|media|alumni|fungi|algae'
+    - 'the|this|that|each|every|per NUM'
+    - 'PROPN|page|chapter|room|version|level|phase|step|grade|day|year|week|figure|table|section|number|top|at NUM'
+    - 'save~|spend~|waste~|lose~|take~|took|have~|need~ many time'
+    - 'a lot of paper|change|material|work|room'
+    - '$|£|€|SYM NUM'
+    - 'first|other|last|these|those @pluralNumber point|report|work|study|change|test|result|answer|cause to|in|at|on|from'
   message: After this word, the noun is plural.
   example: We tested several option before choosing.
   corrected: We tested several options before choosing.
@@ -37,11 +58,14 @@
 
 - id: one-of-plural
   patternId: nounNumber
-  match: 'one|each|some|many of the|@possessive|these|those most? ADJ* [(NOUN&:singular&!@collective&!@massNoun&:mostlyNoun|@countable&!@collective)] $|,|ADP|AUX|that|which|who|@subjectPronoun'
+  match:
+    - 'one|each|some|many of the|@possessive|these|those most? ADJ* [(NOUN&:singular&!@collective&!@massNoun&:mostlyNoun|@countable&!@collective|place|area|part|sport|point)] $|,|ADP|AUX|that|which|who|@subjectPronoun'
+    - 'one of the most|best|biggest ADJ* NOUN [(NOUN&:singular&@countable)] $|,|ADP|that'
   suggestion: '$1.plural'
   unless:
     - 'some of'
     - 'NOUN , NOUN|ADJ'
+    - 'of the world'
   message: After “one of”, the noun is plural, because you choose from several.
   example: This is one of our biggest client.
   corrected: This is one of our biggest clients.
@@ -51,11 +75,12 @@
   patternId: nounNumber
   rewrites:
     "every|each|another ADJ* [(@pluralNoun&!people)] !NOUN&!'s": '$1.singular'
-    'a|an ADJ+ [(@pluralNoun&!people&!@uncountablePlural&:mostlyNoun)] $|,|ADP|AUX|that|to': '$1.singular'
     'a|an [(@pluralNoun&!people&!@uncountablePlural&:mostlyNoun)] $|,|AUX|ADP': '$1.singular'
     'every|each [people]': person
     'a|an ADJ+ [(files|marks|scores|results|changes|reports|tests|costs|plans|needs|questions)] $|,|and': '$1.singular'
     'a|an [(products|problems|questions|ideas|things|students|reasons|mistakes)] and|that|which|to': '$1.singular'
+    'is|was|as|am a|an ADJ+ [(@pluralNoun&!people&!@uncountablePlural&:mostlyNoun)] $|,|ADP|AUX|that|to': '$1.singular'
+    'is|was|as|am|be a|an ADJ* [people] $|,|who|and': person
   unless:
     - 'few|many|couple|dozen|hundred|thousand|million _? :plural'
     - ':plural|they|we each'
@@ -81,6 +106,9 @@
   unless:
     - 'this @timePlural ago|earlier|later'
     - 'a|an ADV? different'
+    - 'this week|month|year|day ends|starts'
+    - 'different kind|type|sort of ADJ? @massNoun|music|:gerund'
+    - 'this many|several times'
   message: “This” goes with a singular noun, and “these” with a plural one.
   example: We must deal with this problems first.
   corrected: We must deal with these problems first.
@@ -93,7 +121,9 @@
     'NUM [percents]': percent
     'a|an [(NUM) (@timePlural|pages|dollars|stars|steps)] :canBeNoun&:singular&!@timeNoun&!ADP&!ADV': '$1-$2.singular'
     'a|an [(NUM) (@timeUnit) old] NOUN': '$1-$2.singular-old'
-  unless: 'tens|hundreds of'
+  unless:
+    - 'tens|hundreds of'
+    - 'in|for|after|within a NUM @timePlural @modal'
   message: A number word or a measure before a noun has no plural -s.
   example: We have two millions of users.
   corrected: We have two million users.
@@ -105,6 +135,8 @@
     - 'many|some|young|old|most [peoples] !of'
     - 'many|some|few|several|most|@pluralNumber [persons]'
     - 'why|that|because|when|if [peoples] VERB|AUX'
+    - 'of|the|other|some|these|those [persons] who|that'
+    - 'team|group of NUM [peoples]'
   suggestion: people
   message: The usual plural of “person” is “people”, with no -s.
   example: Many peoples work from home.
@@ -118,11 +150,16 @@
     '<clauseStart> [the most of] the|@possessive|these|us|them': most of
     '<clauseStart> [the most of] NOUN': most
     '<clauseStart> [the most] people|students|employees|companies|users VERB|AUX': most
-    'most|many|none|several|each [(the|@possessive)] ADJ* NOUN+ AUX': of $1
+    'most|many|none|several|each [(the|@possessive)] ADJ* NOUN+ AUX': 'of $1'
+    '^ [most part] of the|@possessive|us|them': most
+    '^ [almost] members|workers|parents|children|things': almost all
+    'NUM [(%|percent)] people|students|employees|users|customers|respondents|participants': '$1 of'
+    '[the most part] of the|@possessive|us|them': most
   unless:
     - 'make~ the most of'
     - 'VERB|ADV|the most the|@possessive'
     - 'of all of'
+    - 'for the most part'
   message: Say “most people” in general, and “most of the people” for a particular group.
   example: Most of people prefer short meetings.
   corrected: Most people prefer short meetings.
@@ -136,8 +173,11 @@
     '[the another]': the other
     '[an other]': another
     '[each others] !NOUN': each other
-    'ADP|have~|is|need~ [other] problem|question|reason|example|option|idea|company|country|person|job|way !NOUN': another
-    '[a other]': 'another'
+    'ADP|have~|is|need~ [other] problem|question|reason|example|option|idea|person|job|way !NOUN': another
+    '[a other]': another
+    '^ [other] ADJ? thing|factor|point|problem|reason|example|option|advantage|aspect|issue|question !NOUN': another
+    'any|some|no [another] NOUN': other
+    'have~|got [one another] NOUN&@countable $|,': another
   unless: 'give~|tell~|offer~|show~|teach~|help~ others'
   message: Use “another” with one thing and “other” with several. “Others” stands alone.
   example: We should ask others teams.

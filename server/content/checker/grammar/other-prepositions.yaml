@@ -19,6 +19,7 @@
     'interested [on|for|about|at|of|with|by] !@weekday&!all&!first&!the|the': in
     'be~ @degreeAdverb|not? good|bad|better|excellent|terrible [in|on] :gerund|math~|@language|sports|numbers': at
     'experienced|fluent|proficient [on|of] !@weekday': in
+    'be~ @degreeAdverb|not? good|bad [in|on] tennis|football|basketball|sport|chess|languages|science|art': at
   unless: 'experienced on|of DET|NUM'
   message: 'This adjective takes a different preposition: interested in, good at, fluent in.'
   example: I am interested on the analyst role.
@@ -35,6 +36,8 @@
     - 'be~ @degreeAdverb? late [at|on] the|@possessive|work|class ADJ? meeting|class|interview|$'
     - 'ready [to] the|@possessive|a ADJ* NOUN'
     - 'sorry [of]'
+    - 'famous [about] its|his|her|their'
+    - 'dangerous|harmful|bad|good [on] the|your|our|their|my heart|health|body|eyes'
   suggestion: for
   unless: 'responsible of @personObject'
   message: 'This adjective takes “for”: responsible for, famous for, ready for.'
@@ -48,7 +51,7 @@
     'be~ @degreeAdverb|not? similar|identical [with|as|than|like] !@subjectPronoun': to
     'related|addicted|accustomed|allergic [with|of|at]': to
     'superior|inferior [than]': to
-    'according [with|of]': to
+    '!be~ according [with|of]': to
     'due [of]': to
     'be~ @degreeAdverb? kind|polite|rude|nice [with] @personObject|customers|clients': to
     'satisfied|dissatisfied|familiar|unfamiliar [of|about|from]': with
@@ -58,9 +61,10 @@
     'disappointed [of|from]': with
     'fed up [from|about]': with
     'different [of] the|@possessive|what|that|those|mine|ours': from
-    'dependent [of|from|to]': on
-    'keen [of|in|at] :gerund': on
+    'dependent [of|from|to]': 'on'
+    'keen [of|in|at] :gerund': 'on'
     'worried|concerned|excited|curious|enthusiastic|passionate [of|on] !@weekday&!behalf': about
+    'be~ [according with]': consistent with
   unless:
     - 'similar with respect|regard'
     - 'no|not|any related'
@@ -76,7 +80,7 @@
     'an|the|a ADJ* increase|decrease|rise|drop|decline|fall|reduction [of] the? ADJ? sales|prices|price|costs|demand|revenue|productivity|unemployment|number|temperature|profits|traffic|complaints': in
     'solution~ [of] the|this|that|these|@possessive ADJ* problem~|issue~': to
     'the|an|@possessive answer~ [of|for|on] the|this|that|@possessive ADJ* question~': to
-    'impact|effect~|influence [in|to|for] the|@possessive|people|society|children ADJ* NOUN|$': on
+    'impact|effect~|influence [in|to|for] the|@possessive|people|society|children ADJ* NOUN|$': 'on'
     'the|a|growing|high demand|need [of] more|new|better|skilled|change': for
     'have~ ADJ? access [of|on|at] the|@possessive|this': to
     'interest [for] @possessive|this|our|the ADJ* product~|position|role|job|company|service~|course': in
@@ -100,6 +104,14 @@
     'advantage~ [than|on|against] @possessive|the|other ADJ? competitor~|rival~|method~': over
     'request|application|need|respect|responsibility [of] a|an ADJ* refund|visa|extension|job': for
     'reply|response|reaction [on|for] @possessive|the|this ADJ* email|question|request|message|letter': to
+    'a|my|great|real|strong passion [in|of|to|about] NOUN|:gerund': for
+    'a|an|active ADJ? member [in] the|a|this|our ADJ* team|club|group|family|committee|association': of
+    'the|a|no ADJ? right [of] :base&VERB&:mostlyVerb': to
+    'information|details [of] the|this|your course|product|job|trip|hotel|position $|,': about
+    '@possessive|great|strong|an|no interest [to|on|about] NOUN|:gerund|the|this|your': in
+    'have~ NUM|many|several years of experience [on] the|a NOUN|ADJ? market|field|industry|sector': in
+    'an? important|essential|big|integral|major part [in] our|my|their|everyday|daily ADJ? life|lives': of
+    'contribution~ [for] the area|field|literature': to
   unless:
     - '!have~&!ADJ&!an&!a&!no&!much _ impact|effect~|influence in|to|for'
     - 'in|into|take~|took effect'
@@ -108,6 +120,8 @@
     - 'in need of'
     - 'VERB|@subjectPronoun|@modal|not|to lack in'
     - 'experience on both|either|all|each'
+    - 'play~|take~|took|has|have an? _ part in'
+    - 'interest on the|your|this loan~|debt~|mortgage|balance|account|deposit|savings|amount'
   message: 'This noun takes a different preposition: reason for, increase in, solution to, impact on.'
   example: We found a solution of this problem.
   corrected: We found a solution to this problem.
@@ -116,44 +130,51 @@
 - id: preposition-in-set-phrase
   patternId: phrasePreposition
   rewrites:
-    '[in] the one hand': on
+    '[in] the one hand': 'on'
     '[on|at|for|to|by|from] my opinion ,': in
     '^ [on|at|for|to|by|from] my opinion': in
     '[according to] my opinion': in
     '[in|on|for|to] my point of view': from
-    '[in] purpose $|,': on
-    '[in] average !NOUN&!ADJ': on
-    '[in] the internet|phone|radio|website|agenda|web !NOUN': on
-    '[in] our|your|their|my website|homepage !NOUN': on
-    '[in] tv|television|facebook|linkedin|instagram|youtube|slack&:name|zoom&:name $|,|and': on
-    '[in] social media $|,': on
-    '[in] vacation|holiday $|,|and|until|next|from|this': on
-    '[in] a business trip': on
-    '[in] sick|maternity|parental|annual leave': on
-    '[in] page|slide NUM': on
-    '[in|at] the first|second|third|ground|top floor': on
-    '[by] foot': on
+    '[in] purpose $|,': 'on'
+    '[in] average !NOUN&!ADJ': 'on'
+    '[in] the internet|phone|radio|website|agenda|web !NOUN': 'on'
+    '[in] our|your|their|my website|homepage !NOUN': 'on'
+    '[in] tv|television|facebook|linkedin|instagram|youtube|slack&:name|zoom&:name $|,|and': 'on'
+    '[in] social media $|,': 'on'
+    '[in] vacation|holiday $|,|and|until|next|from|this': 'on'
+    '[in] a business trip': 'on'
+    '[in] sick|maternity|parental|annual leave': 'on'
+    '[in] page|slide NUM': 'on'
+    '[in|at] the first|second|third|ground|top floor': 'on'
+    '[by] foot': 'on'
     '[on] the picture|photo !NOUN': in
     '[on] the meeting $|,|yesterday|today|tomorrow|last': at
-    '[at] the other side of the? argument|debate': on
-    '[by] @possessive own $|,': on
+    '[at] the other side of the? argument|debate': 'on'
+    '[by] @possessive own $|,': 'on'
     '[on|at] conclusion|addition|general|summary ,': in
     '[in] the first sight|glance': at
     '[at the] first sight|glance': at
-    '[by] the phone $': on
+    '[by] the phone $': 'on'
     '[per|with] email $|,|ADP': by
     '[in|on] my expense|disposal': at
     '[in] pressure $|,': under
     'work~ [in] pressure': under
     '[by] example ,': for
-    '[in] a ADJ? daily|regular|weekly|monthly basis': on
-    '[in] a large|small|global scale': on
+    '[in] a ADJ? daily|regular|weekly|monthly basis': 'on'
+    '[in] a large|small|global scale': 'on'
     '[until] a|some certain? extent': to
     '[in] risk of': at
     '[in] least NUM': at
-    'be~|sit~|work~ [in] the train|bus|plane $|,|now|to': on
+    'be~|sit~|work~ [in] the train|bus|plane $|,|now|to': 'on'
     '[in regards|regard of]': with regard to
-    '[more in detail] $|,|ADP': 'in more detail'
+    '[more in detail] $|,|ADP': in more detail
+    '[per] accident|chance|mistake $|,|a|the': by
+    '[with] a large|wide|small|narrow|significant margin $|,': by
+    'travel~|go~|went|come~|commute~ _? _? _? by [(cars|buses|trains|planes|bikes|taxis)] $|,|or|and': '$1.singular'
+    '^ [through] this way ,': in
+    'be~ [of] holiday|vacation $|,': 'on'
+    'is|are|not|am :gerund|work~|available|busy [in] the moment $': at
+    '[along] the years|decades|centuries': over
   unless:
     - 'increase~|rise~|change~|drop|interest~|invest~|involved|believe~|difference~|role|work~|career|job|degree in'
     - 'comment~|feedback|report~|notes|update~|decide~|agree~|focus~|based|depend~|click~|thoughts|word|up|work~|impact|effect|rely~ on|at'
@@ -162,6 +183,9 @@
     - 'sit~|wait~|stand~|stay~ by the phone'
     - 'by the? own'
     - 'typo~|error~|mistake~|text|bug~|chart|figure|table|item~ in page|slide|the'
+    - 'profit~|business~|product~|sell~|sold|sale~|company _? _? with a _ margin'
+    - 'log~|sign~ in'
+    - 'live~|work~|deal~|problem~|do~ with email'
   message: This set phrase takes a different preposition.
   example: She is in vacation.
   corrected: She is on vacation.

@@ -7,6 +7,8 @@
     - '<asking> how much|long|old|many|far|big NOUN? [(is|are|was|were) (<subject>)] $|,'
     - '<asking> where|when|why|how [(is|are|was|were) (<subject>)] VERB|ADJ|not|so'
     - '<asking> what [(is|are|was|were) (@subjectPronoun)] VERB'
+    - 'whether|if [(is|are) (there)] any|a|an|some'
+    - 'no matter how ADJ [(is|are|was|were) (<subject>)] ,'
   suggestion: '$2 $1'
   unless: 'what is|was the matter'
   message: 'Inside another sentence, a question keeps the normal order: subject first, then the verb.'
@@ -31,6 +33,8 @@
     '<asking> <questionWord> [does|did (<subject>) (:past&!:base)]': '$1 $2'
     '<asking> <questionWord> !?+ and how|when|where|why|what [(@modal) (@subjectPronoun)] :base': '$2 $1'
     'depend~ on <questionWord> !?+ and how much|long|many|often [does (it|this) (:base)]': '$1 $2.thirdPerson'
+    '<asking> whom|who [(@modal) (i|we)] :base': '$2 $1'
+    '<asking> <questionWord> [does (this|that ADJ+ NOUN) (:base)]': '$1 $2.thirdPerson'
   unless: 'who @modal|have|has it'
   message: Inside another sentence, a question keeps the normal order, and needs no “do”, “does” or “did”.
   example: I wonder when will they reply.
@@ -64,6 +68,8 @@
     - '^ [how] do you call'
     - '[how] do you think about|of'
     - '[how] is it|this|that called'
+    - 'know~|learn~|imagine|understand~|see|wonder~ [how] it is|was|feels like'
+    - '^|, [which] kind|sort of :plural|NOUN do|does|should|would|will'
   suggestion: what
   message: English uses “what” with “look like”, “call” and “think about”.
   example: Show me how it looks like.

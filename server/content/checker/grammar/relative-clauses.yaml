@@ -9,6 +9,9 @@
     "@personNoun [who 's] NOUN&:mostlyNoun AUX|VERB": whose
     '@personNoun [who|that his|her|their] NOUN AUX|VERB': whose
     'the reason [because]': why
+    '@pluralNoun&!@personNoun [what] @presentVerb&VERB|are|can|will': that
+    'about|do|know|understand|is|was|of|for [that] what @subjectPronoun': ''
+    'NOUN|ADJ , [what] :thirdPerson&VERB @determiner|@objectPronoun !?* !?* .': which
   unless:
     - 'what !,+ , what'
     - ', what _+ and|or @whWord'
@@ -18,6 +21,9 @@
     - 'no|any idea|clue who'
     - 'pay~|send~|offer~|charge~|owe~|bring~|call~|make~ <nounPhrase> what'
     - 'question what'
+    - 'after|of|above all , what'
+    - 'an|no|any|some idea what'
+    - 'what is more'
   message: Use “who” for people and “which” or “that” for things. “What” cannot refer back to a noun.
   example: Thanks for everything what you did.
   corrected: Thanks for everything that you did.
@@ -43,6 +49,8 @@
   match:
     - 'the|a|this ADJ* NOUN+ that|which @personSubject have|has|had? sent|wrote|written|mentioned|bought|requested|ordered|attached|received|made|recommended|discussed|gave|need|use|developed|prepared me|you|us? [it|them] AUX|$|yesterday|last|ADP'
     - '^ the|a|this|all ADJ|the* NOUN+ that|which|who? @personSubject have|has|had? VERB&!@reportingVerb ADP? [it|them|him] is|was|are|were|has|have|will'
+    - 'the ADJ* NOUN+ that|which <subject> face|have|need|use|want|like [it] is|was'
+    - 'the|these ADJ* @pluralNoun that|which i|we missed|need|bought|sent|mentioned|discussed [them] $|,'
   suggestion: ''
   unless:
     - 'fact|idea|news|reason|hope|proof|evidence|confirmation|sign|time|day|way|@timeNoun that'
@@ -71,7 +79,10 @@
     'company|team|project|country|product [which|that its] NOUN&:mostlyNoun+ is|are|was|were|has|have': whose
     '^ the|a|this ADJ* NOUN [which] NOUN&:plural&:mostlyNoun|results are|were|have': whose
     '@personNoun [whose] @personSubject VERB': who
-  unless: 'know~|tell~|ask~ _? _? which'
+    'ADP ADJ? people [which] VERB|AUX': who
+  unless:
+    - 'know~|tell~|ask~ _? _? which'
+    - 'NOUN of ADJ? people which'
   message: Use “who” for a person who does something, and “whose” to say what belongs to someone or something.
   example: I met the engineer whom has built it.
   corrected: I met the engineer who has built it.

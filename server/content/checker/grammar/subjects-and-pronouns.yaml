@@ -4,6 +4,7 @@
     - '^ the|@possessive|this ADJ* NOUN? @personNoun&:singular [he|she] AUX|VERB !VERB&!AUX&!ADP&!to !AUX&!VERB* $'
     - '^ the|@possessive|this ADJ* NOUN&:singular&!@timeNoun&!reason&!way&!moment&!thing&!fact&!problem [it] is|was|has ADV? ADJ|a|an !AUX* $'
     - '^ the|@possessive|these|many|some? ADJ* people|students|employees|companies|customers [they] are|have|do|can|will !AUX&!VERB* $'
+    - '<clauseStart> the|@possessive|these|many|some|most ADJ* people|students|employees|companies|customers|parents [they] VERB|AUX !AUX&!VERB|:gerund* $'
   suggestion: ''
   message: The sentence already has a subject, so it needs no pronoun as well.
   example: My manager she is very supportive.
@@ -21,11 +22,20 @@
     - '^ <opener> , [(is)] not? @degreeAdverb? important|necessary|possible|difficult|easy|better|clear|essential to|that'
     - 'make~|find~ [(easier|difficult|hard|possible|impossible|easy|harder)] to|for'
     - ', because [(is)] :comparative|not|too|very'
-  suggestion: it $1
+    - '^ [(seems|looks)] that|like|as'
+    - 'because|but|so|although|if [(is|was)] not? a|an|very|too|so|really'
+    - '^ <clauseOpener> !,+ <upToComma> , [(is)] not? @degreeAdverb? ADJ to|that'
+    - 'said|says|think|thought|know|believe|told that [(is|was)] not a|an ADJ NOUN'
+    - '^ and|but|so? [(does)] not matter if|whether|how|what|where'
+    - 'tell~|know|say me|us? when|if|whether [(is)] more|most? convenient|possible|ready|ok'
+  suggestion: 'it $1'
   unless:
     - 'NOUN|PRON that|but is|was'
     - 'what|which|who|that|NOUN do? @baseFormSubject think|believe is'
     - 'be~ made|found'
+    - 'is|was|and|or|, _? _? _? _? but is|was'
+    - 'VERB|AUX _* _* but|so is|was'
+    - ', i|we think|believe is'
   unlessSentenceHas: '?'
   message: An English clause needs a subject. Use “it” when there is no other.
   example: Is important to test the backup.
@@ -35,14 +45,22 @@
 - id: missing-be
   patternId: missingWord
   rewrites:
-    '^ i [(@degreeAdverb? sure|afraid|sorry|happy|glad|interested|available|ready|responsible|able|busy|excited|grateful)] !@objectPronoun&!@reflexive&!the': am $1
-    '<clauseStart> we|they|you [(@degreeAdverb? sure|afraid|sorry|happy|glad|available|responsible|able|aware|grateful)] ADP|to|that|$': are $1
-    '<clauseStart> he|she|it [(very|so|too ADJ)] $|,|to|for|that|and': is $1
-    '<clauseStart> it [(important|necessary|possible|difficult|easy)] to|that|for': is $1
-    '^ i [(writing|looking|working|going|planning|trying|waiting|wondering|sending)]': am $1
-    '^ we|they [(writing|looking|working|going|planning|trying|waiting)]': are $1
-    '^ there [(many|several|some)] ADJ* :plural ADP|that|who|why': are $1
-    '^ i|we|they [(been)]': have $1
+    '^ i [(@degreeAdverb? sure|afraid|sorry|happy|glad|interested|available|ready|responsible|able|busy|excited|grateful)] !@objectPronoun&!@reflexive&!the': 'am $1'
+    '<clauseStart> we|they|you [(@degreeAdverb? sure|afraid|sorry|happy|glad|available|responsible|able|aware|grateful)] ADP|to|that|$': 'are $1'
+    '<clauseStart> he|she|it [(very|so|too ADJ)] $|,|to|for|that|and': 'is $1'
+    '<clauseStart> it [(important|necessary|possible|difficult|easy)] to|that|for': 'is $1'
+    '^ i [(writing|looking|working|going|planning|trying|waiting|wondering|sending)]': 'am $1'
+    '^ we|they [(writing|looking|working|going|planning|trying|waiting)]': 'are $1'
+    '^ there [(many|several|some)] ADJ* :plural ADP|that|who|why': 'are $1'
+    '^ i|we|they [(been)]': 'have $1'
+    'if|whether|because|but|think it [(possible|necessary|important|dangerous|expensive|true)] $|,|to|that': 'is $1'
+    '<clauseStart> i [(@degreeAdverb? responsible|good|willing|afraid|familiar|proud|aware|capable|suitable|confident|different|similar)] at|for|to|of|with|in|from': 'am $1'
+    'and|but i [(willing|able|ready|sure|happy|glad)] to|that': 'am $1'
+    'if|when|because we|they|you [(:gerund&VERB)] !,&!AUX&!VERB* $|,': 'are $1'
+    '<clauseStart> this [(very|so|too ADJ)] $|,|to|for|that': 'is $1'
+    '<clauseStart> <singularSubject> [(very ADJ&:mostlyAdjective)] $|for|to': 'is $1'
+    '<clauseStart> <pluralSubject> [(very ADJ&:mostlyAdjective)] $|for|to': 'are $1'
+  unless: '@reportingVerb that <nounPhrase> very'
   message: This sentence needs a form of “be” or “have”.
   example: I writing to confirm our meeting.
   corrected: I am writing to confirm our meeting.
@@ -55,6 +73,9 @@
     '^|, there [(has|have)] many|several|some|@pluralNumber': are
     '^ [it exists|exist] many|several|some|@pluralNumber': there are
     '^ <prepositionalPhrase> ,? [have|has] many|several ADJ* :plural': there are
+    '^ there [have] @pluralNumber|no|a lot|ADJ? of? :plural': are
+    '^|,|because|that [it gives] many|several ADJ? things|reasons|people|ways|possibilities': there are
+    '^ [exists] a|an': there is
   message: To say that something exists, use “there is” or “there are”.
   example: There have many reasons for this.
   corrected: There are many reasons for this.
@@ -73,7 +94,12 @@
     'a|an ADJ? friend|colleague|client of [me]': mine
     '[they] own NOUN&:plural AUX': their
     '^ [me and (<nounPhrase>) has]': '$1 and I have'
-  unless: 'i _* _* myself'
+    'help~|give~|make~|let~|allow~|tell~|ask~ [they] to|a|an|the|more': them
+    'ADP [theirs] NOUN': their
+    'ADP|VERB [you] own NOUN': your
+  unless:
+    - 'i _* _* myself'
+    - 'VERB you own NOUN'
   message: Use “I”, “we” and “they” as subjects, and “me”, “us” and “them” as objects.
   example: Me and my colleague will attend.
   corrected: My colleague and I will attend.

@@ -3,8 +3,8 @@
   rewrites:
     '[have|has (@midAdverb?) (:participle&!been&!got)] @beforePastTime* <pastTime>': '$1 $2.past'
     '^ NUM|a? few? <pastTime> ,? <subject> [have|has (@midAdverb?) (:participle&!been&!got)]': '$1 $2.past'
-    '[have|has not (:participle&!been&!got)] @beforePastTime* <pastTime>': did not $1.base
-    '^ when [have|has (<subject>) (:participle&VERB)]': did $1 $2.base
+    '[have|has not (:participle&!been&!got)] @beforePastTime* <pastTime>': 'did not $1.base'
+    '^ when [have|has (<subject>) (:participle&VERB)]': 'did $1 $2.base'
   unless:
     - '@modal not? have'
     - 'to have'
@@ -12,6 +12,7 @@
     - "yesterday|@timeUnit|@weekday 's"
     - '<nounPhrase> @subjectPronoun _ yesterday|last'
     - 'on|versus|against|with|beaten|matched last'
+    - 'since _ have'
   unlessSentenceHas: 'since'
   message: With a finished time such as “yesterday” or “last week”, use the past simple.
   example: I have sent the invoice yesterday.
@@ -38,8 +39,14 @@
   match:
     - '^ NUM|a? few? <pastTime> ,? i|we|he|she|they [(:base&!:past&VERB|:thirdPerson&VERB)]'
     - '^ i|we|he|she|they [(:base&!:past&VERB&!@reportingVerb&!remember&!need&!want&!guess&!apologize&!regret&!appreciate&!miss&!like&!love|:thirdPerson&VERB&!@reportingVerb)] @beforePastTime&!about&!PRON|@personObject|@possessive* <pastTime> $|,|and|but'
+    - 'and|but <pastTime> ,? i|we|he|she|they [(:base&!:past&VERB)]'
+    - '^ NUM|a? few? <pastTime> ,? <singularSubject> suddenly|@midAdverb? [(:base&!:past&VERB|:thirdPerson&VERB)]'
+    - '^ when i|we was|were !,+ , i|we @midAdverb? [(:base&!:past&VERB&!remember&!think&!guess&!believe&!recall&!know&!suppose)]'
+    - '^ at that time ,? i|we|he|she|they [(:base&!:past&VERB&!remember&!think)]'
   suggestion: '$1.past'
-  unless: 'the|since|until last'
+  unless:
+    - 'the|since|until last'
+    - ', i|we _ ,'
   message: The time is in the past, so the verb should be too.
   example: Last week we launch the new site.
   corrected: Last week we launched the new site.
@@ -98,15 +105,16 @@
 - id: perfect-with-for
   patternId: tenseChoice
   rewrites:
-    'i|we|they [am|are (working|living|waiting|studying|learning|trying|using)] @nonVerb* for <duration> now|already': have been $1
-    'i|we|they [am|are (waiting|trying|learning|studying|working|living)] @nonVerb* for almost|nearly|over|more|many|several than? NUM|a|an? @timeUnit': have been $1
-    'i|we|they [am|are (waiting|learning|working|living)] @nonVerb* for NUM years|weeks|months|hours $|,|and|but': have been $1
+    'i|we|they [am|are (working|living|waiting|studying|learning|trying|using)] @nonVerb* for <duration> now|already': 'have been $1'
+    'i|we|they [am|are (waiting|trying|learning|studying|working|living)] @nonVerb* for almost|nearly|over|more|many|several than? NUM|a|an? @timeUnit': 'have been $1'
+    'i|we|they [am|are (waiting|learning|working|living)] @nonVerb* for NUM years|weeks|months|hours $|,|and|but': 'have been $1'
     'i|we|they [(know)] <object> for <duration>': have known
-    '<clauseStart> i|we|they [(work|live)] @nonVerb* for more? than|over? NUM|many years': have $1.participle
-    '^ how long [are you (working|living|studying|learning|waiting)]': have you been $1
-    'i|we|they [am|are (learning|studying|working|living|teaching|using|waiting)] @nonVerb* for NUM years': have been $1
-    'he|she [is (learning|studying|working|living|teaching)] @nonVerb* for NUM|many years': has been $1
-    'he|she [(works|lives)] @nonVerb* for NUM|many years': has $1.participle
+    '<clauseStart> i|we|they [(work|live)] @nonVerb* for more? than|over? NUM|many years': 'have $1.participle'
+    '^ how long [are you (working|living|studying|learning|waiting)]': 'have you been $1'
+    'i|we|they [am|are (learning|studying|working|living|teaching|using|waiting)] @nonVerb* for NUM years': 'have been $1'
+    'he|she [is (learning|studying|working|living|teaching)] @nonVerb* for NUM|many years': 'has been $1'
+    'he|she [(works|lives)] @nonVerb* for NUM|many years': 'has $1.participle'
+    'i [am (working|living)] @nonVerb* during|since NUM years': 'have been $1'
   unlessSentenceHas: 'next|tomorrow'
   message: For something that began in the past and is still true, use the present perfect.
   example: I know her for ten years.
@@ -118,10 +126,12 @@
 - id: perfect-with-yet
   patternId: tenseChoice
   rewrites:
-    '@baseFormSubject [did not (receive|hear|finish|decide|get|have|see)] @nonVerb* so far': have not $1.participle
-    '^ so far ,? i|we|they [(:base&VERB&!:participle&!@reportingVerb&!like&!love)]': have $1.participle
-    'first|second time that? i|we [am|are? (:base&VERB&!:past|:gerund)]': have $1.participle
-    'is the first|second|third|fourth time that? i|we [(:base&VERB&!:past&!have)]': have $1.participle
+    '@baseFormSubject [did not (receive|hear|finish|decide|get|have|see)] @nonVerb* so far': 'have not $1.participle'
+    '^ so far ,? i|we|they [(:base&VERB&!:participle&!@reportingVerb&!like&!love)]': 'have $1.participle'
+    'first|second time that? i|we [am|are? (:base&VERB&!:past|:gerund)]': 'have $1.participle'
+    'is the first|second|third|fourth time that? i|we [(:base&VERB&!:past&!have)]': 'have $1.participle'
+    'i|we still [did not (receive|get|hear|finish|find)]': 'have not $1.participle'
+    '@baseFormSubject [did not (receive|get|hear|finish|find)] @nonVerb* till|until now': 'have not $1.participle'
   unless:
     - '!this&!it _ the|my first|second|third time'
     - '^ the first|second time'
@@ -155,6 +165,8 @@
     - '!soon as i will'
     - 'advise~|explain~|indicate~|specify~|estimate~|on|and|or|understand~|clarify~|remind~|announce~ me|us? when'
     - 'tell~ you when'
+    - 'NOUN|PRON|look~ after <nounPhrase> will'
+    - 'is|was when'
   message: After “when”, “until” or “as soon as”, English uses the present tense for the future.
   example: I will call you when I will arrive.
   corrected: I will call you when I arrive.
@@ -166,12 +178,14 @@
   patternId: stativeVerb
   rewrites:
     '@baseFormSubject [am|are (@midAdverb?) (knowing|understanding|believing|wanting|needing|preferring|belonging|owning|agreeing|disagreeing|seeming)] !NOUN&!$|:name': '$1 $2.base'
-    '@baseFormSubject [am|are not (knowing|understanding|believing|wanting|needing|agreeing|remembering)]': do not $1.base
+    '@baseFormSubject [am|are not (knowing|understanding|believing|wanting|needing|agreeing|remembering)]': 'do not $1.base'
     '[is (knowing|believing|wanting|needing|preferring|belonging|owning|containing|consisting|seeming|depending)] !that&!how&!what&!when': '$1.thirdPerson'
     ':plural [are (belonging|containing|consisting)]': '$1.base'
     'i|we|they [am|are having] a|an|some|NUM ADJ* question~|doubt~|car|brother~|sister~|years|degree|experience|idea~|children': have
     '<singularSubject> [is (including|meaning|requiring|involving|resembling)] @determiner|NUM|that': '$1.thirdPerson'
     '<pluralSubject> [are (depending|seeming|needing|wanting|preferring|knowing)]': '$1.base'
+    'they|we|i [am|are not (containing|belonging|including|consisting|seeming|depending)]': 'do not $1.base'
+    'it|this|he|she|NOUN&:singular [is not (containing|belonging|knowing|understanding|wanting|needing|seeming|depending)]': 'does not $1.base'
   unless:
     - 'key|part|thing|point|challenge|trick|problem|secret|purpose|goal _? _? is'
     - 'he|she is depending'

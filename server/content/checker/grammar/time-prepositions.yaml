@@ -1,12 +1,13 @@
 - id: on-with-days
   patternId: timePreposition
   rewrites:
-    "[in|at] @weekday !'s&!NOUN|morning|afternoon|evening|night": on
-    '[in|at] @month NUM&!:year': on
-    '[in|at] the? NUM&!:year|:ordinal of? @month': on
+    "[in|at] @weekday !'s&!NOUN|morning|afternoon|evening|night": 'on'
+    '[in|at] @month NUM&!:year': 'on'
+    '[in|at] the? NUM&!:year|:ordinal of? @month': 'on'
     '[in] the weekend $|,': at
-    '[in] weekends|weekdays': on
-    '[in|at] that|this day $|,': on
+    '[in] weekends|weekdays': 'on'
+    '[in|at] that|this day $|,': 'on'
+    'call|meeting|meet|free|available|come|start [the] @weekday $|,|at|morning|afternoon': 'on'
   unless: 'look~|hand~|send~|come~|check~|log~|turn~|get~|fill~ _? in|at'
   message: Use “on” with days and dates.
   example: The workshop is in Monday.
@@ -60,11 +61,16 @@
     - '[in|on|at] every day|week|month|year|morning|@weekday $|,'
     - '[in|at] this morning|afternoon|evening|week|month|year $|,'
     - '[in] nowadays'
+    - '[in] someday|recently'
+    - '^ [in] these days ,'
+    - '[on] yesterday|tomorrow ,'
   suggestion: ''
   unless:
     - 'look~|focus~|agree~|decide~|based|depend~|work~|hand~|come~|check~|go~|move~|turn~|log~|carry~|up|down|% _? in|on|at'
     - 'fill~|be~|call~|drop~|stay~|get~|pop~ not? in|on'
     - 'improve~|build~|reflect~|comment~|report~ on'
+    - 'from|since _* on tomorrow'
+    - 'interested|involved|put~|believe~|invest~|live~ in|on'
   message: Use no preposition before “next”, “last”, “every”, “today” or “tomorrow”.
   example: I will send it on next Monday.
   corrected: I will send it next Monday.
@@ -95,10 +101,12 @@
 
 - id: from-with-future-start
   patternId: timePreposition
-  match: 'will !,&!VERB|:base|:participle+ [since] next|tomorrow'
+  match:
+    - 'will !,&!VERB|:base|:participle+ [since] next|tomorrow'
+    - 'available|start|begin|join _? _? [since] next|tomorrow'
+    - 'available to start|begin|join [since] @month|@weekday'
   suggestion: from
-  unless:
-    - 'since next|tomorrow _? AUX|VERB'
+  unless: 'since next|tomorrow _? AUX|VERB'
   message: “Since” looks back to the past. For a start in the future, use “from”.
   example: It will be effective since next month.
   corrected: It will be effective from next month.

@@ -7,6 +7,10 @@
     'years|lot|lots|much of? ADJ? [experiences] in|as|with|working': experience
     'work|professional|previous|relevant [experiences] in|as': experience
     'more|some|staff|attend~|provide~|offer~ [trainings]': training
+    'public [(transports|transportations)]': '$1.singular'
+    'cause~|do~|did|serious|environmental [damages]': damage
+    '@possessive [(cooperations|supports|helps|assistances|patiences|understandings)] $|,|and': '$1.singular'
+    'keep~|stay~|lose~|be~ in? [contacts] with': contact
   unless:
     - 'several|few|various|numerous|@pluralNumber ADJ* _'
     - 'researches have|are|were|show|suggest|indicate'
@@ -40,11 +44,17 @@
   patternId: uncountableNoun
   rewrites:
     '[a|an] @takesSome !@compoundContinuation': some
-    '[a|an] @degreeAdverb? ADJ+ @takesSome|weather|traffic !@compoundContinuation': ''
+    '[a|an] @degreeAdverb? ADJ+ @takesSome&!research|weather|traffic !@compoundContinuation': ''
     'is|was [a|an] @degreeAdverb? hard|good|great|excellent|difficult|tiring work $|,|to': ''
     'need~|find~|book~|for [an] accommodation !NOUN': ''
     'with|have~ [a|an] extensive|considerable|significant|vast|broad experience in|of|with': ''
     '[a] good|bad|great news and': ''
+    '[a|an] @degreeAdverb? ADJ+ research $|,|ADP': ''
+    '[a (ADJ+) research] showed|shows|found|suggests|says': 'a $1 study'
+    '[a (good|bad|great) new] $|,|for': '$1 news'
+    'have~|get~|need~|give~ [a|an] access|permission $|,|to|but|and': ''
+    '[a|an] ADJ? public transport|transportation $|,|AUX|ADP|to': ''
+    'have~|is|was [a] great|good|real fun': ''
   unless:
     - 'a little|few'
     - 'weather|news|research|software|traffic|progress|information update|report|release'
@@ -69,10 +79,21 @@
     '[few] @uncountable|time|money|experience|interest|attention !NOUN&!ADJ': little
     'a [little] @pluralNoun&:mostlyNoun&!@uncountablePlural': few
     '@subjectPronoun have|has|had [much] time|work|money|experience $|,|to|in': a lot of
+    '@subjectPronoun|to|@modal spend~|save~|waste~|lose~|earn~ [much] time|money': a lot of
+    'very [less] time|money|experience|information|work': little
+    'very [less] @pluralNoun': few
+    '[too much] long|big|expensive|hard|difficult|high|slow|late $|,|to|for': too
+    'save~|spend~|waste~|lose~|take~|took|have~|need~ [many] time !NOUN': a lot of
+    'is|are|was|were [much] important|interesting|difficult|expensive|useful|happy|popular|easy $|,|to|for': very
+    '[too much] ADJ&:mostlyAdjective&!:comparative $|,|to|for': too
+    'too|so [much] cups|hours|things|times|people|cars !AUX': many
   unless:
     - 'thank~ you? so much'
     - 'so many @massNoun @determiner'
     - 'not _? _? much'
+    - 'thank~ you? so much'
+    - 'how much @pluralNoun are|were :gerund'
+    - 'too much good|red|green|blue|black|white'
   message: Use “many”, “few” and “fewer” with plural nouns, and “much”, “little” and “less” with uncountable ones.
   example: We had less errors this month.
   corrected: We had fewer errors this month.

@@ -14,6 +14,7 @@
     - 'would&:contracted not? ADV? :participle'
     - '@modal not? ADV? lay|found|ground|wound|saw|bore|fell'
     - '@modal not? @midAdverb? been|done|known|gone|seen|taken|given|written|located|based|used|allowed|required|needed|interested|held|shown'
+    - '@whWord @modal :plural be|look|have|cost'
   message: After a modal verb such as “can”, “will” or “should”, use the base form of the verb.
   example: The new version will includes dark mode.
   corrected: The new version will include dark mode.
@@ -22,17 +23,21 @@
 - id: be-after-modal
   patternId: verbForm
   rewrites:
-    '@modal&AUX not? @midAdverb? [(done|known|seen|taken|given|written|located|based|allowed|required|needed|interested|held|shown)]': be $1
-    '@modal&AUX not? @midAdverb? [(able|available|ready|happy|possible|useful|helpful|difficult|easy|late|aware|responsible|careful|glad|grateful|necessary|successful|important|interesting)] !NOUN': be $1
+    '@modal&AUX not? @midAdverb? [(done|known|seen|taken|given|written|located|based|allowed|required|needed|interested|held|shown)]': 'be $1'
+    '@modal&AUX not? @midAdverb? [(able|available|ready|happy|possible|useful|helpful|difficult|easy|late|aware|responsible|careful|glad|grateful|necessary|successful|important|interesting)] !NOUN': 'be $1'
     '@modal&AUX not? [been]': be
-    '@modal&AUX not? @midAdverb? [(:participle&!:base&VERB&!happened&!arrived)] by|to&ADP': be $1
+    '@modal&AUX not? @midAdverb? [(:participle&!:base&VERB&!happened&!arrived)] by|to&ADP': 'be $1'
   unless:
     - '@determiner ADJ? can|will|might|must'
     - '^ @modal'
+    - 'could|can not? able'
+    - 'would&:contracted not? ADV? :participle'
   message: This sentence needs “be” after the modal verb.
   example: I will available after three.
   corrected: I will be available after three.
-  counterExample: Will available staff please reply?
+  counterExample:
+    - Will available staff please reply?
+    - I'd been waiting for an hour.
 
 - id: no-to-after-modal
   patternId: verbForm
@@ -41,6 +46,7 @@
     - '^ can|could|would|should|will @subjectPronoun please? [to] :base'
     - 'had|would better not? [to] :base'
     - 'would rather not? [to] :base'
+    - 'can|could|must|should|will not? [to] ADV :base'
   suggestion: ''
   unless:
     - '@determiner|free|political ADJ? can|will|might|must'
@@ -57,6 +63,7 @@
     'will|would|might|may|should not? [can] :base': be able to
     'will|would [must] :base': have to
     'to [can] :base&VERB': be able to
+    'glad|happy|able|like|hope|want to [could] :base': be able to
   message: English does not put two modal verbs together. Use “be able to” or “have to” for the second.
   example: We will can ship on Friday.
   corrected: We will be able to ship on Friday.
@@ -69,6 +76,7 @@
     - 'did|does not? @subjectPronoun [(:thirdPerson&VERB|:past|has)]'
     - '^ @whWord? did|does not? <nounPhrase> [(:past&VERB|:thirdPerson&:mostlyVerb&!is)] @determiner|@objectPronoun|?'
     - '@subjectPronoun did [(:past&:mostlyVerb)] @determiner|@objectPronoun'
+    - '@subjectPronoun do~ not @midAdverb? [(:gerund&VERB)]'
   suggestion: '$1.base'
   unless:
     - 'do~ not? @subjectPronoun? @midAdverb? :base'
@@ -90,14 +98,20 @@
     - '^ have|has not? @subjectPronoun @midAdverb? [(:base&!:participle&:mostlyVerb&!@modal|:past&!:participle)]'
     - 'have~ not? [(attach|finish|complete|review|update|change|work|discuss|check|schedule)] a|an|the|@possessive|it|them|here'
     - '^ had @subjectPronoun [(:past&!:participle)]'
+    - 'NOUN|PROPN|@subjectPronoun has|have not? @midAdverb* [(:base&!:participle&VERB&:mostlyVerb&!@modal&!like&!have)] ADP|$|,|ADJ|:plural|ADV|NUM|many|more'
+    - 'NOUN|PROPN|@subjectPronoun has|have|had not? @midAdverb* [(:base&!:participle&VERB&!@modal&!like&!have&!access&!contact&!help&!experience&!work&!support&!control&!trouble)] a|an|the|@possessive|me|us|them|him'
+    - 'has|have [(pay)] for'
   suggestion: '$1.participle'
   unless:
     - 'do~ not? @subjectPronoun? have~ :canBeNoun'
     - 'what|that|all|NOUN @subjectPronoun have~ :past'
+    - 'have~ :canBeNoun the|a|an ADJ* @timeNoun|way'
   message: 'After “have”, “has” or “had”, use the past participle: have gone, has written.'
   example: I have already send the file.
   corrected: I have already sent the file.
-  counterExample: I have work to do.
+  counterExample:
+    - I have work to do.
+    - I had help the first time.
 
 - id: be-with-base-verb
   patternId: verbForm
@@ -131,15 +145,28 @@
     - 'has|have|had not? @midAdverb? been @midAdverb? [(:base&!:participle&!:canBeAdjective&VERB&!like&!work&!wait&!try&!live&!look&!study)] ADP|$|ADV|,|yet'
     - 'NOUN|it|they was|were not? @midAdverb? [(:base&!:participle&!:canBeAdjective&:mostlyVerb&!like&!@modal)] yesterday|last|ADP|to|$|ADV'
     - '@modal not? be [(fix|finish|ship|test|check|review|update|change|release|approve|cancel|replace|repair|use|close|complete&VERB)] $|,|by|soon|tomorrow|today|next|before|until'
+    - '@subjectPronoun|NOUN @finiteBe not? @midAdverb? [(:base&!:participle&!:canBeAdjective&VERB&!@modal&!like&!transport&!travel)] by'
+    - 'shop~|store~|office~|factory|museum|restaurant~|road~|school~|bank~ @modal? be~ [(close)] on|during|for|until|because|today|tomorrow'
+    - 'which|that|it is|are|was|were @frequencyAdverb|not [(mention|discuss|describe|ignore|forget|explain|accept|recommend|consider|include|require)] $|,|ADP|is'
+    - '@modal not? be [(:base&!:participle&!:canBeAdjective&:mostlyVerb&!@modal&!like&!have&!be)] if|when|because|and'
+    - 'if|as|when [(require|need|expect|discuss)] $|,'
+    - 'i|we|he|she|they @finiteBe not? @degreeAdverb? [(worry|surprise|disappoint|excite|confuse|concern|satisfy|shock|scare|please|convince)] that|about|by|with|to'
+    - 'be [(relax|stress|tire|bore)] $|,|and|etc.|when'
   suggestion: '$1.participle'
   unless:
     - 'there _? be~'
     - 'do|did|does|done|to _? is|was'
     - 'what <subject> _? _? is|was'
+    - 'there _? be~'
+    - 'be~ not? ADV? lower|proved'
+    - 'be torture'
+    - 'close on foot'
   message: 'The passive needs “be” and the past participle: is based, was written.'
   example: The report will be send on Monday.
   corrected: The report will be sent on Monday.
-  counterExample: All we can do is call for help.
+  counterExample:
+    - All we can do is call for help.
+    - Prices should be lower than last year.
 
 - id: gerund-after-be
   patternId: verbForm
@@ -193,10 +220,19 @@
     - 'want~|need~|decide~|try~|able|have~|refuse~|hope~|manage~|fail~|plan~|like|ought|supposed|order|tend~ to [(:gerund&VERB)]'
     - 'want~|need~|decide~|try~|able|refuse~ to [(changes|works|uses|helps|needs|makes|starts|studies)] @determiner'
     - 'decide~|try~|prefer~|promise~ to not [(:gerund&VERB)]'
+    - 'be~ used|designed|intended to [(extracting|measuring|calculating|detecting|predicting|evaluating|estimating|generating|identifying|storing)] ADJ|:plural|@determiner'
+    - 'nice|glad|happy|great|good|sorry|pleased|important|necessary|difficult|easy|hard|possible|impossible to [(hearing|seeing|meeting|knowing|finding|getting|making|having)]'
+    - 'to [(became|went|took|gave|knew|came|chose|spent|bought|began|wrote|ate|drove|forgot)]'
+    - 'to [(:past&VERB&:mostlyVerb&!:base)] @possessive|a|an|the|me|us|them'
   suggestion: '$1.base'
   unless:
     - 'to :base'
     - '@determiner ADJ? need~|plan~|hope~|order'
+    - '@personSubject|@personNoun be~ @midAdverb? used to'
+    - 'VERB|AUX _? _? to became|went|took|gave|knew|came|chose|spent|bought|began|wrote|ate|drove|forgot ADV'
+    - '@subjectPronoun VERB to became|went|took|gave|knew|came|began'
+    - 'NOUN|PROPN|@indefinitePronoun|who|that|which @subjectPronoun? AUX? VERB to :past'
+    - 'to lay|found'
   message: After this “to”, use the base form of the verb.
   example: We need to discussing the budget.
   corrected: We need to discuss the budget.
@@ -210,6 +246,8 @@
     '[lead] to <nounPhrase> <pastTime>': led
     'have~ [lead] to': led
     'have~ [loss|loose|losed] @determiner': lost
+    'be~|have~ [putted]': put
+    'i|we|he|she|they|have|has also? [leaded] @determiner': led
   unless: 'have~ fallen'
   message: 'Check this irregular verb: fall, fell, fallen; lead, led, led; lose, lost, lost.'
   example: The delay has lead to complaints.

@@ -33,6 +33,7 @@
     'suggest~|recommend~|propose~ [you to] :base': that you
     'hope~ [you to] :base': you will
     'suggest~|recommend~|propose~ that <subject> [to] :base&VERB': ''
+    'recommend~ [(everyone|everybody|people|anyone) to] :base': 'that $1'
   message: This verb is followed by a “that” clause, not by a person and “to”.
   example: I suggest you to call them first.
   corrected: I suggest that you call them first.
@@ -45,9 +46,10 @@
     'want~ [that we] :base': us to
     'want~ [that they] :base': them to
     'want~ [that i] :base': me to
-    'want~ [that he (:base|:thirdPerson)]': him to $1.base
-    'want~ [that she (:base|:thirdPerson)]': her to $1.base
+    'want~ [that he (:base|:thirdPerson)]': 'him to $1.base'
+    'want~ [that she (:base|:thirdPerson)]': 'her to $1.base'
     'want~ [that (<nounPhrase>) (:base&VERB|:thirdPerson&VERB|is)]': '$1 to $2.base'
+    'let~ [that (<subject>)] :base&VERB': '$1'
   unless:
     - 'that _ @modal'
     - '!would like that'

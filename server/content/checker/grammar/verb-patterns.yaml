@@ -41,6 +41,7 @@
   suggestion: '$1.participle'
   unless:
     - 'there be~ _? _? _? _'
+    - 'got more stress'
   message: After “be”, “seem” or “feel”, this word needs its -ed form.
   example: The client seemed very satisfy.
   corrected: The client seemed very satisfied.

@@ -32,7 +32,9 @@
     - 'have~ an? ADJ* effect|impact|influence [in|to|at|for] NOUN|DET|ADJ|PRON'
     - 'keep~ an eye [in|at|to]'
     - 'should|must|to|will|@subjectPronoun focus [in] :gerund|:base|DET'
-  suggestion: on
+    - 'work~ [in] the|a|this|our new? NOUN? module|feature|design|prototype|paper|thesis|draft $|,|ADP|and'
+    - 'influence|effect~|impact of <nounPhrase> [to] the|@possessive'
+  suggestion: 'on'
   unless:
     - 'in particular|part|general|turn|fact'
     - 'to a|some ADJ? extent|degree'
@@ -78,6 +80,8 @@
     - 'have~|take~ a ADJ? look [to|on|in] the|this|these|it|@possessive'
     - 'laugh~|smile~&VERB [of|on] @personObject'
   suggestion: at
+  rewrites:
+    'can|could you please? [(look)] it|this|them $': '$1 at'
   unless:
     - 'look~ to the _+ for'
     - 'look in the mirror|fridge|box|folder|drawer'
@@ -90,25 +94,27 @@
 - id: verb-takes-for
   patternId: verbPreposition
   rewrites:
-    'wait~ [(@personObject|@possessive|the|a|an)] !ADJ&!@timeNoun&!NUM&!few&!couple&!while&!bit&!moment&!little&!turn&!tables&!rest&!generation&!lifetime&!decade': for $1
+    'wait~ [(@personObject|@possessive|the|a|an)] !ADJ&!@timeNoun&!NUM&!few&!couple&!while&!bit&!moment&!little&!turn&!tables&!rest&!generation&!lifetime&!decade': 'for $1'
     'wait~ [to] @possessive|@personObject': for
     'apply~ [to|on|at] the|this|a|an|that ADJ* NOUN|PROPN* job|position|role|visa|scholarship|internship|vacancy|grant|loan !NOUN': for
     'apologize~ [about|of|on]': for
-    'apologize~ [(the|any|@possessive)]': for $1
-    'pay~ [(the|@possessive|a)] ticket~|meal|dinner|lunch|course|hotel|trip|service|product~|software !NOUN': for $1
-    'search~ [(a|an)] ADJ* job|solution|way|answer|apartment|flat|alternative': for $1
-    'be~ looking [(a|an)] ADJ* NOUN? job|solution|way|role|position|opportunity|@profession': for $1
-    'ask~ [(help|advice|feedback|information|money)] $|,|from|about|when|if': for $1
-    'ask~ @personObject? [(a|an|more)] ADJ? refund|extension|raise|discount|time|information|day': for $1
+    'apologize~ [(the|any|@possessive)]': 'for $1'
+    'pay~ [(the|@possessive|a)] ticket~|meal|dinner|lunch|course|hotel|trip|service|product~|software !NOUN': 'for $1'
+    'search~ [(a|an)] ADJ* job|solution|way|answer|apartment|flat|alternative': 'for $1'
+    'be~ looking [(a|an)] ADJ* NOUN? job|solution|way|role|position|opportunity|@profession': 'for $1'
+    'ask~ [(help|advice|feedback|information|money)] $|,|from|about|when|if': 'for $1'
+    'ask~ @personObject? [(a|an|more)] ADJ? refund|extension|raise|discount|time|information|day': 'for $1'
     'prepare~ [to] the|an|a|@possessive ADJ* exam~|interview~|meeting|presentation|test': for
     'thank~ you [about|of|by]': for
     'blame~ <person> [of|about|on]': for
     'account~&VERB [of] NUM': for
     'the ADJ* NOUN+ that|which? @baseFormSubject [(asked|applied|paid|waited)] $|yesterday|last|is|was': '$1 for'
     'vote~&VERB [to] the|a|@possessive ADJ* candidate|proposal|party': for
-    'be~ waiting [(NOUN&:mostlyNoun&!@timeNoun|@personObject)] $|ADP': for $1
+    'be~ waiting [(NOUN&:mostlyNoun&!@timeNoun|@personObject)] $|ADP': 'for $1'
     'information|document~|file~|data|details|report~|figures that|which|what? you [(asked)] ,|but|and': '$1 for'
     'be~|been waiting [(@possessive)] ADJ? answer|reply|response|feedback|confirmation': 'for $1'
+    'search~&VERB [(information|answers|solutions|jobs)]': 'for $1'
+    'ask~ [about] an extension|advance': for
   unless:
     - '@determiner|ADJ wait|search'
     - '@modal|that|which|rules|this|it also? apply~ to'
@@ -125,9 +131,9 @@
 - id: verb-takes-to
   patternId: verbPreposition
   rewrites:
-    'listen~ [(the|@possessive|music|this|a|it|podcasts|what|them|her|people|others)] !@timeNoun': to $1
+    'listen~ [(the|@possessive|music|this|a|it|podcasts|what|them|her|people|others)] !@timeNoun': 'to $1'
     'listen~ [at] the|@possessive|@personObject': to
-    'reply~|respond~ [(the|@possessive|this|all)] ADJ* email~|message~|question~|request~|letter~|comment~|complaint~': to $1
+    'reply~|respond~ [(the|@possessive|this|all)] ADJ* email~|message~|question~|request~|letter~|comment~|complaint~': 'to $1'
     'reply~|respond~ [on|at|for] the|@possessive|this ADJ* email~|message~|question~|request~|letter~': to
     'belong~ [at|of|for] @personObject|@possessive|the': to
     'refer~&VERB [at|on]': to
@@ -160,6 +166,7 @@
     - 'travel~|move~ in'
     - 'attention in|for|on|at class|school|meetings|lectures|a|NUM'
     - 'attention for not'
+    - 'be~ adapted in'
   message: 'This verb needs “to”: listen to, reply to, pay attention to.'
   example: Sorry that I didn't reply your email.
   corrected: Sorry that I didn't reply to your email.
@@ -203,26 +210,30 @@
     'dream~&VERB [with]': of
     'suffer~ [of]': from
     'benefit~&VERB [of]': from
-    'graduate~&VERB [at|of|in] the? university|college|:name': from
+    'graduate~&VERB [at|of|in] the? university|college': from
     'differ~ [of|than|to] NOUN|DET|PRON': from
     'borrow~ <object> [to|of] @personObject': from
     'protect~|prevent~ <object> [of] :gerund': from
     'recover~ [of]': from
     'worry~ [of|on]': about
     'complain~ [for|on] the|@possessive|this': about
-    'graduate~&VERB [(the? university|college)]': from $1
+    'graduate~&VERB [(the? university|college)]': 'from $1'
     'resign~ [of]': from
     'result~&VERB [of]': from
     'rid [from]': of
     'run~ out [from]': of
     'hear~ [of] you soon': from
     'be~ accused|suspected|convicted [for|with|in] NOUN&!@timeNoun|:gerund': of
+    'graduate~ in PROPN|NOUN [by] the? university': from
+    'feedback [of] the|our users|customers|clients|team': from
+    'dispose~&VERB [(the|it|them|@possessive)]': 'of $1'
   unless:
     - 'the|a|ADJ|DET|NOUN|of|@possessive benefit~|graduate~|worry~|dream~'
     - 'graduate~ in @month'
     - 'differ~ to a|some'
     - 'composed by several|many|NUM composers|musicians'
     - 'on the phone|internet'
+    - 'the|@possessive|ADJ|much suffering of'
   message: 'This verb takes a different preposition: consist of, suffer from, worry about.'
   example: The course consists in six modules.
   corrected: The course consists of six modules.
@@ -264,6 +275,19 @@
     - 'discuss~ with <person> [about]'
     - 'by using [of]'
     - 'in case [of] @subjectPronoun VERB|AUX'
+    - 'tell~|told [to] @possessive|the ADJ? @personNoun'
+    - '@subjectPronoun|not|@modal need~ [of] @determiner|anything|more|help|NOUN'
+    - '@subjectPronoun|@modal|to|not trust~ [on] '
+    - '@modal|to|please|i|we answer~ [on|to] @possessive|the|this|all question~'
+    - 'it|this|they|which|that influences|influence|impacts [on] @determiner|all|people'
+    - 'go~|went|come~|came|get~|back [to] there|here $|,|again|ADP&!to'
+    - 'deny~ [about]'
+    - '@subjectPronoun|to|@modal join~ [in] @possessive lab|team|company|group'
+    - '@subjectPronoun|to|@modal|have~ give~|gave|offer~ [to] me|us|you|him|them a|an|the|some|more|@possessive'
+    - '@modal|to|i|we|they|he|she enter~ [to] the|a|@possessive'
+    - 'sister|brother|he|she|i|friend married [with] @possessive|a|an'
+    - 'fail~ [in] NUM|the|my|his|her|an ADJ? exam~|test~'
+    - 'NOUN influences [on] NOUN|DET'
   suggestion: ''
   unless:
     - '!@subjectPronoun&!@modal&!to&!not&!please&!@midAdverb&!negatively&!directly&!also contact|contacts|call|calls|phone|email|emails|answer|answers|text|texts|influence|influences|impact|impacts|approach|approaches|reach|lack|request|requests|order|orders|demand|demands|access|visit|visits|research|stress|mention|thanks'
@@ -271,9 +295,12 @@
     - 'NOUN|as|@objectPronoun|what :participle ADP'
     - '^ thanks'
     - 'impact~ on'
-    - 'ADJ|DET affect'
     - 'to? access|contact|influence|demand|request|order|approach|lack|research|stress to|with|on|for $'
     - 'due|lead~|led|attention|response to _'
+    - 'ADJ|DET affect'
+    - 'from _ to there|here'
+    - 'ADJ|DET|@possessive NOUN? influences on'
+    - 'need~ of course'
   message: In English this verb is followed directly by its object, with no preposition.
   example: Let's discuss about the budget.
   corrected: Let's discuss the budget.
@@ -281,7 +308,9 @@
 
 - id: change-by-amount
   patternId: verbPreposition
-  match: 'increase~|decrease~|rise~|fall~|drop~|grow~|decline~|reduce~|improve~ <object>? [of|in|with|for] about|almost|nearly|over|around? NUM %|percent'
+  match:
+    - 'increase~|decrease~|rise~|fall~|drop~|grow~|decline~|reduce~|improve~ <object>? [of|in|with|for] about|almost|nearly|over|around? NUM %|percent'
+    - 'increased|decreased|rose|fell|dropped|grew|reduced [of] NUM'
   suggestion: by
   unless:
     - '!@auxiliary&!NOUN&!@subjectPronoun&!to&!ADV&!PROPN increase|increases|decrease|rise|fall|drop|decline'

@@ -25,11 +25,22 @@
     '[(life) (style~)]': '$1$2'
     '^|, [(where) (as)] <subject> AUX|VERB': '$1$2'
     '^ [all though]': although
+    '[(what|when|where|who|how) (ever)] @subjectPronoun|the|,': '$1$2'
+    '[(basket|foot|volley|base) (ball)]': '$1$2'
+    'a|the|@possessive [(time) (table~)]': '$1$2'
+    '@possessive [(class|team|room) (mate~)]': '$1$2'
+    'at|on|for|last|next|nice|good the? [(week) (end)] $|,|and': '$1$2'
+    '[(web) (site~)]': '$1$2'
+    '[(grand) (mother~|father~|parent~|child~)]': '$1$2'
+    '[(through) (out)] the|@possessive': '$1$2'
+    'take~|took|divide~|turn~|translate~|put~ <object>? [(in) (to)] account|consideration|practice|NUM|a|an|the': '$1$2'
   unless:
     - 'to|@modal|@subjectPronoun feed back'
     - 'look~|go~|walk~|drive~|move~ straight forward'
     - 'word and? in deed'
     - 'world&:name wide'
+    - 'the|a|this|that|next|last|per|each NUM? week end~ ADP'
+    - 'turn~ <object>? in to'
   message: English writes this as one word.
   example: We should there fore wait.
   corrected: We should therefore wait.
@@ -54,8 +65,8 @@
 - id: possessive-after-pronoun
   patternId: apostrophe
   rewrites:
-    '@indefinitePronoun [elses]': "else's"
-    'each [others] NOUN': "other's"
+    '@indefinitePronoun [elses]': else's
+    'each [others] NOUN': other's
     'a|one|another [(persons)] ADJ? NOUN': '$1.possessive'
   message: Use an apostrophe to show who something belongs to.
   example: That is someone elses job.

@@ -9,10 +9,16 @@
     '^ [(unfortunate|fortunate|basic|actual|obvious|hopeful|personal|additional|consequent|recent|honest|general)] , @subjectPronoun|the|there': '$1.adverb'
     'take~ <object> @degreeAdverb|more? [serious] $|,': seriously
     'do~|handle~|manage~|explain~ <object> very|really|so|quite [good] $|,': well
+    'increase~|decrease~|grow~|change~|improve~|drop~|rise~|fall~|reduce~ [(rapid|significant|dramatic|considerable|gradual|slight|steady)] $|,|ADP': '$1.adverb'
+    '@modal|to :base&VERB&!be&!make&!keep&!find&!become&!feel&!get&!stay&!look&!seem&!consider&!have&!remain&!leave <object> @degreeAdverb|more? [(easy|quick|clear|correct|proper|fluent|efficient|careful)] $': '$1.adverb'
+    'go~|went|going|doing @degreeAdverb? [good] $|,|so|and|for': well
   unless:
     - '@determiner|ADJ|NOUN&:singular|@possessive|of work|change|changes|increase|increases|decrease|decreases|run|drive|play|sleep'
     - 'make~|keep~|find~|is|was _? _? work|change~|writing|reading|speaking'
     - 'grow~ @degreeAdverb|more? ADJ&!rapid&!quick&!significant&!steady&!slow&!dramatic'
+    - 'be~ doing good'
+    - '@modal|to sound|appear|prove|turn|want|like|need'
+    - '^ AUX _* ADJ ?'
   message: To describe a verb or an adjective, use an adverb.
   example: Sales increased significant in May.
   corrected: Sales increased significantly in May.
@@ -25,6 +31,7 @@
     'look~|sound~|seem~|feel~|smell~|taste~ @degreeAdverb? [(nicely|perfectly|greatly|strangely|beautifully|professionally|comfortably|confidently|correctly)] $|,|to': '$1.adjective'
     'sounds|looks [well] $|,|to': good
     '@possessive [(quickly|promptly|kindly|rapidly|carefully)] response|reply|answer|help|attention|support|feedback': '$1.adjective'
+    'english|french|german|spanish|work|result~ is|are not? @degreeAdverb? [well] $|,': good
   message: This word describes a noun or a state, so it is an adjective and takes no -ly.
   example: We saw a significantly increase in sales.
   corrected: We saw a significant increase in sales.
@@ -33,7 +40,7 @@
 - id: feeling-adjective
   patternId: wordForm
   rewrites:
-    'i|we am|are|was|were|feel|felt|got @degreeAdverb|not? [(interesting|boring|confusing|exciting|surprising|disappointing|tiring|frustrating|satisfying|embarrassing)] in|about|with|by|because|to|that|$|,': '$1.participle'
+    'i|we am|are|was|were|feel|felt|got @degreeAdverb|not? [(interesting|boring|confusing|exciting|surprising|disappointing|tiring|frustrating|satisfying|embarrassing|shocking|annoying|worrying|frightening|relaxing)] in|about|with|by|because|to|that|$|,': '$1.participle'
     'he|she|they|you|people|students be~ @degreeAdverb|not? [(interesting|exciting|confusing|satisfying)] in|about|with': '$1.participle'
     'meeting|lecture|presentation|film|movie|book|topic|job|task|news|result~|instructions|idea|project|course be~ @degreeAdverb? [(interested|bored|excited|tired|surprised|disappointed|frustrated)] $|,|and|for|because': '$1.gerund'
     'a|an very? [(interested|bored|excited)] idea|topic|book|project|job|opportunity|question|article|experience': '$1.gerund'
@@ -83,11 +90,14 @@
     'the [develop] of': development
     'the [improve] of|in': improvement
     'the|economic|rapid [grow] of|in|$': growth
-    'late|delayed|fast|slow [respond]': 'response'
-    'do~ not [response]': 'respond'
-    '@personNoun&:singular [complaint] that <subject> AUX|VERB': 'complained'
-    'many|some|several [inconvenient] $|,': 'drawbacks'
-    'many|some|several|few|no|any|customer|of [complains] from|about|$|,': 'complaints'
+    'late|delayed|fast|slow [respond]': response
+    'do~ not [response]': respond
+    '@personNoun&:singular [complaint] that <subject> AUX|VERB': complained
+    'many|some|several [inconvenient] $|,': drawbacks
+    'many|some|several|few|no|any|customer|of [complains] from|about|$|,': complaints
+    'our|their|@possessive [live] $|,|AUX|easier|better': life
+    'way|quality|cost|standard|style|part|rest of [live]': life
+    'on a daily|regular|weekly|monthly [base]': basis
   unless:
     - '^ @modal !@subjectPronoun'
     - '@determiner will|can'
@@ -122,6 +132,21 @@
     '@possessive [absent] !NOUN': absence
     'be~ [absence] from|$': absent
     'a|an|very [success] businessman|person|company|career|project|people|entrepreneur': successful
+    'become~|be~|feel~ @degreeAdverb|more [independence]': independent
+    'make~ <object> more [convenience]': convenient
+    'tell~|told the [true] $|,|about|to': truth
+    'for @possessive own? [healthy] $|,|and': health
+    '[environment] problem~|issue~|pollution|protection|damage': environmental
+    '[economy] problem~|growth|crisis|situation|development': economic
+    '[music] instrument~': musical
+    'be~ @degreeAdverb? [defect] $|,|and': defective
+    '[oversea] experience|student~|market~|travel|office~|customer~|trip': overseas
+    '[sport] activities|facilities|center|centre|club~|events|equipment': sports
+    '@possessive [day] life|routine': daily
+    'make~ it|this|life|things [convenience]': convenient
+    'make~ it|this|life|things [inconvenience] for|to': inconvenient
+    'i|we @finiteBe @degreeAdverb? [impressive] by|with': impressed
+    'feel~|be~ very|so [pressure|stress] $|,': stressed
   unless:
     - 'there be~'
     - 'key|it|that|this|what is patience|safety'

@@ -35,11 +35,16 @@
     '@subjectPronoun [(always|never|already) (have|has)] :participle&VERB|been': '$2 $1'
     '^ [(always) (i|we|he|she|they)] VERB': '$2 $1'
     '@subjectPronoun [(not) (@modal)] :base': '$2 $1'
-    '@subjectPronoun [(have|has|do|does|did) not still]': still $1 not
-    '@subjectPronoun [yet (have|has) not]': still $1 not
+    '@subjectPronoun [(have|has|do|does|did) not still]': 'still $1 not'
+    '@subjectPronoun [yet (have|has) not]': 'still $1 not'
     '@subjectPronoun will [(:base&VERB) (probably|definitely|also|never|always)] @determiner|@objectPronoun': '$2 $1'
     '@subjectPronoun have|has [(:participle&VERB) (already|never|just|always)] @determiner|@objectPronoun': '$2 $1'
     'i|we|they [(do) not (never)]': '$2'
+    '@personSubject [(also) (can|will)] :base': '$2 $1'
+    '@subjectPronoun [(also) (@finiteBe)] ADJ|DET|VERB|ADV': '$2 $1'
+    '@modal [(be) (always|never|also|probably|definitely)] ADJ|DET|VERB|able|ADP': '$2 $1'
+    '@subjectPronoun have|has [(been) (always|never|already)] ADJ|DET|VERB|ADP': '$2 $1'
+    '@subjectPronoun have|has [(:participle&VERB) (already)] the|@possessive': '$2 $1'
   unless: 'AUX @subjectPronoun'
   message: Words such as “always” and “never” go after “be” or an auxiliary, and before any other verb.
   example: She always is on time.
@@ -51,13 +56,13 @@
   rewrites:
     'be~ not? [enough (ADJ)] to|for|$|,': '$1 enough'
     '[(ADJ&:mostlyAdjective) (something|anything|nothing)] $|,|to|about': '$2 $1'
-    'a|an [so (ADJ)] NOUN': very $1
-    '[so (ADJ&!many&!much&!few&!little)] NOUN&:plural&:mostlyNoun that|$': such $1
+    'a|an [so (ADJ)] NOUN': 'very $1'
+    '[so (ADJ&!many&!much&!few&!little)] NOUN&:plural&:mostlyNoun that|$': 'such $1'
     '[so a|an] ADJ NOUN': such a
     '[a|an such] ADJ? NOUN': such a
-    '[(the|@possessive) all] NOUN&:plural': all $1
+    '[(the|@possessive) all] NOUN&:plural': 'all $1'
     '[(NUM) (last|next|first)] @timePlural': '$2 $1'
-    'is|was|had|have [so (ADJ&!many&!much&!few&!little)] @alwaysCountable|day|experience|team !NOUN': such a $1
+    'is|was|had|have [so (ADJ&!many&!much&!few&!little)] @alwaysCountable|day|experience|team !NOUN': 'such a $1'
     'is|was [so (ADJ&!many&!much&!few&!little)] NOUN&:singular&!@massNoun&:mostlyNoun|book that': 'such a $1'
   unless:
     - '^|,|and so'

@@ -41,6 +41,8 @@
   match:
     - '[expensive] price~|cost~|fee~|salary|salaries @phraseEnd|AUX'
     - 'price~|cost~|salary|salaries be~ ADV? [expensive]'
+    - 'price~|cost~|rent|fee~|salary of|for <nounPhrase> be~ ADV? [expensive]'
+    - 'fee~|rent~|tuition be~ ADV? [expensive]'
   suggestion: high
   message: Products are expensive. Prices and costs are “high”.
   example: The price is too expensive.
@@ -52,6 +54,7 @@
   match:
     - 'price~|cost~|salary|salaries|wages be~ ADV? [cheap]'
     - '[cheap] salary|salaries|cost~ @phraseEnd'
+    - 'price~|cost~|rent|fee~|salary of|for <nounPhrase> be~ ADV? [cheap]'
   suggestion: low
   message: Products are cheap. Prices and salaries are “low”.
   example: Their prices are very cheap.
@@ -284,7 +287,9 @@
 
 - id: very-like
   patternId: adjectiveCollocation
-  match: 'i|we|they [very] like|love|want|enjoy|appreciate|hope|need|miss|agree'
+  match:
+    - 'i|we|they [very] like|love|want|enjoy|appreciate|hope|need|miss|agree'
+    - 'NOUN|he|she|i|we|they [very] support~|agree~|recommend~|believe~ !NOUN'
   suggestion: really
   message: “Very” can’t go straight before a verb. Use “really”.
   example: I very appreciate your help.

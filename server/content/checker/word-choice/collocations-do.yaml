@@ -102,7 +102,9 @@
 
 - id: do-an-experiment
   patternId: verbCollocation
-  match: '[make~] @premodifier* experiment~ @phraseEnd'
+  match:
+    - '[make~] @premodifier* experiment~ @phraseEnd'
+    - '[make~] some|several|many|more|a? few? tests in|on|with|yesterday|today|$'
   suggestion: run~
   unless: 'make~ _+ @resultAdjective @phraseEnd'
   message: Researchers “run” or “carry out” experiments.

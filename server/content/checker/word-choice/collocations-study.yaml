@@ -292,7 +292,7 @@
 
 - id: attach-importance
   patternId: verbCollocation
-  match: '[give~|put~] a? lot? of? great|much|more|less|little|high? importance to'
+  match: '[give~|put~] a? lot? of? great|much|high importance to'
   suggestion: attach~
   message: The usual phrase is “attach importance to”.
   phrase:

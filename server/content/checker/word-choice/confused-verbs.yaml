@@ -143,6 +143,8 @@
   patternId: confusedWords
   match: 'i|we [wish] that? you are|will|can|have|enjoy|like|feel'
   suggestion: hope
+  rewrites:
+    '^ [wish] you have|are|will|can|enjoy': I hope
   message: For something that may really happen, use “hope”.
   example: I wish you are doing well.
   corrected: I hope you are doing well.
@@ -306,6 +308,8 @@
   patternId: confusedWords
   match: 'i|we have? [remark~] a|an|some mistake~|error~|problem~|difference'
   suggestion: notice~
+  rewrites:
+    'important|necessary|worth|interesting to [remark] that': note
   message: “Remark” means say. To see something is to “notice” it.
   example: I remarked an error in the table.
   corrected: I noticed an error in the table.
@@ -322,7 +326,9 @@
 
 - id: grow-raise-children
   patternId: confusedWords
-  match: '[grow~ up?] @possessive|two|three children|kids @phraseEnd|alone'
+  match:
+    - '[grow~ up?] @possessive|two|three children|kids @phraseEnd|alone'
+    - '@modal|to|people|parents|they [grow~ up?] children|kids @phraseEnd'
   suggestion: raise~
   message: Parents “raise” or “bring up” children.
   phrase:

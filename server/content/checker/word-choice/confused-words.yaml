@@ -38,7 +38,9 @@
 
 - id: at-last-finally
   patternId: confusedWords
-  match: '^ [at last] , i|we would|want|will'
+  match:
+    - '^ [at last] , i|we would|want|will'
+    - '^ [at last] , the|there|it is|are|can'
   suggestion: finally
   message: “At last” shows relief after a wait. For your last point, say “finally”.
   example: At last, I would like to thank the team.
@@ -111,6 +113,8 @@
   patternId: confusedWords
   match: ', [specially] when|if|in|for|the|because|with|during'
   suggestion: especially
+  rewrites:
+    '[especial] day|occasion|offer|thanks|person|place|event|moment': special
   message: To single something out, use “especially”.
   example: It is hard, specially in winter.
   corrected: It is hard, especially in winter.
@@ -192,6 +196,8 @@
   rewrites:
     'i|we be~|feel~ ADV? [stressful]': stressed
     'a|an ADV? [stressed] job|week|day|situation|time|period': stressful
+    'he|she|they|people|students be~|feel~ ADV? [stressful] about|because|when|$': stressed
+  unless: 'they be~ ADV? stressful'
   message: People are “stressed”. Situations are “stressful”.
   example: I feel very stressful before exams.
   corrected: I feel very stressed before exams.
@@ -305,7 +311,9 @@
 
 - id: as-like-role
   patternId: confusedWords
-  match: 'work~ [like] a|an @profession @phraseEnd'
+  match:
+    - 'work~ [like] a|an @profession @phraseEnd'
+    - 'describe~|see~|regard~|know~ me|him|her|myself [like] a|an'
   suggestion: as
   message: For your real job, use “as”. “Like” makes a comparison.
   phrase:
@@ -405,6 +413,7 @@
   unless:
     - 'at|in|to|of|from|for my|our college~'
     - 'our college'
+    - 'college will? finish~|start~|end~|open~|close~|offer~'
   message: A “college” is a school. A co-worker is a “colleague”.
   example: My college will call you.
   corrected: My colleague will call you.
@@ -471,7 +480,9 @@
 
 - id: sometime-sometimes
   patternId: confusedWords
-  match: '^ [sometime] ,? i|we|it|people|they :base|:thirdPerson'
+  match:
+    - '^ [sometime] ,? i|we|it|people|they :base|:thirdPerson'
+    - '@subjectPronoun|but|and|because [sometime] :base&VERB|:thirdPerson&VERB|@subjectPronoun|it'
   suggestion: sometimes
   unless: 'sometime ,? _ @modal'
   message: “Sometimes” means now and then. “Sometime” means at an unknown time.

@@ -1,6 +1,8 @@
 - id: become-get
   patternId: falseFriend
-  match: 'i|we have|will? not? [become~] a|an|the|your|no|some <adjectives>? email~|answer|reply|discount|refund|invoice|feedback|message|letter|salary @phraseEnd'
+  match:
+    - 'i|we have|will? not? [become~] a|an|the|your|no|some <adjectives>? email~|answer|reply|discount|refund|invoice|feedback|message|letter|salary @phraseEnd'
+    - 'i|we have|will? not? [become~] so|too? many|several|lots|more ADJ? messages|emails|requests|calls|complaints|orders'
   suggestion: get~
   message: “Become” means turn into. When something is sent to you, you “get” it.
   example: I became an email from the bank.
@@ -13,6 +15,7 @@
     - 'please|you [control] the|these|my|this figures|numbers|invoice|calculation~|spelling|translation|document'
     - 'please|will|must|should [control] if'
     - 'could|can you [control] if|whether'
+    - 'technician|i|we|he|she|team has|have|will [control~] them|it|everything $|,|and|again|yesterday'
   suggestion: check
   message: “Control” means have power over. To look for errors is to “check”.
   example: Please control the figures again.
@@ -304,6 +307,7 @@
   rewrites:
     'customer [claim] about': complaint
     'customer [claims] about': complaints
+    'receive~|get~|got a [claim] from a|the|our customer|guest|user about': complaint
   message: When customers are unhappy, they make a “complaint”. A “claim” asks for money.
   example: We got a customer claim about the noise.
   corrected: We got a customer complaint about the noise.

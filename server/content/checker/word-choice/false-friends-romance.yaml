@@ -61,7 +61,7 @@
 - id: assist-attend
   patternId: falseFriend
   match:
-    - '[assist~ to|at] @premodifier* meeting~|conference~|class~|lecture~|event~|course~|workshop~|seminar~|training|session~|party|wedding'
+    - '[assist~ to|at] @premodifier|each|every* meeting~|conference~|class~|lecture~|event~|course~|workshop~|seminar~|training|session~|party|wedding'
     - '[assist~] the|a|this|your meeting|conference|lecture|workshop|seminar|webinar @phraseEnd'
   suggestion: attend~
   message: “Assist” means help. To be present is to “attend”.
@@ -108,6 +108,8 @@
   patternId: falseFriend
   match: 'study|paper|project|essay|report|article|proposal|research [pretend~] to'
   suggestion: aim~
+  rewrites:
+    'i|we [pretend~] to move|study|travel|apply|start|continue|finish|return|visit|improve|buy': intend~
   message: “Pretend” means to act as if something were true. For a purpose, say “aim” or “intend”.
   example: This study pretends to explain the gap.
   corrected: This study aims to explain the gap.
@@ -155,7 +157,11 @@
   match:
     - 'professional|academic|vocational|online|internal [formation] @phraseEnd|AUX'
     - '[formation] course~|session~'
+    - 'planning|schedule|dates|cost|content of the [formation] $|,'
   suggestion: training
+  rewrites:
+    '@possessive [formation] and experience': education
+    'about|with my [formation] $|,|and': education
   message: Learning for a job is “training”. “Formation” is how something takes shape.
   example: New staff need professional formation.
   corrected: New staff need professional training.
@@ -261,6 +267,7 @@
     'have~ a|one|another quick|small|little? [doubt] about|regarding|on|$|:|,': question
     'if you have any [doubt~] ,|$|please': questions
     'have~ two|three [doubts] about|regarding|on|:|$': questions
+    'have~ a? few|some|several|two [doubts] regarding|on': questions
   unless: 'doubt about whether'
   region: Indian English
   message: A “doubt” suggests you don’t believe something. If you want information, you have a “question”.
@@ -309,6 +316,8 @@
   patternId: falseFriend
   match: 'i|we [demand~] him|her|you|them if|whether'
   suggestion: ask~
+  rewrites:
+    'i|we have? [demand~] a|an quote|estimate|appointment|extension|information': ask~ for
   message: “Demand” is very forceful in English. The neutral verb is “ask”.
   example: I demanded him if he was free.
   corrected: I asked him if he was free.
@@ -402,7 +411,9 @@
 
 - id: important-large
   patternId: falseFriend
-  match: 'an [important] amount|number|quantity|sum|increase|decrease|delay of|in'
+  match:
+    - 'an [important] amount|number|quantity|sum|increase|decrease|delay of|in'
+    - 'an [important] part|share|proportion|percentage of the emissions|budget|population|revenue|costs|income|market'
   suggestion: significant
   message: “Important” is about value, not size. Say “significant” or “large”.
   example: We lost an important amount of money.

@@ -250,6 +250,7 @@
   rewrites:
     '[the soonest|sooner possible] $|,': as soon as possible
     'as [soonest|sooner] as possible': soon
+    '[the most soon|quickly|fast possible]': as soon as possible
   message: The phrase is “as soon as possible”.
   example: I will reply the soonest possible.
   corrected: I will reply as soon as possible.
@@ -385,8 +386,8 @@
 
 - id: same-page
   patternId: fixedExpression
-  match: 'we|everyone|all be~ all? [in] the same page'
-  suggestion: on
+  match: 'we|everyone|everybody|all be~ all? [in] the same page'
+  suggestion: 'on'
   message: People who agree are “on the same page”.
   phrase:
     term: on the same page

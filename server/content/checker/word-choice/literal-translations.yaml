@@ -647,6 +647,8 @@
   rewrites:
     'have~ a? lot? of? [funny] $|,|with|at': fun
     'trip|party|weekend|holiday|game be~ very|really|so? [funny] @phraseEnd': enjoyable
+    'a|very [funny] way|activity|sport|trip|holiday|weekend|hobby to|$|for|and': fun
+  unless: 'in a very? funny way'
   message: “Funny” makes you laugh. Something you enjoy is “fun” or “enjoyable”.
   example: The trip was very funny.
   corrected: The trip was very enjoyable.
@@ -782,7 +784,9 @@
 
 - id: teach-me-information
   patternId: literalTranslation
-  match: '[teach~] me|us your|the|his|her email|phone? address|number|schedule|price|password @phraseEnd'
+  match:
+    - '[teach~] me|us your|the|his|her email|phone? address|number|schedule|price|password @phraseEnd'
+    - '[teach~] me|us the reason|date|time|result|status|deadline|details'
   suggestion: tell~
   message: You “teach” a skill. For a fact, use “tell”.
   example: Could you teach me your address?

@@ -57,7 +57,10 @@
 
 - id: pass-out-graduate
   patternId: regionalPhrase
-  match: '[pass~ out] from the|my? college|university|school'
+  match:
+    - '[pass~ out] from the|my? college|university|school'
+    - '[pass~ out] from PROPN+ university|college|institute'
+    - 'i [pass~ out] from PROPN'
   suggestion: graduate~
   region: Indian English
   message: Elsewhere “pass out” means faint, so say “graduate”.
@@ -119,7 +122,7 @@
 
 - id: years-back
   patternId: regionalPhrase
-  match: 'NUM|few @timePlural [back] $|,'
+  match: 'NUM|few @timePlural [back] $|,|but|and|i|we'
   suggestion: ago
   unless: 'set~|go~|put~|date~|look~ @objectPronoun? NUM @timePlural'
   draftTypes: [essay]

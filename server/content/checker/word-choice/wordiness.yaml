@@ -262,8 +262,8 @@
 
 - id: most-favorite
   patternId: wordiness
-  match: '@possessive [most favorite]'
-  suggestion: favourite
+  match: '@possessive [most] favorite'
+  suggestion: ''
   message: “Favourite” already means liked most.
   example: It is my most favourite city.
   corrected: It is my favourite city.

@@ -36,6 +36,7 @@ describe('correct text', () => {
     'Hi Sam,\n\nthanks again\n\nBest regards,\nAna',
     'Write it to System.Console or Serilog.Logger first.',
     'The lysate was incubated with a ligase.',
+    'The leaves store malate at night.',
     'The moth Manduca sexta feeds on Nicotiana attenuata.',
     'We cache it in redis and test it with pytest. npm installs the rest.',
     'Shall we get a matcha with Sophie van der Zee?',
@@ -121,6 +122,16 @@ describe('two faults side by side', () => {
     expect(await correctWriting("She don't likes it.")).toBe("She doesn't like it.");
   });
 
+  it('finds a fault that another one hides', async () => {
+    expect(await correctWriting('Their is two options.')).toBe('There are two options.');
+  });
+
+  it('explains both changes when one item makes two', async () => {
+    const [item] = await checkWriting('She make a photo.');
+
+    expect(item?.message).toMatch(/“take” a photo.*ends in -s/);
+  });
+
   it('drops a correction that its neighbor makes wrong', async () => {
     expect(await correctWriting('He denied to take the money.')).toBe(
       'He refused to take the money.',
@@ -140,6 +151,7 @@ describe('spelling', () => {
     ['She teached us well.', 'She taught us well.'],
     ['We have choosed a date.', 'We have chosen a date.'],
     ['It took alot of work.', 'It took a lot of work.'],
+    ['Finaly, we agreed.', 'Finally, we agreed.'],
     ['Unfortunatly, we are late.', 'Unfortunately, we are late.'],
   ])('corrects %j', async (text, expected) => {
     expect(await correctWriting(text)).toBe(expected);

@@ -11,11 +11,23 @@ export function applyItems(text: string, items: CheckerItem[]): string {
   );
 }
 
+/** Runs `findItems` on the text as the writer meant it, so that one fault does not hide another. */
+export function findAfterCorrections(
+  text: string,
+  corrections: CheckerItem[],
+  findItems: (correctedText: string) => CheckerItem[],
+): CheckerItem[] {
+  const correctedText = applyItems(text, corrections);
+  return findItems(correctedText).map((item) =>
+    mapToOriginalText(item, correctedText, corrections),
+  );
+}
+
 /**
  * Maps `item`, which was found in `correctedText`, back to the text before `corrections` were
  * applied. Where it overlaps a correction, it grows to include it, so one tap makes both changes.
  */
-export function mapToOriginalText(
+function mapToOriginalText(
   item: CheckerItem,
   correctedText: string,
   corrections: CheckerItem[],

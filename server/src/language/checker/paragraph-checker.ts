@@ -2,7 +2,7 @@ import { doSpansOverlap } from '@offcuff/domain';
 
 import { splitSentences } from '../text/split-sentences';
 import type { CheckerItem } from './checker-item';
-import { applyItems, mapToOriginalText } from './corrected-text';
+import { findAfterCorrections } from './corrected-text';
 import { findTypographyItems } from './find-typography-items';
 import { maskLiterals } from './literal-spans';
 import type { DraftContext } from './rules/find-rule-items';
@@ -44,18 +44,6 @@ export async function createParagraphChecker(): Promise<ParagraphChecker> {
       ...ruleItems.filter(({ suggestion }) => suggestion === null),
     ];
   };
-}
-
-/** Runs `findItems` on the text as the writer meant it, so that a typo hides no other fault. */
-function findAfterCorrections(
-  text: string,
-  corrections: CheckerItem[],
-  findItems: (correctedText: string) => CheckerItem[],
-): CheckerItem[] {
-  const correctedText = applyItems(text, corrections);
-  return findItems(correctedText).map((item) =>
-    mapToOriginalText(item, correctedText, corrections),
-  );
 }
 
 /** A word that needs both a capital and a new spelling is explained as a spelling mistake. */

@@ -2,7 +2,7 @@ import type { CheckerDraft, CheckerItem } from '../checker-item';
 import { repairEdit } from '../repair-edit';
 import { analyzeSentence, type Word } from '../words/analyze-sentence';
 import { fillTemplate } from './fill-template';
-import { findMatches, type PatternMatch } from './match-pattern';
+import { createPatternMatcher, type PatternMatch, type PatternMatcher } from './match-pattern';
 import type { RuleDefinition } from './rule-definitions';
 import type { CompiledRule, RuleIndex } from './rule-index';
 import type { TokenPattern } from './token-pattern';
@@ -19,10 +19,11 @@ export function findRuleItems(
   context: DraftContext,
 ): CheckerItem[] {
   const words = analyzeSentence(sentence);
+  const findMatches = createPatternMatcher(words);
   return ruleIndex(words)
     .filter(({ definition }) => fitsContext(definition, context))
     .flatMap((rule) =>
-      findAllowedMatches(rule, words).flatMap(
+      findAllowedMatches(rule, findMatches).flatMap(
         (match) => createItem(rule, match, sentence, words) ?? [],
       ),
     );
@@ -33,12 +34,12 @@ function fitsContext({ draftTypes, audiences }: RuleDefinition, context: DraftCo
   return fitsType && (audiences?.some((audience) => audience === context?.audience) ?? true);
 }
 
-function findAllowedMatches(rule: CompiledRule, words: Word[]): PatternMatch[] {
-  const matches = findMatches(rule.pattern, words);
-  if (matches.length === 0 || !fitsSentence(rule, words)) {
+function findAllowedMatches(rule: CompiledRule, findMatches: PatternMatcher): PatternMatch[] {
+  const matches = findMatches(rule.pattern);
+  if (matches.length === 0 || !fitsSentence(rule, findMatches)) {
     return [];
   }
-  const exceptions = rule.unless.flatMap((pattern) => findMatches(pattern, words));
+  const exceptions = rule.unless.flatMap(findMatches);
   return matches.filter(
     (match) =>
       !exceptions.some(
@@ -47,8 +48,11 @@ function findAllowedMatches(rule: CompiledRule, words: Word[]): PatternMatch[] {
   );
 }
 
-function fitsSentence({ ifSentenceHas, unlessSentenceHas }: CompiledRule, words: Word[]): boolean {
-  const occurs = (pattern: TokenPattern): boolean => findMatches(pattern, words).length > 0;
+function fitsSentence(
+  { ifSentenceHas, unlessSentenceHas }: CompiledRule,
+  findMatches: PatternMatcher,
+): boolean {
+  const occurs = (pattern: TokenPattern): boolean => findMatches(pattern).length > 0;
   return (
     !unlessSentenceHas.some(occurs) && (ifSentenceHas.length === 0 || ifSentenceHas.some(occurs))
   );

@@ -2,12 +2,13 @@ import { describe, expect, it } from 'vitest';
 
 import { analyzeSentence } from '../words/analyze-sentence';
 import { fillTemplate } from './fill-template';
-import { findMatches } from './match-pattern';
+import { createPatternMatcher } from './match-pattern';
 import { parseTokenPattern } from './token-pattern';
 
 function fillEachMatch(source: string, template: string, text: string): string[] {
   const words = analyzeSentence(text);
-  return findMatches(parseTokenPattern(source), words).map((match) =>
+  const findMatches = createPatternMatcher(words);
+  return findMatches(parseTokenPattern(source)).map((match) =>
     fillTemplate(template, match, words),
   );
 }

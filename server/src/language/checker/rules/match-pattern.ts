@@ -9,73 +9,112 @@ export interface PatternMatch {
   marks: Record<string, number>;
 }
 
-/** Tries the rest of the pattern from a word index. Returning false makes the matcher backtrack. */
-type Continuation = (wordIndex: number) => boolean;
-
 /** Returns the greedy match of `pattern` at each word where one starts. Matches may overlap. */
-export function findMatches(pattern: TokenPattern, words: Word[]): PatternMatch[] {
-  const matches: PatternMatch[] = [];
-  const marks: Record<string, number> = {};
+export type PatternMatcher = (pattern: TokenPattern) => PatternMatch[];
 
-  function matchFrom(
-    elements: TokenPattern,
-    elementIndex: number,
-    wordIndex: number,
-    next: Continuation,
-  ): boolean {
-    const element = elements[elementIndex];
+type WordElement = Extract<PatternElement, { kind: 'word' }>;
+type SequenceElement = Extract<PatternElement, { kind: 'sequence' }>;
+
+/** Creates the matcher of one sentence. Rules share sequences, so it caches where each one ends. */
+export function createPatternMatcher(words: Word[]): PatternMatcher {
+  const endIndexesBySequence = new Map<TokenPattern[], number[][]>();
+  let marks: PatternMatch['marks'] = {};
+
+  /** Returns the end of the first match, or undefined. A successful match leaves its `marks`. */
+  function findEnd(pattern: TokenPattern, elementIndex: number, index: number): number | undefined {
+    const element = pattern[elementIndex];
     if (!element) {
-      return next(wordIndex);
+      return index;
     }
-    if (element.kind === 'mark') {
-      marks[element.name] = wordIndex;
-      return matchFrom(elements, elementIndex + 1, wordIndex, next);
-    }
-    if (element.kind === 'word') {
-      for (let count = countRun(element, words, wordIndex); count >= element.minCount; count--) {
-        if (matchFrom(elements, elementIndex + 1, wordIndex + count, next)) {
-          return true;
+    for (const nextIndex of listElementEnds(element, index)) {
+      const endIndex = findEnd(pattern, elementIndex + 1, nextIndex);
+      if (endIndex !== undefined) {
+        if (element.kind === 'mark') {
+          marks[element.name] = index;
         }
+        return endIndex;
       }
-      return false;
     }
-    return matchSequence(element, 0, wordIndex, (endIndex) =>
-      matchFrom(elements, elementIndex + 1, endIndex, next),
-    );
+    return undefined;
   }
 
-  function matchSequence(
-    element: Extract<PatternElement, { kind: 'sequence' }>,
-    count: number,
-    wordIndex: number,
-    next: Continuation,
-  ): boolean {
-    const matchMore: Continuation = (index) => matchSequence(element, count + 1, index, next);
-    const hasLongerMatch =
-      count < element.maxCount &&
-      element.alternatives.some((alternative) => matchFrom(alternative, 0, wordIndex, matchMore));
-    return hasLongerMatch || (count >= element.minCount && next(wordIndex));
+  /** Like the other lists of ends, this one is in order of preference. */
+  function listElementEnds(element: PatternElement, index: number): number[] {
+    if (element.kind === 'mark') {
+      return [index];
+    }
+    return element.kind === 'word'
+      ? listRunEnds(element, words, index)
+      : listRepetitionEnds(element, index, 0);
   }
 
-  for (let startIndex = 0; startIndex < words.length; startIndex += 1) {
-    matchFrom(pattern, 0, startIndex, (endIndex) => {
-      matches.push({ startIndex, endIndex, marks: { ...marks } });
-      return true;
-    });
+  function listRepetitionEnds(element: SequenceElement, index: number, count: number): number[] {
+    if (count === element.maxCount) {
+      return [index];
+    }
+    const endIndexes = listSequenceEnds(element.alternatives, index);
+    const longerEnds =
+      count + 1 === element.maxCount
+        ? endIndexes
+        : endIndexes.flatMap((endIndex) => listRepetitionEnds(element, endIndex, count + 1));
+    return count >= element.minCount ? [...new Set(longerEnds), index] : longerEnds;
   }
-  return matches;
+
+  function listSequenceEnds(alternatives: TokenPattern[], index: number): number[] {
+    let endsByStart = endIndexesBySequence.get(alternatives);
+    if (!endsByStart) {
+      endsByStart = [];
+      endIndexesBySequence.set(alternatives, endsByStart);
+    }
+    return (endsByStart[index] ??= collectEnds(alternatives, index));
+  }
+
+  function collectEnds(alternatives: TokenPattern[], index: number): number[] {
+    const endIndexes: number[] = [];
+    for (const pattern of alternatives) {
+      addEnds(pattern, 0, index, endIndexes);
+    }
+    return endIndexes;
+  }
+
+  function addEnds(
+    pattern: TokenPattern,
+    elementIndex: number,
+    index: number,
+    endIndexes: number[],
+  ): void {
+    const element = pattern[elementIndex];
+    if (element) {
+      for (const nextIndex of listElementEnds(element, index)) {
+        addEnds(pattern, elementIndex + 1, nextIndex, endIndexes);
+      }
+    } else if (!endIndexes.includes(index)) {
+      endIndexes.push(index);
+    }
+  }
+
+  return (pattern) => {
+    const matches: PatternMatch[] = [];
+    for (let startIndex = 0; startIndex < words.length; startIndex += 1) {
+      const endIndex = findEnd(pattern, 0, startIndex);
+      if (endIndex !== undefined) {
+        matches.push({ startIndex, endIndex, marks });
+        marks = {};
+      }
+    }
+    return matches;
+  };
 }
 
-function countRun(
-  { condition, maxCount }: Extract<PatternElement, { kind: 'word' }>,
-  words: Word[],
-  startIndex: number,
-): number {
-  for (let count = 0; count < maxCount; count += 1) {
-    const word = words[startIndex + count];
+function listRunEnds(element: WordElement, words: Word[], startIndex: number): number[] {
+  const { condition, minCount, maxCount } = element;
+  const endIndexes = minCount === 0 ? [startIndex] : [];
+  for (let index = startIndex; index < startIndex + maxCount; index += 1) {
+    const word = words[index];
     if (!word || !condition.test(word)) {
-      return count;
+      break;
     }
+    endIndexes.push(index + 1);
   }
-  return maxCount;
+  return endIndexes.reverse();
 }

@@ -9,7 +9,7 @@ export interface CompiledRule {
   definition: RuleDefinition;
   priority: number;
   pattern: TokenPattern;
-  /** Each must hold for some word of a sentence, or `pattern` cannot match it. */
+  /** `pattern` matches only a sentence that has one of the spellings of each. Rarest first. */
   requiredConditions: WordCondition[];
   suggestion: string | undefined;
   unless: TokenPattern[];
@@ -20,39 +20,43 @@ export interface CompiledRule {
 /** Returns, in priority order, the rules that have a chance of matching `words`. */
 export type RuleIndex = (words: Word[]) => CompiledRule[];
 
-/** Files each pattern under its rarest required word, so that a sentence tries few patterns. */
+/** Indexes each pattern by its rarest required word, so that a sentence tries few patterns. */
 export function createRuleIndex(definitions: RuleDefinition[]): RuleIndex {
-  const unanchoredRules: CompiledRule[] = [];
-  const rulesByAnchor = new Map<string, CompiledRule[]>();
-  for (const [priority, compiledRule] of definitions.flatMap(compileRule).entries()) {
-    const rule = { ...compiledRule, priority };
-    const anchors = chooseAnchors(rule.requiredConditions);
-    if (!anchors) {
-      unanchoredRules.push(rule);
-    }
-    for (const anchor of anchors ?? []) {
-      rulesByAnchor.set(anchor, [...(rulesByAnchor.get(anchor) ?? []), rule]);
-    }
-  }
+  const rules = definitions.flatMap(compileRule).map((rule, priority) => ({ ...rule, priority }));
+  const unanchoredRules = rules.filter(({ requiredConditions }) => requiredConditions.length === 0);
+  const rulesByAnchor = indexBySpelling(rules, (rule) => rule.requiredConditions[0]?.spellings);
+  const conditions = new Set(rules.flatMap(({ requiredConditions }) => requiredConditions));
+  const conditionsBySpelling = indexBySpelling([...conditions], ({ spellings }) => spellings);
 
   return (words) => {
     const spellings = new Set(words.flatMap(({ normal, lowercase }) => [normal, lowercase]));
-    const anchoredRules = [...spellings].flatMap((spelling) => rulesByAnchor.get(spelling) ?? []);
-    const isMet = createConditionTest(words);
-    return [...unanchoredRules, ...new Set(anchoredRules)]
+    const metConditions = collectIndexedValues(conditionsBySpelling, spellings);
+    const isMet = (condition: WordCondition): boolean => metConditions.has(condition);
+    return [...unanchoredRules, ...collectIndexedValues(rulesByAnchor, spellings)]
       .filter(({ requiredConditions }) => requiredConditions.every(isMet))
       .sort((first, second) => first.priority - second.priority);
   };
 }
 
-/** Returns whether some word meets a condition. Rules share conditions, so results are cached. */
-function createConditionTest(words: Word[]): (condition: WordCondition) => boolean {
-  const results = new Map<WordCondition, boolean>();
-  return (condition) => {
-    const result = results.get(condition) ?? words.some(condition.test);
-    results.set(condition, result);
-    return result;
-  };
+function indexBySpelling<Value>(
+  values: Value[],
+  getSpellings: (value: Value) => string[] | null | undefined,
+): Map<string, Value[]> {
+  const index = new Map<string, Value[]>();
+  for (const value of values) {
+    for (const spelling of new Set(getSpellings(value))) {
+      index.set(spelling, [...(index.get(spelling) ?? []), value]);
+    }
+  }
+  return index;
+}
+
+function collectIndexedValues<Value>(index: Map<string, Value[]>, keys: Set<string>): Set<Value> {
+  const values = new Set<Value>();
+  for (const key of keys) {
+    index.get(key)?.forEach((value) => values.add(value));
+  }
+  return values;
 }
 
 function compileRule(definition: RuleDefinition): Omit<CompiledRule, 'priority'>[] {
@@ -73,17 +77,17 @@ function compileRule(definition: RuleDefinition): Omit<CompiledRule, 'priority'>
 }
 
 function listRequiredConditions(pattern: TokenPattern): WordCondition[] {
-  return pattern.flatMap((element) =>
-    element.kind === 'word' && element.minCount > 0 ? [element.condition] : [],
-  );
-}
-
-function chooseAnchors(conditions: WordCondition[]): string[] | undefined {
-  const candidates = conditions.flatMap(({ spellings }) => (spellings ? [spellings] : []));
-  return candidates.sort((first, second) => getFrequency(first) - getFrequency(second))[0];
+  return pattern
+    .flatMap((element) =>
+      element.kind === 'word' && element.minCount > 0 ? element.condition : [],
+    )
+    .filter(({ spellings }) => spellings)
+    .sort((first, second) => getFrequency(first) - getFrequency(second));
 }
 
 /** Punctuation has no corpus count, and is as common as the commonest word. */
-function getFrequency(spellings: string[]): number {
-  return Math.max(...spellings.map((word) => getZipfFrequency(/\w/.test(word) ? word : 'the')));
+function getFrequency({ spellings }: WordCondition): number {
+  return Math.max(
+    ...(spellings ?? []).map((word) => getZipfFrequency(/\w/.test(word) ? word : 'the')),
+  );
 }

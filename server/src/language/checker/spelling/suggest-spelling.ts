@@ -115,4 +115,3 @@ function findSplits(word: string): SpellingCandidate[] {
     })
     .map((parts) => ({ text: parts.join(' '), distance: MISSING_SPACE_DISTANCE }));
 }
-

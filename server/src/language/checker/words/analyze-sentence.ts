@@ -1,6 +1,7 @@
 import { isCapitalized } from '../../text/letter-case';
-import { type PartOfSpeech, type Token, tokenizeText } from '../../text/tokenize';
-import { findLexiconEntry, isPlausibleAs, type LexiconEntry, type OpenClass } from './lexicon';
+import { type Token, tokenizeText } from '../../text/tokenize';
+import { correctTag } from './correct-tag';
+import { findLexiconEntry, type LexiconEntry } from './lexicon';
 
 export interface Word extends Token {
   lowercase: string;
@@ -11,10 +12,6 @@ export interface Word extends Token {
 
 export const SENTENCE_START = '^';
 export const SENTENCE_END = '$';
-
-const OPEN_CLASSES: OpenClass[] = ['NOUN', 'VERB', 'ADJ', 'ADV'];
-/** Rarer words at the start of a sentence are left as names. */
-const MIN_COMMON_WORD_WEIGHT = 3;
 
 /** Returns the words of `sentence` between two empty boundary words. */
 export function analyzeSentence(sentence: string): Word[] {
@@ -28,7 +25,7 @@ export function analyzeSentence(sentence: string): Word[] {
       entry: findLexiconEntry(lowercase) ?? findLexiconEntry(token.normal),
       isName: index !== firstWordIndex && token.text !== 'I' && isCapitalized(token.text),
     };
-    return { ...word, partOfSpeech: correctTag(word, tokens[index + 1]) };
+    return { ...word, partOfSpeech: correctTag(word, tokens[index - 1], tokens[index + 1]) };
   });
   return [
     createBoundary(SENTENCE_START, 0),
@@ -81,26 +78,4 @@ function joinCompounds(tokens: Token[]): Token[] {
     joinedTokens.splice(-2, 2, { ...compound, partOfSpeech });
   }
   return joinedTokens;
-}
-
-/** The tagger was trained on correct text, so the lexicon overrules its implausible tags. */
-function correctTag(word: Word, nextToken: Token | undefined): PartOfSpeech {
-  const { entry, partOfSpeech } = word;
-  if (!entry || word.isName) {
-    return partOfSpeech;
-  }
-  const commonestClass = OPEN_CLASSES.reduce((best, candidate) =>
-    entry.weights[candidate] > entry.weights[best] ? candidate : best,
-  );
-  if (partOfSpeech === 'PROPN') {
-    const isCommonWord =
-      !isCapitalized(word.text) ||
-      (entry.weights[commonestClass] >= MIN_COMMON_WORD_WEIGHT &&
-        !isCapitalized(nextToken?.text ?? ''));
-    return isCommonWord ? commonestClass : partOfSpeech;
-  }
-  const isImplausible =
-    (partOfSpeech === 'VERB' && !isPlausibleAs(entry, 'VERB')) ||
-    (partOfSpeech === 'NOUN' && entry.weights.NOUN === 0 && !word.lowercase.endsWith('ing'));
-  return isImplausible ? commonestClass : partOfSpeech;
 }

@@ -82,6 +82,7 @@ export const WORD_FEATURES: Record<string, WordTest> = {
   lowercase: ({ text }) => !isCapitalized(text),
   contracted: ({ text }) => text.includes("'"),
   vowelSound: ({ text }) => chooseIndefiniteArticle(text) === 'an',
+  digits: ({ text }) => /^\d[\d,]*$/.test(text),
   ordinal: ({ text }) => /^\d+(?:st|nd|rd|th)$/.test(text),
   year: ({ text }) => YEAR.test(text),
   pastYear: ({ text }) => YEAR.test(text) && Number(text) < new Date().getFullYear(),

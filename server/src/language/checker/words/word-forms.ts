@@ -70,6 +70,7 @@ export const WORD_CONVERSIONS: Record<string, (word: Word) => string> = {
   possessive: (word) => word.lowercase.replace(/s$/, "'s"),
   comparative: (word) => buildComparative(word.lowercase),
   superlative: (word) => buildSuperlative(word.lowercase),
+  lowercase: (word) => word.lowercase,
   capitalized: (word) => capitalizeText(word.text),
 };
 
