@@ -35,7 +35,7 @@ export function Composer({ composer }: { composer: ComposerState }): ReactElemen
       {isOnline && length === 0 && messages?.[0] && (
         <QuickReplies lastMessage={messages[0]} onSelect={sendMessage} />
       )}
-      <Row>
+      <Row style={{ alignItems: isTooLong ? 'flex-start' : 'flex-end' }}>
         <Column isFlexible>
           <TextField
             isLabelHidden

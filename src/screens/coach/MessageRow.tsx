@@ -12,6 +12,9 @@ import { useOpenPractice } from '@/hooks/useOpenPractice';
 import { usePersona } from '@/hooks/usePersonas';
 import { PRACTICE_ICONS } from '@/theme/semanticTints';
 
+/** Keeps a title on one line on the narrowest phones. */
+const MIN_LINK_WIDTH = 280;
+
 export function MessageRow({
   message: { role, text, suggestion },
 }: {
@@ -23,9 +26,17 @@ export function MessageRow({
   return (
     <Column>
       <PartnerBubble>
-        <AppText selectable aria-label={`Coach: ${text}`}>
-          {text}
-        </AppText>
+        <Column gap="small">
+          {text.split('\n\n').map((paragraph, index) => (
+            <AppText
+              key={index}
+              selectable
+              aria-label={index === 0 ? `Coach: ${paragraph}` : undefined}
+            >
+              {paragraph}
+            </AppText>
+          ))}
+        </Column>
       </PartnerBubble>
       {suggestion && <SuggestionLink suggestion={suggestion} />}
     </Column>
@@ -64,5 +75,5 @@ function PartnerPortrait({ personaId }: { personaId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  link: { width: '85%' },
+  link: { width: '85%', minWidth: MIN_LINK_WIDTH },
 });

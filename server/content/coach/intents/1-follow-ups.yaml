@@ -65,7 +65,7 @@
 
 - id: why
   requires: [lastCard]
-  cues: ['^ why should|must|do i|we|you', '^ why _ $']
+  cues: ['^ why should|must|do i|we|you', '^ why not|this|that|it', '^ why _ $']
   examples:
     - why do I need a game
 
@@ -151,6 +151,7 @@
     - 'can not @speaking|@writing now|here|today|right'
     - '^ no|not @speaking|@writing|@reading|game|games $'
     - '^ @this? is? too long|boring|much $'
+    - 'not interested'
   examples:
     - I can't talk right now
     - no writing please
@@ -173,7 +174,7 @@
   cues:
     - '^ yes|sure|ok|okay|alright|fine|deal $'
     - '^ yes|sure? that? sounds good|great|fine $'
-    - '^ yes|sure? let us do|try @this $'
+    - '^ yes|sure|alright? let us do|try @this? $'
     - '^ yes|sure? good idea $'
     - '^ yes|sure? i? will do|try @this? $'
   examples:

@@ -55,6 +55,7 @@
     - '^ make|say|rewrite|write @this @text? sound? more? @formal {sentence} $'
     - '^ is|does @this @text? sound? too? @formal|@abrupt|@casual enough? {sentence} $'
     - '@formal way|version to|of say|saying|write? {sentence} $'
+    - '^ more @formal {sentence} $'
     - 'how do|to|can|would i|you? say {sentence} more? @formal $'
     - '^ is it @acceptable to say|write|use {sentence} in|to @determiner _? @email|@essay|@superior $'
     - '^ can i say|write|use {sentence} in|to @determiner _? @email|@essay|@superior $'
@@ -64,6 +65,11 @@
     - 'does this sound rude: send me the file now'
     - Is it ok to write Dear Sir in an email?
     - is touch base informal
+
+- id: topic
+  cues: ['@topic or|vs|versus|and * @topic']
+  examples:
+    - past simple vs present perfect
 
 - id: compareTerms
   cues:
@@ -124,7 +130,7 @@
 - id: defineTerm
   cues:
     - 'meaning|definition of|for the? @termKind* {term} $'
-    - 'said|says|wrote|writes|heard|saw|read {term} what does|is? @this @mean? $'
+    - 'said|says|saying|wrote|writes|heard|saw|read {term} what does|is? @this @mean? $'
     - '^ {term} what does? @this @mean $'
     - 'what does? @this|a @termKind? @mean $'
     - 'what * @mean when|by * say|says|write {term} $'
@@ -154,6 +160,7 @@
     - 'another|other|better|different|stronger word|words for|than {term} $'
     - 'say|use|write instead of {term} $'
     - '^ {term} synonym|synonyms $'
+    - 'how else * say {term} $'
   examples:
     - a better word for big
     - what to write instead of "I think"

@@ -74,7 +74,8 @@
     - how to start an email to a professor
 
 - id: advice
-  cues: ['structure|organise|organize|start|begin * essay']
+  cues:
+    ['structure|organise|organize|start|begin * essay', 'write * introduction|conclusion|paragraph']
   advice:
     area: essay
     text: Give your answer in the introduction. Then give each paragraph one reason, with an example, and use one for the other side. End by returning to the question, with nothing new.
@@ -128,7 +129,7 @@
     - I get so nervous when I speak
 
 - id: advice
-  cues: ['pronunciation|pronounce|accent|intonation', 'people * not understand me']
+  cues: ['pronunciation|pronounce|accent|intonation', 'people * not understand me', 'you hear me']
   advice:
     area: pronunciation
     text: I can’t hear you in this chat. Being understood depends more on word stress than on accent. Answer aloud in a conversation, and its tips will show words whose stress is worth checking.

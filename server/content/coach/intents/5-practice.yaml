@@ -35,6 +35,7 @@
     - '@phraseKind of the day'
     - 'teach|give|show|tell|learn|suggest me? a|an|some|one|another? new|useful|good|common|cool|business|work* {@phraseKind}'
     - 'teach me something'
+    - 'more|new natural|useful? phrases|expressions|idioms'
   examples:
     - can you teach me some business idioms
     - word of the day?
@@ -79,7 +80,7 @@
     - I'm too quiet in meetings
 
 - id: smallTalk
-  cues: ['small talk', '@social']
+  cues: ['small talk', '@social', 'talk|chat about? with|to colleagues|coworkers|strangers']
   examples:
     - I never know what to say in small talk
 
@@ -108,6 +109,7 @@
     - 'i * careful|watch with|about|out|for'
     - 'what * need|have to improve $'
     - 'bad|worst at'
+    - 'i mess up'
     - 'i always|usually|often|keep? fail|failing|struggle'
     - 'my * problem|problems|grammar'
     - 'i am? struggling with $'
@@ -208,7 +210,7 @@
     - Give me something to read
 
 - id: game
-  cues: ['game|games|quiz|grammar', 'test|challenge me', 'us|to|i|we play something? $']
+  cues: ['game|games|quiz|grammar|challenge', 'test|challenge me', 'us|to|i|we play something? $']
   examples:
     - Let's play a game
 
@@ -217,7 +219,7 @@
     - 'what|which|where|how * should|shall|can|could|to|must|do|need * @practise on|first|more|english? @calendar* next|now? $'
     - 'what|which * @practise on|first? @calendar* $'
     - 'recommend|suggest|pick|choose me? something|anything? for? me? @calendar* $'
-    - 'recommendation|recommendations|suggestion|suggestions|homework|exercise|exercises|task|lesson'
+    - 'ideas|recommendation|recommendations|suggestion|suggestions|homework|exercise|exercises|task|lesson'
     - 'the|a|my|any|some|today|study plan|advice|tips for? @calendar* $'
     - 'next step|activity'
     - 'sound|be more? natural|native'

@@ -52,6 +52,11 @@
   examples:
     - how about resilient
 
+- id: pronounceTerm
+  cues: ['how do|to|can? i|you? say {word} $']
+  examples:
+    - how do you say hierarchy
+
 - id: advice
   cues: ['how do|to|can|would i|you|we? say']
   advice:
@@ -73,7 +78,12 @@
 
 - id: next
   requires: [familiarWords]
-  cues: ['what|how * to|i|we|should * @practise', 'help|want|need * @practise']
+  cues:
+    [
+      'what|how * to|i|we|should * @practise',
+      'help|want|need * @practise',
+      'what * today|tonight $',
+    ]
   examples:
     - what is a good thing to do now
 

@@ -17,6 +17,7 @@ describe('parseDateRange', () => {
     ['in two weeks', '2027-02-10'],
     ['on 3 march', '2027-03-03'],
     ['march 3rd', '2027-03-03'],
+    ['on april 12', '2027-04-12'],
     ['on 3/4', '2027-04-03'],
     ['on the 5th', '2027-02-05'],
     ['on the 3rd of march', '2027-03-03'],

@@ -11,6 +11,9 @@ const SUPERSEDED_DATE = /\b(?:not|from|instead of|was) (?:on )?(?:\w+day|tomorro
 const DAY_OF_MONTH = /\b(?:on|by|for|to|until|is|due) the (\d{1,2})(?:st|nd|rd|th)\b/;
 /** chrono reads `thursday next week` as one date, but not `next week on thursday`. */
 const WEEK_BEFORE_DAY = /\bnext week,? (?:on )?(\w+day)\b/;
+/** With the day first, chrono reads `april 12` as April 2012. */
+const MONTH_BEFORE_DAY =
+  /(?<!\d )\b((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*) (\d{1,2})\b(?!:)/;
 const DURATION = /^for\b|\b(?:now|min(?:ute)?s?)$/;
 const CALENDAR_DATE = /^2\d{3}-\d\d-\d\d$/;
 const PART_OF_TODAY = /\b(?:this (?:morning|afternoon|evening)|tonight)\b/;
@@ -23,7 +26,10 @@ const MONTH_WITHOUT_DAY = /\b(?:this|next|coming) month$/;
  */
 export function parseDateRange(text: string, today: LocalDate): DateRange | undefined {
   const reference = { instant: new Date(`${today}T12:00Z`), timezone: 0 };
-  const dateText = text.replace(SUPERSEDED_DATE, '').replace(WEEK_BEFORE_DAY, '$1 next week');
+  const dateText = text
+    .replace(SUPERSEDED_DATE, '')
+    .replace(WEEK_BEFORE_DAY, '$1 next week')
+    .replace(MONTH_BEFORE_DAY, '$2 $1');
   const results = en.GB.parse(dateText, reference, { forwardDate: true });
   const ranges = results.flatMap((result) => createRange(result, today) ?? []);
   // In `next month, on 3 March`, the day says more than the period.

@@ -34,7 +34,7 @@ export function answerNewDate(question: Question): Reply {
   const acknowledgement = joinSentences(
     `Noted. ${date}`,
     addedEvent.startDate !== addedEvent.endDate && 'Tell me the day when you know it.',
-    addedEvent.endDate > summary.today && 'I’ll plan your practice around it.',
+    addedEvent.endDate > summary.today && 'I’ll help you get ready.',
   );
   return {
     text: joinParagraphs(acknowledgement, rehearsal?.advice),

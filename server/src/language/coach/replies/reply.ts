@@ -32,7 +32,8 @@ export interface Question extends Chat {
 
 export const UNKNOWN_REPLY: Reply = {
   text:
-    'Sorry, I can’t answer that one. I can tell you what to practise next, how you’re doing and ' +
+    'Sorry, I can’t answer that one. If it’s about your English, try asking in other words.\n\n' +
+    'I can tell you what to practise next, how you’re doing and ' +
     'which mistakes you repeat. I can also explain a phrase, check a sentence, or help you ' +
     'prepare for an interview, exam or email.',
   suggestion: null,

@@ -3,6 +3,7 @@ import { applyItems } from '../../checker/corrected-text';
 import { capitalizeText } from '../../text/letter-case';
 import { suggestGame } from '../activities';
 import { joinParagraphs, joinSentences } from '../wording';
+import type { LanguageTools } from './language-tools';
 import { type Question, type Reply, UNKNOWN_REPLY } from './reply';
 
 const MAX_EXPLANATION_COUNT = 3;
@@ -37,7 +38,7 @@ export async function answerSentenceCheck({ tools, intent }: Question): Promise<
     };
   }
   return {
-    text: `Not quite. ${describeCorrections(sentence, items)}`,
+    text: `Not quite. ${await describeCorrections(tools, sentence, items)}`,
     suggestion: suggestGame('fixSentence', firstItem.patternId),
   };
 }
@@ -53,7 +54,7 @@ export async function answerPossibleSentence({ tools, intent }: Question): Promi
     return UNKNOWN_REPLY;
   }
   return {
-    text: `I’m not sure what you’re asking, but I can check the sentence. ${describeCorrections(sentence, items)}`,
+    text: `I’m not sure what you’re asking, but I can check the sentence. ${await describeCorrections(tools, sentence, items)}`,
     suggestion: suggestGame('fixSentence', fault.patternId),
     context: { id: 'checkSentence' },
   };
@@ -105,8 +106,9 @@ export async function explainCorrections({
   const changes = items.map(
     (item) => `“${sentence.slice(item.start, item.end).trim()}”: ${item.message}`,
   );
-  const topic = content.coachIntents.topics.find(({ patternIds }) =>
-    patternIds.includes(firstItem.patternId),
+  // A topic's rule is sure to apply only to its most general pattern.
+  const topic = content.coachIntents.topics.find(
+    ({ patternIds }) => patternIds[0] === firstItem.patternId,
   );
   return {
     text: joinParagraphs(
@@ -119,12 +121,19 @@ export async function explainCorrections({
 }
 
 /** Returns the corrected sentence, if `items` have a rewrite, and their explanations. */
-export function describeCorrections(sentence: string, items: CheckerItem[]): string {
+export async function describeCorrections(
+  tools: LanguageTools,
+  sentence: string,
+  items: CheckerItem[],
+): Promise<string> {
   const remarkableItems = items.filter(isRemarkable);
   const hasRewrite = remarkableItems.some(({ suggestion }) => suggestion !== null);
   const messages = [...new Set(remarkableItems.map(({ message }) => message))];
+  // One correction can uncover another: `many informations`, then `many information`.
+  const firstCorrection = applyItems(sentence, items);
+  const correction = applyItems(firstCorrection, await tools.checkText(firstCorrection));
   return joinParagraphs(
-    hasRewrite ? `I’d say: “${capitalizeText(applyItems(sentence, items))}”` : null,
+    hasRewrite ? `I’d say: “${capitalizeText(correction)}”` : null,
     joinSentences(...messages.slice(0, MAX_EXPLANATION_COUNT)),
   );
 }

@@ -53,7 +53,7 @@ export async function answerTone(
   const items = await tools.checkEmail(wording, audience);
   return {
     text: items.some(isRemarkable)
-      ? `${opening} ${describeCorrections(wording, items)}`
+      ? `${opening} ${await describeCorrections(tools, wording, items)}`
       : noFaultText,
     suggestion: suggestGame('toneShift'),
   };
