@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import { readContent } from '../src/content';
+import { createLanguageTools } from '../src/features/coach/language-tools';
 import { updateEvents } from '../src/language/coach/events/update-events';
 import { detectIntents } from '../src/language/coach/intents/detect-intents';
 import { answerMessage } from '../src/language/coach/replies/answer-message';
-import { createLanguageTools } from '../src/language/coach/replies/language-tools';
 import type { Chat } from '../src/language/coach/replies/reply';
 import { createWorkers } from '../src/workers/create-workers';
 import { createSummary } from '../test/learner-summaries';

@@ -1,6 +1,6 @@
 import { COACH_LIMITS } from '@offcuff/domain';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { ErrorNotice, OfflineNotice } from '@/components/Notice';
@@ -48,14 +48,21 @@ export function Composer({ composer }: { composer: ComposerState }): ReactElemen
             style={{ maxHeight: text === '' ? SINGLE_LINE_HEIGHT * fontScale : MAX_INPUT_HEIGHT }}
           />
         </Column>
-        <IconButton
-          variant="primary"
-          icon="arrow-up"
-          label="Send"
-          isDisabled={!isOnline || length === 0 || isTooLong || pendingText !== null}
-          onPress={() => sendMessage(text)}
-        />
+        <View style={styles.sendButton}>
+          <IconButton
+            variant="primary"
+            icon="arrow-up"
+            label="Send"
+            isDisabled={!isOnline || length === 0 || isTooLong || pendingText !== null}
+            onPress={() => sendMessage(text)}
+          />
+        </View>
       </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // Centers the button on a field of one line.
+  sendButton: { paddingVertical: 3 },
+});

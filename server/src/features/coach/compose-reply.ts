@@ -3,9 +3,9 @@ import type { EventChange } from '../../language/coach/events/learner-event';
 import { updateEvents } from '../../language/coach/events/update-events';
 import { detectIntents } from '../../language/coach/intents/detect-intents';
 import { answerMessage } from '../../language/coach/replies/answer-message';
-import { createLanguageTools } from '../../language/coach/replies/language-tools';
 import { generateModelReply } from '../../language/coach/replies/model-reply';
 import type { Profile } from '../profiles/service';
+import { createLanguageTools } from './language-tools';
 import { loadLearnerSummary } from './load-summary';
 import { listRecentMessages, type StoredReply } from './messages';
 

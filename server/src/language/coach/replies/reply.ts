@@ -1,3 +1,7 @@
+import type { Audience } from '@offcuff/domain';
+
+import type { CheckerItem } from '../../checker/checker-item';
+import type { TermDefinition } from '../../dictionary/term-definition';
 import type { Phrase } from '../../phrases/phrase-entries';
 import type { EventChange } from '../events/learner-event';
 import type { Intent, ReplyContext } from '../intents/intent';
@@ -6,13 +10,21 @@ import type { PreviousReply } from '../intents/match-intent';
 import type { LearnerSummary } from '../learner-summary';
 import type { Suggestion } from '../suggestion';
 import type { WordNotes } from '../word-notes';
-import type { LanguageTools } from './language-tools';
 
 export interface Reply {
   text: string;
   suggestion: Suggestion | null;
   /** Overrides what the question says the reply is about. */
   context?: Partial<ReplyContext>;
+}
+
+/** The analysis that needs a worker thread. */
+export interface LanguageTools {
+  defineTerm(term: string): Promise<TermDefinition>;
+  /** Checks grammar and word choice. */
+  checkText(text: string): Promise<CheckerItem[]>;
+  /** Checks tone too, as in one line of an email to `audience`. */
+  checkEmail(text: string, audience: Audience): Promise<CheckerItem[]>;
 }
 
 /** Everything that a reply can draw on. */

@@ -3,8 +3,7 @@ import { applyItems } from '../../checker/corrected-text';
 import { capitalizeText } from '../../text/letter-case';
 import { suggestGame } from '../activities';
 import { joinParagraphs, joinSentences } from '../wording';
-import type { LanguageTools } from './language-tools';
-import { type Question, type Reply, UNKNOWN_REPLY } from './reply';
+import { type LanguageTools, type Question, type Reply, UNKNOWN_REPLY } from './reply';
 
 const MAX_EXPLANATION_COUNT = 3;
 const MAX_COMPARED_COUNT = 2;
