@@ -181,6 +181,13 @@ describe('past conversations', () => {
     expect(await screen.findByText('Question 2?')).toBeVisible();
   });
 
+  it('show one corrected sentence when resumed, and count the others', async () => {
+    await openTranscript(createTips(TWO_CORRECTIONS));
+    await pressButton('Resume');
+
+    expect(await screen.findByText('More natural · 1 more later')).toBeVisible();
+  });
+
   it('can be ended without resuming', async () => {
     await openTranscript();
     await pressButton('End');

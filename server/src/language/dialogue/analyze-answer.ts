@@ -14,6 +14,8 @@ const MIN_ENGLISH_WORD_RATIO = 0.4;
 /** Transcripts and quick typing often lack the question mark. */
 const QUESTION_OPENING =
   /^(?:(?:what|where|when|why|how|who) (?:do|does|did|is|are|would|will|can|about)|(?:do|did|are|have|would|could|can) you)\b/i;
+/** Bounds the time that one turn takes. Only the last question is answered. */
+const MAX_QUESTION_COUNT = 5;
 const CONCRETE_TAGS = ['NOUN', 'PROPN', 'NUM'];
 const TAGS_BEFORE_PAST_VERB = ['PRON', 'NOUN', 'PROPN'];
 
@@ -75,6 +77,7 @@ export function isFigure({ partOfSpeech, normal }: Token): boolean {
 function findQuestions(content: DialogueContent, text: string, tokens: Token[]): Token[][] {
   return splitSentences(text)
     .filter((sentence) => isQuestion(sentence.text))
+    .slice(-MAX_QUESTION_COUNT)
     .map(({ start, end }) => tokens.filter((token) => start <= token.start && token.start < end))
     .map((sentenceTokens) => removeLeadingStatement(content, sentenceTokens))
     .filter(

@@ -1,3 +1,4 @@
+import { groupItems } from '../../collections/group-items';
 import type { Token } from '../text/tokenize';
 
 export interface CueMatch {
@@ -21,6 +22,12 @@ const CLAUSE_SEPARATORS = new Set([
   'so',
   'because',
 ]);
+
+/** The words of each cue, by its first word. */
+type CueIndex = Map<string, string[][]>;
+
+/** Cached, because each reply searches the same few hundred cues on the main thread. */
+const cueIndexes = new WeakMap<string[], CueIndex>();
 
 /** Returns every run of `tokens` that equals a cue in any inflection. */
 export function findCues(tokens: Token[], cues: string[]): CueMatch[] {
@@ -56,16 +63,31 @@ function matchCues(
   cues: string[],
   isWord: (token: Token | undefined, word: string) => boolean,
 ): CueMatch[] {
-  return cues.flatMap((cue) => {
-    const words = cue.split(' ');
-    const matches: CueMatch[] = [];
-    for (let startIndex = 0; startIndex + words.length <= tokens.length; startIndex += 1) {
-      if (words.every((word, offset) => isWord(tokens[startIndex + offset], word))) {
-        matches.push({ startIndex, endIndex: startIndex + words.length });
+  const cueIndex = getCueIndex(cues);
+  const matches: CueMatch[] = [];
+  for (const [startIndex, { text, normal, lemma }] of tokens.entries()) {
+    for (const firstWord of new Set([text, normal, lemma])) {
+      for (const words of cueIndex.get(firstWord) ?? []) {
+        if (words.every((word, offset) => isWord(tokens[startIndex + offset], word))) {
+          matches.push({ startIndex, endIndex: startIndex + words.length });
+        }
       }
     }
-    return matches;
-  });
+  }
+  return matches;
+}
+
+function getCueIndex(cues: string[]): CueIndex {
+  const cueIndex =
+    cueIndexes.get(cues) ??
+    new Map(
+      groupItems(
+        cues.map((cue) => cue.split(' ')),
+        ([firstWord = '']) => firstWord,
+      ),
+    );
+  cueIndexes.set(cues, cueIndex);
+  return cueIndex;
 }
 
 /** `normal` is in American spelling, so a cue in British spelling matches `text`. */

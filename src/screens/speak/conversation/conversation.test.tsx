@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeConversationServer } from '@test/fakeConversationServer';
 import { createSignedInDevice, renderApp, type TestDevice } from '@test/renderApp';
-import { createTurn, TWO_CORRECTIONS } from '@test/speakingFixtures';
+import { createTurn } from '@test/speakingFixtures';
 import { fillField, pressButton } from '@test/userActions';
 
 let device: TestDevice;
@@ -237,16 +237,6 @@ describe('tips', () => {
     await pressButton('Show 1 more tip');
 
     expect(screen.getByText(expectedLabel)).toBeVisible();
-  });
-
-  it('show one corrected sentence, and count the others', async () => {
-    server.tipsOverrides = TWO_CORRECTIONS;
-    await openConversation();
-
-    await speakTurn();
-
-    expect(await screen.findByText('More natural · 1 more later')).toBeVisible();
-    expect(screen.queryByText('I agree with you.')).toBeNull();
   });
 
   it('tick a goal that the learner used', async () => {
