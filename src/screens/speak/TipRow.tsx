@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Stack';
-import { FONTS, SPACING } from '@/theme/tokens';
+import { FONTS, MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
 import { splitAtEmphasis } from './splitAtEmphasis';
 
@@ -21,7 +21,7 @@ export function TipRow({ label, text, emphasis = '', children }: TipRowProps): R
   const { before, emphasized, after } = splitAtEmphasis(text, emphasis);
 
   return (
-    <Row gap="none">
+    <Row gap="none" style={styles.row}>
       <Column gap="none" isFlexible>
         {label && (
           <AppText variant="caption" color="textSecondary">
@@ -68,6 +68,8 @@ export function StressTipRow({
 }
 
 const styles = StyleSheet.create({
+  // Rows with and without a button are equally high.
+  row: { minHeight: MIN_TOUCH_SIZE },
   // Aligns the icon, rather than its touch target, with the card's edge.
   action: { marginRight: -SPACING.sibling },
   emphasis: { fontFamily: FONTS.bold },

@@ -27,7 +27,7 @@ export function WordingRows({ wordings, showsAll, source }: WordingRowsProps): R
   const label = joinLabels(['More natural', hiddenCount > 0 && `${hiddenCount} more later`]);
 
   return (
-    <Column gap="small">
+    <Column gap="tight">
       {shownWordings.map(({ sentence, suggestion, phrase }, index) => (
         <TipRow
           key={sentence}

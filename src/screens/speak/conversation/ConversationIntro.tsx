@@ -17,7 +17,7 @@ export function ConversationIntro({ persona }: { persona: Persona }): ReactEleme
     <Column gap="small" style={styles.intro}>
       <PersonaPortrait persona={persona} size={72} />
       <AppText variant="caption" color="textSecondary" align="center">
-        Talk as you would in real life. You can ask {persona.shortName} questions, or for a repeat.
+        Talk as you would in real life. Ask questions too, or ask {persona.shortName} to repeat.
       </AppText>
       <View>
         <Badge tint="gold" label={REWARD_LABEL} />
