@@ -244,3 +244,12 @@
 - name: a leading contrast
   input: Unlike most small towns, Avonby has kept its two shops and its three banks on the main street.
   output: Avonby has kept its two shops and its three banks on the main street. This is not true of most small towns.
+- name: a former name
+  input: She works for Avon Bank (formerly Ray Bank) in the city.
+  output: She works for Avon Bank in the city. Avon Bank was once called Ray Bank.
+- name: the year of a work
+  input: He is best known for the novel Night Train (1937) and its hero.
+  output: He is best known for the novel Night Train and its hero. Night Train is from 1937.
+- name: an appositive after a common noun
+  input: The text is written in ogham, an old script of Ireland.
+  output: The text is written in ogham. This is an old script of Ireland.

@@ -57,8 +57,9 @@ function startsSecondNounPhrase(word: Word, previous: Word | undefined): boolean
     'there',
   ]);
   return (
-    (isPronounOrArticle && hasTag(previous, 'NOUN', 'PROPN')) ||
-    (isYear(previous) && canStartSubject(word))
+    (isPronounOrArticle && hasTag(previous, 'NOUN', 'PROPN', 'NUM')) ||
+    (isYear(previous) && canStartSubject(word)) ||
+    (isOneOf(previous, GRAMMAR.timeUnits) && hasTag(word, 'PROPN'))
   );
 }
 

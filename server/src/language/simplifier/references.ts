@@ -22,6 +22,7 @@ const MAX_REPEATED_WORD_COUNT = 4;
 const PLURAL_REFERENCE: Reference = { text: 'they', isPlural: true };
 const ABSTRACT_NOUN_SUFFIX = /.{3}(?:[st]ion|ment|ness|ity|ism|ogy|[ae]nce)$/;
 const APOSTROPHE = /^['’]$/;
+const PERSON_SUFFIX = /(?:[eo]r|ist|ian|ess|man|wright|poet|ect)$/;
 
 /** Returns a reference to `subject`, or null if it has none, as `nobody` and `each tree` have not. */
 export function referToSubject(subject: Word[]): Reference | null {
@@ -147,5 +148,13 @@ export function isPluralNoun(word: Word | undefined): boolean {
   return (
     isOneOf(word, GRAMMAR.irregularPlurals) ||
     (hasTag(word, 'NOUN') && word?.normal !== word?.lemma && /[^su]s$/.test(word?.normal ?? ''))
+  );
+}
+
+/** True if `word` probably names a person: `painter`, `chemist`, `friend`. */
+export function isPersonNoun(word: Word | undefined): boolean {
+  return (
+    isOneOf(word, GRAMMAR.personNouns) ||
+    (PERSON_SUFFIX.test(word?.normal ?? '') && !isOneOf(word, GRAMMAR.inanimateNouns))
   );
 }

@@ -1,15 +1,25 @@
+import { isCapitalized } from '../text/letter-case';
+import { getZipfFrequency } from '../text/word-frequency';
 import { GRAMMAR } from './grammar';
-import { containsAny, hasTag, parseWords } from './words';
+import { containsAny, hasCapital, hasTag, parseWords } from './words';
 
-/** Follows a common word, and holds no name and no figure: no capital, digit or quotation mark. */
-const PLAIN_PARENTHESIS = /(?<= \p{Ll}+) \((\p{Ll}[\p{Ll} ,.'’-]{3,})\)/gu;
-const RESTATEMENT_MARKER = /^(?:i\. ?e\.|e\. ?g\.|that is,|such as|for example|for instance|see) /;
+/** A bracket after a word, with no figure in it. */
+const PARENTHESIS_WITHOUT_FIGURE = /(?<=[\p{L}"”]) \(([^()\d]*)\)/gu;
+const RESTATEMENT_MARKER =
+  /^(?:i\. ?e\.|e\. ?g\.|that is,|such as|for example|for instance|see|especially|particularly|also called|also known as|literally) /;
+const QUOTED_TERM = /^(?:or |literally )?["“'‘]\p{Ll}[\p{Ll} -]*["”'’]$/u;
+const PRONUNCIATION = /^(?:pronounced|IPA)\b/;
+const MIN_ENGLISH_ZIPF = 3.5;
 const MAX_SYNONYM_WORD_COUNT = 3;
 
-/** Removes the brackets that only give an example or another term for what precedes them. */
+/** Removes the brackets that only give an example, another term or a foreign form of what precedes them. */
 export function removeRestatements(statement: string): string {
-  return statement.replace(PLAIN_PARENTHESIS, (parenthesis, remark: string) =>
-    isRestatement(remark) ? '' : parenthesis,
+  return statement.replace(
+    PARENTHESIS_WITHOUT_FIGURE,
+    (parenthesis, remark: string, offset: number) => {
+      const followsName = /\p{Lu}\S*$/u.test(statement.slice(0, offset));
+      return isForeignForm(remark) || (!followsName && isRestatement(remark)) ? '' : parenthesis;
+    },
   );
 }
 
@@ -21,6 +31,20 @@ function isRestatement(remark: string): boolean {
     words.every((word) => hasTag(word, 'NOUN', 'ADJ'));
   const mustBeKept =
     containsAny(words, [...GRAMMAR.negations, ...GRAMMAR.hedges]) ||
-    words.some((word) => hasTag(word, 'NUM'));
-  return (isSynonym || RESTATEMENT_MARKER.test(remark)) && !mustBeKept;
+    words.some((word) => hasTag(word, 'NUM') || hasCapital(word));
+  return (isSynonym || RESTATEMENT_MARKER.test(remark) || QUOTED_TERM.test(remark)) && !mustBeKept;
+}
+
+/** A pronunciation, another script, a quoted foreign title, or the punctuation that is left of one. */
+function isForeignForm(remark: string): boolean {
+  const hasNoLatinLetter = !/[\p{Script=Latin}\p{S}%]/u.test(remark) && !/[!?.…]/.test(remark);
+  const terms = remark.match(/\p{L}+/gu) ?? [];
+  const foreignTerms = terms.filter(
+    (term) => !isCapitalized(term) && getZipfFrequency(term) < MIN_ENGLISH_ZIPF,
+  );
+  return (
+    hasNoLatinLetter ||
+    PRONUNCIATION.test(remark) ||
+    (/^["“]/.test(remark) && foreignTerms.length > terms.length / 2)
+  );
 }

@@ -52,7 +52,7 @@ function isTimeWord(word: Word): boolean {
   return (
     !word.isNested &&
     (isYear(word) ||
-      isOneOf(word, [...GRAMMAR.timeUnits, ...GRAMMAR.monthsAndDays, 'during', 'after', 'before']))
+      isOneOf(word, [...GRAMMAR.timeUnits, ...GRAMMAR.monthsAndDays, ...GRAMMAR.timeWords]))
   );
 }
 

@@ -2,7 +2,7 @@ import type { Clause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { isAssertion, isReportingVerb } from '../scope';
 import { countFiniteVerbs, isAuxiliary } from '../verbs';
-import { containsAny, hasTag, isComma, isGerund, isOneOf, type Word } from '../words';
+import { containsAny, hasTag, isComma, isGerund, isOneOf } from '../words';
 import { type Boundary, isPastFact, isPunctuated, modifiesMainVerb } from './boundaries';
 
 const MIN_CLAUSE_PREDICATE_LENGTH = 3;
@@ -40,10 +40,12 @@ export function givesReasonWithAs(
     !isAuxiliary(verb) &&
     isOneOf(subject[0], ['it', 'they']) &&
     predicate.length >= MIN_CLAUSE_PREDICATE_LENGTH;
+  const complementStart = predicate.slice(1).find((word) => !hasTag(word, 'ADV'));
   const isState =
     opener.length === 0 &&
     (isHabit ||
-      (isAuxiliary(verb) && hasTag(findComplementStart(predicate), 'ADJ', 'DET', 'PART')));
+      (isAuxiliary(verb) &&
+        (hasTag(complementStart, 'ADJ', 'DET', 'PART') || isOneOf(complementStart, ['been']))));
   const isPlainClause = !boundary.right.some(
     (word) => isComma(word) || isReportingVerb(word) || isGerund(word),
   );
@@ -54,10 +56,6 @@ export function givesReasonWithAs(
     isState &&
     isPlainClause
   );
-}
-
-function findComplementStart(predicate: Word[]): Word | undefined {
-  return predicate.slice(1).find((word) => !hasTag(word, 'ADV'));
 }
 
 /** `so` gives a purpose before `can` (`so we can talk`) and, with no comma, before any modal. */

@@ -1,11 +1,22 @@
 import { findFinalName, findPersonName } from '../antecedents';
 import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
-import { isPluralNoun } from '../references';
+import { isPersonNoun, isPluralNoun } from '../references';
 import { isFact } from '../scope';
 import { conjugateBe, hasPresentVerb } from '../verbs';
-import { containsAny, hasTag, isComma, isOneOf, joinWords, type Word } from '../words';
+import {
+  containsAny,
+  hasCapital,
+  hasTag,
+  isComma,
+  isOneOf,
+  isVerbal,
+  joinWords,
+  type Word,
+} from '../words';
 import { type Boundary, isFinalAside } from './boundaries';
+
+const MAX_TIME_PHRASE_LENGTH = 4;
 
 /** `They met Ada Ray, a chemist` becomes `They met Ada Ray. Ada Ray was a chemist.` */
 export function splitFinalAppositive(boundary: Boundary): string | null {
@@ -14,9 +25,12 @@ export function splitFinalAppositive(boundary: Boundary): string | null {
   if (head === undefined || mayBeListItem(boundary) || !isFinalAside(boundary) || !isFact(left)) {
     return null;
   }
+  // `This` stands for a thing before it, or for the whole clause.
   const isThing =
-    isOneOf(head, [...GRAMMAR.inanimateNouns, ...GRAMMAR.placeNouns]) &&
-    hasTag(left.at(-1), 'PROPN');
+    !isPersonNoun(head) &&
+    !isPluralNoun(left.at(-1)) &&
+    !isVerbal(left.at(-1)) &&
+    (isOneOf(right[0], ['a', 'an']) || hasCapital(left.at(-1)));
   const name = findFinalName(left) ?? findPersonName(left);
   const subject = isOneOf(head, GRAMMAR.summaryNouns)
     ? 'this'
@@ -33,9 +47,18 @@ function findAppositiveHead(words: Word[]): Word | undefined {
   );
   const isNounPhrase =
     isOneOf(words[0], ['a', 'an', 'the']) &&
-    !containsAny(words, ['latter', 'former']) &&
+    !containsAny(words, ['latter', 'being', 'having']) &&
     parseClause(words) === null;
-  return isNounPhrase && !isPluralNoun(head) && !isOneOf(head, GRAMMAR.timeUnits)
+  return isNounPhrase &&
+    !isPluralNoun(head) &&
+    !containsAny(words.slice(0, MAX_TIME_PHRASE_LENGTH), [
+      ...GRAMMAR.timeUnits,
+      'time',
+      'few',
+      'little',
+      'bit',
+      'lot',
+    ])
     ? head
     : undefined;
 }
@@ -48,7 +71,8 @@ function mayBeListItem({ left, leftClause, right }: Boundary): boolean {
   const hasSecondItem = right.some(
     (word, index) =>
       hasTag(word, 'CCONJ') &&
-      (!hasTag(left.at(-1), 'PROPN') || hasTag(right[index + 1], 'DET', 'PROPN', 'PRON')),
+      (!hasTag(left.at(-1), 'PROPN') ||
+        hasTag(right[index + 1], 'DET', 'PROPN', 'PRON', 'VERB', 'AUX')),
   );
   return hasListComma || hasSecondItem || leftClause.predicate.some(isComma);
 }

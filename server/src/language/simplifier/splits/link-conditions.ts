@@ -87,7 +87,10 @@ function followsEvent(boundary: Boundary, rightClause: Clause): boolean {
 /** `…in 1901, when B`. With no date, `when` may give a condition or complete the verb. */
 function describesFinalDate(boundary: Boundary, rightClause: Clause): boolean {
   const last = boundary.left.at(-1);
-  const endsInDate = isYear(last) || isOneOf(last, [...GRAMMAR.monthsAndDays, 'ago']);
+  const endsInDate =
+    isYear(last) ||
+    isOneOf(last, ['ago']) ||
+    containsAny(boundary.left.slice(hasTag(last, 'NUM') ? -2 : -1), GRAMMAR.monthsAndDays);
   return (
     endsInDate &&
     isPastFact(boundary) &&

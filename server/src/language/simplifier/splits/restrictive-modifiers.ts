@@ -44,7 +44,7 @@ export function splitIndefiniteModifier({
   // Where the verb shows no number, only a direct object is sure to be the antecedent.
   const isAntecedent = showsNumber(verb)
     ? verb.normal.endsWith('s') !== isPlural
-    : isDirectObject || isOneOf(right[0], ['who']);
+    : isDirectObject || isOneOf(right[0], ['who']) || (isPlural && hasTag(left.at(-2), 'NUM'));
   return isAntecedent ? `${text} ${joinWords(right.slice(1))}` : null;
 }
 
