@@ -1650,6 +1650,8 @@ personTitles:
     officer,
     executive,
     manager,
+    general,
+    speaker,
   ]
 # Base forms. “As” before one of these means “at the same time as”.
 changeVerbs:

@@ -61,3 +61,11 @@
   input: The town plans to hire a cook who speaks both French and Welsh.
 - name: a name that contains of
   input: The Royal Bank of the North of Wales says the water is safe.
+- name: a predicate after a reporting tag
+  input: The new pump will save water, the firm says, and will be cheap to run.
+- name: a participle of a person
+  input: He was a printer in the old town, producing maps and books for schools.
+- name: a participle of the object
+  input: The coin shows the king sitting on a chair, holding a sword in one hand.
+- name: a purpose after a relative clause
+  input: They have used old maps that are in the museum to find the lost road.

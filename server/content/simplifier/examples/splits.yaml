@@ -248,8 +248,8 @@
   input: She works for Avon Bank (formerly Ray Bank) in the city.
   output: She works for Avon Bank in the city. Avon Bank was once called Ray Bank.
 - name: the year of a work
-  input: He is best known for the novel Night Train (1937) and its hero.
-  output: He is best known for the novel Night Train and its hero. Night Train is from 1937.
+  input: He wrote about the novel Night Train (1937) and its hero.
+  output: He wrote about the novel Night Train and its hero. Night Train is from 1937.
 - name: an appositive after a common noun
   input: The text is written in ogham, an old script of Ireland.
   output: The text is written in ogham. This is an old script of Ireland.

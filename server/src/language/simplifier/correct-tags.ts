@@ -55,7 +55,9 @@ function findFirstWordTag(
     return 'VERB';
   }
   const mayBeSurname =
-    normal.length <= MAX_SURNAME_HOMOGRAPH_LENGTH && next?.partOfSpeech !== 'NOUN';
+    normal.length <= MAX_SURNAME_HOMOGRAPH_LENGTH &&
+    next?.partOfSpeech !== 'NOUN' &&
+    !GRAMMAR.irregularPlurals.includes(normal);
   const isCommonWord = !mayBeSurname && isCorpusWord(normal) && !isUsuallyCapitalized(normal);
   return partOfSpeech === 'PROPN' && isCommonWord && !isCapitalized(next?.text ?? '')
     ? 'NOUN'

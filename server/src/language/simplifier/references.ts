@@ -46,7 +46,12 @@ export function referToSubject(subject: Word[]): Reference | null {
 function isPluralSubject(subject: Word[]): boolean {
   const headPhrase = getHeadPhrase(subject);
   const head = headPhrase.at(-1);
-  const isCoordinated = containsAny(headPhrase, ['and']) && !headPhrase.every(isNameWord);
+  // In `the Ray and Osei group`, the conjunction is inside a name.
+  const isCoordinated = headPhrase.some(
+    (word, index) =>
+      word.normal === 'and' &&
+      !(hasCapital(headPhrase[index - 1]) && hasCapital(headPhrase[index + 1])),
+  );
   // `Two of the genes`, but not `One of the genes`.
   const isCountedPart =
     headPhrase.length === 1 &&
@@ -71,7 +76,11 @@ function isSingularSubject(subject: Word[]): boolean {
 }
 
 function isReferringNoun(word: Word | undefined): boolean {
-  return hasTag(word, 'NOUN', 'PROPN') && !isOneOf(word, GRAMMAR.partitiveNouns);
+  // In `Ray Monday said`, the day is not part of the name.
+  return (
+    hasTag(word, 'NOUN', 'PROPN') &&
+    !isOneOf(word, [...GRAMMAR.partitiveNouns, ...GRAMMAR.monthsAndDays])
+  );
 }
 
 function referToSingular(subject: Word[]): string | null {
@@ -137,11 +146,6 @@ function repeatSubject(subject: Word[], head: Word | undefined): string | null {
     return embedWords(outerWords);
   }
   return hasTag(head, 'NOUN') && !hasCapital(head) ? `the ${head?.text}` : null;
-}
-
-/** `Food and Drug Agency` is one name, although it has a conjunction. */
-function isNameWord(word: Word): boolean {
-  return hasCapital(word) || isOneOf(word, ['the', 'and']);
 }
 
 export function isPluralNoun(word: Word | undefined): boolean {

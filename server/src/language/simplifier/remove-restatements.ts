@@ -8,6 +8,7 @@ const PARENTHESIS_WITHOUT_FIGURE = /(?<=[\p{L}"”]) \(([^()\d]*)\)/gu;
 const RESTATEMENT_MARKER =
   /^(?:i\. ?e\.|e\. ?g\.|that is,|such as|for example|for instance|see|especially|particularly|also called|also known as|literally) /;
 const QUOTED_TERM = /^(?:or |literally )?["“'‘]\p{Ll}[\p{Ll} -]*["”'’]$/u;
+const LIST_LABEL = /^\p{L}{1,3}$/u;
 const PRONUNCIATION = /^(?:pronounced|IPA)\b/;
 const MIN_ENGLISH_ZIPF = 3.5;
 const MAX_SYNONYM_WORD_COUNT = 3;
@@ -27,6 +28,7 @@ function isRestatement(remark: string): boolean {
   const words = parseWords(remark);
   const isSynonym =
     words.length <= MAX_SYNONYM_WORD_COUNT &&
+    !LIST_LABEL.test(remark) &&
     hasTag(words.at(-1), 'NOUN') &&
     words.every((word) => hasTag(word, 'NOUN', 'ADJ'));
   const mustBeKept =

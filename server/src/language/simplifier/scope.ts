@@ -84,3 +84,13 @@ export function hasIntensionalWord(words: Word[]): boolean {
     [word.lemma, word.normal].some((form) => GRAMMAR.intensionalWords.includes(form)),
   );
 }
+
+/** `Presumably, A` and `According to the police, A` qualify the whole sentence. */
+export function hasHedgedOpener({ opener }: Clause): boolean {
+  return containsAny(opener, [...GRAMMAR.hedges, 'according']);
+}
+
+/** True if `words` end in `, she said`, after which the report may resume. */
+export function endsInTag(words: Word[]): boolean {
+  return isReportingVerb(words.at(-1)) && words.some(isComma);
+}

@@ -22,7 +22,8 @@ describe('simplifySentence', () => {
       'Two poets were among the guests.',
     ],
     ['removes a name in another script', 'Athens (Αθήνα) is a big city.', 'Athens is a big city.'],
-[ 'removes a bracketed example',
+    [
+      'removes a bracketed example',
       'Bring a snack (e.g. an apple) to class.',
       'Bring a snack to class.',
     ],

@@ -15,7 +15,7 @@ import {
   type Word,
 } from '../words';
 import { isAffiliation } from './affiliations';
-import { describeWithParticiple } from './finite-phrases';
+import { describeWithParticiple } from './participle-descriptions';
 
 /** The words between a pair of commas, dashes or parentheses, and those around the pair. */
 export interface Aside {

@@ -2,9 +2,9 @@ import { GRAMMAR } from '../grammar';
 import { findComplementHead, referToClauseSubject } from '../references';
 import { isFact } from '../scope';
 import { countFiniteVerbs, findLeadingVerb } from '../verbs';
-import { hasCapital, isOneOf, isVerbal, joinWords, type Word } from '../words';
+import { hasCapital, hasTag, isOneOf, isVerbal, joinWords, type Word } from '../words';
 import { type Boundary, runsToEnd } from './boundaries';
-import { describeWithParticiple } from './finite-phrases';
+import { describeWithParticiple } from './participle-descriptions';
 
 const MIN_LOCATION_WORD_COUNT = 5;
 
@@ -28,9 +28,7 @@ export function splitClassification(boundary: Boundary): string | null {
   // A third sentence that starts with the same name reads worse than the relative clause.
   if (
     reference === null ||
-    (isOneOf(right[0], ['who']) &&
-      hasCapital(leftClause.subject.at(-1)) &&
-      leftClause.subject.length > 1)
+    (isOneOf(right[0], ['who']) && hasTag(leftClause.subject.at(-1), 'PROPN'))
   ) {
     return null;
   }

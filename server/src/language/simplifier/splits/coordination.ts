@@ -8,6 +8,7 @@ import { type Boundary, isPunctuated } from './boundaries';
 
 const RELATIVE_PRONOUNS = ['that', 'which', 'who'];
 const MAX_CONJUNCT_WORD_COUNT = 4;
+const MAX_ITEM_WORD_COUNT = 2;
 
 /** `and` may instead join two nouns, so without a comma or in a list the evidence must be strong. */
 export function joinsClauses(boundary: Boundary, rightClause: Clause): boolean {
@@ -19,9 +20,14 @@ export function joinsClauses(boundary: Boundary, rightClause: Clause): boolean {
     opener.every((word) => hasTag(word, 'ADV')) &&
     isOneOf(subject[0], [...GRAMMAR.subjectPronouns, 'there', 'this']);
   if (isPunctuated(boundary)) {
+    const endsInShortItem =
+      isPluralNoun(left.at(-1)) && left.slice(-MAX_ITEM_WORD_COUNT - 1).some(isComma);
     const mayBeList =
-      leftClause.predicate.some(isComma) && !isAuxiliary(verb) && !hasPronounSubject;
-    return !isInterjected && !mayBeList;
+      !hasPronounSubject &&
+      (endsInShortItem || (leftClause.predicate.some(isComma) && !isAuxiliary(verb)));
+    const isSecondCondition =
+      isOneOf(opener[0], ['when', 'where']) && containsAny(left, ['when', 'where']);
+    return !isInterjected && !mayBeList && !isSecondCondition;
   }
   const mayContinueSubordinate =
     countFiniteVerbs(left) > 1 &&

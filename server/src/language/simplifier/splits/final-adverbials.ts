@@ -1,7 +1,7 @@
 import { GRAMMAR } from '../grammar';
 import { hasSingleVerbGroup, isAssertion, isFact } from '../scope';
 import { countFiniteVerbs, findLeadingVerb, isTensedVerb } from '../verbs';
-import { containsAny, hasTag, isComma, isOneOf, isVerbal, type Word } from '../words';
+import { containsAny, hasTag, isComma, isGerund, isOneOf, isVerbal, type Word } from '../words';
 import { stateAdverbial } from './adverbials';
 import { type Boundary, isFinalAside, runsToEnd } from './boundaries';
 import { findLink } from './links';
@@ -61,7 +61,7 @@ function isOnePhrase(words: Word[]): boolean {
         Number(isTensedVerb(findLeadingVerb(words.slice(index + 1)))) >
         0,
   );
-  return runsToEnd(words) && !resumesMainClause;
+  return runsToEnd(words) && !resumesMainClause && !(words.some(isComma) && words.some(isGerund));
 }
 
 /** An infinitive after a verb or noun that takes one (`asked them to`) is not a purpose. */

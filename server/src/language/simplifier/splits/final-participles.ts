@@ -1,15 +1,30 @@
 import { GRAMMAR } from '../grammar';
-import { isPluralNoun, type Reference, referToSubject } from '../references';
+import {
+  findComplementHead,
+  isPersonNoun,
+  isPluralNoun,
+  type Reference,
+  referToSubject,
+} from '../references';
 import { isAssertion, isFact } from '../scope';
 import { findLeadingVerb } from '../verbs';
-import { hasCapital, hasTag, isComma, isGerund, isOneOf, isVerbal, joinWords } from '../words';
+import {
+  hasCapital,
+  hasTag,
+  isComma,
+  isGerund,
+  isOneOf,
+  isVerbal,
+  joinWords,
+  type Word,
+} from '../words';
 import { type Boundary, isFinalAside, runsToEnd } from './boundaries';
 import { makeFinite } from './finite-phrases';
 import { findLink } from './links';
 
 const CLAUSE_REFERENCE: Reference = { text: 'this', isPlural: false };
 
-/** `A, making B` becomes `A. This made B.` */
+/** `A, making B` becomes `A. This made B.`, and `She left, saying B` becomes `She left. She said B.` */
 export function splitFinalParticiple(boundary: Boundary): string | null {
   const { left, leftClause, right } = boundary;
   const participle = findLeadingVerb(right);
@@ -21,18 +36,31 @@ export function splitFinalParticiple(boundary: Boundary): string | null {
   ) {
     return null;
   }
-  // In `leaving Egypt in May`, it is the subject that leaves.
-  const isDeparture = participle.lemma === 'leave' && hasCapital(right[1]);
-  if (GRAMMAR.resultVerbs.includes(participle.lemma) && !isDeparture) {
+  if (givesClauseResult(participle, boundary)) {
     return makeFinite(CLAUSE_REFERENCE, right, leftClause);
   }
-  // In `…, winning them the prize`, it is the event that wins it.
-  const reference =
-    GRAMMAR.subjectVerbs.includes(participle.lemma) &&
-    !(isOneOf(right[1], GRAMMAR.objectPronouns) && hasTag(right[2], 'DET', 'NUM'))
-      ? referToSubject(leftClause.subject)
-      : null;
+  const reference = sharesSubject(participle, boundary) ? referToSubject(leftClause.subject) : null;
   return reference && makeFinite(reference, right, leftClause);
+}
+
+/** In `…, leaving Egypt` and `He was a printer, making books`, it is the subject that acts. */
+function givesClauseResult(participle: Word, { leftClause, right }: Boundary): boolean {
+  const isDeparture = participle.lemma === 'leave' && hasCapital(right[1]);
+  return (
+    GRAMMAR.resultVerbs.includes(participle.lemma) &&
+    !isDeparture &&
+    !isPersonNoun(findComplementHead(leftClause))
+  );
+}
+
+/** The event acts in `…, winning them the prize`, and the king in `shows a king sitting, holding…` */
+function sharesSubject(participle: Word, { leftClause: { predicate }, right }: Boundary): boolean {
+  const hasIndirectObject =
+    isOneOf(right[1], GRAMMAR.objectPronouns) && hasTag(right[2], 'DET', 'NUM');
+  const hasOtherAgent = predicate.some(
+    (word, index) => isGerund(word) && hasTag(predicate[index - 1], 'NOUN', 'PROPN'),
+  );
+  return GRAMMAR.subjectVerbs.includes(participle.lemma) && !hasIndirectObject && !hasOtherAgent;
 }
 
 /** `She left before finding work` becomes `She left. Then she found work.` See `participleLinks`. */

@@ -3,7 +3,7 @@ import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { isPluralNoun } from '../references';
 import { hasOpenScope } from '../scope';
-import { findLeadingVerb, isAuxiliary, showsNumber } from '../verbs';
+import { findLeadingVerb, isAuxiliary, isPastForm, showsNumber } from '../verbs';
 import { containsAny, hasCapital, hasTag, isComma, isOneOf, joinWords, type Word } from '../words';
 import { type Boundary, isFinalAside } from './boundaries';
 
@@ -52,10 +52,13 @@ function referToPerson(left: Word[], verb: Word): string | null {
 }
 
 function referToThing(
-  { left, leftClause: { subject, predicate } }: Boundary,
+  { left, leftClause: { subject, predicate, verb: mainVerb } }: Boundary,
   verb: Word,
 ): string | null {
-  const describesClause = GRAMMAR.resultVerbs.includes(verb.lemma);
+  // What may yet happen cannot have had a result.
+  const describesClause =
+    GRAMMAR.resultVerbs.includes(verb.lemma) &&
+    !(isPastForm(verb) && isOneOf(mainVerb, GRAMMAR.modals));
   // After a negation, `this` would be read as the negated fact, not as the noun.
   if (containsAny(predicate, GRAMMAR.negations) && !describesClause) {
     return null;

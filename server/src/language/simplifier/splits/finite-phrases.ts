@@ -3,10 +3,9 @@ import type { Clause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import type { Reference } from '../references';
 import { isReportingVerb } from '../scope';
-import { conjugateBe, countFiniteVerbs, findLeadingVerb, hasInfinitive } from '../verbs';
+import { conjugateBe, countFiniteVerbs, hasInfinitive } from '../verbs';
 import {
   containsAny,
-  embedWords,
   hasTag,
   isComma,
   isGerund,
@@ -55,7 +54,8 @@ function conjugateLike(
   isPlural: boolean,
   { verb, isPast, predicate }: Clause,
 ): string {
-  if (isOneOf(verb, GRAMMAR.modals)) {
+  // In `It can fly, suggesting…`, the suggestion is not a mere possibility.
+  if (isOneOf(verb, GRAMMAR.modals) && !GRAMMAR.reportingVerbs.includes(lemma)) {
     return `${verb.normal} ${lemma}`;
   }
   if (lemma === 'be') {
@@ -75,24 +75,4 @@ function conjugateLike(
     return `${conjugateBe(isPlural, false)} ${forms.gerund}`;
   }
   return isPlural ? forms.base : forms.thirdPerson;
-}
-
-/** Returns `built in May` as `was built in May`, or null unless the participle's tense is known. */
-export function describeWithParticiple(
-  phrase: Word[],
-  clause: Clause,
-  subject: Reference,
-): string | null {
-  const participle = findLeadingVerb(phrase);
-  const isEvent = isOneOf(participle, GRAMMAR.eventParticiples);
-  if (
-    (!isEvent && !isOneOf(participle, GRAMMAR.stateParticiples)) ||
-    containsAny(phrase, ['since', 'annually', 'every', 'each'])
-  ) {
-    return null;
-  }
-  const isPast =
-    (isEvent || clause.isPast || isOneOf(phrase[0], GRAMMAR.pastAdverbs)) &&
-    !containsAny(phrase, ['now', 'today']);
-  return `${conjugateBe(subject.isPlural, isPast)} ${embedWords(phrase)}`;
 }

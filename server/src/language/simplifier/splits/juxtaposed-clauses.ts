@@ -14,11 +14,11 @@ export function splitJuxtaposedClause({ separator, left, right }: Boundary): str
   const introducesList =
     (hasTag(left.at(-1), 'VERB', 'ADP') && !isOneOf(left.at(-2), ['to'])) ||
     left.some((word) => word.text === ':');
-  // After the dash that closes an aside, `that` opens a relative clause.
+  // After the dash that closes an aside, `that` and `once` open a subordinate clause.
   const isLinked =
     ((hasTag(right[0], 'CCONJ', 'SCONJ') || isOneOf(right[0], ['where'])) &&
       !isOneOf(right[0], ['if'])) ||
-    (isOneOf(right[0], ['that']) && left.some(isDash));
+    (isOneOf(right[0], ['that', ...GRAMMAR.clausePrepositions]) && left.some(isDash));
   const clause = isLinked ? null : parseClause(right);
   return clause === null || clause.subject.some(isComma) || introducesList
     ? null

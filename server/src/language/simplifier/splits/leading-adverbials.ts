@@ -23,6 +23,7 @@ export function splitLeadingAdverbial(
   if (
     words.length < MIN_LEADING_SPLIT_WORD_COUNT ||
     hasOpenScope(mainWords) ||
+    containsAny(mainWords, ['said', 'says', ':', ';']) ||
     mayReferToOpener(phrase, clause)
   ) {
     return null;

@@ -22,7 +22,9 @@ export function splitLeadingClause(words: Word[]): string[] | null {
   }
   // The comma may be inside a list, and a pronoun may point forward to the second subject.
   const isCommaAmbiguous =
-    hasUnfinishedClause(first) || [...secondClause.opener, ...secondClause.subject].some(isComma);
+    hasUnfinishedClause(first) ||
+    hasTag(second[0], 'CCONJ') ||
+    [...secondClause.opener, ...secondClause.subject].some(isComma);
   const pointsForward =
     isOneOf(firstClause.subject[0], GRAMMAR.anaphoricPronouns) &&
     !hasTag(secondClause.subject[0], 'PRON');

@@ -2,7 +2,8 @@ import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { referToSubject } from '../references';
 import { isComma, isGerund, isOneOf, joinWords, type Word } from '../words';
-import { describeWithParticiple, makeFinite } from './finite-phrases';
+import { makeFinite } from './finite-phrases';
+import { describeWithParticiple } from './participle-descriptions';
 
 /** `Founded in 1990, the firm makes toys` becomes `The firm was founded in 1990. It makes toys.` */
 export function splitLeadingParticiple(words: Word[]): string[] | null {

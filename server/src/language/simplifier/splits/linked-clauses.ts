@@ -1,6 +1,6 @@
 import { type Clause, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
-import { hasReport, isReportingVerb } from '../scope';
+import { endsInTag, hasHedgedOpener, hasReport, isReportingVerb } from '../scope';
 import { findLeadingVerb } from '../verbs';
 import { containsAny, hasTag, isComma, isOneOf } from '../words';
 import type { Boundary } from './boundaries';
@@ -41,11 +41,11 @@ function resumesMainClause({ right }: Boundary): boolean {
 /** True if a hedge, a condition, a reason or a report before the link may also cover `clause`. */
 function continuesScope(boundary: Boundary, clause: Clause): boolean {
   const { left, leftClause, right } = boundary;
-  const isHedged = containsAny(leftClause.opener, GRAMMAR.hedges);
+
   const isSecondReason =
     isOneOf(left[0], ['this']) && containsAny(left, ['because']) && isOneOf(right[0], ['and']);
   return (
-    isHedged ||
+    hasHedgedOpener(leftClause) ||
     isSecondReason ||
     containsAny(left, GRAMMAR.conditions) ||
     continuesReport(boundary, clause)
@@ -54,7 +54,7 @@ function continuesScope(boundary: Boundary, clause: Clause): boolean {
 
 /** A writer who opens a report with `that` repeats it to continue, so a comma alone closes it. */
 function continuesReport({ separator, left, right }: Boundary, clause: Clause): boolean {
-  const followsTag = isReportingVerb(left.at(-1)) && left.some(isComma);
+  const followsTag = endsInTag(left);
   const closesReport =
     hasTag(right[0], 'CCONJ') &&
     ((separator !== 'none' && !followsTag && containsAny(left, ['that'])) ||

@@ -4,7 +4,7 @@ import { hasIntensionalWord, isFact } from '../scope';
 import { findLeadingVerb, hasInfinitive, showsNumber } from '../verbs';
 import { containsAny, hasTag, isGerund, isOneOf, joinWords, type Word } from '../words';
 import { type Boundary, runsToEnd } from './boundaries';
-import { describeWithParticiple } from './finite-phrases';
+import { describeWithParticiple } from './participle-descriptions';
 
 const MIN_RELATIVE_WORD_COUNT = 4;
 
@@ -22,7 +22,9 @@ export function splitIndefiniteModifier({
     !endsWithNewReferent(left) ||
     !isFact(left) ||
     !runsToEnd(right) ||
-    mayResumeMainClause(right)
+    mayResumeMainClause(right) ||
+    (hasInfinitive(right) &&
+      leftClause.predicate.some((word) => GRAMMAR.implicativeVerbs.includes(word.lemma)))
   ) {
     return null;
   }

@@ -1,8 +1,8 @@
 import type { Clause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { referToClauseSubject } from '../references';
-import { hasOpenScope, hasReport, isReportingVerb } from '../scope';
-import { countFiniteVerbs, findLeadingVerb } from '../verbs';
+import { endsInTag, hasHedgedOpener, hasOpenScope, hasReport, isReportingVerb } from '../scope';
+import { countFiniteVerbs, findLeadingVerb, isAuxiliary } from '../verbs';
 import {
   containsAny,
   hasTag,
@@ -25,8 +25,16 @@ export function splitSecondPredicate(boundary: Boundary): string | null {
   const { leftClause, right } = boundary;
   const link = findLink(GRAMMAR.predicateLinks, right, leftClause.isPast);
   const verb = link === null ? undefined : findLeadingVerb(link.rest);
-  const lacksComma = link?.phrase === 'then' && boundary.separator !== 'comma';
-  if (link === null || verb === undefined || lacksComma || !endsMainPredicate(boundary, verb)) {
+  // `…and so are we` has a subject of its own.
+  const isOtherConstruction =
+    (link?.phrase === 'then' && boundary.separator !== 'comma') ||
+    (link?.phrase === 'and so' && isAuxiliary(verb));
+  if (
+    link === null ||
+    verb === undefined ||
+    isOtherConstruction ||
+    !endsMainPredicate(boundary, verb)
+  ) {
     return null;
   }
   const reference = referToClauseSubject(leftClause);
@@ -45,7 +53,7 @@ function expandWords(words: Word[]): string {
 }
 
 function endsMainPredicate({ separator, left, leftClause }: Boundary, secondVerb: Word): boolean {
-  const { opener, predicate, verb } = leftClause;
+  const { predicate, verb } = leftClause;
   // `and` after `slow, costly` closes that list as well.
   const endsInList =
     left.slice(-MAX_LIST_ITEM_WORD_COUNT - 1).some(isComma) &&
@@ -72,7 +80,8 @@ function endsMainPredicate({ separator, left, leftClause }: Boundary, secondVerb
     !endsInList &&
     predicate.length >= MIN_FIRST_PREDICATE_WORD_COUNT &&
     !containsAny(predicate, ['both', 'either', 'only']) &&
-    !containsAny(opener, GRAMMAR.hedges) &&
+    !hasHedgedOpener(leftClause) &&
+    !endsInTag(left) &&
     (isOnlyPredicate || closesSubordinateClauses || repeatsMainVerb || describesSubject(leftClause))
   );
 }

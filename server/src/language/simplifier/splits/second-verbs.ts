@@ -16,6 +16,8 @@ import {
 
 /** Each is the past tense of one verb and the base form of another. */
 const PAST_HOMOGRAPHS = ['saw', 'found', 'wound', 'lay', 'fell', 'ground', 'bore'];
+/** Each is a verb and a plural noun, and takes a `that` clause as either. */
+const PLURAL_HOMOGRAPHS = ['reports', 'claims', 'estimates', 'fears', 'hopes', 'notes'];
 
 /** Returns `plans to` for `plans to cut prices and hire help`, if `secondVerb` depends on it. */
 export function findSharedVerbs(
@@ -84,7 +86,7 @@ export function isFinite(secondVerb: Word, next: Word | undefined, clause: Claus
     return isPluralPresent && hasSingleVerbGroup(clause) && hasTag(next, 'DET', 'PRON');
   }
   if (isReportingVerb(secondVerb) && secondVerb.normal.endsWith('s') && isOneOf(next, ['that'])) {
-    return true;
+    return !isOneOf(secondVerb, PLURAL_HOMOGRAPHS);
   }
   const mayBePluralNoun = predicate.some(isComma) && !hasTag(next, 'DET');
   return (
