@@ -29,6 +29,10 @@
       different: approach, explanation, method, route, view, way
     appropriate:
       proper: action, care, level, procedure, training, treatment
+    authentic:
+      real: experience
+    broad:
+      wide: range, variety
     cardiac:
       heart: disease, failure, muscle, problem, surgery
     catastrophic:
@@ -50,13 +54,15 @@
       private: data, datum, detail, information
     considerable:
       great: difficulty, effort, importance, influence, interest, power, pressure, skill, success
-      large: amount, number, part, proportion, sum
+      large: amount, distance, number, part, proportion, size, sum
     contemporary:
       modern: art, culture, dance, life, music, society, world
     conventional:
       normal: approach, car, engine, method, treatment, way
     critical:
       key: component, element, factor, part, role, step
+    decisive:
+      clear: victory, win
     demanding:
       difficult: challenge, issue, job, problem, question, situation, task
     dense:
@@ -65,12 +71,15 @@
       terrible:
         blow, consequence, disease, earthquake, effect, fire, flood, impact, loss, storm, tsunami,
         war
+    dire:
+      terrible: condition, consequence, situation
     distinct:
       separate: area, category, form, group, kind, part, phase, region, species, stage, type
     dominant:
       leading: culture, force, group, player, position, power, role
     dramatic:
-      big: adjustment, amount, change, decline, decrease, difference, drop, effect, fall, growth,
+      big:
+        adjustment, amount, change, decline, decrease, difference, drop, effect, fall, growth,
         impact, improvement, increase, reduction, rise, shift
     elderly:
       older: couple, man, parent, patient, people, person, population, relative, resident, woman
@@ -78,6 +87,7 @@
       key: component, element, factor, feature, ingredient, part, role, step
     extensive:
       major: change, damage, repair, work
+      large: area, collection, network, system
     external:
       outside: advice, expert, force, help, influence, investor, pressure, source, support, world
     favorable:
@@ -88,13 +98,18 @@
       strong: competition, critic, criticism, opposition, resistance, wind
     fiscal:
       financial: year
+    formidable:
+      tough: challenge, opponent, task
     fundamental:
-      basic: assumption, concept, difference, fact, flaw, idea, law, need, part, principle, problem,
+      basic:
+        assumption, concept, difference, fact, flaw, idea, law, need, part, principle, problem,
         property, question, right, rule, skill, truth, understanding, unit
     global:
       world: economy, leader, market, population, power, price, trade
     harsh:
       tough: condition, criticism, measure, penalty, punishment, sentence, treatment, winter, word
+    hefty:
+      big: bill, fee, fine, increase, price, profit
     ideal:
       perfect: candidate, condition, location, opportunity, place, solution, time, way
     instrumental:
@@ -105,14 +120,28 @@
       strong:
         competition, criticism, desire, emotion, feeling, heat, interest, opposition, pressure,
         smell, wind
+    interim:
+      temporary: government, manager, measure, president
     legitimate:
       fair: concern, criticism, question
+    major:
+      big:
+        blow, boost, challenge, change, city, company, concern, difference, effect, hit, impact,
+        increase, mistake, problem, setback, step, success, threat
+      important: contribution, factor, influence, role, source
+    marginal:
+      small: difference, gain, improvement, increase
     marked:
       clear: adjustment, amount, change, decrease, difference, effect, improvement, increase, rise
+    miniature:
+      tiny: model, version
     minor:
-      small: adjustment, change, detail, difference, problem
+      small:
+        adjustment, amount, change, damage, detail, difference, error, improvement, part, problem,
+        role
     modest:
-      small: adjustment, amount, change, decrease, difference, effect, gain, growth, improvement,
+      small:
+        adjustment, amount, change, decrease, difference, effect, gain, growth, improvement,
         increase, number, profit, reduction, rise, size, sum
     novel:
       new: approach, design, drug, idea, method, solution, technique, treatment, way
@@ -126,6 +155,10 @@
     overwhelming:
       huge: majority, success
       very strong: evidence, support
+    peculiar:
+      strange: behavior, behaviour, feeling, thing, way
+    persistent:
+      constant: problem, rumor, rumour
     persuasive:
       strong: argument, case, evidence, reason
     preliminary:
@@ -134,6 +167,8 @@
         study, test, work
     premature:
       early: death, end
+    prestigious:
+      top: award, prize, school, university
     previous:
       earlier:
         agreement, album, analysis, attempt, book, data, datum, decision, edition, effort, episode,
@@ -142,8 +177,13 @@
         work
     prior:
       earlier: research, study, version, work
+    profound:
+      deep: respect, sadness, sense, understanding
+      big: change, effect, impact, influence
     prominent:
-      leading: activist, businessman, critic, expert, figure, lawyer, member, politician, role, scientist
+      leading:
+        activist, businessman, critic, expert, figure, lawyer, member, politician, role, scientist
+      important: feature, position
     prospective:
       future: employer, student, tenant
     pulmonary:
@@ -152,41 +192,53 @@
       kidney: disease, failure, function
     robust:
       strong: demand, economy, evidence, growth, performance, recovery, sale
-    severe:
-      serious:
-        blow, burn, case, consequence, crisis, damage, depression, difficulty, disease, disruption,
-        drought, effect, flooding, illness, impact, infection, injury, poverty, problem, reaction,
-        risk, shortage, symptom, threat
     significant:
-      big: challenge, change, component, element, factor, impact, loss, part, problem, role, step,
-        threat
+      big:
+        advantage, blow, boost, challenge, change, component, drop, element, factor, impact, loss,
+        part, problem, role, step, threat
       large: amount, chunk, number, part, portion, proportion, share, sum
-      important: achievement, contribution, development, discovery, event, issue, milestone, site
+      important:
+        achievement, building, contribution, development, discovery, event, feature, figure,
+        influence, issue, milestone, site, source, work
     slight:
       small: adjustment, amount, change, decrease, difference, effect, improvement, increase, rise
+    solitary:
+      single: goal
     sophisticated:
       advanced:
         computer, device, equipment, method, model, software, system, technique, technology, tool,
         weapon
+    staunch:
+      strong: ally, critic, defender, opponent, supporter
+    stunning:
+      amazing: performance, success, victory, view
     subsequent:
-      later: album, analysis, attempt, book, decade, edition, episode, event, film, generation,
+      later:
+        album, analysis, attempt, book, decade, edition, episode, event, film, generation,
         investigation, report, research, season, study, version, work, year
     substantial:
       large:
-        amount, increase, investment, loss, majority, number, part, portion, profit, proportion,
-        reduction, rise, share, sum
+        amount, area, body, cost, discount, gain, increase, investment, loss, majority, number,
+        part, population, portion, profit, proportion, quantity, reduction, rise, share, stake, sum
       big: change, difference, effect, impact, improvement
+    superb:
+      great: goal, performance, view
     sweeping:
       major: change, reform
     tremendous:
-      huge: amount, effort, energy, growth, impact, increase, number, opportunity, potential, power,
+      huge:
+        amount, effort, energy, growth, impact, increase, number, opportunity, potential, power,
         pressure, success
+    tricky:
+      hard: problem, question, situation, task
     ultimate:
       final: aim, decision, fate, goal, objective, outcome, purpose, result
     underlying:
       basic: assumption, cause, idea, issue, principle, problem, reason
+    vigorous:
+      strong: debate, growth, opposition
     vital:
-      key: component, element, factor, ingredient, part, role, step
+      key: component, element, factor, information, ingredient, issue, part, role, service, step
   exceptions:
     alternative: any, no
     comprehensive: most

@@ -63,6 +63,7 @@
     resultant: resulting
     revised: updated
     salutary: helpful
+    severe: serious
     sole: only
     state-of-the-art: very modern
     sundry: various
@@ -81,12 +82,17 @@
     initial: capital, condition, cost, expense, letter, offering, value
     large: very
     potential: energy
-    primary: and, campaign, cancer, care, cell, cirrhosis, color, colour, decomposition, education,
+    primary:
+      and, campaign, cancer, care, cell, cirrhosis, color, colour, decomposition, education,
       election, endpoint, forest, health, industry, infection, key, legislation, market, or,
       prevention, producer, product, production, pupil, school, season, secondary, source, teacher,
       tumor, tumour, vote
-    principal: amount, dancer, footage, investigator, officer, payment, photography, researcher, scientist
+    principal:
+      amount, dancer, footage, investigator, officer, payment, photography, researcher, scientist
     rapid: acceptance, cooling, decline, development, eye, recent, series, transit
+    severe:
+      acute, cold, criticism, cyclone, expression, frost, gale, heat, look, penalty, punishment,
+      rain, restriction, sentence, storm, style, test, thunderstorm, tropical, weather, wind, winter
     sole: custody, discretion, ownership, responsibility, right, trader
     well-known: effect, example, fact, issue, measure, method, phenomenon, problem, risk
 

@@ -260,6 +260,7 @@
       finally: agreed, became, decided, found, reached, won
     formally:
       officially: adopt, announce, approve, declare, end, launch, name, open, recognize
+    formerly: once
     generally: usually
     gravely: seriously
     initially: first
@@ -280,12 +281,14 @@
     generally:
       accepted, agree, agreed, been, believed, conceded, considered, estimated, had, has, have,
       known, recognized, regarded, saw, thought
-    initially: appeared, had, intended, may, might, not, opted, refused, remained, seemed, stayed, wanted
+    initially:
+      appeared, had, intended, may, might, not, opted, refused, remained, seemed, stayed, wanted
     originally:
       based, belonged, came, consisted, destined, focused, going, had, intended, lived, meant, not,
       planned, ran, scheduled, set, stood, stretched, supposed
     severely: cut, punish
-    significantly: affected, associated, correlated, decreased, differ, increased, not, reduced, statistically
+    significantly:
+      affected, associated, correlated, decreased, differ, increased, not, reduced, statistically
 
 - context: filler
   examples:
@@ -317,6 +320,8 @@
   replacements:
     accidentally: by accident
     adequately: well enough
+    afterward: later
+    afterwards: later
     annually: each year
     as well: too
     beforehand: before

@@ -214,3 +214,19 @@
     both: ''
   exceptions:
     both: between
+
+- context: prepositionalRelative
+  examples:
+    It is a game in which players build towns.: It is a game where players build towns.
+    I like the way in which she talks.: I like the way she talks.
+  counterExamples:
+    - It is a language in which she writes.
+  replacements:
+    in which:
+      where:
+        area, book, building, case, city, competition, condition, country, culture, environment,
+        episode, event, experiment, film, game, house, market, method, model, novel, place,
+        procedure, process, program, programme, region, room, scene, situation, society, state,
+        story, study, system, technique, test, town, trial, video, world
+      when: era, month, period, season, time, week, year
+      '': way

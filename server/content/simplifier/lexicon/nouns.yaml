@@ -20,6 +20,8 @@
     allegation: claim
     alteration: change
     altercation: fight
+    altitude:
+      height: of
     ambition:
       goal: lifelong, main, ultimate
     amendment:
@@ -113,7 +115,8 @@
     impact:
       effect:
         big, biggest, direct, economic, environmental, greater, huge, immediate, lasting, long-term,
-        major, negative, overall, positive, possible, potential, real, serious, significant, social
+        major, negative, on, overall, positive, possible, potential, real, serious, significant,
+        social
     impediment: barrier
     inception: start
     increase:
@@ -141,7 +144,9 @@
     locale: place
     locality: area
     location:
-      place: another, different, new, other, remote, safe, same, secret, single, specific
+      place:
+        another, different, exotic, good, ideal, new, other, perfect, remote, safe, same, secret,
+        single, specific
     malady: illness
     manner: way
     mariner: sailor
@@ -157,6 +162,8 @@
     motorcar: car
     motorist: driver
     nation: country
+    necessity:
+      need: for
     notification: notice
     notion: idea
     novice: beginner
@@ -168,7 +175,7 @@
     omen: sign
     onslaught: attack
     opportunity:
-      chance: another, every, first, good, great, last, only, perfect, rare, real, second, to
+      chance: another, every, first, for, good, great, last, only, perfect, rare, real, second, to
     option:
       choice:
         another, best, better, cheaper, different, few, good, many, no, only, other, several, three,
@@ -192,7 +199,8 @@
     pledge: promise
     ploy: trick
     portion:
-      part: eastern, large, lower, northern, of, small, southern, upper, western
+      part:
+        eastern, large, lower, northern, of, remaining, small, southern, that, this, upper, western
     predicament: problem
     prerequisite: requirement
     prohibition: ban
@@ -202,8 +210,10 @@
     proposal: plan
     proprietor: owner
     protagonist: main character
+    pundit: expert
     purchaser: buyer
     purveyor: seller
+    quake: earthquake
     quandary: problem
     quantity: amount
     ramification: effect
@@ -225,9 +235,13 @@
     roadway: road
     ruling: decision
     ruse: trick
+    scenario:
+      situation: different, similar, such, this
     seafarer: sailor
     section:
       part: eastern, large, lower, middle, northern, of, small, southern, upper, western
+    sentiment:
+      feeling: similar, this
     shoreline: shore
     shortcoming: weakness
     skirmish: fight
@@ -247,6 +261,8 @@
     telephone: phone
     television set: TV
     tenet: belief
+    terminus:
+      end: eastern, northern, southern, western
     thoroughfare: road
     throng: crowd
     timetable: schedule
@@ -271,6 +287,7 @@
     wrongdoer: criminal
     zenith: peak
   exceptions:
+    altitude: high, low
     aspect: all, ethical, legal, physical, social, technical, where
     attorney: district, general, of
     bicycle: by
@@ -279,7 +296,7 @@
     concept: of, under
     consequence: a, as, no, severe
     decline: of
-    element: main
+    element: an, chemical, group, heavier, heavy, main, trace
     emotion: show
     employee: and, of
     error: of
@@ -296,6 +313,7 @@
     opportunity: equal, take, this
     option: available, for, on
     organization: her, his, its, of, political, social, the, their
+    outcome: clinical, health, learning, patient, poor, treatment
     phase: gas, in, liquid, lunar, of, out, solid
     portion: equal, generous
     proportion: as, in
@@ -307,6 +325,7 @@
     retailer: to
     ruling: class, party
     section: cross, experimental, thin
+    sentiment: consumer, investor, market
     strategy: for, of
     technique: her, his
     telephone: by
@@ -334,6 +353,8 @@
     assistance: help
     astonishment: surprise
     attire: clothing
+    attributes:
+      features: key, physical
     avarice: greed
     bewilderment: confusion
     bravery: courage
@@ -341,7 +362,10 @@
     candor: honesty
     candour: honesty
     cessation: end
+    commerce: trade
     comprehension: understanding
+    consent:
+      permission: without, written
     consternation: alarm
     dearth: lack
     difficulties: problems
@@ -387,6 +411,8 @@
     legislation:
       laws: enact, introduce, pass
     lethargy: tiredness
+    liberty:
+      freedom: individual, personal, religious
     likelihood: chance
     locations: places
     mankind: humanity
@@ -397,6 +423,8 @@
     mirth: laughter
     negotiations: talks
     nourishment: food
+    obstacles:
+      problems: major, many, several
     opportunities:
       chances: few, fewer, many, more, new
     opulence: luxury
@@ -440,6 +468,8 @@
       buildings: historic, tall, wooden
     sustenance: food
     tenacity: determination
+    terrain:
+      ground: flat, rocky, rough
     toddlers: small children
     toil: hard work
     tranquillity: calm
@@ -461,6 +491,8 @@
   exceptions:
     agriculture: of
     assistance: public
+    commerce: electronic, of
+    consent: informed
     expenses: her, his, my, their, travel
     findings: her, his, inquiry, report
     funding: of
@@ -468,6 +500,7 @@
     inhabitants: early, original, rural
     items: of, on
     likelihood: all
+    obstacles: to
     opportunities: business, equal, investment
     personnel: military
     pupils: dilated, eye
@@ -490,7 +523,8 @@
     reduction:
       cut: cost, price, rate, tax
     sector:
-      industry: airline, banking, construction, energy, farm, manufacturing, mining, oil, retail,
+      industry:
+        airline, banking, construction, energy, farm, manufacturing, mining, oil, retail,
         technology, telecoms, tourism
     vessel:
       boat: fishing

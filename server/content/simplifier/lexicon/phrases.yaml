@@ -16,9 +16,12 @@
     a different location: a different place
     a fortnight: two weeks
     a genre of: a kind of
+    a good deal more: a lot more
     a good many: many
+    a great deal: a lot
     a great many: many
     a great variety of: many different
+    a host of other: many other
     a large part of: much of
     a large portion of: much of
     a large proportion of: a large part of
@@ -40,10 +43,12 @@
     a positive impact: a good effect
     a prolonged period: a long time
     a range of different: different
+    a range of other: other
     a reduced risk: a lower risk
     a reduction in: a drop in
     a sense of:
-      a feeling of: achievement, belonging, fear, frustration, guilt, hope, loss, pride, relief, urgency
+      a feeling of:
+        achievement, belonging, fear, frustration, guilt, hope, loss, pride, relief, urgency
     a series of:
       several:
         article, attack, book, change, event, experiment, explosion, injury, interview, letter,
@@ -61,9 +66,11 @@
     a tiny fraction of: a tiny part of
     a type of: a kind of
     a variety of different: different
+    a variety of other: other
     a variety of ways: different ways
     a victory: a win
     a wide range of different: many different
+    a wide range of other: many other
     a wide variety of: many different
     absolutely essential: essential
     across the globe: around the world
@@ -73,6 +80,7 @@
     after her death: after she died
     after his death: after he died
     alcohol consumption: drinking
+    all across: across
     all of a sudden: suddenly
     all of the: all the
     all over the globe: all over the world
@@ -132,8 +140,10 @@
     at an increasing rate: faster and faster
     at first glance: at first
     at increased risk: at higher risk
+    at present: now
     at that point in time: then
     at the beginning of: at the start of
+    at the moment: now
     at the outset: at the start
     at the present moment: now
     at the present time: now
@@ -141,6 +151,8 @@
     at the time of his death: when he died
     at this moment in time: now
     at this point in time: now
+    at times: sometimes
+    at which point: and then
     before her death: before she died
     before his death: before he died
     both of the: both
@@ -222,6 +234,7 @@
     free of charge: free
     from all over the globe: from all over the world
     from the outset: from the start
+    from time to time: sometimes
     fuel consumption: fuel use
     full-time employment: full-time work
     further details: more details
@@ -229,6 +242,7 @@
     further research: more research
     future plans: plans
     general consensus: agreement
+    had previously: had earlier
     had yet to be: had not yet been
     has the ability to: can
     has the capability to: can
@@ -257,6 +271,7 @@
     in addition to this: also
     in all likelihood: very probably
     in all probability: very probably
+    in amongst: among
     in an attempt to: to try to
     in an effort to: to try to
     in between the: between the
@@ -308,6 +323,7 @@
     in the northern part of: in the north of
     in the not too distant future: soon
     in the present day: today
+    in the process of being: being
     in the same manner: in the same way
     in the same year: that year
     in the southern part of: in the south of
@@ -417,7 +433,10 @@
     per capita: per person
     per day: a day
     per hour: an hour
+    per minute: a minute
     per month: a month
+    per night: a night
+    per second: a second
     per week: a week
     per year: a year
     period of time: period
@@ -513,6 +532,8 @@
     the third-largest: the third-biggest
     the time period: the period
     the utilization of: the use of
+    the very first: the first
+    the very same: the same
     the western portion of: the west of
     the whole of the: the whole
     these organisms: these living things
@@ -584,6 +605,7 @@
     with the objective of: with the aim of
     within a decade: within ten years
     within a matter of: within
+    within each: in each
     within the: in the
     within these: in these
     within this: in this
@@ -593,17 +615,23 @@
     you are required to: you must
     young individuals: young people
   exceptions:
+    a great deal: for, of, on, with
     a portion of: in
     a series of: first, in, of, the
     a victory: for
     all of the: and, of
+    at present: level, price, rate, value
+    at the moment: a, he, i, it, of, she, that, the, they, we, when, you
+    at times: all, certain, like, of, other, such, that, when
+    at which point: in, the
     but rather: than
     consisting of: nonspecific
     firms: accountancy, accounting, law, legal, up
+    had previously: been
     impact on: can, could, may, not, to, will, would
     increases in: it
     less significant: statistically
-    more difficult: a
+    more difficult: a, and
     more frequently: applied, used
     more significant: statistically
     most commonly: the
@@ -620,10 +648,27 @@
     the impact of: asteroid, blast, bullet, collision, comet, crash, eliminate, meteorite
     the legislation: of
     varieties of: and
+    within each:
+      and, bound, budget, century, confines, couple, day, deadline, decade, distance, few, foot,
+      framework, from, generation, grasp, hour, inch, kilometer, kilometre, km, law, lifetime,
+      limit, margin, mean, means, meter, metre, mile, minute, moment, month, or, own, period, point,
+      power, radius, range, reach, remit, right, scope, second, sight, time, week, yard, year
     within the:
-      century, confines, day, deadline, decade, first, framework, hour, last, limit, minute, month,
-      next, past, range, reach, scope, second, space, week, year
-    within this: century, day, deadline, decade, hour, minute, month, period, range, second, time, week, year
+      and, bound, budget, century, confines, couple, day, deadline, decade, distance, few, first,
+      foot, fortnight, framework, from, generation, grasp, hour, inch, kilometer, kilometre, km,
+      last, law, lifetime, limit, margin, mean, means, meter, metre, mile, minute, moment, month,
+      next, or, own, past, period, point, power, radius, range, reach, remit, right, scope, second,
+      sight, space, time, week, yard, year
+    within these:
+      and, bound, budget, century, confines, couple, day, deadline, decade, distance, few, foot,
+      framework, from, generation, grasp, hour, inch, kilometer, kilometre, km, law, lifetime,
+      limit, margin, mean, means, meter, metre, mile, minute, moment, month, or, own, period, point,
+      power, radius, range, reach, remit, right, scope, second, sight, time, week, yard, year
+    within this:
+      and, bound, budget, century, confines, couple, day, deadline, decade, distance, few, foot,
+      framework, from, generation, grasp, hour, inch, kilometer, kilometre, km, law, lifetime,
+      limit, margin, mean, means, meter, metre, mile, minute, moment, month, or, own, period, point,
+      power, radius, range, reach, remit, right, scope, second, sight, time, week, yard, year
 
 - context: beforeGerund
   examples:

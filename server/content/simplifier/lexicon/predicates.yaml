@@ -44,6 +44,7 @@
     described as an: called an
     described as the: called the
     distributed throughout: found all over
+    dubbed: called
     due to a: because of a
     due to an: because of an
     due to its: because of its
@@ -163,8 +164,10 @@
   exceptions:
     associated with: not
     considered to be: for
+    dubbed: by, for, in, into, over, with
     funded by: researcher, scientist
-    similar to: broadly, closely, fairly, how, more, most, quite, rather, remarkably, so, somewhat,
+    similar to:
+      broadly, closely, fairly, how, more, most, quite, rather, remarkably, so, somewhat,
       strikingly, thematically, too, very
 
 - context: beforeName
@@ -208,6 +211,7 @@
       is: breach, crime, offence, risk, threat, violation
     contained: had
     contains: has
+    debuted: first appeared
     developed into: became
     differ from: are different from
     differs from: is different from
@@ -218,6 +222,8 @@
     explained that: said that
     failed to: did not
     fails to: does not
+    featured: included
+    features: includes
     functions as: works as
     has a tendency to: tends to
     is believed to: is thought to
@@ -228,6 +234,7 @@
     is in possession of: has
     is intended to: is meant to
     is regarded as: is seen as
+    lacked: did not have
     lacks: does not have
     lies at: is at
     lies between: is between
@@ -253,11 +260,16 @@
     remains: is still
     reported that: said that
     represents:
-      is: challenge, change, departure, improvement, increase, opportunity, risk, shift, step, threat
+      is:
+        challenge, change, departure, improvement, increase, opportunity, risk, shift, step, threat
     resembles: looks like
     resided: lived
     resides: lives
     serves as: is
+    suffered from:
+      had: asthma, cancer, depression, diabetes, disease, illness, infection, pain, problem, virus
+    suffers from:
+      has: asthma, cancer, depression, diabetes, disease, illness, infection, pain, problem, virus
     takes its name from: is named after
     takes place: happens
     took place: happened
@@ -273,10 +285,15 @@
     were established in: were set up in
     were founded: were started
   exceptions:
-    contained: crisis, damage, fire, herself, himself, in, outbreak, spread, threat, violence, virus, within
+    contained:
+      crisis, damage, fire, herself, himself, in, outbreak, spread, threat, violence, virus, within
     contains: damage, fire, outbreak, spread, threat, virus
+    debuted: a, an, her, his, its, the, their
     failed to: be, never, not
     fails to: be, never, not
+    featured: among, as, at, for, heavily, in, on, prominently, regularly, strongly
+    features: among, as, at, for, heavily, in, of, on, prominently, regularly, strongly
+    lacked: for, in
     lacks: in
     remained: a, an, doubt, effect, existence, one, question, the, to, unclear, unknown, use
     remains: at, in, of, on
@@ -322,7 +339,8 @@
     refers to:
       means: phrase, term, word
     was created by:
-      was made by: device, game, machine, map, model, product, robot, sculpture, software, statue, tool
+      was made by:
+        device, game, machine, map, model, product, robot, sculpture, software, statue, tool
     was developed by:
       was made by: device, game, machine, product, robot, software, tool
     was published in:

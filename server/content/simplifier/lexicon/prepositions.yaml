@@ -24,9 +24,18 @@
     by virtue of: because of
     due to: because of
     during:
-      in: 1920s, 1930s, 1940s, 1950s, 1960s, 1970s, 1980s, 1990s, 2000s, evening, month, morning,
-        past, war, week
+      in:
+        1920s, 1930s, 1940s, 1950s, 1960s, 1970s, 1980s, 1990s, 2000s, age, career, episode,
+        evening, history, lifetime, month, morning, past, phase, rainy, reign, revolution, stage,
+        time, war, week
     during the course of: during
+    following:
+      after:
+        abolition, adoption, attempt, campaign, complaint, conference, conviction, discussion,
+        dispute, eruption, explosion, game, hearing, hurricane, incident, independence, killing,
+        landfall, match, move, negotiation, operation, performance, promotion, raid, recommendation,
+        reform, relegation, request, row, ruling, sale, season, shooting, spell, split, summit,
+        takeover, talk, tour, transfer, tsunami, unification, visit, win
     for the duration of: throughout
     in addition to: besides
     in advance of: before
@@ -84,17 +93,23 @@
     with the aid of: with the help of
     with the exception of: except for
     within:
-      in: area, body, building, cell, city, community, company, country, county, district, family,
-        government, group, industry, organisation, organization, park, party, population, region,
-        society, state, system, town
+      in:
+        area, building, cell, city, community, company, country, family, government, group,
+        industry, organization, party, population, region, society, system, town
     within the confines of: inside
   exceptions:
-    due to: be, is
+    due to: be, change, cost, damage, death, difference, error, is, loss, variation
     in addition to: and
     in exchange for: and
-    upon: came, chance, come, fall, fell, happen, happened, it, put, set, stumble, take, thrust, took
+    upon:
+      came, chance, come, fall, fell, happen, happened, it, put, set, stumble, take, thrust, took
     via: italy
-    within: kilometer, kilometre, km, meter, metre, mile
+    within:
+      and, bound, budget, century, day, deadline, decade, distance, earshot, foot, framework, from,
+      ft, generation, her, herself, him, himself, hour, inch, it, kilometer, kilometre, km, law,
+      lifetime, limit, m, me, mean, means, meter, metre, mi, mile, minute, moment, month, of, or,
+      percent, point, range, reach, reason, scope, second, sight, striking, them, time, to,
+      touching, us, walking, week, yard, year
 
 - context: betweenNouns
   examples:
@@ -128,6 +143,7 @@
     referred to as: called
     regarded as: seen as
     regarding: about
+    related to: linked to
     residing at: living at
     residing in: living in
     situated at: at
@@ -148,6 +164,7 @@
     associated with: cost, expense
     containing: media, medium, solution
     regarding: as
+    related to: animal, family, language, species
 
 - context: preposition
   examples:

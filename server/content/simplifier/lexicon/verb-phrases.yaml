@@ -137,7 +137,6 @@
     identify what: find out what
     identify which: find out which
     illustrate how: show how
-    illustrate that: show that
     immigrate to: move to
     imply that: suggest that
     inquire about: ask about
@@ -244,6 +243,8 @@
   counterExamples:
     - The book was returned to her.
   replacements:
+    account for:
+      make up: cent, fifth, half, percent, quarter, third
     collide with: crash into
     compensate for: make up for
     concentrate on: focus on
@@ -276,6 +277,10 @@
   exceptions:
     derive from: tensor
     emerge as: result
-    remain in: doubt, effect, existence, force, office, place, question, use
+    remain at: minute, second
+    remain in:
+      day, doubt, effect, existence, force, game, life, minute, money, office, place, question,
+      second, time, use, year
+    remain on: minute, second, time
     return to: haunt
     withdraw from: account, bank, circulation

@@ -36,8 +36,14 @@
         rule, sanction, standard, term, treaty
     calculate:
       work out: age, amount, cost, distance, number, rate, size, value
+    carry out:
+      do: analysis, check, experiment, job, research, study, survey, test, work
+    come up with:
+      think of: idea, name
+      find: answer, explanation, solution, way
     complete:
-      finish: book, building, construction, course, degree, education, investigation, job, journey,
+      finish:
+        book, building, construction, course, degree, education, investigation, job, journey,
         mission, novel, project, race, review, season, study, task, tour, training, work
     conduct:
       do: analysis, business, check, experiment, research, search, study, survey, test, work
@@ -61,8 +67,11 @@
       find:
         abnormality, bacteria, cancer, chemical, difference, disease, error, evidence, fault, fraud,
         infection, leak, mutation, planet, problem, sign, trace, tumor, tumour, virus
+    draw up:
+      make: list, plan
     eliminate:
-      remove: barrier, duplication, error, hazard, need, possibility, risk, tariff, threat, uncertainty
+      remove:
+        barrier, duplication, error, hazard, need, possibility, risk, tariff, threat, uncertainty
       end: abuse, corruption, discrimination, hunger, poverty, violence
       cut: job, position, waste
     emit:
@@ -77,23 +86,29 @@
       build: barrier, building, church, fence, house, monument, temple, tower, wall
       put up: sign, statue, tent
     establish:
-      set up: agency, bank, base, business, camp, center, centre, charity, club, college, colony,
-        commission, committee, company, council, court, firm, foundation, fund, government, group,
-        headquarters, hospital, institute, institution, museum, network, office, organization,
-        program, programme, project, scheme, school, system, team, university
+      set up:
+        academy, agency, association, authority, bank, base, board, body, branch, business, camp,
+        center, centre, charity, church, club, college, colony, commission, committee, company,
+        council, court, department, factory, firm, foundation, fund, government, group,
+        headquarters, hospital, institute, institution, laboratory, mission, museum, network,
+        office, organization, post, program, programme, project, scheme, school, settlement,
+        society, station, system, task, team, trust, union, university
     generate:
       make: electricity, energy, heat, money, power, profit
       create: demand, excitement, growth, image, interest, job, waste, wealth
     identify:
-      find: area, cause, danger, difference, factor, flaw, gap, gene, mutation, need, opportunity,
+      find:
+        area, cause, danger, difference, factor, flaw, gap, gene, mutation, need, opportunity,
         pattern, problem, risk, saving, site, solution, source, way, weakness
     implement:
-      carry out: change, decision, measure, plan, policy, program, programme, project, proposal,
+      carry out:
+        change, decision, measure, plan, policy, program, programme, project, proposal,
         recommendation, reform, strategy
     impose:
       bring in: ban, curfew, restriction, rule, sanction, tariff
     increase:
-      raise: age, awareness, cost, fee, level, limit, pay, pressure, price, rate, salary, tax,
+      raise:
+        age, awareness, cost, fee, level, limit, pay, pressure, price, rate, salary, tax,
         temperature, wage
     issue:
       give: advice, guidance, instruction, order, warning
@@ -102,25 +117,34 @@
         business, campaign, career, initiative, inquiry, investigation, program, programme, project,
         review, scheme, search, war
     observe:
-      see: behavior, behaviour, change, decrease, difference, effect, increase, pattern, phenomenon,
+      see:
+        behavior, behaviour, change, decrease, difference, effect, increase, pattern, phenomenon,
         trend
     perform:
-      do: analysis, assessment, calculation, check, duty, exercise, experiment, job, operation,
+      do:
+        analysis, assessment, calculation, check, duty, exercise, experiment, job, operation,
         procedure, scan, search, study, surgery, task, test, trick, work
     produce:
       make:
-        antibody, beer, car, cheese, chemical, chip, copy, device, drug, enzyme, fuel, good, honey,
-        hormone, insulin, map, material, milk, molecule, noise, part, plastic, product, protein,
-        sound, steel, toy, vaccine, vehicle, weapon, wine
+        acid, aircraft, antibody, beer, bread, car, cheese, chemical, chip, cloth, compound, copy,
+        device, drug, electricity, engine, enzyme, food, fuel, gas, glass, good, honey, hormone,
+        image, insulin, item, map, material, milk, model, molecule, noise, paper, part, picture,
+        plastic, product, protein, sound, steel, substance, toy, unit, vaccine, vehicle, weapon,
+        wine
       cause: damage, effect, flooding, reaction, symptom
     provide:
-      give: access, account, advice, answer, assistance, chance, clue, comfort, confirmation, data,
-        datum, description, detail, estimate, evidence, example, explanation, feedback, guidance,
-        help, hope, idea, indication, information, insight, money, opportunity, overview, picture,
+      give:
+        access, account, advice, answer, assistance, assurance, background, chance, clue, comfort,
+        confirmation, context, data, datum, description, detail, estimate, evidence, example,
+        explanation, feedback, guidance, help, hope, idea, incentive, indication, information,
+        insight, instruction, list, measure, money, number, opportunity, overview, picture, power,
         proof, protection, reason, relief, summary, support, training, update, warning
       offer: alternative, benefit, choice, education, glimpse, option, service, solution, view, way
+    put forward:
+      suggest: explanation, idea, plan, solution, theory
     reduce:
-      cut: amount, bill, borrowing, budget, capacity, consumption, cost, crime, debt, deficit,
+      cut:
+        amount, bill, borrowing, budget, capacity, consumption, cost, crime, debt, deficit,
         emission, fee, inflation, loss, number, output, pollution, poverty, price, production, rate,
         sentence, spending, staff, tax, time, traffic, unemployment, use, wage, waste, workforce
       lower: chance, cholesterol, demand, level, likelihood, pressure, risk, speed, temperature
@@ -134,7 +158,8 @@
     sack:
       fire: boss, coach, employee, executive, manager, staff, worker
     scrap:
-      drop: charge, fee, idea, limit, plan, policy, project, proposal, requirement, rule, scheme,
+      drop:
+        charge, fee, idea, limit, plan, policy, project, proposal, requirement, rule, scheme,
         target, tax
     seize:
       take: chance, city, control, land, opportunity, power, territory, town
@@ -144,10 +169,12 @@
       deal with:
         behavior, behaviour, cause, challenge, concern, crisis, debt, deficit, difficulty, issue,
         problem, question, shortage, subject, task, threat, topic
-      fight: abuse, blaze, corruption, crime, disease, fire, fraud, inequality, obesity, piracy,
+      fight:
+        abuse, blaze, corruption, crime, disease, fire, fraud, inequality, obesity, piracy,
         pollution, poverty, racism, spam, terrorism, violence
     terminate:
-      end: agreement, contract, employment, lease, pregnancy, program, programme, relationship, service
+      end:
+        agreement, contract, employment, lease, pregnancy, program, programme, relationship, service
     transmit:
       send: data, datum, image, information, message, picture, signal
       spread: disease, infection, virus
@@ -155,7 +182,8 @@
       do: analysis, research, study, task, training, work
       carry out: assessment, investigation, project, reform, repair, review, survey
     violate:
-      break: agreement, ban, ceasefire, code, contract, guideline, law, order, promise, regulation,
+      break:
+        agreement, ban, ceasefire, code, contract, guideline, law, order, promise, regulation,
         requirement, rule, sanction, standard, term, treaty
   exceptions:
     allocate: to
@@ -209,18 +237,21 @@
       take: approach, attitude, line, name, position, stance, view
       use: method, strategy, tactic, technique
       pass: resolution
+    advocate:
+      support: approach, change, policy, reform, use
     amass:
       build up: collection, debt, fortune, wealth
+    ascend:
+      climb: hill, mountain, stair
     assemble:
       put together: coalition, collection, group, team
     assess:
       judge: ability, effectiveness, performance, quality, success, value
       study: effect, impact
     assume:
-      take: command, control, form, leadership, name, office, position, power, responsibility, role,
+      take:
+        command, control, form, leadership, name, office, position, power, responsibility, role,
         throne, title
-    attain:
-      reach: age, goal, height, intensity, level, maturity, peak, rank, speed, status, strength, target
     attract:
       get: attention, support
     axe:
@@ -229,14 +260,20 @@
       improve:
         confidence, economy, efficiency, growth, health, morale, performance, productivity, safety,
         security
-      raise: capacity, demand, earnings, export, income, level, number, output, price, production,
+      raise:
+        capacity, demand, earnings, export, income, level, number, output, price, production,
         productivity, profit, rate, revenue, sale, share, spending, turnout
+    clarify:
+      explain: meaning, point, position, rule, situation
+    clinch:
+      win: championship, place, title, victory
     compile:
       collect: data, evidence, information, list, sample, signature
     conclude:
       end: career, season, speech, tour, visit
     confront:
-      face: challenge, concern, crisis, difficulty, fact, fear, issue, problem, reality, shortage,
+      face:
+        challenge, concern, crisis, difficulty, fact, fear, issue, problem, reality, shortage,
         threat, truth
     consult:
       talk to: adviser, doctor, expert, lawyer, solicitor, specialist
@@ -246,19 +283,31 @@
         detail, drug, element, error, fat, file, gas, gene, image, information, ingredient, level,
         library, list, material, mistake, number, page, picture, protein, record, reference, room,
         salt, song, story, sugar, track, vitamin, water, word
+    convey:
+      give: impression, information, message, sense
     create:
       make:
-        copy, design, device, file, film, hole, image, list, map, model, pattern, picture, product,
-        sound, tool, version, video
+        album, character, copy, design, device, file, film, hole, image, list, map, material, model,
+        noise, object, pattern, picture, piece, plan, product, record, shape, sound, system, tool,
+        version, video, work
+    cultivate:
+      grow: crop, plant, rice, wheat
     decline:
       turn down: appeal, application, bid, invitation, offer, proposal, request
+    defer:
+      delay: decision, payment
+    deliver:
+      give: lecture, presentation, speech, talk
     determine:
       decide: fate, future, outcome, winner
     devastate:
       destroy: area, city, community, crop, forest, home, town, village
     develop:
-      create: app, device, drug, method, model, product, robot, software, technique, tool, vaccine
+      create:
+        app, device, drug, game, method, model, plan, product, program, programme, robot, software,
+        style, system, technique, technology, test, theory, tool, treatment, vaccine
       get: allergy, asthma, cancer, dementia, diabetes, disease, illness, infection, symptom, virus
+      build: career, relationship
     dispense:
       give out: aid, blanket, copy, food, leaflet, mask, money, supply, water
     distribute:
@@ -269,6 +318,8 @@
       raise: demand, income, level, number, output, price, production, profit, rate, sale, spending
     embrace:
       accept: change, idea, technology
+    emulate:
+      copy: style
     encounter:
       run into: difficulty, obstacle, problem, trouble
       meet: opposition, resistance
@@ -282,7 +333,8 @@
       build: relation, relationship, reputation
       make: contact
     examine:
-      look at: case, change, claim, data, datum, difference, effect, evidence, impact, issue, link,
+      look at:
+        case, change, claim, data, datum, difference, effect, evidence, impact, issue, link,
         possibility, problem, question, relationship, role, way
       study: bone, fossil, image, record, remains, sample
     exceed:
@@ -292,6 +344,8 @@
       carry out: attack, order, plan, strategy, task
     exhibit:
       show: behavior, behaviour, pattern, sign, symptom
+    experience:
+      have: difficulty, pain, problem, symptom, trouble
     exploit:
       take advantage of: flaw, gap, hole, loophole, opportunity, vulnerability, weakness
     explore:
@@ -299,36 +353,53 @@
         effect, idea, issue, link, option, possibility, question, relationship, role, theme, topic,
         way
     express:
-      show: anger, confidence, disappointment, emotion, frustration, gratitude, interest, support,
+      show:
+        anger, confidence, disappointment, emotion, frustration, gratitude, interest, support,
         surprise, sympathy, willingness
       give: opinion, view
+    fabricate:
+      make up: evidence, story
     facilitate:
       help: communication, cooperation, development, growth, learning, recovery, trade
     feature:
       have:
         building, camera, cast, character, collection, design, display, engine, garden, interface,
         pool, room, scene, screen, song, system, track
+    file:
+      make: complaint
     finance:
       pay for:
         campaign, construction, deal, operation, program, programme, project, purchase, research,
         study, takeover, war
     forecast:
       expect: drop, fall, growth, increase, loss, profit, rise
+    forge:
+      build: alliance, career, link, partnership, relationship, tie
+    formulate:
+      create: plan, policy, strategy, theory
     foster:
-      encourage: collaboration, competition, cooperation, creativity, development, growth, innovation
+      encourage:
+        collaboration, competition, cooperation, creativity, development, growth, innovation
     fulfil:
       meet: condition, criterion, demand, need, obligation, requirement, standard
+      do: duty
     fulfill:
       meet: condition, criterion, demand, need, obligation, requirement, standard
+      do: duty
     gain:
       get:
-        access, advantage, approval, attention, entry, experience, information, insight, permission,
-        recognition, support, understanding
+        access, advantage, approval, attention, degree, entry, experience, information, insight,
+        permission, recognition, reputation, support, understanding
       win: independence, respect, seat, trust, vote
+    garner:
+      get: attention, review, support, vote
+      win: award, praise
     generate:
       bring in: income, revenue
     hamper:
       slow: development, effort, growth, investigation, progress, recovery, rescue, search, work
+    harness:
+      use: energy, power, technology
     highlight:
       show:
         benefit, challenge, concern, crisis, danger, difference, difficulty, extent, fact, failure,
@@ -342,18 +413,23 @@
     induce:
       cause: change, death, effect, pain, reaction, response, sleep, stress
     influence:
-      affect: ability, behavior, behaviour, choice, climate, decision, development, growth, health,
+      affect:
+        ability, behavior, behaviour, choice, climate, decision, development, growth, health,
         outcome, price, rate, result, weather
     infringe:
-      break: agreement, ban, ceasefire, contract, law, promise, regulation, rule, sanction, term, treaty
+      break:
+        agreement, ban, ceasefire, contract, law, promise, regulation, rule, sanction, term, treaty
     install:
       put in: camera, equipment, heating, kitchen, lift, pipe, toilet
     issue:
       make: apology, appeal, plea, statement, threat
+    lodge:
+      make: appeal, complaint
     lure:
       attract: buyer, customer, investor, shopper, tourist, visitor
     maintain:
-      keep: balance, contact, control, focus, grip, lead, level, link, momentum, order, pace, peace,
+      keep:
+        balance, contact, control, focus, grip, lead, level, link, momentum, order, pace, peace,
         position, presence, rate, record, relationship, secrecy, share, silence, speed, stability,
         standard, temperature, tie, weight
     minimize:
@@ -369,7 +445,8 @@
     occupy:
       take up: room, space
     operate:
-      run: bus, business, company, flight, hotel, network, route, school, service, shop, station,
+      run:
+        bus, business, company, flight, hotel, network, route, school, service, shop, station,
         store, train
     outline:
       set out: detail, plan, policy, proposal, reason, step, strategy, vision
@@ -408,20 +485,21 @@
       hire: employee, engineer, nurse, staff, teacher, worker
     reflect:
       show: belief, change, concern, desire, difference, fact, importance, lack
-    regain:
-      get back: confidence, control, freedom, independence, power, sight, title, trust
     regulate:
       control: activity, appetite, expression, flow, growth, level, pressure, sleep, temperature
     reinforce:
       strengthen: belief, idea, impression, message, position, view, wall
     restore:
       bring back: calm, confidence, democracy, order, peace, stability, trust
+    retrieve:
+      get: data, datum, file, information
     revise:
       change: estimate, figure, forecast, law, plan, policy, rule, theory, view
     satisfy:
       meet: condition, criterion, demand, need, obligation, requirement, standard
     secure:
-      get: access, approval, attention, contract, deal, experience, funding, job, loan, money,
+      get:
+        access, approval, attention, contract, deal, experience, funding, job, loan, money,
         permission, place, recognition, release, support
       win: majority, seat, victory
     seek:
@@ -435,6 +513,8 @@
       cut: job
     slash:
       cut: budget, cost, emission, job, price, rate, spending, tax, workforce
+    solicit:
+      ask for: advice, donation, feedback, fund, money
     spark:
       cause:
         anger, complaint, concern, controversy, crisis, criticism, debate, fear, outcry, outrage,
@@ -442,13 +522,18 @@
       start: blaze, fire, war
     spur:
       encourage: demand, development, growth, innovation, investment, spending
+    step up:
+      increase: effort, pressure, production, security
     stimulate:
       encourage: debate, demand, development, growth, innovation, interest, investment, spending
+    suffer:
+      have: attack, breakdown, stroke
     surpass:
       beat: expectation, record
     sustain:
       suffer: burn, casualty, damage, injury, loss, wound
       support: life
+      keep up: momentum, pace
     synthesize:
       make:
         car, cheese, chemical, copy, device, enzyme, film, good, hormone, map, model, molecule, oil,
@@ -461,7 +546,8 @@
       set off:
         alarm, attack, collapse, crisis, debate, explosion, protest, reaction, release, response,
         war
-      cause: accident, anger, change, complaint, concern, controversy, criticism, debate, disease,
+      cause:
+        accident, anger, change, complaint, concern, controversy, criticism, debate, disease,
         earthquake, fall, fear, landslide, outcry, outrage, panic, protest, recession, speculation,
         symptom, tsunami, worry
     undergo:
@@ -482,9 +568,13 @@
     unveil:
       present: budget, design, manifesto, plan, policy, proposal, strategy
       show: device, handset, model, phone, product, prototype
+    voice:
+      show: support
     withdraw:
       pull out: force, soldier, troop
       take out: cash, money
+    withhold:
+      hold back: information, money, payment
     witness:
       see: accident, attack, birth, change, decline, event, growth, incident, increase, rise
     yield:
@@ -523,9 +613,11 @@
         agreement, ban, code, guideline, instruction, law, legislation, order, policy, regulation,
         request, requirement, rule, standard, treaty
     contribute to:
-      add to: confusion, congestion, cost, feeling, pollution, pressure, problem, sense, stress, warming
+      add to:
+        confusion, congestion, cost, feeling, pollution, pressure, problem, sense, stress, warming
     embark on:
-      start: campaign, career, course, journey, mission, plan, program, programme, project, series,
+      start:
+        campaign, career, course, journey, mission, plan, program, programme, project, series,
         study, tour
     engage in:
       take part in: activity, conversation, debate, dialogue, discussion, protest, sport, talk

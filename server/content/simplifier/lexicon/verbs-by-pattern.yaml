@@ -68,6 +68,7 @@
     adjoin: border
     afflict: affect
     assist: help
+    attain: reach
     attend: go to
     await: wait for
     calculate: work out
@@ -94,12 +95,14 @@
     procure: get
     receive: get
     recollect: remember
+    regain: get back
     resemble: look like
     retain: keep
     signify: mean
     utilize: use
   exceptions:
     abolish: and, assembly, council, job, office, or, post
+    attain: comprehension, degree, independence, knowledge, licence, license, success, understanding
     attend: physician
     await: her, him, me, them, trial, us, you
     calculate: and
@@ -112,6 +115,7 @@
     possess: cannabis, cocaine, drug, firearm, gun, of, weapon
     precede: her, him
     receive: end, guest, visitor
+    regain: composure, consciousness, ground, momentum, steam
     resemble: closely, more, most, strongly
 
 - context: passiveVerb
@@ -183,6 +187,7 @@
     portray by: play by
     predict to: expect to
     produce from: make from
+    produce in: make in
     prohibit from: ban from
     provide with: give
     recognize as: see as
@@ -206,6 +211,7 @@
     complete: application, by, form, pass, questionnaire, survey
     convert to: catholicism, christianity, islam, judaism
     derive from: name, word
+    produce in: response
     recognize as: formally, legally, officially
     regard as: to
 
@@ -232,6 +238,7 @@
     flee: run away
     flourish: do well
     improve: get better
+    occur: happen
     participate: take part
     persevere: keep going
     persist: continue
@@ -256,6 +263,9 @@
     ensue: from
     flee: abroad, back, into, to
     improve: at, how, on, upon, what
+    occur:
+      across, along, also, among, around, as, at, between, from, in, mainly, naturally, near, on,
+      only, over, throughout, to, widely, with, within
     participate: in
     persist: in, with
     reply: by, directly, with
@@ -322,8 +332,10 @@
   counterExamples:
     - Only two rooms remain.
   replacements:
+    appear: seem
     remain: stay
   exceptions:
+    appear: alive
     remain:
       able, likely, one, possible, responsible, unable, unanswered, uncertain, unclear, unknown,
       unlikely, unresolved, unsolved

@@ -13,6 +13,8 @@
         water
     arise:
       come up: difficulty, issue, opportunity, problem, question, topic
+    conclude:
+      end: episode, film, meeting, novel, season, series, story, tour, trial, war
     continue:
       go on:
         battle, conflict, debate, dispute, fight, fighting, investigation, process, protest, search,
@@ -23,12 +25,18 @@
         income, inflation, level, membership, number, output, population, pressure, price,
         production, profit, rate, revenue, risk, sale, share, speed, spending, tax, temperature,
         unemployment, value, wage
+    dip:
+      fall:
+        amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
+        output, pressure, price, production, profit, rate, revenue, risk, sale, share, speed,
+        spending, tax, temperature, unemployment, wage
     dwindle:
       fall: number, population, sale, stock, supply, support
     emerge:
       appear: crack, pattern, problem, sign, species, symptom, technology, trend
     expand:
-      grow: business, city, company, economy, industry, market, network, population, sector, town, trade
+      grow:
+        business, city, company, economy, industry, market, network, population, sector, town, trade
     expire:
       run out: contract, deal, lease, licence, license, passport, patent, permit, visa, warranty
       end: agreement, ban, ceasefire, offer, term
@@ -46,14 +54,26 @@
       get stronger: competition, cyclone, depression, hurricane, pressure, storm, wind
     occur:
       happen:
-        accident, attack, change, collision, crash, damage, death, disaster, earthquake, error,
-        eruption, event, explosion, extinction, failure, flood, flooding, growth, incident,
-        increase, infection, injury, killing, loss, mistake, outbreak, problem, process, quake,
-        reaction, shift, shooting, this, transition, transmission
+        accident, attack, battle, birth, breakthrough, case, change, collapse, collision, crash,
+        damage, death, decline, delay, disaster, division, earthquake, episode, error, eruption,
+        event, explosion, extinction, failure, fire, flood, flooding, growth, impact, incident,
+        increase, infection, injury, killing, landslide, loss, mistake, murder, mutation, outbreak,
+        problem, process, quake, reaction, shift, shooting, storm, thing, this, transition,
+        transmission
     operate:
       work: brain, device, machine, mechanism, process, sensor, system, technology
+    originate:
+      start: custom, fire, idea, practice, tradition
+    plunge:
+      fall fast:
+        amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
+        output, pressure, price, production, profit, rate, revenue, risk, sale, share, speed,
+        spending, tax, temperature, unemployment, wage
+    rotate:
+      turn: blade, disc, earth, planet, wheel
     slump:
-      fall: amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
+      fall:
+        amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
         output, pressure, price, production, profit, rate, revenue, risk, sale, share, speed,
         spending, tax, temperature, unemployment, wage
     soar:
@@ -62,17 +82,25 @@
         output, pressure, price, production, profit, rate, revenue, risk, sale, share, speed,
         spending, tax, temperature, unemployment, wage
     surge:
-      jump: amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
+      jump:
+        amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
+        output, pressure, price, production, profit, rate, revenue, risk, sale, share, speed,
+        spending, tax, temperature, unemployment, wage
+    tumble:
+      fall:
+        amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
         output, pressure, price, production, profit, rate, revenue, risk, sale, share, speed,
         spending, tax, temperature, unemployment, wage
   exceptions:
     arise: from, out
+    conclude: that
     continue: as, with
     emerge: as, from, that
     function: as
     intensify: beyond, into
     occur: to
     operate: at, on
+    plunge: by, into, to
     soar: by, to
 
 - context: clauseVerb
@@ -82,6 +110,7 @@
   counterExamples:
     - The singer revealed that she was ill.
     - The report revealed nothing.
+    - They ensure good levels of care in the homes that are open.
   replacements:
     acknowledge: admit
     allege: claim
@@ -96,15 +125,18 @@
     contend: argue
     demonstrate: show
     determine:
-      find: analysis, investigation, investigator, report, research, researcher, scientist, study, team
+      find:
+        analysis, investigation, investigator, report, research, researcher, scientist, study, team
     discover: find
     emphasize: stress
     ensure: make sure
     explain:
       say: he, she, spokesman, spokeswoman
     hypothesize: suggest
+    illustrate: show
     indicate:
-      suggest: analysis, data, datum, document, evidence, experiment, figure, finding, image,
+      suggest:
+        analysis, data, datum, document, evidence, experiment, figure, finding, image,
         investigation, poll, record, report, research, result, review, scan, statistic, study,
         survey, test, this, work
     note:
@@ -115,7 +147,8 @@
     reckon: think
     remark: say
     reveal:
-      show: analysis, data, datum, document, evidence, experiment, figure, finding, image,
+      show:
+        analysis, data, datum, document, evidence, experiment, figure, finding, image,
         investigation, poll, record, report, research, result, review, scan, statistic, study,
         survey, test, work
     speculate: suggest
@@ -123,5 +156,6 @@
     theorize: suggest
   exceptions:
     assert: authority, control, dominance, right
-    believe: cannot, hard, in
+    believe: cannot, hard, herself, himself, in, themselves, yourself
     concede: defeat, goal, penalty, point, try
+    state: fund, government, law, official, only, the

@@ -19,12 +19,14 @@ const NEIGHBOR_CONTEXTS: ContextName[] = [
   'degreeAdverb',
   'beforeVerb',
   'filler',
+  'prepositionalRelative',
 ];
 
 /**
  * True if the match has a collocate that `replacement` requires, and none that it excludes.
- * The collocates of a noun or an adverb are its two neighbors. That of any other term is the head
- * of the noun phrase it applies to. An exclusion also covers the rest of that phrase and the neighbors.
+ * The collocates of a noun, an adverb or a relative pronoun are its two neighbors. That of any
+ * other term is the head of the noun phrase it applies to. An exclusion covers the whole of that
+ * phrase, and the neighbors.
  */
 export function fitsCollocates(replacement: Replacement, match: Match): boolean {
   const { context, requiredCollocates, excludedCollocates } = replacement;

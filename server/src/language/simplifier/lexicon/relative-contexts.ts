@@ -6,6 +6,8 @@ import type { Match } from './match';
 export const RELATIVE_CONTEXTS = {
   restrictivePronoun: ({ before, after }) =>
     hasTag(before.at(-1), 'NOUN') && isVerbal(after[0]) && !containsAny(before, ['that']),
+  prepositionalRelative: ({ before, after }) =>
+    hasTag(before.at(-1), 'NOUN') && parseClause(after) !== null && !isVerbal(after[0]),
   passiveRelative: (match) => isFinalRelative(match) && startsWithPassive(match.after),
   possessiveRelative: (match) =>
     isFinalRelative(match) && hasTag(match.after[0], 'DET', 'NUM') && !match.after.some(isVerbal),

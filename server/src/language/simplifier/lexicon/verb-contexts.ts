@@ -2,7 +2,7 @@ import { isPastForm, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { containsAny, hasTag, isGerund, isOneOf, isVerbal } from '../words';
 import { getPreviousWord, hasObject, isPassive, type Match } from './match';
-import { isNoun } from './noun-phrases';
+import { isNoun, takeNounPhrase } from './noun-phrases';
 
 const MAX_OBJECT_WORD_COUNT = 7;
 const COMPLEMENT_PREPOSITIONS = ['to', 'with', 'into', 'from', 'as'];
@@ -16,7 +16,7 @@ export const VERB_CONTEXTS = {
   simpleObjectVerb: (match) =>
     isActiveVerb(match) && hasObject(match) && !hasSecondComplement(match),
   intransitiveVerb: (match) =>
-    isActiveVerb(match) && !hasObject(match) && !isOneOf(match.after[0], ['to']),
+    isActiveVerb(match) && !hasObject(match) && !precedesVerb(match),
   clauseVerb: (match) => isActiveVerb(match) && precedesClause(match),
   linkingVerb: (match) => isActiveVerb(match) && precedesPredicate(match),
   prepositionalVerb: (match) => isActiveVerb(match) && !isVerbal(match.after[0]),
@@ -43,8 +43,18 @@ function isInCompound({ before, first, after }: Match): boolean {
   return followsSingularNoun && first.normal === first.lemma && hasTag(after[0], 'NOUN');
 }
 
+/** Without `that`, only a short subject shows that a clause follows, and not an object. */
 function precedesClause({ after }: Match): boolean {
-  return isOneOf(after[0], ['that']) || parseClause(after)?.opener.length === 0;
+  const clause = parseClause(after);
+  const hasShortSubject =
+    clause?.opener.length === 0 &&
+    clause.subject.length <= Math.max(1, takeNounPhrase(after).length);
+  return isOneOf(after[0], ['that']) || hasShortSubject;
+}
+
+/** A verb here is an infinitive or a mistagged object: `ceased to exist`, `improved play`. */
+function precedesVerb({ after: [next] }: Match): boolean {
+  return isOneOf(next, ['to']) || hasTag(next, 'VERB');
 }
 
 function precedesPredicate({ after: [next, afterNext] }: Match): boolean {
