@@ -16,7 +16,6 @@
 - begin with
 - best known as
 - better known
-- birds migrate
 - brief moment
 - brief period
 - by and large
@@ -81,7 +80,6 @@
 - identify as
 - identify with
 - if appropriate
-- implication for
 - in a manner
 - in consequence
 - in residence
@@ -100,7 +98,6 @@
 - large scale
 - large sum
 - lead author
-- linear transformation
 - location of
 - margin of error
 - massive black hole
@@ -113,8 +110,6 @@
 - moral hazard
 - more massive
 - most massive
-- multiple choice
-- multiple sclerosis
 - nation state
 - new beginning
 - normally distributed
@@ -129,7 +124,6 @@
 - optimal control
 - order of magnitude
 - own initiative
-- pain threshold
 - partially ordered
 - permit holder
 - potential difference

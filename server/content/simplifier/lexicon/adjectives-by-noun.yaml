@@ -78,8 +78,7 @@
     dominant:
       leading: culture, force, group, player, position, power, role
     dramatic:
-      big:
-        adjustment, amount, change, decline, decrease, difference, drop, effect, fall, growth,
+      big: adjustment, amount, change, decline, decrease, difference, drop, effect, fall, growth,
         impact, improvement, increase, reduction, rise, shift
     elderly:
       older: couple, man, parent, patient, people, person, population, relative, resident, woman
@@ -101,8 +100,7 @@
     formidable:
       tough: challenge, opponent, task
     fundamental:
-      basic:
-        assumption, concept, difference, fact, flaw, idea, law, need, part, principle, problem,
+      basic: assumption, concept, difference, fact, flaw, idea, law, need, part, principle, problem,
         property, question, right, rule, skill, truth, understanding, unit
     global:
       world: economy, leader, market, population, power, price, trade
@@ -125,8 +123,7 @@
     legitimate:
       fair: concern, criticism, question
     major:
-      big:
-        blow, boost, challenge, change, city, company, concern, difference, effect, hit, impact,
+      big: blow, boost, challenge, change, city, company, concern, difference, effect, hit, impact,
         increase, mistake, problem, setback, step, success, threat
       important: contribution, factor, influence, role, source
     marginal:
@@ -140,8 +137,7 @@
         adjustment, amount, change, damage, detail, difference, error, improvement, part, problem,
         role
     modest:
-      small:
-        adjustment, amount, change, decrease, difference, effect, gain, growth, improvement,
+      small: adjustment, amount, change, decrease, difference, effect, gain, growth, improvement,
         increase, number, profit, reduction, rise, size, sum
     novel:
       new: approach, design, drug, idea, method, solution, technique, treatment, way
@@ -181,8 +177,7 @@
       deep: respect, sadness, sense, understanding
       big: change, effect, impact, influence
     prominent:
-      leading:
-        activist, businessman, critic, expert, figure, lawyer, member, politician, role, scientist
+      leading: activist, businessman, critic, expert, figure, lawyer, member, politician, role, scientist
       important: feature, position
     prospective:
       future: employer, student, tenant
@@ -213,12 +208,10 @@
     stunning:
       amazing: performance, success, victory, view
     subsequent:
-      later:
-        album, analysis, attempt, book, decade, edition, episode, event, film, generation,
+      later: album, analysis, attempt, book, decade, edition, episode, event, film, generation,
         investigation, report, research, season, study, version, work, year
     substantial:
-      large:
-        amount, area, body, cost, discount, gain, increase, investment, loss, majority, number,
+      large: amount, area, body, cost, discount, gain, increase, investment, loss, majority, number,
         part, population, portion, profit, proportion, quantity, reduction, rise, share, stake, sum
       big: change, difference, effect, impact, improvement
     superb:
@@ -226,8 +219,7 @@
     sweeping:
       major: change, reform
     tremendous:
-      huge:
-        amount, effort, energy, growth, impact, increase, number, opportunity, potential, power,
+      huge: amount, effort, energy, growth, impact, increase, number, opportunity, potential, power,
         pressure, success
     tricky:
       hard: problem, question, situation, task

@@ -75,20 +75,16 @@
     well-known: famous
     world-renowned: world-famous
   exceptions:
-    additional: non
-    annual: account, fifth, first, fourth, general, plant, rate, report, second, sixth, th, third
-    entire: entire
+    annual: account, fifth, first, fourth, general, plant, rate, report, second, sixth, third
     inaugural: address, ball, speech
     initial: capital, condition, cost, expense, letter, offering, value
     large: very
     potential: energy
-    primary:
-      and, campaign, cancer, care, cell, cirrhosis, color, colour, decomposition, education,
+    primary: and, campaign, cancer, care, cell, cirrhosis, color, colour, decomposition, education,
       election, endpoint, forest, health, industry, infection, key, legislation, market, or,
       prevention, producer, product, production, pupil, school, season, secondary, source, teacher,
       tumor, tumour, vote
-    principal:
-      amount, dancer, footage, investigator, officer, payment, photography, researcher, scientist
+    principal: amount, dancer, footage, investigator, officer, payment, photography, researcher, scientist
     rapid: acceptance, cooling, decline, development, eye, recent, series, transit
     severe:
       acute, cold, criticism, cyclone, expression, frost, gale, heat, look, penalty, punishment,

@@ -281,14 +281,12 @@
     generally:
       accepted, agree, agreed, been, believed, conceded, considered, estimated, had, has, have,
       known, recognized, regarded, saw, thought
-    initially:
-      appeared, had, intended, may, might, not, opted, refused, remained, seemed, stayed, wanted
+    initially: appeared, had, intended, may, might, not, opted, refused, remained, seemed, stayed, wanted
     originally:
       based, belonged, came, consisted, destined, focused, going, had, intended, lived, meant, not,
       planned, ran, scheduled, set, stood, stretched, supposed
     severely: cut, punish
-    significantly:
-      affected, associated, correlated, decreased, differ, increased, not, reduced, statistically
+    significantly: affected, associated, correlated, decreased, differ, increased, not, reduced, statistically
 
 - context: filler
   examples:

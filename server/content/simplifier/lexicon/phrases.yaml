@@ -47,8 +47,7 @@
     a reduced risk: a lower risk
     a reduction in: a drop in
     a sense of:
-      a feeling of:
-        achievement, belonging, fear, frustration, guilt, hope, loss, pride, relief, urgency
+      a feeling of: achievement, belonging, fear, frustration, guilt, hope, loss, pride, relief, urgency
     a series of:
       several:
         article, attack, book, change, event, experiment, explosion, injury, interview, letter,
@@ -605,10 +604,7 @@
     with the objective of: with the aim of
     within a decade: within ten years
     within a matter of: within
-    within each: in each
     within the: in the
-    within these: in these
-    within this: in this
     without delay: at once
     would be required to: would have to
     years previously: years earlier
@@ -648,27 +644,12 @@
     the impact of: asteroid, blast, bullet, collision, comet, crash, eliminate, meteorite
     the legislation: of
     varieties of: and
-    within each:
-      and, bound, budget, century, confines, couple, day, deadline, decade, distance, few, foot,
-      framework, from, generation, grasp, hour, inch, kilometer, kilometre, km, law, lifetime,
-      limit, margin, mean, means, meter, metre, mile, minute, moment, month, or, own, period, point,
-      power, radius, range, reach, remit, right, scope, second, sight, time, week, yard, year
     within the:
       and, bound, budget, century, confines, couple, day, deadline, decade, distance, few, first,
       foot, fortnight, framework, from, generation, grasp, hour, inch, kilometer, kilometre, km,
       last, law, lifetime, limit, margin, mean, means, meter, metre, mile, minute, moment, month,
       next, or, own, past, period, point, power, radius, range, reach, remit, right, scope, second,
       sight, space, time, week, yard, year
-    within these:
-      and, bound, budget, century, confines, couple, day, deadline, decade, distance, few, foot,
-      framework, from, generation, grasp, hour, inch, kilometer, kilometre, km, law, lifetime,
-      limit, margin, mean, means, meter, metre, mile, minute, moment, month, or, own, period, point,
-      power, radius, range, reach, remit, right, scope, second, sight, time, week, yard, year
-    within this:
-      and, bound, budget, century, confines, couple, day, deadline, decade, distance, few, foot,
-      framework, from, generation, grasp, hour, inch, kilometer, kilometre, km, law, lifetime,
-      limit, margin, mean, means, meter, metre, mile, minute, moment, month, or, own, period, point,
-      power, radius, range, reach, remit, right, scope, second, sight, time, week, yard, year
 
 - context: beforeGerund
   examples:

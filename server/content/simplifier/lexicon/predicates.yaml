@@ -166,8 +166,7 @@
     considered to be: for
     dubbed: by, for, in, into, over, with
     funded by: researcher, scientist
-    similar to:
-      broadly, closely, fairly, how, more, most, quite, rather, remarkably, so, somewhat,
+    similar to: broadly, closely, fairly, how, more, most, quite, rather, remarkably, so, somewhat,
       strikingly, thematically, too, very
 
 - context: beforeName
@@ -260,8 +259,7 @@
     remains: is still
     reported that: said that
     represents:
-      is:
-        challenge, change, departure, improvement, increase, opportunity, risk, shift, step, threat
+      is: challenge, change, departure, improvement, increase, opportunity, risk, shift, step, threat
     resembles: looks like
     resided: lived
     resides: lives
@@ -285,8 +283,7 @@
     were established in: were set up in
     were founded: were started
   exceptions:
-    contained:
-      crisis, damage, fire, herself, himself, in, outbreak, spread, threat, violence, virus, within
+    contained: crisis, damage, fire, herself, himself, in, outbreak, spread, threat, violence, virus, within
     contains: damage, fire, outbreak, spread, threat, virus
     debuted: a, an, her, his, its, the, their
     failed to: be, never, not
@@ -339,8 +336,7 @@
     refers to:
       means: phrase, term, word
     was created by:
-      was made by:
-        device, game, machine, map, model, product, robot, sculpture, software, statue, tool
+      was made by: device, game, machine, map, model, product, robot, sculpture, software, statue, tool
     was developed by:
       was made by: device, game, machine, product, robot, software, tool
     was published in:

@@ -4,7 +4,6 @@
   counterExamples:
     - The train is due to leave.
   replacements:
-    a majority of: most of
     adjacent to: next to
     alongside:
       next to: building, line, river, road
@@ -24,14 +23,12 @@
     by virtue of: because of
     due to: because of
     during:
-      in:
-        1920s, 1930s, 1940s, 1950s, 1960s, 1970s, 1980s, 1990s, 2000s, age, career, episode,
+      in: 1920s, 1930s, 1940s, 1950s, 1960s, 1970s, 1980s, 1990s, 2000s, age, career, episode,
         evening, history, lifetime, month, morning, past, phase, rainy, reign, revolution, stage,
         time, war, week
     during the course of: during
     following:
-      after:
-        abolition, adoption, attempt, campaign, complaint, conference, conviction, discussion,
+      after: abolition, adoption, attempt, campaign, complaint, conference, conviction, discussion,
         dispute, eruption, explosion, game, hearing, hurricane, incident, independence, killing,
         landfall, match, move, negotiation, operation, performance, promotion, raid, recommendation,
         reform, relegation, request, row, ruling, sale, season, shooting, spell, split, summit,
@@ -93,16 +90,14 @@
     with the aid of: with the help of
     with the exception of: except for
     within:
-      in:
-        area, building, cell, city, community, company, country, family, government, group,
+      in: area, building, cell, city, community, company, country, family, government, group,
         industry, organization, party, population, region, society, system, town
     within the confines of: inside
   exceptions:
     due to: be, change, cost, damage, death, difference, error, is, loss, variation
     in addition to: and
     in exchange for: and
-    upon:
-      came, chance, come, fall, fell, happen, happened, it, put, set, stumble, take, thrust, took
+    upon: came, chance, come, fall, fell, happen, happened, it, put, set, stumble, take, thrust, took
     via: italy
     within:
       and, bound, budget, century, day, deadline, decade, distance, earshot, foot, framework, from,

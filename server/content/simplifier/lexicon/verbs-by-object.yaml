@@ -42,8 +42,7 @@
       think of: idea, name
       find: answer, explanation, solution, way
     complete:
-      finish:
-        book, building, construction, course, degree, education, investigation, job, journey,
+      finish: book, building, construction, course, degree, education, investigation, job, journey,
         mission, novel, project, race, review, season, study, task, tour, training, work
     conduct:
       do: analysis, business, check, experiment, research, search, study, survey, test, work
@@ -70,8 +69,7 @@
     draw up:
       make: list, plan
     eliminate:
-      remove:
-        barrier, duplication, error, hazard, need, possibility, risk, tariff, threat, uncertainty
+      remove: barrier, duplication, error, hazard, need, possibility, risk, tariff, threat, uncertainty
       end: abuse, corruption, discrimination, hunger, poverty, violence
       cut: job, position, waste
     emit:
@@ -86,29 +84,25 @@
       build: barrier, building, church, fence, house, monument, temple, tower, wall
       put up: sign, statue, tent
     establish:
-      set up:
-        academy, agency, association, authority, bank, base, board, body, branch, business, camp,
-        center, centre, charity, church, club, college, colony, commission, committee, company,
-        council, court, department, factory, firm, foundation, fund, government, group,
-        headquarters, hospital, institute, institution, laboratory, mission, museum, network,
-        office, organization, post, program, programme, project, scheme, school, settlement,
-        society, station, system, task, team, trust, union, university
+      set up: academy, agency, association, bank, base, board, body, branch, business, camp, center,
+        centre, charity, church, club, college, colony, commission, committee, company, council,
+        court, department, factory, firm, foundation, fund, government, group, headquarters,
+        hospital, institute, institution, laboratory, mission, museum, network, office,
+        organization, post, program, programme, project, scheme, school, settlement, society,
+        station, system, task, team, trust, union, university
     generate:
       make: electricity, energy, heat, money, power, profit
       create: demand, excitement, growth, image, interest, job, waste, wealth
     identify:
-      find:
-        area, cause, danger, difference, factor, flaw, gap, gene, mutation, need, opportunity,
+      find: area, cause, danger, difference, factor, flaw, gap, gene, mutation, need, opportunity,
         pattern, problem, risk, saving, site, solution, source, way, weakness
     implement:
-      carry out:
-        change, decision, measure, plan, policy, program, programme, project, proposal,
+      carry out: change, decision, measure, plan, policy, program, programme, project, proposal,
         recommendation, reform, strategy
     impose:
       bring in: ban, curfew, restriction, rule, sanction, tariff
     increase:
-      raise:
-        age, awareness, cost, fee, level, limit, pay, pressure, price, rate, salary, tax,
+      raise: age, awareness, cost, fee, level, limit, pay, pressure, price, rate, salary, tax,
         temperature, wage
     issue:
       give: advice, guidance, instruction, order, warning
@@ -117,12 +111,10 @@
         business, campaign, career, initiative, inquiry, investigation, program, programme, project,
         review, scheme, search, war
     observe:
-      see:
-        behavior, behaviour, change, decrease, difference, effect, increase, pattern, phenomenon,
+      see: behavior, behaviour, change, decrease, difference, effect, increase, pattern, phenomenon,
         trend
     perform:
-      do:
-        analysis, assessment, calculation, check, duty, exercise, experiment, job, operation,
+      do: analysis, assessment, calculation, check, duty, exercise, experiment, job, operation,
         procedure, scan, search, study, surgery, task, test, trick, work
     produce:
       make:
@@ -143,8 +135,7 @@
     put forward:
       suggest: explanation, idea, plan, solution, theory
     reduce:
-      cut:
-        amount, bill, borrowing, budget, capacity, consumption, cost, crime, debt, deficit,
+      cut: amount, bill, borrowing, budget, capacity, consumption, cost, crime, debt, deficit,
         emission, fee, inflation, loss, number, output, pollution, poverty, price, production, rate,
         sentence, spending, staff, tax, time, traffic, unemployment, use, wage, waste, workforce
       lower: chance, cholesterol, demand, level, likelihood, pressure, risk, speed, temperature
@@ -158,8 +149,7 @@
     sack:
       fire: boss, coach, employee, executive, manager, staff, worker
     scrap:
-      drop:
-        charge, fee, idea, limit, plan, policy, project, proposal, requirement, rule, scheme,
+      drop: charge, fee, idea, limit, plan, policy, project, proposal, requirement, rule, scheme,
         target, tax
     seize:
       take: chance, city, control, land, opportunity, power, territory, town
@@ -169,12 +159,10 @@
       deal with:
         behavior, behaviour, cause, challenge, concern, crisis, debt, deficit, difficulty, issue,
         problem, question, shortage, subject, task, threat, topic
-      fight:
-        abuse, blaze, corruption, crime, disease, fire, fraud, inequality, obesity, piracy,
+      fight: abuse, blaze, corruption, crime, disease, fire, fraud, inequality, obesity, piracy,
         pollution, poverty, racism, spam, terrorism, violence
     terminate:
-      end:
-        agreement, contract, employment, lease, pregnancy, program, programme, relationship, service
+      end: agreement, contract, employment, lease, pregnancy, program, programme, relationship, service
     transmit:
       send: data, datum, image, information, message, picture, signal
       spread: disease, infection, virus
@@ -182,8 +170,7 @@
       do: analysis, research, study, task, training, work
       carry out: assessment, investigation, project, reform, repair, review, survey
     violate:
-      break:
-        agreement, ban, ceasefire, code, contract, guideline, law, order, promise, regulation,
+      break: agreement, ban, ceasefire, code, contract, guideline, law, order, promise, regulation,
         requirement, rule, sanction, standard, term, treaty
   exceptions:
     allocate: to
@@ -249,8 +236,7 @@
       judge: ability, effectiveness, performance, quality, success, value
       study: effect, impact
     assume:
-      take:
-        command, control, form, leadership, name, office, position, power, responsibility, role,
+      take: command, control, form, leadership, name, office, position, power, responsibility, role,
         throne, title
     attract:
       get: attention, support
@@ -260,8 +246,7 @@
       improve:
         confidence, economy, efficiency, growth, health, morale, performance, productivity, safety,
         security
-      raise:
-        capacity, demand, earnings, export, income, level, number, output, price, production,
+      raise: capacity, demand, earnings, export, income, level, number, output, price, production,
         productivity, profit, rate, revenue, sale, share, spending, turnout
     clarify:
       explain: meaning, point, position, rule, situation
@@ -272,8 +257,7 @@
     conclude:
       end: career, season, speech, tour, visit
     confront:
-      face:
-        challenge, concern, crisis, difficulty, fact, fear, issue, problem, reality, shortage,
+      face: challenge, concern, crisis, difficulty, fact, fear, issue, problem, reality, shortage,
         threat, truth
     consult:
       talk to: adviser, doctor, expert, lawyer, solicitor, specialist
@@ -304,8 +288,8 @@
       destroy: area, city, community, crop, forest, home, town, village
     develop:
       create:
-        app, device, drug, game, method, model, plan, product, program, programme, robot, software,
-        style, system, technique, technology, test, theory, tool, treatment, vaccine
+        app, device, drug, method, model, plan, product, program, programme, robot, software, style,
+        system, technique, technology, test, theory, tool, treatment, vaccine
       get: allergy, asthma, cancer, dementia, diabetes, disease, illness, infection, symptom, virus
       build: career, relationship
     dispense:
@@ -333,8 +317,7 @@
       build: relation, relationship, reputation
       make: contact
     examine:
-      look at:
-        case, change, claim, data, datum, difference, effect, evidence, impact, issue, link,
+      look at: case, change, claim, data, datum, difference, effect, evidence, impact, issue, link,
         possibility, problem, question, relationship, role, way
       study: bone, fossil, image, record, remains, sample
     exceed:
@@ -353,8 +336,7 @@
         effect, idea, issue, link, option, possibility, question, relationship, role, theme, topic,
         way
     express:
-      show:
-        anger, confidence, disappointment, emotion, frustration, gratitude, interest, support,
+      show: anger, confidence, disappointment, emotion, frustration, gratitude, interest, support,
         surprise, sympathy, willingness
       give: opinion, view
     fabricate:
@@ -378,8 +360,7 @@
     formulate:
       create: plan, policy, strategy, theory
     foster:
-      encourage:
-        collaboration, competition, cooperation, creativity, development, growth, innovation
+      encourage: collaboration, competition, cooperation, creativity, development, growth, innovation
     fulfil:
       meet: condition, criterion, demand, need, obligation, requirement, standard
       do: duty
@@ -387,8 +368,7 @@
       meet: condition, criterion, demand, need, obligation, requirement, standard
       do: duty
     gain:
-      get:
-        access, advantage, approval, attention, degree, entry, experience, information, insight,
+      get: access, advantage, approval, attention, degree, entry, experience, information, insight,
         permission, recognition, reputation, support, understanding
       win: independence, respect, seat, trust, vote
     garner:
@@ -413,12 +393,10 @@
     induce:
       cause: change, death, effect, pain, reaction, response, sleep, stress
     influence:
-      affect:
-        ability, behavior, behaviour, choice, climate, decision, development, growth, health,
+      affect: ability, behavior, behaviour, choice, climate, decision, development, growth, health,
         outcome, price, rate, result, weather
     infringe:
-      break:
-        agreement, ban, ceasefire, contract, law, promise, regulation, rule, sanction, term, treaty
+      break: agreement, ban, ceasefire, contract, law, promise, regulation, rule, sanction, term, treaty
     install:
       put in: camera, equipment, heating, kitchen, lift, pipe, toilet
     issue:
@@ -428,8 +406,7 @@
     lure:
       attract: buyer, customer, investor, shopper, tourist, visitor
     maintain:
-      keep:
-        balance, contact, control, focus, grip, lead, level, link, momentum, order, pace, peace,
+      keep: balance, contact, control, focus, grip, lead, level, link, momentum, order, pace, peace,
         position, presence, rate, record, relationship, secrecy, share, silence, speed, stability,
         standard, temperature, tie, weight
     minimize:
@@ -445,8 +422,7 @@
     occupy:
       take up: room, space
     operate:
-      run:
-        bus, business, company, flight, hotel, network, route, school, service, shop, station,
+      run: bus, business, company, flight, hotel, network, route, school, service, shop, station,
         store, train
     outline:
       set out: detail, plan, policy, proposal, reason, step, strategy, vision
@@ -498,8 +474,7 @@
     satisfy:
       meet: condition, criterion, demand, need, obligation, requirement, standard
     secure:
-      get:
-        access, approval, attention, contract, deal, experience, funding, job, loan, money,
+      get: access, approval, attention, contract, deal, experience, funding, job, loan, money,
         permission, place, recognition, release, support
       win: majority, seat, victory
     seek:
@@ -546,8 +521,7 @@
       set off:
         alarm, attack, collapse, crisis, debate, explosion, protest, reaction, release, response,
         war
-      cause:
-        accident, anger, change, complaint, concern, controversy, criticism, debate, disease,
+      cause: accident, anger, change, complaint, concern, controversy, criticism, debate, disease,
         earthquake, fall, fear, landslide, outcry, outrage, panic, protest, recession, speculation,
         symptom, tsunami, worry
     undergo:
@@ -613,11 +587,9 @@
         agreement, ban, code, guideline, instruction, law, legislation, order, policy, regulation,
         request, requirement, rule, standard, treaty
     contribute to:
-      add to:
-        confusion, congestion, cost, feeling, pollution, pressure, problem, sense, stress, warming
+      add to: confusion, congestion, cost, feeling, pollution, pressure, problem, sense, stress, warming
     embark on:
-      start:
-        campaign, career, course, journey, mission, plan, program, programme, project, series,
+      start: campaign, career, course, journey, mission, plan, program, programme, project, series,
         study, tour
     engage in:
       take part in: activity, conversation, debate, dialogue, discussion, protest, sport, talk

@@ -26,8 +26,7 @@
         production, profit, rate, revenue, risk, sale, share, speed, spending, tax, temperature,
         unemployment, value, wage
     dip:
-      fall:
-        amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
+      fall: amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
         output, pressure, price, production, profit, rate, revenue, risk, sale, share, speed,
         spending, tax, temperature, unemployment, wage
     dwindle:
@@ -35,8 +34,7 @@
     emerge:
       appear: crack, pattern, problem, sign, species, symptom, technology, trend
     expand:
-      grow:
-        business, city, company, economy, industry, market, network, population, sector, town, trade
+      grow: business, city, company, economy, industry, market, network, population, sector, town, trade
     expire:
       run out: contract, deal, lease, licence, license, passport, patent, permit, visa, warranty
       end: agreement, ban, ceasefire, offer, term
@@ -72,8 +70,7 @@
     rotate:
       turn: blade, disc, earth, planet, wheel
     slump:
-      fall:
-        amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
+      fall: amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
         output, pressure, price, production, profit, rate, revenue, risk, sale, share, speed,
         spending, tax, temperature, unemployment, wage
     soar:
@@ -82,13 +79,11 @@
         output, pressure, price, production, profit, rate, revenue, risk, sale, share, speed,
         spending, tax, temperature, unemployment, wage
     surge:
-      jump:
-        amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
+      jump: amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
         output, pressure, price, production, profit, rate, revenue, risk, sale, share, speed,
         spending, tax, temperature, unemployment, wage
     tumble:
-      fall:
-        amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
+      fall: amount, cost, demand, earnings, export, fee, import, income, inflation, level, number,
         output, pressure, price, production, profit, rate, revenue, risk, sale, share, speed,
         spending, tax, temperature, unemployment, wage
   exceptions:
@@ -125,8 +120,7 @@
     contend: argue
     demonstrate: show
     determine:
-      find:
-        analysis, investigation, investigator, report, research, researcher, scientist, study, team
+      find: analysis, investigation, investigator, report, research, researcher, scientist, study, team
     discover: find
     emphasize: stress
     ensure: make sure
@@ -135,8 +129,7 @@
     hypothesize: suggest
     illustrate: show
     indicate:
-      suggest:
-        analysis, data, datum, document, evidence, experiment, figure, finding, image,
+      suggest: analysis, data, datum, document, evidence, experiment, figure, finding, image,
         investigation, poll, record, report, research, result, review, scan, statistic, study,
         survey, test, this, work
     note:
@@ -147,8 +140,7 @@
     reckon: think
     remark: say
     reveal:
-      show:
-        analysis, data, datum, document, evidence, experiment, figure, finding, image,
+      show: analysis, data, datum, document, evidence, experiment, figure, finding, image,
         investigation, poll, record, report, research, result, review, scan, statistic, study,
         survey, test, work
     speculate: suggest

@@ -205,7 +205,7 @@
     deteriorate: into, to
     disclose: to
     dispatch: ball, penalty
-    enhance: degradation, risk
+    enhance: degradation, fame, power, prestige, reputation, risk
     modify: after, genetically
     obstruct: justice
     purchase: department, manager, of, power

@@ -15,8 +15,7 @@ export const VERB_CONTEXTS = {
   activeVerb: (match) => isActiveVerb(match) && hasObject(match),
   simpleObjectVerb: (match) =>
     isActiveVerb(match) && hasObject(match) && !hasSecondComplement(match),
-  intransitiveVerb: (match) =>
-    isActiveVerb(match) && !hasObject(match) && !precedesVerb(match),
+  intransitiveVerb: (match) => isActiveVerb(match) && !hasObject(match) && !precedesVerb(match),
   clauseVerb: (match) => isActiveVerb(match) && precedesClause(match),
   linkingVerb: (match) => isActiveVerb(match) && precedesPredicate(match),
   prepositionalVerb: (match) => isActiveVerb(match) && !isVerbal(match.after[0]),
