@@ -90,7 +90,7 @@ test('an essay with saved phrases', async ({ page, learner }) => {
   await captureScreen(page, 'write-tasks-offline');
 });
 
-test('a draft that cannot be saved', async ({ page, learner: _ }) => {
+test('a draft that cannot be saved', async ({ page, consoleProblems, learner: _ }) => {
   await writeEmail(page, FIFTEEN_WORD_EMAIL);
   await page.evaluate(() => {
     Storage.prototype.setItem = () => {
@@ -100,6 +100,10 @@ test('a draft that cannot be saved', async ({ page, learner: _ }) => {
   await getField(page, 'Your text').fill(SIXTY_WORD_EMAIL);
   await expect(getText(page, 'Not saved')).toBeVisible();
   await captureScreen(page, 'write-editor-unsaved');
+
+  // The preview logs each failed write as a crash report.
+  await page.close();
+  expect(consoleProblems.splice(0).filter((text) => !text.includes('storage is full'))).toEqual([]);
 });
 
 test('prompts that are loading', async ({ page, learner: _ }) => {
