@@ -36,14 +36,8 @@ test('the menu and a fix', async ({ page, learner }) => {
   await getButton(page, 'Check').click();
   await captureScreen(page, 'games-not-graded');
 
-  await page.route(ANSWERS_URL, (route) =>
-    route.fulfill({ status: 409, json: { code: 'roundExpired', message: 'Expired' } }),
-  );
-  await getButton(page, 'Retry').click();
-  await captureScreen(page, 'games-expired');
-
   await page.unroute(ANSWERS_URL);
-  await getButton(page, 'Check').click();
+  await getButton(page, 'Retry').click();
   await expect(getText(page, 'That works')).toBeVisible();
   await captureScreen(page, 'games-fix-right');
 });
@@ -84,6 +78,13 @@ test('a tone shift', async ({ page, learner: _ }) => {
   await getButton(page, 'Show answer').click();
   await expect(getText(page, 'Here’s one way')).toBeVisible();
   await captureScreen(page, 'games-tone-shown');
+
+  await page.route(ANSWERS_URL, (route) =>
+    route.fulfill({ status: 409, json: { code: 'roundExpired', message: 'Expired' } }),
+  );
+  await getButton(page, 'Next').click();
+  await getButton(page, 'Show answer').click();
+  await captureScreen(page, 'games-expired');
 });
 
 test('packs that are loading or have failed', async ({ page, learner: _ }) => {

@@ -235,13 +235,14 @@ describe('a rewrite', () => {
     expect(screen.getByLabelText('Your version')).toHaveDisplayValue(NATURAL_SENTENCE);
   });
 
-  it('offers a new round after the old one has expired', async () => {
+  it('offers only a new round after the old one has expired', async () => {
     const { backend } = await openRound('fixSentence');
     backend.setHandler('POST', ANSWERS_PATH, () => createErrorResponse(409, 'roundExpired'));
 
     await checkRewrite(NATURAL_SENTENCE);
 
     expect(await screen.findByRole('button', { name: 'New round' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Check' })).toBeNull();
   });
 
   it('keeps the sentence and drops the heading while the keyboard is open', async () => {

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { ConnectionError } from '@/api/errors';
+import { ConnectionError, hasErrorCode } from '@/api/errors';
 import type { GameItem } from '@/api/games';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ScrollScreen } from '@/components/Screen';
@@ -42,6 +42,7 @@ export function ItemView(props: ItemViewProps): ReactElement {
     submission.error instanceof ConnectionError ? submission.variables : undefined;
   const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
   const isWriting = !item.options && !gradedAnswer;
+  const canSubmitRewrite = isWriting && !hasErrorCode(submission.error, 'roundExpired');
   const isShortWindow = useIsShortWindow();
   const isCompact = gradedAnswer ? isShortWindow : isWriting && isKeyboardOpen;
 
@@ -60,7 +61,7 @@ export function ItemView(props: ItemViewProps): ReactElement {
       onRestart={props.onRestart}
     />
   );
-  const footer = isWriting ? (
+  const footer = canSubmitRewrite ? (
     <>
       {failureNotice}
       <RewriteActions
@@ -110,7 +111,11 @@ export function ItemView(props: ItemViewProps): ReactElement {
         />
       )}
       {!item.options && gradedAnswer?.answer ? <SubmittedRewrite {...gradedAnswer} /> : null}
-      <DiscardGuard isActive={isWriting && hasNewText} title="Leave this round?" />
+      <DiscardGuard
+        isActive={canSubmitRewrite && hasNewText}
+        title="Leave this round?"
+        message="You keep the coins that you earned, but not this answer."
+      />
     </ScrollScreen>
   );
 }
