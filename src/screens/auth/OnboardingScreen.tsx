@@ -23,14 +23,14 @@ const STEPS = {
     progress: 0.5,
     title: 'What’s your level?',
     subtitle: 'You can change it later in Settings.',
-    note: null,
+    note: 'Not sure? Start with B2.',
     actionLabel: 'Continue',
   },
   goals: {
     progress: 1,
     title: 'What are your goals?',
     subtitle: 'Choose one or more.',
-    note: 'Practice earns coins, which unlock more speaking partners and games.',
+    note: 'Coins unlock speaking partners and games.',
     actionLabel: `Start with ${COIN_REWARDS.welcome} coins`,
   },
 };
@@ -59,6 +59,9 @@ export function OnboardingScreen(): ReactElement {
       )}
       {submitError && <ErrorNotice error={submitError} />}
       <Button label={actionLabel} isLoading={isSubmitting} onPress={submitStep} />
+      <AppText variant="caption" color="textSecondary" align="center">
+        {note}
+      </AppText>
     </>
   );
 
@@ -84,11 +87,6 @@ export function OnboardingScreen(): ReactElement {
               name="goals"
               render={({ field }) => <GoalPicker goals={field.value} onChange={field.onChange} />}
             />
-          )}
-          {note && (
-            <AppText variant="caption" color="textMuted" align="center">
-              {note}
-            </AppText>
           )}
         </Column>
       </Reveal>

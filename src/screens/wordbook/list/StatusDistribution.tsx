@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Stack';
 import { createStylesHook } from '@/theme/theme';
+import { SPACING } from '@/theme/tokens';
 import { formatNumber } from '@/wording/formatCount';
 import { WORD_STATUS_LABELS } from '@/wording/labels';
 
@@ -26,9 +27,9 @@ export function StatusDistribution({
           <View key={status} style={[styles.mark, styles[status], { flexGrow: counts[status] }]} />
         ))}
       </Row>
-      <Row isWrapping style={styles.legend}>
+      <Row gap="none" isWrapping>
         {statuses.map((status) => (
-          <Row key={status} gap="tight">
+          <Row key={status} gap="tight" style={styles.legendItem}>
             <View style={[styles.mark, styles[status]]} />
             <AppText variant="caption" color="textSecondary">
               {`${formatNumber(counts[status])} ${WORD_STATUS_LABELS[status].toLowerCase()}`}
@@ -42,7 +43,7 @@ export function StatusDistribution({
 
 const useStyles = createStylesHook(({ colors, tints }) => ({
   mark: { width: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
-  legend: { rowGap: 0 },
+  legendItem: { marginRight: SPACING.sibling },
   known: { backgroundColor: tints.green.foreground },
   halfKnown: { backgroundColor: colors.onFeaturedAccent },
   struggling: { backgroundColor: tints.red.foreground },
