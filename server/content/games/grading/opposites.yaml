@@ -60,7 +60,7 @@
 - specify, state / conceal, vague
 - ill, sick, unwell / well, healthy
 - cheap / expensive, costly, pricey
-- big, large / small, tiny
+- big, large, broad / small, tiny
 - high / low
 - wide, broad / narrow, limited, small
 - tight / generous, relaxed, flexible, unlimited, huge, large
@@ -95,3 +95,26 @@
 - public / private, confidential
 - likely / unlikely
 - safe / dangerous, risky
+- because, due to, owing to, thanks to / despite, although, though, in spite of
+- even / except
+- must, should / might
+- everyone, everybody / someone, somebody
+- always / sometimes, occasionally, often, usually
+- about, around, approximately, roughly / at least, at most, exactly
+- at least / at last, at most
+- ago / later
+- this / next, last
+- turn on, switch on / turn off, switch off
+- only / one of, among
+- out of town / in town
+- start, build, pursue / end
+- accurate / inaccurate, incorrect, error
+- with / without
+- for / against
+- why / when, where
+- when / where
+- succeed, manage / try, attempt
+- polite, courteous / rude
+- merge, combine, unite / split, separate, divide
+- ask / answer
+- on / off

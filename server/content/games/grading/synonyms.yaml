@@ -78,7 +78,7 @@
 - concede, give in, cave, yield, relent, back down, agree
 - abstain, give up, avoid, refrain, stop, quit
 - relax, chill, rest, unwind, hang out, socialize, spend
-- visit, drop by, stop by, come by, call
+- visit, drop by, stop by, come by, come, call, pop in
 - substitute, fill in, cover, stand in, replace
 - register, sign up, enroll, join
 - intervene, step in, involve, mediate
@@ -104,7 +104,7 @@
 - misunderstand, misinterpret, miss, misread, overlook, grasp
 
 # Things
-- mistake, error, typo, inaccuracy, oversight, slip, fault, wrong, incorrect, mess, screw, mishandle, inaccurate, botch, accurate, off
+- mistake, error, typo, inaccuracy, oversight, slip, fault, wrong, incorrect, mess, screw, mishandle, inaccurate, botch, off
 - problem, issue, difficulty, trouble, matter, bug, fault, mess, situation, position, shortcoming
 - job, role, position, post, work, offer, employment
 - manager, boss, supervisor
@@ -196,7 +196,7 @@
 - sharply, significantly, dramatically, substantially, considerably, sharp, significant, steep, rapidly, greatly
 - strong, compelling, convincing, solid, proven, powerful, robust, good, excellent
 - key, major, important, central, crucial, vital, significant
-- small, minor, tiny, negligible, little, trivial, big
+- small, minor, tiny, negligible, little, trivial, no big
 - bad, poor, awful, terrible, inclement, rotten, lousy, low, horrible, heavy
 - unreliable, questionable, dodgy, dubious, doubtful, reliable
 - disorganized, incoherent, coherence, organize, structure, inconsistent, unclear
@@ -220,3 +220,146 @@
 - yearly, annual, annually, year
 - raise, voice, express, mention, flag, bring up, point out
 - provide, present, offer, supply, show
+
+# Everyday verbs
+- make, create, produce, build, generate, put together, draw up, form
+- get, take, receive, obtain, gain, acquire, win, secure, achieve
+- give, offer, provide, grant, hand, supply, present
+- have, own, possess, hold, contain, include, get
+- need, take, require, want, like, must, should, ought, have to
+- achieve, make, reach, meet, accomplish, attain, hit, fulfill
+- show, indicate, reveal, demonstrate, suggest, prove, display
+- say, state, admit, acknowledge, claim, report, announce
+- know, understand, realize, aware, familiar, recognize
+- think, believe, feel, consider, find, suppose, reckon
+- seem, appear, look, sound
+- want, wish, hope, like, plan, intend, aim, mean
+- prefer, rather, like good, like better, favor
+- use, employ, apply, utilize, rely
+- happen, occur, appear, arise, take place, hold, show up
+- face, deal, handle, cope, tackle, encounter, confront, address, manage
+- fill, address, close, bridge, plug
+- remove, eliminate, get rid, do away, take down, delete, abolish, drop
+- spend, devote, dedicate, give, invest
+- improve, get better, enhance, strengthen, boost, progress
+- return, come back, go back, get back, be back, give back, bring back
+- join, start, enter, begin
+- choose, make mind, pick, select, decide, opt, go for
+- take, accept, assume, bear, shoulder
+- build, pursue, develop, establish
+- keep, maintain, retain, preserve, save, store
+- ensure, make sure, check, guarantee, confirm
+- remember, keep mind, bear mind, keep in mind, bear in mind, note, aware, recall
+- look after, take care, care, maintain, mind
+- respond, react, answer
+- fool, trick, deceive, mislead
+- run, stretch, extend, span, cover
+- turn on, switch on, put on
+- turn off, switch off, shut down
+- close, shut
+- move, relocate, transfer, shift
+- become, get, grow, turn
+- explain, shed light, throw light, clarify, clear up, elaborate, expand, reveal, answer
+- list, make list
+- serve, help, assist, support
+- try, taste, sample
+- finish, complete, get do
+- try, effort, work hard, strive
+- teach, train, instruct
+- support, back, confirm, back up
+- travel, go, fly, trip, journey, commute, ride, cycle
+- place, put, make, order
+- suffer, have, experience
+- lead to, result in, cause, bring about, give rise
+- fall short, fail, disappoint
+- used to, once, formerly, previously, past, before
+- ask, pose, raise, put
+
+# Everyday nouns
+- staff, employee, worker, personnel, hire, recruit
+- boss, superior, manager, leader
+- colleague, coworker, co worker, teammate
+- teacher, tutor, instructor, lecturer, professor
+- student, learner, pupil
+- people, person, everyone, everybody, individual, those
+- topic, subject, issue, area, matter, theme, field
+- factor, criterion, consideration, aspect, element
+- goal, target, objective, aim
+- catch, problem, drawback, downside, snag, trouble
+- bug, error, fault, defect, glitch
+- picture, image, photo
+- question, doubt, query
+- answer, reply, response
+- calendar, diary, schedule
+- study, research, paper, investigation, survey
+- method, approach, technique, way, process
+- idea, plan, proposal, suggestion, thought
+- reason, cause, why, explanation
+- part, section, piece, portion, module
+- room, space
+- someone, somebody
+- anyone, anybody
+- nobody, no one
+- home, house, housing, place
+- car, vehicle
+- laptop, computer
+- email, message, mail, note
+- holiday, vacation, leave, break, time off
+- chance, opportunity, possibility
+- rule, regulation, policy
+- risk, danger, threat
+- effect, impact, influence, consequence
+- skill, ability, expertise, experience, background
+- advice, tip, suggestion, recommendation, advise
+- summary, overview, recap, outline
+- amount, number, quantity, sum, deal
+- kind, type, sort
+- town, city
+- language, tongue
+
+# Everyday adjectives and adverbs
+- good, valid, fair, excellent, great, attractive, competitive, reasonable, decent, sound, fine, nice
+- main, leading, principal, primary, chief, dominant, prevailing, top
+- big, large, huge, major, great, enormous, massive, considerable
+- small, little, slight, modest, minor, low
+- full, complete, entire, whole, comprehensive, thorough, detailed
+- short, brief, quick, concise
+- fast, quick, rapid, swift, speedy
+- easy, simple, straightforward
+- clever, smart, intelligent, bright
+- happy, pleased, glad, satisfied, delighted
+- tired, exhausted, weary
+- enough, sufficient, adequate
+- cheap, inexpensive, affordable, less expensive, cost less
+- correct, right, accurate
+- new, recent, latest, fresh
+- modern, today, current, contemporary, present
+- made up, make up, invent, imaginary
+- polite, courteous
+- rude, impolite
+- strong, keen, deep, great, real
+- generally, generally speaking, in general, overall, on the whole, broadly
+- useful, helpful, valuable
+- necessary, essential, vital, need
+- similar, alike, like, resemble
+- common, usual, typical, frequent, widespread
+- out of town, away
+- many, a lot, lot, large number, numerous, plenty, much, great deal
+- more than, over, above
+- less than, fewer than, under, below
+- only, just, merely, simply
+- almost, nearly, practically, virtually
+- altogether, completely, entirely, totally, fully
+- clearly, evidently, obviously, apparently
+- exactly, just, precisely
+- together, each other, one another, jointly
+- increasingly, more and more
+- recently, lately, of late
+- in fact, actually, indeed, in reality
+- of course, naturally, obviously
+- in other words, another way, that is
+- instead of, rather than
+- according to, say, suggest, base on
+- by heart, memorize
+- although, though, despite, in spite of, but
+- because, due to, owing to, since, as, thanks to

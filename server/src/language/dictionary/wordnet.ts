@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-type WordNetPartOfSpeech = 'noun' | 'verb' | 'adjective' | 'adverb';
+export type WordNetPartOfSpeech = 'noun' | 'verb' | 'adjective' | 'adverb';
 
 export interface WordNetSense {
   /** The headword with WordNet's capitalization. */
@@ -76,13 +76,21 @@ export class WordNet {
     return this.findIndexLines(lemma).map((line) => this.parseSense(lemma, line));
   }
 
-  /** Reads only the senses of `lemma` up to `maxSenseNumber`, in each part of speech. */
-  findRelations(lemma: string, maxSenseNumber: number): WordNetRelations {
+  /** Reads only the senses up to `maxSenseNumber`, of `partOfSpeech` if `lemma` has any. */
+  findRelations(
+    lemma: string,
+    partOfSpeech: WordNetPartOfSpeech | undefined,
+    maxSenseNumber: number,
+  ): WordNetRelations {
     const lines = this.findIndexLines(lemma);
-    const synsets = lines
+    const senses = lines
       .map((line) => SENSE_INDEX_LINE.exec(line)?.groups ?? {})
       .filter(({ senseNumber }) => Number(senseNumber) <= maxSenseNumber)
-      .map(({ type = '', offset }) => this.readSynset(parsePartOfSpeech(type), Number(offset)));
+      .map(({ type = '', offset }) => ({ type: parsePartOfSpeech(type), offset: Number(offset) }));
+    const matchingSenses = senses.filter(({ type }) => type === partOfSpeech);
+    const synsets = (matchingSenses.length > 0 ? matchingSenses : senses).map(({ type, offset }) =>
+      this.readSynset(type, offset),
+    );
     return {
       similarWords: synsets.flatMap((synset) => [
         ...synset.words,

@@ -10,13 +10,24 @@ export const GRADING_WORDS = readContentFile(
   z.strictObject({
     framing: wordSetSchema,
     negations: wordSetSchema,
-    implicitNegations: wordListSchema,
+    implicitNegations: wordSetSchema,
     formulas: wordListSchema,
-    reversals: wordListSchema,
+    reversals: wordSetSchema,
     particles: wordSetSchema,
     times: wordSetSchema,
     grammar: wordSetSchema,
-    auxiliaries: wordSetSchema,
+    modals: wordSetSchema,
+    possessives: wordSetSchema,
+    rivals: z.array(wordSetSchema),
+    collectiveNouns: wordSetSchema,
+    beforeInfinitive: wordSetSchema,
+    timelessVerbs: wordSetSchema,
+    interchangeable: z.array(wordSetSchema),
+    persons: z.array(wordSetSchema),
+    converses: wordSetSchema,
+    numbers: wordSetSchema,
+    sameFacts: z.array(wordSetSchema),
+    formalPhrasalVerbs: wordSetSchema,
     beforePrepositionTo: wordSetSchema,
     beforeQuestion: wordSetSchema,
     casual: wordListSchema,
@@ -36,5 +47,16 @@ export const OPPOSITES = readContentFile(
       .string()
       .transform((line) => line.split(' / '))
       .pipe(z.tuple([wordListSchema, wordListSchema])),
+  ),
+);
+
+export const LINKS = readContentFile(
+  'games/grading/links.yaml',
+  z.array(
+    z.strictObject({
+      kind: z.string(),
+      beforeFirst: wordListSchema.default([]),
+      beforeSecond: wordListSchema.default([]),
+    }),
   ),
 );

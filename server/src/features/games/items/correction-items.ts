@@ -7,7 +7,10 @@ import type { GameItem } from './game-item';
 
 /** Without its neighbors, a fault such as `about` would also match `talk about`. */
 const FAULT_CONTEXT_WORD_COUNT = 1;
+/** A missing word depends on an earlier one: `provide us the` is wrong, but `give us the` is not. */
+const GAP_CONTEXT_WORD_COUNT = 2;
 const SAVED_CONTEXT_WORD_COUNT = 2;
+const MIN_KEPT_WORD_SHARE = 0.4;
 const TARGET_TONES: Partial<Record<string, Tone>> = { tooCasual: 'formal', tooFormal: 'casual' };
 
 interface Correction extends Pick<GameItem, 'source' | 'origin' | 'situation'> {
@@ -23,18 +26,19 @@ interface Correction extends Pick<GameItem, 'source' | 'origin' | 'situation'> {
 
 /**
  * Returns a `fixSentence` item, and also a `toneShift` item for a fault of formality. Returns none
- * if the correction changes only what grading ignores, such as a capital letter or a comma.
+ * if the correction changes only what grading ignores, such as a capital letter or a comma, or if
+ * it is a new sentence, which no learner could be expected to guess.
  */
 export function createCorrectionItems(correction: Correction): GameItem[] {
   const { faultySentence, correctedSentence, phrase, ...details } = correction;
-  if (normalizeAnswer(faultySentence) === normalizeAnswer(correctedSentence)) {
+  if (!isPlayable(normalizeAnswer(faultySentence), normalizeAnswer(correctedSentence))) {
     return [];
   }
   const item: GameItem = {
     ...details,
     game: 'fixSentence',
     prompt: faultySentence,
-    faults: [findChangedWords(faultySentence, correctedSentence, FAULT_CONTEXT_WORD_COUNT)],
+    faults: [findFault(correction)],
     acceptedAnswers: [details.exampleSentence, correctedSentence],
     targetTone: null,
     distractors: [],
@@ -45,6 +49,24 @@ export function createCorrectionItems(correction: Correction): GameItem[] {
   };
   const targetTone = TARGET_TONES[details.patternId];
   return targetTone ? [item, { ...item, game: 'toneShift', targetTone }] : [item];
+}
+
+function isPlayable(faultyText: string, correctedText: string): boolean {
+  const correctedWords = correctedText.split(' ');
+  const keptWords = correctedWords.filter((word) => faultyText.split(' ').includes(word));
+  return (
+    faultyText !== correctedText && keptWords.length >= correctedWords.length * MIN_KEPT_WORD_SHARE
+  );
+}
+
+/** Words in the wrong tone are wrong beside any neighbors. */
+function findFault({ faultySentence, correctedSentence, patternId }: Correction): string {
+  const changedWords = findChangedWords(faultySentence, correctedSentence, 0);
+  if (changedWords && TARGET_TONES[patternId]) {
+    return changedWords;
+  }
+  const contextWordCount = changedWords ? FAULT_CONTEXT_WORD_COUNT : GAP_CONTEXT_WORD_COUNT;
+  return findChangedWords(faultySentence, correctedSentence, contextWordCount);
 }
 
 /** Returns the words of `sentence` that differ from `otherSentence`, with context on each side. */

@@ -1,0 +1,40 @@
+import { describe, expect, it } from 'vitest';
+
+import { createCorrectionItems } from './correction-items';
+
+function listFaults(faultySentence: string, correctedSentence: string, patternId: string) {
+  const items = createCorrectionItems({
+    source: 'mistake',
+    origin: null,
+    situation: 'Make your own sentence sound natural.',
+    patternId,
+    faultySentence,
+    correctedSentence,
+    exampleSentence: correctedSentence,
+    explanation: 'This sounds more natural.',
+    phrase: null,
+  });
+  return items.filter(({ game }) => game === 'fixSentence').flatMap(({ faults }) => faults);
+}
+
+describe('an item from a correction', () => {
+  it('ties a missing word to the verb that needs it', () => {
+    const faults = listFaults(
+      'Please provide us the details.',
+      'Please provide us with the details.',
+      'verbPreposition',
+    );
+
+    expect(faults).toEqual(['provide us the details']);
+  });
+
+  it('holds casual words against an answer whatever their neighbors', () => {
+    expect(listFaults('I forgot the file lol.', 'I forgot the file.', 'tooCasual')).toEqual([
+      'lol',
+    ]);
+  });
+
+  it('is not made when the correction is a new sentence', () => {
+    expect(listFaults('Please hurry up.', 'This is quite urgent.', 'bluntRequest')).toEqual([]);
+  });
+});
