@@ -38,6 +38,7 @@ interface Synset {
 // File formats: https://wordnet.princeton.edu/documentation/wndb5wn and senseidx5wn.
 const SENSE_INDEX_LINE = /%(?<type>\d)\S+ (?<offset>\d+) (?<senseNumber>\d+) (?<tagCount>\d+)/;
 const POINTER = / (\S{1,2}) (\d{8}) ([nvar]) /g;
+const MULTI_WORD_LEMMA = /^[a-z]+(?:_[a-z]+)+(?=%)/gm;
 const HEX_RADIX = 16;
 const PARTS_OF_SPEECH_BY_CODE: Record<string, WordNetPartOfSpeech> = {
   1: 'noun',
@@ -101,8 +102,10 @@ export class WordNet {
     };
   }
 
-  hasLemma(lemma: string): boolean {
-    return this.findIndexLines(lemma).length > 0;
+  /** Returns the lemmas of several words, such as `get rid of`. It reads the whole index. */
+  listMultiWordLemmas(): string[] {
+    const lemmas = this.senseIndex.toString('latin1').match(MULTI_WORD_LEMMA) ?? [];
+    return lemmas.map((lemma) => lemma.replaceAll('_', ' '));
   }
 
   private findIndexLines(lemma: string): string[] {

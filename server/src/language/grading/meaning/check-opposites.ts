@@ -43,11 +43,10 @@ function findNewOpposite(answerWords: Word[], references: ParsedSentence[]): Wor
   const referenceWords = references.flatMap(({ words }) => words);
   const isReplaced = (word: Word): boolean =>
     !hasSameWord(answerWords, word) && !referenceWords.some((other) => isOpposite(word, other));
-  const replacedWords = referenceWords.filter(isReplaced);
   return answerWords.find((word) =>
     references.some(({ words }) =>
       words
-        .filter((other) => replacedWords.includes(other) && isOpposite(word, other))
+        .filter((other) => isOpposite(word, other) && isReplaced(other))
         .some(
           // A small word has many uses, so it must apply to the same word: `by Friday`, `after Friday`.
           (other) =>

@@ -1,3 +1,4 @@
+import { findLexiconEntry } from '../../checker/words/lexicon';
 import { listBaseForms } from '../../dictionary/base-forms';
 import type { PartOfSpeech } from '../../text/tokenize';
 import { GRADING_WORDS } from '../grading-words';
@@ -33,21 +34,24 @@ export function parseSentence(thesaurus: Thesaurus, text: string): ParsedSentenc
 }
 
 function createWord(thesaurus: Thesaurus, word: TaggedWord, multiWordTerms: MultiWordTerm[]): Word {
-  const lemmas = listLemmas(thesaurus, word);
+  const lemmas = listLemmas(word);
   const terms = [...lemmas, ...multiWordTerms.map(({ term }) => term)];
-  const relations = terms.map((term) => thesaurus.findRelations(term, word.partOfSpeech));
   const opensPhrasalVerb = multiWordTerms.some(
     ({ words: [verb, particle] }) =>
       verb === word && GRADING_WORDS.particles.has(particle?.normal ?? ''),
   );
+  const isContent = opensPhrasalVerb || isContentWord(word);
+  const wordNetEntries = isContent
+    ? terms.map((term) => thesaurus.findWordNetEntry(term, word.partOfSpeech))
+    : [];
   return {
     ...word,
     terms,
     stems: terms.map(getStem),
-    listed: mergeStems(relations.map(({ listed }) => listed)),
-    wordNet: mergeStems(relations.map(({ wordNet }) => wordNet)),
-    isPerson: isNoun(word) && thesaurus.findRelations(word.lemma, 'NOUN').isPerson,
-    isContent: opensPhrasalVerb || isContentWord(word),
+    listed: mergeStems(terms.map((term) => thesaurus.findListedStems(term))),
+    wordNet: mergeStems(wordNetEntries),
+    isPerson: isNoun(word) && wordNetEntries[0]?.isPerson === true,
+    isContent,
   };
 }
 
@@ -59,11 +63,11 @@ function mergeStems(lists: RelatedStems[]): RelatedStems {
 }
 
 /** Tags are unreliable in a faulty sentence, so every base form counts. */
-function listLemmas(thesaurus: Thesaurus, { lemma, normal, partOfSpeech }: TaggedWord): string[] {
+function listLemmas({ lemma, normal, partOfSpeech }: TaggedWord): string[] {
   const baseForms = listBaseForms(normal)
     .filter((form) => form.partOfSpeech !== 'adjective' || /ADJ|ADV/.test(partOfSpeech))
     .map((form) => form.lemma);
-  return [...new Set([lemma, normal, ...baseForms.filter((form) => thesaurus.isKnownTerm(form))])];
+  return [...new Set([lemma, normal, ...baseForms.filter((form) => findLexiconEntry(form))])];
 }
 
 function isContentWord({ lemma, normal, partOfSpeech }: TaggedWord): boolean {
@@ -91,7 +95,7 @@ function listTermsFrom(
     nextWords.flatMap((lastWord, index) => {
       const otherWords = nextWords.slice(0, index + 1);
       const wholeTerm = `${lemma} ${joinWords(otherWords)}`;
-      if (thesaurus.isKnownTerm(wholeTerm)) {
+      if (thesaurus.isMultiWordTerm(wholeTerm)) {
         return { term: wholeTerm, words: [firstWord, ...otherWords] };
       }
       const splitTerm = `${lemma} ${lastWord.lemma}`;

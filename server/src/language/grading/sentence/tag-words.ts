@@ -17,6 +17,7 @@ const FORMULA = new RegExp(`\\b(?:${GRADING_WORDS.formulas.join('|')})\\b`, 'g')
 const THOUSANDS_SEPARATOR = /(?<=\d),(?=\d{3})/g;
 const INTEGER = /\b\d{1,9}\b/g;
 const BEFORE_VERB = /^(?:i|we|they|he|she|please|kindly)$/;
+const AFTER_VERB = /^(?:me|us|him|them)$/;
 
 /** Tags `text` without its case, punctuation and polite formulas, and with numbers in words. */
 export function tagWords(text: string): TaggedWord[] {
@@ -29,7 +30,7 @@ export function tagWords(text: string): TaggedWord[] {
   const words = analyzeSentence(`${plainText}.`).filter(({ text: word }) => /[^.]/.test(word));
   return words.map((word, index) => ({
     ...word,
-    partOfSpeech: correctTag(word, words[index - 1]),
+    partOfSpeech: correctTag(word, words[index - 1], words[index + 1]),
   }));
 }
 
@@ -40,12 +41,20 @@ function spellNumbers(text: string): string {
     .replace(INTEGER, (digits) => numberToWords.toWords(Number(digits)));
 }
 
-function correctTag(word: TaggedWord, previousWord: TaggedWord | undefined): PartOfSpeech {
+function correctTag(
+  word: TaggedWord,
+  previousWord: TaggedWord | undefined,
+  nextWord: TaggedWord | undefined,
+): PartOfSpeech {
   if (word.normal === POSSESSIVE_MARK || GRADING_WORDS.possessives.has(word.normal)) {
     return 'DET';
   }
   const previousText = previousWord?.normal ?? '';
-  const isInVerbPosition = BEFORE_VERB.test(previousText) || GRADING_WORDS.modals.has(previousText);
+  const isNoun = word.partOfSpeech === 'NOUN' || word.partOfSpeech === 'PROPN';
+  const isInVerbPosition =
+    (isNoun && AFTER_VERB.test(nextWord?.normal ?? '')) ||
+    BEFORE_VERB.test(previousText) ||
+    GRADING_WORDS.modals.has(previousText);
   const isMistakenVerb =
     isInVerbPosition &&
     ['NOUN', 'PROPN', 'ADJ', 'ADP', 'INTJ'].includes(word.partOfSpeech) &&

@@ -20,51 +20,63 @@ export interface RelatedStems {
   opposites: string[];
 }
 
-export interface TermRelations {
-  listed: RelatedStems;
-  /** These are too loose for a general word such as `get`, which has dozens of senses. */
-  wordNet: RelatedStems;
+interface WordNetEntry extends RelatedStems {
   isPerson: boolean;
 }
 
 /** Looks terms up in the word lists of `content/games/grading/` and in WordNet. */
 export class Thesaurus {
   private readonly wordNet = new WordNet();
-  private readonly listedTerms = new Set([...SYNONYM_GROUPS, ...OPPOSITES.flat()].flat());
-  private readonly cache = new LRUCache<string, TermRelations>({ max: MAX_CACHED_TERM_COUNT });
+  private readonly wordNetTerms = new Set(this.wordNet.listMultiWordLemmas());
+  private readonly listedStemsByTerm = indexListedTerms();
+  private readonly cache = new LRUCache<string, WordNetEntry>({ max: MAX_CACHED_TERM_COUNT });
 
   isListedTerm(term: string): boolean {
-    return this.listedTerms.has(term);
+    return this.listedStemsByTerm.has(term);
   }
 
-  isKnownTerm(term: string): boolean {
-    return this.isListedTerm(term) || this.wordNet.hasLemma(term);
+  isMultiWordTerm(term: string): boolean {
+    return this.isListedTerm(term) || this.wordNetTerms.has(term);
   }
 
-  findRelations(term: string, partOfSpeech: PartOfSpeech): TermRelations {
+  findListedStems(term: string): RelatedStems {
+    return this.listedStemsByTerm.get(term) ?? { synonyms: [], opposites: [] };
+  }
+
+  findWordNetEntry(term: string, partOfSpeech: PartOfSpeech): WordNetEntry {
     const key = `${partOfSpeech} ${term}`;
-    const relations = this.cache.get(key) ?? this.readRelations(term, partOfSpeech);
-    this.cache.set(key, relations);
-    return relations;
+    const entry = this.cache.get(key) ?? this.readWordNetEntry(term, partOfSpeech);
+    this.cache.set(key, entry);
+    return entry;
   }
 
-  private readRelations(term: string, partOfSpeech: PartOfSpeech): TermRelations {
+  private readWordNetEntry(term: string, partOfSpeech: PartOfSpeech): WordNetEntry {
     const { similarWords, antonyms, isPerson } = this.wordNet.findRelations(
       term,
       WORDNET_PARTS_OF_SPEECH[partOfSpeech],
       MAX_SENSE_NUMBER,
     );
-    const synonyms = SYNONYM_GROUPS.filter((group) => group.includes(term)).flat();
-    const opposites = OPPOSITES.flatMap(([first, second]) => [
-      ...(first.includes(term) ? second : []),
-      ...(second.includes(term) ? first : []),
-    ]);
-    return {
-      listed: { synonyms: synonyms.map(getStem), opposites: opposites.map(getStem) },
-      wordNet: { synonyms: similarWords.map(getStem), opposites: antonyms.map(getStem) },
-      isPerson,
-    };
+    return { synonyms: similarWords.map(getStem), opposites: antonyms.map(getStem), isPerson };
   }
+}
+
+function indexListedTerms(): Map<string, RelatedStems> {
+  const stemsByTerm = new Map<string, RelatedStems>();
+  const relateTerms = (terms: string[], relation: keyof RelatedStems, others: string[]): void => {
+    for (const term of terms) {
+      const stems = stemsByTerm.get(term) ?? { synonyms: [], opposites: [] };
+      stems[relation].push(...others.map(getStem));
+      stemsByTerm.set(term, stems);
+    }
+  };
+  for (const group of SYNONYM_GROUPS) {
+    relateTerms(group, 'synonyms', group);
+  }
+  for (const [first, second] of OPPOSITES) {
+    relateTerms(first, 'opposites', second);
+    relateTerms(second, 'opposites', first);
+  }
+  return stemsByTerm;
 }
 
 /** Gives related forms one key: `assistance` and `assist`, `sharply` and `sharp`. */

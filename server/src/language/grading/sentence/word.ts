@@ -1,14 +1,18 @@
 import { GRADING_WORDS } from '../grading-words';
 import type { TaggedWord } from './tag-words';
-import type { RelatedStems, TermRelations } from './thesaurus';
+import type { RelatedStems } from './thesaurus';
 
 const NEGATION_SCOPE_LENGTH = 3;
 
-export interface Word extends TaggedWord, TermRelations {
+export interface Word extends TaggedWord {
   /** Every base form that it could have, and the multi-word terms that it is part of. */
   terms: string[];
   /** The stems of `terms`. */
   stems: string[];
+  listed: RelatedStems;
+  /** Empty for a general word such as `get`, whose dozens of senses would match anything. */
+  wordNet: RelatedStems;
+  isPerson: boolean;
   /** Whether it carries meaning, unlike a grammar word or a word that only frames a message. */
   isContent: boolean;
 }
