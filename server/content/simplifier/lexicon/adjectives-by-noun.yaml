@@ -260,13 +260,15 @@
     improved:
       better: access, efficiency, performance, quality, service, understanding, version
     increased:
-      higher:
-        amount, cost, demand, fee, level, number, pressure, price, production, profit, rate, risk,
-        sale, speed, spending, tax, temperature, wage
+      higher: amount, consumption, cost, demand, efficiency, fee, income, investment, level, number,
+        output, pressure, price, production, productivity, profit, rate, risk, sale, speed,
+        spending, tax, temperature, wage
     increasing:
       growing:
         amount, concern, demand, evidence, importance, interest, number, popularity, population,
         pressure, problem, threat, use
+    proposed:
+      suggested: amendment, change, explanation, name, solution
     reduced:
       lower:
         amount, cost, demand, fee, level, number, pressure, price, production, profit, rate, risk,

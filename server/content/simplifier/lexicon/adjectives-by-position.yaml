@@ -249,6 +249,7 @@
     unsure: not sure
     unsure of: not sure of
     unwilling to: not willing to
+    vital: very important
     vital for: very important for
     vital to: very important to
   exceptions:
@@ -256,12 +257,13 @@
     optimistic: overly, too
     unclear: exactly
     unknown: to
+    vital: absolutely, for, less, more, most, not, to
 
 - context: quantifier
   examples:
     Numerous shops closed.: Many shops closed.
   counterExamples:
-    - The numerous shops closed.
+    - These numerous shops closed.
   replacements:
     a broad range of: many different
     a considerable amount of: a lot of

@@ -304,9 +304,9 @@
     of course: ''
     quite simply: ''
     successfully:
-      '':
-        achieve, complete, create, deploy, develop, establish, finish, install, land, launch, pass,
-        reach, win
+      '': achieve, build, capture, clone, complete, convert, create, deliver, deploy, develop, dock,
+        establish, finish, identify, implement, install, integrate, land, launch, pass, produce,
+        reach, remove, transfer, win
   exceptions:
     in turn: each
 

@@ -83,7 +83,7 @@
     matrimony: marriage
     mayhem: chaos
     measures:
-      steps: take, taken, took
+      steps: take, taken, taking, to, took
     mirth: laughter
     negotiations: talks
     nourishment: food

@@ -30,8 +30,10 @@
     a lengthy period: a long time
     a long period of time: a long time
     a major impact: a big effect
+    a method to: a way to
     a negative impact: a bad effect
     a new form of: a new kind of
+    a new method to: a new way to
     a new type of: a new kind of
     a number of different: several
     a number of other: several other
@@ -253,8 +255,10 @@
     he was required to: he had to
     health care professionals: health workers
     healthcare professionals: health workers
+    her numerous: her many
     highly likely: very likely
     highly unlikely: very unlikely
+    his numerous: his many
     human beings: people
     if necessary: if needed
     if required: if needed
@@ -356,6 +360,7 @@
     is required to be: must be
     is unable to: cannot
     is yet to be: has not yet been
+    its numerous: its many
     joined together: joined
     large sums of money: a lot of money
     less significant: less important
@@ -451,6 +456,9 @@
     regardless of what: no matter what
     regardless of where: no matter where
     regardless of whether: no matter whether
+    relatively easily: fairly easily
+    relatively quickly: fairly quickly
+    relatively recently: fairly recently
     resulting in: leading to
     second largest: second biggest
     senior citizens: older people
@@ -501,6 +509,7 @@
     the manner in which: how
     the next decade: the next ten years
     the northern portion of: the north of
+    the numerous: the many
     the only opportunity: the only chance
     the onset of: the start of
     the opportunity to: the chance to
@@ -535,6 +544,7 @@
     the very same: the same
     the western portion of: the west of
     the whole of the: the whole
+    their numerous: their many
     these organisms: these living things
     third largest: third biggest
     this legislation: this law
@@ -612,6 +622,7 @@
     young individuals: young people
   exceptions:
     a great deal: for, of, on, with
+    a method to: her, his, the, their
     a portion of: in
     a series of: first, in, of, the
     a victory: for

@@ -5,6 +5,10 @@
     - They situated the mill well.
   replacements:
     administered by: run by
+    affected by:
+      hit by:
+        crisis, cut, cyclone, disaster, drought, earthquake, flood, flooding, hurricane, recession,
+        storm, strike, tsunami
     affiliated with: linked to
     also known as: also called
     also referred to as: also called

@@ -114,6 +114,9 @@
   replacements:
     accompanied by: along with
     adjacent to: next to
+    affected by:
+      hit by: crisis, cyclone, disaster, drought, earthquake, flood, flooding, hurricane, recession,
+        storm, tsunami
     as opposed to: rather than
     associated with: linked to
     composed of: made of

@@ -94,15 +94,18 @@
       make: electricity, energy, heat, money, power, profit
       create: demand, excitement, growth, image, interest, job, waste, wealth
     identify:
-      find: area, cause, danger, difference, factor, flaw, gap, gene, mutation, need, opportunity,
-        pattern, problem, risk, saving, site, solution, source, way, weakness
+      find:
+        area, cause, danger, difference, error, factor, flaw, gap, gene, link, molecule, mutation,
+        need, opportunity, pattern, problem, protein, risk, saving, site, solution, source, variant,
+        way, weakness
     implement:
       carry out: change, decision, measure, plan, policy, program, programme, project, proposal,
         recommendation, reform, strategy
     impose:
       bring in: ban, curfew, restriction, rule, sanction, tariff
     increase:
-      raise: age, awareness, cost, fee, level, limit, pay, pressure, price, rate, salary, tax,
+      raise: age, awareness, cost, fee, level, likelihood, limit, output, pay, pressure, price,
+        probability, production, productivity, profile, rate, salary, spending, standard, tax,
         temperature, wage
     issue:
       give: advice, guidance, instruction, order, warning
@@ -124,21 +127,29 @@
         plastic, product, protein, sound, steel, substance, toy, unit, vaccine, vehicle, weapon,
         wine
       cause: damage, effect, flooding, reaction, symptom
+    propose:
+      suggest:
+        alternative, approach, change, explanation, idea, mechanism, method, name, solution, theory,
+        way
     provide:
-      give:
-        access, account, advice, answer, assistance, assurance, background, chance, clue, comfort,
-        confirmation, context, data, datum, description, detail, estimate, evidence, example,
-        explanation, feedback, guidance, help, hope, idea, incentive, indication, information,
-        insight, instruction, list, measure, money, number, opportunity, overview, picture, power,
-        proof, protection, reason, relief, summary, support, training, update, warning
+      give: access, account, advice, aid, answer, assistance, assurance, background, chance, clue,
+        comfort, confirmation, context, data, datum, description, detail, estimate, evidence,
+        example, explanation, feedback, funding, grant, guidance, help, hope, idea, incentive,
+        indication, information, insight, instruction, list, measure, money, number, opportunity,
+        overview, picture, power, proof, protection, reason, relief, summary, support, training,
+        update, warning
       offer: alternative, benefit, choice, education, glimpse, option, service, solution, view, way
     put forward:
       suggest: explanation, idea, plan, solution, theory
     reduce:
-      cut: amount, bill, borrowing, budget, capacity, consumption, cost, crime, debt, deficit,
-        emission, fee, inflation, loss, number, output, pollution, poverty, price, production, rate,
-        sentence, spending, staff, tax, time, traffic, unemployment, use, wage, waste, workforce
-      lower: chance, cholesterol, demand, level, likelihood, pressure, risk, speed, temperature
+      cut: accident, amount, bill, borrowing, budget, bureaucracy, capacity, carbon, congestion,
+        consumption, cost, crime, death, debt, deficit, delay, dioxide, emission, error,
+        expenditure, expense, fee, footprint, hour, inflation, injury, loss, number, output,
+        paperwork, pollution, poverty, price, production, rate, sentence, spending, staff, subsidy,
+        supply, tax, time, traffic, unemployment, use, wage, waste, workforce, workload
+      lower:
+        barrier, burden, chance, cholesterol, concentration, demand, exposure, incidence, level,
+        likelihood, pressure, probability, risk, speed, stress, temperature
     reject:
       turn down: appeal, application, bid, deal, invitation, offer, plan, proposal, request
     replicate:
@@ -210,7 +221,7 @@
       reach: aim, goal, objective, target
     achieve:
       get: grade, result, score
-      reach: balance, majority, rank, status
+      reach: balance, consensus, majority, maturity, peak, rank, status
       win: fame, independence, victory
     acquire:
       gain: experience, knowledge, reputation, skill
@@ -288,8 +299,9 @@
       destroy: area, city, community, crop, forest, home, town, village
     develop:
       create:
-        app, device, drug, method, model, plan, product, program, programme, robot, software, style,
-        system, technique, technology, test, theory, tool, treatment, vaccine
+        app, application, approach, device, drug, material, method, model, plan, process, product,
+        program, programme, robot, software, solution, style, system, technique, technology, test,
+        theory, tool, treatment, vaccine, version, way
       get: allergy, asthma, cancer, dementia, diabetes, disease, illness, infection, symptom, virus
       build: career, relationship
     dispense:
@@ -406,9 +418,10 @@
     lure:
       attract: buyer, customer, investor, shopper, tourist, visitor
     maintain:
-      keep: balance, contact, control, focus, grip, lead, level, link, momentum, order, pace, peace,
-        position, presence, rate, record, relationship, secrecy, share, silence, speed, stability,
-        standard, temperature, tie, weight
+      keep: balance, confidence, contact, control, discipline, focus, grip, independence, interest,
+        lead, level, link, momentum, order, pace, peace, position, presence, rate, record,
+        relationship, secrecy, share, silence, speed, stability, standard, status, temperature, tie,
+        trust, value, weight
     minimize:
       limit: cost, damage, danger, effect, harm, impact, loss, risk, waste
     monitor:
