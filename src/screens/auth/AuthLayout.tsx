@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { AppText } from '@/components/AppText';
 import { ErrorNotice } from '@/components/Notice';
 import { FormScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column } from '@/components/Stack';
+
+import { AuthHeading } from './AuthHeading';
 
 interface AuthLayoutProps {
   title: string;
@@ -32,12 +33,7 @@ export function AuthLayout({
   return (
     <FormScreen header={<ScreenHeader />} footer={footerWithError}>
       <Column gap="large">
-        <Column gap="tight">
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          <AppText color="textSecondary">{subtitle}</AppText>
-        </Column>
+        <AuthHeading title={title} subtitle={subtitle} />
         <Column gap="section">{children}</Column>
       </Column>
     </FormScreen>

@@ -16,6 +16,7 @@ import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSession } from '@/hooks/useSession';
 
+import { AuthHeading } from './AuthHeading';
 import { useOnboardingForm } from './useOnboardingForm';
 
 const STEPS = {
@@ -69,12 +70,7 @@ export function OnboardingScreen(): ReactElement {
     <ScrollScreen contentKey={step} header={header} footer={footer}>
       <Reveal>
         <Column gap="large">
-          <Column gap="tight">
-            <AppText role="heading" variant="title">
-              {title}
-            </AppText>
-            <AppText color="textSecondary">{subtitle}</AppText>
-          </Column>
+          <AuthHeading title={title} subtitle={subtitle} />
           {step === 'level' ? (
             <Controller
               control={control}
