@@ -154,8 +154,8 @@
   situation: You question a mark.
   sentence: '[How come] I got such a [lousy] grade for my essay?'
   answers:
-    - Could you explain why I received such a low grade for my essay?
     - I would appreciate some feedback on the low mark for my essay.
+    - Could you explain why I received such a low grade for my essay?
   explanation: Asking for feedback shows that you want to improve.
   phrase: { term: I would appreciate, definition: a polite way to ask for something }
 
@@ -295,8 +295,8 @@
   situation: You calm a teammate.
   sentence: '[I would urge you] to [refrain from] replying [in haste].'
   answers:
-    - Don’t rush to reply.
     - Maybe hold off on replying for a bit.
+    - Don’t rush to reply.
     - Take your time before you answer.
   explanation: “Hold off” is friendly advice to wait.
   phrase: { term: hold off, definition: to wait before doing something }

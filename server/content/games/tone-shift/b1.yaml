@@ -84,8 +84,8 @@
   situation: You reply to a customer’s question.
   sentence: '[Dunno] the price, I’ll ask my [boss].'
   answers:
-    - I do not know the price, but I will ask my manager.
     - I am not sure of the price, so I will check with my manager.
+    - I do not know the price, but I will ask my manager.
   explanation: “I am not sure” and “check with” sound professional.
   phrase: { term: check with, definition: to ask someone who knows }
 
@@ -94,8 +94,8 @@
   situation: You speak to a visitor at reception.
   sentence: '[Hang on a sec], Ms Lee is on the phone.'
   answers:
-    - Please wait a moment, Ms Lee is on the phone.
     - Would you mind waiting a moment? Ms Lee is on a call.
+    - Please wait a moment, Ms Lee is on the phone.
   explanation: “A moment” is the polite version of “a sec”.
   phrase: { term: would you mind, definition: a very polite way to ask }
 
@@ -104,8 +104,8 @@
   situation: You email a college.
   sentence: '[What’s the deal with] the course fees?'
   answers:
-    - Could you give me some information about the course fees?
     - I would like to enquire about the course fees.
+    - Could you give me some information about the course fees?
     - Could you please explain the course fees?
   explanation: “Enquire about” is a formal way to ask for information.
   phrase: { term: enquire about, definition: to ask for information on }

@@ -115,8 +115,8 @@
   situation: You change plans with a friend.
   sentence: '[Would it be feasible] to [postpone] our dinner until Sunday?'
   answers:
-    - Can we move dinner to Sunday?
     - Any chance we could push our dinner back to Sunday?
+    - Can we move dinner to Sunday?
   explanation: “Move” and “push back” are the spoken words for “postpone”.
   phrase: { term: push back, definition: to move to a later time }
 
@@ -125,8 +125,8 @@
   situation: You help a new teammate.
   sentence: '[Should you require] [further assistance], [do not hesitate to] contact me.'
   answers:
-    - If you need any more help, just ask.
     - Give me a shout if you need anything else.
+    - If you need any more help, just ask.
     - Let me know if you need more help.
   explanation: “Give me a shout” offers help in a relaxed way.
   phrase: { term: give someone a shout, definition: to contact someone }
@@ -147,8 +147,8 @@
   situation: You tell a friend about your week.
   sentence: I have been [exceedingly] [occupied] with my examinations.
   answers:
-    - I’ve been really busy with my exams.
     - I’ve been swamped with exams.
+    - I’ve been really busy with my exams.
   explanation: “Really busy” or “swamped” is what friends say.
   phrase: { term: swamped, definition: having too much to do }
 

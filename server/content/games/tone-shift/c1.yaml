@@ -13,8 +13,8 @@
   situation: You brief the board.
   sentence: We [pulled the plug on] the project because it was [burning through cash].
   answers:
-    - We cancelled the project because it was too costly.
     - We discontinued the project owing to its excessive costs.
+    - We cancelled the project because it was too costly.
     - We ended the project because it was consuming too much money.
   explanation: “Discontinue” and “owing to” keep the news factual.
   phrase: { term: owing to, definition: because of }
@@ -148,8 +148,8 @@
   situation: You advise a friend.
   sentence: '[It would be prudent] to [deliberate] [prior to] accepting the offer.'
   answers:
-    - You should think it over before you take the offer.
     - I’d sleep on it before saying yes to the offer.
+    - You should think it over before you take the offer.
   explanation: “Sleep on it” means to wait a day before you decide.
   phrase: { term: sleep on it, definition: to wait until tomorrow before deciding }
 
