@@ -24,6 +24,8 @@ clauseStart:
   - '^ first of all ,'
   - '^ of course ,'
   - ', so'
+  - 'NOUN|ADJ so'
+  - 'and|but|so|because|that @sentenceAdverb|then|now|sometimes ,?'
   - '@reportingVerb|sure|fact|clear|true|so|afraid|opinion|doubt|obvious|is|mention~|explain~|state~|told|forget|remember that'
   - 'i|we|^ think|believe|hope|guess'
 opener:
@@ -89,7 +91,8 @@ afterClause:
   - '^|, <subject> @midAdverb? AUX|VERB&!@reportingVerb <clauseRest> ,? and'
 # What may come before a clause that opens a sentence.
 sentenceLeadIn:
-  - '^ and|but|so?'
+  - '^ and|but|so? even?'
+  - 'but|because even?'
   - '^ @sentenceAdverb|then ,?'
   - '^ for example|instance ,?'
   - '^ in addition|fact|conclusion ,?'

@@ -21,3 +21,16 @@ resultAdjective: >-
   possible impossible easy easier hard harder difficult simple simpler cheap cheaper expensive
   quicker faster slower safer better worse available accessible necessary unnecessary useful
   useless enjoyable fun worthwhile
+
+# Nouns by meaning, for the verbs and adjectives that go with a whole kind of noun.
+event: >-
+  meeting~ conference~ class~ lecture~ event~ course~ workshop~ seminar~ webinar~ training session~
+  party wedding talk~ presentation~ concert~ congress ceremony summit fair meetup~
+freeTime: >-
+  time holiday~ vacation~ weekend~ day~ week~ hour~ month~ year~ night~ evening~ afternoon~ morning~
+  summer winter childhood
+currency: euros dollars pounds yen rupees
+amount: number amount quantity volume proportion percentage population
+typedInput: password pin code username data details name address number credentials email date amount
+clothing: jacket coat shoes hat shirt sweater glasses clothes boots mask gloves
+facility: gym pool kitchen garden terrace lift elevator restaurant laboratory library sauna balcony

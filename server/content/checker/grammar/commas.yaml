@@ -61,6 +61,10 @@
     - '<sentenceLeadIn> if|when <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN|ADJ|it|them)] do not :base'
     - '^ if [(necessary|possible|so|not|needed)] @subjectPronoun|please AUX|VERB'
     - '^ the more|:comparative <clauseRest> @subjectPronoun AUX? [(VERB|AUX)] the more|less|:comparative'
+    - '<sentenceLeadIn> if|when|although|because|while|as|since|once <subject> @midAdverb? AUX|VERB <clauseRest> to :base <clauseRest> [(NOUN|ADJ|it|them)] the|@possessive ADJ* NOUN+ <prepositionalPhrase>? @modal'
+    - '<sentenceLeadIn> if|when|although|while <subject> @midAdverb? AUX|VERB <clauseRest> and|or <clauseRest> [(NOUN|ADJ|it|them)] i|we|he|she|they|you @midAdverb? AUX'
+    - '<sentenceLeadIn> if|when <subject> @midAdverb? AUX|VERB <clauseRest> [(NOUN|ADJ|ADV|it|them)] you|it @midAdverb|just|probably @presentVerb&VERB|:thirdPerson&VERB|AUX'
+    - '<sentenceLeadIn> if|when|although|though <subject> @finiteBe|do~|have~|@modal not? [(ADJ|not|VERB)] you|it|there @modal|@finiteBe'
   suggestion: '$1,'
   unless:
     - '@reportingVerb|sure|wish~|thing~|way|time|reason|what|everything|something|all|how|then|where|moment|day i|we|he|she|they|you|it|there'
@@ -71,6 +75,7 @@
     - ':comparative then the|@possessive'
     - '@possessive own _ these|this|the'
     - 'all the _ this|these|the'
+    - '!^ @whWord&!when i|we|he|she|they|you|it'
   message: Put a comma after an opening clause with “if”, “when” or “although”.
   example: When we arrived at the office we called the client.
   corrected: When we arrived at the office, we called the client.

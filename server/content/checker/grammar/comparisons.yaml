@@ -53,6 +53,9 @@
     ':comparative ADJ? NOUN [that] the|@possessive|those ADJ* NOUN? $': than
     ':comparative|more|less ADJ? [that] in|before|ever|usual|others|expected': than
     'be~ the [more] :participle|ADJ of all': most
+    ':comparative [that] @subjectPronoun would|had? expected|thought|planned|hoped|wanted|like|expect $|,': than
+    'be~ more|less ADJ [that] NOUN|:gerund $': than
+    'more|less ADJ NOUN [that] ADJ NOUN $': than
   unless:
     - ':comparative as a|an|@timeNoun|NOUN|PROPN|the|you|it'
     - 'as well|soon|long like'

@@ -141,6 +141,8 @@
     - '[(they) they]'
     - '[(my) my]'
   suggestion: '$1'
+  rewrites:
+    '[(a|an) (@degreeAdverb) a|an] ADJ': '$1 $2'
   message: This word appears twice.
   example: Please read the the summary.
   corrected: Please read the summary.

@@ -110,3 +110,23 @@
   example: We have confidence on your team.
   corrected: We have confidence in your team.
   counterExample: We have the confidence to try.
+
+- id: for-before-person
+  patternId: adjectivePreposition
+  match: 'it be~ not? @degreeAdverb|more? difficult|easy|hard|impossible|possible|necessary|better [to] <person> to :base'
+  suggestion: for
+  message: 'Use “for” to say who does the action: “it is hard for them to …”.'
+  example: It is difficult to them to return to work.
+  corrected: It is difficult for them to return to work.
+  counterExample: It is important to me.
+
+- id: write-to-someone
+  patternId: verbPreposition
+  rewrites:
+    'am|are writing [(you)] to|because|about|in|regarding': 'to $1'
+    'said|say~|explain~|introduce~ <object>? [for] me|us|him|them that|how|why|what|the': to
+    'adapt~ [(the|a)] new environment|culture|situation|country': 'to $1'
+  message: This verb takes “to” here.
+  example: Could you explain for me how it works?
+  corrected: Could you explain to me how it works?
+  counterExample: I am writing you a short note.

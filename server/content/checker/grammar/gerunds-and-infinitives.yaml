@@ -67,6 +67,7 @@
     - 'good|bad at|in [to (:base&VERB)]'
     - 'good|bad|better at [(:base&VERB)] with|@determiner|ADJ|:plural'
     - '^ how|what about [(:base&VERB)] @determiner'
+    - 'competent|interested|experienced|skilled|successful in [(:base&VERB&:mostlyVerb)] :plural|@determiner'
   suggestion: '$1.gerund'
   unless:
     - 'VERB in|on|about|by|before|after have|do'
@@ -79,6 +80,7 @@
     - 'without fail|pay'
     - 'in use'
     - 'advantage|care|rid|sure|use of to'
+    - '@subjectPronoun have|has|had? VERB for find|know|think|say|have'
   message: After a preposition, a verb takes the -ing form.
   example: Please check the figures before send the report.
   corrected: Please check the figures before sending the report.

@@ -30,6 +30,9 @@
     'learn~|try~|do~ new|different|many [(thing)] $|,|and': '$1.plural'
     'most|many of? [(@personNoun&:singular&!@collective&!people&!@indefinitePronoun|foreigner)] @midAdverb VERB': '$1.plural'
     'a lot of [(@countable&!@collective&!company&!opportunity&!change&!paper&!work)] such|like|and VERB|as|@subjectPronoun': '$1.plural'
+    '<clauseStart> some|most|other|all ADJ* [(@countable&!@collective|@personNoun&:singular&!@collective&!people&!@indefinitePronoun)] @midAdverb? are|were|have|@presentVerb&VERB&:mostlyVerb&!like': '$1.plural'
+    'there are some|no|other ADJ* [(@countable&!@collective)] $|,|which|that|who|ADP': '$1.plural'
+    '<clauseStart> [(@personNoun&:singular&!@collective&!people&!@indefinitePronoun&!father&!mother&!man&!woman)] @midAdverb? are|were': '$1.plural'
   unless:
     - 'ADP|a|an|the @pluralNumber :singular VERB|:participle'
     - 'NOUN|PROPN|:name|NUM NUM'

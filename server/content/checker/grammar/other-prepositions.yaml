@@ -175,6 +175,7 @@
     'be~ [of] holiday|vacation $|,': 'on'
     'is|are|not|am :gerund|work~|available|busy [in] the moment $': at
     '[along] the years|decades|centuries': over
+    'in relation [with] the|your|this|our|my': to
   unless:
     - 'increase~|rise~|change~|drop|interest~|invest~|involved|believe~|difference~|role|work~|career|job|degree in'
     - 'comment~|feedback|report~|notes|update~|decide~|agree~|focus~|based|depend~|click~|thoughts|word|up|work~|impact|effect|rely~ on|at'

@@ -60,6 +60,8 @@
     '<clauseStart> this [(very|so|too ADJ)] $|,|to|for|that': 'is $1'
     '<clauseStart> <singularSubject> [(very ADJ&:mostlyAdjective)] $|for|to': 'is $1'
     '<clauseStart> <pluralSubject> [(very ADJ&:mostlyAdjective)] $|for|to': 'are $1'
+    'that|because|but|and there [(many|several|lots)] of? ADJ* :plural': 'are $1'
+    '^|that|because|but there [(a lot)] of ADJ* :plural': 'are $1'
   unless: '@reportingVerb that <nounPhrase> very'
   message: This sentence needs a form of “be” or “have”.
   example: I writing to confirm our meeting.

@@ -186,6 +186,7 @@
     '<pluralSubject> [are (depending|seeming|needing|wanting|preferring|knowing)]': '$1.base'
     'they|we|i [am|are not (containing|belonging|including|consisting|seeming|depending)]': 'do not $1.base'
     'it|this|he|she|NOUN&:singular [is not (containing|belonging|knowing|understanding|wanting|needing|seeming|depending)]': 'does not $1.base'
+    'have|has [been (knowing|owning|belonging|understanding)]': '$1.participle'
   unless:
     - 'key|part|thing|point|challenge|trick|problem|secret|purpose|goal _? _? is'
     - 'he|she is depending'

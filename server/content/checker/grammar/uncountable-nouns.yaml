@@ -11,6 +11,7 @@
     'cause~|do~|did|serious|environmental [damages]': damage
     '@possessive [(cooperations|supports|helps|assistances|patiences|understandings)] $|,|and': '$1.singular'
     'keep~|stay~|lose~|be~ in? [contacts] with': contact
+    '[(healths|happinesses|funs|musics)] $|,|and': '$1.singular'
   unless:
     - 'several|few|various|numerous|@pluralNumber ADJ* _'
     - 'researches have|are|were|show|suggest|indicate'

@@ -34,6 +34,7 @@
     - 'should|must|to|will|@subjectPronoun focus [in] :gerund|:base|DET'
     - 'work~ [in] the|a|this|our new? NOUN? module|feature|design|prototype|paper|thesis|draft $|,|ADP|and'
     - 'influence|effect~|impact of <nounPhrase> [to] the|@possessive'
+    - 'NOUN|PRON|to|@modal focus~ [in] NUM ADJ? :plural'
   suggestion: 'on'
   unless:
     - 'in particular|part|general|turn|fact'
@@ -160,6 +161,7 @@
     'get~ used [with]': to
     'subscribe~ [for|on|in|at] the|our|a ADJ* newsletter|service|channel|list': to
     'report~&VERB [(him|her|me|them|us)] every|directly|weekly|daily': 'to $1'
+    'go~|went|travel~|move~|return~|fly~ [(@country)] $|,|and|last|next|in|for|with|by': 'to $1'
   unless:
     - '@determiner|ADJ reply|listen'
     - 'be~ not? ADV? welcome'
@@ -167,6 +169,7 @@
     - 'attention in|for|on|at class|school|meetings|lectures|a|NUM'
     - 'attention for not'
     - 'be~ adapted in'
+    - 'travel~ europe|asia|africa|america'
   message: 'This verb needs “to”: listen to, reply to, pay attention to.'
   example: Sorry that I didn't reply your email.
   corrected: Sorry that I didn't reply to your email.
@@ -249,62 +252,6 @@
   example: The report is divided in three parts.
   corrected: The report is divided into three parts.
   counterExample: The report is written in English.
-
-- id: verb-without-preposition
-  patternId: extraPreposition
-  match:
-    - 'discuss~ [about|regarding] !NUM'
-    - 'mention~|emphasize~|stress~|describe~|consider~|explain~ [about] !NUM&!half'
-    - 'emphasize~|stress~&VERB [on] !@weekday'
-    - 'contact~&VERB [with|to] @personObject|@determiner|:name'
-    - 'call~|phone~|email~|ask~|answer~|thank~|text~ [to] @personObject'
-    - 'ask~|answer~|call~ [to] @possessive|the ADJ? @personNoun|question~|email~'
-    - 'enter~ [in|into|to] the|a|@possessive ADJ? room|building|office|market|university|country|house|classroom'
-    - 'attend~ [to|at|in] the|a|an|this|@possessive ADJ* NOUN? meeting~|conference|class~|lecture~|workshop|event|course|seminar|webinar|training|session'
-    - 'affect~|influence~|impact~ [on|to] @determiner|@objectPronoun|NOUN|ADJ'
-    - 'approach~|reach~|join~|resemble~|obey~|oppose~ [to] the|@possessive|a|an|our|us|this'
-    - 'marry~&!married [with|to]'
-    - 'lack~&VERB [of]'
-    - 'request~|order~|seek~|demand~|await~ [for] @determiner|NOUN|ADJ'
-    - 'comprises|comprise [of]'
-    - 'access~&VERB [to] the|@possessive|this'
-    - 'return~|revert~ [back] to'
-    - 'go~|went|travel~|move~|study~|work~|live~ [to|in] abroad|downstairs|upstairs !NOUN'
-    - 'visit~&VERB [to] :name|the|@possessive'
-    - 'investigate~|research~&VERB [about|on] !@weekday&!NUM'
-    - 'discuss~ with <person> [about]'
-    - 'by using [of]'
-    - 'in case [of] @subjectPronoun VERB|AUX'
-    - 'tell~|told [to] @possessive|the ADJ? @personNoun'
-    - '@subjectPronoun|not|@modal need~ [of] @determiner|anything|more|help|NOUN'
-    - '@subjectPronoun|@modal|to|not trust~ [on] '
-    - '@modal|to|please|i|we answer~ [on|to] @possessive|the|this|all question~'
-    - 'it|this|they|which|that influences|influence|impacts [on] @determiner|all|people'
-    - 'go~|went|come~|came|get~|back [to] there|here $|,|again|ADP&!to'
-    - 'deny~ [about]'
-    - '@subjectPronoun|to|@modal join~ [in] @possessive lab|team|company|group'
-    - '@subjectPronoun|to|@modal|have~ give~|gave|offer~ [to] me|us|you|him|them a|an|the|some|more|@possessive'
-    - '@modal|to|i|we|they|he|she enter~ [to] the|a|@possessive'
-    - 'sister|brother|he|she|i|friend married [with] @possessive|a|an'
-    - 'fail~ [in] NUM|the|my|his|her|an ADJ? exam~|test~'
-    - 'NOUN influences [on] NOUN|DET'
-  suggestion: ''
-  unless:
-    - '!@subjectPronoun&!@modal&!to&!not&!please&!@midAdverb&!negatively&!directly&!also contact|contacts|call|calls|phone|email|emails|answer|answers|text|texts|influence|influences|impact|impacts|approach|approaches|reach|lack|request|requests|order|orders|demand|demands|access|visit|visits|research|stress|mention|thanks'
-    - 'be~ not? ADV? :participle ADP'
-    - 'NOUN|as|@objectPronoun|what :participle ADP'
-    - '^ thanks'
-    - 'impact~ on'
-    - 'to? access|contact|influence|demand|request|order|approach|lack|research|stress to|with|on|for $'
-    - 'due|lead~|led|attention|response to _'
-    - 'ADJ|DET affect'
-    - 'from _ to there|here'
-    - 'ADJ|DET|@possessive NOUN? influences on'
-    - 'need~ of course'
-  message: In English this verb is followed directly by its object, with no preposition.
-  example: Let's discuss about the budget.
-  corrected: Let's discuss the budget.
-  counterExample: We had a discussion about the budget.
 
 - id: change-by-amount
   patternId: verbPreposition

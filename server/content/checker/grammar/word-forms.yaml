@@ -12,6 +12,7 @@
     'increase~|decrease~|grow~|change~|improve~|drop~|rise~|fall~|reduce~ [(rapid|significant|dramatic|considerable|gradual|slight|steady)] $|,|ADP': '$1.adverb'
     '@modal|to :base&VERB&!be&!make&!keep&!find&!become&!feel&!get&!stay&!look&!seem&!consider&!have&!remain&!leave <object> @degreeAdverb|more? [(easy|quick|clear|correct|proper|fluent|efficient|careful)] $': '$1.adverb'
     'go~|went|going|doing @degreeAdverb? [good] $|,|so|and|for': well
+    'recover~|know~|understand~|sell~|cook~|sing~|drive~|write~|function~|handle~ it|them? very|really|so|quite [good] $|,|ADP&!for|and': well
   unless:
     - '@determiner|ADJ|NOUN&:singular|@possessive|of work|change|changes|increase|increases|decrease|decreases|run|drive|play|sleep'
     - 'make~|keep~|find~|is|was _? _? work|change~|writing|reading|speaking'

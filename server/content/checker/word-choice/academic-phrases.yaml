@@ -23,6 +23,8 @@
   patternId: verbCollocation
   match: '[bring~] many|some|serious|several|more|a lot? of? problems|troubles|difficulties|damage|harm|inconvenience @phraseEnd'
   suggestion: cause~
+  rewrites:
+    'this|it|that|which [bring~|carry~] to many|some|serious|several|more|higher|lower|a|an ADJ? problem~|cost~|increase|loss|result~|situation|reduction': lead~
   unless:
     - 'problems|difficulties to the|my|our|your|light'
     - 'problems with it'
@@ -235,7 +237,9 @@
 
 - id: population-large
   patternId: adjectiveCollocation
-  match: 'population|number|amount be~ very|too|so? [much|many] $|,'
+  match:
+    - 'population|number|amount be~ very|too|so? [much|many] $|,'
+    - 'the @amount of <nounPhrase> be~ very|too|so|quite? [big|much|many] $|,'
   suggestion: large
   message: A population or a number is “large”.
   example: The population is very much.

@@ -156,10 +156,13 @@
 - id: take-a-course
   patternId: verbCollocation
   match:
-    - '[follow~|make~] a|an|some english|training|language|evening course~|class~ @phraseEnd'
+    - '[make~] a|an|some ADJ|NOUN|PROPN course~|class~ @phraseEnd'
     - '[follow~] some|the? classes|lessons @phraseEnd'
+    - '[follow~] a|an|some english|training|language|evening|online course~ @phraseEnd'
   suggestion: take~
-  unless: 'make~ _+ @resultAdjective @phraseEnd'
+  unless:
+    - 'make~ _+ @resultAdjective @phraseEnd'
+    - 'make~ a|an _ course~ correction~|change'
   message: As a student you “take” a course.
   phrase:
     term: take a course

@@ -35,7 +35,9 @@
 
 - id: take-an-exam
   patternId: verbCollocation
-  match: '[make~] a|an|@possessive|the final|entrance? exam~ @phraseEnd'
+  match:
+    - '[make~] a|an|@possessive|the final|entrance? exam~ @phraseEnd'
+    - '[present~] an|the|@possessive final|entrance? exam~ in|on|next|last|tomorrow'
   suggestion: take~
   unless: 'make~ _+ @resultAdjective @phraseEnd'
   message: Students “take” or “sit” an exam.
@@ -230,7 +232,7 @@
 
 - id: have-an-accident
   patternId: verbCollocation
-  match: '[make~|do~] a|an <adjectives>? car? accident @phraseEnd'
+  match: '[make~|do~|meet~|get~] a|an <adjectives>? car|traffic? accident @phraseEnd'
   suggestion: have~
   unless: 'make~ _+ @resultAdjective @phraseEnd'
   message: You “have” an accident.

@@ -104,6 +104,8 @@
   match:
     - '[win~|gain~] a|an <adjectives>? salary|wage|living|income @phraseEnd'
     - '[gain~] more|much|enough|some? money @phraseEnd'
+    - '[win~|gain~] SYM? NUM @currency? a|per|every hour|month|year|week'
+    - '[gain~] a lot of money @phraseEnd'
   suggestion: earn~
   message: You “earn” money by working. You “win” it in a lottery.
   phrase:
@@ -136,8 +138,9 @@
 
 - id: spend-time
   patternId: verbCollocation
-  match: '[pass~] @possessive|a|some|more|much|NUM lot? of? free|whole? time|holiday~|vacation|weekend~|days|weeks|hours|months|years with|in|at|on|:gerund'
+  match: '[pass~] @possessive|a|the|some|more|much|NUM lot? of? ADJ? @freeTime with|in|at|on|:gerund'
   suggestion: spend~
+  unless: 'pass~ the time|hours'
   message: You “spend” time somewhere or with someone.
   phrase:
     term: spend time

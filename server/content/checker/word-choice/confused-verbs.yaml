@@ -34,7 +34,9 @@
 
 - id: learn-teach
   patternId: confusedWords
-  match: '[learn~] me|us|him how|to|a|the|english|that|many'
+  match:
+    - '[learn~] me|us|him how|to|a|the|english|that|many'
+    - '[learn~] me|us|him :name|@language'
   suggestion: teach~
   message: You “learn” something yourself. Another person “teaches” you.
   example: My mentor learned me how to negotiate.
@@ -317,7 +319,9 @@
 
 - id: grow-up-grow
   patternId: confusedWords
-  match: 'sales|economy|company|business|market|population|prices|number|revenue|profits be~|have~? grow~ [up] !to'
+  match:
+    - 'sales|economy|company|business|market|population|prices|number|revenue|profits be~|have~? grow~ [up] !to'
+    - 'grow~ [up] @possessive|the sales|business|revenue|company|team|profits|market'
   suggestion: ''
   message: Children “grow up”. Businesses and numbers just “grow”.
   example: Our sales grew up by ten percent.

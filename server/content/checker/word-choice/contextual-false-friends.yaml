@@ -93,7 +93,7 @@
 
 - id: realize-for-carry-out
   patternId: falseFriend
-  match: 'study|survey|experiment~|analysis|test~|interview~|research|inspection|audit be~ [realized]'
+  match: 'project|work|study|survey|experiment~|analysis|test~|interview~|research|inspection|audit be~ [realized]'
   suggestion: carried out
   message: To “realise” is to become aware of something. Work is “carried out”.
   phrase:

@@ -61,8 +61,8 @@
 - id: assist-attend
   patternId: falseFriend
   match:
-    - '[assist~ to|at] @premodifier|each|every* meeting~|conference~|class~|lecture~|event~|course~|workshop~|seminar~|training|session~|party|wedding'
-    - '[assist~] the|a|this|your meeting|conference|lecture|workshop|seminar|webinar @phraseEnd'
+    - '[assist~ to|at] @premodifier|each|every* @event'
+    - '[assist~] the|a|this|your @event&!class~&!party&!course~ @phraseEnd'
   suggestion: attend~
   message: “Assist” means help. To be present is to “attend”.
   phrase:
@@ -704,6 +704,8 @@
   patternId: falseFriend
   match: 'can|could we|you [anticipate] the|our meeting|call|appointment|delivery'
   suggestion: bring forward
+  rewrites:
+    '@event|deadline|delivery|appointment @modal? be~|have~ been? [anticipated] to @weekday|tomorrow|:clockTime|@month': brought forward
   message: “Anticipate” means expect. To make something earlier is to “bring it forward”.
   phrase:
     term: bring forward
@@ -726,7 +728,9 @@
 
 - id: dispose-have
   patternId: falseFriend
-  match: 'i|we|they|you [dispose~ of] enough|sufficient|little|limited'
+  match:
+    - 'i|we|they|you [dispose~ of] enough|sufficient|little|limited'
+    - 'hotel|flat|apartment|house|building|campus|room|school|university [dispose~ of] a|an|NUM ADJ* @facility|:plural&!waste'
   suggestion: have~
   message: “Dispose of” means throw away. You just want “have”.
   example: We dispose of enough time.

@@ -13,8 +13,12 @@
 
 - id: hold-an-event
   patternId: verbCollocation
-  match: '[make~|do~] a|an|the <adjectives>? election~|referendum|conference|workshop|seminar|webinar $|,|ADP|next|last'
+  match:
+    - '[make~|do~] a|an|the <adjectives>? election~|referendum|conference|workshop|seminar|webinar $|,|ADP|next|last'
+    - '[celebrate~] a|an|the meeting|conference|election~|workshop|seminar|congress|summit $|,|ADP|next|last'
   suggestion: hold~
+  rewrites:
+    'meeting|conference|election~|workshop|seminar|congress|summit @modal? be~ [celebrated] in|on|at|next|last': held
   unless: 'make~ the _ ADJ'
   message: An organiser “holds” an event.
   example: We will make a workshop in June.

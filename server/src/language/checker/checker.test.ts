@@ -37,6 +37,7 @@ describe('correct text', () => {
     'Write it to System.Console or Serilog.Logger first.',
     'The lysate was incubated with a ligase.',
     'The leaves store malate at night.',
+    'Cancel it 48 hrs before you arrive.',
     'The moth Manduca sexta feeds on Nicotiana attenuata.',
     'We cache it in redis and test it with pytest. npm installs the rest.',
     'Shall we get a matcha with Sophie van der Zee?',

@@ -3,7 +3,7 @@ import { isCorpusWord, isRareWord } from '../../text/word-frequency';
 import { findLexiconEntry, isPlausibleAs } from '../words/lexicon';
 import type { SpellingCandidate } from './score-candidate';
 import { isCommonInWriting } from './suggest-spelling';
-import { isCoinage } from './vocabulary';
+import { isCoinage, isFunctionWord } from './vocabulary';
 
 /** An unknown word, its likeliest correction and its neighbors. */
 export interface Misspelling {
@@ -24,6 +24,8 @@ const MIN_LONG_WORD_LENGTH = 8;
 const MIN_CAPITALIZED_WORD_LENGTHS = { noun: 7, otherWord: 6 };
 /** Few English words end like `matcha`, `coli` or `attenuata`. */
 const LOANWORD_ENDING = /[aiou]$/;
+/** Has no vowel, like `hrs` or `mgmt`. */
+const ABBREVIATION = /^[^aeiouy]+$/;
 
 /** True for a listed misspelling, and for a slip in a common word that no corpus text contains. */
 export function isCertain({ text, candidate }: Misspelling): boolean {
@@ -37,15 +39,21 @@ export function isEvident({ text, candidate }: Misspelling): boolean {
   if (text.length >= MIN_LONG_WORD_LENGTH) {
     return candidate.distance <= (isCommon ? MAX_TWO_SLIP_DISTANCE : MAX_SLIP_DISTANCE);
   }
+  if (text.length === MAX_SHORT_WORD_LENGTH && isFunctionWord(candidate.text)) {
+    return candidate.distance <= MAX_SLIP_DISTANCE;
+  }
   const allowsOneEdit = isCommon && text.length > MAX_SHORT_WORD_LENGTH;
   return candidate.distance <= (allowsOneEdit ? MAX_ONE_EDIT_DISTANCE : MAX_TINY_SLIP_DISTANCE);
 }
 
-/** True if the word looks like a name, a part of one, a loanword or a new derivation. */
+/** True if the word looks like a name, a part of one, an abbreviation, a loanword or a new derivation. */
 export function mayBeIntended(misspelling: Misspelling): boolean {
   const { text, candidate, followsName, precedesName } = misspelling;
   if (candidate.distance === 0) {
     return false;
+  }
+  if (ABBREVIATION.test(text)) {
+    return true;
   }
   const isSlip = candidate.distance <= MAX_SLIP_DISTANCE;
   if (isCapitalized(text)) {

@@ -1,6 +1,5 @@
-import { getZipfFrequency } from '../../text/word-frequency';
 import { findLexiconEntry, getClassShare, type LexiconEntry } from '../words/lexicon';
-import { estimateWrittenFrequency, MIN_FUNCTION_WORD_ZIPF } from './vocabulary';
+import { estimateWrittenFrequency, isFunctionWord } from './vocabulary';
 
 export interface SpellingContext {
   previousWord: string;
@@ -52,14 +51,13 @@ export function scoreCandidate(
 ): number {
   const parts = text.split(' ');
   const frequency = Math.min(...parts.map(estimateWrittenFrequency)) - (parts.length - 1);
-  const isFunctionWord = getZipfFrequency(text) >= MIN_FUNCTION_WORD_ZIPF;
   const measureFit = FITS_BY_PREVIOUS_WORD.find(([pattern]) => pattern.test(previousWord))?.[1];
   return (
     frequency -
     distance * DISTANCE_WEIGHT +
     text.length * LETTER_BONUS +
     (measureFit?.(findLexiconEntry(text)) ?? 0) * CONTEXT_WEIGHT +
-    (paragraphWords.has(text) && !isFunctionWord ? REPEATED_WORD_BONUS : 0) +
+    (paragraphWords.has(text) && !isFunctionWord(text) ? REPEATED_WORD_BONUS : 0) +
     (getEnding(text) === getEnding(word) ? SAME_ENDING_BONUS : 0)
   );
 }

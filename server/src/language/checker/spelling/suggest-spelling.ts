@@ -6,7 +6,7 @@ import { getZipfFrequency, listCorpusWords } from '../../text/word-frequency';
 import { findLexiconEntry, getClassShare } from '../words/lexicon';
 import { scoreCandidate, type SpellingCandidate, type SpellingContext } from './score-candidate';
 import { listSimilarLetters, measureSpellingDistance } from './spelling-distance';
-import { estimateWrittenFrequency, isDictionaryWord, MIN_FUNCTION_WORD_ZIPF } from './vocabulary';
+import { estimateWrittenFrequency, isDictionaryWord, isFunctionWord } from './vocabulary';
 
 const MIN_CANDIDATE_ZIPF = 2;
 const MAX_LENGTH_DIFFERENCE = 2;
@@ -15,6 +15,7 @@ const MAX_EDIT_COUNTS = { shortWord: 2, longWord: 3 };
 const MIN_COMMON_ZIPF = 3.6;
 const MAX_DISTANCE_PER_LETTER = 0.26;
 const MIN_FAMILIAR_ZIPF = 2.7;
+const MIN_FAMILIAR_WORD_LENGTH = 5;
 const MIN_LONG_WORD_LENGTH = 8;
 const MAX_FAMILIAR_WORD_DISTANCES = { shortWord: 0.8, longWord: 1 };
 const MAX_RARE_WORD_DISTANCES = { shortWord: 0, longWord: 0.6 };
@@ -92,8 +93,8 @@ function getMaxDistance(word: string, intendedWord: string): number {
   if (frequency >= MIN_COMMON_ZIPF) {
     return word.length * MAX_DISTANCE_PER_LETTER;
   }
-  const { shortWord, longWord } =
-    frequency >= MIN_FAMILIAR_ZIPF ? MAX_FAMILIAR_WORD_DISTANCES : MAX_RARE_WORD_DISTANCES;
+  const isFamiliar = frequency >= MIN_FAMILIAR_ZIPF && word.length >= MIN_FAMILIAR_WORD_LENGTH;
+  const { shortWord, longWord } = isFamiliar ? MAX_FAMILIAR_WORD_DISTANCES : MAX_RARE_WORD_DISTANCES;
   return word.length >= MIN_LONG_WORD_LENGTH ? longWord : shortWord;
 }
 
@@ -109,7 +110,7 @@ function findSplits(word: string): SpellingCandidate[] {
       const frequencies = parts.map((part) => (/^a$|../.test(part) ? getZipfFrequency(part) : 0));
       return (
         Math.min(...frequencies) >= MIN_SPLIT_PART_ZIPF &&
-        Math.max(...frequencies) >= MIN_FUNCTION_WORD_ZIPF &&
+        parts.some(isFunctionWord) &&
         !/^(?:a|re|ll|ve|em)$/.test(parts[1] ?? '')
       );
     })

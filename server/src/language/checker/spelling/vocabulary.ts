@@ -17,7 +17,7 @@ const americanSpellings = Object.entries(spellingContent.americanSpellings).map(
   ([british, american]) => ({ pattern: new RegExp(british), american }),
 );
 
-export const MIN_FUNCTION_WORD_ZIPF = 5.8;
+const MIN_FUNCTION_WORD_ZIPF = 5.8;
 /** WordNet has no pronouns or prepositions; no misspelling is this frequent. */
 const MIN_UNLISTED_WORD_ZIPF = 4;
 const MIN_GRAMMAR_WORD_ZIPF = 5.5;
@@ -33,6 +33,10 @@ export function isDictionaryWord(word: string): boolean {
     !corrections.has(word) &&
     (findLexiconEntry(word) !== undefined || getZipfFrequency(word) >= MIN_UNLISTED_WORD_ZIPF)
   );
+}
+
+export function isFunctionWord(word: string): boolean {
+  return getZipfFrequency(word) >= MIN_FUNCTION_WORD_ZIPF;
 }
 
 /**
