@@ -94,7 +94,9 @@ function getMaxDistance(word: string, intendedWord: string): number {
     return word.length * MAX_DISTANCE_PER_LETTER;
   }
   const isFamiliar = frequency >= MIN_FAMILIAR_ZIPF && word.length >= MIN_FAMILIAR_WORD_LENGTH;
-  const { shortWord, longWord } = isFamiliar ? MAX_FAMILIAR_WORD_DISTANCES : MAX_RARE_WORD_DISTANCES;
+  const { shortWord, longWord } = isFamiliar
+    ? MAX_FAMILIAR_WORD_DISTANCES
+    : MAX_RARE_WORD_DISTANCES;
   return word.length >= MIN_LONG_WORD_LENGTH ? longWord : shortWord;
 }
 
