@@ -2026,3 +2026,4 @@ predicateLinks:
   but: but
   yet: but
   then: then
+  or: or

@@ -253,3 +253,12 @@
 - name: an appositive after a common noun
   input: The text is written in ogham, an old script of Ireland.
   output: The text is written in ogham. This is an old script of Ireland.
+- name: a choice of abilities
+  input: Guests can take the bus to the old town, or use the free bikes.
+  output: Guests can take the bus to the old town. Or they can use the free bikes.
+- name: an appositive in a report
+  input: The police said Ada Ray, the head of the school, had left the town.
+  output: The police said Ada Ray had left the town. Ada Ray is the head of the school.
+- name: a relative clause that starts with a date
+  input: The prize went to Ada Ray, who in 1990 wrote a book about birds.
+  output: The prize went to Ada Ray. Ada Ray in 1990 wrote a book about birds.

@@ -1,5 +1,6 @@
 import type { Clause } from './clauses';
 import { GRAMMAR } from './grammar';
+import { findComplementHead, getHeadPhrase } from './nouns';
 import {
   containsAny,
   embedWords,
@@ -21,8 +22,6 @@ export interface Reference {
 const MAX_REPEATED_WORD_COUNT = 4;
 const PLURAL_REFERENCE: Reference = { text: 'they', isPlural: true };
 const ABSTRACT_NOUN_SUFFIX = /.{3}(?:[st]ion|ment|ness|ity|ism|ogy|[ae]nce)$/;
-const APOSTROPHE = /^['’]$/;
-const PERSON_SUFFIX = /(?:[eo]r|ist|ian|ess|man|wright|poet|ect)$/;
 
 /** Returns a reference to `subject`, or null if it has none, as `nobody` and `each tree` have not. */
 export function referToSubject(subject: Word[]): Reference | null {
@@ -119,26 +118,6 @@ export function referToClauseSubject(clause: Clause): Reference | null {
   return !reference.isPlural && isThing ? { text: 'it', isPlural: false } : reference;
 }
 
-/** Returns `river` for `Avon is a long river in Wales`, and undefined for any other kind of clause. */
-export function findComplementHead({ predicate, verb }: Clause): Word | undefined {
-  const complement = predicate.slice(predicate.indexOf(verb) + 1);
-  const isClassifying = isOneOf(verb, ['is', 'was']) && isOneOf(complement[0], ['a', 'an']);
-  const head = getHeadPhrase(complement).at(-1);
-  return isClassifying && hasTag(head, 'NOUN') ? head : undefined;
-}
-
-/** Returns `subject` up to its first postmodifier: `the old bridge` in `the old bridge at Avon`. */
-function getHeadPhrase(subject: Word[]): Word[] {
-  const endIndex = subject.findIndex(
-    (word, index) =>
-      index > 0 &&
-      ((hasTag(word, 'ADP', 'PUNCT', 'PRON', 'SCONJ') && !APOSTROPHE.test(word.text)) ||
-        isOneOf(word, ['to', 'that', 'which']) ||
-        (hasTag(word, 'VERB') && hasTag(subject[index - 1], 'NOUN', 'PROPN'))),
-  );
-  return endIndex === -1 ? subject : subject.slice(0, endIndex);
-}
-
 function repeatSubject(subject: Word[], head: Word | undefined): string | null {
   const isIndefinite = isOneOf(subject[0], ['a', 'an', 'one', 'another']);
   const outerWords = subject.filter((word) => !word.isNested || word.isQuoted);
@@ -152,13 +131,5 @@ export function isPluralNoun(word: Word | undefined): boolean {
   return (
     isOneOf(word, GRAMMAR.irregularPlurals) ||
     (hasTag(word, 'NOUN') && word?.normal !== word?.lemma && /[^su]s$/.test(word?.normal ?? ''))
-  );
-}
-
-/** True if `word` probably names a person: `painter`, `chemist`, `friend`. */
-export function isPersonNoun(word: Word | undefined): boolean {
-  return (
-    isOneOf(word, GRAMMAR.personNouns) ||
-    (PERSON_SUFFIX.test(word?.normal ?? '') && !isOneOf(word, GRAMMAR.inanimateNouns))
   );
 }

@@ -1,11 +1,11 @@
 import { countWords } from '@offcuff/domain';
 
-import { GRAMMAR } from './grammar';
 import { hasFinalAttribution } from './scope';
 import { splitAbsolutePhrase, splitLeadingAbsolutePhrase } from './splits/absolute-phrases';
 import { splitAffiliation } from './splits/affiliations';
 import { type BoundaryRule, splitAtBoundary, type SplitRule } from './splits/boundaries';
 import { splitClassification } from './splits/classifications';
+import { splitAfterConnective } from './splits/connectives';
 import { splitCorrelative } from './splits/correlatives';
 import { splitFinalExamples, splitInnerExamples } from './splits/examples';
 import { splitFinalAdverbial, splitFinalComment } from './splits/final-adverbials';
@@ -33,15 +33,7 @@ import { splitSecondPredicate } from './splits/second-predicates';
 import { splitSource } from './splits/sources';
 import { splitNameAside, splitSubjectAside } from './splits/subject-asides';
 import { splitVerbSeries } from './splits/verb-series';
-import {
-  embedPart,
-  isComma,
-  isOneOf,
-  joinWords,
-  parseWords,
-  startSentence,
-  type Word,
-} from './words';
+import { parseWords, startSentence } from './words';
 
 const MIN_SPLIT_WORD_COUNT = 9;
 const CONTRAST = /^but /i;
@@ -131,17 +123,4 @@ function splitPart(part: string, nextPart = ''): string[] {
     (subpart, index) => CONTRAST.test(subpart) && CONTRAST.test(subparts[index + 1] ?? nextPart),
   );
   return losesAntecedent || repeatsContrast ? [part] : subparts;
-}
-
-/** Splits the opener of `However, by doing B, A`, and keeps `However,` in front of `A`. */
-function splitAfterConnective(words: Word[]): string[] | null {
-  const connective = words.slice(0, isComma(words[1]) ? 2 : 1);
-  const rest = words.slice(connective.length);
-  const parts = isOneOf(words[0], GRAMMAR.connectives)
-    ? (splitSource(rest, splitClauses) ?? splitLeadingAdverbial(rest, splitClauses))
-    : null;
-  const [firstPart, ...otherParts] = parts ?? [];
-  return firstPart === undefined
-    ? null
-    : [`${joinWords(connective)} ${embedPart(firstPart, words)}`, ...otherParts];
 }

@@ -1,7 +1,7 @@
 import { isCorpusWord } from '../../text/word-frequency';
 import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
-import { findComplementHead, isPersonNoun } from '../references';
+import { findComplementHead, isPersonNoun } from '../nouns';
 import { isOneOf, joinWords, parseWords } from '../words';
 
 const DATE = String.raw`(?:\d\d? \p{L}+ |\p{L}+ \d\d?, )?\d{4}`;

@@ -1,5 +1,6 @@
 import { GRAMMAR } from '../grammar';
-import { findComplementHead, referToClauseSubject } from '../references';
+import { findComplementHead } from '../nouns';
+import { referToClauseSubject } from '../references';
 import { isFact } from '../scope';
 import { countFiniteVerbs, findLeadingVerb } from '../verbs';
 import { hasCapital, hasTag, isOneOf, isVerbal, joinWords, type Word } from '../words';

@@ -1,7 +1,8 @@
 import { findFinalName, findPersonName } from '../antecedents';
 import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
-import { isPersonNoun, isPluralNoun } from '../references';
+import { isPersonNoun } from '../nouns';
+import { isPluralNoun } from '../references';
 import { isFact } from '../scope';
 import { conjugateBe, hasPresentVerb } from '../verbs';
 import {

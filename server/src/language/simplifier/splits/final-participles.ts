@@ -1,11 +1,6 @@
 import { GRAMMAR } from '../grammar';
-import {
-  findComplementHead,
-  isPersonNoun,
-  isPluralNoun,
-  type Reference,
-  referToSubject,
-} from '../references';
+import { findComplementHead, isPersonNoun } from '../nouns';
+import { isPluralNoun, type Reference, referToSubject } from '../references';
 import { isAssertion, isFact } from '../scope';
 import { findLeadingVerb } from '../verbs';
 import {

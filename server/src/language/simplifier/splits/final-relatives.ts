@@ -1,6 +1,7 @@
 import { findFinalName, findPersonName, referToFinalNoun } from '../antecedents';
 import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
+import { isYear } from '../openers';
 import { isPluralNoun } from '../references';
 import { hasOpenScope } from '../scope';
 import { findLeadingVerb, isAuxiliary, isPastForm, showsNumber } from '../verbs';
@@ -8,6 +9,7 @@ import { containsAny, hasCapital, hasTag, isComma, isOneOf, joinWords, type Word
 import { type Boundary, isFinalAside } from './boundaries';
 
 const MAX_LIST_ITEM_LENGTH = 5;
+const MAX_TIME_PHRASE_LENGTH = 3;
 
 /** `A, which helps` becomes `A. This helps.` `This` can stand for a noun or for the whole clause. */
 export function splitFinalRelative(boundary: Boundary): string | null {
@@ -29,7 +31,7 @@ export function splitFinalRelative(boundary: Boundary): string | null {
     const name = findFinalName(left);
     return name && `${name}’s ${joinWords(predicate)}`;
   }
-  const verb = findLeadingVerb(predicate);
+  const verb = findLeadingVerb(skipTimePhrase(predicate));
   // A prediction stays part of a report, and a result stays part of a condition.
   const isDependent =
     (isOneOf(verb, GRAMMAR.modals) && hasOpenScope(left)) ||
@@ -82,4 +84,12 @@ function referToThing(
   }
   const hasCompetingNoun = predicate.some((word) => hasTag(word, 'ADP'));
   return isPluralNoun(left.at(-1)) && !hasCompetingNoun ? 'these' : null;
+}
+
+/** Returns `was…` for `at the time was…` and `in 1990 was…` */
+function skipTimePhrase(words: Word[]): Word[] {
+  const endIndex = words
+    .slice(0, MAX_TIME_PHRASE_LENGTH)
+    .findIndex((word) => isYear(word) || word.normal === 'time');
+  return hasTag(words[0], 'ADP') ? words.slice(endIndex + 1) : words;
 }

@@ -12,6 +12,8 @@ import {
   isVerbal,
   joinParts,
   joinWords,
+  parseWords,
+  startSentence,
   type Word,
 } from '../words';
 import type { StatementSplitter } from './boundaries';
@@ -72,7 +74,7 @@ function standsAlone(finding: Word[]): boolean {
         isTensedVerb(finding[index + 1])),
   );
   return (
-    parseClause(finding) !== null &&
+    parseClause(parseWords(startSentence(joinWords(finding)))) !== null &&
     !hasSecondClause &&
     !containsAny(finding, [...GRAMMAR.anaphoricPronouns, 'would', 'should', 'but', ':', ';'])
   );

@@ -3,7 +3,7 @@ import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { isPluralNoun } from '../references';
 import { isReportingVerb } from '../scope';
-import { hasPresentVerb, isAuxiliary } from '../verbs';
+import { hasPresentVerb, isAuxiliary, isTensedVerb } from '../verbs';
 import {
   containsAny,
   hasCapital,
@@ -34,7 +34,17 @@ function detachNounAside({ before, content, after }: Aside): string[] | null {
     isOneOf(content[0], ['which', 'who', ...GRAMMAR.stateParticiples]) ||
     isAdjectivePhrase(content);
   const text = findFinalName(before) ?? (isDescription ? referToFinalNoun(before) : null);
-  if (clause === null || text === null || !continuesClause || hasCapital(content[0])) {
+  // `She said Ada Ray, the mayor, had left`
+  const isReportedSubject =
+    text !== null &&
+    isReportingVerb(before.at(-1 - text.split(' ').length)) &&
+    isTensedVerb(after[0]);
+  if (
+    clause === null ||
+    text === null ||
+    !(continuesClause || isReportedSubject) ||
+    hasCapital(content[0])
+  ) {
     return null;
   }
   const description = describeAside(

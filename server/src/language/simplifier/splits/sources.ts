@@ -1,5 +1,6 @@
-import { parseClause } from '../clauses';
+import { type Clause, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
+import { isPluralNoun } from '../references';
 import {
   containsAny,
   isComma,
@@ -12,7 +13,7 @@ import {
 import { findAsides, startsWithVerb } from './asides';
 import type { StatementSplitter } from './boundaries';
 
-const MIN_SOURCE_WORD_COUNT = 4;
+const MIN_SOURCE_WORD_COUNT = 3;
 
 /** `According to a new study, A` and `A, according to a new study` gain `This is according to…` */
 export function splitSource(words: Word[], splitStatement: StatementSplitter): string[] | null {
@@ -27,7 +28,8 @@ export function splitSource(words: Word[], splitStatement: StatementSplitter): s
     isLeading &&
     (clause?.opener.length !== 0 ||
       clause.subject.some(isComma) ||
-      containsAny(claim, GRAMMAR.anaphoricPronouns));
+      containsAny(clause.subject, GRAMMAR.anaphoricPronouns) ||
+      hasObjectPronoun(clause));
   if (
     clause === null ||
     dependsOnSource ||
@@ -46,5 +48,14 @@ export function splitSource(words: Word[], splitStatement: StatementSplitter): s
 function hasWritersAside(claim: Word[]): boolean {
   return findAsides(claim, startsWithVerb).some(({ content }) =>
     isOneOf(content[0], ['which', 'who']),
+  );
+}
+
+/** `their` can only refer to the subject if that is plural. Any other pronoun may refer to the source. */
+function hasObjectPronoun({ subject, predicate }: Clause): boolean {
+  const hasPluralSubject = isPluralNoun(subject.at(-1));
+  return predicate.some(
+    (word) =>
+      isOneOf(word, GRAMMAR.anaphoricPronouns) && !(hasPluralSubject && word.normal === 'their'),
   );
 }
