@@ -1865,6 +1865,23 @@ timeWords:
   ]
 # A year in brackets after one of these and a title is the date of the work.
 workNouns: [album, book, essay, film, movie, novel, opera, painting, play, poem, single, song]
+# Each describes the subject’s attitude to the infinitive after it.
+attitudeAdjectives:
+  [
+    able,
+    delighted,
+    determined,
+    eager,
+    glad,
+    happy,
+    honored,
+    keen,
+    pleased,
+    proud,
+    ready,
+    sorry,
+    willing,
+  ]
 
 # The link after a clause, and the opener of the new sentence. The first match wins.
 # BE stands for “is” or “was”.
@@ -2026,4 +2043,3 @@ predicateLinks:
   but: but
   yet: but
   then: then
-  or: or

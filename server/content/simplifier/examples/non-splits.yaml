@@ -69,3 +69,5 @@
   input: The coin shows the king sitting on a chair, holding a sword in one hand.
 - name: a purpose after a relative clause
   input: They have used old maps that are in the museum to find the lost road.
+- name: two effects of one condition
+  input: When the rain is heavy, the road is closed, and the buses are late.

@@ -253,12 +253,27 @@
 - name: an appositive after a common noun
   input: The text is written in ogham, an old script of Ireland.
   output: The text is written in ogham. This is an old script of Ireland.
-- name: a choice of abilities
-  input: Guests can take the bus to the old town, or use the free bikes.
-  output: Guests can take the bus to the old town. Or they can use the free bikes.
 - name: an appositive in a report
   input: The police said Ada Ray, the head of the school, had left the town.
   output: The police said Ada Ray had left the town. Ada Ray is the head of the school.
 - name: a relative clause that starts with a date
   input: The prize went to Ada Ray, who in 1990 wrote a book about birds.
-  output: The prize went to Ada Ray. Ada Ray in 1990 wrote a book about birds.
+  output: The prize went to Ada Ray. Ada Ray wrote a book about birds in 1990.
+- name: an inverted list of people
+  input: Joining the club were Dr Ada Ray, Dr Tom Osei and Professor Li Wen.
+  output: Several people joined the club. They were Dr Ada Ray, Dr Tom Osei and Professor Li Wen.
+- name: the introduction of a quotation
+  input: 'After the match, coach Ada Ray told Avon News: “We played well from the first minute to the last.”'
+  output: 'Coach Ada Ray spoke to Avon News after the match. Ada Ray said: “We played well from the first minute to the last.”'
+- name: a second adjective
+  input: I am glad to be in the town again and keen to start work.
+  output: I am glad to be in the town again. I am keen to start work.
+- name: a role after as
+  input: Ada Ray, as president of the club, signed the letter in May.
+  output: Ada Ray was president of the club. Ada Ray signed the letter in May.
+- name: a definition in brackets
+  input: We saw an oncilla (a type of wild cat) near the river.
+  output: We saw an oncilla near the river. “Oncilla” means a type of wild cat.
+- name: a clause whose verb looks like an adjective
+  input: The heat arrives, and most of the lakes dry up.
+  output: The heat arrives. Most of the lakes dry up.

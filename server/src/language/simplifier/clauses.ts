@@ -118,5 +118,3 @@ export function hasUnfinishedClause(words: Word[]): boolean {
     !words.slice(index).some(isVerbal)
   );
 }
-
-export { countFiniteVerbs, isPastForm } from './verbs';

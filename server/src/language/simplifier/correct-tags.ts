@@ -2,9 +2,8 @@ import { isCapitalized } from '../text/letter-case';
 import type { PartOfSpeech, Token } from '../text/tokenize';
 import { isCorpusWord, isUsuallyCapitalized } from '../text/word-frequency';
 import { GRAMMAR } from './grammar';
+import { isHiddenPluralVerb, isHiddenVerb } from './hidden-verbs';
 
-const ARTICLES = ['the', 'a', 'an'];
-const RELATIVE_PRONOUNS = ['who', 'which'];
 /** Surnames that are also common nouns are short: `Wood`, `Baker`, `Bishop`. */
 const MAX_SURNAME_HOMOGRAPH_LENGTH = 6;
 
@@ -13,15 +12,12 @@ export function correctTags(tokens: Token[]): Token[] {
   return tokens.map((token, index) => ({
     ...token,
     partOfSpeech:
-      findCorrectTag(tokens[index - 1], token, tokens.slice(index + 1)) ?? token.partOfSpeech,
+      findCorrectTag(tokens.slice(0, index), token, tokens.slice(index + 1)) ?? token.partOfSpeech,
   }));
 }
 
-function findCorrectTag(
-  previous: Token | undefined,
-  token: Token,
-  following: Token[],
-): PartOfSpeech | null {
+function findCorrectTag(preceding: Token[], token: Token, following: Token[]): PartOfSpeech | null {
+  const previous = preceding.at(-1);
   if (previous === undefined) {
     return findFirstWordTag(token, following[0]);
   }
@@ -40,7 +36,10 @@ function findCorrectTag(
       : null;
   }
 
-  return isHiddenVerb(previous, token, following) ? 'VERB' : null;
+  return isHiddenVerb(previous, token, following) ||
+    isHiddenPluralVerb(preceding, token, following[0])
+    ? 'VERB'
+    : null;
 }
 
 /** The capital of a first word makes the tagger prefer a proper noun. */
@@ -51,6 +50,7 @@ function findFirstWordTag(
   if (GRAMMAR.clauseOpeners.includes(normal)) {
     return 'SCONJ';
   }
+
   if ([...GRAMMAR.eventParticiples, ...GRAMMAR.stateParticiples].includes(normal)) {
     return 'VERB';
   }
@@ -62,47 +62,4 @@ function findFirstWordTag(
   return partOfSpeech === 'PROPN' && isCommonWord && !isCapitalized(next?.text ?? '')
     ? 'NOUN'
     : null;
-}
-
-function isHiddenVerb(previous: Token, token: Token, following: Token[]): boolean {
-  const isRegularPast =
-    /[^e]ed$/.test(token.normal) &&
-    (token.partOfSpeech === 'ADJ' ||
-      (token.partOfSpeech === 'NOUN' && token.normal !== token.lemma));
-  if (isRegularPast) {
-    return (
-      (RELATIVE_PRONOUNS.includes(previous.normal) || isNoun(previous)) &&
-      following[0]?.partOfSpeech !== 'NOUN'
-    );
-  }
-  return token.partOfSpeech === 'NOUN' && isVerbTaggedAsNoun(previous, token, following);
-}
-
-function isVerbTaggedAsNoun(previous: Token, token: Token, [next, afterNext]: Token[]): boolean {
-  const takesObject =
-    ARTICLES.includes(next?.normal ?? '') && !GRAMMAR.timeUnits.includes(token.normal);
-  const takesClause =
-    GRAMMAR.reportingVerbs.includes(token.lemma) &&
-    next?.normal === 'that' &&
-    (next.partOfSpeech === 'SCONJ' || afterNext?.partOfSpeech === 'PROPN');
-  const takesInfinitive =
-    GRAMMAR.infinitiveVerbs.includes(token.normal) &&
-    next?.normal === 'to' &&
-    afterNext?.partOfSpeech === 'VERB';
-  if (previous.normal === 'and') {
-    return takesClause || takesInfinitive;
-  }
-  if (previous.normal === 'that') {
-    return takesObject && token.normal.endsWith('s');
-  }
-  // A bracket or the point of `et al.` ends a subject whose number is unknown.
-  if ([...RELATIVE_PRONOUNS, ')', '.'].includes(previous.normal)) {
-    return takesObject || takesClause;
-  }
-  const agrees = token.normal.endsWith('s') !== previous.normal.endsWith('s');
-  return isNoun(previous) && agrees && (takesObject || takesInfinitive || takesClause);
-}
-
-export function isNoun({ partOfSpeech }: Token): boolean {
-  return partOfSpeech === 'NOUN' || partOfSpeech === 'PROPN';
 }

@@ -9,6 +9,7 @@ import {
   describeAbbreviation,
   describeCitation,
   describeConversion,
+  describeDefinition,
   describeExamples,
 } from './notes/term-notes';
 
@@ -33,6 +34,7 @@ const NOTE_RULES: NoteRule[] = [
   describeConversion,
   describeCitation,
   describeExamples,
+  describeDefinition,
 ];
 
 /** Takes the bracketed notes that interrupt `text` out of it, and words each as a sentence. */

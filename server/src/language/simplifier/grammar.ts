@@ -56,6 +56,7 @@ export const GRAMMAR = readContentFile(
     separableParticles: wordListSchema,
     linkedNouns: wordListSchema,
     connectives: wordListSchema,
+    attitudeAdjectives: wordListSchema,
     workNouns: wordListSchema,
     timeWords: wordListSchema,
     personNouns: wordListSchema,

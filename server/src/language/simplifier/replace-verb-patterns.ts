@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { readContentFile } from '../../content-files';
 import { conjugateVerb, type VerbForms } from '../text/inflection';
-import { isPastForm } from './clauses';
 import { GRAMMAR } from './grammar';
+import { isPastForm } from './verbs';
 import {
   containsAny,
   findPreviousIndex,

@@ -8,6 +8,7 @@ import { removeRestatements } from './remove-restatements';
 import { reorderStatements } from './reorder-words';
 import { replaceVerbPattern } from './replace-verb-patterns';
 import { splitClauses } from './split-clauses';
+import { splitQuotationIntroduction } from './splits/quotation-introductions';
 import { parseWords } from './words';
 
 /** A quotation that starts with a capital. A mark may be missing, since it can span sentences. */
@@ -46,7 +47,7 @@ function simplifyQuotation(text: string): string | null {
   const [, before = '', quotation = '', after = ''] = QUOTED_SENTENCE.exec(text) ?? [];
   return countWords(quotation) < MIN_QUOTED_SENTENCE_WORD_COUNT
     ? null
-    : before + simplifyStatement(quotation) + after;
+    : splitQuotationIntroduction(before) + simplifyStatement(quotation) + after;
 }
 
 function simplifyStatement(text: string): string {

@@ -18,6 +18,7 @@ import {
 import { splitFinalRelative } from './splits/final-relatives';
 import { splitFinding } from './splits/findings';
 import { splitInnerClause, splitNounAside } from './splits/inner-asides';
+import { splitInvertedList } from './splits/inverted-lists';
 import { splitCommaSplice, splitJuxtaposedClause } from './splits/juxtaposed-clauses';
 import { splitLeadingAdverbial } from './splits/leading-adverbials';
 import { splitLeadingAppositive } from './splits/leading-appositives';
@@ -27,6 +28,7 @@ import { splitLinkedClause } from './splits/linked-clauses';
 import { splitFinalList, splitInnerList } from './splits/lists';
 import { splitReport, splitSecondReport } from './splits/reported-speech';
 import { splitIndefiniteModifier } from './splits/restrictive-modifiers';
+import { splitSecondAdjective } from './splits/second-adjectives';
 import { splitSecondInfinitive } from './splits/second-infinitives';
 import { splitSecondObject } from './splits/second-objects';
 import { splitSecondPredicate } from './splits/second-predicates';
@@ -50,6 +52,7 @@ const CLAUSE_RULES: BoundaryRule[] = [
 const PHRASE_RULES: BoundaryRule[] = [
   splitSecondPredicate,
   splitSecondInfinitive,
+  splitSecondAdjective,
   splitVerbSeries,
   splitFinalRelative,
   splitFinalParticiple,
@@ -74,6 +77,7 @@ const SPLIT_RULES: SplitRule[] = [
   ...ATTRIBUTION_RULES,
   splitLeadingClause,
   splitLeadingConcession,
+  splitInvertedList,
   splitCorrelative,
   (words) => splitAtBoundary(words, CLAUSE_RULES),
   splitSubjectAside,

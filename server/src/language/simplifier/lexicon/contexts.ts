@@ -1,6 +1,7 @@
-import { countFiniteVerbs, parseClause } from '../clauses';
+import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { isPluralNoun } from '../references';
+import { countFiniteVerbs } from '../verbs';
 import { containsAny, hasCapital, hasTag, isComma, isGerund, isOneOf } from '../words';
 import { followsBe, hasObject, isMainVerb, type Match } from './match';
 import { MODIFIER_CONTEXTS } from './modifier-contexts';

@@ -1,5 +1,6 @@
-import { isPastForm, parseClause } from '../clauses';
+import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
+import { isPastForm } from '../verbs';
 import { findPreviousIndex, hasTag, isOneOf, type Word } from '../words';
 
 /** The words that a lexicon entry matches, by their first word and their surroundings. */

@@ -1,4 +1,5 @@
-import { countFiniteVerbs, isPastForm, parseClause } from '../clauses';
+import { parseClause } from '../clauses';
+import { countFiniteVerbs, isPastForm } from '../verbs';
 import { containsAny, hasTag, isVerbal, type Word } from '../words';
 import type { Match } from './match';
 

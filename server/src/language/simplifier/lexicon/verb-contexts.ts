@@ -1,5 +1,6 @@
-import { isPastForm, parseClause } from '../clauses';
+import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
+import { isPastForm } from '../verbs';
 import { containsAny, hasTag, isGerund, isOneOf, isVerbal } from '../words';
 import { getPreviousWord, hasObject, isPassive, type Match } from './match';
 import { isNoun, takeNounPhrase } from './noun-phrases';

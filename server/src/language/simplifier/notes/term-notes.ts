@@ -1,6 +1,6 @@
 import { GRAMMAR } from '../grammar';
 import { isPluralNoun } from '../references';
-import { hasTag, joinWords, parseWords } from '../words';
+import { hasTag, joinWords, parseWords, startSentence } from '../words';
 
 const ABBREVIATION = /^\p{Lu}{2,6}s?$/u;
 const MINOR_WORD = /^(?:of|for|and|the|on|in|&)$/;
@@ -67,5 +67,15 @@ export function describeExamples(before: string, content: string): string | null
   const isOnlyNoun = !words.some((word) => hasTag(word, 'VERB', 'ADP'));
   return isList && isOnlyNoun && isPluralNoun(head)
     ? `These ${head?.text} include ${joinWords(examples)}.`
+    : null;
+}
+
+/** `the oncilla (a type of wild cat)` */
+export function describeDefinition(before: string, content: string): string | null {
+  const [modifier, term] = parseWords(before).slice(-2);
+  const isOneWordTerm =
+    hasTag(term, 'NOUN') && !isPluralNoun(term) && !hasTag(modifier, 'NOUN', 'PROPN', 'ADJ');
+  return isOneWordTerm && /^a (?:type|kind|sort) of /.test(content)
+    ? `“${startSentence(term?.text ?? '')}” means ${content}.`
     : null;
 }

@@ -1,14 +1,11 @@
 import { parseClause } from '../clauses';
-import { GRAMMAR } from '../grammar';
-import { isYear } from '../openers';
 import { hasSingleVerbGroup, isAssertion } from '../scope';
+import { isTimePhrase, isTimeWord } from '../time-phrases';
 import {
-  containsAny,
   embedWords,
   hasTag,
   isComma,
   isOneOf,
-  isVerbal,
   joinWords,
   startSentence,
   type Word,
@@ -35,25 +32,6 @@ export function moveTimeOpener(words: Word[]): string | null {
   return isSimpleClause && !endsInNumber && !refersToOpener(mainWords, opener)
     ? startSentence(`${joinWords(mainWords)} ${embedWords(opener)}`)
     : null;
-}
-
-function isTimePhrase(words: Word[]): boolean {
-  const isOnePhrase = words.every((word, index) => !isComma(word) || isYear(words[index + 1]));
-  return (
-    isOneOf(words[0], GRAMMAR.movablePrepositions) &&
-    isOnePhrase &&
-    !containsAny(words, ['this', 'that']) &&
-    !words.some(isVerbal) &&
-    words.some(isTimeWord)
-  );
-}
-
-function isTimeWord(word: Word): boolean {
-  return (
-    !word.isNested &&
-    (isYear(word) ||
-      isOneOf(word, [...GRAMMAR.timeUnits, ...GRAMMAR.monthsAndDays, ...GRAMMAR.timeWords]))
-  );
 }
 
 /** A pronoun may refer to a noun of the opener, and must not come before it. */

@@ -70,6 +70,13 @@ export function describeAside(
   if (isOneOf(first, ['or']) && rest.every(hasCapital)) {
     return `${conjugateBe(reference.isPlural, false)} also called ${joinWords(rest)}`;
   }
+  if (
+    isOneOf(first, ['as']) &&
+    isOneOf(rest[0], GRAMMAR.personTitles) &&
+    isAppositive(rest, reference)
+  ) {
+    return `${conjugateBe(false, clause.isPast)} ${joinWords(rest)}`;
+  }
   if (isAffiliation(content) && isCapitalized(reference.text)) {
     return `${conjugateBe(reference.isPlural, false)} from ${joinWords(rest)}`;
   }

@@ -1,6 +1,6 @@
 import { type Clause, hasUnfinishedClause, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
-import { hasSingleVerbGroup, isFact } from '../scope';
+import { hasSingleVerbGroup, isFact, isReportingVerb } from '../scope';
 import { countFiniteVerbs, hasInfinitive } from '../verbs';
 import {
   hasTag,
@@ -59,13 +59,22 @@ function findBoundary(words: Word[], index: number): Boundary | null {
     words.slice(0, index + 1).filter(isDash).length % 2 === 1 && right.some(isDash);
   const hasCompletePredicate =
     leftClause !== null &&
-    leftClause.predicate.length > 1 &&
+    (leftClause.predicate.length > 1 || isIntransitive(leftClause, separator, right)) &&
     !mayBeList(leftClause) &&
     !hasTag(left.at(-1), 'AUX', 'DET', 'CCONJ', 'SCONJ', 'PART') &&
     !(hasTag(left.at(-1), 'ADJ') && isOneOf(left.at(-2), ['a', 'an']));
   return hasCompletePredicate && !hasUnclosedAside && !hasUnfinishedClause(left)
     ? { separator, left, leftClause, right }
     : null;
+}
+
+/** `Prices fell, and…`. A verb on its own is a whole predicate only before such a link. */
+function isIntransitive(
+  { verb }: Clause,
+  separator: Boundary['separator'],
+  right: Word[],
+): boolean {
+  return separator === 'comma' && isOneOf(right[0], ['and', 'but']) && !isReportingVerb(verb);
 }
 
 /** In `a new menu, improved coffee`, the word after the only comma is no verb. */

@@ -1,15 +1,23 @@
 import { findFinalName, findPersonName, referToFinalNoun } from '../antecedents';
 import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
-import { isYear } from '../openers';
 import { isPluralNoun } from '../references';
 import { hasOpenScope } from '../scope';
+import { measureTimePhrase } from '../time-phrases';
 import { findLeadingVerb, isAuxiliary, isPastForm, showsNumber } from '../verbs';
-import { containsAny, hasCapital, hasTag, isComma, isOneOf, joinWords, type Word } from '../words';
+import {
+  containsAny,
+  hasCapital,
+  hasTag,
+  isComma,
+  isOneOf,
+  joinParts,
+  joinWords,
+  type Word,
+} from '../words';
 import { type Boundary, isFinalAside } from './boundaries';
 
 const MAX_LIST_ITEM_LENGTH = 5;
-const MAX_TIME_PHRASE_LENGTH = 3;
 
 /** `A, which helps` becomes `A. This helps.` `This` can stand for a noun or for the whole clause. */
 export function splitFinalRelative(boundary: Boundary): string | null {
@@ -31,7 +39,9 @@ export function splitFinalRelative(boundary: Boundary): string | null {
     const name = findFinalName(left);
     return name && `${name}’s ${joinWords(predicate)}`;
   }
-  const verb = findLeadingVerb(skipTimePhrase(predicate));
+  const timePhrase = predicate.slice(0, measureTimePhrase(predicate));
+  const verbPhrase = predicate.slice(timePhrase.length);
+  const verb = findLeadingVerb(verbPhrase);
   // A prediction stays part of a report, and a result stays part of a condition.
   const isDependent =
     (isOneOf(verb, GRAMMAR.modals) && hasOpenScope(left)) ||
@@ -41,7 +51,8 @@ export function splitFinalRelative(boundary: Boundary): string | null {
   }
   const subject =
     pronoun?.normal === 'who' ? referToPerson(left, verb) : referToThing(boundary, verb);
-  return subject === null ? null : `${subject} ${joinWords(predicate)}`;
+  const opener = timePhrase.length === 0 ? '' : `${joinWords(timePhrase)},`;
+  return subject === null ? null : joinParts(opener, subject, joinWords(verbPhrase));
 }
 
 function referToPerson(left: Word[], verb: Word): string | null {
@@ -84,12 +95,4 @@ function referToThing(
   }
   const hasCompetingNoun = predicate.some((word) => hasTag(word, 'ADP'));
   return isPluralNoun(left.at(-1)) && !hasCompetingNoun ? 'these' : null;
-}
-
-/** Returns `was…` for `at the time was…` and `in 1990 was…` */
-function skipTimePhrase(words: Word[]): Word[] {
-  const endIndex = words
-    .slice(0, MAX_TIME_PHRASE_LENGTH)
-    .findIndex((word) => isYear(word) || word.normal === 'time');
-  return hasTag(words[0], 'ADP') ? words.slice(endIndex + 1) : words;
 }

@@ -25,39 +25,46 @@ export function splitNounAside(words: Word[]): string[] | null {
   );
 }
 
-function detachNounAside({ before, content, after }: Aside): string[] | null {
+function detachNounAside(aside: Aside): string[] | null {
+  const { before, content, after } = aside;
   const clause = parseClause([...before, ...after]);
+  const text = isTensedVerb(after[0]) ? findInnerSubject(aside) : findDescribedObject(aside);
+  if (clause === null || text === null || hasCapital(content[0])) {
+    return null;
+  }
+  const isPast = clause.isPast && !hasPresentVerb(after);
+  const description = describeAside(
+    content,
+    { ...clause, isPast },
+    { text, isPlural: isPluralNoun(before.at(-1)) },
+  );
+  return description === null
+    ? null
+    : [`${joinWords(before)} ${joinWords(after)}`, `${text} ${description}`];
+}
+
+/** Returns `Ada Ray` for `She said Ada Ray, the mayor, had left`, and likewise after `how` or `that`. */
+function findInnerSubject({ before }: Aside): string | null {
+  const linkIndex = before.findLastIndex(
+    (word) => isReportingVerb(word) || isOneOf(word, ['that', 'how', 'why', 'when']),
+  );
+  const subject = before.slice(linkIndex + 1);
+  const isBareNoun = subject.length === 1 && hasTag(subject[0], 'NOUN');
+  return linkIndex > 0 && subject.length > 0 && (isBareNoun || subject.every(hasCapital))
+    ? joinWords(subject)
+    : null;
+}
+
+function findDescribedObject({ before, content, after }: Aside): string | null {
   const continuesClause =
     (hasTag(after[0], 'ADP', 'PART') || isOneOf(after[0], ['that'])) &&
     !containsAny(after.slice(0, 2), ['including', 'such', 'which', 'whom']);
   const isDescription =
     isOneOf(content[0], ['which', 'who', ...GRAMMAR.stateParticiples]) ||
     isAdjectivePhrase(content);
-  const text = findFinalName(before) ?? (isDescription ? referToFinalNoun(before) : null);
-  // `She said Ada Ray, the mayor, had left`
-  const isReportedSubject =
-    text !== null &&
-    isReportingVerb(before.at(-1 - text.split(' ').length)) &&
-    isTensedVerb(after[0]);
-  if (
-    clause === null ||
-    text === null ||
-    !(continuesClause || isReportedSubject) ||
-    hasCapital(content[0])
-  ) {
-    return null;
-  }
-  const description = describeAside(
-    content,
-    { ...clause, isPast: clause.isPast && !hasPresentVerb(after) },
-    {
-      text,
-      isPlural: isPluralNoun(before.at(-1)),
-    },
-  );
-  return description === null
-    ? null
-    : [`${joinWords(before)} ${joinWords(after)}`, `${text} ${description}`];
+  return continuesClause
+    ? (findFinalName(before) ?? (isDescription ? referToFinalNoun(before) : null))
+    : null;
 }
 
 /** `The suits – they cost £900 – are heavy` becomes `The suits are heavy. They cost £900.` */

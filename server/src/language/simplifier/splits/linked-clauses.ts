@@ -42,11 +42,15 @@ function resumesMainClause({ right }: Boundary): boolean {
 function continuesScope(boundary: Boundary, clause: Clause): boolean {
   const { left, leftClause, right } = boundary;
 
+  // In `When it rains, A, and B`, both happen only when it rains.
+  const isSecondEffect =
+    isOneOf(left[0], ['when', 'once']) && !leftClause.isPast && isOneOf(right[0], ['and']);
   const isSecondReason =
     isOneOf(left[0], ['this']) && containsAny(left, ['because']) && isOneOf(right[0], ['and']);
   return (
     hasHedgedOpener(leftClause) ||
     isSecondReason ||
+    isSecondEffect ||
     containsAny(left, GRAMMAR.conditions) ||
     continuesReport(boundary, clause)
   );

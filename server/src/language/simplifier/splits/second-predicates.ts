@@ -1,7 +1,7 @@
 import { GRAMMAR } from '../grammar';
 import { referToClauseSubject } from '../references';
 import { findLeadingVerb, isAuxiliary } from '../verbs';
-import { isOneOf, joinParts, joinWords, type Word } from '../words';
+import { joinParts, joinWords, type Word } from '../words';
 import type { Boundary } from './boundaries';
 import { findLink } from './links';
 import { endsMainPredicate } from './predicate-ends';
@@ -32,11 +32,8 @@ export function splitSecondPredicate(boundary: Boundary): string | null {
   return joinParts(link.opener, reference.text, expandClitics(sharedWords), joinWords(link.rest));
 }
 
-/** `Then` needs a comma, `or` a choice of abilities, and `…and so are we` has a subject of its own. */
-function joinsPredicates(link: string, verb: Word, { separator, leftClause }: Boundary): boolean {
-  if (link === 'or') {
-    return separator === 'comma' && isOneOf(leftClause.verb, ['can']);
-  }
+/** `Then` needs a comma, and `…and so are we` has a subject of its own. */
+function joinsPredicates(link: string, verb: Word, { separator }: Boundary): boolean {
   return link === 'then' ? separator === 'comma' : !(link === 'and so' && isAuxiliary(verb));
 }
 

@@ -3,6 +3,7 @@ import { GRAMMAR } from '../grammar';
 import { isPluralNoun } from '../references';
 import {
   containsAny,
+  hasTag,
   isComma,
   isOneOf,
   joinWords,
@@ -12,8 +13,6 @@ import {
 } from '../words';
 import { findAsides, startsWithVerb } from './asides';
 import type { StatementSplitter } from './boundaries';
-
-const MIN_SOURCE_WORD_COUNT = 3;
 
 /** `According to a new study, A` and `A, according to a new study` gain `This is according to…` */
 export function splitSource(words: Word[], splitStatement: StatementSplitter): string[] | null {
@@ -35,7 +34,7 @@ export function splitSource(words: Word[], splitStatement: StatementSplitter): s
     dependsOnSource ||
     hasWritersAside(claim) ||
     !startsWithPhrase(source, 'according to') ||
-    source.length < MIN_SOURCE_WORD_COUNT
+    hasTag(source.at(-1), 'PRON')
   ) {
     return null;
   }
