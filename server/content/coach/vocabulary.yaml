@@ -13,12 +13,14 @@ wordClasses:
   exam: exam exams ielts toefl toeic cae cpe fce pte cambridge
   presentation: presentation presentations pitch demo conference viva defence defense speech negotiation negotiate appointment presenting
   meeting: meeting meetings standup stand-up call calls retro
-  event: interview exam test ielts toefl toeic presentation talk pitch demo viva defence defense meeting call essay thesis paper report assignment dissertation deadline
+  event: interview exam test ielts toefl toeic presentation talk pitch demo viva defence defense meeting call essay thesis paper report assignment dissertation deadline appointment negotiation standup
   determiner: a an my the our another this
   calendar: today tonight tomorrow monday tuesday wednesday thursday friday saturday sunday january february march april may june july august september october november december morning afternoon evening day days week weeks month next this coming one two three four five six ten
   dateLink: oops i wait it is will be on in at by for the of a after due not no instead mean meant now maybe probably sorry actually am pm
   move: move moved moving reschedule rescheduled postpone postponed delayed extended shifted change changed push pushed brought
   cancel: cancel cancelled canceled scrapped forget remove delete
+  pastAttendance: had did gave took wrote sat attended went was were
+  acquaintance: friend friends sister sisters brother brothers wife wifes husband husbands son sons daughter daughters kids children student students colleague colleagues
   good: good well great fine amazing awesome brilliant perfect excellent fantastic passed nailed aced smoothly success happy offer hired accepted
   bad: bad badly terrible terribly awful horrible disaster failed poorly rejected froze blew messed nightmare
   formal: formal formally polite politely professional professionally diplomatic diplomatically softer nicer nicely academic

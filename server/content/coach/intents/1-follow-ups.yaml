@@ -7,6 +7,7 @@
 # `requires` limits a rule to a message that has a `date`, a `laterDate` than today, an `eventName`,
 # a `quotation` or only `familiarWords` (cue words and the commonest words of English), or that
 # follows a reply with a `lastSubject`, a `lastCard` or a `lastEvent`, or an `outcomeQuestion`.
+# A rule is skipped if one of its `exceptions`, which are cues too, matches.
 # The test asks every example, and expects its rule.
 
 - id: moveEvent
@@ -25,12 +26,18 @@
 - id: eventWentBadly
   requires: [outcomeQuestion]
   cues: ['not * @good|pass|get', '@bad']
+  # The learner has changed the subject, or the event has not taken place.
+  exceptions: &notAnOutcome
+    - '^ what|how|why|which|is|does|should _'
+    - 'i am @good|@bad at'
+    - 'was|got|been|is @move|@cancel'
   examples:
     - it didn't go so well
 
 - id: eventWentWell
   requires: [outcomeQuestion]
   cues: ['^ * @good', 'got the job']
+  exceptions: *notAnOutcome
   examples:
     - pretty good I think
 
@@ -40,9 +47,11 @@
     [
       '^ ok|okay|so|meh|hard|difficult|tough so? i? guess|think? $',
       '^ it was|went',
-      'not sure|know',
+      'not sure|know yet|honestly? $',
+      'not sure|know * yet|went|did|passed|result|results',
       'submitted|handed|waiting',
     ]
+  exceptions: *notAnOutcome
   examples:
     - so so
 

@@ -23,6 +23,17 @@ describe('parseDateRange', () => {
     ['on the 3rd of march', '2027-03-03'],
     ['moved from friday to monday', '2027-02-01'],
     ['on monday, not tomorrow', '2027-02-01'],
+    ['on 5 march, not 3 march', '2027-03-05'],
+    ['moved from 3 march to 10 march', '2027-03-10'],
+    ['from 3 march to 10 march', '2027-03-03'],
+    ['this morning', WEDNESDAY],
+    ['this wednesday at 9am', WEDNESDAY],
+    ['two weeks from now', '2027-02-10'],
+    ['on friday the 12th', '2027-02-12'],
+    ['on the 28th of next month', '2027-02-28'],
+    ['on friday, on the 3rd floor', '2027-01-29'],
+    ['on friday and i am nervous today', '2027-01-29'],
+    ['on friday, as they told me yesterday', '2027-01-29'],
   ])('reads "%s" as %s', (text, date) => {
     expect(parseDateRange(text, WEDNESDAY)).toEqual({ startDate: date, endDate: date });
   });
@@ -32,6 +43,8 @@ describe('parseDateRange', () => {
     ['this week', '2027-01-25', '2027-01-31'],
     ['next month', '2027-02-01', '2027-02-28'],
     ['in april', '2027-04-01', '2027-04-30'],
+    ['in may', '2027-05-01', '2027-05-31'],
+    ['in january', '2027-01-01', '2027-01-31'],
   ])('reads "%s" as the period from %s to %s', (text, startDate, endDate) => {
     expect(parseDateRange(text, WEDNESDAY)).toEqual({ startDate, endDate });
   });
@@ -43,6 +56,12 @@ describe('parseDateRange', () => {
     'i may have one soon',
     'on the 45th',
     'in 99999 years',
+    'yesterday',
+    'last march',
+    'since monday',
+    'every monday',
+    'for the 2nd time',
+    'i sat down in the sun',
   ])('finds no date in "%s"', (text) => {
     expect(parseDateRange(text, WEDNESDAY)).toBeUndefined();
   });

@@ -1,7 +1,7 @@
 import type { Intent } from '../intents/intent';
 import type { LearnerSummary } from '../learner-summary';
 import { findEventPlan } from './event-plans';
-import type { EventChange, LearnerEvent } from './learner-event';
+import type { DateRange, EventChange, LearnerEvent } from './learner-event';
 
 export const MAX_EVENT_COUNT = 10;
 
@@ -45,14 +45,15 @@ export function findEvent(events: LearnerEvent[], eventName?: string): LearnerEv
 
 function planChange({ events, today }: LearnerSummary, intent: Intent): EventChange {
   const { id, eventName, dateRange } = intent;
-  const eventsOnDate = events.filter(({ startDate }) => startDate === dateRange?.startDate);
+  const eventsOnDate = events.filter((event) => dateRange && doRangesOverlap(event, dateRange));
+  const eventOnDate = findEvent(eventsOnDate, eventName);
   switch (id) {
     case 'addEvent':
-      return planAddition(events, intent, findEvent(eventsOnDate, eventName));
+      return planAddition(events, intent, eventOnDate);
     case 'moveEvent':
-      return planAddition(events, intent, findEvent(events, eventName));
+      return planAddition(events, intent, eventOnDate ?? findEvent(events, eventName));
     case 'cancelEvent':
-      return { removedEvent: findEvent(eventsOnDate, eventName) ?? findEvent(events, eventName) };
+      return { removedEvent: dateRange ? eventOnDate : findEvent(events, eventName) };
     case 'eventWentWell':
     case 'eventWentBadly':
     case 'pastEvent': {
@@ -66,12 +67,26 @@ function planChange({ events, today }: LearnerSummary, intent: Intent): EventCha
 
 function planAddition(
   events: LearnerEvent[],
-  { eventName, dateRange }: Intent,
+  { id, eventName, dateRange }: Intent,
   replacedEvent: LearnerEvent | undefined,
 ): EventChange {
   const name = replacedEvent?.name ?? eventName;
   const hasRoom = replacedEvent !== undefined || events.length < MAX_EVENT_COUNT;
-  return name && dateRange && hasRoom
-    ? { removedEvent: replacedEvent, addedEvent: { name, ...dateRange } }
-    : {};
+  if (!name || !dateRange || !hasRoom) {
+    return {};
+  }
+  // `I have an exam next week` does not replace a stored day of that week.
+  const isKnownDate = id === 'addEvent' && replacedEvent && containsRange(dateRange, replacedEvent);
+  return {
+    removedEvent: replacedEvent,
+    addedEvent: isKnownDate ? replacedEvent : { name, ...dateRange },
+  };
+}
+
+function doRangesOverlap(first: DateRange, second: DateRange): boolean {
+  return first.startDate <= second.endDate && second.startDate <= first.endDate;
+}
+
+function containsRange(outer: DateRange, inner: DateRange): boolean {
+  return outer.startDate <= inner.startDate && inner.endDate <= outer.endDate;
 }

@@ -1,3 +1,5 @@
+import type { WordSpan } from '@offcuff/domain';
+
 type WordClasses = Record<string, string[]>;
 
 const ANY_WORD = '(?:\\S+ )';
@@ -13,12 +15,17 @@ const PLACEHOLDER_PATTERNS: Record<string, string> = {
 };
 
 /**
- * Compiles a cue of `content/coach/intents/`. The result matches text in which every word is
- * lowercase and followed by one space, and has one group per element in braces.
+ * Compiles a cue of `content/coach/intents/`. The result matches the output of `joinCueWords`, and
+ * has one group per element in braces.
  */
 export function compileCue(cue: string, wordClasses: WordClasses): RegExp {
   const elements = cue.split(' ').map((element) => compileElement(element, wordClasses));
   return new RegExp(`(?<!\\S)${elements.join('')}`, 'd');
+}
+
+/** Returns the lowercase `words`, each followed by one space. */
+export function joinCueWords(words: WordSpan[]): string {
+  return words.map(({ text }) => `${text} `).join('');
 }
 
 function compileElement(element: string, wordClasses: WordClasses): string {

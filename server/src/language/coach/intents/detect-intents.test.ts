@@ -77,3 +77,21 @@ describe('a follow-up', () => {
     ]);
   });
 });
+
+describe('a message after the question about how an event went', () => {
+  it.each([
+    ['It went well', 'eventWentWell'],
+    ['Not so well', 'eventWentBadly'],
+    ['It was postponed', 'moveEvent'],
+    ['It was moved to Friday', 'moveEvent'],
+    ['It was cancelled', 'cancelEvent'],
+    ['I don’t know yet', 'pastEvent'],
+    ['What does nailed mean?', 'defineTerm'],
+    ['Is “I did good” correct?', 'checkSentence'],
+    ['I don’t know what to practise', 'next'],
+  ])('reads "%s" as %s', (message, id) => {
+    expect(detectAfter({ id: 'outcomeQuestion', eventName: 'exam' }, message)).toMatchObject([
+      { id },
+    ]);
+  });
+});

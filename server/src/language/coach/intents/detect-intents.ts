@@ -19,6 +19,7 @@ const COMBINABLE_INTENT_IDS: IntentId[] = [
   'moveEvent',
   'next',
   'pace',
+  'pastEvent',
   'progress',
   'pronounceTerm',
   'streak',

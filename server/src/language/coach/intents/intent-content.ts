@@ -39,6 +39,7 @@ const intentRuleSchema = z
     id: z.enum(INTENT_IDS),
     requires: z.array(z.enum(CONDITIONS)).default([]),
     cues: z.array(z.string()).min(1),
+    exceptions: z.array(z.string()).default([]),
     advice: adviceSchema.optional(),
     examples: z.array(z.string()).min(1),
   })
@@ -49,9 +50,14 @@ export type GrammarTopic = z.output<typeof topicSchema>;
 /** A reply that is the same for every learner. */
 export type Advice = z.output<typeof adviceSchema>;
 
+interface IntentRule extends Omit<z.output<typeof intentRuleSchema>, 'cues' | 'exceptions'> {
+  cues: RegExp[];
+  exceptions: RegExp[];
+}
+
 export interface IntentContent {
   /** In order of precedence. */
-  rules: (Omit<z.output<typeof intentRuleSchema>, 'cues'> & { cues: RegExp[] })[];
+  rules: IntentRule[];
   eventNames: { name: string; cues: RegExp[] }[];
   expansions: Map<string, string[]>;
   topics: GrammarTopic[];
@@ -73,7 +79,11 @@ export function loadIntentContent(): IntentContent {
   );
 
   return {
-    rules: rules.map((rule) => ({ ...rule, cues: compileCues(rule.cues) })),
+    rules: rules.map((rule) => ({
+      ...rule,
+      cues: compileCues(rule.cues),
+      exceptions: compileCues(rule.exceptions),
+    })),
     eventNames: eventNames.map(({ name, cues }) => ({ name, cues: compileCues(cues) })),
     expansions: new Map(Object.entries(expansions)),
     topics,

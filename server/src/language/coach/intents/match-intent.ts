@@ -1,10 +1,11 @@
 import type { LocalDate, WordSpan } from '@offcuff/domain';
 
-import { parseDateRange } from '../events/parse-dates';
 import type { Suggestion } from '../suggestion';
+import { joinCueWords } from './compile-cue';
+import { findEventMention } from './find-event-mention';
 import type { Intent, ReplyContext } from './intent';
 import type { Condition, IntentContent } from './intent-content';
-import { isFamiliarWord, normalizeMessage, normalizeSpelling } from './normalize-message';
+import { isFamiliarWord, normalizeMessage } from './normalize-message';
 
 const QUOTATION = /["“«]([^"“”«»]+)["”»]|(?<![\p{L}\p{N}])['‘](.+?)['’](?![\p{L}\p{N}])/gu;
 const FINAL_PUNCTUATION = /^[.!]/;
@@ -24,17 +25,15 @@ export interface ChatState {
 /** Returns the first rule that `message` satisfies, read as a single request. */
 export function matchIntent(content: IntentContent, message: string, chat: ChatState): Intent {
   const words = normalizeMessage(content, message);
-  const normalizedText = words.map(({ text }) => `${text} `).join('');
+  const normalizedText = joinCueWords(words);
   const findCue = (cues: RegExp[]): RegExp | undefined =>
     cues.find((cue) => cue.test(normalizedText));
-  const dateRange = parseDateRange(normalizeSpelling(content, message), chat.today);
   const intent: Intent = {
     id: 'unknown',
     subjects: [],
     repeatCount: 0,
-    eventName: content.eventNames.findLast(({ cues }) => findCue(cues))?.name,
     topic: content.topics.find((topic) => words.some(({ text }) => topic.words.includes(text))),
-    dateRange: dateRange && dateRange.endDate >= chat.today ? dateRange : undefined,
+    ...findEventMention(content, message, chat.today),
   };
   const conditions: Record<Condition, boolean> = {
     ...evaluateConditions(intent, chat),
@@ -42,10 +41,10 @@ export function matchIntent(content: IntentContent, message: string, chat: ChatS
     familiarWords: words.every(({ text }) => isFamiliarWord(content, text)),
   };
 
-  for (const { id, requires, cues, advice } of content.rules) {
+  for (const { id, requires, cues, exceptions, advice } of content.rules) {
     const isApplicable = requires.every((condition) => conditions[condition]);
     const match = isApplicable && findCue(cues)?.exec(normalizedText);
-    if (match) {
+    if (match && !findCue(exceptions)) {
       return { ...intent, id, advice, subjects: extractSubjects(message, words, match) };
     }
   }

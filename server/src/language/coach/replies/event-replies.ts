@@ -61,7 +61,7 @@ export function answerCancellation({ summary, intent, eventChange }: Question): 
     return { text, suggestion: null, context: { eventName: removedEvent.name } };
   }
   const text = intent.eventName
-    ? `I had no ${intent.eventName} noted, so your plan stays as it is.`
+    ? `I had no ${intent.eventName} noted${intent.dateRange ? ' for then' : ''}, so your plan stays as it is.`
     : askWhichEvent(summary, 'is cancelled');
   return { text, suggestion: null };
 }
