@@ -119,7 +119,8 @@ export function splitClauses(statement: string): string[] {
 function splitPart(part: string, nextPart = ''): string[] {
   const subparts = splitClauses(part);
   const keepsEnding = subparts.at(-1)?.split(' ').at(-1) === part.split(' ').at(-1);
-  const addsSubject = /, (?:which|who) /.test(part);
+  const addsSubject =
+    /, (?:which|who) /.test(part) || (!keepsEnding && /^This /.test(subparts.at(-1) ?? ''));
   const losesAntecedent =
     (ENDING_REFERENCE.test(nextPart) && !keepsEnding) ||
     (SUBJECT_REFERENCE.test(nextPart) && addsSubject);
