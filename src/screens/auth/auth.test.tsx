@@ -16,7 +16,10 @@ async function submitCredentials(action, email, password) {
 async function openOnboarding() {
   const device = await createSignedInDevice();
   device.backend.account.profile = null;
-  device.backend.setHandler('POST', '/me/profile', ({ body }) => createProfile(body));
+  device.backend.setHandler('POST', '/me/profile', ({ body }) => {
+    device.backend.account.profile = createProfile(body);
+    return device.backend.account.profile;
+  });
   await renderApp(device);
   return device;
 }
