@@ -1,5 +1,5 @@
 import { WORD_LIMITS } from '@offcuff/domain';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import { findSentenceSpan } from '../../language/text/find-sentence-span';
@@ -75,13 +75,21 @@ export async function recordTermUsages(
   await markUsagesChanged(transaction, insertedRows);
 }
 
-export async function deleteTermUsages(
+export function deleteWordUsages(transaction: UserTransaction, wordIds: string[]): Promise<void> {
+  return deleteUsages(transaction, inArray(termUsages.wordId, wordIds));
+}
+
+export function deleteSourceUsages(
   transaction: UserTransaction,
-  wordIds: string[],
+  sourceIds: string[],
 ): Promise<void> {
+  return deleteUsages(transaction, inArray(termUsages.sourceId, sourceIds));
+}
+
+async function deleteUsages(transaction: UserTransaction, condition: SQL): Promise<void> {
   const deletedRows = await transaction.database
     .delete(termUsages)
-    .where(and(eq(termUsages.userId, transaction.userId), inArray(termUsages.wordId, wordIds)))
+    .where(and(eq(termUsages.userId, transaction.userId), condition))
     .returning({ wordId: termUsages.wordId });
   await markUsagesChanged(transaction, deletedRows);
 }

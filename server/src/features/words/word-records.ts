@@ -20,7 +20,7 @@ import {
 } from '../sync/record-handler';
 import { recordDateSchema, recordInstantSchema, recordUuidSchema } from '../sync/field-schemas';
 import { wordEntries } from './tables';
-import { deleteTermUsages } from './usages';
+import { deleteWordUsages } from './usages';
 import { getWordId } from './word-id';
 
 export const WORDBOOK_FULL_REASON = 'Your wordbook is full. Delete some words to add another.';
@@ -69,7 +69,7 @@ export const wordHandler = defineRecordHandler({
       records.map(({ id, data }) => ({ ...data, userId, id, createdAt: new Date(data.createdAt) })),
     ),
   async deleteRecords(transaction, ids) {
-    await deleteTermUsages(transaction, ids);
+    await deleteWordUsages(transaction, ids);
     await transaction.database
       .delete(wordEntries)
       .where(and(eq(wordEntries.userId, transaction.userId), inArray(wordEntries.id, ids)));

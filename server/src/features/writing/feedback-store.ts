@@ -6,6 +6,7 @@ import type { DraftScores } from '../../language/checker/scores/calculate-scores
 import type { UserTransaction } from '../accounts/user-transaction';
 import { deleteMistakes } from '../mistakes/service';
 import { markRecordsChanged } from '../sync/record-versions';
+import { deleteSourceUsages } from '../words/usages';
 import { draftChecks, draftScores, feedbackItems } from './tables';
 
 export const FEEDBACK_RECORD_TYPE = 'feedback';
@@ -120,12 +121,13 @@ export async function renewLease(
     .where(matchDrafts(draftChecks, userId, [draftId]));
 }
 
-/** Deletes everything that holds the text of the drafts: their feedback and their mistakes. */
+/** Deletes everything that holds the text of the drafts: feedback, mistakes and term usages. */
 export async function deleteFeedback(
   transaction: UserTransaction,
   draftIds: string[],
 ): Promise<void> {
   await deleteItems(transaction, draftIds);
+  await deleteSourceUsages(transaction, draftIds);
   const deletedChecks = await transaction.database
     .delete(draftChecks)
     .where(matchDrafts(draftChecks, transaction.userId, draftIds))

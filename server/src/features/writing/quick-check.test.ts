@@ -189,4 +189,14 @@ describe('deleting a draft', () => {
 
     expect(await fetchRecords(learner, 'feedback')).toMatchObject([{ data: null }]);
   });
+
+  it('deletes the sentence in which it used a saved phrase', async () => {
+    const { learner, draftId } = await checkNewDraft();
+    await sendMutations(learner, [createWordMutation(learner.id, { term: 'plan' })]);
+    await requestCheck(learner, { draftId });
+
+    await deleteDraft(learner, draftId);
+
+    expect(await fetchRecords(learner, 'wordUsage')).toMatchObject([{ data: null }]);
+  });
 });
