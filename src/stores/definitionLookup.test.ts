@@ -1,4 +1,5 @@
 import { createApiClient, createRequestSender } from '@/api/client';
+import { createErrorResponse } from '@test/fakeBackend';
 import { loadTestStores } from '@test/loadTestStores';
 import { createSignedInDevice } from '@test/renderApp';
 import { seedWord } from '@test/seedRecords';
@@ -50,6 +51,16 @@ it('does not restore a word that was deleted during the lookup', async () => {
 it('looks up an unknown term once', async () => {
   const { backend, fillDefinitions } = await loadStoresWithUndefinedWord();
   backend.setHandler('POST', '/ai/define', () => ({ senses: [] }));
+
+  await fillDefinitions();
+  await fillDefinitions();
+
+  expect(backend.findRequests('POST', '/ai/define')).toHaveLength(1);
+});
+
+it('does not repeat a lookup that the server refuses as invalid', async () => {
+  const { backend, fillDefinitions } = await loadStoresWithUndefinedWord();
+  backend.setHandler('POST', '/ai/define', () => createErrorResponse(400, 'invalidInput'));
 
   await fillDefinitions();
   await fillDefinitions();

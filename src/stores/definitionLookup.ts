@@ -2,6 +2,7 @@ import { fillEmptyWordFields } from '@offcuff/domain';
 
 import type { ApiClient } from '@/api/client';
 import { defineTerm } from '@/api/dictionary';
+import { hasErrorCode } from '@/api/errors';
 import type { LocalRecord } from '@/sync/localRecord';
 import type { RecordStore } from '@/sync/recordStore';
 
@@ -41,8 +42,11 @@ export function createDefinitionLookup(records: RecordStore, api: ApiClient): ()
         }
       });
     } catch (error) {
-      requestedWords.delete(requestedWord);
-      throw error;
+      // A term with no letters is always refused. Retrying it would block the words after it.
+      if (!hasErrorCode(error, 'invalidInput')) {
+        requestedWords.delete(requestedWord);
+        throw error;
+      }
     }
   }
 
@@ -56,7 +60,7 @@ export function createDefinitionLookup(records: RecordStore, api: ApiClient): ()
   };
 }
 
-/** A pending word waits, because a `fill` would take the place of its queued edit. */
+/** A pending word waits, because a `fill` would replace its queued edit. */
 function needsDefinition({ data, isPending }: LocalRecord<'word'>): boolean {
   return data?.definition === '' && !isPending;
 }
