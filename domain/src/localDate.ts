@@ -1,6 +1,7 @@
 /** A calendar date with no time zone, formatted `YYYY-MM-DD`. Compares correctly as a string. */
 export type LocalDate = string;
 
+export const DAYS_PER_WEEK = 7;
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Returns the calendar date of `instant` in the IANA `timeZone`. */

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
-/** Holds `value` back while another screen covers the caller's, so that its change animates in view. */
+/** Returns `value` as of the screen's last focused render, so that a change animates in view. */
 export function useFocusedValue<Value extends number | boolean>(value: Value): Value {
   const isFocused = useIsFocused();
   const [focusedValue, setFocusedValue] = useState(value);

@@ -5,8 +5,8 @@ import type { RecordData } from '@/sync/recordSchemas';
 import type { RecordMap, RecordState } from '@/sync/recordState';
 import type { RecordStore } from '@/sync/recordStore';
 
+import { compareStrings } from './compareStrings';
 import { memoizeLastCall } from './memoizeLastCall';
-import { compareStrings } from './wordEntry';
 import type { UndoAction } from './wordStore';
 
 export type DraftFields = RecordData<'draft'>;

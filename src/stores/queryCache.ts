@@ -2,10 +2,9 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
+import { createErrorRecorder } from '@/api/createErrorRecorder';
 import type { CrashReporter, KeyValueStorage, Unsubscribe } from '@/platform/services';
 import { getUserKeyPrefix } from '@/sync/userStorage';
-
-import { createErrorRecorder } from './createErrorRecorder';
 
 /** Change it with the shape of any persisted query. The stored cache is then fetched again. */
 const CACHE_FORMAT_VERSION = '1';

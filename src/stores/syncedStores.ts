@@ -1,11 +1,11 @@
 import type { ApiClient } from '@/api/client';
+import { createErrorRecorder } from '@/api/createErrorRecorder';
 import type { Services } from '@/platform/services';
 import { createRecordStorage } from '@/sync/recordStorage';
 import { createRecordStore, type RecordStore } from '@/sync/recordStore';
 import { createSyncEngine, type SyncEngine } from '@/sync/syncEngine';
 import { getUserKeyPrefix } from '@/sync/userStorage';
 
-import { createErrorRecorder } from './createErrorRecorder';
 import { createDefinitionLookup } from './definitionLookup';
 import { createDraftStore, type DraftStore } from './draftStore';
 import { createFeedbackStore, type FeedbackStore } from './feedbackStore';
@@ -40,18 +40,18 @@ export async function loadSyncedStores(options: SyncedStoresOptions): Promise<Sy
   const records = createRecordStore({ recordStorage, clock, crashReporter });
   const settings = createSettingsStore(records, clock);
   const fillMissingDefinitions = createDefinitionLookup(records, api);
-  const reportUnexpectedFailure = createErrorRecorder(crashReporter);
+  const recordUnexpectedError = createErrorRecorder(crashReporter);
 
   const sync = createSyncEngine({
     ...options,
     records,
     onSynced() {
-      settings.reportTimeZone().catch(reportUnexpectedFailure);
-      fillMissingDefinitions().catch(reportUnexpectedFailure);
+      settings.reportTimeZone().catch(recordUnexpectedError);
+      fillMissingDefinitions().catch(recordUnexpectedError);
     },
   });
   // After a failed load the app still opens, shows the failure, and loads again before any write.
-  await records.loadRecords().catch(reportUnexpectedFailure);
+  await records.loadRecords().catch(recordUnexpectedError);
 
   return {
     records,

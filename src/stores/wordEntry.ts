@@ -10,6 +10,8 @@ import {
 
 import type { RecordData } from '@/sync/recordSchemas';
 
+import { compareStrings } from './compareStrings';
+
 /** A word with its review schedule and its latest use, which sync as three records. */
 export interface WordEntry extends RecordData<'word'>, ReviewSchedule {
   id: string;
@@ -84,11 +86,6 @@ export function countWordsByStatus(entries: readonly WordEntry[]): Record<WordSt
     counts[status] += 1;
   }
   return counts;
-}
-
-/** Orders ISO dates and instants. `localeCompare` is far slower on Hermes. */
-export function compareStrings(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
 }
 
 /** Like the term key, but also without accents, so that `cafe` finds `café`. */

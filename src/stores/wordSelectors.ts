@@ -1,8 +1,9 @@
 import type { LocalRecord } from '@/sync/localRecord';
 import type { RecordMap, RecordState } from '@/sync/recordState';
 
+import { compareStrings } from './compareStrings';
 import { memoizeLastCall } from './memoizeLastCall';
-import { compareStrings, createWordEntry, type WordEntry } from './wordEntry';
+import { createWordEntry, type WordEntry } from './wordEntry';
 
 /** Memoized. An unchanged entry keeps its identity, so that its list row does not render again. */
 export interface WordSelectors {

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { ApiError, ConnectionError, StorageError } from '@/api/errors';
+import { createErrorRecorder } from '@/api/createErrorRecorder';
 import type { AppLifecycle, Connectivity, CrashReporter, Unsubscribe } from '@/platform/services';
 
 import type { LocalRecord } from './localRecord';
@@ -43,6 +43,7 @@ interface SyncEngineDependencies extends SyncContext {
 
 export function createSyncEngine(dependencies: SyncEngineDependencies): SyncEngine {
   const { records, connectivity, appLifecycle, crashReporter } = dependencies;
+  const recordUnexpectedError = createErrorRecorder(crashReporter);
   const store = createStore<SyncState>(() => ({
     isSyncing: false,
     failureCount: 0,
@@ -72,9 +73,7 @@ export function createSyncEngine(dependencies: SyncEngineDependencies): SyncEngi
       }
       store.setState({ isSyncing: false, failureCount: 0 });
     } catch (error) {
-      if (!isExpectedFailure(error)) {
-        crashReporter.recordError(error);
-      }
+      recordUnexpectedError(error);
       store.setState(({ failureCount }) => ({ isSyncing: false, failureCount: failureCount + 1 }));
     }
     scheduleAttempt();
@@ -143,10 +142,4 @@ export function createSyncEngine(dependencies: SyncEngineDependencies): SyncEngi
       void syncNow();
     },
   };
-}
-
-export function isExpectedFailure(error: unknown): boolean {
-  return (
-    error instanceof ConnectionError || error instanceof ApiError || error instanceof StorageError
-  );
 }

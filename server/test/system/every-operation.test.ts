@@ -38,12 +38,12 @@ function sampleRequests({ parameters = [], requestBody }, knownValues) {
         .map(({ name, schema }) => [name, schema]),
     ),
   });
-  const generate = (schema) =>
+  const generateInput = (schema) =>
     generateValue(schema, openApiDocument.components.schemas, { timeZone: 'UTC', ...knownValues });
   const requests = fc.record({
-    params: generate(getParameters('path')),
-    query: generate(getParameters('query')),
-    body: generate(requestBody?.content['application/json']?.schema ?? { properties: {} }),
+    params: generateInput(getParameters('path')),
+    query: generateInput(getParameters('query')),
+    body: generateInput(requestBody?.content['application/json']?.schema ?? { properties: {} }),
   });
   return fc.sample(requests, SAMPLING);
 }

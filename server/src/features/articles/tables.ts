@@ -45,7 +45,7 @@ export const articles = pgTable(
   ],
 );
 
-/** `articleId` is no foreign key, because an offline device can report an article that is gone. */
+/** `articleId` has no foreign key, because an offline device can report a deleted article. */
 export const finishedArticles = pgTable(
   'finished_articles',
   { userId: defineUserId().notNull(), articleId: uuid().notNull() },

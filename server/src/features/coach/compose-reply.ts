@@ -38,10 +38,6 @@ export async function composeReply(
   }
   const tools = createLanguageTools(workers);
   const chat = { summary, previousReplies, content, tools };
-  const {
-    text,
-    suggestion,
-    context: replyContext,
-  } = await answerMessage(chat, intents, eventChanges);
-  return { reply: { text, suggestion, context: replyContext }, eventChanges };
+  const { answeredIds, ...reply } = await answerMessage(chat, intents, eventChanges);
+  return { reply, eventChanges };
 }

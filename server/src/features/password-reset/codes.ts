@@ -19,7 +19,10 @@ export async function issueCode(
 ): Promise<string | null> {
   const recentCodeCount = await database.$count(
     passwordResetCodes,
-    and(eq(passwordResetCodes.userId, userId), gt(passwordResetCodes.createdAt, getHourAgo(now))),
+    and(
+      eq(passwordResetCodes.userId, userId),
+      gt(passwordResetCodes.createdAt, getMailLimitWindowStart(now)),
+    ),
   );
   if (recentCodeCount >= maxMailsPerHour) {
     return null;
@@ -60,7 +63,7 @@ export async function redeemCode(
 export async function deleteExpiredResetCodes(database: Database, now: Date): Promise<void> {
   await database
     .delete(passwordResetCodes)
-    .where(lte(passwordResetCodes.createdAt, getHourAgo(now)));
+    .where(lte(passwordResetCodes.createdAt, getMailLimitWindowStart(now)));
 }
 
 function isUsable(row: typeof passwordResetCodes.$inferSelect, now: Date): boolean {
@@ -73,6 +76,6 @@ function hashCode(secret: string, userId: string, code: string): string {
   return createHmac('sha256', secret).update(`passwordReset:${userId}:${code}`).digest('base64url');
 }
 
-function getHourAgo(now: Date): Date {
+function getMailLimitWindowStart(now: Date): Date {
   return new Date(now.getTime() - HOUR_MILLISECONDS);
 }

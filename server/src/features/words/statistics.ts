@@ -1,12 +1,10 @@
-import { addDaysToDate, type LocalDate } from '@offcuff/domain';
+import { addDaysToDate, DAYS_PER_WEEK, type LocalDate } from '@offcuff/domain';
 import { count, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
 import { requireFirstRow } from '../../db/rows';
 import { IS_SCHEDULE_OF_ENTRY, IS_USED, matchDueEntries, matchStatus } from './entry-conditions';
 import { reviewSchedules, wordEntries } from './tables';
-
-const DAYS_PER_WEEK = 7;
 
 export interface WordbookStatistics {
   totalCount: number;

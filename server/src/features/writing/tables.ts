@@ -31,7 +31,7 @@ export const draftChecks = pgTable(
     /** Digest of every field of the request that affects the result. */
     inputDigest: text().notNull(),
     coinsEarned: integer().notNull().default(0),
-    /** While checking, the process renews this. Once it has passed, that process is gone. */
+    /** While checking, the process renews this. Once it has passed, that process has exited. */
     leaseExpiresAt: defineInstant().notNull(),
     // The first check measures the learner's unaided writing, so re-checks leave these alone.
     firstWordCount: integer().notNull(),

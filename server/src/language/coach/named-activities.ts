@@ -36,7 +36,7 @@ const ACTIVITIES = {
 /** How a file of `content/coach/` names a card. */
 export const activitySchema = z.strictObject({
   activity: z.enum(Object.keys(ACTIVITIES) as (keyof typeof ACTIVITIES)[]).optional(),
-  /** An id of `content/writing-prompts.yaml`, in place of `activity`. */
+  /** An id of `content/writing-prompts.yaml`, which overrides `activity`. */
   promptId: z.string().optional(),
 });
 

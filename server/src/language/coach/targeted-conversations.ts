@@ -1,9 +1,9 @@
-import { countDaysBetween, TARGET_WPM } from '@offcuff/domain';
+import { countDaysBetween, DAYS_PER_WEEK, TARGET_WPM } from '@offcuff/domain';
 
 import { findPartner, suggestConversation } from './activities';
 import type { LearnerSummary } from './learner-summary';
 import type { Suggestion } from './suggestion';
-import { DAYS_PER_WEEK, formatPastDate } from './wording';
+import { formatPastDate } from './wording';
 
 /** A term is suggested for the first conversation after it was saved, and not again. */
 export function suggestTermUse(summary: LearnerSummary): Suggestion | null {

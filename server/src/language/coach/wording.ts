@@ -1,10 +1,8 @@
-import { countDaysBetween, getTermKey, type LocalDate } from '@offcuff/domain';
+import { countDaysBetween, DAYS_PER_WEEK, getTermKey, type LocalDate } from '@offcuff/domain';
 
 import { groupItems } from '../../collections/group-items';
 import { formatFrequency } from '../text/format-frequency';
 import type { MistakeGroup, MistakeOccurrence } from './mistake-groups';
-
-export const DAYS_PER_WEEK = 7;
 
 const MAX_QUOTE_COUNT = 2;
 const MAX_QUOTE_LENGTH = 40;

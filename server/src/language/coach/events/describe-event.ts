@@ -1,6 +1,6 @@
-import { countDaysBetween, type LocalDate } from '@offcuff/domain';
+import { countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '@offcuff/domain';
 
-import { DAYS_PER_WEEK, formatWeekday } from '../wording';
+import { formatWeekday } from '../wording';
 import { findEventPlan } from './event-plans';
 import type { DateRange, LearnerEvent } from './learner-event';
 

@@ -1,7 +1,6 @@
-import { addDaysToDate, type LocalDate } from '@offcuff/domain';
+import { addDaysToDate, DAYS_PER_WEEK, type LocalDate } from '@offcuff/domain';
 import { en, type ParsedResult } from 'chrono-node';
 
-import { DAYS_PER_WEEK } from '../wording';
 import type { DateRange } from './learner-event';
 
 /** Added to the first day of a month, it gives a day of the next month. */

@@ -71,8 +71,8 @@ function planAddition(
   replacedEvent: LearnerEvent | undefined,
 ): EventChange {
   const name = replacedEvent?.name ?? eventName;
-  const hasRoom = replacedEvent !== undefined || events.length < MAX_EVENT_COUNT;
-  if (!name || !dateRange || !hasRoom) {
+  const isWithinLimit = replacedEvent !== undefined || events.length < MAX_EVENT_COUNT;
+  if (!name || !dateRange || !isWithinLimit) {
     return {};
   }
   // `I have an exam next week` does not replace a stored day of that week.

@@ -18,7 +18,7 @@ const TIMEOUT_MILLISECONDS = 12_000;
 const MAX_MISTAKE_GROUP_COUNT = 6;
 const MAX_EXAMPLE_LENGTH = 300;
 
-interface Chat {
+interface ChatTranscript {
   /** Oldest first. */
   messages: { role: string; text: string }[];
   message: string;
@@ -28,7 +28,7 @@ interface Chat {
 export async function generateModelReply(
   languageModel: LanguageModel,
   summary: LearnerSummary,
-  chat: Chat,
+  chat: ChatTranscript,
 ): Promise<Reply> {
   const suggestions = listOfferedSuggestions(summary);
   const cards = suggestions.map(({ title, subtitle, reason }, index) => ({

@@ -14,7 +14,7 @@ import { describeEvidence, formatCount, joinParagraphs } from '../wording';
 import { describePace, formatTitles, listGroups } from './describe-progress';
 import type { Question, Reply } from './reply';
 
-const DEFAULT_SPARE_MINUTES = 5;
+const DEFAULT_AVAILABLE_MINUTES = 5;
 
 const REHEARSAL_INVITATIONS: Record<Scenario, (partnerName: string) => string> = {
   interview: (name) => `Let’s rehearse it. Paste the job advert and ${name} will ask about it.`,
@@ -50,7 +50,7 @@ export function answerAlternative({ summary, previousReplies }: Question): Reply
 
 /** Offers the best activity that fits the minutes in the question's subject. */
 export function answerShortTime({ summary, intent }: Question): Reply {
-  const minutes = Number.parseInt(intent.subjects[0] ?? '') || DEFAULT_SPARE_MINUTES;
+  const minutes = Number.parseInt(intent.subjects[0] ?? '') || DEFAULT_AVAILABLE_MINUTES;
   const suggestions = rankSuggestions(summary).filter(
     (suggestion) => suggestion.minutes <= minutes,
   );

@@ -7,8 +7,8 @@ import { type LanguageTools, type Question, type Reply, UNKNOWN_REPLY } from './
 
 const MAX_EXPLANATION_COUNT = 3;
 const MAX_COMPARED_COUNT = 2;
-/** People type a chat message without them, so they are corrected but not remarked on. */
-const UNREMARKED_PATTERN_IDS = ['capitalLetter', 'spacing', 'questionMark'];
+/** People type a chat message without them, so they are corrected but not reported. */
+const UNREPORTED_PATTERN_IDS = ['capitalLetter', 'spacing', 'questionMark'];
 /** Faults of typing, which do not show that a message was sent to be checked. */
 const TYPING_PATTERN_IDS = [
   'spelling',
@@ -29,7 +29,7 @@ export async function answerSentenceCheck({ tools, intent }: Question): Promise<
     return SENTENCE_REQUEST;
   }
   const items = await tools.checkText(sentence);
-  const firstItem = items.find(isRemarkable);
+  const firstItem = items.find(isReportedItem);
   if (!firstItem) {
     return {
       text: 'That looks fine to me. I check grammar and word choice, and I can miss things. For the tone, ask me “And in an email?”',
@@ -47,7 +47,7 @@ export async function answerPossibleSentence({ tools, intent }: Question): Promi
   const [sentence = ''] = intent.subjects;
   const items = await tools.checkText(sentence);
   const fault = items.find(
-    (item) => isRemarkable(item) && !TYPING_PATTERN_IDS.includes(item.patternId),
+    (item) => isReportedItem(item) && !TYPING_PATTERN_IDS.includes(item.patternId),
   );
   if (!fault) {
     return UNKNOWN_REPLY;
@@ -64,7 +64,7 @@ export async function answerSentenceChoice({ tools, intent }: Question): Promise
   const checks = await Promise.all(
     intent.subjects.slice(0, MAX_COMPARED_COUNT).map(async (sentence) => ({
       sentence,
-      fault: (await tools.checkText(sentence)).find(isRemarkable),
+      fault: (await tools.checkText(sentence)).find(isReportedItem),
     })),
   );
   const { fault, sentence: faultySentence = '' } = checks.find((check) => check.fault) ?? {};
@@ -97,7 +97,7 @@ export async function explainCorrections({
   const allItems = await (isAboutTone
     ? tools.checkEmail(sentence, 'client')
     : tools.checkText(sentence));
-  const items = allItems.filter(isRemarkable).slice(0, MAX_EXPLANATION_COUNT);
+  const items = allItems.filter(isReportedItem).slice(0, MAX_EXPLANATION_COUNT);
   const [firstItem] = items;
   if (!firstItem) {
     return { text: 'None of the rules that I know finds a fault in it.', suggestion: null };
@@ -125,9 +125,9 @@ export async function describeCorrections(
   sentence: string,
   items: CheckerItem[],
 ): Promise<string> {
-  const remarkableItems = items.filter(isRemarkable);
-  const hasRewrite = remarkableItems.some(({ suggestion }) => suggestion !== null);
-  const messages = [...new Set(remarkableItems.map(({ message }) => message))];
+  const reportedItems = items.filter(isReportedItem);
+  const hasRewrite = reportedItems.some(({ suggestion }) => suggestion !== null);
+  const messages = [...new Set(reportedItems.map(({ message }) => message))];
   // One correction can uncover another: `many informations`, then `many information`.
   const firstCorrection = applyItems(sentence, items);
   const correction = applyItems(firstCorrection, await tools.checkText(firstCorrection));
@@ -137,6 +137,6 @@ export async function describeCorrections(
   );
 }
 
-export function isRemarkable({ patternId }: CheckerItem): boolean {
-  return !UNREMARKED_PATTERN_IDS.includes(patternId);
+export function isReportedItem({ patternId }: CheckerItem): boolean {
+  return !UNREPORTED_PATTERN_IDS.includes(patternId);
 }

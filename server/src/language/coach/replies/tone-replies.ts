@@ -5,7 +5,7 @@ import { capitalizeText } from '../../text/letter-case';
 import { suggestGame } from '../activities';
 import { joinParagraphs } from '../wording';
 import type { Question, Reply } from './reply';
-import { describeCorrections, isRemarkable, SENTENCE_REQUEST } from './sentence-replies';
+import { describeCorrections, isReportedItem, SENTENCE_REQUEST } from './sentence-replies';
 
 const TONES = {
   formal: {
@@ -52,7 +52,7 @@ export async function answerTone(
   const { audience, opening, noFaultText } = TONES[tone];
   const items = await tools.checkEmail(wording, audience);
   return {
-    text: items.some(isRemarkable)
+    text: items.some(isReportedItem)
       ? `${opening} ${await describeCorrections(tools, wording, items)}`
       : noFaultText,
     suggestion: suggestGame('toneShift'),

@@ -1,5 +1,6 @@
 import type { CrashReporter } from '@/platform/services';
-import { isExpectedFailure } from '@/sync/syncEngine';
+
+import { ApiError, ConnectionError, StorageError } from './errors';
 
 /** Returns an error handler that records only the errors that indicate a defect. */
 export function createErrorRecorder(crashReporter: CrashReporter): (error: unknown) => void {
@@ -8,4 +9,10 @@ export function createErrorRecorder(crashReporter: CrashReporter): (error: unkno
       crashReporter.recordError(error);
     }
   };
+}
+
+function isExpectedFailure(error: unknown): boolean {
+  return (
+    error instanceof ConnectionError || error instanceof ApiError || error instanceof StorageError
+  );
 }
