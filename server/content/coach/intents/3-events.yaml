@@ -8,7 +8,7 @@
     - '^ they have @determiner _? @event'
     - 'my _? @acquaintance have? @determiner? _? @event'
     - 'his|her|their _? @event'
-  exceptions: ['with me|us', 'i|we|team has|have', 'my job|final|next|own? @event']
+  exceptions: ['with me|us', 'i|we|team|company|class has|have', 'my job|final|next|own? @event']
   examples:
     - my sister has an interview on Monday
 
@@ -20,7 +20,7 @@
     - '@event * * called it? off'
     - 'called off? @determiner _? @event off? $'
     - '@event is off'
-    - '@event * not happening'
+    - '@event * not happening on? @calendar? anymore? $'
     - '@event * no longer happening|on|needed'
     - 'not|longer have @determiner|any _? @event'
     - 'no more? @event'
@@ -89,7 +89,8 @@
   cues:
     - '@event * went|was _? @bad'
     - '@event * not go|went? so|very? well|good|great'
-    - 'failed|blew|messed|froze|missed * @event'
+    - 'failed|blew|messed|froze * @event'
+    - 'missed @determiner _? @event'
     - 'not pass * @event'
   exceptions: *notAReport
   examples:

@@ -23,7 +23,7 @@ const REWRITES: [RegExp, string][] = [
 
 /** An ordinal before a noun, as in `on the 3rd floor`, is no date. */
 const DAY_OF_MONTH =
-  /\b(?:on|by|for|to|until|is|due|\w+day,?) the (\d{1,2})(?:st|nd|rd|th)\b(?! (?!(?:at|in|with|and|but|so|not|now|instead|i|of (?:this|next))\b)[a-z])/;
+  /\b(?:on|by|for|to|until|is|due|\w+day,?) the (\d{1,2})(?:st|nd|rd|th)\b(?! (?!(?:at|in|with|and|but|so|not|now|instead|i|please|(?:of )?(?:this|next))\b)[a-z])/;
 /** Durations, and words that chrono takes for the abbreviation of a weekday. */
 const NOT_A_DATE = /^for\b|^(?:now|sat|sun)$|\bmin(?:ute)?s?$/;
 const CALENDAR_DATE = /^2\d{3}-\d\d-\d\d$/;

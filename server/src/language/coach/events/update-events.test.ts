@@ -41,6 +41,8 @@ describe('a learner with no events', () => {
     ['I wrote my essay, it is due on Monday', 'essay'],
     ['Don’t forget my interview on Monday', 'interview'],
     ['I need to write an essay by Monday', 'essay'],
+    ['My company has a presentation on Monday', 'presentation'],
+    ['I have an exam on the 15th please help', 'exam'],
   ])('gains one from "%s"', (message, name) => {
     expect(applyMessage([], message)).toEqual([createEvent(name, MONDAY)]);
   });
@@ -109,6 +111,12 @@ describe('a stored meeting', () => {
       expect(applyMessage(events, message, { eventName: 'meeting' })).toEqual(events);
     },
   );
+
+  it('is moved by a message that denies one day and gives another', () => {
+    expect(applyMessage(events, 'My meeting is not happening on Friday, it’s on Monday')).toEqual([
+      createEvent('meeting', MONDAY),
+    ]);
+  });
 
   it('is kept when the learner repeats the date of another meeting', () => {
     const bothEvents = [createEvent('meeting', MONDAY), ...events];
