@@ -2,6 +2,7 @@ import { LRUCache } from 'lru-cache';
 
 import { parseGloss } from './parse-gloss';
 import type { CandidateSense } from './sense';
+import { convertToAmerican } from './spellings';
 import { readContentWordEntries } from './word-entries';
 import { WordNet, type WordNetSense } from './wordnet';
 
@@ -35,10 +36,22 @@ export class LemmaIndex {
   private mergeSenses(lemma: string): LemmaSense[] {
     const writtenSenses = this.writtenSenses.get(lemma) ?? [];
     const writtenPartsOfSpeech = new Set(writtenSenses.map((sense) => sense.partOfSpeech));
-    const otherSenses = this.wordNet
-      .findSenses(lemma)
-      .filter((sense) => !writtenPartsOfSpeech.has(sense.partOfSpeech));
+    const otherSenses = this.findWordNetSenses(lemma).filter(
+      (sense) => !writtenPartsOfSpeech.has(sense.partOfSpeech),
+    );
     return [...writtenSenses, ...otherSenses.map(convertWordNetSense)];
+  }
+
+  /** WordNet's corpus is American, so a British spelling takes the frequencies of the other one. */
+  private findWordNetSenses(lemma: string): WordNetSense[] {
+    const americanLemma = convertToAmerican(lemma);
+    const americanSenses = americanLemma === lemma ? [] : this.wordNet.findSenses(americanLemma);
+    return this.wordNet.findSenses(lemma).map((sense) => {
+      const americanSense = americanSenses.find(({ gloss }) => gloss === sense.gloss);
+      return americanSense && americanSense.tagCount >= sense.tagCount
+        ? { ...sense, senseNumber: americanSense.senseNumber, tagCount: americanSense.tagCount }
+        : sense;
+    });
   }
 }
 

@@ -1,7 +1,9 @@
 import { getTermKey } from '@offcuff/domain';
 import { dictionary as cmuDictionary } from 'cmu-pronouncing-dictionary';
+import { z } from 'zod';
 
-import type { SensePartOfSpeech } from './sense';
+import { readContentFile } from '../../content-files';
+import { PARTS_OF_SPEECH, type SensePartOfSpeech } from './sense';
 import { listSpellings } from './spellings';
 
 // prettier-ignore
@@ -14,6 +16,27 @@ const STRESS_MARKS: Record<string, string> = { 1: 'ˈ', 2: 'ˌ' };
 /** The longest consonant cluster at the end of a string that can begin an English syllable. */
 const SYLLABLE_ONSET = /(?:s?[pkbɡf][lrj]|s?[tdθʃ]r|s?[tkɡ]w|[mvh]j|s[ptkmnlw]|tʃ|dʒ|[^ŋ])?$/;
 
+type VariantRule = { spelling: RegExp } & Partial<Record<SensePartOfSpeech, RegExp>>;
+
+/** What marks the variant of each part of speech, in order of precedence. */
+const VARIANT_RULES: VariantRule[] = [
+  // `a REcord`, `to reCORD`
+  { spelling: /./, verb: /^\D*[02].*1/, noun: /^\D*1/ },
+  // The last vowel is weak in `an estimate`, and full in `to estimate`.
+  { spelling: /ate$/, verb: /EY2 T$/, noun: /H0 T$/, adjective: /H0 T$/ },
+  // The last consonant is voiced in `to use`, and not in `a use`.
+  { spelling: /[ou]se$/, verb: /Z$/, noun: /S$/, adjective: /S$/ },
+];
+
+const HETERONYMS = new Map(
+  Object.entries(
+    readContentFile(
+      'dictionary/heteronyms.yaml',
+      z.record(z.string(), z.partialRecord(z.enum(PARTS_OF_SPEECH), z.string())),
+    ),
+  ),
+);
+
 /** Returns the American pronunciation of `term` in IPA, or null if CMUdict lacks one of its words. */
 export function getPronunciation(term: string, partOfSpeech: SensePartOfSpeech): string | null {
   // CMUdict reads a dotted abbreviation such as `U.S.` as one word.
@@ -25,20 +48,23 @@ export function getPronunciation(term: string, partOfSpeech: SensePartOfSpeech):
   return transcriptions.length === words.length ? transcriptions.map(convertToIpa).join(' ') : null;
 }
 
-/** Where variants differ in stress, a verb takes the later one: `a REcord`, `to reCORD`. */
 function findTranscription(word: string, partOfSpeech: SensePartOfSpeech): string | undefined {
   const spelling = listSpellings(word).find((candidate) => Object.hasOwn(cmuDictionary, candidate));
   if (spelling === undefined) {
     return undefined;
   }
-  const variants = [spelling, `${spelling}(2)`, `${spelling}(3)`].flatMap(
+  return HETERONYMS.get(spelling)?.[partOfSpeech] ?? selectVariant(spelling, partOfSpeech);
+}
+
+function selectVariant(spelling: string, partOfSpeech: SensePartOfSpeech): string | undefined {
+  let variants = [spelling, `${spelling}(2)`, `${spelling}(3)`].flatMap(
     (key) => cmuDictionary[key] ?? [],
   );
-  const isStressedFirst = (variant: string): boolean => /^\D*1/.test(variant);
-  const preferredVariant = variants.find((variant) =>
-    partOfSpeech === 'verb' ? /^\D*[02].*1/.test(variant) : isStressedFirst(variant),
-  );
-  return ['noun', 'verb'].includes(partOfSpeech) ? (preferredVariant ?? variants[0]) : variants[0];
+  for (const rule of VARIANT_RULES.filter((candidate) => candidate.spelling.test(spelling))) {
+    const matches = variants.filter((variant) => rule[partOfSpeech]?.test(variant));
+    variants = matches.length > 0 ? matches : variants;
+  }
+  return variants[0];
 }
 
 function convertToIpa(transcription: string): string {

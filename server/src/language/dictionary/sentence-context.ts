@@ -1,6 +1,6 @@
 import { findWords, getTermKey, type WordSpan } from '@offcuff/domain';
 
-import { ARTICLES, SUBJECT_PRONOUNS } from '../phrases/word-classes';
+import { ARTICLES, POSSESSIVES, SUBJECT_PRONOUNS } from '../phrases/word-classes';
 import { tokenizeText, type PartOfSpeech, type Token } from '../text/tokenize';
 import { listBaseForms } from './base-forms';
 import type { SensePartOfSpeech } from './sense';
@@ -60,13 +60,17 @@ export function listKeywords(sentenceTokens: Token[], term: string): string[] {
 function findPartOfSpeech(tokens: Token[], word: WordSpan): SensePartOfSpeech | undefined {
   const index = tokens.findIndex(({ start, end }) => start === word.start && end === word.end);
   const tag = tokens[index]?.partOfSpeech;
+  const previousWord = tokens[index - 1]?.normal ?? '';
   // The tagger often takes a rare verb for an adjective: `we mitigated`.
-  const followsSubject = SUBJECT_PRONOUNS.has(tokens[index - 1]?.normal ?? '');
+  const followsSubject = SUBJECT_PRONOUNS.has(previousWord);
   if (tag === 'ADJ' && followsSubject && word.text.endsWith('ed')) {
     return 'verb';
   }
-  // It also takes most participles for verbs: `an isolated case`, `the setting`.
-  if (tag === 'VERB' && ARTICLES.has(tokens[index - 1]?.normal ?? '')) {
+  // It also takes modifiers and nouns for verbs: `an isolated case`, `your address`. `her` can be
+  // the object before a verb: `let her address it`.
+  const followsDeterminer =
+    ARTICLES.has(previousWord) || (POSSESSIVES.has(previousWord) && previousWord !== 'her');
+  if (tag === 'VERB' && followsDeterminer) {
     return tokens[index + 1]?.partOfSpeech === 'NOUN' ? 'adjective' : 'noun';
   }
   return tag && PARTS_OF_SPEECH_BY_TAG[tag];
