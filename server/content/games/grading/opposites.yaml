@@ -113,6 +113,11 @@
 - for / against
 - why / when, where
 - when / where
+- how / when, where, why
+- big, great, considerable, major / little
+- existing, current / new, former
+- together, altogether / each, separately
+- withdraw, drop out, pull out / join, sign up
 - succeed, manage / try, attempt
 - polite, courteous / rude
 - merge, combine, unite / split, separate, divide

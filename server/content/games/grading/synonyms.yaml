@@ -363,3 +363,21 @@
 - by heart, memorize
 - although, though, despite, in spite of, but
 - because, due to, owing to, since, as, thanks to
+
+# A general verb with a noun or adjective, and the one verb that says the same
+- issue, send, send out, raise, give out
+- argue, maintain, claim, contend, assert, insist, hold
+- learn, gain, acquire, pick up, teach, knowledge
+- assume, assumption, suppose, presume
+- compete, competition, competitive, rivalry
+- join, member, part
+- miss, make it, absent, skip
+- update, up to date, refresh
+- fasten, do up, buckle, put on
+- remotely, from home, at home
+- local, nearby, area, neighborhood
+- free, off, available
+- save, reduce, cut
+- little, small, tiny
+- suffer, experience, incur, sustain, make
+- approach, tackle, handle, go about

@@ -18,24 +18,24 @@ negations: >-
   not, no, never, nobody, none, nothing, neither, nope, dunno, without, unable, unlikely, impossible,
   unclear, unsure, unknown, unavailable, unpaid, unconvinced, unhappy, unaware, displeased, stumped, dissatisfied, incorrect,
   unfair, unacceptable, unnecessary, unrealistic, unreasonable, unsuitable, unsuccessful, uncertain,
-  inconvenient, insufficient, inadequate, irrelevant, inaccurate, fail, forget, neglect, lack, doubt, decline, refuse, disagree, avoid
+  inconvenient, insufficient, inadequate, irrelevant, inaccurate, fail, failure, forget, neglect, lack, doubt, decline, refuse, disagree, avoid
 
 # Words that a negation can replace: `is broken`, `is not working`.
 implicitNegations: >-
   absent, badly, break, bust, difficulty, faulty, malfunction, miss, outstanding, poorly, prevent, behind, short, stop, instead, rude,
-  refrain, trouble, unreliable, unwell, untenable, wrong
+  rather, refrain, trouble, unreliable, unwell, untenable, wrong
 
 # Polite formulas and fillers, which are left out of the comparison. Matched as written.
 formulas: >-
   a number of, as far as i am concerned, as i see it, from my perspective, from my point of view,
   if you ask me, in my opinion, in my view, to my mind, accept my apologies, accept my sincere apologies, accept our apologies, at the moment, at your
   convenience, at your earliest convenience, bring to your attention, by mistake, heads up,
-  no later than, these days, to be honest, why do not we, why do not you, why not
+  no later than, without delay, without further ado, these days, to be honest, why do not we, why do not you, why not
 
 # Words that turn a statement around. An answer may use one only where a reference has its like.
 reversals: >-
   abandon, avoid, barely, cancel, damage, delete, deny, despite, destroy, dread,
-  few, forget, hardly, hate, hide, ignore, less, leave out, lose, nobody, none, postpone, quit, rarely, refuse,
+  someone else, discard, drop out, few, forget, hardly, hate, hide, ignore, less, leave out, lose, nobody, none, only, postpone, quit, rarely, refuse,
   reject, remove, resign, rule out, scrap, seldom, skip, steal, stop, tear up, turn down, waste, unless, withdraw, worse
 
 # One of these after a verb gives it a new meaning: `turn down`.
@@ -83,6 +83,7 @@ rivals:
   - they, them, their, there
   - are, have
   - am, have
+  - of, off
 
 # …unless they are on one of these lines too.
 interchangeable:

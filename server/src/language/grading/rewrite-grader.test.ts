@@ -135,6 +135,8 @@ describe('a fix with one accepted answer', () => {
     ['one word for a phrase', 'we got rid of the bug.', 'we removed the bug.'],
     ['the passive', 'the manager praised the intern.', 'the intern was praised by the manager.'],
     ['the cause first', 'we left because it rained.', 'it rained, so we left.'],
+    ['a verb for a noun', 'we reached an agreement on price.', 'we agreed on the price.'],
+    ['an optional “of”', 'he took all the credit.', 'he took all of the credit.'],
     ['a number in digits', 'we have five hundred users.', 'we have 500 users.'],
   ])('is accepted with %s', async (_, sentence, rewording) => {
     const verdict = await gradeRewrite({
@@ -180,9 +182,16 @@ describe('a fix with one accepted answer', () => {
     [
       'loses a part',
       'we sell bread and repair bicycles.',
-      'we sell bread.',
+      'bread is what we are selling.',
       /couldn’t find “repair”/,
     ],
+    [
+      'stops early',
+      'the files are private and must be encrypted.',
+      'the files are private.',
+      /part about “encrypted”/,
+    ],
+    ['has a lookalike', 'we rewrote the whole plan.', 'we rewrote the hole plan.', /“whole”/],
   ])('is refused for its meaning when it %s', async (_, sentence, rewording, expectedReason) => {
     const { reason } = await gradeRewrite({
       task: createBareTask(sentence),

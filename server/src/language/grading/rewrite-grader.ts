@@ -4,6 +4,7 @@ import { checkFault } from './check-fault';
 import { checkTone } from './check-tone';
 import type { Comparison, RewriteCheck } from './comparison';
 import { checkAgreement } from './grammar/check-agreement';
+import { checkLookalikes } from './grammar/check-lookalikes';
 import { checkMissingVerb } from './grammar/check-missing-verb';
 import { checkNounForms } from './grammar/check-noun-forms';
 import { checkSmallWords } from './grammar/check-small-words';
@@ -16,6 +17,7 @@ import { checkExchange } from './meaning/check-exchange';
 import { checkFacts } from './meaning/check-facts';
 import { checkLinks } from './meaning/check-links';
 import { checkNewSubject } from './meaning/check-new-subject';
+import { checkOmission } from './meaning/check-omission';
 import { checkOpposites } from './meaning/check-opposites';
 import { checkPolarity } from './meaning/check-polarity';
 import { checkPronouns } from './meaning/check-pronouns';
@@ -32,7 +34,9 @@ const MAX_CACHED_SENTENCE_COUNT = 1000;
 const TASK_CHECKS: RewriteCheck[] = [checkFault, checkTone];
 const WORDING_CHECKS: RewriteCheck[] = [
   checkOpposites,
+  checkLookalikes,
   checkReplacement,
+  checkOmission,
   checkCoverage,
   checkPolarity,
   checkFacts,

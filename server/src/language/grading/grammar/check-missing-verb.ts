@@ -11,13 +11,18 @@ const MIN_VERB_SHARE = 0.75;
 const NEVER_AFTER_SUBJECT = ['DET', 'ADP', 'ADJ', 'NUM'];
 
 /** Refuses a subject with no verb (`I still waiting`), and an infinitive with no `to` (`try go`). */
-export function checkMissingVerb({ answer, acceptedAnswers }: Comparison): string | null {
+export function checkMissingVerb({
+  answer,
+  answerText,
+  acceptedAnswers,
+}: Comparison): string | null {
   const acceptedText = joinWords(acceptedAnswers.flatMap(({ words }) => words));
   const words = answer.words.filter(({ partOfSpeech }) => partOfSpeech !== 'ADV');
   const wordAfterGap = words.find((nextWord, index) => {
     const [word, previousWord] = words.slice(0, index).reverse();
     return (
       word !== undefined &&
+      !answerText.toLowerCase().includes(`${word.normal},`) &&
       (lacksBe(word, previousWord, nextWord) || lacksTo(word, nextWord)) &&
       !acceptedText.includes(joinWords([word, nextWord]))
     );
@@ -27,7 +32,10 @@ export function checkMissingVerb({ answer, acceptedAnswers }: Comparison): strin
 
 function lacksBe(word: Word, previousWord: Word | undefined, nextWord: Word): boolean {
   const isSubject = previousWord
-    ? word.normal === 'i' && !isVerb(previousWord) && !/^(?:not|and)$/.test(previousWord.normal)
+    ? word.normal === 'i' &&
+      !isVerb(previousWord) &&
+      previousWord.normal !== 'not' &&
+      !endsPair(previousWord, nextWord)
     : OPENING_SUBJECT.test(word.normal) || word.normal === 'i';
   const isQuantifier = /^(?:all|both|each|two)$/.test(nextWord.normal);
   return (
@@ -37,6 +45,11 @@ function lacksBe(word: Word, previousWord: Word | undefined, nextWord: Word): bo
       nextWord.normal === 'not' ||
       getVerbForms(nextWord).includes('gerund'))
   );
+}
+
+/** `I` may end a pair of people that is not a subject: `a call with Ana and I on Monday`. */
+function endsPair(previousWord: Word, nextWord: Word): boolean {
+  return previousWord.normal === 'and' && !getVerbForms(nextWord).includes('gerund');
 }
 
 function lacksTo(word: Word, nextWord: Word): boolean {

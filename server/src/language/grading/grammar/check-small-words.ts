@@ -5,6 +5,7 @@ import { listLocalEdits, type LocalEdit } from '../sentence/local-edits';
 import { isNoun, type Word } from '../sentence/word';
 
 const ARTICLES = ['a', 'an', 'the'];
+const BEFORE_OPTIONAL_OF = ['all', 'both', 'half'];
 
 /** Refuses a copy of an accepted wording that drops, adds or replaces one grammar word. */
 export function checkSmallWords({ answer, acceptedAnswers }: Comparison): string | null {
@@ -33,11 +34,14 @@ function isNounAt(words: Word[], index: number): boolean {
   return words.slice(index, index + 1).some(isNoun);
 }
 
-function describeExtraWord({ removed, added, hasWideContext }: LocalEdit): string | null {
+function describeExtraWord(edit: LocalEdit): string | null {
+  const { removed, added, previousWords, hasWideContext } = edit;
   if (removed || !added || !hasWideContext || ARTICLES.includes(added.normal)) {
     return null;
   }
-  return GRADING_WORDS.grammar.has(added.normal)
+  const isOptional =
+    added.normal === 'of' && BEFORE_OPTIONAL_OF.includes(previousWords[0]?.normal ?? '');
+  return GRADING_WORDS.grammar.has(added.normal) && !isOptional
     ? `“${added.text}” doesn’t seem to belong there.`
     : null;
 }

@@ -10,12 +10,12 @@ import {
 import { listClosestReferences } from './closest-references';
 
 /** The cost of a lost word. An essential one is in nearly every reference. */
-const LOSS_COSTS = { essential: 4, other: 2, adverb: 1 };
+const LOSS_COSTS = { essential: 3.5, other: 2 };
 const MIN_ESSENTIAL_SHARE = 0.9;
-/** The cost of a word that no reference explains. A new verb or adjective changes the most. */
-const ADDITION_COSTS = { predicate: 2, other: 1 };
+/** The cost of a word that no reference explains. */
+const ADDITION_COST = 2.5;
 /** The thesaurus misses some synonyms, so each one that it finds excuses part of a miss. */
-const SYNONYM_CREDIT = 0.5;
+const SYNONYM_CREDIT = 1.5;
 const CHANGED_MEANING_COST = 4;
 
 interface Difference {
@@ -24,9 +24,10 @@ interface Difference {
 }
 
 /** Refuses an answer that loses or adds too many content words against every close reference. */
-export function checkCoverage({ answer, prompt, references }: Comparison): string | null {
+export function checkCoverage(comparison: Comparison): string | null {
+  const { answer, prompt, references } = comparison;
   const [smallestDifference] = listClosestReferences(answer, references)
-    .map((reference) => measureDifference(answer.words, reference.words, references))
+    .map((reference) => measureDifference(comparison, reference.words))
     .sort((first, second) => first.cost - second.cost);
   if (smallestDifference && smallestDifference.cost < CHANGED_MEANING_COST) {
     return null;
@@ -38,9 +39,8 @@ export function checkCoverage({ answer, prompt, references }: Comparison): strin
 }
 
 function measureDifference(
-  answerWords: Word[],
+  { answer: { words: answerWords }, acceptedAnswers, references }: Comparison,
   referenceWords: Word[],
-  references: ParsedSentence[],
 ): Difference {
   // A negation and an opposite cancel out: `not polite`, `rude`.
   const acceptsOpposites =
@@ -51,28 +51,22 @@ function measureDifference(
   const removedWords = referenceWords.filter((word) => !hasSameWord(answerWords, word));
   const addedWords = answerWords.filter((word) => !hasSameWord(referenceWords, word));
   const removedContent = removedWords.filter(({ isContent }) => isContent);
-  const lostWords = removedContent.filter((word) => !isExplained(word, addedWords));
+  const unexplainedWords = removedContent.filter((word) => !isExplained(word, addedWords));
+  // A word of the prompt that no accepted answer keeps is the fault, which must go.
+  const lostWords = unexplainedWords.filter((word) =>
+    acceptedAnswers.some(({ words }) => hasSameWord(words, word)),
+  );
   const newWords = addedWords
     .filter((word) => word.isContent && !isExplained(word, removedWords))
-    .filter((word) => !references.some(({ words }) => hasSameWord(words, word)));
-  const costs = [
-    ...lostWords.map((word) => getLossCost(word, references)),
-    ...newWords.map(getAdditionCost),
-  ];
-  const credit = (removedContent.length - lostWords.length) * SYNONYM_CREDIT;
-  return { lostWords, cost: costs.reduce((total, cost) => total + cost, 0) - credit };
+    .filter((word) => !references.some(({ words }) => hasSynonym(words, word)));
+  const lossCost = lostWords.reduce((total, word) => total + getLossCost(word, references), 0);
+  const credit = (removedContent.length - unexplainedWords.length) * SYNONYM_CREDIT;
+  return { lostWords, cost: lossCost + newWords.length * ADDITION_COST - credit };
 }
 
 function getLossCost(word: Word, references: ParsedSentence[]): number {
-  if (word.partOfSpeech === 'ADV') {
-    return LOSS_COSTS.adverb;
-  }
   const useCount = references.filter(({ words }) => hasSynonym(words, word)).length;
-  const isEssential = useCount >= references.length * MIN_ESSENTIAL_SHARE;
+  const isEssential =
+    word.partOfSpeech !== 'ADV' && useCount >= references.length * MIN_ESSENTIAL_SHARE;
   return isEssential ? LOSS_COSTS.essential : LOSS_COSTS.other;
-}
-
-function getAdditionCost({ partOfSpeech }: Word): number {
-  const isPredicate = partOfSpeech === 'VERB' || partOfSpeech === 'ADJ';
-  return isPredicate ? ADDITION_COSTS.predicate : ADDITION_COSTS.other;
 }

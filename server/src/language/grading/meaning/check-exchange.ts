@@ -1,6 +1,6 @@
 import type { Comparison } from '../comparison';
 import type { ParsedSentence } from '../sentence/parse-sentence';
-import { isSameWord, isSynonym, listKeyWords } from '../sentence/word';
+import { isSameWord, listKeyWords } from '../sentence/word';
 
 /** Refuses a copy of an accepted answer in which two words trade places: `export A as B`. */
 export function checkExchange({ answer, acceptedAnswers }: Comparison): string | null {
@@ -22,6 +22,6 @@ function describeExchange(answer: ParsedSentence, reference: ParsedSentence): st
     .slice(first.index + 1, second.index)
     .some(({ partOfSpeech }) => partOfSpeech !== 'CCONJ');
   const isExchanged =
-    isSynonym(first.word, second.original) && isSynonym(second.word, first.original);
+    isSameWord(first.word, second.original) && isSameWord(second.word, first.original);
   return isOrdered && isExchanged ? `“${first.word.text}” and “${second.word.text}”` : null;
 }

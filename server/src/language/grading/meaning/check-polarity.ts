@@ -15,11 +15,11 @@ import {
 import { listClosestReferences } from './closest-references';
 
 /** Refuses an answer that adds a negation, or drops one. */
-export function checkPolarity({ answer, prompt, references }: Comparison): string | null {
+export function checkPolarity({ answer, references }: Comparison): string | null {
   const isKept =
     !hasLostNegation(answer.words, references) &&
     !hasNewNegation(answer.words, references) &&
-    [prompt, ...listClosestReferences(answer, references)].some(({ words }) =>
+    listClosestReferences(answer, references).some(({ words }) =>
       hasSamePolarity(answer.words, words),
     );
   return isKept ? null : 'This may say the opposite. Check words such as “not” and “no”.';

@@ -6,8 +6,8 @@ import { OPPOSITES, SYNONYM_GROUPS } from '../grading-words';
 
 const MAX_SENSE_NUMBER = 2;
 const MAX_CACHED_TERM_COUNT = 10_000;
-const DERIVATIONAL_SUFFIX =
-  /(?<=.{4})(?:ation|ition|ment|ance|ence|ness|ity|ion|ive|ful|ing|ize|ant|ent|al|ly|ed|er|or|e|y|s)$/;
+const DERIVATIONAL_SUFFIXES =
+  /(?<=.{4})(?:ation|ition|ment|ance|ence|ness|ity|ion|ive|ful|ing|ize|ant|ent|al|ly|ed|er|or|e|y|s){1,2}$/;
 const WORDNET_PARTS_OF_SPEECH: Partial<Record<PartOfSpeech, WordNetPartOfSpeech>> = {
   NOUN: 'noun',
   VERB: 'verb',
@@ -81,5 +81,5 @@ function indexListedTerms(): Map<string, RelatedStems> {
 
 /** Gives related forms one key: `assistance` and `assist`, `sharply` and `sharp`. */
 export function getStem(term: string): string {
-  return term.toLowerCase().replace(DERIVATIONAL_SUFFIX, '');
+  return term.toLowerCase().replace(DERIVATIONAL_SUFFIXES, '');
 }

@@ -1,0 +1,28 @@
+import { measureSpellingDistance } from '../../checker/spelling/spelling-distance';
+import type { Comparison } from '../comparison';
+import { listLocalEdits } from '../sentence/local-edits';
+import { isSameWord, isSynonym, type Word } from '../sentence/word';
+
+/** One edit, with the penalty for the first letter. */
+const MAX_SPELLING_DISTANCE = 1.4;
+
+/** Refuses a real word that looks like the one in an accepted wording: `hole` for `whole`. */
+export function checkLookalikes({ answer, acceptedAnswers }: Comparison): string | null {
+  const edit = listLocalEdits(answer, acceptedAnswers).find(
+    ({ removed, added }) => removed && added && isLookalike(added, removed),
+  );
+  return edit ? `Did you mean “${edit.removed?.text}” instead of “${edit.added?.text}”?` : null;
+}
+
+/** An inflection of the same word is left to the checks of verb and noun forms. */
+function isLookalike(word: Word, expectedWord: Word): boolean {
+  const isInflection = word.terms.some((term) => expectedWord.terms.includes(term));
+  if (isInflection || !word.isContent) {
+    return false;
+  }
+  const isDerivation = isSameWord(word, expectedWord);
+  return isDerivation
+    ? word.partOfSpeech !== expectedWord.partOfSpeech
+    : !isSynonym(word, expectedWord) &&
+        measureSpellingDistance(word.normal, expectedWord.normal) <= MAX_SPELLING_DISTANCE;
+}
