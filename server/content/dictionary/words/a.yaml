@@ -53,6 +53,11 @@
   definition: to become or make something faster
   example: Growth accelerated in the spring.
 
+- term: acceptance
+  partOfSpeech: noun
+  definition: the act of agreeing to or approving something
+  example: The journal has a low acceptance rate.
+
 - term: accessible
   partOfSpeech: adjective
   definition: easy to reach, use or understand
@@ -293,6 +298,11 @@
   definition: to cause a change in someone or something
   example: The strike affected thousands of passengers.
 
+- term: affront
+  partOfSpeech: noun
+  definition: an insult
+  example: He took the remark as an affront.
+
 - term: agency
   partOfSpeech: noun
   definition: a government organisation with a particular job
@@ -348,6 +358,11 @@
   definition: to direct something at a person, group or target
   example: The book is aimed at beginners.
 
+- term: air conditioning
+  partOfSpeech: noun
+  definition: a system that cools the air in a building or car
+  example: The office has no air conditioning.
+
 - term: algorithm
   partOfSpeech: noun
   definition: a set of steps that a computer follows to solve a problem
@@ -397,6 +412,16 @@
   partOfSpeech: verb
   definition: to change
   example: We had to alter our plans.
+
+- term: alternate
+  partOfSpeech: verb
+  definition: to keep changing from one thing to another and back
+  example: We alternate between two offices.
+
+- term: alternate
+  partOfSpeech: adjective
+  definition: every second one
+  example: I work on alternate Saturdays.
 
 - term: alternative
   partOfSpeech: noun
@@ -448,6 +473,16 @@
   definition: the study of data to find patterns
   example: Our analytics show more visitors.
 
+- term: ancestry
+  partOfSpeech: noun
+  definition: the people or origins that someone or something comes from
+  example: She has Irish ancestry.
+
+- term: anecdote
+  partOfSpeech: noun
+  definition: a short story about something that really happened
+  example: He began with a funny anecdote.
+
 - term: announce
   partOfSpeech: verb
   definition: to tell people something officially
@@ -472,6 +507,16 @@
   partOfSpeech: verb
   definition: to expect something and prepare for it
   example: We don’t anticipate any delays.
+
+- term: antidote
+  partOfSpeech: noun
+  definition: something that stops the effect of a poison or of something bad
+  example: Sleep is the best antidote to stress.
+
+- term: antiquity
+  partOfSpeech: noun
+  definition: ancient times, or great age
+  example: The custom dates from antiquity.
 
 - term: app
   partOfSpeech: noun
@@ -512,6 +557,11 @@
   partOfSpeech: verb
   definition: to ask for help, or ask a court to change a decision
   example: She appealed against the fine.
+
+- term: appliance
+  partOfSpeech: noun
+  definition: a machine used in the home, such as a fridge
+  example: Turn off appliances at night.
 
 - term: application
   partOfSpeech: noun
@@ -643,6 +693,16 @@
   definition: the way that things are placed
   example: We changed the arrangement of the desks.
 
+- term: arrears
+  partOfSpeech: noun
+  definition: money that is paid late; “in arrears” means after the time that it relates to
+  example: He is two months in arrears with the rent.
+
+- term: arrival
+  partOfSpeech: noun
+  definition: the act of reaching a place, or the start of something new
+  example: Report to reception on arrival.
+
 - term: artificial
   partOfSpeech: adjective
   definition: made by people, not natural
@@ -652,6 +712,21 @@
   partOfSpeech: noun
   definition: one part or side of a situation
   example: Which aspect of the job do you enjoy most?
+
+- term: asphalt
+  partOfSpeech: noun
+  definition: the black material used for road surfaces
+  example: The asphalt was too hot to touch.
+
+- term: assemble
+  partOfSpeech: verb
+  definition: to put parts together
+  example: The phones are assembled in Vietnam.
+
+- term: assemble
+  partOfSpeech: verb
+  definition: to come or bring together in a group
+  example: We assembled a team of experts.
 
 - term: assert
   partOfSpeech: verb
@@ -773,6 +848,11 @@
   definition: a quality or feature
   example: Patience is a key attribute of a good nurse.
 
+- term: audacious
+  partOfSpeech: adjective
+  definition: very bold
+  example: It was an audacious plan.
+
 - term: audit
   partOfSpeech: noun
   definition: an official check of a company’s accounts or practices
@@ -852,3 +932,8 @@
   partOfSpeech: noun
   definition: knowledge that something exists or matters
   example: The campaign raises awareness of diabetes.
+
+- term: awash
+  partOfSpeech: adjective
+  definition: flooded, or having too much of something
+  example: The market is awash with cheap phones.

@@ -1,3 +1,8 @@
+- term: backfire
+  partOfSpeech: verb
+  definition: to have the opposite effect to the one intended
+  example: The plan backfired.
+
 - term: background
   partOfSpeech: noun
   definition: a person’s education, experience and family
@@ -113,6 +118,11 @@
   definition: to be helped by something, or to help someone
   example: Small firms will benefit from the change.
 
+- term: bestow
+  partOfSpeech: verb
+  definition: to give an honour or gift
+  example: The queen bestowed a title on him.
+
 - term: bias
   partOfSpeech: noun
   definition: an unfair preference for or against someone or something
@@ -168,6 +178,11 @@
   definition: a shared digital record that is very hard to change
   example: The payment is stored on a blockchain.
 
+- term: blustery
+  partOfSpeech: adjective
+  definition: with strong winds
+  example: It was a cold, blustery day.
+
 - term: bond
   partOfSpeech: noun
   definition: a loan to a government or company that investors can buy and sell
@@ -197,6 +212,16 @@
   partOfSpeech: noun
   definition: something that helps or improves
   example: The win gave her confidence a boost.
+
+- term: borrowing
+  partOfSpeech: noun
+  definition: the taking of money as a loan
+  example: The cost of borrowing has risen.
+
+- term: borrowing
+  partOfSpeech: noun
+  definition: a word taken from another language
+  example: “Café” is a borrowing from French.
 
 - term: boundary
   partOfSpeech: noun
@@ -242,6 +267,26 @@
   partOfSpeech: noun
   definition: an important discovery or success after long effort
   example: Scientists made a breakthrough in cancer research.
+
+- term: breed
+  partOfSpeech: verb
+  definition: to produce young, or raise animals or plants
+  example: They breed horses.
+
+- term: breed
+  partOfSpeech: verb
+  definition: to cause a feeling or situation to develop
+  example: Success can breed complacency.
+
+- term: breed
+  partOfSpeech: noun
+  definition: a type of animal, such as a type of dog
+  example: What breed is your dog?
+
+- term: brevity
+  partOfSpeech: noun
+  definition: shortness, especially in speech or writing
+  example: I’ll skip the details for brevity.
 
 - term: brief
   partOfSpeech: adjective
@@ -292,6 +337,11 @@
   partOfSpeech: noun
   definition: a small insect, or a minor illness
   example: I caught a stomach bug.
+
+- term: built-up
+  partOfSpeech: adjective
+  definition: covered with buildings
+  example: Drive slowly in built-up areas.
 
 - term: bulk
   partOfSpeech: noun
@@ -378,6 +428,16 @@
   definition: a chemical element found in coal and all living things; often short for carbon dioxide
   example: We must cut carbon emissions.
 
+- term: cascade
+  partOfSpeech: noun
+  definition: a series of events in which each causes the next
+  example: One fault set off a cascade of failures.
+
+- term: cascade
+  partOfSpeech: noun
+  definition: a small waterfall
+  example: A cascade fell over the rocks.
+
 - term: casualty
   partOfSpeech: noun
   definition: someone killed or injured in a war or accident
@@ -402,6 +462,11 @@
   partOfSpeech: adjective
   definition: careful to avoid risk
   example: Investors remain cautious.
+
+- term: caveat
+  partOfSpeech: noun
+  definition: a warning that limits what has been said
+  example: I agree, with one caveat.
 
 - term: cease
   partOfSpeech: verb
@@ -583,6 +648,11 @@
   definition: a group of parties or organisations that work together
   example: The two parties formed a coalition.
 
+- term: coax
+  partOfSpeech: verb
+  definition: to persuade gently
+  example: We coaxed him into speaking.
+
 - term: cognitive
   partOfSpeech: adjective
   definition: connected with thinking and understanding
@@ -617,6 +687,11 @@
   partOfSpeech: noun
   definition: a sudden fall or failure
   example: The bank’s collapse shocked the markets.
+
+- term: colonial
+  partOfSpeech: adjective
+  definition: connected with one country’s rule over another
+  example: The city has many colonial buildings.
 
 - term: combat
   partOfSpeech: verb
@@ -778,6 +853,11 @@
   definition: a company or person that competes with another
   example: Our competitors charge less.
 
+- term: complacency
+  partOfSpeech: noun
+  definition: satisfaction that stops you from seeing risks or trying harder
+  example: There is no room for complacency.
+
 - term: complaint
   partOfSpeech: noun
   definition: a statement that you are not satisfied
@@ -812,6 +892,11 @@
   partOfSpeech: noun
   definition: the obeying of rules or laws
   example: She checks compliance with safety rules.
+
+- term: complication
+  partOfSpeech: noun
+  definition: something that makes a situation or illness harder to deal with
+  example: There is one further complication.
 
 - term: comply
   partOfSpeech: verb
@@ -948,6 +1033,16 @@
   definition: the way that someone behaves
   example: He was dismissed for poor conduct.
 
+- term: confer
+  partOfSpeech: verb
+  definition: to give a title, right or advantage
+  example: A degree confers status.
+
+- term: confer
+  partOfSpeech: verb
+  definition: to discuss something before deciding
+  example: I need to confer with my team.
+
 - term: confidence
   partOfSpeech: noun
   definition: belief in your own ability, or trust in someone or something
@@ -977,6 +1072,11 @@
   partOfSpeech: verb
   definition: to face and deal with a difficult problem or person
   example: We must confront the problem now.
+
+- term: conjure
+  partOfSpeech: verb
+  definition: to make something appear, or bring a picture to mind
+  example: The word conjures up images of the sea.
 
 - term: consecutive
   partOfSpeech: adjective
@@ -1128,6 +1228,16 @@
   definition: to stop something harmful from spreading
   example: Firefighters contained the blaze.
 
+- term: container
+  partOfSpeech: noun
+  definition: a box, bottle or other object that holds things
+  example: Keep it in a plastic container.
+
+- term: container
+  partOfSpeech: noun
+  definition: a very large metal box for shipping goods
+  example: The ship carries 20,000 containers.
+
 - term: contaminate
   partOfSpeech: verb
   definition: to make something dirty or poisonous
@@ -1182,6 +1292,11 @@
   partOfSpeech: verb
   definition: to say or show the opposite of something
   example: The second study contradicts the first.
+
+- term: contradictory
+  partOfSpeech: adjective
+  definition: saying opposite things
+  example: We got contradictory advice.
 
 - term: contrast
   partOfSpeech: noun
@@ -1298,6 +1413,11 @@
   definition: to write to each other
   example: We corresponded for years.
 
+- term: corroborate
+  partOfSpeech: verb
+  definition: to support a claim with more evidence
+  example: Two witnesses corroborated her story.
+
 - term: corruption
   partOfSpeech: noun
   definition: dishonest behaviour by people in power
@@ -1312,6 +1432,21 @@
   partOfSpeech: noun
   definition: a long table where customers are served
   example: Please pay at the counter.
+
+- term: course
+  partOfSpeech: noun
+  definition: a series of lessons
+  example: I’m taking an English course.
+
+- term: course
+  partOfSpeech: noun
+  definition: a way of acting, or the direction that something takes
+  example: The prudent course is to wait.
+
+- term: course
+  partOfSpeech: noun
+  definition: one part of a meal, or an area for a sport
+  example: We had fish as the main course.
 
 - term: coverage
   partOfSpeech: noun
@@ -1412,6 +1547,11 @@
   partOfSpeech: noun
   definition: digital money that no bank or state controls
   example: He trades cryptocurrency.
+
+- term: culinary
+  partOfSpeech: adjective
+  definition: connected with cooking
+  example: She showed off her culinary skills.
 
 - term: cultivate
   partOfSpeech: verb

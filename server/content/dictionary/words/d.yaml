@@ -1,3 +1,13 @@
+- term: dampen
+  partOfSpeech: verb
+  definition: to make a feeling or activity weaker
+  example: High prices dampen demand.
+
+- term: dampen
+  partOfSpeech: verb
+  definition: to make something slightly wet
+  example: Dampen the cloth first.
+
 - term: database
   partOfSpeech: noun
   definition: an organised store of information on a computer
@@ -7,6 +17,11 @@
   partOfSpeech: noun
   definition: a collection of data for study
   example: The dataset covers ten years.
+
+- term: dearly
+  partOfSpeech: adverb
+  definition: very much, or at great cost
+  example: The mistake cost us dearly.
 
 - term: debate
   partOfSpeech: noun
@@ -388,6 +403,11 @@
   definition: to move away from what is usual or planned
   example: Don’t deviate from the plan.
 
+- term: deviation
+  partOfSpeech: noun
+  definition: a difference from what is normal or planned
+  example: Report any deviation from the plan.
+
 - term: device
   partOfSpeech: noun
   definition: a small machine or piece of equipment
@@ -443,6 +463,16 @@
   definition: to become or make something smaller or less important
   example: Her influence has diminished.
 
+- term: diplomacy
+  partOfSpeech: noun
+  definition: the managing of relations between countries
+  example: They settled the dispute through diplomacy.
+
+- term: diplomacy
+  partOfSpeech: noun
+  definition: skill in dealing with people without upsetting them
+  example: Giving feedback takes diplomacy.
+
 - term: diplomat
   partOfSpeech: noun
   definition: an official who represents their country abroad
@@ -497,6 +527,11 @@
   partOfSpeech: noun
   definition: a talk in which people share ideas or opinions
   example: We had a long discussion about the budget.
+
+- term: disease
+  partOfSpeech: noun
+  definition: an illness
+  example: Heart disease is common.
 
 - term: dismiss
   partOfSpeech: verb
@@ -563,6 +598,16 @@
   definition: to officially end a parliament, company or marriage
   example: The president dissolved parliament.
 
+- term: distil
+  partOfSpeech: verb
+  definition: to pick out the most important ideas
+  example: The book distils years of research.
+
+- term: distil
+  partOfSpeech: verb
+  definition: to purify a liquid by boiling it and collecting the steam
+  example: They distil whisky here.
+
 - term: distinct
   partOfSpeech: adjective
   definition: clearly different or easy to notice
@@ -587,6 +632,11 @@
   partOfSpeech: verb
   definition: to change the shape or truth of something
   example: The article distorts the facts.
+
+- term: distortion
+  partOfSpeech: noun
+  definition: a change that makes something untrue or unclear
+  example: The article is a distortion of the facts.
 
 - term: distribute
   partOfSpeech: verb
@@ -712,6 +762,11 @@
   partOfSpeech: adjective
   definition: not sure
   example: I’m dubious about the plan.
+
+- term: duly
+  partOfSpeech: adverb
+  definition: as expected or as required
+  example: The parcel duly arrived on Monday.
 
 - term: durable
   partOfSpeech: adjective

@@ -23,6 +23,11 @@
   definition: connected with trade, industry and money
   example: Economic growth has slowed.
 
+- term: economise
+  partOfSpeech: verb
+  definition: to spend or use less
+  example: We need to economise on travel.
+
 - term: economy
   partOfSpeech: noun
   definition: the system of trade, industry and money in a country
@@ -123,6 +128,21 @@
   definition: to remove someone from a competition
   example: Spain was eliminated in the first round.
 
+- term: email
+  partOfSpeech: noun
+  definition: a message sent over the internet, or the system for sending them
+  example: I sent you an email.
+
+- term: email
+  partOfSpeech: verb
+  definition: to send someone a message over the internet
+  example: Please email me the file.
+
+- term: embellish
+  partOfSpeech: verb
+  definition: to add details, often untrue, to make a story better
+  example: He tends to embellish his stories.
+
 - term: embrace
   partOfSpeech: verb
   definition: to accept something eagerly
@@ -142,6 +162,11 @@
   partOfSpeech: verb
   definition: to appear or become known
   example: New evidence has emerged.
+
+- term: eminent
+  partOfSpeech: adjective
+  definition: famous and respected
+  example: She is an eminent scientist.
 
 - term: emission
   partOfSpeech: noun
@@ -228,6 +253,11 @@
   definition: to say publicly that you support something
   example: The board endorsed the plan.
 
+- term: endorsement
+  partOfSpeech: noun
+  definition: a public statement of support
+  example: The plan won the board’s endorsement.
+
 - term: endure
   partOfSpeech: verb
   definition: to suffer something for a long time, or to last
@@ -268,10 +298,20 @@
   definition: a business, or a large project
   example: The fund supports small enterprises.
 
+- term: enterprising
+  partOfSpeech: adjective
+  definition: good at thinking of new ways to succeed
+  example: An enterprising student sold her notes online.
+
 - term: entity
   partOfSpeech: noun
   definition: something that exists separately, such as an organisation
   example: The two firms are separate legal entities.
+
+- term: entrench
+  partOfSpeech: verb
+  definition: to make something so firm that it is hard to change
+  example: The system can entrench inequality.
 
 - term: entrepreneur
   partOfSpeech: noun
@@ -303,6 +343,11 @@
   definition: the fast spread of a disease among many people
   example: The city faced a cholera epidemic.
 
+- term: equilibrium
+  partOfSpeech: noun
+  definition: a state of balance
+  example: Supply and demand are in equilibrium.
+
 - term: equity
   partOfSpeech: noun
   definition: the value of shares in a company or property
@@ -332,6 +377,11 @@
   partOfSpeech: noun
   definition: the slow wearing away of soil, rock or something valued
   example: Trees prevent soil erosion.
+
+- term: eruption
+  partOfSpeech: noun
+  definition: an explosion of a volcano, or a sudden outburst
+  example: The eruption covered the town in ash.
 
 - term: essential
   partOfSpeech: adjective
@@ -383,6 +433,16 @@
   definition: to judge how good or useful something is
   example: We evaluated three suppliers.
 
+- term: evaporate
+  partOfSpeech: verb
+  definition: to turn from a liquid into a gas
+  example: The water soon evaporated.
+
+- term: evaporate
+  partOfSpeech: verb
+  definition: to disappear gradually
+  example: My confidence evaporated.
+
 - term: evidence
   partOfSpeech: noun
   definition: facts or signs that show that something is true
@@ -422,6 +482,11 @@
   partOfSpeech: verb
   definition: to be more than an amount or limit
   example: Costs must not exceed the budget.
+
+- term: exception
+  partOfSpeech: noun
+  definition: something that a rule does not cover
+  example: There is one exception to the rule.
 
 - term: excess
   partOfSpeech: noun

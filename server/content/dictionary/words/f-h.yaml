@@ -1,3 +1,13 @@
+- term: fabrication
+  partOfSpeech: noun
+  definition: the inventing of false information
+  example: The story was a complete fabrication.
+
+- term: fabrication
+  partOfSpeech: noun
+  definition: the making of goods from materials
+  example: The plant is used for chip fabrication.
+
 - term: facilitate
   partOfSpeech: verb
   definition: to make something easier
@@ -33,6 +43,11 @@
   definition: a situation in which something stops working or is not done
   example: A power failure closed the station.
 
+- term: faintly
+  partOfSpeech: adverb
+  definition: slightly, or not strongly
+  example: The idea seems faintly absurd.
+
 - term: fairly
   partOfSpeech: adverb
   definition: quite, but not very
@@ -42,6 +57,11 @@
   partOfSpeech: adverb
   definition: in a way that treats people equally
   example: Everyone should be treated fairly.
+
+- term: fallacy
+  partOfSpeech: noun
+  definition: a false idea or a fault in reasoning
+  example: It’s a fallacy that busy means productive.
 
 - term: feasible
   partOfSpeech: adjective
@@ -73,6 +93,21 @@
   definition: a substance added to soil to help plants grow
   example: Farmers use too much fertiliser.
 
+- term: fiasco
+  partOfSpeech: noun
+  definition: a complete and embarrassing failure
+  example: The launch was a fiasco.
+
+- term: fibre
+  partOfSpeech: noun
+  definition: a thin thread of material, such as cotton or glass
+  example: Data travels along glass fibres.
+
+- term: fibre
+  partOfSpeech: noun
+  definition: the part of plant food that helps digestion
+  example: Beans are high in fibre.
+
 - term: figure
   partOfSpeech: noun
   definition: a number, especially an official one
@@ -87,6 +122,16 @@
   partOfSpeech: noun
   definition: a numbered picture or chart in a text
   example: The results are shown in Figure 2.
+
+- term: filter
+  partOfSpeech: verb
+  definition: to pass through gradually, or to remove unwanted parts
+  example: The news slowly filtered through to staff.
+
+- term: filter
+  partOfSpeech: noun
+  definition: a device or setting that removes unwanted things
+  example: Change the water filter every month.
 
 - term: finance
   partOfSpeech: noun
@@ -133,10 +178,20 @@
   definition: a piece of cloth with the design of a country or group
   example: Flags hung from every window.
 
+- term: flatter
+  partOfSpeech: verb
+  definition: to praise someone too much, or make something look better than it is
+  example: The figures flatter the company.
+
 - term: flaw
   partOfSpeech: noun
   definition: a fault or weakness
   example: There is a flaw in the argument.
+
+- term: flee
+  partOfSpeech: verb
+  definition: to escape from danger
+  example: Thousands fled the city.
 
 - term: flexible
   partOfSpeech: adjective
@@ -147,6 +202,11 @@
   partOfSpeech: adjective
   definition: able to bend easily
   example: The tube is made of flexible plastic.
+
+- term: flimsy
+  partOfSpeech: adjective
+  definition: thin and weak, or hard to believe
+  example: That’s a flimsy excuse.
 
 - term: flourish
   partOfSpeech: verb
@@ -167,6 +227,11 @@
   partOfSpeech: verb
   definition: to keep rising and falling
   example: Prices fluctuate from day to day.
+
+- term: fluent
+  partOfSpeech: adjective
+  definition: able to speak a language easily and well
+  example: He is fluent in French.
 
 - term: forecast
   partOfSpeech: noun
@@ -212,6 +277,16 @@
   partOfSpeech: verb
   definition: to develop a plan or idea in detail
   example: We formulated a new strategy.
+
+- term: formulation
+  partOfSpeech: noun
+  definition: the way that an idea is put into words or worked out
+  example: That is a clearer formulation of the problem.
+
+- term: formulation
+  partOfSpeech: noun
+  definition: a mixture made to a recipe, such as a medicine
+  example: The drug has a new formulation.
 
 - term: fossil
   partOfSpeech: noun
@@ -403,6 +478,11 @@
   definition: involving the whole world
   example: Climate change is a global problem.
 
+- term: gloomy
+  partOfSpeech: adjective
+  definition: without hope, or dark
+  example: The forecast is gloomy.
+
 - term: goal
   partOfSpeech: noun
   definition: something that you hope to achieve
@@ -422,6 +502,11 @@
   partOfSpeech: adverb
   definition: slowly, over time
   example: Her English gradually improved.
+
+- term: grammar
+  partOfSpeech: noun
+  definition: the rules for forming words and sentences
+  example: Her grammar is excellent.
 
 - term: grant
   partOfSpeech: noun
@@ -453,6 +538,21 @@
   definition: a pattern of straight lines that form squares
   example: The streets form a grid.
 
+- term: grievance
+  partOfSpeech: noun
+  definition: a complaint about unfair treatment
+  example: She raised a grievance with her manager.
+
+- term: grim
+  partOfSpeech: adjective
+  definition: unpleasant and worrying
+  example: The outlook is grim.
+
+- term: gripping
+  partOfSpeech: adjective
+  definition: very exciting
+  example: It was a gripping final.
+
 - term: gross
   partOfSpeech: adjective
   definition: total, before tax or costs are taken off
@@ -472,6 +572,11 @@
   partOfSpeech: noun
   definition: the process by which a living thing gets bigger
   example: Plants need light for healthy growth.
+
+- term: grudgingly
+  partOfSpeech: adverb
+  definition: unwillingly
+  example: He grudgingly admitted that I was right.
 
 - term: guarantee
   partOfSpeech: verb
@@ -608,6 +713,21 @@
   definition: to make something more difficult
   example: Bad weather hindered the search.
 
+- term: hinge
+  partOfSpeech: verb
+  definition: to depend completely on something
+  example: The deal will hinge on the price.
+
+- term: hinge
+  partOfSpeech: noun
+  definition: the joint on which a door swings
+  example: The door’s hinge is loose.
+
+- term: hippocampus
+  partOfSpeech: noun
+  definition: a part of the brain that forms new memories
+  example: The hippocampus is active during sleep.
+
 - term: historic
   partOfSpeech: adjective
   definition: important in history
@@ -657,6 +777,11 @@
   partOfSpeech: adjective
   definition: connected with helping people who are suffering
   example: They sent humanitarian aid.
+
+- term: hurdle
+  partOfSpeech: noun
+  definition: a difficulty that you must get past
+  example: The first hurdle is getting a visa.
 
 - term: hydrogen
   partOfSpeech: noun

@@ -78,6 +78,11 @@
   definition: to weaken an ability
   example: Lack of sleep impairs memory.
 
+- term: impeccable
+  partOfSpeech: adjective
+  definition: perfect, with no faults
+  example: Her English is impeccable.
+
 - term: impede
   partOfSpeech: verb
   definition: to slow or block progress
@@ -163,6 +168,11 @@
   definition: money that you receive from work or investments
   example: Families on low incomes get help.
 
+- term: inconclusive
+  partOfSpeech: adjective
+  definition: not giving a clear answer
+  example: The results were inconclusive.
+
 - term: incorporate
   partOfSpeech: verb
   definition: to include something as a part
@@ -182,6 +192,11 @@
   partOfSpeech: adverb
   definition: more and more
   example: It is increasingly hard to find staff.
+
+- term: increment
+  partOfSpeech: noun
+  definition: one of a series of small increases or steps
+  example: Pay rises in annual increments.
 
 - term: incur
   partOfSpeech: verb
@@ -217,6 +232,11 @@
   partOfSpeech: noun
   definition: a sign or figure that shows what a situation is like
   example: Sales are a good indicator of confidence.
+
+- term: indifferent
+  partOfSpeech: adjective
+  definition: not caring either way
+  example: He seemed indifferent to the result.
 
 - term: indigenous
   partOfSpeech: adjective
@@ -268,6 +288,11 @@
   definition: certain to happen
   example: Some delays are inevitable.
 
+- term: infallible
+  partOfSpeech: adjective
+  definition: never wrong
+  example: No test is infallible.
+
 - term: infection
   partOfSpeech: noun
   definition: an illness caused by bacteria or a virus
@@ -302,6 +327,11 @@
   partOfSpeech: noun
   definition: the basic systems that a country or company needs, such as roads, power and networks
   example: The country is investing in infrastructure.
+
+- term: ingenuity
+  partOfSpeech: noun
+  definition: cleverness at finding new solutions
+  example: The plan shows real ingenuity.
 
 - term: inherent
   partOfSpeech: adjective
@@ -368,6 +398,11 @@
   definition: a request for information
   example: Thank you for your inquiry.
 
+- term: insidious
+  partOfSpeech: adjective
+  definition: causing harm gradually without being noticed
+  example: Bias can be insidious.
+
 - term: insight
   partOfSpeech: noun
   definition: a clear understanding of something complex
@@ -392,6 +427,11 @@
   partOfSpeech: noun
   definition: an object for making music
   example: Do you play an instrument?
+
+- term: insulation
+  partOfSpeech: noun
+  definition: material that stops heat, sound or electricity from passing through
+  example: Good insulation cuts heating bills.
 
 - term: intake
   partOfSpeech: noun
@@ -447,6 +487,11 @@
   partOfSpeech: adjective
   definition: involving a lot of work or resources in a short time
   example: I took an intensive English course.
+
+- term: interact
+  partOfSpeech: verb
+  definition: to communicate with or affect each other
+  example: The two drugs can interact.
 
 - term: interaction
   partOfSpeech: noun
@@ -507,6 +552,16 @@
   partOfSpeech: adjective
   definition: having many small, connected details
   example: The watch has an intricate mechanism.
+
+- term: intriguing
+  partOfSpeech: adjective
+  definition: very interesting because it is unusual
+  example: That’s an intriguing idea.
+
+- term: intuition
+  partOfSpeech: noun
+  definition: a feeling that something is true, without proof
+  example: My intuition says that it will work.
 
 - term: intuitive
   partOfSpeech: adjective
@@ -613,10 +668,30 @@
   definition: very interested or eager
   example: I’m keen to start.
 
+- term: kettle
+  partOfSpeech: noun
+  definition: a container or appliance for boiling water
+  example: I’ll put the kettle on.
+
+- term: knock-on
+  partOfSpeech: adjective
+  definition: happening as an indirect result
+  example: The delay had a knock-on effect.
+
 - term: laboratory
   partOfSpeech: noun
   definition: a room for scientific tests
   example: The samples went to a laboratory.
+
+- term: labour
+  partOfSpeech: noun
+  definition: work, especially physical work, or the people who do it
+  example: The cost of labour is rising.
+
+- term: labour
+  partOfSpeech: verb
+  definition: to work hard or with difficulty
+  example: They laboured for months on the report.
 
 - term: lack
   partOfSpeech: noun
@@ -627,6 +702,21 @@
   partOfSpeech: verb
   definition: to not have enough of something
   example: He lacks confidence.
+
+- term: landslide
+  partOfSpeech: noun
+  definition: an election win by a very large margin
+  example: She won by a landslide.
+
+- term: landslide
+  partOfSpeech: noun
+  definition: a fall of earth and rock down a hill
+  example: A landslide blocked the road.
+
+- term: languish
+  partOfSpeech: verb
+  definition: to be left without attention or progress for a long time
+  example: The report languished in a drawer.
 
 - term: largely
   partOfSpeech: adverb
@@ -652,6 +742,11 @@
   partOfSpeech: noun
   definition: a case that one person or company brings against another in court
   example: They filed a lawsuit against the maker.
+
+- term: layer
+  partOfSpeech: noun
+  definition: one level or thickness of something, above or below another
+  example: A layer of dust covered the desk.
 
 - term: layoff
   partOfSpeech: noun
@@ -683,6 +778,16 @@
   definition: reasonable, or allowed by law
   example: That’s a legitimate concern.
 
+- term: lengthy
+  partOfSpeech: adjective
+  definition: long, often too long
+  example: We had a lengthy discussion.
+
+- term: lever
+  partOfSpeech: noun
+  definition: a handle that works a machine, or a way of influencing a situation
+  example: Interest rates are the bank’s main lever.
+
 - term: levy
   partOfSpeech: noun
   definition: an extra tax
@@ -707,6 +812,11 @@
   partOfSpeech: noun
   definition: the chance that something will happen
   example: There is little likelihood of rain.
+
+- term: liken
+  partOfSpeech: verb
+  definition: to say that one thing is like another
+  example: He likened the brain to a library.
 
 - term: likewise
   partOfSpeech: adverb
@@ -817,3 +927,8 @@
   partOfSpeech: adjective
   definition: connected with the Moon
   example: The robot landed on the lunar surface.
+
+- term: lurch
+  partOfSpeech: verb
+  definition: to move or change suddenly and without control
+  example: The firm lurched from one crisis to the next.

@@ -78,6 +78,16 @@
   definition: a company that makes goods in factories
   example: Contact the manufacturer for a replacement.
 
+- term: manuscript
+  partOfSpeech: noun
+  definition: the text of a book or paper before it is published
+  example: She sent her manuscript to a journal.
+
+- term: manuscript
+  partOfSpeech: noun
+  definition: an old book written by hand
+  example: The library holds medieval manuscripts.
+
 - term: margin
   partOfSpeech: noun
   definition: the difference between cost and selling price
@@ -108,6 +118,11 @@
   definition: easy to notice
   example: There was a marked improvement.
 
+- term: markedly
+  partOfSpeech: adverb
+  definition: very noticeably
+  example: The two groups differ markedly.
+
 - term: mass
   partOfSpeech: noun
   definition: the amount of matter in an object
@@ -137,6 +152,11 @@
   partOfSpeech: noun
   definition: information or documents used for a purpose
   example: The course material is online.
+
+- term: materialise
+  partOfSpeech: verb
+  definition: to actually happen or appear
+  example: The promised money never materialised.
 
 - term: mature
   partOfSpeech: adjective
@@ -173,6 +193,11 @@
   definition: a set of moving parts in a machine
   example: The lock’s mechanism is broken.
 
+- term: medieval
+  partOfSpeech: adjective
+  definition: from the period of about 1000 to 1450 in Europe
+  example: The town has a medieval castle.
+
 - term: medium
   partOfSpeech: adjective
   definition: in the middle in size or amount
@@ -187,6 +212,11 @@
   partOfSpeech: noun
   definition: a very thin layer that covers or separates parts of a living thing
   example: Every cell has a membrane.
+
+- term: memorandum
+  partOfSpeech: noun
+  definition: an official written note; a memo
+  example: She sent a memorandum to all staff.
 
 - term: mentor
   partOfSpeech: noun
@@ -238,6 +268,21 @@
   definition: the set of methods used in a study
   example: The paper explains its methodology.
 
+- term: metric
+  partOfSpeech: noun
+  definition: a number used to measure performance
+  example: Our key metric is repeat orders.
+
+- term: metric
+  partOfSpeech: adjective
+  definition: using metres, litres and grams
+  example: Most countries use the metric system.
+
+- term: metrics
+  partOfSpeech: noun
+  definition: numbers used to measure performance
+  example: We track three metrics every week.
+
 - term: migrant
   partOfSpeech: noun
   definition: someone who moves to another place to live or work
@@ -262,6 +307,16 @@
   partOfSpeech: noun
   definition: a person’s usual way of thinking
   example: She has a positive mindset.
+
+- term: minefield
+  partOfSpeech: noun
+  definition: a situation full of hidden problems
+  example: Tax law is a minefield.
+
+- term: minefield
+  partOfSpeech: noun
+  definition: an area where bombs are hidden in the ground
+  example: Soldiers cleared the minefield.
 
 - term: mineral
   partOfSpeech: noun
@@ -292,6 +347,11 @@
   partOfSpeech: noun
   definition: a group whose race, religion or language differs from most people’s in a country
   example: The law protects ethnic minorities.
+
+- term: misconduct
+  partOfSpeech: noun
+  definition: unacceptable behaviour at work
+  example: He was dismissed for misconduct.
 
 - term: misleading
   partOfSpeech: adjective
@@ -553,6 +613,16 @@
   definition: an idea or belief
   example: I reject the notion that talent is fixed.
 
+- term: notorious
+  partOfSpeech: adjective
+  definition: famous for something bad
+  example: The road is notorious for accidents.
+
+- term: notoriously
+  partOfSpeech: adverb
+  definition: in a way that is well known and bad
+  example: The exam is notoriously hard.
+
 - term: novel
   partOfSpeech: adjective
   definition: new and original
@@ -562,6 +632,11 @@
   partOfSpeech: noun
   definition: a long written story
   example: She is reading a novel.
+
+- term: novelty
+  partOfSpeech: noun
+  definition: the quality of being new and unusual
+  example: The novelty soon wore off.
 
 - term: nuance
   partOfSpeech: noun
@@ -577,6 +652,11 @@
   partOfSpeech: adjective
   definition: connected with the centre of an atom or a cell
   example: They studied the cell’s nuclear membrane.
+
+- term: numerous
+  partOfSpeech: adjective
+  definition: many
+  example: There are numerous examples.
 
 - term: nutrient
   partOfSpeech: noun
@@ -602,6 +682,16 @@
   partOfSpeech: noun
   definition: something that you must do by law or duty
   example: You are under no obligation to buy.
+
+- term: oblige
+  partOfSpeech: verb
+  definition: to make someone do something because of a rule or duty
+  example: The law obliges firms to publish accounts.
+
+- term: oblige
+  partOfSpeech: verb
+  definition: to help someone by doing what they ask
+  example: I’m happy to oblige.
 
 - term: observation
   partOfSpeech: noun
@@ -657,6 +747,11 @@
   partOfSpeech: noun
   definition: the young of an animal, or someone’s children
   example: Parents pass genes to their offspring.
+
+- term: omission
+  partOfSpeech: noun
+  definition: the leaving out of something, or the thing left out
+  example: The report has one serious omission.
 
 - term: omit
   partOfSpeech: verb
@@ -717,6 +812,11 @@
   partOfSpeech: verb
   definition: to make something work as well as possible
   example: We optimised the site for phones.
+
+- term: optimistic
+  partOfSpeech: adjective
+  definition: expecting good things to happen
+  example: I’m optimistic about the future.
 
 - term: option
   partOfSpeech: noun
@@ -788,6 +888,11 @@
   definition: the final result
   example: We’re happy with the outcome of the talks.
 
+- term: outlier
+  partOfSpeech: noun
+  definition: a value or case that is very different from the rest
+  example: We removed one outlier from the data.
+
 - term: outline
   partOfSpeech: verb
   definition: to describe the main points of something
@@ -813,6 +918,16 @@
   definition: the amount that a person, machine or economy produces
   example: Factory output rose in May.
 
+- term: outright
+  partOfSpeech: adjective
+  definition: complete and open
+  example: That is an outright lie.
+
+- term: outright
+  partOfSpeech: adverb
+  definition: completely and openly
+  example: They rejected the offer outright.
+
 - term: outsource
   partOfSpeech: verb
   definition: to pay another company to do some of your work
@@ -827,6 +942,11 @@
   partOfSpeech: adjective
   definition: not yet paid or done
   example: Two invoices are still outstanding.
+
+- term: outstrip
+  partOfSpeech: verb
+  definition: to become greater or faster than something
+  example: Demand outstrips supply.
 
 - term: outweigh
   partOfSpeech: verb
@@ -843,10 +963,25 @@
   definition: in general, considering everything
   example: Overall, the event was a success.
 
+- term: overcast
+  partOfSpeech: adjective
+  definition: cloudy
+  example: The sky was grey and overcast.
+
 - term: overcome
   partOfSpeech: verb
   definition: to deal successfully with a difficulty
   example: She overcame her fear of public speaking.
+
+- term: overlap
+  partOfSpeech: verb
+  definition: to cover part of the same area, time or subject
+  example: Our working hours overlap.
+
+- term: overlap
+  partOfSpeech: noun
+  definition: the part that two things share
+  example: There is some overlap between the roles.
 
 - term: overlook
   partOfSpeech: verb
@@ -872,6 +1007,11 @@
   partOfSpeech: verb
   definition: to be in charge of work and check that it is done well
   example: She oversees three teams.
+
+- term: overshoot
+  partOfSpeech: verb
+  definition: to go further or spend more than planned
+  example: The project will overshoot its budget.
 
 - term: overwhelm
   partOfSpeech: verb

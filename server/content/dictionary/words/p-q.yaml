@@ -3,6 +3,11 @@
   definition: the speed at which something happens
   example: The pace of change is fast.
 
+- term: painstakingly
+  partOfSpeech: adverb
+  definition: with great care and effort
+  example: They painstakingly checked every line.
+
 - term: pandemic
   partOfSpeech: noun
   definition: a disease that spreads across the world
@@ -93,6 +98,11 @@
   definition: a repeated design of shapes or colours
   example: The shirt has a flower pattern.
 
+- term: pavement
+  partOfSpeech: noun
+  definition: the path beside a road for people to walk on
+  example: Don’t cycle on the pavement.
+
 - term: payment
   partOfSpeech: noun
   definition: an amount of money paid, or the act of paying
@@ -143,6 +153,11 @@
   definition: waiting to be decided or finished
   example: Your application is still pending.
 
+- term: penetrate
+  partOfSpeech: verb
+  definition: to get into or through something
+  example: Light cannot penetrate deep water.
+
 - term: pension
   partOfSpeech: noun
   definition: regular money paid to someone who has retired
@@ -152,6 +167,11 @@
   partOfSpeech: verb
   definition: to see or think of something in a particular way
   example: Silence can be perceived as rude.
+
+- term: percentage
+  partOfSpeech: noun
+  definition: an amount expressed as a part of 100
+  example: What percentage of staff work remotely?
 
 - term: perception
   partOfSpeech: noun
@@ -182,6 +202,16 @@
   partOfSpeech: noun
   definition: a play, concert or other show
   example: The performance starts at eight.
+
+- term: periodically
+  partOfSpeech: adverb
+  definition: from time to time
+  example: Check your settings periodically.
+
+- term: perishable
+  partOfSpeech: adjective
+  definition: going bad quickly
+  example: Milk is highly perishable.
 
 - term: permit
   partOfSpeech: verb
@@ -278,6 +308,16 @@
   definition: to present an idea in order to win support
   example: We pitched the idea to investors.
 
+- term: pitfall
+  partOfSpeech: noun
+  definition: a hidden danger or common mistake
+  example: Here are three pitfalls to avoid.
+
+- term: pithy
+  partOfSpeech: adjective
+  definition: short, clear and clever
+  example: She made a pithy remark.
+
 - term: plague
   partOfSpeech: verb
   definition: to cause trouble again and again
@@ -323,6 +363,11 @@
   definition: a formal promise
   example: They kept their election pledge.
 
+- term: plummet
+  partOfSpeech: verb
+  definition: to fall very fast
+  example: Sales plummeted in January.
+
 - term: plunge
   partOfSpeech: verb
   definition: to fall suddenly and a long way
@@ -358,10 +403,20 @@
   definition: voting in an election
   example: The polls close at ten.
 
+- term: pollster
+  partOfSpeech: noun
+  definition: a person or firm that runs opinion polls
+  example: The pollsters got it wrong.
+
 - term: pollution
   partOfSpeech: noun
   definition: harmful substances in the air, water or soil
   example: Traffic causes air pollution.
+
+- term: popularise
+  partOfSpeech: verb
+  definition: to make something known and liked by many people
+  example: The book popularised the idea.
 
 - term: population
   partOfSpeech: noun
@@ -397,6 +452,11 @@
   partOfSpeech: verb
   definition: to sit or stand for a picture
   example: The team posed for a photo.
+
+- term: potent
+  partOfSpeech: adjective
+  definition: powerful
+  example: Money is a potent incentive.
 
 - term: potential
   partOfSpeech: adjective
@@ -448,6 +508,11 @@
   definition: an animal that kills and eats other animals
   example: Wolves are predators.
 
+- term: predicament
+  partOfSpeech: noun
+  definition: a difficult situation with no easy way out
+  example: She explained her predicament to her boss.
+
 - term: predict
   partOfSpeech: verb
   definition: to say what you think will happen
@@ -493,6 +558,11 @@
   definition: of higher quality and price
   example: We sell a premium version too.
 
+- term: preposterous
+  partOfSpeech: adjective
+  definition: completely unreasonable
+  example: That’s a preposterous claim.
+
 - term: prescribe
   partOfSpeech: verb
   definition: to say what medicine a patient should have
@@ -518,10 +588,20 @@
   definition: to keep something safe or unchanged
   example: They want to preserve the old town.
 
+- term: prestigious
+  partOfSpeech: adjective
+  definition: greatly respected
+  example: She won a prestigious award.
+
 - term: presumably
   partOfSpeech: adverb
   definition: probably, as far as you can guess
   example: Presumably he missed the train.
+
+- term: pretext
+  partOfSpeech: noun
+  definition: a false reason that hides the real one
+  example: He left on the pretext of a phone call.
 
 - term: prevail
   partOfSpeech: verb
@@ -592,6 +672,16 @@
   partOfSpeech: noun
   definition: a belief about what is right
   example: Lying is against my principles.
+
+- term: printer
+  partOfSpeech: noun
+  definition: a machine that prints, or a person or firm that prints books
+  example: The printer is out of paper.
+
+- term: printing
+  partOfSpeech: noun
+  definition: the making of books or documents with a machine
+  example: Printing made books cheap.
 
 - term: prior
   partOfSpeech: adjective
@@ -738,6 +828,16 @@
   definition: very great or deep
   example: The internet had a profound effect on work.
 
+- term: programme
+  partOfSpeech: noun
+  definition: a show on television or radio
+  example: I watched a programme about whales.
+
+- term: programme
+  partOfSpeech: noun
+  definition: a planned set of activities or courses
+  example: She joined a training programme.
+
 - term: progress
   partOfSpeech: noun
   definition: improvement, or movement towards a goal
@@ -813,6 +913,11 @@
   definition: to suggest a plan or an idea formally
   example: I propose that we meet weekly.
 
+- term: prose
+  partOfSpeech: noun
+  definition: ordinary written language, not poetry
+  example: She writes clear prose.
+
 - term: prosecute
   partOfSpeech: verb
   definition: to officially charge someone with a crime in court
@@ -878,6 +983,16 @@
   definition: to cause a strong reaction
   example: The plan provoked anger.
 
+- term: proxy
+  partOfSpeech: noun
+  definition: something that is measured or used in place of the real thing
+  example: Test scores are a proxy for learning.
+
+- term: proxy
+  partOfSpeech: noun
+  definition: someone who acts or votes for you
+  example: You can vote by proxy.
+
 - term: prudent
   partOfSpeech: adjective
   definition: sensible and careful to avoid risk
@@ -917,6 +1032,16 @@
   partOfSpeech: verb
   definition: to chase
   example: Police pursued the car.
+
+- term: qualification
+  partOfSpeech: noun
+  definition: an exam passed or a skill needed for a job
+  example: She has a teaching qualification.
+
+- term: qualification
+  partOfSpeech: noun
+  definition: a remark that limits a statement
+  example: I agree, with one qualification.
 
 - term: qualify
   partOfSpeech: verb

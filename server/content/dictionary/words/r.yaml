@@ -98,6 +98,16 @@
   definition: easily or willingly
   example: The data is readily available.
 
+- term: realistic
+  partOfSpeech: adjective
+  definition: sensible about what can really be done
+  example: We need a realistic deadline.
+
+- term: realistic
+  partOfSpeech: adjective
+  definition: looking or seeming real
+  example: The game has realistic graphics.
+
 - term: reasonable
   partOfSpeech: adjective
   definition: fair and sensible
@@ -217,6 +227,16 @@
   partOfSpeech: verb
   definition: to send someone to another person for help
   example: My doctor referred me to a specialist.
+
+- term: referee
+  partOfSpeech: noun
+  definition: the person who controls a game
+  example: The referee stopped the match.
+
+- term: referee
+  partOfSpeech: noun
+  definition: someone who judges a paper or supports a job application
+  example: Please name two referees.
 
 - term: reference
   partOfSpeech: noun
@@ -383,6 +403,11 @@
   definition: fairly, when compared with other things
   example: The test was relatively easy.
 
+- term: relentless
+  partOfSpeech: adjective
+  definition: never stopping or becoming weaker
+  example: The pressure was relentless.
+
 - term: relevant
   partOfSpeech: adjective
   definition: connected with what is being discussed or done
@@ -417,6 +442,16 @@
   partOfSpeech: adjective
   definition: unusual and impressive
   example: She made remarkable progress.
+
+- term: remedy
+  partOfSpeech: noun
+  definition: a way of solving a problem or curing an illness
+  example: There is no simple remedy.
+
+- term: remedy
+  partOfSpeech: verb
+  definition: to put something right
+  example: We must remedy the situation.
 
 - term: remote
   partOfSpeech: adjective
@@ -678,6 +713,11 @@
   definition: to show or make known something that was hidden
   example: The survey revealed a surprising result.
 
+- term: revelation
+  partOfSpeech: noun
+  definition: a surprising fact that becomes known
+  example: The revelation shocked the public.
+
 - term: revenue
   partOfSpeech: noun
   definition: the money that a company or government receives
@@ -727,6 +767,21 @@
   partOfSpeech: verb
   definition: to make something active or strong again
   example: The plan aims to revive the economy.
+
+- term: rhyme
+  partOfSpeech: verb
+  definition: to end with the same sound
+  example: “Tough” does not rhyme with “though”.
+
+- term: rhyme
+  partOfSpeech: noun
+  definition: a word with the same final sound as another, or a short poem
+  example: Can you find a rhyme for “orange”?
+
+- term: riddled
+  partOfSpeech: adjective
+  definition: full of something bad, or full of holes
+  example: The essay was riddled with errors.
 
 - term: rigid
   partOfSpeech: adjective

@@ -1,3 +1,13 @@
+- term: sabotage
+  partOfSpeech: noun
+  definition: deliberate damage meant to stop something from working
+  example: Police suspect sabotage.
+
+- term: sabotage
+  partOfSpeech: verb
+  definition: to damage or spoil something on purpose
+  example: Someone sabotaged the talks.
+
 - term: safeguard
   partOfSpeech: verb
   definition: to protect
@@ -7,6 +17,11 @@
   partOfSpeech: noun
   definition: a rule or measure that protects
   example: There are safeguards against fraud.
+
+- term: sag
+  partOfSpeech: verb
+  definition: to sink or become weaker
+  example: Sales sagged in winter.
 
 - term: sample
   partOfSpeech: noun
@@ -33,6 +48,11 @@
   definition: a moon
   example: Titan is a satellite of Saturn.
 
+- term: scald
+  partOfSpeech: verb
+  definition: to burn with hot water or steam
+  example: Don’t scald yourself on the kettle.
+
 - term: scale
   partOfSpeech: noun
   definition: the size or level of something
@@ -52,6 +72,16 @@
   partOfSpeech: adjective
   definition: hard to find because there is not enough
   example: Water is scarce in summer.
+
+- term: scarcely
+  partOfSpeech: adverb
+  definition: almost not; hardly
+  example: I could scarcely believe it.
+
+- term: scarcity
+  partOfSpeech: noun
+  definition: a situation in which there is not enough of something
+  example: Water scarcity is a growing problem.
 
 - term: scenario
   partOfSpeech: noun
@@ -92,6 +122,11 @@
   partOfSpeech: noun
   definition: the opportunity to do something
   example: There is scope for improvement.
+
+- term: scrutinise
+  partOfSpeech: verb
+  definition: to examine very carefully
+  example: Lawyers scrutinised the contract.
 
 - term: scrutiny
   partOfSpeech: noun
@@ -137,6 +172,16 @@
   partOfSpeech: verb
   definition: to take something quickly or by force
   example: Police seized the documents.
+
+- term: seldom
+  partOfSpeech: adverb
+  definition: rarely
+  example: She seldom takes a day off.
+
+- term: self-fulfilling
+  partOfSpeech: adjective
+  definition: becoming true because people expect it
+  example: Fear of a shortage can be self-fulfilling.
 
 - term: selfie
   partOfSpeech: noun
@@ -238,10 +283,25 @@
   definition: a small building for storing things
   example: The tools are in the shed.
 
+- term: sheer
+  partOfSpeech: adjective
+  definition: used to stress how large or complete something is
+  example: The sheer size of the task scared me.
+
+- term: sheer
+  partOfSpeech: adjective
+  definition: very steep
+  example: There is a sheer drop to the sea.
+
 - term: shortage
   partOfSpeech: noun
   definition: a situation in which there is not enough of something
   example: There is a shortage of nurses.
+
+- term: shortcoming
+  partOfSpeech: noun
+  definition: a fault or weakness
+  example: The plan has several shortcomings.
 
 - term: shortfall
   partOfSpeech: noun
@@ -252,6 +312,11 @@
   partOfSpeech: verb
   definition: to become or make something smaller
   example: The economy shrank last year.
+
+- term: sidestep
+  partOfSpeech: verb
+  definition: to avoid a question or problem
+  example: The minister sidestepped the question.
 
 - term: significance
   partOfSpeech: noun
@@ -267,6 +332,11 @@
   partOfSpeech: adverb
   definition: by a large or important amount
   example: Prices have risen significantly.
+
+- term: signify
+  partOfSpeech: verb
+  definition: to mean or be a sign of something
+  example: A red light signifies danger.
 
 - term: similar
   partOfSpeech: adjective
@@ -298,6 +368,11 @@
   definition: a website
   example: The site was down for an hour.
 
+- term: skew
+  partOfSpeech: verb
+  definition: to make results unbalanced or inaccurate
+  example: One large order can skew the average.
+
 - term: skill
   partOfSpeech: noun
   definition: the ability to do something well, gained by practice
@@ -328,6 +403,11 @@
   definition: a mobile phone that runs apps and uses the internet
   example: Most people pay by smartphone.
 
+- term: sneer
+  partOfSpeech: verb
+  definition: to speak or smile in a way that shows no respect
+  example: It’s easy to sneer at beginners.
+
 - term: soar
   partOfSpeech: verb
   definition: to rise very quickly or fly high
@@ -337,6 +417,16 @@
   partOfSpeech: noun
   definition: websites and apps where people share posts
   example: The story spread on social media.
+
+- term: socket
+  partOfSpeech: noun
+  definition: the place in a wall where you plug in a device
+  example: Is there a socket near the desk?
+
+- term: socket
+  partOfSpeech: noun
+  definition: a hollow that something fits into
+  example: The ball of the hip sits in a socket.
 
 - term: software
   partOfSpeech: noun
@@ -402,6 +492,11 @@
   partOfSpeech: noun
   definition: a country’s power to govern itself
   example: Both states claim sovereignty over the island.
+
+- term: sparingly
+  partOfSpeech: adverb
+  definition: in small amounts
+  example: Use exclamation marks sparingly.
 
 - term: spark
   partOfSpeech: verb
@@ -477,6 +572,11 @@
   partOfSpeech: verb
   definition: to make something happen, or encourage someone to act
   example: Low rates spurred investment.
+
+- term: squander
+  partOfSpeech: verb
+  definition: to waste money, time or a chance
+  example: They squandered their early lead.
 
 - term: stability
   partOfSpeech: noun
@@ -573,6 +673,16 @@
   definition: the goods that a shop or company has available
   example: That size is out of stock.
 
+- term: stockpile
+  partOfSpeech: verb
+  definition: to collect a large supply for the future
+  example: Shoppers stockpiled rice.
+
+- term: stockpile
+  partOfSpeech: noun
+  definition: a large supply kept for the future
+  example: The country has a stockpile of vaccines.
+
 - term: straightforward
   partOfSpeech: adjective
   definition: simple and easy to understand
@@ -607,6 +717,11 @@
   partOfSpeech: noun
   definition: playing video or music directly from the internet
   example: Streaming has replaced discs.
+
+- term: strenuous
+  partOfSpeech: adjective
+  definition: needing or showing great effort
+  example: Avoid strenuous exercise.
 
 - term: stress
   partOfSpeech: noun
@@ -647,6 +762,11 @@
   partOfSpeech: noun
   definition: a long, hard effort
   example: Paying the rent is a struggle.
+
+- term: sturdy
+  partOfSpeech: adjective
+  definition: strong and solid
+  example: You need sturdy boots.
 
 - term: subjective
   partOfSpeech: adjective
@@ -803,6 +923,11 @@
   definition: an amount that is more than what is needed or spent
   example: The country has a trade surplus.
 
+- term: surroundings
+  partOfSpeech: noun
+  definition: the place and conditions around you
+  example: I work best in quiet surroundings.
+
 - term: surveillance
   partOfSpeech: noun
   definition: the close watching of a person, place or disease
@@ -862,6 +987,21 @@
   partOfSpeech: adjective
   definition: able to continue for a long time without causing harm
   example: We need sustainable sources of energy.
+
+- term: sweeping
+  partOfSpeech: adjective
+  definition: affecting many things, or too general
+  example: The law makes sweeping changes.
+
+- term: swiftly
+  partOfSpeech: adverb
+  definition: quickly
+  example: The bank acted swiftly.
+
+- term: syllable
+  partOfSpeech: noun
+  definition: a part of a word with one vowel sound
+  example: “Water” has two syllables.
 
 - term: symptom
   partOfSpeech: noun

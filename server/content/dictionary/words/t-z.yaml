@@ -43,6 +43,11 @@
   definition: machines, tools and methods that come from science
   example: New technology has changed how we work.
 
+- term: teem
+  partOfSpeech: verb
+  definition: to be full of people or animals
+  example: The river teems with fish.
+
 - term: temporary
   partOfSpeech: adjective
   definition: lasting for only a short time
@@ -112,6 +117,11 @@
   partOfSpeech: noun
   definition: a formal statement of what someone knows, especially in court
   example: Her testimony convinced the jury.
+
+- term: thankless
+  partOfSpeech: adjective
+  definition: difficult, and unlikely to bring any praise
+  example: Taking the minutes is a thankless task.
 
 - term: theoretical
   partOfSpeech: adjective
@@ -293,6 +303,11 @@
   definition: a change from one state to another
   example: The transition to clean energy will take years.
 
+- term: transitory
+  partOfSpeech: adjective
+  definition: lasting only a short time
+  example: They thought that inflation was transitory.
+
 - term: transmission
   partOfSpeech: noun
   definition: the passing on of a disease or a signal
@@ -368,10 +383,20 @@
   definition: teaching, or the money paid for it
   example: Tuition fees have risen.
 
+- term: tumble
+  partOfSpeech: verb
+  definition: to fall quickly
+  example: Prices tumbled last week.
+
 - term: tumour
   partOfSpeech: noun
   definition: a lump of cells that grow in an abnormal way
   example: Surgeons removed the tumour.
+
+- term: turbine
+  partOfSpeech: noun
+  definition: a machine whose blades are turned by wind, water or steam to make power
+  example: The wind turbines are offshore.
 
 - term: turnover
   partOfSpeech: noun
@@ -438,6 +463,16 @@
   definition: to support or form the basis of something
   example: Trust underpins every team.
 
+- term: understandably
+  partOfSpeech: adverb
+  definition: for reasons that are easy to understand
+  example: She was understandably upset.
+
+- term: understate
+  partOfSpeech: verb
+  definition: to make something seem smaller than it is
+  example: The figures understate the problem.
+
 - term: undertake
   partOfSpeech: verb
   definition: to start or agree to do a piece of work
@@ -473,6 +508,11 @@
   definition: unlike anything else
   example: Each user has a unique number.
 
+- term: unison
+  partOfSpeech: noun
+  definition: “in unison” means together, at the same time
+  example: They all answered in unison.
+
 - term: unlikely
   partOfSpeech: adjective
   definition: probably not going to happen or be true
@@ -482,6 +522,11 @@
   partOfSpeech: adjective
   definition: never having happened before
   example: Demand reached unprecedented levels.
+
+- term: unscrupulous
+  partOfSpeech: adjective
+  definition: dishonest and unfair in order to get what you want
+  example: Unscrupulous sellers hide the fees.
 
 - term: unveil
   partOfSpeech: verb
@@ -583,6 +628,16 @@
   definition: to think that someone or something is important
   example: I value your opinion.
 
+- term: vanish
+  partOfSpeech: verb
+  definition: to disappear suddenly or completely
+  example: The file had vanished.
+
+- term: vanishingly
+  partOfSpeech: adverb
+  definition: extremely, of something small or rare
+  example: The risk is vanishingly small.
+
 - term: variable
   partOfSpeech: noun
   definition: something that can change and affect a result
@@ -642,6 +697,11 @@
   partOfSpeech: verb
   definition: to go somewhere or try something risky
   example: Few tourists venture this far north.
+
+- term: verbatim
+  partOfSpeech: adverb
+  definition: in exactly the same words
+  example: She quoted him verbatim.
 
 - term: verdict
   partOfSpeech: noun
@@ -723,6 +783,11 @@
   definition: extremely important or necessary
   example: Sleep is vital for health.
 
+- term: vocabulary
+  partOfSpeech: noun
+  definition: all the words that someone knows or a language has
+  example: Reading builds your vocabulary.
+
 - term: volatile
   partOfSpeech: adjective
   definition: likely to change suddenly
@@ -778,10 +843,20 @@
   definition: the distance between one wave of light or sound and the next
   example: Blue light has a short wavelength.
 
+- term: weave
+  partOfSpeech: verb
+  definition: to make cloth from threads, or join things into a whole
+  example: She weaves real stories into her talks.
+
 - term: webinar
   partOfSpeech: noun
   definition: a talk or class held online
   example: Sign up for our free webinar.
+
+- term: website
+  partOfSpeech: noun
+  definition: a set of pages on the internet
+  example: The details are on our website.
 
 - term: weigh
   partOfSpeech: verb
@@ -807,6 +882,11 @@
   partOfSpeech: noun
   definition: money and help that the state gives to people in need
   example: Spending on welfare has risen.
+
+- term: well-off
+  partOfSpeech: adjective
+  definition: having plenty of money
+  example: Her parents are fairly well-off.
 
 - term: wellbeing
   partOfSpeech: noun
@@ -838,6 +918,11 @@
   definition: to be strong enough not to be damaged by something
   example: The bridge can withstand earthquakes.
 
+- term: wording
+  partOfSpeech: noun
+  definition: the exact words used
+  example: Can we change the wording of this sentence?
+
 - term: workflow
   partOfSpeech: noun
   definition: the series of steps in a piece of work
@@ -867,6 +952,11 @@
   partOfSpeech: noun
   definition: a place or area for working
   example: I keep my workspace tidy.
+
+- term: wrestle
+  partOfSpeech: verb
+  definition: to struggle with something difficult, or to fight by holding someone
+  example: We wrestled with the problem for weeks.
 
 - term: yield
   partOfSpeech: verb

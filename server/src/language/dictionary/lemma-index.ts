@@ -13,8 +13,8 @@ export interface LemmaSense
 }
 
 const MAX_CACHED_LEMMA_COUNT = 20_000;
-/** As likely as a WordNet sense that was tagged about 30 times. */
-const WRITTEN_SENSE_PRIOR = 3.5;
+/** Outranks a WordNet sense that was never tagged, even if the tagger favors its part of speech. */
+const WRITTEN_SENSE_PRIOR = 4.3;
 const WRITTEN_SENSE_ORDER_PENALTY = 0.6;
 const WORDNET_SENSE_NUMBER_PENALTY = 0.5;
 const OFFENSIVE_LABEL = '(offensive)';
