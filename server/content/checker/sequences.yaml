@@ -70,6 +70,7 @@ asking:
   - 'know~|wonder~|understand~|explain~|sure|unclear|clear|idea|remember~|clarify|confirm|check|see|decide~'
   - 'explain~ to me|us'
   - 'find~|figure~ out'
+  - 'research|study|information|data|report|question~|depend~|talk~|think~|advice on|about|into'
 questionWord:
   - 'how much|many|long|often|far NOUN?'
   - 'what|which NOUN?'

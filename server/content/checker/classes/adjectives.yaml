@@ -10,3 +10,7 @@ mannerAdjective: >-
 definiteAdjective: >-
   same first second third last next only :superlative main other most more enough less little much
   own following many few several such above previous attached whole final current certain
+mannerAdverb: >-
+  quickly slowly carefully clearly correctly efficiently effectively perfectly easily differently
+  politely professionally safely quietly seriously honestly accurately successfully comfortably
+  confidently unfairly fairly beautifully nicely happily expensively importantly usefully

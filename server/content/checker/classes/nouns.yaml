@@ -69,7 +69,11 @@ alwaysCountable: >-
   campaign internship vacancy drawback obstacle threat situation outcome trend phenomenon concept
   aspect attempt quote receipt certificate diploma licence password visa passport gift prize bonus
   loan fee nightmare episode boy girl neighbor stranger visitor tourist leader partner owner guest
-  passenger fan player actor singer tree illusion
+  passenger fan player actor singer tree illusion reputation sofa suitcase umbrella wallet headache
+  dissertation thesis spreadsheet template questionnaire deposit reservation
+  recipe printer taxi shower mortgage compliment warning workload setback shortcut
+  breakthrough milestone prototype timeline agenda assignment announcement
+  estimate overview outline excuse apology nap queue
 pluralNoun: NOUN&:plural&!@singularInS
 takesSome: >-
   advice information feedback equipment evidence research homework luggage furniture software
@@ -87,4 +91,8 @@ singularMassNoun: >-
   stress communication pollution education
 unitSymbol: >-
   am pm km kg cm mm ml mg min sec hr ft lb mph gb mb kb ms hz percent degree o'clock yen yuan won m
-  p g k h l s mn bn
+  p g k h l s mn bn quid grand
+# A thing, which takes “that” or “which” and never “who”.
+physicalThing: >-
+  sofa table chair bed desk car bus train phone laptop printer machine tool app building room house
+  flat book film report software equipment furniture food

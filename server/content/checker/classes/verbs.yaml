@@ -27,3 +27,8 @@ transitiveVerb: >-
   receive~ prepare~ give~ offer~ propose~ submit~ conduct~ reach~ take~ face~ sign~ hire~ open~
   start~ launch~ develop~ build~ provide~ add~ design~ choose~ use~ become~ see~ rent~ organize~
   suggest~ introduce~ present~ require~
+# Also a noun, but after “be” and with no determiner only the participle or -ing form fits.
+nounLikeVerb: >-
+  repair fix review update change release cancel replace test check ship book schedule post delay
+  focus base design plan finish answer install launch process charge print record report sign
+  publish promote hire fire damage cause limit link form store measure collect

@@ -45,6 +45,7 @@
     'a|an ADJ* NOUN&:singular&!@collective who|that|which [are]': is
     '@pluralNumber|many|several ADJ* @pluralNoun that|which [(:thirdPerson&!is)] @objectPronoun|@determiner': '$1.base'
     '^ another|the|one ADJ* NOUN&:singular&!@collective that|which [(@presentVerb&VERB&:mostlyVerb)]': '$1.thirdPerson'
+    ':plural&!@singularInS&:mostlyNoun|pictures that|which [(:thirdPerson&!is)] the|a|an|@possessive|me|us|them|people': '$1.base'
   unless:
     - 'ADP|and|to @determiner|DET? ADJ|NOUN|PROPN|NUM|VERB* NOUN that|which'
     - 'NOUN|one of|with|and <nounPhrase> who'

@@ -100,6 +100,7 @@
     'how|why <pluralSubject> [(:thirdPerson&VERB&!is)] $|,': '$1.base'
     '<clauseStart> most|many|some|all|several of the|@possessive ADJ* @pluralNoun <prepositionalPhrase>? [was]': were
     '<clauseStart> the? half|most|majority|all of them|us|people [(:thirdPerson&VERB&!is|has|does)]': '$1.base'
+    '^ <pluralSubject> now|today [(:thirdPerson&VERB&!is)]': '$1.base'
   unless:
     - '^ :gerund'
     - 'ADP|:gerund|to @determiner? ADJ* people|children|women|men'
@@ -149,11 +150,13 @@
     '<clauseStart> the|this study|paper|article|report|research|lecture|passage|author|professor @midAdverb? [(@presentVerb&VERB&!like)] !AUX&!of': '$1.thirdPerson'
     '<clauseStart> <singularSubject> @midAdverb? [(help|need|want|try|tend|seem|focus|lead|depend|lose|make|give|take|get)] to|on|all|no|them|people': '$1.thirdPerson'
     'as|like the|this ADJ? lecturer|professor|author|passage|article|report|study|chart|table|graph [(say|suggest|show|state|explain|mention|indicate)] ,|$|@subjectPronoun': '$1.thirdPerson'
+    '<clauseStart> <singularSubject> @midAdverb? [(:base&!:past&!:canBeNoun&!:canBeAdjective&VERB&!@modal&!be)]': '$1.thirdPerson'
+    'told|said|heard|thought|knew me|us? that? <singularSubject> [were]': was
   unless:
     - '@bareInfinitiveVerb that'
     - 'how|why|where|when <singularSubject> do|are <subject>'
     - 'a lot|number|few|couple'
-    - 'bacteria|criteria|phenomena|alumni|fungi|algae'
+    - 'bacteria|criteria|phenomena|alumni|fungi|algae|memoranda'
     - 'people eat|use|buy|need|have|do'
     - ':mostlyNoun use ADP _+ is|was'
     - 'need that <subject> VERB AUX'

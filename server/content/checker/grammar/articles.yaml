@@ -29,6 +29,9 @@
     - '@transitiveVerb&VERB [(very? ADJ+ @alwaysCountable&!place&!way&!thing&!reason)] and|but @subjectPronoun|VERB'
     - 'earn~|get~|pay~|offer~ [(good|high|low|decent|better|higher salary)] $|,|and|but'
     - 'is|was not [(@alwaysCountable&!place)] but'
+    - 'have~ got [(very? ADJ|new+ @alwaysCountable)] $|,|ADP|to|and'
+    - 'earn~|gain~|build~ [(very? ADJ+ reputation)] $|,|ADP'
+    - 'with|have~|hold~|get~ [(ADJ* degree)] in'
   suggestion: 'a $1'
   unless:
     - '@definiteAdjective _? @alwaysCountable'

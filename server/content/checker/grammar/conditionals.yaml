@@ -19,6 +19,7 @@
     'if <pluralSubject> [will be] :participle|ADJ !,* ,': are
     '^ if <singularSubject> [will not] :base&!be': does not
     '^ if it [will be]': is
+    'if anything|something|anyone|someone [will (:base&!be&!help&!do)]': '$1.thirdPerson'
   unless:
     - 'know|ask|see|check|tell|wonder|confirm|decide _? if i|we|they|he|she|it|the'
     - 'know|ask|see|check|tell|wonder|confirm|decide _? if you will !have&!need'

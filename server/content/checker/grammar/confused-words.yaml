@@ -25,6 +25,8 @@
     '[whose] going|been|coming': who's
     'manage~|spend~|waste~|enjoy~|use~|lose~|share~|improve~ [there] time|money|skills|work|knowledge': their
     'show~|sell~|make~|do~|in|of|for|with [there] product~|way|own|free|family|parents|friends|studies|future|life !AUX': their
+    'send~|give~|tell~|show~ me|us [you are&:contracted] email|phone|name|number|address|opinion|feedback|:mostlyNoun': your
+    '^|VERB&!@reportingVerb|ADP [you are&:contracted] ADJ? @alwaysCountable|email|name|team|order|account': your
   unless: 'as|than there'
   message: 'These words sound alike but mean different things: there, their; your, you’re.'
   example: Thank you for you patience.

@@ -195,11 +195,15 @@
     - 'be~ able|unable [of (:gerund)]'
     - 'ability|decision|attempt|willingness [of|for (:gerund&VERB)]'
     - 'can|could not? afford [(:gerund&VERB)]'
+    - 'decide~|agree~|promise~|choose~|try~ not [(:gerund&VERB)]'
+    - 'forgot|forgotten [(taking|bringing|sending|attaching|locking|calling|buying|paying|adding|telling|turning|mentioning)]'
   suggestion: 'to $1.base'
   unless:
     - '@determiner|ADJ|of|:name plan~|promise~|hope~|offer~'
     - 'would like :gerund&:canBeNoun ADP|$'
     - 'would love|prefer'
+    - 'never forgot|forgotten'
+    - 'not forgotten'
   message: This verb is followed by “to” and the base form.
   example: We decided postponing the launch.
   corrected: We decided to postpone the launch.

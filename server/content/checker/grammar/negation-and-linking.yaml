@@ -15,10 +15,17 @@
     '[during] i|we|he|she|they AUX|VERB': while
     '^ [although] the|@possessive ADJ* :canBeNoun&NOUN , i|we|he|she|they|the': despite
     '[because of] the|@possessive ADJ* NOUN+ is|was|are|were not? ADV? ADJ $|,': because
+    '[due|owing to] @determiner ADJ* NOUN+ @finiteBe not? @degreeAdverb|more ADJ': because
+    '^ [due|owing to] @determiner? ADJ* NOUN+ @finiteBe|has|have|had !,* ,': because
+    '^ [because of] the|@possessive ADJ* NOUN+ @finiteBe|has|have|had !,* ,': because
+    'VERB|ADJ [due|owing to] @determiner ADJ* NOUN+ :past&VERB|has|had a|an|the|@possessive|no|some': because
+    'AUX ADV? VERB|ADJ [due|owing to] @determiner ADJ* NOUN+ @finiteBe !,* $': because
+    'AUX ADV? VERB|ADJ [because of] @determiner ADJ* NOUN+ :past&VERB|has|had a|an|the|@possessive|no|some': because
   unless:
     - 'despite that @subjectPronoun'
     - '!^ despite the|@possessive'
     - 'in despite of'
+    - 'who|that|which|what AUX _? _? due|owing|because to|of'
   message: “Despite”, “because of” and “during” go before a noun. “Although”, “because” and “while” go before a clause.
   example: Despite of the delay, we finished on time.
   corrected: Despite the delay, we finished on time.

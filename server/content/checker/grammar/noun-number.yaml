@@ -33,13 +33,15 @@
     '<clauseStart> some|most|other|all ADJ* [(@countable&!@collective|@personNoun&:singular&!@collective&!people&!@indefinitePronoun)] @midAdverb? are|were|have|@presentVerb&VERB&:mostlyVerb&!like': '$1.plural'
     'there are some|no|other ADJ* [(@countable&!@collective)] $|,|which|that|who|ADP': '$1.plural'
     '<clauseStart> [(@personNoun&:singular&!@collective&!people&!@indefinitePronoun&!father&!mother&!man&!woman)] @midAdverb? are|were': '$1.plural'
+    'be~|turn~ not? ADV? NUM&!one&!1 [(year|month|week)] old !NOUN&!ADJ&!PROPN': '$1.plural'
+    'of|have~|with|has @pluralNumber ADJ* [(@alwaysCountable)] and a|an|NUM': '$1.plural'
   unless:
     - 'ADP|a|an|the @pluralNumber :singular VERB|:participle'
     - 'NOUN|PROPN|:name|NUM NUM'
     - 'a|an @pluralNumber'
     - 'many|those|these|several|few :mostlyVerb'
     - 'these|those report|plan|result|answer|request|list|link|feature|update|challenge|issue|document|copy|project|contract'
-    - '@pluralNumber @timeUnit old|long'
+    - 'a|an|the|@possessive @pluralNumber @timeUnit old|long'
     - 'many time'
     - 'a lot of company'
     - 'NUM in NUM'
@@ -84,6 +86,7 @@
     'a|an [(products|problems|questions|ideas|things|students|reasons|mistakes)] and|that|which|to': '$1.singular'
     'is|was|as|am a|an ADJ+ [(@pluralNoun&!people&!@uncountablePlural&:mostlyNoun)] $|,|ADP|AUX|that|to': '$1.singular'
     'is|was|as|am|be a|an ADJ* [people] $|,|who|and': person
+    'another|every|each ADJ* [(@pluralNoun&!people)] right now': '$1.singular'
   unless:
     - 'few|many|couple|dozen|hundred|thousand|million _? :plural'
     - ':plural|they|we each'

@@ -75,3 +75,24 @@
   example: I compared this two offers.
   corrected: I compared these two offers.
   counterExample: I said this two days ago.
+
+- id: plural-possessive-apostrophe
+  patternId: apostrophe
+  match: 'the|@possessive|these|both|all|other [(universities|companies|students|customers|clients|employees|teachers|users|managers|colleagues|participants|countries|workers|patients|competitors|parents)] records|names|needs|opinions|policies|websites|data|feedback|expectations|permission|salaries|behavior|prices|reputation|house'
+  suggestion: "$1'"
+  unless:
+    - 'tell~|told|give~|send~|show~|offer~|ask~|pay~|teach~|charge~ _ :plural'
+    - 'one|each|none of _ :plural needs|records|names'
+  message: A noun that owns something takes an apostrophe. After a plural -s, it comes last.
+  example: We checked the universities records.
+  corrected: We checked the universities' records.
+  counterExample: We gave the students feedback.
+
+- id: apostrophe-in-plural
+  patternId: apostrophe
+  match: "@pluralNumber|many|several|few|these|those|some ADJ* [(NOUN&:singular&!@timeNoun) 's] $|,|ADP|are|were|have"
+  suggestion: '$1.plural'
+  message: A plural takes no apostrophe.
+  example: We collected the data from ten school's.
+  corrected: We collected the data from ten schools.
+  counterExample: Two weeks is one month's rent.

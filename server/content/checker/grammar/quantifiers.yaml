@@ -62,3 +62,12 @@
   example: Students must submit their works.
   corrected: Students must submit their work.
   counterExample: We read his works.
+
+- id: very-before-noun
+  patternId: quantifier
+  match: 'a|an [so] ADJ&!called NOUN'
+  suggestion: very
+  message: “So” cannot come between “a” and an adjective. Use “a very …” or “such a …”.
+  example: It was a so big problem.
+  corrected: It was a very big problem.
+  counterExample: It was a so-called expert.

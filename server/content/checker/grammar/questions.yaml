@@ -35,6 +35,7 @@
     'depend~ on <questionWord> !?+ and how much|long|many|often [does (it|this) (:base)]': '$1 $2.thirdPerson'
     '<asking> whom|who [(@modal) (i|we)] :base': '$2 $1'
     '<asking> <questionWord> [does (this|that ADJ+ NOUN) (:base)]': '$1 $2.thirdPerson'
+    '<asking> how|why|when|where [do (@personNoun&:plural|people)] :base': '$1'
   unless: 'who @modal|have|has it'
   message: Inside another sentence, a question keeps the normal order, and needs no “do”, “does” or “did”.
   example: I wonder when will they reply.
@@ -107,6 +108,8 @@
     - '^ who [did (:base&VERB&:mostlyVerb)] @determiner|@objectPronoun'
     - '^ what [did (happen)]'
   suggestion: '$1.past'
+  rewrites:
+    'what|who [did (went|came|took|gave|broke|fell)]': '$1'
   message: When “who” or “what” is the subject of a question, there is no “did”.
   example: Who did send this email?
   corrected: Who sent this email?
@@ -120,3 +123,13 @@
   example: How is going your project?
   corrected: How is your project going?
   counterExample: How is it going?
+
+- id: question-tag-with-there
+  patternId: questionForm
+  rewrites:
+    '^ there is !,&!not&!no+ , is not [it] ?': there
+    '^ there are !,&!not&!no+ , [is|are not it|they] ?': aren't there
+  message: A question tag repeats the subject, and here the subject is “there”.
+  example: There is a bus at six, isn’t it?
+  corrected: There is a bus at six, isn’t there?
+  counterExample: It is late, isn’t it?

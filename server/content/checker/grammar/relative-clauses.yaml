@@ -96,3 +96,16 @@
   example: Our office, that is near the station, is new.
   corrected: Our office, which is near the station, is new.
   counterExample: The office that is near the station is new.
+
+- id: who-for-things
+  patternId: relativeClause
+  match: '@determiner ADJ* @physicalThing|@alwaysCountable&!@personNoun&!company&!country [who] @subjectPronoun|AUX|VERB'
+  suggestion: that
+  unlessSentenceHas:
+    - '@personNoun|PROPN|@indefinitePronoun|those|one|ones|you _* _* who'
+    - 'know~|ask~|tell~|decide~|question~|idea|matter~|wonder~|say~|show~ _* _? who'
+    - 'NOUN&!@physicalThing&!@alwaysCountable _* _? who'
+  message: Use “who” for people, and “that” or “which” for things.
+  example: We got rid of the old sofa who we had.
+  corrected: We got rid of the old sofa that we had.
+  counterExample: I met the man in the car who called you.

@@ -5,6 +5,9 @@
     - '^ the|@possessive|this ADJ* NOUN&:singular&!@timeNoun&!reason&!way&!moment&!thing&!fact&!problem [it] is|was|has ADV? ADJ|a|an !AUX* $'
     - '^ the|@possessive|these|many|some? ADJ* people|students|employees|companies|customers [they] are|have|do|can|will !AUX&!VERB* $'
     - '<clauseStart> the|@possessive|these|many|some|most ADJ* people|students|employees|companies|customers|parents [they] VERB|AUX !AUX&!VERB|:gerund* $'
+    - 'that|because|but|think|if the|@possessive ADJ* NOUN? NOUN&:singular&!@timeNoun&!reason&!way&!moment&!thing&!fact&!problem [it] is|was|has !AUX&!VERB+ $'
+    - '^ the|@possessive|this ADJ* NOUN? NOUN&:singular&!@timeNoun&!reason&!way&!moment&!thing&!fact&!problem [it] is|was|has|:thirdPerson&VERB !AUX&!VERB+ $'
+    - '^ the|@possessive|these ADJ* NOUN? @pluralNoun&!@timePlural&!reasons&!ways&!things [they] are|were !AUX&!VERB+ $'
   suggestion: ''
   message: The sentence already has a subject, so it needs no pronoun as well.
   example: My manager she is very supportive.
@@ -62,7 +65,14 @@
     '<clauseStart> <pluralSubject> [(very ADJ&:mostlyAdjective)] $|for|to': 'are $1'
     'that|because|but|and there [(many|several|lots)] of? ADJ* :plural': 'are $1'
     '^|that|because|but there [(a lot)] of ADJ* :plural': 'are $1'
-  unless: '@reportingVerb that <nounPhrase> very'
+    ',|and|but|because|so i [(@midAdverb? :gerund&VERB&!being)] !,&!AUX&!VERB* $|,|to': 'am $1'
+    '^ i [(@midAdverb? :gerund&VERB)]': 'am $1'
+    '^ we|they|you [(@midAdverb? :gerund&VERB&!being)]': 'are $1'
+    '^ he|she|it [(@midAdverb? :gerund&VERB&!being)]': 'is $1'
+    '<clauseStart> i|we|they|you [(@midAdverb? :participle&!:past&!:base&VERB&!born&!gotten&!gone)] @determiner|@objectPronoun|to|that': 'have $1'
+  unless:
+    - '@reportingVerb that <nounPhrase> very'
+    - 'NOUN|PROPN|you|he|she and i'
   message: This sentence needs a form of “be” or “have”.
   example: I writing to confirm our meeting.
   corrected: I am writing to confirm our meeting.
@@ -99,6 +109,9 @@
     'help~|give~|make~|let~|allow~|tell~|ask~ [they] to|a|an|the|more': them
     'ADP [theirs] NOUN': their
     'ADP|VERB [you] own NOUN': your
+    'ADP|VERB [mine] NOUN&:plural|@countable $|,|ADP': my
+    'ADP|VERB [yours] NOUN&!@timeNoun': your
+    'ADP|VERB [ours] NOUN&!@timeNoun': our
   unless:
     - 'i _* _* myself'
     - 'VERB you own NOUN'

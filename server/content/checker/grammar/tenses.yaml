@@ -160,13 +160,15 @@
     'once|after|until|unless <pluralSubject> [will be]': are
     'once|after|before|until|unless <pluralSubject> [will (:base&!be)]': '$1'
     'by the time @baseFormSubject [will (:base&!be)]': '$1'
+    'after|before|until|once the|@possessive|this NOUN? @event|@alwaysCountable [will (end|finish|start|begin|arrive)] $': '$1.thirdPerson'
   unless:
     - 'know~|ask~|tell~|wonder~|confirm~|sure|say~|decide~|idea|about|time|day|@timeNoun|,|see|check|clear|of me|us? when'
     - '!soon as i will'
     - 'advise~|explain~|indicate~|specify~|estimate~|on|and|or|understand~|clarify~|remind~|announce~ me|us? when'
     - 'tell~ you when'
-    - 'NOUN|PRON|look~ after <nounPhrase> will'
+    - 'look~ after <nounPhrase> will'
     - 'is|was when'
+    - '<clauseStart> <subject> after <nounPhrase> will'
   message: After “when”, “until” or “as soon as”, English uses the present tense for the future.
   example: I will call you when I will arrive.
   corrected: I will call you when I arrive.

@@ -12,8 +12,9 @@
     '@possessive [(cooperations|supports|helps|assistances|patiences|understandings)] $|,|and': '$1.singular'
     'keep~|stay~|lose~|be~ in? [contacts] with': contact
     '[(healths|happinesses|funs|musics)] $|,|and': '$1.singular'
+    'years|months of ADJ? [experiences] $|,|and': experience
   unless:
-    - 'several|few|various|numerous|@pluralNumber ADJ* _'
+    - 'several|few|various|numerous|@pluralNumber ADJ* !@timePlural'
     - 'researches have|are|were|show|suggest|indicate'
     - 'food stuffs'
     - 'many ADJ* progresses'

@@ -3,11 +3,12 @@
   match:
     - '@modal&AUX not? @midAdverb? [(:thirdPerson|:past|:participle|:gerund)]'
     - '^|, @whWord? @modal @subjectPronoun please|@midAdverb? [(:thirdPerson&VERB|:past|:gerund&VERB)]'
+    - 'it|that|this|he|she|we|they|i|you will|can|must|might [(:thirdPerson&!is)]'
   suggestion: '$1.base'
   unless:
     - '@modal not? @midAdverb? :base|@modal'
     - '@modal not? @midAdverb? @subjectPronoun please|@midAdverb? :base|@modal'
-    - '@determiner ADJ? can|will|might|must'
+    - '@determiner&!that&!this ADJ? can|will|might|must'
     - '@whWord @modal :gerund'
     - '^ @modal :gerund|:thirdPerson'
     - 'can|could|may|will|should is|was|has|depends'
@@ -77,6 +78,7 @@
     - '^ @whWord? did|does not? <nounPhrase> [(:past&VERB|:thirdPerson&:mostlyVerb&!is)] @determiner|@objectPronoun|?'
     - '@subjectPronoun did [(:past&:mostlyVerb)] @determiner|@objectPronoun'
     - '@subjectPronoun do~ not @midAdverb? [(:gerund&VERB)]'
+    - '^|, @whWord? do not? you|we|they|i [(:thirdPerson&!is|:past&!:base)]'
   suggestion: '$1.base'
   unless:
     - 'do~ not? @subjectPronoun? @midAdverb? :base'
@@ -152,6 +154,12 @@
     - 'if|as|when [(require|need|expect|discuss)] $|,'
     - 'i|we|he|she|they @finiteBe not? @degreeAdverb? [(worry|surprise|disappoint|excite|confuse|concern|satisfy|shock|scare|please|convince)] that|about|by|with|to'
     - 'be [(relax|stress|tire|bore)] $|,|and|etc.|when'
+    - '@modal|to not? be [(@nounLikeVerb)] $|,|by|soon|tomorrow|today|next|before|until|on|in|for|at'
+    - 'NOUN|it|this|they|we|i @finiteBe not? @midAdverb? [(focus|base)] on'
+    - 'NOUN|it|they @finiteBe|been not? @midAdverb? [(@nounLikeVerb&!change&!damage&!design&!fire&!form&!cause&!process)] by|until|yesterday|last|yet|every'
+    - 'keep~ me|us|you|him|them [(inform|post|update)] $|,|on|about|if|of|when'
+    - 'get~|have~ it|them [(repair|fix|replace|sign|check|approve|finish|print|deliver|install)] $|by|before|today|tomorrow'
+    - 'NOUN&!@personNoun @finiteBe not? @midAdverb? [(@baseVerb&!:canBeNoun&!:canBeAdjective&!have&!do&!be&!agree&!suffer)] $|ADP'
   suggestion: '$1.participle'
   unless:
     - 'there _? be~'
@@ -174,6 +182,8 @@
     - '@baseFormSubject am|are not? @midAdverb? [(write|look|work|try|go|wait|plan|do|get|make|study|live|take|send|contact|apply|face|prepare|reach|follow|ask|wonder)]'
     - 'he|she is|was not? @midAdverb? [(write|look|work|try|go|wait|plan|study|live)]'
     - 'have~ been [(work|wait|try|live|study|look)]'
+    - '^ what|who is [(:base&!:participle&:mostlyVerb&!:canBeAdjective&!like|delay|cause|block)] the|@possessive|you|us|it'
+    - '^ @whWord? are|were you|we|they @midAdverb? [(:base&!:participle&:mostlyVerb&!:canBeAdjective&!like&!@modal&!worry&!satisfy&!suppose&!allow)]'
   suggestion: '$1.gerund'
   message: After “am”, “is” or “are”, a continuing action takes the -ing form.
   example: I am write to ask about the role.
@@ -184,8 +194,8 @@
   patternId: passiveVoice
   rewrites:
     '[was|were (@intransitiveParticiple)]': '$1'
-    '[is (happened|occurred|arrived|died|disappeared|appeared|emerged|arisen)]': has $1
-    '[are (happened|occurred|arrived|died|disappeared|appeared|emerged|arisen)]': have $1
+    '[is (happened|occurred|arrived|died|disappeared|appeared|emerged|arisen)]': 'has $1'
+    '[are (happened|occurred|arrived|died|disappeared|appeared|emerged|arisen)]': 'have $1'
     '[is (belonged|consisted|depended|existed|seemed|remained)]': '$1.thirdPerson'
     '[are (belonged|consisted|depended|existed|seemed|remained)]': '$1.base'
     'have~ [been (@intransitiveParticiple|risen|fallen)]': '$1'
@@ -193,6 +203,8 @@
     'i|we|he|she [was|were (graduated)]': '$1'
     '<nounPhrase> [was|were (risen|fallen)]': '$1.past'
     '@modal [be (happen|occur|arrive|depend|appear)]': '$1'
+    'plan|project|attempt|deal|business|experiment [was (failed|succeeded)] $|,|because': '$1'
+    '@personNoun|buyer|seller|supplier|investor [was|were (backed)] out': '$1'
   unless:
     - 'is&:contracted'
     - 'arrived at|by'
@@ -224,6 +236,7 @@
     - 'nice|glad|happy|great|good|sorry|pleased|important|necessary|difficult|easy|hard|possible|impossible to [(hearing|seeing|meeting|knowing|finding|getting|making|having)]'
     - 'to [(became|went|took|gave|knew|came|chose|spent|bought|began|wrote|ate|drove|forgot)]'
     - 'to [(:past&VERB&:mostlyVerb&!:base)] @possessive|a|an|the|me|us|them'
+    - 'prefer~ to [(:gerund&VERB)]'
   suggestion: '$1.base'
   unless:
     - 'to :base'
@@ -233,6 +246,7 @@
     - '@subjectPronoun VERB to became|went|took|gave|knew|came|began'
     - 'NOUN|PROPN|@indefinitePronoun|who|that|which @subjectPronoun? AUX? VERB to :past'
     - 'to lay|found'
+    - '@whWord|which|that @subjectPronoun prefer~ to'
   message: After this “to”, use the base form of the verb.
   example: We need to discussing the budget.
   corrected: We need to discuss the budget.
@@ -248,6 +262,7 @@
     'have~ [loss|loose|losed] @determiner': lost
     'be~|have~ [putted]': put
     'i|we|he|she|they|have|has also? [leaded] @determiner': led
+    '[felt] through $|at|because|when|after|last': fell
   unless: 'have~ fallen'
   message: 'Check this irregular verb: fall, fell, fallen; lead, led, led; lose, lost, lost.'
   example: The delay has lead to complaints.

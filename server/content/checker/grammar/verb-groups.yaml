@@ -143,3 +143,24 @@
   example: I called a meeting and divide the work.
   corrected: I called a meeting and divided the work.
   counterExample: I read your email and agree with you.
+
+- id: doubled-past-ending
+  patternId: irregularForm
+  rewrites:
+    '[founded] out': found
+    '[felled] asleep|behind|apart|through|ill': fell
+    'i|we|he|she|they [grounded] to a halt': ground
+    '[wounded] up :gerund': wound
+  message: This verb is already in the past without -ed.
+  example: I founded out about the change yesterday.
+  corrected: I found out about the change yesterday.
+  counterExample: She founded our company.
+
+- id: participle-after-noun
+  patternId: verbForm
+  match: 'have~|with|are only|just? NUM @timePlural|seats|tickets|places [(remain)]'
+  suggestion: '$1.gerund'
+  message: To describe what is still there, use “remaining” or “left”.
+  example: We have only two minutes remain.
+  corrected: We have only two minutes remaining.
+  counterExample: Only two minutes remain.

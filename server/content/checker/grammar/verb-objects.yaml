@@ -17,6 +17,8 @@
   rewrites:
     'made me|us|him|them [to] :base': ''
     'make~|let~ me|us|him|them [(:thirdPerson&VERB|felt|thought|knew|realized)]': '$1.base'
+    'help~ me|us|him|them [(:gerund&VERB)] !$': '$1.base'
+    'make~|let~|help~ me|us|him|them [(:past&!:participle)]': '$1.base'
   message: After “make” or “let” and a person, use the base form of the verb.
   example: The feedback made me to rethink the design.
   corrected: The feedback made me rethink the design.

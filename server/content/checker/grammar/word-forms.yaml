@@ -82,14 +82,6 @@
     'our|their [lifes]': lives
     '@modal|i|we|they [life] in|with': live
     '@possessive [understand]': understanding
-    '@possessive [cooperate]': cooperation
-    '@possessive|a|the [explain]': explanation
-    '@possessive|a|the [decide]': decision
-    '@possessive|a|the [suggest]': suggestion
-    '@possessive|the [arrive]': arrival
-    '@possessive [approve]': approval
-    'the [develop] of': development
-    'the [improve] of|in': improvement
     'the|economic|rapid [grow] of|in|$': growth
     'late|delayed|fast|slow [respond]': response
     'do~ not [response]': respond

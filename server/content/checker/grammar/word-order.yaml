@@ -56,7 +56,6 @@
   rewrites:
     'be~ not? [enough (ADJ)] to|for|$|,': '$1 enough'
     '[(ADJ&:mostlyAdjective) (something|anything|nothing)] $|,|to|about': '$2 $1'
-    'a|an [so (ADJ)] NOUN': 'very $1'
     '[so (ADJ&!many&!much&!few&!little)] NOUN&:plural&:mostlyNoun that|$': 'such $1'
     '[so a|an] ADJ NOUN': such a
     '[a|an such] ADJ? NOUN': such a

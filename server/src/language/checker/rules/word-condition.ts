@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { readContentDirectory } from '../../../content-files';
 import { conjugateVerb, pluralizeNoun } from '../../text/inflection';
 import { SENTENCE_END, SENTENCE_START } from '../words/analyze-sentence';
+import { WORD_FAMILY_CLASSES } from '../words/word-families';
 import { WORD_FEATURES, type WordTest } from '../words/word-features';
 
 /** What one word must be: `depend~`, `NOUN&!time`, `in|on`, `@weekday`. */
@@ -28,9 +29,10 @@ const EXTRA_VERB_FORMS = new Map([
 ]);
 
 const classSources = new Map(
-  readContentDirectory('checker/classes', z.record(z.string(), z.string())).flatMap((classes) =>
-    Object.entries(classes),
-  ),
+  [
+    ...readContentDirectory('checker/classes', z.record(z.string(), z.string())),
+    WORD_FAMILY_CLASSES,
+  ].flatMap((classes) => Object.entries(classes)),
 );
 const conditionsBySource = new Map<string, WordCondition>();
 

@@ -16,6 +16,10 @@ export function correctTag(word: Word, previousToken?: Token, nextToken?: Token)
     return 'ADP';
   }
   const partOfSpeech = choosePlausibleTag(word, nextToken);
+  const isOpeningPlural = !previousToken && Boolean(word.entry?.singular);
+  if (partOfSpeech === 'VERB' && isOpeningPlural && nextToken?.partOfSpeech === 'AUX') {
+    return 'NOUN';
+  }
   if (partOfSpeech !== 'VERB' || !NOUN_PHRASE_OPENER.test(previousToken?.normal ?? '')) {
     return partOfSpeech;
   }

@@ -2,6 +2,7 @@ import { conjugateVerb, pluralizeNoun } from '../../text/inflection';
 import { capitalizeText } from '../../text/letter-case';
 import type { Word } from './analyze-sentence';
 import type { VerbForm } from './lexicon';
+import { ADJECTIVES_BY_NOUN, NOUNS_BY_RELATED_WORD, VERBS_BY_NOUN } from './word-families';
 import { getVerbForms, isPlural } from './word-features';
 
 const IRREGULAR_ADVERBS = new Map([
@@ -66,7 +67,9 @@ export const WORD_CONVERSIONS: Record<string, (word: Word) => string> = {
   plural: (word) => (isPlural(word) ? word.lowercase : pluralizeNoun(word.lowercase)),
   singular: (word) => word.entry?.singular ?? word.lowercase,
   adverb: (word) => buildAdverb(word.lowercase),
-  adjective: (word) => buildAdjective(word.lowercase),
+  adjective: (word) => ADJECTIVES_BY_NOUN.get(word.normal) ?? buildAdjective(word.lowercase),
+  noun: (word) => NOUNS_BY_RELATED_WORD.get(word.normal) ?? word.lowercase,
+  verb: (word) => VERBS_BY_NOUN.get(word.normal) ?? word.lowercase,
   possessive: (word) => word.lowercase.replace(/s$/, "'s"),
   comparative: (word) => buildComparative(word.lowercase),
   superlative: (word) => buildSuperlative(word.lowercase),
