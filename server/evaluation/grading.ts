@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import { z } from 'zod';
 
 import type { GameItem } from '../src/features/games/items/game-item';
@@ -7,6 +5,7 @@ import { createChecker } from '../src/language/checker/checker';
 import { matchAnswer } from '../src/language/grading/match-answer';
 import { createRewriteGrader } from '../src/language/grading/rewrite-grader';
 import { TONES } from '../src/language/grading/rewrite-task';
+import { drawSample } from './draw-sample';
 import { readJsonLines } from './json-lines';
 import { loadRewriteItems } from './rewrite-items';
 
@@ -28,18 +27,16 @@ const itemsBySource = loadRewriteItems();
 
 /** Prints `count` prompts, taking the sources in turn. The same `seed` gives the same prompts. */
 function printSample(count: number, seed: string): void {
-  const hashItem = ({ game, prompt }: GameItem): string =>
-    createHash('sha256').update(`${seed} ${game} ${prompt}`).digest('hex');
+  const getKey = ({ game, prompt }: GameItem): string => `${game} ${prompt}`;
   const sample = [...itemsBySource.values()]
     .flatMap((items) =>
-      items
-        .map((item) => ({ item, hash: hashItem(item) }))
-        .sort((first, second) => first.hash.localeCompare(second.hash))
-        .map((entry, rank) => ({ ...entry, rank })),
+      drawSample(items, { count, seed, getKey }).map((item, rank) => ({ item, rank })),
     )
-    .sort((first, second) => first.rank - second.rank || first.hash.localeCompare(second.hash))
-    .slice(0, count);
-  for (const { item } of sample) {
+    .sort((first, second) => first.rank - second.rank)
+    .slice(0, count)
+    .map(({ item }) => item);
+  // Shuffled, so that a writer who alternates kinds of answer does not pair a kind with a source.
+  for (const item of drawSample(sample, { count, seed: `${seed} order`, getKey })) {
     const { game, prompt, situation, targetTone } = item;
     console.log(JSON.stringify({ game, prompt, instruction: situation, targetTone }));
   }

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -8,6 +7,7 @@ import { z } from 'zod';
 import { simplifySentence } from '../src/language/simplifier/simplify-sentence';
 import { splitSentences } from '../src/language/text/split-sentences';
 import { isRareWord } from '../src/language/text/word-frequency';
+import { drawSample } from './draw-sample';
 import { readJsonLines } from './json-lines';
 
 const USAGE = `Usage: eval:simplify predict SENTENCES_JSONL OUTPUT_JSONL
@@ -59,19 +59,11 @@ function printCoverage(dataPath: string): void {
 
 /** Prints distinct changed sentences for reading. `seed` determines the draw. */
 function printSample(dataPath: string, seed: string): void {
-  const computeRank = (text: string): string =>
-    createHash('sha256')
-      .update(seed + text)
-      .digest('hex');
-  const resultsByOriginal = new Map(
-    simplifyLongSentences(dataPath).map((result) => [result.original, result]),
+  const results = drawSample(
+    simplifyLongSentences(dataPath).filter(({ original, simplified }) => original !== simplified),
+    { count: SAMPLE_SIZE, seed, getKey: ({ original }) => original },
   );
-  const results = [...resultsByOriginal.values()]
-    .filter(({ original, simplified }) => original !== simplified)
-    .sort((first, second) =>
-      computeRank(first.original).localeCompare(computeRank(second.original)),
-    );
-  for (const { original, simplified } of results.slice(0, SAMPLE_SIZE)) {
+  for (const { original, simplified } of results) {
     console.log(`${original}\n${simplified}\n`);
   }
 }
