@@ -47,6 +47,15 @@ describe('a pasted text', () => {
     expect(await listTitles(learner, { source: 'pasted' })).toEqual([title]);
   });
 
+  it('takes its title from below the name of a journal', async () => {
+    const learner = await server.createLearner();
+    const lines = ['Urban Ecology 14 (2025) 211–229', 'Trees and heat', 'We measured the trees.'];
+
+    await pasteText(learner, { body: lines.join('\n\n') });
+
+    expect(await listTitles(learner, { source: 'pasted' })).toEqual(['Trees and heat']);
+  });
+
   it('is saved once when it is sent twice', async () => {
     const learner = await server.createLearner();
 

@@ -19,6 +19,8 @@ import { articles } from './tables';
 
 export const MAX_PASTED_TEXT_COUNT = 100;
 const MAX_DERIVED_TITLE_LENGTH = 60;
+/** The line above a paper's title: a year and page range, a volume, a DOI or an arXiv identifier. */
+const PUBLICATION_LINE = /\(\d{4}\),? \d+[-–]\d+$|\bVol(?:\.|ume) \d|\bdoi[.:]|^arXiv:/i;
 
 interface PastedTextInput {
   title?: string | null;
@@ -31,7 +33,7 @@ export async function savePastedText(
   userId: string,
   input: PastedTextInput,
 ): Promise<ArticleSummary> {
-  const paragraphs = splitParagraphs(input.body);
+  const paragraphs = removePublicationLines(splitParagraphs(input.body));
   assertReadableText(paragraphs.join('\n'));
   const text = await context.workers.annotator.runTask('analyzeText', paragraphs);
   const id = createArticleId(userId, text.body);
@@ -61,6 +63,13 @@ export async function deletePastedText(
   await runUserTransaction(context, userId, ({ database }) =>
     database.delete(articles).where(and(eq(articles.id, articleId), eq(articles.userId, userId))),
   );
+}
+
+function removePublicationLines(paragraphs: string[]): string[] {
+  const titleIndex = paragraphs.findIndex(
+    (paragraph) => hasFinalPunctuation(paragraph) || !PUBLICATION_LINE.test(paragraph),
+  );
+  return paragraphs.slice(Math.max(0, titleIndex));
 }
 
 /** An opening line that is not a sentence is the text's own title, and is kept whole. */

@@ -54,9 +54,17 @@ describe('splitParagraphs', () => {
     ['keeps a number between short lines', 'Apples\n3\nPears', ['Apples', '3', 'Pears']],
     ['removes a hyphen that a wrap added', 'an inter-\nnational team', ['an international team']],
     ['joins the parts of a rare word', 'no no-\ntifications', ['no notifications']],
+    ['joins a fragment to a short word', 'seldom quanti-\nfied', ['seldom quantified']],
     ['keeps the hyphen of a compound', 'a well-\nknown team', ['a well-known team']],
   ])('%s', (_title, text, expectedParagraphs) => {
     expect(splitParagraphs(text)).toEqual(expectedParagraphs);
+  });
+
+  it('continues a sentence across a running head and its page number', () => {
+    const page = Array(5).fill('the trees were measured once a week, and');
+    const lines = [...page, '12', 'Okafor et al.', ...page, '13', 'Okafor et al.', 'so on.'];
+
+    expect(splitParagraphs(lines.join('\n'))).toEqual([[...page, ...page, 'so on.'].join(' ')]);
   });
 
   it('takes long lines as paragraphs', () => {

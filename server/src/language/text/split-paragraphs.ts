@@ -1,5 +1,6 @@
 import { stripVTControlCharacters } from 'node:util';
 
+import { removeRunningHeads } from './remove-running-heads';
 import { getZipfFrequency, isCorpusWord } from './word-frequency';
 
 /** A longer line was not wrapped by an email client, an editor or a PDF page. */
@@ -7,7 +8,7 @@ const MAX_WRAP_WIDTH = 130;
 const MIN_WRAP_WIDTH = 30;
 /** Proportional fonts make wrapped lines uneven, so a line counts as full a little early. */
 const FULL_LINE_RATIO = 0.85;
-const MIN_UNHYPHENATED_ZIPF = 2;
+const MIN_ESTABLISHED_ZIPF = 2;
 
 const LINE_BREAK = /\r\n?|[\n\v\f\u0085\u2028\u2029]/;
 const INVISIBLE_CHARACTERS = /[\p{Cc}\p{Cs}\u00AD\u200B\u2060\uFEFF]/gu;
@@ -47,12 +48,7 @@ export function isSectionHeading(line: string): boolean {
 
 /** Returns the normalized paragraphs of plain `text`, with hard line wraps and page breaks repaired. */
 export function splitParagraphs(text: string): string[] {
-  const lines = text
-    .split(LINE_BREAK)
-    .map(normalizeLine)
-    .join('\n')
-    .replace(PAGE_NUMBER, '\n')
-    .split('\n');
+  const lines = splitLines(text);
   const wrapWidth = getWrapWidth(lines);
   const paragraphs: string[][] = [];
   let previousLine = '';
@@ -66,6 +62,16 @@ export function splitParagraphs(text: string): string[] {
     previousLine = isHeading ? '' : line;
   }
   return paragraphs.map(joinLines);
+}
+
+/** Returns the normalized lines of `text`, without what a page break put between them. */
+function splitLines(text: string): string[] {
+  const lines = text.trim().split(LINE_BREAK).map(normalizeLine);
+  const isWrapped = getWrapWidth(lines) !== Infinity;
+  return (isWrapped ? removeRunningHeads(lines) : lines)
+    .join('\n')
+    .replace(PAGE_NUMBER, '\n')
+    .split('\n');
 }
 
 /** Returns Infinity for a text that is not hard-wrapped. A line without spaces may be a URL. */
@@ -97,8 +103,13 @@ function joinLines(lines: string[]): string {
     .replaceAll('\n', ' ');
 }
 
-/** False for a compound such as `well-known`, whose second part is a word of its own. */
+/** False for a compound such as `well-known`, whose parts are words of their own. */
 function isSplitWord(prefix: string, suffix: string): boolean {
-  const isSuffixFragment = /^\p{Ll}/u.test(suffix) && !isCorpusWord(suffix);
-  return isSuffixFragment || getZipfFrequency(prefix + suffix) >= MIN_UNHYPHENATED_ZIPF;
+  const areFragments = !isCorpusWord(suffix) || ![prefix, suffix].some(isEstablishedWord);
+  return (/^\p{Ll}/u.test(suffix) && areFragments) || isEstablishedWord(prefix + suffix);
+}
+
+/** The corpus also lists stray syllables such as `fied`, but only with very low counts. */
+function isEstablishedWord(word: string): boolean {
+  return getZipfFrequency(word) >= MIN_ESTABLISHED_ZIPF;
 }
