@@ -3,9 +3,9 @@
   situation: You chase a payment.
   sentence: You still haven’t paid, so [send the cash] [right now].
   answers:
-    - We have not yet received your payment. Could you please send it as soon as possible?
     - Your payment is still outstanding, so please transfer the money promptly.
-  explanation: Saying what you have not received avoids blame.
+    - We have not yet received your payment. Could you please send it as soon as possible?
+  explanation: Calling the payment “outstanding” avoids blame.
   phrase: { term: outstanding, definition: not yet paid }
 
 - level: B1
@@ -13,9 +13,9 @@
   situation: You return a product.
   sentence: This kettle is [rubbish] and [I want] my money back.
   answers:
-    - This kettle is faulty, and I would like a refund.
     - I am not satisfied with this kettle and would like to request a refund.
-  explanation: “Faulty” and “refund” are the words that shops act on.
+    - This kettle is faulty, and I would like a refund.
+  explanation: “Not satisfied” and “refund” are the words that shops act on.
   phrase: { term: request a refund, definition: to ask for your money back }
 
 - level: B1
@@ -23,6 +23,7 @@
   situation: You call in sick.
   sentence: I feel [like death], so I’m [skipping] work today.
   answers:
+    - I am feeling unwell, so I will not be able to come to work today.
     - I am unwell, so I will not be able to come to work today.
     - I am feeling ill and will be absent from work today.
   explanation: “Unwell” says enough without details.
@@ -46,7 +47,7 @@
     - I apologise for missing our call this morning.
     - I am very sorry that I forgot our call this morning.
   explanation: Apologise first and keep it short.
-  phrase: { term: miss a call, definition: to not be there for a call }
+  phrase: { term: apologise for, definition: a formal way to say sorry }
 
 - level: B1
   targetTone: formal
@@ -73,6 +74,7 @@
   situation: You cancel on a friend.
   sentence: I [regret to inform you] that I [must] cancel our tennis match.
   answers:
+    - Sorry, I’ve got to call our tennis match off.
     - Sorry, I’ve got to cancel our tennis match.
     - Sorry, I can’t make our tennis game.
   explanation: “Regret to inform you” sounds like very bad news.
@@ -93,8 +95,8 @@
   situation: You ask a flatmate to clean.
   sentence: You are [hereby] [requested] to clean the kitchen.
   answers:
-    - Could you clean the kitchen?
     - Any chance you can tidy up the kitchen?
+    - Could you clean the kitchen?
   explanation: A short question sounds like an equal, not an official.
   phrase: { term: tidy up, definition: to make a place neat }
 
@@ -103,16 +105,18 @@
   situation: You turn down a job.
   sentence: '[Thanks but no thanks], I [got] a better job.'
   answers:
+    - Thank you, but I must decline the offer, as I have accepted another position.
     - Thank you for the offer, but I have accepted another position.
     - I appreciate the offer, but I must decline, as I have found a more suitable role.
   explanation: Thank them, and leave out the comparison.
-  phrase: { term: decline an offer, definition: to say no politely }
+  phrase: { term: decline, definition: to say no politely }
 
 - level: B2
   targetTone: formal
   situation: You ask for a pay rise.
   sentence: I [reckon] I deserve [a whole lot] more money.
   answers:
+    - I would like to discuss a salary review.
     - I would like to discuss an increase in my salary.
     - I believe that I deserve a significantly higher salary.
   explanation: Asking to discuss it opens a conversation.
@@ -133,10 +137,10 @@
   situation: You correct a manager.
   sentence: '[Nope], your numbers are [way off].'
   answers:
-    - I am afraid your figures may be incorrect.
     - I believe there is an error in your numbers.
+    - I am afraid your figures may be incorrect.
     - Your figures do not appear to be accurate.
-  explanation: “May be” gives the other person room to check.
+  explanation: “I believe” gives the other person room to check.
   phrase: { term: I believe, definition: a soft way to state a fact }
 
 - level: B2
@@ -144,10 +148,10 @@
   situation: You resign.
   sentence: I’m [outta here] at the end of March.
   answers:
-    - I will be leaving the company at the end of March.
     - I am writing to resign from my position at the end of March.
+    - I will be leaving the company at the end of March.
   explanation: A resignation states the fact and the date.
-  phrase: { term: hand in your notice, definition: to say formally that you will leave a job }
+  phrase: { term: resign from, definition: to tell your employer that you are leaving }
 
 - level: B2
   targetTone: formal
@@ -184,8 +188,8 @@
   situation: You make up with a friend.
   sentence: I [deeply regret] the [remarks] I made yesterday.
   answers:
-    - I’m really sorry about what I said yesterday.
     - I feel bad about the things I said yesterday.
+    - I’m really sorry about what I said yesterday.
   explanation: Plain words make an apology personal.
   phrase: { term: feel bad about, definition: to be sorry for }
 
@@ -207,16 +211,16 @@
     - That feature is outside the agreed scope, so there would be an additional charge.
     - As that feature was not included in our agreement, it will cost extra.
   explanation: “Outside the agreed scope” points to the contract, not the person.
-  phrase: { term: outside the scope, definition: not part of the agreed work }
+  phrase: { term: outside the agreed scope, definition: not part of the work that was agreed }
 
 - level: C1
   targetTone: formal
   situation: You escalate a problem.
   sentence: I’m [sick of] [getting the runaround] from your support team.
   answers:
-    - I am disappointed that your support team has not given me a clear answer.
     - I am dissatisfied with the repeated delays from your support team.
-  explanation: “Disappointed” is strong in a formal complaint.
+    - I am disappointed that your support team has not given me a clear answer.
+  explanation: “Dissatisfied” is strong in a formal complaint.
   phrase: { term: dissatisfied with, definition: not happy with }
 
 - level: C1
@@ -247,17 +251,17 @@
     - We have decided not to renew our contract with your agency.
     - We will no longer be working with your agency and do not intend to renew.
   explanation: “We have decided” is final and courteous.
-  phrase: { term: renew a contract, definition: to continue an agreement }
+  phrase: { term: renew, definition: to continue an agreement for another period }
 
 - level: C1
   targetTone: formal
   situation: You ask for credit.
   sentence: Tom [ripped off] my idea and [hogged] the credit.
   answers:
-    - I am concerned that Tom presented my idea as his own and received the credit.
     - Tom used my idea without acknowledging my contribution.
-  explanation: “I am concerned that” raises a complaint calmly.
-  phrase: { term: acknowledge a contribution, definition: to say who helped }
+    - I am concerned that Tom presented my idea as his own and received the credit.
+  explanation: Stating what happened raises a complaint calmly.
+  phrase: { term: acknowledge, definition: to say openly what someone has done }
 
 - level: C1
   targetTone: casual
@@ -266,14 +270,16 @@
   answers:
     - I see the pricing a bit differently.
     - Hmm, I don’t really agree about the pricing.
-  explanation: “I see it differently” disagrees without a fight.
-  phrase: { term: see it differently, definition: to have another opinion }
+  explanation: Seeing it “a bit differently” disagrees without a fight.
+  phrase:
+    { term: a bit differently, definition: a gentle way to say that your view is not the same }
 
 - level: C1
   targetTone: casual
   situation: You own up to a teammate.
   sentence: I [assume full responsibility] for the [oversight] in the budget.
   answers:
+    - I missed that in the budget. That’s on me.
     - The mistake in the budget is on me.
     - My bad, I missed that in the budget.
     - That budget slip-up was my fault.

@@ -13,10 +13,10 @@
   situation: You thank your professor.
   sentence: '[Thanks a ton] for your help with my essay.'
   answers:
-    - Thank you very much for your help with my essay.
     - I really appreciate your assistance with my essay.
+    - Thank you very much for your help with my essay.
   explanation: “Thank you very much” and “I appreciate” suit a teacher or a manager.
-  phrase: { term: I appreciate, definition: I am thankful for }
+  phrase: { term: appreciate, definition: to be thankful for }
 
 - level: B1
   targetTone: formal
@@ -53,8 +53,8 @@
   situation: You write to your landlord.
   sentence: The heating is [busted], so [come fix it].
   answers:
-    - The heating is broken. Could you please come and repair it?
     - The heating is not working, so could you please arrange a repair?
+    - The heating is broken. Could you please come and repair it?
   explanation: Name the problem in neutral words, then ask.
   phrase: { term: arrange a repair, definition: to organise for something to be fixed }
 
@@ -74,8 +74,8 @@
   situation: You ask a teacher for help.
   sentence: I [don’t get] this homework [stuff].
   answers:
-    - I am afraid I do not understand this homework.
     - I am having difficulty understanding this assignment.
+    - I am afraid I do not understand this homework.
   explanation: “Get” for “understand” and “stuff” are both casual.
   phrase: { term: have difficulty, definition: to find something hard }
 
@@ -115,6 +115,7 @@
   situation: You cancel a visit to the dentist.
   sentence: I [can’t make it] on Monday, [so yeah], cancel my appointment.
   answers:
+    - I am unable to attend on Monday, so please cancel my appointment.
     - I am unable to come on Monday, so please cancel my appointment.
     - Unfortunately, I cannot attend on Monday. Could you please cancel my appointment?
   explanation: “Unable to attend” is the formal version of “can’t make it”.
@@ -125,10 +126,10 @@
   situation: You text a friend.
   sentence: '[Would you care to] [join me for] lunch today?'
   answers:
+    - Want to grab lunch today?
     - Do you want to get lunch today?
     - Fancy having lunch with me today?
-    - Want to grab lunch today?
-  explanation: Between friends, “Do you want to” is friendly, not rude.
+  explanation: Between friends, “Want to grab lunch?” is friendly, not rude.
   phrase: { term: grab lunch, definition: 'to have a quick, relaxed lunch' }
 
 - level: B1
@@ -216,10 +217,10 @@
   situation: You tell a friend about a film.
   sentence: I [found] the film [most enjoyable].
   answers:
+    - I loved the film, it was so much fun.
     - I really liked the film.
     - The movie was great!
-    - I loved the film, it was so much fun.
-  explanation: “Really liked” shows the same feeling in everyday words.
+  explanation: “Loved” and “so much fun” show the same feeling in everyday words.
   phrase: { term: so much fun, definition: very enjoyable }
 
 - level: B1
@@ -227,8 +228,8 @@
   situation: You ask a new teammate.
   sentence: '[May I enquire] where you [reside]?'
   answers:
-    - Where do you live?
     - So, whereabouts do you live?
+    - Where do you live?
   explanation: A direct question is natural in small talk.
   phrase: { term: whereabouts, definition: in which area }
 
@@ -237,7 +238,7 @@
   situation: You text a friend who is ill.
   sentence: I [trust] that you will [recover] [in due course].
   answers:
-    - Hope you feel better soon!
     - Get well soon!
-  explanation: “Hope you feel better” is short and kind.
+    - Hope you feel better soon!
+  explanation: “Get well soon” is short and kind.
   phrase: { term: get well soon, definition: said to someone who is ill }

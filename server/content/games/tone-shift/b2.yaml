@@ -6,7 +6,7 @@
     - We made an error on the invoice, but we will correct it today.
     - We apologise for the mistake in the invoice and will resolve it today.
   explanation: “Error” and “correct” admit the problem calmly.
-  phrase: { term: correct an error, definition: to put a mistake right }
+  phrase: { term: make an error, definition: a formal way to say that you got something wrong }
 
 - level: B2
   targetTone: formal
@@ -43,9 +43,9 @@
   situation: You write an essay.
   sentence: '[Loads of] [kids] spend [way too much] time online.'
   answers:
-    - Many children spend too much time online.
     - A large number of young people spend an excessive amount of time on the internet.
-  explanation: Essays prefer “many” and “children”.
+    - Many children spend too much time online.
+  explanation: Essays prefer “a large number of” and “young people”.
   phrase: { term: a large number of, definition: many }
 
 - level: B2
@@ -88,7 +88,7 @@
     - I am afraid your quote is too expensive for us.
     - Your quotation is higher than we can afford.
   explanation: Mentioning your budget avoids criticising their price.
-  phrase: { term: exceed the budget, definition: to cost more than you planned }
+  phrase: { term: exceed, definition: to be more than a limit }
 
 - level: B2
   targetTone: casual
@@ -105,9 +105,9 @@
   situation: You reply in the team chat.
   sentence: I [shall] [endeavour] to [complete] the report by noon.
   answers:
-    - I’ll try to finish the report by noon.
     - I’ll do my best to get the report done by noon.
-  explanation: “I’ll try” and “get it done” are the everyday forms.
+    - I’ll try to finish the report by noon.
+  explanation: “Do my best” and “get it done” are the everyday forms.
   phrase: { term: get something done, definition: to finish a task }
 
 - level: B2
@@ -118,7 +118,7 @@
     - Any chance we could push our dinner back to Sunday?
     - Can we move dinner to Sunday?
   explanation: “Move” and “push back” are the spoken words for “postpone”.
-  phrase: { term: push back, definition: to move to a later time }
+  phrase: { term: push something back, definition: to move something to a later time }
 
 - level: B2
   targetTone: casual

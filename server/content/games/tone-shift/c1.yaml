@@ -68,7 +68,7 @@
     - I have a very heavy workload, so I will need to postpone the audit.
     - I am extremely busy at present, so the audit will have to be delayed.
   explanation: Giving your workload as the reason sounds responsible.
-  phrase: { term: a heavy workload, definition: a lot of work to do }
+  phrase: { term: heavy workload, definition: a lot of work to do }
 
 - level: C1
   targetTone: formal
@@ -137,10 +137,10 @@
   situation: You tell a friend about a trip.
   sentence: '[Notwithstanding] the [inclement] weather, the trip [proved] [most agreeable].'
   answers:
-    - The weather was bad, but the trip was great.
     - We had a really good trip even though the weather was awful.
+    - The weather was bad, but the trip was great.
     - Despite the rotten weather, the trip was a lot of fun.
-  explanation: Two short clauses with “but” sound like speech.
+  explanation: “Even though” is the spoken form of “notwithstanding”.
   phrase: { term: even though, definition: despite the fact that }
 
 - level: C1
@@ -158,9 +158,9 @@
   situation: You wrap up a team call.
   sentence: I [propose] that we [adjourn] and [reconvene] on Thursday.
   answers:
-    - Let’s stop here and pick it up on Thursday.
     - How about we call it a day and meet again on Thursday?
-  explanation: “Let’s” makes a suggestion among equals.
+    - Let’s stop here and pick it up on Thursday.
+  explanation: “How about” makes a suggestion among equals.
   phrase: { term: call it a day, definition: to stop working for now }
 
 - level: C1

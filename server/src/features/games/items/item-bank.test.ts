@@ -2,6 +2,7 @@ import { GAMES, LEVELS } from '@offcuff/domain';
 import { describe, expect, it } from 'vitest';
 
 import { containsWords, normalizeAnswer } from '../../../language/grading/normalize-answer';
+import { loadPhraseLexicon } from '../../../language/phrases/phrase-lexicon';
 import { createConfusionItems } from './confusion-items';
 import { loadItemBank } from './item-bank';
 import { readParaphrases } from './paraphrases';
@@ -46,6 +47,17 @@ describe('the item bank', () => {
     const sparseItems = rewriteItems.filter(({ acceptedAnswers }) => acceptedAnswers.length < 3);
 
     expect(sparseItems.map(({ prompt }) => prompt)).toEqual([]);
+  });
+
+  it('offers only phrases that the example answer of a written Tone shift item uses', () => {
+    const lexicon = loadPhraseLexicon();
+    const invalidItems = allItems
+      .filter(({ game, source }) => game === 'toneShift' && source === 'written')
+      .filter(({ exampleSentence, phrase }) => {
+        return lexicon.findTermUsages(exampleSentence, [phrase.term]).length === 0;
+      });
+
+    expect(invalidItems.map(({ phrase }) => phrase.term)).toEqual([]);
   });
 
   it('has no example answer that keeps a fault', () => {
