@@ -10,7 +10,8 @@ import { Button } from './Button';
 import { IconButton } from './IconButton';
 
 interface SavePhraseButtonProps {
-  phrase: NewWord;
+  /** Null disables the button, which keeps its neighbors in place. */
+  phrase: NewWord | null;
   /** `secondary` and `plain` are the variants of an `IconButton`. */
   variant?: 'labeled' | 'secondary' | 'plain';
   /** Applies to the `labeled` variant. */
@@ -24,10 +25,15 @@ export function SavePhraseButton({
   style,
 }: SavePhraseButtonProps): ReactElement {
   const saveWord = useSaveWord();
-  const isSaved = useWordsByTermKey().has(getTermKey(phrase.term));
+  const term = phrase?.term ?? '';
+  const isSaved = useWordsByTermKey().has(getTermKey(term));
   const icon = isSaved ? 'bookmark' : 'bookmark-outline';
-  const accessibilityLabel = `${isSaved ? 'Saved' : 'Save'} phrase: ${phrase.term}`;
-  const savePhrase = (): void => saveWord(phrase);
+  const accessibilityLabel = `${isSaved ? 'Saved' : 'Save'} phrase: ${term}`;
+  const savePhrase = (): void => {
+    if (phrase) {
+      saveWord(phrase);
+    }
+  };
 
   return variant === 'labeled' ? (
     <Button
@@ -35,10 +41,17 @@ export function SavePhraseButton({
       icon={icon}
       label={isSaved ? 'Saved' : 'Save phrase'}
       accessibilityLabel={accessibilityLabel}
+      isDisabled={!phrase}
       onPress={savePhrase}
       style={style}
     />
   ) : (
-    <IconButton variant={variant} icon={icon} label={accessibilityLabel} onPress={savePhrase} />
+    <IconButton
+      variant={variant}
+      icon={icon}
+      label={accessibilityLabel}
+      isDisabled={!phrase}
+      onPress={savePhrase}
+    />
   );
 }

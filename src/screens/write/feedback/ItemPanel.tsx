@@ -72,7 +72,6 @@ export function ItemPanel(props: ItemPanelProps): ReactElement {
 
 function ItemActions({ item, review, isStale }: ItemPanelProps): ReactElement {
   const hasSuggestion = item.suggestion !== null;
-  const phrase = review.createPhrase(item);
   const { width, fontScale } = useWindowDimensions();
   const isWide = width / fontScale >= MIN_THREE_LABEL_WIDTH;
 
@@ -103,13 +102,11 @@ function ItemActions({ item, review, isStale }: ItemPanelProps): ReactElement {
           style={styles.action}
         />
       )}
-      {phrase && (
-        <SavePhraseButton
-          phrase={phrase}
-          variant={isWide ? 'labeled' : 'secondary'}
-          style={styles.action}
-        />
-      )}
+      <SavePhraseButton
+        phrase={review.createPhrase(item)}
+        variant={isWide ? 'labeled' : 'secondary'}
+        style={styles.action}
+      />
     </Row>
   );
 }

@@ -1,4 +1,3 @@
-import { countWords } from '@offcuff/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
@@ -7,8 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Stack';
 import { FONTS } from '@/theme/tokens';
 
-const PREVIOUS_WORD = /(?:\S{1,30} )?\S{0,30}$/;
-const NEXT_WORD = /^\S{0,30}(?: \S{1,30})?/;
+import { quoteItem } from './quoteItem';
 
 interface RewriteProps {
   body: string;
@@ -33,29 +31,17 @@ export function Rewrite({ body, item, suggestion }: RewriteProps): ReactElement 
         <Text style={styles.original}>{original}</Text>
         {after}
       </AppText>
-      <AppText variant="heading">
-        {isDeletion ? 'Leave it out' : suggestion.trim().replace(/\n+/g, ' ¶ ')}
-      </AppText>
+      {isDeletion ? (
+        <AppText variant="heading">Leave it out</AppText>
+      ) : (
+        <AppText variant="heading" style={styles.quote}>
+          {before}
+          <AppText variant="heading">{suggestion.trim().replace(/\n+/g, ' ¶ ')}</AppText>
+          {after}
+        </AppText>
+      )}
     </Column>
   );
-}
-
-/** A single word such as `about` says little alone, so it is quoted with its neighbors. */
-function quoteItem(
-  body: string,
-  item: FeedbackItem,
-): { before: string; original: string; after: string } {
-  const spanText = body.slice(item.start, item.end);
-  const original = spanText.trim();
-  if (countWords(original) > 1) {
-    return { before: '', original, after: '' };
-  }
-  const start = item.start + spanText.indexOf(original);
-  return {
-    before: PREVIOUS_WORD.exec(body.slice(item.sentenceStart, start))?.[0] ?? '',
-    original,
-    after: NEXT_WORD.exec(body.slice(start + original.length, item.sentenceEnd))?.[0] ?? '',
-  };
 }
 
 const styles = StyleSheet.create({

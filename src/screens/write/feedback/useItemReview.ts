@@ -1,4 +1,4 @@
-import { countWords, type FeedbackItemState, trimTerm } from '@offcuff/domain';
+import type { FeedbackItemState } from '@offcuff/domain';
 import { useEffect, useState } from 'react';
 
 import type { Feedback, FeedbackItem } from '@/api/writing';
@@ -8,6 +8,8 @@ import { useUserScope } from '@/hooks/useUserScope';
 import type { Draft } from '@/stores/draftStore';
 import { getCorrectedSentence } from '@/stores/feedbackText';
 import type { NewWord } from '@/stores/wordStore';
+
+import { extractPhrase } from './extractPhrase';
 
 const STALE_MESSAGE = 'You’ve edited this draft. Check it again first.';
 
@@ -64,13 +66,12 @@ export function useItemReview(draft: Draft, feedback: Feedback): ItemReview {
 }
 
 function createPhrase(draft: Draft, feedback: Feedback, item: FeedbackItem): NewWord | null {
-  const term = trimTerm(item.phrase?.term ?? item.suggestion ?? '');
-  if (countWords(term) === 0) {
+  const phrase = extractPhrase(feedback.body, item);
+  if (!phrase) {
     return null;
   }
   return {
-    term,
-    definition: item.phrase?.definition,
+    ...phrase,
     example: getCorrectedSentence(feedback, item),
     sourceType: 'writing',
     sourceId: draft.id,

@@ -2,8 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { createCorrectionItems } from './correction-items';
 
-function listFaults(faultySentence: string, correctedSentence: string, patternId: string) {
-  const items = createCorrectionItems({
+function createItems(faultySentence: string, correctedSentence: string, patternId: string) {
+  return createCorrectionItems({
     source: 'mistake',
     origin: null,
     situation: 'Make your own sentence sound natural.',
@@ -14,6 +14,10 @@ function listFaults(faultySentence: string, correctedSentence: string, patternId
     explanation: 'This sounds more natural.',
     phrase: null,
   });
+}
+
+function listFaults(faultySentence: string, correctedSentence: string, patternId: string) {
+  const items = createItems(faultySentence, correctedSentence, patternId);
   return items.filter(({ game }) => game === 'fixSentence').flatMap(({ faults }) => faults);
 }
 
@@ -32,6 +36,17 @@ describe('an item from a correction', () => {
     expect(listFaults('I forgot the file lol.', 'I forgot the file.', 'tooCasual')).toEqual([
       'lol',
     ]);
+  });
+
+  it.each([
+    ['interested in', 'I am interested on the role.', 'I am interested in the role.'],
+    ['made a decision', 'We did a decision today.', 'We made a decision today.'],
+    ['discuss the role', 'Let us discuss about the role now.', 'Let us discuss the role now.'],
+    ['as an engineer', 'I work as engineer here.', 'I work as an engineer here.'],
+  ])('offers “%s” as the phrase to save', (expectedTerm, faultySentence, correctedSentence) => {
+    const [item] = createItems(faultySentence, correctedSentence, 'collocation');
+
+    expect(item?.phrase.term).toBe(expectedTerm);
   });
 
   it('is not made when the correction is a new sentence', () => {

@@ -1,15 +1,15 @@
-import { findWords, type WordSpan } from '@offcuff/domain';
+import { findWords, type TextSpan, type WordSpan } from '@offcuff/domain';
 
 import type { Phrase } from '../../../language/checker/checker-item';
 import { normalizeAnswer } from '../../../language/grading/normalize-answer';
 import type { Tone } from '../../../language/grading/rewrite-task';
+import { widenCorrection } from '../../../language/text/widen-correction';
 import type { GameItem } from './game-item';
 
 /** Without its neighbors, a fault such as `about` would also match `talk about`. */
 const FAULT_CONTEXT_WORD_COUNT = 1;
 /** A missing word depends on an earlier one: `provide us the` is wrong, but `give us the` is not. */
 const GAP_CONTEXT_WORD_COUNT = 2;
-const SAVED_CONTEXT_WORD_COUNT = 2;
 const MIN_KEPT_WORD_SHARE = 0.4;
 const TARGET_TONES: Partial<Record<string, Tone>> = { tooCasual: 'formal', tooFormal: 'casual' };
 
@@ -42,10 +42,7 @@ export function createCorrectionItems(correction: Correction): GameItem[] {
     acceptedAnswers: [details.exampleSentence, correctedSentence],
     targetTone: null,
     distractors: [],
-    phrase: phrase ?? {
-      term: findChangedWords(correctedSentence, faultySentence, SAVED_CONTEXT_WORD_COUNT),
-      definition: details.explanation,
-    },
+    phrase: phrase ?? { term: extractTerm(correction), definition: details.explanation },
   };
   const targetTone = TARGET_TONES[details.patternId];
   return targetTone ? [item, { ...item, game: 'toneShift', targetTone }] : [item];
@@ -69,12 +66,32 @@ function findFault({ faultySentence, correctedSentence, patternId }: Correction)
   return findChangedWords(faultySentence, correctedSentence, contextWordCount);
 }
 
-/** Returns the words of `sentence` that differ from `otherSentence`, with context on each side. */
+/** Returns the corrected words as a phrase that makes sense in a wordbook. */
+function extractTerm({ faultySentence, correctedSentence }: Correction): string {
+  const span = findChangedSpan(correctedSentence, faultySentence, 0);
+  const suggestion = correctedSentence.slice(span.start, span.end);
+  const { start, end } = widenCorrection(correctedSentence, { ...span, suggestion });
+  return correctedSentence.slice(start, end).trim();
+}
+
 function findChangedWords(
   sentence: string,
   otherSentence: string,
   contextWordCount: number,
 ): string {
+  const { start, end } = findChangedSpan(sentence, otherSentence, contextWordCount);
+  return sentence.slice(start, end);
+}
+
+/**
+ * Returns the words of `sentence` that differ from `otherSentence`, with context on each side. If
+ * there are none, the span is empty and lies where `otherSentence` has more words.
+ */
+function findChangedSpan(
+  sentence: string,
+  otherSentence: string,
+  contextWordCount: number,
+): TextSpan {
   const words = findWords(sentence);
   const otherWords = findWords(otherSentence);
   const prefixLength = countSharedWords(words, otherWords);
@@ -86,7 +103,11 @@ function findChangedWords(
     Math.max(0, prefixLength - contextWordCount),
     words.length - suffixLength + contextWordCount,
   );
-  return sentence.slice(changedWords[0]?.start ?? 0, changedWords.at(-1)?.end ?? 0);
+  const gapOffset = words[prefixLength - 1]?.end ?? 0;
+  return {
+    start: changedWords[0]?.start ?? gapOffset,
+    end: changedWords.at(-1)?.end ?? gapOffset,
+  };
 }
 
 function countSharedWords(words: WordSpan[], otherWords: WordSpan[]): number {
