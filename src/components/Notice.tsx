@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { ConnectionError, describeError } from '@/api/errors';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useOnReconnect } from '@/hooks/useOnReconnect';
 import type { TintName } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { FONTS, MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/tokens';
@@ -53,7 +54,7 @@ export function OfflineNotice({
   return <Notice {...noticeProps} tint="gold" icon="cloud-offline-outline" title={title} />;
 }
 
-/** Says "Needs connection", or what else went wrong. */
+/** Says "Needs connection" until the device reconnects, or what else went wrong. */
 export function ErrorNotice({
   error,
   onRetry,
@@ -63,11 +64,22 @@ export function ErrorNotice({
 }): ReactElement {
   const { title, message } = describeError(error);
   const action = onRetry && { label: 'Retry', onPress: onRetry };
+  const [errorAtReconnect, setErrorAtReconnect] = useState<unknown>(null);
+  useOnReconnect(() => setErrorAtReconnect(error));
 
-  return error instanceof ConnectionError ? (
-    <OfflineNotice title={title} message={message} action={action} />
+  if (!(error instanceof ConnectionError)) {
+    return <Notice tint="red" icon="alert-circle-outline" message={message} action={action} />;
+  }
+  return error === errorAtReconnect ? (
+    <Notice
+      tint="green"
+      icon="cloud-done-outline"
+      title="Back online"
+      message="You can try again."
+      action={action}
+    />
   ) : (
-    <Notice tint="red" icon="alert-circle-outline" message={message} action={action} />
+    <OfflineNotice title={title} message={message} action={action} />
   );
 }
 

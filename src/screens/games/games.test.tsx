@@ -235,6 +235,17 @@ describe('a rewrite', () => {
     expect(screen.getByLabelText('Your version')).toHaveDisplayValue(NATURAL_SENTENCE);
   });
 
+  it('can be retried once the app is back online', async () => {
+    const { services } = await openRound('fixSentence');
+    await act(async () => services.setOnline(false));
+    await checkRewrite(NATURAL_SENTENCE);
+    await screen.findByText('Needs connection');
+
+    await act(async () => services.setOnline(true));
+
+    expect(await screen.findByText('Back online')).toBeOnTheScreen();
+  });
+
   it('offers only a new round after the old one has expired', async () => {
     const { backend } = await openRound('fixSentence');
     backend.setHandler('POST', ANSWERS_PATH, () => createErrorResponse(409, 'roundExpired'));

@@ -7,6 +7,7 @@ import { ErrorNotice, OfflineNotice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column } from '@/components/Stack';
+import { useOnReconnect } from '@/hooks/useOnReconnect';
 import type { DraftFields } from '@/stores/draftStore';
 import { SPACING } from '@/theme/tokens';
 
@@ -24,6 +25,7 @@ export function DraftEditor({ draft }: { draft: OpenedDraft }): ReactElement {
   const navigation = useNavigation();
   const { form, saver } = useDraftForm(draft);
   const { mutate: checkDraft, isPending, error, reset: clearError } = useCheckDraft(draft.id);
+  useOnReconnect(() => error instanceof ConnectionError && clearError());
 
   async function saveAndCheck(fields: DraftFields): Promise<void> {
     Keyboard.dismiss();

@@ -142,6 +142,18 @@ describe('Check', () => {
     expect(screen.getByDisplayValue(DRAFT_BODY)).toBeOnTheScreen();
   });
 
+  it('drops "Needs connection" when the connection returns', async () => {
+    const { services } = await openEditor();
+    await fillField('Your text', DRAFT_BODY);
+    await act(async () => services.setOnline(false));
+    await pressButton('Check');
+    await screen.findByText('Needs connection');
+
+    await act(async () => services.setOnline(true));
+
+    await waitFor(() => expect(screen.queryByText('Needs connection')).toBeNull());
+  });
+
   it('drops its error when the learner returns to the text', async () => {
     const { services } = await openEditor();
     await fillField('Your text', DRAFT_BODY);
@@ -165,6 +177,14 @@ describe('Check', () => {
 
     expect(await screen.findByText('This doesn’t look like English.')).toBeOnTheScreen();
   });
+});
+
+it('turns a line break pasted into the title into a space', async () => {
+  await openEditor();
+
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Thank you\nfor Friday');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Thank you for Friday');
 });
 
 describe('the draft list', () => {
