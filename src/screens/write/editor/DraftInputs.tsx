@@ -12,6 +12,9 @@ import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '@/theme/tokens';
 
 import { useEditorDensity } from './useEditorDensity';
 
+const LINE_BREAKS = /[\r\n]+/g;
+const MAX_TITLE_LINE_COUNT = 3;
+
 interface DraftInputsProps {
   control: Control<DraftFields>;
   isEditable: boolean;
@@ -37,6 +40,7 @@ export function DraftInputs({
           name="title"
           render={({ field }) => (
             <BareTextInput
+              multiline
               aria-label="Title"
               placeholder="Title"
               value={field.value}
@@ -45,7 +49,7 @@ export function DraftInputs({
               maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
               enterKeyHint="next"
               submitBehavior="submit"
-              onChangeText={field.onChange}
+              onChangeText={(text) => field.onChange(text.replace(LINE_BREAKS, ' '))}
               onFocus={onFocus}
               onBlur={onBlur}
               onSubmitEditing={() => bodyInputRef.current?.focus()}
@@ -87,9 +91,10 @@ const styles = StyleSheet.create({
   card: { flex: 1, gap: 0, paddingTop: SPACING.small, paddingBottom: SPACING.tight },
   hidden: { display: 'none' },
   title: {
+    ...TYPOGRAPHY.heading,
     minHeight: MIN_TOUCH_SIZE,
-    fontFamily: TYPOGRAPHY.heading.fontFamily,
-    fontSize: TYPOGRAPHY.heading.fontSize,
+    maxHeight: MAX_TITLE_LINE_COUNT * TYPOGRAPHY.heading.lineHeight + 2 * SPACING.sibling,
+    paddingVertical: SPACING.sibling,
   },
   body: {
     ...TYPOGRAPHY.prose,

@@ -44,7 +44,7 @@ export function PromptCard({
           {formatAudience(audience, prompt ? 'Your task' : 'Optional')}
         </AppText>
         <AppText color={prompt ? 'text' : 'textSecondary'} numberOfLines={maxLineCount}>
-          {prompt ?? (type === 'email' ? 'Add a prompt or a reader' : 'Add a prompt')}
+          {prompt ?? (type === 'email' && !audience ? 'Add a prompt or a reader' : 'Add a prompt')}
         </AppText>
       </PressableSurface>
       {nextPrompt && !isOwnPrompt ? (
