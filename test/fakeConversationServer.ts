@@ -21,6 +21,7 @@ export class FakeConversationServer {
   readonly conversationId = randomUUID();
   persona = createPersona();
   goals: ConversationGoal[] = [];
+  scenarioContext: string | null = null;
   turns: ConversationTurn[] = [];
   tipsOverrides: Partial<TurnTips> = {};
   replyAudioUrl: string | null = null;
@@ -34,6 +35,10 @@ export class FakeConversationServer {
   constructor(private readonly device: TestDevice) {
     const { backend, services } = device;
     backend.setHandler('GET', '/personas', () => ({ personas: [this.persona] }));
+    backend.setHandler('GET', '/conversations', () => ({
+      conversations: this.turns.length > 0 ? [this.createDetail()] : [],
+      nextCursor: null,
+    }));
     backend.setHandler('GET', '/conversations/{conversationId}', () => this.createDetail());
     backend.setHandler('POST', '/conversations/{conversationId}/end', () => this.endConversation());
 
@@ -56,10 +61,10 @@ export class FakeConversationServer {
       id: this.conversationId,
       personaId: this.persona.id,
       scenario: 'interview',
-      scenarioContext: null,
+      scenarioContext: this.scenarioContext,
       status: this.summary ? 'ended' : 'interrupted',
       startedAt: new Date().toISOString(),
-      endedAt: null,
+      endedAt: this.summary && new Date().toISOString(),
       userTurnCount: this.countUserTurns(),
       averageWpm: this.summary?.averageWpm ?? null,
       goals: this.goals,
@@ -140,7 +145,11 @@ export class FakeConversationServer {
       const text = `Question ${this.countUserTurns() + 1}?`;
       const reply = createTurn({ text, audioUrl: this.replyAudioUrl });
       this.turns.push(reply);
-      this.emitEvent('turn:reply', { ...reply, answeredTurnId: lastTurn?.id ?? null });
+      this.emitEvent('turn:reply', {
+        ...reply,
+        answeredTurnId: lastTurn?.id ?? null,
+        isFarewell: lastTurn?.text === 'Goodbye!',
+      });
     }
   }
 

@@ -25,6 +25,15 @@ describe('the persona list', () => {
     });
   });
 
+  it('leads back to an unfinished conversation', async () => {
+    server.turns = [createTurn(), createTurn({ speaker: 'user' })];
+    await renderApp(device, { name: 'Personas' });
+
+    await pressButton(/Interview with Daniel/);
+
+    expect(await screen.findByRole('button', { name: 'Resume' })).toBeVisible();
+  });
+
   it('names the missing coins for a locked persona', async () => {
     Object.assign(server.persona, { isUnlocked: false, coinCost: 100 });
     await renderApp(device, { name: 'Personas' });
@@ -83,6 +92,16 @@ describe('the scenario picker', () => {
       scenario: 'meeting',
       scenarioContext: 'Q3 budget',
     });
+  });
+
+  it('offers the advert of the last interview', async () => {
+    server.turns = [createTurn()];
+    server.scenarioContext = 'Backend engineer';
+    await openPicker();
+
+    await pressButton('Use your last advert');
+
+    expect(screen.getByLabelText('Job advert (optional)')).toHaveDisplayValue('Backend engineer');
   });
 
   it('refuses an overlong context beside its field', async () => {
@@ -155,10 +174,6 @@ describe('the summary', () => {
 describe('past conversations', () => {
   async function openTranscript(tips: TurnTips | null = null) {
     server.turns = [createTurn(), createTurn({ speaker: 'user', text: 'I led the launch.', tips })];
-    device.backend.setHandler('GET', '/conversations', () => ({
-      conversations: [server.createDetail()],
-      nextCursor: null,
-    }));
     await renderApp(device, { name: 'ConversationHistory' });
     await pressButton(/Interview with Daniel/);
   }

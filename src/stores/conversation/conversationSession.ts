@@ -111,6 +111,10 @@ export class ConversationSession {
     void this.submitTurn(this.beginTurn('sending', text));
   }
 
+  dismissFarewell(): void {
+    this.store.setState({ isAtFarewell: false });
+  }
+
   /** Sets `summary`, or rejects. On the socket, the server first finishes the turn in progress. */
   async end(): Promise<void> {
     const { conversationId } = this.store.getState();

@@ -28,6 +28,8 @@ export interface ConversationState {
   /** Apart from `turns`, because tips can arrive before their turn. */
   tipsByTurnId: Record<string, TurnTips>;
   pendingTurn: PendingTurn | null;
+  /** The latest reply has answered a goodbye, and the learner has not chosen to go on. */
+  isAtFarewell: boolean;
   /** Why the connection, the pending turn or the reply failed. */
   error: unknown;
   summary: ConversationSummary | null;
@@ -43,6 +45,7 @@ export function createInitialState(conversationId: string | null): ConversationS
     turns: [],
     tipsByTurnId: {},
     pendingTurn: null,
+    isAtFarewell: false,
     error: null,
     summary: null,
   };
@@ -83,7 +86,7 @@ export function applyReply(state: ConversationState, reply: Schema<'TurnReply'>)
   }
   const { id, text, audioUrl, hint } = reply;
   turns.push({ id, speaker: 'persona', text, isSample: false, audioUrl, hint, tips: null });
-  return replaceTurns(state, turns);
+  return { ...replaceTurns(state, turns), isAtFarewell: reply.isFarewell };
 }
 
 export function applyTips(state: ConversationState, tips: TurnTips): StateChange {

@@ -39,6 +39,17 @@ describe('turns', () => {
     ]);
   });
 
+  it.each([
+    ['Thanks for your time. Goodbye!', true],
+    ['I build payment systems.', false],
+  ])('marks the reply to “%s” with isFarewell %s', async (text, isFarewell) => {
+    const { client } = await beginConversation(server);
+
+    const { reply } = await client.typeTurn(text);
+
+    expect(reply.isFarewell).toBe(isFarewell);
+  });
+
   it('adds no turn and no second reply when turn:end is repeated', async () => {
     const { learner, client } = await beginConversation(server);
     const { turnId } = await client.typeTurn('I build payment systems.');

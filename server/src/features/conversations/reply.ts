@@ -1,4 +1,6 @@
 import type { ServerContext } from '../../context';
+import { analyzeAnswer } from '../../language/dialogue/analyze-answer';
+import { classifyTurn } from '../../language/dialogue/classify-turn';
 import type {
   DialogueReply,
   DialogueSetting,
@@ -49,6 +51,10 @@ export function getStateAfterAnswer(
   turn: Turn,
 ): DialogueState {
   return recordAnswer(content.dialogue, dialogueState, removeFillers(turn.text));
+}
+
+export function isFarewellTurn({ content: { dialogue } }: ServerContext, turn: Turn): boolean {
+  return classifyTurn(dialogue, analyzeAnswer(dialogue, removeFillers(turn.text))) === 'farewell';
 }
 
 async function composeReply(

@@ -60,6 +60,7 @@ const replySchema = z.object({
   text: z.string(),
   audioUrl: z.string().nullable().describe('Null if the server has no Speaker'),
   hint: hintSchema.nullable(),
+  isFarewell: z.boolean().describe('True if the answered turn said goodbye'),
   remainingTurnCount: remainingTurnCountSchema,
 });
 

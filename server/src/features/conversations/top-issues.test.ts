@@ -48,6 +48,18 @@ describe('calculateAverageWpm', () => {
 });
 
 describe('rankIssues', () => {
+  it('ranks a mistake that the learner also writes above one said as often', () => {
+    const writtenWording = { ...WORDING, original: 'informations', suggestion: 'information' };
+    const turns = [
+      createTurn(FLUENT_TEXT, null, { turnId: 'first', naturalWording: WORDING }),
+      createTurn(FLUENT_TEXT, null, { turnId: 'second', naturalWording: writtenWording }),
+    ];
+
+    const { topIssues } = rankIssues(turns, new Map([['second', 1]]));
+
+    expect(topIssues[0]?.title).toBe('informations → information');
+  });
+
   it('invents no issue for fluent turns', () => {
     expect(findTopIssues([createTurn(FLUENT_TEXT, 5), createTurn(FLUENT_TEXT, 5)])).toEqual([]);
   });

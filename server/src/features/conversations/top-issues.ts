@@ -61,6 +61,8 @@ function findWordingIssues(turns: UserTurn[], writtenCounts: WrittenCounts): Iss
         }))
       : [],
   );
+  // Of mistakes said equally often, one that the learner also writes is more likely a habit.
+  wordings.sort((first, second) => (second.writtenCount ?? 0) - (first.writtenCount ?? 0));
   return rankByFrequency(wordings, ({ original }) => getTermKey(original)).map(
     ({ item: { original, suggestion, sentence, message, phrase, writtenCount }, count }) => ({
       kind: 'wording',

@@ -33,13 +33,14 @@ export function ConversationHeader({
   exit,
 }: ConversationHeaderProps): ReactElement {
   const goals = listGoals(state);
+  const progress = state.isAtFarewell ? 'finished' : `your turn ${countUserTurns(state) + 1}`;
 
   return (
     <>
       <RowContent
         leading={<PersonaPortrait persona={persona} />}
         title={persona.name}
-        subtitle={`${SCENARIO_LABELS[scenario]} · your turn ${countUserTurns(state) + 1}`}
+        subtitle={`${SCENARIO_LABELS[scenario]} · ${progress}`}
         maxLineCount={1}
         trailing={
           <Button

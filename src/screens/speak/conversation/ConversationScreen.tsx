@@ -13,6 +13,7 @@ import { ConversationFooter } from './ConversationFooter';
 import { ConversationHeader } from './ConversationHeader';
 import { DisconnectedPanel } from './DisconnectedPanel';
 import { ExitSheet } from './ExitSheet';
+import { FarewellActions } from './FarewellActions';
 import { LiveTranscript } from './LiveTranscript';
 import { useAnswerInput } from './useAnswerInput';
 import { useConversation } from './useConversation';
@@ -35,7 +36,7 @@ interface LiveConversationProps {
 
 function LiveConversation({ persona, target }: LiveConversationProps): ReactElement {
   const conversation = useConversation(persona, target);
-  const { state, recorder } = conversation;
+  const { session, state, recorder } = conversation;
   const input = useAnswerInput();
   const hasUnsentAnswer = input.typedText.trim() !== '' || state.pendingTurn !== null;
   const exit = useConversationExit(conversation, hasUnsentAnswer);
@@ -48,6 +49,11 @@ function LiveConversation({ persona, target }: LiveConversationProps): ReactElem
   } else if (input.mode === 'microphoneDenied') {
     panel = <MicrophoneDeniedPanel onChooseText={() => input.setIsTyping(true)} />;
   }
+  const footer = state.isAtFarewell ? (
+    <FarewellActions exit={exit} onContinue={() => session.dismissFarewell()} />
+  ) : (
+    <ConversationFooter title={title} conversation={conversation} input={input} />
+  );
 
   return (
     <Screen
@@ -59,9 +65,7 @@ function LiveConversation({ persona, target }: LiveConversationProps): ReactElem
           exit={exit}
         />
       }
-      footer={
-        !panel && <ConversationFooter title={title} conversation={conversation} input={input} />
-      }
+      footer={!panel && footer}
       panel={panel}
     >
       <LiveTranscript persona={persona} conversation={conversation} />

@@ -1,14 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  type ConversationDetail,
-  CONVERSATIONS_QUERY_KEY,
-  endConversation,
-  fetchConversation,
-} from '@/api/conversations';
+import { type ConversationDetail, endConversation } from '@/api/conversations';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/Notice';
 import { QueryContent } from '@/components/QueryContent';
@@ -23,16 +18,13 @@ import { TranscriptSkeleton } from '../SpeakSkeletons';
 import { formatConversationTitle } from '../speakWording';
 import { TipsCard } from '../TipsCard';
 import { TurnBubble } from '../TurnBubble';
+import { useConversationQuery } from '../useConversationQueries';
 import { usePlayback } from '../usePlayback';
 import { useRefreshSpeakingData } from '../useRefreshSpeakingData';
 
 export function TranscriptScreen({ route }: ScreenProps<'Transcript'>): ReactElement {
   const { conversationId } = route.params;
-  const { api } = useUserScope();
-  const query = useQuery({
-    queryKey: [...CONVERSATIONS_QUERY_KEY, conversationId],
-    queryFn: () => fetchConversation(api, conversationId),
-  });
+  const query = useConversationQuery(conversationId);
   const detail = query.data;
   const persona = usePersona(detail?.personaId);
   const playback = usePlayback(persona?.deviceVoice, conversationId);

@@ -14,8 +14,10 @@ import { usePersonasQuery } from '@/hooks/usePersonas';
 import type { UnlockableItem } from '@/hooks/useUnlock';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { ConversationCard } from '../history/ConversationCard';
 import { PersonaListSkeleton } from '../SpeakSkeletons';
 import { formatPersonaStyle } from '../speakWording';
+import { useConversationsQuery } from '../useConversationQueries';
 import { MemorySheet } from './MemorySheet';
 import { PersonaCard } from './PersonaCard';
 
@@ -43,6 +45,7 @@ export function PersonasScreen({ navigation }: ScreenProps<'Personas'>): ReactEl
 
   return (
     <ScrollScreen header={header}>
+      <UnfinishedConversation />
       <QueryContent query={personasQuery} skeleton={<PersonaListSkeleton count={5} />}>
         {(personas) =>
           personas.map((persona) => (
@@ -74,6 +77,13 @@ export function PersonasScreen({ navigation }: ScreenProps<'Personas'>): ReactEl
       </Presence>
     </ScrollScreen>
   );
+}
+
+/** Shows the latest conversation if the learner left it, or lost the signal, part of the way in. */
+function UnfinishedConversation(): ReactElement | null {
+  const conversation = useConversationsQuery().data?.[0];
+  const isUnfinished = conversation?.endedAt === null && conversation.userTurnCount > 0;
+  return isUnfinished ? <ConversationCard conversation={conversation} /> : null;
 }
 
 function convertToUnlockableItem(persona: Persona): UnlockableItem {

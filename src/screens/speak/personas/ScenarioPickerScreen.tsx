@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { CONVERSATION_LIMITS, type Scenario, SCENARIOS } from '@offcuff/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
@@ -27,6 +27,7 @@ import { SCENARIO_LABELS } from '@/wording/labels';
 
 import { PersonaLoader } from '../PersonaLoader';
 import { formatPersonaStyle } from '../speakWording';
+import { ReuseAdvertButton } from './ReuseAdvertButton';
 import { SCENARIO_OPTIONS } from './scenarioOptions';
 
 const { maxScenarioContextLength } = CONVERSATION_LIMITS;
@@ -60,7 +61,7 @@ interface ScenarioFormProps {
 function ScenarioForm({ persona, suggestedScenario }: ScenarioFormProps): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { control, handleSubmit } = useForm<z.infer<typeof scenarioFormSchema>>({
+  const { control, handleSubmit, setValue } = useForm<z.infer<typeof scenarioFormSchema>>({
     resolver: zodResolver(scenarioFormSchema),
     mode: 'onChange',
     defaultValues: {
@@ -74,6 +75,7 @@ function ScenarioForm({ persona, suggestedScenario }: ScenarioFormProps): ReactE
     control,
     name: 'scenario',
   }).field;
+  const isContextEmpty = useWatch({ control, name: 'scenarioContext' }) === '';
   const { contextLabel, contextPlaceholder } = SCENARIO_OPTIONS[selectedScenario];
 
   const startConversation = handleSubmit(({ scenario, scenarioContext }) => {
@@ -121,6 +123,9 @@ function ScenarioForm({ persona, suggestedScenario }: ScenarioFormProps): ReactE
         multiline
         style={styles.context}
       />
+      {selectedScenario === 'interview' && isContextEmpty && (
+        <ReuseAdvertButton onSelect={(advert) => setValue('scenarioContext', advert)} />
+      )}
       <ConversationModeNote personaName={persona.shortName} />
     </FormScreen>
   );

@@ -9,7 +9,7 @@ import {
   resumeConversation,
   startConversation,
 } from '../lifecycle';
-import { replyToTurn } from '../reply';
+import { isFarewellTurn, replyToTurn } from '../reply';
 import { createAudioUrl, getRequestOrigin } from '../reply-audio';
 import type { ConversationDetail, Summary } from '../schemas';
 import type {
@@ -212,6 +212,7 @@ export class SocketSession {
       text: reply.text,
       audioUrl: createAudioUrl(this.context, this.origin, reply),
       hint: reply.hint,
+      isFarewell: answeredTurn !== null && isFarewellTurn(this.context, answeredTurn),
       remainingTurnCount: countRemainingTurns({ turnCount: reply.turnIndex + 1 }),
     });
   }
