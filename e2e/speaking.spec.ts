@@ -71,7 +71,8 @@ test.describe('with the microphone allowed', () => {
     await startInterview(page);
     await getButton(page, 'Type instead').click();
     await typeAnswer(page, 'I work as a data engineer at a bank.');
-    await getButton(page, 'End').click();
+    await typeAnswer(page, 'I have to go. Goodbye!');
+    await getButton(page, 'See summary').click();
     await getButton(page, 'Done').click();
 
     await getButton(page, /^Remembers:.*data engineer/).click();

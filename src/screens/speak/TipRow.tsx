@@ -6,20 +6,18 @@ import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Stack';
 import { FONTS, MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
-import { splitAtEmphasis } from './splitAtEmphasis';
+import { splitAtEmphases } from './splitAtEmphases';
 
 interface TipRowProps {
   label?: string;
   text: string;
-  /** The part of `text` to set in bold. */
-  emphasis?: string;
+  /** The parts of `text` to set in bold. */
+  emphases: string[];
   /** A plain `IconButton`. */
   children?: ReactNode;
 }
 
-export function TipRow({ label, text, emphasis = '', children }: TipRowProps): ReactElement {
-  const { before, emphasized, after } = splitAtEmphasis(text, emphasis);
-
+export function TipRow({ label, text, emphases, children }: TipRowProps): ReactElement {
   return (
     <Row gap="none" style={styles.row}>
       <Column gap="none" isFlexible>
@@ -29,9 +27,15 @@ export function TipRow({ label, text, emphasis = '', children }: TipRowProps): R
           </AppText>
         )}
         <AppText>
-          {before}
-          <Text style={styles.emphasis}>{emphasized}</Text>
-          {after}
+          {splitAtEmphases(text, emphases).map((segment, index) =>
+            segment.isEmphasized ? (
+              <Text key={index} style={styles.emphasis}>
+                {segment.text}
+              </Text>
+            ) : (
+              segment.text
+            ),
+          )}
         </AppText>
       </Column>
       {children && <View style={styles.action}>{children}</View>}
@@ -55,7 +59,7 @@ export function StressTipRow({
   const { word, display } = stress;
 
   return (
-    <TipRow label={label} text={display} emphasis={/[A-Z]+/.exec(display)?.[0]}>
+    <TipRow label={label} text={display} emphases={/[A-Z]+/.exec(display) ?? []}>
       <IconButton
         variant="plain"
         icon="volume-high-outline"

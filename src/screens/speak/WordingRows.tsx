@@ -28,12 +28,14 @@ export function WordingRows({ wordings, showsAll, source }: WordingRowsProps): R
 
   return (
     <Column gap="tight">
-      {shownWordings.map(({ sentence, suggestion, phrase }, index) => (
+      {shownWordings.map(({ sentence, phrase }, index) => (
         <TipRow
           key={sentence}
           label={index === 0 ? label : undefined}
           text={sentence}
-          emphasis={suggestion}
+          emphases={wordings
+            .filter((wording) => wording.sentence === sentence)
+            .map(({ suggestion }) => suggestion)}
         >
           {phrase && <AddPhraseButton variant="plain" phrase={phrase} source={source} />}
         </TipRow>

@@ -288,6 +288,8 @@ describe('ending', () => {
 
   it('offline lets the learner finish later', async () => {
     await openConversation();
+    await speakTurn();
+    await screen.findByText('Question 2?');
     await act(async () => device.services.setOnline(false));
 
     await pressButton('End');

@@ -54,7 +54,8 @@ export function useConversationExit(
     isConfirming: step === 'confirming' && !isExiting,
     endConversation() {
       recorder.cancelRecording();
-      if (state.conversationId === null) {
+      // Without an answer there is nothing to summarize.
+      if (!hasWork || state.conversationId === null) {
         setStep('leaving');
       } else {
         endMutation.mutate();

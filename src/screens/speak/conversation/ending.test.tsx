@@ -10,12 +10,21 @@ beforeEach(async () => {
   const params = { personaId: persona.id, scenario: 'interview' } as const;
   await renderApp(device, { name: 'Conversation', params });
   await screen.findByText('Question 1?');
-  await pressButton('Type instead');
-  await fillField('Your answer', 'Goodbye!');
-  await pressButton('Send');
+});
+
+it('leaves without a summary when the learner ends before answering', async () => {
+  await pressButton('End');
+
+  expect(await screen.findByLabelText('Home tab')).toBeVisible();
 });
 
 describe('after a goodbye', () => {
+  beforeEach(async () => {
+    await pressButton('Type instead');
+    await fillField('Your answer', 'Goodbye!');
+    await pressButton('Send');
+  });
+
   it('the main button opens the summary', async () => {
     await pressButton('See summary');
 
