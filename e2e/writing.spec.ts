@@ -63,3 +63,13 @@ test('a suggested phrase counts as used once its draft is checked', async ({ pag
 
   await expect(getText(page, 'From your wordbook')).toBeVisible();
 });
+
+test('a long title wraps onto more lines', async ({ page, learner: _ }) => {
+  await writeEmail(page, FIFTEEN_WORD_EMAIL);
+  const titleField = getField(page, 'Title');
+  const singleLineBox = await titleField.boundingBox();
+
+  await titleField.fill('Thank you for the interview on Friday about the backend role');
+
+  expect((await titleField.boundingBox())?.height).toBeGreaterThan(singleLineBox?.height ?? 0);
+});
