@@ -71,3 +71,45 @@
   input: They have used old maps that are in the museum to find the lost road.
 - name: two effects of one condition
   input: When the rain is heavy, the road is closed, and the buses are late.
+- name: an infinitive that completes a distant verb
+  input: The one member who spoke last preferred at this meeting to raise the price of the tickets.
+- name: a second verb of an inner clause
+  input: The talks came as Ada Ray, the mayor, backed the plan and distanced herself from us.
+- name: an aside before a complement
+  input: Locals call the old dance, which takes an hour, good exercise.
+- name: a symbol that is spelled like a link
+  input: They agree that limits on lead, SO 2 and mercury are needed.
+- name: a concession before a reporting tag
+  input: Although the plan could help, she said, life will be hard for a time.
+- name: a reason for a bare event
+  input: This will happen because the roof is too weak for the snow.
+- name: a relative clause after an adverb
+  input: The shop must please the young crowd too, which expects low prices.
+- name: a bare plural that says nothing without its clause
+  input: The illness is often found with lumps that hold some of these salts.
+- name: clauses that a last phrase sums up
+  input: I was a nurse for years and now I am a pilot – both hard jobs.
+- name: a role in a list of people
+  input: They thanked Ada Ray, head of the school and Tom Osei.
+- name: a topic after speaking
+  input: Speaking of the launch in Leeds, she said the work was hard.
+- name: a participle that modifies a second object
+  input: The shop sold many new cars and used parts for trucks.
+- name: one aim in two parts
+  input: The purpose is to study the heat and to find a way to store it.
+- name: an unwanted result
+  input: The virus changes over time, so that patients need new drugs.
+- name: a comment that lacks its comma
+  input: The club is a charity which means that it pays no tax at all.
+- name: a subject of two nouns in a clause with no pronoun
+  input: It is the second time the owner of a shop and his wife have taken part.
+- name: two capitalized modifiers
+  input: A man suspected of stealing old Nepalese and Tibetan art was arrested at home.
+- name: a name that is spelled like a modal
+  input: The coach was without Ada Ray, Tom Osei and Will Greenwood for the match.
+- name: a description of the subject
+  input: Leeds United won their third Cup, the first club to do so.
+- name: a singular description of a plural name
+  input: The Mongols, a nomadic people, had united by the end of the century.
+- name: a second phrase with a relative clause
+  input: It served with one fleet in 1902, and with another until 1907, by which time it was old.

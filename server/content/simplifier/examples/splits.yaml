@@ -277,3 +277,36 @@
 - name: a clause whose verb looks like an adjective
   input: The heat arrives, and most of the lakes dry up.
   output: The heat arrives. Most of the lakes dry up.
+- name: a reason outside a negation
+  input: She did not take the job, because the pay was too low.
+  output: She did not take the job. This was because the pay was too low.
+- name: a relative clause about an object
+  input: Tall trees surround the field, which sits on top of a hill.
+  output: Tall trees surround the field. The field sits on top of a hill.
+- name: a final role
+  input: On the first day they met Ada Ray, head of the village school.
+  output: They met Ada Ray on the first day. Ada Ray was head of the village school.
+- name: a date of birth
+  input: Ada Ray (born 3 May 1960) is a Welsh chemist.
+  output: Ada Ray is a Welsh chemist. Ada Ray was born on 3 May 1960.
+- name: the speaker of a quotation that goes on
+  input: 'Ada Ray, head of the school, said: “We are all very proud of what the class did this year.'
+  output: 'Ada Ray is head of the school. Ada Ray said: “We are all very proud of what the class did this year.'
+- name: the occasion of a speech
+  input: Speaking at the launch in Leeds, she said the work was hard.
+  output: She spoke at the launch in Leeds. She said the work was hard.
+- name: two clauses after a date with a comma
+  input: The find was made on May 3, 2010, and the shares rose on the news.
+  output: The find was made on May 3, 2010. The shares rose on the news.
+- name: the predicates of a partitive noun that stands alone
+  input: The series opened in Leeds in May and took the top prize in June.
+  output: The series opened in Leeds in May. It took the top prize in June.
+- name: a second predicate with a bare object
+  input: The storm moved north over warm water and reached land that night.
+  output: The storm moved north over warm water. It reached land that night.
+- name: a present predicate after a past one
+  input: The church was built in 1620, and holds three old paintings.
+  output: The church was built in 1620. It holds three old paintings.
+- name: a person after a thing
+  input: They read a new letter from Ada Ray, who is in Leeds.
+  output: They read a new letter from Ada Ray. Ada Ray is in Leeds.

@@ -16,6 +16,15 @@
   replacements:
     abnormal:
       unusual: activity, behavior, behaviour, pattern
+    accurate:
+      correct: answer, information
+    actual:
+      real: cost, figure, name, number, reason, size, value
+    acute:
+      serious: problem, shortage
+    additional:
+      more: adjustment, change, cost, cut, detail, funding, help, information, job, money, staff,
+        support, time, work
     adjacent:
       nearby: area, building, land, street, town
     adverse:
@@ -27,8 +36,12 @@
         subsidy, worker
     alternative:
       different: approach, explanation, method, route, view, way
+    ambitious:
+      bold: goal, plan, project, target
     appropriate:
       proper: action, care, level, procedure, training, treatment
+    artificial:
+      man-made: island, lake, material
     authentic:
       real: experience
     broad:
@@ -67,6 +80,8 @@
       difficult: challenge, issue, job, problem, question, situation, task
     dense:
       thick: cloud, fog, forest, jungle, smoke, undergrowth, vegetation
+    derelict:
+      empty: building, factory, house
     devastating:
       terrible:
         blow, consequence, disease, earthquake, effect, fire, flood, impact, loss, storm, tsunami,
@@ -75,6 +90,8 @@
       terrible: condition, consequence, situation
     distinct:
       separate: area, category, form, group, kind, part, phase, region, species, stage, type
+    distinctive:
+      special: feature, style
     dominant:
       leading: culture, force, group, player, position, power, role
     dramatic:
@@ -89,6 +106,8 @@
       large: area, collection, network, system
     external:
       outside: advice, expert, force, help, influence, investor, pressure, source, support, world
+    extraordinary:
+      amazing: achievement, career, life, story, talent
     favorable:
       good: condition, impression, result, review, weather
     favourable:
@@ -110,6 +129,8 @@
       big: bill, fee, fine, increase, price, profit
     ideal:
       perfect: candidate, condition, location, opportunity, place, solution, time, way
+    innovative:
+      new: approach, design, idea, method, product, solution, technique, way
     instrumental:
       key: component, element, factor, part, role, step
     integral:
@@ -125,7 +146,9 @@
     major:
       big: blow, boost, challenge, change, city, company, concern, difference, effect, hit, impact,
         increase, mistake, problem, setback, step, success, threat
-      important: contribution, factor, influence, role, source
+      important: contribution, influence
+    malicious:
+      harmful: code, program, software
     marginal:
       small: difference, gain, improvement, increase
     marked:
@@ -139,6 +162,12 @@
     modest:
       small: adjustment, amount, change, decrease, difference, effect, gain, growth, improvement,
         increase, number, profit, reduction, rise, size, sum
+    municipal:
+      city: council, government
+    mutual:
+      shared: interest
+    negative:
+      bad: publicity, review
     novel:
       new: approach, design, drug, idea, method, solution, technique, treatment, way
     outstanding:
@@ -157,6 +186,8 @@
       constant: problem, rumor, rumour
     persuasive:
       strong: argument, case, evidence, reason
+    positive:
+      good: review
     preliminary:
       early:
         analysis, data, datum, estimate, evidence, figure, finding, report, research, result, stage,
@@ -171,6 +202,8 @@
         estimate, evidence, experience, experiment, film, finding, forecast, generation, model,
         record, report, research, result, statement, study, survey, test, theory, trial, version,
         work
+    primitive:
+      simple: form, tool
     prior:
       earlier: research, study, version, work
     profound:
@@ -183,6 +216,8 @@
       future: employer, student, tenant
     pulmonary:
       lung: cancer, disease, function
+    remarkable:
+      amazing: ability, achievement, feat, recovery, story, success
     renal:
       kidney: disease, failure, function
     robust:
@@ -218,6 +253,10 @@
       great: goal, performance, view
     sweeping:
       major: change, reform
+    synthetic:
+      man-made: chemical, fiber, fibre, material
+    toxic:
+      poisonous: chemical, fume, gas, plant, substance
     tremendous:
       huge: amount, effort, energy, growth, impact, increase, number, opportunity, potential, power,
         pressure, success
@@ -227,10 +266,20 @@
       final: aim, decision, fate, goal, objective, outcome, purpose, result
     underlying:
       basic: assumption, cause, idea, issue, principle, problem, reason
+    unprecedented:
+      record: demand, growth, level, number
+    unsuccessful:
+      failed: application, attack, attempt, bid, campaign, claim, coup, effort
+    valuable:
+      useful: advice, clue, data, experience, feedback, information, insight, lesson, tool
+    viable:
+      workable: alternative, option, plan, solution
     vigorous:
       strong: debate, growth, opposition
     vital:
       key: component, element, factor, information, ingredient, issue, part, role, service, step
+    widespread:
+      wide: support
   exceptions:
     alternative: any, no
     comprehensive: most

@@ -3,6 +3,7 @@
     It was the initial plan.: It was the first plan.
   counterExamples:
     - The reaction was only initial.
+    - It shows large variability.
   replacements:
     additional: extra
     aforementioned: above
@@ -67,8 +68,6 @@
     sole: only
     state-of-the-art: very modern
     sundry: various
-    supplemental: extra
-    supplementary: extra
     utmost: greatest
     varying: different
     wealthiest: richest
@@ -78,7 +77,7 @@
     annual: account, fifth, first, fourth, general, plant, rate, report, second, sixth, third
     inaugural: address, ball, speech
     initial: capital, condition, cost, expense, letter, offering, value
-    large: very
+    large: degree, extent, part, proportion, quantity, scale, uncertainty, variability, variation, very
     potential: energy
     primary: and, campaign, cancer, care, cell, cirrhosis, color, colour, decomposition, education,
       election, endpoint, forest, health, industry, infection, key, legislation, market, or,
@@ -101,6 +100,8 @@
     absent from: missing from
     abundant in: common in
     accountable for: responsible for
+    accurate:
+      correct: figure, information, report
     accustomed to: used to
     acquainted with: familiar with
     adept at: good at
@@ -111,26 +112,35 @@
     amenable to: open to
     analogous to: similar to
     anxious about: worried about
+    anxious to: keen to
     apparent: clear
     apparent that: clear that
     apprehensive about: worried about
+    appropriate for: right for
     astonished by: amazed by
     attributable to: due to
     averse to: against
     beneficial for: good for
     beneficial to: good for
+    certain that: sure that
     challenging: hard
     characteristic of: typical of
     cognizant of: aware of
     comparable to: similar to
     compulsory: required
     concerned about: worried about
+    concerned that: worried that
     conducive to: good for
+    confident that: sure that
+    consistent with: in line with
+    content with: happy with
     contiguous with: next to
     contingent on: dependent on
     contingent upon: dependent on
+    convinced that: sure that
     critical for: very important for
     crucial for: very important for
+    crucial that: very important that
     crucial to: very important to
     deceased: dead
     deleterious to: bad for
@@ -145,10 +155,12 @@
     dissatisfied with: not happy with
     dissimilar to: different from
     distinct from: different from
+    eager to: keen to
     endemic to: found only in
     enthusiastic about: excited about
     equivalent to: equal to
     essential for: needed for
+    essential that: very important that
     essential to: very important to
     evident: clear
     evident from: clear from
@@ -157,16 +169,24 @@
     exempt from: free from
     fascinated by: very interested in
     fearful of: afraid of
+    fearful that: afraid that
     feasible to: possible to
     forbidden: not allowed
     fortunate to: lucky to
     fraught with: full of
     furious about: very angry about
+    greater than:
+      more than: number, value
     harmful for: bad for
     harmful to: bad for
     identical: the same
     identical to: the same as
+    illegal to: against the law to
+    imminent: coming soon
+    imperative that: very important that
+    inaccurate: not correct
     inadequate: not good enough
+    inappropriate for: not right for
     incapable of being: not able to be
     incomplete: not complete
     inconvenient: not convenient
@@ -177,8 +197,11 @@
     instrumental in: important in
     insufficient: not enough
     insufficient to: not enough to
+    intact:
+      not damaged: body, building, house, structure, wall
     integral to: very important to
     invisible to: not visible to
+    irrefutable: impossible to deny
     irrelevant: not relevant
     large: big
     larger: bigger
@@ -191,11 +214,13 @@
     necessary for: needed for
     obligatory: required
     oblivious to: unaware of
+    ongoing: still going on
     optimistic: hopeful
     optimistic about: hopeful about
     permissible: allowed
     permitted: allowed
     pertinent to: relevant to
+    pleased with: happy with
     preferable to: better than
     prevalent among: common among
     prevalent in: common in
@@ -205,20 +230,27 @@
     prohibited: not allowed
     punctual: on time
     reliant on: dependent on
+    reliant upon: dependent on
+    reluctant to: not keen to
     reminiscent of: similar to
     renowned as: famous as
     renowned for: famous for
     replete with: full of
     rife with: full of
+    satisfied with: happy with
+    sceptical about: doubtful about
+    skeptical about: doubtful about
     sufficient: enough
     sufficient for: enough for
     sufficient to: enough to
+    suitable for: right for
     susceptible to: easily affected by
     the largest: the biggest
     thrilled to: very happy to
     toxic to: poisonous to
     unacceptable: not acceptable
     unaccustomed to: not used to
+    unaffected: not affected
     unaffected by: not affected by
     unaffordable: too expensive
     unavailable: not available
@@ -229,10 +261,15 @@
     unclear: not clear
     unconnected to: not connected to
     unconvinced: not convinced
+    undeniable: impossible to deny
     unfamiliar with: not familiar with
+    unfinished: not finished
     unfit for: not fit for
     unhappy with: not happy with
+    unharmed: not hurt
+    unhurt: not hurt
     unimportant: not important
+    uninjured: not hurt
     uninterested in: not interested in
     unknown: not known
     unlikely to: not likely to
@@ -243,15 +280,20 @@
     unrealistic: not realistic
     unrelated to: not related to
     unreliable: not reliable
+    unresolved: not settled
     unsafe: not safe
     unsuccessful: not successful
+    unsuitable for: not right for
     unsuited to: not suited to
     unsure: not sure
     unsure of: not sure of
+    unwilling: not willing
     unwilling to: not willing to
     vital: very important
     vital for: very important for
+    vital that: very important that
     vital to: very important to
+    widespread: common
   exceptions:
     large: too
     optimistic: overly, too
@@ -307,6 +349,10 @@
     ample: plenty of
     an abundance of: plenty of
     an increasing number of: more and more
+    certain:
+      some:
+        animal, area, case, cell, circumstance, condition, country, drug, food, gene, group, kind,
+        part, people, plant, situation, species, type, word
     considerable:
       a lot of:
         attention, damage, debate, effort, evidence, experience, interest, money, support, time,
@@ -325,6 +371,10 @@
     large quantities of: a lot of
     minimal:
       very little: damage, effect, effort, impact, risk, training
+    multiple:
+      several:
+        attempt, award, cell, copy, country, device, injury, language, layer, level, location,
+        occasion, reason, report, site, source, stage, time, user, version, way
     myriad: many
     numerous: many
     sufficient: enough

@@ -3,8 +3,11 @@
     Prices rose rapidly.: Prices rose quickly.
   counterExamples:
     - The rapidly rising price fell.
+    - It perhaps will not sell.
   replacements:
     abruptly: suddenly
+    accurately:
+      correctly: identify, predict
     additionally: also
     adversely: badly
     afresh: again
@@ -35,6 +38,10 @@
     essentially: basically
     exclusively: only
     expeditiously: quickly
+    extensively:
+      widely: study, travel, use
+    faithfully:
+      exactly: copy, reproduce
     fervently: passionately
     flawlessly: perfectly
     formerly:
@@ -87,7 +94,6 @@
     partially: partly
     particularly: especially
     patently: clearly
-    perhaps: maybe
     perpetually: constantly
     potentially: possibly
     precisely:
@@ -97,9 +103,11 @@
     primarily: mainly
     principally: mainly
     profoundly: deeply
+    promptly: quickly
     prudently: wisely
     purportedly: supposedly
     rapidly: quickly
+    readily: easily
     resolutely: firmly
     routinely: regularly
     seldom: rarely
@@ -136,8 +144,8 @@
     largely: due
     lately: of
     nearly: very
-    perhaps: even, more, most, not, surprisingly, unsurprisingly
     potentially: can, could
+    readily: accept, acknowledge, admit, agree, apparent, available, concede
     solely: responsible
 
 - context: degreeAdverb
@@ -208,6 +216,7 @@
     - It is approximately correct.
   replacements:
     a further: another
+    a maximum of: up to
     a mere: only
     a minimum of: at least
     a period of: ''
@@ -240,6 +249,7 @@
     virtually: almost
   exceptions:
     a further: ft
+    a maximum of: at, of, to, with
     a total of: from, of, out
     an additional: that
     established in: well
@@ -276,6 +286,7 @@
     substantially:
       greatly: alter, change, expand, improve, increase, reduce
     thereafter: later
+    ultimately: finally
     virtually: almost
   exceptions:
     generally:
@@ -287,6 +298,7 @@
       planned, ran, scheduled, set, stood, stretched, supposed
     severely: cut, punish
     significantly: affected, associated, correlated, decreased, differ, increased, not, reduced, statistically
+    ultimately: responsible
 
 - context: filler
   examples:
@@ -304,9 +316,10 @@
     of course: ''
     quite simply: ''
     successfully:
-      '': achieve, build, capture, clone, complete, convert, create, deliver, deploy, develop, dock,
-        establish, finish, identify, implement, install, integrate, land, launch, pass, produce,
-        reach, remove, transfer, win
+      '': achieve, apply, breed, build, capture, clone, complete, convert, create, defend, deliver,
+        deploy, develop, dock, enter, establish, finish, grow, identify, implement, install,
+        integrate, land, launch, manage, negotiate, pass, perform, produce, reach, remove, test,
+        transfer, treat, use, win
   exceptions:
     in turn: each
 

@@ -3,6 +3,10 @@
     They sold the automobiles.: They sold the cars.
   counterExamples:
     - She has an automobile licence.
+    - Turn off the notifications.
+    - They studied the aqueous phase.
+    - Prices rose in the region.
+    - It is the stance of monetary policy.
   replacements:
     abode: home
     accolade: award
@@ -15,6 +19,7 @@
     advertisement: ad
     aeroplane: plane
     aficionado: fan
+    aide: assistant
     ailment: illness
     airplane: plane
     allegation: claim
@@ -26,7 +31,9 @@
       goal: lifelong, main, ultimate
     amendment:
       change: proposed, to
+    anecdote: story
     appellation: name
+    aroma: smell
     aspect:
       part: important, key, of
     aspiration: hope
@@ -35,13 +42,18 @@
     attorney: lawyer
     automobile: car
     aviator: pilot
+    backdrop: background
     beverage: drink
     bicycle: bike
+    bid:
+      offer: takeover
+    blaze: fire
     blunder: mistake
     brawl: fight
     burglary: break-in
     cadaver: body
     calamity: disaster
+    carmaker: car maker
     cataclysm: disaster
     catastrophe: disaster
     characteristic:
@@ -74,8 +86,9 @@
     dilemma:
       hard choice: ethical, moral
     discrepancy: difference
-    disparity: gap
+    disparity: difference
     domicile: home
+    drawback: problem
     dwelling: home
     dwelling place: home
     eatery: restaurant
@@ -95,7 +108,6 @@
     excursion: trip
     facsimile: copy
     fatality: death
-    feat: achievement
     festivity: celebration
     fiasco: disaster
     firearm: gun
@@ -104,12 +116,18 @@
     footpath: path
     fortress: fort
     fragment: piece
+    fragrance: smell
     gadget: device
     glitch: fault
     grievance: complaint
+    hamlet: small village
     hazard: danger
     hindrance: obstacle
+    holidaymaker: tourist
+    homicide: killing
     hue: colour
+    hurdle:
+      problem: biggest, bureaucratic, final, legal, major, regulatory
     image:
       picture: clear, color, colour, detailed, digital, high-resolution, satellite, sharp
     impact:
@@ -128,6 +146,10 @@
     initiative:
       project: government, joint, major, new
     inmate: prisoner
+    installment:
+      part: final, first, latest, second, third
+    instalment:
+      part: final, first, latest, second, third
     instructor: teacher
     insurgent: rebel
     insurrection: revolt
@@ -135,12 +157,12 @@
     journey: trip
     juncture: point
     laboratory: lab
-    laborer: worker
-    labourer: worker
     laceration: cut
     lavatory: toilet
     layperson: non-expert
     legislator: lawmaker
+    lifespan:
+      life: long, short
     locale: place
     locality: area
     location:
@@ -152,6 +174,7 @@
     mariner: sailor
     medication: medicine
     melody: tune
+    metropolis: big city
     misapprehension: misunderstanding
     misgiving: doubt
     mishap: accident
@@ -164,7 +187,6 @@
     nation: country
     necessity:
       need: for
-    notification: notice
     notion: idea
     novice: beginner
     objective: goal
@@ -188,8 +210,9 @@
     outcome: result
     pact: deal
     pastime: hobby
-    pathogen: germ
     penitentiary: prison
+    perception:
+      view: public
     peril: danger
     phase: stage
     photograph: photo
@@ -217,12 +240,16 @@
     quantity: amount
     ramification: effect
     rationale: reason
+    realm:
+      world: fantasy, fictional
     receptacle: container
     recollection: memory
     refrigerator: fridge
     region: area
     remainder: rest
     remark: comment
+    remedy:
+      cure: herbal
     rendezvous: meeting
     repercussion: effect
     replica: copy
@@ -236,15 +263,19 @@
     ruse: trick
     scenario:
       situation: different, similar, such, this
+    scent: smell
     seafarer: sailor
     section:
       part: eastern, large, lower, middle, northern, of, small, southern, upper, western
     sentiment:
       feeling: similar, this
+    setback:
+      problem: major, serious
     shoreline: shore
     shortcoming: weakness
     skirmish: fight
     sojourn: stay
+    spat: argument
     stance: position
     statute: law
     stipulation: condition
@@ -267,7 +298,6 @@
     timetable: schedule
     tome: book
     topic: subject
-    trait: feature
     transition:
       change: from, gradual, smooth
     tussle: fight
@@ -313,23 +343,23 @@
     option: available, for, on
     organization: her, his, its, of, political, social, the, their
     outcome: clinical, health, learning, patient, poor, treatment
-    phase: gas, in, liquid, lunar, of, out, solid
+    phase: aqueous, gas, in, liquid, lunar, mobile, of, out, solid, stationary, vapor, vapour
     portion: equal, generous
     proportion: as, in
     proposal: first, marriage, of, research, serious
     quantity: numerical, unknown
-    region: administrative, autonomous, brain, coding, electoral
+    region: administrative, autonomous, brain, central, coding, electoral, the, this
     remark: closing, opening
     residence: in, of, permanent
     retailer: to
     ruling: class, party
     section: cross, experimental, thin
     sentiment: consumer, investor, market
+    stance: of
     strategy: for, of
     technique: her, his
     telephone: by
     topic: off, on
-    trait: character, personality
     transition: smooth
     voyage: maiden
 

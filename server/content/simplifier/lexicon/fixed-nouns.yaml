@@ -5,6 +5,7 @@
     - The assistance dog sat down.
   replacements:
     acrimony: bitterness
+    adolescents: teenagers
     adversity: hardship
     affluence: wealth
     agriculture: farming
@@ -20,6 +21,7 @@
     attributes:
       features: key, physical
     avarice: greed
+    belongings: things
     bewilderment: confusion
     bravery: courage
     brevity: shortness
@@ -40,7 +42,6 @@
     enjoyment: pleasure
     enmity: hatred
     expenditure: spending
-    expenditures: costs
     expenses:
       costs: extra, legal, living, medical, operating
     fervour: passion
@@ -68,7 +69,7 @@
     instances:
       cases: in, many, several, some, such
     items:
-      things: many, other, such, these
+      things: many, such, these
     jubilation: joy
     know-how: skill
     largesse: generosity
@@ -115,6 +116,8 @@
     remorse: regret
     remuneration: pay
     renown: fame
+    requirements:
+      needs: customer, dietary, energy, food, nutritional, water
     residents:
       people: elderly, local, many, most, some
     scarcity: shortage
@@ -151,6 +154,7 @@
     woes: problems
     wrath: anger
     youngsters: young people
+    youths: young people
     zeal: passion
   exceptions:
     agriculture: of

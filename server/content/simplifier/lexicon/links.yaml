@@ -3,6 +3,7 @@
     However, prices fell.: But prices fell.
   counterExamples:
     - It may, however, fall.
+    - As such, much work is left.
   replacements:
     accordingly ,: so
     actually ,: ''
@@ -85,6 +86,7 @@
     of course ,: ''
     on the other hand ,: but
     originally ,: at first,
+    perhaps: maybe
     predictably ,: as expected,
     presently ,: now,
     previously ,: before that,
@@ -119,6 +121,8 @@
     with regard to: as for
     with respect to: as for
     yet ,: but
+  exceptions:
+    perhaps: more, most, not, surprisingly, the, unsurprisingly
 
 - context: conjunction
   examples:
@@ -163,6 +167,7 @@
     It is a law which protects birds.: It is a law that protects birds.
   counterExamples:
     - It is a law, which is good.
+    - It was her last film which will open in May.
   replacements:
     which: that
 
@@ -230,3 +235,13 @@
         story, study, system, technique, test, town, trial, video, world
       when: era, month, period, season, time, week, year
       '': way
+
+- context: finalConjunction
+  examples:
+    She said it was cheap, although it was old.: She said it was cheap, but it was old.
+  counterExamples:
+    - The car, although it was old, was cheap.
+  replacements:
+    ', although': ', but'
+    ', though': ', but'
+    ', yet': ', but'

@@ -1,6 +1,7 @@
 - context: phrase
   examples:
     We meet on a daily basis.: We meet every day.
+    Milk is the major source of calcium.: Milk is the main source of calcium.
   counterExamples:
     - They read On a Daily Basis.
   replacements:
@@ -29,7 +30,10 @@
     a large variety of: many different
     a lengthy period: a long time
     a long period of time: a long time
+    a major factor: an important factor
     a major impact: a big effect
+    a major role: an important role
+    a major source: an important source
     a method to: a way to
     a negative impact: a bad effect
     a new form of: a new kind of
@@ -106,11 +110,11 @@
     and also: and
     and consequently: and so
     and hence: and so
+    and television: and TV
     and thereby: and so
     and therefore: and so
     and thus: and so
     any and all: all
-    any further: any more
     any type of: any kind of
     are able to: can
     are also able to: can also
@@ -165,12 +169,16 @@
     closely resembles: looks a lot like
     collectively known as: together called
     combined together: combined
+    'commented :': 'said:'
     commonly known as: often called
     commonly referred to as: often called
     completely destroyed: destroyed
+    component parts: parts
     consisting of: made up of
     consists of: is made up of
+    constituent parts: parts
     continues to be: is still
+    conventional wisdom: popular belief
     critically important: very important
     currently known as: now called
     days previously: days earlier
@@ -181,6 +189,7 @@
     during their lifetime: during their life
     each and every: every
     each one of: each of
+    educational institutions: schools and colleges
     electricity consumption: electricity use
     en route to: on the way to
     end result: result
@@ -196,6 +205,7 @@
     first started: started
     five decades: fifty years
     five different: five
+    flora and fauna: plants and animals
     for a considerable time: for a long time
     for a decade: for ten years
     for a long period: for a long time
@@ -243,6 +253,7 @@
     further research: more research
     future plans: plans
     general consensus: agreement
+    global economy: world economy
     had previously: had earlier
     had yet to be: had not yet been
     has the ability to: can
@@ -280,6 +291,8 @@
     in between the: between the
     in case of emergency: in an emergency
     in certain circumstances: in some cases
+    in contravention of: against
+    in due course: in time
     in her youth: when she was young
     in his youth: when he was young
     in its entirety: in full
@@ -307,6 +320,7 @@
     in subsequent years: in later years
     in such a manner: in such a way
     in such circumstances: in such cases
+    in that instance: in that case
     in that same year: that year
     in the central part of: in the middle of
     in the coming days: in the next few days
@@ -316,6 +330,8 @@
     in the early part of: early in
     in the eastern part of: in the east of
     in the final analysis: in the end
+    in the first instance: first
+    in the foreseeable future: in the near future
     in the initial stages: at first
     in the later part of: late in
     in the latter part of: late in
@@ -331,17 +347,21 @@
     in the same year: that year
     in the southern part of: in the south of
     in the surrounding area: in the area around
+    in the vicinity: nearby
     in the western part of: in the west of
     in their entirety: in full
     in these circumstances: in this situation
+    in this instance: in this case
     in this manner: in this way
     in various ways: in different ways
+    in violation of: against
     increases in: rises in
     increasingly more: more and more
     individuals who: people who
     initially known as: first called
     intends to: plans to
     inter alia: among other things
+    into the atmosphere: into the air
     is able to: can
     is also able to: can also
     is capable of being: can be
@@ -363,6 +383,7 @@
     its numerous: its many
     joined together: joined
     large sums of money: a lot of money
+    law enforcement officers: police officers
     less significant: less important
     living organisms: living things
     local residents: local people
@@ -407,6 +428,7 @@
     on a permanent basis: permanently
     on a regular basis: regularly
     on a temporary basis: temporarily
+    on a voluntary basis: by choice
     on a weekly basis: every week
     on a yearly basis: every year
     on an annual basis: every year
@@ -414,6 +436,7 @@
     on many occasions: many times
     on numerous occasions: many times
     on several occasions: several times
+    on television: on TV
     on the brink of: close to
     on the verge of: close to
     on two occasions: twice
@@ -426,6 +449,7 @@
     originally called: first called
     originally known as: first called
     other organisms: other living things
+    our requirements: our needs
     over a decade: over ten years
     over recent months: over the last few months
     over recent years: over the last few years
@@ -446,6 +470,11 @@
     period of time: period
     periods of time: periods
     persons: people
+    pharma industry: drug industry
+    pharmaceutical companies: drug companies
+    pharmaceutical company: drug company
+    pharmaceutical firms: drug companies
+    pharmaceutical industry: drug industry
     place of employment: workplace
     place of residence: home
     popularly known as: often called
@@ -459,6 +488,7 @@
     relatively easily: fairly easily
     relatively quickly: fairly quickly
     relatively recently: fairly recently
+    'remarked :': 'said:'
     resulting in: leading to
     second largest: second biggest
     senior citizens: older people
@@ -475,14 +505,34 @@
     sometimes referred to as: sometimes called
     soon afterwards: soon after
     soon thereafter: soon after
+    'stated :': 'said:'
     still continue: continue
     still continues: continues
+    television and: TV and
+    television channel: TV channel
+    television channels: TV channels
+    television drama: TV drama
+    television dramas: TV dramas
+    television film: TV film
+    television network: TV network
+    television presenter: TV presenter
+    television program: TV program
+    television programme: TV programme
+    television programmes: TV programmes
+    television programs: TV programs
+    television series: TV series
+    television sets: TVs
+    television show: TV show
+    television shows: TV shows
+    television station: TV station
+    television stations: TV stations
     than a decade: than ten years
     than anticipated: than expected
     that same day: that day
     that same month: that month
     that same year: that year
     the absence of: the lack of
+    the assumption that: the idea that
     the beginning of: the start of
     the best opportunity: the best chance
     the decline in: the fall in
@@ -490,13 +540,17 @@
     the eastern portion of: the east of
     the elderly: older people
     the entire: the whole
+    the establishment of: the creation of
     the exact same: the same
     the first ever: the first
     the following day: the next day
     the following month: the next month
     the following morning: the next morning
     the following season: the next season
+    the following spring: the next spring
+    the following summer: the next summer
     the following week: the next week
+    the following winter: the next winter
     the following year: the next year
     the general public: the public
     the greater part of: most of
@@ -504,11 +558,18 @@
     the impact of: the effect of
     the impacts of: the effects of
     the increase in: the rise in
+    the latter half: the second half
+    the latter part: the later part
     the legislation: the law
+    the major cause: the main cause
+    the major factor: the main factor
+    the major reason: the main reason
+    the major source: the main source
     the majority of the: most of the
     the manner in which: how
     the next decade: the next ten years
     the northern portion of: the north of
+    the notion that: the idea that
     the numerous: the many
     the only opportunity: the only chance
     the onset of: the start of
@@ -518,8 +579,8 @@
     the outbreak of war: the start of war
     the past decade: the past ten years
     the past few: the last few
-    the possibility that: the chance that
     the preceding year: the year before
+    the premise that: the idea that
     the previous day: the day before
     the previous evening: the evening before
     the previous month: the month before
@@ -545,10 +606,14 @@
     the western portion of: the west of
     the whole of the: the whole
     their numerous: their many
+    their requirements: their needs
     these organisms: these living things
+    these particular: these
     third largest: third biggest
+    this hypothesis: this idea
     this legislation: this law
     this location: this place
+    this particular: this
     this type of: this kind of
     three decades: thirty years
     three different: three
@@ -566,6 +631,7 @@
     to a great extent: largely
     to a large extent: largely
     to all intents and purposes: in effect
+    to no avail: without success
     to some extent: partly
     to the fullest extent: fully
     toward the end of: near the end of
@@ -620,6 +686,7 @@
     years previously: years earlier
     you are required to: you must
     young individuals: young people
+    your requirements: your needs
   exceptions:
     a great deal: for, of, on, with
     a method to: her, his, the, their

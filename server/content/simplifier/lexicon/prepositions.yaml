@@ -109,6 +109,7 @@
 - context: betweenNouns
   examples:
     We grow crops such as rice.: We grow crops like rice.
+    Cells containing these proteins die.: Cells with these proteins die.
   counterExamples:
     - The noise was such as to wake us.
   replacements:
@@ -167,7 +168,7 @@
 - context: preposition
   examples:
     He left following the war.: He left after the war.
-    It spread throughout the region.: It spread all over the area.
+    It spread throughout the island.: It spread all over the island.
     It rained throughout the summer.: It rained all through the summer.
     It grew during the summer.: It grew in the summer.
   counterExamples:
@@ -177,22 +178,26 @@
     - She slept during the film.
   replacements:
     during:
-      in: autumn, century, decade, era, period, season, spring, summer, winter, year
+      in:
+        autumn, battle, century, decade, dynasty, empire, era, half, ii, interview, period, quarter,
+        renaissance, season, spring, summer, war, winter, year
     following:
-      after:
-        accident, acquisition, announcement, appointment, approval, arrest, arrival, assassination,
-        attack, battle, birth, breakup, closure, collapse, completion, construction, consultation,
-        coup, crash, creation, crisis, death, decision, defeat, departure, destruction, disaster,
-        discovery, dissolution, divorce, earthquake, election, end, establishment, expiry, failure,
-        fall, fire, flood, formation, graduation, injury, inquiry, introduction, invasion,
-        investigation, launch, loss, marriage, meeting, merger, opening, outbreak, protest,
-        publication, referendum, release, removal, resignation, retirement, return, review,
-        revolution, rise, scandal, signing, storm, strike, success, surgery, surrender, treatment,
-        trial, victory, vote, war, withdrawal
+      after: accident, acquisition, affair, allegation, announcement, appointment, approval, arrest,
+        arrival, assassination, attack, battle, birth, breakup, claim, closure, collapse,
+        completion, concern, construction, consultation, coup, crash, creation, crisis, death,
+        decision, decline, defeat, departure, destruction, disaster, discovery, dismissal,
+        dissolution, divorce, earthquake, election, end, establishment, expiry, failure, fall,
+        fight, fire, flight, flood, formation, graduation, illness, injury, inquiry, inspection,
+        introduction, invasion, investigation, launch, loss, marriage, meeting, merger, mission,
+        opening, outbreak, protest, publication, race, referendum, release, removal, report,
+        resignation, result, retirement, return, review, revolution, rise, scandal, signing, storm,
+        strike, success, surgery, surrender, treatment, trial, trip, victory, vote, war, withdrawal
     throughout:
       all over:
-        africa, america, area, asia, body, city, continent, country, empire, europe, island, land,
-        nation, region, state, world
+        africa, america, area, asia, australia, body, britain, canada, china, city, continent,
+        country, county, district, empire, england, europe, france, germany, india, ireland, island,
+        italy, japan, kingdom, land, nation, province, range, region, scotland, spain, state,
+        states, uk, wales, world
       all through: career, century, day, decade, night, period, season, summer, war, winter
     upon:
       after:
@@ -205,3 +210,36 @@
         publication, referendum, release, removal, resignation, retirement, return, review,
         revolution, rise, scandal, signing, storm, strike, success, surgery, surrender, treatment,
         trial, victory, vote, war, withdrawal
+
+- context: beforePlaceName
+  examples:
+    They live in northern Spain.: They live in the north of Spain.
+  counterExamples:
+    - They live in northern Spanish towns.
+    - They live in eastern Europe.
+  replacements:
+    in eastern: in the east of
+    in north-eastern: in the north-east of
+    in north-western: in the north-west of
+    in northeastern: in the northeast of
+    in northern: in the north of
+    in northwestern: in the northwest of
+    in south-eastern: in the south-east of
+    in south-western: in the south-west of
+    in southeastern: in the southeast of
+    in southern: in the south of
+    in southwestern: in the southwest of
+    in western: in the west of
+  exceptions:
+    in eastern: africa, america, asia, australia, europe
+    in northern: africa, america, asia, australia, europe
+    in southern: africa, america, asia, australia, europe
+    in western: africa, america, asia, australia, europe
+
+- context: beforeYear
+  examples:
+    It grew during 1994.: It grew in 1994.
+  counterExamples:
+    - It rained during 3000 matches.
+  replacements:
+    during: in

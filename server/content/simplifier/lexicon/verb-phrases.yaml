@@ -10,6 +10,9 @@
     advocate for: push for
     agree upon: agree on
     announce that: say that
+    apologize for: say sorry for
+    apologize to: say sorry to
+    appeal for: ask for
     arise from: come from
     assess how: check how
     assess whether: check whether
@@ -29,6 +32,8 @@
     carry out an investigation into: investigate
     carry out research into: study
     claim the lives of: kill
+    coalesce into: come together into
+    coexist with: live alongside
     collaborate on: work together on
     collaborate with: work with
     come into being: begin
@@ -47,36 +52,63 @@
     conduct research into: study
     conduct research on: study
     conform to: follow
+    consent to: agree to
+    continue to act: keep acting
+    continue to ask: keep asking
+    continue to attack: keep attacking
     continue to build: keep building
+    continue to buy: keep buying
+    continue to change: keep changing
+    continue to climb: keep climbing
     continue to decline: keep falling
     continue to develop: keep developing
     continue to do: keep doing
+    continue to drop: keep dropping
     continue to expand: keep growing
     continue to fall: keep falling
     continue to fight: keep fighting
+    continue to give: keep giving
+    continue to go: keep going
     continue to grow: keep growing
+    continue to help: keep helping
     continue to improve: keep improving
     continue to increase: keep rising
+    continue to invest: keep investing
     continue to look: keep looking
     continue to make: keep making
     continue to monitor: keep watching
     continue to move: keep moving
     continue to operate: keep running
     continue to pay: keep paying
+    continue to perform: keep performing
     continue to play: keep playing
+    continue to produce: keep producing
     continue to provide: keep providing
+    continue to publish: keep publishing
     continue to push: keep pushing
+    continue to record: keep recording
     continue to rise: keep rising
     continue to run: keep running
+    continue to search: keep searching
     continue to sell: keep selling
+    continue to serve: keep serving
     continue to spread: keep spreading
+    continue to strengthen: keep strengthening
+    continue to study: keep studying
+    continue to take: keep taking
+    continue to teach: keep teaching
+    continue to tour: keep touring
+    continue to travel: keep travelling
+    continue to try: keep trying
     continue to use: keep using
+    continue to weaken: keep weakening
     continue to work: keep working
     continue to write: keep writing
     converse with: talk with
     cooperate with: work with
     cope with: deal with
     crack down on: act against
+    culminate in: end in
     culminate with: end with
     declare that: say that
     declare war upon: declare war on
@@ -91,20 +123,21 @@
     desist from: stop
     deviate from: move away from
     differentiate between: tell the difference between
+    dispense with: do without
     dispose of: get rid of
     distinguish between: tell the difference between
     draw to a close: end
     draw upon: use
     dwell in: live in
     elaborate on: say more about
+    elaborate upon: say more about
     emanate from: come from
+    embark upon: start
     emigrate to: move to
     enter into an agreement: make an agreement
     enter into force: take effect
     establish whether: find out whether
     evaluate whether: check whether
-    evolve from: develop from
-    evolve into: develop into
     examine how: study how
     examine whether: study whether
     excel at: do very well at
@@ -139,6 +172,8 @@
     illustrate how: show how
     immigrate to: move to
     imply that: suggest that
+    indicate how: show how
+    indicate whether: show whether
     inquire about: ask about
     inquire into: look into
     inquire whether: ask whether
@@ -164,6 +199,8 @@
     make preparations for: prepare for
     make reference to: mention
     make use of: use
+    migrate from: move from
+    migrate to: move to
     opt for: choose
     originate from: come from
     outline how: explain how
@@ -177,6 +214,7 @@
     pertain to: relate to
     place emphasis on: stress
     play host to: host
+    plead for: beg for
     pledge that: promise that
     pose a danger to: threaten
     pose a threat to: threaten
@@ -193,6 +231,7 @@
     reach the conclusion that: conclude that
     recall how: remember how
     recall that: remember that
+    reflect on: think about
     refrain from: avoid
     relocate from: move from
     relocate to: move to
@@ -205,12 +244,14 @@
     reside with: live with
     result from: come from
     result in: lead to
+    retreat to: move back to
     reveal how: show how
     reveal what: show what
     reveal why: show why
     revert to: go back to
     rise to fame: become famous
     rise to prominence: become well known
+    search for: look for
     seek advice: ask for advice
     seek approval: ask for approval
     seek help: ask for help
@@ -223,9 +264,14 @@
     specify which: say which
     stave off: hold off
     strive for: work for
+    subscribe to:
+      sign up to: service
+    succumb to:
+      give in to: pressure, temptation
     take into account: consider
     take into consideration: consider
     take up residence in: move to
+    transition from: change from
     transpire that: turn out that
     usher in: bring in
     verify that: confirm that
@@ -236,6 +282,7 @@
   exceptions:
     adhere to: glass, surface
     give rise to: that, which
+    reflect on: badly, poorly, well
 
 - context: prepositionalVerb
   examples:

@@ -30,12 +30,20 @@
       run: fund, program, programme, scheme
     allocate:
       set aside: fund, funding, money, time
+    assemble:
+      put together: team
+    assess:
+      judge: application, case, claim
+    attain:
+      reach: goal, level
     breach:
       break:
         agreement, ban, ceasefire, code, contract, guideline, law, order, regulation, requirement,
         rule, sanction, standard, term, treaty
     calculate:
       work out: age, amount, cost, distance, number, rate, size, value
+    capture:
+      catch: animal, criminal, fish, suspect, thief
     carry out:
       do: analysis, check, experiment, job, research, study, survey, test, work
     come up with:
@@ -44,6 +52,8 @@
     complete:
       finish: book, building, construction, course, degree, education, investigation, job, journey,
         mission, novel, project, race, review, season, study, task, tour, training, work
+    compose:
+      write: letter, march, music, opera, piece, poem, score, song, symphony
     conduct:
       do: analysis, business, check, experiment, research, search, study, survey, test, work
       carry out:
@@ -90,14 +100,13 @@
         hospital, institute, institution, laboratory, mission, museum, network, office,
         organization, post, program, programme, project, scheme, school, settlement, society,
         station, system, task, team, trust, union, university
+    evaluate:
+      judge: performance, quality, success
+    fund:
+      pay for: project, research, scheme, study, trial, work
     generate:
       make: electricity, energy, heat, money, power, profit
       create: demand, excitement, growth, image, interest, job, waste, wealth
-    identify:
-      find:
-        area, cause, danger, difference, error, factor, flaw, gap, gene, link, molecule, mutation,
-        need, opportunity, pattern, problem, protein, risk, saving, site, solution, source, variant,
-        way, weakness
     implement:
       carry out: change, decision, measure, plan, policy, program, programme, project, proposal,
         recommendation, reform, strategy
@@ -111,36 +120,31 @@
       give: advice, guidance, instruction, order, warning
     launch:
       start:
-        business, campaign, career, initiative, inquiry, investigation, program, programme, project,
-        review, scheme, search, war
+        appeal, business, campaign, career, initiative, inquiry, investigation, petition, program,
+        programme, project, review, scheme, search, war
+    leverage:
+      use: asset, data, experience, network, pool, resource, skill, strength, talent, technology
     observe:
-      see: behavior, behaviour, change, decrease, difference, effect, increase, pattern, phenomenon,
-        trend
+      see: change, decrease, difference, effect, increase, pattern, phenomenon, trend
     perform:
       do: analysis, assessment, calculation, check, duty, exercise, experiment, job, operation,
         procedure, scan, search, study, surgery, task, test, trick, work
     produce:
       make:
-        acid, aircraft, antibody, beer, bread, car, cheese, chemical, chip, cloth, compound, copy,
-        device, drug, electricity, engine, enzyme, food, fuel, gas, glass, good, honey, hormone,
-        image, insulin, item, map, material, milk, model, molecule, noise, paper, part, picture,
-        plastic, product, protein, sound, steel, substance, toy, unit, vaccine, vehicle, weapon,
-        wine
+        acid, aircraft, album, antibody, beer, bread, car, cheese, chemical, chip, cloth, compound,
+        copy, device, drug, electricity, engine, enzyme, film, food, fuel, gas, glass, good, honey,
+        hormone, image, insulin, item, map, material, milk, model, molecule, noise, paper, part,
+        picture, plastic, product, protein, prototype, record, sound, steel, substance, toy, unit,
+        vaccine, vehicle, version, weapon, wine
       cause: damage, effect, flooding, reaction, symptom
     propose:
       suggest:
         alternative, approach, change, explanation, idea, mechanism, method, name, solution, theory,
         way
-    provide:
-      give: access, account, advice, aid, answer, assistance, assurance, background, chance, clue,
-        comfort, confirmation, context, data, datum, description, detail, estimate, evidence,
-        example, explanation, feedback, funding, grant, guidance, help, hope, idea, incentive,
-        indication, information, insight, instruction, list, measure, money, number, opportunity,
-        overview, picture, power, proof, protection, reason, relief, summary, support, training,
-        update, warning
-      offer: alternative, benefit, choice, education, glimpse, option, service, solution, view, way
     put forward:
       suggest: explanation, idea, plan, solution, theory
+    recover:
+      find: body
     reduce:
       cut: accident, amount, bill, borrowing, budget, bureaucracy, capacity, carbon, congestion,
         consumption, cost, crime, death, debt, deficit, delay, dioxide, emission, error,
@@ -151,12 +155,16 @@
         barrier, burden, chance, cholesterol, concentration, demand, exposure, incidence, level,
         likelihood, pressure, probability, risk, speed, stress, temperature
     reject:
-      turn down: appeal, application, bid, deal, invitation, offer, plan, proposal, request
+      turn down: appeal, application, bid, deal, invitation, offer, plan, proposal, request, system
+    repay:
+      pay back: debt, loan, money
     replicate:
       repeat: experiment, study, success
     resolve:
       solve: crisis, mystery, problem
       settle: conflict, difference, dispute, issue, matter
+    roll out:
+      bring in: plan, program, programme, scheme, service, set, system, technology
     sack:
       fire: boss, coach, employee, executive, manager, staff, worker
     scrap:
@@ -164,8 +172,10 @@
         target, tax
     seize:
       take: chance, city, control, land, opportunity, power, territory, town
+    sponsor:
+      pay for: research, study, trial
     submit:
-      send in: application, bid, entry, form, plan, proposal, report, request
+      send in: application, bid, data, entry, evidence, form, plan, proposal, report, request
     tackle:
       deal with:
         behavior, behaviour, cause, challenge, concern, crisis, debt, deficit, difficulty, issue,
@@ -177,21 +187,28 @@
     transmit:
       send: data, datum, image, information, message, picture, signal
       spread: disease, infection, virus
+    transport:
+      carry: blood, cargo, coal, equipment, food, good, material, oil, oxygen, passenger, people,
+        shuttle, supply, troop, water
     undertake:
       do: analysis, research, study, task, training, work
       carry out: assessment, investigation, project, reform, repair, review, survey
+    unearth:
+      dig up: bone, fossil, remains
     violate:
       break: agreement, ban, ceasefire, code, contract, guideline, law, order, promise, regulation,
         requirement, rule, sanction, standard, term, treaty
+    weather:
+      get through: crisis, event, recession, storm
+    withdraw:
+      take back: claim, offer
   exceptions:
     allocate: to
     deploy: against
-    identify: as, with
     impose: by, on, upon
     increase: of, that, with
     issue: by, gale, storm, with
     produce: by
-    provide: with
     reduce: to
     scrap: council
 
@@ -215,6 +232,8 @@
       take in:
         carbon, dioxide, energy, heat, information, light, moisture, nutrient, oxygen, sunlight,
         water
+    accept:
+      take: job
     accommodate:
       hold: guest, passenger, people, spectator
     accomplish:
@@ -227,6 +246,7 @@
       gain: experience, knowledge, reputation, skill
       buy: business, company, firm, share, stake
       get: citizenship, information, licence, license, nickname, weapon
+      learn: language, skill
     activate:
       switch on: alarm, device, gene, system
     adjust:
@@ -265,6 +285,8 @@
       win: championship, place, title, victory
     compile:
       collect: data, evidence, information, list, sample, signature
+    concede:
+      give away: penalty
     conclude:
       end: career, season, speech, tour, visit
     confront:
@@ -293,6 +315,8 @@
       delay: decision, payment
     deliver:
       give: lecture, presentation, speech, talk
+    deter:
+      keep away: animal, bird, herbivore, insect, intruder, pest, predator, thief
     determine:
       decide: fate, future, outcome, winner
     devastate:
@@ -325,7 +349,7 @@
     enter:
       go into: building, city, hospital, house, kitchen, room, town, water
     establish:
-      find: age, cause, identity, origin, reason, source
+      find: age, cause, difference, identity, origin, reason, source
       build: relation, relationship, reputation
       make: contact
     examine:
@@ -358,7 +382,7 @@
     feature:
       have:
         building, camera, cast, character, collection, design, display, engine, garden, interface,
-        pool, room, scene, screen, song, system, track
+        mix, number, pool, range, room, scene, screen, song, system, track, variety
     file:
       make: complaint
     finance:
@@ -388,6 +412,9 @@
       win: award, praise
     generate:
       bring in: income, revenue
+      make: power
+    grant:
+      give: access, approval, licence, license, permission, right
     hamper:
       slow: development, effort, growth, investigation, progress, recovery, rescue, search, work
     harness:
@@ -428,17 +455,21 @@
       track: change, growth, movement, performance, progress, trend
       check: health, level, pressure, quality, temperature
       watch: situation
+    mount:
+      start: campaign, challenge
     obscure:
       hide: face, fact, sun, truth
     observe:
       follow: custom, guideline, rule, tradition
     occupy:
-      take up: room, space
+      take up: area, room, space
     operate:
       run: bus, business, company, flight, hotel, network, route, school, service, shop, station,
         store, train
     outline:
       set out: detail, plan, policy, proposal, reason, step, strategy, vision
+    oversee:
+      manage: construction, development, operation, production, project, work
     pinpoint:
       find: cause, gene, location, problem, source
     pledge:
@@ -452,6 +483,8 @@
     preserve:
       keep: balance, order, peace
       protect: culture, environment, forest, freedom, habitat, heritage, right, species, wildlife
+    prevent:
+      stop: loss, spread
     promote:
       support: cooperation, democracy, development, growth, health, learning, peace, trade
       encourage: competition, use
@@ -466,6 +499,7 @@
         protest, reaction, riot, row, speculation, worry
     pursue:
       follow: course, dream, policy, strategy
+      study: subject
     recall:
       remember: childhood, day, detail, event, experience, incident, moment, name, time
     recover:
@@ -479,7 +513,7 @@
     reinforce:
       strengthen: belief, idea, impression, message, position, view, wall
     restore:
-      bring back: calm, confidence, democracy, order, peace, stability, trust
+      bring back: calm, confidence, democracy, hearing, order, peace, stability, trust
     retrieve:
       get: data, datum, file, information
     revise:
@@ -514,6 +548,7 @@
       increase: effort, pressure, production, security
     stimulate:
       encourage: debate, demand, development, growth, innovation, interest, investment, spending
+      help: economy
     suffer:
       have: attack, breakdown, stroke
     surpass:
@@ -530,6 +565,8 @@
       stop: attack, attempt, plan, plot
     transfer:
       move: data, datum, file, fund, money, operation, patient, prisoner, production
+    transform:
+      change: economy, industry, life, society, way
     trigger:
       set off:
         alarm, attack, collapse, crisis, debate, explosion, protest, reaction, release, response,
@@ -610,3 +647,25 @@
       get over: flu, illness, shock
     respond to:
       answer: e-mail, email, letter, message, query, question, survey
+
+- context: singleComplementVerb
+  examples:
+    They identified the cause.: They found the cause.
+    We provide advice.: We give advice.
+  counterExamples:
+    - They identified the site, near the canal, as ideal.
+    - They provide the greatest number of people with work.
+  replacements:
+    identify:
+      find:
+        area, cause, danger, difference, error, factor, flaw, gap, gene, link, molecule, mutation,
+        need, opportunity, pattern, problem, protein, risk, saving, site, solution, source, variant,
+        way, weakness
+    provide:
+      give: access, account, advice, aid, answer, assistance, assurance, background, chance, clue,
+        comfort, confirmation, context, data, datum, description, detail, estimate, evidence,
+        example, explanation, feedback, funding, grant, guidance, help, hope, idea, incentive,
+        indication, information, insight, instruction, list, measure, money, number, opportunity,
+        overview, picture, power, proof, protection, reason, relief, summary, support, training,
+        update, warning
+      offer: alternative, benefit, choice, education, glimpse, option, service, solution, view, way

@@ -61,6 +61,7 @@
     She obtained a visa.: She got a visa.
   counterExamples:
     - A visa was obtained.
+    - We saw three preceding forces.
   replacements:
     abolish: get rid of
     abut: border
@@ -79,6 +80,7 @@
     diminish: reduce
     emphasize: stress
     enable: allow
+    encompass: cover
     endanger: threaten
     entail: involve
     impair: weaken
@@ -124,6 +126,8 @@
   counterExamples:
     - They staged in May.
   replacements:
+    accomplish by: do by
+    accomplish through: do through
     acquit of: clear of
     affix to: attach to
     allocate to: give to
@@ -131,7 +135,7 @@
     appoint as: name as
     associate with: link with
     authorize to: allow to
-    award: give
+    award to: give to
     believe to: think to
     bestow on: give to
     bestow upon: give to
@@ -143,32 +147,49 @@
     complete: finish
     compose of: make up of
     comprise of: make up of
+    conceal by: hide by
     conduct in: carry out in
     consider to: think to
+    construct between: build between
+    construct by: build by
+    construct in: build in
+    construct on: build on
+    construct to: build to
+    construct with: build with
     convert into: turn into
     convert to: change to
     convict of: find guilty of
     create from: make from
     derive from: take from
+    detain by: hold by
     detect in: find in
+    dismiss from: remove from
+    dispatch to: send to
     distribute among: share among
     distribute to: give out to
     divide into: split into
     earmark for: set aside for
+    embed in: set in
     employ to: use to
     equip with: fit with
+    erect in: put up in
+    erect on: put up on
     establish by: set up by
     establish in: set up in
     establish on: set up on
     establish to: set up to
     estimate to: think to
+    evacuate from: move out of
+    evict from: force out of
     exclude from: leave out of
     expel from: throw out of
     extract from: take from
     fabricate from: make from
     form from: make from
+    grant to: give to
     hospitalize: take to hospital
     imprison: jail
+    incorporate into: build into
     injure: hurt
     insert into: put into
     intend as: mean as
@@ -176,8 +197,10 @@
     inter: bury
     issue to: give to
     maintain at: keep at
+    observe at: see at
     observe by: see by
     observe in: see in
+    observe on: see on
     perceive as: see as
     permit to: allow to
     place in: put in
@@ -191,23 +214,31 @@
     prohibit from: ban from
     provide with: give
     recognize as: see as
+    reconsider: look at again
     refer to as: call
     regard as: see as
+    relegate to: move down to
+    rename as: rename
     require for: need for
     restrict to: limit to
     retain in: keep in
+    retrieve from: take from
     select as: choose as
+    select for: choose for
     separate into: split into
+    store in: keep in
+    submit to: send to
     succeed by: follow by
+    summon to: call to
     transfer to: move to
     transform into: turn into
     transmit to: send to
     transport by: carry by
     transport from: carry from
     transport to: take to
+    unearth in: dig up in
     view as: see as
   exceptions:
-    award: for, to, with
     complete: application, by, form, pass, questionnaire, survey
     convert to: catholicism, christianity, islam, judaism
     derive from: name, word
@@ -220,30 +251,50 @@
     The noise ceased at night.: The noise stopped at night.
   counterExamples:
     - It never ceases to amaze me.
+    - It was caused by fluctuating prices.
+    - Scores improved from 5 to 9.
+    - They intervened in June.
   replacements:
     acquiesce: give in
+    apologize: say sorry
     capitulate: give in
     cease: stop
     collaborate: work together
+    collapse:
+      fall down: bridge, building, roof, wall
     commence: start
     convene: meet
     cooperate: work together
     decrease: fall
     depart: leave
+    deteriorate: get worse
     disband: break up
+    disintegrate: fall apart
+    dissipate:
+      die out: cyclone, depression, hurricane, storm, system
     dwell: live
     elapse: pass
     emigrate: move abroad
     ensue: follow
+    explode: blow up
     flee: run away
     flourish: do well
+    fluctuate: go up and down
     improve: get better
+    intervene: step in
     occur: happen
     participate: take part
+    perish: die
     persevere: keep going
     persist: continue
     perspire: sweat
+    plummet: fall fast
+    proceed:
+      go ahead: deal, plan, project, trial, work
+    proliferate: spread
     prosper: do well
+    protrude: stick out
+    reappear: come back
     reconvene: meet again
     recur: happen again
     relocate: move
@@ -252,6 +303,9 @@
     resume: start again
     retaliate: fight back
     skyrocket: rise fast
+    subside:
+      die down: rain, storm, violence, wind
+    thrive: do well
     vacillate: hesitate
     vanish: disappear
     worsen: get worse
@@ -261,8 +315,10 @@
     decrease: in
     depart: from
     ensue: from
+    explode: growth, in, into, market, number, onto, popularity, population, price, scene, with
     flee: abroad, back, into, to
-    improve: at, how, on, upon, what
+    improve: at, by, from, how, on, upon, what
+    intervene: in
     occur:
       across, along, also, among, around, as, at, between, from, in, mainly, naturally, near, on,
       only, over, throughout, to, widely, with, within
@@ -297,6 +353,7 @@
     make a decision to: decide to
     make an attempt to: try to
     make an effort to: try to
+    neglect to: fail to
     opt to: choose to
     pledge to: promise to
     proceed to: go on to
@@ -304,6 +361,7 @@
     purport to: claim to
     seek to: try to
     strive to: try hard to
+    struggle to: find it hard to
     take measures to: act to
     take steps to: act to
     vow to: promise to
@@ -315,8 +373,8 @@
     The job requires a degree.: The job needs a degree.
   counterExamples:
     - The job requires us to travel.
+    - They are in order of decreasing heat.
   replacements:
-    decrease: lower
     locate: find
     request: ask for
     require: need
@@ -339,3 +397,12 @@
     remain:
       able, likely, one, possible, responsible, unable, unanswered, uncertain, unclear, unknown,
       unlikely, unresolved, unsolved
+
+- context: passiveObjectVerb
+  examples:
+    She was awarded a medal.: She was given a medal.
+  counterExamples:
+    - They were awarded for their work.
+  replacements:
+    award: give
+    grant: give

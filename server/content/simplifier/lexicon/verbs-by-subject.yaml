@@ -130,13 +130,14 @@
     illustrate: show
     indicate:
       suggest: analysis, data, datum, document, evidence, experiment, figure, finding, image,
-        investigation, poll, record, report, research, result, review, scan, statistic, study,
-        survey, test, this, work
+        investigation, poll, record, remains, report, research, result, review, scan, statistic,
+        study, survey, test, this, work
     note:
       say: author, critic, he, reviewer, she
     opine: say
     posit: suggest
     presume: assume
+    recall: remember
     reckon: think
     remark: say
     reveal:
@@ -145,6 +146,8 @@
         survey, test, work
     speculate: suggest
     state: say
+    suspect:
+      think: expert, police, researcher, scientist
     theorize: suggest
   exceptions:
     assert: authority, control, dominance, right

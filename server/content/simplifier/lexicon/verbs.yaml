@@ -3,6 +3,7 @@
     Staff utilised the tool.: Staff used the tool.
   counterExamples:
     - They joined the Assist programme.
+    - The trouble with these doctrinal quarrels is clear.
   replacements:
     abbreviate: shorten
     abduct: kidnap
@@ -40,7 +41,6 @@
     circumvent: get around
     clamber: climb
     coerce: force
-    collaborate: work together
     commence: begin
     commend: praise
     comprehend: understand
@@ -60,21 +60,18 @@
     depict: show
     deride: mock
     despise: hate
-    deteriorate: get worse
     detest: hate
     devise: create
     disband: break up
     discard: throw away
     disclose: reveal
     discontinue: stop
-    disintegrate: fall apart
     dispatch: send
     disregard: ignore
     disseminate: spread
     divulge: reveal
     dupe: trick
     elucidate: explain
-    encircle: surround
     enhance: improve
     enquire: ask
     enrage: anger
@@ -99,8 +96,6 @@
     extricate: free
     feign: fake
     flabbergast: amaze
-    flourish: do well
-    fluctuate: go up and down
     frighten: scare
     gratify: please
     heighten: increase
@@ -134,18 +129,14 @@
     occur during: happen during
     occur if: happen if
     occur when: happen when
-    perish: die
     perpetrate: commit
     perplex: confuse
     peruse: read
     pilfer: steal
     placate: calm
-    plummet: fall fast
     ponder: consider
     postpone: delay
-    proliferate: spread
     prolong: extend
-    protrude: stick out
     pulverize: crush
     purchase: buy
     quantify: measure
@@ -153,7 +144,6 @@
     quiver: shake
     ratify: approve
     raze: destroy
-    reappear: come back
     rebuff: reject
     rebuke: criticise
     recollect: remember
@@ -168,7 +158,6 @@
     repudiate: reject
     rescind: cancel
     reside: live
-    retaliate: fight back
     revere: admire
     revitalize: revive
     revoke: cancel
@@ -186,7 +175,6 @@
     supplant: replace
     surmount: overcome
     tarnish: damage
-    thrive: do well
     traverse: cross
     tremble: shake
     unify: unite
@@ -202,7 +190,6 @@
     alter: ego
     concur: with
     deduce: not, that
-    deteriorate: into, to
     disclose: to
     dispatch: ball, penalty
     enhance: degradation, fame, power, prestige, reputation, risk
@@ -210,4 +197,3 @@
     obstruct: justice
     purchase: department, manager, of, power
     select: committee, few, for, group
-    thrive: on

@@ -1,3 +1,4 @@
+import { isAbstractNoun, isThingNoun } from './nouns';
 import { GRAMMAR } from './grammar';
 import { hasCapital, hasTag, isOneOf, isVerbal, joinWords, type Word } from './words';
 
@@ -29,9 +30,16 @@ export function referToFinalNoun(words: Word[]): string | null {
   return isHead && isVerbComplement && hasDeterminer ? `the ${head?.text}` : null;
 }
 
-/** `who` rules out a place or a firm, so only a name after a preposition is in doubt. */
+/** Before `who`, a name is in doubt only if a person precedes it: `the mayor of New York, who…` */
 export function findPersonName(words: Word[]): string | null {
   const beforeIndex = words.findLastIndex((word) => !hasCapital(word));
   const name = words.slice(beforeIndex + 1);
-  return name.length > 1 && hasTag(words[beforeIndex], 'NOUN', 'AUX') ? joinWords(name) : null;
+  const governor = words[beforeIndex - 1];
+  const followsThing =
+    isOneOf(words[beforeIndex], ['of', 'with', 'to', 'for', 'from']) &&
+    (isThingNoun(governor) || isAbstractNoun(governor)) &&
+    !hasCapital(governor);
+  return name.length > 1 && (hasTag(words[beforeIndex], 'NOUN', 'AUX') || followsThing)
+    ? joinWords(name)
+    : null;
 }

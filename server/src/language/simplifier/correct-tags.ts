@@ -1,6 +1,7 @@
+import { buildRegularPast } from '../text/inflection';
 import { isCapitalized } from '../text/letter-case';
 import type { PartOfSpeech, Token } from '../text/tokenize';
-import { isCorpusWord, isUsuallyCapitalized } from '../text/word-frequency';
+import { getZipfFrequency, isCorpusWord, isUsuallyCapitalized } from '../text/word-frequency';
 import { GRAMMAR } from './grammar';
 import { isHiddenPluralVerb, isHiddenVerb } from './hidden-verbs';
 
@@ -9,11 +10,24 @@ const MAX_SURNAME_HOMOGRAPH_LENGTH = 6;
 
 /** Corrects the tagger's frequent errors that would hide a clause's verb or invent one. */
 export function correctTags(tokens: Token[]): Token[] {
-  return tokens.map((token, index) => ({
-    ...token,
-    partOfSpeech:
-      findCorrectTag(tokens.slice(0, index), token, tokens.slice(index + 1)) ?? token.partOfSpeech,
-  }));
+  return tokens.map((token, index) => {
+    const partOfSpeech =
+      findCorrectTag(tokens.slice(0, index), token, tokens.slice(index + 1)) ?? token.partOfSpeech;
+    const lemma = partOfSpeech === 'VERB' ? findVerbLemma(token) : token.lemma;
+    return { ...token, partOfSpeech, lemma };
+  });
+}
+
+/** A past form that the tagger took for an adjective is its own lemma: `preferred`. */
+function findVerbLemma({ normal, lemma }: Token): string {
+  const stems =
+    normal === lemma && /[^e]ed$/.test(normal)
+      ? [/d$/, /ed$/, /.ed$/].map((suffix) => normal.replace(suffix, ''))
+      : [];
+  const lemmas = stems.filter((stem) => buildRegularPast(stem) === normal && isCorpusWord(stem));
+  return (
+    lemmas.sort((first, second) => getZipfFrequency(second) - getZipfFrequency(first))[0] ?? lemma
+  );
 }
 
 function findCorrectTag(preceding: Token[], token: Token, following: Token[]): PartOfSpeech | null {
@@ -22,6 +36,10 @@ function findCorrectTag(preceding: Token[], token: Token, following: Token[]): P
     return findFirstWordTag(token, following[0]);
   }
   if (isCapitalized(token.text)) {
+    if (token.partOfSpeech === 'AUX') {
+      // `Will Ray`, unless it starts a quoted question.
+      return previous.partOfSpeech !== 'PUNCT' || previous.text === ',' ? 'PROPN' : null;
+    }
     const isOpenClass = ['NOUN', 'VERB', 'ADJ'].includes(token.partOfSpeech);
     const continuesName = isCapitalized(previous.text) && previous.start > 0;
     const startsName = previous.partOfSpeech === 'VERB' && following[0]?.partOfSpeech === 'PROPN';

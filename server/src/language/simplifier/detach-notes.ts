@@ -1,4 +1,5 @@
 import {
+  describeBirthDate,
   describeFormerName,
   describeLifeDates,
   describeNativeName,
@@ -26,6 +27,7 @@ const PARENTHESIS = / \(([^()]+)\)/g;
 
 const NOTE_RULES: NoteRule[] = [
   describeLifeDates,
+  describeBirthDate,
   describeNativeName,
   describeScientificName,
   describeFormerName,

@@ -32,7 +32,7 @@ function isVerbTaggedAsNoun(previous: Token, token: Token, [next, afterNext]: To
     next?.normal === 'to' &&
     afterNext?.partOfSpeech === 'VERB';
   if (previous.normal === 'and') {
-    return takesClause || takesInfinitive;
+    return takesClause || takesInfinitive || (takesObject && /[^s]s$/.test(token.normal));
   }
   if (previous.normal === 'that') {
     return takesObject && token.normal.endsWith('s');
@@ -76,7 +76,7 @@ export function isHiddenPluralVerb(
   );
 }
 
-export function isNoun({ partOfSpeech }: Token): boolean {
+function isNoun({ partOfSpeech }: Token): boolean {
   return partOfSpeech === 'NOUN' || partOfSpeech === 'PROPN';
 }
 

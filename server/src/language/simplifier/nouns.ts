@@ -3,6 +3,7 @@ import { GRAMMAR } from './grammar';
 import { hasTag, isOneOf, type Word } from './words';
 
 const PERSON_SUFFIX = /(?:[eo]r|ist|ian|ess|man|wright|poet|ect)$/;
+const ABSTRACT_NOUN_SUFFIX = /.{3}(?:[st]ion|ment|ness|ity|ism|ogy|[ae]nce)$/;
 const APOSTROPHE = /^['’]$/;
 
 /** Returns `subject` up to its first postmodifier: `the old bridge` in `the old bridge at Avon`. */
@@ -31,4 +32,13 @@ export function isPersonNoun(word: Word | undefined): boolean {
     isOneOf(word, GRAMMAR.personNouns) ||
     (PERSON_SUFFIX.test(word?.normal ?? '') && !isOneOf(word, GRAMMAR.inanimateNouns))
   );
+}
+
+export function isAbstractNoun(word: Word | undefined): boolean {
+  return hasTag(word, 'NOUN') && ABSTRACT_NOUN_SUFFIX.test(word?.normal ?? '');
+}
+
+/** True if `word` is known to name a thing or a place. */
+export function isThingNoun(word: Word | undefined): boolean {
+  return isOneOf(word, GRAMMAR.inanimateNouns) || isOneOf(word, GRAMMAR.placeNouns);
 }

@@ -1,6 +1,6 @@
 import type { Clause } from './clauses';
 import { GRAMMAR } from './grammar';
-import { findComplementHead, getHeadPhrase } from './nouns';
+import { findComplementHead, getHeadPhrase, isAbstractNoun, isThingNoun } from './nouns';
 import {
   containsAny,
   embedWords,
@@ -21,7 +21,6 @@ export interface Reference {
 
 const MAX_REPEATED_WORD_COUNT = 4;
 const PLURAL_REFERENCE: Reference = { text: 'they', isPlural: true };
-const ABSTRACT_NOUN_SUFFIX = /.{3}(?:[st]ion|ment|ness|ity|ism|ogy|[ae]nce)$/;
 
 /** Returns a reference to `subject`, or null if it has none, as `nobody` and `each tree` have not. */
 export function referToSubject(subject: Word[]): Reference | null {
@@ -67,8 +66,11 @@ function isPluralSubject(subject: Word[]): boolean {
 function isSingularSubject(subject: Word[]): boolean {
   // `Groups` at the start of a sentence is tagged like `James`, so its number is unknown.
   const mayBePlural = subject.length === 1 && /[^s]s$/.test(joinWords(subject));
+  const head = getHeadPhrase(subject).at(-1);
+  // `The series` is one thing, whereas `a series of tests` is several.
+  const isWholeThing = head === subject.at(-1) && isOneOf(head, GRAMMAR.inanimateNouns);
   return (
-    isReferringNoun(getHeadPhrase(subject).at(-1)) &&
+    (isReferringNoun(head) || isWholeThing) &&
     !mayBePlural &&
     !subject.some((word) => hasTag(word, 'CCONJ') || isComma(word))
   );
@@ -88,8 +90,8 @@ function referToSingular(subject: Word[]): string | null {
   const mayBeSurname = hasCapital(head) && !isOneOf(subject[0], ['the']);
   const isThing =
     isOneOf(head, GRAMMAR.organizationNouns) ||
-    (isOneOf(head, [...GRAMMAR.inanimateNouns, ...GRAMMAR.placeNouns]) && !mayBeSurname) ||
-    (hasTag(head, 'NOUN') && ABSTRACT_NOUN_SUFFIX.test(head?.normal ?? ''));
+    isAbstractNoun(head) ||
+    (isThingNoun(head) && !mayBeSurname);
   return isThing ? 'it' : (findNameAfterTitle(subject) ?? repeatSubject(subject, head));
 }
 
@@ -111,10 +113,7 @@ export function referToClauseSubject(clause: Clause): Reference | null {
   if (reference === null) {
     return isPluralName ? PLURAL_REFERENCE : null;
   }
-  const isThing = isOneOf(findComplementHead(clause), [
-    ...GRAMMAR.inanimateNouns,
-    ...GRAMMAR.placeNouns,
-  ]);
+  const isThing = isThingNoun(findComplementHead(clause));
   return !reference.isPlural && isThing ? { text: 'it', isPlural: false } : reference;
 }
 

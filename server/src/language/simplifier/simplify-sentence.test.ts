@@ -10,6 +10,8 @@ describe('simplifySentence', () => {
       'It was painted in 1890 by Ada Ray.',
       'Ada Ray painted it in 1890.',
     ],
+    ['keeps the adverb of a passive', 'It was later sold by Ada Ray.', 'Ada Ray later sold it.'],
+    ['makes a cause the subject', 'The flood was caused by a storm.', 'A storm caused the flood.'],
     ['moves a link to the front', 'The cost, however, was high.', 'But the cost was high.'],
     [
       'moves a long opener after the main clause',
@@ -36,6 +38,11 @@ describe('simplifySentence', () => {
     ['removes an empty opener', 'Needless to say, it rained.', 'It rained.'],
     ['inflects a past tense', 'She purchased a car.', 'She bought a car.'],
     ['inflects a participle', 'They have selected a site.', 'They have chosen a site.'],
+    [
+      'repairs the article of a replaced phrase',
+      'It is considered an enormous house.',
+      'It is seen as a huge house.',
+    ],
     ['repairs the article', 'It was an enormous house.', 'It was a huge house.'],
     [
       'keeps a replaced quantifier before a replaced noun',
@@ -53,6 +60,8 @@ describe('simplifySentence', () => {
 
   it.each([
     ['a plain sentence', 'We went home.'],
+    ['a passive with a deadline', 'It was built by the end of May.'],
+    ['an agent that refers to the subject', 'The boys were raised by their mother.'],
     ['a mass use of a count noun', 'They blamed human error.'],
     ['a passive of allow', 'They were allowed time to rest.'],
     ['a mass noun after a quantifier', 'They keep a wide range of information.'],

@@ -1,3 +1,5 @@
+import { splitFinalRole } from './splits/final-roles';
+import { isAuxiliary } from './verbs';
 import { countWords } from '@offcuff/domain';
 
 import { hasFinalAttribution } from './scope';
@@ -23,7 +25,11 @@ import { splitCommaSplice, splitJuxtaposedClause } from './splits/juxtaposed-cla
 import { splitLeadingAdverbial } from './splits/leading-adverbials';
 import { splitLeadingAppositive } from './splits/leading-appositives';
 import { splitLeadingClause, splitLeadingConcession } from './splits/leading-clauses';
-import { splitEarlierAction, splitLeadingParticiple } from './splits/leading-participles';
+import {
+  splitEarlierAction,
+  splitLeadingParticiple,
+  splitSpeechOccasion,
+} from './splits/leading-participles';
 import { splitLinkedClause } from './splits/linked-clauses';
 import { splitFinalList, splitInnerList } from './splits/lists';
 import { splitReport, splitSecondReport } from './splits/reported-speech';
@@ -35,7 +41,7 @@ import { splitSecondPredicate } from './splits/second-predicates';
 import { splitSource } from './splits/sources';
 import { splitNameAside, splitSubjectAside } from './splits/subject-asides';
 import { splitVerbSeries } from './splits/verb-series';
-import { parseWords, startSentence } from './words';
+import { isDash, isOneOf, parseWords, startSentence, type Word } from './words';
 
 const MIN_SPLIT_WORD_COUNT = 9;
 const CONTRAST = /^but /i;
@@ -58,6 +64,7 @@ const PHRASE_RULES: BoundaryRule[] = [
   splitFinalParticiple,
   splitFinalExamples,
   splitFinalAppositive,
+  splitFinalRole,
   splitAbsolutePhrase,
   splitLinkedParticiple,
   splitFinalComment,
@@ -73,6 +80,7 @@ const ATTRIBUTION_RULES: SplitRule[] = [splitSource, splitReport];
 
 /** In order of precedence: a rule may assume that the larger structures above it are absent. */
 const SPLIT_RULES: SplitRule[] = [
+  splitSpeechOccasion,
   splitAffiliation,
   ...ATTRIBUTION_RULES,
   splitLeadingClause,
@@ -101,7 +109,7 @@ const SPLIT_RULES: SplitRule[] = [
 export function splitClauses(statement: string): string[] {
   const wordCount = countWords(statement);
   const words = parseWords(statement);
-  if (wordCount < MIN_SPLIT_WORD_COUNT) {
+  if (wordCount < MIN_SPLIT_WORD_COUNT || endsInSummary(words)) {
     return [statement];
   }
   for (const rule of hasFinalAttribution(words) ? ATTRIBUTION_RULES : SPLIT_RULES) {
@@ -128,4 +136,16 @@ function splitPart(part: string, nextPart = ''): string[] {
     (subpart, index) => CONTRAST.test(subpart) && CONTRAST.test(subparts[index + 1] ?? nextPart),
   );
   return losesAntecedent || repeatsContrast ? [part] : subparts;
+}
+
+/** `– all well-paid jobs` sums up every clause before it. */
+function endsInSummary(words: Word[]): boolean {
+  const dashIndex = words.findLastIndex(isDash);
+  const ending = words.slice(dashIndex + 1);
+  return (
+    dashIndex !== -1 &&
+    isOneOf(ending[0], ['all', 'both']) &&
+    !isOneOf(ending[1], ['of']) &&
+    !ending.some(isAuxiliary)
+  );
 }

@@ -52,12 +52,10 @@ export function isReducedRelative(words: Word[], index: number): boolean {
     word.normal === 'born' || (word.normal === participle && participle !== past);
   const isAttributive =
     hasTag(previous, 'NUM') && hasTag(next, 'NOUN') && word.normal === participle;
-  if (
-    isParticipleOnly ||
-    isAttributive ||
-    isOneOf(next, ['by']) ||
-    isOneOf(word, GRAMMAR.stateParticiples)
-  ) {
+  const hasObject =
+    hasTag(next, 'DET', 'PROPN', 'PRON', 'NOUN') && !isOneOf(word, GRAMMAR.namingParticiples);
+  const isState = isOneOf(word, GRAMMAR.stateParticiples) && !hasObject;
+  if (isParticipleOnly || isAttributive || isState || isOneOf(next, ['by'])) {
     return true;
   }
   const rest = words.slice(index);

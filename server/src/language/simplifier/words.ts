@@ -10,7 +10,7 @@ export interface Word {
   partOfSpeech: PartOfSpeech;
   hasSpaceBefore: boolean;
   isQuoted: boolean;
-  /** Inside brackets or quotation marks, the marks included. */
+  /** Inside brackets or quotation marks, the marks included, or the comma of `May 3, 2010`. */
   isNested: boolean;
 }
 
@@ -34,12 +34,20 @@ export function parseWords(text: string): Word[] {
       partOfSpeech: token.partOfSpeech,
       hasSpaceBefore: /\s/.test(text.charAt(token.start - 1)),
       isQuoted: quotationDepth > 0,
-      isNested: quotationDepth > 0 || bracketDepth > 0,
+      isNested: quotationDepth > 0 || bracketDepth > 0 || isDateComma(token, text),
     };
     quotationDepth -= Number(quotationDepth > 0 && isQuotationMark && !opensQuotation);
     bracketDepth -= Number(bracketDepth > 0 && CLOSING_BRACKETS.includes(token.text));
     return word;
   });
+}
+
+function isDateComma({ text: mark, start }: Token, text: string): boolean {
+  return (
+    mark === ',' &&
+    /\p{Lu}\p{Ll}+\.? \d\d?$/u.test(text.slice(0, start)) &&
+    /^, \d{4}\b/.test(text.slice(start))
+  );
 }
 
 /** Merges `well-known` and `and/or` into one token each, so that no rule edits a part of them. */

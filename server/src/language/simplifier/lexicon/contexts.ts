@@ -1,3 +1,4 @@
+import { isYear } from '../openers';
 import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { isPluralNoun } from '../references';
@@ -19,6 +20,9 @@ const CONTEXTS = {
   beforeGerund: ({ after }) => isGerund(after[0]),
   beforeNumber: ({ after }) => hasTag(after[0], 'NUM', 'SYM') || isOneOf(after[0], ['half']),
   beforeName: ({ after }) => after.slice(0, 2).some((word) => hasCapital(word) || word.isQuoted),
+  beforePlaceName: precedesWholeName,
+  beforeYear: ({ after }) => isYear(after[0]) && !hasTag(after[1], 'NOUN', 'PROPN', 'ADJ'),
+  finalConjunction: startsFinalClause,
   afterBe: followsBe,
   mainVerb: isMainVerbWithComplement,
   afterSubject: (match) => findSubjectPhrase(match).length > 0,
@@ -28,7 +32,7 @@ const CONTEXTS = {
   ...RELATIVE_CONTEXTS,
   afterNumber: ({ before }) => before.slice(-2).some((word) => hasTag(word, 'NUM')),
   correlative: isCorrelative,
-  opener: ({ before }) => before.length === 0,
+  opener: (match) => match.before.length === 0 && !formsDegreePhrase(match),
   conjunction: ({ after }) => parseClause(after)?.opener.length === 0,
   preposition: (match) =>
     hasObject(match) && !followsBe(match) && !hasTag(match.before.at(-1), 'DET'),
@@ -81,4 +85,31 @@ function isInObjectList(match: Match): boolean {
   const { before, after } = match;
   const followsClause = parseClause(before) !== null && countFiniteVerbs(after) === 0;
   return isBetweenNouns(match) && followsClause && !containsAny(before, GRAMMAR.negations);
+}
+
+/** `So` before `much` or an adjective would be read as `so much`. */
+function formsDegreePhrase({ plainText, after: [next] }: Match): boolean {
+  return (
+    plainText === 'so' &&
+    (isOneOf(next, ['that', 'much', 'many', 'few', 'little', 'far']) || hasTag(next, 'ADJ'))
+  );
+}
+
+/** True if the name after the match ends its noun phrase, unlike that in `northern French towns`. */
+function precedesWholeName({ after }: Match): boolean {
+  const endIndex = after.findIndex((word) => !hasCapital(word));
+  const next = endIndex === -1 ? undefined : after[endIndex];
+  return (
+    hasTag(after[0], 'PROPN') && !hasTag(next, 'NOUN', 'ADJ', 'CCONJ') && !isOneOf(next, ["'s"])
+  );
+}
+
+/** True if the match joins two whole clauses, and no main clause resumes after the second. */
+function startsFinalClause({ before, after }: Match): boolean {
+  return (
+    parseClause(before) !== null &&
+    parseClause(after)?.opener.length === 0 &&
+    !after.some(isComma) &&
+    !containsAny([...before, ...after], ['but'])
+  );
 }

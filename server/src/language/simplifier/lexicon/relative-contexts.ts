@@ -1,12 +1,13 @@
+import { GRAMMAR } from '../grammar';
 import { parseClause } from '../clauses';
 import { countFiniteVerbs, isPastForm } from '../verbs';
-import { containsAny, hasTag, isVerbal, type Word } from '../words';
+import { containsAny, hasTag, isOneOf, isVerbal, type Word } from '../words';
 import type { Match } from './match';
 
 /** The contexts of the words that start a restrictive relative clause. */
 export const RELATIVE_CONTEXTS = {
   restrictivePronoun: ({ before, after }) =>
-    hasTag(before.at(-1), 'NOUN') && isVerbal(after[0]) && !containsAny(before, ['that']),
+    endsInIndefiniteNoun(before) && isVerbal(after[0]) && !containsAny(before, ['that']),
   prepositionalRelative: ({ before, after }) =>
     hasTag(before.at(-1), 'NOUN') && parseClause(after) !== null && !isVerbal(after[0]),
   passiveRelative: (match) => isFinalRelative(match) && startsWithPassive(match.after),
@@ -29,5 +30,13 @@ function startsWithPassive([participle, ...rest]: Word[]): boolean {
     isPastForm(participle) &&
     hasTag(rest[0], 'ADP', 'PART') &&
     countFiniteVerbs(rest) === 0
+  );
+}
+
+/** After `the` or a possessive, a clause may be an aside that lacks its comma: `her last film which…` */
+function endsInIndefiniteNoun(words: Word[]): boolean {
+  const determiner = words.findLast((word) => !hasTag(word, 'NOUN', 'PROPN', 'ADJ'));
+  return (
+    hasTag(words.at(-1), 'NOUN') && !isOneOf(determiner, ['the', "'s", ...GRAMMAR.possessives])
   );
 }

@@ -106,9 +106,11 @@ function selectForm({ text, participleText }: Replacement, match: Match): string
   return form === 'past' ? text : participleText;
 }
 
-/** Tests `text`, since a replaced phrase keeps the tags of its first word: `a number of`. */
+/** The article may be a word of the input, or the end of a replaced phrase: `seen as a`. */
 function repairArticle(word: Word | undefined, nextText: string): void {
-  if (word !== undefined && /^an?$/i.test(word.text) && hasTag(word, 'DET')) {
-    word.text = matchLetterCase(chooseIndefiniteArticle(nextText), word.text);
+  if (word !== undefined && (hasTag(word, 'DET') || word.text.includes(' '))) {
+    word.text = word.text.replace(/(?<=^| )an?$/i, (article) =>
+      matchLetterCase(chooseIndefiniteArticle(nextText), article),
+    );
   }
 }

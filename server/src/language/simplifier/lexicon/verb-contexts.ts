@@ -1,3 +1,4 @@
+import { isPluralNoun } from '../references';
 import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { isPastForm } from '../verbs';
@@ -11,8 +12,10 @@ const COMPLEMENT_PREPOSITIONS = ['to', 'with', 'into', 'from', 'as'];
 /** The contexts whose entries are base forms of verbs, and match in every inflection. */
 export const VERB_CONTEXTS = {
   verb: isVerb,
-  transitiveVerb: (match) => isVerb(match) && (hasObject(match) || isPassive(match)),
+  transitiveVerb: isTransitiveVerb,
+  singleComplementVerb: (match) => isTransitiveVerb(match) && !hasAsOrWithComplement(match),
   passiveVerb: (match) => isVerb(match) && isPassive(match),
+  passiveObjectVerb: (match) => isVerb(match) && isPassive(match) && hasObject(match),
   activeVerb: (match) => isActiveVerb(match) && hasObject(match),
   simpleObjectVerb: (match) =>
     isActiveVerb(match) && hasObject(match) && !hasSecondComplement(match),
@@ -28,8 +31,18 @@ function isVerb(match: Match): boolean {
     hasTag(match.first, 'VERB') &&
     !isInCompound(match) &&
     !modifiesNoun(match) &&
-    !strandsPronoun(match)
+    !strandsPronoun(match) &&
+    !putsHavingAfterNoun(match)
   );
+}
+
+function isTransitiveVerb(match: Match): boolean {
+  return isVerb(match) && (hasObject(match) || isPassive(match));
+}
+
+/** `cells having a wall` is stilted. */
+function putsHavingAfterNoun({ plainText, before }: Match): boolean {
+  return plainText === 'having' && isNoun(before.at(-1));
 }
 
 function isActiveVerb(match: Match): boolean {
@@ -68,6 +81,11 @@ export function modifiesNoun(match: Match): boolean {
   if (isOneOf(previous, ['a', 'an', 'the', "'s", ...GRAMMAR.possessives])) {
     return true;
   }
+  // `three preceding years`, and the plural noun in `old quarrels`.
+  const isCounted = isGerund(first) && hasTag(previous, 'NUM') && isPluralNoun(after[0]);
+  if (isCounted || (first.normal.endsWith('s') && hasTag(previous, 'ADJ'))) {
+    return true;
+  }
   if (
     isPastForm(first) &&
     (hasTag(previous, 'ADP', 'SCONJ', 'VERB', 'PART', 'NUM') ||
@@ -91,4 +109,11 @@ function strandsPronoun({ plainText, after }: Match): boolean {
 /** The plain verb may not take it: `require us to`, `reduce it to`. */
 function hasSecondComplement({ after }: Match): boolean {
   return containsAny(after.slice(0, MAX_OBJECT_WORD_COUNT), COMPLEMENT_PREPOSITIONS);
+}
+
+/** It may come after a long object: `identified the site, near the canal, as ideal`. */
+function hasAsOrWithComplement({ after }: Match): boolean {
+  return after.some(
+    (word, index) => isOneOf(word, ['as', 'with']) && !isOneOf(after[index - 1], ['such']),
+  );
 }

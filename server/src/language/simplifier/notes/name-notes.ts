@@ -2,13 +2,15 @@ import { isCorpusWord } from '../../text/word-frequency';
 import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { findComplementHead, isPersonNoun } from '../nouns';
-import { isOneOf, joinWords, parseWords } from '../words';
+import { hasTag, isOneOf, joinWords, parseWords } from '../words';
 
 const DATE = String.raw`(?:\d\d? \p{L}+ |\p{L}+ \d\d?, )?\d{4}`;
 const DATE_RANGE = new RegExp(`^(${DATE}) ?[–—-]? ?(${DATE})$`, 'u');
+const BIRTH_DATE = new RegExp(`^born (${DATE}(?: in [^;]+)?)$`, 'u');
 const NATIVE_NAME = new RegExp(`^(${GRAMMAR.languages.join('|')}): ([^;:,]+)$`);
 const BINOMIAL = /^[A-Z][a-z]+ [a-z]+$/;
 const NAME = String.raw`\p{Lu}[\p{L}'’-]*(?: (?:(?:of|the|and|in|for) )*\p{Lu}[\p{L}'’-]*)*`;
+const WHOLE_NAME = /^\p{Lu}[\p{L}.'’-]*(?: \p{Lu}[\p{L}.'’-]*)+$/u;
 const FINAL_NAME = new RegExp(`(?<= )${NAME}$`, 'u');
 const FORMER_NAME = new RegExp(
   `^(?:formerly|previously|originally) (?:called |known as )?(${NAME})$`,
@@ -25,6 +27,15 @@ export function describeLifeDates(before: string, content: string, after: string
   return isPersonNoun(findComplementHead(clause))
     ? `${before} lived from ${birthDate} to ${deathDate}.`
     : null;
+}
+
+/** `Ada Ray (born 3 May 1960) is a chemist` */
+export function describeBirthDate(before: string, content: string): string | null {
+  const date = BIRTH_DATE.exec(content)?.[1];
+  const isName = WHOLE_NAME.test(before) && hasTag(parseWords(before)[0], 'PROPN');
+  return date === undefined || !isName
+    ? null
+    : `${before} was born ${/^\d{4}/.test(date) ? 'in' : 'on'} ${date}.`;
 }
 
 /** `Munich (German: München) is a city` */

@@ -1,11 +1,12 @@
+import { parsePassive, type Passive } from './passives';
 import { conjugateVerb } from '../../text/inflection';
 import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
-import { isPluralNoun, referToSubject } from '../references';
+import { referToSubject } from '../references';
 import { isAssertion } from '../scope';
 import {
+  containsAny,
   embedWords,
-  hasCapital,
   hasTag,
   isComma,
   isOneOf,
@@ -17,7 +18,6 @@ import {
 } from '../words';
 
 const MAX_MOVED_WORD_COUNT = 8;
-const AGENT_FOLLOWERS = ['in', 'on', 'during', 'between', 'as', 'to'];
 const OBJECT_FORMS = new Map([
   ['i', 'me'],
   ['we', 'us'],
@@ -29,24 +29,18 @@ const OBJECT_FORMS = new Map([
 /** `It was built in 1990 by Ada Ray` becomes `Ada Ray built it in 1990`. */
 export function makeActive(words: Word[]): string | null {
   const clause = parseClause(words);
-  const [auxiliary, participle, ...rest] =
-    clause?.predicate.filter((word, index) => index !== 1 || word.normal !== 'been') ?? [];
-  const isActivePerfect = auxiliary?.lemma === 'have' && !isOneOf(clause?.predicate[1], ['been']);
-  const byIndex = rest.findIndex((word) => word.text === 'by');
-  if (clause === null || auxiliary === undefined || participle === undefined || byIndex === -1) {
+  const passive = clause && parsePassive(clause.predicate);
+  if (clause === null || passive === null || !isAssertion(words) || !isMovable(clause.subject)) {
     return null;
   }
-  const circumstance = rest.slice(0, byIndex);
-  const agent = findAgent(rest.slice(byIndex + 1));
-  const tail = rest.slice(byIndex + 1 + agent.length);
-  const verb = agent.length === 0 ? null : conjugateActive(auxiliary, participle, agent);
+  const { circumstance, agent, tail } = passive;
+  const verbGroup = conjugateActive(passive);
+  // A pronoun in the agent may refer to the subject, and must not come before it.
   if (
-    verb === null ||
-    isActivePerfect ||
-    !isAssertion(words) ||
-    !isMovable(clause.subject) ||
+    verbGroup === null ||
     !isTimeOrPlace(circumstance) ||
-    !isCircumstance(tail)
+    !isCircumstance(tail) ||
+    containsAny(agent, [...GRAMMAR.anaphoricPronouns, 'this', 'these'])
   ) {
     return null;
   }
@@ -56,7 +50,7 @@ export function makeActive(words: Word[]): string | null {
     joinParts(
       joinWords(clause.opener),
       joinWords(agent),
-      verb,
+      verbGroup,
       object,
       joinWords(circumstance),
       joinWords(tail),
@@ -64,38 +58,25 @@ export function makeActive(words: Word[]): string | null {
   );
 }
 
-function conjugateActive(auxiliary: Word, participle: Word, agent: Word[]): string | null {
+function conjugateActive({ auxiliary, adverb, participle, agent }: Passive): string | null {
   const forms = conjugateVerb(participle.lemma);
-  if (!GRAMMAR.actionVerbs.includes(participle.lemma) || participle.normal !== forms.participle) {
-    return null;
-  }
   if (isOneOf(auxiliary, ['was', 'were'])) {
-    return forms.past;
+    return joinParts(adverb, forms.past);
+  }
+  if (isOneOf(auxiliary, ['had', 'will'])) {
+    return joinParts(
+      auxiliary.text,
+      adverb,
+      auxiliary.text === 'had' ? forms.participle : forms.base,
+    );
   }
   const isPlural = referToSubject(agent)?.isPlural;
-  if (isPlural === undefined || !isOneOf(auxiliary, ['is', 'are', 'has', 'have'])) {
+  if (isPlural === undefined) {
     return null;
   }
-  if (auxiliary.lemma === 'have') {
-    return `${isPlural ? 'have' : 'has'} ${forms.participle}`;
-  }
-  return isPlural ? forms.base : forms.thirdPerson;
-}
-
-/** Returns the agent if it is a name or a group of people, which rules out `by hand` and `by the river`. */
-function findAgent(words: Word[]): Word[] {
-  const endIndex = words.findIndex((word) => isOneOf(word, AGENT_FOLLOWERS));
-  const agent = endIndex === -1 ? words : words.slice(0, endIndex);
-  const isNounPhrase = !agent.some(
-    (word) =>
-      isVerbal(word) ||
-      hasTag(word, 'PUNCT', 'NUM') ||
-      (hasTag(word, 'ADP') && word.normal !== 'of'),
-  );
-  const isActor =
-    agent.some((word) => hasCapital(word) || isOneOf(word, GRAMMAR.agentNouns)) ||
-    (isPluralNoun(agent.at(-1)) && /(?:er|or|ist|ian)s$/.test(agent.at(-1)?.normal ?? ''));
-  return isNounPhrase && isActor && !isOneOf(agent.at(-1), GRAMMAR.monthsAndDays) ? agent : [];
+  return auxiliary.lemma === 'have'
+    ? joinParts(isPlural ? 'have' : 'has', adverb, forms.participle)
+    : joinParts(adverb, isPlural ? forms.base : forms.thirdPerson);
 }
 
 function isMovable(subject: Word[]): boolean {

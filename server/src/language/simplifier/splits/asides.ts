@@ -107,7 +107,9 @@ function isAppositive(content: Word[], reference: Reference): boolean {
   const isNounPhrase =
     isRole || isOneOf(first, DETERMINERS) || joinWords(content).startsWith('one of ');
   const isClause = countFiniteVerbs(content) > 0 && !containsAny(content, ['who', 'that', 'which']);
-  return isNounPhrase && !isClause && !content.some(isComma) && !reference.isPlural;
+  // The number of `the Mongols` is unknown, since `the Times` is singular.
+  const mayBePlural = reference.isPlural || /^the .*[^su]s$/i.test(reference.text);
+  return isNounPhrase && !isClause && !content.some(isComma) && !mayBePlural;
 }
 
 export function startsWithVerb(words: Word[]): boolean {

@@ -3,6 +3,7 @@ import { GRAMMAR } from '../grammar';
 import { hasSingleVerbGroup, isFact, isReportingVerb } from '../scope';
 import { countFiniteVerbs, hasInfinitive } from '../verbs';
 import {
+  containsAny,
   hasTag,
   isComma,
   isDash,
@@ -120,8 +121,11 @@ function continuesPhrase(before: Word[], after: Word[]): boolean {
   if (isOneOf(after[0], ['and', 'or'])) {
     return before.some(isComma) && countFiniteVerbs(after.slice(1)) === 0 && !isVerbal(after[1]);
   }
-  const isListItem =
-    hasTag(after[0], 'NOUN', 'PROPN', 'ADJ', 'NUM', 'DET') && countFiniteVerbs(after) === 0;
+  // With no conjunction to close a list, a common noun may resume the main clause.
+  const isListed = containsAny(after, ['and', 'or']) || hasTag(before.at(-1), 'ADJ');
+  const canStartItem =
+    hasTag(after[0], 'PROPN', 'NUM', 'DET') || (hasTag(after[0], 'NOUN', 'ADJ') && isListed);
+  const isListItem = canStartItem && countFiniteVerbs(after) === 0;
   return isListItem || isOneOf(after[0], ['which', 'who', 'including', 'such']);
 }
 

@@ -1,17 +1,24 @@
 import type { Clause } from '../clauses';
 import { GRAMMAR } from '../grammar';
-import { isAssertion, isReportingVerb } from '../scope';
+import { hasOpenScope, isAssertion, isReportingVerb } from '../scope';
 import { countFiniteVerbs, isAuxiliary } from '../verbs';
 import { containsAny, hasTag, isComma, isGerund, isOneOf } from '../words';
 import { type Boundary, isPastFact, isPunctuated, modifiesMainVerb } from './boundaries';
 
 const MIN_CLAUSE_PREDICATE_LENGTH = 3;
+const MIN_EFFECT_WORD_COUNT = 4;
 
 /** An `or` after the reason may offer an alternative to the main clause. */
 export function givesReasonWithBecause(boundary: Boundary): boolean {
   const { left } = boundary;
+  // A comma puts the reason outside a negation: `She did not go, because…`
+  const isFirm =
+    boundary.separator === 'comma'
+      ? !hasOpenScope(left) && !containsAny(left, GRAMMAR.hedges)
+      : isAssertion(left);
   return (
-    isAssertion(left) &&
+    isFirm &&
+    left.length >= MIN_EFFECT_WORD_COUNT &&
     !containsAny(left, ['why', 'reason']) &&
     !containsAny(boundary.right, ['or']) &&
     !isOneOf(boundary.right[1], ['of']) &&
@@ -71,12 +78,12 @@ export function givesResultWithSo(
   return (isPunctuated(boundary) || isPastResult) && !mayBePurpose && !isDegree;
 }
 
-/** `so that it may…` is a wish, which `That way` would turn into a result. */
-export function givesResult(boundary: Boundary): boolean {
+/** `That way` suits an intended result: not a wish (`so that it may…`) or a mere effect (`, so that it fell`). */
+export function givesResult(boundary: Boundary, { verb }: Clause): boolean {
   const followsAction = modifiesMainVerb(boundary) && boundary.leftClause.verb.lemma !== 'be';
   return (
     isAssertion(boundary.left) &&
-    (isPunctuated(boundary) || followsAction) &&
+    (isPunctuated(boundary) ? isOneOf(verb, GRAMMAR.modals) : followsAction) &&
     !containsAny(boundary.right, ['may', 'might'])
   );
 }

@@ -55,6 +55,7 @@ function isSubjectRelative(words: Word[]): boolean {
   return (
     isOneOf(words[0], ['that', 'which', 'who']) &&
     words[1]?.hasSpaceBefore === true &&
+    words[1].lemma !== 'mean' &&
     findLeadingVerb(words.slice(1)) !== undefined
   );
 }

@@ -3,7 +3,7 @@ import { GRAMMAR } from '../grammar';
 import { isPluralNoun } from '../references';
 import { isReportingVerb } from '../scope';
 import { countFiniteVerbs, isAuxiliary } from '../verbs';
-import { containsAny, hasTag, isComma, isOneOf, isVerbal } from '../words';
+import { containsAny, hasCapital, hasTag, isComma, isOneOf, isVerbal, type Word } from '../words';
 import { type Boundary, isPunctuated } from './boundaries';
 
 const RELATIVE_PRONOUNS = ['that', 'which', 'who'];
@@ -52,13 +52,23 @@ function startsWithNounSubject(
       ['and', 'between', 'both'],
     ) ||
     leftClause.predicate.some(isComma) ||
-    (isPluralNoun(left.at(-1)) && isPluralNoun(subject[0]));
+    (isPluralNoun(left.at(-1)) && isPluralNoun(subject[0])) ||
+    (hasCapital(left.at(-1)) && hasCapital(subject[0]) && !hasTag(left.at(-2), 'ADP'));
   const mayBeEmbedded =
     countFiniteVerbs(left) > 1 ||
+    hasContactClause(leftClause.predicate) ||
     left.some(isReportingVerb) ||
     containsAny(left, [':', 'ensure', 'sure']);
   const mayBeRelative =
     containsAny(subject, GRAMMAR.subjectPronouns) || (!hasDeterminer && subject.some(isVerbal));
   const hasClearVerb = isAuxiliary(verb) || (hasDeterminer && hasObject);
   return opener.length === 0 && hasClearVerb && !mayBeList && !mayBeEmbedded && !mayBeRelative;
+}
+
+/** Detects a relative clause with no pronoun: `the second time the mayor…` */
+function hasContactClause(words: Word[]): boolean {
+  return words.some(
+    (word, index) =>
+      hasTag(word, 'NOUN') && isOneOf(words[index + 1], ['the', ...GRAMMAR.possessives]),
+  );
 }

@@ -106,8 +106,11 @@ function introduceParts({ left, leftClause }: Boundary): string {
   const hasCompetingNoun = leftClause.predicate.some(
     (word) => hasTag(word, 'ADP') && word.normal !== 'of',
   );
+  const isCounted = isOneOf(left.at(-2), GRAMMAR.quantifiers);
   const isPlural =
-    isPluralNoun(left.at(-1)) && !isOneOf(left.at(-1), GRAMMAR.measureUnits) && !hasCompetingNoun;
+    isPluralNoun(left.at(-1)) &&
+    !isOneOf(left.at(-1), GRAMMAR.measureUnits) &&
+    (isCounted || !hasCompetingNoun);
   if (leftClause.isPast) {
     return isPlural ? 'these included' : 'this included';
   }

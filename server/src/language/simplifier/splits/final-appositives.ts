@@ -48,7 +48,7 @@ function findAppositiveHead(words: Word[]): Word | undefined {
   );
   const isNounPhrase =
     isOneOf(words[0], ['a', 'an', 'the']) &&
-    !containsAny(words, ['latter', 'being', 'having']) &&
+    !containsAny(words, ['latter', 'being', 'having', 'do']) &&
     parseClause(words) === null;
   return isNounPhrase &&
     !isPluralNoun(head) &&

@@ -1,8 +1,9 @@
+import { isThingNoun } from '../nouns';
 import { findFinalName, findPersonName, referToFinalNoun } from '../antecedents';
 import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { isPluralNoun } from '../references';
-import { hasOpenScope } from '../scope';
+import { hasOpenScope, isReportingVerb } from '../scope';
 import { measureTimePhrase } from '../time-phrases';
 import { findLeadingVerb, isAuxiliary, isPastForm, showsNumber } from '../verbs';
 import {
@@ -76,8 +77,13 @@ function referToThing(
   if (containsAny(predicate, GRAMMAR.negations) && !describesClause) {
     return null;
   }
-  const antecedent = describesClause || isAuxiliary(verb) ? null : findFinalName(left);
-  if (antecedent !== null) {
+  const describesNoun = !describesClause && !isAuxiliary(verb);
+  const antecedent = describesNoun
+    ? (findFinalName(left) ?? referToSingularObject(left, verb))
+    : null;
+  // `This` cannot stand for a speaker, or for a noun that an adverb follows.
+  const needsNoun = describesNoun && (hasTag(left.at(-1), 'ADV') || isReportingVerb(verb));
+  if (antecedent !== null || needsNoun) {
     return antecedent;
   }
   // `This` before an action would be read as the whole clause, so a name becomes `it`,
@@ -95,4 +101,10 @@ function referToThing(
   }
   const hasCompetingNoun = predicate.some((word) => hasTag(word, 'ADP'));
   return isPluralNoun(left.at(-1)) && !hasCompetingNoun ? 'these' : null;
+}
+
+/** `the field` is clearer than `this`, if the verb shows that it is the antecedent. */
+function referToSingularObject(left: Word[], verb: Word): string | null {
+  const isThing = isThingNoun(left.at(-1)) || isOneOf(left.at(-1), GRAMMAR.spaceNouns);
+  return isThing && verb.normal.endsWith('s') ? referToFinalNoun(left) : null;
 }

@@ -9,6 +9,7 @@ import {
   hasCapital,
   hasTag,
   isComma,
+  isGerund,
   isOneOf,
   joinWords,
   parseWords,
@@ -28,7 +29,9 @@ export function splitNounAside(words: Word[]): string[] | null {
 function detachNounAside(aside: Aside): string[] | null {
   const { before, content, after } = aside;
   const clause = parseClause([...before, ...after]);
-  const text = isTensedVerb(after[0]) ? findInnerSubject(aside) : findDescribedObject(aside);
+  const resumesWithVerb =
+    isTensedVerb(after[0]) || (hasTag(after[0], 'VERB') && !isGerund(after[0]));
+  const text = resumesWithVerb ? findInnerSubject(aside) : findDescribedObject(aside);
   if (clause === null || text === null || hasCapital(content[0])) {
     return null;
   }

@@ -1,7 +1,7 @@
 import { type Clause, hasUnfinishedClause, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { referToSubject } from '../references';
-import { isFact } from '../scope';
+import { isFact, isReportingVerb } from '../scope';
 import { conjugateBe, countFiniteVerbs } from '../verbs';
 import { containsAny, hasTag, isComma, isOneOf, isVerbal, joinWords, type Word } from '../words';
 import { findLink } from './links';
@@ -28,7 +28,10 @@ export function splitLeadingClause(words: Word[]): string[] | null {
   const pointsForward =
     isOneOf(firstClause.subject[0], GRAMMAR.anaphoricPronouns) &&
     !hasTag(secondClause.subject[0], 'PRON');
+  // In `Although A, she said, B`, the tag covers both clauses.
+  const isTag = isReportingVerb(secondClause.verb) && isComma(secondClause.predicate[1]);
   return !isCommaAmbiguous &&
+    !isTag &&
     !pointsForward &&
     isLeadingLinkDetachable(link.phrase, firstClause, secondClause)
     ? [joinWords(first), `${link.opener} ${joinWords(second)}`]

@@ -1,7 +1,8 @@
+import { isReportingVerb } from '../scope';
 import { parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { referToSubject } from '../references';
-import { isComma, isGerund, isOneOf, joinWords, type Word } from '../words';
+import { hasTag, isComma, isGerund, isOneOf, joinWords, type Word } from '../words';
 import { makeFinite } from './finite-phrases';
 import { describeWithParticiple } from './participle-descriptions';
 
@@ -54,4 +55,30 @@ export function splitEarlierAction(words: Word[]): string[] | null {
   return firstSentence === null
     ? null
     : [firstSentence, `then ${reference.text} ${joinWords(clause.predicate)}`];
+}
+
+/** `Speaking at the launch, Ada Ray said A` becomes `Ada Ray spoke at the launch. Ada Ray said A.` */
+export function splitSpeechOccasion(words: Word[]): string[] | null {
+  const commaIndex = words.findIndex(isComma);
+  const occasion = words.slice(1, Math.max(0, commaIndex));
+  const clause =
+    isOneOf(words[0], ['speaking']) && hasTag(occasion[0], 'ADP', 'PART')
+      ? parseClause(words.slice(commaIndex + 1))
+      : null;
+  const reference = clause && referToSubject(clause.subject);
+  if (
+    clause === null ||
+    reference === null ||
+    clause.opener.length > 0 ||
+    clause.subject.some(isComma)
+  ) {
+    return null;
+  }
+  // `Speaking of…` and `Speaking as…` name no occasion.
+  return isReportingVerb(clause.verb) && clause.isPast && !isOneOf(occasion[0], ['of', 'as'])
+    ? [
+        `${joinWords(clause.subject)} spoke ${joinWords(occasion)}`,
+        `${reference.text} ${joinWords(clause.predicate)}`,
+      ]
+    : null;
 }

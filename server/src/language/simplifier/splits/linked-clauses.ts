@@ -2,7 +2,7 @@ import { type Clause, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { endsInTag, hasHedgedOpener, hasReport, isReportingVerb } from '../scope';
 import { findLeadingVerb } from '../verbs';
-import { containsAny, hasTag, isComma, isOneOf } from '../words';
+import { containsAny, hasTag, isComma, isOneOf, isVerbal } from '../words';
 import type { Boundary } from './boundaries';
 import { isLinkDetachable } from './link-conditions';
 import { findLink } from './links';
@@ -19,7 +19,9 @@ export function splitLinkedClause(boundary: Boundary): string | null {
   const hasAside = link.phrase !== 'and' && commaCount === 2 && isComma(clause.subject.at(-1));
   // `and one it hopes will help` is a noun phrase with a relative clause.
   const isNounPhrase = containsAny(clause.subject.slice(1, 2), GRAMMAR.subjectPronouns);
-  if ((commaCount > 0 && !hasAside) || isNounPhrase || resumesMainClause(boundary)) {
+  // In `and with B, by which time it left`, the only verb is in a relative clause.
+  const isRelative = containsAny(clause.opener, ['which', 'whom']) && !clause.opener.some(isVerbal);
+  if ((commaCount > 0 && !hasAside) || isNounPhrase || isRelative || resumesMainClause(boundary)) {
     return null;
   }
   return !continuesScope(boundary, clause) && isLinkDetachable(link.phrase, boundary, clause)

@@ -17,7 +17,8 @@ export function findLink(
   isPast: boolean,
 ): Link | null {
   const entry = Object.entries(openersByPhrase).find(([phrase]) => startsWithPhrase(words, phrase));
-  if (entry === undefined) {
+  // `SO` in `SO 2` is a symbol.
+  if (entry === undefined || /^\p{Lu}{2}/u.test(words[0]?.text ?? '')) {
     return null;
   }
   const [phrase, template] = entry;

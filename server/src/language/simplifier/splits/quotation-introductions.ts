@@ -1,3 +1,4 @@
+import { detachSpeakerDescription } from '../detach-speaker';
 import { parseClause } from '../clauses';
 import { findNameAfterTitle } from '../references';
 import { isTimePhrase } from '../time-phrases';
@@ -18,6 +19,10 @@ import {
  */
 export function splitQuotationIntroduction(text: string): string {
   const [, introduction = '', punctuation = ''] = /^(.+)([,:] ["“])$/.exec(text) ?? [];
+  const { mainText, notes } = detachSpeakerDescription(introduction);
+  if (notes.length > 0) {
+    return [...notes, mainText + punctuation].join(' ');
+  }
   const clause = parseClause(parseWords(introduction));
   const name = clause && findNameAfterTitle(clause.subject);
   if (clause === null || name === null || clause.subject.some(isComma)) {

@@ -69,7 +69,7 @@ export function splitReport(words: Word[]): string[] | null {
       link === 'but' ? link : '',
       reference.text,
       isAddition ? 'also' : '',
-      verbText,
+      secondClaim.startsWith('that ') ? joinWords(verbGroup) : verbText,
       secondClaim,
     ),
   ];

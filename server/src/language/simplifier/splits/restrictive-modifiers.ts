@@ -77,6 +77,7 @@ function endsWithNewReferent(words: Word[]): boolean {
     hasTag(head, 'NOUN') &&
     isIndefinite &&
     !isIntensional &&
+    !isOneOf(words.at(-2), ['with', 'into']) &&
     !hasTag(words[beforeIndex - 1], 'AUX', 'PUNCT') &&
     !isOneOf(head, [...GRAMMAR.summaryNouns, ...GRAMMAR.emptyNouns, ...GRAMMAR.timeUnits])
   );

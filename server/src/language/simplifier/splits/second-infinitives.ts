@@ -11,6 +11,7 @@ export function splitSecondInfinitive({ left, leftClause, right }: Boundary): st
   const infinitive = predicate.slice(toIndex + 1);
   const isOnlyInfinitive =
     sharedWords.length > 0 &&
+    sharedWords.at(-1)?.lemma !== 'be' &&
     sharedWords.every((word) => hasTag(word, 'VERB', 'AUX', 'ADV', 'ADJ')) &&
     isVerbal(infinitive[0]) &&
     hasSingleVerbGroup({ ...leftClause, predicate: infinitive });

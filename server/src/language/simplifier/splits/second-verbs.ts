@@ -32,6 +32,10 @@ export function isFiniteSecondVerb(
   if (isReportingVerb(secondVerb) && secondVerb.normal.endsWith('s') && isOneOf(next, ['that'])) {
     return !isOneOf(secondVerb, PLURAL_HOMOGRAPHS);
   }
+  // After a passive, `and holds a…` tells what is true now.
+  if (isAuxiliary(verb) && clause.isPast) {
+    return secondVerb.normal.endsWith('s') && hasTag(next, 'DET', 'NUM');
+  }
   const mayBePluralNoun = predicate.some(isComma) && !hasTag(next, 'DET');
   return (
     [verb, secondVerb].every((word) => word.normal.endsWith('s') && !isPastForm(word)) &&
@@ -54,7 +58,8 @@ function isFinitePast(
   }
   const isPastOnly =
     secondVerb.normal !== conjugateVerb(secondVerb.lemma).participle || secondVerb.lemma === 'die';
-  return (
-    isPastOnly || hasTag(next, 'DET', 'PRON') || (!hasParticiple && !hasTag(next, 'NOUN', 'ADJ'))
-  );
+  const hasObject =
+    hasTag(next, 'DET', 'PRON') ||
+    (isOneOf(secondVerb, GRAMMAR.transitivePasts) && hasTag(next, 'NOUN', 'PROPN', 'ADJ', 'NUM'));
+  return isPastOnly || hasObject || (!hasParticiple && !hasTag(next, 'NOUN', 'ADJ'));
 }
