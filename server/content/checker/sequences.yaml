@@ -101,3 +101,26 @@ sentenceLeadIn:
   - ', so|but|because'
 upToComma:
   - '!,* !,*'
+# The end of a sentence that has no further verb.
+verblessEnd:
+  - '@nonVerb* @nonVerb* $'
+# What can be followed by “to” and an infinitive, but not by “to” and an -ing form.
+infinitiveLead:
+  - 'want~|need~|decide~|try~|refuse~|manage~|fail~|tend~|struggle~|continue~|aim~|hope~|forget~|promise~|afford|neglect~|intend~|hesitate~'
+  - 'would|should like|love'
+  - 'have~ got'
+  - 'able|unable|willing|supposed|determined|ought|allowed|expected|happy|glad|sorry|ready|keen|needless'
+  - 'feel~ free'
+  - 'be~ going'
+  - 'it|this be~ not? @degreeAdverb|more? easy|easier|hard|harder|difficult|possible|impossible|nice|good|great|better|best|polite|rude|safe|early|late|time|premature|useful|helpful|necessary'
+  - 'it|this @modal not? be @degreeAdverb|more? easy|easier|hard|difficult|possible|impossible|nice|good|great|better|best|premature|useful|helpful'
+  - 'have~|get~ @determiner? ADJ? chance|opportunity|ability|permission|time'
+  - 'a good|bad|great idea|time'
+  - '@takesObjectAndInfinitive|need~ @personObject'
+  - 'how|whether'
+  - 'in order'
+# The start of a short sentence, up to where its verb belongs.
+openingSingular:
+  - '^ the|@possessive|this|that|every ADJ* NOUN&:singular? NOUN&:singular&!@collective&!@timeNoun'
+openingPlural:
+  - '^ the|@possessive|these|those ADJ* NOUN&:singular? @pluralNoun&:mostlyNoun&!@timePlural'

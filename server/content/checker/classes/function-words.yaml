@@ -48,3 +48,6 @@ sentenceAdverb: >-
   additionally firstly secondly thirdly lastly finally unfortunately fortunately actually besides
   otherwise similarly likewise personally honestly obviously hopefully basically overall also
   nowadays anyway luckily sadly surprisingly interestingly generally indeed instead thus hence
+particle: up out off down back
+# Can follow a complete noun phrase, and cannot continue a compound noun.
+afterNoun: $ , ADP to that because tomorrow today yesterday tonight soon now here first

@@ -25,23 +25,15 @@ profession: >-
   analyst consultant researcher scientist journalist dentist pilot writer translator economist
   intern freelancer employee expert beginner specialist tester pharmacist artist musician
   photographer waiter mechanic marketer recruiter trainer coach freshman
-# Countable in nearly every use, so the singular needs a determiner.
-countable: >-
-  @profession @alwaysCountable phone customer client manager email answer team contract copy update
-  draft strategy decision-maker skill child error salary budget schedule subject ad reader citizen
-  participant member user supplier vendor position target priority benefit consequence comment
-  definition application technique approach reply word page road street tour flight accident
-  recommendation file sentence video paper unit item step source cause effect activity culture model
-  experiment sample variable requirement material resource change difference test course class
-  university school topic clause office chair door shop bank
 personNoun: >-
   @profession person people man men woman women child children applicant~ patient~ respondent~
   volunteer~ member~ author~ expert~ doctor~ nurse~ designer~ analyst~ consultant~ intern~
   colleague~ manager~ boss friend~ client~ customer~ student~ teacher~ employee~ professor~
   candidate~ user~ worker~ engineer~ developer~ researcher~ participant~ supervisor~ parent~ team
   someone anyone everyone father mother brother~ sister~ wife husband son~ daughter~ teenager~
-  adult~ tourist~ visitor~ consumer~ citizen~ scientist~ director~ leader~ player~ driver~ kid~ boy~
-  girl~ actor~ singer~ partner~ owner~ guest~ passenger~ fan~ neighbor~ stranger~
+  adult~ tourist~ visitor~ consumer~ citizen~ scientist~ director~ leader~ player~ driver~ kid~
+  boy~ girl~ actor~ singer~ partner~ owner~ guest~ passenger~ fan~ neighbor~ stranger~ cousin
+  classmate~ landlord employer~ buyer~ seller~ investor~
 language: >-
   english spanish french german italian portuguese russian chinese japanese korean arabic hindi
   dutch turkish ukrainian vietnamese thai greek swedish mandarin
@@ -53,27 +45,6 @@ uncountablePlural: >-
   advices informations feedbacks equipments furnitures luggages homeworks softwares evidences
   knowledges researches stuffs baggages houseworks hardwares machineries guidances slangs traffics
   courseworks paperworks pollutions sceneries garbages jewelries clothings documentations seafoods
-# Never uncountable, and rarely the first word of a compound noun.
-alwaysCountable: >-
-  problem question idea job car meeting mistake decision solution suggestion proposal example
-  opportunity chance laptop house apartment person friend colleague task issue letter presentation
-  appointment interview factor advantage disadvantage method tool way thing country city deadline
-  invoice meal ticket discount refund list link bug goal topic article essay degree conference
-  workshop option request complaint summary challenge habit reminder extension scholarship report
-  plan project reason computer company place product result role message document survey candidate
-  session device website system career hobby advertisement framework algorithm tip feature module
-  component version platform program programme machine vehicle bicycle bike hotel restaurant store
-  building village island museum library factory flat garden beach bridge river tent window desk box
-  bag bottle book magazine newspaper novel story song movie picture photo poem chapter paragraph
-  folder chart diagram graph trip journey event concert festival lesson lecture exam seminar
-  campaign internship vacancy drawback obstacle threat situation outcome trend phenomenon concept
-  aspect attempt quote receipt certificate diploma licence password visa passport gift prize bonus
-  loan fee nightmare episode boy girl neighbor stranger visitor tourist leader partner owner guest
-  passenger fan player actor singer tree illusion reputation sofa suitcase umbrella wallet headache
-  dissertation thesis spreadsheet template questionnaire deposit reservation
-  recipe printer taxi shower mortgage compliment warning workload setback shortcut
-  breakthrough milestone prototype timeline agenda assignment announcement
-  estimate overview outline excuse apology nap queue
 pluralNoun: NOUN&:plural&!@singularInS
 takesSome: >-
   advice information feedback equipment evidence research homework luggage furniture software
@@ -94,5 +65,6 @@ unitSymbol: >-
   p g k h l s mn bn quid grand
 # A thing, which takes “that” or “which” and never “who”.
 physicalThing: >-
-  sofa table chair bed desk car bus train phone laptop printer machine tool app building room house
-  flat book film report software equipment furniture food
+  sofa table chair bed desk car bus train phone laptop printer machine tool app building room
+  house flat book film report software equipment furniture food
+documentNoun: report contract invoice email letter article form application proposal document bill

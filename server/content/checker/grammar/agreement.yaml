@@ -7,6 +7,7 @@
     - 'and|that|so|, it @midAdverb* [(@presentVerb&VERB|have|do)]'
     - '^ _? _? ,? @sentenceAdverb|addition it [(@presentVerb&VERB|have|do)]'
     - 'the|my second|first|last|other|next one @midAdverb? [(aim|show|need|have|use|seem|contain|allow|focus|do)]'
+    - '^ who @midAdverb? [(@presentVerb&VERB&!:participle&!do&!have)] @determiner|@objectPronoun|to'
   suggestion: '$1.thirdPerson'
   unless:
     - '@modal|do~|to not? he|she|it|this _'
@@ -32,6 +33,8 @@
     - 'i|we|they @midAdverb* [(:thirdPerson&!is)]'
     - '<clauseStart> you @midAdverb* [(:thirdPerson&!is&!:canBeNoun|has|does)]'
     - 'if|when|that|hope|because you [(:thirdPerson&VERB&!is)]'
+    - '<clauseStart> you @midAdverb* [(:thirdPerson&!is&VERB)]'
+    - 'i|we|they ADV [(:thirdPerson&!is&VERB)]'
   suggestion: '$1.base'
   unless: 'NOUN|PROPN i'
   message: After “I”, “you”, “we” or “they”, the verb has no -s.
@@ -152,11 +155,19 @@
     'as|like the|this ADJ? lecturer|professor|author|passage|article|report|study|chart|table|graph [(say|suggest|show|state|explain|mention|indicate)] ,|$|@subjectPronoun': '$1.thirdPerson'
     '<clauseStart> <singularSubject> @midAdverb? [(:base&!:past&!:canBeNoun&!:canBeAdjective&VERB&!@modal&!be)]': '$1.thirdPerson'
     'told|said|heard|thought|knew me|us? that? <singularSubject> [were]': was
+    '<openingSingular> <prepositionalPhrase>? @midAdverb? [are]': is
+    '<openingSingular> <prepositionalPhrase>? @midAdverb? [were]': was
+    '^ ADJ? NOUN&:singular&:mostlyNoun&!@collective&!@personNoun&!@countable&!:gerund @midAdverb? [are]': is
+    '^ @weekday [are]': is
+    '^ a lot of ADJ? @massNoun [(are)]': is
+    '^ lots|a? lot? of ADJ? @massNoun [(go|happen|come|depend)]': '$1.thirdPerson'
+    '^ every|each ADJ? NOUN&:singular [(@presentVerb&VERB)] @determiner|to|@objectPronoun': '$1.thirdPerson'
+    '^ it all [(@presentVerb&VERB)]': '$1.thirdPerson'
   unless:
     - '@bareInfinitiveVerb that'
     - 'how|why|where|when <singularSubject> do|are <subject>'
     - 'a lot|number|few|couple'
-    - 'bacteria|criteria|phenomena|alumni|fungi|algae|memoranda'
+    - 'bacteria|criteria|phenomena|alumni|fungi|algae|memoranda|media|personnel'
     - 'people eat|use|buy|need|have|do'
     - ':mostlyNoun use ADP _+ is|was'
     - 'need that <subject> VERB AUX'
@@ -164,7 +175,7 @@
     - 'how much|many _ do'
     - 'that <singularSubject> :base _* _? is|was|be'
     - 'how much|many _ do _'
-    - 'the|this NOUN :canBeNoun :past|:thirdPerson&VERB|AUX&!be'
+    - 'the|this NOUN :canBeNoun&!AUX :past|:thirdPerson&VERB|AUX&!be'
     - 'more or less'
   unlessSentenceHas: '<pastTime>'
   message: The subject is singular, so the verb needs its singular form.

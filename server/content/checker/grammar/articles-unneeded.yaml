@@ -3,7 +3,7 @@
   rewrites:
     'by [the|a] email|car|bus|train|plane|taxi|mistake|chance $|,': ''
     'at [the] home|work $|,': ''
-    'go~|come~|get~ back? [to the?] home $|,|ADP&!of|early|late': home
+    'go~|come~|get~ back? [to the? home] $|,|ADP&!of|early|late': home
     'have~ [the|a] breakfast|lunch|dinner $|,|with|at|together': ''
     'in [the] general|particular|addition|fact|conclusion ,': ''
     'speak~|learn~|study~|teach~ [the] @language !NOUN&!PROPN&!ADJ': ''

@@ -56,6 +56,7 @@
     ':comparative [that] @subjectPronoun would|had? expected|thought|planned|hoped|wanted|like|expect $|,': than
     'be~ more|less ADJ [that] NOUN|:gerund $': than
     'more|less ADJ NOUN [that] ADJ NOUN $': than
+    'more|less|fewer NOUN [that] me|him|her|us|them $': than
   unless:
     - ':comparative as a|an|@timeNoun|NOUN|PROPN|the|you|it'
     - 'as well|soon|long like'

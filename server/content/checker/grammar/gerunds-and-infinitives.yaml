@@ -30,6 +30,7 @@
     - 'be~ open to [(discuss|relocate|work|negotiate|learn|try|consider)]'
     - 'admit~|confess~ to [(:base&:mostlyVerb)]'
     - 'commitment|dedication|addiction|objection to [(:base&:mostlyVerb)] @determiner|ADJ|:plural'
+    - 'be~ ADV committed to [(:base&VERB|lower)] @possessive|the'
   suggestion: '$1.gerund'
   unless:
     - 'they are used to manage|write|get|drive|present|deal'
@@ -68,6 +69,7 @@
     - 'good|bad|better at [(:base&VERB)] with|@determiner|ADJ|:plural'
     - '^ how|what about [(:base&VERB)] @determiner'
     - 'competent|interested|experienced|skilled|successful in [(:base&VERB&:mostlyVerb)] :plural|@determiner'
+    - 'from|besides|without|before|after|by|of|about [(:base&!:participle&VERB&!:mostlyNoun&!:mostlyAdjective&!@modal&!like&!back&!have&!do)] a|an|the|@possessive|me|us|them|him|it'
   suggestion: '$1.gerund'
   unless:
     - 'VERB in|on|about|by|before|after have|do'
@@ -100,6 +102,10 @@
     - 'can not help|stand [to (:base)]'
     - 'involve~|include~|admit~|mention~|justify~ [to (:base&VERB&:mostlyVerb)]'
     - 'do not mind [to (:base)]'
+    - 'end~|ended up [to (:base)]'
+    - '@subjectPronoun|NOUN&!@determiner keep~&VERB [(@presentVerb&!:mostlyNoun&!:canBeAdjective&!track&!watch&!pace&!count&!like&!back&!hold&!touch&!note&!guard&!score&!faith&!company&!time)] @determiner|@objectPronoun|ADP|$'
+    - 'stopped|quit|stop [to (smoke)] last|$|NUM'
+    - 'recommend~|suggest~|consider~|stop~|finish~|avoid~|enjoy~|justify~ [(@baseVerb&!:canBeNoun&!:canBeAdjective&!have&!do&!be|go|use)] to|@determiner|@objectPronoun|ADP'
   suggestion: '$1.gerund'
   unless:
     - 'be~ not? ADV? recommended|suggested|considered|delayed|postponed|finished|denied|imagined|missed to'
@@ -227,8 +233,24 @@
     - 'have~ [(go|leave|wait|finish|submit|pay)] now|by|before|until'
     - 'know~|learn~|teach~|show~ <object>? how [(:base&VERB&:mostlyVerb|use)] @determiner|@objectPronoun'
     - 'it is not? @degreeAdverb? important|necessary|possible|difficult|easy|hard|essential for <person> [(@baseVerb)]'
+    - '@subjectPronoun|not|@midAdverb need~|want~|hope~|plan~|like|try~|decide~ [(:base&!:participle&!@modal&!help&!:mostlyAdjective)] @particle @determiner|@objectPronoun'
+    - '@subjectPronoun|not|@midAdverb need~|want~|hope~|plan~|try~|decide~|manage~|promise~|agree~|forget~ [(:base&!:participle&!@modal&!help&!access&!like&!:mostlyAdjective&!:mostlyNoun)] a|an|the|@possessive|me|us|them|him|you|it !@timeNoun&!next&!most&!AUX'
+    - 'be~ not? @degreeAdverb? ready|happy|glad|sorry|willing|keen|going|about|pleased|hard|easy|allowed|nice [(:base&!:participle&!@modal&!like&!:mostlyNoun&!:canBeAdjective&!back&!please|meet)] a|an|the|@possessive|me|us|them|him|you|it|that'
+    - 'no need [(@baseVerb|worry|rush|reinvent)]'
+    - 'idea|sure|wonder~|explain~|decide~ how|where|what [(@baseVerb&!do&!have)] @determiner|@objectPronoun'
+    - '@subjectPronoun have|has|had [(be|think|go|leave|wait|do|get|pay)] ADJ|ADP|ADV|$'
+    - '<infinitiveLead> [(@baseVerb&!have&!do&!help&!please&!:canBeAdjective&!:canBeNoun|be)]'
+    - '<infinitiveLead> [(:base&!:participle&!@modal&!like&!please&!back&!AUX&!:mostlyNoun&!:mostlyAdjective&!ADV&!ADP&!ADJ&!help&!access)] a|an|the|@possessive|me|us|them|him|out|off'
+    - 'be~ not? sure how|what|where|when [(@baseVerb|do)] this|it|that|the'
   suggestion: 'to $1'
-  unless: 'what|whatever|all|NOUN @subjectPronoun want~|need~|try~|decide~'
+  unless:
+    - 'what|whatever|all|NOUN @subjectPronoun want~|need~|try~|decide~'
+    - '@modal|do~ @subjectPronoun? have~ :base'
+    - 'how|whether be|come|dare|sound'
+    - '@determiner|ADJ need~|hope~|aim~|struggle~|promise~ :base'
+    - 'if|when|as|are|is|once ready|able|expected|sorry|allowed|happy :base'
+    - 'need~|want~ not? be'
+    - '@whWord|that|which|NOUN @subjectPronoun have~ :base'
   message: Put “to” before the second verb.
   example: I would like know the price.
   corrected: I would like to know the price.

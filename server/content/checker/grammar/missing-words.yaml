@@ -34,3 +34,56 @@
   example: I keep track my hours.
   corrected: I keep track of my hours.
   counterExample: Take care this evening.
+
+- id: be-before-complement
+  patternId: missingWord
+  rewrites:
+    '^ the|@possessive|this ADJ* NOUN? NOUN&:singular&!@collective [(@midAdverb? :gerund&VERB)] @particle? again|now|today|well|properly|fine $': 'is $1'
+    '^ the|@possessive|this ADJ* NOUN? NOUN&:singular [(not @degreeAdverb? ADJ|:gerund)] <verblessEnd>': 'is $1'
+    '^ the|@possessive|this ADJ* NOUN? NOUN&:singular [(@degreeAdverb|still|already|more ADJ&:mostlyAdjective)] <verblessEnd>': 'is $1'
+    '^ the|@possessive|these ADJ* NOUN? @pluralNoun [(not|@degreeAdverb|still|already|more ADJ&:mostlyAdjective)] <verblessEnd>': 'are $1'
+    '^|sorry|,|but|because|if|and i [(not|@degreeAdverb|still? late|sure|ready|busy|tired|free|happy|sorry|able|afraid|new|ill|sick|hungry)] $|,|ADP|to|that|today|now|tomorrow|here': 'am $1'
+    '^|but|because|if we|they [(not|@degreeAdverb|still? :mostlyAdjective&ADJ&!:base&!:past&!traveled)] $|,|ADP|to|that|today|now': 'are $1'
+    '^|but|because|if he|she|it [(not|@degreeAdverb|still? :mostlyAdjective&ADJ&!:base&!:past&!traveled)] $|,|ADP|to|that|today|now': 'is $1'
+    '^ he|she|it|this|there [(a|an)] <verblessEnd>': 'is $1'
+    '^ i [(a|an)]': 'am $1'
+    '^ what|where|who|how [(the|@possessive|on|in)] ADJ|@possessive|the? NOUN&:singular <verblessEnd>': 'is $1'
+    '@subjectPronoun|NOUN will|should|might|may|must|would not? [(down|here|there|back|away|fine|ok|okay|great|nice|good|busy|better|closed|finished|in|on|at|a|an|very|too)] <verblessEnd>': 'be $1'
+    '<openingSingular> [(a|an)] ADJ* NOUN+ <verblessEnd>': 'is $1'
+    '<openingSingular> [(ADJ&:mostlyAdjective&!:participle&!:base&!only&!next&!last)] $|for|with|about|today|now': 'is $1'
+    '<openingPlural> [(ADJ&:mostlyAdjective&!:participle&!:base)] $': 'are $1'
+    '<openingSingular> [(:gerund&VERB&:mostlyVerb&!following&!belonging&!leading&!resulting&!relating)] @particle|to|ADV|on|for <verblessEnd>': 'is $1'
+    '<openingPlural> [(:gerund&VERB&:mostlyVerb&!following&!belonging&!leading&!resulting&!relating)] @particle|to|ADV|on|for <verblessEnd>': 'are $1'
+    '^ PROPN [(a|an)] ADJ* NOUN+ <verblessEnd>': 'is $1'
+    '^ NOUN|PROPN [(@degreeAdverb|not ADJ&:mostlyAdjective)] <verblessEnd>': 'is $1'
+    ', it|he|she [(also|still|not|@degreeAdverb ADJ&:mostlyAdjective|:comparative)] $': 'is $1'
+    '^|, how|what|where|why [(@possessive|the NOUN&:singular :gerund)]': 'is $1'
+    '^|, how|what|where|why|who [(you|we|they :gerund&VERB)]': 'are $1'
+    'want~|need~|have~|going|like|try~ to [(:mostlyAdjective&ADJ&!:base&!:participle&!:gerund|on|a|an)] $|time|with|about|for|at|in': 'be $1'
+  unless:
+    - 'AUX|VERB _? _? _? and|, i'
+    - '@determiner ADJ? will|might|must'
+    - '^ what|where|who|how _* _? .|!'
+    - '^ what the hell|heck'
+    - '@modal back @determiner|@objectPronoun|ADP|ADV|NOUN|PROPN'
+    - '@modal better|down|fine @determiner|@objectPronoun'
+    - '@modal in|on|at _? _? :base $'
+    - 'would&:contracted better'
+    - '^ the|@possessive|this|that|every|these|those _+ _* AUX|:past&VERB|:thirdPerson&VERB'
+    - '<openingSingular> _* _* ,|:'
+    - ':thirdPerson&!:mostlyNoun a|an|ADJ'
+  message: This sentence needs a form of “be”.
+  example: My laptop acting up again.
+  corrected: My laptop is acting up again.
+  counterExample: I will back you.
+
+- id: be-in-passive
+  patternId: passiveVoice
+  rewrites:
+    '^ the|@possessive|this ADJ* NOUN? @documentNoun|@event&:singular&!party&!class&!congress|package|parcel|order|flight|problem|bug has|had not? @midAdverb? [(canceled|cancelled|postponed|delayed|delivered|sent|signed|approved|fixed|solved|published|submitted|rescheduled|paid|written)] $|by|until|yet|because': 'been $1'
+    '^ the|@possessive|this ADJ* NOUN? @documentNoun|@event&:singular&!party&!class&!congress|package|parcel|order|flight|problem|bug [(canceled|cancelled|postponed|delivered|sent|signed|approved|fixed|solved|published|submitted|rescheduled|paid|written)] yesterday|last|by|on|because <verblessEnd>': 'was $1'
+    '^ the|@possessive|this ADJ* NOUN? @documentNoun|package|parcel|order|@event&:singular&!party&!class&!congress will not? [(cancel|postpone|deliver|send|sign|approve|publish|submit|pay|hold)] $|tomorrow|soon|next|by|today': 'be $1.participle'
+  message: The subject does not do this action; it receives it. Use the passive, with a form of “be”.
+  example: The meeting has cancelled.
+  corrected: The meeting has been cancelled.
+  counterExample: The client has cancelled.

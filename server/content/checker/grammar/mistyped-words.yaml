@@ -11,6 +11,29 @@
     '[sing~] the|a|this|our|your ADJ? contract|agreement|form|lease|document|petition': sign~
     '@finiteBe|been not? @midAdverb? [planing] to|a|an|on|for': planning
     'as|than [planed]': planned
+    'i|we [here] that|you|from': hear
+    'to|will [here] from|that|about': hear
+    'will|to|please|i [right] to|a|an|back !NOUN&!$': write
+    'a|is|was|sounds|so [grate] time|idea|job|day|news|team|$': great
+    'do~ not [no] the|what|how|where|if|why|when|who|him|her|that|$': know
+    'let me|us [no] $|if|when|what|,|whether': know
+    'next|last|this|per [weak] $|,|and': week
+    'to|will|can|could [meat] you|the|at|up|with|tomorrow': meet
+    'to|will|can [by] a|an|some|it|them $|ADJ|NOUN': buy
+    'i|we [red] the|your|it|a|an|that': read
+    'to|will|can|please|not [weight] for|until|here|a': wait
+    'i|we|he|she|they [new] that|it|the|about|you|nothing': knew
+    'an|per|one|half [our] $|ago|later|late': hour
+    '@modal|to [brake] the|a|down|it': break
+    'of [coarse] $|,': course
+    'not|am|are [shore] $|if|that|about|what|whether': sure
+    'to|please|will|can [cheek|chick] the|it|your|if|that': check
+    '@modal|to [leaf] the|a|early|now|at': leave
+    '@modal|to [live] early|now|the|me|it|him|her|them $|office|house|room|meeting|alone|here|on|at': leave
+  unless:
+    - 'and|or to right'
+    - 'the right to right'
+    - 'to live the|now|it|early'
   message: This is a real word, but it looks like a slip for a similar one.
   example: You still own me twenty quid.
   corrected: You still owe me twenty quid.

@@ -21,6 +21,8 @@
     'VERB|ADJ [due|owing to] @determiner ADJ* NOUN+ :past&VERB|has|had a|an|the|@possessive|no|some': because
     'AUX ADV? VERB|ADJ [due|owing to] @determiner ADJ* NOUN+ @finiteBe !,* $': because
     'AUX ADV? VERB|ADJ [because of] @determiner ADJ* NOUN+ :past&VERB|has|had a|an|the|@possessive|no|some': because
+    'afraid|sure|aware|sorry [of|about] i|we|he|she|they AUX|VERB': that
+    'sure [about] that|it is|was ADJ $': whether
   unless:
     - 'despite that @subjectPronoun'
     - '!^ despite the|@possessive'

@@ -35,9 +35,15 @@
     '<clauseStart> [(@personNoun&:singular&!@collective&!people&!@indefinitePronoun&!father&!mother&!man&!woman)] @midAdverb? are|were': '$1.plural'
     'be~|turn~ not? ADV? NUM&!one&!1 [(year|month|week)] old !NOUN&!ADJ&!PROPN': '$1.plural'
     'of|have~|with|has @pluralNumber ADJ* [(@alwaysCountable)] and a|an|NUM': '$1.plural'
+    'all [(@alwaysCountable&!company&!way&!place&!thing&!@physicalThing|requirement|employee|customer)] $': '$1.plural'
+    '@pluralNumber ADJ* [(@countable)] a|per|every|each|this|last|next @timeNoun': '$1.plural'
+    'VERB|ADP|AUX|^ the|these|those? @pluralNumber|many|several ADJ* [(NOUN&:singular&:lowercase&!:gerund&!@collective&!@massNoun&!@singularMassNoun&!@unitSymbol&!@timeNoun|part|family)] $|,|ADP|this|last|next|today|yesterday': '$1.plural'
+    'VERB|ADP these|those ADJ* [(NOUN&:singular&:lowercase&:mostlyNoun&!:gerund&!@collective&!@massNoun&!@singularMassNoun)] $|,|ADP': '$1.plural'
+    '^ many|several|both|@pluralNumber ADJ* [(@countable|family|side|name|pound)] VERB&:past|@modal|are|were|have': '$1.plural'
+    'a? thousand|hundred|million|dozen [(@countable&!@collective)] $|,|ADP': '$1.plural'
   unless:
     - 'ADP|a|an|the @pluralNumber :singular VERB|:participle'
-    - 'NOUN|PROPN|:name|NUM NUM'
+    - 'NOUN|PROPN|:name|NUM NUM !@timeUnit'
     - 'a|an @pluralNumber'
     - 'many|those|these|several|few :mostlyVerb'
     - 'these|those report|plan|result|answer|request|list|link|feature|update|challenge|issue|document|copy|project|contract'
@@ -87,12 +93,24 @@
     'is|was|as|am a|an ADJ+ [(@pluralNoun&!people&!@uncountablePlural&:mostlyNoun)] $|,|ADP|AUX|that|to': '$1.singular'
     'is|was|as|am|be a|an ADJ* [people] $|,|who|and': person
     'another|every|each ADJ* [(@pluralNoun&!people)] right now': '$1.singular'
+    'VERB|AUX|@objectPronoun ADP? a|an|one ADJ* NOUN&:singular? [(@pluralNoun&!people&!@uncountablePlural)] $|,|ADP|to|tomorrow|today|yesterday|every': '$1.singular'
+    'ADP a|an ADJ* NOUN&:singular? [(@pluralNoun&!people&!@uncountablePlural&:mostlyNoun)] $': '$1.singular'
+    'this|one|a|an|next [(@timePlural&!ages|mornings|afternoons|evenings|weekends)] $|,|ADP|ago|or|and|to': '$1.singular'
+    '^ this|that|a|an|one ADJ* [(@pluralNoun&!people&!@uncountablePlural)] is|was|has': '$1.singular'
   unless:
     - 'few|many|couple|dozen|hundred|thousand|million _? :plural'
     - ':plural|they|we each'
     - 'each other'
     - 'another @pluralNumber|NUM'
     - 'top-ten|top-five'
+    - 'a|an ADJ* few|NUM|lot|couple|dozen|many ADJ|NOUN* :plural'
+    - '@reportingVerb|suppose~|say~|hope~|ensure~ a|an|one'
+    - 'a|an ADJ? NOUN :thirdPerson&!:mostlyNoun'
+    - 'a|an ADJ :thirdPerson&!:canBeNoun'
+    - 'a|an ADJ? ways|works|barracks|innings|gallows|whiles|lots'
+    - 'one :thirdPerson&VERB'
+    - 'the next @timePlural'
+    - 'it|that one :thirdPerson'
   message: After “a”, “each”, “every” or “another”, the noun is singular.
   example: Every students has a mentor.
   corrected: Every student has a mentor.

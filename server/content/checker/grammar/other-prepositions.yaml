@@ -38,6 +38,7 @@
     - 'sorry [of]'
     - 'famous [about] its|his|her|their'
     - 'dangerous|harmful|bad|good [on] the|your|our|their|my heart|health|body|eyes'
+    - 'be~ not? responsible [to] the|this|our ADJ* budget|project|design|report|delay|mistake|schedule|work'
   suggestion: for
   unless: 'responsible of @personObject'
   message: 'This adjective takes “for”: responsible for, famous for, ready for.'

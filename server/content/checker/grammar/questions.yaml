@@ -47,14 +47,23 @@
   rewrites:
     '^ why|where|when|how|what [(@subjectPronoun) (@modal|@finiteBe)] !not&!,&!AUX !,&!is&!was* !,&!is&!was* ?': '$2 $1'
     '^ why|where|how|what [(@subjectPronoun) (did|do|does) not] <upToComma> ?': "$2n't $1"
-    '^ why|where|how|what [(@baseFormSubject) (:base&VERB&!:past)] !,&!AUX* !,&!AUX* ?': do $1 $2
-    '^ why|where|how|what [(@personSubject) (:past&VERB&!:base)] !,&!AUX* !,&!AUX* ?': did $1 $2.base
-    '^ why|where|how|what [(he|she|it|this) (:thirdPerson&VERB)] !,&!AUX* !,&!AUX* ?': does $1 $2.base
-    '^ how much|long|many|often NOUN? [(it|this) (:thirdPerson&VERB)] !,&!AUX* ?': does $1 $2.base
+    '^ why|where|how|what [(@baseFormSubject) (:base&VERB&!:past)] !,&!AUX* !,&!AUX* ?': 'do $1 $2'
+    '^ why|where|how|what [(@personSubject) (:past&VERB&!:base)] !,&!AUX* !,&!AUX* ?': 'did $1 $2.base'
+    '^ why|where|how|what [(he|she|it|this) (:thirdPerson&VERB)] !,&!AUX* !,&!AUX* ?': 'does $1 $2.base'
+    '^ how much|long|many|often NOUN? [(it|this) (:thirdPerson&VERB)] !,&!AUX* ?': 'does $1 $2.base'
     '^ how much|long|many|often NOUN? [(@baseFormSubject|it) (@modal|have)] VERB|been !,* ?': '$2 $1'
-    '^ how much|long|many|often NOUN? [(@baseFormSubject) (:base&VERB&!have)] !,&!AUX* ?': do $1 $2
-    '^ what [means (<object>)] ?': does $1 mean
+    '^ how much|long|many|often NOUN? [(@baseFormSubject) (:base&VERB&!have)] !,&!AUX* ?': 'do $1 $2'
+    '^ what [means (<object>)] ?': 'does $1 mean'
     '^ who [(you|we|they) (are|were)] :gerund !,* ?': '$2 $1'
+    '^ why|where|when|how [(the|@possessive|this ADJ* NOUN+) (@modal|@finiteBe|has|have)] !,&!AUX* ?': '$2 $1'
+    '^ why|where|when|how [(<singularSubject>) (:thirdPerson&VERB&!is)] @nonVerb* ?': 'does $1 $2.base'
+    '^ why|where|when|how [(<pluralSubject>) (@presentVerb&VERB)] @nonVerb* ?': 'do $1 $2'
+    '^ why|where|when|how [(<nounPhrase>) (:past&VERB&!:base)] @nonVerb* ?': 'did $1 $2.base'
+    '^ what time [(<singularSubject>) (:thirdPerson&!is)] @nonVerb* ?': 'does $1 $2.base'
+    '^ [do|does (@subjectPronoun) (can|could|will|would|should)] :base': '$2 $1'
+  unless:
+    - '^ how about|come'
+    - '^ how many|much the|@possessive|NOUN|ADJ NOUN? VERB|AUX !@subjectPronoun'
   message: In a direct question, an auxiliary verb such as “do”, “is” or “can” comes before the subject.
   example: When we can expect the delivery?
   corrected: When can we expect the delivery?

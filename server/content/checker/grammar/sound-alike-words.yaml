@@ -91,6 +91,7 @@
   rewrites:
     '[worst] than': worse
     'the [worse] case|thing|part': worst
+    'the [worse] day|time|experience|mistake|idea|job|week|year|film|option of|in|i|we|ever': worst
   message: Use “worse” to compare two things, and “the worst” for the bottom of all.
   example: It is worst than before.
   corrected: It is worse than before.

@@ -89,6 +89,9 @@
     'is|are|was|were [much] important|interesting|difficult|expensive|useful|happy|popular|easy $|,|to|for': very
     '[too much] ADJ&:mostlyAdjective&!:comparative $|,|to|for': too
     'too|so [much] cups|hours|things|times|people|cars !AUX': many
+    '^ [much] ADJ&!:comparative? @pluralNoun&!@uncountablePlural': many
+    'not [many] time|money|space|room !NOUN': much
+    'have~|has|is|there|got [many] work|time|money|experience|fun to|$|,|ADP': a lot of
   unless:
     - 'thank~ you? so much'
     - 'so many @massNoun @determiner'

@@ -3,7 +3,7 @@
   match:
     - '@modal&AUX not? @midAdverb? [(:thirdPerson|:past|:participle|:gerund)]'
     - '^|, @whWord? @modal @subjectPronoun please|@midAdverb? [(:thirdPerson&VERB|:past|:gerund&VERB)]'
-    - 'it|that|this|he|she|we|they|i|you will|can|must|might [(:thirdPerson&!is)]'
+    - 'it|that|he|she|we|they|i|you will|can|must|might [(:thirdPerson&!is)]'
   suggestion: '$1.base'
   unless:
     - '@modal not? @midAdverb? :base|@modal'
@@ -16,6 +16,7 @@
     - '@modal not? ADV? lay|found|ground|wound|saw|bore|fell'
     - '@modal not? @midAdverb? been|done|known|gone|seen|taken|given|written|located|based|used|allowed|required|needed|interested|held|shown'
     - '@whWord @modal :plural be|look|have|cost'
+    - 'ADP this|that can|will'
   message: After a modal verb such as “can”, “will” or “should”, use the base form of the verb.
   example: The new version will includes dark mode.
   corrected: The new version will include dark mode.
@@ -79,12 +80,14 @@
     - '@subjectPronoun did [(:past&:mostlyVerb)] @determiner|@objectPronoun'
     - '@subjectPronoun do~ not @midAdverb? [(:gerund&VERB)]'
     - '^|, @whWord? do not? you|we|they|i [(:thirdPerson&!is|:past&!:base)]'
+    - '^ @whWord did @subjectPronoun [(:past&!:base)]'
   suggestion: '$1.base'
   unless:
     - 'do~ not? @subjectPronoun? @midAdverb? :base'
     - '@subjectPronoun did|does @subjectPronoun'
-    - 'what|who|those _? did'
+    - '!^ what|who|those _? did'
     - 'who|that|which|what _? do~ not is|was|are|were'
+    - '^ what|who _ did'
   message: “Do”, “does” and “did” already show the tense, so the main verb keeps its base form.
   example: We didn't received your invoice.
   corrected: We didn't receive your invoice.
@@ -103,6 +106,12 @@
     - 'NOUN|PROPN|@subjectPronoun has|have not? @midAdverb* [(:base&!:participle&VERB&:mostlyVerb&!@modal&!like&!have)] ADP|$|,|ADJ|:plural|ADV|NUM|many|more'
     - 'NOUN|PROPN|@subjectPronoun has|have|had not? @midAdverb* [(:base&!:participle&VERB&!@modal&!like&!have&!access&!contact&!help&!experience&!work&!support&!control&!trouble)] a|an|the|@possessive|me|us|them|him'
     - 'has|have [(pay)] for'
+    - '^ i|we|you|they have not? @midAdverb+ [(:base&!:participle&VERB&!@modal&!like&!have)]'
+    - '^ i|we|you|they have&:contracted not? [(:base&!:participle&VERB&!@modal&!like)]'
+    - '^ i|we|you|they @midAdverb? @modal? not? have not? @midAdverb* [(:base&!:participle&VERB&:mostlyVerb&!@modal&!like&!have&!help&!go&!leave&!wait&!be&!think&!do&!pay)]'
+    - 'have|has ever|never [(:base&!:participle&!@modal&!like&!ADJ&!ADV&!:mostlyNoun)] with|in|at|on|for|to|a|the|so|such'
+    - 'NOUN&:plural have [(double|increase|decrease|rise|change|improve|drop)] $|since|by|in|ADV'
+    - 'NOUN|@indefinitePronoun has|have ADV [(:base&!:participle&VERB&!@modal&!like&!:canBeNoun)]'
   suggestion: '$1.participle'
   unless:
     - 'do~ not? @subjectPronoun? have~ :canBeNoun'
@@ -160,6 +169,11 @@
     - 'keep~ me|us|you|him|them [(inform|post|update)] $|,|on|about|if|of|when'
     - 'get~|have~ it|them [(repair|fix|replace|sign|check|approve|finish|print|deliver|install)] $|by|before|today|tomorrow'
     - 'NOUN&!@personNoun @finiteBe not? @midAdverb? [(@baseVerb&!:canBeNoun&!:canBeAdjective&!have&!do&!be&!agree&!suffer)] $|ADP'
+    - '@subjectPronoun|NOUN was|were|been not? @midAdverb? [(:base&!:participle&VERB&:mostlyVerb&!@modal&!like&!:mostlyAdjective|elect)] by'
+    - 'i|we|he|she|they|you @finiteBe not? @degreeAdverb? [(interest|impress|tire|bore|stress|embarrass|qualify|prepare|experience|marry|annoy)] in|about|by|with|of|for|to|$'
+    - 'NOUN|PROPN|it|this @finiteBe|been not? @midAdverb|fully|closely|well? [(:base&!:participle&VERB&:mostlyVerb&!:mostlyAdjective&!@modal&!like&!be&!have&!do&!go&!come&!get&!work&!look&!agree&!disagree&!suffer&!depend&!belong&!consist&!wait&!try&!live&!exist&!happen&!occur&!appear&!seem&!grow&!rise&!fall&!play&!run&!listen&!talk&!think)] into|in|to&ADP|for|of|with|about|on|at|this|yesterday|last|up|down|$'
+    - 'NOUN is|are|was|were [(do)] behind|by|in|$'
+    - 'i|we @finiteBe fully|firmly|very|really|so? [(commit|dissatisfy|dedicate)] to|with'
   suggestion: '$1.participle'
   unless:
     - 'there _? be~'
@@ -169,6 +183,7 @@
     - 'be~ not? ADV? lower|proved'
     - 'be torture'
     - 'close on foot'
+    - 'are|is cover for'
   message: 'The passive needs “be” and the past participle: is based, was written.'
   example: The report will be send on Monday.
   corrected: The report will be sent on Monday.
@@ -184,7 +199,16 @@
     - 'have~ been [(work|wait|try|live|study|look)]'
     - '^ what|who is [(:base&!:participle&:mostlyVerb&!:canBeAdjective&!like|delay|cause|block)] the|@possessive|you|us|it'
     - '^ @whWord? are|were you|we|they @midAdverb? [(:base&!:participle&:mostlyVerb&!:canBeAdjective&!like&!@modal&!worry&!satisfy&!suppose&!allow)]'
+    - 'i am not? @midAdverb? [(listen|learn|read|leave|come|call|think|talk|use|move|run|stay|hope|feel|start|meet|search|attach)] $|ADP|to|@determiner|@objectPronoun|ADJ|here'
+    - '^ <nounPhrase> is|are not? @midAdverb? [(play|go|get|come|work|grow|try|look|wait|take|run|rise|fall)] ADP|ADV|ADJ|to|NOUN&:plural'
+    - 'i|we|you|they am|are|was|were not? @midAdverb? [(:base&!:participle&VERB&:mostlyVerb&!:mostlyAdjective&!@modal&!like&!be&!have&!agree&!disagree&!think&!believe&!need&!want&!know&!understand&!hope&!prefer&!belong&!depend&!worry&!satisfy&!suppose&!allow&!please&!surprise&!excite&!confuse&!concern)] @particle|to|@objectPronoun&!me&!us&!him&!them'
+    - 'we|i|they am|are [(run)] out|late'
+    - '^ he|she is not? @midAdverb? [(:base&!:participle&VERB&:mostlyVerb&!:mostlyAdjective&!like)] @particle'
+    - '^ who is [(go|come|work|take|do)]'
+    - 'it is|was not? still? [(rain|snow)] $|,|outside|again|today|and|so|heavily'
+    - 'better|best off [(:base&VERB&!:participle)]'
   suggestion: '$1.gerund'
+  unless: 'is|are work'
   message: After “am”, “is” or “are”, a continuing action takes the -ing form.
   example: I am write to ask about the role.
   corrected: I am writing to ask about the role.
@@ -237,6 +261,14 @@
     - 'to [(became|went|took|gave|knew|came|chose|spent|bought|began|wrote|ate|drove|forgot)]'
     - 'to [(:past&VERB&:mostlyVerb&!:base)] @possessive|a|an|the|me|us|them'
     - 'prefer~ to [(:gerund&VERB)]'
+    - 'want~|like|need~|have~ to [(thanks)] you'
+    - 'on track to [(:gerund&VERB)]'
+    - '^ i|we|he|she|they used to [(:gerund&VERB)]'
+    - 'want~|need~|like|have~|going|able|try~|decide~|hope~|plan~ to [(:thirdPerson&!is)] a|an|the|@possessive|me|us|them|him|you|it'
+    - '<infinitiveLead> to [(:past&!:base&!:canBeAdjective|:past&!:base&VERB)]'
+    - '<infinitiveLead> to [(:gerund&VERB&!according&!regarding)] @determiner|@objectPronoun|ADP|$|ADV|that|to'
+    - 'to [(:past&!:participle&!:base&!was&!were&!did&!:canBeNoun)]'
+    - '@subjectPronoun|@modal|not have~ to [(:past&!:base&VERB)]'
   suggestion: '$1.base'
   unless:
     - 'to :base'
@@ -247,6 +279,9 @@
     - 'NOUN|PROPN|@indefinitePronoun|who|that|which @subjectPronoun? AUX? VERB to :past'
     - 'to lay|found'
     - '@whWord|which|that @subjectPronoun prefer~ to'
+    - 'devote~|dedicate~|give~|commit~ _? _? time to'
+    - 'NOUN|PROPN|@indefinitePronoun|who|that|which|what @subjectPronoun|PROPN AUX? VERB ADV? to :past'
+    - 'going to :gerund&:canBeNoun'
   message: After this “to”, use the base form of the verb.
   example: We need to discussing the budget.
   corrected: We need to discuss the budget.
@@ -277,6 +312,8 @@
     'let us [to] :base': ''
     'let us [(:gerund&VERB)]': '$1.base'
     '^|, please kindly [to] :base': ''
+    '^|, please [(:thirdPerson&!is)] @determiner|@objectPronoun': '$1.base'
+    'let us&:contracted not? [(:thirdPerson&!is|:past&!:base)]': '$1.base'
   message: A request or a suggestion uses the base form of the verb.
   example: Please to confirm your address.
   corrected: Please confirm your address.

@@ -133,7 +133,9 @@
 
 - id: same-tense-after-and
   patternId: tenseChoice
-  match: '<clauseStart> i|we|he|she|they @midAdverb? :past&VERB&!:base&!had&!@reportingVerb @nonVerb&!to|@personObject* and then? [(:base&!:past&VERB&:mostlyVerb&!hope&!think&!want&!need&!believe&!know&!look&!agree&!understand&!feel&!like&!expect&!thank&!wonder&!have&!do&!remain&!continue&!appreciate&!recommend&!suggest&!confirm&!apologize&!@modal)] @determiner|@objectPronoun'
+  match:
+    - '<clauseStart> i|we|he|she|they @midAdverb? :past&VERB&!:base&!had&!@reportingVerb @nonVerb&!to|@personObject* and then? [(:base&!:past&VERB&:mostlyVerb&!hope&!think&!want&!need&!believe&!know&!look&!agree&!understand&!feel&!like&!expect&!thank&!wonder&!have&!do&!remain&!continue&!appreciate&!recommend&!suggest&!confirm&!apologize&!@modal)] @determiner|@objectPronoun'
+    - '^ he|she @midAdverb? :past&VERB @nonVerb&!to|@personObject* and then? [(:base&!:past&VERB&!@modal&!like)] @determiner|@objectPronoun'
   suggestion: '$1.past'
   unless:
     - 'help~|see~|watch~|make~|let~|hear~ <object> :base'

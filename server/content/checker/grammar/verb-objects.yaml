@@ -3,6 +3,7 @@
   match:
     - 'let~ <object> [to] :base'
     - 'make~ <person> [to] :base&!be|be'
+    - 'let me|us|him|her|them [to] !@determiner&!PROPN&!$'
   suggestion: ''
   unless:
     - 'made <person> to'

@@ -116,6 +116,7 @@
     'be~|been waiting [(@possessive)] ADJ? answer|reply|response|feedback|confirmation': 'for $1'
     'search~&VERB [(information|answers|solutions|jobs)]': 'for $1'
     'ask~ [about] an extension|advance': for
+    'ask~ [(a|an)] ADJ* salary|pay|raise|receipt|copy|refund|quote|break': 'for $1'
   unless:
     - '@determiner|ADJ wait|search'
     - '@modal|that|which|rules|this|it also? apply~ to'

@@ -13,6 +13,7 @@
     '@modal|to :base&VERB&!be&!make&!keep&!find&!become&!feel&!get&!stay&!look&!seem&!consider&!have&!remain&!leave <object> @degreeAdverb|more? [(easy|quick|clear|correct|proper|fluent|efficient|careful)] $': '$1.adverb'
     'go~|went|going|doing @degreeAdverb? [good] $|,|so|and|for': well
     'recover~|know~|understand~|sell~|cook~|sing~|drive~|write~|function~|handle~ it|them? very|really|so|quite [good] $|,|ADP&!for|and': well
+    '^ <subject> :thirdPerson|:past&VERB in|up|out|off [(automatic|immediate|quick|slow|gradual|sudden)] $': '$1.adverb'
   unless:
     - '@determiner|ADJ|NOUN&:singular|@possessive|of work|change|changes|increase|increases|decrease|decreases|run|drive|play|sleep'
     - 'make~|keep~|find~|is|was _? _? work|change~|writing|reading|speaking'
@@ -33,6 +34,7 @@
     'sounds|looks [well] $|,|to': good
     '@possessive [(quickly|promptly|kindly|rapidly|carefully)] response|reply|answer|help|attention|support|feedback': '$1.adjective'
     'english|french|german|spanish|work|result~ is|are not? @degreeAdverb? [well] $|,': good
+    'is|was @degreeAdverb? [(kindly|nicely)] of you|him|her|them': '$1.adjective'
   message: This word describes a noun or a state, so it is an adjective and takes no -ly.
   example: We saw a significantly increase in sales.
   corrected: We saw a significant increase in sales.

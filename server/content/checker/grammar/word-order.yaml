@@ -2,7 +2,7 @@
   patternId: wordOrder
   rewrites:
     '@subjectPronoun|not|to|@modal like~|enjoy~|appreciate~|love~ [very much (<object>)] $|,|and|but|because': '$1 very much'
-    '@subjectPronoun [(like~|enjoy~|love~) very much] :gerund|to': really $1
+    '@subjectPronoun [(like~|enjoy~|love~) very much] :gerund|to': 'really $1'
     'speak~|know~|understand~ [(very? well|fluently) (<nounPhrase>)] $|,|and|but|because': '$2 $1'
     'speak~ [(very? well|fluently) (@language)]': '$2 $1'
     '@subjectPronoun [(:base&VERB|:thirdPerson&VERB|:past&VERB) (always|never|usually|often|sometimes|also)] @determiner|@objectPronoun|to&PART|NOUN': '$2 $1'
@@ -16,6 +16,7 @@
     ':base&VERB|:thirdPerson&VERB [(every day|week|month|morning) (the|@possessive ADJ* NOUN+)] $|,': '$2 $1'
     'need~|want~|require~ [(urgently|really) (a|an|the|some|@possessive ADJ* NOUN+)] $|,': '$2 $1'
     'have~ [(every day|week|month|morning|@weekday) (a|an ADJ* NOUN+)] $|,|ADP': '$2 $1'
+    '^ @subjectPronoun [(yesterday|tomorrow) (VERB|will <object>)] $': '$2 $1'
   unless:
     - '@finiteBe'
     - '@reportingVerb _ that'
@@ -79,7 +80,11 @@
     - 'turn~|switch~|put~|call~ [(off) (it|them)] $|,|ADP|until'
     - 'figure~|sort~|fill~|check~|try~|carry~|point~|work~|print~ [(out) (it|them)] $|,|ADP|and'
     - 'call~|pay~|send~|give~ [(back) (you|me|it|them|him)] $|,|ADP|tomorrow|later'
+    - 'VERB [(up|off|out|down|back) (me|us|him|them)] $|tomorrow|today|later|again|yesterday'
   suggestion: '$2 $1'
+  unless:
+    - 'get~|keep~|stay~|fall~|bounce~|live~|feed~|jump~|roll~|slide~|run~|come~|walk~|climb~|look~|go~ off|down|up me|us|him|them'
+    - 'take~|steal~|buy~|borrow~|bought _ off me|us|him|them'
   message: 'With this phrasal verb, a pronoun goes in the middle: set it up, call you back.'
   example: I will set up it tomorrow.
   corrected: I will set it up tomorrow.

@@ -1,13 +1,15 @@
 import { isCapitalized } from '../../text/letter-case';
 import type { PartOfSpeech, Token } from '../../text/tokenize';
 import type { Word } from './analyze-sentence';
-import { isPlausibleAs, type OpenClass } from './lexicon';
+import { getClassShare, isPlausibleAs, type OpenClass } from './lexicon';
 
 const OPEN_CLASSES: OpenClass[] = ['NOUN', 'VERB', 'ADJ', 'ADV'];
 /** Rarer words at the start of a sentence are left as names. */
 const MIN_COMMON_WORD_WEIGHT = 3;
 /** The tagger calls these conjunctions before an -ing form, but they never open a finite clause. */
 const PREPOSITION = /^(?:of|in|on|at|for|with|from|by|about|without)$/;
+const SUBJECT_PRONOUN = /^(?:i|he|she|they)$/;
+const MIN_VERB_SHARE = 0.1;
 const NOUN_PHRASE_OPENER = /^(?:an?|the|my|your|our|their)$/;
 
 /** The tagger was trained on correct text, so the lexicon and the neighbors overrule its tag. */
@@ -15,10 +17,12 @@ export function correctTag(word: Word, previousToken?: Token, nextToken?: Token)
   if (word.partOfSpeech === 'SCONJ' && PREPOSITION.test(word.normal)) {
     return 'ADP';
   }
-  const partOfSpeech = choosePlausibleTag(word, nextToken);
-  const isOpeningPlural = !previousToken && Boolean(word.entry?.singular);
-  if (partOfSpeech === 'VERB' && isOpeningPlural && nextToken?.partOfSpeech === 'AUX') {
+  if (isOpeningPlural(word, previousToken, nextToken)) {
     return 'NOUN';
+  }
+  const partOfSpeech = choosePlausibleTag(word, nextToken);
+  if (partOfSpeech === 'NOUN' && isVerbAfterSubject(word, previousToken)) {
+    return 'VERB';
   }
   if (partOfSpeech !== 'VERB' || !NOUN_PHRASE_OPENER.test(previousToken?.normal ?? '')) {
     return partOfSpeech;
@@ -28,6 +32,16 @@ export function correctTag(word: Word, previousToken?: Token, nextToken?: Token)
     return nextToken?.partOfSpeech === 'NOUN' ? 'ADJ' : partOfSpeech;
   }
   return isPlausibleAs(word.entry, 'NOUN') ? 'NOUN' : partOfSpeech;
+}
+
+/** The tagger reads `Nurses` in `Nurses has …` as a verb or a name. */
+function isOpeningPlural({ entry }: Word, previousToken?: Token, nextToken?: Token): boolean {
+  const isBeforeVerb = nextToken?.partOfSpeech === 'AUX' || nextToken?.partOfSpeech === 'VERB';
+  return !previousToken && isBeforeVerb && Boolean(entry?.singular) && isPlausibleAs(entry, 'NOUN');
+}
+
+function isVerbAfterSubject({ entry }: Word, previousToken?: Token): boolean {
+  return SUBJECT_PRONOUN.test(previousToken?.normal ?? '') && getClassShare(entry, 'VERB') >= MIN_VERB_SHARE;
 }
 
 function choosePlausibleTag(word: Word, nextToken: Token | undefined): PartOfSpeech {
