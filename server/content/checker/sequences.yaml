@@ -28,6 +28,7 @@ clauseStart:
   - 'and|but|so|because|that @sentenceAdverb|then|now|sometimes ,?'
   - '@reportingVerb|sure|fact|clear|true|so|afraid|opinion|doubt|obvious|is|mention~|explain~|state~|told|forget|remember that'
   - 'i|we|^ think|believe|hope|guess'
+  - 'mind|reminder|heard|evidence|given|assured that'
 opener:
   - 'ADV ADV?'
   - 'ADP ADP? <nounPhrase> <prepositionalPhrase>?'
@@ -118,6 +119,13 @@ infinitiveLead:
   - 'a good|bad|great idea|time'
   - '@takesObjectAndInfinitive|need~ @personObject'
   - 'how|whether'
+  - 'too ADJ for? @personObject?'
+  - 'can not wait'
+  - 'make~|find~ it @degreeAdverb|more? easy|easier|hard|harder|difficult|possible|impossible'
+  - 'it @modal? take~ @personObject? a|an|NUM? @timeUnit|while|time|ages'
+  - '@takesObjectAndInfinitive @determiner? @personNoun'
+  - '@subjectPronoun|not happen~|seem~|appear~|like~|love~|hate~'
+  - 'be~ not? afraid|lucky|prepared|about'
   - 'in order'
 # The start of a short sentence, up to where its verb belongs.
 openingSingular:

@@ -32,3 +32,14 @@ nounLikeVerb: >-
   repair fix review update change release cancel replace test check ship book schedule post delay
   focus base design plan finish answer install launch process charge print record report sign
   publish promote hire fire damage cause limit link form store measure collect
+# A base form that the tagger reads as a verb, and that cannot be a participle or an adjective.
+bareVerb: ':base&VERB&:oftenVerb&!:participle&!:past&!:canBeAdjective&!@modal&!like&!please'
+# Has no passive, so after “be” it needs the -ing form.
+intransitiveVerb: >-
+  go come wait listen talk arrive travel sleep sit stand stay laugh smile rain happen fall
+  rise work
+stativeVerb: >-
+  agree disagree believe need want know understand prefer belong depend consist exist seem mean
+  contain appear occur
+# Can be the object of “have” with no determiner.
+nounAfterHave: help access contact experience work support control trouble cause use hope doubt

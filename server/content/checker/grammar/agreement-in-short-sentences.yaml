@@ -7,6 +7,11 @@
     '^ @indefinitePronoun ADJ [have]': has
     '^ :gerund&VERB <object>? <prepositionalPhrase>? @midAdverb? [(take|make|help|save|cost|require|mean|seem)] @determiner|@objectPronoun|time|money|ADJ': '$1.thirdPerson'
     '^ the|this|@possessive ADJ* NOUN&:singular&!@collective [(refer|end|start|begin|run|look|sound|work|go|come|belong|continue|open|close)] to|in|on|at|ADJ|well|like <verblessEnd>': '$1.thirdPerson'
+    '^ <singularSubject> <prepositionalPhrase>? [(:base&!:past&!:participle&:oftenVerb&!@modal&!like&!be&!:mostlyAdjective)] ADJ&:mostlyAdjective|a|an|the|me|us|you <verblessEnd>': '$1.thirdPerson'
+    '^ NOUN&:singular&:mostlyNoun&!@collective&!@personNoun&!:oftenVerb|PROPN [(@bareVerb&:mostlyVerb)] a|an|the|me|us|you|to <verblessEnd>': '$1.thirdPerson'
+    'if|when|whether @weekday|that|this [(work|suit|sound|help)] $|for|you|ADJ': '$1.thirdPerson'
+    '^ @whWord? NOUN? [do] <singularSubject> @presentVerb&:oftenVerb @nonVerb* ?': does
+    '^|, how|where|what [are] the|@possessive NOUN&:singular&!@collective :gerund|?': is
   unless:
     - 'a lot|number|few|couple'
     - 'bacteria|criteria|phenomena|alumni|fungi|algae|memoranda'
@@ -14,6 +19,8 @@
     - ':mostlyNoun VERB&:canBeNoun&!:mostlyVerb ADP'
     - '^ DET|ADJ|NOUN|@possessive+ work|run|start|end|look to|in|on|at|like DET|@possessive'
     - 'conduct|use|cost|look of'
+    - 'PROPN&:name @bareVerb'
+    - '^ @whWord? do the|@possessive :singular :plural'
   unlessSentenceHas: '<pastTime>'
   message: The subject is singular, so the verb needs its -s form.
   example: This candidate tick all the boxes.
@@ -33,6 +40,8 @@
     '^ PROPN and PROPN|i [is]': are
     '^ PROPN and PROPN|i [(has|does|:thirdPerson&VERB&!is)]': '$1.base'
     '<clauseStart> <pluralSubject> @midAdverb? [(:thirdPerson&!is&!:canBeNoun&VERB)]': '$1.base'
+    '<openingPlural> [(:thirdPerson&!is&:oftenVerb)] too|a|an|the|me|us|ADJ&:mostlyAdjective <verblessEnd>': '$1.base'
+    '^ these|those @pluralNoun [(costs|looks|works|needs)] !AUX <verblessEnd>': '$1.base'
   unless:
     - 'NUM dollars|euros|pounds|miles|kilometers'
     - 'quarters|thirds|fifths|lots|loads|tons of'

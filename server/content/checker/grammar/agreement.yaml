@@ -8,6 +8,7 @@
     - '^ _? _? ,? @sentenceAdverb|addition it [(@presentVerb&VERB|have|do)]'
     - 'the|my second|first|last|other|next one @midAdverb? [(aim|show|need|have|use|seem|contain|allow|focus|do)]'
     - '^ who @midAdverb? [(@presentVerb&VERB&!:participle&!do&!have)] @determiner|@objectPronoun|to'
+    - '^ that|this [(sound|look|seem|feel|work|make|depend|mean)] ADJ&:mostlyAdjective|like|sense|for|on|that !AUX&!VERB* $'
   suggestion: '$1.thirdPerson'
   unless:
     - '@modal|do~|to not? he|she|it|this _'
@@ -35,6 +36,7 @@
     - 'if|when|that|hope|because you [(:thirdPerson&VERB&!is)]'
     - '<clauseStart> you @midAdverb* [(:thirdPerson&!is&VERB)]'
     - 'i|we|they ADV [(:thirdPerson&!is&VERB)]'
+    - 'before|after|until|once|as|where|so you [(:thirdPerson&!is&VERB)]'
   suggestion: '$1.base'
   unless: 'NOUN|PROPN i'
   message: After “I”, “you”, “we” or “they”, the verb has no -s.
@@ -54,6 +56,7 @@
     '<clauseStart> i [is|are]': am
     '<clauseStart> these|those [is]': are
     'when|if|because|although|^ you|we|they [be] ADJ|a|an|:gerund': are
+    'because|when|but i [were]': was
   unless: 'if _ be ADJ enough'
   message: 'The form of “be” has to match its subject: I am, it is, they are; it was, they were.'
   example: They was late again.

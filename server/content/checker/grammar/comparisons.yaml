@@ -57,6 +57,7 @@
     'be~ more|less ADJ [that] NOUN|:gerund $': than
     'more|less ADJ NOUN [that] ADJ NOUN $': than
     'more|less|fewer NOUN [that] me|him|her|us|them $': than
+    'be~ the [more] ADJ NOUN&:singular in|i|we|ever town|the|have|had|ever': most
   unless:
     - ':comparative as a|an|@timeNoun|NOUN|PROPN|the|you|it'
     - 'as well|soon|long like'
@@ -74,14 +75,15 @@
   patternId: comparison
   rewrites:
     '^ the :comparative|more|less !,+ , the :comparative|more|less ADJ? [(is|are|will) (<nounPhrase>)] $': '$2 $1'
-    '^ [(more)] @subjectPronoun !,+ , the? more|:comparative': the $1
-    '^ the more !,+ , [(more|:comparative)] @subjectPronoun|the': the $1
+    '^ [(more)] @subjectPronoun !,+ , the? more|:comparative': 'the $1'
+    '^ the more !,+ , [(more|:comparative)] @subjectPronoun|the': 'the $1'
     'more|less NOUN [that] @possessive|the ADJ* @personNoun $': than
     'be~ ADV? :comparative [of] the|@possessive|last|mine|ours': than
     'the :superlative NOUN+ [of] the world|company|country|city|market': in
-    '^ the :comparative|more|less !,+ !,* , [(more|less|:comparative)] ADJ|NOUN? @subjectPronoun|the|@possessive': the $1
-    '^ [(:comparative|more|less)] ADJ? the !,+ , the :comparative|more|less': the $1
+    '^ the :comparative|more|less !,+ !,* , [(more|less|:comparative)] ADJ|NOUN? @subjectPronoun|the|@possessive': 'the $1'
+    '^ [(:comparative|more|less)] ADJ? the !,+ , the :comparative|more|less': 'the $1'
     '^ the more [(@subjectPronoun) (@finiteBe) (ADJ)] , the': '$3 $1 $2'
+    'the sooner|earlier|more|bigger|faster ,? the [best] $': better
   unless: 'the :comparative of'
   message: 'Check the comparison: “the more…, the better…”, “better than” and “the best in”.'
   example: The more we test, the better is the product.

@@ -27,6 +27,7 @@
     'show~|sell~|make~|do~|in|of|for|with [there] product~|way|own|free|family|parents|friends|studies|future|life !AUX': their
     'send~|give~|tell~|show~ me|us [you are&:contracted] email|phone|name|number|address|opinion|feedback|:mostlyNoun': your
     '^|VERB&!@reportingVerb|ADP [you are&:contracted] ADJ? @alwaysCountable|email|name|team|order|account': your
+    '^ [who is&:contracted] :canBeNoun is|are|was this|that|it|these': whose
   unless: 'as|than there'
   message: 'These words sound alike but mean different things: there, their; your, you’re.'
   example: Thank you for you patience.

@@ -2,9 +2,10 @@
   patternId: gerundOrInfinitive
   rewrites:
     'look~ forward to [(:base&:mostlyVerb|hear|meet|work|see|talk|speak|discuss|start|welcome)] !$&!of': '$1.gerund'
-    'look~ forward [(:gerund)]': to $1
+    'look~ forward [(:gerund)]': 'to $1'
     'look~ forward [for]': to
-    'look~ forward [(@possessive)]': to $1
+    'look~ forward [(@possessive)]': 'to $1'
+    'look~ [for] to :gerund|hear|meet|see': forward
   message: In “look forward to”, “to” is a preposition, so a noun or an -ing form follows it.
   phrase:
     term: look forward to
@@ -70,6 +71,7 @@
     - '^ how|what about [(:base&VERB)] @determiner'
     - 'competent|interested|experienced|skilled|successful in [(:base&VERB&:mostlyVerb)] :plural|@determiner'
     - 'from|besides|without|before|after|by|of|about [(:base&!:participle&VERB&!:mostlyNoun&!:mostlyAdjective&!@modal&!like&!back&!have&!do)] a|an|the|@possessive|me|us|them|him|it'
+    - 'thank~ you? for [(come|listen|wait|read|join|understand|ask|call|write|report|try|watch)] $|,|to|this|me|us'
   suggestion: '$1.gerund'
   unless:
     - 'VERB in|on|about|by|before|after have|do'
@@ -242,6 +244,7 @@
     - '<infinitiveLead> [(@baseVerb&!have&!do&!help&!please&!:canBeAdjective&!:canBeNoun|be)]'
     - '<infinitiveLead> [(:base&!:participle&!@modal&!like&!please&!back&!AUX&!:mostlyNoun&!:mostlyAdjective&!ADV&!ADP&!ADJ&!help&!access)] a|an|the|@possessive|me|us|them|him|out|off'
     - 'be~ not? sure how|what|where|when [(@baseVerb|do)] this|it|that|the'
+    - '@subjectPronoun|not need~|want~ [(focus|work|talk|speak|go|look|think|listen)] on|to|about|at|with'
   suggestion: 'to $1'
   unless:
     - 'what|whatever|all|NOUN @subjectPronoun want~|need~|try~|decide~'

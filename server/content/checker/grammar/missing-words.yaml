@@ -60,6 +60,9 @@
     '^|, how|what|where|why [(@possessive|the NOUN&:singular :gerund)]': 'is $1'
     '^|, how|what|where|why|who [(you|we|they :gerund&VERB)]': 'are $1'
     'want~|need~|have~|going|like|try~ to [(:mostlyAdjective&ADJ&!:base&!:participle&!:gerund|on|a|an)] $|time|with|about|for|at|in': 'be $1'
+    '^ @indefinitePronoun <prepositionalPhrase> [(@degreeAdverb ADJ)] $': 'is $1'
+    '^ this|that [(not|@degreeAdverb ADJ&:mostlyAdjective)] $|,|for|to': 'is $1'
+    'think~|thought|because|but|although|that <singularSubject> [(@degreeAdverb|not ADJ&:mostlyAdjective)] $': 'is $1'
   unless:
     - 'AUX|VERB _? _? _? and|, i'
     - '@determiner ADJ? will|might|must'
@@ -72,6 +75,7 @@
     - '^ the|@possessive|this|that|every|these|those _+ _* AUX|:past&VERB|:thirdPerson&VERB'
     - '<openingSingular> _* _* ,|:'
     - ':thirdPerson&!:mostlyNoun a|an|ADJ'
+    - '^ that|this sound|look|feel|taste|smell ADJ'
   message: This sentence needs a form of “be”.
   example: My laptop acting up again.
   corrected: My laptop is acting up again.

@@ -47,6 +47,7 @@
     'nobody|nothing [(can|could|will) not] :base': '$1'
     'not @midAdverb? :base|:participle [none] NOUN': any
     'not be [no] NOUN|:gerund': any
+    'wait~|stay~ @nonVerb* until <subject> [do not] :base': ''
   unless: 'not do|say nothing'
   message: English uses one negative word in a clause.
   example: We didn't find nothing in the logs.

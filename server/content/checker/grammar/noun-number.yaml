@@ -41,6 +41,11 @@
     'VERB|ADP these|those ADJ* [(NOUN&:singular&:lowercase&:mostlyNoun&!:gerund&!@collective&!@massNoun&!@singularMassNoun)] $|,|ADP': '$1.plural'
     '^ many|several|both|@pluralNumber ADJ* [(@countable|family|side|name|pound)] VERB&:past|@modal|are|were|have': '$1.plural'
     'a? thousand|hundred|million|dozen [(@countable&!@collective)] $|,|ADP': '$1.plural'
+    'these|those|the|for @pluralNumber [(term|night|department|thing|@timeUnit&:singular&!second&!quarter)] $|,|together': '$1.plural'
+    '^ @pluralNumber|many|several|these|both ADJ* [(NOUN&:singular&:lowercase&!@collective&!@massNoun&!@unitSymbol)] are|were|have': '$1.plural'
+    '^ all the [(@personNoun&:singular&!@collective&!people)] VERB|AUX': '$1.plural'
+    'VERB|ADP some [(question|example|suggestion|mistake|tip|comment)] $|,|for|about|with|during|on': '$1.plural'
+    'been|done|tried|told|seen|visited|said|called there|it|you|this|that|him|her|them? many [time] $|,|before': times
   unless:
     - 'ADP|a|an|the @pluralNumber :singular VERB|:participle'
     - 'NOUN|PROPN|:name|NUM NUM !@timeUnit'
@@ -48,18 +53,17 @@
     - 'many|those|these|several|few :mostlyVerb'
     - 'these|those report|plan|result|answer|request|list|link|feature|update|challenge|issue|document|copy|project|contract'
     - 'a|an|the|@possessive @pluralNumber @timeUnit old|long'
-    - 'many time'
     - 'a lot of company'
     - 'NUM in NUM'
-    - 'many music|work|time'
+    - 'many music|work'
     - 'both NOUN and'
     - 'bacteria|criteria|phenomena|data|media|alumni|fungi|algae'
     - 'the|this|that|each|every|per NUM'
     - 'PROPN|page|chapter|room|version|level|phase|step|grade|day|year|week|figure|table|section|number|top|at NUM'
-    - 'save~|spend~|waste~|lose~|take~|took|have~|need~ many time'
     - 'a lot of paper|change|material|work|room'
     - '$|£|€|SYM NUM'
     - 'first|other|last|these|those @pluralNumber point|report|work|study|change|test|result|answer|cause to|in|at|on|from'
+    - 'save~|spend~|waste~|lose~|take~|took|have~|need~ many time'
   message: After this word, the noun is plural.
   example: We tested several option before choosing.
   corrected: We tested several options before choosing.
@@ -72,6 +76,7 @@
   match:
     - 'one|each|some|many of the|@possessive|these|those most? ADJ* [(NOUN&:singular&!@collective&!@massNoun&:mostlyNoun|@countable&!@collective|place|area|part|sport|point)] $|,|ADP|AUX|that|which|who|@subjectPronoun'
     - 'one of the most|best|biggest ADJ* NOUN [(NOUN&:singular&@countable)] $|,|ADP|that'
+    - 'one of the :superlative|most ADJ? [(company|team|family|group|government)] in|of|that|$'
   suggestion: '$1.plural'
   unless:
     - 'some of'
@@ -97,6 +102,8 @@
     'ADP a|an ADJ* NOUN&:singular? [(@pluralNoun&!people&!@uncountablePlural&:mostlyNoun)] $': '$1.singular'
     'this|one|a|an|next [(@timePlural&!ages|mornings|afternoons|evenings|weekends)] $|,|ADP|ago|or|and|to': '$1.singular'
     '^ this|that|a|an|one ADJ* [(@pluralNoun&!people&!@uncountablePlural)] is|was|has': '$1.singular'
+    "a|an|one|every ADJ* [(women|men|children|feet|teeth)] !NOUN&!'s": '$1.singular'
+    'on|for|to|with|in|spend~|spent|notice~|need~|have~ a|an|one ADJ* [(@pluralNoun&!people&!@uncountablePlural&!@timePlural)] this|that|in|on|to <verblessEnd>': '$1.singular'
   unless:
     - 'few|many|couple|dozen|hundred|thousand|million _? :plural'
     - ':plural|they|we each'
@@ -161,6 +168,8 @@
     - 'why|that|because|when|if [peoples] VERB|AUX'
     - 'of|the|other|some|these|those [persons] who|that'
     - 'team|group of NUM [peoples]'
+    - '@pluralNumber|NUM&:digits [peoples] $|,|ADP&!of|VERB|AUX'
+    - "many|several [person] !NOUN&!'s"
   suggestion: people
   message: The usual plural of “person” is “people”, with no -s.
   example: Many peoples work from home.

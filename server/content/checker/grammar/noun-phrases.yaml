@@ -9,6 +9,7 @@
     - 'a|an ADJ* few|NUM _? _? :plural'
     - 'and a half'
     - 'a|an top-ten|top-five|so-called'
+    - 'a long ways'
   message: “A” and “an” mean “one”, so they do not go with a plural noun. Drop the article, or make the noun singular.
   example: We work with an international clients.
   corrected: We work with international clients.

@@ -6,6 +6,7 @@
     - 'be~ @degreeAdverb? typical [for]'
     - 'independent [on]'
     - 'in charge [for|on] the|:gerund|@possessive|this'
+    - 'in charge [for|on|about] NOUN&!@timeNoun'
   suggestion: of
   unless: 'afraid for'
   message: 'This adjective takes “of”: proud of, aware of, capable of.'
@@ -177,6 +178,7 @@
     'is|are|not|am :gerund|work~|available|busy [in] the moment $': at
     '[along] the years|decades|centuries': over
     'in relation [with] the|your|this|our|my': to
+    'be~ not? [at] holiday|vacation|leave $|,|until|this|next': 'on'
   unless:
     - 'increase~|rise~|change~|drop|interest~|invest~|involved|believe~|difference~|role|work~|career|job|degree in'
     - 'comment~|feedback|report~|notes|update~|decide~|agree~|focus~|based|depend~|click~|thoughts|word|up|work~|impact|effect|rely~ on|at'

@@ -43,6 +43,8 @@
     'is|was|are|not [my] $': mine
     'is|was|are|not|than [your] $': yours
     'is|was|are|not|than [our] $': ours
+    'his or [hers] NOUN': her
+    '^ is|are this|that|these|those|it NOUN? [your] ?': yours
   message: Use “my”, “your” or “our” before a noun, and “mine”, “yours” or “ours” alone.
   example: They forgot there passports.
   corrected: They forgot their passports.

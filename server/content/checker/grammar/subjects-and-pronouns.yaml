@@ -8,6 +8,7 @@
     - 'that|because|but|think|if the|@possessive ADJ* NOUN? NOUN&:singular&!@timeNoun&!reason&!way&!moment&!thing&!fact&!problem [it] is|was|has !AUX&!VERB+ $'
     - '^ the|@possessive|this ADJ* NOUN? NOUN&:singular&!@timeNoun&!reason&!way&!moment&!thing&!fact&!problem [it] is|was|has|:thirdPerson&VERB !AUX&!VERB+ $'
     - '^ the|@possessive|these ADJ* NOUN? @pluralNoun&!@timePlural&!reasons&!ways&!things [they] are|were !AUX&!VERB+ $'
+    - '^ @possessive ADJ* @personNoun&:singular [he|she] :thirdPerson&VERB|:past&VERB <verblessEnd>'
   suggestion: ''
   message: The sentence already has a subject, so it needs no pronoun as well.
   example: My manager she is very supportive.
@@ -88,6 +89,7 @@
     '^ there [have] @pluralNumber|no|a lot|ADJ? of? :plural': are
     '^|,|because|that [it gives] many|several ADJ? things|reasons|people|ways|possibilities': there are
     '^ [exists] a|an': there is
+    '^ [it has] many|several|lots|@pluralNumber of? people in|at': there are
   message: To say that something exists, use “there is” or “there are”.
   example: There have many reasons for this.
   corrected: There are many reasons for this.
@@ -112,6 +114,8 @@
     'ADP|VERB [mine] NOUN&:plural|@countable $|,|ADP': my
     'ADP|VERB [yours] NOUN&!@timeNoun': your
     'ADP|VERB [ours] NOUN&!@timeNoun': our
+    '^ [me and him] VERB|AUX': he and I
+    '^ [me and her] VERB|AUX': she and I
   unless:
     - 'i _* _* myself'
     - 'VERB you own NOUN'
@@ -126,6 +130,7 @@
     'feel~ [@reflexive] ADJ&!:participle|very|more|so|tired|confident': ''
     'relax~|concentrate~|apologize~|complain~|hurry~ [@reflexive]': ''
     'we|they|you meet~|know~|see~ [ourselves] at|in|on|tomorrow|next': each other
+    'i hurt|cut|burned|introduced|enjoyed|taught|blamed|asked|told [me] $|when|with|at|on|and': myself
   message: This verb is not reflexive in English.
   example: I feel myself confident about the exam.
   corrected: I feel confident about the exam.

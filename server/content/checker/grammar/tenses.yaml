@@ -115,6 +115,7 @@
     'he|she [is (learning|studying|working|living|teaching)] @nonVerb* for NUM|many years': 'has been $1'
     'he|she [(works|lives)] @nonVerb* for NUM|many years': 'has $1.participle'
     'i [am (working|living)] @nonVerb* during|since NUM years': 'have been $1'
+    'i|we|they [am|are (living|working)] @nonVerb* all @possessive life|lives': 'have been $1'
   unlessSentenceHas: 'next|tomorrow'
   message: For something that began in the past and is still true, use the present perfect.
   example: I know her for ten years.
@@ -238,6 +239,8 @@
     - '^ when|before <subject> :past !,* , <subject> [has|have] already :participle'
     - 'realized|discovered|noticed|found that? <subject> [has|have] :participle !,* before|earlier'
   suggestion: had
+  rewrites:
+    '^ when|by the? time? <subject> arrived|got !,* , <nounPhrase> [already] :participle&VERB': had already
   message: For something that was already complete at a past moment, use “had” and the past participle.
   example: When we arrived, the call has already started.
   corrected: When we arrived, the call had already started.
@@ -278,6 +281,8 @@
   patternId: tenseChoice
   match: '^ <pastTime> ,? i|we|he|she|they [have|has (:base&!:participle&:mostlyVerb)]'
   suggestion: '$1.past'
+  rewrites:
+    '^ tomorrow ,? i|we|he|she|they [(:past&VERB&!:base&!had&!:canBeNoun)] <verblessEnd>': 'will $1.base'
   message: With a finished time such as “yesterday”, use the past simple.
   example: Yesterday I have send the file.
   corrected: Yesterday I sent the file.

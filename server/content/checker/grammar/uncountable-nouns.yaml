@@ -13,6 +13,7 @@
     'keep~|stay~|lose~|be~ in? [contacts] with': contact
     '[(healths|happinesses|funs|musics)] $|,|and': '$1.singular'
     'years|months of ADJ? [experiences] $|,|and': experience
+    'have~ long|short|dark|blond|blonde|brown|curly [hairs] $|,|and': hair
   unless:
     - 'several|few|various|numerous|@pluralNumber ADJ* !@timePlural'
     - 'researches have|are|were|show|suggest|indicate'
@@ -26,16 +27,17 @@
 - id: uncountable-with-plural-words
   patternId: uncountableNoun
   rewrites:
-    '[many (ADJ*) (@uncountablePlural) have]': a lot of $1 $2.singular has
-    '[many (ADJ*) (@uncountablePlural) (show|suggest|indicate|prove)]': a lot of $1 $2.singular $3.thirdPerson
-    '[many (ADJ*) (@uncountablePlural)] !@finiteBe': a lot of $1 $2.singular
-    '[these (ADJ*) (@uncountablePlural|@uncountable) are]': this $1 $2.singular is
-    '[these (ADJ*) (@uncountablePlural|@uncountable)] !NOUN': this $1 $2.singular
-    '[those (ADJ*) (@uncountablePlural|@uncountable)] !NOUN': that $1 $2.singular
+    '[many (ADJ*) (@uncountablePlural) have]': 'a lot of $1 $2.singular has'
+    '[many (ADJ*) (@uncountablePlural) (show|suggest|indicate|prove)]': 'a lot of $1 $2.singular $3.thirdPerson'
+    '[many (ADJ*) (@uncountablePlural)] !@finiteBe': 'a lot of $1 $2.singular'
+    '[these (ADJ*) (@uncountablePlural|@uncountable) are]': 'this $1 $2.singular is'
+    '[these (ADJ*) (@uncountablePlural|@uncountable)] !NOUN': 'this $1 $2.singular'
+    '[those (ADJ*) (@uncountablePlural|@uncountable)] !NOUN': 'that $1 $2.singular'
     '[(@uncountablePlural) are]': '$1.singular is'
     '[(@uncountablePlural) were]': '$1.singular was'
     '[(@uncountablePlural) have]': '$1.singular has'
     '[many (ADJ*) progresses]': 'a lot of $1 progress'
+    'there [are many (ADJ*) (@uncountablePlural)]': 'is a lot of $1 $2.singular'
   unless: 'several|few|various|numerous|previous|recent|other|@pluralNumber ADJ* researches'
   message: This noun is uncountable, so the words around it are singular too.
   example: These informations are confidential.
@@ -57,6 +59,7 @@
     'have~|get~|need~|give~ [a|an] access|permission $|,|to|but|and': ''
     '[a|an] ADJ? public transport|transportation $|,|AUX|ADP|to': ''
     'have~|is|was [a] great|good|real fun': ''
+    'need~|want~|for|get~ [a] help $|,|with|from': some
   unless:
     - 'a little|few'
     - 'weather|news|research|software|traffic|progress|information update|report|release'
@@ -99,6 +102,7 @@
     - 'thank~ you? so much'
     - 'how much @pluralNoun are|were :gerund'
     - 'too much good|red|green|blue|black|white'
+    - 'been|done|tried|told|seen|visited|said|called there|it|you|this|that|him|her|them? many time'
   message: Use “many”, “few” and “fewer” with plural nouns, and “much”, “little” and “less” with uncountable ones.
   example: We had less errors this month.
   corrected: We had fewer errors this month.

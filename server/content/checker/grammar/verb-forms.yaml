@@ -4,6 +4,7 @@
     - '@modal&AUX not? @midAdverb? [(:thirdPerson|:past|:participle|:gerund)]'
     - '^|, @whWord? @modal @subjectPronoun please|@midAdverb? [(:thirdPerson&VERB|:past|:gerund&VERB)]'
     - 'it|that|he|she|we|they|i|you will|can|must|might [(:thirdPerson&!is)]'
+    - '^ @modal you please|kindly [(:thirdPerson&!is)]'
   suggestion: '$1.base'
   unless:
     - '@modal not? @midAdverb? :base|@modal'
@@ -11,12 +12,13 @@
     - '@determiner&!that&!this ADJ? can|will|might|must'
     - '@whWord @modal :gerund'
     - '^ @modal :gerund|:thirdPerson'
-    - 'can|could|may|will|should is|was|has|depends'
+    - '!@subjectPronoun can|could|may|will|should is|was|has|depends'
     - 'would&:contracted not? ADV? :participle'
     - '@modal not? ADV? lay|found|ground|wound|saw|bore|fell'
     - '@modal not? @midAdverb? been|done|known|gone|seen|taken|given|written|located|based|used|allowed|required|needed|interested|held|shown'
     - '@whWord @modal :plural be|look|have|cost'
     - 'ADP this|that can|will'
+    - '@whWord|NOUN|all|everything|best|whatever|as @subjectPronoun @modal is|was|has|depends'
   message: After a modal verb such as “can”, “will” or “should”, use the base form of the verb.
   example: The new version will includes dark mode.
   corrected: The new version will include dark mode.
@@ -184,6 +186,7 @@
     - 'be torture'
     - 'close on foot'
     - 'are|is cover for'
+    - 'been @intransitiveVerb'
   message: 'The passive needs “be” and the past participle: is based, was written.'
   example: The report will be send on Monday.
   corrected: The report will be sent on Monday.
@@ -298,6 +301,7 @@
     'be~|have~ [putted]': put
     'i|we|he|she|they|have|has also? [leaded] @determiner': led
     '[felt] through $|at|because|when|after|last': fell
+    'prices|costs|sales|rents|temperatures|unemployment|inflation [raised] by|to|$|sharply|again': rose
   unless: 'have~ fallen'
   message: 'Check this irregular verb: fall, fell, fallen; lead, led, led; lose, lost, lost.'
   example: The delay has lead to complaints.

@@ -136,6 +136,7 @@
   match:
     - '<clauseStart> i|we|he|she|they @midAdverb? :past&VERB&!:base&!had&!@reportingVerb @nonVerb&!to|@personObject* and then? [(:base&!:past&VERB&:mostlyVerb&!hope&!think&!want&!need&!believe&!know&!look&!agree&!understand&!feel&!like&!expect&!thank&!wonder&!have&!do&!remain&!continue&!appreciate&!recommend&!suggest&!confirm&!apologize&!@modal)] @determiner|@objectPronoun'
     - '^ he|she @midAdverb? :past&VERB @nonVerb&!to|@personObject* and then? [(:base&!:past&VERB&!@modal&!like)] @determiner|@objectPronoun'
+    - '^ i|we|he|she|they :past&VERB @nonVerb|@personObject* yesterday|ago and then? [(@bareVerb&!hope&!think&!want&!need&!believe&!know&!look&!agree&!understand&!feel&!expect&!wonder&!have&!do)] @determiner|@objectPronoun'
   suggestion: '$1.past'
   unless:
     - 'help~|see~|watch~|make~|let~|hear~ <object> :base'
@@ -153,6 +154,7 @@
     '[felled] asleep|behind|apart|through|ill': fell
     'i|we|he|she|they [grounded] to a halt': ground
     '[wounded] up :gerund': wound
+    'it|this|that|NOUN [costed] too|me|us|more|less|a|NUM|SYM|about|only|so': cost
   message: This verb is already in the past without -ed.
   example: I founded out about the change yesterday.
   corrected: I found out about the change yesterday.

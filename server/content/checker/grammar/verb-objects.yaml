@@ -4,6 +4,7 @@
     - 'let~ <object> [to] :base'
     - 'make~ <person> [to] :base&!be|be'
     - 'let me|us|him|her|them [to] !@determiner&!PROPN&!$'
+    - 'help~ me|us|him|her|them [on|for|in] @bareVerb @objectPronoun|@determiner'
   suggestion: ''
   unless:
     - 'made <person> to'
@@ -20,6 +21,7 @@
     'make~|let~ me|us|him|them [(:thirdPerson&VERB|felt|thought|knew|realized)]': '$1.base'
     'help~ me|us|him|them [(:gerund&VERB)] !$': '$1.base'
     'make~|let~|help~ me|us|him|them [(:past&!:participle)]': '$1.base'
+    'let~|help~ me|us|him|her|them [(knows|knowing|knew)]': '$1.base'
   message: After “make” or “let” and a person, use the base form of the verb.
   example: The feedback made me to rethink the design.
   corrected: The feedback made me rethink the design.

@@ -39,6 +39,7 @@
   match:
     - 'be~|seem~|look~|feel~|get~ not? very|so|really|more|quite|too [(satisfy|confuse|excite|disappoint|surprise|worry|bore|tire|relax|annoy|frustrate|motivate|stress)] $|,|with|about|by|than|and|because'
     - 'it|this|NOUN is|are|was|were not [(support|allow|include|require|implement|install|test|approve|finish|fix|use|update|cover)] on|in|by|yet|anymore|$'
+    - 'a|an very|highly|really|more [(experience|qualify|skill|motivate|talent|detail|complicate|organize)] NOUN'
   suggestion: '$1.participle'
   unless:
     - 'there be~ _? _? _? _'
@@ -75,3 +76,12 @@
   example: She is the best manager I have ever worked.
   corrected: She is the best manager I have ever worked with.
   counterExample: It is the hardest I have ever worked.
+
+- id: reported-negative-command
+  patternId: verbPattern
+  match: 'told|asked|warned|advised|reminded me|us|him|her|them [do not] :base'
+  suggestion: not to
+  message: To report a negative instruction, use “not to” and the verb.
+  example: He told me don’t worry.
+  corrected: He told me not to worry.
+  counterExample: He told me not to worry.

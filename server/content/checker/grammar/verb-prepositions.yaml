@@ -83,6 +83,7 @@
   suggestion: at
   rewrites:
     'can|could you please? [(look)] it|this|them $': '$1 at'
+    '@subjectPronoun|please|to|^ [(look~|stare~|glance~|shout~)] me|him|them|us $|,|and|when': '$1 at'
   unless:
     - 'look~ to the _+ for'
     - 'look in the mirror|fridge|box|folder|drawer'

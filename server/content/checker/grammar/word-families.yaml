@@ -38,7 +38,7 @@
     - 'i|you|we|he|she|they @finiteBe not? @degreeAdverb|more? [(@nounWithAdjective)] for|to|of|about|with|on|at|that|$|,'
     - '^ @finiteBe you|we|they|he|she [(@nounWithAdjective)] !NOUN'
     - 'it is|was not? [(@nounWithAdjective&!luck)] for|to'
-    - 'a|an very [(@nounWithAdjective)] NOUN'
+    - 'a|an really|very|quite|extremely [(@nounWithAdjective)] NOUN|:canBeNoun'
   suggestion: '$1.adjective'
   unless:
     - 'there _? _? _? be~'

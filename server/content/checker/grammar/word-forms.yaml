@@ -14,6 +14,7 @@
     'go~|went|going|doing @degreeAdverb? [good] $|,|so|and|for': well
     'recover~|know~|understand~|sell~|cook~|sing~|drive~|write~|function~|handle~ it|them? very|really|so|quite [good] $|,|ADP&!for|and': well
     '^ <subject> :thirdPerson|:past&VERB in|up|out|off [(automatic|immediate|quick|slow|gradual|sudden)] $': '$1.adverb'
+    'VERB&!be~&!make~&!keep~&!stay~&!seem~&!look~&!remain~&!become~&!get~&!feel~&!sound~ as [(quick|clear|careful|slow|quiet|efficient)] as possible': '$1.adverb'
   unless:
     - '@determiner|ADJ|NOUN&:singular|@possessive|of work|change|changes|increase|increases|decrease|decreases|run|drive|play|sleep'
     - 'make~|keep~|find~|is|was _? _? work|change~|writing|reading|speaking'
@@ -47,6 +48,8 @@
     'he|she|they|you|people|students be~ @degreeAdverb|not? [(interesting|exciting|confusing|satisfying)] in|about|with': '$1.participle'
     'meeting|lecture|presentation|film|movie|book|topic|job|task|news|result~|instructions|idea|project|course be~ @degreeAdverb? [(interested|bored|excited|tired|surprised|disappointed|frustrated)] $|,|and|for|because': '$1.gerund'
     'a|an very? [(interested|bored|excited)] idea|topic|book|project|job|opportunity|question|article|experience': '$1.gerund'
+    'a|an very|really? [(amazed|interested|bored|excited|surprised|tired|disappointed|embarrassed)] experience|day|trip|film|movie|story|result|journey|place|city|situation|holiday|week|meeting': '$1.gerund'
+    'instructions|explanation|directions|website|form|menu be~ @degreeAdverb [(confused)] $|,': '$1.gerund'
   unless: 'ADP @determiner? ADJ* NOUN+ be~'
   message: An -ed adjective says how someone feels. An -ing adjective describes what causes the feeling.
   example: I am confusing about the new policy.
@@ -142,6 +145,7 @@
     'make~ it|this|life|things [inconvenience] for|to': inconvenient
     'i|we @finiteBe @degreeAdverb? [impressive] by|with': impressed
     'feel~|be~ very|so [pressure|stress] $|,': stressed
+    'the|our|its [economic] is|was|has|will|$': economy
   unless:
     - 'there be~'
     - 'key|it|that|this|what is patience|safety'

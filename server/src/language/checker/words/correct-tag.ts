@@ -41,7 +41,10 @@ function isOpeningPlural({ entry }: Word, previousToken?: Token, nextToken?: Tok
 }
 
 function isVerbAfterSubject({ entry }: Word, previousToken?: Token): boolean {
-  return SUBJECT_PRONOUN.test(previousToken?.normal ?? '') && getClassShare(entry, 'VERB') >= MIN_VERB_SHARE;
+  return (
+    SUBJECT_PRONOUN.test(previousToken?.normal ?? '') &&
+    getClassShare(entry, 'VERB') >= MIN_VERB_SHARE
+  );
 }
 
 function choosePlausibleTag(word: Word, nextToken: Token | undefined): PartOfSpeech {

@@ -12,6 +12,7 @@ import {
 export type WordTest = (word: Word) => boolean;
 
 const MIN_DOMINANT_SHARE = 0.75;
+const MIN_FREQUENT_SHARE = 0.35;
 const YEAR = /^(?:19|20)\d\d$/;
 const CONTENT_TAGS = new Set(['NOUN', 'PROPN', 'VERB', 'AUX', 'ADJ', 'ADV']);
 const FINITE_FORMS_OF_BE = new Map<string, VerbForm[]>([
@@ -54,11 +55,9 @@ function testVerbForm(form: VerbForm): WordTest {
     !word.isName && getVerbForms(word).includes(form) && isPlausibleAs(word.entry, 'VERB');
 }
 
-function testDominantClass(openClass: OpenClass): WordTest {
+function testClassShare(openClass: OpenClass, minShare: number): WordTest {
   return ({ entry, partOfSpeech, isName }) =>
-    !isName &&
-    CONTENT_TAGS.has(partOfSpeech) &&
-    getClassShare(entry, openClass) >= MIN_DOMINANT_SHARE;
+    !isName && CONTENT_TAGS.has(partOfSpeech) && getClassShare(entry, openClass) >= minShare;
 }
 
 /** The tests that a token pattern names as `:feature`. */
@@ -73,9 +72,10 @@ export const WORD_FEATURES: Record<string, WordTest> = {
   comparative: isComparative,
   superlative: ({ lowercase, lemma, partOfSpeech }) =>
     partOfSpeech === 'ADJ' && lowercase.endsWith('st') && lemma !== lowercase,
-  mostlyVerb: testDominantClass('VERB'),
-  mostlyNoun: testDominantClass('NOUN'),
-  mostlyAdjective: testDominantClass('ADJ'),
+  mostlyVerb: testClassShare('VERB', MIN_DOMINANT_SHARE),
+  mostlyNoun: testClassShare('NOUN', MIN_DOMINANT_SHARE),
+  mostlyAdjective: testClassShare('ADJ', MIN_DOMINANT_SHARE),
+  oftenVerb: testClassShare('VERB', MIN_FREQUENT_SHARE),
   canBeNoun: ({ entry }) => getClassShare(entry, 'NOUN') > 0,
   canBeAdjective: ({ entry }) => getClassShare(entry, 'ADJ') > 0,
   name: ({ isName }) => isName,
