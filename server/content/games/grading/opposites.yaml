@@ -8,7 +8,7 @@
 - next / last, previous
 - always, often, usually, frequently / rarely, seldom
 - first / second, last, final
-- rise, increase, grow, raise, soar, improve, recover, double, expand, ramp up, go up / fall, decrease, drop, decline, down, reduce, cut, dip, shrink, flat
+- rise, increase, grow, raise, soar, improve, recover, double, expand, ramp up, go up / fall, decrease, drop, decline, down, reduce, cut, dip, shrink, flat, save, lower
 - sharp, sharply, steep, dramatically, significantly / slight, slightly, gradual
 - start, begin, commence, launch, open / stop, end, finish, close, conclude
 - arrange, schedule, book, confirm / cancel
@@ -25,7 +25,7 @@
 - include, add / omit, exclude, remove
 - like, love, enjoy / hate, dislike
 - good, great, excellent, perfect, fine / bad, poor, awful, terrible, difficult, mess
-- well / badly, poorly
+- well, admirably, brilliantly, excellently, perfectly, successfully / badly, poorly, mishandle, inadequate
 - happy, satisfied, pleased, delighted / unhappy, dissatisfied, angry, furious, disappointed, worried
 - easy, simple / hard, difficult, complicated, complex
 - clear / confusing, unclear, vague
@@ -63,7 +63,7 @@
 - big, large, broad / small, tiny
 - high / low
 - wide, broad / narrow, limited, small
-- tight / generous, relaxed, flexible, unlimited, huge, large
+- tight, limited, short, scarce / generous, relaxed, flexible, unlimited, huge, large, plenty, ample
 - strong / weak
 - heavy / light
 - long / short
@@ -123,3 +123,43 @@
 - merge, combine, unite / split, separate, divide
 - ask / answer
 - on / off
+- enter, admit, go into, get in / exit, come out, discharge, get out
+- strong, healthy, secure / difficult, weak, mess, trouble
+- wait, hold off, postpone, later / immediately, right away, at once, straight away
+- bother, disturb / welcome
+- continue, carry on, keep, go on, resume / stop, quit, give up, abandon, pause
+- find, recover / lose, misplace
+- repair, fix, mend / break, damage
+- build, create, set up / destroy, demolish, close, shut down
+- arrive, turn up, show up / miss, absent
+- on time, punctual, promptly / late, delayed, overdue
+- pay, earn, receive / owe, charge
+- support, back, help / hinder, block, oppose
+- trust, believe / doubt, suspect, distrust
+- reveal, publish, share, disclose / hide, conceal, withhold
+- enough, sufficient / lack, shortage
+- success, triumph / failure, disaster
+- benefit, gain / harm, drawback
+- common, popular, frequent / rare, unusual, unpopular
+- similar, same, alike / different, opposite
+- rich, wealthy / poor
+- young / old, elderly
+- senior / junior
+- clean, tidy / dirty, messy
+- loud, noisy / quiet, silent
+- modern / outdated, old-fashioned
+- useful, valuable, helpful / useless, pointless, worthless
+- important, essential, vital / unimportant, irrelevant, trivial, optional
+- careful, thorough / careless, rushed
+- satisfy, impress, please / disappoint, annoy, upset
+- apologize / blame, accuse
+- welcome, invite / exclude, ban
+- import / export
+- upload / download
+- push / pull
+- teach / learn
+- follow, obey, respect / ignore, break, violate
+- arrival / departure
+- beginning, start / end, finish
+- top / bottom
+- morning / evening, night

@@ -109,6 +109,7 @@
 - job, role, position, post, work, offer, employment
 - manager, boss, supervisor
 - client, customer, user
+- employ, have, staff, employee
 - company, firm, business, employer, agency, organization
 - supplier, vendor, provider
 - team, group, staff, member, colleague, people, department, teammate
@@ -144,7 +145,7 @@
 - pro, advantage, benefit, merit, strength
 - con, disadvantage, drawback, weakness, downside
 - point, purpose, aim, objective, goal
-- outage, failure, crash
+- outage, failure, crash, fail, go down, break down
 - range, variety, selection, choice, array
 - statistic, statistics, stat, stats
 - view, perspective, opinion, point, standpoint, viewpoint, concern
@@ -195,7 +196,7 @@
 - approximately, around, about, roughly, rough, estimate, initial
 - sharply, significantly, dramatically, substantially, considerably, sharp, significant, steep, rapidly, greatly
 - strong, compelling, convincing, solid, proven, powerful, robust, good, excellent
-- key, major, important, central, crucial, vital, significant
+- key, major, important, central, crucial, vital, significant, serious, matter
 - small, minor, tiny, negligible, little, trivial, no big
 - bad, poor, awful, terrible, inclement, rotten, lousy, low, horrible, heavy
 - unreliable, questionable, dodgy, dubious, doubtful, reliable

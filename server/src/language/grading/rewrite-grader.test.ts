@@ -61,6 +61,10 @@ describe('a fix', () => {
     ['drops an article', 'We can’t discuss new budget on Friday.'],
     ['has a wrong verb form', 'We are unable to talking about the new budget on Friday.'],
     ['has a bare verb after “be”', 'We are not discuss the new budget on Friday.'],
+    [
+      'has a bare verb after “be” and an adverb',
+      'We are not currently discuss the new budget on Friday.',
+    ],
     ['has a verb that disagrees', 'We is unable to go over the new budget on Friday.'],
     ['drops the negation', 'We can discuss the new budget on Friday.'],
     ['has a base form after “have”', 'We have not discuss the new budget on Friday.'],
@@ -217,6 +221,22 @@ describe('a fix with one accepted answer', () => {
 });
 
 describe('a tone shift', () => {
+  it('is refused when it drops the negation of the accepted answer closest to it', async () => {
+    const task: RewriteTask = {
+      prompt: 'I take a different view of the schedule.',
+      faults: ['take a different view'],
+      acceptedAnswers: [
+        'I’m not with you on the schedule.',
+        'I think you’re wrong on the schedule.',
+      ],
+      targetTone: 'casual',
+    };
+
+    const { reason } = await gradeRewrite({ task, answer: 'I’m with you on the schedule.' });
+
+    expect(reason).toMatch(/opposite/);
+  });
+
   it.each([
     [FORMAL_TASK, 'I would be grateful if you could amend the invoice.'],
     [CASUAL_TASK, 'Hey, can you tell me when the lesson begins?'],

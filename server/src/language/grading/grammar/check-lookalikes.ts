@@ -5,6 +5,8 @@ import { isSameWord, isSynonym, type Word } from '../sentence/word';
 
 /** One edit, with the penalty for the first letter. */
 const MAX_SPELLING_DISTANCE = 1.4;
+/** Words that share this many first letters count as related: `responsible`, `responsibility`. */
+const PREFIX_LENGTH = 6;
 
 /** Refuses a real word that looks like the one in an accepted wording: `hole` for `whole`. */
 export function checkLookalikes({ answer, acceptedAnswers }: Comparison): string | null {
@@ -20,9 +22,13 @@ function isLookalike(word: Word, expectedWord: Word): boolean {
   if (isInflection || !word.isContent) {
     return false;
   }
-  const isDerivation = isSameWord(word, expectedWord);
+  const isDerivation = isSameWord(word, expectedWord) || hasSamePrefix(word, expectedWord);
   return isDerivation
     ? word.partOfSpeech !== expectedWord.partOfSpeech
     : !isSynonym(word, expectedWord) &&
         measureSpellingDistance(word.normal, expectedWord.normal) <= MAX_SPELLING_DISTANCE;
+}
+
+function hasSamePrefix({ normal: first }: Word, { normal: second }: Word): boolean {
+  return first.length >= PREFIX_LENGTH && second.startsWith(first.slice(0, PREFIX_LENGTH));
 }

@@ -6,10 +6,10 @@ import { joinWords, type Word } from '../sentence/word';
 const NEVER_BEFORE_BASE_FORM =
   /\b(?:am|is|are|was|were|be|been|have|has|had|would like|for|in|from|about|by|with)$/;
 const SUBJECT_AFTER_AUXILIARY = /(?<=^(?:wh\w+ |how )?\w+) (?:i|you|we|they|he|she|it)$/;
-const SKIPPED_WORDS = ['not', 'please', 'kindly', 'just', 'really', 'already', 'also', 'still'];
+const SKIPPED_WORD = /^(?:not|please|just|already|also|still|now|never|always|\w{4,}ly)$/;
 const FORMS_OF_DO = ['do', 'does', 'did'];
 const CONDITION =
-  /(?:^|(\w+) )(?:if|when|unless|until|once|(?<=\w )after|as soon as)(?: \w+){1,2}$/;
+  /(?:^|(\w+) )(?:if|when|whenever|while|unless|until|once|(?<=\w )after|as soon as)(?: \w+){1,2}$/;
 const MIN_VERB_SHARE = 0.75;
 
 /**
@@ -19,7 +19,7 @@ const MIN_VERB_SHARE = 0.75;
 export function checkVerbForms({ answer, acceptedAnswers }: Comparison): string | null {
   const acceptedWords = acceptedAnswers.flatMap(({ words }) => words);
   const acceptedText = ` ${joinWords(acceptedWords)} `;
-  const words = answer.words.filter(({ normal }) => !SKIPPED_WORDS.includes(normal));
+  const words = answer.words.filter(({ normal }) => !SKIPPED_WORD.test(normal));
   const verb = words.find((word, index) => {
     const previousText = joinWords(words.slice(0, index));
     const isAttested = acceptedText.includes(` ${words[index - 1]?.normal} ${word.normal} `);

@@ -13,7 +13,7 @@ import { listClosestReferences } from './closest-references';
 const LOSS_COSTS = { essential: 3.5, other: 2 };
 const MIN_ESSENTIAL_SHARE = 0.9;
 /** The cost of a word that no reference explains. */
-const ADDITION_COST = 2.5;
+const ADDITION_COST = 3.5;
 /** The thesaurus misses some synonyms, so each one that it finds excuses part of a miss. */
 const SYNONYM_CREDIT = 1.5;
 const CHANGED_MEANING_COST = 4;

@@ -19,7 +19,7 @@ export function checkPolarity({ answer, references }: Comparison): string | null
   const isKept =
     !hasLostNegation(answer.words, references) &&
     !hasNewNegation(answer.words, references) &&
-    listClosestReferences(answer, references).some(({ words }) =>
+    listClosestReferences(answer, references, { similarityMargin: 0 }).some(({ words }) =>
       hasSamePolarity(answer.words, words),
     );
   return isKept ? null : 'This may say the opposite. Check words such as “not” and “no”.';
