@@ -2,7 +2,12 @@ import { describe, expect, it } from 'vitest';
 
 import { createCorrectionItems } from './correction-items';
 
-function createItems(faultySentence: string, correctedSentence: string, patternId: string) {
+function createItems(
+  faultySentence: string,
+  correctedSentence: string,
+  patternId: string,
+  exampleSentence = correctedSentence,
+) {
   return createCorrectionItems({
     source: 'mistake',
     origin: null,
@@ -10,7 +15,7 @@ function createItems(faultySentence: string, correctedSentence: string, patternI
     patternId,
     faultySentence,
     correctedSentence,
-    exampleSentence: correctedSentence,
+    exampleSentence,
     explanation: 'This sounds more natural.',
     phrase: null,
   });
@@ -47,6 +52,17 @@ describe('an item from a correction', () => {
     const [item] = createItems(faultySentence, correctedSentence, 'collocation');
 
     expect(item?.phrase.term).toBe(expectedTerm);
+  });
+
+  it('keeps another fault of the sentence out of the phrase to save', () => {
+    const [item] = createItems(
+      'I am working as engineer since May.',
+      'I have been working as engineer since May.',
+      'tense',
+      'I have been working as an engineer since May.',
+    );
+
+    expect(item?.phrase.term).toBe('have been working as');
   });
 
   it('is not made when the correction is a new sentence', () => {

@@ -67,11 +67,16 @@ function findFault({ faultySentence, correctedSentence, patternId }: Correction)
 }
 
 /** Returns the corrected words as a phrase that makes sense in a wordbook. */
-function extractTerm({ faultySentence, correctedSentence }: Correction): string {
+function extractTerm({ faultySentence, correctedSentence, exampleSentence }: Correction): string {
   const span = findChangedSpan(correctedSentence, faultySentence, 0);
   const suggestion = correctedSentence.slice(span.start, span.end);
   const { start, end } = widenCorrection(correctedSentence, { ...span, suggestion });
-  return correctedSentence.slice(start, end).trim();
+  const words = correctedSentence.slice(start, end).trim().split(' ');
+  // The added words may hold another of the sentence's faults, which `exampleSentence` lacks.
+  while (words.length > 1 && !exampleSentence.includes(words.join(' '))) {
+    words.pop();
+  }
+  return words.join(' ');
 }
 
 function findChangedWords(
