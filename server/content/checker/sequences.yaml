@@ -112,6 +112,7 @@ infinitiveLead:
   - 'have~ got'
   - 'able|unable|willing|supposed|determined|ought|allowed|expected|happy|glad|sorry|ready|keen|needless'
   - 'feel~ free'
+  - 'am|are writing'
   - 'be~ going'
   - 'it|this be~ not? @degreeAdverb|more? easy|easier|hard|harder|difficult|possible|impossible|nice|good|great|better|best|polite|rude|safe|early|late|time|premature|useful|helpful|necessary'
   - 'it|this @modal not? be @degreeAdverb|more? easy|easier|hard|difficult|possible|impossible|nice|good|great|better|best|premature|useful|helpful'

@@ -46,6 +46,7 @@ nounsByVerb:
   participate: participation
   perform: performance
   prepare: preparation
+  pronounce: pronunciation
   propose: proposal
   prove: proof
   recommend: recommendation

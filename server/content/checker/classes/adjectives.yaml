@@ -13,4 +13,4 @@ definiteAdjective: >-
 mannerAdverb: >-
   quickly slowly carefully clearly correctly efficiently effectively perfectly easily differently
   politely professionally safely quietly seriously honestly accurately successfully comfortably
-  confidently unfairly fairly beautifully nicely happily expensively importantly usefully
+  confidently unfairly fairly beautifully nicely happily expensively importantly usefully reasonably

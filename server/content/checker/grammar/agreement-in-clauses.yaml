@@ -18,6 +18,7 @@
     'there [is&!:contracted] about|around|over|only|also NUM&!one&!1 ADJ? @pluralNoun&!@timePlural': are
     'there [was not] any|many ADJ? @pluralNoun !NOUN': weren't
     'there [is not] any|many ADJ? @pluralNoun !NOUN': aren't
+    'there [are] a lot of @uncountable|work|time|noise|water $|ADP|today|to|here': is
   unless:
     - 'there is|was _? _? _? @uncountablePlural'
     - 'there is|was no|some? ADJ* need|means|point'
@@ -63,6 +64,7 @@
     '^ @whWord? [has] not? @baseFormSubject': have
     '^ @whWord? [is] there any|many|some ADJ* :plural&!@singularInS !NOUN': are
     "here [is&!:contracted] the|some|my|our|@pluralNumber ADJ* NOUN? @pluralNoun !NOUN&!'s": are
+    '^ @whWord? [does] not? these|those|the|@possessive ADJ* @pluralNoun :base&VERB': do
   message: The verb has to match the subject that comes after it.
   example: Do she work on Fridays?
   corrected: Does she work on Fridays?

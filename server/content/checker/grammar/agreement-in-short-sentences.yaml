@@ -42,6 +42,9 @@
     '<clauseStart> <pluralSubject> @midAdverb? [(:thirdPerson&!is&!:canBeNoun&VERB)]': '$1.base'
     '<openingPlural> [(:thirdPerson&!is&:oftenVerb)] too|a|an|the|me|us|ADJ&:mostlyAdjective <verblessEnd>': '$1.base'
     '^ these|those @pluralNoun [(costs|looks|works|needs)] !AUX <verblessEnd>': '$1.base'
+    '^ the|@possessive ADJ? sales|savings [(has)] :participle': '$1.base'
+    '^ he|she|you|PROPN and @possessive @personNoun [is]': are
+    '^ he|she|you|PROPN and @possessive @personNoun [(has|does|:thirdPerson&VERB&!is)]': '$1.base'
   unless:
     - 'NUM dollars|euros|pounds|miles|kilometers'
     - 'quarters|thirds|fifths|lots|loads|tons of'

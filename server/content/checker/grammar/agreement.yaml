@@ -57,7 +57,9 @@
     '<clauseStart> these|those [is]': are
     'when|if|because|although|^ you|we|they [be] ADJ|a|an|:gerund': are
     'because|when|but i [were]': was
-  unless: 'if _ be ADJ enough'
+  unless:
+    - 'if _ be ADJ enough'
+    - '^ this are|were @possessive|the|some ADJ* :plural'
   message: 'The form of “be” has to match its subject: I am, it is, they are; it was, they were.'
   example: They was late again.
   corrected: They were late again.

@@ -29,6 +29,8 @@
     'be~ not? [a|an] @degreeAdverb? suitable|responsible|interested|able|ready|available|afraid|aware for|in|to|of': ''
     'travel~|go~|went|hours|minutes by [a|the] train|bus|car|plane|taxi and|because|to|from': ''
     'for [the] these|this|those|that NOUN': ''
+    'be~|run~|fall~ not? ADV? behind [the] schedule $|,': ''
+    'ahead of [the] schedule $|,': ''
   unless:
     - 'hit|struck|run|over by'
     - 'the both of'

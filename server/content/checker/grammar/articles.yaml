@@ -113,6 +113,7 @@
     - 'type~|kind~|sort~|form~|level~|system~|branch~|head~|department|ministry|change~|terms|lack|size|density|member~|loss|role|years of environment|government|population|world'
     - 'access|speed|lack|no|free|phone|tv|television|cable|electricity _? internet'
     - 'all|some|many|most|both|none|each|one of us'
+    - 'lose~|change~|keep~|reach~|meet~ it is&:contracted _'
   message: 'Use “the” when there is only one: the same, the best, the first, the internet.'
   example: We had same problem last year.
   corrected: We had the same problem last year.

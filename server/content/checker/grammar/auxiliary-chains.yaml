@@ -12,6 +12,7 @@
     - 'what|all|thing|aim|goal|purpose|objective|plan|idea|job|task|step|solution|way|option|advice|tip|rule|trick|answer|message|suggestion|key _* _? is|was'
     - 'who|what|where|how|that|which|whoever|wherever|as @personSubject @finiteBe'
     - 'do _* _* is'
+    - 'be~ @midAdverb? appreciate|love|remember|hope'
   message: After “be”, an action in progress takes the -ing form.
   example: They were discuss the budget.
   corrected: They were discussing the budget.
@@ -22,7 +23,7 @@
   match:
     - '@subjectPronoun|NOUN|PROPN @modal? not? has|have not? @midAdverb* [(@bareVerb&!have&!@nounAfterHave)] it|them|me|us|him|you|each|@particle|yet'
     - '@subjectPronoun has|have not [(:base&VERB&!:participle&!@nounAfterHave&!like|have)]'
-    - 'NOUN|PROPN|@subjectPronoun|@indefinitePronoun|to|@modal @finiteBe|be|been|being being? not? @midAdverb? [(@bareVerb&:mostlyVerb&!@stativeVerb&!@intransitiveVerb&!have&!be&!do&!get&!try&!run&!play&!think&!grow&!suffer&!save|@nounLikeVerb&VERB&!change)] $|,|that|because|for|by|today|with|out|down'
+    - 'NOUN|PROPN|@subjectPronoun|@indefinitePronoun|to|@modal @finiteBe|be|been|being being? not? @midAdverb? [(@bareVerb&:mostlyVerb&!@stativeVerb&!@intransitiveVerb&!have&!be&!do&!get&!try&!run&!play&!think&!grow&!suffer&!save&!appreciate|@nounLikeVerb&VERB&!change)] $|,|that|because|for|by|today|with|out|down'
     - 'find [(attach|enclose)] the|a|an|@possessive'
     - '@subjectPronoun|NOUN|PROPN @modal? not? has|have not? @midAdverb* [(@bareVerb&:mostlyVerb&!have&!@nounAfterHave)] $'
   suggestion: '$1.participle'
@@ -32,6 +33,7 @@
     - 'there _? _? be~'
     - 'NOUN|what|all|that|which @subjectPronoun have~|@finiteBe :base'
     - 'do~|@modal&AUX not? @subjectPronoun have'
+    - 'have~ not? never|ever? herd'
   message: After “have”, or in the passive, use the past participle.
   example: She has not reply yet.
   corrected: She has not replied yet.
@@ -50,3 +52,14 @@
   example: He not coming today.
   corrected: He is not coming today.
   counterExample: I can see it coming.
+
+- id: will-going-to
+  patternId: verbForm
+  rewrites:
+    'i [will] going to :base': am
+    'we|you|they [will] going to :base': are
+    'he|she|it|NOUN&:singular [will] going to :base': is
+  message: “Going to” follows “am”, “is” or “are”, not “will”.
+  example: I will going to call her.
+  corrected: I am going to call her.
+  counterExample: I will be going to London.

@@ -26,6 +26,8 @@
     - 'you|we|i have|need|got [(minute|second|moment)] $|to|for|,'
     - 'have~|had|was|is|been [(very|really? nice|great|lovely|busy|long|bad|wonderful|terrible|hard day|week|weekend|year)] $|,|at|today|yesterday'
     - 'get~|earn~ [(promotion|raise)] last|this|next|$'
+    - 'send~|write~|give~ @personObject [(ADJ* email|text|note|call)] @afterNoun'
+    - 'look~|wait~|ask~|apply~|search~ for [(experienced|qualified|skilled|ADJ @profession|@alwaysCountable)] $|to|who|with'
   suggestion: 'a $1'
   unless:
     - '@definiteAdjective _? _? @countableAfterAdjective'
@@ -50,6 +52,7 @@
     - 'make~ every|little|no|more|much|some|less|enough|any ADJ? effort|choice|commitment|payment|impact'
     - 'make~|call~|consider~|find~|keep~ @personObject ADJ+ @alwaysCountable'
     - 'build~|make~|open~|start~|take~|use~|see~ ADJ? table|phone|seat'
+    - 'give~ rise'
   message: A singular countable noun needs a word such as “a”, “the” or “my” before it.
   example: We carried out survey of 200 users.
   corrected: We carried out a survey of 200 users.

@@ -6,7 +6,9 @@
     'ADP&!as&!like&!because&!since&!than&!if&!before&!after&!until [it is&:contracted] ADJ* NOUN': its
     '[it is&:contracted] own': its
     'VERB&!@reportingVerb&!guess&!suppose [it is&:contracted] NOUN&:mostlyNoun&!time&!@timeNoun&!fun $|,|ADP': its
-    'as|if|when|because|but|that|think [its] possible|necessary|important|true|ready|too|to $|,|to|that|ADJ': "it's"
+    'as|if|when|because|but|that|think [its] possible|necessary|important|true|ready|too|to $|,|to|that|ADJ': it's
+    'do~|did|done|try~|at|on|reach~|meet~|change~|lose~|lost [it is&:contracted] best|job|target~|goal~|name|way|peak': its
+    'VERB&!@reportingVerb&!guess&!suppose [it is&:contracted] :superlative|main|first|new NOUN $|,|ADP': its
   message: “It’s” means “it is”. “Its” means “belonging to it”.
   example: I think its a good plan.
   corrected: I think it's a good plan.
@@ -28,6 +30,7 @@
     'send~|give~|tell~|show~ me|us [you are&:contracted] email|phone|name|number|address|opinion|feedback|:mostlyNoun': your
     '^|VERB&!@reportingVerb|ADP [you are&:contracted] ADJ? @alwaysCountable|email|name|team|order|account': your
     '^ [who is&:contracted] :canBeNoun is|are|was this|that|it|these': whose
+    'VERB|ADP|is|are|was|were|be [their] $': there
   unless: 'as|than there'
   message: 'These words sound alike but mean different things: there, their; your, you’re.'
   example: Thank you for you patience.
@@ -111,6 +114,10 @@
     'heart|serious|infectious|a [decease~]': disease~
     'he|she|they|i|we|it [sad] that|to|,': said
     'tv|television|these|online|the [adds] are|on|for|and': ads
+    'be~ not? [quiet] ADJ&:mostlyAdjective|often|well|right !NOUN': quite
+    'be~ not? [to] :mostlyAdjective&!:base to|for': too
+    'be~ not? [to] tired|busy|young|old|late|good to': too
+    'i|we [except] @possessive|the|this NOUN': accept
   unless:
     - '!@finiteBe&!have~&!VERB to much|many'
     - 'lead~|led|due|access|apply~|go~|went|talk~|speak~|send~|sent|listen~|close|similar|open|exposed|according|thanks|appeal~|come~|came|give~|gave|happen~|amount~|relate~|refer~|contribute~|belong~|subject|available|known|important|used|seem~ to much|many'

@@ -130,3 +130,13 @@
   example: Could you explain for me how it works?
   corrected: Could you explain to me how it works?
   counterExample: I am writing you a short note.
+
+- id: by-before-agent
+  patternId: verbPreposition
+  match: 'be~ not? ADV? caused|written|designed|followed|affected|approved|signed|invented|created|painted [of] @determiner|PROPN'
+  suggestion: by
+  unless: 'approved of'
+  message: In the passive, “by” introduces who or what did it.
+  example: The problem was caused of a bug.
+  corrected: The problem was caused by a bug.
+  counterExample: The plan was approved by the board.

@@ -30,10 +30,18 @@
     'to|please|will|can [cheek|chick] the|it|your|if|that': check
     '@modal|to [leaf] the|a|early|now|at': leave
     '@modal|to [live] early|now|the|me|it|him|her|them $|office|house|room|meeting|alone|here|on|at': leave
+    'you|it|back|them|him|her|me [latter] $|today|,': later
+    'are|am|is you|we|they|i|it? not? [read] to start|go|leave|begin|order|help': ready
+    'want~|like|need~ to [now] the|what|how|if|when|where|why|more !VERB&!AUX': know
+    'have~ not? never|ever? [herd] from|of|about|that|the': heard
+    'am|are|is|get~|was|were [board] of|with': bored
+    'i|we|he|she|they [past] the|my|his|her|our|their': passed
+    '[wen] @subjectPronoun': when
   unless:
     - 'and|or to right'
     - 'the right to right'
     - 'to live the|now|it|early'
+    - 'board of directors|trustees|governors'
   message: This is a real word, but it looks like a slip for a similar one.
   example: You still own me twenty quid.
   corrected: You still owe me twenty quid.

@@ -48,6 +48,7 @@
     'not @midAdverb? :base|:participle [none] NOUN': any
     'not be [no] NOUN|:gerund': any
     'wait~|stay~ @nonVerb* until <subject> [do not] :base': ''
+    'never [did not (:base)]': '$1.past'
   unless: 'not do|say nothing'
   message: English uses one negative word in a clause.
   example: We didn't find nothing in the logs.

@@ -46,12 +46,14 @@
     '^ all the [(@personNoun&:singular&!@collective&!people)] VERB|AUX': '$1.plural'
     'VERB|ADP some [(question|example|suggestion|mistake|tip|comment)] $|,|for|about|with|during|on': '$1.plural'
     'been|done|tried|told|seen|visited|said|called there|it|you|this|that|him|her|them? many [time] $|,|before': times
+    'have~|has|got @pluralNumber [(meeting|building|training|booking)] $|today|tomorrow|on|at|this': '$1.plural'
+    '^ these|those [(result|report|plan|answer|request|feature|issue|document|project|change)] are|were': '$1.plural'
   unless:
     - 'ADP|a|an|the @pluralNumber :singular VERB|:participle'
     - 'NOUN|PROPN|:name|NUM NUM !@timeUnit'
     - 'a|an @pluralNumber'
     - 'many|those|these|several|few :mostlyVerb'
-    - 'these|those report|plan|result|answer|request|list|link|feature|update|challenge|issue|document|copy|project|contract'
+    - 'these|those report|plan|result|answer|request|list|link|feature|update|challenge|issue|document|copy|project|contract !are&!were'
     - 'a|an|the|@possessive @pluralNumber @timeUnit old|long'
     - 'a lot of company'
     - 'NUM in NUM'
@@ -64,6 +66,7 @@
     - '$|£|€|SYM NUM'
     - 'first|other|last|these|those @pluralNumber point|report|work|study|change|test|result|answer|cause to|in|at|on|from'
     - 'save~|spend~|waste~|lose~|take~|took|have~|need~ many time'
+    - 'teams|groups of NUM'
   message: After this word, the noun is plural.
   example: We tested several option before choosing.
   corrected: We tested several options before choosing.
@@ -77,6 +80,7 @@
     - 'one|each|some|many of the|@possessive|these|those most? ADJ* [(NOUN&:singular&!@collective&!@massNoun&:mostlyNoun|@countable&!@collective|place|area|part|sport|point)] $|,|ADP|AUX|that|which|who|@subjectPronoun'
     - 'one of the most|best|biggest ADJ* NOUN [(NOUN&:singular&@countable)] $|,|ADP|that'
     - 'one of the :superlative|most ADJ? [(company|team|family|group|government)] in|of|that|$'
+    - 'both|all|most|several|two|three of the|@possessive|these ADJ* [(@personNoun&:singular&!@collective&!people|@alwaysCountable)] are|were|have'
   suggestion: '$1.plural'
   unless:
     - 'some of'
@@ -98,12 +102,12 @@
     'is|was|as|am a|an ADJ+ [(@pluralNoun&!people&!@uncountablePlural&:mostlyNoun)] $|,|ADP|AUX|that|to': '$1.singular'
     'is|was|as|am|be a|an ADJ* [people] $|,|who|and': person
     'another|every|each ADJ* [(@pluralNoun&!people)] right now': '$1.singular'
-    'VERB|AUX|@objectPronoun ADP? a|an|one ADJ* NOUN&:singular? [(@pluralNoun&!people&!@uncountablePlural)] $|,|ADP|to|tomorrow|today|yesterday|every': '$1.singular'
-    'ADP a|an ADJ* NOUN&:singular? [(@pluralNoun&!people&!@uncountablePlural&:mostlyNoun)] $': '$1.singular'
+    'VERB|AUX|@objectPronoun ADP? a|an|one NOUN&:singular? [(@pluralNoun&!people&!@uncountablePlural)] $|,|ADP|to|tomorrow|today|yesterday|every': '$1.singular'
+    'ADP a|an NOUN&:singular? [(@pluralNoun&!people&!@uncountablePlural&:mostlyNoun)] $': '$1.singular'
     'this|one|a|an|next [(@timePlural&!ages|mornings|afternoons|evenings|weekends)] $|,|ADP|ago|or|and|to': '$1.singular'
     '^ this|that|a|an|one ADJ* [(@pluralNoun&!people&!@uncountablePlural)] is|was|has': '$1.singular'
     "a|an|one|every ADJ* [(women|men|children|feet|teeth)] !NOUN&!'s": '$1.singular'
-    'on|for|to|with|in|spend~|spent|notice~|need~|have~ a|an|one ADJ* [(@pluralNoun&!people&!@uncountablePlural&!@timePlural)] this|that|in|on|to <verblessEnd>': '$1.singular'
+    'on|for|to|with|in|spend~|spent|notice~|need~|have~ a|an|one [(@pluralNoun&!people&!@uncountablePlural&!@timePlural)] this|that|in|on|to <verblessEnd>': '$1.singular'
   unless:
     - 'few|many|couple|dozen|hundred|thousand|million _? :plural'
     - ':plural|they|we each'
@@ -134,6 +138,9 @@
     'all|many|different|various|several|two|three [(kind|type|sort)] of': '$1.plural'
     '^|ADP|that [this] ADJ? results|findings|changes|issues|figures|numbers|reports|documents|features|studies|days|questions|tasks :base&!:canBeNoun|are|were|have|show|$|,': these
     'ADP|VERB [these|those] ADJ* @alwaysCountable $|,|is|was': this
+    '^ [this] are|were @possessive|the|ADJ|not|some': these
+    '^ [those] ADJ* @countable&!@collective is|was|has': that
+    '^ [these] ADJ* @countable&!@collective is|was|has': this
   unless:
     - 'this @timePlural ago|earlier|later'
     - 'a|an ADV? different'

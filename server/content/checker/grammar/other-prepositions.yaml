@@ -21,6 +21,7 @@
     'be~ @degreeAdverb|not? good|bad|better|excellent|terrible [in|on] :gerund|math~|@language|sports|numbers': at
     'experienced|fluent|proficient [on|of] !@weekday': in
     'be~ @degreeAdverb|not? good|bad [in|on] tennis|football|basketball|sport|chess|languages|science|art': at
+    'be~ @degreeAdverb|not? good|bad|better|excellent [in|on] @possessive job $|,|and|but': at
   unless: 'experienced on|of DET|NUM'
   message: 'This adjective takes a different preposition: interested in, good at, fluent in.'
   example: I am interested on the analyst role.

@@ -45,6 +45,10 @@
     'is|was|are|not|than [our] $': ours
     'his or [hers] NOUN': her
     '^ is|are this|that|these|those|it NOUN? [your] ?': yours
+    'is|are|was|were [mine] ADJ? NOUN&!@timeNoun $': my
+    'check~|forget~|enjoy~|update~|lose~|use~ [you] @alwaysCountable|email|holiday|phone|weekend|keys $|,|ADP': your
+    'please bring [you] @alwaysCountable|phone $': your
+    '^ what|where|how is|was [you] NOUN&:mostlyNoun': your
   message: Use “my”, “your” or “our” before a noun, and “mine”, “yours” or “ours” alone.
   example: They forgot there passports.
   corrected: They forgot their passports.

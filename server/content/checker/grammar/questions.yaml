@@ -61,6 +61,7 @@
     '^ why|where|when|how [(<nounPhrase>) (:past&VERB&!:base)] @nonVerb* ?': 'did $1 $2.base'
     '^ what time [(<singularSubject>) (:thirdPerson&!is)] @nonVerb* ?': 'does $1 $2.base'
     '^ [do|does (@subjectPronoun) (can|could|will|would|should)] :base': '$2 $1'
+    '^ who|what [(you|we|they) (:past&VERB&!:base)] ADP ?': 'did $1 $2.base'
   unless:
     - '^ how about|come'
     - '^ how many|much the|@possessive|NOUN|ADJ NOUN? VERB|AUX !@subjectPronoun'

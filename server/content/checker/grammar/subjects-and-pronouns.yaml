@@ -32,6 +32,7 @@
     - 'said|says|think|thought|know|believe|told that [(is|was)] not a|an ADJ NOUN'
     - '^ and|but|so? [(does)] not matter if|whether|how|what|where'
     - 'tell~|know|say me|us? when|if|whether [(is)] more|most? convenient|possible|ready|ok'
+    - '^ [(is|was)] not? still? raining|snowing|getting|ok|okay|fine|late|cold|hot|too|very <verblessEnd>'
   suggestion: 'it $1'
   unless:
     - 'NOUN|PRON that|but is|was'
@@ -116,6 +117,9 @@
     'ADP|VERB [ours] NOUN&!@timeNoun': our
     '^ [me and him] VERB|AUX': he and I
     '^ [me and her] VERB|AUX': she and I
+    '^ he|she|you|PROPN and [me] :base|AUX|VERB': I
+    '^ [her] and i VERB|AUX': she
+    '^ [him] and i VERB|AUX': he
   unless:
     - 'i _* _* myself'
     - 'VERB you own NOUN'
@@ -131,6 +135,7 @@
     'relax~|concentrate~|apologize~|complain~|hurry~ [@reflexive]': ''
     'we|they|you meet~|know~|see~ [ourselves] at|in|on|tomorrow|next': each other
     'i hurt|cut|burned|introduced|enjoyed|taught|blamed|asked|told [me] $|when|with|at|on|and': myself
+    'we @modal? meet~|see~ [us] $|at|in|on|tomorrow|next|again': each other
   message: This verb is not reflexive in English.
   example: I feel myself confident about the exam.
   corrected: I feel confident about the exam.

@@ -43,6 +43,10 @@
     - '^ NUM|a? few? <pastTime> ,? <singularSubject> suddenly|@midAdverb? [(:base&!:past&VERB|:thirdPerson&VERB)]'
     - '^ when i|we was|were !,+ , i|we @midAdverb? [(:base&!:past&VERB&!remember&!think&!guess&!believe&!recall&!know&!suppose)]'
     - '^ at that time ,? i|we|he|she|they [(:base&!:past&VERB&!remember&!think)]'
+    - '^ NUM|a? few? <pastTime> ,? i|we|they [(have)] a|an|no|some|to|NUM'
+    - '^ NUM|a? few? <pastTime> ,? he|she [(has)] a|an|no|some|to|NUM'
+    - ',|but|because i|we|he|she|they [(forget|send|see|meet|go|speak|buy|call|finish|receive|get|make|take|have&VERB)] to? VERB? @beforePastTime&!about&!PRON|@objectPronoun|@possessive* yesterday $'
+    - '^ sales|prices|profits|costs [(rise|fall|grow|increase|drop|double)] by NUM _? _? <pastTime> $'
   suggestion: '$1.past'
   unless:
     - 'the|since|until last'
@@ -57,29 +61,30 @@
 - id: perfect-with-since
   patternId: tenseChoice
   rewrites:
-    '@baseFormSubject [am|are (:gerund)] @nonVerb* since <startTime>': have been $1
-    'he|she|it|NOUN [is (:gerund)] @nonVerb* since <startTime>': has been $1
+    '@baseFormSubject [am|are (:gerund)] @nonVerb* since <startTime>': 'have been $1'
+    'he|she|it|NOUN [is (:gerund)] @nonVerb* since <startTime>': 'has been $1'
     '@baseFormSubject|:plural [am|are] @nonVerb|:gerund* since <startTime>': have been
     '<clauseStart> he|she|it|this [is] @nonVerb&!@timeUnit&!time* since <startTime>': has been
     '^ <singularSubject> [is] @nonVerb&!@timeUnit&!time&!:superlative&!first&!most* since <startTime>': has been
-    '<clauseStart> i|we|they [(work|live|know|study|have|use|teach|own|wait|manage|lead|run|play)] @nonVerb&!:participle* since <startTime>': have $1.participle
-    '<clauseStart> he|she [(works|lives|knows|studies|uses|teaches|owns|manages|leads|runs)] @nonVerb* since <startTime>': has $1.participle
-    'i|we|they [do|did not (:base)] @nonVerb* since <startTime>': have not $1.participle
+    '<clauseStart> i|we|they [(work|live|know|study|have|use|teach|own|wait|manage|lead|run|play)] @nonVerb&!:participle* since <startTime>': 'have $1.participle'
+    '<clauseStart> he|she [(works|lives|knows|studies|uses|teaches|owns|manages|leads|runs)] @nonVerb* since <startTime>': 'has $1.participle'
+    'i|we|they [do|did not (:base)] @nonVerb* since <startTime>': 'have not $1.participle'
     '^ since <startTime> ,? i|we|they [am|are]': have been
-    '^ since <startTime> ,? i|we|they [(:base&VERB&!:participle)]': have $1.participle
-    '^ <singularSubject> [is (:gerund)] @nonVerb* since <startTime>': has been $1
-    '^ <pluralSubject> [are (:gerund)] @nonVerb* since <startTime>': have been $1
-    '^ <singularSubject> [(grew|increased|rose|fell|changed|improved|doubled|decreased|dropped|grows|increases|exists|operates|works)] @nonVerb* since <startTime>': has $1.participle
-    '^ <pluralSubject> [(grew|increased|rose|fell|changed|improved|doubled|decreased|dropped)] @nonVerb* since <startTime>': have $1.participle
-    '^ i|we|they [(worked|lived|knew|studied|used)] @nonVerb* since <startTime>': have $1.participle
-    '^ since <startTime> , <singularSubject> [(:past&VERB)]': has $1.participle
-    '^ since <startTime> , <pluralSubject> [(:past&VERB)]': have $1.participle
-    '^ since <startTime> , i|we|they [(:past&VERB)]': have $1.participle
+    '^ since <startTime> ,? i|we|they [(:base&VERB&!:participle)]': 'have $1.participle'
+    '^ <singularSubject> [is (:gerund)] @nonVerb* since <startTime>': 'has been $1'
+    '^ <pluralSubject> [are (:gerund)] @nonVerb* since <startTime>': 'have been $1'
+    '^ <singularSubject> [(grew|increased|rose|fell|changed|improved|doubled|decreased|dropped|grows|increases|exists|operates|works)] @nonVerb* since <startTime>': 'has $1.participle'
+    '^ <pluralSubject> [(grew|increased|rose|fell|changed|improved|doubled|decreased|dropped)] @nonVerb* since <startTime>': 'have $1.participle'
+    '^ i|we|they [(worked|lived|knew|studied|used)] @nonVerb* since <startTime>': 'have $1.participle'
+    '^ since <startTime> , <singularSubject> [(:past&VERB)]': 'has $1.participle'
+    '^ since <startTime> , <pluralSubject> [(:past&VERB)]': 'have $1.participle'
+    '^ since <startTime> , i|we|they [(:past&VERB)]': 'have $1.participle'
     '<afterClause> i|we|they [(work|live|know|study|use|teach)] @nonVerb&!:participle* since <startTime>': 'have $1.participle'
   unless:
     - 'first|:superlative|most _* since'
     - 'since yesterday|@weekday|@month AUX'
     - 'since we|i started|moved late|early|the'
+    - 'having a|an|this|@possessive ADJ? car|house|flat|dog|cat|phone|laptop|job'
   message: For something that began in the past and is still true, use the present perfect with “since”.
   example: I am working here since 2021.
   corrected: I have been working here since 2021.
@@ -184,7 +189,7 @@
     '@baseFormSubject [am|are not (knowing|understanding|believing|wanting|needing|agreeing|remembering)]': 'do not $1.base'
     '[is (knowing|believing|wanting|needing|preferring|belonging|owning|containing|consisting|seeming|depending)] !that&!how&!what&!when': '$1.thirdPerson'
     ':plural [are (belonging|containing|consisting)]': '$1.base'
-    'i|we|they [am|are having] a|an|some|NUM ADJ* question~|doubt~|car|brother~|sister~|years|degree|experience|idea~|children': have
+    'i|we|they [am|are having] a|an|some|NUM ADJ* question~|doubt~|car|flat|laptop|brother~|sister~|years|degree|experience|idea~|children': have
     '<singularSubject> [is (including|meaning|requiring|involving|resembling)] @determiner|NUM|that': '$1.thirdPerson'
     '<pluralSubject> [are (depending|seeming|needing|wanting|preferring|knowing)]': '$1.base'
     'they|we|i [am|are not (containing|belonging|including|consisting|seeming|depending)]': 'do not $1.base'

@@ -8,6 +8,7 @@
     '[in] weekends|weekdays': 'on'
     '[in|at] that|this day $|,': 'on'
     'call|meeting|meet|free|available|come|start [the] @weekday $|,|at|morning|afternoon': 'on'
+    '[in|at] mondays|tuesdays|wednesdays|thursdays|fridays|saturdays|sundays !NOUN': 'on'
   unless: 'look~|hand~|send~|come~|check~|log~|turn~|get~|fill~ _? in|at'
   message: Use “on” with days and dates.
   example: The workshop is in Monday.
@@ -24,6 +25,7 @@
     - '[on] the morning|afternoon|evening $|,'
     - '[at|on] the past|future $|,'
     - '[on|at] summer|winter|spring|autumn $|,'
+    - 'there|back|ready|start~|arrive~|leave~|you [on] NUM minutes|hours|days|weeks $'
   suggestion: in
   unless:
     - 'look~|focus~|agree~|decide~|based|depend~|impact|effect~|report~|reflect~|bet~|eye|data|information|view~|perspective~ _? on|at'
@@ -81,6 +83,7 @@
   match:
     - 'send~|submit~|finish~|complete~|deliver~|return~|reply|confirm|pay|ready|done|finished|completed|submitted !ADP&!not&!VERB&!AUX&!,&!CCONJ|to* [until|till] next|this|the? @weekday|tomorrow|noon|end|:clockTime|NUM|@month|tonight'
     - 'send~ me|us <nounPhrase> <prepositionalPhrase> [until|till] @weekday|tomorrow|noon|tonight'
+    - 'need~|want~ <object> [until|till] @weekday|tomorrow|noon at the latest'
   suggestion: by
   unless: 'can|may submit|pay|reply|confirm|return|send'
   unlessSentenceHas: 'not|never|no|keep~|continue~|wait~'

@@ -95,6 +95,7 @@
     '^ [much] ADJ&!:comparative? @pluralNoun&!@uncountablePlural': many
     'not [many] time|money|space|room !NOUN': much
     'have~|has|is|there|got [many] work|time|money|experience|fun to|$|,|ADP': a lot of
+    'how|so|too [much] people|children|friends|students :past|VERB|AUX ?|$|ADP|to': many
   unless:
     - 'thank~ you? so much'
     - 'so many @massNoun @determiner'

@@ -20,6 +20,9 @@
     '@baseFormSubject|people [am|are (@presentVerb&:mostlyVerb&!:participle&!:canBeAdjective&!like)] @determiner|me|us|them|him|to': '$1'
     'i|we|they [was|were (agreed|disagreed)] with|on|to|that': '$1'
     'i|we [am|are graduated] from|in': graduated
+    '^ he|she|it [is (:thirdPerson&VERB&!is)] ADP|ADV|very': '$1'
+    'it|this|that|NOUN will [be (take|cost|need|depend|help|happen|mean|require)] NUM|a|an|the|me|us|you|on|more|some|time|about': '$1'
+    'i|we [am|are (@midAdverb? appreciate|love|prefer|remember)] @determiner|it|you': '$1'
   unless:
     - 'do|did|does|done|to|need|want|can _? is'
     - 'what|all|thing|aim|goal|purpose|objective|plan|idea|job|task|step|solution|way|option|advice|tip|rule|trick|answer|message|suggestion|key _* is'
@@ -114,6 +117,7 @@
   rewrites:
     '^ there are|were many|some|several|few|a? lot? of? ADJ* [(@personNoun&:plural|people)] @presentVerb&VERB&:mostlyVerb&!like&!:participle|do|have': '$1 who'
     '^ there are|were many|some|several|few|a? lot? of? ADJ* [(@pluralNoun&!@personNoun)] @presentVerb&VERB&:mostlyVerb&!like&!:participle|can': '$1 that'
+    '^ the ADJ? [(people|@personNoun&:plural)] live|work|study ADV|here|there are|were': '$1 who'
   message: After “there are …”, a second verb needs “who” or “that” before it.
   example: There are many people want to study abroad.
   corrected: There are many people who want to study abroad.
@@ -155,7 +159,9 @@
     'i|we|he|she|they [grounded] to a halt': ground
     '[wounded] up :gerund': wound
     'it|this|that|NOUN [costed] too|me|us|more|less|a|NUM|SYM|about|only|so': cost
-  message: This verb is already in the past without -ed.
+    'have~ not? @midAdverb? [leaved]': left
+    'i|we|he|she|they [leaved]': left
+  message: This verb is irregular, so its past form has no -ed.
   example: I founded out about the change yesterday.
   corrected: I found out about the change yesterday.
   counterExample: She founded our company.

@@ -55,6 +55,7 @@
     'want~ [that she (:base|:thirdPerson)]': 'her to $1.base'
     'want~ [that (<nounPhrase>) (:base&VERB|:thirdPerson&VERB|is)]': '$1 to $2.base'
     'let~ [that (<subject>)] :base&VERB': '$1'
+    'i|we need [that you] :base': you to
   unless:
     - 'that _ @modal'
     - '!would like that'

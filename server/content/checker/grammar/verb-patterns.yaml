@@ -15,7 +15,7 @@
   rewrites:
     'opinion|think~|talk~|worried|idea|question|doubts about [to (:base&VERB)]': '$1.gerund'
     'delay [to (answer|reply|respond|send|get)]': 'in $1.gerund'
-    'thoughts|worry~|sure|nervous|excited|serious about [to (:base&VERB)]': '$1.gerund'
+    'thoughts|worry~|sure|sorry|nervous|excited|serious about [to (:base&VERB)]': '$1.gerund'
   message: Here the verb follows a preposition, so it takes the -ing form.
   example: We talked about to hire a designer.
   corrected: We talked about hiring a designer.

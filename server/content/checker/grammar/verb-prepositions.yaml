@@ -52,7 +52,7 @@
   rewrites:
     'participate~ ADV? [to|at|on|of] DET|NOUN|ADJ|@possessive&!@timeNoun': in
     'take~ part [to|at|on|of] DET|@possessive': in
-    'participate~ [(the|this|a|an|@possessive)] ADJ* NOUN&!@timeNoun': in $1
+    'participate~ [(the|this|a|an|@possessive)] ADJ* NOUN&!@timeNoun': 'in $1'
     'invest~ money|heavily|more|time? [on|to|at] NOUN|DET|ADJ': in
     'succeed~ [on|with] :gerund': in
     'specialize~ [on|at]': in
@@ -61,7 +61,8 @@
     'involved [on|at] the|this|a|@possessive ADJ* project|process|decision|discussion': in
     'result~&VERB [to|into|on]': in
     'arrive~ [to] @country|:name': in
-    'invest~ more|much|some|a? lot? of? money|time [on] NOUN|DET|ADJ': 'in'
+    'invest~ more|much|some|a? lot? of? money|time [on] NOUN|DET|ADJ': in
+    'arrive~ [at] @country $|,|late|early|at|on|yesterday|last': in
   unless:
     - 'take~ part of'
     - 'on @weekday|time|average'
@@ -118,6 +119,7 @@
     'search~&VERB [(information|answers|solutions|jobs)]': 'for $1'
     'ask~ [about] an extension|advance': for
     'ask~ [(a|an)] ADJ* salary|pay|raise|receipt|copy|refund|quote|break': 'for $1'
+    'search~ [(@possessive)] keys|glasses everywhere|$': 'for $1'
   unless:
     - '@determiner|ADJ wait|search'
     - '@modal|that|which|rules|this|it also? apply~ to'
@@ -164,6 +166,7 @@
     'subscribe~ [for|on|in|at] the|our|a ADJ* newsletter|service|channel|list': to
     'report~&VERB [(him|her|me|them|us)] every|directly|weekly|daily': 'to $1'
     'go~|went|travel~|move~|return~|fly~ [(@country)] $|,|and|last|next|in|for|with|by': 'to $1'
+    'get~ back [at] you @timeNoun|soon|with|about|by|later|shortly': to
   unless:
     - '@determiner|ADJ reply|listen'
     - 'be~ not? ADV? welcome'

@@ -39,6 +39,7 @@
     - '^ @finiteBe you|we|they|he|she [(@nounWithAdjective)] !NOUN'
     - 'it is|was not? [(@nounWithAdjective&!luck)] for|to'
     - 'a|an really|very|quite|extremely [(@nounWithAdjective)] NOUN|:canBeNoun'
+    - 'a|an [(danger|importance|difficulty|success|convenience|beauty)] situation|person|place|decision|question|thing|job|task|time|day|city|woman|man'
   suggestion: '$1.adjective'
   unless:
     - 'there _? _? _? be~'
@@ -56,6 +57,7 @@
     - 'a|an|no ADJ? [(@adjectiveWithNoun&!creative&!independent)] $|between|of'
     - 'lack|sense|level|lot of [(@adjectiveWithNoun)] $|AUX|in|for'
     - 'take~|have~|need~|lack~|improve~|increase~|gain~|show~ [(@adjectiveWithNoun&!available&!secure)] $|for|in'
+    - 'a|an big|great|huge|real|complete [(@adjectiveWithNoun)] $|,'
   suggestion: '$1.noun'
   unless:
     - 'a|an|no ADJ&:comparative|more|less|most|little|bit @adjectiveWithNoun'

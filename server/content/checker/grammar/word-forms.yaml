@@ -15,6 +15,8 @@
     'recover~|know~|understand~|sell~|cook~|sing~|drive~|write~|function~|handle~ it|them? very|really|so|quite [good] $|,|ADP&!for|and': well
     '^ <subject> :thirdPerson|:past&VERB in|up|out|off [(automatic|immediate|quick|slow|gradual|sudden)] $': '$1.adverb'
     'VERB&!be~&!make~&!keep~&!stay~&!seem~&!look~&!remain~&!become~&!get~&!feel~&!sound~ as [(quick|clear|careful|slow|quiet|efficient)] as possible': '$1.adverb'
+    'act~|decide~|reply~|answer~|learn~|finish~|move~|walk~|talk~|type~ @degreeAdverb|more? [(careful|immediate|polite|clear|quiet|efficient|independent|fluent|regular|rapid)] $|,|because|and': '$1.adverb'
+    'read~|check~|handle~|explain~|answer~|do~|solve~|review~ <object> @degreeAdverb|more? [(careful|professional|polite|quick|efficient|thorough|proper)] $': '$1.adverb'
   unless:
     - '@determiner|ADJ|NOUN&:singular|@possessive|of work|change|changes|increase|increases|decrease|decreases|run|drive|play|sleep'
     - 'make~|keep~|find~|is|was _? _? work|change~|writing|reading|speaking'
@@ -22,6 +24,7 @@
     - 'be~ doing good'
     - '@modal|to sound|appear|prove|turn|want|like|need'
     - '^ AUX _* ADJ ?'
+    - 'make~|keep~|find~ :gerund ADJ'
   message: To describe a verb or an adjective, use an adverb.
   example: Sales increased significant in May.
   corrected: Sales increased significantly in May.

@@ -17,6 +17,9 @@
     'need~|want~|require~ [(urgently|really) (a|an|the|some|@possessive ADJ* NOUN+)] $|,': '$2 $1'
     'have~ [(every day|week|month|morning|@weekday) (a|an ADJ* NOUN+)] $|,|ADP': '$2 $1'
     '^ @subjectPronoun [(yesterday|tomorrow) (VERB|will <object>)] $': '$2 $1'
+    '^ @subjectPronoun [(have|has) (also)] a|an|some|NUM': '$2 $1'
+    'not :base&VERB [(at all) (it|this|that|them)] $': '$2 $1'
+    'send~|give~|show~|bring~ [to (me|us) (the|@possessive|a|an ADJ* NOUN+)] $': '$1 $2'
   unless:
     - '@finiteBe'
     - '@reportingVerb _ that'

@@ -1,5 +1,6 @@
 import type { Word } from '../words/analyze-sentence';
 import type { PatternElement, TokenPattern } from './token-pattern';
+import type { WordCondition } from './word-condition';
 
 /** Word indexes; `endIndex` is exclusive. */
 export interface PatternMatch {
@@ -15,9 +16,14 @@ export type PatternMatcher = (pattern: TokenPattern) => PatternMatch[];
 type WordElement = Extract<PatternElement, { kind: 'word' }>;
 type SequenceElement = Extract<PatternElement, { kind: 'sequence' }>;
 
+/** Most attempts fail on their first word, so they share one result. */
+const NO_ENDS: number[] = [];
+
 /** Creates the matcher of one sentence. Rules share sequences, so it caches where each one ends. */
 export function createPatternMatcher(words: Word[]): PatternMatcher {
   const endIndexesBySequence = new Map<TokenPattern[], number[][]>();
+  const startIndexesByOpener = new Map<WordCondition | TokenPattern[], number[]>();
+  const wordIndexes = [...words.keys()];
   let marks: PatternMatch['marks'] = {};
 
   /** Returns the end of the first match, or undefined. A successful match leaves its `marks`. */
@@ -43,8 +49,11 @@ export function createPatternMatcher(words: Word[]): PatternMatcher {
     if (element.kind === 'mark') {
       return [index];
     }
-    return element.kind === 'word'
-      ? listRunEnds(element, words, index)
+    if (element.kind === 'word') {
+      return listRunEnds(element, words, index);
+    }
+    return element.minCount === 1 && element.maxCount === 1
+      ? listSequenceEnds(element.alternatives, index)
       : listRepetitionEnds(element, index, 0);
   }
 
@@ -93,9 +102,23 @@ export function createPatternMatcher(words: Word[]): PatternMatcher {
     }
   }
 
+  /** Many patterns open with the same element, so each one is tried on the sentence only once. */
+  function listStartIndexes(pattern: TokenPattern): number[] {
+    const element = pattern.find(({ kind }) => kind !== 'mark');
+    if (!element || element.kind === 'mark' || element.minCount === 0) {
+      return wordIndexes;
+    }
+    const opener = element.kind === 'word' ? element.condition : element.alternatives;
+    const startIndexes =
+      startIndexesByOpener.get(opener) ??
+      wordIndexes.filter((index) => listElementEnds(element, index).length > 0);
+    startIndexesByOpener.set(opener, startIndexes);
+    return startIndexes;
+  }
+
   return (pattern) => {
     const matches: PatternMatch[] = [];
-    for (let startIndex = 0; startIndex < words.length; startIndex += 1) {
+    for (const startIndex of listStartIndexes(pattern)) {
       const endIndex = findEnd(pattern, 0, startIndex);
       if (endIndex !== undefined) {
         matches.push({ startIndex, endIndex, marks });
@@ -108,8 +131,12 @@ export function createPatternMatcher(words: Word[]): PatternMatcher {
 
 function listRunEnds(element: WordElement, words: Word[], startIndex: number): number[] {
   const { condition, minCount, maxCount } = element;
-  const endIndexes = minCount === 0 ? [startIndex] : [];
-  for (let index = startIndex; index < startIndex + maxCount; index += 1) {
+  const firstWord = words[startIndex];
+  if (!firstWord || !condition.test(firstWord)) {
+    return minCount === 0 ? [startIndex] : NO_ENDS;
+  }
+  const endIndexes = minCount === 0 ? [startIndex, startIndex + 1] : [startIndex + 1];
+  for (let index = startIndex + 1; index < startIndex + maxCount; index += 1) {
     const word = words[index];
     if (!word || !condition.test(word)) {
       break;

@@ -45,7 +45,9 @@ function indexBySpelling<Value>(
   const index = new Map<string, Value[]>();
   for (const value of values) {
     for (const spelling of new Set(getSpellings(value))) {
-      index.set(spelling, [...(index.get(spelling) ?? []), value]);
+      const indexedValues = index.get(spelling) ?? [];
+      indexedValues.push(value);
+      index.set(spelling, indexedValues);
     }
   }
   return index;

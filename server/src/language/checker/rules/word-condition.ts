@@ -44,6 +44,10 @@ export function parseWordCondition(source: string): WordCondition {
 }
 
 function combineAlternatives(alternatives: Alternative[]): WordCondition {
+  const [firstAlternative] = alternatives;
+  if (firstAlternative && !firstAlternative.literals && alternatives.length === 1) {
+    return firstAlternative;
+  }
   const literals = new Set(alternatives.flatMap(({ literals = [] }) => literals));
   const tests = alternatives.filter(({ literals }) => !literals).map(({ test }) => test);
   const isListable = alternatives.every(({ spellings }) => spellings);

@@ -37,7 +37,8 @@ export function correctTag(word: Word, previousToken?: Token, nextToken?: Token)
 /** The tagger reads `Nurses` in `Nurses has …` as a verb or a name. */
 function isOpeningPlural({ entry }: Word, previousToken?: Token, nextToken?: Token): boolean {
   const isBeforeVerb = nextToken?.partOfSpeech === 'AUX' || nextToken?.partOfSpeech === 'VERB';
-  return !previousToken && isBeforeVerb && Boolean(entry?.singular) && isPlausibleAs(entry, 'NOUN');
+  const isPluralNoun = Boolean(entry?.singular) && isPlausibleAs(entry, 'NOUN');
+  return !previousToken && isBeforeVerb && isPluralNoun;
 }
 
 function isVerbAfterSubject({ entry }: Word, previousToken?: Token): boolean {
