@@ -1481,6 +1481,7 @@ placeNouns:
     township,
     commune,
     community,
+    resort,
   ]
 
 timeUnits:

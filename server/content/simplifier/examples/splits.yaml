@@ -310,3 +310,18 @@
 - name: a person after a thing
   input: They read a new letter from Ada Ray, who is in Leeds.
   output: They read a new letter from Ada Ray. Ada Ray is in Leeds.
+- name: a relative clause whose verb looks like a noun
+  input: Mr Osei, who lives in Leeds, ran the race in May.
+  output: Mr Osei lives in Leeds. Mr Osei ran the race in May.
+- name: a predicate after a noun that looks like an adjective
+  input: She played the role of a criminal, and was praised for it.
+  output: She played the role of a criminal. She was praised for it.
+- name: an aim as a second predicate
+  input: The farmers are growing a new wheat, but hope to sell it next year.
+  output: The farmers are growing a new wheat. But they hope to sell it next year.
+- name: an aside in an attributed claim
+  input: The bridge, which opened in 1932, will close for a year, says the council.
+  output: The bridge opened in 1932. It will close for a year, says the council.
+- name: a state of an object
+  input: The new wall will protect the resort, which is surrounded by sand.
+  output: The new wall will protect the resort. The resort is surrounded by sand.

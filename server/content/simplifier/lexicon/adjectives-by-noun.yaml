@@ -13,6 +13,7 @@
     - It needs fundamental reform.
     - It has extensive gardens.
     - It is a dominant gene.
+    - She has an original mind.
   replacements:
     abnormal:
       unusual: activity, behavior, behaviour, pattern
@@ -170,6 +171,8 @@
       bad: publicity, review
     novel:
       new: approach, design, drug, idea, method, solution, technique, treatment, way
+    original:
+      first: building, design, edition, owner, plan, version
     outstanding:
       excellent: achievement, example, performance, player, result, service, work
       unpaid: bill, debt, loan

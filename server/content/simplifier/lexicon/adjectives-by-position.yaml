@@ -78,7 +78,7 @@
     inaugural: address, ball, speech
     initial: capital, condition, cost, expense, letter, offering, value
     large: degree, extent, part, proportion, quantity, scale, uncertainty, variability, variation, very
-    potential: energy
+    potential: energy, opportunity
     primary: and, campaign, cancer, care, cell, cirrhosis, color, colour, decomposition, education,
       election, endpoint, forest, health, industry, infection, key, legislation, market, or,
       prevention, producer, product, production, pupil, school, season, secondary, source, teacher,

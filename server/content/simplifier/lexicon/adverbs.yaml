@@ -283,6 +283,7 @@
       earlier: announced, denied, said, stated, warned
     severely: seriously
     significantly: greatly
+    simply: just
     substantially:
       greatly: alter, change, expand, improve, increase, reduce
     thereafter: later
@@ -298,6 +299,9 @@
       planned, ran, scheduled, set, stood, stretched, supposed
     severely: cut, punish
     significantly: affected, associated, correlated, decreased, differ, increased, not, reduced, statistically
+    simply:
+      as, decorated, dressed, explained, expressed, furnished, more, most, not, put, quite, stated,
+      very, written
     ultimately: responsible
 
 - context: filler
@@ -316,10 +320,9 @@
     of course: ''
     quite simply: ''
     successfully:
-      '': achieve, apply, breed, build, capture, clone, complete, convert, create, defend, deliver,
-        deploy, develop, dock, enter, establish, finish, grow, identify, implement, install,
-        integrate, land, launch, manage, negotiate, pass, perform, produce, reach, remove, test,
-        transfer, treat, use, win
+      '': achieve, build, capture, clone, complete, convert, create, deliver, deploy, develop, dock,
+        establish, finish, identify, implement, install, integrate, land, launch, pass, produce,
+        reach, remove, transfer, win
   exceptions:
     in turn: each
 

@@ -331,10 +331,12 @@
     error: of
     flaw: character
     image: resolution
+    impact: that, which, who
     increase: on
     indication: any, every
     initiative: own, the
     journey: emotional, life, own, personal, spiritual, through
+    location: urban
     manner: bedside, her, his, mild, their
     nation: first, indian
     objective: military, of, their
@@ -348,7 +350,7 @@
     proportion: as, in
     proposal: first, marriage, of, research, serious
     quantity: numerical, unknown
-    region: administrative, autonomous, brain, central, coding, electoral, the, this
+    region: administrative, and, autonomous, brain, central, coding, electoral, of, the, this, whatever
     remark: closing, opening
     residence: in, of, permanent
     retailer: to

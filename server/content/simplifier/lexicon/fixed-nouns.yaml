@@ -90,8 +90,6 @@
     nourishment: food
     obstacles:
       problems: major, many, several
-    opportunities:
-      chances: few, fewer, many, more, new
     opulence: luxury
     pace:
       speed: faster, rapid, slow, slower, steady
@@ -164,12 +162,13 @@
     expenses: her, his, my, their, travel
     findings: her, his, inquiry, report
     funding: of
-    guidance: under
+    guidance: official, statutory, supplementary, under
     inhabitants: early, original, rural
     items: of, on
     likelihood: all
+    locations: urban
     obstacles: to
-    opportunities: business, equal, investment
+    pace: fast, rapid
     personnel: military
     pupils: dilated, eye
     regulations: rules

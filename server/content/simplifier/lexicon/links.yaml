@@ -4,6 +4,7 @@
   counterExamples:
     - It may, however, fall.
     - As such, much work is left.
+    - Ultimately, they hope to sell it.
   replacements:
     accordingly ,: so
     actually ,: ''
@@ -112,7 +113,6 @@
     to that end ,: to do that,
     to this end ,: to do this,
     typically ,: usually,
-    ultimately ,: in the end,
     undoubtedly ,: certainly,
     unfortunately ,: sadly,
     unsurprisingly ,: as expected,

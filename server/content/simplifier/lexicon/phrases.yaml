@@ -4,6 +4,7 @@
     Milk is the major source of calcium.: Milk is the main source of calcium.
   counterExamples:
     - They read On a Daily Basis.
+    - They make choices that impact on our homes.
   replacements:
     ', most notably': ', especially'
     ', notably': ', especially'
@@ -253,6 +254,10 @@
     further research: more research
     future plans: plans
     general consensus: agreement
+    generally negative:
+      mostly bad: review
+    generally positive:
+      mostly good: review
     global economy: world economy
     had previously: had earlier
     had yet to be: had not yet been
@@ -702,7 +707,7 @@
     consisting of: nonspecific
     firms: accountancy, accounting, law, legal, up
     had previously: been
-    impact on: can, could, may, not, to, will, would
+    impact on: can, could, may, might, not, that, they, to, which, who, will, would
     increases in: it
     less significant: statistically
     more difficult: a, and

@@ -40,8 +40,11 @@
     considered a: seen as a
     considered an: seen as an
     considered one: seen as one
+    considered part: seen as part
     considered the: seen as the
     considered to be: seen as
+    considered to have: thought to have
+    considered too: seen as too
     constructed from: made from
     constructed of: made of
     currently: now
@@ -152,6 +155,7 @@
     retained: kept
     scheduled for: planned for
     similar to: like
+    simply: just
     situated about: about
     situated along: along
     situated at: at
@@ -189,6 +193,7 @@
     funded by: researcher, scientist
     similar to: broadly, closely, fairly, how, more, most, quite, rather, remarkably, so, somewhat,
       strikingly, thematically, too, very
+    simply: beautiful, decorated, dressed, explained, expressed, furnished, not, put, stated, written
     somewhat: of
 
 - context: beforeName
@@ -347,6 +352,7 @@
     contained: crisis, damage, fire, herself, himself, in, outbreak, spread, threat, violence, virus, within
     contains: damage, fire, outbreak, spread, threat, virus
     debuted: a, an, her, his, its, the, their
+    emerged as: early, far, late, long, result, soon, well
     failed to: be, never, not
     fails to: be, never, not
     featured: among, as, at, for, heavily, in, on, prominently, regularly, strongly

@@ -230,11 +230,13 @@
     in southern: in the south of
     in southwestern: in the southwest of
     in western: in the west of
+    within: in
   exceptions:
     in eastern: africa, america, asia, australia, europe
     in northern: africa, america, asia, australia, europe
     in southern: africa, america, asia, australia, europe
     in western: africa, america, asia, australia, europe
+    within: and, from, or
 
 - context: beforeYear
   examples:

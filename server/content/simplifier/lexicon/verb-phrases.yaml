@@ -3,6 +3,7 @@
     They participated in the trial.: They took part in the trial.
   counterExamples:
     - The Reside In Leeds scheme opened.
+    - It was announced that she left.
   replacements:
     abide by: follow
     achieve fame: become famous
@@ -281,6 +282,7 @@
     yearn for: long for
   exceptions:
     adhere to: glass, surface
+    announce that: be
     give rise to: that, which
     reflect on: badly, poorly, well
 
@@ -289,10 +291,10 @@
     She returned to Leeds.: She went back to Leeds.
   counterExamples:
     - The book was returned to her.
+    - It was emerging as far back as May.
   replacements:
     account for:
       make up: cent, fifth, half, percent, quarter, third
-    collide with: crash into
     compensate for: make up for
     concentrate on: focus on
     conclude in: end in
@@ -302,7 +304,6 @@
     decline from: fall from
     decrease to: fall to
     derive from: come from
-    emerge as: become
     expand to: grow to
     flee to: escape to
     focus upon: focus on
@@ -323,7 +324,6 @@
     work alongside: work with
   exceptions:
     derive from: tensor
-    emerge as: result
     remain at: minute, second
     remain in:
       day, doubt, effect, existence, force, game, life, minute, money, office, place, question,

@@ -653,14 +653,14 @@
     They identified the cause.: They found the cause.
     We provide advice.: We give advice.
   counterExamples:
-    - They identified the site, near the canal, as ideal.
+    - They identified the problem, after a year, as rust.
     - They provide the greatest number of people with work.
   replacements:
     identify:
       find:
         area, cause, danger, difference, error, factor, flaw, gap, gene, link, molecule, mutation,
-        need, opportunity, pattern, problem, protein, risk, saving, site, solution, source, variant,
-        way, weakness
+        need, opportunity, pattern, problem, protein, risk, saving, solution, source, variant, way,
+        weakness
     provide:
       give: access, account, advice, aid, answer, assistance, assurance, background, chance, clue,
         comfort, confirmation, context, data, datum, description, detail, estimate, evidence,

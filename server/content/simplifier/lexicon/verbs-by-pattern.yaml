@@ -361,7 +361,6 @@
     purport to: claim to
     seek to: try to
     strive to: try hard to
-    struggle to: find it hard to
     take measures to: act to
     take steps to: act to
     vow to: promise to

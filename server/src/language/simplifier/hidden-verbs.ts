@@ -34,6 +34,9 @@ function isVerbTaggedAsNoun(previous: Token, token: Token, [next, afterNext]: To
   if (previous.normal === 'and') {
     return takesClause || takesInfinitive || (takesObject && /[^s]s$/.test(token.normal));
   }
+  if (previous.normal === 'who' && isPluralToken(token)) {
+    return next?.partOfSpeech !== 'VERB' && next?.partOfSpeech !== 'AUX';
+  }
   if (previous.normal === 'that') {
     return takesObject && token.normal.endsWith('s');
   }

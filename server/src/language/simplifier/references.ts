@@ -72,7 +72,7 @@ function isSingularSubject(subject: Word[]): boolean {
   return (
     (isReferringNoun(head) || isWholeThing) &&
     !mayBePlural &&
-    !subject.some((word) => hasTag(word, 'CCONJ') || isComma(word))
+    !subject.some((word) => isOneOf(word, ['and', 'but']) || isComma(word))
   );
 }
 

@@ -78,6 +78,8 @@ const PHRASE_RULES: BoundaryRule[] = [
 /** These keep every part of a claim attributed to its source. */
 const ATTRIBUTION_RULES: SplitRule[] = [splitSource, splitReport];
 
+/** An aside in the subject is background, which the final `, she said` need not cover. */
+const ATTRIBUTED_CLAIM_RULES: SplitRule[] = [...ATTRIBUTION_RULES, splitSubjectAside];
 /** In order of precedence: a rule may assume that the larger structures above it are absent. */
 const SPLIT_RULES: SplitRule[] = [
   splitSpeechOccasion,
@@ -112,7 +114,7 @@ export function splitClauses(statement: string): string[] {
   if (wordCount < MIN_SPLIT_WORD_COUNT || endsInSummary(words)) {
     return [statement];
   }
-  for (const rule of hasFinalAttribution(words) ? ATTRIBUTION_RULES : SPLIT_RULES) {
+  for (const rule of hasFinalAttribution(words) ? ATTRIBUTED_CLAIM_RULES : SPLIT_RULES) {
     const parts = rule(words, splitClauses);
     if (parts?.every((part) => countWords(part) < wordCount)) {
       return parts.flatMap((part, index) =>

@@ -1,7 +1,7 @@
 import { type Clause, hasUnfinishedClause, parseClause } from '../clauses';
 import { GRAMMAR } from '../grammar';
 import { hasSingleVerbGroup, isFact, isReportingVerb } from '../scope';
-import { countFiniteVerbs, hasInfinitive } from '../verbs';
+import { countFiniteVerbs, hasInfinitive, isAuxiliary } from '../verbs';
 import {
   containsAny,
   hasTag,
@@ -63,10 +63,16 @@ function findBoundary(words: Word[], index: number): Boundary | null {
     (leftClause.predicate.length > 1 || isIntransitive(leftClause, separator, right)) &&
     !mayBeList(leftClause) &&
     !hasTag(left.at(-1), 'AUX', 'DET', 'CCONJ', 'SCONJ', 'PART') &&
-    !(hasTag(left.at(-1), 'ADJ') && isOneOf(left.at(-2), ['a', 'an']));
+    !endsInsideNounPhrase(left, right);
   return hasCompletePredicate && !hasUnclosedAside && !hasUnfinishedClause(left)
     ? { separator, left, leftClause, right }
     : null;
+}
+
+/** `a small, cheap car` goes on after the comma, whereas `a criminal, and was…` does not. */
+function endsInsideNounPhrase(left: Word[], [link, next]: Word[]): boolean {
+  const startsPredicate = hasTag(link, 'CCONJ') && isAuxiliary(next);
+  return hasTag(left.at(-1), 'ADJ') && isOneOf(left.at(-2), ['a', 'an']) && !startsPredicate;
 }
 
 /** `Prices fell, and…`. A verb on its own is a whole predicate only before such a link. */

@@ -66,7 +66,7 @@ function referToPerson(left: Word[], verb: Word): string | null {
 }
 
 function referToThing(
-  { left, leftClause: { subject, predicate, verb: mainVerb } }: Boundary,
+  { left, right, leftClause: { subject, predicate, verb: mainVerb } }: Boundary,
   verb: Word,
 ): string | null {
   // What may yet happen cannot have had a result.
@@ -77,7 +77,8 @@ function referToThing(
   if (containsAny(predicate, GRAMMAR.negations) && !describesClause) {
     return null;
   }
-  const describesNoun = !describesClause && !isAuxiliary(verb);
+  const describesNoun =
+    !describesClause && (!isAuxiliary(verb) || isOneOf(right[2], GRAMMAR.stateParticiples));
   const antecedent = describesNoun
     ? (findFinalName(left) ?? referToSingularObject(left, verb))
     : null;

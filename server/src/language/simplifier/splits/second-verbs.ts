@@ -27,7 +27,14 @@ export function isFiniteSecondVerb(
   }
   if (secondVerb.normal === secondVerb.lemma) {
     const isPluralPresent = verb.normal === verb.lemma && !isAuxiliary(verb);
-    return isPluralPresent && hasSingleVerbGroup(clause) && hasTag(next, 'DET', 'PRON');
+    const statesAim =
+      isOneOf(secondVerb, GRAMMAR.infinitiveVerbs) &&
+      isOneOf(next, ['to']) &&
+      isOneOf(verb, ['are', 'have']) &&
+      !containsAny(predicate, ['to']);
+    return (
+      statesAim || (isPluralPresent && hasSingleVerbGroup(clause) && hasTag(next, 'DET', 'PRON'))
+    );
   }
   if (isReportingVerb(secondVerb) && secondVerb.normal.endsWith('s') && isOneOf(next, ['that'])) {
     return !isOneOf(secondVerb, PLURAL_HOMOGRAPHS);
