@@ -448,6 +448,11 @@
   definition: wanting to succeed, or aiming at something difficult
   example: It’s an ambitious target.
 
+- term: ameliorate
+  partOfSpeech: verb
+  definition: to make a bad situation better
+  example: The reforms should ameliorate poverty.
+
 - term: amend
   partOfSpeech: verb
   definition: to change a law or document slightly

@@ -78,6 +78,11 @@
   definition: something that stops people from doing something or moving on
   example: Cost is the main barrier to study.
 
+- term: baseline
+  partOfSpeech: noun
+  definition: a starting level that later results are compared with
+  example: We measured a baseline in January.
+
 - term: basic
   partOfSpeech: adjective
   definition: simplest and most necessary
@@ -447,6 +452,11 @@
   partOfSpeech: noun
   definition: something that causes or speeds up a change
   example: The crisis was a catalyst for reform.
+
+- term: causal
+  partOfSpeech: adjective
+  definition: in which one thing causes another
+  example: There is no causal link.
 
 - term: caution
   partOfSpeech: noun

@@ -128,6 +128,11 @@
   definition: to remove someone from a competition
   example: Spain was eliminated in the first round.
 
+- term: elucidate
+  partOfSpeech: verb
+  definition: to make something clear
+  example: The study helps to elucidate the cause.
+
 - term: email
   partOfSpeech: noun
   definition: a message sent over the internet, or the system for sending them

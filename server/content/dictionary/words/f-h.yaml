@@ -688,6 +688,11 @@
   definition: the traditions and buildings passed down from the past
   example: The castle is part of our heritage.
 
+- term: heuristic
+  partOfSpeech: noun
+  definition: a simple rule that usually gives a good enough answer
+  example: Price is a common heuristic for quality.
+
 - term: hierarchy
   partOfSpeech: noun
   definition: a system in which people or things are ranked

@@ -918,6 +918,11 @@
   definition: the practical organisation of moving goods or people
   example: He handles logistics for the event.
 
+- term: longitudinal
+  partOfSpeech: adjective
+  definition: following the same people or things over a long time
+  example: It is a longitudinal study of 500 children.
+
 - term: lucrative
   partOfSpeech: adjective
   definition: producing a lot of money

@@ -318,6 +318,11 @@
   definition: short, clear and clever
   example: She made a pithy remark.
 
+- term: placebo
+  partOfSpeech: noun
+  definition: a treatment with no active medicine, used for comparison in trials
+  example: Half of the patients got a placebo.
+
 - term: plague
   partOfSpeech: verb
   definition: to cause trouble again and again
@@ -452,6 +457,16 @@
   partOfSpeech: verb
   definition: to sit or stand for a picture
   example: The team posed for a photo.
+
+- term: posit
+  partOfSpeech: verb
+  definition: to suggest that something is true, as a basis for discussion
+  example: Researchers posit that sleep fixes memories.
+
+- term: postulate
+  partOfSpeech: verb
+  definition: to suggest a theory as a starting point
+  example: They postulate a link between the two.
 
 - term: potent
   partOfSpeech: adjective
@@ -1053,6 +1068,11 @@
   definition: to limit a statement so that it is less strong
   example: I should qualify that remark.
 
+- term: qualitative
+  partOfSpeech: adjective
+  definition: based on descriptions rather than numbers
+  example: We did qualitative interviews.
+
 - term: quality
   partOfSpeech: noun
   definition: how good or bad something is
@@ -1067,6 +1087,11 @@
   partOfSpeech: verb
   definition: to express something as a number
   example: The benefits are hard to quantify.
+
+- term: quantitative
+  partOfSpeech: adjective
+  definition: based on numbers
+  example: The quantitative results are in Table 2.
 
 - term: quarterly
   partOfSpeech: adjective

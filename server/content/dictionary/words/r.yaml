@@ -343,6 +343,16 @@
   definition: how formal or informal language is
   example: This word belongs to a formal register.
 
+- term: regression
+  partOfSpeech: noun
+  definition: a statistical method for finding how one value depends on others
+  example: We ran a regression on the data.
+
+- term: regression
+  partOfSpeech: noun
+  definition: a return to an earlier, worse state
+  example: The update caused a regression.
+
 - term: regulate
   partOfSpeech: verb
   definition: to control an activity with rules, or keep a process steady

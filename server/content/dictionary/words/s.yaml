@@ -23,6 +23,11 @@
   definition: to sink or become weaker
   example: Sales sagged in winter.
 
+- term: salient
+  partOfSpeech: adjective
+  definition: most important or noticeable
+  example: Summarise the salient points.
+
 - term: sample
   partOfSpeech: noun
   definition: a small amount or group that is studied to learn about the whole
