@@ -40,6 +40,12 @@
     - can you teach me some business idioms
     - word of the day?
 
+# The email is the task, whatever event it is about.
+- id: email
+  cues: ['write|writing|send|sending|draft * @email']
+  examples:
+    - I need to write a thank you email after the interview
+
 - id: interview
   cues:
     [

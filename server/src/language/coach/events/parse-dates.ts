@@ -17,9 +17,15 @@ const REWRITES: [RegExp, string][] = [
   // In `not tomorrow` and `moved from friday to`, the date no longer holds.
   [new RegExp(`\\b(?:not|instead of|was|from(?= \\w+ to)) (?:on )?${DAY}\\b`, 'g'), ''],
   [/\b((?:mov|chang|reschedul|postpon|push|shift|extend)\w+ .*?)\bfrom .+? to\b/, '$1to'],
+  // A mark looks like a numeric date.
+  [/\b(?:got|get|scored?|need) \d+\/\d+/g, ''],
   // chrono moves these past and recurring dates forward.
   [new RegExp(`\\b(?:since|last|every) (?:${DAY}|${MONTH})\\b`, 'g'), ''],
 ];
+
+/** Wording that chrono ignores, although it puts the date a week later. */
+const EXTRA_WEEK = /\b(?:a|one) week (?:on|from) (?=\w+day|tomorrow)/;
+const WEEK_AFTER_NEXT = /\bthe week after next\b/;
 
 /** An ordinal before a noun, as in `on the 3rd floor`, is no date. */
 const DAY_OF_MONTH =
@@ -36,6 +42,12 @@ const MONTH_WITHOUT_DAY = /\b(?:this|next|coming) month$/;
  * local date, so the result needs no time zone. A numeric date is read day first.
  */
 export function parseDateRange(text: string, today: LocalDate): DateRange | undefined {
+  const nearerText = text.replace(EXTRA_WEEK, '').replace(WEEK_AFTER_NEXT, 'next week');
+  const range = findDateRange(nearerText, today);
+  return range && nearerText !== text ? addWeek(range) : range;
+}
+
+function findDateRange(text: string, today: LocalDate): DateRange | undefined {
   const dateText = REWRITES.reduce(
     (rewrittenText, [pattern, replacement]) => rewrittenText.replace(pattern, replacement),
     text,
@@ -89,6 +101,13 @@ function parseDayOfMonth(text: string, earliestDate: LocalDate): DateRange | und
     .map((monthStart) => addDaysToDate(monthStart, Number(day) - 1))
     .filter((date) => date >= earliestDate && new Date(date).getUTCDate() === Number(day))
     .map(createDay)[0];
+}
+
+function addWeek({ startDate, endDate }: DateRange): DateRange {
+  return {
+    startDate: addDaysToDate(startDate, DAYS_PER_WEEK),
+    endDate: addDaysToDate(endDate, DAYS_PER_WEEK),
+  };
 }
 
 function createDay(date: LocalDate): DateRange {
