@@ -13,14 +13,14 @@ alwaysCountable: >-
   drawback drawer employer engine envelope episode essay estimate event exam example excuse
   extension factor factory fan farm feature fee fence festival flat flaw folder follow-up
   framework fridge friend gallery gap garage garden gift girl glance glimpse goal graph guest
-  guitar gym habit hat headache headline highway hint hobby hostel hotel house hurdle hypothesis
+  gym habit hat headache headline highway hint hobby hostel hotel house hurdle hypothesis
   idea illusion incentive incident indicator internship interview invoice island issue jacket job
   joke journey keyboard kick-off kitchen ladder lamp landlord landslide laptop lawsuit leader
   leaflet lecture lesson letter library licence link list loan loophole machine magazine map meal
   meeting menu message method milestone mirror mistake module monitor mortgage motorbike mountain
   movie museum nap neighbor newsletter newspaper nightmare no-brainer notebook novel obstacle
   opportunity option outage outcome outline overhaul overview owner package paragraph parcel
-  partner passenger passport password pathway pen pencil person phenomenon photo photograph piano
+  partner passenger passport password pathway pen pencil person phenomenon photo photograph
   picture pillow pitfall place plan plate platform player poem poll pool portfolio postcard poster
   presentation printer prize problem product profile program programme project proposal prototype
   puzzle question questionnaire queue quiz quote reason rebate recipe refund reminder report
@@ -44,14 +44,14 @@ countable: >-
 # Countable after an adjective, although the bare noun has other uses: “by train”, “in decline”.
 countableAfterAdjective: >-
   @alwaysCountable @profession accident account act address adventure affair amount answer
-  approach area ask asset assumption attack band battle bonus booking branch break budget burden
+  approach area ask asset assumption attack band battle bonus booking branch break burden
   bus call card chat claim client club conclusion
   contract corner course crisis curve customer date day deal decline decrease
   department description difference draft dream drink drop edge element email
   error exception experiment explanation failure favor field figure file firm flag flight game
   group guess hole holiday image impression increase inquiry introduction item
   lift line look manager margin merger mess method model moment name network night number offer
-  office page panel part path penalty period phone piece pity plane point price procedure
+  office page panel part path penalty period phone piece pity plane point price
   raise recommendation record region relationship reply response reward ride rise rule rumor
   salary sample schedule score seat sentence shift shop shortage sign site slide spot start
   statement step story strategy study success supplier surprise table target team test theory

@@ -6,7 +6,6 @@ indefinitePronoun: >-
   everyone everybody everything someone somebody something anyone anybody anything nobody nothing
 possessive: my your his her its our their
 determiner: a an the this that these those some any no each every another @possessive
-pluralQuantifier: many several various numerous these those few fewer multiple both
 number: NUM
 pluralNumber: >-
   two three four five six seven eight nine ten eleven twelve fifteen twenty thirty forty fifty

@@ -120,6 +120,7 @@
     - '^ windows|teams|payments|operations|accounts|communications|maps|docs|sheets is|has|was'
     - 'that|because :gerund&VERB'
     - 'reading|watching <nounPhrase> and <nounPhrase> is'
+    - '^ how|why|where the|@possessive NOUN :thirdPerson is|was'
   message: The subject is plural, so the verb needs its plural form.
   example: The results of the survey is clear.
   corrected: The results of the survey are clear.
@@ -127,6 +128,7 @@
     - The list of results is long.
     - Managing people is hard.
     - Teams is slow today.
+    - How the system works is unclear.
 
 - id: singular-subject
   patternId: subjectVerbAgreement

@@ -55,6 +55,7 @@
     - '@finiteBe really|totally|completely|very ADJ NOUN AUX'
     - 'learn~ ADJ* thing'
     - 'see~|find~ reason'
+    - 'pure|sheer chance'
   message: A singular countable noun needs a word such as “a” or “the” before it.
   example: I have question about the contract.
   corrected: I have a question about the contract.

@@ -9,7 +9,7 @@
   suggestion: '$1.gerund'
   unless:
     - 'do|did|does|done|to|need|want|can _? is|was|are'
-    - 'what|all|thing|aim|goal|purpose|objective|plan|idea|job|task|step|solution|way|option|advice|tip|rule|trick|answer|message|suggestion|key _* _? is|was'
+    - 'what|all|thing|part|aim|goal|purpose|objective|plan|idea|job|task|step|solution|way|option|advice|tip|rule|trick|answer|message|suggestion|key _* _? is|was'
     - 'who|what|where|how|that|which|whoever|wherever|as @personSubject @finiteBe'
     - 'do _* _* is'
     - 'be~ @midAdverb? appreciate|love|remember|hope'

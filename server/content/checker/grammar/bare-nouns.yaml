@@ -53,12 +53,16 @@
     - 'make~|call~|consider~|find~|keep~ @personObject ADJ+ @alwaysCountable'
     - 'build~|make~|open~|start~|take~|use~|see~ ADJ? table|phone|seat'
     - 'give~ rise'
+    - 'fair game'
+    - 'change~ plan|job|topic'
+    - 'pure|sheer chance'
   message: A singular countable noun needs a word such as “a”, “the” or “my” before it.
   example: We carried out survey of 200 users.
   corrected: We carried out a survey of 200 users.
   counterExample:
     - We took advantage of the offer.
     - They are in sharp decline.
+    - This is standard procedure.
 
 - id: the-before-ordering-word
   patternId: missingArticle

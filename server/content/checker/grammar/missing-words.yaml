@@ -76,10 +76,13 @@
     - '<openingSingular> _* _* ,|:'
     - ':thirdPerson&!:mostlyNoun a|an|ADJ'
     - '^ that|this sound|look|feel|taste|smell ADJ'
+    - '@collective :base a|an'
   message: This sentence needs a form of “be”.
   example: My laptop acting up again.
   corrected: My laptop is acting up again.
-  counterExample: I will back you.
+  counterExample:
+    - I will back you.
+    - The team report a problem.
 
 - id: be-in-passive
   patternId: passiveVoice

@@ -122,6 +122,7 @@
     - 'one :thirdPerson&VERB'
     - 'the next @timePlural'
     - 'it|that one :thirdPerson'
+    - 'a thumbs up|down'
   message: After “a”, “each”, “every” or “another”, the noun is singular.
   example: Every students has a mentor.
   corrected: Every student has a mentor.

@@ -124,6 +124,7 @@
     - 'what|that|all|NOUN @subjectPronoun have~ :past'
     - 'have~ :canBeNoun the|a|an ADJ* @timeNoun|way'
     - 'have~ not? never|ever? herd'
+    - 'have~ cover for'
   message: 'After “have”, “has” or “had”, use the past participle: have gone, has written.'
   example: I have already send the file.
   corrected: I have already sent the file.
@@ -192,12 +193,14 @@
     - 'close on foot'
     - 'are|is cover for'
     - 'been @intransitiveVerb'
+    - 'step|stage|phase|focus|priority|part is|was :base&:canBeNoun $'
   message: 'The passive needs “be” and the past participle: is based, was written.'
   example: The report will be send on Monday.
   corrected: The report will be sent on Monday.
   counterExample:
     - All we can do is call for help.
     - Prices should be lower than last year.
+    - The next step is launch.
 
 - id: gerund-after-be
   patternId: verbForm

@@ -30,11 +30,14 @@ export function createRuleIndex(definitions: RuleDefinition[]): RuleIndex {
 
   return (words) => {
     const spellings = new Set(words.flatMap(({ normal, lowercase }) => [normal, lowercase]));
-    const metConditions = collectIndexedValues(conditionsBySpelling, spellings);
+    const metConditions = new Set(listIndexedValues(conditionsBySpelling, spellings));
     const isMet = (condition: WordCondition): boolean => metConditions.has(condition);
-    return [...unanchoredRules, ...collectIndexedValues(rulesByAnchor, spellings)]
-      .filter(({ requiredConditions }) => requiredConditions.every(isMet))
-      .sort((first, second) => first.priority - second.priority);
+    const anchoredRules = listIndexedValues(rulesByAnchor, spellings).filter(
+      ({ requiredConditions }) => requiredConditions.every(isMet),
+    );
+    return [...unanchoredRules, ...new Set(anchoredRules)].sort(
+      (first, second) => first.priority - second.priority,
+    );
   };
 }
 
@@ -53,10 +56,10 @@ function indexBySpelling<Value>(
   return index;
 }
 
-function collectIndexedValues<Value>(index: Map<string, Value[]>, keys: Set<string>): Set<Value> {
-  const values = new Set<Value>();
+function listIndexedValues<Value>(index: Map<string, Value[]>, keys: Set<string>): Value[] {
+  const values: Value[] = [];
   for (const key of keys) {
-    index.get(key)?.forEach((value) => values.add(value));
+    values.push(...(index.get(key) ?? []));
   }
   return values;
 }

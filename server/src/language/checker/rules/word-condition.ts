@@ -43,17 +43,22 @@ export function parseWordCondition(source: string): WordCondition {
   return condition;
 }
 
+function joinWithOr(first: WordTest, second: WordTest): WordTest {
+  return (word) => first(word) || second(word);
+}
+
+function joinWithAnd(first: WordTest, second: WordTest): WordTest {
+  return (word) => first(word) && second(word);
+}
+
 function combineAlternatives(alternatives: Alternative[]): WordCondition {
-  const [firstAlternative] = alternatives;
-  if (firstAlternative && !firstAlternative.literals && alternatives.length === 1) {
-    return firstAlternative;
-  }
   const literals = new Set(alternatives.flatMap(({ literals = [] }) => literals));
   const tests = alternatives.filter(({ literals }) => !literals).map(({ test }) => test);
   const isListable = alternatives.every(({ spellings }) => spellings);
+  const isLiteral: WordTest = ({ normal, lowercase }) =>
+    literals.has(normal) || (lowercase !== normal && literals.has(lowercase));
   return {
-    test: (word) =>
-      literals.has(word.normal) || literals.has(word.lowercase) || tests.some((test) => test(word)),
+    test: (literals.size > 0 ? [isLiteral, ...tests] : tests).reduce(joinWithOr),
     spellings: isListable ? alternatives.flatMap(({ spellings }) => spellings ?? []) : null,
   };
 }
@@ -64,7 +69,7 @@ function parseConjunction(source: string): Alternative {
   }
   const atoms = source.split('&').map(parseAtom);
   return {
-    test: (word) => atoms.every(({ test }) => test(word)),
+    test: atoms.map(({ test }) => test).reduce(joinWithAnd),
     spellings: atoms.find(({ spellings }) => spellings)?.spellings ?? null,
   };
 }
