@@ -113,3 +113,5 @@
   input: The Mongols, a nomadic people, had united by the end of the century.
 - name: a second phrase with a relative clause
   input: It served with one fleet in 1902, and with another until 1907, by which time it was old.
+- name: a time clause with first
+  input: When the museum was first opened, visitors from the region queued for hours outside.

@@ -120,7 +120,7 @@
     formidable:
       tough: challenge, opponent, task
     fundamental:
-      basic: assumption, concept, difference, fact, flaw, idea, law, need, part, principle, problem,
+      basic: assumption, concept, difference, fact, flaw, idea, law, need, part, principle,
         property, question, right, rule, skill, truth, understanding, unit
     global:
       world: economy, leader, market, population, power, price, trade

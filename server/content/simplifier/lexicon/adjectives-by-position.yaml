@@ -36,7 +36,6 @@
       native: animal, forest, language, plant, species, tree
     initial: first
     large: big
-    larger: bigger
     largest: biggest
     miscellaneous: various
     modern-day: modern
@@ -372,8 +371,7 @@
     minimal:
       very little: damage, effect, effort, impact, risk, training
     multiple:
-      several:
-        attempt, award, cell, copy, country, device, injury, language, layer, level, location,
+      several: attempt, award, copy, country, device, injury, language, layer, level, location,
         occasion, reason, report, site, source, stage, time, user, version, way
     myriad: many
     numerous: many

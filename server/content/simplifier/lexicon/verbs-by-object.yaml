@@ -420,9 +420,7 @@
     harness:
       use: energy, power, technology
     highlight:
-      show:
-        benefit, challenge, concern, crisis, danger, difference, difficulty, extent, fact, failure,
-        gap, importance, issue, need, problem, risk, role, shortage, threat, value, weakness
+      show: benefit, danger, difference, difficulty, extent, importance, need, value, weakness
     hinder:
       slow: development, effort, growth, progress, recovery, work
     illustrate:
@@ -622,7 +620,7 @@
     supply:
       give:
         access, account, advice, answer, assistance, care, chance, clue, data, description, detail,
-        estimate, evidence, example, explanation, feedback, funding, guidance, help, information,
+        estimate, example, explanation, feedback, funding, guidance, help, information,
         insight, money, opportunity, overview, proof, protection, reason, support, training, value,
         warning
 

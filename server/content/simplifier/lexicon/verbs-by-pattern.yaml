@@ -46,7 +46,7 @@
     assist: in, suicide
     combat: mission, operation, role, troop
     deem: as, that
-    demonstrate: against, outside
+    demonstrate: against, method, methodology, outside, successfully, technique, technology
     discover: herself, himself, themselves
     donate: blood, kidney, organ
     evade: tax

@@ -14,7 +14,7 @@ const RULES_VERSION = 4;
 
 export function readSimplifyContent(): SimplifyContent {
   const prompt = readContentText('prompts/simplify.md');
-  const files = ['simplifier', 'simplifier/lexicon'].map((directory) =>
+  const files = ['simplifier', 'simplifier/grammar', 'simplifier/lexicon'].map((directory) =>
     readContentDirectory(directory, z.unknown()),
   );
   return { prompt, version: calculateDigest([RULES_VERSION, prompt, files]) };

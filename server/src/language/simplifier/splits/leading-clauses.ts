@@ -73,7 +73,10 @@ export function splitLeadingConcession(words: Word[]): string[] | null {
       ];
 }
 
-/** A link of time needs two past events. `While` needs one tense, and `since` no perfect. */
+/**
+ * A link of time needs two past events, and the first cannot stand alone with `first` or `last`.
+ * `While` needs one tense, and `since` no perfect.
+ */
 function isLeadingLinkDetachable(link: string, first: Clause, second: Clause): boolean {
   if (link === 'as') {
     // Before any other verb, `as` may give a reason or a comment.
@@ -88,6 +91,7 @@ function isLeadingLinkDetachable(link: string, first: Clause, second: Clause): b
       first.isPast &&
       second.isPast &&
       isFact(first.predicate) &&
+      !containsAny(first.predicate, ['first', 'last']) &&
       !isOneOf(second.verb, GRAMMAR.modals)
     );
   }
