@@ -17,7 +17,7 @@ collective: >-
   young elderly following former latter other one none english french british chinese japanese
   offspring generation party leadership crowd most many few more
 singularInS: >-
-  news series species means economics mathematics physics politics statistics ethics analytics
+  news series species means economics mathematics maths physics politics statistics ethics analytics
   logistics electronics linguistics athletics diabetes headquarters thanks data media sales
   crossroads savings sports is was has does its his us as
 profession: >-

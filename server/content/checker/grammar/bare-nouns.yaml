@@ -56,6 +56,7 @@
     - 'fair game'
     - 'change~ plan|job|topic'
     - 'pure|sheer chance'
+    - 'take~ effort'
   message: A singular countable noun needs a word such as “a”, “the” or “my” before it.
   example: We carried out survey of 200 users.
   corrected: We carried out a survey of 200 users.
@@ -63,6 +64,7 @@
     - We took advantage of the offer.
     - They are in sharp decline.
     - This is standard procedure.
+    - Learning a language takes effort.
 
 - id: the-before-ordering-word
   patternId: missingArticle

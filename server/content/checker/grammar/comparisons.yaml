@@ -84,8 +84,12 @@
     '^ [(:comparative|more|less)] ADJ? the !,+ , the :comparative|more|less': 'the $1'
     '^ the more [(@subjectPronoun) (@finiteBe) (ADJ)] , the': '$3 $1 $2'
     'the sooner|earlier|more|bigger|faster ,? the [best] $': better
-  unless: 'the :comparative of'
+  unless:
+    - 'the :comparative of'
+    - ':superlative region|part|area|corner|end of'
   message: 'Check the comparison: “the more…, the better…”, “better than” and “the best in”.'
   example: The more we test, the better is the product.
   corrected: The more we test, the better the product is.
-  counterExample: The more we test, the better the product is.
+  counterExample:
+    - The more we test, the better the product is.
+    - It is the poorest region of the country.

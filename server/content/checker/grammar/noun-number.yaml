@@ -67,12 +67,14 @@
     - 'first|other|last|these|those @pluralNumber point|report|work|study|change|test|result|answer|cause to|in|at|on|from'
     - 'save~|spend~|waste~|lose~|take~|took|have~|need~ many time'
     - 'teams|groups of NUM'
+    - 'many|several|few :base @possessive|the'
   message: After this word, the noun is plural.
   example: We tested several option before choosing.
   corrected: We tested several options before choosing.
   counterExample:
     - We tested several design options.
     - They found many bacteria in it.
+    - I saw many change their minds.
 
 - id: one-of-plural
   patternId: nounNumber

@@ -105,7 +105,7 @@
     'for|to|with <nounPhrase> and [i] $|,': me
     'contact|email|call|to|with <nounPhrase> or|and [myself] $|if|,': me
     'of|to|for|with|about|from [they] $|,|ADP': them
-    'of|to|for|with|about|from [we] $|,|ADP': us
+    'of|to|for|with|about|from|between|among [we] $|,|ADP': us
     'a|an ADJ? friend|colleague|client of [me]': mine
     '[they] own NOUN&:plural AUX': their
     '^ [me and (<nounPhrase>) has]': '$1 and I have'
@@ -123,10 +123,13 @@
   unless:
     - 'i _* _* myself'
     - 'VERB you own NOUN'
+    - 'a|an ADJ* NOUN of mine|yours|ours|theirs'
   message: Use “I”, “we” and “they” as subjects, and “me”, “us” and “them” as objects.
   example: Me and my colleague will attend.
   corrected: My colleague and I will attend.
-  counterExample: They invited me and my colleague.
+  counterExample:
+    - They invited me and my colleague.
+    - A cousin of mine lives in Pune.
 
 - id: unneeded-reflexive
   patternId: pronoun

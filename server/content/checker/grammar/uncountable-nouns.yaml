@@ -64,12 +64,14 @@
     - 'a little|few'
     - 'weather|news|research|software|traffic|progress|information update|report|release'
     - 'research|software|information|feedback|equipment :canBeNoun&!@timeNoun VERB|AUX'
+    - 'research grant|project|paper|question|group|proposal|post|position'
   message: This noun is uncountable, so it does not take “a” or “an”.
   example: Can you give me an advice?
   corrected: Can you give me some advice?
   counterExample:
     - We hired a research assistant.
     - A research grant came.
+    - She won a research grant.
 
 - id: much-and-many
   patternId: quantifier

@@ -194,6 +194,7 @@
     - 'are|is cover for'
     - 'been @intransitiveVerb'
     - 'step|stage|phase|focus|priority|part is|was :base&:canBeNoun $'
+    - 'reaction|response|feeling is|was :base&:canBeNoun'
   message: 'The passive needs “be” and the past participle: is based, was written.'
   example: The report will be send on Monday.
   corrected: The report will be sent on Monday.
@@ -201,6 +202,7 @@
     - All we can do is call for help.
     - Prices should be lower than last year.
     - The next step is launch.
+    - My first reaction was surprise.
 
 - id: gerund-after-be
   patternId: verbForm

@@ -31,10 +31,13 @@
     - 'devote~|dedicate~|give~|commit~ _? _? time to'
     - 'NOUN|PROPN|@indefinitePronoun|who|that|which|what @subjectPronoun|PROPN AUX? VERB ADV? to :past'
     - 'going to :gerund&:canBeNoun'
+    - 'agree~ to :plural&:canBeNoun $|,|ADP'
   message: After this “to”, use the base form of the verb.
   example: We need to discussing the budget.
   corrected: We need to discuss the budget.
-  counterExample: We are used to working late.
+  counterExample:
+    - We are used to working late.
+    - They agreed to talks.
 
 - id: irregular-verb-confusion
   patternId: irregularForm

@@ -181,11 +181,15 @@
   patternId: verbCollocation
   match: '[make~] a|an <adjectives>? review|check|follow-up|update|demo|workshop|translation @phraseEnd'
   suggestion: do~
-  unless: 'make~ a check out|payable|for|to'
+  unless:
+    - 'make~ a check out|payable|for|to'
+    - 'make~ a|an thorough|careful|final|routine check|review'
   message: Pieces of work like this usually go with “do”.
   example: Could you make a quick check before we send it?
   corrected: Could you do a quick check before we send it?
-  counterExample: I will make a check list.
+  counterExample:
+    - I will make a check list.
+    - They made a thorough check.
 
 - id: respect-the-delays
   patternId: falseFriend
