@@ -30,7 +30,7 @@
     - 'be~ accustomed to [(:base&VERB)]'
     - 'be~ open to [(discuss|relocate|work|negotiate|learn|try|consider)]'
     - 'admit~|confess~ to [(:base&:mostlyVerb)]'
-    - 'commitment|dedication|addiction|objection to [(:base&:mostlyVerb)] @determiner|ADJ|:plural'
+    - 'dedication|addiction|objection to [(:base&:mostlyVerb)] @determiner|ADJ|:plural'
     - 'be~ ADV committed to [(:base&VERB|lower)] @possessive|the'
   suggestion: '$1.gerund'
   unless:

@@ -127,6 +127,8 @@
 - strong, healthy, secure / difficult, weak, mess, trouble
 - wait, hold off, postpone, later / immediately, right away, at once, straight away
 - bother, disturb / welcome
+- cancel, call off / still on, go ahead
+- make happen, achieve, enable / prevent, block
 - continue, carry on, keep, go on, resume / stop, quit, give up, abandon, pause
 - find, recover / lose, misplace
 - repair, fix, mend / break, damage

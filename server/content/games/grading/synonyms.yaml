@@ -22,7 +22,7 @@
 - specify, spell out, state, set out, lay out, present, outline, detail, define, run through, walk through, stipulate
 - summarize, sum up, conclusion, summary, conclude, short, brief, overall
 - emphasize, stress, focus, highlight, concentrate, emphasis, specialize
-- feedback, comment, input, advice, note
+- feedback, comment, input, advice, note, thought
 - opinion, view, think, believe, mind, feel, reckon, perspective, assessment
 - interrupt, interject, jump in, add, cut in
 
@@ -243,7 +243,10 @@
 - remove, eliminate, get rid, do away, take down, delete, abolish, drop
 - spend, devote, dedicate, give, invest
 - improve, get better, enhance, strengthen, boost, progress
-- return, come back, go back, get back, be back, give back, bring back
+- enter, go in, go into, go inside, walk into, come in
+- rethink, reconsider, review, revisit, think again
+- crazy, mad, nuts, insane
+- return, send back, come back, go back, get back, be back, give back, bring back
 - join, start, enter, begin
 - choose, make mind, pick, select, decide, opt, go for
 - take, accept, assume, bear, shoulder
@@ -315,7 +318,7 @@
 - summary, overview, recap, outline
 - amount, number, quantity, sum, deal
 - kind, type, sort
-- town, city
+- town, city, urban
 - language, tongue
 
 # Everyday adjectives and adverbs

@@ -29,13 +29,13 @@ implicitNegations: >-
 formulas: >-
   a number of, as far as i am concerned, as i see it, from my perspective, from my point of view,
   if you ask me, in my opinion, in my view, to my mind, accept my apologies, accept my sincere apologies, accept our apologies, at the moment, at your
-  convenience, at your earliest convenience, bring to your attention, by mistake, heads up,
+  convenience, at your earliest convenience, bring to your attention, by mistake, heads up, oh no,
   no later than, without delay, without further ado, these days, to be honest, why do not we, why do not you, why not
 
 # Words that turn a statement around. An answer may use one only where a reference has its like.
 reversals: >-
   abandon, avoid, barely, cancel, damage, delete, deny, despite, destroy, dread,
-  someone else, discard, drop out, few, forget, hardly, hate, hide, ignore, less, leave out, lose, nobody, none, only, postpone, quit, rarely, refuse,
+  someone else, discard, drop out, few, forget, hardly, hate, hide, ignore, less, leave out, lose, nobody, none, only, postpone, prevent, quit, rarely, refuse,
   reject, remove, resign, rule out, scrap, seldom, skip, steal, stop, tear up, turn down, waste, unless, withdraw, worse
 
 # One of these after a verb gives it a new meaning: `turn down`.
@@ -68,6 +68,16 @@ sameFacts:
 # Words that a sentence cannot gain or lose while both of their neighbours stay.
 grammar: a, am, an, are, at, be, been, for, from, in, is, of, on, the, to, was, were, with
 
+# Words that sound alike, matched as written.
+homophones:
+  - your, you're
+  - its, it's
+  - their, there, they're
+  - were, we're
+  - whose, who's
+  - lets, let's
+  - than, then
+
 # Small words that are easily confused. An answer may not swap two of a line in an accepted wording…
 rivals:
   - about, as, at, by, during, for, from, in, into, like, of, on, since, than, that, to, until, with
@@ -84,6 +94,12 @@ rivals:
   - are, have
   - am, have
   - of, off
+  - rise, raise
+  - rose, raised
+  - risen, raised
+  - say, tell
+  - said, told
+  - lend, borrow
 
 # …unless they are on one of these lines too.
 interchangeable:
@@ -141,7 +157,7 @@ casual: >-
   dunno, fancy, folks, for ages, freaking, gimme, gonna, gotta, grab, guy, guys, heck, hell, hey,
   hiya, honestly, hurry up, insane, junk, kid, kids, kinda, lame, lemme, loads, lol, lousy, mate,
   mess, messed, my bad, nah, no way, nope, nuts, ok, okay, omg, oops, outta, pal, ping, pls, pricey,
-  quid, reckon, ridiculous, rubbish, screwed, sec, seriously, sorta, stuff, stupid, sucks, super,
+  quid, reckon, ridiculous, rubbish, screwed, sec, seriously, sorta, stuff, stupid, sucks, super, swing by, pop by, pop in, come round, threw together, thrown together, throw together, quick little,
   swamped, thanks, thx, tons, totally, u, ugh, wanna, way too, what is up, whatever, things like that, whoops, wow,
   ya, yeah, yep, yo, yup
 formal: >-
@@ -156,5 +172,5 @@ formal: >-
 
 # Any other phrasal verb is too casual for a formal rewrite, unless an accepted answer has it.
 formalPhrasalVerbs: >-
-  be away, be off, be over, break down, carry out, day off, time off, shut down, draw up, follow up, phase out, point out, rule out, set out,
+  be away, straight away, be off, be over, break down, carry out, day off, time off, shut down, draw up, follow up, phase out, point out, rule out, set out,
   take over, take up

@@ -18,6 +18,7 @@ export const GRADING_WORDS = readContentFile(
     grammar: wordSetSchema,
     modals: wordSetSchema,
     possessives: wordSetSchema,
+    homophones: z.array(wordListSchema),
     rivals: z.array(wordSetSchema),
     collectiveNouns: wordSetSchema,
     beforeInfinitive: wordSetSchema,

@@ -26,6 +26,19 @@ const CASUAL_TASK: RewriteTask = {
 };
 
 describe('a fix', () => {
+  it('is refused when it rewords around the faulty verb', async () => {
+    const task: RewriteTask = {
+      prompt: 'Could you do an exception?',
+      faults: ['you do an'],
+      acceptedAnswers: ['Could you make an exception?'],
+      targetTone: null,
+    };
+
+    const { reason } = await gradeRewrite({ task, answer: 'Would you please do an exception?' });
+
+    expect(reason).toBe('“do” still seems to need changing.');
+  });
+
   it('is refused when it changes only small words around the fault', async () => {
     const task = {
       prompt: 'She holds the diploma of a baker.',
@@ -140,6 +153,7 @@ describe('a fix with one accepted answer', () => {
     ['the passive', 'the manager praised the intern.', 'the intern was praised by the manager.'],
     ['the cause first', 'we left because it rained.', 'it rained, so we left.'],
     ['a verb for a noun', 'we reached an agreement on price.', 'we agreed on the price.'],
+    ['a negated opposite', 'it is hard to stay fit.', 'it isn’t easy to stay fit.'],
     ['an optional “of”', 'he took all the credit.', 'he took all of the credit.'],
     ['a number in digits', 'we have five hundred users.', 'we have 500 users.'],
   ])('is accepted with %s', async (_, sentence, rewording) => {
@@ -207,6 +221,7 @@ describe('a fix with one accepted answer', () => {
 
   it.each([
     ['disagrees with its subject', 'the ships now carry grain.', 'the ships now carries grain.'],
+    ['has a homophone', 'we think we’re on the same page.', 'we think were on the same page.'],
     ['has no verb', 'I am still on holiday.', 'I still on holiday.'],
     ['has another form of a word', 'you are tired and bored.', 'you are tired and boring.'],
     ['has another preposition', 'she took care of the booking.', 'she took care from the booking.'],
@@ -242,6 +257,19 @@ describe('a tone shift', () => {
     [CASUAL_TASK, 'Hey, can you tell me when the lesson begins?'],
   ])('is accepted in the learner’s own words (%#)', async (task, answer) => {
     expect(await gradeRewrite({ task, answer })).toMatchObject({ isCorrect: true });
+  });
+
+  it('names another form of the word in the wrong tone', async () => {
+    const task: RewriteTask = {
+      prompt: 'The chair will resign.',
+      faults: ['resign'],
+      acceptedAnswers: ['The chair is quitting.'],
+      targetTone: 'casual',
+    };
+
+    const { reason } = await gradeRewrite({ task, answer: 'The chair will give her resignation.' });
+
+    expect(reason).toBe('“resignation” still seems to need changing.');
   });
 
   it('names slang that replaced other slang', async () => {

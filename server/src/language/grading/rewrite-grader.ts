@@ -1,9 +1,11 @@
 import { LRUCache } from 'lru-cache';
 
 import { checkFault } from './check-fault';
+import { checkFaultyWords } from './check-faulty-words';
 import { checkTone } from './check-tone';
 import type { Comparison, RewriteCheck } from './comparison';
 import { checkAgreement } from './grammar/check-agreement';
+import { checkHomophones } from './grammar/check-homophones';
 import { checkLookalikes } from './grammar/check-lookalikes';
 import { checkMissingVerb } from './grammar/check-missing-verb';
 import { checkNounForms } from './grammar/check-noun-forms';
@@ -31,9 +33,10 @@ import { Thesaurus } from './sentence/thesaurus';
 const MAX_CACHED_SENTENCE_COUNT = 1000;
 
 /** The first check that fails gives the reason, so the surer and more specific ones come first. */
-const TASK_CHECKS: RewriteCheck[] = [checkFault, checkTone];
+const TASK_CHECKS: RewriteCheck[] = [checkFault, checkTone, checkFaultyWords];
 const WORDING_CHECKS: RewriteCheck[] = [
   checkOpposites,
+  checkHomophones,
   checkLookalikes,
   checkReplacement,
   checkOmission,

@@ -1,7 +1,7 @@
 import { measureSpellingDistance } from '../../checker/spelling/spelling-distance';
 import type { Comparison } from '../comparison';
 import { listLocalEdits } from '../sentence/local-edits';
-import { isSameWord, isSynonym, type Word } from '../sentence/word';
+import { isNegation, isSameWord, isSynonym, type Word } from '../sentence/word';
 
 /** One edit, with the penalty for the first letter. */
 const MAX_SPELLING_DISTANCE = 1.4;
@@ -19,7 +19,7 @@ export function checkLookalikes({ answer, acceptedAnswers }: Comparison): string
 /** An inflection of the same word is left to the checks of verb and noun forms. */
 function isLookalike(word: Word, expectedWord: Word): boolean {
   const isInflection = word.terms.some((term) => expectedWord.terms.includes(term));
-  if (isInflection || !word.isContent) {
+  if (isInflection || !word.isContent || isNegation(word)) {
     return false;
   }
   const isDerivation = isSameWord(word, expectedWord) || hasSamePrefix(word, expectedWord);

@@ -79,7 +79,15 @@ function lacksDeterminer(phrase: NounPhrase, uses: NounPhrase[]): boolean {
   const isCountable =
     uses.length >= MIN_USE_COUNT ||
     uses.some(({ opener }) => SINGULAR_DETERMINERS.includes(opener?.normal ?? ''));
-  return !phrase.isPlural && !hasDeterminer(phrase) && isCountable && uses.every(hasDeterminer);
+  // A time may be an adverbial, which takes no determiner: `tomorrow`, `last night`.
+  const isTime = GRADING_WORDS.times.has(phrase.head.lemma) || phrase.head.lemma === 'night';
+  return (
+    !phrase.isPlural &&
+    !isTime &&
+    !hasDeterminer(phrase) &&
+    isCountable &&
+    uses.every(hasDeterminer)
+  );
 }
 
 /** A compound may be two phrases whose comma was normalized away: `as a result prices fell`. */

@@ -35,13 +35,15 @@ function isNounAt(words: Word[], index: number): boolean {
 }
 
 function describeExtraWord(edit: LocalEdit): string | null {
-  const { removed, added, previousWords, hasWideContext } = edit;
+  const { removed, added, previousWords, nextWords, hasWideContext } = edit;
   if (removed || !added || !hasWideContext || ARTICLES.includes(added.normal)) {
     return null;
   }
   const isOptional =
     added.normal === 'of' && BEFORE_OPTIONAL_OF.includes(previousWords[0]?.normal ?? '');
-  return GRADING_WORDS.grammar.has(added.normal) && !isOptional
+  const isProgressive =
+    added.lemma === 'be' && nextWords.slice(0, 2).some(({ normal }) => normal.endsWith('ing'));
+  return GRADING_WORDS.grammar.has(added.normal) && !isOptional && !isProgressive
     ? `“${added.text}” doesn’t seem to belong there.`
     : null;
 }

@@ -1,3 +1,4 @@
+import { isPlural } from '../../checker/words/word-features';
 import type { Comparison } from '../comparison';
 import { listLocalEdits, type LocalEdit } from '../sentence/local-edits';
 import { isNoun, type Word } from '../sentence/word';
@@ -26,6 +27,7 @@ function getRoot({ entry, lemma, normal }: Word): string {
     .replace(/(?:ing|ed|e)$/, '');
 }
 
-function fixesNumber({ normal, partOfSpeech }: Word): boolean {
-  return partOfSpeech === 'NUM' || NEEDS_FIXED_NUMBER.test(normal);
+/** After a plural, the word is a verb that the tagger took for a noun: `students change`. */
+function fixesNumber(word: Word): boolean {
+  return word.partOfSpeech === 'NUM' || isPlural(word) || NEEDS_FIXED_NUMBER.test(word.normal);
 }

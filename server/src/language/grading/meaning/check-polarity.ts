@@ -35,9 +35,8 @@ function hasSamePolarity(first: Word[], second: Word[]): boolean {
 
 /** An opposite explains a negation (`is not well`, `is ill`), and so does a synonym (`declined`, `fell`). */
 function isNegationExplained(negated: Word[], affirmed: Word[]): boolean {
-  const isNegatedCopy = listPredicates(negated).some(
-    (word) => isNegated(word, negated) && hasSameWord(listPredicates(affirmed), word),
-  );
+  const negatedPredicate = listPredicates(negated).find((word) => isNegated(word, negated));
+  const isNegatedCopy = negatedPredicate && hasSameWord(listPredicates(affirmed), negatedPredicate);
   const newWords = affirmed.filter((word) => !hasSameWord(negated, word));
   const lostWords = negated.filter((word) => !hasSameWord(affirmed, word));
   const hasOpposite = newWords.some(

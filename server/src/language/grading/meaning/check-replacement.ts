@@ -1,6 +1,12 @@
 import type { Comparison } from '../comparison';
 import type { ParsedSentence } from '../sentence/parse-sentence';
-import { hasSameWord, hasSynonym, listKeyWords, type Word } from '../sentence/word';
+import {
+  hasGrammaticalNegation,
+  hasSameWord,
+  hasSynonym,
+  listKeyWords,
+  type Word,
+} from '../sentence/word';
 
 /** A verb and its particle count as one word. */
 const MAX_REPLACED_WORD_COUNT = 2;
@@ -16,7 +22,11 @@ export function checkReplacement({
   acceptedAnswers,
   references,
 }: Comparison): string | null {
-  const replacements = acceptedAnswers.flatMap((other) => findReplacement(answer, other) ?? []);
+  // With a negation on one side only, an opposite keeps the meaning: `not easy`, `hard`.
+  const isNegative = hasGrammaticalNegation(answer.words);
+  const replacements = acceptedAnswers
+    .filter(({ words }) => hasGrammaticalNegation(words) === isNegative)
+    .flatMap((other) => findReplacement(answer, other) ?? []);
   const removedWords = replacements.map(({ removed }) => removed);
   const referenceWords = references.flatMap(({ words }) => words);
   const unexplained = replacements.find(

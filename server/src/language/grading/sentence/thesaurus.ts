@@ -7,7 +7,7 @@ import { OPPOSITES, SYNONYM_GROUPS } from '../grading-words';
 const MAX_SENSE_NUMBER = 2;
 const MAX_CACHED_TERM_COUNT = 10_000;
 const DERIVATIONAL_SUFFIXES =
-  /(?<=.{4})(?:ation|ition|ment|ance|ence|ness|ity|ion|ive|ful|ing|ize|ant|ent|al|ly|ed|er|or|e|y|s){1,2}$/;
+  /(?<=.{4})(?:ation|ition|ment|ance|ence|ness|ity|ion|ive|ful|ing|ize|ant|ent|al|ly|ship|ed|er|or|e|y){1,2}$/;
 const WORDNET_PARTS_OF_SPEECH: Partial<Record<PartOfSpeech, WordNetPartOfSpeech>> = {
   NOUN: 'noun',
   VERB: 'verb',
