@@ -8,7 +8,8 @@ type GrammaticalNumber = 'singular' | 'plural';
 
 const PLURAL_PRONOUN = /^(?:you|we|they)$/;
 const SINGULAR_PRONOUN = /^(?:he|she)$/;
-const BEFORE_SUBJECT = /^(?:but|so|that|because|as|if|when|although|since|why|how)$/;
+const BEFORE_SUBJECT =
+  /^(?:but|so|that|because|as|if|when|although|since|why|how|think|hope|believe|know|afraid|sure)$/;
 
 /** Refuses a verb that disagrees with a simple subject: `you needs`, `the contract define`. */
 export function checkAgreement({ answer, acceptedAnswers }: Comparison): string | null {
@@ -47,7 +48,8 @@ function getSubjectNumber(head: Word, previousWords: Word[]): GrammaticalNumber 
     return SINGULAR_PRONOUN.test(head.normal) ? 'singular' : null;
   }
   const opener = previousWords.findLast(
-    ({ partOfSpeech }) => !/DET|ADJ|NOUN|NUM/.test(partOfSpeech),
+    ({ partOfSpeech, normal }) =>
+      BEFORE_SUBJECT.test(normal) || !/DET|ADJ|NOUN|NUM/.test(partOfSpeech),
   );
   const opensClause = !opener || BEFORE_SUBJECT.test(opener.normal);
   if (!opensClause || !head.entry || GRADING_WORDS.collectiveNouns.has(head.normal)) {
