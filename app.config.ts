@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   name: 'Offcuff',
   slug: 'offcuff',
   scheme: 'offcuff',
-  version: '0.1.0',
+  version: '0.2.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
