@@ -71,12 +71,15 @@
     - 'look~|focus~|agree~|decide~|based|depend~|work~|hand~|come~|check~|go~|move~|turn~|log~|carry~|up|down|% _? in|on|at'
     - 'fill~|be~|call~|drop~|stay~|get~|pop~ not? in|on'
     - 'improve~|build~|reflect~|comment~|report~ on'
+    - 'fit~|squeeze~|send~|bring~|take~|put~|let~|fill~|get~|switch~ @objectPronoun|this|that in|on'
     - 'from|since _* on tomorrow'
     - 'interested|involved|put~|believe~|invest~|live~ in|on'
   message: Use no preposition before “next”, “last”, “every”, “today” or “tomorrow”.
   example: I will send it on next Monday.
   corrected: I will send it next Monday.
-  counterExample: I will send it on Monday.
+  counterExample:
+    - I will send it on Monday.
+    - I can’t fit this in today.
 
 - id: by-for-deadlines
   patternId: timePreposition
