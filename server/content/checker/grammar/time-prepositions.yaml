@@ -71,7 +71,7 @@
     - 'look~|focus~|agree~|decide~|based|depend~|work~|hand~|come~|check~|go~|move~|turn~|log~|carry~|up|down|% _? in|on|at'
     - 'fill~|be~|call~|drop~|stay~|get~|pop~ not? in|on'
     - 'improve~|build~|reflect~|comment~|report~ on'
-    - 'fit~|squeeze~|send~|bring~|take~|put~|let~|fill~|get~|switch~ @objectPronoun|this|that in|on'
+    - 'fit~|squeeze~|hand~|fill~|let~ @objectPronoun|this|that in'
     - 'from|since _* on tomorrow'
     - 'interested|involved|put~|believe~|invest~|live~ in|on'
   message: Use no preposition before “next”, “last”, “every”, “today” or “tomorrow”.
