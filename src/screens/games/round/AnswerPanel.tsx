@@ -15,9 +15,6 @@ import { createNewWord } from './createNewWord';
 import { ExampleAnswer } from './ExampleAnswer';
 import type { GradedAnswer } from './roundState';
 
-/** On a small phone, the usual share cuts off the phrase that the panel offers to save. */
-const MAX_HEIGHT_RATIO = 0.66;
-
 interface AnswerPanelProps {
   game: Game;
   prompt: string;
@@ -55,7 +52,7 @@ export function AnswerPanel({
   );
 
   return (
-    <DockedPanel footer={actions} maxHeightRatio={MAX_HEIGHT_RATIO}>
+    <DockedPanel footer={actions}>
       <Row>
         <AppText role="heading" variant="heading" color={color} style={styles.text}>
           {title}
